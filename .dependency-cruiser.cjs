@@ -1,0 +1,60 @@
+const TESTS = '\\.test\\.tsx?$|/testing/';
+
+module.exports = {
+  forbidden: [
+    {
+      name: 'core-has-no-io',
+      severity: 'error',
+      from: { path: '^packages/core', pathNot: TESTS },
+      to: { dependencyTypes: ['core'] },
+    },
+    {
+      name: 'core-knows-no-app',
+      severity: 'error',
+      from: { path: '^packages/core' },
+      to: { path: '^apps/' },
+    },
+    {
+      name: 'apps-meet-in-core',
+      severity: 'error',
+      from: { path: '^apps/([^/]+)/', pathNot: TESTS },
+      to: { path: '^apps/', pathNot: '^apps/$1/' },
+    },
+    {
+      name: 'lib-knows-no-screen',
+      severity: 'error',
+      from: { path: '^apps/mobile/(lib|locales)/', pathNot: TESTS },
+      to: { path: '^apps/mobile/(screens|navigation|contexts)/' },
+    },
+    {
+      name: 'modules-meet-through-services',
+      comment: 'Only a foreign key may name another module’s table.',
+      severity: 'error',
+      from: { path: '^apps/api/src/modules/([^/]+)/', pathNot: `\\.tables\\.ts$|${TESTS}` },
+      to: { path: '^apps/api/src/modules/.+\\.(tables|routes)\\.ts$', pathNot: '/modules/$1/' },
+    },
+    {
+      name: 'routes-call-services',
+      severity: 'error',
+      from: { path: '\\.routes\\.ts$' },
+      to: { path: '\\.tables\\.ts$' },
+    },
+    {
+      name: 'source-uses-no-test-code',
+      severity: 'error',
+      from: { pathNot: TESTS },
+      to: { path: TESTS, pathNot: 'node_modules' },
+    },
+    {
+      name: 'no-cycles',
+      severity: 'error',
+      from: {},
+      to: { circular: true, viaOnly: { dependencyTypesNot: ['dynamic-import'] } },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^apps/[^/]+/(dist|\\.expo|node_modules)/' },
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
+  },
+};

@@ -1,0 +1,39 @@
+// Draws the app's icon, splash mark, notification icon and favicon: `node scripts/draw-icons.js`.
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { ROOT } from './lib/shell.js';
+
+const [SAGE, PAPER] = ['#27615A', '#F8F2EA'];
+const FOLDER = path.join(ROOT, 'apps/mobile/assets/images');
+
+/** A four-leaf clover of hearts: something rare, made of care. */
+function clover(color, scale, ground = 'none') {
+  const heart = 'M0-3C-5-9-16-15-16-26C-16-36-4-39 0-30C4-39 16-36 16-26C16-15 5-9 0-3Z';
+  const leaves = [45, 135, 225, 315].map(
+    (turn, at) =>
+      `<path d="${heart}" transform="rotate(${turn})" opacity="${at === 0 ? 0.6 : 1}"/>`,
+  );
+  return Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="-50 -50 100 100">
+      <rect x="-50" y="-50" width="100" height="100" fill="${ground}"/>
+      <g fill="${color}" transform="scale(${scale})">${leaves.join('')}</g>
+    </svg>`,
+  );
+}
+
+const IMAGES = {
+  icon: [clover(PAPER, 0.92, SAGE), 1024],
+  favicon: [clover(PAPER, 1.1, SAGE), 64],
+  mark: [clover(SAGE, 0.7), 1024],
+  'mark-light': [clover(PAPER, 0.7), 1024],
+  notification: [clover('#FFFFFF', 1.3), 96],
+};
+
+await mkdir(FOLDER, { recursive: true });
+for (const [name, [drawing, size]] of Object.entries(IMAGES)) {
+  await sharp(drawing)
+    .resize(size)
+    .png({ palette: true })
+    .toFile(path.join(FOLDER, `${name}.png`));
+}
