@@ -1,0 +1,105 @@
+import * as z from 'zod';
+import { defineErrors } from './errors';
+import { done, id, language, optionalText } from './fields';
+import { defineRoute } from './route';
+
+/** With this header set to `cookie`, the refresh token travels in an HttpOnly cookie only. */
+export const SESSION_HEADER = 'X-Session';
+
+export const authErrors = defineErrors({
+  email_taken: [409, 'An account with this e-mail address exists.'],
+  wrong_credentials: [401, 'The e-mail address or password is wrong.'],
+  wrong_password: [403, 'The password is wrong.'],
+  wrong_recovery_code: [401, 'The e-mail address or recovery code is wrong.'],
+  link_expired: [410, 'This link was already used or has expired.'],
+  session_ended: [401, 'The session has ended. Sign in again.'],
+  account_deleted: [401, 'This account was deleted.'],
+});
+
+export const email = z.string().trim().toLowerCase().max(254).pipe(z.email('email'));
+export const typedPassword = z.string().min(1).max(200).normalize('NFC');
+export const newPassword = z.string().normalize('NFC').min(10).max(200);
+export const phoneNumber = optionalText(30).refine(
+  (value) => value === null || /^\+?[\d\s().-]{7,}$/.test(value),
+  'phone',
+);
+export const linkToken = z.string().regex(/^[\w-]{20,100}$/);
+
+export const signUpInput = z.object({
+  email,
+  password: newPassword,
+  phone: phoneNumber.optional(),
+  locale: language.default('ko'),
+});
+export const signInInput = z.object({ email, password: typedPassword });
+export const recoverInput = z.object({
+  email,
+  recoveryCode: z.string().min(1).max(60),
+  password: newPassword,
+});
+
+const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
+export type Tokens = z.infer<typeof tokens>;
+const tokensWithCode = tokens.extend({ recoveryCode: z.string() });
+
+const refreshInput = z.object({
+  refreshToken: z.string().max(200).optional(),
+  /** Whose token the caller expects. A browser's cookie may have been replaced in another tab. */
+  accountId: id.optional(),
+});
+const guessing = { requests: 30, seconds: 600 };
+
+export const authRoutes = {
+  signUp: defineRoute({
+    method: 'POST',
+    path: '/auth/sign-up',
+    access: 'public',
+    summary: 'Create an account. The recovery code is shown only here',
+    body: signUpInput,
+    response: tokensWithCode,
+    status: 201,
+    rateLimit: { requests: 30, seconds: 3600 },
+  }),
+  signIn: defineRoute({
+    method: 'POST',
+    path: '/auth/sign-in',
+    access: 'public',
+    summary: 'Start a session',
+    body: signInInput,
+    response: tokens,
+    rateLimit: { requests: 100, seconds: 600 },
+  }),
+  refresh: defineRoute({
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Trade a refresh token for new tokens',
+    body: refreshInput,
+    response: tokens,
+  }),
+  signOut: defineRoute({
+    method: 'POST',
+    path: '/auth/sign-out',
+    access: 'account',
+    summary: 'End this session',
+    response: done,
+  }),
+  recover: defineRoute({
+    method: 'POST',
+    path: '/auth/recover',
+    access: 'public',
+    summary: 'Set a new password with the recovery code, and get a new code',
+    body: recoverInput,
+    response: tokensWithCode,
+    rateLimit: guessing,
+  }),
+  reset: defineRoute({
+    method: 'POST',
+    path: '/auth/reset',
+    access: 'public',
+    summary: 'Set a new password with a reset link, and get a new recovery code',
+    body: z.object({ token: linkToken, password: newPassword }),
+    response: tokensWithCode,
+    rateLimit: guessing,
+  }),
+};

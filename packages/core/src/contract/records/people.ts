@@ -1,0 +1,8 @@
+import * as z from 'zod';
+import { id, text } from '../fields';
+
+/** Whose record it is: a person in the member's care, or null for the member. */
+export const personId = id.nullable().default(null);
+
+export const person = z.object({ name: text(30) });
+export type Person = z.infer<typeof person>;

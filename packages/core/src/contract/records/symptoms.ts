@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { id, instant, optionalText, text } from '../fields';
+import { personId } from './people';
+
+/** An item of one person's symptom list. */
+export const symptom = z.object({
+  personId,
+  name: text(60),
+  hidden: z.boolean().default(false),
+  mergedInto: id.nullable().default(null),
+});
+export type Symptom = z.infer<typeof symptom>;
+
+export const severity = z.int('severity').min(1, 'severity').max(10, 'severity');
+
+export const symptomEntry = z.object({
+  personId,
+  symptomId: id,
+  /** The name when it was logged. The list item holds today's. */
+  symptomName: text(60),
+  severity,
+  occurredAt: instant,
+  durationMin: z.int().min(1).max(43_200).nullable().default(null),
+  note: optionalText(2000),
+  triggers: z.array(text(40)).max(10).default([]),
+});
+export type SymptomEntry = z.infer<typeof symptomEntry>;
