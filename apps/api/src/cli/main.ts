@@ -1,0 +1,48 @@
+import path from 'node:path';
+import { ApiError } from '@rare/core/contract/errors';
+import { CommanderError } from 'commander';
+import { OperatorError, readConfig } from '../config/env';
+import type { Context } from '../context';
+import { FolderInUse } from '../db/lock';
+import { openContext } from '../open-context';
+import { sendCommand } from './control';
+import { createProgram } from './program';
+import { serve } from './serve';
+import type { Terminal } from './terminal';
+
+async function main(args: string[]): Promise<void> {
+  const config = readConfig(process.env);
+  const cwd = process.cwd();
+  let ctx: Context | undefined;
+  const terminal: Terminal = {
+    context: async () => (ctx ??= await openContext(config)),
+    print: (line) => void process.stdout.write(`${line}\n`),
+    resolve: (file) => path.resolve(cwd, file),
+  };
+  const program = createProgram(terminal);
+  program
+    .command('serve')
+    .description('run the API and the web app')
+    .option('--demo', 'fill an empty database with sample accounts and content')
+    .action(async (options) => serve(await terminal.context(), options, terminal.print));
+
+  try {
+    await program.parseAsync(args, { from: 'user' });
+  } catch (error) {
+    const serverMayRunIt = error instanceof FolderInUse && args[0] !== 'serve';
+    const ran =
+      serverMayRunIt && (await sendCommand(config.DATA_DIR, { args, cwd }, terminal.print));
+    if (!ran) throw error;
+  } finally {
+    await ctx?.driver.close();
+  }
+}
+
+function report(error: unknown): number {
+  if (error instanceof CommanderError) return error.exitCode;
+  if (!(error instanceof OperatorError || error instanceof ApiError)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  return 1;
+}
+
+process.exitCode = await main(process.argv.slice(2)).then(() => 0, report);

@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+import { addEditorCommand } from './editor';
+import { addResetLinkCommand } from './reset-link';
+import type { AddCommand, Terminal } from './terminal';
+
+const COMMANDS: AddCommand[] = [addEditorCommand, addResetLinkCommand];
+
+/** The commands that also work while the server runs. */
+export function createProgram(terminal: Terminal): Command {
+  const program = new Command('rare-community').exitOverride();
+  for (const addCommand of COMMANDS) addCommand(program, terminal);
+  return program;
+}

@@ -1,0 +1,32 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Config } from './env';
+
+/**
+ * An error without its message. Drivers and parsers quote their input there, and input is health
+ * data; the class, code and call stack are enough to find the fault.
+ */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { code, constraint } = error as { code?: string; constraint?: string };
+  const stack = error.stack?.replace(error.message, '').split('\n').slice(1);
+  const cause = error.cause === undefined ? undefined : describeError(error.cause);
+  return { type: error.constructor.name, code, constraint, stack, cause };
+}
+
+export function createLogger(config: Config, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level: config.LOG_LEVEL,
+      base: undefined,
+      serializers: { err: describeError },
+      hooks: {
+        // Left without a message, pino would take the error's.
+        logMethod(args, write) {
+          if (typeof args[0] === 'object' && args.length < 2) write.call(this, args[0], 'event');
+          else write.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );
+}

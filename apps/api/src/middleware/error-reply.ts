@@ -1,0 +1,19 @@
+import { ApiError, errors } from '@rare/core/contract/errors';
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+function refusalOf(error: unknown): ApiError | undefined {
+  if (error instanceof ApiError) return error;
+  if (error instanceof URIError) return errors.invalid_input({ path: 'invalid' });
+  return undefined;
+}
+
+export function errorReply(log: Logger): ErrorRequestHandler {
+  return (err: unknown, req, res, _next) => {
+    const refusal = refusalOf(err);
+    if (!refusal) log.error({ err, route: req.route?.path }, 'request failed');
+    if (res.headersSent) return void res.destroy();
+    const { status, code, message, fields } = refusal ?? errors.internal();
+    res.status(status).json({ error: { code, message, fields } });
+  };
+}

@@ -1,0 +1,54 @@
+import { errors } from '@rare/core/contract/errors';
+import type { Access, Route } from '@rare/core/contract/route';
+import { validated } from '@rare/core/contract/validate';
+import { Router, type Request } from 'express';
+import type { Context, Viewer } from '../context';
+import type { Handler } from '../module';
+import { viewerOfToken } from '../modules/accounts/sessions.service';
+import { consume } from '../services/rate-limit';
+import { bodyReader } from './read-body';
+
+function requireAccess(access: Access, viewer: Viewer | null): void {
+  if (access === 'public') return;
+  if (!viewer) throw errors.sign_in_required();
+  if (access !== 'account' && !viewer.onboarded) throw errors.onboarding_required();
+  if (access === 'editor' && viewer.role !== 'editor') throw errors.forbidden();
+}
+
+async function admit(ctx: Context, route: Route, req: Request): Promise<Viewer | null> {
+  const token = req.headers.authorization?.replace(/^Bearer /i, '');
+  const viewer = token ? await viewerOfToken(ctx, token) : null;
+  requireAccess(route.access, viewer);
+  if (route.rateLimit) {
+    const who = (route.access === 'public' ? req.ip : viewer?.id) ?? '';
+    await consume(ctx, `${route.method} ${route.path}`, route.rateLimit, who);
+  }
+  return viewer;
+}
+
+const parameterCount = ({ route }: Handler): number => route.path.split(':').length;
+
+/** Serves each handler behind its route's declared access rule, limits and schemas. */
+export function mountRoutes(ctx: Context): Router {
+  const router = Router();
+  const handlers = ctx.modules.flatMap((module) => module.handlers);
+  // `/posts/mine` is tried before `/posts/:id`.
+  for (const { route, run } of handlers.sort((a, b) => parameterCount(a) - parameterCount(b))) {
+    const readBody = bodyReader(route);
+    router[route.method.toLowerCase() as Lowercase<Route['method']>](
+      route.path,
+      async (req, res) => {
+        res.setHeader('Cache-Control', 'no-store');
+        const viewer = await admit(ctx, route, req);
+        const params = route.params && validated(route.params, req.params);
+        const query = route.query && validated(route.query, req.query);
+        const received = await readBody(req, res);
+        const reply = await run(ctx, { ...received, params, query, viewer, req, res } as never);
+        if (route.response === 'file') return;
+        // Parsing drops every field that the contract does not name, so none can leak.
+        res.status(route.status ?? 200).json(route.response.parse(reply ?? {}));
+      },
+    );
+  }
+  return router;
+}

@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { Router } from 'express';
+import staticFiles from 'express-static-gzip';
+import { packageFile } from '../config/paths';
+
+/** Files in these folders have their content's hash in their name. */
+const HASHED = /[\\/](_expo|assets)[\\/]/;
+
+/** Serves the web build. Any path that is not a file is a screen of the app. */
+export function webApp(): Router {
+  const root = packageFile('dist/web');
+  const files = staticFiles(root, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      // A package manager's folders may begin with a dot.
+      dotfiles: 'allow',
+      setHeaders: (res, file) => {
+        const lasting = HASHED.test(file.slice(root.length));
+        res.setHeader(
+          'Cache-Control',
+          lasting ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    },
+  });
+  return Router().use((req, res, next) => {
+    if (path.extname(req.path) === '') req.url = '/index.html';
+    files(req, res, next);
+  });
+}

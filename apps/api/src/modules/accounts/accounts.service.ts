@@ -1,0 +1,66 @@
+import { accountErrors, CONSENT_VERSION } from '@rare/core/contract/account';
+import type { onboardingInput, Profile } from '@rare/core/contract/account';
+import { nameKey } from '@rare/core/rules/text';
+import { and, arrayOverlaps, asc, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type * as z from 'zod';
+import { isoNow, type Context } from '../../context';
+import { found, onViolation } from '../../db/results';
+import { diseasesByIds, requireDiseases, withRelatives } from '../diseases/diseases.service';
+import { consents, users } from './accounts.tables';
+
+export async function profileOf(ctx: Context, userId: string): Promise<Profile> {
+  const { passwordHash, recoveryHash, nicknameKey, ...user } = found(
+    await ctx.db.select().from(users).where(eq(users.id, userId)),
+  );
+  return { ...user, diseases: await diseasesByIds(ctx, user.diseaseIds) };
+}
+
+export const nicknameTaken = onViolation({
+  users_one_nickname: () => accountErrors.nickname_taken({ nickname: 'nickname_taken' }),
+});
+
+export async function onboard(
+  ctx: Context,
+  userId: string,
+  { nickname, ...choice }: z.output<typeof onboardingInput>,
+): Promise<Profile> {
+  const diseaseIds = await requireDiseases(ctx, choice.diseaseIds);
+  const now = isoNow(ctx);
+  await ctx.transaction(async () => {
+    const consentAt = sql`coalesce(${users.consentAt}, ${now})`;
+    await ctx.db
+      .update(users)
+      .set({ nickname, nicknameKey: nameKey(nickname), diseaseIds, consentAt })
+      .where(eq(users.id, userId))
+      .catch(nicknameTaken);
+    await ctx.db
+      .insert(consents)
+      .values({ userId, version: CONSENT_VERSION, givenAt: now })
+      .onConflictDoNothing();
+  });
+  return profileOf(ctx, userId);
+}
+
+/** For another module's select list: the nickname behind a user id, null once withdrawn. */
+export function nicknameOf(userId: SQLWrapper): SQL<string | null> {
+  // Nested, because Drizzle drops the table name from a select list's own columns.
+  return sql`(select named.nickname from ${users} named where named.id = ${sql`${userId}`})`;
+}
+
+/** A page of the ids of members who have one of these diseases or a relative of one. */
+export async function membersWithDiseases(
+  ctx: Context,
+  diseaseIds: string[],
+  afterId: string,
+  limit: number,
+): Promise<string[]> {
+  const family = await withRelatives(ctx, diseaseIds);
+  if (family.length === 0) return [];
+  const rows = await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(arrayOverlaps(users.diseaseIds, family), gt(users.id, afterId)))
+    .orderBy(asc(users.id))
+    .limit(limit);
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,66 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The spec's `authSubject`. */
+    email: text().notNull().unique('users_one_email'),
+    emailConfirmedAt: instant(),
+    phone: text(),
+    passwordHash: text().notNull(),
+    recoveryHash: text().notNull(),
+    nickname: text(),
+    /** Equal for nicknames that look the same. */
+    nicknameKey: text().unique('users_one_nickname'),
+    role: text({ enum: ['member', 'editor'] })
+      .notNull()
+      .default('member'),
+    diseaseIds: uuid().array().notNull().default([]),
+    consentAt: instant(),
+    locale: text({ enum: ['ko', 'en'] }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('users_by_disease').using('gin', table.diseaseIds)],
+);
+
+export const consents = pgTable(
+  'consents',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    version: text().notNull(),
+    givenAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.version] })],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull(),
+    /** The token before it, which a phone still holds if the last reply was lost. */
+    previousHash: text(),
+    device: text().notNull(),
+    createdAt: instant().notNull(),
+    refreshedAt: instant().notNull(),
+  },
+  (table) => [index('sessions_by_user').on(table.userId)],
+);
+
+export const oneTimeLinks = pgTable(
+  'one_time_links',
+  {
+    tokenHash: text().primaryKey(),
+    purpose: text({ enum: ['reset', 'confirm-email', 'first-editor'] }).notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('one_time_links_by_user').on(table.userId)],
+);

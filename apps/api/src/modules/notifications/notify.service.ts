@@ -1,0 +1,75 @@
+import { NOTIFICATION_EVENTS, type Announcement } from '@rare/core/contract/notifications';
+import { and, inArray } from 'drizzle-orm';
+import { NIL } from 'uuid';
+import { isoNow, type Context } from '../../context';
+import { enqueue, type Task } from '../../services/tasks';
+import { notifications } from './notifications.tables';
+
+const BROADCAST_CHUNK = 500;
+
+/** Notifies a few members as part of the current transaction. For many, use a broadcast. */
+export async function notify(
+  ctx: Context,
+  userIds: string[],
+  announcement: Announcement,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const type = NOTIFICATION_EVENTS[announcement.event];
+  const row = { ...announcement, type, createdAt: isoNow(ctx) };
+  await ctx.db.insert(notifications).values(userIds.map((userId) => ({ ...row, userId })));
+  const rooms = userIds.map((userId) => `user:${userId}`);
+  ctx.realtime.emit(rooms, 'notification:new', { type, targetId: announcement.targetId });
+}
+
+/** Removes the notifications about these things (for some members only, if they are given). */
+export async function withdrawNotifications(
+  ctx: Context,
+  targetIds: string[],
+  userIds?: string[],
+): Promise<void> {
+  const recipients = userIds && inArray(notifications.userId, userIds);
+  await ctx.db
+    .delete(notifications)
+    .where(and(inArray(notifications.targetId, targetIds), recipients));
+}
+
+interface Progress<Audience> {
+  audience: Audience;
+  announcement: Announcement;
+  afterId: string;
+}
+
+export interface Broadcast<Audience> extends Task<Progress<Audience>> {
+  /** Returns at once. Each recipient is then notified exactly once, also across a restart. */
+  send(ctx: Context, audience: Audience, announcement: Announcement): Promise<void>;
+}
+
+/**
+ * Declares a way to notify many members; list it in the module's `tasks`. `recipients` gives up
+ * to `limit` user ids greater than `afterId`, in ascending order.
+ */
+export function defineBroadcast<Audience>(
+  name: string,
+  recipients: (
+    ctx: Context,
+    audience: Audience,
+    afterId: string,
+    limit: number,
+  ) => Promise<string[]>,
+): Broadcast<Audience> {
+  const task: Task<Progress<Audience>> = {
+    name,
+    async run(ctx, progress) {
+      const userIds = await recipients(ctx, progress.audience, progress.afterId, BROADCAST_CHUNK);
+      await notify(ctx, userIds, progress.announcement);
+      return userIds.length < BROADCAST_CHUNK
+        ? undefined
+        : { ...progress, afterId: userIds.at(-1) };
+    },
+  };
+  return {
+    ...task,
+    send: (ctx, audience, announcement) =>
+      enqueue(ctx, task, { audience, announcement, afterId: NIL }),
+  };
+}

@@ -1,0 +1,108 @@
+CREATE TABLE "consents" (
+	"user_id" uuid NOT NULL,
+	"version" text NOT NULL,
+	"given_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "consents_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_hash" text,
+	"device" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"refreshed_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"email_confirmed_at" timestamp(3) with time zone,
+	"phone" text,
+	"password_hash" text NOT NULL,
+	"recovery_hash" text NOT NULL,
+	"nickname" text,
+	"nickname_key" text,
+	"role" text DEFAULT 'member' NOT NULL,
+	"disease_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"consent_at" timestamp(3) with time zone,
+	"locale" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "users_one_email" UNIQUE("email"),
+	CONSTRAINT "users_one_nickname" UNIQUE("nickname_key")
+);
+--> statement-breakpoint
+CREATE TABLE "diseases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name_ko" text NOT NULL,
+	"name_en" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"orpha_code" text,
+	"efo_id" text,
+	"genes" text[] DEFAULT '{}' NOT NULL,
+	"parent_id" uuid,
+	"news_enabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "diseases_orphaCode_unique" UNIQUE("orpha_code")
+);
+--> statement-breakpoint
+CREATE TABLE "erasures" (
+	"kind" text NOT NULL,
+	"digest" text NOT NULL,
+	CONSTRAINT "erasures_kind_digest_pk" PRIMARY KEY("kind","digest")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"event" text NOT NULL,
+	"target_id" text NOT NULL,
+	"link" text NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"details" jsonb,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"read_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"key" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	"run_at" timestamp(3) with time zone NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_time_links" ADD CONSTRAINT "one_time_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diseases" ADD CONSTRAINT "diseases_parent_id_diseases_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."diseases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "one_time_links_by_user" ON "one_time_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_by_disease" ON "users" USING gin ("disease_ids");--> statement-breakpoint
+CREATE INDEX "diseases_subtypes" ON "diseases" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_by_target" ON "notifications" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "tasks_due" ON "tasks" USING btree ("run_at");
