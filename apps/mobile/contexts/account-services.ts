@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { keepProfileFresh } from '../lib/account/profile';
+import { useRecordsAccount } from '../lib/account/session';
+
+/** Work that runs for as long as an account is on this device. It returns the way to stop. */
+type Service = (accountId: string) => () => void;
+
+/** Each is loaded after the first paint, and never for a guest. */
+const SERVICES: (() => Promise<Service>)[] = [
+  async () => keepProfileFresh,
+  async () => (await import('../lib/sync/service')).startSync,
+  async () => (await import('../lib/reminders/service')).startReminders,
+  async () => (await import('../lib/realtime/service')).startRealtime,
+];
+
+export function useAccountServices(): void {
+  const accountId = useRecordsAccount();
+  useEffect(() => {
+    if (!accountId) return undefined;
+    let active = true;
+    const running = SERVICES.map(async (load) => {
+      const start = await load();
+      return active ? start(accountId) : undefined;
+    });
+    return () => {
+      active = false;
+      for (const service of running) void service.then((stop) => stop?.());
+    };
+  }, [accountId]);
+}

@@ -1,0 +1,5 @@
+import './lib/boot';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+
+registerRootComponent(App);

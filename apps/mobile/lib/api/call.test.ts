@@ -1,0 +1,71 @@
+import { accountRoutes } from '@rare/core/contract/account';
+import { authErrors, authRoutes } from '@rare/core/contract/auth';
+import { errors } from '@rare/core/contract/errors';
+import * as SecureStore from 'expo-secure-store';
+import { answer, signIn } from '../../testing/app';
+import { useSession } from '../account/session';
+import { listRecords, saveRecords } from '../records/store';
+import { call, callAs } from './call';
+import { dropTokens } from './tokens';
+
+const fail = (error) => () => Promise.reject(error);
+const saveOne = () => saveRecords([{ kind: 'person', id: 'p', body: { name: '하늘' } }]);
+
+async function withExpiredToken() {
+  const profile = await signIn();
+  answer(accountRoutes.me, ({ headers }) => {
+    if (headers.Authorization !== 'Bearer fresh') throw errors.token_expired();
+    return profile;
+  });
+  return profile;
+}
+
+test('case 23: five requests refused together cause one refresh and five retries', async () => {
+  const profile = await withExpiredToken();
+  const refresh = answer(authRoutes.refresh, { accessToken: 'fresh', refreshToken: 'next' });
+  const replies = await Promise.all([1, 2, 3, 4, 5].map(() => call(accountRoutes.me)));
+  expect(replies).toEqual(Array(5).fill(profile));
+  expect(refresh).toHaveBeenCalledTimes(1);
+  expect(await SecureStore.getItemAsync('tokens')).toContain('next');
+});
+
+test('case 23: a lost refresh reply is not a sign-out', async () => {
+  await withExpiredToken();
+  answer(authRoutes.refresh, fail(errors.unreachable()));
+  await expect(call(accountRoutes.me)).rejects.toMatchObject({ code: 'unreachable' });
+  expect(useSession.getState().expired).toBe(false);
+});
+
+test('a keychain that cannot be read just now is not a sign-out', async () => {
+  await signIn();
+  await dropTokens();
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('locked'));
+  await expect(call(accountRoutes.me)).rejects.toMatchObject({ code: 'unreachable' });
+  expect(useSession.getState().expired).toBe(false);
+});
+
+test('a refused refresh ends the session and keeps the records', async () => {
+  await withExpiredToken();
+  await saveOne();
+  answer(authRoutes.refresh, fail(authErrors.session_ended()));
+  await expect(call(accountRoutes.me)).rejects.toMatchObject({ code: 'session_ended' });
+  expect(useSession.getState().expired).toBe(true);
+  expect(await listRecords('person')).toMatchObject([{ name: '하늘', pending: true }]);
+});
+
+test('a phone that learns of its account’s deletion erases the records', async () => {
+  const { id } = await withExpiredToken();
+  await saveOne();
+  answer(authRoutes.refresh, fail(authErrors.account_deleted()));
+  await expect(call(accountRoutes.me)).rejects.toMatchObject({ code: 'account_deleted' });
+  expect(useSession.getState().profile).toBeNull();
+  await signIn({ id });
+  expect(await listRecords('person')).toEqual([]);
+});
+
+test('one account’s request is never sent with another’s token', async () => {
+  const first = await signIn();
+  await signIn();
+  await expect(callAs(first.id)(accountRoutes.me)).rejects.toMatchObject({ code: 'session_ended' });
+  expect(fetch).not.toHaveBeenCalled();
+});

@@ -1,0 +1,52 @@
+import type { ApiRequest } from '@rare/core/contract/client';
+import { urlOf } from '@rare/core/contract/client';
+import { errors } from '@rare/core/contract/errors';
+import { systemRoutes } from '@rare/core/contract/system';
+import { create } from 'zustand';
+import { API_ORIGIN } from './address';
+import { watchNetwork } from './network';
+
+const TIMEOUT_MS = 20_000;
+const PROBE_MS = 10_000;
+const GATEWAY_FAILURES = [502, 504];
+
+/** `online`: the device has a network, and the server answered the last request. */
+export const useConnection = create(() => ({ online: true }));
+
+export function useOnline(): boolean {
+  return useConnection((connection) => connection.online);
+}
+
+/** Calls back each time the server is reachable again. Returns the way to stop. */
+export function onReconnect(listener: () => void): () => void {
+  return useConnection.subscribe((now, before) => now.online && !before.online && listener());
+}
+
+let probe: ReturnType<typeof setTimeout> | undefined;
+
+export function setOnline(online: boolean): void {
+  if (online !== useConnection.getState().online) useConnection.setState({ online });
+  clearTimeout(probe);
+  if (online) return;
+  const request = { route: systemRoutes.health, url: urlOf(systemRoutes.health), headers: {} };
+  probe = setTimeout(() => transmit(request).catch(() => undefined), PROBE_MS);
+}
+
+watchNetwork(setOnline);
+
+/** Sends one request as it is. Throws `unreachable` when no reply comes in time. */
+export async function transmit({ route, url, headers, body }: ApiRequest): Promise<Response> {
+  const abort = new AbortController();
+  const timer = route.upload ? undefined : setTimeout(() => abort.abort(), TIMEOUT_MS);
+  try {
+    const options = { method: route.method, headers, body, signal: abort.signal };
+    const reply = await fetch(API_ORIGIN + url, options);
+    setOnline(!GATEWAY_FAILURES.includes(reply.status));
+    return reply;
+  } catch {
+    setOnline(false);
+    throw errors.unreachable();
+  } finally {
+    clearTimeout(timer);
+  }
+}

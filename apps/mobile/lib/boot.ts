@@ -1,0 +1,2 @@
+// Runs before anything else, also when the system wakes the app with no screen.
+import './background';

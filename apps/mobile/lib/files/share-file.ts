@@ -1,0 +1,14 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Hands a file to the member: the share sheet on a phone, a download in a browser. */
+export async function shareFile(
+  name: string,
+  mimeType: string,
+  content: string | Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}

@@ -1,0 +1,3 @@
+export function startRealtime(_accountId: string): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,25 @@
+/** The phone database's schema, a step for each version. A released step never changes. */
+export const MIGRATIONS: string[] = [
+  `create table records (
+     account text not null,
+     id text not null,
+     kind text not null,
+     subject text,
+     at text,
+     body text,
+     updated_at text not null,
+     write_id text not null,
+     pending integer not null,
+     refused text,
+     primary key (account, id)
+   );
+   create index records_by_time on records (account, kind, at) where body is not null;
+   create index records_by_subject on records (account, kind, subject, at) where body is not null;
+   create index records_pending on records (account) where pending = 1;
+   create table sync_state (
+     account text primary key,
+     epoch text,
+     cursor text,
+     clock_offset integer not null default 0
+   );`,
+];

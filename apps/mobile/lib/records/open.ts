@@ -1,0 +1,7 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+export async function openRecordsFile(): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync('records.db');
+  await database.execAsync('pragma journal_mode = wal; pragma synchronous = full');
+  return database;
+}

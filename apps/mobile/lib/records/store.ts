@@ -1,0 +1,54 @@
+import { errors } from '@rare/core/contract/errors';
+import type { RecordKind, RecordWrite } from '@rare/core/contract/records/kinds';
+import { recordsAccountOf, useSession } from '../account/session';
+import { recordsDatabase } from './database';
+import { selectRows, writeRows, type Local, type RecordFilter } from './rows';
+
+/** `local`: the member wrote something here. `sync`: records arrived, or marks cleared. */
+export interface RecordsChange {
+  source: 'local' | 'sync';
+  kinds: RecordKind[];
+}
+
+const listeners = new Set<(change: RecordsChange) => void>();
+
+/** Calls back after each committed change. Returns the way to stop. */
+export function onRecordsChanged(listener: (change: RecordsChange) => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function announceChange(change: RecordsChange): void {
+  for (const listener of listeners) listener(change);
+}
+
+/** The records of the account on this device, oldest first. A guest has none. */
+export async function listRecords<Kind extends RecordKind>(
+  kind: Kind,
+  filter: RecordFilter = {},
+): Promise<Local<Kind>[]> {
+  const account = recordsAccountOf(useSession.getState());
+  return account ? recordsDatabase.read((sql) => selectRows(sql, account, kind, filter)) : [];
+}
+
+export async function getRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+): Promise<Local<Kind> | null> {
+  return (await listRecords(kind, { id }))[0] ?? null;
+}
+
+/** Saves all of the writes or none. They are on disk when it resolves, and sync later. */
+export async function saveRecords(writes: RecordWrite[]): Promise<void> {
+  const account = recordsAccountOf(useSession.getState());
+  if (!account) throw errors.sign_in_required();
+  await recordsDatabase.write((sql) => writeRows(sql, account, writes, Date.now()));
+  announceChange({ source: 'local', kinds: [...new Set(writes.map(({ kind }) => kind))] });
+}
+
+export async function eraseRecords(account: string): Promise<void> {
+  await recordsDatabase.write(async (sql) => {
+    await sql.runAsync('delete from records where account = ?', [account]);
+    await sql.runAsync('delete from sync_state where account = ?', [account]);
+  });
+}

@@ -1,0 +1,3 @@
+export function startReminders(_accountId: string): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,25 @@
+import { keyValue } from './key-value';
+
+export function readStored<Value>(key: string): Value | undefined {
+  try {
+    return JSON.parse(keyValue.get(key) ?? '') as Value;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Undefined removes the key. Throws when the device is full. */
+export function writeStored(key: string, value: unknown): void {
+  if (value === undefined) keyValue.remove(key);
+  else keyValue.set(key, JSON.stringify(value));
+}
+
+/** The key of a value that belongs to one account, and goes when it signs out. */
+export function accountKey(accountId: string | undefined, name: string): string {
+  return `account:${accountId ?? 'guest'}:${name}`;
+}
+
+export function removeAccountValues(accountId: string): void {
+  const prefix = accountKey(accountId, '');
+  for (const key of keyValue.keys()) if (key.startsWith(prefix)) keyValue.remove(key);
+}

@@ -1,0 +1,3 @@
+export function startSync(_accountId: string): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,88 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { getActionFromState, getStateFromPath } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSession } from '../lib/account/session';
+import { useText } from '../lib/i18n/text';
+import { useWantedPath } from '../lib/links';
+import { useTheme } from '../lib/theme/theme';
+import { WIDTH } from '../lib/theme/tokens';
+import { commonText } from '../locales/common';
+import { go, navigator } from './go';
+import { guard } from './guard';
+import { linking } from './linking';
+import type { ScreenDefinition } from './screen';
+import { SCREENS } from './screens';
+import { TabBar } from './TabBar';
+import { TABS, type TabName } from './tabs';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const tabScreens = Object.entries(TABS).map(([name, definition]) => (
+  <Tab.Screen key={name} name={name} component={guard(definition, name as TabName)} />
+));
+const stackScreens = Object.entries(SCREENS).map(([name, definition]) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={guard(definition as ScreenDefinition<object>)}
+    // One post opened from another is a new screen, not the old one with new parameters.
+    getId={({ params }) =>
+      definition.path.replace(/:(\w+)/g, (_, key) => Reflect.get(params ?? {}, key))
+    }
+  />
+));
+
+function Tabs(): ReactElement {
+  const rail = useWindowDimensions().width >= WIDTH.rail;
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabBar {...props} rail={rail} />}
+    >
+      {tabScreens}
+    </Tab.Navigator>
+  );
+}
+
+/** Follows what code outside the screens asks for: a tapped notification, an ended session. */
+function useOutsideRequests(ready: boolean): void {
+  const path = useWantedPath((wanted) => wanted.path);
+  useEffect(() => {
+    if (!ready || path === undefined) return;
+    useWantedPath.setState({ path: undefined });
+    const state = getStateFromPath(path, linking.config);
+    const action = state && getActionFromState(state, linking.config);
+    if (action) navigator.dispatch(action);
+  }, [ready, path]);
+
+  useEffect(() => {
+    if (!ready) return undefined;
+    return useSession.subscribe((now, before) => now.expired && !before.expired && go('SignIn'));
+  }, [ready]);
+}
+
+export function Navigation(): ReactElement {
+  const t = useText(commonText);
+  const { dark, colors } = useTheme();
+  const [ready, setReady] = useState(false);
+  useOutsideRequests(ready);
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ formatter: (options) => options?.title || t('appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {stackScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,81 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useText } from '../lib/i18n/text';
+import { makeStyles, pick } from '../lib/theme/theme';
+import { RADIUS, SPACE } from '../lib/theme/tokens';
+import { commonText } from '../locales/common';
+import { Icon } from '../screens/common/Icon';
+import { Text } from '../screens/common/Text';
+import { Touch } from '../screens/common/Touch';
+import { TAB_ICONS, type TabName } from './tabs';
+
+/** Six tabs, each as wide as its label needs. In a wide window they are a rail at the side. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  rail,
+}: BottomTabBarProps & { rail: boolean }): ReactElement {
+  const t = useText(commonText);
+  const styles = useStyles();
+  const clearance = rail ? { paddingTop: insets.top + SPACE.xl } : { paddingBottom: insets.bottom };
+  return (
+    <View role="navigation" style={[rail ? styles.rail : styles.bar, clearance]}>
+      <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName;
+          const current = index === state.index;
+          const tone = current ? 'accent' : 'soft';
+          return (
+            <Touch
+              key={name}
+              role="tab"
+              label={t(name)}
+              checked={current}
+              onPress={() => navigation.navigate(name, route.params)}
+              style={rail ? pick(styles, 'railTab', { current }) : styles.barTab}
+            >
+              <View style={pick(styles, 'icon', { current })}>
+                <Icon name={TAB_ICONS[name]} size={17} tone={tone} />
+              </View>
+              <Text
+                variant={rail ? 'body' : 'small'}
+                tone={tone}
+                bold={current}
+                numberOfLines={1}
+                allowFontScaling={rail}
+              >
+                {t(name)}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
+  barTabs: { flexDirection: 'row' },
+  barTab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  rail: { backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline },
+  railTabs: { gap: SPACE.xs, paddingHorizontal: SPACE.md, minWidth: 208 },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    minHeight: 50,
+    paddingRight: SPACE.lg,
+    borderRadius: RADIUS.control,
+  },
+  icon: {
+    width: 44,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  current: { backgroundColor: colors.hero },
+}));

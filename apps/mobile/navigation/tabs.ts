@@ -1,0 +1,42 @@
+import type { IconName } from '../screens/common/Icon';
+import { screen } from './screen';
+
+export const TABS = {
+  Home: screen({ path: '', access: 'public', load: () => import('../screens/home') }),
+  Records: screen<{ view?: 'medications' | 'visits' | 'symptoms' }>({
+    path: 'records',
+    access: 'records',
+    load: () => import('../screens/records'),
+  }),
+  Community: screen<{ diseaseId?: string; kind?: 'question' | 'peer' }>({
+    path: 'community',
+    access: 'member',
+    load: () => import('../screens/community/feed'),
+  }),
+  Content: screen<{ diseaseId?: string }>({
+    path: 'content',
+    access: 'public',
+    load: () => import('../screens/content/list'),
+  }),
+  Associations: screen<{ diseaseId?: string }>({
+    path: 'associations',
+    access: 'public',
+    load: () => import('../screens/associations/list'),
+  }),
+  Trials: screen<{ diseaseId?: string }>({
+    path: 'trials',
+    access: 'public',
+    load: () => import('../screens/trials/list'),
+  }),
+};
+
+export type TabName = keyof typeof TABS;
+
+export const TAB_ICONS: Record<TabName, IconName> = {
+  Home: 'house',
+  Records: 'notes-medical',
+  Community: 'comments',
+  Content: 'book-open',
+  Associations: 'people-group',
+  Trials: 'flask',
+};

@@ -1,0 +1,32 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f8f2ea;
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121c22;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>이 앱에는 JavaScript가 필요해요. This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import type { Form } from '../../lib/forms/use-form';
+import { useText } from '../../lib/i18n/text';
+import { commonText } from '../../locales/common';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { FieldError } from './Field';
+import { Column } from './layout';
+import { Screen, type ScreenProps } from './Screen';
+
+interface SubmitProps {
+  form: Pick<Form<object>, 'problem' | 'submit' | 'restored' | 'reset'>;
+  /** "Save" unless given. */
+  submitLabel?: string;
+}
+
+/** A form's button, under the reason that its last submit failed. */
+export function Submit({ form, submitLabel }: SubmitProps): ReactElement {
+  const t = useText(commonText);
+  return (
+    <>
+      <FieldError error={form.problem} />
+      <Button label={submitLabel ?? t('save')} onPress={form.submit} />
+    </>
+  );
+}
+
+/** A screen of fields whose button stays in view. */
+export function FormScreen({
+  form,
+  submitLabel,
+  footer,
+  children,
+  ...screen
+}: SubmitProps & ScreenProps): ReactElement {
+  const t = useText(commonText);
+  const actions = (
+    <>
+      <Submit form={form} submitLabel={submitLabel} />
+      {footer}
+    </>
+  );
+  return (
+    <Screen {...screen} footer={actions}>
+      {form.restored && (
+        <Banner
+          message={t('draftRestored')}
+          action={{ label: t('discardDraft'), onPress: form.reset }}
+        />
+      )}
+      <Column gap="lg">{children}</Column>
+    </Screen>
+  );
+}

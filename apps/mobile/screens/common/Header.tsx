@@ -1,0 +1,61 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useMember } from '../../lib/account/session';
+import { useText } from '../../lib/i18n/text';
+import { SPACE } from '../../lib/theme/tokens';
+import { commonText } from '../../locales/common';
+import { go, goBack } from '../../navigation/go';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { IconButton } from './Button';
+import { Column, Inline } from './layout';
+import { OfflineLabel } from './states';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  /** A tab's first screen: a large title, with the bell and Settings in place of Back. */
+  tab?: boolean;
+  eyebrow?: string;
+  /** Icon buttons at the right. */
+  actions?: ReactNode;
+  /** Replaces going back, for a flow with steps of its own. */
+  onBack?(): void;
+}
+
+export function Header({
+  title,
+  tab,
+  eyebrow,
+  actions,
+  onBack = goBack,
+}: HeaderProps): ReactElement {
+  const t = useText(commonText);
+  const member = useMember();
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  return (
+    <Inline gap="md" style={{ paddingTop: SPACE.lg, paddingBottom: SPACE.sm }}>
+      {!tab && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
+      <Column gap="none" grow>
+        {Boolean(eyebrow) && (
+          <Text
+            variant="small"
+            numberOfLines={2}
+            style={{ letterSpacing: 0.6, textTransform: 'uppercase' }}
+          >
+            {eyebrow}
+          </Text>
+        )}
+        <Text variant={tab ? 'title' : 'section'} aria-level={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <OfflineLabel />
+      </Column>
+      <Inline>
+        {actions}
+        {tab && member && <NotificationBell />}
+        {tab && <IconButton icon="gear" label={t('settings')} onPress={() => go('Settings')} />}
+      </Inline>
+    </Inline>
+  );
+}

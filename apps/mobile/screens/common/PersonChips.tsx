@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { FieldProps } from '../../lib/forms/use-form';
+import { useText } from '../../lib/i18n/text';
+import { usePeople } from '../../lib/records/people';
+import { commonText } from '../../locales/common';
+import { Chips } from './Chips';
+
+/** Chooses whose records. Someone who keeps only their own never sees it. */
+export function PersonChips(
+  props: FieldProps<string | null> & { hideLabel?: boolean },
+): ReactElement | null {
+  const t = useText(commonText);
+  const people = usePeople().map(({ id, name }) => ({ value: id, label: name }));
+  if (people.length === 0) return null;
+  return (
+    <Chips label={t('whose')} options={[{ value: null, label: t('me') }, ...people]} {...props} />
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import type { FieldProps } from '../../lib/forms/use-form';
+import { IconButton } from './Button';
+import { Chip, type Option } from './Chips';
+import type { IconName } from './Icon';
+import { Column } from './layout';
+import { Row, Rows } from './Row';
+import { Sheet } from './Sheet';
+import { Toggle } from './Toggle';
+
+type SelectProps<Value> = FieldProps<Value> & { label: string; options: readonly Option<Value>[] };
+
+/** A chip that shows the current choice and opens the rest: for filters and sort orders. */
+export function Select<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectProps<Value>): ReactElement {
+  const [open, setOpen] = useState(false);
+  const current = options.find((option) => option.value === value)?.label ?? label;
+  const choose = (chosen: Value): void => {
+    setOpen(false);
+    onChange(chosen);
+  };
+  return (
+    <>
+      <Chip
+        icon="chevron-down"
+        label={current}
+        spokenLabel={`${label}: ${current}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Column gap="none" role="radiogroup" aria-label={label}>
+            {options.map((option) => (
+              <Toggle
+                key={String(option.value)}
+                kind="radio"
+                label={option.label}
+                value={option.value === value}
+                onChange={() => choose(option.value)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export interface MenuItem {
+  title: string;
+  icon: IconName;
+  destructive?: boolean;
+  onPress(): unknown;
+}
+
+/** A "more" button with the less common actions on one thing. False items are left out. */
+export function Menu({
+  label,
+  items,
+}: {
+  label: string;
+  items: (MenuItem | false)[];
+}): ReactElement {
+  const [open, setOpen] = useState(false);
+  const choose = (item: MenuItem): unknown => {
+    setOpen(false);
+    return item.onPress();
+  };
+  return (
+    <>
+      <IconButton bare icon="ellipsis" label={label} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Rows>
+            {items.map(
+              (item) => item && <Row key={item.title} {...item} onPress={() => choose(item)} />,
+            )}
+          </Rows>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../../lib/i18n/text';
+import { makeStyles } from '../../lib/theme/theme';
+import { RADIUS, SPACE, WIDTH } from '../../lib/theme/tokens';
+import { commonText } from '../../locales/common';
+import { Appear } from './Appear';
+import { IconButton } from './Button';
+import { Inline } from './layout';
+import { useOpenSheets } from './open-sheets';
+import { Text } from './Text';
+import { Toast } from './ToastHost';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * A panel over the screen, open for as long as it is rendered. Close it before `confirm`: iOS
+ * shows one modal at a time.
+ */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const t = useText(commonText);
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    useOpenSheets.setState(({ count }) => ({ count: count + 1 }));
+    return () => useOpenSheets.setState(({ count }) => ({ count: count - 1 }));
+  }, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + SPACE.xl }]}
+      >
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Appear style={styles.panel}>
+          <Inline style={styles.heading}>
+            <Text variant="section" grow>
+              {title}
+            </Text>
+            <IconButton icon="xmark" label={t('close')} onPress={onClose} />
+          </Inline>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.gutter }]}
+          >
+            {children}
+          </ScrollView>
+        </Appear>
+        <Toast />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: WIDTH.column,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+    backgroundColor: colors.page,
+  },
+  heading: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
+}));

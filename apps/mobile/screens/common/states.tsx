@@ -1,0 +1,84 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useOnline } from '../../lib/api/connection';
+import type { Action } from '../../lib/feedback';
+import { wordError } from '../../lib/i18n/problems';
+import { useText } from '../../lib/i18n/text';
+import { useTheme } from '../../lib/theme/theme';
+import { SPACE } from '../../lib/theme/tokens';
+import { commonText } from '../../locales/common';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Pill } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export function Loading(): ReactElement {
+  const t = useText(commonText);
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      color={colors.accent}
+      style={{ padding: SPACE.xl }}
+    />
+  );
+}
+
+export interface EmptyProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  /** The next step. */
+  action?: Action;
+}
+
+export function Empty({ icon, title, body, action }: EmptyProps): ReactElement {
+  return (
+    <Column style={{ alignItems: 'center', paddingVertical: SPACE.xl }}>
+      <Icon name={icon} size={28} tone="accent" />
+      <Column gap="xs">
+        <Text bold center>
+          {title}
+        </Text>
+        {Boolean(body) && (
+          <Text variant="caption" center>
+            {body}
+          </Text>
+        )}
+      </Column>
+      {action && <Button kind="outline" {...action} />}
+    </Column>
+  );
+}
+
+export function Failure({ error, retry }: { error: unknown; retry(): unknown }): ReactElement {
+  const t = useText(commonText);
+  return (
+    <Banner
+      kind="danger"
+      message={wordError(error)}
+      action={{ label: t('retry'), onPress: retry }}
+    />
+  );
+}
+
+export function OfflineLabel(): ReactElement | null {
+  const t = useText(commonText);
+  return useOnline() ? null : <Pill bare icon="plane" tone="warning" label={t('offline')} />;
+}
+
+export type Loadable<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch(): unknown };
+
+interface LoadedProps<Data> {
+  query: Loadable<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** A query's data (a cached copy too), or else its loading or failed state. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? <Failure error={query.error} retry={() => query.refetch()} /> : <Loading />;
+}

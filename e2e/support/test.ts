@@ -1,0 +1,66 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { createAccount, signIn, type Account } from './accounts';
+import { startServer, type Server } from './server';
+
+export { expect };
+
+interface Fixtures {
+  /** Settings for this file's server: `test.use({ serverSettings })`. */
+  serverSettings: Record<string, string>;
+  /** Each test file has a server and database of its own. */
+  server: Server;
+  /** A new member with Fabry disease, signed in on `page`. */
+  member: Account;
+  /** Another browser, as another device is: signed in to the account, or a guest's. */
+  device(account?: Account, options?: BrowserContextOptions): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures, { running: { file?: string; server?: Server } }>({
+  serverSettings: [{}, { option: true }],
+  running: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
+    async ({}, use) => {
+      const running: { server?: Server } = {};
+      await use(running);
+      await running.server?.stop();
+    },
+    { scope: 'worker' },
+  ],
+  async server({ running, serverSettings }, use, { file }) {
+    if (running.file !== file) {
+      await running.server?.stop();
+      Object.assign(running, { file, server: await startServer(serverSettings) });
+    }
+    await use(running.server!);
+  },
+  baseURL: ({ server }, use) => use(server.url),
+  async member({ server, page }, use) {
+    const account = await createAccount(server);
+    await signIn(page, account);
+    await use(account);
+  },
+  async device({ browser, server }, use) {
+    const pages: Page[] = [];
+    await use(async (account, options) => {
+      const context = await browser.newContext({ baseURL: server.url, ...options });
+      const page = await context.newPage();
+      pages.push(page);
+      if (account) await signIn(page, account);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+});
+
+/** Text on the screen in front. The screens under it stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Page, label: string | RegExp) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
