@@ -1,0 +1,20 @@
+import { catalogueRoutes } from '@rare/core/contract/catalogues';
+import type { CatalogueSource, Hospital, Medicine } from '@rare/core/contract/catalogues';
+import { useApiList, type ListResult } from './api-query';
+
+const SUGGESTIONS = 5;
+
+const suggesting = (q: string) =>
+  [{ query: { q, limit: SUGGESTIONS } }, { enabled: q !== '', keepPrevious: q !== '' }] as const;
+
+export function useMedicineSuggestions(q: string): ListResult<Medicine> {
+  return useApiList(catalogueRoutes.medicines, ...suggesting(q));
+}
+
+export function useHospitalSuggestions(q: string): ListResult<Hospital> {
+  return useApiList(catalogueRoutes.hospitals, ...suggesting(q));
+}
+
+export function useCatalogueSources(): ListResult<CatalogueSource> {
+  return useApiList(catalogueRoutes.sources, {});
+}
