@@ -22,6 +22,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
 });
+jest.mock('expo-notifications', () => require('./phone-notifications').notifications);
+jest.mock('expo-task-manager', () => require('./phone-notifications').taskManager);
+jest.mock('expo-background-task', () => require('./phone-notifications').backgroundTask);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);

@@ -1,3 +1,97 @@
-export function startRealtime(_accountId: string): () => void {
-  return () => undefined;
+import { io, type Socket } from 'socket.io-client';
+import { useSession } from '../account/session';
+import { API_ORIGIN } from '../api/address';
+import { onReconnect } from '../api/connection';
+import { accessToken } from '../api/tokens';
+import { onForeground } from '../clock';
+import { useSubscriptions } from './rooms';
+
+const FIRST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 30_000;
+const TOKEN_REFUSALS = ['token_expired', 'sign_in_required'];
+
+const subscriptions = () => useSubscriptions.getState().all;
+
+/** Keeps the socket in the rooms that screens want, and hands them its events. */
+function serveSubscriptions(socket: Socket): () => void {
+  let joined = new Set<string>();
+  const catchUp = (room?: string): void => {
+    for (const one of subscriptions()) if (one.room === room) one.listener();
+  };
+  const followRooms = (): void => {
+    if (!socket.connected) return;
+    const wanted = new Set(subscriptions().flatMap(({ room }) => room ?? []));
+    for (const room of joined) if (!wanted.has(room)) socket.emit('room:leave', room);
+    for (const room of wanted) {
+      if (!joined.has(room)) socket.emit('room:join', room, () => catchUp(room));
+    }
+    joined = wanted;
+  };
+  socket.on('connect', () => {
+    joined = new Set();
+    followRooms();
+    catchUp();
+  });
+  socket.onAny((event: string, payload: never) => {
+    for (const one of subscriptions()) if (one.event === event) one.listener(payload);
+  });
+  return useSubscriptions.subscribe(followRooms);
+}
+
+/** Holds one account's socket open for as long as its session lasts. */
+export function startRealtime(accountId: string): () => void {
+  let sent: string | undefined;
+  let refused: string | undefined;
+  let failures = 0;
+  let stopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const socket = io(API_ORIGIN, {
+    path: '/api/socket',
+    transports: ['websocket'],
+    forceNew: true,
+    autoConnect: false,
+    // Socket.IO's own retries stop at a refusal or a server-side disconnect. These cover every case.
+    reconnection: false,
+    auth: (send) =>
+      void accessToken(accountId, refused).then(
+        (token) => send({ token: (sent = token) }),
+        connectLater,
+      ),
+  });
+
+  function connect(): void {
+    clearTimeout(timer);
+    if (useSession.getState().expired) socket.disconnect();
+    else if (!socket.active) socket.connect();
+  }
+  function connectLater(): void {
+    socket.disconnect();
+    clearTimeout(timer);
+    if (stopped) return;
+    // The spread keeps every phone from returning at once after a server restart.
+    const wait = Math.min(FIRST_WAIT_MS * 2 ** failures++, LONGEST_WAIT_MS);
+    timer = setTimeout(connect, wait * (0.5 + Math.random() / 2));
+  }
+
+  socket.on('connect', () => (failures = 0));
+  socket.on('connect_error', ({ message }) => {
+    if (TOKEN_REFUSALS.includes(message)) refused = sent;
+    connectLater();
+  });
+  socket.on('disconnect', (reason) => reason !== 'io client disconnect' && connectLater());
+
+  const stops = [
+    serveSubscriptions(socket),
+    onReconnect(connect),
+    onForeground(connect),
+    useSession.subscribe((now, before) => now.expired !== before.expired && connect()),
+  ];
+  connect();
+  return () => {
+    stopped = true;
+    for (const stop of stops) stop();
+    clearTimeout(timer);
+    socket.disconnect();
+  };
 }

@@ -1,0 +1,24 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import { readStored, writeStored } from '../storage/stored';
+
+/** `unsupported`: a browser with no notifications at all. */
+export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
+
+const ASKED = 'asked-for-notifications';
+
+export async function readPermission(): Promise<Permission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android reports "denied" before the first question too.
+  return canAskAgain && !readStored<boolean>(ASKED) ? 'unasked' : 'denied';
+}
+
+export async function requestPermission(): Promise<void> {
+  await Notifications.requestPermissionsAsync();
+  writeStored(ASKED, true);
+}
+
+/** A page cannot open a browser's settings, so there this is undefined. */
+export const openNotificationSettings: (() => Promise<void>) | undefined = () =>
+  Linking.openSettings();
