@@ -59,6 +59,19 @@ CREATE TABLE "erasures" (
 	CONSTRAINT "erasures_kind_digest_pk" PRIMARY KEY("kind","digest")
 );
 --> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"file_names" text[] NOT NULL,
+	"dry_run" boolean NOT NULL,
+	"status" text NOT NULL,
+	"total" integer NOT NULL,
+	"counts" jsonb NOT NULL,
+	"refusals" jsonb NOT NULL,
+	"failure" jsonb,
+	"started_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -103,6 +116,7 @@ CREATE INDEX "one_time_links_by_user" ON "one_time_links" USING btree ("user_id"
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_disease" ON "users" USING gin ("disease_ids");--> statement-breakpoint
 CREATE INDEX "diseases_subtypes" ON "diseases" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "imports_by_kind" ON "imports" USING btree ("kind","started_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_by_target" ON "notifications" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "tasks_due" ON "tasks" USING btree ("run_at");

@@ -1,6 +1,7 @@
 import type { Route, RouteReply, RouteRequest } from '@rare/core/contract/route';
 import type { Request, Response } from 'express';
 import type { Context, Viewer } from './context';
+import type { Importer } from './modules/imports/importer';
 import type { Chore, Task } from './services/tasks';
 
 export type HandlerInput<R extends Route> = RouteRequest<R> & {
@@ -41,6 +42,7 @@ export interface Module {
   handlers: Handler[];
   tasks?: Task<never>[];
   chores?: Chore[];
+  importers?: Importer<unknown>[];
   /** Who may join the socket room `<kind>:<id>`, by kind. */
   rooms?: Record<string, (ctx: Context, viewer: Viewer, id: string) => Promise<boolean>>;
   /** Runs at every start, after migrations. */

@@ -1,9 +1,10 @@
 import { Command } from 'commander';
 import { addEditorCommand } from './editor';
+import { addImportCommand } from './import';
 import { addResetLinkCommand } from './reset-link';
 import type { AddCommand, Terminal } from './terminal';
 
-const COMMANDS: AddCommand[] = [addEditorCommand, addResetLinkCommand];
+const COMMANDS: AddCommand[] = [addImportCommand, addEditorCommand, addResetLinkCommand];
 
 /** The commands that also work while the server runs. */
 export function createProgram(terminal: Terminal): Command {

@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import type { Language } from './fields';
+
+/** Why a file or one of its rows is refused. The command line and the app share this wording. */
+const WORDING = {
+  unreadable_file: {
+    ko: '파일을 열 수 없어요. 경로와 권한을 확인해 주세요.',
+    en: 'The file cannot be opened. Check its path and permissions.',
+  },
+  empty_file: { ko: '파일이 비어 있어요.', en: 'The file is empty.' },
+  not_text: {
+    ko: '글자로 읽을 수 없는 내용이 있어요. 올바른 파일인지 확인하고 UTF-8로 저장해 주세요.',
+    en: 'Part of the file cannot be read as text. Check that it is the right file, and save it as UTF-8.',
+  },
+  wrong_format: {
+    ko: '가져올 수 없는 형식이에요. 가능한 형식: {expected}',
+    en: 'The file is not in a format that this import reads: {expected}.',
+  },
+  damaged: {
+    ko: '{format} 파일이 손상되었어요. 다시 내려받아 주세요.',
+    en: 'The {format} file is damaged. Download it again.',
+  },
+  cut_short: {
+    ko: '파일이 중간에서 끊겼어요. 다시 내려받아 주세요.',
+    en: 'The file stops part of the way through. Download it again.',
+  },
+  missing_columns: {
+    ko: '필요한 열이 없어요: {columns}',
+    en: 'These columns are missing: {columns}.',
+  },
+  no_records: { ko: '파일에 가져올 항목이 없어요.', en: 'The file holds no records.' },
+  too_large: {
+    ko: '파일이나 항목 하나가 {limit}보다 커요. 나누어서 가져와 주세요.',
+    en: 'The file, or one record in it, is larger than {limit}. Import it in parts.',
+  },
+  internal: {
+    ko: '서버 문제로 가져오기가 멈췄어요. 다시 실행하면 나머지를 가져와요.',
+    en: 'A fault on the server stopped the import. Run it again to finish it.',
+  },
+
+  missing_value: { ko: '{field} 값이 없어요.', en: 'It has no {field}.' },
+  invalid_value: {
+    ko: '{field} 값을 읽을 수 없어요: {value}',
+    en: 'Its {field} cannot be read: {value}',
+  },
+  too_long: { ko: '{field} 값이 {max}자를 넘어요.', en: 'Its {field} is over {max} characters.' },
+  unknown_reference: {
+    ko: '{field} 값과 맞는 항목이 없어요: {value}',
+    en: 'Its {field} matches nothing known: {value}',
+  },
+  closed: { ko: '폐업했거나 쉬고 있어 제외했어요.', en: 'It is closed, so it is left out.' },
+} satisfies Record<string, Record<Language, string>>;
+
+export type ImportProblemCode = keyof typeof WORDING;
+
+export const importProblem = z.object({
+  code: z.string(),
+  details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  file: z.string().optional(),
+  /** The line or row. In a file that has none, the record's number. */
+  line: z.number().optional(),
+});
+export type ImportProblem = z.infer<typeof importProblem>;
+
+/** "list.csv, line 7: It has no name." */
+export function describeImportProblem(problem: ImportProblem, language: Language): string {
+  const { code, details, file, line } = problem;
+  const wording = WORDING[code as ImportProblemCode]?.[language] ?? code;
+  const reason = wording.replace(/\{(\w+)\}/g, (_, name: string) => String(details?.[name] ?? ''));
+  const place = [file, line && (language === 'ko' ? `${line}행` : `line ${line}`)].filter(Boolean);
+  return place.length > 0 ? `${place.join(', ')}: ${reason}` : reason;
+}
