@@ -1,0 +1,94 @@
+import type { Page } from '@rare/core/contract/page';
+import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
+import { RECENT_DAYS, syncErrors } from '@rare/core/contract/records/sync';
+import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
+import { isoNow, perContext, type Context } from '../../context';
+import { keyset } from '../../db/keyset';
+import { recordCounters, records } from './records.tables';
+
+const { id, kind, body, updatedAt, writeId, version, day } = records;
+const STAMPED = { id, kind, body, updatedAt, writeId };
+
+interface PageWanted {
+  cursor?: string;
+  limit: number;
+}
+
+/** Neither side may handle a format that it does not know: it would strip fields. */
+export function requireFormat(format: number): void {
+  if (format < RECORD_FORMAT) throw syncErrors.app_outdated();
+  if (format > RECORD_FORMAT) throw syncErrors.server_outdated();
+}
+
+const queries = perContext(({ db }) => ({
+  counter: db
+    .select({ epoch: recordCounters.epoch, version: recordCounters.version })
+    .from(recordCounters)
+    .where(eq(recordCounters.userId, sql.placeholder('userId')))
+    .prepare('record_counter'),
+  between: db
+    .select(STAMPED)
+    .from(records)
+    .where(
+      and(
+        eq(records.userId, sql.placeholder('userId')),
+        gt(version, sql.placeholder('after')),
+        lte(version, sql.placeholder('until')),
+      ),
+    )
+    .orderBy(version)
+    .prepare('records_between'),
+}));
+
+/**
+ * The records stored after a version. A page is a span of `limit` versions, so its cost has a
+ * bound whatever the planner believes of the table. Rewritten records leave gaps in it.
+ */
+export async function pullRecords(
+  ctx: Context,
+  userId: string,
+  { cursor = '0', limit }: PageWanted,
+): Promise<PullReply> {
+  const after = Number(cursor);
+  const { counter, between } = queries(ctx);
+  const [head = { epoch: null, version: 0 }] = await counter.execute({ userId });
+  const until = Math.min(after + limit, head.version);
+  const items = until > after ? await between.execute({ userId, after, until }) : [];
+  const nextCursor = until < head.version ? String(until) : null;
+  return { items, nextCursor, ...head, serverTime: isoNow(ctx) };
+}
+
+/** What today's screens and reminders need: everything but old doses, old entries and deletions. */
+export async function currentRecords(
+  ctx: Context,
+  userId: string,
+  query: PageWanted,
+): Promise<Page<StampedRecord>> {
+  const { where, orderBy, limit, page } = keyset([day, version], query);
+  const since = isoNow(ctx, -RECENT_DAYS * DAY_MS).slice(0, 10);
+  const rows = await ctx.db
+    .select({ ...STAMPED, day, version })
+    .from(records)
+    .where(and(eq(records.userId, userId), gte(day, since), where))
+    .orderBy(...orderBy)
+    .limit(limit);
+  return page(rows, (row) => [row.day ?? since, row.version]);
+}
+
+/** Every record of an account, deletions included, read a page at a time. */
+export async function allRecordsOf(ctx: Context, userId: string): Promise<StampedRecord[]> {
+  const latest = new Map<string, StampedRecord>();
+  for (let cursor: string | null = '0'; cursor !== null;) {
+    const page: PullReply = await pullRecords(ctx, userId, { cursor, limit: 2000 });
+    for (const record of page.items) latest.set(record.id, record);
+    cursor = page.nextCursor;
+  }
+  return [...latest.values()];
+}
+
+/** Call it after restoring a backup. Every phone then pushes all it has and pulls from the start. */
+export async function startNewEpoch(ctx: Context): Promise<void> {
+  await ctx.db.update(recordCounters).set({ epoch: sql`gen_random_uuid()` });
+}

@@ -1,0 +1,45 @@
+import type { RecordKind } from '@rare/core/contract/records/kinds';
+import { MAX_RECORDS } from '@rare/core/contract/records/sync';
+import { sql } from 'drizzle-orm';
+import { bigint, check, date, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
+import { primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+import { users } from '../accounts/accounts.tables';
+
+/** One row for each account that has pushed. A push holds its lock, so versions commit in order. */
+export const recordCounters = pgTable(
+  'record_counters',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    version: bigint({ mode: 'number' }).notNull(),
+    /** Changes when versions that phones have seen may no longer hold. */
+    epoch: uuid().notNull().defaultRandom(),
+    recordCount: integer().notNull(),
+  },
+  () => [check('record_counters_within_limit', sql.raw(`record_count <= ${MAX_RECORDS}`))],
+);
+
+export const records = pgTable(
+  'records',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: text().notNull(),
+    kind: text().$type<RecordKind>().notNull(),
+    /** Null once deleted. */
+    body: jsonb().$type<Record<string, unknown>>(),
+    updatedAt: instant().notNull(),
+    writeId: uuid().notNull(),
+    version: bigint({ mode: 'number' }).notNull(),
+    /** The day of a dose or symptom entry. Everything else, being always current, has the last day. */
+    day: date(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    uniqueIndex('records_by_version').on(table.userId, table.version),
+    index('records_by_day').on(table.userId, table.day, table.version),
+  ],
+);

@@ -1,0 +1,102 @@
+import * as z from 'zod';
+import { isStorable } from '../../rules/text';
+import { defineErrors, type FieldIssues } from '../errors';
+import { id, instant } from '../fields';
+import { pageOf, pageQuery } from '../page';
+import { defineRoute } from '../route';
+import { check, type Checked } from '../validate';
+import { RECORD_BODIES, RECORD_FORMAT, type RecordKind } from './kinds';
+
+export const MAX_PUSH_RECORDS = 500;
+export const MAX_PULL_RECORDS = 1000;
+/** For one account, deletions included: fifty records a day for more than fifty years. */
+export const MAX_RECORDS = 1_000_000;
+/** Doses and symptom entries of this many days reach a new phone before the rest. */
+export const RECENT_DAYS = 35;
+
+export const RECORD_KINDS = Object.keys(RECORD_BODIES) as RecordKind[];
+
+export const syncErrors = defineErrors({
+  app_outdated: [426, 'This app is too old to sync records. Update it.'],
+  server_outdated: [409, 'This server is older than the app, and cannot store its records.'],
+  records_full: [413, 'This account holds as many records as it may.'],
+});
+
+/** A record as it travels. Its body is null once deleted, and otherwise of its kind's schema. */
+export const stampedRecord = z.object({
+  id: z.string().min(1).max(200).refine(isStorable, 'unstorable_text'),
+  kind: z.enum(RECORD_KINDS),
+  updatedAt: instant,
+  writeId: id,
+  body: z.record(z.string(), z.unknown()).nullable(),
+});
+export type StampedRecord = z.infer<typeof stampedRecord>;
+
+/** Validates a record with its body. Issues are named as `updatedAt` or `body.severity`. */
+export function checkRecord(input: unknown): Checked<StampedRecord> {
+  const record = check(stampedRecord, input);
+  if (!record.value?.body) return record;
+  const body = check(RECORD_BODIES[record.value.kind], record.value.body);
+  if (!body.fields) return { value: { ...record.value, body: body.value } };
+  const named = Object.entries(body.fields).map(([path, issue]) => [`body.${path}`, issue]);
+  return { fields: Object.fromEntries(named) as FieldIssues };
+}
+
+const format = z.coerce.number<number>().int().min(0).max(1_000_000).default(RECORD_FORMAT);
+const limit = z.coerce.number<number>().int().min(1).max(MAX_PULL_RECORDS).default(500);
+
+/** Where the account stands on the server. It has no epoch before its first push. */
+const position = { epoch: id.nullable(), version: z.int(), serverTime: instant };
+
+/** `unchanged`: the server already has this write, or a later one. */
+const pushResult = z.object({
+  status: z.enum(['stored', 'unchanged', 'refused']),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type PushResult = z.infer<typeof pushResult>;
+
+/** `results` are in the order sent. The versions after `previousVersion` are this push's own. */
+const pushReply = z.object({ results: z.array(pushResult), previousVersion: z.int(), ...position });
+export type PushReply = z.infer<typeof pushReply>;
+
+const pullReply = pageOf(stampedRecord).extend(position);
+export type PullReply = z.infer<typeof pullReply>;
+
+/** Lets a bad record through to be refused alone, while OpenAPI still shows a good one. */
+const sentRecord = z.union([z.unknown(), stampedRecord]);
+
+export const syncRoutes = {
+  push: defineRoute({
+    method: 'POST',
+    path: '/records/push',
+    access: 'member',
+    summary:
+      'Store the member’s writes. A bad record is refused alone; a push of only those is a 400',
+    body: z.object({ format, records: z.array(sentRecord).min(1).max(MAX_PUSH_RECORDS) }),
+    maxBodyBytes: 4 * 1024 * 1024,
+    response: pushReply,
+  }),
+  pull: defineRoute({
+    method: 'GET',
+    path: '/records/pull',
+    access: 'member',
+    summary: 'The records stored after the version `cursor`. After the last page, keep `version`',
+    query: z.object({
+      format,
+      limit,
+      cursor: z
+        .string()
+        .regex(/^\d{1,15}$/)
+        .optional(),
+    }),
+    response: pullReply,
+  }),
+  current: defineRoute({
+    method: 'GET',
+    path: '/records/current',
+    access: 'member',
+    summary: 'The records that today depends on, for a device that is far behind',
+    query: pageQuery.extend({ format, limit }),
+    response: pageOf(stampedRecord),
+  }),
+};
