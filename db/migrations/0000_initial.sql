@@ -86,6 +86,38 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "record_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"record_count" integer NOT NULL,
+	CONSTRAINT "record_counters_within_limit" CHECK (record_count <= 1000000)
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"kind" text NOT NULL,
+	"body" jsonb,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"write_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"day" date,
+	CONSTRAINT "records_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL,
+	"includes" text[] NOT NULL,
+	"snapshot" jsonb,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"revoked_at" timestamp(3) with time zone,
+	CONSTRAINT "shares_revoked_are_empty" CHECK ((revoked_at is null) = (snapshot is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -112,6 +144,9 @@ ALTER TABLE "one_time_links" ADD CONSTRAINT "one_time_links_user_id_users_id_fk"
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diseases" ADD CONSTRAINT "diseases_parent_id_diseases_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."diseases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_counters" ADD CONSTRAINT "record_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_links_by_user" ON "one_time_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_disease" ON "users" USING gin ("disease_ids");--> statement-breakpoint
@@ -119,4 +154,7 @@ CREATE INDEX "diseases_subtypes" ON "diseases" USING btree ("parent_id");--> sta
 CREATE INDEX "imports_by_kind" ON "imports" USING btree ("kind","started_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_by_target" ON "notifications" USING btree ("target_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "records_by_version" ON "records" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "records_by_day" ON "records" USING btree ("user_id","day","version");--> statement-breakpoint
+CREATE INDEX "shares_by_owner" ON "shares" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_due" ON "tasks" USING btree ("run_at");
