@@ -3,6 +3,13 @@ import { day, id, instant, optionalText, text, timeOfDay } from '../fields';
 import { personId } from './people';
 
 export const MAX_TIMES_PER_DAY = 6;
+export const MAX_STEPS = 52;
+export const DEFAULT_REFILL_LEAD_DAYS = 7;
+
+/** The longest gap between two doses, in each unit. */
+export const MAX_INTERVAL = { day: 365, week: 104, month: 24 } as const;
+
+const isDistinct = (values: unknown[]): boolean => new Set(values).size === values.length;
 
 export const medication = z.object({
   personId,
@@ -11,28 +18,97 @@ export const medication = z.object({
   hospitalName: optionalText(100),
   /** Days before this count only where a dose was logged. */
   enteredOn: day,
+  /** How long before the stock runs out to remind. Null turns the reminder off. */
+  refillLeadDays: z.int().min(1).max(90).nullable().default(DEFAULT_REFILL_LEAD_DAYS),
 });
 export type Medication = z.infer<typeof medication>;
 
+const dayCount = z.int().min(1).max(365);
+
 export const rhythm = z.discriminatedUnion('type', [
   z.object({ type: z.literal('daily') }),
+  /** Sunday is 0. */
+  z.object({ type: z.literal('weekdays'), days: z.array(z.int().min(0).max(6)).min(1).max(7) }),
+  z
+    .object({
+      type: z.literal('interval'),
+      every: z.int().min(1),
+      unit: z.enum(['day', 'week', 'month']),
+      /** The day of the first dose of the series. */
+      anchor: day,
+      /** A dose taken on a later day restarts the count from that day. */
+      lateMovesNext: z.boolean(),
+    })
+    .check(({ value, issues }) => {
+      const max = MAX_INTERVAL[value.unit];
+      if (value.every <= max) return;
+      issues.push({ code: 'custom', message: `too_large:${max}`, path: ['every'], input: value });
+    }),
+  /** `anchor` is the first day of any one cycle. */
+  z.object({ type: z.literal('cycle'), daysOn: dayCount, daysOff: dayCount, anchor: day }),
   z.object({ type: z.literal('asNeeded') }),
 ]);
+export type Rhythm = z.infer<typeof rhythm>;
+
+export const doseText = text(100);
+
+/** Tablets, vials or millilitres: whatever the member counts their stock in. */
+export const unitsPerDose = z.number().min(0.01).max(10_000);
+
+export const times = z
+  .array(timeOfDay)
+  .max(MAX_TIMES_PER_DAY)
+  .refine(isDistinct, { error: 'repeated_time' });
+
+/** A slot keeps its name when its time moves, so a logged dose is not offered again. */
+const slots = z
+  .array(z.object({ slot: text(40), time: timeOfDay }))
+  .max(MAX_TIMES_PER_DAY)
+  .refine((all) => isDistinct(all.map(({ slot }) => slot)), { error: 'invalid' })
+  .refine((all) => isDistinct(all.map(({ time }) => time)), { error: 'repeated_time' });
+export type Slot = z.infer<typeof slots>[number];
+
+/** A change planned ahead, as in a taper. Without slots it keeps the times before it. */
+export const step = z.object({
+  fromDate: day,
+  doseText,
+  unitsPerDose: unitsPerDose.default(1),
+  slots: slots.min(1).nullable().default(null),
+});
+export type Step = z.infer<typeof step>;
+
+export function endsAfterStart(dates: { startDate: string; endDate: string | null }): boolean {
+  return dates.endDate === null || dates.endDate >= dates.startDate;
+}
 
 /** One version of how a medication is taken. A change adds a version and leaves the old ones. */
-export const schedule = z.object({
-  medicationId: id,
-  /** It applies from this wall-clock day and time until the next version's. */
-  fromDate: day,
-  fromTime: timeOfDay,
-  state: z.enum(['active', 'paused', 'stopped']),
-  doseText: text(100),
-  rhythm,
-  /** A slot keeps its name when its time moves, so a logged dose is not offered again. */
-  slots: z.array(z.object({ slot: text(40), time: timeOfDay })).max(MAX_TIMES_PER_DAY),
-  startDate: day,
-  endDate: day.nullable(),
-});
+export const schedule = z
+  .object({
+    medicationId: id,
+    /** Orders the versions of one medication. */
+    changedAt: instant,
+    /** The wall clock at the change. It applies to every dose that was still open then. */
+    fromDate: day,
+    fromTime: timeOfDay,
+    state: z.enum(['active', 'paused', 'stopped']),
+    doseText,
+    unitsPerDose: unitsPerDose.default(1),
+    rhythm,
+    slots,
+    steps: z
+      .array(step)
+      .max(MAX_STEPS)
+      .refine((all) => isDistinct(all.map(({ fromDate }) => fromDate)), { error: 'invalid' })
+      .overwrite((all) => [...all].sort((a, b) => (a.fromDate < b.fromDate ? -1 : 1)))
+      .default([]),
+    startDate: day,
+    endDate: day.nullable(),
+  })
+  .refine(endsAfterStart, { path: ['endDate'], error: 'end_before_start' })
+  .refine((version) => version.rhythm.type === 'asNeeded' || version.slots.length > 0, {
+    path: ['slots'],
+    error: 'too_few:1',
+  });
 export type Schedule = z.infer<typeof schedule>;
 
 /** What was done about one dose. "Missed" is computed and never stored. */
@@ -41,19 +117,38 @@ export const doseLog = z.object({
   date: day,
   slot: text(40),
   state: z.enum(['taken', 'skipped']),
+  /** When it was really taken or skipped. */
   at: instant,
   reason: optionalText(200),
+  /** The dose as it stood when logged, which no later change alters. Null reads the schedule. */
+  time: timeOfDay.nullable().default(null),
+  doseText: optionalText(100),
+  units: unitsPerDose.default(1),
+  /** Taken as needed, or on top of the schedule. */
+  asNeeded: z.boolean().default(false),
+  /** The later day on which it was taken. Stored so that every time zone counts on alike. */
+  lateOn: day.nullable().default(null),
 });
 export type DoseLog = z.infer<typeof doseLog>;
 
+export type DoseKey = Pick<DoseLog, 'medicationId' | 'date' | 'slot'>;
+
 /** The id of a dose's log, which every phone in every time zone works out alike. */
-export function doseId(dose: Pick<DoseLog, 'medicationId' | 'date' | 'slot'>): string {
+export function doseId(dose: DoseKey): string {
   return `${dose.medicationId}:${dose.date}:${dose.slot}`;
 }
 
+export const stockUnits = z.number().min(0).max(100_000);
+
+/**
+ * A count or a refill. Each states the whole stock, so that only the doses since the latest one are
+ * read, and a refill that two caregivers both record is not added twice.
+ */
 export const refill = z.object({
   medicationId: id,
   at: instant,
-  units: z.number().min(0).max(100_000),
+  /** Everything in stock at that moment, `added` included. */
+  units: stockUnits,
+  added: stockUnits.default(0),
 });
 export type Refill = z.infer<typeof refill>;

@@ -1,0 +1,54 @@
+import { doseId, medication, schedule } from '../contract/records/medications';
+import { momentOf } from '../rules/local-time';
+import { firstSchedule, latestSchedule, revisedSchedule, slotsFor } from '../rules/regimen';
+import { dosesBetween, logOf } from '../rules/schedule';
+
+/** A wall-clock moment in the current zone: `at('2027-04-10 08:00')`. */
+export const at = (when) => momentOf(when.slice(0, 10), when.slice(11) || '00:00');
+
+/** A daily 08:00 medication, entered at `entered`. Any field of it or its schedule can be given. */
+export function regimenOf(entered, { times = ['08:00'], ...given } = {}) {
+  const id = given.id ?? globalThis.crypto.randomUUID();
+  const enteredOn = entered.slice(0, 10);
+  const plan = {
+    state: 'active',
+    doseText: '5 mg',
+    rhythm: { type: 'daily' },
+    slots: slotsFor(times),
+    startDate: enteredOn,
+    endDate: null,
+    ...given,
+  };
+  return {
+    medication: { id, ...medication.parse({ name: 'Ramipril', enteredOn, ...given }) },
+    schedules: [schedule.parse(firstSchedule(id, plan, at(entered)))],
+    logs: [],
+  };
+}
+
+/** The regimen after a change made at `when`. */
+export function changed(regimen, when, { times, ...change }) {
+  const slots = times && { slots: slotsFor(times, latestSchedule(regimen).slots) };
+  const version = schedule.parse(revisedSchedule(regimen, { ...change, ...slots }, at(when)));
+  return { ...regimen, schedules: [...regimen.schedules, version] };
+}
+
+/** The regimen after the dose due at `due` is logged, on time unless `when` says otherwise. */
+export function logged(regimen, due, { state = 'taken', when = due } = {}) {
+  const [day, time] = due.split(' ');
+  const dose = dosesBetween([regimen], day, day, at(when)).find((one) => one.time === time);
+  return { ...regimen, logs: [...regimen.logs, logOf(dose, { state, at: at(when) })] };
+}
+
+/** The regimen as record writes, for `saveRecords` or a push. */
+export function writesOf({ medication: { id, ...body }, schedules, logs }) {
+  return [
+    { kind: 'medication', id, body },
+    ...schedules.map((one) => ({
+      kind: 'schedule',
+      id: globalThis.crypto.randomUUID(),
+      body: one,
+    })),
+    ...logs.map((log) => ({ kind: 'dose', id: doseId(log), body: log })),
+  ];
+}
