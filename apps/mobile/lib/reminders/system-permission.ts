@@ -8,8 +8,9 @@ export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 const ASKED = 'asked-for-notifications';
 
 export async function readPermission(): Promise<Permission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // On Android, `granted` stays true when notifications are switched off in the settings.
+  if (status === 'granted') return 'granted';
   // Android reports "denied" before the first question too.
   return canAskAgain && !readStored<boolean>(ASKED) ? 'unasked' : 'denied';
 }

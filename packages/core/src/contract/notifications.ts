@@ -1,4 +1,11 @@
 import * as z from 'zod';
+import { done, idParams, language, queryFlag } from './fields';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+
+export const NOTIFICATIONS_KEPT_DAYS = 90;
+/** The unread count stops here. */
+export const MAX_UNREAD_COUNT = 100;
 
 /** Each type has its own toggle in Settings. */
 export const notificationType = z.enum(['dose', 'visit', 'trial', 'reply', 'notice', 'news']);
@@ -27,6 +34,8 @@ export const NOTIFICATION_EVENTS = {
   trialAdded: 'trial',
   trialsAdded: 'trial',
   trialStatusChanged: 'trial',
+  /** Plain text from `PushGateway.send`, with its body in `details.body`. */
+  message: 'notice',
 } as const satisfies Record<string, NotificationType>;
 export type NotificationEvent = keyof typeof NOTIFICATION_EVENTS;
 
@@ -43,3 +52,101 @@ export interface Announcement {
   /** Values for the event's wording, such as `count` or `status`. */
   details?: Record<string, string | number>;
 }
+
+export const notification = z.object({
+  id: z.string(),
+  type: notificationType,
+  /** A `NotificationEvent`, or one that is newer than this app. */
+  event: z.string(),
+  targetId: z.string(),
+  link: z.string(),
+  title: z.string(),
+  titleEn: z.string().nullable(),
+  details: z.record(z.string(), z.union([z.string(), z.number()])).nullable(),
+  createdAt: z.string(),
+  readAt: z.string().nullable(),
+});
+export type ServerNotification = z.infer<typeof notification>;
+
+/** Dose and visit reminders are raised by each device, which keeps their toggles. */
+export const serverType = notificationType.exclude(['dose', 'visit']);
+export type ServerType = z.infer<typeof serverType>;
+
+const toggles = z.record(serverType, z.boolean());
+export type NotificationToggles = z.infer<typeof toggles>;
+
+const listQuery = pageQuery.extend({
+  type: notificationType.optional(),
+  unread: queryFlag.optional(),
+});
+export type NotificationsQuery = z.output<typeof listQuery>;
+
+export const devicePlatform = z.enum(['ios', 'android', 'web']);
+export type DevicePlatform = z.infer<typeof devicePlatform>;
+
+export const notificationRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/notifications',
+    access: 'member',
+    summary: 'The member’s notifications, newest first',
+    query: listQuery,
+    response: pageOf(notification),
+  }),
+  unreadCount: defineRoute({
+    method: 'GET',
+    path: '/notifications/unread-count',
+    access: 'member',
+    summary: `How many are unread, up to ${MAX_UNREAD_COUNT}`,
+    response: z.object({ count: z.number() }),
+  }),
+  markRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/:id/read',
+    access: 'member',
+    summary: 'Mark one notification as read',
+    params: idParams,
+    response: done,
+  }),
+  markAllRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/read-all',
+    access: 'member',
+    summary: 'Mark every notification as read',
+    response: done,
+  }),
+  toggles: defineRoute({
+    method: 'GET',
+    path: '/notifications/settings',
+    access: 'member',
+    summary: 'Which types the server sends this member',
+    response: toggles,
+  }),
+  setToggle: defineRoute({
+    method: 'PUT',
+    path: '/notifications/settings/:type',
+    access: 'member',
+    summary: 'Turn one type on or off',
+    params: z.object({ type: serverType }),
+    body: z.object({ enabled: z.boolean() }),
+    response: toggles,
+  }),
+  registerDevice: defineRoute({
+    method: 'PUT',
+    path: '/notifications/device',
+    access: 'member',
+    summary: 'Give the push gateway this device’s token',
+    body: z.object({ token: z.string().regex(/^[!-~]{1,500}$/), platform: devicePlatform }),
+    response: done,
+    rateLimit: { requests: 60, seconds: 3600 },
+  }),
+  sendTest: defineRoute({
+    method: 'POST',
+    path: '/notifications/test',
+    access: 'member',
+    summary: 'Send the member a test through the push gateway',
+    body: z.object({ language }),
+    response: done,
+    rateLimit: { requests: 10, seconds: 3600 },
+  }),
+};

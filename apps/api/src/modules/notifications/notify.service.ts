@@ -1,8 +1,10 @@
-import { NOTIFICATION_EVENTS, type Announcement } from '@rare/core/contract/notifications';
+import type { Announcement } from '@rare/core/contract/notifications';
 import { and, inArray } from 'drizzle-orm';
 import { NIL } from 'uuid';
-import { isoNow, type Context } from '../../context';
+import type { Context } from '../../context';
+import { pushGateway } from '../../services/push';
 import { enqueue, type Task } from '../../services/tasks';
+import { tellListsChanged } from './notifications.service';
 import { notifications } from './notifications.tables';
 
 const BROADCAST_CHUNK = 500;
@@ -14,11 +16,7 @@ export async function notify(
   announcement: Announcement,
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const type = NOTIFICATION_EVENTS[announcement.event];
-  const row = { ...announcement, type, createdAt: isoNow(ctx) };
-  await ctx.db.insert(notifications).values(userIds.map((userId) => ({ ...row, userId })));
-  const rooms = userIds.map((userId) => `user:${userId}`);
-  ctx.realtime.emit(rooms, 'notification:new', { type, targetId: announcement.targetId });
+  await pushGateway(ctx).announce(userIds, announcement);
 }
 
 /** Removes the notifications about these things (for some members only, if they are given). */
@@ -28,9 +26,14 @@ export async function withdrawNotifications(
   userIds?: string[],
 ): Promise<void> {
   const recipients = userIds && inArray(notifications.userId, userIds);
-  await ctx.db
+  const removed = await ctx.db
     .delete(notifications)
-    .where(and(inArray(notifications.targetId, targetIds), recipients));
+    .where(and(inArray(notifications.targetId, targetIds), recipients))
+    .returning({ userId: notifications.userId });
+  const affected = [...new Set(removed.map(({ userId }) => userId))];
+  for (let from = 0; from < affected.length; from += BROADCAST_CHUNK) {
+    tellListsChanged(ctx, affected.slice(from, from + BROADCAST_CHUNK));
+  }
 }
 
 interface Progress<Audience> {

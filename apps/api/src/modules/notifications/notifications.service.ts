@@ -1,0 +1,131 @@
+import {
+  MAX_UNREAD_COUNT,
+  NOTIFICATION_EVENTS,
+  NOTIFICATIONS_KEPT_DAYS,
+  type Announcement,
+  type NotificationEvent,
+  type NotificationsQuery,
+  type ServerNotification,
+} from '@rare/core/contract/notifications';
+import type { Page } from '@rare/core/contract/page';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { and, asc, count, eq, getTableColumns, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { isoNow, type Context } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import type { Task } from '../../services/tasks';
+import { notificationMutes, notifications } from './notifications.tables';
+
+const PRUNE_CHUNK = 2000;
+
+/** No toggle hides what was done to a member's own writing, or a test that they asked for. */
+const ALWAYS_TOLD: NotificationEvent[] = [
+  'contentHidden',
+  'contentRestored',
+  'contentRemoved',
+  'postingSuspended',
+  'message',
+];
+
+const { userId: _owner, ...SHOWN } = getTableColumns(notifications);
+const roomsOf = (userIds: string[]): string[] => userIds.map((userId) => `user:${userId}`);
+const unreadOf = (userId: string) =>
+  and(eq(notifications.userId, userId), isNull(notifications.readAt));
+
+/** One statement for all recipients. It passes over those who turned the type off, or have left. */
+export async function addToLists(
+  ctx: Context,
+  userIds: string[],
+  { event, targetId, link, title, titleEn, details }: Announcement,
+): Promise<void> {
+  const type = NOTIFICATION_EVENTS[event];
+  const { rows } = await ctx.db.execute<{ user_id: string }>(sql`
+    insert into ${notifications}
+      (user_id, type, event, target_id, link, title, title_en, details, created_at)
+    select id, ${type}::text, ${event}::text, ${targetId}::text, ${link}::text, ${title}::text,
+      ${titleEn ?? null}::text, ${details ? JSON.stringify(details) : null}::text::jsonb,
+      ${isoNow(ctx)}::timestamptz
+    from users
+    where id = any(${sql.param(userIds)}::uuid[])
+      and (${ALWAYS_TOLD.includes(event)}::boolean or not exists (
+        select from ${notificationMutes} where user_id = users.id and type = ${type}))
+    for key share of users
+    returning user_id`);
+  const told = rows.map((row) => row.user_id);
+  ctx.realtime.emit(roomsOf(told), 'notification:new', { type, targetId });
+}
+
+/** Has these members' open apps fetch their list again. */
+export function tellListsChanged(ctx: Context, userIds: string[]): void {
+  ctx.realtime.emit(roomsOf(userIds), 'notification:changed', {});
+}
+
+export async function listNotifications(
+  ctx: Context,
+  userId: string,
+  query: NotificationsQuery,
+): Promise<Page<ServerNotification>> {
+  const keys = keyset([notifications.createdAt, notifications.id], query);
+  const own = query.unread ? unreadOf(userId) : eq(notifications.userId, userId);
+  const rows = await ctx.db
+    .select(SHOWN)
+    .from(notifications)
+    .where(and(own, query.type && eq(notifications.type, query.type), keys.where))
+    .orderBy(...keys.orderBy)
+    .limit(keys.limit);
+  const items = rows.map((row) => ({ ...row, details: row.details ?? null }));
+  return keys.page(items, (row) => [row.createdAt, row.id]);
+}
+
+export async function countUnread(ctx: Context, userId: string): Promise<{ count: number }> {
+  const unread = ctx.db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(unreadOf(userId))
+    .limit(MAX_UNREAD_COUNT)
+    .as('unread');
+  return found(await ctx.db.select({ count: count() }).from(unread));
+}
+
+export async function markRead(ctx: Context, userId: string, id: string): Promise<void> {
+  found(
+    await ctx.db
+      .update(notifications)
+      .set({ readAt: sql`coalesce(${notifications.readAt}, ${isoNow(ctx)})` })
+      .where(and(eq(notifications.id, id), eq(notifications.userId, userId)))
+      .returning({ id: notifications.id }),
+  );
+  tellListsChanged(ctx, [userId]);
+}
+
+export async function markAllRead(ctx: Context, userId: string): Promise<void> {
+  await ctx.db
+    .update(notifications)
+    .set({ readAt: isoNow(ctx) })
+    .where(unreadOf(userId));
+  tellListsChanged(ctx, [userId]);
+}
+
+export function allNotificationsOf(ctx: Context, userId: string): Promise<object[]> {
+  return ctx.db
+    .select(SHOWN)
+    .from(notifications)
+    .where(eq(notifications.userId, userId))
+    .orderBy(asc(notifications.createdAt));
+}
+
+export const pruneNotifications: Task<object> = {
+  name: 'prune-notifications',
+  async run(ctx) {
+    const old = ctx.db
+      .select({ id: notifications.id })
+      .from(notifications)
+      .where(lt(notifications.createdAt, isoNow(ctx, -NOTIFICATIONS_KEPT_DAYS * DAY_MS)))
+      .limit(PRUNE_CHUNK);
+    const removed = await ctx.db
+      .delete(notifications)
+      .where(inArray(notifications.id, old))
+      .returning({ id: notifications.id });
+    return removed.length < PRUNE_CHUNK ? undefined : {};
+  },
+};
