@@ -12,6 +12,8 @@ type When = Date | string;
 export interface Formats {
   /** 6 Jan, with the year unless it is this one. */
   date(when: When): string;
+  /** 6 Jan, whatever the year: for axes. */
+  monthDay(when: When): string;
   /** 6 Jan 2027 */
   fullDate(when: When): string;
   /** Wednesday, 6 January */
@@ -54,6 +56,7 @@ function createFormats(language: Language): Formats {
       const thisYear = toDate(when).getFullYear() === new Date().getFullYear();
       return format(toDate(when), thisYear ? patterns.short : patterns.full);
     },
+    monthDay: (when) => format(toDate(when), patterns.short),
     fullDate: (when) => format(toDate(when), patterns.full),
     longDate: (when) =>
       format(toDate(when), patterns.long) + (korean ? ` ${formats.weekday(when)}요일` : ''),
