@@ -25,3 +25,14 @@ export const symptomEntry = z.object({
   triggers: z.array(text(40)).max(10).default([]),
 });
 export type SymptomEntry = z.infer<typeof symptomEntry>;
+
+/**
+ * What the form takes. `keptAt` is an edited entry's stored time, which stands even where this
+ * device's clock is behind the one that logged it.
+ */
+export function symptomEntryInput(now: () => Date, keptAt?: string): z.ZodType<SymptomEntryInput> {
+  return symptomEntry.omit({ symptomId: true }).extend({
+    occurredAt: instant.refine((at) => at === keptAt || new Date(at) <= now(), 'in_future'),
+  });
+}
+export type SymptomEntryInput = Omit<SymptomEntry, 'symptomId'>;
