@@ -1,0 +1,97 @@
+import type { RecordWrite, Saved } from '@rare/core/contract/records/kinds';
+import type { Symptom, SymptomEntryInput } from '@rare/core/contract/records/symptoms';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { countTriggers, momentsOf, type DayRange } from '@rare/core/rules/pattern';
+import { groupBySymptom, listSymptoms, symptomNamed } from '@rare/core/rules/symptom-list';
+import type { ListedSymptom } from '@rare/core/rules/symptom-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { newId } from '../ids';
+import type { Local, RecordFilter } from './rows';
+import { listRecords, saveRecords } from './store';
+import { useRecords } from './use-records';
+
+type Entry = Local<'symptomEntry'>;
+
+/** How much history decides which symptoms and triggers are offered first. */
+const RECENT = { days: 90, entries: 40 };
+
+export async function loadSymptoms(personId: string | null): Promise<ListedSymptom[]> {
+  return listSymptoms(await listRecords('symptom', { personId }));
+}
+
+export interface SymptomChoices {
+  /** The whole list, hidden ones too, the most logged of late first. */
+  symptoms: ListedSymptom[];
+  triggers: string[];
+}
+
+async function loadChoices(personId: string | null): Promise<SymptomChoices> {
+  const from = new Date(Date.now() - RECENT.days * DAY_MS).toISOString();
+  const [symptoms, recent] = await Promise.all([
+    loadSymptoms(personId),
+    listRecords('symptomEntry', { personId, from, newestFirst: true, limit: RECENT.entries }),
+  ]);
+  const uses = ({ ids }: ListedSymptom): number =>
+    recent.filter(({ symptomId }) => ids.includes(symptomId)).length;
+  return {
+    symptoms: symptoms.sort((a, b) => uses(b) - uses(a)),
+    triggers: countTriggers(recent).map(({ name }) => name),
+  };
+}
+
+export function useSymptomChoices(personId: string | null): UseQueryResult<SymptomChoices> {
+  return useRecords(['symptom', 'symptomEntry'], ['symptomChoices', personId], () =>
+    loadChoices(personId),
+  );
+}
+
+/** One symptom's entries, those of merged names included, newest first. */
+export async function loadEntriesOf(ids: string[], filter: RecordFilter): Promise<Entry[]> {
+  const lists = await Promise.all(
+    ids.map((subject) => listRecords('symptomEntry', { ...filter, subject, newestFirst: true })),
+  );
+  return lists.flat().sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt));
+}
+
+/** The latest entry of a symptom, or the one before a moment. */
+export function useLastEntry(symptom?: ListedSymptom, before?: string): Entry | undefined {
+  const ids = symptom?.ids ?? [];
+  return useRecords(['symptomEntry'], ['lastEntry', ids, before], () =>
+    loadEntriesOf(ids, { before, limit: 1 }),
+  ).data?.[0];
+}
+
+/** One person's entries in a range under today's names, the most logged symptom first. */
+export async function loadEntriesBySymptom(
+  personId: string | null,
+  range: DayRange,
+): Promise<{ name: string; entries: Entry[] }[]> {
+  const entries = await listRecords('symptomEntry', { personId, ...momentsOf(range) });
+  return groupBySymptom(await loadSymptoms(personId), entries);
+}
+
+/** The writes that change list items. Entries are never rewritten. */
+export function changeItems(items: Saved<'symptom'>[], change: Partial<Symptom>): RecordWrite[] {
+  return items.map((item) => ({ kind: 'symptom', id: item.id, body: { ...item, ...change } }));
+}
+
+/** Saves an entry. A new name joins the person's list, and logging a hidden one shows it again. */
+export async function saveEntry(
+  id: string,
+  input: SymptomEntryInput,
+  stored?: Saved<'symptomEntry'>,
+): Promise<void> {
+  const { personId, symptomName } = input;
+  const known = symptomNamed(await loadSymptoms(personId), symptomName);
+  const unmoved = stored && known?.ids.includes(stored.symptomId);
+  const link = unmoved
+    ? { symptomId: stored.symptomId, symptomName: stored.symptomName }
+    : { symptomId: known?.id ?? newId(), symptomName: known?.name ?? symptomName };
+  const writes: RecordWrite[] = [{ kind: 'symptomEntry', id, body: { ...input, ...link } }];
+  if (!known) {
+    writes.push({ kind: 'symptom', id: link.symptomId, body: { personId, name: symptomName } });
+  } else if (known.hidden && !unmoved) {
+    writes.push(...changeItems(known.own, { hidden: false }));
+  }
+  await saveRecords(writes);
+}

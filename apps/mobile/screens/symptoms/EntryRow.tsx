@@ -1,0 +1,35 @@
+import { currentName, type ListedSymptom } from '@rare/core/rules/symptom-list';
+import { excerpt } from '@rare/core/rules/text';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import type { Local } from '../../lib/records/rows';
+import { symptomText } from '../../locales/symptoms';
+import { go } from '../../navigation/go';
+import { Row } from '../common/Row';
+import { SyncMark } from '../common/SyncMark';
+
+interface Props {
+  entry: Local<'symptomEntry'>;
+  symptoms: ListedSymptom[];
+}
+
+export function EntryRow({ entry, symptoms }: Props): ReactElement {
+  const [t, formats] = [useText(symptomText), useFormats()];
+  const { severity, occurredAt, durationMin, triggers, note } = entry;
+  return (
+    <Row
+      icon="wave-square"
+      title={currentName(symptoms, entry)}
+      caption={dotted(
+        t('severityOf', { severity }),
+        formats.dayAndTime(occurredAt),
+        durationMin !== null && t('minutes', { count: durationMin }),
+        triggers.join(', '),
+        note && excerpt(note, 60),
+      )}
+      marks={(entry.pending || entry.refused) && <SyncMark record={entry} />}
+      onPress={() => go('SymptomEntry', { entryId: entry.id })}
+    />
+  );
+}

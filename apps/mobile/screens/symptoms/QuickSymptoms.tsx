@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useRecordsAccount } from '../../lib/account/session';
+import { useText } from '../../lib/i18n/text';
+import { setActivePerson, useActivePersonId, usePeople } from '../../lib/records/people';
+import { useSymptomChoices } from '../../lib/records/symptoms';
+import { commonText } from '../../locales/common';
+import { STARTER_SYMPTOMS, symptomText } from '../../locales/symptoms';
+import { go } from '../../navigation/go';
+import { Chip } from '../common/Chips';
+import { Inline, Section } from '../common/layout';
+import { Select } from '../common/Select';
+
+const SHOWN = 6;
+
+/** Home's shortcuts: a symptom, its severity and Save make three taps. */
+export function QuickSymptoms(): ReactElement | null {
+  const [t, common] = [useText(symptomText), useText(commonText)];
+  const [account, people, personId] = [useRecordsAccount(), usePeople(), useActivePersonId()];
+  const symptoms = useSymptomChoices(personId).data?.symptoms;
+  if (!account) return null;
+
+  const offered =
+    symptoms?.length === 0
+      ? STARTER_SYMPTOMS.map((key) => ({ id: key, name: t(key) }))
+      : (symptoms ?? []).filter(({ hidden }) => !hidden);
+  const whose = people.length > 0 && (
+    <Select
+      label={common('whose')}
+      options={[
+        { value: null, label: common('me') },
+        ...people.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={personId}
+      onChange={setActivePerson}
+    />
+  );
+  return (
+    <Section title={t('log')} aside={whose}>
+      <Inline wrap>
+        {offered.slice(0, SHOWN).map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            spokenLabel={t('logNamed', { name })}
+            onPress={() => go('LogSymptom', { symptom: id })}
+          />
+        ))}
+        {offered.length > SHOWN && (
+          <Chip
+            icon="ellipsis"
+            label={t('more')}
+            spokenLabel={t('logOther')}
+            onPress={() => go('LogSymptom')}
+          />
+        )}
+        <Chip
+          icon="plus"
+          label={t('new')}
+          spokenLabel={t('logNew')}
+          onPress={() => go('LogSymptom', { symptom: 'new' })}
+        />
+      </Inline>
+    </Section>
+  );
+}

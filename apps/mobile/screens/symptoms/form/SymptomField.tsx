@@ -1,0 +1,60 @@
+import type { ListedSymptom } from '@rare/core/rules/symptom-list';
+import { useState, type ReactElement } from 'react';
+import type { FieldProps } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
+import { Chip, Chips } from '../../common/Chips';
+import { Column } from '../../common/layout';
+import { TextField } from '../../common/TextField';
+
+/** With more than this many on show, the severity scale would need a scroll. */
+const FIRST_FEW = 4;
+
+interface Props extends FieldProps<string> {
+  symptoms: ListedSymptom[];
+  startTyping: boolean;
+}
+
+/** A symptom's name, chosen from the person's list or typed. */
+export function SymptomField({ symptoms, startTyping, ...field }: Props): ReactElement {
+  const t = useText(symptomText);
+  const [asked, setAsked] = useState(startTyping);
+  const [all, setAll] = useState(false);
+  const { value, onChange } = field;
+  const names =
+    symptoms.length === 0
+      ? STARTER_SYMPTOMS.map((key) => t(key))
+      : symptoms.filter(({ hidden, name }) => !hidden || name === value).map(({ name }) => name);
+  const offered = names.filter((name, index) => all || index < FIRST_FEW || name === value);
+  const typing = asked || (value === '' ? symptoms.length === 0 : !names.includes(value));
+  const change = (typed: boolean) => (name: string) => {
+    setAsked(typed);
+    onChange(name);
+  };
+  return (
+    <Column gap="sm">
+      <Chips
+        label={t('symptom')}
+        options={offered.map((name) => ({ value: name, label: name }))}
+        value={typing ? '' : value}
+        onChange={change(false)}
+        error={typing ? undefined : field.error}
+      >
+        {offered.length < names.length && (
+          <Chip icon="ellipsis" label={t('more')} onPress={() => setAll(true)} />
+        )}
+        {!typing && <Chip icon="plus" label={t('new')} onPress={() => change(true)('')} />}
+      </Chips>
+      {typing && (
+        <TextField
+          {...field}
+          hideLabel
+          label={t('name')}
+          placeholder={t('name')}
+          autoFocus={asked}
+          onChange={change(true)}
+        />
+      )}
+    </Column>
+  );
+}

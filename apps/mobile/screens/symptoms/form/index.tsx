@@ -1,0 +1,131 @@
+import { symptomEntryInput } from '@rare/core/contract/records/symptoms';
+import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptom-list';
+import { isBlank, tidyText } from '@rare/core/rules/text';
+import { useState, type ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
+import { toast } from '../../../lib/feedback';
+import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import type { Local } from '../../../lib/records/rows';
+import { saveEntry, useLastEntry, useSymptomChoices } from '../../../lib/records/symptoms';
+import { deleteWithUndo } from '../../../lib/records/undoable';
+import { commonText } from '../../../locales/common';
+import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
+import { goBack } from '../../../navigation/go';
+import { IconButton } from '../../common/Button';
+import { FormScreen } from '../../common/FormScreen';
+import { PersonChips } from '../../common/PersonChips';
+import { RecordGate } from '../../common/RecordGate';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import { TextField } from '../../common/TextField';
+import { MomentField, toDayAndTime, toInstant, type DayAndTime } from '../../common/WhenField';
+import { SeverityField } from './SeverityField';
+import { SymptomField } from './SymptomField';
+import { TriggerFields } from './TriggerFields';
+
+interface StartProps {
+  entry?: Local<'symptomEntry'>;
+  symptom?: string;
+}
+
+interface FormProps extends StartProps {
+  title: string;
+  personId: string | null;
+  name: string;
+}
+
+function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactElement {
+  const [t, common, now] = [useText(symptomText), useText(commonText), useNow()];
+  const [id] = useState(() => entry?.id ?? newId());
+  const form = useForm({
+    schema: symptomEntryInput(() => new Date(), entry?.occurredAt),
+    draft: entry ? undefined : `symptom:${personId}:${symptom}`,
+    initialValues: {
+      personId,
+      symptomName: name,
+      severity: String(entry?.severity ?? ''),
+      // Null until it is changed: the moment of saving, or an edited entry's own.
+      occurredAt: null as DayAndTime | null,
+      durationMin: String(entry?.durationMin ?? ''),
+      note: entry?.note ?? '',
+      triggers: entry?.triggers ?? [],
+      otherTrigger: '',
+    },
+    toInput: ({ occurredAt, triggers, otherTrigger, ...values }) => ({
+      ...values,
+      severity: typedNumber(values.severity),
+      durationMin: typedNumber(values.durationMin),
+      occurredAt: occurredAt
+        ? toInstant(occurredAt)
+        : (entry?.occurredAt ?? new Date().toISOString()),
+      triggers: [...new Set([...triggers, tidyText(otherTrigger)])].filter((one) => !isBlank(one)),
+    }),
+    async onSubmit(input) {
+      await saveEntry(id, input, entry);
+      toast(entry ? common('saved') : t('logged', { name: input.symptomName }));
+      goBack();
+      setActivePerson(input.personId);
+    },
+  });
+  const { values, field } = form;
+  const { symptoms = [], triggers = [] } = useSymptomChoices(values.personId).data ?? {};
+  const last = useLastEntry(symptomNamed(symptoms, values.symptomName), entry?.occurredAt);
+  const remove = entry && (() => deleteWithUndo('symptomEntry', entry).then(goBack));
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      actions={remove && <IconButton icon="trash" label={t('deleteEntry')} onPress={remove} />}
+    >
+      <PersonChips hideLabel {...field('personId')} />
+      <SymptomField symptoms={symptoms} startTyping={symptom === 'new'} {...field('symptomName')} />
+      <SeverityField last={last?.severity} {...field('severity')} />
+      <MomentField
+        label={t('when')}
+        {...field('occurredAt')}
+        value={values.occurredAt ?? toDayAndTime(entry?.occurredAt ?? now)}
+      />
+      <TextField optional label={t('duration')} inputMode="numeric" {...field('durationMin')} />
+      <TextField optional multiline label={t('note')} {...field('note')} />
+      <TriggerFields chosen={field('triggers')} other={field('otherTrigger')} recent={triggers} />
+    </FormScreen>
+  );
+}
+
+/** Waits for the person's list, which gives the form its first name. */
+function Start({ entry, symptom }: StartProps): ReactElement {
+  const t = useText(symptomText);
+  const [personId] = useState(useActivePersonId());
+  const owner = entry ? entry.personId : personId;
+  const choices = useSymptomChoices(owner);
+  const title = t(entry ? 'editEntry' : 'log');
+  if (!choices.data) {
+    return (
+      <Screen title={title}>
+        <Loaded query={choices}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  const { symptoms } = choices.data;
+  const starter = STARTER_SYMPTOMS.find((key) => key === symptom);
+  const asked = starter ? t(starter) : symptomWithId(symptoms, symptom)?.name;
+  const name = entry ? currentName(symptoms, entry) : (asked ?? '');
+  return <EntryForm {...{ entry, symptom, title, name }} personId={owner} />;
+}
+
+export default function SymptomFormScreen(props: {
+  entryId?: string;
+  symptom?: string;
+}): ReactElement {
+  const t = useText(symptomText);
+  if (!props.entryId) return <Start symptom={props.symptom} />;
+  return (
+    <RecordGate kind="symptomEntry" id={props.entryId} title={t('editEntry')}>
+      {(entry) => <Start entry={entry} />}
+    </RecordGate>
+  );
+}

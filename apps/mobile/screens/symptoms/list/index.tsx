@@ -1,0 +1,134 @@
+import type { Saved } from '@rare/core/contract/records/kinds';
+import type { Symptom } from '@rare/core/contract/records/symptoms';
+import type { ListedSymptom } from '@rare/core/rules/symptom-list';
+import { useState, type ReactElement } from 'react';
+import { dotted } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { useActivePersonId } from '../../../lib/records/people';
+import { changeItems, loadSymptoms } from '../../../lib/records/symptoms';
+import { saveWithUndo } from '../../../lib/records/undoable';
+import { useRecords } from '../../../lib/records/use-records';
+import { symptomText } from '../../../locales/symptoms';
+import { go } from '../../../navigation/go';
+import { ActivePerson } from '../../common/ActivePerson';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Menu } from '../../common/Select';
+import { Sheet } from '../../common/Sheet';
+import { Empty, Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+import { RenameSheet } from './RenameSheet';
+
+function apply(message: string, items: Saved<'symptom'>[], to: Partial<Symptom>): Promise<void> {
+  return saveWithUndo(message, changeItems(items, to), changeItems(items, {}));
+}
+
+interface ItemProps {
+  symptom: ListedSymptom;
+  list: ListedSymptom[];
+}
+
+function ListItem({ symptom, list }: ItemProps): ReactElement {
+  const t = useText(symptomText);
+  const [sheet, setSheet] = useState<'rename' | 'merge'>();
+  const close = (): void => setSheet(undefined);
+  const { name, hidden, own, merged } = symptom;
+  const others = list.filter((other) => other !== symptom);
+  const mergedNames = [...new Set(merged.map((item) => item.name))];
+
+  const separate = (from: string): Promise<void> => {
+    const items = merged.filter((item) => item.name === from);
+    return apply(t('separated'), items, { mergedInto: null });
+  };
+  const mergeInto = (target: ListedSymptom): Promise<void> => {
+    close();
+    // A merge that two phones made in a circle has left its mark on the target.
+    const writes = [
+      ...changeItems(own, { mergedInto: target.id }),
+      ...changeItems(target.own, { mergedInto: null }),
+    ];
+    const undo = changeItems([...own, ...target.own], {});
+    return saveWithUndo(t('merged', { name: target.name }), writes, undo);
+  };
+  const menu = (
+    <Menu
+      label={t('change', { name })}
+      items={[
+        { title: t('rename'), icon: 'pen', onPress: () => setSheet('rename') },
+        others.length > 0 && {
+          title: t('merge'),
+          icon: 'code-merge',
+          onPress: () => setSheet('merge'),
+        },
+        ...mergedNames.map((from) => ({
+          title: t('separate', { name: from }),
+          icon: 'code-branch' as const,
+          onPress: () => separate(from),
+        })),
+        {
+          title: t(hidden ? 'show' : 'hide'),
+          icon: hidden ? 'eye' : 'eye-slash',
+          onPress: () => apply(t(hidden ? 'shown' : 'hidden'), own, { hidden: !hidden }),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <>
+      <Row
+        icon={hidden ? 'eye-slash' : 'wave-square'}
+        title={name}
+        caption={dotted(
+          hidden && t('hidden'),
+          merged.length > 0 && t('includes', { names: mergedNames.join(', ') }),
+        )}
+        trailing={menu}
+      />
+      {sheet === 'rename' && (
+        <RenameSheet
+          {...{ symptom, list }}
+          onRename={(to) => apply(t('renamed'), own, { name: to })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'merge' && (
+        <Sheet title={t('mergeInto', { name })} onClose={close}>
+          <Rows>
+            {others.map((other) => (
+              <Row key={other.id} title={other.name} onPress={() => mergeInto(other)} />
+            ))}
+          </Rows>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export default function SymptomListScreen(): ReactElement {
+  const t = useText(symptomText);
+  const personId = useActivePersonId();
+  const query = useRecords(['symptom'], ['symptoms', personId], () => loadSymptoms(personId));
+  const action = { label: t('log'), onPress: () => go('LogSymptom') };
+  return (
+    <Screen title={t('list')}>
+      <ActivePerson />
+      <Loaded query={query}>
+        {(list) =>
+          list.length === 0 ? (
+            <Empty icon="wave-square" title={t('none')} action={action} />
+          ) : (
+            <>
+              <Rows>
+                {list.map((symptom) => (
+                  <ListItem key={symptom.id} symptom={symptom} list={list} />
+                ))}
+              </Rows>
+              <Text variant="caption">{t('listNote')}</Text>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
