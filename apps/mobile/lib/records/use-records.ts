@@ -15,6 +15,19 @@ onRecordsChanged(async ({ kinds }) => {
   await queryClient.invalidateQueries(touched);
 });
 
+/** The options that tie a query to the account's records of `kinds`. */
+export function useRecordsQuery(
+  kinds: RecordKind[],
+  key: unknown[],
+): { queryKey: unknown[]; staleTime: number; gcTime: number } {
+  return {
+    queryKey: ['records', useRecordsAccount(), kinds, ...key],
+    staleTime: Infinity,
+    // Nothing outlives its screen, so a form never opens on an outdated copy.
+    gcTime: 0,
+  };
+}
+
 /**
  * Reads from the phone's database, and again whenever a record of one of `kinds` changes. `key`
  * names the query and holds everything that `load` depends on.
@@ -24,12 +37,5 @@ export function useRecords<Data>(
   key: unknown[],
   load: () => Promise<Data>,
 ): UseQueryResult<Data> {
-  const account = useRecordsAccount();
-  return useQuery({
-    queryKey: ['records', account, kinds, ...key],
-    queryFn: load,
-    staleTime: Infinity,
-    // Nothing outlives its screen, so a form never opens on an outdated copy.
-    gcTime: 0,
-  });
+  return useQuery({ ...useRecordsQuery(kinds, key), queryFn: load });
 }
