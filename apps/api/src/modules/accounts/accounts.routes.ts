@@ -1,5 +1,6 @@
 import { accountRoutes } from '@rare/core/contract/account';
 import { authRoutes } from '@rare/core/contract/auth';
+import { HOUR_MS } from '@rare/core/rules/local-time';
 import { handle, type Module } from '../../module';
 import { onboard, profileOf } from './accounts.service';
 import { recover, resetPassword, signIn, signUp } from './auth.service';
@@ -7,8 +8,7 @@ import { claimEditor } from './editors.service';
 import { removeExpiredLinks } from './links.service';
 import { cookieToken, dropCookie, handOver, originOf } from './session-cookie';
 import { endIdleSessions, endSession, refreshSession } from './sessions.service';
-
-const HOUR_MS = 3_600_000;
+import { settingsHandlers } from './settings.routes';
 
 export const accountsModule: Module = {
   name: 'accounts',
@@ -38,6 +38,7 @@ export const accountsModule: Module = {
     handle(accountRoutes.claimEditor, (ctx, { viewer, body }) =>
       claimEditor(ctx, viewer, body.token),
     ),
+    ...settingsHandlers,
   ],
   chores: [
     { name: 'end-idle-sessions', everyMs: HOUR_MS, run: endIdleSessions },

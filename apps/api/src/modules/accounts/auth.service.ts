@@ -7,7 +7,7 @@ import { isoNow, type Context } from '../../context';
 import { found, onViolation } from '../../db/results';
 import { consume } from '../../services/rate-limit';
 import { users } from './accounts.tables';
-import { issueLink, redeemLink } from './links.service';
+import { cancelLinks, issueLink, redeemLink } from './links.service';
 import { hashNewPassword, newRecoveryCode, passwordMatches, recoveryDigest } from './secrets';
 import { endAllSessions, startSession } from './sessions.service';
 
@@ -22,6 +22,10 @@ type TokensWithCode = Tokens & { recoveryCode: string };
 /** Counted by e-mail and address together, so that a guesser elsewhere cannot shut the owner out. */
 const GUESSES = { requests: 10, seconds: 600 };
 
+export const emailTaken = onViolation({
+  users_one_email: () => authErrors.email_taken({ email: 'email_taken' }),
+});
+
 export async function signUp(
   ctx: Context,
   { password, ...contact }: z.output<typeof signUpInput>,
@@ -35,9 +39,7 @@ export async function signUp(
       .insert(users)
       .values({ ...contact, passwordHash, recoveryHash, createdAt: isoNow(ctx) })
       .returning({ id: users.id })
-      .catch(
-        onViolation({ users_one_email: () => authErrors.email_taken({ email: 'email_taken' }) }),
-      );
+      .catch(emailTaken);
     return { ...(await startSession(ctx, found(created).id, origin.device)), recoveryCode };
   });
 }
@@ -68,6 +70,7 @@ async function takeBack(
     .where(account)
     .returning({ id: users.id });
   if (!user) throw authErrors.wrong_recovery_code({ recoveryCode: 'wrong_recovery_code' });
+  await cancelLinks(ctx, user.id);
   await endAllSessions(ctx, user.id);
   return { ...(await startSession(ctx, user.id, origin.device)), recoveryCode };
 }

@@ -42,3 +42,8 @@ export async function redeemLink(
 export async function removeExpiredLinks(ctx: Context): Promise<void> {
   await ctx.db.delete(oneTimeLinks).where(lt(oneTimeLinks.expiresAt, isoNow(ctx)));
 }
+
+/** Links that were sent to an old address, or before a new password, must not outlive it. */
+export async function cancelLinks(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.delete(oneTimeLinks).where(eq(oneTimeLinks.userId, userId));
+}

@@ -1,0 +1,55 @@
+import type { deletionInput } from '@rare/core/contract/settings';
+import { eq } from 'drizzle-orm';
+import type * as z from 'zod';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { recordErasure } from '../erasures/erasures.service';
+import { profileOf } from './accounts.service';
+import { users } from './accounts.tables';
+import { listConsents, listDevices, requirePassword } from './settings.service';
+
+/** Everything that the account holds, with a section from each module that holds any. */
+export async function exportAccount(ctx: Context, viewer: Viewer): Promise<object> {
+  const all = { limit: 10_000 };
+  const sections = {
+    format: 'rare-community-account',
+    version: 1,
+    exportedAt: isoNow(ctx),
+    profile: await profileOf(ctx, viewer.id),
+    consents: (await listConsents(ctx, viewer, all)).items,
+    devices: (await listDevices(ctx, viewer, all)).items,
+  };
+  for (const module of ctx.modules)
+    Object.assign(sections, await module.exportAccount?.(ctx, viewer.id));
+  return sections;
+}
+
+/** Removes an account and all that it holds, in one transaction. */
+export async function eraseAccount(
+  ctx: Context,
+  userId: string,
+  choice: { erasePosts: boolean },
+): Promise<void> {
+  await ctx.transaction(async () => {
+    // The lock makes the account's other writes wait, and then fail on their foreign key.
+    const [user] = await ctx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('update');
+    if (!user) return;
+    for (const module of ctx.modules.toReversed()) await module.eraseAccount?.(ctx, userId, choice);
+    await ctx.db.delete(users).where(eq(users.id, userId));
+    await recordErasure(ctx, 'account', userId);
+    if (choice.erasePosts) await recordErasure(ctx, 'account-and-posts', userId);
+    ctx.realtime.disconnect([`user:${userId}`]);
+  });
+}
+
+export async function deleteAccount(
+  ctx: Context,
+  viewer: Viewer,
+  { currentPassword, erasePosts }: z.output<typeof deletionInput>,
+): Promise<void> {
+  await requirePassword(ctx, viewer, currentPassword);
+  await eraseAccount(ctx, viewer.id, { erasePosts });
+}

@@ -1,0 +1,134 @@
+import type { Profile } from '@rare/core/contract/account';
+import { authErrors } from '@rare/core/contract/auth';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import type {
+  Consent,
+  Device,
+  emailChange,
+  passwordChange,
+  profileChange,
+} from '@rare/core/contract/settings';
+import { nameKey } from '@rare/core/rules/text';
+import { and, eq, ne } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { Context, Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { requireDiseases } from '../diseases/diseases.service';
+import { nicknameTaken, profileOf } from './accounts.service';
+import { consents, sessions, users } from './accounts.tables';
+import { emailTaken } from './auth.service';
+import { cancelLinks } from './links.service';
+import { hashNewPassword, newRecoveryCode, passwordMatches, recoveryDigest } from './secrets';
+import { endAllSessions } from './sessions.service';
+
+const own = (viewer: Viewer) => eq(users.id, viewer.id);
+
+/** A borrowed phone that is signed in is not enough to take or delete the account. */
+export async function requirePassword(
+  ctx: Context,
+  viewer: Viewer,
+  password: string,
+): Promise<void> {
+  const { passwordHash } = found(await ctx.db.select().from(users).where(own(viewer)));
+  if (await passwordMatches(passwordHash, password)) return;
+  throw authErrors.wrong_password({ currentPassword: 'wrong_password' });
+}
+
+export async function changeProfile(
+  ctx: Context,
+  viewer: Viewer,
+  change: z.output<typeof profileChange>,
+): Promise<Profile> {
+  const values = {
+    ...change,
+    diseaseIds: change.diseaseIds && (await requireDiseases(ctx, change.diseaseIds)),
+    nicknameKey: change.nickname && nameKey(change.nickname),
+  };
+  if (Object.values(values).some((value) => value !== undefined)) {
+    await ctx.db.update(users).set(values).where(own(viewer)).catch(nicknameTaken);
+  }
+  return profileOf(ctx, viewer.id);
+}
+
+export async function changeEmail(
+  ctx: Context,
+  viewer: Viewer,
+  { email, currentPassword }: z.output<typeof emailChange>,
+): Promise<Profile> {
+  await requirePassword(ctx, viewer, currentPassword);
+  await ctx.transaction(async () => {
+    await ctx.db
+      .update(users)
+      .set({ email, emailConfirmedAt: null })
+      .where(and(own(viewer), ne(users.email, email)))
+      .catch(emailTaken);
+    await cancelLinks(ctx, viewer.id);
+  });
+  return profileOf(ctx, viewer.id);
+}
+
+export async function changePassword(
+  ctx: Context,
+  viewer: Viewer,
+  { currentPassword, password }: z.output<typeof passwordChange>,
+): Promise<void> {
+  await requirePassword(ctx, viewer, currentPassword);
+  const passwordHash = await hashNewPassword(password);
+  await ctx.transaction(async () => {
+    await ctx.db.update(users).set({ passwordHash }).where(own(viewer));
+    await cancelLinks(ctx, viewer.id);
+    await endAllSessions(ctx, viewer.id, viewer.sessionId);
+  });
+}
+
+export async function renewRecoveryCode(
+  ctx: Context,
+  viewer: Viewer,
+  currentPassword: string,
+): Promise<{ recoveryCode: string }> {
+  await requirePassword(ctx, viewer, currentPassword);
+  const recoveryCode = newRecoveryCode();
+  await ctx.db
+    .update(users)
+    .set({ recoveryHash: recoveryDigest(recoveryCode) })
+    .where(own(viewer));
+  return { recoveryCode };
+}
+
+export async function listDevices(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Device>> {
+  const paging = keyset([sessions.createdAt, sessions.id], query);
+  const { id, device, createdAt, refreshedAt } = sessions;
+  const rows = await ctx.db
+    .select({
+      id,
+      device,
+      createdAt,
+      refreshedAt,
+      current: eq(id, viewer.sessionId).mapWith(Boolean),
+    })
+    .from(sessions)
+    .where(and(eq(sessions.userId, viewer.id), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, (row) => [row.createdAt, row.id]);
+}
+
+export async function listConsents(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Consent>> {
+  const paging = keyset([consents.version], query);
+  const rows = await ctx.db
+    .select({ version: consents.version, givenAt: consents.givenAt })
+    .from(consents)
+    .where(and(eq(consents.userId, viewer.id), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, (row) => [row.version]);
+}

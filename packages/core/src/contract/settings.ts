@@ -1,0 +1,149 @@
+import * as z from 'zod';
+import { chosenDiseases, nickname, profile } from './account';
+import { email, linkToken, newPassword, phoneNumber, typedPassword } from './auth';
+import { done, idParams, language } from './fields';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+
+export const profileChange = z.object({
+  nickname: nickname.optional(),
+  diseaseIds: chosenDiseases.optional(),
+  phone: phoneNumber.optional(),
+  locale: language.optional(),
+});
+export const passwordProof = z.object({ currentPassword: typedPassword });
+export const emailChange = passwordProof.extend({ email });
+export const passwordChange = passwordProof.extend({ password: newPassword });
+export const deletionInput = passwordProof.extend({ erasePosts: z.boolean().default(false) });
+
+export const device = z.object({
+  id: z.string(),
+  /** The operating system's name, or empty. */
+  device: z.string(),
+  current: z.boolean(),
+  createdAt: z.string(),
+  refreshedAt: z.string(),
+});
+export type Device = z.infer<typeof device>;
+
+export const consent = z.object({ version: z.string(), givenAt: z.string() });
+export type Consent = z.infer<typeof consent>;
+
+const guessing = { requests: 10, seconds: 600 };
+const mailing = { requests: 5, seconds: 3600 };
+
+export const settingsRoutes = {
+  changeProfile: defineRoute({
+    method: 'PATCH',
+    path: '/me',
+    access: 'member',
+    summary: 'Change the nickname, diseases, phone number or language',
+    body: profileChange,
+    response: profile,
+  }),
+  changeEmail: defineRoute({
+    method: 'PUT',
+    path: '/me/email',
+    access: 'account',
+    summary: 'Change the e-mail address',
+    body: emailChange,
+    response: profile,
+    rateLimit: guessing,
+  }),
+  changePassword: defineRoute({
+    method: 'PUT',
+    path: '/me/password',
+    access: 'account',
+    summary: 'Change the password, and sign out everywhere else',
+    body: passwordChange,
+    response: done,
+    rateLimit: guessing,
+  }),
+  renewRecoveryCode: defineRoute({
+    method: 'POST',
+    path: '/me/recovery-code',
+    access: 'account',
+    summary: 'Replace the recovery code',
+    body: passwordProof,
+    response: z.object({ recoveryCode: z.string() }),
+    rateLimit: guessing,
+  }),
+  devices: defineRoute({
+    method: 'GET',
+    path: '/me/sessions',
+    access: 'account',
+    summary: 'The signed-in devices',
+    query: pageQuery,
+    response: pageOf(device),
+  }),
+  signOutDevice: defineRoute({
+    method: 'DELETE',
+    path: '/me/sessions/:id',
+    access: 'account',
+    summary: 'Sign one device out',
+    params: idParams,
+    response: done,
+  }),
+  consents: defineRoute({
+    method: 'GET',
+    path: '/me/consents',
+    access: 'account',
+    summary: 'The versions of the health-data consent that were given, and when',
+    query: pageQuery,
+    response: pageOf(consent),
+  }),
+  exportAccount: defineRoute({
+    method: 'GET',
+    path: '/me/export',
+    access: 'account',
+    summary: 'Everything that the account holds, as one JSON file',
+    response: 'file',
+    rateLimit: { requests: 10, seconds: 3600 },
+  }),
+  deleteAccount: defineRoute({
+    method: 'POST',
+    path: '/me/deletion',
+    access: 'account',
+    summary: 'Delete the account at once',
+    body: deletionInput,
+    response: done,
+    rateLimit: guessing,
+  }),
+};
+
+export const mailRoutes = {
+  status: defineRoute({
+    method: 'GET',
+    path: '/auth/mail',
+    access: 'public',
+    summary: 'Whether this server sends mail, and whether the caller’s address is confirmed',
+    response: z.object({ available: z.boolean(), confirmed: z.boolean() }),
+  }),
+  sendConfirmation: defineRoute({
+    method: 'POST',
+    path: '/me/email/confirmation',
+    access: 'account',
+    summary: 'Mail a link that confirms the address',
+    response: done,
+    rateLimit: mailing,
+  }),
+  confirm: defineRoute({
+    method: 'POST',
+    path: '/auth/confirm-email',
+    access: 'public',
+    summary: 'Confirm an address with its link',
+    body: z.object({ token: linkToken }),
+    response: done,
+    rateLimit: guessing,
+  }),
+  sendReset: defineRoute({
+    method: 'POST',
+    path: '/auth/reset-mail',
+    access: 'public',
+    summary: 'Mail a reset link to a confirmed address. The reply is the same for any address',
+    body: z.object({ email }),
+    response: done,
+    status: 202,
+    rateLimit: mailing,
+  }),
+};
