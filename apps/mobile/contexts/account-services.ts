@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { keepProfileFresh } from '../lib/account/profile';
 import { useRecordsAccount } from '../lib/account/session';
+import { finishSignOuts } from '../lib/account/sign-out';
 
 /** Work that runs for as long as an account is on this device. It returns the way to stop. */
 type Service = (accountId: string) => () => void;
@@ -15,6 +16,7 @@ const SERVICES: (() => Promise<Service>)[] = [
 
 export function useAccountServices(): void {
   const accountId = useRecordsAccount();
+  useEffect(finishSignOuts, []);
   useEffect(() => {
     if (!accountId) return undefined;
     let active = true;

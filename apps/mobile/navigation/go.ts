@@ -17,6 +17,11 @@ type Arguments<Definition> =
     ? [params?: ParamsOf<Definition>]
     : [params: ParamsOf<Definition>];
 
+/** The screens that need no parameter. */
+export type PlainScreenName = {
+  [Name in ScreenName]: object extends ParamsOf<Screens[Name]> ? Name : never;
+}[ScreenName];
+
 export const navigator = createNavigationContainerRef<Record<string, object | undefined>>();
 
 /** Opens a screen on top of this one. */

@@ -6,4 +6,19 @@ export const accountScreens = {
     access: 'public',
     load: () => import('../../screens/account/sign-in'),
   }),
+  Reset: screen<{ token: string }>({
+    path: 'reset/:token',
+    access: 'public',
+    load: () => import('../../screens/account/reset'),
+  }),
+  ConfirmEmail: screen<{ token: string }>({
+    path: 'confirm-email/:token',
+    access: 'public',
+    load: () => import('../../screens/account/confirm-email'),
+  }),
+  FirstEditor: screen<{ token: string }>({
+    path: 'first-editor/:token',
+    access: 'member',
+    load: () => import('../../screens/account/first-editor'),
+  }),
 };

@@ -1,9 +1,19 @@
-import type { ReactElement } from 'react';
-import { useText } from '../../../lib/i18n/text';
-import { commonText } from '../../../locales/common';
-import { Screen } from '../../common/Screen';
+import { useState, type ReactElement } from 'react';
+import { useSession } from '../../../lib/account/session';
+import type { TabName } from '../../../navigation/tabs';
+import { useEntry } from '../use-entry';
+import { Credentials } from './Credentials';
+import { Onboarding } from './Onboarding';
+import { Recover } from './Recover';
 
-export default function AccountFlow(_props: { tab?: string }): ReactElement {
-  const t = useText(commonText);
-  return <Screen title={t('signIn')} />;
+/** Whatever stands between this device and being a member. It shows in place of what needs one. */
+export default function AccountFlow({ tab }: { tab?: TabName }): ReactElement {
+  const { profile, expired } = useSession();
+  const [recovering, setRecovering] = useState<string>();
+  const { enter, codeStep } = useEntry(() => setRecovering(undefined));
+  if (codeStep) return codeStep;
+  if (profile && !expired) return <Onboarding accountId={profile.id} />;
+  if (recovering === undefined)
+    return <Credentials tab={tab} enter={enter} onForgot={setRecovering} />;
+  return <Recover email={recovering} enter={enter} onBack={() => setRecovering(undefined)} />;
 }

@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
-import { useText } from '../../../lib/i18n/text';
-import { commonText } from '../../../locales/common';
-import { Screen } from '../../common/Screen';
+import { useEffect, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { goBack, signInClosed } from '../../../navigation/go';
+import AccountFlow from '../flow';
 
-export default function SignInScreen(): ReactElement {
-  const t = useText(commonText);
-  return <Screen title={t('signIn')} />;
+/** Opens over a guest's action, and closes again once they are a member. */
+export default function SignInScreen(): ReactElement | null {
+  const isMember = useMember() !== null;
+  useEffect(() => signInClosed, []);
+  useEffect(() => {
+    if (isMember) goBack();
+  }, [isMember]);
+  return isMember ? null : <AccountFlow />;
 }

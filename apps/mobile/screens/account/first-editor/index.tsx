@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useText } from '../../../lib/i18n/text';
+import { claimEditor } from '../../../lib/queries/settings';
+import { accountText } from '../../../locales/account';
+import { replace } from '../../../navigation/go';
+import { Screen } from '../../common/Screen';
+import { Empty } from '../../common/states';
+
+export default function FirstEditorScreen({ token }: { token: string }): ReactElement {
+  const t = useText(accountText);
+  const onPress = (): Promise<void> => claimEditor(token).then(() => replace('Console'));
+  return (
+    <Screen title={t('firstEditorTitle')}>
+      <Empty
+        icon="user-pen"
+        title={t('firstEditorBody')}
+        action={{ label: t('becomeEditor'), onPress }}
+      />
+    </Screen>
+  );
+}

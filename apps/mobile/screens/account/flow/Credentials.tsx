@@ -1,0 +1,70 @@
+import { authRoutes, signInInput, signUpInput } from '@rare/core/contract/auth';
+import { useState, type ReactElement } from 'react';
+import { useSession } from '../../../lib/account/session';
+import { callAuth } from '../../../lib/api/tokens';
+import { useForm } from '../../../lib/forms/use-form';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { accountText } from '../../../locales/account';
+import { commonText } from '../../../locales/common';
+import type { TabName } from '../../../navigation/tabs';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Segmented } from '../../common/Chips';
+import { FormScreen } from '../../common/FormScreen';
+import { Text } from '../../common/Text';
+import { EmailField, PasswordField, PhoneField } from '../fields';
+import type { Enter } from '../use-entry';
+
+const MODES = ['signIn', 'signUp'] as const;
+
+interface Props {
+  tab?: TabName;
+  enter: Enter;
+  onForgot(email: string): void;
+}
+
+export function Credentials({ tab, enter, onForgot }: Props): ReactElement {
+  const [t, common, locale] = [useText(accountText), useText(commonText), useLanguage()];
+  const { profile, expired } = useSession();
+  const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
+  const joining = mode === 'signUp';
+  const form = useForm({
+    schema: joining ? signUpInput : signInInput,
+    initialValues: { email: profile?.email ?? '', password: '', phone: '' },
+    onSubmit: async (body) =>
+      enter(
+        await (joining
+          ? callAuth(authRoutes.signUp, { body: { ...body, locale } })
+          : callAuth(authRoutes.signIn, { body })),
+      ),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      tab={Boolean(tab)}
+      title={tab ? common(tab) : t(mode)}
+      submitLabel={t(joining ? 'createAccount' : 'signIn')}
+    >
+      {expired ? <Banner kind="warning" message={t('expired')} /> : <Text>{t('why')}</Text>}
+      <Segmented
+        label={t('signInOrUp')}
+        options={MODES.map((value) => ({ value, label: t(value) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      <EmailField {...form.field('email')} />
+      <PasswordField
+        label={t('password')}
+        fresh={joining}
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      {joining ? (
+        <PhoneField {...form.field('phone')} />
+      ) : (
+        <Button kind="plain" label={t('forgot')} onPress={() => onForgot(form.values.email)} />
+      )}
+    </FormScreen>
+  );
+}

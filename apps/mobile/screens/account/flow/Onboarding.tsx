@@ -1,0 +1,94 @@
+import { onboardingInput } from '@rare/core/contract/account';
+import type { DiseaseName } from '@rare/core/contract/diseases';
+import { useState, type ReactElement } from 'react';
+import { signOut } from '../../../lib/account/sign-out';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { onboard } from '../../../lib/queries/settings';
+import { accountText } from '../../../locales/account';
+import { commonText } from '../../../locales/common';
+import { Button } from '../../common/Button';
+import { DiseasePicker } from '../../common/DiseasePicker';
+import { FormScreen } from '../../common/FormScreen';
+import { Column } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { Toggle } from '../../common/Toggle';
+import { ConsentTerms } from '../ConsentTerms';
+import { NicknameField } from '../fields';
+
+const { consent } = onboardingInput.shape;
+
+/** Consent, diseases and nickname. Nothing about health is sent before the last step. */
+export function Onboarding({ accountId }: { accountId: string }): ReactElement {
+  const [t, common] = [useText(accountText), useText(commonText)];
+  const [step, setStep] = useState(1);
+  const agreement = useForm({
+    schema: onboardingInput.pick({ consent: true }).extend({ ofAge: consent }),
+    initialValues: { consent: false, ofAge: false },
+    onSubmit: async () => setStep(2),
+  });
+  const choice = useForm({
+    schema: onboardingInput.pick({ diseaseIds: true }),
+    initialValues: { diseases: [] as DiseaseName[] },
+    toInput: ({ diseases }) => ({ diseaseIds: diseases.map(({ id }) => id) }),
+    onSubmit: async () => setStep(3),
+  });
+  const naming = useForm({
+    schema: onboardingInput,
+    initialValues: { nickname: '' },
+    toInput: ({ nickname }) => ({
+      nickname,
+      consent: agreement.values.consent,
+      diseaseIds: choice.values.diseases.map(({ id }) => id),
+    }),
+    onSubmit: onboard,
+  });
+  const frame = {
+    eyebrow: t('step', { step }),
+    submitLabel: common('next'),
+    onBack: step > 1 ? () => setStep(step - 1) : undefined,
+  };
+
+  if (step === 1) {
+    return (
+      <FormScreen key={step} {...frame} form={agreement} title={t('consentTitle')}>
+        <ConsentTerms />
+        <Column gap="none">
+          <Toggle kind="checkbox" label={t('consent')} {...agreement.field('consent')} />
+          <Toggle
+            kind="checkbox"
+            label={t('ofAge')}
+            caption={t('ofAgeHint')}
+            {...agreement.field('ofAge')}
+          />
+        </Column>
+        <Button kind="plain" label={t('notNow')} onPress={() => signOut(accountId)} />
+      </FormScreen>
+    );
+  }
+  if (step === 2) {
+    return (
+      <FormScreen key={step} {...frame} form={choice} title={t('diseasesTitle')}>
+        <Text>{t('diseasesBody')}</Text>
+        <DiseasePicker
+          inline
+          hideLabel
+          label={t('diseases')}
+          {...choice.field('diseases')}
+          error={choice.errorAt('diseaseIds')}
+        />
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen
+      key={step}
+      {...frame}
+      form={naming}
+      title={t('nicknameTitle')}
+      submitLabel={t('finish')}
+    >
+      <NicknameField onSubmitEditing={naming.submit} {...naming.field('nickname')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { useConsents } from '../../../lib/queries/settings';
+import { settingsText } from '../../../locales/settings';
+import { go } from '../../../navigation/go';
+import { ConsentTerms } from '../../account/ConsentTerms';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+
+export default function ConsentsScreen(): ReactElement {
+  const [t, formats] = [useText(settingsText), useFormats()];
+  return (
+    <Screen title={t('consents')}>
+      <Loaded query={useConsents()}>
+        {(consents) => (
+          <Rows>
+            {consents.map(({ version, givenAt }) => (
+              <Row
+                key={version}
+                icon="circle-check"
+                title={t('consentGiven', { version })}
+                caption={`${formats.fullDate(givenAt)} ${formats.time(givenAt)}`}
+              />
+            ))}
+            <Row
+              destructive
+              icon="ban"
+              title={t('withdraw')}
+              caption={t('withdrawBody')}
+              onPress={() => go('DeleteAccount')}
+            />
+          </Rows>
+        )}
+      </Loaded>
+      <ConsentTerms />
+    </Screen>
+  );
+}

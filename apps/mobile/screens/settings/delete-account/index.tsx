@@ -1,0 +1,59 @@
+import { deletionInput } from '@rare/core/contract/settings';
+import type { ReactElement } from 'react';
+import { useSession } from '../../../lib/account/session';
+import { confirm, toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { deleteAccount } from '../../../lib/queries/settings';
+import { settingsText } from '../../../locales/settings';
+import { goToTab } from '../../../navigation/go';
+import { PasswordField } from '../../account/fields';
+import AccountFlow from '../../account/flow';
+import { Button } from '../../common/Button';
+import { FieldError } from '../../common/Field';
+import { Screen } from '../../common/Screen';
+import { Text } from '../../common/Text';
+import { Toggle } from '../../common/Toggle';
+import { ExportAccountButton } from '../ExportAccountButton';
+
+function DeletionForm({ accountId }: { accountId: string }): ReactElement {
+  const t = useText(settingsText);
+  const form = useForm({
+    schema: deletionInput,
+    initialValues: { currentPassword: '', erasePosts: false },
+    async onSubmit(input) {
+      if (
+        !(await confirm({
+          title: t('deleteQuestion'),
+          confirmLabel: t('deleteForGood'),
+          destructive: true,
+        }))
+      )
+        return;
+      await deleteAccount(accountId, input);
+      toast(t('accountDeleted'));
+      goToTab('Home');
+    },
+  });
+  return (
+    <Screen title={t('deleteAccount')}>
+      <Text>{t('deleteBody')}</Text>
+      <ExportAccountButton />
+      <Toggle
+        kind="checkbox"
+        label={t('erasePosts')}
+        caption={t('erasePostsHint')}
+        {...form.field('erasePosts')}
+      />
+      <PasswordField label={t('yourPassword')} {...form.field('currentPassword')} />
+      <FieldError error={form.problem} />
+      <Button kind="danger" label={t('deleteAccount')} onPress={form.submit} />
+    </Screen>
+  );
+}
+
+/** Open to someone who never gave consent, too. */
+export default function DeleteAccountScreen(): ReactElement {
+  const { profile, expired } = useSession();
+  return profile && !expired ? <DeletionForm accountId={profile.id} /> : <AccountFlow />;
+}

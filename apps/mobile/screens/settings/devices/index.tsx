@@ -1,0 +1,58 @@
+import type { Device } from '@rare/core/contract/settings';
+import type { ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { signOutDevice, useDevices } from '../../../lib/queries/settings';
+import { settingsText } from '../../../locales/settings';
+import { IconButton } from '../../common/Button';
+import { Pill } from '../../common/Card';
+import { ShowMore } from '../../common/ListScreen';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+
+function DeviceRow({ id, device, current, createdAt, refreshedAt }: Device): ReactElement {
+  const [t, formats] = [useText(settingsText), useFormats()];
+  const name = device || t('otherDevice');
+  const signOut = (): Promise<void> => signOutDevice(id).then(() => toast(t('deviceSignedOut')));
+  return (
+    <Row
+      icon={/Windows|Mac|Linux/.test(device) ? 'desktop' : 'mobile-screen'}
+      title={name}
+      caption={t('deviceTimes', {
+        since: formats.date(createdAt),
+        used: formats.dayAndTime(refreshedAt),
+      })}
+      marks={current && <Pill bare icon="circle-check" label={t('thisDevice')} />}
+      trailing={
+        !current && (
+          <IconButton
+            icon="right-from-bracket"
+            label={t('signOutDevice', { device: name })}
+            onPress={signOut}
+          />
+        )
+      }
+    />
+  );
+}
+
+export default function DevicesScreen(): ReactElement {
+  const t = useText(settingsText);
+  const devices = useDevices();
+  return (
+    <Screen title={t('devices')}>
+      <Loaded query={devices}>
+        {(items) => (
+          <Rows>
+            {items.map((device) => (
+              <DeviceRow key={device.id} {...device} />
+            ))}
+          </Rows>
+        )}
+      </Loaded>
+      <ShowMore query={devices} />
+    </Screen>
+  );
+}

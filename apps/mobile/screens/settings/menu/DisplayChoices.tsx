@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useText } from '../../../lib/i18n/text';
+import { setPreferences, usePreferences } from '../../../lib/preferences';
+import { changeLanguage } from '../../../lib/queries/settings';
+import { settingsText } from '../../../locales/settings';
+import { Card } from '../../common/Card';
+import { Chips } from '../../common/Chips';
+import { Section } from '../../common/layout';
+
+/** Each in its own language, so that it can be found from the other. */
+const LANGUAGES = [
+  { value: 'ko', label: '한국어' },
+  { value: 'en', label: 'English' },
+] as const;
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export function DisplayChoices(): ReactElement {
+  const t = useText(settingsText);
+  const { language, theme } = usePreferences();
+  return (
+    <Section title={t('display')}>
+      <Card>
+        <Chips
+          label={t('language')}
+          options={LANGUAGES}
+          value={language}
+          onChange={changeLanguage}
+        />
+        <Chips
+          label={t('theme')}
+          options={THEMES.map((value) => ({ value, label: t(value) }))}
+          value={theme}
+          onChange={(chosen) => setPreferences({ theme: chosen })}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,24 @@
+import { signOut } from '../../../lib/account/sign-out';
+import { confirm } from '../../../lib/feedback';
+import type { KeyOf, Translate } from '../../../lib/i18n/text';
+import type { settingsText } from '../../../locales/settings';
+import { goToTab } from '../../../navigation/go';
+
+/** Syncs, warns of anything that is still unsent, and signs out if the member agrees. */
+export async function askToSignOut(
+  accountId: string,
+  t: Translate<KeyOf<typeof settingsText>>,
+): Promise<void> {
+  const { syncNow, unsentCount } = await import('../../../lib/sync/service');
+  await syncNow().catch(() => undefined);
+  const count = await unsentCount();
+  const agreed = await confirm({
+    title: t('signOutQuestion'),
+    body: count > 0 ? t('signOutUnsent', { count }) : t('signOutBody'),
+    confirmLabel: t(count > 0 ? 'signOutAnyway' : 'signOut'),
+    destructive: count > 0,
+  });
+  if (!agreed) return;
+  await signOut(accountId);
+  goToTab('Home');
+}

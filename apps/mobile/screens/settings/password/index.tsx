@@ -1,0 +1,52 @@
+import { passwordChange, passwordProof } from '@rare/core/contract/settings';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { changePassword, renewRecoveryCode } from '../../../lib/queries/settings';
+import { accountText } from '../../../locales/account';
+import { settingsText } from '../../../locales/settings';
+import { goBack } from '../../../navigation/go';
+import { PasswordField } from '../../account/fields';
+import { RecoveryCodeStep } from '../../account/RecoveryCodeStep';
+import { Card } from '../../common/Card';
+import { Submit } from '../../common/FormScreen';
+import { Section } from '../../common/layout';
+import { Screen } from '../../common/Screen';
+import { Text } from '../../common/Text';
+
+export default function PasswordScreen(): ReactElement {
+  const [t, account] = [useText(settingsText), useText(accountText)];
+  const [code, setCode] = useState<string>();
+  const change = useForm({
+    schema: passwordChange,
+    initialValues: { currentPassword: '', password: '' },
+    async onSubmit(input) {
+      await changePassword(input);
+      toast(t('passwordChanged'));
+      goBack();
+    },
+  });
+  const renewal = useForm({
+    schema: passwordProof,
+    initialValues: { currentPassword: '' },
+    onSubmit: ({ currentPassword }) => renewRecoveryCode(currentPassword).then(setCode),
+  });
+  if (code) return <RecoveryCodeStep code={code} onKept={goBack} />;
+  return (
+    <Screen title={t('password')}>
+      <Card>
+        <PasswordField label={account('currentPassword')} {...change.field('currentPassword')} />
+        <PasswordField fresh label={account('newPassword')} {...change.field('password')} />
+        <Submit form={change} submitLabel={t('changePassword')} />
+      </Card>
+      <Section title={account('recoveryCode')}>
+        <Card>
+          <Text>{t('renewCodeBody')}</Text>
+          <PasswordField label={t('yourPassword')} {...renewal.field('currentPassword')} />
+          <Submit form={renewal} submitLabel={t('renewCode')} />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

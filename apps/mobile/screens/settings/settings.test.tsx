@@ -1,0 +1,121 @@
+import { authErrors } from '@rare/core/contract/auth';
+import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useSession } from '../../lib/account/session';
+import { listRecords, saveRecords } from '../../lib/records/store';
+import { answer, navigated, pageOf, show, signIn } from '../../testing/app';
+import AboutScreen from './about';
+import ConsentsScreen from './consents';
+import ConsoleScreen from './console';
+import ContactDetailsScreen from './contact';
+import DeleteAccountScreen from './delete-account';
+import DevicesScreen from './devices';
+import SettingsScreen from './menu';
+import PasswordScreen from './password';
+import ProfileScreen from './profile';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const saveOne = () =>
+  saveRecords([{ kind: 'person', id: crypto.randomUUID(), body: { name: '하늘' } }]);
+const at = '2027-01-02T03:00:00.000Z';
+
+test('a guest can change the language, and sees no account rows', async () => {
+  show(<SettingsScreen />);
+  expect(screen.queryByText('Sign out')).toBeNull();
+  await press('한국어', 'radio');
+  expect(await screen.findByText('설정')).toBeOnTheScreen();
+});
+
+test('signing out warns of unsent records, then clears them', async () => {
+  const { id } = await signIn();
+  await saveOne();
+  show(<SettingsScreen />);
+  expect(screen.queryByText('Editor console')).toBeNull();
+  await press('Sign out');
+  await screen.findByText(/1 record has not reached the server/);
+  await press('Sign out and lose them');
+  await waitFor(() => expect(navigated()).toMatchObject([{ params: { screen: 'Home' } }]));
+  screen.unmount();
+  await signIn({ id });
+  expect(await listRecords('person')).toEqual([]);
+});
+
+test('deletion needs the password and a second yes, and empties the phone', async () => {
+  await signIn();
+  const remove = answer(settingsRoutes.deleteAccount, ({ body }) => {
+    if (body.currentPassword !== 'right')
+      throw authErrors.wrong_password({ currentPassword: 'wrong_password' });
+  });
+  show(<DeleteAccountScreen />);
+  const attempt = async (password) => {
+    await type('Your password', password);
+    await press('Delete account');
+    await press('Delete for good');
+  };
+  await attempt('wrong');
+  await screen.findByText('This password is wrong');
+  await press(/my posts/, 'checkbox');
+  await attempt('right');
+  await screen.findByText('Your account was deleted');
+  expect(remove.mock.lastCall[0].body.erasePosts).toBe(true);
+  expect(useSession.getState().profile).toBeNull();
+});
+
+test('a profile keeps at least one disease', async () => {
+  await signIn();
+  show(<ProfileScreen />);
+  await press('Remove Fabry disease');
+  await press('Save');
+  expect(await screen.findByText('Add at least 1')).toBeOnTheScreen();
+});
+
+test('a phone number is saved, and confirmation is offered where mail works', async () => {
+  const profile = await signIn();
+  answer(mailRoutes.status, { available: true, confirmed: false });
+  answer(settingsRoutes.changeProfile, ({ body }) => ({ ...profile, ...body }));
+  show(<ContactDetailsScreen />);
+  await screen.findByText('Send a link');
+  await type('Phone number', '010 1234 5678');
+  await press('Save');
+  await waitFor(() => expect(useSession.getState().profile.phone).toBe('010 1234 5678'));
+});
+
+test('a new recovery code is shown', async () => {
+  await signIn();
+  answer(settingsRoutes.renewRecoveryCode, { recoveryCode: 'ABCD-EFGH' });
+  show(<PasswordScreen />);
+  await type('Your password', 'right');
+  await press('Make a new code');
+  expect(await screen.findByText('ABCD-EFGH')).toBeOnTheScreen();
+});
+
+test('another device can be signed out', async () => {
+  await signIn();
+  const device = (id, name, current) => ({
+    id,
+    device: name,
+    current,
+    createdAt: at,
+    refreshedAt: at,
+  });
+  answer(settingsRoutes.devices, pageOf(device('a', 'iOS', true), device('b', 'Android', false)));
+  const signOut = answer(settingsRoutes.signOutDevice, {});
+  show(<DevicesScreen />);
+  await press('Sign out Android');
+  await screen.findByText('That device is signed out');
+  expect(signOut.mock.lastCall[0].params).toEqual({ id: 'b' });
+});
+
+test.each([
+  [ConsentsScreen, /Withdraw consent/, 'DeleteAccount'],
+  [AboutScreen, 'Data sources', 'Sources'],
+  [ConsoleScreen, 'Reports', 'ReportQueue'],
+])('%p: %s leads to %s', async (Screen, row, name) => {
+  await signIn();
+  answer(settingsRoutes.consents, pageOf({ version: '2027-01', givenAt: at }));
+  show(<Screen />);
+  await press(row);
+  expect(navigated()).toMatchObject([{ name }]);
+});
