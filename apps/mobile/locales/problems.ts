@@ -36,6 +36,22 @@ export const problemText = defineText('problems', {
     en: 'The server is busy. Try again shortly.',
     ko: '서버가 잠시 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
   },
+  'error.records_elsewhere': {
+    en: 'Your records are open in another tab.',
+    ko: '다른 탭에서 기록을 사용하고 있어요.',
+  },
+  'error.records_insecure': {
+    en: 'A browser keeps records only for an https:// address or localhost. Open the app at one.',
+    ko: '브라우저에서는 https:// 주소나 localhost로 열어야 기록을 쓸 수 있어요.',
+  },
+  'error.records_unavailable': {
+    en: 'Your records could not be opened. Nothing was erased. Free some storage, leave any private window, and try again.',
+    ko: '기록을 열지 못했어요. 지워진 기록은 없어요. 저장 공간이 남아 있는지, 시크릿 창이 아닌지 확인하고 다시 시도해 주세요.',
+  },
+  'error.records_too_new': {
+    en: 'Your records were saved by a newer version of the app. Update it to open them.',
+    ko: '더 새로운 버전의 앱에서 저장한 기록이에요. 앱을 업데이트하면 열 수 있어요.',
+  },
   'issue.required': { en: 'This is required', ko: '꼭 입력해 주세요' },
   'issue.invalid': { en: 'This is not valid', ko: '올바르게 입력해 주세요' },
   'issue.too_long': { en: 'Use at most {{limit}} characters', ko: '{{limit}}자까지 쓸 수 있어요' },

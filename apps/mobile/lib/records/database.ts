@@ -1,6 +1,9 @@
+import { ApiError } from '@rare/core/contract/errors';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { create } from 'zustand';
 import { MIGRATIONS } from './migrations';
 import { openRecordsFile } from './open';
+import { storageErrors } from './storage-errors';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
 
@@ -23,22 +26,40 @@ async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promi
   }
 }
 
+/** Each step commits with its version or not at all, so a failed one leaves the data as it was. */
 async function migrate(sql: Sql): Promise<Sql> {
   await sql.execAsync('pragma secure_delete = on');
   const found = await sql.getFirstAsync<{ user_version: number }>('pragma user_version');
+  const version = found?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw storageErrors.records_too_new();
   for (const [index, step] of MIGRATIONS.entries()) {
-    if (index < (found?.user_version ?? 0)) continue;
+    if (index < version) continue;
     await inTransaction(sql, () => sql.execAsync(`${step}; pragma user_version = ${index + 1}`));
   }
   return sql;
 }
 
+/** Why the database could not be opened. Every later use tries again; nothing is ever reset. */
+export const useStorageProblem = create<{ problem?: ApiError }>(() => ({}));
+
 /** All work goes through one queue, because expo-sqlite lets transactions overlap. */
 export function createRecordsDatabase(open: () => Promise<Sql>): RecordsDatabase {
+  let file: Sql | undefined;
   let sql: Sql | undefined;
   let last: Promise<unknown> = Promise.resolve();
+  const prepare = async (): Promise<Sql> => {
+    try {
+      const ready = await migrate((file ??= await open()));
+      useStorageProblem.setState({ problem: undefined });
+      return ready;
+    } catch (error) {
+      const problem = error instanceof ApiError ? error : storageErrors.records_unavailable();
+      useStorageProblem.setState({ problem });
+      throw problem;
+    }
+  };
   const read: RecordsDatabase['read'] = (work) => {
-    const result = last.then(async () => work((sql ??= await migrate(await open()))));
+    const result = last.then(async () => work((sql ??= await prepare())));
     last = result.catch(() => undefined);
     return result;
   };

@@ -15,11 +15,12 @@ export const MIGRATIONS: string[] = [
    );
    create index records_by_time on records (account, kind, at) where body is not null;
    create index records_by_subject on records (account, kind, subject, at) where body is not null;
-   create index records_pending on records (account) where pending = 1;
+   create index records_pending on records (account, refused) where pending = 1;
    create table sync_state (
      account text primary key,
      epoch text,
-     cursor text,
+     version integer not null default 0,
+     behind integer not null default 0,
      clock_offset integer not null default 0
    );`,
 ];

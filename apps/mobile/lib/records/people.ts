@@ -1,14 +1,28 @@
+import { errors } from '@rare/core/contract/errors';
+import type { RecordKind } from '@rare/core/contract/records/kinds';
+import { nameKey } from '@rare/core/rules/text';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
-import type { Local } from './rows';
-import { listRecords } from './store';
+import { newId } from '../ids';
+import { recordsDatabase } from './database';
+import { kindsOf, writeRows, type Local } from './rows';
+import { announceChange, listRecords, requireRecordsAccount, saveRecords } from './store';
 import { useRecords } from './use-records';
 
+const MAX_PEOPLE = 20;
 const NOBODY: Local<'person'>[] = [];
 const useChoice = create<{ personId: string | null }>(() => ({ personId: null }));
 
+/** By name, so that the order is the same on every device. */
+export function usePeopleQuery(): UseQueryResult<Local<'person'>[]> {
+  return useRecords(['person'], ['people'], async () =>
+    (await listRecords('person')).sort((a, b) => a.name.localeCompare(b.name)),
+  );
+}
+
 /** The people in the member's care. Empty for someone who keeps only their own records. */
 export function usePeople(): Local<'person'>[] {
-  return useRecords(['person'], ['people'], () => listRecords('person')).data ?? NOBODY;
+  return usePeopleQuery().data ?? NOBODY;
 }
 
 /** Whose records Records, charts and new entries are about. Null is the member. */
@@ -19,4 +33,32 @@ export function useActivePersonId(): string | null {
 
 export function setActivePerson(personId: string | null): void {
   useChoice.setState({ personId });
+}
+
+/** Adds a person, or renames one. Names differ, so that a reminder leaves no doubt whose it is. */
+export async function savePerson(name: string, id = newId()): Promise<void> {
+  const others = (await listRecords('person')).filter((person) => person.id !== id);
+  if (others.some((person) => nameKey(person.name) === nameKey(name)))
+    throw errors.invalid_input({ name: 'same_person_name' });
+  if (others.length >= MAX_PEOPLE)
+    throw errors.invalid_input({ name: `too_many_people:${MAX_PEOPLE}` });
+  await saveRecords([{ kind: 'person', id, body: { name } }]);
+}
+
+/** Deletes a person with every record of theirs, and those under their medications, or nothing. */
+export async function removePerson(personId: string): Promise<void> {
+  const account = requireRecordsAccount();
+  const removed = await recordsDatabase.write(async (sql) => {
+    const rows = await sql.getAllAsync<{ id: string; kind: RecordKind }>(
+      `with theirs as (
+         select id from records where account = ?1 and (id = ?2 or body ->> 'personId' = ?2))
+       select id, kind from records
+       where account = ?1 and body is not null and (id in theirs or subject in theirs)`,
+      [account, personId],
+    );
+    const deletions = rows.map(({ id, kind }) => ({ id, kind, body: null }));
+    await writeRows(sql, account, deletions, Date.now());
+    return rows;
+  });
+  announceChange({ source: 'local', kinds: kindsOf(removed) });
 }

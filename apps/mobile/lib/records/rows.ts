@@ -1,7 +1,8 @@
 import { RECORD_BODIES, type RecordKind } from '@rare/core/contract/records/kinds';
 import type { RecordWrite, Saved } from '@rare/core/contract/records/kinds';
+import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { validated } from '@rare/core/contract/validate';
-import { nextUpdatedAt, type Stamp } from '@rare/core/rules/stamp';
+import { isNewer, nextUpdatedAt, type Stamp } from '@rare/core/rules/stamp';
 import { newId } from '../ids';
 import type { Sql } from './database';
 
@@ -11,12 +12,6 @@ export type Local<Kind extends RecordKind> = Saved<Kind> & {
   pending: boolean;
   refused: string | null;
 };
-
-export interface StampedRecord extends Stamp {
-  id: string;
-  kind: RecordKind;
-  body: object | null;
-}
 
 export interface RecordFilter {
   id?: string;
@@ -32,7 +27,7 @@ export interface RecordFilter {
 }
 
 /** Stores records as they are, replacing any with the same id. */
-export async function putRows(
+async function putRows(
   sql: Sql,
   account: string,
   records: StampedRecord[],
@@ -50,17 +45,46 @@ export async function putRows(
   );
 }
 
-export async function stampsOf(
-  sql: Sql,
-  account: string,
-  ids: string[],
-): Promise<Map<string, Stamp>> {
+async function stampsOf(sql: Sql, account: string, ids: string[]): Promise<Map<string, Stamp>> {
   const rows = await sql.getAllAsync<Stamp & { id: string }>(
     `select id, updated_at as updatedAt, write_id as writeId from records
      where account = ? and id in (select value from json_each(?))`,
     [account, JSON.stringify(ids)],
   );
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Stores those records whose stamps are greater than the ones here, and returns them. */
+export async function mergeRows(
+  sql: Sql,
+  account: string,
+  records: StampedRecord[],
+  pending: boolean,
+): Promise<StampedRecord[]> {
+  const stamps = await stampsOf(
+    sql,
+    account,
+    records.map(({ id }) => id),
+  );
+  const newer = records.filter((record) => {
+    const held = stamps.get(record.id);
+    if (held && !isNewer(record, held)) return false;
+    stamps.set(record.id, record);
+    return true;
+  });
+  if (newer.length > 0) await putRows(sql, account, newer, pending);
+  return newer;
+}
+
+export const STAMPED_COLUMNS = 'id, kind, body, updated_at as updatedAt, write_id as writeId';
+export type StampedRow = Omit<StampedRecord, 'body'> & { body: string | null };
+
+export function toStamped({ id, kind, body, updatedAt, writeId }: StampedRow): StampedRecord {
+  return { id, kind, updatedAt, writeId, body: body === null ? null : JSON.parse(body) };
+}
+
+export function kindsOf(records: { kind: RecordKind }[]): RecordKind[] {
+  return [...new Set(records.map(({ kind }) => kind))];
 }
 
 /** Validates, stamps and stores the member's own writes. */

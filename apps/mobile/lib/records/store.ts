@@ -1,8 +1,9 @@
 import { errors } from '@rare/core/contract/errors';
 import type { RecordKind, RecordWrite } from '@rare/core/contract/records/kinds';
+import { RECORD_KINDS } from '@rare/core/contract/records/sync';
 import { recordsAccountOf, useSession } from '../account/session';
-import { recordsDatabase } from './database';
-import { selectRows, writeRows, type Local, type RecordFilter } from './rows';
+import { recordsDatabase, useStorageProblem } from './database';
+import { kindsOf, selectRows, writeRows, type Local, type RecordFilter } from './rows';
 
 /** `local`: the member wrote something here. `sync`: records arrived, or marks cleared. */
 export interface RecordsChange {
@@ -20,6 +21,18 @@ export function onRecordsChanged(listener: (change: RecordsChange) => void): () 
 
 export function announceChange(change: RecordsChange): void {
   for (const listener of listeners) listener(change);
+}
+
+// Whatever failed to load while the database was out of reach loads now.
+useStorageProblem.subscribe(({ problem }, before) => {
+  if (before.problem && !problem) announceChange({ source: 'sync', kinds: RECORD_KINDS });
+});
+
+/** The account whose records this device holds. A guest is refused. */
+export function requireRecordsAccount(): string {
+  const account = recordsAccountOf(useSession.getState());
+  if (!account) throw errors.sign_in_required();
+  return account;
 }
 
 /** The records of the account on this device, oldest first. A guest has none. */
@@ -40,10 +53,9 @@ export async function getRecord<Kind extends RecordKind>(
 
 /** Saves all of the writes or none. They are on disk when it resolves, and sync later. */
 export async function saveRecords(writes: RecordWrite[]): Promise<void> {
-  const account = recordsAccountOf(useSession.getState());
-  if (!account) throw errors.sign_in_required();
+  const account = requireRecordsAccount();
   await recordsDatabase.write((sql) => writeRows(sql, account, writes, Date.now()));
-  announceChange({ source: 'local', kinds: [...new Set(writes.map(({ kind }) => kind))] });
+  announceChange({ source: 'local', kinds: kindsOf(writes) });
 }
 
 export async function eraseRecords(account: string): Promise<void> {

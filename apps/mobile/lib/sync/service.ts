@@ -1,3 +1,108 @@
-export function startSync(_accountId: string): () => void {
-  return () => undefined;
+import { MINUTE_MS } from '@rare/core/rules/local-time';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { memberOf, recordsAccountOf, useSession } from '../account/session';
+import { callAs } from '../api/call';
+import { onReconnect } from '../api/connection';
+import { onForeground } from '../clock';
+import { recordsDatabase } from '../records/database';
+import { announceChange, onRecordsChanged } from '../records/store';
+import { accountKey, readStored, writeStored } from '../storage/stored';
+import { syncDevice } from './engine';
+import { countUnsent } from './ledger';
+
+/** Lets a run of taps share one request. */
+const AFTER_EDIT_MS = 300;
+const POLL_MS = 30_000;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_WAIT_MS = 5 * MINUTE_MS;
+
+interface SyncStatus {
+  /** When this device last matched the server. */
+  syncedAt?: string;
+  /** Why the last try failed, and how many in a row have. */
+  problem?: unknown;
+  failures: number;
+}
+
+export const useSyncStatus = create<SyncStatus>(() => ({ failures: 0 }));
+
+const syncedAtKey = (account: string): string => accountKey(account, 'synced-at');
+
+async function runOnce(): Promise<void> {
+  const account = memberOf(useSession.getState())?.id;
+  if (!account) return;
+  const isPresent = (): boolean => recordsAccountOf(useSession.getState()) === account;
+  try {
+    await syncDevice({
+      account,
+      database: recordsDatabase,
+      call: callAs(account),
+      now: () => Date.now(),
+      isPresent,
+      onChange: (kinds) => announceChange({ source: 'sync', kinds }),
+    });
+    if (!isPresent()) return;
+    const syncedAt = new Date().toISOString();
+    useSyncStatus.setState({ syncedAt, failures: 0 }, true);
+    writeStored(syncedAtKey(account), syncedAt);
+  } catch (problem) {
+    if (isPresent())
+      useSyncStatus.setState(({ failures }) => ({ problem, failures: failures + 1 }));
+  }
+}
+
+let running: Promise<void> = Promise.resolve();
+let waiting: Promise<void> | undefined;
+
+/** Resolves after a whole sync that began after the call. A failure goes to `useSyncStatus`. */
+export function syncNow(): Promise<void> {
+  waiting ??= running = running.then(() => {
+    waiting = undefined;
+    return runOnce();
+  });
+  return waiting;
+}
+
+/** How many writes of the account on this device the server lacks, refused ones included. */
+export async function unsentCount(): Promise<number> {
+  const account = recordsAccountOf(useSession.getState());
+  return account ? recordsDatabase.read((sql) => countUnsent(sql, account)) : 0;
+}
+
+function nextWaitMs(): number {
+  const { failures } = useSyncStatus.getState();
+  const usual = AppState.currentState === 'background' ? LONGEST_WAIT_MS : POLL_MS;
+  const wait = failures > 0 ? FIRST_RETRY_MS * 2 ** (failures - 1) : usual;
+  // Spread out, so that phones do not all come back at once after an outage.
+  return Math.min(wait, LONGEST_WAIT_MS) * (0.75 + Math.random() / 4);
+}
+
+export function startSync(accountId: string): () => void {
+  let active = true;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const syncIn = (ms: number): void => {
+    clearTimeout(timer);
+    if (active) timer = setTimeout(sync, ms);
+  };
+  const sync = async (): Promise<void> => {
+    clearTimeout(timer);
+    timer = undefined;
+    await syncNow();
+    // An edit made meanwhile has set an earlier time already.
+    if (timer === undefined) syncIn(nextWaitMs());
+  };
+  useSyncStatus.setState({ syncedAt: readStored(syncedAtKey(accountId)), failures: 0 }, true);
+  const stops = [
+    onForeground(sync),
+    onReconnect(sync),
+    onRecordsChanged(({ source }) => source === 'local' && syncIn(AFTER_EDIT_MS)),
+    useSession.subscribe((now, before) => before.expired && !now.expired && sync()),
+  ];
+  void sync();
+  return () => {
+    active = false;
+    clearTimeout(timer);
+    for (const stop of stops) stop();
+  };
 }

@@ -13,7 +13,7 @@ export const shares = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     fromDate: date().notNull(),
     toDate: date().notNull(),
-    includes: text().$type<SharedLog>().array().notNull(),
+    includes: text().array().$type<SharedLog[]>().notNull(),
     snapshot: jsonb().$type<Snapshot>(),
     createdAt: instant().notNull(),
     revokedAt: instant(),

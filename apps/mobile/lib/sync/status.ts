@@ -1,0 +1,45 @@
+import { RECORD_KINDS } from '@rare/core/contract/records/sync';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { recordsDatabase, type Sql } from '../records/database';
+import { reclaimRecordsFile } from '../records/open';
+import { announceChange, requireRecordsAccount } from '../records/store';
+import { useRecords } from '../records/use-records';
+import { clearRefusals, readPosition, selectRefused, type RefusedRecord } from './ledger';
+import { syncNow, unsentCount } from './service';
+
+/** As these are mended, the next ones take their place. */
+const REFUSALS_SHOWN = 100;
+
+function read<T>(work: (sql: Sql, account: string) => Promise<T>): Promise<T> {
+  const account = requireRecordsAccount();
+  return recordsDatabase.read((sql) => work(sql, account));
+}
+
+/** True while older records are still on their way to this device. */
+export function useBehind(): boolean {
+  return useRecords(RECORD_KINDS, ['behind'], () => read(readPosition)).data?.behind ?? false;
+}
+
+export function useUnsentCount(): number | undefined {
+  return useRecords(RECORD_KINDS, ['unsent'], unsentCount).data;
+}
+
+export function useRefused(): UseQueryResult<RefusedRecord[]> {
+  return useRecords(RECORD_KINDS, ['refused'], () =>
+    read((sql, account) => selectRefused(sql, account, REFUSALS_SHOWN)),
+  );
+}
+
+export async function resendRefused(): Promise<void> {
+  const account = requireRecordsAccount();
+  await recordsDatabase.write((sql) => clearRefusals(sql, account));
+  announceChange({ source: 'sync', kinds: RECORD_KINDS });
+  await syncNow();
+}
+
+/** Tries the database again. In a browser it is taken from the tab that has it. */
+export async function reopenRecords(): Promise<void> {
+  await reclaimRecordsFile();
+  await recordsDatabase.read(async () => undefined);
+  void syncNow();
+}

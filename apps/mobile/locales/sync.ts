@@ -1,0 +1,47 @@
+import { defineText } from '../lib/i18n/text';
+
+export const syncText = defineText('sync', {
+  useHere: { en: 'Use here', ko: '여기서 사용' },
+  expired: {
+    en: 'You were signed out. Your records and reminders go on here, and sync once you sign in.',
+    ko: '로그인이 만료됐어요. 기록과 알림은 계속 쓸 수 있고, 다시 로그인하면 동기화돼요.',
+  },
+  refusedCount: {
+    en: 'Some records could not be synced. They are on this device only.',
+    enOne: '1 record could not be synced. It is on this device only.',
+    ko: '동기화하지 못한 기록이 있어요. 지금은 이 기기에만 있어요.',
+  },
+  review: { en: 'Review', ko: '확인하기' },
+  behind: {
+    en: 'Your older records are still arriving. Today’s doses are up to date.',
+    ko: '예전 기록을 받아 오는 중이에요. 오늘 복약은 모두 받았어요.',
+  },
+  refusedTitle: { en: 'Records not synced', ko: '동기화 안 된 기록' },
+  refusedHelp: {
+    en: 'The server would not take these as they are. Open one, correct it and save.',
+    ko: '서버가 받지 않은 기록이에요. 열어서 고친 뒤 저장해 주세요.',
+  },
+  noneRefused: { en: 'Nothing needs correcting', ko: '고칠 기록이 없어요' },
+  sendAgain: { en: 'Send again', ko: '다시 보내기' },
+  person: { en: 'Person', ko: '돌보는 사람' },
+  medication: { en: 'Medication', ko: '약' },
+  schedule: { en: 'Schedule', ko: '복약 일정' },
+  dose: { en: 'Dose', ko: '복약' },
+  refill: { en: 'Stock', ko: '남은 약' },
+  visit: { en: 'Visit', ko: '진료' },
+  symptom: { en: 'Symptom', ko: '증상' },
+  symptomEntry: { en: 'Symptom entry', ko: '증상 기록' },
+  emergencyCard: { en: 'Emergency card', ko: '응급 카드' },
+  'error.app_outdated': {
+    en: 'Update the app to sync again. Until then your records are kept on this device.',
+    ko: '동기화하려면 앱을 업데이트해 주세요. 그동안 기록은 이 기기에 보관돼요.',
+  },
+  'error.server_outdated': {
+    en: 'The server needs an update before it can sync. Your records are kept on this device.',
+    ko: '서버가 업데이트되면 다시 동기화돼요. 그동안 기록은 이 기기에 보관돼요.',
+  },
+  'error.records_full': {
+    en: 'This account holds as many records as it can. New ones are kept on this device only.',
+    ko: '계정에 저장할 수 있는 기록이 가득 찼어요. 새 기록은 이 기기에만 보관돼요.',
+  },
+});

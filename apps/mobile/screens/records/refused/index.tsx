@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { wordIssue } from '../../../lib/i18n/problems';
+import { useText } from '../../../lib/i18n/text';
+import type { RefusedRecord } from '../../../lib/sync/ledger';
+import { resendRefused, useRefused } from '../../../lib/sync/status';
+import { syncText } from '../../../locales/sync';
+import { Button } from '../../common/Button';
+import { FieldError } from '../../common/Field';
+import { ListScreen } from '../../common/ListScreen';
+import { Row, Rows } from '../../common/Row';
+import { Text } from '../../common/Text';
+import { openRecord } from './open-record';
+
+function RefusedRow({ record }: { record: RefusedRecord }): ReactElement {
+  const [t, formats] = [useText(syncText), useFormats()];
+  const firstOf = (...names: string[]): string | undefined =>
+    names.map((name) => record.body?.[name]).find((value) => typeof value === 'string');
+  const when = firstOf('date', 'occurredAt', 'at') ?? record.updatedAt;
+  const reasons = new Set(Object.values(record.fields).map(wordIssue));
+  return (
+    <Rows>
+      <Row
+        title={firstOf('name', 'symptomName', 'hospitalName', 'doseText') ?? t(record.kind)}
+        caption={dotted(t(record.kind), !Number.isNaN(Date.parse(when)) && formats.date(when))}
+        marks={<FieldError error={dotted(...reasons)} />}
+        onPress={() => openRecord(record)}
+      />
+    </Rows>
+  );
+}
+
+export default function RefusedRecordsScreen(): ReactElement {
+  const t = useText(syncText);
+  const refused = useRefused();
+  const any = Boolean(refused.data?.length);
+  return (
+    <ListScreen
+      title={t('refusedTitle')}
+      query={refused}
+      renderItem={(record) => <RefusedRow record={record} />}
+      empty={{ icon: 'circle-check', title: t('noneRefused') }}
+      footer={any && <Button kind="outline" label={t('sendAgain')} onPress={resendRefused} />}
+    >
+      {any && <Text variant="caption">{t('refusedHelp')}</Text>}
+    </ListScreen>
+  );
+}
