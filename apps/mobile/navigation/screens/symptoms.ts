@@ -22,4 +22,9 @@ export const symptomsScreens = {
     access: 'records',
     load: () => import('../../screens/symptoms/list'),
   }),
+  Pattern: screen({
+    path: 'symptoms/pattern',
+    access: 'records',
+    load: () => import('../../screens/symptoms/pattern'),
+  }),
 };

@@ -1,4 +1,5 @@
 import type { SymptomEntry } from '../contract/records/symptoms';
+import type { DayValue } from './day-chart';
 import { dayOf, daysApart, daysBetween, momentOf, shiftDay } from './local-time';
 
 type Occurrence = Pick<SymptomEntry, 'occurredAt' | 'severity'>;
@@ -60,6 +61,11 @@ export function dailyFigures(entries: Occurrence[], range: DayRange): SymptomDay
     figures.max = Math.max(figures.max ?? 0, severity);
   }
   return [...days.values()];
+}
+
+/** One of the two daily figures, as a chart takes it. */
+export function seriesOf(days: SymptomDay[], figure: 'count' | 'max'): DayValue[] {
+  return days.map((figures) => ({ day: figures.day, value: figures[figure] }));
 }
 
 export function countTriggers(entries: Pick<SymptomEntry, 'triggers'>[]): Pattern['triggers'] {

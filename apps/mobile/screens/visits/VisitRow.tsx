@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { toast } from '../../lib/feedback';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { changeVisit, hasPassed, openQuestions, type LocalVisit } from '../../lib/records/visits';
+import { SPACE } from '../../lib/theme/tokens';
+import { commonText } from '../../locales/common';
+import { visitText } from '../../locales/visits';
+import { go } from '../../navigation/go';
+import { Button } from '../common/Button';
+import { Column } from '../common/layout';
+import { Row } from '../common/Row';
+import { SyncMark } from '../common/SyncMark';
+
+export function MarkDone({ visit, small }: { visit: LocalVisit; small?: boolean }): ReactElement {
+  const [t, common] = [useText(visitText), useText(commonText)];
+  const mark = (done: boolean): Promise<void> => changeVisit(visit.id, () => ({ done }));
+  const finish = async (): Promise<void> => {
+    await mark(true);
+    toast(t('markedDone'), { label: common('undo'), onPress: () => mark(false) });
+  };
+  const kind = small ? 'outline' : 'primary';
+  return <Button {...{ small, kind }} icon="check" label={t('markDone')} onPress={finish} />;
+}
+
+interface Props {
+  visit: LocalVisit;
+  now: Date;
+  /** On Home, where the row must say that it is a visit, and whose. */
+  home?: { whose?: string };
+}
+
+export function VisitRow({ visit, now, home }: Props): ReactElement {
+  const [t, formats] = [useText(visitText), useFormats()];
+  const when = formats.dayAndTime(visit.at);
+  const count = visit.done ? 0 : openQuestions(visit).length;
+  return (
+    <Column gap="none">
+      <Row
+        icon={visit.done ? 'check' : 'hospital'}
+        title={home ? t('titled', { when }) : when}
+        caption={dotted(
+          home?.whose,
+          visit.hospitalName,
+          visit.department,
+          count > 0 && t('questionCount', { count }),
+          visit.done && t('done'),
+        )}
+        marks={!home && (visit.pending || visit.refused) && <SyncMark record={visit} />}
+        onPress={() => go('Visit', { visitId: visit.id })}
+      />
+      {!visit.done && hasPassed(visit, now) && (
+        <Column style={{ paddingBottom: SPACE.md }}>
+          <MarkDone small visit={visit} />
+        </Column>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import { visit as visitBody } from '@rare/core/contract/records/visits';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
+import { commonText } from '../../../locales/common';
+import { visitText } from '../../../locales/visits';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Submit } from '../../common/FormScreen';
+import { Section } from '../../common/layout';
+import { Sheet } from '../../common/Sheet';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+
+function NotesSheet({ visit, onClose }: { visit: LocalVisit; onClose(): void }): ReactElement {
+  const [t, common] = [useText(visitText), useText(commonText)];
+  const form = useForm({
+    schema: visitBody.pick({ notes: true }),
+    draft: `visit-notes:${visit.id}`,
+    initialValues: { notes: visit.notes ?? '' },
+    async onSubmit(change) {
+      await changeVisit(visit.id, () => change);
+      onClose();
+      toast(common('saved'));
+    },
+  });
+  const discard = { label: common('discardDraft'), onPress: form.reset };
+  return (
+    <Sheet title={t('notes')} onClose={onClose}>
+      {form.restored && <Banner message={common('draftRestored')} action={discard} />}
+      <TextField
+        autoFocus
+        hideLabel
+        multiline
+        label={t('notes')}
+        placeholder={t('notesHint')}
+        {...form.field('notes')}
+      />
+      <Submit form={form} />
+    </Sheet>
+  );
+}
+
+export function Notes({ visit }: { visit: LocalVisit }): ReactElement {
+  const t = useText(visitText);
+  const [editing, setEditing] = useState(false);
+  return (
+    <Section title={t('notes')}>
+      {visit.notes !== null && (
+        <Card>
+          <Text selectable>{visit.notes}</Text>
+        </Card>
+      )}
+      <Button
+        kind="outline"
+        icon="pen"
+        label={t(visit.notes ? 'editNotes' : 'addNotes')}
+        onPress={() => setEditing(true)}
+      />
+      {editing && <NotesSheet visit={visit} onClose={() => setEditing(false)} />}
+    </Section>
+  );
+}

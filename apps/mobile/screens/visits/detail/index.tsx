@@ -1,0 +1,109 @@
+import { visitReminders } from '@rare/core/rules/visit-reminders';
+import type { ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
+import { addToCalendar } from '../../../lib/files/visit-calendar';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { setActivePerson, usePeople } from '../../../lib/records/people';
+import { deleteWithUndo } from '../../../lib/records/undoable';
+import { changeVisit, hasPassed, type LocalVisit } from '../../../lib/records/visits';
+import { visitText } from '../../../locales/visits';
+import { go, goBack } from '../../../navigation/go';
+import { IconButton } from '../../common/Button';
+import { Card, Pill } from '../../common/Card';
+import { Column, Inline } from '../../common/layout';
+import { RecordGate } from '../../common/RecordGate';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { SyncMark } from '../../common/SyncMark';
+import { Text } from '../../common/Text';
+import { MarkDone } from '../VisitRow';
+import { Notes } from './Notes';
+import { Questions } from './Questions';
+
+function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
+  const [t, formats, now] = [useText(visitText), useFormats(), useNow()];
+  const whose = usePeople().find(({ id }) => id === visit.personId)?.name;
+  const { id: visitId, at, hospitalName, department, done } = visit;
+  const passed = hasPassed(visit, now);
+  const reminders = visitReminders(visit, now).map((one) => formats.dayAndTime(one.at));
+  const openSummary = (): void => {
+    setActivePerson(visit.personId);
+    go('DoctorSummary');
+  };
+  const edit = (
+    <IconButton icon="pen" label={t('edit')} onPress={() => go('EditVisit', { visitId })} />
+  );
+
+  return (
+    <Screen title={t('visit')} actions={edit}>
+      <Card kind="hero">
+        <Column gap="xs">
+          <Text variant="caption">{dotted(whose, formats.longDate(at))}</Text>
+          <Text variant="title" aria-level={2}>
+            {formats.dayAndTime(at)}
+          </Text>
+          <Text>{dotted(hospitalName, department)}</Text>
+        </Column>
+        <Inline wrap>
+          {done && <Pill icon="check" label={t('done')} />}
+          {reminders.map((when) => (
+            <Pill key={when} icon="bell" label={t('reminderAt', { when })} />
+          ))}
+          {!passed && reminders.length === 0 && (
+            <Pill icon="bell-slash" tone="soft" label={t('noReminder')} />
+          )}
+          <SyncMark record={visit} />
+        </Inline>
+        {passed && !done && <MarkDone visit={visit} />}
+      </Card>
+      <Questions visit={visit} />
+      <Notes visit={visit} />
+      <Rows>
+        {!passed && (
+          <Row
+            icon="file-medical"
+            title={t('summary')}
+            caption={t('summaryCaption')}
+            onPress={openSummary}
+          />
+        )}
+        {!passed && (
+          <Row
+            icon="calendar-plus"
+            title={t('calendar')}
+            caption={t('calendarCaption')}
+            onPress={() => addToCalendar(visit, dotted(whose, hospitalName, department))}
+          />
+        )}
+        <Row
+          icon="forward"
+          title={t('bookNext')}
+          caption={t('bookNextCaption')}
+          onPress={() => go('NewVisit', { after: visitId })}
+        />
+        {done && (
+          <Row
+            icon="rotate-left"
+            title={t('markNotDone')}
+            onPress={() => changeVisit(visitId, () => ({ done: false }))}
+          />
+        )}
+        <Row
+          destructive
+          icon="trash"
+          title={t('delete')}
+          onPress={() => deleteWithUndo('visit', visit).then(goBack)}
+        />
+      </Rows>
+    </Screen>
+  );
+}
+
+export default function VisitScreen({ visitId }: { visitId: string }): ReactElement {
+  return (
+    <RecordGate kind="visit" id={visitId} title={useText(visitText)('visit')}>
+      {(visit) => <VisitDetail visit={visit} />}
+    </RecordGate>
+  );
+}

@@ -1,0 +1,101 @@
+import { visit as visitBody, type LeadTime } from '@rare/core/contract/records/visits';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { hasPassed, saveVisit, type LocalVisit } from '../../../lib/records/visits';
+import { askForReminders } from '../../../lib/reminders/permission';
+import { commonText } from '../../../locales/common';
+import { visitText } from '../../../locales/visits';
+import { goBack } from '../../../navigation/go';
+import { HospitalField } from '../../catalogues/HospitalField';
+import { MultiChips } from '../../common/Chips';
+import { FormScreen } from '../../common/FormScreen';
+import { PersonChips } from '../../common/PersonChips';
+import { RecordGate } from '../../common/RecordGate';
+import { TextField } from '../../common/TextField';
+import { Toggle } from '../../common/Toggle';
+import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
+import { ReminderTimes } from './ReminderTimes';
+
+const LEAD_TIMES: LeadTime[] = ['1d', '1h'];
+
+interface FormProps {
+  edited?: LocalVisit;
+  /** The visit that a new one follows. */
+  previous?: LocalVisit;
+}
+
+function VisitForm({ edited, previous }: FormProps): ReactElement {
+  const [t, common, activePersonId] = [
+    useText(visitText),
+    useText(commonText),
+    useActivePersonId(),
+  ];
+  const [id] = useState(() => edited?.id ?? newId());
+  const model = edited ?? previous;
+  const unanswered = previous?.questions.filter(({ asked }) => !asked) ?? [];
+  const form = useForm({
+    schema: visitBody,
+    draft: edited ? undefined : `visit:${previous?.id ?? activePersonId}`,
+    initialValues: {
+      personId: model ? model.personId : activePersonId,
+      hospitalName: model?.hospitalName ?? '',
+      department: model?.department ?? '',
+      at: {
+        day: edited ? toDayAndTime(edited.at).day : '',
+        time: model ? toDayAndTime(model.at).time : '',
+      },
+      leadTimes: model?.leadTimes ?? (['1d'] as LeadTime[]),
+      carryOver: true,
+    },
+    toInput: ({ carryOver, at, ...values }) => ({
+      ...(edited ?? { done: false, questions: carryOver ? unanswered : [] }),
+      ...values,
+      at: toInstant(at),
+    }),
+    async onSubmit(visit) {
+      const passed = hasPassed(visit, new Date());
+      // A visit moved into the future is one to be reminded of again.
+      await saveVisit(id, { ...visit, done: visit.done && passed });
+      if (!passed && visit.leadTimes.length > 0) void askForReminders();
+      toast(common('saved'));
+      goBack();
+      setActivePerson(visit.personId);
+    },
+  });
+  const { values, field } = form;
+  const at = toInstant(values.at);
+  const options = LEAD_TIMES.map((value) => ({ value, label: t(value) }));
+
+  return (
+    <FormScreen form={form} title={t(edited ? 'edit' : 'add')}>
+      <PersonChips hideLabel {...field('personId')} />
+      <HospitalField label={t('hospital')} {...field('hospitalName')} />
+      <TextField optional label={t('department')} {...field('department')} />
+      <MomentField label={t('when')} {...field('at')} />
+      <MultiChips label={t('remind')} options={options} {...field('leadTimes')} />
+      {at !== null && <ReminderTimes at={at} leadTimes={values.leadTimes} />}
+      {unanswered.length > 0 && (
+        <Toggle
+          kind="checkbox"
+          label={t('carryOver', { count: unanswered.length })}
+          {...field('carryOver')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export default function VisitFormScreen(props: { visitId?: string; after?: string }): ReactElement {
+  const t = useText(visitText);
+  const id = props.visitId ?? props.after;
+  if (!id) return <VisitForm />;
+  return (
+    <RecordGate kind="visit" id={id} title={t(props.visitId ? 'edit' : 'add')}>
+      {(visit) => (props.visitId ? <VisitForm edited={visit} /> : <VisitForm previous={visit} />)}
+    </RecordGate>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useText } from '../../../lib/i18n/text';
+import { useActivePersonId } from '../../../lib/records/people';
+import { useRecordPages } from '../../../lib/records/use-record-pages';
+import { visitText } from '../../../locales/visits';
+import { go } from '../../../navigation/go';
+import { ActivePerson } from '../../common/ActivePerson';
+import { ListScreen } from '../../common/ListScreen';
+import { Rows } from '../../common/Row';
+import { VisitRow } from '../VisitRow';
+
+export default function PastVisitsScreen(): ReactElement {
+  const [t, personId] = [useText(visitText), useActivePersonId()];
+  const [opened] = useState(() => new Date());
+  const action = { label: t('add'), onPress: () => go('NewVisit') };
+  return (
+    <ListScreen
+      title={t('past')}
+      query={useRecordPages('visit', { personId, before: opened.toISOString() })}
+      empty={{ icon: 'hospital', title: t('nonePast'), action }}
+      renderItem={(visit) => (
+        <Rows>
+          <VisitRow visit={visit} now={opened} />
+        </Rows>
+      )}
+    >
+      <ActivePerson />
+    </ListScreen>
+  );
+}
