@@ -31,6 +31,8 @@ function readCursor(cursor: string, columns: PgColumn[]): KeyValue[] {
 
 export interface Keyset {
   where: SQL | undefined;
+  /** The cursor's values, for a prepared query that cannot take `where`. */
+  after: KeyValue[] | undefined;
   orderBy: SQL[];
   /** One more than the page holds, to learn whether another follows. */
   limit: number;
@@ -49,6 +51,7 @@ export function keyset(
 ): Keyset {
   const after = cursor ? readCursor(cursor, columns) : undefined;
   return {
+    after,
     where: after && sql`${columns} ${sql.raw(direction === 'desc' ? '<' : '>')} ${after}`,
     orderBy: columns.map((column) => sql`${column} ${sql.raw(direction)}`),
     limit: limit + 1,
