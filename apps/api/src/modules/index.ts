@@ -2,6 +2,7 @@ import type { Module } from '../module';
 import { accountsModule } from './accounts/accounts.routes';
 import { articlesModule } from './articles/articles.routes';
 import { associationsModule } from './associations/associations.routes';
+import { cataloguesModule } from './catalogues/catalogues.routes';
 import { diseasesModule } from './diseases/diseases.routes';
 import { genesModule } from './genes/genes.routes';
 import { hospitalsModule } from './hospitals/hospitals.routes';
@@ -22,6 +23,7 @@ import { trialsModule } from './trials/trials.routes';
 /** A new module takes one line here, after those that it depends on. */
 export const modules: readonly Module[] = [
   systemModule,
+  cataloguesModule,
   diseasesModule,
   accountsModule,
   medicinesModule,

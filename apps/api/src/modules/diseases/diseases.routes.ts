@@ -1,13 +1,10 @@
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { handle, type Module } from '../../module';
-import { addStarterDiseases, searchDiseases } from './diseases.service';
+import { searchDiseases } from './diseases.service';
+import { addStarterDiseases } from './starters.service';
 
 export const diseasesModule: Module = {
   name: 'diseases',
-  handlers: [
-    handle(diseaseRoutes.search, (ctx, { query }) =>
-      searchDiseases(ctx, query.q ?? '', query.limit),
-    ),
-  ],
+  handlers: [handle(diseaseRoutes.search, (ctx, { query }) => searchDiseases(ctx, query))],
   prepare: addStarterDiseases,
 };

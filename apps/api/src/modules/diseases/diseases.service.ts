@@ -1,9 +1,8 @@
-import type { Disease } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
-import type { Page } from '@rare/core/contract/page';
-import { eq, ilike, inArray, or } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 import type { Context } from '../../context';
+import { catalogueSearch } from '../catalogues/search.service';
 import { diseases } from './diseases.tables';
 
 export type DiseaseRow = typeof diseases.$inferSelect;
@@ -12,6 +11,14 @@ export type DiseaseRow = typeof diseases.$inferSelect;
 export function diseaseIdOf(orphaCode: string): string {
   return uuidFromName(`http://www.orpha.net/ORDO/Orphanet_${orphaCode}`, uuidFromName.URL);
 }
+
+/** The same for one with no ORPHA code, from the id that its list gives it: `MONDO:0005301`. */
+export function listedDiseaseId(listId: string): string {
+  const [system, code = ''] = listId.split(':');
+  return system === 'ORPHA' ? diseaseIdOf(code) : uuidFromName(listId, uuidFromName.URL);
+}
+
+export const UNDIAGNOSED = listedDiseaseId('UNDIAGNOSED');
 
 /** The diseases with these ids, in their order. Unknown ids are left out. */
 export async function diseasesByIds(ctx: Context, ids: string[]): Promise<DiseaseRow[]> {
@@ -35,11 +42,17 @@ export async function requireDiseases(
  * ways: what a member of these sees, and whose members see a thing filed under these.
  */
 export async function withRelatives(ctx: Context, ids: string[]): Promise<string[]> {
-  const rows = await ctx.db
-    .select({ id: diseases.id, parentId: diseases.parentId })
-    .from(diseases)
-    .where(or(inArray(diseases.id, ids), inArray(diseases.parentId, ids)));
-  return [...new Set(rows.flatMap(({ id, parentId }) => (parentId ? [id, parentId] : [id])))];
+  const own = inArray(diseases.id, ids);
+  const { rows } = await ctx.db.execute<{ id: string }>(sql`
+    with recursive above as (
+      select id, parent_id from diseases where ${own}
+      union select d.id, d.parent_id from diseases d join above on d.id = above.parent_id
+    ), below as (
+      select id from diseases where ${own}
+      union select d.id from diseases d join below on d.parent_id = below.id
+    )
+    select id from above union select id from below`);
+  return rows.map(({ id }) => id);
 }
 
 export async function setNewsEnabled(ctx: Context, id: string, enabled: boolean): Promise<void> {
@@ -50,30 +63,13 @@ export async function newsEnabledDiseases(ctx: Context): Promise<DiseaseRow[]> {
   return ctx.db.select().from(diseases).where(eq(diseases.newsEnabled, true));
 }
 
-export async function searchDiseases(
-  ctx: Context,
-  q: string,
-  limit: number,
-): Promise<Page<Disease>> {
-  const part = `%${q.replace(/[\\%_]/g, '\\$&')}%`;
-  const matches = or(ilike(diseases.nameKo, part), ilike(diseases.nameEn, part));
-  const items = await ctx.db.select().from(diseases).where(matches).limit(limit);
-  return { items, nextCursor: null };
-}
-
-const STARTERS = [
-  ['324', '파브리병', 'Fabry disease', 'MONDO_0010526'],
-  ['365', '폼페병', 'Pompe disease', 'MONDO_0009290'],
-  ['803', '루게릭병', 'Amyotrophic lateral sclerosis', 'MONDO_0004976'],
-  ['98896', '뒤센 근이영양증', 'Duchenne muscular dystrophy', 'MONDO_0010679'],
-  ['70', '척수성 근위축증', 'Spinal muscular atrophy', 'MONDO_0019079'],
-  ['83330', '척수성 근위축증 1형', 'Spinal muscular atrophy type 1', 'MONDO_0009669', '70'],
-] as const;
-
-export async function addStarterDiseases(ctx: Context): Promise<void> {
-  const rows = STARTERS.map(([orphaCode, nameKo, nameEn, efoId, parent]) => {
-    const parentId = parent && diseaseIdOf(parent);
-    return { id: diseaseIdOf(orphaCode), orphaCode, nameKo, nameEn, efoId, parentId };
-  });
-  await ctx.db.insert(diseases).values(rows).onConflictDoNothing();
-}
+export const searchDiseases = catalogueSearch('diseases', diseases, (row) => ({
+  id: row.id,
+  rank: row.rank,
+  names: [row.nameKo, row.nameEn],
+  aliases: [...row.aliases, ...row.synonyms],
+  codes: [
+    ...(row.orphaCode ? [row.orphaCode, `ORPHA${row.orphaCode}`] : []),
+    ...[row.efoId ?? '', ...row.codes, ...row.genes],
+  ],
+}));

@@ -1,18 +1,29 @@
-import { boolean, index, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 export const diseases = pgTable(
   'diseases',
   {
     id: uuid().primaryKey(),
+    /** Empty where no list has a Korean name. */
     nameKo: text().notNull(),
     nameEn: text().notNull(),
+    /** Names that the starter list or an editor vouches for. */
     aliases: text().array().notNull().default([]),
-    orphaCode: text().unique(),
+    /** Imported names, and abbreviations that also mean something else. */
+    synonyms: text().array().notNull().default([]),
+    orphaCode: text().unique('diseases_orpha_code'),
     /** The MONDO id, which is Open Targets' key. */
     efoId: text(),
+    /** Other codes, each with its system: `ICD-10 E75.2`. */
+    codes: text().array().notNull().default([]),
     genes: text().array().notNull().default([]),
     parentId: uuid().references((): AnyPgColumn => diseases.id),
     newsEnabled: boolean().notNull().default(false),
+    /** Its place among the familiar diseases. Null for one that only an import brought. */
+    rank: integer(),
+    /** An editor has saved it, so the starter list leaves it alone. */
+    edited: boolean().notNull().default(false),
   },
   (table) => [index('diseases_subtypes').on(table.parentId)],
 );

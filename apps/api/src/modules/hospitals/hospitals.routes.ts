@@ -1,3 +1,9 @@
-import type { Module } from '../../module';
+import { catalogueRoutes } from '@rare/core/contract/catalogues';
+import { handle, type Module } from '../../module';
+import { addStarterHospitals, searchHospitals } from './hospitals.service';
 
-export const hospitalsModule: Module = { name: 'hospitals', handlers: [] };
+export const hospitalsModule: Module = {
+  name: 'hospitals',
+  handlers: [handle(catalogueRoutes.hospitals, (ctx, { query }) => searchHospitals(ctx, query))],
+  prepare: addStarterHospitals,
+};

@@ -1,0 +1,30 @@
+import type { Context } from '../../context';
+import { listIn, putRows } from '../catalogues/rows.service';
+import { catalogueSearch } from '../catalogues/search.service';
+import { loadStarter } from '../catalogues/starters.service';
+import { medicines } from './medicines.tables';
+
+export const searchMedicines = catalogueSearch('medicines', medicines, (row) => ({
+  id: row.id,
+  rank: row.rank,
+  names: [row.nameKo, row.nameEn],
+  aliases: [row.ingredientKo, row.ingredientEn, ...row.aliases],
+  codes: row.id.startsWith('EDI:') ? [row.id] : [],
+}));
+
+type Column = 'id' | 'name_ko' | 'name_en' | 'ingredient_ko' | 'ingredient_en' | 'aliases';
+
+export function addStarterMedicines(ctx: Context): Promise<void> {
+  return loadStarter<Column>(ctx, 'medicines', (starters) => {
+    const rows = starters.map((starter, rank) => ({
+      id: starter.id,
+      nameKo: starter.name_ko,
+      nameEn: starter.name_en,
+      ingredientKo: starter.ingredient_ko,
+      ingredientEn: starter.ingredient_en,
+      aliases: listIn(starter.aliases),
+      rank,
+    }));
+    return putRows(ctx, medicines, rows);
+  });
+}
