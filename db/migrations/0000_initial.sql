@@ -40,23 +40,51 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_one_nickname" UNIQUE("nickname_key")
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_sources" (
+	"catalogue" text NOT NULL,
+	"publisher" text NOT NULL,
+	"loaded_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "catalogue_sources_catalogue_publisher_pk" PRIMARY KEY("catalogue","publisher")
+);
+--> statement-breakpoint
+CREATE TABLE "catalogues" (
+	"kind" text PRIMARY KEY NOT NULL,
+	"edition" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"starter_hash" text
+);
+--> statement-breakpoint
 CREATE TABLE "diseases" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name_ko" text NOT NULL,
 	"name_en" text NOT NULL,
 	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"synonyms" text[] DEFAULT '{}' NOT NULL,
 	"orpha_code" text,
 	"efo_id" text,
+	"codes" text[] DEFAULT '{}' NOT NULL,
 	"genes" text[] DEFAULT '{}' NOT NULL,
 	"parent_id" uuid,
 	"news_enabled" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "diseases_orphaCode_unique" UNIQUE("orpha_code")
+	"rank" integer,
+	"edited" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "diseases_orpha_code" UNIQUE("orpha_code")
 );
 --> statement-breakpoint
 CREATE TABLE "erasures" (
 	"kind" text NOT NULL,
 	"digest" text NOT NULL,
 	CONSTRAINT "erasures_kind_digest_pk" PRIMARY KEY("kind","digest")
+);
+--> statement-breakpoint
+CREATE TABLE "hospitals" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name_ko" text NOT NULL,
+	"name_en" text DEFAULT '' NOT NULL,
+	"licensed_name" text DEFAULT '' NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"closed" boolean DEFAULT false NOT NULL,
+	"rank" integer
 );
 --> statement-breakpoint
 CREATE TABLE "imports" (
@@ -70,6 +98,18 @@ CREATE TABLE "imports" (
 	"refusals" jsonb NOT NULL,
 	"failure" jsonb,
 	"started_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "medicines" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name_ko" text NOT NULL,
+	"name_en" text NOT NULL,
+	"ingredient_ko" text NOT NULL,
+	"ingredient_en" text NOT NULL,
+	"pack" text DEFAULT '' NOT NULL,
+	"maker" text DEFAULT '' NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"rank" integer
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
