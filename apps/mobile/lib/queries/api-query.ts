@@ -15,6 +15,7 @@ interface Options {
   /** Keeps showing the last result while the next input's is on its way. */
   keepPrevious?: boolean;
   refetchInterval?: number | false;
+  staleTime?: number;
 }
 
 export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;

@@ -47,20 +47,37 @@ export function nicknameOf(userId: SQLWrapper): SQL<string | null> {
   return sql`(select named.nickname from ${users} named where named.id = ${sql`${userId}`})`;
 }
 
-/** A page of the ids of members who have one of these diseases or a relative of one. */
+/** Every disease that some member has chosen. */
+export async function chosenDiseaseIds(ctx: Context): Promise<string[]> {
+  const rows = await ctx.db
+    .selectDistinct({ id: sql<string>`unnest(${users.diseaseIds})` })
+    .from(users);
+  return rows.map(({ id }) => id);
+}
+
+/** A page of the ids of members who chose one of exactly these diseases. */
+export async function membersWhoChose(
+  ctx: Context,
+  diseaseIds: string[],
+  afterId: string,
+  limit: number,
+): Promise<string[]> {
+  if (diseaseIds.length === 0) return [];
+  const rows = await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(arrayOverlaps(users.diseaseIds, diseaseIds), gt(users.id, afterId)))
+    .orderBy(asc(users.id))
+    .limit(limit);
+  return rows.map(({ id }) => id);
+}
+
+/** The same for these diseases and their relatives. */
 export async function membersWithDiseases(
   ctx: Context,
   diseaseIds: string[],
   afterId: string,
   limit: number,
 ): Promise<string[]> {
-  const family = await withRelatives(ctx, diseaseIds);
-  if (family.length === 0) return [];
-  const rows = await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(arrayOverlaps(users.diseaseIds, family), gt(users.id, afterId)))
-    .orderBy(asc(users.id))
-    .limit(limit);
-  return rows.map(({ id }) => id);
+  return membersWhoChose(ctx, await withRelatives(ctx, diseaseIds), afterId, limit);
 }
