@@ -14,6 +14,8 @@ interface Props {
   icon?: IconName;
   /** Marks under the caption, such as pills. */
   marks?: ReactNode;
+  /** What the marks say, since a screen reader hears only the label of a row that can be tapped. */
+  spokenMarks?: string;
   /** A control at the right, in place of the chevron. It is tapped apart from the row. */
   trailing?: ReactNode;
   destructive?: boolean;
@@ -26,6 +28,7 @@ export function Row({
   caption,
   icon,
   marks,
+  spokenMarks,
   trailing,
   destructive,
   onPress,
@@ -52,7 +55,7 @@ export function Row({
     <Inline>
       {onPress ? (
         <Touch
-          label={caption ? `${title}, ${caption}` : title}
+          label={[title, caption, spokenMarks].filter(Boolean).join(', ')}
           onPress={onPress}
           style={styles.row}
         >
