@@ -58,6 +58,7 @@ export function buildWeb() {
       swDest: path.join(WEB, 'sw.js'),
       navigateFallback: '/index.html',
       navigateFallbackDenylist: [/^\/api\//],
+      importScripts: ['/notification-click.js'],
       clientsClaim: true,
       inlineWorkboxRuntime: true,
       sourcemap: false,

@@ -32,8 +32,8 @@ function serveSubscriptions(socket: Socket): () => void {
     followRooms();
     catchUp();
   });
-  socket.onAny((event: string, payload: never) => {
-    for (const one of subscriptions()) if (one.event === event) one.listener(payload);
+  socket.onAny((event: string, payload: unknown) => {
+    for (const one of subscriptions()) if (one.event === event) one.listener(payload as never);
   });
   return useSubscriptions.subscribe(followRooms);
 }

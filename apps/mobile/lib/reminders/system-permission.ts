@@ -1,16 +1,25 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { readStored, writeStored } from '../storage/stored';
+import type { Channel } from './notice';
 
 /** `unsupported`: a browser with no notifications at all. */
 export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 
 const ASKED = 'asked-for-notifications';
 
+/** Android lets the member turn off one kind of notification alone. */
+async function isDoseChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channels = await Notifications.getNotificationChannelsAsync();
+  const doses = channels.find(({ id }) => id === ('doses' satisfies Channel));
+  return doses?.importance === Notifications.AndroidImportance.NONE;
+}
+
 export async function readPermission(): Promise<Permission> {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   // On Android, `granted` stays true when notifications are switched off in the settings.
-  if (status === 'granted') return 'granted';
+  if (status === 'granted') return (await isDoseChannelOff()) ? 'denied' : 'granted';
   // Android reports "denied" before the first question too.
   return canAskAgain && !readStored<boolean>(ASKED) ? 'unasked' : 'denied';
 }

@@ -1,0 +1,22 @@
+import type { Language } from '@rare/core/contract/fields';
+import { NOTIFICATION_EVENTS } from '@rare/core/contract/notifications';
+import type { NotificationEvent, ServerNotification } from '@rare/core/contract/notifications';
+import { eventText } from '../../locales/notification-events';
+import { trialStatusText } from '../../locales/trial-status';
+import type { KeyOf } from '../i18n/text';
+
+const isKnown = (event: string): event is NotificationEvent => event in NOTIFICATION_EVENTS;
+
+/** What happened, and the name of the thing that it happened to. */
+export function wordNotification(
+  { event, title, titleEn, details }: ServerNotification,
+  language: Language,
+): { headline: string; subject: string } {
+  if (event === 'message') return { headline: title, subject: String(details?.body ?? '') };
+  const status = details?.status as KeyOf<typeof trialStatusText> | undefined;
+  const values = { ...details, status: trialStatusText.in(language)(status ?? 'unknown') };
+  return {
+    headline: eventText.in(language)(isKnown(event) ? event : 'message', values),
+    subject: (language === 'en' && titleEn) || title,
+  };
+}

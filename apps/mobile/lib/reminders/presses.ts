@@ -1,0 +1,56 @@
+import { SNOOZE_MINUTES } from '@rare/core/rules/reminders';
+import { remindersText } from '../../locales/reminders';
+import { recordsAccountOf, useSession } from '../account/session';
+import { toast, toastError } from '../feedback';
+import { currentLanguage } from '../i18n/text';
+import { openPath } from '../links';
+import { markNotificationRead } from '../queries/notifications';
+import { logDoses } from '../records/doses';
+import { accountValue } from '../storage/account-value';
+import { markRemindersRead } from './history';
+import type { Press } from './notice';
+import { raise } from './raise';
+import { refreshReminders } from './refresh';
+import { snooze } from './snoozes';
+import * as system from './system';
+
+const REMEMBERED = 50;
+
+/** Android reports one press to its task, to the open app, and again at the next start. */
+const pressed = accountValue('reminder-presses', { done: [] as string[] });
+
+async function pressButton({ notice, action, opensApp }: Press): Promise<void> {
+  const key = `${notice.id}@${notice.at}:${action}`;
+  if (action === 'open' || pressed.get().done.includes(key)) return;
+  const doses = notice.doses ?? [];
+  if (action === 'snooze') snooze(doses, Date.now());
+  else await logDoses(doses, action);
+  pressed.set({ done: [key, ...pressed.get().done].slice(0, REMEMBERED) });
+  await system.dismiss(notice.id);
+  if (action === 'snooze' && opensApp) {
+    toast(remindersText.in(currentLanguage())('snoozed', { count: SNOOZE_MINUTES }));
+  }
+}
+
+async function handle(press: Press): Promise<void> {
+  const { notice, opensApp } = press;
+  if (notice.accountId !== recordsAccountOf(useSession.getState())) return refreshReminders();
+  if (opensApp) openPath(notice.link);
+  if (notice.source === 'server') void markNotificationRead(notice.id);
+  if (notice.source !== 'plan') return;
+  try {
+    await pressButton(press);
+  } catch (error) {
+    if (opensApp) toastError(error);
+    else await raise('notSaved', 'notSavedBody', notice.link);
+  }
+  await refreshReminders();
+  markRemindersRead(notice.id);
+}
+
+let last: Promise<unknown> = Promise.resolve();
+
+/** Acts on a tap or a button, one at a time, and once however often it is reported. */
+export function handlePress(press: Press): Promise<unknown> {
+  return (last = last.then(() => handle(press)).catch(toastError));
+}

@@ -1,0 +1,39 @@
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { remindersText } from '../../locales/reminders';
+import { recordsAccountOf, useSession } from '../account/session';
+import { currentLanguage, type KeyOf } from '../i18n/text';
+import { newId } from '../ids';
+import * as system from './system';
+
+/** Long enough to lock the phone and see the test as a real reminder would look. */
+export const TEST_DELAY_SECONDS = 5;
+
+type Phrase = KeyOf<typeof remindersText>;
+
+/** Shows a message of the app's own, which is no part of the plan. */
+export async function raise(title: Phrase, body: Phrase, link: string, delayMs = 0): Promise<void> {
+  const accountId = recordsAccountOf(useSession.getState());
+  if (!accountId) return;
+  const t = remindersText.in(currentLanguage());
+  const at = Date.now() + delayMs;
+  await system.prepare();
+  await system.schedule({
+    id: `${title}:${newId()}`,
+    accountId,
+    source: 'app',
+    channel: 'doses',
+    at,
+    expiresAt: at + DAY_MS,
+    title: t(title),
+    body: t(body),
+    link,
+  });
+}
+
+export async function sendTestReminder(): Promise<void> {
+  // iOS has room for one test only.
+  for (const id of (await system.pending()).keys()) {
+    if (id.startsWith('test:')) await system.cancel(id);
+  }
+  await raise('test', 'testBody', '/reminders', TEST_DELAY_SECONDS * 1000);
+}

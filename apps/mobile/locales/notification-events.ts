@@ -1,0 +1,56 @@
+import type { NotificationEvent } from '@rare/core/contract/notifications';
+import { defineText } from '../lib/i18n/text';
+
+/** What happened, with no name in it, so that it is safe on a lock screen. */
+export const eventText = defineText<NotificationEvent>('notification-events', {
+  postReplied: { en: 'New reply to your post', ko: '내 글에 댓글이 달렸어요' },
+  commentReplied: { en: 'New reply to your comment', ko: '내 댓글에 답글이 달렸어요' },
+  answerAccepted: { en: 'Your answer was accepted', ko: '내 답변이 채택되었어요' },
+  contentHidden: {
+    en: 'Something you wrote is hidden until an editor reviews it',
+    ko: '내가 쓴 글이 편집자 확인 전까지 숨겨졌어요',
+  },
+  contentRestored: {
+    en: 'Something you wrote is visible again',
+    ko: '내가 쓴 글이 다시 공개되었어요',
+  },
+  contentRemoved: {
+    en: 'An editor removed something you wrote',
+    ko: '편집자가 내가 쓴 글을 삭제했어요',
+  },
+  postingSuspended: {
+    en: 'Your posting is suspended. Records and reminders go on.',
+    ko: '글쓰기가 제한되었어요. 기록과 알림은 그대로 쓸 수 있어요.',
+  },
+  noticePublished: { en: 'New association notice', ko: '환우회에 새 공지가 올라왔어요' },
+  surveyOpened: { en: 'A survey has opened', ko: '새 설문이 시작되었어요' },
+  surveyReminder: {
+    en: 'A survey is waiting for your answer',
+    ko: '아직 답하지 않은 설문이 있어요',
+  },
+  surveyResults: { en: 'Survey results are out', ko: '설문 결과가 나왔어요' },
+  programmeOpened: { en: 'A support programme has opened', ko: '새 지원 프로그램 신청을 받아요' },
+  applicationAccepted: { en: 'Your application was accepted', ko: '지원 프로그램에 선정되었어요' },
+  applicationDeclined: {
+    en: 'Your application was declined',
+    ko: '지원 프로그램에 선정되지 않았어요',
+  },
+  associationApproved: { en: 'Your association was approved', ko: '환우회 등록이 승인되었어요' },
+  associationDeclined: {
+    en: 'Your association was not approved',
+    ko: '환우회 등록이 승인되지 않았어요',
+  },
+  managerAppointed: { en: 'You are now an association manager', ko: '환우회 운영자가 되었어요' },
+  newsPublished: { en: 'New news summary', ko: '새 뉴스 요약이 올라왔어요' },
+  trialAdded: { en: 'New trial for your disease', ko: '내 질환의 새 임상시험이 등록되었어요' },
+  trialsAdded: {
+    en: '{{count}} new trials for your disease',
+    enOne: '1 new trial for your disease',
+    ko: '내 질환의 새 임상시험 {{count}}건이 등록되었어요',
+  },
+  trialStatusChanged: {
+    en: 'A trial you follow is now: {{status}}',
+    ko: '관심 임상시험의 상태가 바뀌었어요: {{status}}',
+  },
+  message: { en: 'New message', ko: '새 알림이 있어요' },
+});

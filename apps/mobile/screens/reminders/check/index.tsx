@@ -1,0 +1,123 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import type { Notice } from '../../../lib/reminders/notice';
+import { askForReminders, refreshPermission } from '../../../lib/reminders/permission';
+import { sendTestReminder, TEST_DELAY_SECONDS } from '../../../lib/reminders/raise';
+import { useScheduled } from '../../../lib/reminders/scheduled';
+import { reminderSettings } from '../../../lib/reminders/settings';
+import { useReminderStatus } from '../../../lib/reminders/status';
+import { SPACE } from '../../../lib/theme/tokens';
+import { commonText } from '../../../locales/common';
+import { checkRemindersText } from '../../../locales/reminders-check';
+import { go } from '../../../navigation/go';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Column, Inline, Section } from '../../common/layout';
+import { Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+import { RemindersBanner } from '../RemindersBanner';
+import { Obstacles } from './Obstacles';
+
+const DAYS_AT_FIRST = 3;
+
+const isFollowUp = ({ id }: Notice): boolean => id.startsWith('followUp:');
+const dayOfNotice = ({ at }: Notice): string => dayOf(new Date(at));
+
+function Summary({ notices }: { notices: Notice[] }): ReactElement {
+  const t = useText(checkRemindersText);
+  const formats = useFormats();
+  const { runsOutAt } = useReminderStatus();
+  const followUps = notices.filter(isFollowUp).length;
+  const reminders = notices.filter((notice) => !isFollowUp(notice) && notice.id !== 'lastNotice');
+  const last = reminders[reminders.length - 1];
+  const end = last && new Date(runsOutAt ?? last.at);
+  const sendTest = async (): Promise<void> => {
+    await askForReminders();
+    if ((await refreshPermission()) === 'denied') return toast(t('testBlocked'));
+    await sendTestReminder();
+    toast(t('testSent', { count: TEST_DELAY_SECONDS }));
+  };
+  return (
+    <Card kind="hero">
+      <Column gap="xs">
+        <Text variant="section">
+          {last ? t('scheduled', { count: reminders.length }) : t('none')}
+        </Text>
+        <Text>
+          {end
+            ? t(runsOutAt ? 'until' : 'complete', {
+                day: formats.date(end),
+                time: formats.time(end),
+              })
+            : t('noneBody')}
+        </Text>
+        {followUps > 0 && <Text variant="caption">{t('followUps', { count: followUps })}</Text>}
+      </Column>
+      <Button icon="bell" label={t('sendTest')} onPress={sendTest} />
+    </Card>
+  );
+}
+
+function ByDay({ notices }: { notices: Notice[] }): ReactElement | null {
+  const t = useText(checkRemindersText);
+  const common = useText(commonText);
+  const formats = useFormats();
+  const [all, setAll] = useState(false);
+  const days = [...new Set(notices.map(dayOfNotice))];
+  if (days.length === 0) return null;
+  const row = ({ id, at, title, body }: Notice): ReactElement => (
+    <Inline key={id} accessible gap="md" align="flex-start" style={{ paddingVertical: SPACE.md }}>
+      <Text bold tone="accent" style={{ flexShrink: 0, minWidth: 48 }}>
+        {formats.time(new Date(at))}
+      </Text>
+      <Column gap="none" grow>
+        <Text>{title}</Text>
+        <Text variant="caption">{body}</Text>
+      </Column>
+    </Inline>
+  );
+  return (
+    <Section title={t('comingUp')}>
+      {(all ? days : days.slice(0, DAYS_AT_FIRST)).map((day) => (
+        <Column key={day} gap="sm" role="group" aria-label={formats.day(day)}>
+          <Text variant="caption" bold>
+            {formats.day(day)}
+          </Text>
+          <Rows>{notices.filter((notice) => dayOfNotice(notice) === day).map(row)}</Rows>
+        </Column>
+      ))}
+      {!all && days.length > DAYS_AT_FIRST && (
+        <Button kind="plain" label={common('showMore')} onPress={() => setAll(true)} />
+      )}
+    </Section>
+  );
+}
+
+export default function CheckRemindersScreen(): ReactElement {
+  const t = useText(checkRemindersText);
+  const scheduled = useScheduled();
+  const { doses, visits } = reminderSettings.useValue();
+  const { failed } = useReminderStatus();
+  return (
+    <Screen title={t('title')}>
+      {failed && <RemindersBanner />}
+      {!(doses && visits) && (
+        <Banner
+          kind="warning"
+          icon="bell-slash"
+          message={t('turnedOff')}
+          action={{ label: t('change'), onPress: () => go('NotificationSettings') }}
+        />
+      )}
+      <Loaded query={scheduled}>{(notices) => <Summary notices={notices} />}</Loaded>
+      <Obstacles />
+      <ByDay notices={scheduled.data?.filter((notice) => !isFollowUp(notice)) ?? []} />
+    </Screen>
+  );
+}
