@@ -29,6 +29,10 @@ function readCursor(cursor: string, columns: PgColumn[]): KeyValue[] {
   }
 }
 
+export function cursorOf(values: KeyValue[]): string {
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+}
+
 export interface Keyset {
   where: SQL | undefined;
   /** The cursor's values, for a prepared query that cannot take `where`. */
@@ -57,7 +61,7 @@ export function keyset(
     limit: limit + 1,
     page(rows, keyOf) {
       const last = rows.length > limit ? rows[limit - 1] : undefined;
-      const key = last && Buffer.from(JSON.stringify(keyOf(last))).toString('base64url');
+      const key = last && cursorOf(keyOf(last));
       return { items: rows.slice(0, limit), nextCursor: key ?? null };
     },
   };
