@@ -1,3 +1,34 @@
-import type { Module } from '../../module';
+import { moderationRoutes as routes } from '@rare/core/contract/moderation';
+import { handle, type Module } from '../../module';
+import { blockedMembers, setBlocked } from './blocks.service';
+import { eraseNotesAbout, readLog } from './log.service';
+import { readQueue } from './queue.service';
+import { decide, exportSafety, pin, report } from './reports.service';
+import { addSampleReports } from './samples.service';
+import { lift, suspend, suspendedMembers, suspensionOf } from './suspensions.service';
 
-export const moderationModule: Module = { name: 'moderation', handlers: [] };
+export const moderationModule: Module = {
+  name: 'moderation',
+  handlers: [
+    handle(routes.report, (ctx, { viewer, body }) => report(ctx, viewer, body)),
+    handle(routes.blocked, (ctx, { viewer, query }) => blockedMembers(ctx, viewer, query)),
+    handle(routes.block, (ctx, { viewer, params, body }) =>
+      setBlocked(ctx, viewer, params.id, body.blocked),
+    ),
+    handle(routes.standing, async (ctx, { viewer }) => ({
+      suspension: await suspensionOf(ctx, viewer.id),
+    })),
+    handle(routes.queue, (ctx, { query }) => readQueue(ctx, query)),
+    handle(routes.decide, (ctx, { viewer, body }) => decide(ctx, viewer, body)),
+    handle(routes.pin, (ctx, { viewer, params, body }) => pin(ctx, viewer, params.id, body.pinned)),
+    handle(routes.suspended, (ctx, { query }) => suspendedMembers(ctx, query)),
+    handle(routes.suspend, (ctx, { viewer, params, body }) =>
+      suspend(ctx, viewer, params.id, body),
+    ),
+    handle(routes.lift, (ctx, { viewer, params }) => lift(ctx, viewer, params.id)),
+    handle(routes.log, (ctx, { query }) => readLog(ctx, query)),
+  ],
+  addSamples: addSampleReports,
+  exportAccount: exportSafety,
+  eraseAccount: eraseNotesAbout,
+};

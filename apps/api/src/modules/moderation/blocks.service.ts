@@ -1,0 +1,51 @@
+import { errors } from '@rare/core/contract/errors';
+import { moderationErrors, type NamedMember } from '@rare/core/contract/moderation';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { onViolation } from '../../db/results';
+import { nicknameOf } from '../accounts/accounts.service';
+import { blocks } from './moderation.tables';
+
+/** True unless either of the two has blocked the other. The list is read once a statement. */
+export function notBlocked(viewerId: string | SQLWrapper, authorId: SQLWrapper): SQL {
+  return sql`(${authorId} = any(array(
+    select blocked_id from ${blocks} where blocker_id = ${viewerId}
+    union all select blocker_id from ${blocks} where blocked_id = ${viewerId}))) is not true`;
+}
+
+export async function setBlocked(
+  ctx: Context,
+  viewer: Viewer,
+  blockedId: string,
+  blocked: boolean,
+): Promise<void> {
+  if (blockedId === viewer.id) throw moderationErrors.own_content();
+  if (blocked) {
+    await ctx.db
+      .insert(blocks)
+      .values({ blockerId: viewer.id, blockedId, createdAt: isoNow(ctx) })
+      .onConflictDoNothing()
+      .catch(onViolation({ blocks_a_member: errors.not_found }));
+  } else {
+    await ctx.db
+      .delete(blocks)
+      .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)));
+  }
+}
+
+export async function blockedMembers(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<NamedMember>> {
+  const paging = keyset([blocks.blockedId], query);
+  const rows = await ctx.db
+    .select({ id: blocks.blockedId, nickname: nicknameOf(blocks.blockedId) })
+    .from(blocks)
+    .where(and(eq(blocks.blockerId, viewer.id), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, ({ id }) => [id]);
+}

@@ -1,0 +1,34 @@
+import type { LogEntry } from '@rare/core/contract/moderation';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { isoNow, type Context } from '../../context';
+import { keyset } from '../../db/keyset';
+import { nicknameOf } from '../accounts/accounts.service';
+import { moderationLog } from './moderation.tables';
+
+type Act = Omit<typeof moderationLog.$inferInsert, 'createdAt'>;
+
+export async function record(ctx: Context, act: Act): Promise<void> {
+  await ctx.db.insert(moderationLog).values({ ...act, createdAt: isoNow(ctx) });
+}
+
+export async function readLog(ctx: Context, query: PageQuery): Promise<Page<LogEntry>> {
+  const paging = keyset([moderationLog.seq], query);
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(moderationLog),
+      id: sql<string>`${moderationLog.seq}::text`,
+      editor: nicknameOf(moderationLog.editorId),
+      member: nicknameOf(moderationLog.memberId),
+    })
+    .from(moderationLog)
+    .where(paging.where)
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, ({ seq }) => [seq]);
+}
+
+/** An editor's note may name or quote the member, so it goes with their account. */
+export async function eraseNotesAbout(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.update(moderationLog).set({ note: null }).where(eq(moderationLog.memberId, userId));
+}

@@ -1,0 +1,80 @@
+import { errors } from '@rare/core/contract/errors';
+import { moderationErrors, type NamedMember } from '@rare/core/contract/moderation';
+import type { Suspension, SuspensionInput } from '@rare/core/contract/moderation';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { onViolation } from '../../db/results';
+import { nicknameOf } from '../accounts/accounts.service';
+import { notify, withdrawNotifications } from '../notifications/notify.service';
+import { record } from './log.service';
+import { suspensions } from './moderation.tables';
+
+const NOTIFICATION_TARGET = 'suspension';
+
+const columns = { until: suspensions.until, reason: suspensions.reason };
+
+export const inForce = (ctx: Context): SQL => gt(suspensions.until, isoNow(ctx));
+
+export async function suspensionOf(ctx: Context, userId: string): Promise<Suspension | null> {
+  const current = and(eq(suspensions.userId, userId), inForce(ctx));
+  const [suspension] = await ctx.db.select(columns).from(suspensions).where(current);
+  return suspension ?? null;
+}
+
+/** A suspension stops writing in the community, and nothing else. */
+export async function requireNotSuspended(ctx: Context, userId: string): Promise<void> {
+  if (await suspensionOf(ctx, userId)) throw moderationErrors.posting_suspended();
+}
+
+export async function suspend(
+  ctx: Context,
+  editor: Viewer,
+  userId: string,
+  { days, reason }: SuspensionInput,
+): Promise<void> {
+  const term = { until: isoNow(ctx, days * DAY_MS), reason };
+  await ctx.transaction(async () => {
+    await ctx.db
+      .insert(suspensions)
+      .values({ userId, ...term })
+      .onConflictDoUpdate({ target: suspensions.userId, set: term })
+      .catch(onViolation({ suspensions_a_member: errors.not_found }));
+    const who = { editorId: editor.id, memberId: userId };
+    await record(ctx, { ...who, action: 'suspend', days, note: reason });
+    await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
+    await notify(ctx, [userId], {
+      event: 'postingSuspended',
+      targetId: NOTIFICATION_TARGET,
+      link: '/community/mine',
+      title: reason,
+      details: { days, until: term.until },
+    });
+  });
+}
+
+export async function lift(ctx: Context, editor: Viewer, userId: string): Promise<void> {
+  await ctx.transaction(async () => {
+    const current = and(eq(suspensions.userId, userId), inForce(ctx));
+    const lifted = await ctx.db.delete(suspensions).where(current).returning();
+    if (lifted.length === 0) return;
+    await record(ctx, { action: 'lift', editorId: editor.id, memberId: userId });
+    await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
+  });
+}
+
+export async function suspendedMembers(
+  ctx: Context,
+  query: PageQuery,
+): Promise<Page<NamedMember & Suspension>> {
+  const paging = keyset([suspensions.until, suspensions.userId], query, 'asc');
+  const rows = await ctx.db
+    .select({ ...columns, id: suspensions.userId, nickname: nicknameOf(suspensions.userId) })
+    .from(suspensions)
+    .where(and(inForce(ctx), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, ({ until, id }) => [until, id]);
+}

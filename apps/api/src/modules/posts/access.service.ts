@@ -1,0 +1,64 @@
+import { errors } from '@rare/core/contract/errors';
+import { postErrors } from '@rare/core/contract/posts';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { Context, Viewer } from '../../context';
+import { found } from '../../db/results';
+import { notBlocked } from '../moderation/blocks.service';
+import { comments, posts } from './posts.tables';
+
+export type PostRow = typeof posts.$inferSelect;
+export type CommentRow = typeof comments.$inferSelect;
+
+/** Posts and comments whose text a viewer may read. Hidden ones are their author's and editors'. */
+export function readable(viewer: Viewer, table: typeof posts | typeof comments): SQL {
+  if (viewer.role === 'editor') return sql`${table.status} <> 'deleted'`;
+  return sql`((${table.status} = 'visible' and ${notBlocked(viewer.id, table.authorId)})
+    or (${table.status} = 'hidden' and ${table.authorId} is not distinct from ${viewer.id}))`;
+}
+
+/** Posts that a viewer may open: those too that were deleted, for the sake of their replies. */
+export function openable(viewer: Viewer): SQL | undefined {
+  const hasReplies = sql`(${posts.status} = 'deleted' and ${posts.commentCount} > 0)`;
+  return or(readable(viewer, posts), hasReplies);
+}
+
+async function anyPost(ctx: Context, where: SQL | undefined): Promise<boolean> {
+  return (await ctx.db.select({ id: posts.id }).from(posts).where(where).limit(1)).length > 0;
+}
+
+export function mayOpenPost(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
+  return anyPost(ctx, and(eq(posts.id, id), openable(viewer)));
+}
+
+export function mayReadPost(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
+  return anyPost(ctx, and(eq(posts.id, id), readable(viewer, posts)));
+}
+
+/** Whether a health share is attached to a post that the viewer may read. */
+export function mayReadShare(ctx: Context, viewer: Viewer, shareId: string): Promise<boolean> {
+  return anyPost(ctx, and(eq(posts.shareId, shareId), readable(viewer, posts)));
+}
+
+/** Every change to a post, its comments or its cheers takes this lock first. */
+export async function lockPost(ctx: Context, id: string, where?: SQL): Promise<PostRow> {
+  const matching = and(eq(posts.id, id), where);
+  return found(await ctx.db.select().from(posts).where(matching).for('no key update'));
+}
+
+export async function lockComment(ctx: Context, id: string, where?: SQL): Promise<CommentRow> {
+  const matching = and(eq(comments.id, id), where);
+  const read = async () => found(await ctx.db.select().from(comments).where(matching));
+  await lockPost(ctx, (await read()).postId);
+  return read();
+}
+
+/** Only what is visible can be edited, answered or cheered. */
+export function requireVisible({ status }: PostRow | CommentRow): void {
+  if (status === 'hidden') throw postErrors.under_review();
+  if (status === 'deleted') throw errors.not_found();
+}
+
+/** Tells a post's readers to load it again. Sockets carry ids, never text. */
+export function announceChange(ctx: Context, postIds: string[]): void {
+  for (const postId of postIds) ctx.realtime.emit([`post:${postId}`], 'post:changed', { postId });
+}

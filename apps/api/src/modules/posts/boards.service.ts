@@ -1,0 +1,82 @@
+import { postErrors, POST_LIMITS, type postRoutes } from '@rare/core/contract/posts';
+import type { RouteReply } from '@rare/core/contract/route';
+import { MINUTE_MS } from '@rare/core/rules/local-time';
+import { and, asc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { isoNow, perContext, type Context, type Viewer } from '../../context';
+import { found } from '../../db/results';
+import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
+import { notBlocked } from '../moderation/blocks.service';
+import { lockPost, requireVisible, type PostRow } from './access.service';
+import { cardColumns, toPost } from './cards.service';
+import { posts } from './posts.tables';
+
+const MAX_REMEMBERED = 2000;
+const MAX_RELATED = 8;
+
+const remembered = perContext(() => new Map<string, { family: string[]; until: number }>());
+
+/** The diseases whose posts these diseases' feed shows. Kept for a minute, to spare a query. */
+export async function familyOf(ctx: Context, diseaseIds: string[]): Promise<string[]> {
+  const [families, key, now] = [remembered(ctx), diseaseIds.join(), ctx.now().getTime()];
+  const known = families.get(key);
+  if (known && known.until > now) return known.family;
+  const family = await withRelatives(ctx, diseaseIds);
+  if (families.size >= MAX_REMEMBERED) families.clear();
+  families.set(key, { family, until: now + MINUTE_MS });
+  return family;
+}
+
+export async function mayPostUnder(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
+  return viewer.diseaseIds.includes(id) || (await familyOf(ctx, viewer.diseaseIds)).includes(id);
+}
+
+export async function readBoard(
+  ctx: Context,
+  viewer: Viewer,
+  diseaseId: string,
+): Promise<RouteReply<typeof postRoutes.board>> {
+  const disease = found(await diseasesByIds(ctx, [diseaseId]));
+  const pinned = await ctx.db
+    .select(cardColumns(viewer.id))
+    .from(posts)
+    .where(
+      and(
+        inArray(posts.diseaseId, await familyOf(ctx, [diseaseId])),
+        isNotNull(posts.pinnedAt),
+        eq(posts.status, 'visible'),
+        notBlocked(viewer.id, posts.authorId),
+      ),
+    )
+    .orderBy(asc(posts.pinnedAt), asc(posts.seq))
+    .limit(2 * POST_LIMITS.pinned);
+  const kin = await familyOf(ctx, [disease.parentId ?? diseaseId]);
+  const related = kin.filter((id) => id !== diseaseId).slice(0, MAX_RELATED);
+  return {
+    disease,
+    mayPost: await mayPostUnder(ctx, viewer, diseaseId),
+    pinned: pinned.map(toPost),
+    related: await diseasesByIds(ctx, related),
+  };
+}
+
+/** Call it in a transaction. Gives the post, or nothing if it already was so. */
+export async function setPinned(
+  ctx: Context,
+  id: string,
+  pinned: boolean,
+): Promise<PostRow | undefined> {
+  const post = await lockPost(ctx, id);
+  if (pinned === (post.pinnedAt !== null)) return undefined;
+  if (pinned) {
+    requireVisible(post);
+    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`pins:${post.diseaseId}`}))`);
+    const others = and(eq(posts.diseaseId, post.diseaseId), isNotNull(posts.pinnedAt));
+    if ((await ctx.db.$count(posts, others)) >= POST_LIMITS.pinned)
+      throw postErrors.too_many_pinned();
+  }
+  await ctx.db
+    .update(posts)
+    .set({ pinnedAt: pinned ? isoNow(ctx) : null })
+    .where(eq(posts.id, id));
+  return post;
+}

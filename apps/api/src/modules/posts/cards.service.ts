@@ -1,0 +1,89 @@
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import type { Post, PostDetail } from '@rare/core/contract/posts';
+import { excerpt } from '@rare/core/rules/text';
+import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context, Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { nicknameOf } from '../accounts/accounts.service';
+import { diseasesByIds } from '../diseases/diseases.service';
+import { openable, readable, type PostRow } from './access.service';
+import { bookmarks, cheers, posts } from './posts.tables';
+
+const HEADLINE_LENGTH = 60;
+
+type CardRow = PostRow & Pick<Post, 'nickname' | 'cheered' | 'bookmarked'>;
+
+type Computed = { [Name in 'body' | Exclude<keyof CardRow, keyof PostRow>]: SQL<CardRow[Name]> };
+type CardColumns = Omit<typeof posts._.columns, 'body'> & Computed;
+
+/** The select list of a post in a list. */
+export function cardColumns(viewerId: string | SQLWrapper): CardColumns {
+  // A scalar subquery is one probe a row. EXISTS may instead hash all of the member's marks.
+  const marked = (table: typeof cheers | typeof bookmarks) =>
+    sql<boolean>`coalesce((select true from ${table} mark
+      where mark.user_id = ${viewerId} and mark.post_id = posts.id), false)`;
+  return {
+    ...getTableColumns(posts),
+    body: sql`left(${posts.body}, 300)`,
+    nickname: nicknameOf(posts.authorId),
+    cheered: marked(cheers),
+    bookmarked: marked(bookmarks),
+  };
+}
+
+export function toPost(row: CardRow): Post {
+  return { ...row, imageIds: row.images.map(({ id }) => id), pinned: row.pinnedAt !== null };
+}
+
+export function toPosts({ items, nextCursor }: Page<CardRow>): Page<Post> {
+  return { items: items.map(toPost), nextCursor };
+}
+
+/** What names a post in one line. */
+export function headlineOf({ title, body }: Pick<PostRow, 'title' | 'body'>): string {
+  return excerpt(title ?? body, HEADLINE_LENGTH);
+}
+
+export async function readPost(ctx: Context, viewer: Viewer, id: string): Promise<PostDetail> {
+  const row = found(
+    await ctx.db
+      .select({ ...cardColumns(viewer.id), body: posts.body })
+      .from(posts)
+      .where(and(eq(posts.id, id), openable(viewer))),
+  );
+  const disease = found(await diseasesByIds(ctx, [row.diseaseId]));
+  const withheld = row.status === 'deleted' && { authorId: null, nickname: null };
+  return { ...toPost(row), ...withheld, disease };
+}
+
+export async function ownPosts(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  const paging = keyset([posts.seq], query);
+  const rows = await ctx.db
+    .select(cardColumns(viewer.id))
+    .from(posts)
+    .where(and(eq(posts.authorId, viewer.id), ne(posts.status, 'deleted'), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return toPosts(paging.page(rows, (row) => [row.seq]));
+}
+
+export async function bookmarkedPosts(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  const paging = keyset([bookmarks.createdAt, bookmarks.postId], query);
+  const rows = await ctx.db
+    .select({ ...cardColumns(viewer.id), savedAt: bookmarks.createdAt })
+    .from(bookmarks)
+    .innerJoin(posts, eq(posts.id, bookmarks.postId))
+    .where(and(eq(bookmarks.userId, viewer.id), readable(viewer, posts), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return toPosts(paging.page(rows, (row) => [row.savedAt, row.id]));
+}

@@ -1,0 +1,91 @@
+import type { Page } from '@rare/core/contract/page';
+import { postKind, type FeedQuery, type Post, type PostKind } from '@rare/core/contract/posts';
+import type { FeedSort } from '@rare/core/contract/posts';
+import { desc, sql } from 'drizzle-orm';
+import { perContext, type Context, type Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { notBlocked } from '../moderation/blocks.service';
+import { familyOf } from './boards.service';
+import { cardColumns, toPosts } from './cards.service';
+import { posts } from './posts.tables';
+import { searchPosts } from './search.service';
+
+const TOP = { cheers: 2 ** 31 - 1, seq: Number.MAX_SAFE_INTEGER };
+/** Rows read for a page. Written into the statement, so that one plan serves every call. */
+const READ_SIZES = { usual: 21, largest: 101 };
+
+const keyColumns = (sort: FeedSort) =>
+  sort === 'cheered' ? [posts.cheerCount, posts.seq] : [posts.seq];
+
+/**
+ * Reads one page from the index for each disease and kind, and merges them, so the work depends on
+ * neither the number of posts nor the depth of the page.
+ */
+function prepareFeed(ctx: Context, name: string, sort: FeedSort, byTopic: boolean, size: number) {
+  const given = sql.placeholder;
+  const order = sql.raw(sort === 'cheered' ? 'cheer_count desc, seq desc' : 'seq desc');
+  const limit = sql.raw(String(size));
+  const conditions = [
+    sql`status = 'visible' and disease_id = lane.disease_id`,
+    sort === 'unanswered' ? sql`kind = 'question' and answer_count = 0` : sql`kind = lane.kind`,
+    byTopic && sql`topic = ${given('topic')}`,
+    // Values behind a subquery are unknown to the planner, which then keeps its first plan.
+    sort === 'cheered'
+      ? sql`(cheer_count, seq) < ((select ${given('cheers')}::int), (select ${given('seq')}::bigint))`
+      : sql`seq < (select ${given('seq')}::bigint)`,
+    notBlocked(given('viewerId'), sql`author_id`),
+  ].filter((condition) => condition !== false);
+  const page = sql`
+    select head.id
+    from unnest((select ${given('diseaseIds')}::uuid[]), (select ${given('kinds')}::text[]))
+        lane(disease_id, kind),
+      lateral (select id, cheer_count, seq from posts where ${sql.join(conditions, sql` and `)}
+        order by ${order} limit ${limit}) head
+    order by ${order} limit ${limit}`;
+  return ctx.db
+    .select(cardColumns(given('viewerId')))
+    .from(posts)
+    .where(sql`${posts.id} = any(array(${page}))`)
+    .orderBy(...keyColumns(sort).map(desc))
+    .prepare(name);
+}
+
+const statements = perContext(() => new Map<string, ReturnType<typeof prepareFeed>>());
+
+function statementFor(ctx: Context, { sort, topic, limit }: FeedQuery) {
+  const size = limit < READ_SIZES.usual ? READ_SIZES.usual : READ_SIZES.largest;
+  const name = `feed_${sort}_${topic ? 'topic' : 'all'}_${size}`;
+  const statement = statements(ctx).get(name) ?? prepareFeed(ctx, name, sort, Boolean(topic), size);
+  statements(ctx).set(name, statement);
+  return statement;
+}
+
+function kindsOf({ kind, sort }: FeedQuery): PostKind[] {
+  const kinds = kind ? [kind] : postKind.options;
+  return sort === 'unanswered' ? kinds.filter((one) => one === 'question') : kinds;
+}
+
+export async function readFeed(
+  ctx: Context,
+  viewer: Viewer,
+  query: FeedQuery,
+): Promise<Page<Post>> {
+  const family = await familyOf(ctx, query.diseaseId ? [query.diseaseId] : viewer.diseaseIds);
+  const lanes = family.flatMap((diseaseId) => kindsOf(query).map((kind) => ({ diseaseId, kind })));
+  if (query.q) return searchPosts(ctx, viewer, lanes, query);
+
+  const paging = keyset(keyColumns(query.sort), query);
+  const rows = await statementFor(ctx, query).execute({
+    viewerId: viewer.id,
+    diseaseIds: lanes.map((lane) => lane.diseaseId),
+    kinds: lanes.map((lane) => lane.kind),
+    topic: query.topic,
+    cheers: paging.after?.[0] ?? TOP.cheers,
+    seq: paging.after?.at(-1) ?? TOP.seq,
+  });
+  return toPosts(
+    paging.page(rows, ({ cheerCount, seq }) =>
+      query.sort === 'cheered' ? [cheerCount, seq] : [seq],
+    ),
+  );
+}

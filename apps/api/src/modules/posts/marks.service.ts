@@ -1,0 +1,47 @@
+import { postErrors, type CheerState } from '@rare/core/contract/posts';
+import { errors } from '@rare/core/contract/errors';
+import { and, eq } from 'drizzle-orm';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { lockPost, mayReadPost, readable, requireVisible } from './access.service';
+import { bookmarks, cheers, posts } from './posts.tables';
+
+/** Sets a cheer to `wanted`, or toggles it. The post's lock keeps the count exact. */
+export function cheerPost(
+  ctx: Context,
+  viewer: Viewer,
+  postId: string,
+  wanted?: boolean,
+): Promise<CheerState> {
+  return ctx.transaction(async () => {
+    const post = await lockPost(ctx, postId, readable(viewer, posts));
+    if (post.authorId === viewer.id) throw postErrors.own_post();
+    requireVisible(post);
+    const own = and(eq(cheers.userId, viewer.id), eq(cheers.postId, postId));
+    const had = (await ctx.db.$count(cheers, own)) > 0;
+    const cheered = wanted ?? !had;
+    const cheerCount = post.cheerCount + Number(cheered) - Number(had);
+    if (cheered !== had) {
+      const row = { userId: viewer.id, postId, createdAt: isoNow(ctx) };
+      await (cheered ? ctx.db.insert(cheers).values(row) : ctx.db.delete(cheers).where(own));
+      await ctx.db.update(posts).set({ cheerCount }).where(eq(posts.id, postId));
+    }
+    return { cheered, cheerCount };
+  });
+}
+
+export async function bookmarkPost(
+  ctx: Context,
+  viewer: Viewer,
+  postId: string,
+  bookmarked: boolean,
+): Promise<void> {
+  if (!bookmarked) {
+    await ctx.db
+      .delete(bookmarks)
+      .where(and(eq(bookmarks.userId, viewer.id), eq(bookmarks.postId, postId)));
+    return;
+  }
+  if (!(await mayReadPost(ctx, viewer, postId))) throw errors.not_found();
+  const row = { userId: viewer.id, postId, createdAt: isoNow(ctx) };
+  await ctx.db.insert(bookmarks).values(row).onConflictDoNothing();
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { errors } from '@rare/core/contract/errors';
+import { postErrors, type PostDetail, type PostEdit } from '@rare/core/contract/posts';
+import type { PostInput, PostKind } from '@rare/core/contract/posts';
+import { eq, inArray } from 'drizzle-orm';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { requireDiseases } from '../diseases/diseases.service';
+import { attachImages, removeImagesOfPosts } from '../images/images.service';
+import { requireNotSuspended } from '../moderation/suspensions.service';
+import { withdrawNotifications } from '../notifications/notify.service';
+import { announceChange, lockPost, requireVisible, type PostRow } from './access.service';
+import { mayPostUnder } from './boards.service';
+import { headlineOf, readPost } from './cards.service';
+import { posts } from './posts.tables';
+import { addTerms, removeTerms } from './terms.service';
+
+/** A question has a title and a topic; a peer post has no title. */
+function textOf(kind: PostKind, input: PostEdit) {
+  const { title, body, topic = null, badge = null, shareId = null } = input;
+  if (kind === 'peer') return { title: null, topic, body, badge, shareId };
+  if (title === null) throw errors.invalid_input({ title: 'required' });
+  return { title, topic: topic ?? 'other', body, badge, shareId };
+}
+
+async function imagesOf(ctx: Context, viewer: Viewer, postId: string, input: PostEdit) {
+  const attached = await attachImages(ctx, viewer.id, postId, input.imageIds);
+  return attached.map((image) => ({
+    ...image,
+    description: input.imageDescriptions[input.imageIds.indexOf(image.id)] ?? null,
+  }));
+}
+
+async function rewrite(ctx: Context, viewer: Viewer, id: string, input: PostEdit): Promise<void> {
+  const post = await lockPost(ctx, id, eq(posts.authorId, viewer.id));
+  requireVisible(post);
+  const content = { ...textOf(post.kind, input), images: await imagesOf(ctx, viewer, id, input) };
+  const edited = { ...post, ...content };
+  if (isDeepStrictEqual(edited, post)) return;
+  await ctx.db
+    .update(posts)
+    .set({ ...content, editedAt: isoNow(ctx) })
+    .where(eq(posts.id, id));
+  await removeTerms(ctx, [post]);
+  await addTerms(ctx, edited);
+  // Notifications quote the headline, and what the author took out of it should not live on there.
+  if (headlineOf(edited) !== headlineOf(post)) await withdrawNotifications(ctx, [id]);
+  announceChange(ctx, [id]);
+}
+
+export async function createPost(
+  ctx: Context,
+  viewer: Viewer,
+  input: PostInput,
+): Promise<PostDetail> {
+  const { id = randomUUID(), diseaseId, kind, newsId } = input;
+  await requireNotSuspended(ctx, viewer.id);
+  if (!(await mayPostUnder(ctx, viewer, diseaseId))) {
+    await requireDiseases(ctx, [diseaseId], 'diseaseId');
+    throw postErrors.not_your_disease({ diseaseId: 'not_your_disease' });
+  }
+  await ctx.transaction(async () => {
+    const row = { id, authorId: viewer.id, diseaseId, kind, newsId, createdAt: isoNow(ctx) };
+    const [post] = await ctx.db
+      .insert(posts)
+      .values({ ...row, ...textOf(kind, input) })
+      .onConflictDoNothing()
+      .returning();
+    // A retry after a lost reply. What the author changed in between is kept, as an edit.
+    if (!post) return rewrite(ctx, viewer, id, input);
+    await addTerms(ctx, post);
+    if (input.imageIds.length === 0) return;
+    const images = await imagesOf(ctx, viewer, id, input);
+    await ctx.db.update(posts).set({ images }).where(eq(posts.id, id));
+  });
+  return readPost(ctx, viewer, id);
+}
+
+export async function editPost(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  input: PostEdit,
+): Promise<PostDetail> {
+  await requireNotSuspended(ctx, viewer.id);
+  await ctx.transaction(() => rewrite(ctx, viewer, id, input));
+  return readPost(ctx, viewer, id);
+}
+
+/** Erases all that these locked posts said and showed, wherever it was copied. */
+export async function erasePosts(ctx: Context, locked: PostRow[]): Promise<void> {
+  const ids = locked.map(({ id }) => id);
+  const nothing = { title: null, body: '', badge: null, images: [], shareId: null, newsId: null };
+  await ctx.db
+    .update(posts)
+    .set({ ...nothing, status: 'deleted', pinnedAt: null })
+    .where(inArray(posts.id, ids));
+  await removeTerms(ctx, locked);
+  await removeImagesOfPosts(ctx, ids);
+  await withdrawNotifications(ctx, ids);
+  announceChange(ctx, ids);
+}
+
+export async function deletePost(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+  await ctx.transaction(async () =>
+    erasePosts(ctx, [await lockPost(ctx, id, eq(posts.authorId, viewer.id))]),
+  );
+}

@@ -1,0 +1,67 @@
+import { commentInput } from '@rare/core/contract/comments';
+import { postInput } from '@rare/core/contract/posts';
+import type * as z from 'zod';
+import type { Context, Viewer } from '../../context';
+import type { SampleCast } from '../../module';
+import { diseaseIdOf } from '../diseases/diseases.service';
+import { setPinned } from './boards.service';
+import { acceptAnswer, createComment } from './comments.service';
+import { cheerPost } from './marks.service';
+import { createPost } from './posts.service';
+
+type Sample = Omit<z.input<typeof postInput>, 'diseaseId'>;
+
+export async function addSamplePosts(ctx: Context, cast: SampleCast): Promise<void> {
+  const { member, peer, caregiver, manager, editor } = cast;
+  const diseaseId = diseaseIdOf('324');
+  const write = async (author: Viewer, sample: Sample, ...cheering: Viewer[]) => {
+    const { id } = await createPost(ctx, author, postInput.parse({ diseaseId, ...sample }));
+    for (const friend of cheering) await cheerPost(ctx, friend, id);
+    return id;
+  };
+  const say = async (author: Viewer, postId: string, sample: z.input<typeof commentInput>) =>
+    (await createComment(ctx, author, postId, commentInput.parse(sample))).id;
+
+  const body =
+    '예시: 진단받은 첫 달에 해 두길 잘한 일\n\n검사 결과지를 한 폴더에 모으고, 진료 전에 물어볼 것을 세 가지씩 적어 갔어요. 천천히 하나씩 해도 괜찮아요.';
+  const welcome = await write(peer, { kind: 'peer', badge: 'patient', body }, member, caregiver);
+  await setPinned(ctx, welcome, true);
+  await write(
+    caregiver,
+    {
+      kind: 'peer',
+      badge: 'caregiver',
+      body: 'Sample: what we pack for a long day at the hospital. A blanket, a charger, two snacks and the list of questions we always forget to ask.',
+    },
+    member,
+    peer,
+    manager,
+  );
+  await write(caregiver, {
+    kind: 'question',
+    topic: 'welfare',
+    badge: 'caregiver',
+    title: '예시: 의료비 지원 서류는 어떻게 정리해 두세요?',
+    body: '신청할 때마다 같은 서류를 다시 찾게 되네요. 정리하는 요령이 궁금해요.',
+  });
+
+  const asked = await write(
+    member,
+    {
+      kind: 'question',
+      topic: 'career',
+      badge: 'patient',
+      title: '예시: 정기 치료 일정, 회사에는 어떻게 말씀하셨나요?',
+      body: '2주마다 반차를 써야 하는데, 병명을 어디까지 알려야 할지 고민이에요.',
+    },
+    peer,
+    editor,
+  );
+  await say(manager, asked, { body: '예시: 저는 인사 담당자에게만 먼저 이야기했어요.' });
+  const answer = await say(peer, asked, {
+    badge: 'patient',
+    body: '예시: 병명 대신 정기 치료가 있다고만 하고, 석 달 치 일정을 미리 공유했어요.',
+  });
+  await say(member, asked, { parentId: answer, body: '예시: 고마워요. 그렇게 해 볼게요.' });
+  await acceptAnswer(ctx, member, asked, answer);
+}

@@ -1,0 +1,36 @@
+import { createHash } from 'node:crypto';
+import { indexTerms } from '@rare/core/rules/post-terms';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { PostRow } from './access.service';
+import { postTerms } from './posts.tables';
+
+/** One disease's questions, or its peer posts: the unit that feeds and the index are read by. */
+export type Lane = Pick<PostRow, 'diseaseId' | 'kind'>;
+type Indexed = Lane & Pick<PostRow, 'seq' | 'title' | 'body'>;
+
+/** 64 bits, as text, since a number cannot hold them. */
+export function termKey({ diseaseId, kind }: Lane, term: string): string {
+  const digest = createHash('sha256').update(`${diseaseId} ${kind} ${term}`).digest();
+  return digest.readBigInt64BE().toString();
+}
+
+function entriesOf(indexed: Indexed[]) {
+  const entries = indexed.flatMap((post) =>
+    indexTerms(`${post.title ?? ''} ${post.body}`).map((term) => ({
+      key: termKey(post, term),
+      seq: post.seq,
+    })),
+  );
+  const column = (name: 'key' | 'seq') => sql.param(entries.map((entry) => entry[name]));
+  return sql`select * from unnest(${column('key')}::bigint[], ${column('seq')}::bigint[])`;
+}
+
+export async function addTerms(ctx: Context, post: Indexed): Promise<void> {
+  await ctx.db.execute(sql`insert into ${postTerms} ${entriesOf([post])} on conflict do nothing`);
+}
+
+/** Takes the posts as they were indexed. A release that changes the terms must rebuild the index. */
+export async function removeTerms(ctx: Context, indexed: Indexed[]): Promise<void> {
+  await ctx.db.execute(sql`delete from ${postTerms} where (key, seq) in (${entriesOf(indexed)})`);
+}

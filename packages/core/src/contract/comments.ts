@@ -1,0 +1,93 @@
+import * as z from 'zod';
+import { done, id, idParams, text } from './fields';
+import { pageOf, pageQuery } from './page';
+import { badge, writing } from './posts';
+import { defineRoute } from './route';
+
+export const MAX_COMMENT_LENGTH = 5000;
+
+export const comment = writing.extend({
+  postId: z.string(),
+  /** The comment that starts this one's thread. Threads are one level deep. */
+  parentId: z.string().nullable(),
+  /** Written by the post's author. */
+  byAuthor: z.boolean(),
+});
+export type Comment = z.infer<typeof comment>;
+
+export const ownComment = comment.extend({
+  /** Null when the post is deleted or hidden. */
+  postTitle: z.string().nullable(),
+  accepted: z.boolean(),
+});
+export type OwnComment = z.infer<typeof ownComment>;
+
+export const commentEdit = z.object({ body: text(MAX_COMMENT_LENGTH) });
+
+export const commentInput = commentEdit.extend({
+  /** Chosen by the sender, so that a retry makes no second comment. */
+  id: id.optional(),
+  /** The comment that this one replies to. */
+  parentId: id.nullish(),
+  badge: badge.nullish(),
+});
+export type CommentInput = z.output<typeof commentInput>;
+
+export const commentRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/posts/:id/comments',
+    access: 'member',
+    summary: "A post's comments by thread: the accepted answer first, then the oldest",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(comment),
+  }),
+  mine: defineRoute({
+    method: 'GET',
+    path: '/me/comments',
+    access: 'member',
+    summary: "The member's own answers and comments",
+    query: pageQuery,
+    response: pageOf(ownComment),
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/posts/:id/comments',
+    access: 'member',
+    summary: 'Answer a post, or reply to a comment',
+    params: idParams,
+    body: commentInput,
+    response: comment,
+    status: 201,
+    rateLimit: { requests: 30, seconds: 600 },
+  }),
+  edit: defineRoute({
+    method: 'PUT',
+    path: '/comments/:id',
+    access: 'member',
+    summary: "Edit one's own comment",
+    params: idParams,
+    body: commentEdit,
+    response: comment,
+    rateLimit: { requests: 30, seconds: 600 },
+  }),
+  remove: defineRoute({
+    method: 'DELETE',
+    path: '/comments/:id',
+    access: 'member',
+    summary: "Delete one's own comment",
+    params: idParams,
+    response: done,
+  }),
+  accept: defineRoute({
+    method: 'PUT',
+    path: '/posts/:id/accepted-answer',
+    access: 'member',
+    summary: "Accept an answer to one's own question, or with null take that back",
+    params: idParams,
+    body: z.object({ commentId: id.nullable() }),
+    response: done,
+    rateLimit: { requests: 30, seconds: 600 },
+  }),
+};

@@ -1,0 +1,196 @@
+import * as z from 'zod';
+import { defineErrors } from './errors';
+import { done, id, idParams, optionalText, text } from './fields';
+import { pageOf, pageQuery } from './page';
+import { postImage, writing } from './posts';
+import { defineRoute } from './route';
+
+/** This many members' unresolved reports hide a post or comment. */
+export const REPORTS_TO_HIDE = 3;
+const MAX_NOTE_LENGTH = 500;
+
+export const moderationErrors = defineErrors({
+  own_content: [403, 'Members cannot report or block themselves.'],
+  posting_suspended: [403, 'An editor has suspended this account from posting.'],
+});
+
+export const targetType = z.enum(['post', 'comment']);
+export const reportReason = z.enum(['spam', 'abuse', 'medical_misinformation', 'other']);
+export type TargetType = z.infer<typeof targetType>;
+export type ReportReason = z.infer<typeof reportReason>;
+
+const target = z.object({ targetType, targetId: id });
+export type Target = z.infer<typeof target>;
+
+const spelledWithSpace = z
+  .literal('medical misinformation')
+  .transform((): ReportReason => 'medical_misinformation');
+
+export const reportInput = target.extend({
+  reason: z.union([reportReason, spelledWithSpace]),
+  note: optionalText(MAX_NOTE_LENGTH),
+});
+export type ReportInput = z.output<typeof reportInput>;
+
+/** A post or comment as an editor sees it. */
+export const reviewed = writing.extend({
+  targetType,
+  postId: z.string(),
+  /** The post's title or first words, for a comment too. */
+  title: z.string().nullable(),
+  /** The comment that a reply is under. */
+  parentBody: z.string().nullable(),
+  images: z.array(postImage),
+});
+export type Reviewed = z.infer<typeof reviewed>;
+
+/** It never says who reported. */
+export const reportCase = reviewed.extend({
+  openedAt: z.string(),
+  reasons: z.array(z.object({ reason: reportReason, count: z.number() })),
+  notes: z.array(z.string()),
+  /** How many of this author's posts and comments editors have removed. */
+  earlierRemovals: z.number(),
+  suspendedUntil: z.string().nullable(),
+});
+export type ReportCase = z.infer<typeof reportCase>;
+
+export const decisionInput = target.extend({
+  action: z.enum(['restore', 'remove']),
+  note: optionalText(MAX_NOTE_LENGTH),
+});
+export type DecisionInput = z.output<typeof decisionInput>;
+
+export const suspensionInput = z.object({
+  days: z.int().min(1).max(365),
+  /** The member is shown this. */
+  reason: text(MAX_NOTE_LENGTH),
+});
+export type SuspensionInput = z.output<typeof suspensionInput>;
+
+export const suspension = z.object({ until: z.string(), reason: z.string() });
+export type Suspension = z.infer<typeof suspension>;
+
+export const logAction = z.enum([
+  'hide',
+  'restore',
+  'dismiss',
+  'remove',
+  'suspend',
+  'lift',
+  'pin',
+  'unpin',
+]);
+
+export const logEntry = z.object({
+  id: z.string(),
+  action: logAction,
+  /** Null when reports did it, and for a withdrawn editor. */
+  editor: z.string().nullable(),
+  member: z.string().nullable(),
+  targetType: targetType.nullable(),
+  postId: z.string().nullable(),
+  days: z.number().nullable(),
+  note: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type LogEntry = z.infer<typeof logEntry>;
+
+const namedMember = z.object({ id: z.string(), nickname: z.string().nullable() });
+export type NamedMember = z.infer<typeof namedMember>;
+
+export const moderationRoutes = {
+  report: defineRoute({
+    method: 'POST',
+    path: '/reports',
+    access: 'member',
+    summary: 'Report a post or comment. Each member counts once',
+    body: reportInput,
+    response: z.object({ id: z.string() }),
+    status: 201,
+    rateLimit: { requests: 15, seconds: 600 },
+  }),
+  blocked: defineRoute({
+    method: 'GET',
+    path: '/me/blocks',
+    access: 'member',
+    summary: 'The members whom this one has blocked',
+    query: pageQuery,
+    response: pageOf(namedMember),
+  }),
+  block: defineRoute({
+    method: 'PUT',
+    path: '/me/blocks/:id',
+    access: 'member',
+    summary: "Block or unblock a member. Neither then sees the other's posts and comments",
+    params: idParams,
+    body: z.object({ blocked: z.boolean() }),
+    response: done,
+    rateLimit: { requests: 60, seconds: 600 },
+  }),
+  standing: defineRoute({
+    method: 'GET',
+    path: '/me/suspension',
+    access: 'member',
+    summary: 'Whether this member is suspended from posting',
+    response: z.object({ suspension: suspension.nullable() }),
+  }),
+  queue: defineRoute({
+    method: 'GET',
+    path: '/moderation/queue',
+    access: 'editor',
+    summary: 'Reported posts and comments, the longest waiting first',
+    query: pageQuery,
+    response: pageOf(reportCase),
+  }),
+  decide: defineRoute({
+    method: 'POST',
+    path: '/moderation/decisions',
+    access: 'editor',
+    summary: 'Restore or remove a post or comment, which resolves its reports',
+    body: decisionInput,
+    response: done,
+  }),
+  pin: defineRoute({
+    method: 'PUT',
+    path: '/posts/:id/pin',
+    access: 'editor',
+    summary: 'Pin a post for the newly diagnosed, or unpin it',
+    params: idParams,
+    body: z.object({ pinned: z.boolean() }),
+    response: done,
+  }),
+  suspended: defineRoute({
+    method: 'GET',
+    path: '/moderation/suspensions',
+    access: 'editor',
+    summary: 'The members who are suspended from posting',
+    query: pageQuery,
+    response: pageOf(namedMember.extend(suspension.shape)),
+  }),
+  suspend: defineRoute({
+    method: 'PUT',
+    path: '/moderation/suspensions/:id',
+    access: 'editor',
+    summary: 'Suspend a member from posting',
+    params: idParams,
+    body: suspensionInput,
+    response: done,
+  }),
+  lift: defineRoute({
+    method: 'DELETE',
+    path: '/moderation/suspensions/:id',
+    access: 'editor',
+    summary: 'End a suspension early',
+    params: idParams,
+    response: done,
+  }),
+  log: defineRoute({
+    method: 'GET',
+    path: '/moderation/log',
+    access: 'editor',
+    summary: 'Who did what, newest first',
+    query: pageQuery,
+    response: pageOf(logEntry),
+  }),
+};

@@ -1,0 +1,213 @@
+import * as z from 'zod';
+import { diseaseName } from './diseases';
+import { defineErrors } from './errors';
+import { done, id, idParams, optionalText, searchTerm, text } from './fields';
+import { image } from './images';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+
+export const POST_LIMITS = { title: 150, body: 5000, images: 4, description: 300, pinned: 5 };
+
+export const postErrors = defineErrors({
+  not_your_disease: [403, 'Members post under their own diseases.'],
+  own_post: [403, 'Authors cannot cheer their own post.'],
+  under_review: [409, 'This is hidden until an editor has looked at it.'],
+  too_many_pinned: [409, 'This disease has as many pinned posts as it may.'],
+});
+
+export const postKind = z.enum(['question', 'peer']);
+export const postTopic = z.enum(['treatment', 'career', 'welfare', 'other']);
+export const feedSort = z.enum(['newest', 'cheered', 'unanswered']);
+export const badge = z.enum(['patient', 'caregiver']);
+export const contentStatus = z.enum(['visible', 'hidden', 'deleted']);
+export type PostKind = z.infer<typeof postKind>;
+export type PostTopic = z.infer<typeof postTopic>;
+export type FeedSort = z.infer<typeof feedSort>;
+export type Badge = z.infer<typeof badge>;
+export type ContentStatus = z.infer<typeof contentStatus>;
+
+/** What posts and comments both carry. The author is null once withdrawn, or if withheld. */
+export const writing = z.object({
+  id: z.string(),
+  authorId: z.string().nullable(),
+  nickname: z.string().nullable(),
+  badge: badge.nullable(),
+  /** Empty when deleted, or hidden from this reader. */
+  body: z.string(),
+  status: contentStatus,
+  createdAt: z.string(),
+  editedAt: z.string().nullable(),
+});
+export type Writing = z.infer<typeof writing>;
+
+export const postImage = image.extend({ description: z.string().nullable() });
+export type PostImage = z.infer<typeof postImage>;
+
+/** In a list, `body` is cut to its first 300 characters. */
+export const post = writing.extend({
+  diseaseId: z.string(),
+  kind: postKind,
+  topic: postTopic.nullable(),
+  title: z.string().nullable(),
+  imageIds: z.array(z.string()),
+  images: z.array(postImage),
+  shareId: z.string().nullable(),
+  newsId: z.string().nullable(),
+  cheerCount: z.number(),
+  commentCount: z.number(),
+  acceptedCommentId: z.string().nullable(),
+  pinned: z.boolean(),
+  cheered: z.boolean(),
+  bookmarked: z.boolean(),
+});
+export type Post = z.infer<typeof post>;
+
+export const postDetail = post.extend({ disease: diseaseName });
+export type PostDetail = z.infer<typeof postDetail>;
+
+export const postEdit = z.object({
+  topic: postTopic.nullish(),
+  title: optionalText(POST_LIMITS.title),
+  body: text(POST_LIMITS.body),
+  badge: badge.nullish(),
+  imageIds: z.array(id).max(POST_LIMITS.images).default([]),
+  /** In the order of `imageIds`. */
+  imageDescriptions: z
+    .array(optionalText(POST_LIMITS.description))
+    .max(POST_LIMITS.images)
+    .default([]),
+  shareId: id.nullish(),
+});
+export type PostEdit = z.output<typeof postEdit>;
+
+export const postInput = postEdit
+  .extend({
+    /** Chosen by the sender, so that a retry makes no second post. */
+    id: id.optional(),
+    diseaseId: id,
+    kind: postKind,
+    newsId: id.nullish(),
+  })
+  .refine(({ kind, title }) => kind !== 'question' || title !== null, {
+    path: ['title'],
+    error: 'required',
+    when: () => true,
+  });
+export type PostInput = z.output<typeof postInput>;
+
+const feedQuery = pageQuery.extend({
+  /** Without it, the member's own diseases. */
+  diseaseId: id.optional(),
+  kind: postKind.optional(),
+  topic: postTopic.optional(),
+  sort: feedSort.default('newest'),
+  q: searchTerm,
+});
+export type FeedQuery = z.output<typeof feedQuery>;
+
+const cheerState = post.pick({ cheered: true, cheerCount: true });
+export type CheerState = z.infer<typeof cheerState>;
+
+const ofDisease = z.object({ diseaseId: id });
+
+export const postRoutes = {
+  feed: defineRoute({
+    method: 'GET',
+    path: '/posts',
+    access: 'member',
+    summary: 'The feed of a disease and its subtypes. With `q`, its matching posts, newest first',
+    query: feedQuery,
+    response: pageOf(post),
+  }),
+  board: defineRoute({
+    method: 'GET',
+    path: '/posts/board',
+    access: 'member',
+    summary: "A disease's pinned posts and related diseases, and whether the member may post there",
+    query: ofDisease,
+    response: z.object({
+      disease: diseaseName,
+      mayPost: z.boolean(),
+      pinned: z.array(post),
+      related: z.array(diseaseName),
+    }),
+  }),
+  similar: defineRoute({
+    method: 'GET',
+    path: '/posts/similar',
+    access: 'member',
+    summary: 'Questions like the one that is being written',
+    query: ofDisease.extend({ q: text(POST_LIMITS.title) }),
+    response: pageOf(post),
+  }),
+  mine: defineRoute({
+    method: 'GET',
+    path: '/me/posts',
+    access: 'member',
+    summary: "The member's own posts",
+    query: pageQuery,
+    response: pageOf(post),
+  }),
+  bookmarks: defineRoute({
+    method: 'GET',
+    path: '/me/bookmarks',
+    access: 'member',
+    summary: 'Bookmarked posts, the last saved first',
+    query: pageQuery,
+    response: pageOf(post),
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/posts/:id',
+    access: 'member',
+    summary: 'One post',
+    params: idParams,
+    response: postDetail,
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/posts',
+    access: 'member',
+    summary: 'Ask a question or write a peer post',
+    body: postInput,
+    response: postDetail,
+    status: 201,
+    rateLimit: { requests: 10, seconds: 600 },
+  }),
+  edit: defineRoute({
+    method: 'PUT',
+    path: '/posts/:id',
+    access: 'member',
+    summary: "Replace what one's own post says and shows",
+    params: idParams,
+    body: postEdit,
+    response: postDetail,
+    rateLimit: { requests: 30, seconds: 600 },
+  }),
+  remove: defineRoute({
+    method: 'DELETE',
+    path: '/posts/:id',
+    access: 'member',
+    summary: "Delete one's own post",
+    params: idParams,
+    response: done,
+  }),
+  cheer: defineRoute({
+    method: 'POST',
+    path: '/posts/:id/cheer',
+    access: 'member',
+    summary: 'Toggle a cheer, or set it with `cheered`',
+    params: idParams,
+    body: z.object({ cheered: z.boolean().optional() }),
+    response: cheerState,
+  }),
+  bookmark: defineRoute({
+    method: 'PUT',
+    path: '/posts/:id/bookmark',
+    access: 'member',
+    summary: 'Set or clear a bookmark',
+    params: idParams,
+    body: z.object({ bookmarked: z.boolean() }),
+    response: done,
+  }),
+};
