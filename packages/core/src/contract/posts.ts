@@ -5,6 +5,7 @@ import { done, id, idParams, optionalText, searchTerm, text } from './fields';
 import { image } from './images';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
+import { shareView } from './shares';
 
 export const POST_LIMITS = { title: 150, body: 5000, images: 4, description: 300, pinned: 5 };
 
@@ -52,6 +53,7 @@ export const post = writing.extend({
   imageIds: z.array(z.string()),
   images: z.array(postImage),
   shareId: z.string().nullable(),
+  share: shareView.nullable(),
   newsId: z.string().nullable(),
   cheerCount: z.number(),
   commentCount: z.number(),

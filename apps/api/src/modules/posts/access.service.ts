@@ -34,11 +34,6 @@ export function mayReadPost(ctx: Context, viewer: Viewer, id: string): Promise<b
   return anyPost(ctx, and(eq(posts.id, id), readable(viewer, posts)));
 }
 
-/** Whether a health share is attached to a post that the viewer may read. */
-export function mayReadShare(ctx: Context, viewer: Viewer, shareId: string): Promise<boolean> {
-  return anyPost(ctx, and(eq(posts.shareId, shareId), readable(viewer, posts)));
-}
-
 /** Every change to a post, its comments or its cheers takes this lock first. */
 export async function lockPost(ctx: Context, id: string, where?: SQL): Promise<PostRow> {
   const matching = and(eq(posts.id, id), where);

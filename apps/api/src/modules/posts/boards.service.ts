@@ -7,7 +7,7 @@ import { found } from '../../db/results';
 import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { lockPost, requireVisible, type PostRow } from './access.service';
-import { cardColumns, toPost } from './cards.service';
+import { cardColumns, toPosts } from './cards.service';
 import { posts } from './posts.tables';
 
 const MAX_REMEMBERED = 2000;
@@ -54,7 +54,7 @@ export async function readBoard(
   return {
     disease,
     mayPost: await mayPostUnder(ctx, viewer, diseaseId),
-    pinned: pinned.map(toPost),
+    pinned: await toPosts(ctx, pinned),
     related: await diseasesByIds(ctx, related),
   };
 }

@@ -7,6 +7,7 @@ import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
 import { diseasesByIds } from '../diseases/diseases.service';
+import { shareViewsByIds } from '../shares/shares.service';
 import { openable, readable, type PostRow } from './access.service';
 import { bookmarks, cheers, posts } from './posts.tables';
 
@@ -32,12 +33,20 @@ export function cardColumns(viewerId: string | SQLWrapper): CardColumns {
   };
 }
 
-export function toPost(row: CardRow): Post {
-  return { ...row, imageIds: row.images.map(({ id }) => id), pinned: row.pinnedAt !== null };
+/** Takes rows that the viewer may read. Only a page with a health share costs a query. */
+export async function toPosts(ctx: Context, rows: CardRow[]): Promise<Post[]> {
+  const shareIds = rows.map(({ shareId }) => shareId);
+  const shares = await shareViewsByIds(ctx, shareIds);
+  return rows.map((row) => ({
+    ...row,
+    imageIds: row.images.map(({ id }) => id),
+    share: shares.get(row.shareId ?? '') ?? null,
+    pinned: row.pinnedAt !== null,
+  }));
 }
 
-export function toPosts({ items, nextCursor }: Page<CardRow>): Page<Post> {
-  return { items: items.map(toPost), nextCursor };
+export async function toPage(ctx: Context, page: Page<CardRow>): Promise<Page<Post>> {
+  return { ...page, items: await toPosts(ctx, page.items) };
 }
 
 /** What names a post in one line. */
@@ -54,7 +63,7 @@ export async function readPost(ctx: Context, viewer: Viewer, id: string): Promis
   );
   const disease = found(await diseasesByIds(ctx, [row.diseaseId]));
   const withheld = row.status === 'deleted' && { authorId: null, nickname: null };
-  return { ...toPost(row), ...withheld, disease };
+  return { ...found(await toPosts(ctx, [row])), ...withheld, disease };
 }
 
 export async function ownPosts(
@@ -69,7 +78,10 @@ export async function ownPosts(
     .where(and(eq(posts.authorId, viewer.id), ne(posts.status, 'deleted'), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
-  return toPosts(paging.page(rows, (row) => [row.seq]));
+  return toPage(
+    ctx,
+    paging.page(rows, (row) => [row.seq]),
+  );
 }
 
 export async function bookmarkedPosts(
@@ -85,5 +97,8 @@ export async function bookmarkedPosts(
     .where(and(eq(bookmarks.userId, viewer.id), readable(viewer, posts), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
-  return toPosts(paging.page(rows, (row) => [row.savedAt, row.id]));
+  return toPage(
+    ctx,
+    paging.page(rows, (row) => [row.savedAt, row.id]),
+  );
 }

@@ -6,7 +6,7 @@ import { perContext, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { notBlocked } from '../moderation/blocks.service';
 import { familyOf } from './boards.service';
-import { cardColumns, toPosts } from './cards.service';
+import { cardColumns, toPage } from './cards.service';
 import { posts } from './posts.tables';
 import { searchPosts } from './search.service';
 
@@ -83,7 +83,8 @@ export async function readFeed(
     cheers: paging.after?.[0] ?? TOP.cheers,
     seq: paging.after?.at(-1) ?? TOP.seq,
   });
-  return toPosts(
+  return toPage(
+    ctx,
     paging.page(rows, ({ cheerCount, seq }) =>
       query.sort === 'cheered' ? [cheerCount, seq] : [seq],
     ),

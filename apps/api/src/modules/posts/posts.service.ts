@@ -9,6 +9,7 @@ import { requireDiseases } from '../diseases/diseases.service';
 import { attachImages, removeImagesOfPosts } from '../images/images.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
 import { withdrawNotifications } from '../notifications/notify.service';
+import { requireOwnShare } from '../shares/shares.service';
 import { announceChange, lockPost, requireVisible, type PostRow } from './access.service';
 import { mayPostUnder } from './boards.service';
 import { headlineOf, readPost } from './cards.service';
@@ -34,6 +35,8 @@ async function imagesOf(ctx: Context, viewer: Viewer, postId: string, input: Pos
 async function rewrite(ctx: Context, viewer: Viewer, id: string, input: PostEdit): Promise<void> {
   const post = await lockPost(ctx, id, eq(posts.authorId, viewer.id));
   requireVisible(post);
+  if (input.shareId && input.shareId !== post.shareId)
+    await requireOwnShare(ctx, viewer.id, input.shareId);
   const content = { ...textOf(post.kind, input), images: await imagesOf(ctx, viewer, id, input) };
   const edited = { ...post, ...content };
   if (isDeepStrictEqual(edited, post)) return;
@@ -68,6 +71,7 @@ export async function createPost(
       .returning();
     // A retry after a lost reply. What the author changed in between is kept, as an edit.
     if (!post) return rewrite(ctx, viewer, id, input);
+    if (input.shareId) await requireOwnShare(ctx, viewer.id, input.shareId);
     await addTerms(ctx, post);
     if (input.imageIds.length === 0) return;
     const images = await imagesOf(ctx, viewer, id, input);

@@ -54,9 +54,6 @@ export const posts = pgTable(
       .on(diseaseId)
       .where(sql`pinned_at is not null`),
     index('posts_by_author').on(table.authorId, seq),
-    index('posts_by_share')
-      .on(table.shareId)
-      .where(sql`share_id is not null`),
     // A hash index has no order, so the planner can never take it for a feed's.
     index('posts_by_seq').using('hash', seq),
     check('posts_counts', sql`cheer_count >= 0 and comment_count >= 0 and answer_count >= 0`),

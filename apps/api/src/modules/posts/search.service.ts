@@ -6,7 +6,7 @@ import type { Context, Viewer } from '../../context';
 import { cursorOf, keyset } from '../../db/keyset';
 import { notBlocked } from '../moderation/blocks.service';
 import { familyOf } from './boards.service';
-import { cardColumns, toPost, toPosts } from './cards.service';
+import { cardColumns, toPage } from './cards.service';
 import { posts } from './posts.tables';
 import { termKey, type Lane } from './terms.service';
 
@@ -79,7 +79,10 @@ export async function searchPosts(
 
   // A match moves the bound to just below itself.
   const seqs = walked.filter(({ hit }) => hit).map(({ bound }) => bound + 1);
-  const page = toPosts(paging.page(await cardsAt(ctx, viewer, seqs), ({ seq }) => [seq]));
+  const page = await toPage(
+    ctx,
+    paging.page(await cardsAt(ctx, viewer, seqs), ({ seq }) => [seq]),
+  );
   const stoppedAt = walked.find(({ last }) => last);
   if (page.nextCursor || !stoppedAt) return page;
   return { ...page, nextCursor: cursorOf([stoppedAt.bound + 1]) };
@@ -105,5 +108,5 @@ export async function similarQuestions(
   const ranked = rows.map(({ seq }) => seq);
   const cards = await cardsAt(ctx, viewer, ranked);
   cards.sort((a, b) => ranked.indexOf(a.seq) - ranked.indexOf(b.seq));
-  return { items: cards.slice(0, SIMILAR.shown).map(toPost), nextCursor: null };
+  return toPage(ctx, { items: cards.slice(0, SIMILAR.shown), nextCursor: null });
 }

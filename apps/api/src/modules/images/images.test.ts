@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { imageRoutes, MAX_IMAGE_BYTES } from '@rare/core/contract/images';
+import { postRoutes } from '@rare/core/contract/posts';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { storage } from '../../services/storage';
+import { scheduleChores } from '../../services/tasks';
+import { refusal, startTestApi } from '../../testing/test-api';
+import { eraseAccount, read, report, several, write } from '../posts/testing/scene';
+
+const api = await startTestApi();
+const [author, reader] = await several(api, 2);
+
+const canvas = (width = 40, height = 20, background = 'red') =>
+  sharp({ create: { width, height, channels: 4, background } });
+const jpeg = await canvas().jpeg().toBuffer();
+const upload = (bytes = jpeg, by = author) =>
+  by.call(imageRoutes.upload, { file: new Blob([bytes]), fileName: '사진.jpg' });
+const fetchImage = async (by, { id }, size?) => {
+  const reply = await by.call(imageRoutes.read, { params: { id }, query: { size } });
+  return Buffer.from(await reply.arrayBuffer());
+};
+async function filesOf({ id }) {
+  await api.runTasks();
+  let count = 0;
+  for await (const key of storage(api.ctx).keys()) count += Number(key.includes(id));
+  return count;
+}
+
+test('case 33: a geotagged portrait photo is upright, with no metadata', async () => {
+  const blueLeft = { input: await canvas(800, 1200, 'blue').png().toBuffer(), left: 0, top: 0 };
+  const photo = await canvas(1600, 1200)
+    .composite([blueLeft])
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Make: 'Pocketcam' }, IFD3: { GPSLatitude: '37/1 33/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+  expect(photo.includes('Pocketcam')).toBe(true);
+  const image = await upload(photo);
+  expect(image).toMatchObject({ width: 1200, height: 1600 });
+  for (const [size, width] of [
+    ['full', 1200],
+    ['thumbnail', 640],
+  ]) {
+    const served = await fetchImage(author, image, size);
+    const { exif, xmp, iptc, orientation, ...rest } = await sharp(served).metadata();
+    expect([exif ?? xmp ?? iptc ?? orientation, rest.width]).toEqual([undefined, width]);
+    const pixels = await sharp(served).raw().toBuffer();
+    const topRightBlue = pixels[rest.width * 3 - 1];
+    expect(topRightBlue).toBeGreaterThan(200);
+  }
+});
+
+test.each(['png', 'webp', 'gif', 'avif'] as const)(
+  '%s is read, whatever its name',
+  async (kind) => {
+    const image = await upload(await canvas().toFormat(kind).toBuffer());
+    expect((await sharp(await fetchImage(author, image)).metadata()).format).toBe('jpeg');
+  },
+);
+
+test('what is not a whole image is refused with its cause', async () => {
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+  const large = await canvas(900, 900).jpeg().toBuffer();
+  for (const bytes of [svg, 'text', '', large.subarray(0, large.length / 2)])
+    expect((await refusal(upload(Buffer.from(bytes)))).code).toBe('not_an_image');
+  expect((await refusal(upload(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0')))).code).toBe(
+    'heic_image',
+  );
+
+  const huge = Buffer.from(jpeg);
+  huge.writeUInt32BE(20_000 * 0x10001, huge.indexOf(Buffer.from([0xff, 0xc0])) + 5);
+  expect((await refusal(upload(huge))).code).toBe('too_many_pixels');
+});
+
+test('10 MB is accepted, and one byte more is not', async () => {
+  expect((await upload(Buffer.concat([jpeg], MAX_IMAGE_BYTES))).width).toBe(40);
+  expect((await refusal(upload(Buffer.concat([jpeg], MAX_IMAGE_BYTES + 1)))).status).toBe(413);
+});
+
+test('an image is served to those who may see its post', async () => {
+  const image = await upload();
+  expect((await refusal(fetchImage(reader, image))).status).toBe(404);
+  const post = await write(author, 'Rash', { imageIds: [image.id], imageDescriptions: ['Arm'] });
+  expect((await read(reader, post)).images).toEqual([{ ...image, description: 'Arm' }]);
+  expect((await fetchImage(reader, image)).length).toBeGreaterThan(0);
+  expect((await refusal(fetchImage(api.guest, image))).status).toBe(401);
+  for (const reporter of await several(api, 3)) await report(reporter, post);
+  expect((await refusal(fetchImage(reader, image))).status).toBe(404);
+});
+
+test('a post takes up to four of its author’s own unused images', async () => {
+  const member = await api.member();
+  const [used, foreign] = [await upload(jpeg, member), await upload()];
+  await write(member, 'First', { imageIds: [used.id] });
+  for (const id of [used.id, foreign.id, randomUUID()]) {
+    const { fields } = await refusal(write(member, 'Second', { imageIds: [id] }));
+    expect(fields).toEqual({ 'imageIds.0': 'image_gone' });
+  }
+  const five = { imageIds: Array(5).fill(used.id) };
+  expect((await refusal(write(member, 'x', five))).fields).toEqual({ imageIds: 'too_many:4' });
+  expect((await member.call(postRoutes.mine, { query: {} })).items).toHaveLength(1);
+});
+
+test('files go with an edit, a deleted post, a deleted account, or a week unused', async () => {
+  const member = await api.member();
+  const [dropped, deleted, kept, unused] = await Promise.all(
+    [1, 2, 3, 4].map(() => upload(jpeg, member)),
+  );
+  const lasting = await write(member, 'x', { imageIds: [kept.id] });
+  const params = await write(member, 'x', { imageIds: [dropped.id, deleted.id] });
+  await member.call(postRoutes.edit, { params, body: { body: 'x', imageIds: [deleted.id] } });
+  expect([await filesOf(dropped), await filesOf(deleted)]).toEqual([0, 2]);
+  await member.call(postRoutes.remove, { params });
+  expect([await filesOf(deleted), await filesOf(unused)]).toEqual([0, 2]);
+
+  await scheduleChores(api.ctx);
+  api.clock.advance(8 * DAY_MS);
+  expect([await filesOf(unused), await filesOf(kept)]).toEqual([0, 2]);
+  await eraseAccount(api, member, false);
+  expect([await filesOf(kept), (await read(reader, lasting)).images]).toEqual([0, []]);
+});

@@ -1,0 +1,85 @@
+import { postRoutes } from '@rare/core/contract/posts';
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { ALS, DUCHENNE, FABRY, POMPE, SMA, SMA_TYPE_1 } from '../../testing/test-api';
+import { refusal, startTestApi } from '../../testing/test-api';
+import { termKey } from './terms.service';
+import { ask, cheer, feed, say, several, write } from './testing/scene';
+
+const api = await startTestApi();
+const diseaseIds = [FABRY, POMPE, ALS, DUCHENNE, SMA];
+const [author, reader, third] = await several(api, 3, { diseaseIds });
+const idsOf = (...posts) => posts.map(({ id }) => id);
+
+test('every sort and filter pages through a disease and its subtypes in order', async () => {
+  const a = await ask(author, 'a', { diseaseId: SMA, topic: 'career' });
+  const b = await ask(author, 'b', { diseaseId: SMA_TYPE_1, topic: 'welfare' });
+  const c = await write(author, 'c', { diseaseId: SMA });
+  const d = await ask(author, 'd', { diseaseId: SMA_TYPE_1, topic: 'career' });
+  await write(author, 'elsewhere');
+  await Promise.all([cheer(reader, b), cheer(third, b), cheer(reader, a), cheer(third, c)]);
+  await say(reader, d);
+  await say(author, a, 'An addition of my own is no answer');
+
+  for (const limit of [1, 3, 20, 21]) {
+    const list = (query) => feed(reader, { diseaseId: SMA, ...query }, limit);
+    expect(await list({})).toEqual(idsOf(d, c, b, a));
+    expect(await list({ diseaseId: SMA_TYPE_1, kind: 'peer' })).toEqual(idsOf(c));
+    expect(await list({ topic: 'career' })).toEqual(idsOf(d, a));
+    expect(await list({ sort: 'cheered' })).toEqual(idsOf(b, c, a, d));
+    expect(await list({ sort: 'cheered', topic: 'career' })).toEqual(idsOf(a, d));
+    expect(await list({ sort: 'unanswered' })).toEqual(idsOf(b, a));
+    expect(await list({ sort: 'unanswered', topic: 'welfare' })).toEqual(idsOf(b));
+    expect(await list({ sort: 'unanswered', kind: 'peer' })).toEqual([]);
+  }
+  const board = await reader.call(postRoutes.board, { query: { diseaseId: SMA_TYPE_1 } });
+  expect(board.mayPost).toBe(true);
+  expect(idsOf(...board.related)).toContain(SMA);
+});
+
+test('a cursor that is not one is refused', async () => {
+  const reply = reader.call(postRoutes.feed, { query: { cursor: 'e30', sort: 'cheered' } });
+  expect((await refusal(reply)).fields).toEqual({ cursor: 'invalid' });
+});
+
+test('search finds Korean and English as people write them', async () => {
+  const diseaseId = POMPE;
+  const headache = await write(author, '효소 치료를 받은 날에는 두통이 심해요', { diseaseId });
+  const pills = await ask(author, '약을 바꾼 뒤 두통', { diseaseId, topic: 'treatment' });
+  const english = await write(author, 'My hands were tingling after infusions', { diseaseId });
+  const find = (q, more = {}) => feed(reader, { diseaseId, q, ...more }, 1);
+
+  expect(await find('두통')).toEqual(idsOf(pills, headache));
+  expect(await find('두통은'.normalize('NFD'))).toEqual(idsOf(pills, headache));
+  expect(await find('두통', { kind: 'peer' })).toEqual(idsOf(headache));
+  expect(await find('두통', { topic: 'treatment' })).toEqual(idsOf(pills));
+  expect(await find('효소치료 두통')).toEqual(idsOf(headache));
+  expect(await find('약')).toEqual(idsOf(pills));
+  expect(await find('INFUSION, tingle')).toEqual(idsOf(english));
+  for (const q of ['두통 infusion', '복통', "%_\\'", 'the']) expect(await find(q)).toEqual([]);
+  expect(await find('두통', { diseaseId: ALS })).toEqual([]);
+});
+
+test('a search that runs out of its budget goes on from its cursor', async () => {
+  const match = await write(author, 'north south', { diseaseId: DUCHENNE });
+  const [north, south] = ['north', 'south'].map((term) => termKey(match, term));
+  await api.ctx.db.execute(sql`insert into post_terms
+    select case when n % 2 = 0 then ${north}::bigint else ${south}::bigint end, n
+    from generate_series(1000000, 1020000) n`);
+  const query = { diseaseId: DUCHENNE, q: 'north south' };
+  const first = await reader.call(postRoutes.feed, { query });
+  expect(first).toEqual({ items: [], nextCursor: expect.any(String) });
+  expect(await feed(reader, query)).toEqual([match.id]);
+});
+
+test('similar questions are those that share the most words', async () => {
+  const diseaseId = ALS;
+  const best = await ask(author, '전동 휠체어 지원금 신청 방법', { diseaseId });
+  const near = await ask(author, '휠체어 고르는 법', { diseaseId });
+  await ask(author, '여행 다녀오신 분 계신가요', { diseaseId });
+  await write(author, '전동 휠체어 지원금', { diseaseId });
+  const similar = async (q) =>
+    idsOf(...(await reader.call(postRoutes.similar, { query: { diseaseId, q } })).items);
+  expect(await similar('휠체어 지원금을 받아 보신 분 계신가요?')).toEqual(idsOf(best, near));
+  expect(await similar('???')).toEqual([]);
+});
