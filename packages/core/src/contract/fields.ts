@@ -26,7 +26,12 @@ export function text(max: number, min = 1): z.ZodString {
 }
 
 /** Text that may be left out. Absent, null and blank all become null. */
-export function optionalText(max: number): z.ZodType<string | null, string | null | undefined> {
+export function optionalText(
+  max: number,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
   return text(max, 0)
     .nullish()
     .transform((value) => (value == null || isBlank(value) ? null : value));
