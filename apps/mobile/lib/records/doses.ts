@@ -1,5 +1,6 @@
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import { doseId, type DoseKey, type DoseLog } from '@rare/core/contract/records/medications';
+import { dayOf, timeOf } from '@rare/core/rules/local-time';
 import type { Regimen } from '@rare/core/rules/regimen';
 import { dosesBetween, findDose, logOf, unplannedDose } from '@rare/core/rules/schedule';
 import type { Dose, DoseOutcome } from '@rare/core/rules/schedule';
@@ -60,7 +61,20 @@ export function markDoses(doses: Dose[], outcome: DoseOutcome): Promise<Undo> {
   return writeDoses(doses, (dose) => logOf(dose, outcome));
 }
 
+/** A dose that no schedule asks for, under a slot that no other has. */
+export function newUnplannedDose(regimen: Regimen, at: Date): Dose {
+  return unplannedDose(regimen, newId().slice(0, 8), at);
+}
+
 /** Logs an as-needed dose, or one on top of the schedule. */
 export function logUnplannedDose(regimen: Regimen, at: Date): Promise<Undo> {
-  return markDoses([unplannedDose(regimen, newId().slice(0, 8), at)], { state: 'taken', at });
+  return markDoses([newUnplannedDose(regimen, at)], { state: 'taken', at });
+}
+
+/** An unplanned dose belongs to the day it was taken, so another day gives it another key. */
+export function retimeUnplannedDose(dose: Dose, at: Date): Promise<Undo> {
+  const moved = { ...dose, date: dayOf(at), time: timeOf(at), dueAt: at };
+  const log = logOf(moved, { state: 'taken', at });
+  if (moved.date === dose.date || !dose.log) return writeDoses([moved], () => log);
+  return writeDoses([dose, { ...moved, log: null }], (one) => (one === dose ? null : log));
 }

@@ -12,10 +12,7 @@ import { listRecords } from './store';
 /** What `useRecords` must watch for regimens, doses and stock. */
 export const MEDICATION_KINDS: RecordKind[] = ['medication', 'schedule', 'dose', 'refill'];
 
-export type LocalRegimen = Regimen & {
-  medication: Local<'medication'>;
-  schedules: Local<'schedule'>[];
-};
+export type LocalRegimen = Regimen<Local<'medication'>, Local<'schedule'>>;
 
 export interface RegimenFilter {
   /** The first day whose doses are wanted. */

@@ -1,9 +1,55 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
+import { setActivePerson, useActivePersonId } from '../../lib/records/people';
 import { commonText } from '../../locales/common';
+import { medicationText } from '../../locales/medications';
+import { go, setParams } from '../../navigation/go';
+import { Segmented } from '../common/Chips';
+import { lazySection } from '../common/lazy-section';
+import { PersonChips } from '../common/PersonChips';
+import { Row, Rows } from '../common/Row';
 import { Screen } from '../common/Screen';
+import { MedicationsView } from '../medications/MedicationsView';
+import { RemindersBanner } from '../reminders/RemindersBanner';
+import { SyncBanner } from './SyncBanner';
 
-export default function RecordsScreen(): ReactElement {
-  const t = useText(commonText);
-  return <Screen tab title={t('Records')} />;
+const VIEWS = {
+  medications: MedicationsView,
+  visits: lazySection(async () => (await import('../visits/VisitsView')).VisitsView),
+  symptoms: lazySection(async () => (await import('../symptoms/SymptomsView')).SymptomsView),
+};
+const NAMES = ['medications', 'visits', 'symptoms'] as const;
+
+export default function RecordsScreen(params: { view?: keyof typeof VIEWS }): ReactElement {
+  const [t, common] = [useText(medicationText), useText(commonText)];
+  const view = NAMES.find((name) => name === params.view) ?? 'medications';
+  const View = VIEWS[view];
+  return (
+    <Screen tab title={common('Records')} eyebrow={t('myRecords')}>
+      <Segmented
+        label={t('myRecords')}
+        options={NAMES.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={(chosen) => setParams({ view: chosen })}
+      />
+      <PersonChips hideLabel value={useActivePersonId()} onChange={setActivePerson} />
+      <SyncBanner />
+      <RemindersBanner />
+      <View />
+      <Rows>
+        <Row
+          icon="file-medical"
+          title={t('summary')}
+          caption={t('summaryCaption')}
+          onPress={() => go('DoctorSummary')}
+        />
+        <Row
+          icon="truck-medical"
+          title={t('emergency')}
+          caption={t('emergencyCaption')}
+          onPress={() => go('EmergencyCard')}
+        />
+      </Rows>
+    </Screen>
+  );
 }

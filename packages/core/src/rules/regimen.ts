@@ -3,10 +3,10 @@ import type { DoseLog, Schedule, Slot } from '../contract/records/medications';
 import { dayOf, timeOf } from './local-time';
 
 /** A medication with all that its doses are derived from. */
-export interface Regimen {
-  medication: Saved<'medication'>;
+export interface Regimen<Medication = Saved<'medication'>, Version = Schedule> {
+  medication: Medication;
   /** Every version, oldest first. */
-  schedules: [Schedule, ...Schedule[]];
+  schedules: [Version, ...Version[]];
   /** The logs of the days in question, and the last taken dose before them. */
   logs: DoseLog[];
 }
@@ -31,7 +31,7 @@ export function regimensOf<
   medications: Medication[],
   schedules: Version[],
   logs: DoseLog[],
-): (Regimen & { medication: Medication; schedules: Version[] })[] {
+): Regimen<Medication, Version>[] {
   const versions = byMedication(
     [...schedules].sort((a, b) => (a.changedAt + a.id < b.changedAt + b.id ? -1 : 1)),
   );

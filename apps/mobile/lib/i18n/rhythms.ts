@@ -1,0 +1,45 @@
+import type { Language } from '@rare/core/contract/fields';
+import type { Rhythm } from '@rare/core/contract/records/medications';
+import type { DoseChange } from '@rare/core/rules/dose-changes';
+import { shiftDay } from '@rare/core/rules/local-time';
+import { rhythmText } from '../../locales/rhythms';
+import { dotted, FORMATS } from './format';
+
+const A_SUNDAY = '2023-01-01';
+
+/** Sunday is 0. Korean calendars begin on Sunday and British ones on Monday. */
+export const WEEK_ORDER: Record<Language, number[]> = {
+  ko: [0, 1, 2, 3, 4, 5, 6],
+  en: [1, 2, 3, 4, 5, 6, 0],
+};
+
+export function wordWeekday(weekday: number, language: Language): string {
+  return FORMATS[language].weekday(shiftDay(A_SUNDAY, weekday));
+}
+
+export function wordRhythm(rhythm: Rhythm, language: Language): string {
+  const t = rhythmText.in(language);
+  switch (rhythm.type) {
+    case 'weekdays':
+      return WEEK_ORDER[language]
+        .filter((weekday) => rhythm.days.includes(weekday))
+        .map((weekday) => wordWeekday(weekday, language))
+        .join(', ');
+    case 'interval':
+      return t(`every.${rhythm.unit}`, { count: rhythm.every });
+    case 'cycle':
+      return t('cycle', { count: rhythm.daysOn, off: rhythm.daysOff });
+    default:
+      return t(rhythm.type);
+  }
+}
+
+/** `Daily · 08:00, 20:00` */
+export function wordTiming(rhythm: Rhythm, times: string[], language: Language): string {
+  return dotted(wordRhythm(rhythm, language), rhythm.type !== 'asNeeded' && times.join(', '));
+}
+
+export function wordChange(change: DoseChange, language: Language): string {
+  const values = { dose: change.doseText, before: change.previousDoseText ?? '' };
+  return rhythmText.in(language)(`change.${change.kind}`, values);
+}

@@ -1,0 +1,71 @@
+import { adherenceOf, type Adherence } from '@rare/core/rules/adherence';
+import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { dosesBetween, type Dose } from '@rare/core/rules/schedule';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useNow } from '../../lib/clock';
+import { useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import type { RegimenFilter } from '../../lib/records/regimens';
+import { useRegimens } from '../../lib/records/use-medications';
+import { doseText } from '../../locales/doses';
+import { Card, Meter } from '../common/Card';
+import { Segmented } from '../common/Chips';
+import { Column, Inline } from '../common/layout';
+import { Loaded } from '../common/states';
+import { Text } from '../common/Text';
+
+const RANGES = [7, 30, 90];
+
+export function AdherenceBar({ title, of }: { title: string; of: Adherence }): ReactElement {
+  const [t, format] = [useText(doseText), useFormats()];
+  const { taken, skipped, missed, share } = of;
+  return (
+    <Column gap="xs">
+      <Inline>
+        <Text bold grow>
+          {title}
+        </Text>
+        <Text bold>{format.percent(share)}</Text>
+      </Inline>
+      {share !== null && <Meter share={share} label={title} />}
+      <Text variant="caption">
+        {share === null ? t('nothingToCount') : t('tally', { taken, skipped, missed })}
+      </Text>
+    </Column>
+  );
+}
+
+interface Props extends Pick<RegimenFilter, 'personId' | 'medicationId'> {
+  /** The range's last day, if not today. */
+  until?: string;
+  /** More about the range's doses, under its total. */
+  children?(doses: Dose[]): ReactNode;
+}
+
+export function AdherenceByRange({ until, children, ...filter }: Props): ReactElement {
+  const [t, format, now] = [useText(doseText), useFormats(), useNow()];
+  const [days, setDays] = useState(30);
+  const to = until ?? dayOf(now);
+  const from = shiftDay(to, 1 - days);
+  const query = useRegimens({ ...filter, from, to });
+  const options = RANGES.map((count) => ({ value: count, label: t('days', { count }) }));
+  return (
+    <>
+      <Segmented label={t('range')} options={options} value={days} onChange={setDays} />
+      <Loaded query={query}>
+        {(regimens) => {
+          const doses = dosesBetween(regimens, from, to, now);
+          const title = `${format.date(from)} – ${format.date(to)}`;
+          return (
+            <>
+              <Card kind={children ? 'hero' : 'card'}>
+                <AdherenceBar title={title} of={adherenceOf(doses)} />
+              </Card>
+              {children?.(doses)}
+            </>
+          );
+        }}
+      </Loaded>
+    </>
+  );
+}

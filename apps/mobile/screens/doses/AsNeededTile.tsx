@@ -1,0 +1,64 @@
+import { dayOf, timeOf, momentOf } from '@rare/core/rules/local-time';
+import { currentSchedule, statusOf, type Regimen } from '@rare/core/rules/regimen';
+import { lastTaken, type Dose } from '@rare/core/rules/schedule';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { newUnplannedDose } from '../../lib/records/doses';
+import { doseText } from '../../locales/doses';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Column, Inline } from '../common/layout';
+import { Text } from '../common/Text';
+import { takeAsNeeded } from './actions';
+import { useDoseWords } from './use-dose-words';
+
+export function isAsNeeded(regimen: Regimen, today: string): boolean {
+  const { rhythm } = currentSchedule(regimen, today);
+  return rhythm.type === 'asNeeded' && statusOf(regimen, today) === 'active';
+}
+
+export function useLastTaken(regimen: Regimen): string {
+  const [t, format] = [useText(doseText), useFormats()];
+  const last = lastTaken(regimen);
+  return last ? t('lastTaken', { when: format.dayAndTime(last.at) }) : t('neverTaken');
+}
+
+interface Props {
+  regimen: Regimen;
+  /** A past day to record a dose on, by way of `onOpen`. Without it a tap takes one now. */
+  earlier?: { date: string; onOpen(dose: Dose): void };
+}
+
+export function AsNeededTile({ regimen, earlier }: Props): ReactElement {
+  const [t, words, last] = [useText(doseText), useDoseWords(), useLastTaken(regimen)];
+  const { name, personId } = regimen.medication;
+  const now = new Date();
+  const label = t(earlier ? 'record' : 'takeNow');
+  const press = (): unknown =>
+    earlier
+      ? earlier.onOpen(newUnplannedDose(regimen, momentOf(earlier.date, timeOf(now))))
+      : takeAsNeeded(regimen);
+  return (
+    <Card kind="tile">
+      <Inline wrap>
+        <Column gap="none" grow style={{ minWidth: 120 }}>
+          <Text bold numberOfLines={2}>
+            {dotted(
+              words.who(personId),
+              `${name} ${currentSchedule(regimen, dayOf(now)).doseText}`,
+            )}
+          </Text>
+          {!earlier && <Text variant="caption">{last}</Text>}
+        </Column>
+        <Button
+          small
+          kind="outline"
+          label={label}
+          spokenLabel={`${label}: ${name}`}
+          onPress={press}
+        />
+      </Inline>
+    </Card>
+  );
+}

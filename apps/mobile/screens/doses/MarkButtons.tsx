@@ -1,0 +1,29 @@
+import type { DoseLog } from '@rare/core/contract/records/medications';
+import type { Dose } from '@rare/core/rules/schedule';
+import type { ReactElement } from 'react';
+import { useText } from '../../lib/i18n/text';
+import { doseText } from '../../locales/doses';
+import { Button } from '../common/Button';
+import { Inline } from '../common/layout';
+import { useDoseWords } from './use-dose-words';
+
+interface Props {
+  /** Names the dose to a screen reader, where a list has several pairs of these. */
+  naming?: Dose;
+  onMark(state: DoseLog['state']): unknown;
+}
+
+export function MarkButtons({ naming, onMark }: Props): ReactElement {
+  const [t, words] = [useText(doseText), useDoseWords()];
+  const labels = (key: 'taken' | 'skip'): { label: string; spokenLabel?: string } => ({
+    label: t(key),
+    spokenLabel: naming && `${t(key)}: ${words.spoken(naming)}`,
+  });
+  const size = { grow: true, small: Boolean(naming) };
+  return (
+    <Inline wrap>
+      <Button {...size} {...labels('taken')} icon="check" onPress={() => onMark('taken')} />
+      <Button {...size} {...labels('skip')} kind="outline" onPress={() => onMark('skipped')} />
+    </Inline>
+  );
+}

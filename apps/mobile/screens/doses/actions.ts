@@ -1,0 +1,32 @@
+import type { DoseLog } from '@rare/core/contract/records/medications';
+import type { Regimen } from '@rare/core/rules/regimen';
+import type { Round } from '@rare/core/rules/today';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Platform } from 'react-native';
+import { toast } from '../../lib/feedback';
+import { currentLanguage } from '../../lib/i18n/text';
+import { logUnplannedDose, markDoses, type Undo } from '../../lib/records/doses';
+import { commonText } from '../../locales/common';
+import { doseText } from '../../locales/doses';
+
+export function toastWithUndo(message: string, undo: Undo): void {
+  toast(message, { label: commonText.in(currentLanguage())('undo'), onPress: undo });
+}
+
+function confirmLogged(state: DoseLog['state'], name: string, undo: Undo): void {
+  if (Platform.OS !== 'web')
+    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+  toastWithUndo(doseText.in(currentLanguage())(`did.${state}`, { name }), undo);
+}
+
+/** What a tap on Taken or Skip does. */
+export async function markNow(doses: Round, state: DoseLog['state']): Promise<void> {
+  const undo = await markDoses(doses, { state, at: new Date() });
+  const count = doses.length;
+  const name = count > 1 ? doseText.in(currentLanguage())('medicines', { count }) : doses[0].name;
+  confirmLogged(state, name, undo);
+}
+
+export async function takeAsNeeded(regimen: Regimen): Promise<void> {
+  confirmLogged('taken', regimen.medication.name, await logUnplannedDose(regimen, new Date()));
+}

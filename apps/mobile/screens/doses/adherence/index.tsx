@@ -1,0 +1,40 @@
+import { adherenceByMedication } from '@rare/core/rules/adherence';
+import type { Dose } from '@rare/core/rules/schedule';
+import type { ReactElement } from 'react';
+import { useText } from '../../../lib/i18n/text';
+import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { doseText } from '../../../locales/doses';
+import { Card } from '../../common/Card';
+import { Section } from '../../common/layout';
+import { PersonChips } from '../../common/PersonChips';
+import { Screen } from '../../common/Screen';
+import { Text } from '../../common/Text';
+import { AdherenceBar, AdherenceByRange } from '../AdherenceByRange';
+
+function ByMedicine({ doses }: { doses: Dose[] }): ReactElement | null {
+  const t = useText(doseText);
+  const medicines = adherenceByMedication(doses);
+  if (medicines.length === 0) return null;
+  return (
+    <Section title={t('byMedicine')}>
+      {medicines.map((medicine) => (
+        <Card key={medicine.medicationId}>
+          <AdherenceBar title={medicine.name} of={medicine} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+export default function AdherenceScreen(): ReactElement {
+  const [t, personId] = [useText(doseText), useActivePersonId()];
+  return (
+    <Screen title={t('adherence')}>
+      <PersonChips hideLabel value={personId} onChange={setActivePerson} />
+      <AdherenceByRange personId={personId}>
+        {(doses) => <ByMedicine doses={doses} />}
+      </AdherenceByRange>
+      <Text variant="caption">{t('howCounted')}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import type { Regimen } from '@rare/core/rules/regimen';
+import { dosesBetween, untrackedDoses, type Dose } from '@rare/core/rules/schedule';
+import { roundsOf, todaysDoses } from '@rare/core/rules/today';
+import { useState, type ReactElement } from 'react';
+import { useText } from '../../../lib/i18n/text';
+import { doseText } from '../../../locales/doses';
+import { medicationText } from '../../../locales/medications';
+import { go } from '../../../navigation/go';
+import { Section } from '../../common/layout';
+import { Empty } from '../../common/states';
+import { Text } from '../../common/Text';
+import { AsNeededTile, isAsNeeded } from '../AsNeededTile';
+import { DoseSheet } from '../DoseSheet';
+import { RoundCard } from './RoundCard';
+
+interface Props {
+  regimens: Regimen[];
+  date: string;
+  now: Date;
+}
+
+export function DayList({ regimens, date, now }: Props): ReactElement {
+  const [t, words] = [useText(doseText), useText(medicationText)];
+  const [opened, onOpen] = useState<Dose>();
+  const today = dayOf(now);
+  const doses =
+    date === today ? todaysDoses(regimens, now) : dosesBetween(regimens, date, date, now);
+  const untracked = untrackedDoses(regimens, date, now);
+  const asNeeded = date > today ? [] : regimens.filter((regimen) => isAsNeeded(regimen, today));
+  const cards = (of: Dose[]): ReactElement[] =>
+    roundsOf(of).map((round) => (
+      <RoundCard key={round[0].id} {...{ round, date, now, onOpen }} untracked={of === untracked} />
+    ));
+
+  if (regimens.length === 0) {
+    const action = { label: words('add'), onPress: () => go('NewMedication') };
+    return <Empty icon="pills" title={words('none')} body={words('noneBody')} action={action} />;
+  }
+  return (
+    <>
+      {doses.length + untracked.length === 0 && <Text tone="soft">{t('noneThatDay')}</Text>}
+      {cards(doses)}
+      {untracked.length > 0 && <Text variant="caption">{t('beforeEntered')}</Text>}
+      {cards(untracked)}
+      {asNeeded.length > 0 && (
+        <Section title={t('asNeeded')}>
+          {asNeeded.map((regimen) => (
+            <AsNeededTile
+              key={regimen.medication.id}
+              regimen={regimen}
+              earlier={date < today ? { date, onOpen } : undefined}
+            />
+          ))}
+        </Section>
+      )}
+      {opened && <DoseSheet dose={opened} onClose={() => onOpen(undefined)} />}
+    </>
+  );
+}

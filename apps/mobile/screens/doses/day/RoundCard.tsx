@@ -1,0 +1,93 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import type { Dose } from '@rare/core/rules/schedule';
+import { nextRound, type Round } from '@rare/core/rules/today';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { doseText } from '../../../locales/doses';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Icon } from '../../common/Icon';
+import { Column, Inline } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { Touch } from '../../common/Touch';
+import { markNow } from '../actions';
+import { DoseState, shownState } from '../DoseState';
+import { MarkButtons } from '../MarkButtons';
+import { useDoseWords } from '../use-dose-words';
+
+interface Shared {
+  now: Date;
+  /** From before the medication was entered, so not missed. */
+  untracked?: boolean;
+  onOpen(dose: Dose): void;
+}
+
+/** One tap marks a dose only on its own day, or while it is still open after midnight. */
+const isMarkable = ({ state, date }: Dose, now: Date): boolean =>
+  state === 'open' && date <= dayOf(now);
+
+function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): ReactElement {
+  const [t, format, words] = [useText(doseText), useFormats(), useDoseWords()];
+  const state = untracked ? 'untracked' : shownState(dose, now);
+  const { log } = dose;
+  const takenWhen = (at: string): string =>
+    dayOf(new Date(at)) === dose.date ? format.time(at) : `${format.date(at)} ${format.time(at)}`;
+  const caption = dotted(
+    dose.doseText,
+    dose.asNeeded
+      ? t('asNeeded')
+      : log?.state === 'taken' && t('takenAt', { when: takenWhen(log.at) }),
+    log?.reason,
+  );
+  return (
+    <Card kind="tile">
+      <Touch label={dotted(words.spoken(dose), t(state), caption)} onPress={() => onOpen(dose)}>
+        <Inline wrap>
+          <Column gap="none" grow style={{ minWidth: 110 }}>
+            <Text bold>{dose.name}</Text>
+            <Text variant="caption">{caption}</Text>
+          </Column>
+          <DoseState state={state} />
+          <Icon name="chevron-right" size={13} tone="soft" />
+        </Inline>
+      </Touch>
+      {isMarkable(dose, now) && (
+        <MarkButtons naming={dose} onMark={(marked) => markNow([dose], marked)} />
+      )}
+    </Card>
+  );
+}
+
+type Props = Shared & { round: Round; date: string };
+
+/** One person's doses at one time, on the list of `date`. */
+export function RoundCard({ round, date, ...shared }: Props): ReactElement {
+  const [t, words] = [useText(doseText), useDoseWords()];
+  const [first] = round;
+  const open = nextRound(round.filter((dose) => isMarkable(dose, shared.now)));
+  const title = dotted(
+    first.date === date ? first.time : words.when(first),
+    words.who(first.personId),
+  );
+  const takeAll = open && t('takeAll', { count: open.length });
+  return (
+    <Column gap="sm">
+      <Inline spread wrap>
+        <Text bold>{title}</Text>
+        {takeAll && open.length > 1 && (
+          <Button
+            small
+            icon="check-double"
+            label={takeAll}
+            spokenLabel={`${takeAll}: ${title}`}
+            onPress={() => markNow(open, 'taken')}
+          />
+        )}
+      </Inline>
+      {round.map((dose) => (
+        <DoseTile key={dose.id} dose={dose} {...shared} />
+      ))}
+    </Column>
+  );
+}

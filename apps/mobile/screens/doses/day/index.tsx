@@ -1,0 +1,76 @@
+import { day } from '@rare/core/contract/fields';
+import { adherenceByDay } from '@rare/core/rules/adherence';
+import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { dosesBetween } from '@rare/core/rules/schedule';
+import { useState, type ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
+import { useFormats } from '../../../lib/i18n/format';
+import { WEEK_ORDER } from '../../../lib/i18n/rhythms';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { usePeople } from '../../../lib/records/people';
+import { useRegimens } from '../../../lib/records/use-medications';
+import { commonText } from '../../../locales/common';
+import { doseText } from '../../../locales/doses';
+import { setParams } from '../../../navigation/go';
+import { Button, IconButton } from '../../common/Button';
+import { Chips } from '../../common/Chips';
+import { Section } from '../../common/layout';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import { Calendar } from './Calendar';
+import { calendarPage, type Span } from './calendar-page';
+import { DayList } from './DayList';
+
+/** Without a date it follows today, across midnight too. */
+export default function DosesScreen(params: { date?: string }): ReactElement {
+  const [t, common, format] = [useText(doseText), useText(commonText), useFormats()];
+  const [now, language, people] = [useNow(), useLanguage(), usePeople()];
+  const [span, setSpan] = useState<Span>('week');
+  // It opens on everyone, since a reminder for any of them leads here.
+  const [personId, setPersonId] = useState<string | null>();
+  const today = dayOf(now);
+  const date = day.safeParse(params.date).data ?? today;
+  const page = calendarPage(date, span, WEEK_ORDER[language]);
+  const query = useRegimens({ personId, from: shiftDay(page.from, -1), to: page.to });
+  const doses = dosesBetween(query.data ?? [], page.from, page.to, now);
+  const select = (chosen: string): void =>
+    setParams({ date: chosen === today ? undefined : chosen });
+  const persons = [
+    { value: undefined, label: t('everyone') },
+    { value: null, label: common('me') },
+    ...people.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const monthToggle = (
+    <IconButton
+      icon="calendar-days"
+      label={t('showMonth')}
+      active={span === 'month'}
+      onPress={() => setSpan(span === 'month' ? 'week' : 'month')}
+    />
+  );
+  const backToToday = date !== today && (
+    <Button small kind="plain" label={common('today')} onPress={() => select(today)} />
+  );
+  return (
+    <Screen title={t('doses')} actions={monthToggle}>
+      {people.length > 0 && (
+        <Chips
+          hideLabel
+          label={common('whose')}
+          options={persons}
+          value={personId}
+          onChange={setPersonId}
+        />
+      )}
+      <Calendar
+        {...{ span, page, today }}
+        days={adherenceByDay(doses, page.from, page.to)}
+        selected={date}
+        onSelect={select}
+      />
+      <Section title={date === today ? common('today') : format.longDate(date)} aside={backToToday}>
+        <Loaded query={query}>{(regimens) => <DayList {...{ regimens, date, now }} />}</Loaded>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import type { Dose } from '@rare/core/rules/schedule';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { usePeople } from '../../lib/records/people';
+import { commonText } from '../../locales/common';
+
+interface DoseWords {
+  /** Whose it is. Nothing for a member who keeps only their own records. */
+  who(personId: string | null): string | undefined;
+  /** Its time, with its day unless that is today. */
+  when(dose: Dose): string;
+  /** All that tells it from any other dose, for a screen reader. */
+  spoken(dose: Dose): string;
+}
+
+export function useDoseWords(): DoseWords {
+  const [common, format, people] = [useText(commonText), useFormats(), usePeople()];
+  const who: DoseWords['who'] = (personId) => {
+    if (people.length === 0) return undefined;
+    return personId === null ? common('me') : people.find(({ id }) => id === personId)?.name;
+  };
+  const when: DoseWords['when'] = ({ date, time }) =>
+    date === dayOf(new Date()) ? time : `${format.day(date)} ${time}`;
+  return { who, when, spoken: (dose) => dotted(who(dose.personId), when(dose), dose.name) };
+}

@@ -1,0 +1,72 @@
+import type { DoseLog } from '@rare/core/contract/records/medications';
+import type { Round } from '@rare/core/rules/today';
+import type { ReactElement } from 'react';
+import { dotted } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { doseText } from '../../locales/doses';
+import { go } from '../../navigation/go';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Column, Inline } from '../common/layout';
+import { Text } from '../common/Text';
+import { DoseState, shownState } from '../doses/DoseState';
+import { MarkButtons } from '../doses/MarkButtons';
+import { useDoseWords } from '../doses/use-dose-words';
+
+const MAX_NAMES = 3;
+
+interface Props {
+  round: Round;
+  now: Date;
+  /** What was just tapped. It shows in place of the buttons. */
+  answer?: DoseLog['state'];
+  onMark(state: DoseLog['state']): unknown;
+}
+
+/** The dose to deal with next, or all that one person takes at that time. */
+export function DueTile({ round, now, answer, onMark }: Props): ReactElement {
+  const [t, words] = [useText(doseText), useDoseWords()];
+  const [first] = round;
+  const count = round.length;
+  const named = count > MAX_NAMES ? round.slice(0, MAX_NAMES - 1) : round;
+
+  const actions = (): ReactElement => {
+    if (answer) {
+      return (
+        <Inline style={{ minHeight: 50, justifyContent: 'center' }}>
+          <DoseState state={answer} />
+        </Inline>
+      );
+    }
+    if (count === 1) return <MarkButtons onMark={onMark} />;
+    return (
+      <Inline wrap align="stretch">
+        <Button grow label={t('takeAll', { count })} onPress={() => onMark('taken')} />
+        <Button grow kind="outline" label={t('oneByOne')} onPress={() => go('Doses')} />
+      </Inline>
+    );
+  };
+  return (
+    <Card kind="tile">
+      <Column gap="none">
+        <Text bold numberOfLines={2}>
+          {dotted(words.who(first.personId), count > 1 ? t('medicines', { count }) : first.name)}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {dotted(words.when(first), count === 1 && first.doseText, t(shownState(first, now)))}
+        </Text>
+        {count > 1 &&
+          named.map(({ id, name, doseText: amount }) => (
+            <Inline key={id} spread>
+              <Text numberOfLines={1}>{name}</Text>
+              <Text numberOfLines={1} tone="soft" style={{ flexShrink: 0, maxWidth: '50%' }}>
+                {amount}
+              </Text>
+            </Inline>
+          ))}
+        {count > named.length && <Text>{t('andMore', { count: count - named.length })}</Text>}
+      </Column>
+      {actions()}
+    </Card>
+  );
+}

@@ -1,0 +1,152 @@
+import type { DoseLog } from '@rare/core/contract/records/medications';
+import { adherenceOf } from '@rare/core/rules/adherence';
+import { RECENT_DAYS } from '@rare/core/rules/guidance';
+import { dayOf } from '@rare/core/rules/local-time';
+import { isArchived, type Regimen } from '@rare/core/rules/regimen';
+import { dosesBetween, nextDose, type Dose } from '@rare/core/rules/schedule';
+import { nextRound, notableDoses, todaysDoses, type Round } from '@rare/core/rules/today';
+import { useState, type ReactElement } from 'react';
+import { useNow } from '../../lib/clock';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { recentFrom, useCabinet } from '../../lib/records/use-medications';
+import { SPACE } from '../../lib/theme/tokens';
+import { doseText } from '../../locales/doses';
+import { medicationText } from '../../locales/medications';
+import { go } from '../../navigation/go';
+import { Button } from '../common/Button';
+import { Card, Pill } from '../common/Card';
+import { Column, Inline } from '../common/layout';
+import { Loaded } from '../common/states';
+import { Text } from '../common/Text';
+import { markNow } from '../doses/actions';
+import { AsNeededTile, isAsNeeded } from '../doses/AsNeededTile';
+import { DoseSheet } from '../doses/DoseSheet';
+import { useDoseWords } from '../doses/use-dose-words';
+import { DoseLine } from './DoseLine';
+import { DueTile } from './DueTile';
+
+/** The answer stays this long, so that a trembling second tap cannot mark the next dose. */
+const ANSWER_SHOWN_MS = 700;
+
+interface Props {
+  regimens: Regimen[];
+  now: Date;
+}
+
+function Progress({ regimens, now }: Props): ReactElement {
+  const [t, format, today] = [useText(doseText), useFormats(), dayOf(now)];
+  const week = dosesBetween(regimens, recentFrom(today), today, now);
+  const { taken, skipped, missed, open } = adherenceOf(week.filter(({ date }) => date === today));
+  const count = taken + skipped + missed + open;
+  const share = format.percent(adherenceOf(week).share);
+  // One figure for several people would describe none of them.
+  const isOnePerson = new Set(week.map(({ personId }) => personId)).size === 1;
+  return (
+    <Inline spread wrap gap="xs">
+      {count > 0 && <Pill label={t('progress', { taken, count })} />}
+      {isOnePerson && <Text variant="caption">{t('lastDays', { count: RECENT_DAYS, share })}</Text>}
+    </Inline>
+  );
+}
+
+function NothingOpen({ regimens, now, doses }: Props & { doses: Dose[] }): ReactElement {
+  const [t, words] = [useText(doseText), useDoseWords()];
+  const { taken, share } = adherenceOf(doses);
+  const [next] = regimens
+    .flatMap((regimen) => nextDose(regimen, now) ?? [])
+    .sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime());
+  const title =
+    share === null ? 'noneToday' : taken > 0 && share === 1 ? 'allTaken' : 'noMoreToday';
+  return (
+    <Column gap="none" style={{ padding: SPACE.xs }}>
+      <Text variant="section">{t(title)}</Text>
+      {next && (
+        <Text variant="caption" numberOfLines={2}>
+          {t('nextIs', { what: dotted(words.spoken(next), next.doseText) })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Its height is bounded, so that what follows it stays on the first screen. */
+function Today({ regimens, now }: Props): ReactElement {
+  const t = useText(doseText);
+  const [answered, setAnswered] = useState<{ round: Round; state: DoseLog['state'] }>();
+  const [opened, setOpened] = useState<Dose>();
+  const doses = todaysDoses(regimens, now);
+  const round = answered?.round ?? nextRound(doses);
+  const others = doses.filter(({ id }) => !round?.some((due) => due.id === id));
+  const asNeeded = regimens.filter((regimen) => isAsNeeded(regimen, dayOf(now)));
+  const room = round ? (round.length > 1 ? 1 : 2) : 3;
+  const lines = notableDoses(others, round || asNeeded.length === 0 ? room : 1, now);
+  // An as-needed tile is taller than a line.
+  const tiles = asNeeded.slice(0, Math.floor((room - lines.length) / 1.5));
+
+  const mark = async (marked: Round, state: DoseLog['state']): Promise<void> => {
+    setAnswered({ round: marked, state });
+    try {
+      const shown = new Promise((resolve) => setTimeout(resolve, ANSWER_SHOWN_MS));
+      await Promise.all([markNow(marked, state), shown]);
+    } finally {
+      setAnswered(undefined);
+    }
+  };
+  return (
+    <Card kind="hero" style={{ gap: SPACE.sm }}>
+      <Progress regimens={regimens} now={now} />
+      {round ? (
+        <DueTile
+          {...{ round, now }}
+          answer={answered?.state}
+          onMark={(state) => mark(round, state)}
+        />
+      ) : (
+        <NothingOpen {...{ regimens, now, doses }} />
+      )}
+      {lines.map((dose) => (
+        <DoseLine key={dose.id} dose={dose} now={now} onPress={() => setOpened(dose)} />
+      ))}
+      {tiles.map((regimen) => (
+        <AsNeededTile key={regimen.medication.id} regimen={regimen} />
+      ))}
+      {(lines.length < others.length || tiles.length < asNeeded.length) && (
+        <Column style={{ marginTop: -SPACE.xs, marginBottom: -SPACE.md }}>
+          <Button small kind="plain" label={t('seeAll')} onPress={() => go('Doses')} />
+        </Column>
+      )}
+      {opened && <DoseSheet dose={opened} onClose={() => setOpened(undefined)} />}
+    </Card>
+  );
+}
+
+function NoMedications({ hadSome }: { hadSome: boolean }): ReactElement {
+  const t = useText(medicationText);
+  return (
+    <Card kind="hero">
+      <Column gap="xs">
+        <Text variant="section">{t(hadSome ? 'noneInUse' : 'none')}</Text>
+        <Text>{t('noneBody')}</Text>
+      </Column>
+      <Button icon="plus" label={t('add')} onPress={() => go('NewMedication')} />
+    </Card>
+  );
+}
+
+export function TodayHero(): ReactElement {
+  const now = useNow();
+  const today = dayOf(now);
+  return (
+    <Loaded query={useCabinet(today)}>
+      {({ regimens }) =>
+        regimens.every((regimen) => isArchived(regimen, today)) &&
+        todaysDoses(regimens, now).length === 0 ? (
+          <NoMedications hadSome={regimens.length > 0} />
+        ) : (
+          <Today regimens={regimens} now={now} />
+        )
+      }
+    </Loaded>
+  );
+}

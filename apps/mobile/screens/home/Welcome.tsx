@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useText } from '../../lib/i18n/text';
+import { commonText } from '../../locales/common';
+import { homeText } from '../../locales/home';
+import { ensureMember, goToTab } from '../../navigation/go';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Section } from '../common/layout';
+import { Row, Rows } from '../common/Row';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+
+/** A guest's Home. It imports nothing that would open the records database. */
+export function Welcome(): ReactElement {
+  const [t, common] = [useText(homeText), useText(commonText)];
+  return (
+    <Screen tab title={t('welcome')} eyebrow={common('appName')}>
+      <Card kind="hero">
+        <Text variant="title" aria-level={2}>
+          {t('promise')}
+        </Text>
+        <Text>{t('promiseBody')}</Text>
+        <Button label={t('join')} onPress={() => void ensureMember()} />
+      </Card>
+      <Section title={t('browse')}>
+        <Rows>
+          <Row
+            icon="book-open"
+            title={t('content')}
+            caption={t('contentCaption')}
+            onPress={() => goToTab('Content')}
+          />
+          <Row
+            icon="flask"
+            title={t('trials')}
+            caption={t('trialsCaption')}
+            onPress={() => goToTab('Trials')}
+          />
+        </Rows>
+      </Section>
+      <Section title={t('withAccount')}>
+        <Rows>
+          <Row icon="bell" title={t('reminders')} caption={t('remindersCaption')} />
+          <Row icon="chart-line" title={t('patterns')} caption={t('patternsCaption')} />
+          <Row icon="comments" title={t('peers')} caption={t('peersCaption')} />
+        </Rows>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { currentSchedule, statusOf, timesOf, type Regimen } from '@rare/core/rules/regimen';
+import { openDoses } from '@rare/core/rules/schedule';
+import type { Stock } from '@rare/core/rules/stock';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { wordRhythm, wordTiming } from '../../lib/i18n/rhythms';
+import { useLanguage, useText } from '../../lib/i18n/text';
+import type { LocalRegimen } from '../../lib/records/regimens';
+import { medicationText } from '../../locales/medications';
+import { go } from '../../navigation/go';
+import { Pill } from '../common/Card';
+import { Row } from '../common/Row';
+import { SyncMark } from '../common/SyncMark';
+import { useLastTaken } from '../doses/AsNeededTile';
+
+/** The mark of a medication and all of its versions together. */
+export function syncStateOf({ medication, schedules }: LocalRegimen): {
+  pending: boolean;
+  refused: string | null;
+} {
+  const records = [medication, ...schedules];
+  return {
+    pending: records.some(({ pending }) => pending),
+    refused: records.find(({ refused }) => refused)?.refused ?? null,
+  };
+}
+
+/** `Paused`, `Starts 8 Feb`, `Stopped 3 Jan`… */
+export function useStatusWords(regimen: Regimen, today: string): string {
+  const [t, format] = [useText(medicationText), useFormats()];
+  const status = statusOf(regimen, today);
+  const { startDate, endDate, fromDate } = currentSchedule(regimen, today);
+  const date = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
+  return t(`status.${status}`, { date: format.date(date) });
+}
+
+interface Props {
+  regimen: LocalRegimen;
+  stock?: Stock;
+  now: Date;
+}
+
+export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
+  const [t, format, language] = [useText(medicationText), useFormats(), useLanguage()];
+  const today = dayOf(now);
+  const [statusWords, lastTaken] = [useStatusWords(regimen, today), useLastTaken(regimen)];
+  const { id: medicationId, name } = regimen.medication;
+  const schedule = currentSchedule(regimen, today);
+  const { rhythm } = schedule;
+
+  const timing = (): string => {
+    if (statusOf(regimen, today) !== 'active')
+      return dotted(statusWords, wordRhythm(rhythm, language));
+    if (rhythm.type === 'asNeeded') return dotted(wordRhythm(rhythm, language), lastTaken);
+    const [next] = rhythm.type === 'interval' ? openDoses(regimen, now) : [];
+    if (!next) return wordTiming(rhythm, timesOf(schedule), language);
+    return dotted(wordRhythm(rhythm, language), t('next', { date: format.date(next.date) }));
+  };
+  const count = stock?.daysLeft ?? null;
+  const left = count !== null && (count === 0 ? t('runsOutToday') : t('daysLeft', { count }));
+  const sync = syncStateOf(regimen);
+  const marks = (stock?.low || sync.pending || sync.refused) && (
+    <>
+      {stock?.low && left && <Pill bare icon="hourglass-end" tone="warning" label={left} />}
+      <SyncMark record={sync} />
+    </>
+  );
+  return (
+    <Row
+      icon={rhythm.type === 'interval' ? 'calendar-day' : 'pills'}
+      title={`${name} ${schedule.doseText}`}
+      caption={dotted(timing(), !stock?.low && left)}
+      marks={marks}
+      onPress={() => go('Medication', { medicationId })}
+    />
+  );
+}

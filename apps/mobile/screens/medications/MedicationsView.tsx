@@ -1,0 +1,87 @@
+import { adherenceByDay, adherenceOf } from '@rare/core/rules/adherence';
+import { dayOf } from '@rare/core/rules/local-time';
+import { isArchived, type Regimen } from '@rare/core/rules/regimen';
+import { dosesBetween } from '@rare/core/rules/schedule';
+import type { ReactElement } from 'react';
+import { useNow } from '../../lib/clock';
+import { useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { useActivePersonId } from '../../lib/records/people';
+import { recentFrom, useCabinet, type Cabinet } from '../../lib/records/use-medications';
+import { SPACE } from '../../lib/theme/tokens';
+import { doseText } from '../../locales/doses';
+import { medicationText } from '../../locales/medications';
+import { go } from '../../navigation/go';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Inline } from '../common/layout';
+import { Row, Rows } from '../common/Row';
+import { Empty, Loaded } from '../common/states';
+import { Text } from '../common/Text';
+import { DayCell } from '../doses/DayCell';
+import { MedicationRow } from './MedicationRow';
+
+function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): ReactElement {
+  const [t, words, format] = [useText(medicationText), useText(doseText), useFormats()];
+  const today = dayOf(now);
+  const doses = dosesBetween(regimens, recentFrom(today), today, now);
+  const adherence = words('adherenceIs', { share: format.percent(adherenceOf(doses).share) });
+  return (
+    <Card style={{ padding: SPACE.sm, paddingTop: SPACE.xs, gap: 0 }}>
+      <Inline spread wrap style={{ paddingHorizontal: SPACE.sm }}>
+        <Text bold>{t('thisWeek')}</Text>
+        <Button small kind="plain" label={adherence} onPress={() => go('Adherence')} />
+      </Inline>
+      <Inline gap="none">
+        {adherenceByDay(doses, recentFrom(today), today).map((day) => (
+          <DayCell
+            key={day.date}
+            day={day}
+            label={format.weekday(day.date)}
+            isToday={day.date === today}
+            onPress={() => go('Doses', day.date === today ? undefined : { date: day.date })}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+function Medications({ regimens, stocks, now }: Cabinet & { now: Date }): ReactElement {
+  const t = useText(medicationText);
+  const inUse = regimens.filter((regimen) => !isArchived(regimen, dayOf(now)));
+  const archived = regimens.length - inUse.length;
+  return (
+    <>
+      {regimens.length > 0 && <WeekStrip regimens={regimens} now={now} />}
+      {inUse.length === 0 ? (
+        <Empty icon="pills" title={t(archived ? 'noneInUse' : 'none')} body={t('noneBody')} />
+      ) : (
+        <Rows>
+          {inUse.map((regimen) => {
+            const { id } = regimen.medication;
+            const stock = stocks.find(({ medicationId }) => medicationId === id);
+            return <MedicationRow key={id} {...{ regimen, stock, now }} />;
+          })}
+        </Rows>
+      )}
+      <Button icon="plus" label={t('add')} onPress={() => go('NewMedication')} />
+      {archived > 0 && (
+        <Rows>
+          <Row
+            icon="box-archive"
+            title={t('archive')}
+            caption={t('archiveCount', { count: archived })}
+            onPress={() => go('PastMedications')}
+          />
+        </Rows>
+      )}
+    </>
+  );
+}
+
+export function MedicationsView(): ReactElement {
+  const now = useNow();
+  const query = useCabinet(dayOf(now), { personId: useActivePersonId() });
+  return <Loaded query={query}>{(cabinet) => <Medications {...cabinet} now={now} />}</Loaded>;
+}

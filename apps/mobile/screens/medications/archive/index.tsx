@@ -1,0 +1,35 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { isArchived } from '@rare/core/rules/regimen';
+import type { ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
+import { useText } from '../../../lib/i18n/text';
+import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { useRegimens } from '../../../lib/records/use-medications';
+import { medicationText } from '../../../locales/medications';
+import { ListScreen } from '../../common/ListScreen';
+import { PersonChips } from '../../common/PersonChips';
+import { Rows } from '../../common/Row';
+import { MedicationRow } from '../MedicationRow';
+
+export default function PastMedicationsScreen(): ReactElement {
+  const [t, now, personId] = [useText(medicationText), useNow(), useActivePersonId()];
+  const today = dayOf(now);
+  const { data, error, refetch } = useRegimens({ personId, from: today });
+  const past = data
+    ?.filter((regimen) => isArchived(regimen, today))
+    .map((regimen) => ({ id: regimen.medication.id, regimen }));
+  return (
+    <ListScreen
+      title={t('archive')}
+      query={{ data: past, error, refetch }}
+      empty={{ icon: 'box-archive', title: t('archiveEmpty'), body: t('archiveEmptyBody') }}
+      renderItem={({ regimen }) => (
+        <Rows>
+          <MedicationRow regimen={regimen} now={now} />
+        </Rows>
+      )}
+    >
+      <PersonChips hideLabel value={personId} onChange={setActivePerson} />
+    </ListScreen>
+  );
+}

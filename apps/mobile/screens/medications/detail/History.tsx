@@ -1,0 +1,50 @@
+import { doseChanges, type DoseChange } from '@rare/core/rules/dose-changes';
+import type { Regimen } from '@rare/core/rules/regimen';
+import { useState, type ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { wordChange, wordTiming } from '../../../lib/i18n/rhythms';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { commonText } from '../../../locales/common';
+import { medicationText } from '../../../locales/medications';
+import { Button } from '../../common/Button';
+import { Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+
+const PAGE = 5;
+const WITHOUT_TIMING: DoseChange['kind'][] = ['paused', 'stopped', 'ended'];
+
+export function History({
+  regimen,
+  today,
+}: {
+  regimen: Regimen;
+  today: string;
+}): ReactElement | null {
+  const [t, common] = [useText(medicationText), useText(commonText)];
+  const [format, language] = [useFormats(), useLanguage()];
+  const [shown, setShown] = useState(PAGE);
+  const changes = doseChanges([regimen])
+    .filter(({ date }) => date <= today)
+    .reverse();
+  if (changes.length === 0) return null;
+  return (
+    <Section title={t('history')}>
+      <Rows>
+        {changes.slice(0, shown).map((change, index) => (
+          <Row
+            key={index}
+            title={wordChange(change, language)}
+            caption={dotted(
+              format.date(change.date),
+              !WITHOUT_TIMING.includes(change.kind) &&
+                wordTiming(change.rhythm, change.times, language),
+            )}
+          />
+        ))}
+      </Rows>
+      {changes.length > shown && (
+        <Button kind="plain" label={common('showMore')} onPress={() => setShown(shown * 4)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,85 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { currentSchedule, statusOf, timesOf, type Plan } from '@rare/core/rules/regimen';
+import type { Regimen } from '@rare/core/rules/regimen';
+import { openDoses } from '@rare/core/rules/schedule';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { wordTiming } from '../../../lib/i18n/rhythms';
+import { currentLanguage, useLanguage, useText } from '../../../lib/i18n/text';
+import { changePlan } from '../../../lib/records/medications';
+import { commonText } from '../../../locales/common';
+import { medicationText } from '../../../locales/medications';
+import { go } from '../../../navigation/go';
+import { Button } from '../../common/Button';
+import { Card, Pill } from '../../common/Card';
+import { Column, Inline } from '../../common/layout';
+import { SyncMark } from '../../common/SyncMark';
+import { Text } from '../../common/Text';
+import { toastWithUndo } from '../../doses/actions';
+import { AsNeededTile, isAsNeeded } from '../../doses/AsNeededTile';
+import { syncStateOf, useStatusWords } from '../MedicationRow';
+import type { MedicationProps } from '../WithMedication';
+
+/** Pauses, stops or resumes. Starting again drops an end date that has passed. */
+export async function setState(regimen: Regimen, state: Plan['state']): Promise<void> {
+  const today = dayOf(new Date());
+  const { endDate } = currentSchedule(regimen, today);
+  const isOver = state === 'active' && endDate !== null && endDate < today;
+  const undo = await changePlan(regimen, { state, endDate: isOver ? null : endDate });
+  toastWithUndo(medicationText.in(currentLanguage())(`did.${state}`), undo);
+}
+
+export function Overview({ regimen, now }: MedicationProps): ReactElement {
+  const [t, common] = [useText(medicationText), useText(commonText)];
+  const [format, language, today] = [useFormats(), useLanguage(), dayOf(now)];
+  const { id: medicationId, name, hospitalName: hospital } = regimen.medication;
+  const schedule = currentSchedule(regimen, today);
+  const status = statusOf(regimen, today);
+  const isRunning = status === 'active' || status === 'upcoming';
+  const [next] = openDoses(regimen, now);
+  const period = dotted(
+    t('from', { date: format.date(schedule.startDate) }),
+    schedule.endDate && t('until', { date: format.date(schedule.endDate) }),
+    hospital && t('prescribedBy', { hospital }),
+  );
+  return (
+    <Card kind="hero">
+      <Inline spread wrap>
+        <Pill label={useStatusWords(regimen, today)} tone={isRunning ? 'accent' : 'warning'} />
+        <SyncMark record={syncStateOf(regimen)} />
+      </Inline>
+      <Column gap="xs">
+        <Text variant="title" aria-level={2}>
+          {name}
+        </Text>
+        <Text>
+          {dotted(schedule.doseText, wordTiming(schedule.rhythm, timesOf(schedule), language))}
+        </Text>
+        <Text variant="caption">{period}</Text>
+      </Column>
+      {isAsNeeded(regimen, today) && <AsNeededTile regimen={regimen} />}
+      {next && (
+        <Card kind="tile" style={{ gap: 0 }}>
+          <Text variant="caption">{t('nextDose')}</Text>
+          <Text bold>{dotted(format.dayAndTime(next.dueAt), next.doseText)}</Text>
+        </Card>
+      )}
+      <Inline wrap>
+        <Button
+          grow
+          kind="outline"
+          icon="pen"
+          label={common('edit')}
+          onPress={() => go('EditMedication', { medicationId })}
+        />
+        <Button
+          grow
+          kind={isRunning ? 'outline' : 'primary'}
+          icon={isRunning ? 'pause' : 'play'}
+          label={t(isRunning ? 'pause' : status === 'paused' ? 'resume' : 'restart')}
+          onPress={() => setState(regimen, isRunning ? 'paused' : 'active')}
+        />
+      </Inline>
+    </Card>
+  );
+}

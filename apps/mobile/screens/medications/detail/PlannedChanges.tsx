@@ -1,0 +1,118 @@
+import { stepInput } from '@rare/core/contract/records/medication-forms';
+import { MAX_STEPS, type Step } from '@rare/core/contract/records/medications';
+import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { stepsWith } from '@rare/core/rules/medication-edits';
+import { currentSchedule, scheduleOn, timesOf } from '@rare/core/rules/regimen';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { changePlan } from '../../../lib/records/medications';
+import { commonText } from '../../../locales/common';
+import { medicationText } from '../../../locales/medications';
+import { IconButton } from '../../common/Button';
+import { Submit } from '../../common/FormScreen';
+import { Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+import { Sheet } from '../../common/Sheet';
+import { TextField } from '../../common/TextField';
+import { Toggle } from '../../common/Toggle';
+import { WhenField } from '../../common/WhenField';
+import { toastWithUndo } from '../../doses/actions';
+import { TimesField } from '../form/TimesField';
+import type { MedicationProps } from '../WithMedication';
+
+/** Tapers are mostly stepped by the week. */
+const USUAL_STEP_DAYS = 7;
+
+function StepSheet(props: MedicationProps & { onClose(): void }): ReactElement {
+  const { regimen, stock, now, onClose } = props;
+  const [t, common, today] = [useText(medicationText), useText(commonText), dayOf(now)];
+  const plan = currentSchedule(regimen, today);
+  const lastDate = plan.steps[plan.steps.length - 1]?.fromDate ?? today;
+  const last = scheduleOn(plan, lastDate);
+  const form = useForm({
+    schema: stepInput
+      .refine(({ fromDate }) => fromDate > today, { path: ['fromDate'], error: 'step_not_ahead' })
+      .refine(({ fromDate }) => fromDate <= (plan.endDate ?? fromDate), {
+        path: ['fromDate'],
+        error: 'step_after_end',
+      }),
+    initialValues: {
+      fromDate: shiftDay(lastDate, USUAL_STEP_DAYS),
+      doseText: '',
+      unitsPerDose: `${last.unitsPerDose}`,
+      changesTimes: false,
+      times: timesOf(last),
+    },
+    toInput: (values) => ({
+      ...values,
+      unitsPerDose: typedNumber(values.unitsPerDose),
+      times: values.changesTimes ? values.times : null,
+    }),
+    async onSubmit(input) {
+      await changePlan(regimen, { steps: stepsWith(plan, input) });
+      onClose();
+      toast(common('saved'));
+    },
+  });
+  return (
+    <Sheet title={t('plan')} onClose={onClose}>
+      <WhenField mode="date" label={t('fromDate')} {...form.field('fromDate')} />
+      <TextField label={t('newDose')} {...form.field('doseText')} />
+      {stock && (
+        <TextField inputMode="decimal" label={t('unitsPerDose')} {...form.field('unitsPerDose')} />
+      )}
+      {plan.rhythm.type !== 'asNeeded' && (
+        <Toggle kind="checkbox" label={t('changeTimes')} {...form.field('changesTimes')} />
+      )}
+      {form.values.changesTimes && <TimesField {...form.field('times')} />}
+      <Submit form={form} />
+    </Sheet>
+  );
+}
+
+export function PlannedChanges(props: MedicationProps): ReactElement {
+  const [t, format] = [useText(medicationText), useFormats()];
+  const [adding, setAdding] = useState(false);
+  const { steps } = currentSchedule(props.regimen, dayOf(props.now));
+  const remove = async (step: Step): Promise<void> => {
+    const undo = await changePlan(props.regimen, { steps: steps.filter((one) => one !== step) });
+    toastWithUndo(t('stepRemoved'), undo);
+  };
+  return (
+    <Section title={t('planned')}>
+      <Rows>
+        {steps.map((step) => {
+          const [date, { slots }] = [format.date(step.fromDate), step];
+          return (
+            <Row
+              key={step.fromDate}
+              icon="stairs"
+              title={step.doseText}
+              caption={dotted(t('from', { date }), slots && timesOf({ slots }).join(', '))}
+              trailing={
+                <IconButton
+                  bare
+                  icon="xmark"
+                  label={t('removeStep', { date })}
+                  onPress={() => remove(step)}
+                />
+              }
+            />
+          );
+        })}
+        {steps.length < MAX_STEPS && (
+          <Row
+            icon="plus"
+            title={t('plan')}
+            caption={steps.length === 0 ? t('planCaption') : null}
+            onPress={() => setAdding(true)}
+          />
+        )}
+      </Rows>
+      {adding && <StepSheet {...props} onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}

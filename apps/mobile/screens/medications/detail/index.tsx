@@ -1,0 +1,80 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { currentSchedule, isArchived } from '@rare/core/rules/regimen';
+import type { Dose } from '@rare/core/rules/schedule';
+import { useState, type ReactElement } from 'react';
+import { confirm, toast } from '../../../lib/feedback';
+import { useText } from '../../../lib/i18n/text';
+import { newUnplannedDose } from '../../../lib/records/doses';
+import { deleteMedication } from '../../../lib/records/medications';
+import { commonText } from '../../../locales/common';
+import { doseText } from '../../../locales/doses';
+import { medicationText } from '../../../locales/medications';
+import { goBack } from '../../../navigation/go';
+import { Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { AdherenceByRange } from '../../doses/AdherenceByRange';
+import { DoseSheet } from '../../doses/DoseSheet';
+import { useDoseWords } from '../../doses/use-dose-words';
+import { WithMedication, type MedicationProps } from '../WithMedication';
+import { History } from './History';
+import { Overview, setState } from './Overview';
+import { PlannedChanges } from './PlannedChanges';
+import { StockSection } from './StockSection';
+
+function Detail(props: MedicationProps): ReactElement {
+  const { regimen, now } = props;
+  const [t, words, common] = [useText(medicationText), useText(doseText), useText(commonText)];
+  const [extra, setExtra] = useState<Dose>();
+  const { id, name, personId } = regimen.medication;
+  const today = dayOf(now);
+  const inUse = !isArchived(regimen, today);
+  const { rhythm, state, fromDate, endDate } = currentSchedule(regimen, today);
+  const lastDay = state === 'stopped' ? fromDate : (endDate ?? today);
+  const isScheduled = rhythm.type !== 'asNeeded';
+
+  const remove = async (): Promise<void> => {
+    const question = { title: t('removeTitle', { name }), body: t('removeBody') };
+    if (!(await confirm({ ...question, confirmLabel: common('delete'), destructive: true })))
+      return;
+    await deleteMedication(id);
+    toast(common('deleted'));
+    goBack();
+  };
+  return (
+    <Screen title={t('medication')} eyebrow={useDoseWords().who(personId)}>
+      <Overview {...props} />
+      {inUse && <StockSection {...props} />}
+      {isScheduled && (
+        <Section title={words('adherence')}>
+          <AdherenceByRange medicationId={id} until={inUse ? undefined : lastDay} />
+        </Section>
+      )}
+      {inUse && <PlannedChanges {...props} />}
+      <History regimen={regimen} today={today} />
+      <Rows>
+        {inUse && (
+          <Row
+            icon="clock-rotate-left"
+            title={t(isScheduled ? 'recordExtra' : 'recordEarlier')}
+            onPress={() => setExtra(newUnplannedDose(regimen, new Date()))}
+          />
+        )}
+        {inUse && (
+          <Row
+            icon="box-archive"
+            title={t('stop')}
+            caption={t('stopCaption')}
+            onPress={() => setState(regimen, 'stopped')}
+          />
+        )}
+        <Row destructive icon="trash-can" title={t('remove')} onPress={remove} />
+      </Rows>
+      {extra && <DoseSheet dose={extra} onClose={() => setExtra(undefined)} />}
+    </Screen>
+  );
+}
+
+export default function MedicationScreen(params: { medicationId: string }): ReactElement {
+  return <WithMedication {...params}>{(found) => <Detail {...found} />}</WithMedication>;
+}

@@ -1,0 +1,63 @@
+import { medicationInput } from '@rare/core/contract/records/medication-forms';
+import { check } from '@rare/core/contract/validate';
+import { dayOf } from '@rare/core/rules/local-time';
+import { editedRegimen } from '@rare/core/rules/medication-edits';
+import { currentSchedule, latestSchedule } from '@rare/core/rules/regimen';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { editMedication } from '../../../lib/records/medications';
+import { askForReminders } from '../../../lib/reminders/permission';
+import { commonText } from '../../../locales/common';
+import { medicationFormText } from '../../../locales/medication-form';
+import { medicationText } from '../../../locales/medications';
+import { goBack } from '../../../navigation/go';
+import { FormScreen } from '../../common/FormScreen';
+import { TextField } from '../../common/TextField';
+import { useDoseWords } from '../../doses/use-dose-words';
+import { LeftToday } from '../form/LeftToday';
+import { MedicationFields } from '../form/MedicationFields';
+import { toMedicationInput, valuesOf } from '../form/values';
+import { WithMedication, type MedicationProps } from '../WithMedication';
+
+function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
+  const [t, words] = [useText(medicationFormText), useText(medicationText)];
+  const [common, { who }] = [useText(commonText), useDoseWords()];
+  const { rhythm, changedAt, steps } = latestSchedule(regimen);
+  const [before] = useState(() => ({ values: valuesOf(regimen, now), rhythm }));
+  const stepsAhead = currentSchedule(regimen, dayOf(now)).steps.length;
+  const form = useForm({
+    schema: medicationInput,
+    // A draft is of one dose: once that has changed, bringing it back would undo the change.
+    draft: `medication:${regimen.medication.id}:${changedAt}:${steps.length - stepsAhead}`,
+    initialValues: before.values,
+    toInput: (values) => toMedicationInput(values, before),
+    async onSubmit(input) {
+      await editMedication(regimen, input);
+      void askForReminders();
+      toast(common('saved'));
+      goBack();
+    },
+  });
+  const input = check(medicationInput, toMedicationInput(form.values, before)).value;
+  return (
+    <FormScreen title={t('editTitle')} eyebrow={who(regimen.medication.personId)} form={form}>
+      <MedicationFields form={form} />
+      {stock && (
+        <TextField
+          inputMode="decimal"
+          label={words('unitsPerDose')}
+          {...form.field('unitsPerDose')}
+        />
+      )}
+      {input && input.rhythm.type !== 'asNeeded' && (
+        <LeftToday regimen={editedRegimen(regimen, input, now)} now={now} />
+      )}
+    </FormScreen>
+  );
+}
+
+export default function EditMedicationScreen(params: { medicationId: string }): ReactElement {
+  return <WithMedication {...params}>{(found) => <EditForm {...found} />}</WithMedication>;
+}

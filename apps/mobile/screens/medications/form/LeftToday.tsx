@@ -1,0 +1,35 @@
+import type { Regimen } from '@rare/core/rules/regimen';
+import { nextDose } from '@rare/core/rules/schedule';
+import { todaysDoses } from '@rare/core/rules/today';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { medicationFormText } from '../../../locales/medication-form';
+import { Card } from '../../common/Card';
+import { Column } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { useDoseWords } from '../../doses/use-dose-words';
+
+/** What saving would leave of today, so that a change holds no surprise. */
+export function LeftToday({ regimen, now }: { regimen: Regimen; now: Date }): ReactElement {
+  const [t, format, words] = [useText(medicationFormText), useFormats(), useDoseWords()];
+  const left = todaysDoses([regimen], now).filter(({ state }) => state === 'open');
+  const next = left.length === 0 && nextDose(regimen, now);
+  return (
+    <Card kind="hero">
+      <Column gap="xs">
+        <Text bold>{t('leftToday')}</Text>
+        {left.map((dose) => (
+          <Text key={dose.id}>{dotted(words.when(dose), dose.doseText)}</Text>
+        ))}
+        {left.length === 0 && <Text>{t('nothingLeft')}</Text>}
+        {next && (
+          <Text>
+            {dotted(t('nextDose', { when: format.dayAndTime(next.dueAt) }), next.doseText)}
+          </Text>
+        )}
+        {regimen.schedules.length > 1 && <Text variant="caption">{t('appliesFromNext')}</Text>}
+      </Column>
+    </Card>
+  );
+}

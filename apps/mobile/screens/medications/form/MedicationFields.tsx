@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { Form } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { medicationFormText } from '../../../locales/medication-form';
+import { HospitalField } from '../../catalogues/HospitalField';
+import { MedicineField } from '../../catalogues/MedicineField';
+import { Inline } from '../../common/layout';
+import { TextField } from '../../common/TextField';
+import { WhenField } from '../../common/WhenField';
+import { RhythmFields } from './RhythmFields';
+import { TimesField } from './TimesField';
+import type { MedicationValues } from './values';
+
+/** The fields that adding and editing share. */
+export function MedicationFields({ form }: { form: Form<MedicationValues> }): ReactElement {
+  const t = useText(medicationFormText);
+  return (
+    <>
+      <MedicineField
+        label={t('medicine')}
+        {...form.field('medicine')}
+        error={form.errorAt('name')}
+      />
+      <TextField label={t('dose')} placeholder={t('doseExample')} {...form.field('doseText')} />
+      <RhythmFields form={form} />
+      {form.values.rhythm !== 'asNeeded' && <TimesField {...form.field('times')} />}
+      <Inline wrap align="flex-start">
+        <WhenField grow mode="date" label={t('startDate')} {...form.field('startDate')} />
+        <WhenField grow optional mode="date" label={t('endDate')} {...form.field('endDate')} />
+      </Inline>
+      <HospitalField optional label={t('hospital')} {...form.field('hospitalName')} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { medicationInput } from '@rare/core/contract/records/medication-forms';
+import { dayOf } from '@rare/core/rules/local-time';
+import type { Dose } from '@rare/core/rules/schedule';
+import { dosesBetween } from '@rare/core/rules/schedule';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { addMedication } from '../../../lib/records/medications';
+import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { askForReminders } from '../../../lib/reminders/permission';
+import { commonText } from '../../../locales/common';
+import { medicationText } from '../../../locales/medications';
+import { goBack } from '../../../navigation/go';
+import { FormScreen } from '../../common/FormScreen';
+import { Inline } from '../../common/layout';
+import { PersonChips } from '../../common/PersonChips';
+import { TextField } from '../../common/TextField';
+import { Toggle } from '../../common/Toggle';
+import { MedicationFields } from '../form/MedicationFields';
+import { blankValues, toMedicationInput } from '../form/values';
+import { EarlierDoses } from './EarlierDoses';
+
+export default function NewMedicationScreen(): ReactElement {
+  const [t, common, personId] = [useText(medicationText), useText(commonText), useActivePersonId()];
+  const [earlier, setEarlier] = useState<Dose[]>();
+  const finish = (): void => {
+    setEarlier(undefined);
+    void askForReminders();
+    toast(common('saved'));
+    goBack();
+  };
+  const form = useForm({
+    schema: medicationInput,
+    draft: 'medication',
+    initialValues: blankValues(personId, dayOf(new Date())),
+    toInput: toMedicationInput,
+    async onSubmit(input) {
+      const regimen = await addMedication(input);
+      setActivePerson(input.personId);
+      const [now, today] = [new Date(), regimen.medication.enteredOn];
+      const passed = dosesBetween([regimen], today, today, now).filter(({ dueAt }) => dueAt < now);
+      if (passed.length > 0) setEarlier(passed);
+      else finish();
+    },
+  });
+  const amount = { grow: true, inputMode: 'decimal' } as const;
+  return (
+    <FormScreen title={t('add')} form={form}>
+      <PersonChips {...form.field('personId')} />
+      <MedicationFields form={form} />
+      <Toggle
+        kind="checkbox"
+        label={t('trackStock')}
+        caption={t('trackStockCaption')}
+        {...form.field('tracksStock')}
+      />
+      {form.values.tracksStock && (
+        <Inline wrap align="flex-start">
+          <TextField {...amount} label={t('leftNow')} {...form.field('stock')} />
+          <TextField {...amount} label={t('unitsPerDose')} {...form.field('unitsPerDose')} />
+        </Inline>
+      )}
+      {earlier && <EarlierDoses doses={earlier} onDone={finish} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+// What the medication screens ask for, built from the same fields as the records they become.
+import * as z from 'zod';
+import { day, instant } from '../fields';
+import { doseLog, doseText, endsAfterStart, medication, rhythm } from './medications';
+import { stockUnits, times, unitsPerDose } from './medications';
+
+export const medicationInput = medication
+  .pick({ personId: true, catalogueId: true, name: true, hospitalName: true })
+  .extend({
+    doseText,
+    unitsPerDose,
+    rhythm,
+    times,
+    startDate: day,
+    endDate: day.nullable(),
+    stock: stockUnits.nullable(),
+  })
+  .refine(endsAfterStart, { path: ['endDate'], error: 'end_before_start' })
+  .refine((input) => input.rhythm.type === 'asNeeded' || input.times.length > 0, {
+    path: ['times'],
+    error: 'too_few:1',
+  });
+export type MedicationInput = z.infer<typeof medicationInput>;
+
+export const outcomeInput = doseLog.pick({ state: true, reason: true }).extend({
+  at: instant.refine((at) => Date.parse(at) <= Date.now(), 'in_future'),
+});
+
+export const stepInput = z.object({
+  fromDate: day,
+  doseText,
+  unitsPerDose,
+  /** Null keeps the times. */
+  times: times.min(1).nullable(),
+});
+export type StepInput = z.infer<typeof stepInput>;
+
+export const stockInput = medication
+  .pick({ refillLeadDays: true })
+  .extend({ left: stockUnits, added: stockUnits, unitsPerDose })
+  .refine(({ left, added }) => stockUnits.safeParse(left + added).success, {
+    path: ['added'],
+    error: `too_large:${stockUnits.maxValue}`,
+  });
+export type StockInput = z.infer<typeof stockInput>;

@@ -1,0 +1,51 @@
+import type { MedicationInput, StepInput } from '../contract/records/medication-forms';
+import { DEFAULT_REFILL_LEAD_DAYS, type Step } from '../contract/records/medications';
+import { dayOf } from './local-time';
+import { currentSchedule, firstSchedule, revisedSchedule, slotsFor } from './regimen';
+import type { Plan, Regimen } from './regimen';
+
+/** Equal for equal values, in whatever order their keys were written. */
+function canonical(value: unknown): string {
+  return JSON.stringify(value, (_, part: unknown) =>
+    part && typeof part === 'object' && !Array.isArray(part) ? Object.entries(part).sort() : part,
+  );
+}
+
+/** The regimen after a change made now. A change that alters nothing adds no version. */
+export function withChange(regimen: Regimen, change: Partial<Plan>, now: Date): Regimen {
+  const current = currentSchedule(regimen, dayOf(now));
+  if (canonical({ ...current, ...change }) === canonical(current)) return regimen;
+  return { ...regimen, schedules: [...regimen.schedules, revisedSchedule(regimen, change, now)] };
+}
+
+function planOf(input: MedicationInput, before?: Plan): Omit<Plan, 'state' | 'steps'> {
+  const { doseText, unitsPerDose, rhythm, startDate, endDate } = input;
+  // An as-needed medication keeps its slots, so that going back does not offer a dose twice.
+  const kept = before?.slots ?? [];
+  const slots = rhythm.type === 'asNeeded' ? kept : slotsFor(input.times, kept);
+  return { doseText, unitsPerDose, rhythm, slots, startDate, endDate };
+}
+
+export function newRegimen(id: string, input: MedicationInput, now: Date): Regimen {
+  const { personId, catalogueId, name, hospitalName } = input;
+  const entered = { enteredOn: dayOf(now), refillLeadDays: DEFAULT_REFILL_LEAD_DAYS };
+  return {
+    medication: { id, personId, catalogueId, name, hospitalName, ...entered },
+    schedules: [firstSchedule(id, { ...planOf(input), state: 'active', steps: [] }, now)],
+    logs: [],
+  };
+}
+
+/** The regimen as the edit form would leave it. Whose it is never changes. */
+export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Date): Regimen {
+  const { catalogueId, name, hospitalName } = input;
+  const change = planOf(input, currentSchedule(regimen, dayOf(now)));
+  const medication = { ...regimen.medication, catalogueId, name, hospitalName };
+  return { ...withChange(regimen, change, now), medication };
+}
+
+/** The planned steps with one more, which replaces any on the same day. */
+export function stepsWith(plan: Plan, { times, ...step }: StepInput): Step[] {
+  const others = plan.steps.filter(({ fromDate }) => fromDate !== step.fromDate);
+  return [...others, { ...step, slots: times && slotsFor(times, plan.slots) }];
+}

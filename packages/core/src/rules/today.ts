@@ -1,0 +1,42 @@
+import { dayOf, shiftDay } from './local-time';
+import type { Regimen } from './regimen';
+import { dosesBetween, MISSED_AFTER_MS, type Dose } from './schedule';
+
+/** Today's doses, after any of last night's that are still within their two hours. */
+export function todaysDoses(regimens: Regimen[], now: Date): Dose[] {
+  const today = dayOf(now);
+  return dosesBetween(regimens, shiftDay(today, -1), today, now).filter(
+    ({ date, dueAt, asNeeded }) =>
+      date === today || (!asNeeded && now.getTime() - dueAt.getTime() < MISSED_AFTER_MS),
+  );
+}
+
+/** One person's doses of the same minute, which can be taken in one tap. */
+export type Round = [Dose, ...Dose[]];
+
+export function roundsOf(doses: Dose[]): Round[] {
+  const rounds = new Map<string, Round>();
+  for (const dose of doses) {
+    const key = `${dose.date} ${dose.time} ${dose.personId}`;
+    rounds.set(key, [...(rounds.get(key) ?? []), dose] as Round);
+  }
+  return [...rounds.values()];
+}
+
+/** The round to deal with next: the earliest that is still open. */
+export function nextRound(doses: Dose[]): Round | undefined {
+  return roundsOf(doses.filter(({ state }) => state === 'open'))[0];
+}
+
+/** The few doses most worth a line, in order of time: due, then missed, coming and last logged. */
+export function notableDoses(doses: Dose[], count: number, now: Date): Dose[] {
+  const rank = ({ state, dueAt }: Dose): number => {
+    if (state === 'open') return dueAt <= now ? 0 : 2;
+    return state === 'missed' ? 1 : 3;
+  };
+  const distance = ({ dueAt }: Dose): number => Math.abs(dueAt.getTime() - now.getTime());
+  const chosen = [...doses]
+    .sort((a, b) => rank(a) - rank(b) || distance(a) - distance(b))
+    .slice(0, count);
+  return doses.filter((dose) => chosen.includes(dose));
+}
