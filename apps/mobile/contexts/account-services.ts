@@ -11,6 +11,7 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => keepProfileFresh,
   async () => (await import('../lib/sync/service')).startSync,
   async () => (await import('../lib/reminders/service')).startReminders,
+  async () => (await import('../lib/queries/withdrawn-shares')).watchWithdrawnShares,
   async () => (await import('../lib/realtime/service')).startRealtime,
 ];
 

@@ -6,6 +6,21 @@ export const recordsScreens = {
     access: 'records',
     load: () => import('../../screens/records/people'),
   }),
+  MyData: screen({
+    path: 'my-data',
+    access: 'records',
+    load: () => import('../../screens/records/my-data'),
+  }),
+  MyShares: screen({
+    path: 'shares',
+    access: 'member',
+    load: () => import('../../screens/shares/list'),
+  }),
+  NewShare: screen({
+    path: 'shares/new',
+    access: 'member',
+    load: () => import('../../screens/shares/new'),
+  }),
   RefusedRecords: screen({
     path: 'my-data/not-synced',
     access: 'records',

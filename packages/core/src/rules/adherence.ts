@@ -6,16 +6,20 @@ export interface Adherence extends Record<DoseState, number> {
   share: number | null;
 }
 
+export function takenShare(tally: Record<Exclude<DoseState, 'open'>, number>): number | null {
+  const counted = tally.taken + tally.skipped + tally.missed;
+  if (counted === 0) return null;
+  // Rounding never claims all or none.
+  const [least, most] = [tally.taken > 0 ? 1 : 0, tally.taken < counted ? 99 : 100];
+  const percent = Math.round((100 * tally.taken) / counted);
+  return Math.min(most, Math.max(least, percent)) / 100;
+}
+
 /** Leaves out open and as-needed doses. Paused days have no doses to count. */
 export function adherenceOf(doses: Dose[]): Adherence {
   const tally = { taken: 0, skipped: 0, missed: 0, open: 0 };
   for (const { state, asNeeded } of doses) if (!asNeeded) tally[state]++;
-  const counted = tally.taken + tally.skipped + tally.missed;
-  if (counted === 0) return { ...tally, share: null };
-  // Rounding never claims all or none.
-  const [least, most] = [tally.taken > 0 ? 1 : 0, tally.taken < counted ? 99 : 100];
-  const percent = Math.round((100 * tally.taken) / counted);
-  return { ...tally, share: Math.min(most, Math.max(least, percent)) / 100 };
+  return { ...tally, share: takenShare(tally) };
 }
 
 export type DayAdherence = Adherence & { date: string };

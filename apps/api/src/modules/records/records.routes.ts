@@ -1,7 +1,8 @@
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import { handle, type Module } from '../../module';
 import { pushRecords } from './push.service';
-import { currentRecords, pullRecords, requireFormat } from './records.service';
+import { currentRecords, exportRecords, pullRecords, requireFormat } from './records.service';
+import { addSampleRecords } from './samples.service';
 
 export const recordsModule: Module = {
   name: 'records',
@@ -19,4 +20,6 @@ export const recordsModule: Module = {
       return currentRecords(ctx, viewer.id, query);
     }),
   ],
+  addSamples: addSampleRecords,
+  exportAccount: exportRecords,
 };

@@ -2,7 +2,8 @@ import type { Page } from '@rare/core/contract/page';
 import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
 import { RECENT_DAYS, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
-import { DAY_MS } from '@rare/core/rules/local-time';
+import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
+import { recordSections, type RecordSections } from '@rare/core/rules/record-export';
 import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -10,6 +11,8 @@ import { recordCounters, records } from './records.tables';
 
 const { id, kind, body, updatedAt, writeId, version, day } = records;
 const STAMPED = { id, kind, body, updatedAt, writeId };
+
+const WIDEST_ZONE_GAP_MS = 26 * HOUR_MS;
 
 interface PageWanted {
   cursor?: string;
@@ -60,7 +63,29 @@ export async function pullRecords(
   return { items, nextCursor, ...head, serverTime: isoNow(ctx) };
 }
 
-/** What today's screens and reminders need: everything but old doses, old entries and deletions. */
+/** A dose's id begins with its medication's and goes on with its date, so the key finds it. */
+async function lastTakenDoses(
+  ctx: Context,
+  userId: string,
+  medicationIds: string[],
+): Promise<StampedRecord[]> {
+  if (medicationIds.length === 0) return [];
+  const lastIds = sql`array(
+    select (select dose.id from records dose
+            where dose.user_id = ${userId} and dose.id > medication || ':0'
+              and dose.id < medication || ':9' and dose.body ->> 'state' = 'taken'
+            order by dose.id desc limit 1)
+    from jsonb_array_elements_text(${JSON.stringify(medicationIds)}::text::jsonb) as medication)`;
+  return ctx.db
+    .select(STAMPED)
+    .from(records)
+    .where(and(eq(records.userId, userId), sql`${id} = any(${lastIds})`));
+}
+
+/**
+ * What today's screens and reminders need: everything but old doses, old entries and deletions.
+ * Each medication brings its last taken dose however old, since that can place the next one.
+ */
 export async function currentRecords(
   ctx: Context,
   userId: string,
@@ -74,18 +99,22 @@ export async function currentRecords(
     .where(and(eq(records.userId, userId), gte(day, since), where))
     .orderBy(...orderBy)
     .limit(limit);
-  return page(rows, (row) => [row.day ?? since, row.version]);
+  const { items, nextCursor } = page(rows, (row) => [row.day ?? since, row.version]);
+  const medicationIds = items.filter((row) => row.kind === 'medication').map((row) => row.id);
+  return { items: [...items, ...(await lastTakenDoses(ctx, userId, medicationIds))], nextCursor };
 }
 
-/** Every record of an account, deletions included, read a page at a time. */
-export async function allRecordsOf(ctx: Context, userId: string): Promise<StampedRecord[]> {
+/** An account's records as the app exports them, read a page at a time. */
+export async function exportRecords(ctx: Context, userId: string): Promise<RecordSections> {
   const latest = new Map<string, StampedRecord>();
   for (let cursor: string | null = '0'; cursor !== null;) {
     const page: PullReply = await pullRecords(ctx, userId, { cursor, limit: 2000 });
     for (const record of page.items) latest.set(record.id, record);
     cursor = page.nextCursor;
   }
-  return [...latest.values()];
+  // The member's time zone is not known here. A dose this old is missed in every zone.
+  const missedBy = new Date(isoNow(ctx, -WIDEST_ZONE_GAP_MS));
+  return recordSections([...latest.values()], userId, missedBy);
 }
 
 /** Call it after restoring a backup. Every phone then pushes all it has and pulls from the start. */

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import type { RecordWrite } from '@rare/core/contract/records/kinds';
+import { medication, type Rhythm } from '@rare/core/contract/records/medications';
+import { dayOf, MINUTE_MS, momentOf, shiftDay } from '@rare/core/rules/local-time';
+import { firstSchedule, revisedSchedule, slotsFor } from '@rare/core/rules/regimen';
+import type { Plan, Regimen } from '@rare/core/rules/regimen';
+import { dosesBetween, logOf, type DoseOutcome } from '@rare/core/rules/schedule';
+import { isoNow, type Context } from '../../context';
+import type { SampleCast } from '../../module';
+import { pushRecords } from './push.service';
+
+const DAYS = 60;
+const hospitalName = '예시 병원 (Sample Hospital)';
+
+interface SampleMedicine {
+  name: string;
+  doseText: string;
+  times: string[];
+  rhythm?: Rhythm;
+  /** The dose from 12 days ago on. */
+  changedTo?: string;
+  stock?: number;
+}
+
+/** Writes one person's history. Its irregularities come from arithmetic, so every demo is alike. */
+function historyOf(now: Date, personId: string | null) {
+  const writes: RecordWrite[] = [];
+  const day = (offset: number): string => shiftDay(dayOf(now), offset);
+
+  function medicine({ name, doseText, times, rhythm, changedTo, stock }: SampleMedicine): void {
+    const [id, startDate] = [randomUUID(), day(-DAYS)];
+    const body = medication.parse({ personId, name, hospitalName, enteredOn: startDate });
+    const plan: Plan = {
+      state: 'active',
+      doseText,
+      unitsPerDose: 1,
+      rhythm: rhythm ?? { type: 'daily' },
+      slots: slotsFor(times),
+      steps: [],
+      startDate,
+      endDate: null,
+    };
+    const first = firstSchedule(id, plan, momentOf(startDate));
+    const regimen: Regimen = { medication: { ...body, id }, schedules: [first], logs: [] };
+    if (changedTo)
+      regimen.schedules.push(revisedSchedule(regimen, { doseText: changedTo }, momentOf(day(-12))));
+    writes.push({ kind: 'medication', id, body });
+    for (const version of regimen.schedules)
+      writes.push({ kind: 'schedule', id: randomUUID(), body: version });
+
+    const due = dosesBetween([regimen], startDate, day(0), now);
+    for (const [place, dose] of due.filter(({ state }) => state === 'missed').entries()) {
+      if (place % 19 === 18) continue;
+      const at = new Date(dose.dueAt.getTime() + ((place * 7) % 25) * MINUTE_MS);
+      const state: DoseOutcome['state'] = place % 43 === 20 ? 'skipped' : 'taken';
+      writes.push({ kind: 'dose', id: dose.id, body: logOf(dose, { state, at }) });
+    }
+    if (stock) {
+      const count = { medicationId: id, at: momentOf(day(-20)).toISOString(), units: stock };
+      writes.push({ kind: 'refill', id: randomUUID(), body: count });
+    }
+  }
+
+  function visit(offset: number, department: string, questions: string[], notes?: string): void {
+    const done = offset < 0;
+    const body = {
+      personId,
+      hospitalName,
+      department,
+      at: momentOf(day(offset), '10:00').toISOString(),
+      leadTimes: ['1d' as const, '1h' as const],
+      done,
+      questions: questions.map((text) => ({ text, asked: done })),
+      notes,
+    };
+    writes.push({ kind: 'visit', id: randomUUID(), body });
+  }
+
+  /** Comes and goes in waves of `period` days, and has eased in the last 12. */
+  function symptom(name: string, period: number, peak: number): void {
+    const symptomId = randomUUID();
+    writes.push({ kind: 'symptom', id: symptomId, body: { personId, name } });
+    for (let ago = 1; ago <= DAYS; ago++) {
+      const wave = Math.sin((2 * Math.PI * ago) / period) + 0.4;
+      const severity = Math.round((wave / 1.4) * (ago > 12 ? peak : peak / 2));
+      for (const [place, time] of ['20:30', '14:10', '18:45'].entries()) {
+        if (severity <= place * 3) break;
+        const occurredAt = momentOf(day(-ago), time).toISOString();
+        const entry = { personId, symptomId, symptomName: name, severity: severity - place };
+        const body = { ...entry, occurredAt, durationMin: 10 * severity };
+        writes.push({ kind: 'symptomEntry', id: randomUUID(), body });
+      }
+    }
+  }
+
+  return { writes, day, medicine, visit, symptom };
+}
+
+function memberRecords(now: Date): RecordWrite[] {
+  const { writes, day, medicine, visit, symptom } = historyOf(now, null);
+  const times = ['13:00', '20:00'];
+  medicine({
+    name: '카르바마제핀 (예시)',
+    doseText: '100 mg',
+    changedTo: '200 mg',
+    times,
+    stock: 58,
+  });
+  medicine({ name: '라미프릴 (예시)', doseText: '5 mg', times: ['08:00'], stock: 90 });
+  medicine({
+    name: '아갈시다제 베타 (예시)',
+    doseText: '70 mg',
+    times: ['10:00'],
+    rhythm: { type: 'interval', every: 2, unit: 'week', anchor: day(-50), lateMovesNext: true },
+  });
+  visit(-41, '심장내과', [], '예시: 심전도 검사를 받았어요.');
+  visit(-13, '신경과', ['예시: 저녁 통증이 심해요'], '예시: 용량을 바꾸고 지켜보기로 했어요.');
+  visit(1, '신장내과', ['예시: 지난 검사 결과는 어떤가요?', '예시: 여행 중 주사 일정은요?']);
+  symptom('손발 통증', 9, 8);
+  symptom('피로', 13, 5);
+  symptom('어지럼', 23, 3);
+  return writes;
+}
+
+function caregiverRecords(now: Date): RecordWrite[] {
+  const [elderId, youngerId] = [randomUUID(), randomUUID()];
+  const [elder, younger] = [historyOf(now, elderId), historyOf(now, youngerId)];
+  elder.medicine({ name: '리스디플람 (예시)', doseText: '5 mg', times: ['08:30'], stock: 36 });
+  elder.visit(5, '소아신경과', ['예시: 보조기를 바꿀 때가 됐나요?']);
+  elder.symptom('기침', 17, 6);
+  younger.medicine({ name: '비타민 D (예시)', doseText: '1 mL', times: ['08:30', '19:00'] });
+  younger.visit(19, '소아청소년과', []);
+  younger.symptom('복통', 11, 4);
+  return [
+    { kind: 'person', id: elderId, body: { name: '첫째 (예시)' } },
+    { kind: 'person', id: youngerId, body: { name: '둘째 (예시)' } },
+    ...elder.writes,
+    ...younger.writes,
+  ];
+}
+
+export async function addSampleRecords(ctx: Context, cast: SampleCast): Promise<void> {
+  const histories = [
+    [cast.member.id, memberRecords(ctx.now())],
+    [cast.caregiver.id, caregiverRecords(ctx.now())],
+  ] as const;
+  for (const [userId, writes] of histories) {
+    const stamp = { updatedAt: isoNow(ctx), writeId: randomUUID() };
+    const stamped = writes.map((write) => ({ ...write, ...stamp }));
+    const { results } = await pushRecords(ctx, userId, stamped);
+    const refused = results.find(({ fields }) => fields);
+    if (refused) throw new Error(`A sample record is not valid: ${JSON.stringify(refused.fields)}`);
+  }
+}

@@ -1,0 +1,73 @@
+import { defineText } from '../lib/i18n/text';
+
+export const shareText = defineText('shares', {
+  healthShare: { en: 'Health share', ko: '건강 기록 공유' },
+  heading: { en: 'Health share · {{count}} days', ko: '건강 기록 · {{count}}일' },
+  withdrawn: { en: 'Share withdrawn', ko: '공유가 철회됐어요' },
+  readOnly: { en: 'Read-only copy', ko: '읽기 전용 사본' },
+  adherenceOf: { en: 'Adherence {{percent}}', ko: '복약률 {{percent}}' },
+  symptom: { en: 'Symptom', ko: '증상' },
+  finding: {
+    en: '{{name}} on {{days}} of {{count}} days',
+    ko: '{{name}}: {{count}}일 중 {{days}}일',
+  },
+  severity: { en: 'Daily maximum severity', ko: '하루 최고 강도' },
+  entries: { en: 'Entries per day', ko: '하루 횟수' },
+  dosesTaken: { en: 'Doses taken (%)', ko: '하루 복약률 (%)' },
+  doseTotals: {
+    en: '{{taken}} taken, {{skipped}} skipped, {{missed}} missed',
+    ko: '복용 {{taken}}회, 건너뜀 {{skipped}}회, 놓침 {{missed}}회',
+  },
+  newTitle: { en: 'New health share', ko: '새 건강 기록 공유' },
+  range: { en: 'Days to share', ko: '공유할 기간' },
+  lastDays: { en: '{{count}} days', ko: '{{count}}일' },
+  otherRange: { en: 'Choose dates', ko: '직접 선택' },
+  from: { en: 'From', ko: '시작일' },
+  to: { en: 'To', ko: '종료일' },
+  logs: { en: 'What to include', ko: '포함할 기록' },
+  symptoms: { en: 'Symptoms', ko: '증상' },
+  adherence: { en: 'Medication adherence', ko: '복약률' },
+  whichSymptoms: { en: 'Which symptoms', ko: '포함할 증상' },
+  preview: { en: 'What others will see', ko: '다른 회원에게 보이는 모습' },
+  privacy: {
+    en: 'Only these daily figures are shared: no notes, medicine names, hospitals or people’s names. Later entries are not added, and you can revoke it at any time.',
+    ko: '하루 단위 수치만 공유돼요. 메모, 약 이름, 병원, 사람 이름은 포함되지 않아요. 이후 기록은 추가되지 않고, 언제든 철회할 수 있어요.',
+  },
+  create: { en: 'Create share', ko: '공유 만들기' },
+  created: {
+    en: 'Share created. Nobody sees it until you attach it to a post.',
+    ko: '공유를 만들었어요. 글에 첨부하기 전에는 아무도 볼 수 없어요.',
+  },
+  attach: { en: 'Attach a health share', ko: '건강 기록 첨부' },
+  createAndAttach: { en: 'Create and attach', ko: '만들어서 첨부' },
+  detach: { en: 'Remove health share', ko: '건강 기록 빼기' },
+  earlier: { en: 'Or use an earlier one', ko: '전에 만든 공유 사용' },
+  mine: { en: 'My shares', ko: '내 건강 기록 공유' },
+  none: { en: 'No health shares yet', ko: '아직 공유한 기록이 없어요' },
+  noneBody: {
+    en: 'Show other members how the last weeks went, as a chart in a post.',
+    ko: '지난 몇 주의 기록을 그래프로 만들어 글과 함께 나눠 보세요.',
+  },
+  madeOn: { en: 'Made {{date}}', ko: '{{date}} 만듦' },
+  writePost: { en: 'Write a post', ko: '글에 첨부' },
+  revoke: { en: 'Revoke', ko: '철회' },
+  revokeTitle: { en: 'Revoke this share?', ko: '공유를 철회할까요?' },
+  revokeBody: {
+    en: 'Its figures are erased for good, and its posts will say “Share withdrawn”. Your own records stay.',
+    ko: '공유한 수치가 완전히 지워지고, 첨부한 글에는 철회됐다고 표시돼요. 내 기록은 그대로 남아요.',
+  },
+  revoked: { en: 'Share revoked', ko: '공유를 철회했어요' },
+  'issue.share_range': { en: 'Choose 7 to 90 days', ko: '7일에서 90일 사이로 골라 주세요' },
+  'issue.nothing_to_share': {
+    en: 'Choose a log that has entries in these days',
+    ko: '이 기간에 기록이 있는 항목을 골라 주세요',
+  },
+  'issue.share_unavailable': {
+    en: 'This share was revoked. Remove it or attach another',
+    ko: '철회된 공유예요. 빼거나 다른 공유를 첨부해 주세요',
+  },
+  'issue.records_arriving': {
+    en: 'Your older records are still arriving. Try again in a moment',
+    ko: '예전 기록을 받아 오는 중이에요. 잠시 후 다시 시도해 주세요',
+  },
+});

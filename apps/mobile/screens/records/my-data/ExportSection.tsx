@@ -1,0 +1,46 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { exportFile } from '@rare/core/rules/record-export';
+import type { ReactElement } from 'react';
+import { confirm, toast } from '../../../lib/feedback';
+import { shareFile } from '../../../lib/files/share-file';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { loadRecordSections } from '../../../lib/records/transfer';
+import { useBehind } from '../../../lib/sync/status';
+import { myDataText } from '../../../locales/my-data';
+import { Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+import { Text } from '../../common/Text';
+import { csvOf, TABLES, type Table } from './tables';
+
+export function ExportSection(): ReactElement {
+  const [t, language, behind] = [useText(myDataText), useLanguage(), useBehind()];
+
+  const exportAs = async (table?: Table): Promise<void> => {
+    const question = { title: t('partialTitle'), body: t('partialBody') };
+    if (behind && !(await confirm({ ...question, confirmLabel: t('exportTitle') }))) return;
+    toast(t('preparing'));
+    const now = new Date();
+    const sections = await loadRecordSections(now);
+    const name = `${table ?? 'records'}-${dayOf(now)}`;
+    if (table) await shareFile(`${name}.csv`, 'text/csv', csvOf(table, sections, language));
+    else await shareFile(`${name}.json`, 'application/json', exportFile(sections, now));
+    toast(t('exported'));
+  };
+
+  return (
+    <Section title={t('exportTitle')}>
+      <Text variant="caption">{t('exportNote')}</Text>
+      <Rows>
+        <Row
+          icon="file-export"
+          title={t('exportJson')}
+          caption={t('exportJsonCaption')}
+          onPress={() => exportAs()}
+        />
+        {TABLES.map((table) => (
+          <Row key={table} icon="table" title={t(table)} onPress={() => exportAs(table)} />
+        ))}
+      </Rows>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import { hasCode } from '@rare/core/contract/errors';
+import { useState, type ReactElement } from 'react';
+import { pickFile } from '../../../lib/files/pick-file';
+import { wordError, wordIssue } from '../../../lib/i18n/problems';
+import { useText } from '../../../lib/i18n/text';
+import { bringBack, importRecords, type ImportOutcome } from '../../../lib/records/transfer';
+import { myDataText } from '../../../locales/my-data';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Column, Section } from '../../common/layout';
+import { Text } from '../../common/Text';
+
+function Refusal({ error }: { error: unknown }): ReactElement {
+  const t = useText(myDataText);
+  const fields = hasCode(error, 'export_bad_record') ? error.fields : undefined;
+  const [path = '', issue] = Object.entries(fields ?? {})[0] ?? [];
+  const [, place, ...field] = path.split('.');
+  const reason = issue
+    ? t('badRecord', { number: Number(place) + 1, field: field.join('.'), issue: wordIssue(issue) })
+    : wordError(error);
+  return <Banner kind="danger" message={t('unchanged', { reason })} />;
+}
+
+export function ImportSection(): ReactElement {
+  const t = useText(myDataText);
+  const [{ outcome, error }, show] = useState<{ outcome?: ImportOutcome; error?: unknown }>({});
+
+  const choose = async (): Promise<void> => {
+    const file = await pickFile();
+    if (!file) return;
+    show({});
+    await importRecords(file.content).then(
+      (result) => show({ outcome: result }),
+      (reason: unknown) => show({ error: reason }),
+    );
+  };
+  const restoreDeleted = async ({ restored, kept, deleted }: ImportOutcome): Promise<void> => {
+    await bringBack(deleted);
+    show({ outcome: { restored: restored + deleted.length, kept, deleted: [] } });
+  };
+
+  return (
+    <Section title={t('importTitle')}>
+      <Text variant="caption">{t('importNote')}</Text>
+      <Column aria-live="polite">
+        {error !== undefined && <Refusal error={error} />}
+        {outcome && (
+          <Banner
+            icon="circle-check"
+            message={t('imported', { restored: outcome.restored, kept: outcome.kept })}
+          />
+        )}
+        {outcome && outcome.deleted.length > 0 && (
+          <Banner
+            kind="warning"
+            message={t('deletedSince', { count: outcome.deleted.length })}
+            action={{ label: t('bringBack'), onPress: () => restoreDeleted(outcome) }}
+          />
+        )}
+        <Button kind="outline" icon="file-import" label={t('importFile')} onPress={choose} />
+      </Column>
+    </Section>
+  );
+}

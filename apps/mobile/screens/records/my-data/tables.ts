@@ -1,0 +1,78 @@
+import type { Language } from '@rare/core/contract/fields';
+import { toCsv } from '@rare/core/rules/csv';
+import { dayOf, timeOf } from '@rare/core/rules/local-time';
+import type { RecordSections } from '@rare/core/rules/record-export';
+import type { KeyOf } from '../../../lib/i18n/text';
+import { commonText } from '../../../locales/common';
+import { csvText } from '../../../locales/my-data';
+
+export const TABLES = ['medications', 'doses', 'visits', 'symptoms'] as const;
+export type Table = (typeof TABLES)[number];
+
+type Cell = string | number | boolean | null | undefined;
+type Columns<Item> = Partial<Record<KeyOf<typeof csvText>, (item: Item) => Cell>>;
+
+/** The device's wall clock, in a form that spreadsheets read as a date and time. */
+const local = (moment: string | null): Cell =>
+  moment && `${dayOf(new Date(moment))} ${timeOf(new Date(moment))}`;
+
+export function csvOf(table: Table, sections: RecordSections, language: Language): string {
+  const t = csvText.in(language);
+  const names = new Map(sections.people.map(({ id, name }) => [id, name]));
+  const medications = new Map(sections.medications.map((one) => [one.id, one]));
+  const me = commonText.in(language)('me');
+  const person = (owned?: { personId: string | null }): Cell =>
+    owned && (owned.personId === null ? me : names.get(owned.personId));
+  const worded = (cell: Cell): Cell => (typeof cell === 'boolean' ? t(cell ? 'yes' : 'no') : cell);
+  const print = <Item>(items: Item[], columns: Columns<Item>): string =>
+    toCsv([
+      Object.keys(columns).map((heading) => t(heading as KeyOf<typeof csvText>)),
+      ...items.map((item) => Object.values(columns).map((read) => worded(read(item)))),
+    ]);
+
+  switch (table) {
+    case 'medications':
+      return print(sections.medications, {
+        person,
+        medicine: (one) => one.name,
+        dose: (one) => one.doseText,
+        repeats: (one) => one.rhythm.type,
+        times: (one) => one.times.join(', '),
+        start: (one) => one.startDate,
+        end: (one) => one.endDate,
+        active: (one) => one.active,
+        hospital: (one) => one.hospitalName,
+      });
+    case 'doses':
+      return print(sections.doseLogs, {
+        person: (log) => person(medications.get(log.medicationId)),
+        medicine: (log) => medications.get(log.medicationId)?.name,
+        dose: (log) => log.doseText,
+        due: (log) => log.scheduledAt.slice(0, 16).replace('T', ' '),
+        state: (log) => t(log.state),
+        actedAt: (log) => local(log.actedAt),
+        reason: (log) => log.reason,
+        asNeeded: (log) => log.asNeeded,
+      });
+    case 'visits':
+      return print(sections.visits, {
+        person,
+        when: (visit) => local(visit.at),
+        hospital: (visit) => visit.hospitalName,
+        department: (visit) => visit.department,
+        done: (visit) => visit.done,
+        questions: (visit) => visit.questions.map(({ text }) => text).join('\n'),
+        note: (visit) => visit.notes,
+      });
+    case 'symptoms':
+      return print(sections.symptomEntries, {
+        person,
+        when: (entry) => local(entry.occurredAt),
+        symptom: (entry) => entry.symptomName,
+        severity: (entry) => entry.severity,
+        minutes: (entry) => entry.durationMin,
+        triggers: (entry) => entry.triggers.join(', '),
+        note: (entry) => entry.note,
+      });
+  }
+}

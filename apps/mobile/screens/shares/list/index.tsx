@@ -1,0 +1,53 @@
+import type { OwnShare } from '@rare/core/contract/shares';
+import type { ReactElement } from 'react';
+import { confirm, toast } from '../../../lib/feedback';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { revokeShare, useMyShares } from '../../../lib/queries/shares';
+import { shareText } from '../../../locales/shares';
+import { go } from '../../../navigation/go';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import { ListScreen } from '../../common/ListScreen';
+import { Text } from '../../common/Text';
+import { ShareCard } from '../ShareCard';
+
+function MyShare({ share }: { share: OwnShare }): ReactElement {
+  const [t, formats] = [useText(shareText), useFormats()];
+  const revoke = async (): Promise<void> => {
+    const question = { title: t('revokeTitle'), body: t('revokeBody'), confirmLabel: t('revoke') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await revokeShare(share.id);
+    toast(t('revoked'));
+  };
+  const writePost = (): void => go('Compose', { kind: 'peer', shareId: share.id });
+  return (
+    <Card>
+      <Inline spread wrap>
+        <Text bold>{`${formats.date(share.fromDate)} – ${formats.date(share.toDate)}`}</Text>
+        <Text variant="caption">{t('madeOn', { date: formats.date(share.createdAt) })}</Text>
+      </Inline>
+      <ShareCard compact share={share} />
+      {share.snapshot && (
+        <Inline wrap>
+          <Button small grow kind="outline" label={t('writePost')} onPress={writePost} />
+          <Button small grow kind="danger" label={t('revoke')} onPress={revoke} />
+        </Inline>
+      )}
+    </Card>
+  );
+}
+
+export default function MySharesScreen(): ReactElement {
+  const t = useText(shareText);
+  return (
+    <ListScreen
+      title={t('mine')}
+      query={useMyShares()}
+      renderItem={(share) => <MyShare share={share} />}
+      empty={{ icon: 'chart-line', title: t('none'), body: t('noneBody') }}
+      footer={<Button icon="plus" label={t('newTitle')} onPress={() => go('NewShare')} />}
+    />
+  );
+}
