@@ -87,7 +87,7 @@ function historyOf(now: Date, personId: string | null) {
         if (severity <= place * 3) break;
         const occurredAt = momentOf(day(-ago), time).toISOString();
         const entry = { personId, symptomId, symptomName: name, severity: severity - place };
-        const body = { ...entry, occurredAt, durationMin: 10 * severity };
+        const body = { ...entry, occurredAt, durationMin: 10 * severity, note: null };
         writes.push({ kind: 'symptomEntry', id: randomUUID(), body });
       }
     }
