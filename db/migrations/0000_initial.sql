@@ -59,6 +59,8 @@ CREATE TABLE "diseases" (
 	"name_en" text NOT NULL,
 	"aliases" text[] DEFAULT '{}' NOT NULL,
 	"synonyms" text[] DEFAULT '{}' NOT NULL,
+	"search_terms" text[] DEFAULT '{}' NOT NULL,
+	"list_ids" text[] DEFAULT '{}' NOT NULL,
 	"orpha_code" text,
 	"efo_id" text,
 	"codes" text[] DEFAULT '{}' NOT NULL,

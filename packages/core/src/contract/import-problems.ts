@@ -43,6 +43,10 @@ const WORDING = {
     ko: '{field} 값을 읽을 수 없어요: {value}',
     en: 'Its {field} cannot be read: {value}',
   },
+  uneven_row: {
+    ko: '열은 {columns}개인데 이 행의 칸은 {cells}개예요. 구분자가 든 값에 따옴표가 없거나 행이 끊겼어요.',
+    en: 'It has {cells} cells where the header has {columns}. A separator lacks quotes, or the row was cut.',
+  },
   too_long: { ko: '{field} 값이 {max}자를 넘어요.', en: 'Its {field} is over {max} characters.' },
   unknown_reference: {
     ko: '{field} 값과 맞는 항목이 없어요: {value}',

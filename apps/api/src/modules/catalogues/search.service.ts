@@ -2,10 +2,9 @@ import type { CatalogueKind, SearchQuery } from '@rare/core/contract/catalogues'
 import { errors } from '@rare/core/contract/errors';
 import type { Page } from '@rare/core/contract/page';
 import { searchBuilder, type Search, type Searchable } from '@rare/core/rules/search/search';
-import { inArray } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
 import { perContext, type Context } from '../../context';
 import { eachRow, perEdition, type CatalogueTable } from './editions.service';
+import { rowsById } from './rows.service';
 
 /** Matches are ranked and not sorted by a column, so a cursor is a place in the ranking. */
 function placeOf(cursor = '0'): number {
@@ -43,12 +42,9 @@ export function catalogueSearch<Table extends CatalogueTable>(
     const [from, to] = [placeOf(cursor), placeOf(cursor) + limit];
     const matches = (await searchOf(ctx))(q, to + 1);
     const ids = matches.slice(from, to);
-    const rows = (await ctx.db
-      .select()
-      .from(table as PgTable)
-      .where(inArray(table.id, ids))) as Table['$inferSelect'][];
+    const rows = await rowsById(ctx, table, ids);
     return {
-      items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
+      items: ids.flatMap((id) => rows.get(id) ?? []),
       nextCursor: matches.length > to ? String(to) : null,
     };
   };

@@ -67,7 +67,7 @@ export const searchDiseases = catalogueSearch('diseases', diseases, (row) => ({
   id: row.id,
   rank: row.rank,
   names: [row.nameKo, row.nameEn],
-  aliases: [...row.aliases, ...row.synonyms],
+  aliases: [...row.aliases, ...row.searchTerms, ...row.synonyms],
   codes: [
     ...(row.orphaCode ? [row.orphaCode, `ORPHA${row.orphaCode}`] : []),
     ...[row.efoId ?? '', ...row.codes, ...row.genes],

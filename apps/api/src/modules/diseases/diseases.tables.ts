@@ -10,8 +10,12 @@ export const diseases = pgTable(
     nameEn: text().notNull(),
     /** Names that the starter list or an editor vouches for. */
     aliases: text().array().notNull().default([]),
-    /** Imported names, and abbreviations that also mean something else. */
+    /** Names that imports brought. */
     synonyms: text().array().notNull().default([]),
+    /** Words that find it but may mean something else, so they link nothing: MS, 근육병. */
+    searchTerms: text().array().notNull().default([]),
+    /** What imported lists call it (`KDCA:d9ee4519`), so that importing again finds it. */
+    listIds: text().array().notNull().default([]),
     orphaCode: text().unique('diseases_orpha_code'),
     /** The MONDO id, which is Open Targets' key. */
     efoId: text(),

@@ -10,10 +10,6 @@ type Column =
 
 const orphaCodeIn = (listId: string): string | null => /^ORPHA:(\d+)$/.exec(listId)?.[1] ?? null;
 
-const union = (...lists: (string[] | undefined)[]): string[] => [
-  ...new Set(lists.flatMap((list) => list ?? [])),
-];
-
 /** Loads data/diseases.csv. What imports and editors added stays, and an edited row is skipped. */
 export function addStarterDiseases(ctx: Context): Promise<void> {
   return loadStarter<Column>(ctx, 'diseases', async (starters) => {
@@ -32,8 +28,8 @@ export function addStarterDiseases(ctx: Context): Promise<void> {
         rank,
         nameKo: starter.name_ko,
         nameEn: starter.name_en,
-        aliases: union(listIn(starter.aliases), before?.aliases),
-        synonyms: union(listIn(starter.search_only), before?.synonyms),
+        aliases: [...new Set([...listIn(starter.aliases), ...(before?.aliases ?? [])])],
+        searchTerms: listIn(starter.search_only),
         orphaCode: orphaCodeIn(starter.id) ?? before?.orphaCode ?? null,
         efoId: starter.mondo_id || (before?.efoId ?? null),
         genes: starter.genes ? listIn(starter.genes) : (before?.genes ?? []),

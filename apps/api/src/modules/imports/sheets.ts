@@ -1,0 +1,100 @@
+import { pipeline } from 'node:stream';
+import { promisify } from 'node:util';
+import { CsvError, parse, type Info } from 'csv-parse';
+import yauzl from 'yauzl';
+import { FileRefused } from './importer';
+import { readHead, readText } from './text.service';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const MEGABYTE = 1024 * 1024;
+const MAX_RECORD_MB = 8;
+/** A workbook cannot be streamed, so this bounds the memory that it takes. */
+const MAX_UNPACKED_MB = 150;
+const SIGNATURES = { zip: '504b0304', oldExcel: 'd0cf11e0' };
+const EXPECTED = { expected: 'CSV, XLSX' };
+
+export interface SheetRow {
+  line: number;
+  cells: string[];
+}
+
+/** Reads rows from the start, each time that it is called. */
+export type Sheet = () => AsyncIterable<SheetRow> | Iterable<SheetRow>;
+
+async function* csvRows(path: string, delimiter: string): AsyncGenerator<SheetRow> {
+  const parser = parse({
+    delimiter,
+    info: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: delimiter !== '\t',
+    max_record_size: MAX_RECORD_MB * MEGABYTE,
+  });
+  // A failure of either stream reaches the loop through the parser.
+  const records: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
+    readText(path),
+    parser,
+    () => {},
+  );
+  let line = 1;
+  try {
+    for await (const { record, info } of records) {
+      yield { line, cells: record };
+      line = info.lines + 1;
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const at = typeof error.lines === 'number' ? error.lines : line;
+    if (error.code === 'CSV_QUOTE_NOT_CLOSED') throw new FileRefused('cut_short', undefined, at);
+    throw error.code === 'CSV_MAX_RECORD_SIZE'
+      ? new FileRefused('too_large', { limit: `${MAX_RECORD_MB} MB` }, at)
+      : new FileRefused('damaged', { format: 'CSV' }, at);
+  }
+}
+
+async function zipEntries(path: string): Promise<yauzl.Entry[]> {
+  const zip = await promisify<string, yauzl.ZipFile>(yauzl.open)(path);
+  const entries: yauzl.Entry[] = [];
+  return new Promise((resolve, reject) => {
+    zip.on('entry', (entry: yauzl.Entry) => entries.push(entry));
+    zip.once('end', () => resolve(entries)).once('error', reject);
+  });
+}
+
+function cellText(cell: unknown): string {
+  return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
+}
+
+async function workbookSheets(path: string): Promise<Sheet[]> {
+  const damaged = (): never => {
+    throw new FileRefused('damaged', { format: 'XLSX' });
+  };
+  const entries = await zipEntries(path).catch(damaged);
+  if (!entries.some(({ fileName }) => fileName === 'xl/workbook.xml')) {
+    throw new FileRefused('wrong_format', EXPECTED);
+  }
+  const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  if (unpacked > MAX_UNPACKED_MB * MEGABYTE) {
+    throw new FileRefused('too_large', { limit: `${MAX_UNPACKED_MB} MB` });
+  }
+  const { default: readWorkbook } = await import('read-excel-file/node');
+  // Numbers stay as they were written, since most of them are codes.
+  const sheets = await readWorkbook<string>(path, { parseNumber: (text) => text }).catch(damaged);
+  return sheets.map(
+    ({ data }) =>
+      () =>
+        data.map((cells, index) => ({ line: index + 1, cells: cells.map(cellText) })),
+  );
+}
+
+/**
+ * A file's sheets, each as its possible readings. A workbook's sheet has one. A text file is one
+ * sheet, with a reading for each separator: the right one is that which shows the header.
+ */
+export async function openSheets(path: string): Promise<Sheet[][]> {
+  const signature = (await readHead(path, 4)).toString('hex');
+  if (signature === SIGNATURES.oldExcel) throw new FileRefused('wrong_format', EXPECTED);
+  if (signature === SIGNATURES.zip) return (await workbookSheets(path)).map((sheet) => [sheet]);
+  return [SEPARATORS.map((separator) => () => csvRows(path, separator))];
+}
