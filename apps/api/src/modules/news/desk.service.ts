@@ -1,0 +1,68 @@
+import type { DeskSummary, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { keyset, type Keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { nicknameOf } from '../accounts/accounts.service';
+import { namesFor } from './names';
+import { news, newsRevisions } from './news.tables';
+import { matchesSearch } from './reading.service';
+import type { NewsRow } from './versions';
+
+async function withNames<Row extends Pick<NewsRow, 'content'>>(ctx: Context, rows: Row[]) {
+  const contents = rows.map(({ content }) => content);
+  const namesOf = await namesFor(ctx, contents);
+  return rows.map((row) => ({ ...row, ...namesOf(row.content) }));
+}
+
+async function summariesWhere(
+  ctx: Context,
+  where: SQL | undefined,
+  { orderBy, limit }: Pick<Keyset, 'orderBy' | 'limit'> = { orderBy: [], limit: 1 },
+): Promise<DeskSummary[]> {
+  const rows = await ctx.db
+    .select({ ...getTableColumns(news), editor: nicknameOf(news.editorId) })
+    .from(news)
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return withNames(ctx, rows);
+}
+
+export async function getDeskSummary(ctx: Context, id: string): Promise<DeskSummary> {
+  return found(await summariesWhere(ctx, eq(news.id, id)));
+}
+
+/** Runs a change and replies with its result, before any other editor's change can follow. */
+export function afterChange(
+  ctx: Context,
+  change: () => Promise<{ id: string }>,
+): Promise<DeskSummary> {
+  return ctx.transaction(async () => getDeskSummary(ctx, (await change()).id));
+}
+
+export async function listDeskSummaries(
+  ctx: Context,
+  query: PageQuery & { status: NewsStatus; q?: string },
+): Promise<Page<DeskSummary>> {
+  const paging = keyset([news.savedAt, news.id], query);
+  const where = and(eq(news.status, query.status), matchesSearch(query.q), paging.where);
+  return paging.page(await summariesWhere(ctx, where, paging), (row) => [row.savedAt, row.id]);
+}
+
+export async function listRevisions(
+  ctx: Context,
+  newsId: string,
+  query: PageQuery,
+): Promise<Page<NewsRevision>> {
+  const { where, orderBy, limit, page } = keyset([newsRevisions.version], query);
+  const rows = await ctx.db
+    .select({ ...getTableColumns(newsRevisions), editor: nicknameOf(newsRevisions.editorId) })
+    .from(newsRevisions)
+    .where(and(eq(newsRevisions.newsId, newsId), where))
+    .orderBy(...orderBy)
+    .limit(limit);
+  const revisions = rows.map((row) => ({ ...row, id: `${newsId}:${row.version}` }));
+  return page(await withNames(ctx, revisions), ({ version }) => [version]);
+}

@@ -1,0 +1,115 @@
+import { createHash } from 'node:crypto';
+import { MAX_NEWS_DISEASES } from '@rare/core/contract/news-content';
+import { nameKey } from '@rare/core/rules/text';
+import { eq, inArray, sql } from 'drizzle-orm';
+import { v7 as timeOrderedId } from 'uuid';
+import { isoNow, type Context } from '../../context';
+import type { Importer, Outcome } from '../imports/importer';
+import type { LeadRow } from './leads.service';
+import { leadKeys, leads } from './news.tables';
+import { readSource } from './sources/read-source';
+import type { SourceRecord } from './sources/record';
+
+const TRACKING = /^(utm_|fbclid$|gclid$)/;
+const FILLED_LATER = ['sourceName', 'sourceDate', 'link', 'doi', 'pmid', 'abstract'] as const;
+
+type Suggest = (record: SourceRecord) => string[];
+
+/** Equal for addresses that differ only in scheme, `www.`, a last slash or tracking. */
+function sameLink(link: string): string {
+  const { host, pathname, searchParams, hash } = new URL(link);
+  const query = [...searchParams].filter(([name]) => !TRACKING.test(name)).sort();
+  return [host.replace(/^www\./, ''), pathname.replace(/\/$/, ''), query, hash].join(' ');
+}
+
+function keysOf({ doi, pmid, link, title, sourceDate }: SourceRecord): string[] {
+  const ids = [doi && `doi ${doi}`, pmid && `pmid ${pmid}`, link && `link ${sameLink(link)}`];
+  const keys = ids.filter((id) => id !== null);
+  if (keys.length === 0) keys.push(`title ${nameKey(title)} ${sourceDate}`);
+  return keys.map((key) => createHash('sha256').update(key).digest('base64url'));
+}
+
+/** An export's own address usually leads to a library's sign-in page, so a public one wins. */
+function publicLink({ doi, pmid, link }: SourceRecord): string | null {
+  if (doi) return `https://doi.org/${doi.replace(/[#?<>"]/g, encodeURIComponent)}`;
+  return pmid ? `https://pubmed.ncbi.nlm.nih.gov/${pmid}/` : link;
+}
+
+/** Two articles may share a link, such as their journal's page. Their own ids tell them apart. */
+function mayBeSame(lead: LeadRow, record: SourceRecord): boolean {
+  const id = (['doi', 'pmid'] as const).find((name) => lead[name] && record[name]);
+  return !id || lead[id] === record[id];
+}
+
+/** Gives a lead what it lacks, and never replaces what it has. True if it gained anything. */
+function fillIn(lead: LeadRow, found: LeadRow): boolean {
+  const gained = FILLED_LATER.filter((name) => lead[name] === null && found[name] !== null);
+  for (const name of gained) lead[name] = found[name];
+  const suggested = lead.diseaseIds.length === 0 && found.diseaseIds.length > 0;
+  if (suggested) lead.diseaseIds = found.diseaseIds;
+  return suggested || gained.length > 0;
+}
+
+async function leadsByKey(ctx: Context, keys: string[]): Promise<Map<string, LeadRow>> {
+  const rows = await ctx.db
+    .select({ key: leadKeys.key, lead: leads })
+    .from(leadKeys)
+    .innerJoin(leads, eq(leads.id, leadKeys.leadId))
+    .where(inArray(leadKeys.key, keys));
+  const byId = new Map(rows.map(({ lead }) => [lead.id, lead]));
+  return new Map(rows.map(({ key, lead }) => [key, byId.get(lead.id) ?? lead]));
+}
+
+async function store(ctx: Context, rows: LeadRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const filled = {
+    sourceName: sql`excluded.source_name`,
+    sourceDate: sql`excluded.source_date`,
+    link: sql`excluded.link`,
+    doi: sql`excluded.doi`,
+    pmid: sql`excluded.pmid`,
+    abstract: sql`excluded.abstract`,
+    diseaseIds: sql`excluded.disease_ids`,
+  };
+  await ctx.db.insert(leads).values(rows).onConflictDoUpdate({ target: leads.id, set: filled });
+}
+
+async function apply(ctx: Context, suggest: Suggest, records: SourceRecord[]): Promise<Outcome> {
+  const known = await leadsByKey(ctx, records.flatMap(keysOf));
+  const counts = { added: 0, changed: 0, unchanged: 0 };
+  const written = new Set<LeadRow>();
+  const newKeys: (typeof leadKeys.$inferInsert)[] = [];
+  for (const record of records) {
+    const { keywords, ...facts } = record;
+    const found: LeadRow = {
+      ...facts,
+      id: timeOrderedId(),
+      status: 'new',
+      link: publicLink(record),
+      diseaseIds: suggest(record).slice(0, MAX_NEWS_DISEASES),
+      newsId: null,
+      createdAt: isoNow(ctx),
+    };
+    const keys = keysOf(record);
+    const same = keys.map((key) => known.get(key)).find((lead) => lead && mayBeSame(lead, record));
+    const lead = same ?? found;
+    const result = !same ? 'added' : fillIn(same, found) ? 'changed' : 'unchanged';
+    counts[result]++;
+    if (result !== 'unchanged') written.add(lead);
+    for (const key of keys) if (!known.has(key)) newKeys.push({ key, leadId: lead.id });
+  }
+  await store(ctx, [...written]);
+  if (newKeys.length > 0) await ctx.db.insert(leadKeys).values(newKeys);
+  return counts;
+}
+
+export const leadsImporter: Importer<SourceRecord> = {
+  kind: 'news',
+  chunkSize: 200,
+  read: readSource,
+  keysOf,
+  async start(ctx) {
+    const suggest: Suggest = () => [];
+    return { apply: (records) => apply(ctx, suggest, records) };
+  },
+};

@@ -1,0 +1,126 @@
+import type { NewsNote, SourceRegion } from '@rare/core/contract/news';
+import type { NewsDraft } from '@rare/core/contract/news-content';
+import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+import { users } from '../accounts/accounts.tables';
+import { diseases } from '../diseases/diseases.tables';
+
+const CASCADE = { onDelete: 'cascade' } as const;
+
+const editorId = () => uuid().references(() => users.id, { onDelete: 'set null' });
+const userId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, CASCADE);
+const diseaseId = () =>
+  uuid()
+    .notNull()
+    .references(() => diseases.id, CASCADE);
+const newsId = () =>
+  uuid()
+    .notNull()
+    .references(() => news.id, CASCADE);
+
+export const news = pgTable(
+  'news',
+  {
+    id: uuid().primaryKey(),
+    status: text().$type<NewsStatus>().notNull(),
+    version: integer().notNull(),
+    content: jsonb().$type<NewsDraft>().notNull(),
+    searchText: text().notNull(),
+    publishedAt: instant(),
+    corrections: jsonb().$type<NewsNote[]>().notNull().default([]),
+    retraction: jsonb().$type<NewsNote>(),
+    editorId: editorId(),
+    savedAt: instant().notNull(),
+  },
+  (table) => [
+    index('news_by_status').on(table.status, table.savedAt, table.id),
+    index('news_by_editor').on(table.editorId),
+  ],
+);
+
+/** One row for each disease of each published summary: what readers' lists are read from. */
+export const newsFeed = pgTable(
+  'news_feed',
+  {
+    newsId: newsId(),
+    diseaseId: diseaseId(),
+    sourceRegion: text().$type<SourceRegion>().notNull(),
+    publishedAt: instant().notNull(),
+  },
+  ({ newsId, diseaseId, sourceRegion, publishedAt }) => [
+    primaryKey({ columns: [newsId, diseaseId] }),
+    index('news_feed_by_disease').on(diseaseId, publishedAt, newsId),
+    index('news_feed_by_region').on(diseaseId, sourceRegion, publishedAt, newsId),
+  ],
+);
+
+export const newsRevisions = pgTable(
+  'news_revisions',
+  {
+    newsId: newsId(),
+    version: integer().notNull(),
+    action: text().$type<NewsRevision['action']>().notNull(),
+    content: jsonb().$type<NewsDraft>().notNull(),
+    editorId: editorId(),
+    savedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.newsId, table.version] }),
+    index('news_revisions_by_editor').on(table.editorId),
+  ],
+);
+
+export const newsReads = pgTable(
+  'news_reads',
+  { userId: userId(), newsId: newsId(), version: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.newsId] })],
+);
+
+export const newsBookmarks = pgTable(
+  'news_bookmarks',
+  { userId: userId(), newsId: newsId(), createdAt: instant().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.newsId] }),
+    index('news_bookmarks_by_user').on(table.userId, table.createdAt, table.newsId),
+  ],
+);
+
+export const newsRequests = pgTable(
+  'news_requests',
+  { userId: userId(), diseaseId: diseaseId(), createdAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.diseaseId] })],
+);
+
+export const leads = pgTable(
+  'news_leads',
+  {
+    id: uuid().primaryKey(),
+    status: text().$type<LeadStatus>().notNull(),
+    title: text().notNull(),
+    sourceName: text(),
+    sourceDate: text(),
+    link: text(),
+    doi: text(),
+    pmid: text(),
+    abstract: text(),
+    diseaseIds: uuid().array().notNull(),
+    newsId: uuid().references(() => news.id, { onDelete: 'set null' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('news_leads_by_status').on(table.status, table.createdAt, table.id),
+    index('news_leads_by_summary').on(table.newsId),
+  ],
+);
+
+/** Every DOI, PMID and link that a lead has been seen under, hashed to a fixed length. */
+export const leadKeys = pgTable('news_lead_keys', {
+  key: text().primaryKey(),
+  leadId: uuid()
+    .notNull()
+    .references(() => leads.id, CASCADE),
+});

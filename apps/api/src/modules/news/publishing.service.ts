@@ -1,0 +1,79 @@
+import { textFor } from '@rare/core/contract/news';
+import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
+import { and, eq } from 'drizzle-orm';
+import { isoNow, type Context } from '../../context';
+import type { Task } from '../../services/tasks';
+import { membersWithDiseases } from '../accounts/accounts.service';
+import { diseasesByIds } from '../diseases/diseases.service';
+import { defineBroadcast } from '../notifications/notify.service';
+import { news, newsFeed } from './news.tables';
+import { lockSummary, writeVersion, type NewsRow } from './versions';
+
+/** Makes readers' lists agree with a summary as it now stands. */
+export async function refile(ctx: Context, row: NewsRow): Promise<void> {
+  const { id: newsId, publishedAt } = row;
+  await ctx.db.delete(newsFeed).where(eq(newsFeed.newsId, newsId));
+  if (row.status !== 'published' || !publishedAt) return;
+  const { diseaseIds, sourceRegion } = row.content as FinishedNews;
+  await ctx.db
+    .insert(newsFeed)
+    .values(diseaseIds.map((diseaseId) => ({ newsId, diseaseId, sourceRegion, publishedAt })));
+}
+
+/** Those of a summary's diseases that have news enabled. */
+export async function enabledDiseasesOf(
+  ctx: Context,
+  { content }: Pick<NewsRow, 'content'>,
+): Promise<string[]> {
+  const diseases = await diseasesByIds(ctx, content.diseaseIds);
+  return diseases.filter(({ newsEnabled }) => newsEnabled).map(({ id }) => id);
+}
+
+/** Each chunk looks again, under a lock, so a retraction or a disabled disease stops the rest. */
+export const newsBroadcast = defineBroadcast<{ id: string }>(
+  'news.notify',
+  async (ctx, { id }, afterId, limit) => {
+    const [row] = await ctx.db
+      .select({ content: news.content })
+      .from(news)
+      .where(and(eq(news.id, id), eq(news.status, 'published')))
+      .for('share');
+    return row ? membersWithDiseases(ctx, await enabledDiseasesOf(ctx, row), afterId, limit) : [];
+  },
+);
+
+/** Publishes a locked summary, and queues its readers' notifications in the same transaction. */
+export async function goLive(
+  ctx: Context,
+  locked: NewsRow,
+  editorId: string | null,
+  content = locked.content,
+): Promise<NewsRow> {
+  const changes = { status: 'published', content, publishedAt: isoNow(ctx) } as const;
+  const row = await writeVersion(ctx, locked, 'published', editorId, changes);
+  await refile(ctx, row);
+  const texts = textsOf(content);
+  await newsBroadcast.send(
+    ctx,
+    { id: row.id },
+    {
+      event: 'newsPublished',
+      targetId: row.id,
+      link: `/news/${row.id}`,
+      title: textFor(texts, 'ko').title,
+      titleEn: textFor(texts, 'en').title,
+    },
+  );
+  return row;
+}
+
+/** It names the version that was scheduled, so it lapses if the summary has changed since. */
+export const scheduledPublication: Task<{ id: string; version: number }> = {
+  name: 'news.publish',
+  async run(ctx, { id, version }) {
+    const row = await lockSummary(ctx, id);
+    if (row?.status === 'scheduled' && row.version === version) {
+      await goLive(ctx, row, row.editorId);
+    }
+  },
+};
