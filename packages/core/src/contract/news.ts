@@ -131,8 +131,8 @@ export const newsRoutes = {
     method: 'GET',
     path: '/news/coverage',
     access: 'public',
-    summary: 'Whether these diseases have news, and whether I have asked for it',
-    query: z.object({ diseaseId: diseaseFilter }),
+    summary: 'Whether these diseases have news and I have asked for it; or all that have news',
+    query: z.object({ diseaseId: diseaseFilter.optional() }),
     response: z.object({ items: z.array(newsCoverage) }),
   }),
   request: defineRoute({

@@ -32,11 +32,12 @@ export function requestsOf(
 export async function coverageOf(
   ctx: Context,
   viewer: Viewer | null,
-  diseaseIds: string[],
+  diseaseIds?: string[],
 ): Promise<NewsCoverage[]> {
   const covered = await coveredDiseaseIds(ctx);
   const requests = viewer ? await requestsOf(ctx, viewer.id) : [];
-  return (await diseasesByIds(ctx, diseaseIds)).map((disease) => ({
+  const diseases = await (diseaseIds ? diseasesByIds(ctx, diseaseIds) : newsEnabledDiseases(ctx));
+  return diseases.map((disease) => ({
     disease,
     covered: covered.includes(disease.id),
     requested: requests.some(({ diseaseId }) => diseaseId === disease.id),

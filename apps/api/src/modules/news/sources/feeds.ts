@@ -32,7 +32,7 @@ function completed({ dc, prism }: Extensions, written: Written): Written {
   };
 }
 
-function itemsOf(parsed: ReturnType<typeof parseFeed>): Written[] {
+function itemsOf(parsed: ReturnType<typeof parseFeed<string>>): Written[] {
   switch (parsed.format) {
     case 'rss':
       return (parsed.feed.items ?? []).map((item) =>

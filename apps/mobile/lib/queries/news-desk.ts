@@ -1,0 +1,66 @@
+import type { DeskCoverage, DeskSummary, Lead } from '@rare/core/contract/news-desk';
+import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
+import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import type { RouteInput, RouteReply } from '@rare/core/contract/route';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { call } from '../api/call';
+import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import { reloadNews } from './news';
+
+type Change = 'saveDraft' | 'publish' | 'unschedule' | 'correct' | 'retract';
+
+export function useDeskSummaries(status: NewsStatus, q: string): ListResult<DeskSummary> {
+  return useApiList(desk.list, { query: { status, q } }, { keepPrevious: q !== '' });
+}
+
+export function useDeskSummary(id: string): UseQueryResult<RouteReply<typeof desk.get>> {
+  return useApiQuery(desk.get, { params: { id } });
+}
+
+export function loadDeskSummary(id: string): Promise<DeskSummary> {
+  return call(desk.get, { params: { id } });
+}
+
+export function useRevisions(id: string): ListResult<NewsRevision> {
+  return useApiList(desk.revisions, { params: { id }, query: {} });
+}
+
+export async function changeSummary<Name extends Change>(
+  name: Name,
+  input: RouteInput<(typeof desk)[Name]>,
+): Promise<DeskSummary> {
+  // Every change replies alike, and the signature has tied the input to its route.
+  const summary = await call(desk[name] as typeof desk.unschedule, input as never);
+  void reload(desk.list, desk.revisions);
+  if (name !== 'saveDraft') void Promise.all([reload(desk.coverage), reloadNews()]);
+  return summary;
+}
+
+export async function deleteDraft(id: string, version: number): Promise<void> {
+  await call(desk.deleteDraft, { params: { id }, body: { version } });
+  await reload(desk.list, desk.leads);
+}
+
+export function useLeads(status: LeadStatus): ListResult<Lead> {
+  return useApiList(desk.leads, { query: { status } });
+}
+
+export async function dismissLead(id: string, dismissed: boolean): Promise<void> {
+  await call(desk.dismissLead, { params: { id }, body: { dismissed } });
+  await reload(desk.leads);
+}
+
+export async function startFromLead(id: string): Promise<DeskSummary> {
+  const draft = await call(desk.startFromLead, { params: { id } });
+  void reload(desk.leads, desk.list);
+  return draft;
+}
+
+export function useDeskCoverage(): UseQueryResult<DeskCoverage> {
+  return useApiQuery(desk.coverage, {});
+}
+
+export async function switchNews(id: string, newsEnabled: boolean): Promise<void> {
+  await call(desk.setEnabled, { params: { id }, body: { newsEnabled } });
+  await Promise.all([reload(desk.coverage), reloadNews()]);
+}

@@ -1,0 +1,121 @@
+import { defineText } from '../lib/i18n/text';
+
+export const newsText = defineText('news', {
+  news: { en: 'News', ko: '뉴스' },
+  latestNews: { en: 'Latest news', ko: '최신 뉴스' },
+  allNews: { en: 'All news', ko: '뉴스 전체 보기' },
+  latest: { en: 'Latest', ko: '최신' },
+  bookmarks: { en: 'Bookmarks', ko: '북마크' },
+  bookmark: { en: 'Bookmark', ko: '북마크' },
+  bookmarked: {
+    en: 'Bookmarked. You can read it offline.',
+    ko: '북마크했어요. 오프라인에서도 읽을 수 있어요.',
+  },
+  unbookmarked: { en: 'Bookmark removed', ko: '북마크를 해제했어요' },
+  search: { en: 'Search news', ko: '뉴스 검색' },
+  disease: { en: 'Disease', ko: '질환' },
+  myDiseases: { en: 'My diseases', ko: '내 질환' },
+  allDiseases: { en: 'All diseases', ko: '모든 질환' },
+  region: { en: 'Region', ko: '지역' },
+  allRegions: { en: 'All regions', ko: '국내·해외' },
+  domestic: { en: 'Domestic', ko: '국내' },
+  international: { en: 'International', ko: '해외' },
+  unread: { en: 'Unread', ko: '안 읽음' },
+  corrected: { en: 'Corrected', ko: '정정됨' },
+  retracted: { en: 'Retracted', ko: '철회됨' },
+  'in.ko': { en: 'In Korean', ko: '한국어' },
+  'in.en': { en: 'In English', ko: '영어' },
+  'only.ko': { en: 'This summary is only in Korean.', ko: '이 요약은 한국어로만 제공돼요.' },
+  'only.en': { en: 'This summary is only in English.', ko: '이 요약은 영어로만 제공돼요.' },
+
+  noSummaries: { en: 'No summaries for this disease yet', ko: '아직 이 질환의 뉴스 요약이 없어요' },
+  noNews: { en: 'No summaries yet', ko: '아직 뉴스 요약이 없어요' },
+  noMatch: { en: 'No summaries match', ko: '조건에 맞는 뉴스가 없어요' },
+  clearFilters: { en: 'Clear filters', ko: '조건 지우기' },
+  seeOthers: { en: 'See news on all diseases', ko: '모든 질환의 뉴스 보기' },
+  noBookmarks: { en: 'No bookmarks yet', ko: '아직 북마크한 뉴스가 없어요' },
+  noBookmarksBody: {
+    en: 'Bookmark a summary to find it here, even offline.',
+    ko: '뉴스를 북마크하면 오프라인에서도 여기서 읽을 수 있어요.',
+  },
+  ask: { en: 'Ask for news', ko: '뉴스 요청하기' },
+  askFor: { en: 'Ask for news on {{name}}', ko: '{{name}} 뉴스 요청하기' },
+  asked: {
+    en: 'You have asked for news. Editors see how many asked, not who.',
+    ko: '뉴스를 요청했어요. 편집자에게는 요청 수만 보여요.',
+  },
+  unask: { en: 'Take back my request', ko: '요청 취소' },
+
+  inBrief: { en: 'In brief', ko: '한눈에 보기' },
+  meaning: { en: 'What it means for you', ko: '나에게 어떤 의미인가요' },
+  evidence: { en: 'Kind of evidence', ko: '근거의 종류' },
+  reviewedBy: { en: 'Reviewed by {{credential}}', ko: '감수: {{credential}}' },
+  source: { en: 'Read the source', ko: '원문 보기' },
+  relatedTrial: { en: 'Related trial', ko: '관련 임상시험' },
+  discuss: { en: 'Discuss in the community', ko: '커뮤니티에서 이야기하기' },
+  notAdvice: {
+    en: 'This is news, not medical advice. Talk to your care team before you change a treatment.',
+    ko: '진료를 대신하는 정보가 아니에요. 치료를 바꾸기 전에 담당 의료진과 상의해 주세요.',
+  },
+  correction: { en: 'Correction, {{date}}: {{note}}', ko: '{{date}} 정정: {{note}}' },
+  retraction: {
+    en: 'This summary was retracted on {{date}}. {{note}}',
+    ko: '이 요약은 {{date}}에 철회되었어요. {{note}}',
+  },
+
+  laboratory: { en: 'Laboratory study', ko: '실험실 연구' },
+  'about.laboratory': {
+    en: 'Tested in cells or animals. Whether it helps people is not yet known.',
+    ko: '세포나 동물로 한 연구예요. 사람에게 도움이 될지는 아직 몰라요.',
+  },
+  case_report: { en: 'Case report', ko: '증례 보고' },
+  'about.case_report': {
+    en: 'What happened to one or a few patients. It may not hold for others.',
+    ko: '환자 한두 명의 사례예요. 다른 사람에게는 다를 수 있어요.',
+  },
+  observational: { en: 'Observational study', ko: '관찰 연구' },
+  'about.observational': {
+    en: 'Patients were followed in ordinary care. It shows links, not causes.',
+    ko: '평소 진료를 받는 환자들을 지켜본 연구예요. 관련성은 보여 주지만 원인을 밝히지는 못해요.',
+  },
+  early_trial: { en: 'Early trial', ko: '초기 임상시험' },
+  'about.early_trial': {
+    en: 'A small trial of safety and dose. Many treatments go no further.',
+    ko: '적은 인원으로 안전성과 용량을 살핀 시험이에요. 이 단계에서 멈추는 치료도 많아요.',
+  },
+  phase_3: { en: 'Phase 3 trial', ko: '임상 3상' },
+  'about.phase_3': {
+    en: 'A larger trial of whether a treatment works, usually the last before approval is sought.',
+    ko: '더 많은 인원으로 효과를 확인하는 시험으로, 보통 허가 신청 전 마지막 단계예요.',
+  },
+  review: { en: 'Research review', ko: '문헌 고찰' },
+  'about.review': {
+    en: 'Several studies weighed together. It is only as sure as they are.',
+    ko: '여러 연구를 모아 살펴본 결과예요. 바탕이 된 연구만큼만 믿을 수 있어요.',
+  },
+  guideline: { en: 'Guideline', ko: '진료 지침' },
+  'about.guideline': {
+    en: 'Experts’ agreed advice to doctors. Your own care may rightly differ.',
+    ko: '전문가들이 합의한 권고예요. 내 치료는 상태에 따라 다를 수 있어요.',
+  },
+  approval: { en: 'Approval', ko: '허가' },
+  'about.approval': {
+    en: 'A regulator allows its use in that country. Insurance is a separate decision.',
+    ko: '그 나라에서 쓸 수 있도록 허가했어요. 보험 적용은 따로 결정돼요.',
+  },
+  coverage: { en: 'Insurance coverage', ko: '보험 급여' },
+  'about.coverage': {
+    en: 'A decision on who pays, often with conditions on who qualifies.',
+    ko: '치료비 부담에 관한 결정이에요. 대상 조건이 붙는 경우가 많아요.',
+  },
+  safety: { en: 'Safety notice', ko: '안전성 정보' },
+  'about.safety': {
+    en: 'A warning about a treatment. Ask your doctor before you stop taking anything.',
+    ko: '치료의 위험을 알리는 소식이에요. 약을 끊기 전에 꼭 의료진에게 물어보세요.',
+  },
+  announcement: { en: 'Announcement', ko: '발표' },
+  'about.announcement': {
+    en: 'A company’s or organisation’s own word, not yet checked by independent experts.',
+    ko: '기업이나 기관이 직접 낸 소식으로, 아직 외부 전문가의 검증을 거치지 않았어요.',
+  },
+});

@@ -1,0 +1,63 @@
+import { textFor } from '@rare/core/contract/news';
+import { textsOf } from '@rare/core/contract/news-content';
+import { newsStatus, type DeskSummary, type NewsStatus } from '@rare/core/contract/news-desk';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { useDeskSummaries } from '../../../lib/queries/news-desk';
+import { useSettled } from '../../../lib/use-settled';
+import { newsDeskText } from '../../../locales/news-desk';
+import { go } from '../../../navigation/go';
+import { Button } from '../../common/Button';
+import { Chips } from '../../common/Chips';
+import { ListScreen } from '../../common/ListScreen';
+import { Row, Rows } from '../../common/Row';
+import { SearchField } from '../../common/TextField';
+
+const ICONS = {
+  draft: 'pen',
+  scheduled: 'clock',
+  published: 'newspaper',
+  retracted: 'ban',
+} as const;
+
+function SummaryRow({ summary }: { summary: DeskSummary }): ReactElement {
+  const [t, formats, language] = [useText(newsDeskText), useFormats(), useLanguage()];
+  return (
+    <Rows>
+      <Row
+        icon={ICONS[summary.status]}
+        title={textFor(textsOf(summary.content), language).title || t('untitled')}
+        caption={dotted(
+          summary.diseases.map(formats.disease).join(', '),
+          formats.dayAndTime(summary.publishedAt ?? summary.savedAt),
+          summary.editor,
+        )}
+        onPress={() => go('NewsEditor', { newsId: summary.id })}
+      />
+    </Rows>
+  );
+}
+
+export function Summaries({ children }: { children: ReactNode }): ReactElement {
+  const t = useText(newsDeskText);
+  const [status, setStatus] = useState<NewsStatus>('draft');
+  const [q, setQ] = useState('');
+  const statuses = newsStatus.options.map((value) => ({ value, label: t(value) }));
+  const write = (): void => go('NewsEditor', { newsId: newId(), blank: '1' });
+  return (
+    <ListScreen
+      wide
+      title={t('title')}
+      query={useDeskSummaries(status, useSettled(q.trim()))}
+      renderItem={(summary) => <SummaryRow summary={summary} />}
+      empty={{ icon: 'newspaper', title: t('noSummaries'), body: t('noSummariesBody') }}
+      footer={<Button icon="pen" label={t('write')} onPress={write} />}
+    >
+      {children}
+      <Chips hideLabel label={t('status')} options={statuses} value={status} onChange={setStatus} />
+      <SearchField label={t('search')} value={q} onChange={setQ} />
+    </ListScreen>
+  );
+}

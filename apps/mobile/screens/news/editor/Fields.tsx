@@ -1,0 +1,142 @@
+import { evidenceKind, sourceRegion } from '@rare/core/contract/news';
+import type { ReactElement } from 'react';
+import type { Form } from '../../../lib/forms/use-form';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { switchNews, useDeskCoverage } from '../../../lib/queries/news-desk';
+import { newsText } from '../../../locales/news';
+import { newsDeskText } from '../../../locales/news-desk';
+import { Banner } from '../../common/Banner';
+import { Chips } from '../../common/Chips';
+import { DiseasePicker } from '../../common/DiseasePicker';
+import { Column, Inline, Section } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+import { MomentField } from '../../common/WhenField';
+import type { Notes, Values } from './values';
+
+const LANGUAGES = [
+  ['ko', 'Ko'],
+  ['en', 'En'],
+] as const;
+
+/** The languages stand side by side where there is room. */
+const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
+
+interface Props {
+  form: Form<Values>;
+}
+
+export function TextFields({ form }: Props): ReactElement {
+  const [t, reader] = [useText(newsDeskText), useText(newsText)];
+  const labels = { title: t('titleField'), summary: reader('inBrief'), meaning: reader('meaning') };
+  return (
+    <Column>
+      <Text variant="caption">{t('languagesHint')}</Text>
+      <Inline wrap gap="xl" align="flex-start">
+        {LANGUAGES.map(([language, suffix]) => (
+          <Column key={language} gap="lg" style={HALF}>
+            {(['title', 'summary', 'meaning'] as const).map((part) => (
+              <TextField
+                key={part}
+                label={t('inLanguage', { label: labels[part], language: t(language) })}
+                multiline={part !== 'title'}
+                {...form.field(`${part}${suffix}`)}
+              />
+            ))}
+          </Column>
+        ))}
+      </Inline>
+    </Column>
+  );
+}
+
+export function SubjectFields({ form }: Props): ReactElement {
+  const [t, reader, formats] = [useText(newsDeskText), useText(newsText), useFormats()];
+  const enabled = useDeskCoverage().data?.enabled;
+  const { diseases, evidence } = form.values;
+  const off = diseases.filter(({ id }) => enabled?.every(({ disease }) => disease.id !== id));
+  return (
+    <Section title={t('about')}>
+      <DiseasePicker
+        label={t('diseases')}
+        {...form.field('diseases')}
+        error={form.errorAt('diseaseIds')}
+      />
+      {off.map((disease) => (
+        <Banner
+          key={disease.id}
+          kind="warning"
+          message={t('newsIsOff', { name: formats.disease(disease) })}
+          action={{ label: t('switchOn'), onPress: () => switchNews(disease.id, true) }}
+        />
+      ))}
+      <Chips
+        label={reader('region')}
+        options={sourceRegion.options.map((value) => ({ value, label: reader(value) }))}
+        {...form.field('sourceRegion')}
+      />
+      <Chips
+        label={reader('evidence')}
+        hint={evidence ? reader(`about.${evidence}`) : undefined}
+        options={evidenceKind.options.map((value) => ({ value, label: reader(value) }))}
+        {...form.field('evidence')}
+      />
+    </Section>
+  );
+}
+
+export function SourceFields({ form }: Props): ReactElement {
+  const t = useText(newsDeskText);
+  return (
+    <Section title={t('source')}>
+      <TextField label={t('sourceName')} {...form.field('sourceName')} />
+      <TextField
+        label={t('sourceDate')}
+        hint={t('sourceDateHint')}
+        keyboardType="numbers-and-punctuation"
+        {...form.field('sourceDate')}
+      />
+      <TextField
+        label={t('sourceLink')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('sourceLink')}
+      />
+      <TextField
+        label={t('credential')}
+        hint={t('credentialHint')}
+        {...form.field('reviewerCredential')}
+      />
+    </Section>
+  );
+}
+
+export function TimingFields({ form }: Props): ReactElement {
+  const t = useText(newsDeskText);
+  const options = (['now', 'later'] as const).map((value) => ({ value, label: t(value) }));
+  return (
+    <Section title={t('when')}>
+      <Chips hideLabel label={t('when')} options={options} {...form.field('when')} />
+      {form.values.when === 'later' && (
+        <MomentField hideLabel label={t('publishAt')} {...form.field('publishAt')} />
+      )}
+    </Section>
+  );
+}
+
+/** What readers are told of a correction or a retraction. */
+export function NoteFields(props: {
+  form: Pick<Form<Notes>, 'field'>;
+  label: string;
+}): ReactElement[] {
+  const t = useText(newsDeskText);
+  return LANGUAGES.map(([language, suffix]) => (
+    <TextField
+      key={language}
+      label={t('inLanguage', { label: props.label, language: t(language) })}
+      {...props.form.field(`note${suffix}`)}
+    />
+  ));
+}

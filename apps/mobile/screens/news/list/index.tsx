@@ -1,0 +1,125 @@
+import { sourceRegion, type SourceRegion } from '@rare/core/contract/news';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { useBookmarks, useCoverage, useNewsList } from '../../../lib/queries/news';
+import { useSettled } from '../../../lib/use-settled';
+import { newsText } from '../../../locales/news';
+import { Button } from '../../common/Button';
+import { Segmented, type Option } from '../../common/Chips';
+import { Inline } from '../../common/layout';
+import { ListScreen } from '../../common/ListScreen';
+import { Rows } from '../../common/Row';
+import { Select } from '../../common/Select';
+import type { EmptyProps } from '../../common/states';
+import { SearchField } from '../../common/TextField';
+import { NewsRow } from '../NewsRow';
+import { WithoutNews } from '../WithoutNews';
+
+/** A choice of diseases is one of these, or one disease's id. */
+const [MINE, ALL] = ['mine', 'all'];
+
+function useDiseaseOptions(linkedId?: string): Option<string>[] {
+  const [t, formats, member] = [useText(newsText), useFormats(), useMember()];
+  const others = [...useCoverage(linkedId ? [linkedId] : undefined), ...useCoverage()];
+  const diseases = [...(member?.diseases ?? []), ...others.map(({ disease }) => disease)];
+  const names = new Map(diseases.map((disease) => [disease.id, formats.disease(disease)]));
+  return [
+    ...(member ? [{ value: MINE, label: t('myDiseases') }] : []),
+    { value: ALL, label: t('allDiseases') },
+    ...[...names].map(([value, label]) => ({ value, label })),
+  ];
+}
+
+function Latest({ diseaseId, views }: { diseaseId?: string; views: ReactNode }): ReactElement {
+  const [t, member] = [useText(newsText), useMember()];
+  const [choice, setChoice] = useState(diseaseId ?? (member ? MINE : ALL));
+  const [region, setRegion] = useState<SourceRegion>();
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim());
+  const diseaseIds = choice === ALL ? undefined : choice === MINE ? member?.diseaseIds : [choice];
+  const news = useNewsList({ diseaseId: diseaseIds, sourceRegion: region, q });
+  const regions = [
+    { value: undefined, label: t('allRegions') },
+    ...sourceRegion.options.map((value) => ({ value, label: t(value) })),
+  ];
+  const narrowed = q !== '' || region !== undefined;
+  const clear = (): void => {
+    setTyped('');
+    setRegion(undefined);
+  };
+  const empty: EmptyProps = narrowed
+    ? {
+        icon: 'magnifying-glass',
+        title: t('noMatch'),
+        action: { label: t('clearFilters'), onPress: clear },
+      }
+    : { icon: 'newspaper', title: t('noNews') };
+  const byDisease = !narrowed && diseaseIds;
+  const none = news.data?.length === 0;
+  return (
+    <ListScreen
+      title={t('news')}
+      query={news}
+      empty={byDisease ? undefined : empty}
+      renderItem={(summary) => (
+        <Rows>
+          <NewsRow summary={summary} namesDiseases={diseaseIds?.length !== 1} />
+        </Rows>
+      )}
+      after={
+        byDisease && (
+          <>
+            <WithoutNews diseaseIds={byDisease} allEmpty={none} />
+            {none && <Button kind="plain" label={t('seeOthers')} onPress={() => setChoice(ALL)} />}
+          </>
+        )
+      }
+    >
+      {views}
+      <SearchField label={t('search')} value={typed} onChange={setTyped} />
+      <Inline wrap>
+        <Select
+          label={t('disease')}
+          options={useDiseaseOptions(diseaseId)}
+          value={choice}
+          onChange={setChoice}
+        />
+        <Select label={t('region')} options={regions} value={region} onChange={setRegion} />
+      </Inline>
+    </ListScreen>
+  );
+}
+
+function Bookmarks({ views }: { views: ReactNode }): ReactElement {
+  const t = useText(newsText);
+  return (
+    <ListScreen
+      title={t('news')}
+      query={useBookmarks()}
+      empty={{ icon: 'bookmark', title: t('noBookmarks'), body: t('noBookmarksBody') }}
+      renderItem={(summary) => (
+        <Rows>
+          <NewsRow summary={summary} namesDiseases />
+        </Rows>
+      )}
+    >
+      {views}
+    </ListScreen>
+  );
+}
+
+export default function NewsListScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
+  const [t, member] = [useText(newsText), useMember()];
+  const [view, setView] = useState<'latest' | 'bookmarks'>('latest');
+  const options = (['latest', 'bookmarks'] as const).map((value) => ({ value, label: t(value) }));
+  const views = member && (
+    <Segmented label={t('news')} options={options} value={view} onChange={setView} />
+  );
+  return member && view === 'bookmarks' ? (
+    <Bookmarks views={views} />
+  ) : (
+    <Latest key={diseaseId} diseaseId={diseaseId} views={views} />
+  );
+}

@@ -1,0 +1,97 @@
+import { textFor, type NewsSummary } from '@rare/core/contract/news';
+import { useEffect, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { useOnline } from '../../../lib/api/connection';
+import { toast } from '../../../lib/feedback';
+import { shareLink } from '../../../lib/files/share-link';
+import { dotted } from '../../../lib/i18n/format';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { openWebLink } from '../../../lib/links';
+import { markRead, setBookmark, useBookmarks, useNews } from '../../../lib/queries/news';
+import { commonText } from '../../../locales/common';
+import { newsText } from '../../../locales/news';
+import { ensureMember, go } from '../../../navigation/go';
+import { Button, IconButton } from '../../common/Button';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+import { SummaryText } from '../SummaryText';
+
+function Actions({ summary: { id, bookmarked } }: { summary: NewsSummary }): ReactElement {
+  const [t, common] = [useText(newsText), useText(commonText)];
+  const toggle = async (): Promise<void> => {
+    if (!(await ensureMember())) return;
+    await setBookmark(id, !bookmarked);
+    toast(t(bookmarked ? 'unbookmarked' : 'bookmarked'));
+  };
+  return (
+    <>
+      <IconButton
+        icon="share-nodes"
+        label={common('share')}
+        onPress={() => shareLink(`/news/${id}`)}
+      />
+      <IconButton icon="bookmark" label={t('bookmark')} active={bookmarked} onPress={toggle} />
+    </>
+  );
+}
+
+function NextSteps({ summary }: { summary: NewsSummary }): ReactElement {
+  const [t, language, member] = [useText(newsText), useLanguage(), useMember()];
+  const { diseases } = summary;
+  const disease = diseases.find(({ id }) => member?.diseaseIds.includes(id)) ?? diseases[0];
+  const { title } = textFor(summary.texts, language);
+  return (
+    <>
+      <Rows>
+        {summary.trials.map((trial) => (
+          <Row
+            key={trial.id}
+            icon="flask"
+            title={t('relatedTrial')}
+            caption={dotted(trial.title, trial.registryId)}
+            onPress={() => go('Trial', { trialId: trial.id })}
+          />
+        ))}
+        <Row
+          icon="arrow-up-right-from-square"
+          title={t('source')}
+          caption={summary.sourceLink.split('/')[2]}
+          onPress={() => openWebLink(summary.sourceLink)}
+        />
+      </Rows>
+      <Button
+        kind="outline"
+        icon="comments"
+        label={t('discuss')}
+        onPress={() => go('Compose', { diseaseId: disease?.id, kind: 'question', title })}
+      />
+      <Text variant="caption">{t('notAdvice')}</Text>
+    </>
+  );
+}
+
+export default function NewsScreen({ newsId }: { newsId: string }): ReactElement {
+  const [t, language, online] = [useText(newsText), useLanguage(), useOnline()];
+  const news = useNews(newsId);
+  // Kept loaded, so that a new bookmark is on the device at once.
+  useBookmarks();
+  const unreadVersion = news.data?.unread ? news.data.version : undefined;
+  useEffect(() => {
+    // If this fails, the summary just stays unread.
+    if (unreadVersion && online) markRead({ id: newsId, version: unreadVersion }).catch(() => {});
+  }, [newsId, unreadVersion, online]);
+  return (
+    <Screen title={t('news')} actions={news.data && <Actions summary={news.data} />}>
+      <Loaded query={news}>
+        {(summary) => (
+          <>
+            <SummaryText summary={summary} language={language} />
+            {!summary.retraction && <NextSteps summary={summary} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
