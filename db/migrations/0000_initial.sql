@@ -168,6 +168,78 @@ CREATE TABLE "suspensions" (
 	"reason" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "news_lead_keys" (
+	"key" text PRIMARY KEY NOT NULL,
+	"lead_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news_leads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"title" text NOT NULL,
+	"source_name" text,
+	"source_date" text,
+	"link" text,
+	"doi" text,
+	"pmid" text,
+	"abstract" text,
+	"disease_ids" uuid[] NOT NULL,
+	"news_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"version" integer NOT NULL,
+	"content" jsonb NOT NULL,
+	"search_text" text NOT NULL,
+	"published_at" timestamp(3) with time zone,
+	"corrections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"retraction" jsonb,
+	"editor_id" uuid,
+	"saved_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news_bookmarks" (
+	"user_id" uuid NOT NULL,
+	"news_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "news_bookmarks_user_id_news_id_pk" PRIMARY KEY("user_id","news_id")
+);
+--> statement-breakpoint
+CREATE TABLE "news_feed" (
+	"news_id" uuid NOT NULL,
+	"disease_id" uuid NOT NULL,
+	"source_region" text NOT NULL,
+	"published_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "news_feed_news_id_disease_id_pk" PRIMARY KEY("news_id","disease_id")
+);
+--> statement-breakpoint
+CREATE TABLE "news_reads" (
+	"user_id" uuid NOT NULL,
+	"news_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "news_reads_user_id_news_id_pk" PRIMARY KEY("user_id","news_id")
+);
+--> statement-breakpoint
+CREATE TABLE "news_requests" (
+	"user_id" uuid NOT NULL,
+	"disease_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "news_requests_user_id_disease_id_pk" PRIMARY KEY("user_id","disease_id")
+);
+--> statement-breakpoint
+CREATE TABLE "news_revisions" (
+	"news_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"action" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"editor_id" uuid,
+	"saved_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "news_revisions_news_id_version_pk" PRIMARY KEY("news_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -319,6 +391,19 @@ ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_editor_id_users_id_f
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_a_member" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_lead_keys" ADD CONSTRAINT "news_lead_keys_lead_id_news_leads_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."news_leads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_leads" ADD CONSTRAINT "news_leads_news_id_news_id_fk" FOREIGN KEY ("news_id") REFERENCES "public"."news"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news" ADD CONSTRAINT "news_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_bookmarks" ADD CONSTRAINT "news_bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_bookmarks" ADD CONSTRAINT "news_bookmarks_news_id_news_id_fk" FOREIGN KEY ("news_id") REFERENCES "public"."news"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_feed" ADD CONSTRAINT "news_feed_news_id_news_id_fk" FOREIGN KEY ("news_id") REFERENCES "public"."news"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_feed" ADD CONSTRAINT "news_feed_disease_id_diseases_id_fk" FOREIGN KEY ("disease_id") REFERENCES "public"."diseases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_news_id_news_id_fk" FOREIGN KEY ("news_id") REFERENCES "public"."news"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_requests" ADD CONSTRAINT "news_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_requests" ADD CONSTRAINT "news_requests_disease_id_diseases_id_fk" FOREIGN KEY ("disease_id") REFERENCES "public"."diseases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_revisions" ADD CONSTRAINT "news_revisions_news_id_news_id_fk" FOREIGN KEY ("news_id") REFERENCES "public"."news"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_revisions" ADD CONSTRAINT "news_revisions_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_mutes" ADD CONSTRAINT "notification_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +431,14 @@ CREATE INDEX "moderation_log_by_member" ON "moderation_log" USING btree ("member
 CREATE INDEX "report_cases_by_age" ON "report_cases" USING btree ("opened_at","target_id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "suspensions_by_end" ON "suspensions" USING btree ("until","user_id");--> statement-breakpoint
+CREATE INDEX "news_leads_by_status" ON "news_leads" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "news_leads_by_summary" ON "news_leads" USING btree ("news_id");--> statement-breakpoint
+CREATE INDEX "news_by_status" ON "news" USING btree ("status","saved_at","id");--> statement-breakpoint
+CREATE INDEX "news_by_editor" ON "news" USING btree ("editor_id");--> statement-breakpoint
+CREATE INDEX "news_bookmarks_by_user" ON "news_bookmarks" USING btree ("user_id","created_at","news_id");--> statement-breakpoint
+CREATE INDEX "news_feed_by_disease" ON "news_feed" USING btree ("disease_id","published_at","news_id");--> statement-breakpoint
+CREATE INDEX "news_feed_by_region" ON "news_feed" USING btree ("disease_id","source_region","published_at","news_id");--> statement-breakpoint
+CREATE INDEX "news_revisions_by_editor" ON "news_revisions" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_by_user" ON "device_tokens" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_by_type" ON "notifications" USING btree ("user_id","type","created_at","id");--> statement-breakpoint

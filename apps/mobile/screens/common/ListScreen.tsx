@@ -26,7 +26,8 @@ export function ShowMore({ query }: { query: PagedQuery<unknown> }): ReactElemen
 interface Props<Item> extends ScreenProps {
   query: PagedQuery<Item>;
   renderItem(item: Item): ReactElement;
-  empty: EmptyProps;
+  /** Left out where `after` says more about an empty list than one message could. */
+  empty?: EmptyProps;
   /** Scrolls under the last item. */
   after?: ReactNode;
 }
@@ -59,7 +60,9 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
         ListHeaderComponent={<Column style={[column, { paddingTop: SPACE.xs }]}>{children}</Column>}
         ListFooterComponent={
           <Column style={column}>
-            <Loaded query={query}>{(items) => items.length === 0 && <Empty {...empty} />}</Loaded>
+            <Loaded query={query}>
+              {(items) => items.length === 0 && empty && <Empty {...empty} />}
+            </Loaded>
             <ShowMore query={query} />
             {after}
           </Column>
