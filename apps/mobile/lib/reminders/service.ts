@@ -7,6 +7,7 @@ import { followServerNotifications } from '../notifications/arrivals';
 import { usePreferences } from '../preferences';
 import { MEDICATION_KINDS } from '../records/regimens';
 import { onRecordsChanged } from '../records/store';
+import { useSyncStatus } from '../sync/service';
 import { isHistoryBehind } from './history';
 import { refreshPermission, usePermission } from './permission';
 import { handlePress } from './presses';
@@ -48,6 +49,8 @@ export function startReminders(accountId: string): () => void {
     onForeground(resume),
     usePreferences.subscribe((now, before) => now.language !== before.language && rewrite()),
     usePermission.subscribe((_now, before) => before.permission !== undefined && rewrite()),
+    // A sync follows when the database opens after all, as on taking it over from another tab.
+    useSyncStatus.subscribe(() => isPlanOwed() && replan()),
     system.onPress(handlePress),
     watchClock(),
     followServerNotifications(accountId),
