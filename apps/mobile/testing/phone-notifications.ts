@@ -146,3 +146,11 @@ export const backgroundTask = {
     if (phone.backgroundAllowed) phone.periodicTasks.set(name, options);
   },
 };
+
+export const intentLauncher = {
+  ActivityAction: {
+    REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    IGNORE_BATTERY_OPTIMIZATION_SETTINGS: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+  },
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+};

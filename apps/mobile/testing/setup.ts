@@ -25,6 +25,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-notifications', () => require('./phone-notifications').notifications);
 jest.mock('expo-task-manager', () => require('./phone-notifications').taskManager);
 jest.mock('expo-background-task', () => require('./phone-notifications').backgroundTask);
+jest.mock('expo-intent-launcher', () => require('./phone-notifications').intentLauncher);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);

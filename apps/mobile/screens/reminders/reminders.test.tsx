@@ -17,11 +17,6 @@ import {
 import CheckRemindersScreen from './check';
 import { RemindersBanner } from './RemindersBanner';
 
-jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
-  startActivityAsync: jest.fn(async () => ({})),
-}));
-
 const DENIED = 'Reminders are off — enable notifications in settings.';
 const IS_ANDROID = Platform.OS === 'android';
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
