@@ -19,3 +19,8 @@ export function shareableLink(path: string): string {
 export function openWebLink(address: string): void {
   if (/^https?:\/\//i.test(address)) void Linking.openURL(address);
 }
+
+/** Opens the dialler on a number as someone typed it. */
+export async function dial(number: string): Promise<void> {
+  await Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`);
+}
