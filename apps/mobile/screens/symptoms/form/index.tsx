@@ -16,10 +16,9 @@ import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
 import { goBack } from '../../../navigation/go';
 import { IconButton } from '../../common/Button';
 import { FormScreen } from '../../common/FormScreen';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { PersonChips } from '../../common/PersonChips';
 import { RecordGate } from '../../common/RecordGate';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
 import { TextField } from '../../common/TextField';
 import { MomentField, toDayAndTime, toInstant, type DayAndTime } from '../../common/WhenField';
 import { SeverityField } from './SeverityField';
@@ -103,18 +102,16 @@ function Start({ entry, symptom }: StartProps): ReactElement {
   const owner = entry ? entry.personId : personId;
   const choices = useSymptomChoices(owner);
   const title = t(entry ? 'editEntry' : 'log');
-  if (!choices.data) {
-    return (
-      <Screen title={title}>
-        <Loaded query={choices}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
-  const { symptoms } = choices.data;
   const starter = STARTER_SYMPTOMS.find((key) => key === symptom);
-  const asked = starter ? t(starter) : symptomWithId(symptoms, symptom)?.name;
-  const name = entry ? currentName(symptoms, entry) : (asked ?? '');
-  return <EntryForm {...{ entry, symptom, title, name }} personId={owner} />;
+  return (
+    <LoadedScreen query={choices} title={title}>
+      {({ symptoms }) => {
+        const asked = starter ? t(starter) : symptomWithId(symptoms, symptom)?.name;
+        const name = entry ? currentName(symptoms, entry) : (asked ?? '');
+        return <EntryForm {...{ entry, symptom, title, name }} personId={owner} />;
+      }}
+    </LoadedScreen>
+  );
 }
 
 export default function SymptomFormScreen(props: {

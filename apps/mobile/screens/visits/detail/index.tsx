@@ -29,7 +29,7 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
   const reminders = visitReminders(visit, now).map((one) => formats.dayAndTime(one.at));
   const openSummary = (): void => {
     setActivePerson(visit.personId);
-    go('DoctorSummary');
+    go('DoctorSummary', { visitId });
   };
   const edit = (
     <IconButton icon="pen" label={t('edit')} onPress={() => go('EditVisit', { visitId })} />

@@ -1,0 +1,25 @@
+import { emergencyCardId, type EmergencyCard } from '@rare/core/contract/records/emergency';
+import { statusOf } from '@rare/core/rules/regimen';
+import { loadRegimens, type LocalRegimen } from './regimens';
+import type { Local } from './rows';
+import { listRecords, saveRecords } from './store';
+
+export async function loadEmergencyCard(
+  personId: string | null,
+): Promise<Local<'emergencyCard'> | null> {
+  return (await listRecords('emergencyCard', { personId }))[0] ?? null;
+}
+
+export async function saveEmergencyCard(body: EmergencyCard): Promise<void> {
+  const id = (await loadEmergencyCard(body.personId))?.id ?? emergencyCardId(body.personId);
+  await saveRecords([{ kind: 'emergencyCard', id, body }]);
+}
+
+/** What a person takes now. A paused medicine is among them, since it may still be in the body. */
+export async function loadMedicinesInUse(
+  personId: string | null,
+  today: string,
+): Promise<LocalRegimen[]> {
+  const regimens = await loadRegimens({ personId, from: today, to: today });
+  return regimens.filter((regimen) => ['active', 'paused'].includes(statusOf(regimen, today)));
+}

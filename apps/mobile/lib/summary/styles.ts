@@ -1,0 +1,37 @@
+import { Html } from '@rare/core/rules/html';
+import { LIGHT } from '../theme/tokens';
+
+/** Dark on white with no filled areas, so that a black-and-white printer loses nothing. */
+export const PAGE_STYLES = new Html(`<style>
+  @page { size: A4; margin: 14mm }
+  * { margin: 0; padding: 0; box-sizing: border-box }
+  body {
+    font: 10pt/1.45 'Apple SD Gothic Neo', 'Noto Sans KR', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
+    color: ${LIGHT.text}; word-break: keep-all; overflow-wrap: anywhere;
+  }
+  header { padding-bottom: 6pt; border-bottom: 1.5pt solid ${LIGHT.accent} }
+  h1 { font-size: 17pt }
+  h2 { margin: 12pt 0 3pt; font-size: 12pt; color: ${LIGHT.accent}; break-after: avoid }
+  h3 { font-size: 10.5pt }
+  small, figcaption, footer, thead, .soft { color: ${LIGHT.soft}; font-size: 9pt }
+  .key { margin-bottom: 4pt; break-after: avoid }
+  ol { padding-left: 18pt }
+  table { width: 100%; border-collapse: collapse }
+  th, td { padding: 3pt 8pt 3pt 0; text-align: left; vertical-align: top }
+  tr { border-bottom: 0.5pt solid #c9cfd1 }
+  tr, li, article { break-inside: avoid }
+  .label { width: 22% }
+  .typed { white-space: pre-wrap }
+  .figure { width: 11%; padding-right: 0; text-align: right; font-variant-numeric: tabular-nums }
+  article { margin-bottom: 6pt }
+  .charts { display: flex; margin-top: 2pt }
+  figure { width: 50%; padding-right: 8pt }
+  svg { display: block; width: 100% }
+  svg text { font-size: 11px; fill: ${LIGHT.soft} }
+  .grid { stroke: #c9cfd1; stroke-width: 0.7 }
+  .line { fill: none; stroke: ${LIGHT.accent}; stroke-width: 1.2 }
+  .marks { fill: ${LIGHT.accent} }
+  .marker-lines { stroke: ${LIGHT.warning}; stroke-width: 0.7; stroke-dasharray: 3 3 }
+  .marker-heads { fill: ${LIGHT.warning} }
+  footer { margin-top: 10pt; break-before: avoid }
+</style>`);

@@ -1,0 +1,110 @@
+import type { Language } from '@rare/core/contract/fields';
+import { MAX_SUMMARY_DAYS, summaryRange } from '@rare/core/contract/records/summary';
+import { check } from '@rare/core/contract/validate';
+import { dayOf } from '@rare/core/rules/local-time';
+import { lastDays, type DayRange } from '@rare/core/rules/pattern';
+import type { ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
+import { PDF_BY_PRINT_DIALOG, sharePdf } from '../../../lib/files/share-pdf';
+import { useForm } from '../../../lib/forms/use-form';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { useActivePersonId } from '../../../lib/records/people';
+import { useRecords } from '../../../lib/records/use-records';
+import { loadSummary, loadVisitsAround, SUMMARY_KINDS } from '../../../lib/summary/load';
+import type { Summary, VisitsAround } from '../../../lib/summary/load';
+import { summaryPage } from '../../../lib/summary/page';
+import { patternText } from '../../../locales/pattern';
+import { summaryText } from '../../../locales/summary';
+import { ActivePerson } from '../../common/ActivePerson';
+import { Chips, type Option } from '../../common/Chips';
+import { FormScreen } from '../../common/FormScreen';
+import { Inline } from '../../common/layout';
+import { LoadedScreen } from '../../common/LoadedScreen';
+import { Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+import { WhenField } from '../../common/WhenField';
+import { Contents } from './Contents';
+
+type Period = 'visit' | 'chosen' | number;
+
+const LANGUAGES: Option<Language>[] = [
+  { value: 'ko', label: '한국어' },
+  { value: 'en', label: 'English' },
+];
+
+interface FormProps extends VisitsAround {
+  personId: string | null;
+  today: string;
+}
+
+function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
+  const [t, words, formats] = [useText(summaryText), useText(patternText), useFormats()];
+  const schema = summaryRange(today);
+  const lastDay = last && dayOf(new Date(last.at));
+  const since = lastDay && lastDay >= lastDays(MAX_SUMMARY_DAYS, today).from ? lastDay : null;
+  const rangeOf = ({ period, from, to }: DayRange & { period: Period }): DayRange => {
+    if (typeof period === 'number') return lastDays(period, today);
+    return period === 'visit' && since ? { from: since, to: today } : { from, to };
+  };
+  const load = (range: DayRange): Promise<Summary> =>
+    loadSummary({ personId, range, visit: next }, new Date());
+
+  const form = useForm({
+    schema,
+    initialValues: {
+      period: (since ? 'visit' : 30) as Period,
+      ...lastDays(30, today),
+      language: useLanguage(),
+    },
+    toInput: rangeOf,
+    onSubmit: async (range, { language }) =>
+      sharePdf(`health-summary-${today}`, summaryPage(await load(range), language)),
+  });
+  const { values, field } = form;
+  const range = check(schema, rangeOf(values)).value;
+  const preview = useRecords(SUMMARY_KINDS, ['summary', personId, range, next], async () =>
+    range ? load(range) : null,
+  );
+  const periods: Option<Period>[] = [
+    ...(since ? [{ value: 'visit' as const, label: t('sinceVisit') }] : []),
+    ...[30, 90].map((count) => ({ value: count, label: words('days', { count }) })),
+    { value: 'chosen', label: t('chooseDates') },
+  ];
+  const lastVisit = last && dotted(formats.date(last.at), last.hospitalName, last.department);
+
+  return (
+    <FormScreen form={form} title={t('title')} submitLabel={t('create')}>
+      <ActivePerson />
+      <Chips
+        label={t('period')}
+        options={periods}
+        hint={lastVisit && values.period === 'visit' ? t('lastVisit', { visit: lastVisit }) : ''}
+        {...field('period')}
+      />
+      {values.period === 'chosen' && (
+        <Inline wrap align="flex-start">
+          <WhenField grow mode="date" label={t('from')} {...field('from')} />
+          <WhenField grow mode="date" label={t('to')} {...field('to')} />
+        </Inline>
+      )}
+      <Chips label={t('language')} options={LANGUAGES} {...field('language')} />
+      <Loaded query={preview}>{(summary) => summary && <Contents summary={summary} />}</Loaded>
+      <Text variant="caption">
+        {PDF_BY_PRINT_DIALOG ? `${t('printHint')} ${t('madeHere')}` : t('madeHere')}
+      </Text>
+    </FormScreen>
+  );
+}
+
+export default function DoctorSummaryScreen({ visitId }: { visitId?: string }): ReactElement {
+  const [t, personId, today] = [useText(summaryText), useActivePersonId(), dayOf(useNow())];
+  const visits = useRecords(['visit'], ['summaryVisits', personId, today, visitId], () =>
+    loadVisitsAround(personId, today, visitId),
+  );
+  return (
+    <LoadedScreen query={visits} title={t('title')}>
+      {(around) => <SummaryForm key={personId} {...{ personId, today }} {...around} />}
+    </LoadedScreen>
+  );
+}

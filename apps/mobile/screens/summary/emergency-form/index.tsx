@@ -1,0 +1,92 @@
+import { emergencyCard, type EmergencyCard } from '@rare/core/contract/records/emergency';
+import type { ReactElement } from 'react';
+import { useSession } from '../../../lib/account/session';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { loadEmergencyCard, saveEmergencyCard } from '../../../lib/records/emergency';
+import { useActivePersonId, usePeople } from '../../../lib/records/people';
+import { useRecords } from '../../../lib/records/use-records';
+import { commonText } from '../../../locales/common';
+import { emergencyText } from '../../../locales/emergency';
+import { goBack } from '../../../navigation/go';
+import { HospitalField } from '../../catalogues/HospitalField';
+import { Chip } from '../../common/Chips';
+import { FormScreen } from '../../common/FormScreen';
+import { Inline } from '../../common/layout';
+import { LoadedScreen } from '../../common/LoadedScreen';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+
+type Name = Exclude<keyof EmergencyCard, 'personId'>;
+
+const NAMES = Object.keys(emergencyCard.omit({ personId: true }).shape) as Name[];
+
+interface FormProps {
+  personId: string | null;
+  card: EmergencyCard | null;
+}
+
+function CardForm({ personId, card }: FormProps): ReactElement {
+  const [t, common, formats] = [useText(emergencyText), useText(commonText), useFormats()];
+  const whose = usePeople().find(({ id }) => id === personId)?.name;
+  const diseases = useSession(({ profile }) => profile?.diseases) ?? [];
+  const form = useForm({
+    schema: emergencyCard,
+    draft: `emergency:${personId}`,
+    initialValues: Object.fromEntries(NAMES.map((name) => [name, card?.[name] ?? ''])) as Record<
+      Name,
+      string
+    >,
+    toInput: (values) => ({ ...values, personId }),
+    async onSubmit(body) {
+      await saveEmergencyCard(body);
+      toast(common('saved'));
+      goBack();
+    },
+  });
+  const bind = (name: Name) => ({ label: t(name), ...form.field(name) });
+  // Offered and never assumed: the account's disease may be that of someone in the member's care.
+  const { diagnosis } = form.values;
+  const offered = diseases.map(formats.disease).filter((name) => !diagnosis.includes(name));
+
+  return (
+    <FormScreen form={form} title={t('edit')} eyebrow={whose}>
+      <TextField {...bind('fullName')} />
+      <TextField {...bind('diagnosis')} />
+      {offered.length > 0 && (
+        <Inline wrap>
+          {offered.map((name) => (
+            <Chip
+              key={name}
+              icon="plus"
+              label={name}
+              spokenLabel={t('useDisease', { name })}
+              onPress={() => form.set({ diagnosis: diagnosis ? `${diagnosis}, ${name}` : name })}
+            />
+          ))}
+        </Inline>
+      )}
+      <TextField multiline {...bind('allergies')} />
+      <TextField multiline hint={t('cautionsHint')} {...bind('cautions')} />
+      <TextField placeholder={t('contactNameHint')} {...bind('contactName')} />
+      <TextField inputMode="tel" {...bind('contactPhone')} />
+      <HospitalField {...bind('hospital')} />
+      <TextField inputMode="tel" {...bind('hospitalPhone')} />
+      <Text variant="caption">{t('medicinesHint')}</Text>
+    </FormScreen>
+  );
+}
+
+export default function EmergencyFormScreen(): ReactElement {
+  const [t, personId] = [useText(emergencyText), useActivePersonId()];
+  const query = useRecords(['emergencyCard'], ['card', personId], () =>
+    loadEmergencyCard(personId),
+  );
+  return (
+    <LoadedScreen query={query} title={t('edit')}>
+      {(card) => <CardForm key={personId} personId={personId} card={card} />}
+    </LoadedScreen>
+  );
+}

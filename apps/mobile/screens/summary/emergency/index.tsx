@@ -1,0 +1,141 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import type { ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
+import { useFormats } from '../../../lib/i18n/format';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { dial } from '../../../lib/links';
+import { loadEmergencyCard, loadMedicinesInUse } from '../../../lib/records/emergency';
+import { useActivePersonId, usePeople } from '../../../lib/records/people';
+import { MEDICATION_KINDS } from '../../../lib/records/regimens';
+import type { Local } from '../../../lib/records/rows';
+import { useRecords } from '../../../lib/records/use-records';
+import { wordRegimen } from '../../../lib/summary/words';
+import { makeStyles } from '../../../lib/theme/theme';
+import { TYPE } from '../../../lib/theme/tokens';
+import { emergencyText } from '../../../locales/emergency';
+import { go } from '../../../navigation/go';
+import { ActivePerson } from '../../common/ActivePerson';
+import { Button, IconButton } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Column, Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Empty, Loaded } from '../../common/states';
+import { SyncMark } from '../../common/SyncMark';
+import { Text } from '../../common/Text';
+
+/** An empty field says so: to a paramedic, a missing line could read as "none". */
+function Fact({ label, value }: { label: string; value: string | null }): ReactElement {
+  const t = useText(emergencyText);
+  return (
+    <Column gap="none" accessible>
+      <Text variant="caption">{label}</Text>
+      <Text selectable bold={value !== null} style={value !== null && TYPE.section}>
+        {value ?? t('notGiven')}
+      </Text>
+    </Column>
+  );
+}
+
+function Contact(props: {
+  label: string;
+  name: string | null;
+  number: string | null;
+}): ReactElement | null {
+  const t = useText(emergencyText);
+  const { label, name, number } = props;
+  if (name === null && number === null) return null;
+  return (
+    <Card>
+      <Fact label={label} value={name ?? number} />
+      {number !== null && (
+        <Button icon="phone" label={t('call', { number })} onPress={() => dial(number)} />
+      )}
+    </Card>
+  );
+}
+
+function Facts({ card, whose }: { card: Local<'emergencyCard'>; whose?: string }): ReactElement {
+  const [t, styles] = [useText(emergencyText), useStyles()];
+  const name = card.fullName ?? whose;
+  return (
+    <>
+      <Card kind="hero">
+        {name !== undefined && (
+          <Text variant="title" aria-level={2}>
+            {name}
+          </Text>
+        )}
+        <Fact label={t('diagnosis')} value={card.diagnosis} />
+      </Card>
+      <Card style={styles.warnings}>
+        <Fact label={t('allergies')} value={card.allergies} />
+        <Fact label={t('cautions')} value={card.cautions} />
+      </Card>
+      <Contact label={t('contactName')} name={card.contactName} number={card.contactPhone} />
+    </>
+  );
+}
+
+export default function EmergencyCardScreen(): ReactElement {
+  const [t, formats, language] = [useText(emergencyText), useFormats(), useLanguage()];
+  const [personId, today] = [useActivePersonId(), dayOf(useNow())];
+  const whose = usePeople().find(({ id }) => id === personId)?.name;
+  const query = useRecords(
+    ['emergencyCard', ...MEDICATION_KINDS],
+    ['emergency', personId, today],
+    async () => ({
+      card: await loadEmergencyCard(personId),
+      medicines: await loadMedicinesInUse(personId, today),
+    }),
+  );
+  const edit = (): void => go('EditEmergencyCard');
+
+  return (
+    <Screen title={t('title')} actions={<IconButton icon="pen" label={t('edit')} onPress={edit} />}>
+      <ActivePerson />
+      <Loaded query={query}>
+        {({ card, medicines }) => (
+          <>
+            {card ? (
+              <Facts card={card} whose={whose} />
+            ) : (
+              <Empty
+                icon="kit-medical"
+                title={t('none')}
+                body={t('noneBody')}
+                action={{ label: t('fill'), onPress: edit }}
+              />
+            )}
+            <Section title={t('medicines')}>
+              <Rows>
+                {medicines.map((regimen) => (
+                  <Row
+                    key={regimen.medication.id}
+                    icon="pills"
+                    title={regimen.medication.name}
+                    caption={wordRegimen(regimen, today, language)}
+                  />
+                ))}
+                {medicines.length === 0 && <Row title={t('noMedicines')} />}
+              </Rows>
+            </Section>
+            {card && (
+              <>
+                <Contact label={t('hospital')} name={card.hospital} number={card.hospitalPhone} />
+                <Text variant="caption">
+                  {t('updated', { date: formats.fullDate(card.updatedAt) })}
+                </Text>
+                <SyncMark record={card} />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  warnings: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
+}));
