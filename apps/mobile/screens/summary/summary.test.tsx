@@ -1,0 +1,165 @@
+import { doseId } from '@rare/core/contract/records/medications';
+import { screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { Linking } from 'react-native';
+import { setOnline } from '../../lib/api/connection';
+import { shareFile } from '../../lib/files/share-file';
+import { setActivePerson } from '../../lib/records/people';
+import { listRecords, saveRecords } from '../../lib/records/store';
+import { show, signIn } from '../../testing/app';
+import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
+import { dayFromToday, pickWhen, press, setClock, type } from '../../testing/care-records';
+import DoctorSummaryScreen from './doctor';
+import EmergencyCardScreen from './emergency';
+import EmergencyFormScreen from './emergency-form';
+
+jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///1.pdf' })),
+}));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    bytes = async () => Uint8Array.of(37);
+    delete() {}
+  },
+}));
+
+beforeEach(async () => {
+  setClock('2027-06-15', '13:00');
+  setActivePerson(null);
+  shareFile.mockClear();
+  await signIn();
+  setOnline(false);
+});
+afterEach(() => jest.useRealTimers());
+
+async function createPdf() {
+  shareFile.mockClear();
+  await press('Create PDF');
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  return printToFileAsync.mock.lastCall[0].html;
+}
+const wordsOf = (html) => html.replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+
+describe('the summary', () => {
+  test('covers one person since their last visit to that clinic, in either language', async () => {
+    const personId = await add('person', { name: 'Child' });
+    await addMedicine('Syrup', [[-3, '5 ml']], personId);
+    await addSymptom('Seizure', [[at(-1), 9]], personId);
+    await addVisit(at(1), { personId, questions: [{ text: 'School?', asked: false }] });
+
+    const medicationId = await addMedicine('Ramipril', [
+      [-60, '5 mg'],
+      [-2, '10 mg'],
+    ]);
+    await addMedicine('Long stopped', [
+      [-90, '1 mg'],
+      [-80, '1 mg', 'stopped'],
+    ]);
+    const logs = [-3, -2, -1].map((days) => ({
+      medicationId,
+      date: dayFromToday(days),
+      slot: '08:00',
+      state: 'taken',
+      at: at(days),
+    }));
+    await saveRecords(logs.map((body) => ({ kind: 'dose', id: doseId(body), body })));
+    await addSymptom('Hand pain', [
+      [at(-9), 10],
+      [at(-2), 4],
+      [at(-2, '10:00'), 7],
+    ]);
+    await addVisit(at(-3), { department: 'Nephrology' });
+    await addVisit(at(-1), { department: 'Dentistry' });
+    const questions = [
+      { text: 'Lower the dose?', asked: false },
+      { text: 'Answered', asked: true },
+    ];
+    await addVisit(at(0, '12:45'), { department: 'Nephrology', questions });
+
+    show(<DoctorSummaryScreen />);
+    await screen.findByText('75%');
+    const page = wordsOf(await createPdf());
+    expect(shareFile).toHaveBeenCalledWith(
+      'health-summary-2027-06-15.pdf',
+      'application/pdf',
+      Uint8Array.of(37),
+    );
+    expect(page).toContain('12 Jun 2027 – 15 Jun 2027 (4 days)');
+    expect(page).toContain('Lower the dose?');
+    expect(page).toMatch(/Ramipril 10 mg · .* 3 0 1 75%/);
+    expect(page).toMatch(/13 Jun 2027 Ramipril .*5 mg.*10 mg/);
+    expect(page).toContain('Hand pain on 1 of 4 days 2 entries · Worst 7, average 5.5');
+    expect(page).not.toMatch(/Syrup|Seizure|School|Answered|Long stopped/);
+
+    await press('한국어', 'radio');
+    expect(wordsOf(await createPdf())).toContain('2027년 6월 12일 – 2027년 6월 15일 (4일)');
+  });
+
+  test('keeps everything that a member typed as text', async () => {
+    const typed = '<img src=x> & "it"';
+    await add('emergencyCard', { fullName: typed, diagnosis: typed, allergies: typed });
+    await addMedicine(typed, [[-2, typed]]);
+    await addSymptom(typed, [[at(-1), 4, { triggers: [typed] }]]);
+    await addVisit(at(1), {
+      hospitalName: typed,
+      department: typed,
+      questions: [{ text: typed, asked: false }],
+    });
+    show(<DoctorSummaryScreen />);
+    const page = await createPdf();
+    expect(page).not.toContain('<img');
+    expect(page.split('&#60;img src=x&#62; &#38; &#34;it&#34;').length).toBeGreaterThan(10);
+  });
+
+  test.each([
+    ['2027-06-10', '2027-06-09', 'The end must come after the start'],
+    ['2027-06-10', '2027-06-16', 'This cannot be in the future'],
+    ['2026-06-14', '2027-06-15', 'A summary covers at most 366 days'],
+    ['', '2027-06-15', 'This is required'],
+  ])('refuses %s to %s', async (from, to, message) => {
+    show(<DoctorSummaryScreen />);
+    await press('Choose dates', 'radio');
+    await pickWhen('From', from);
+    await pickWhen('To', to);
+    await press('Create PDF');
+    await screen.findByText(message);
+    expect(shareFile).not.toHaveBeenCalled();
+  });
+});
+
+test('the emergency card is written, shown offline with current medicines, and dials', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await add('person', { name: 'Child' });
+  await addMedicine('Ramipril', [
+    [-9, '5 mg'],
+    [-2, '10 mg'],
+  ]);
+  await addMedicine('Stopped one', [
+    [-9, '1 mg'],
+    [-2, '1 mg', 'stopped'],
+  ]);
+  show(<EmergencyFormScreen />);
+  await press('Add Fabry disease to the diagnosis');
+  await type('Allergies', 'Penicillin');
+  await type('Contact phone', 'mum');
+  await press('Save');
+  await screen.findByText('Enter a phone number');
+  await type('Contact phone', '+82 (10) 0000-0000');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(await listRecords('emergencyCard')).toMatchObject([{ id: 'emergency:me' }]);
+
+  show(<EmergencyCardScreen />);
+  await screen.findByText('Fabry disease');
+  screen.getByText('Penicillin');
+  screen.getByText('Not filled in');
+  screen.getByText(/^10 mg/);
+  expect(screen.queryByText('Stopped one')).toBeNull();
+  await press('Call +82 (10) 0000-0000');
+  expect(openURL).toHaveBeenCalledWith('tel:+821000000000');
+
+  await press('Child', 'radio');
+  await screen.findByText('Fill in the card');
+  expect(screen.queryByText(/Penicillin|Ramipril/)).toBeNull();
+});

@@ -1,0 +1,218 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { setActivePerson } from '../../lib/records/people';
+import { listRecords, saveRecords } from '../../lib/records/store';
+import { navigated, show, signIn } from '../../testing/app';
+import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
+import { pickWhen, press, setClock, type } from '../../testing/care-records';
+import SymptomFormScreen from './form';
+import SymptomHistoryScreen from './history';
+import SymptomListScreen from './list';
+import PatternScreen from './pattern';
+import { QuickSymptoms } from './QuickSymptoms';
+import { SymptomsView } from './SymptomsView';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/pattern.png' }));
+
+beforeEach(async () => {
+  setClock('2027-06-15', '13:05');
+  setActivePerson(null);
+  await signIn();
+});
+afterEach(() => jest.useRealTimers());
+
+const entries = () => listRecords('symptomEntry');
+
+describe('the form', () => {
+  test('a known symptom takes three taps from Home', async () => {
+    const symptom = await addSymptom('Hand pain', [[at(-1), 4]]);
+    show(<QuickSymptoms />);
+    await press('Log Hand pain');
+    expect(navigated()).toMatchObject([{ name: 'LogSymptom', params: { symptom } }]);
+
+    show(<SymptomFormScreen symptom={symptom} />);
+    await screen.findByText('Last time: 4');
+    await press('6', 'radio');
+    screen.getByText('Moderate: hard to ignore');
+    await press('Save');
+    await screen.findByText('Hand pain logged');
+    expect((await entries())[1]).toMatchObject({
+      symptomId: symptom,
+      severity: 6,
+      occurredAt: at(0, '13:05'),
+    });
+  });
+
+  test('a bad severity, time or duration is refused beside its field, and stays typed', async () => {
+    show(<SymptomFormScreen symptom="fatigue" />);
+    await type('Severity', '11');
+    await type('Duration in minutes', 'an hour');
+    await pickWhen('When: time', '13:06');
+    await press('Save');
+    await screen.findByText('Severity must be 1–10');
+    screen.getByText('This cannot be in the future');
+    screen.getByText('This is not valid');
+    expect(screen.getByLabelText('Severity').props.value).toBe('11');
+    expect(await entries()).toEqual([]);
+  });
+
+  test('a typed name joins the list once, and brings a hidden symptom back', async () => {
+    await add('symptom', { name: 'Hand pain', hidden: true });
+    show(<SymptomFormScreen symptom="new" />);
+    await type('Symptom name', ' hand pain');
+    await type('Severity', '3');
+    await press('Add triggers');
+    await press('Heat', 'checkbox');
+    await type('Another trigger', 'Long walk');
+    await press('Save');
+    await screen.findByText(/logged$/);
+    expect(await listRecords('symptom')).toMatchObject([{ name: 'Hand pain', hidden: false }]);
+    expect(await entries()).toMatchObject([
+      { symptomName: 'Hand pain', triggers: ['Heat', 'Long walk'] },
+    ]);
+  });
+
+  test('an edit keeps the time that a faster clock gave, and a deletion can be undone', async () => {
+    await addSymptom('Hand pain', [[at(0, '13:50'), 4]]);
+    const [{ id }] = await entries();
+    show(<SymptomFormScreen entryId={id} />);
+    await press('7', 'radio');
+    await press('Save');
+    await screen.findByText('Saved');
+    await press('Delete entry');
+    await screen.findByText('This is no longer available.');
+    expect(await entries()).toEqual([]);
+    await press('Undo');
+    expect(await entries()).toMatchObject([{ id, severity: 7, occurredAt: at(0, '13:50') }]);
+  });
+
+  test('another person gets a list of their own', async () => {
+    const personId = await add('person', { name: 'Child' });
+    const mine = await addSymptom('Hand pain');
+    show(<SymptomFormScreen symptom={mine} />);
+    await press('Child', 'radio');
+    await press('2', 'radio');
+    await press('Save');
+    await screen.findByText('Hand pain logged');
+    const [theirs] = await listRecords('symptom', { personId });
+    expect(theirs.id).not.toBe(mine);
+    expect(await entries()).toMatchObject([{ personId, symptomId: theirs.id }]);
+  });
+});
+
+test('Records shows the active person’s entries, marked until they sync', async () => {
+  await addSymptom('Seizure', [[at(0), 9]], await add('person', { name: 'Child' }));
+  show(<SymptomsView />);
+  await screen.findByText('No symptoms logged yet');
+  await addSymptom('Hand pain', [[at(0), 4, { durationMin: 20 }]]);
+  await screen.findByText('Severity 4 · Today, 09:00 · 20 min');
+  screen.getByText('Pending');
+  expect(screen.queryByText('Seizure')).toBeNull();
+});
+
+test('the history pages past entries that share a moment, and skips none', async () => {
+  const sameMoment = Array.from({ length: 45 }, () => [at(-1), 5]);
+  await addSymptom('Hand pain', [[at(0), 1], ...sameMoment, [at(-2), 9]]);
+  show(<SymptomHistoryScreen />);
+  const listed = () => screen.UNSAFE_root.findAll(({ props }) => props.keyExtractor)[0].props;
+  await screen.findByText(/Severity 1 ·/);
+  await act(async () => listed().onEndReached());
+  await waitFor(() => expect(listed().data).toHaveLength(47));
+  expect(new Set(listed().data.map(({ id }) => id)).size).toBe(47);
+  expect(listed().data[46].severity).toBe(9);
+});
+
+test('renaming, merging, separating and hiding rewrite no entry', async () => {
+  await addSymptom('Ache', [[at(-1), 3]]);
+  await addSymptom('Pain', [[at(0), 5]]);
+  const before = await entries();
+  show(<SymptomListScreen />);
+
+  await press('Change Pain');
+  await press('Rename');
+  await type('Symptom name', 'ACHE');
+  await press('Save');
+  await screen.findByText(/in the list already/);
+  await type('Symptom name', 'Hand pain');
+  await press('Save');
+  await screen.findByLabelText('Change Hand pain');
+
+  await press('Change Ache');
+  await press('Merge into another');
+  await press('Hand pain');
+  await screen.findByText('Includes Ache');
+  await press('Change Hand pain');
+  await press('Separate Ache');
+  await press('Change Ache');
+  await press('Hide');
+  await waitFor(async () =>
+    expect((await listRecords('symptom')).some(({ hidden }) => hidden)).toBe(true),
+  );
+  expect(await entries()).toEqual(before);
+
+  show(<QuickSymptoms />);
+  await screen.findByLabelText('Log Hand pain');
+  expect(screen.queryByLabelText('Log Ache')).toBeNull();
+});
+
+describe('Pattern', () => {
+  test('says the finding, compares, answers a tap, and has a table', async () => {
+    const evenings = [
+      [at(0, '00:30'), 3],
+      [at(-1, '19:00'), 7],
+      [at(-1, '21:00'), 5],
+    ];
+    const symptom = await addSymptom('Hand pain', [...evenings, [at(-40), 9]]);
+    await add('symptom', { name: 'Ache' });
+    const twin = await addSymptom('Sore hands', [[at(-2, '20:00'), 2]]);
+    await saveRecords([
+      { kind: 'symptom', id: twin, body: { name: 'Sore hands', mergedInto: symptom } },
+    ]);
+    const child = await add('person', { name: 'Child' });
+    await addSymptom('Hand pain', [[at(-5), 10]], child);
+    await addMedicine('Child’s syrup', [[-1, '5 ml']], child);
+    await addMedicine('Ramipril', [
+      [-60, '5 mg'],
+      [-1, '10 mg'],
+    ]);
+    await addVisit(at(-1));
+    show(<PatternScreen />);
+
+    await screen.findByText('Hand pain on 3 of 30 days');
+    screen.getByText('Evening');
+    screen.getByText('Logged on 2 more days.');
+    screen.getByText('Worst (was 9)');
+
+    const chart = screen.getByLabelText('Daily maximum severity, 17 May to 15 Jun');
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 336 } } });
+    fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 315 } });
+    screen.getByText(/^14 Jun · Severity 7 · Ramipril[^·]*10 mg · Visit: Sample Hospital$/);
+
+    await press('Show as a table');
+    screen.getByLabelText('14 Jun, Entries 2, Worst 7');
+    screen.getByLabelText('12 Jun, Entries 0, Worst –');
+
+    await press('90 days', 'tab');
+    await screen.findByText('Hand pain on 4 of 90 days');
+    await press('Child', 'radio');
+    await screen.findByText('Hand pain on 1 of 90 days');
+  });
+
+  test('is shared as an image file', async () => {
+    await addSymptom('Hand pain', [[at(0), 3]]);
+    show(<PatternScreen />);
+    await screen.findByText('Hand pain on 1 of 30 days');
+    await press('Share as an image');
+    expect(shareAsync).toHaveBeenCalledWith(
+      'file:///cache/pattern.png',
+      expect.objectContaining({ mimeType: 'image/png' }),
+    );
+  });
+
+  test('with nothing logged, leads to the form', async () => {
+    show(<PatternScreen />);
+    await press('Log a symptom');
+    expect(navigated()).toMatchObject([{ name: 'LogSymptom' }]);
+  });
+});

@@ -1,0 +1,178 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareFile } from '../../lib/files/share-file';
+import { setActivePerson } from '../../lib/records/people';
+import { getRecord, listRecords } from '../../lib/records/store';
+import { changeVisit } from '../../lib/records/visits';
+import { askForReminders } from '../../lib/reminders/permission';
+import { navigated, show, signIn } from '../../testing/app';
+import { add, addVisit, at, dayFromToday } from '../../testing/care-records';
+import { pickWhen, press, setClock, type } from '../../testing/care-records';
+import VisitScreen from './detail';
+import VisitFormScreen from './form';
+import { NextVisit } from './NextVisit';
+import PastVisitsScreen from './past';
+import { VisitsView } from './VisitsView';
+
+jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
+jest.mock('../../lib/reminders/permission', () => ({ askForReminders: jest.fn() }));
+
+beforeEach(async () => {
+  setClock('2027-06-15', '09:00');
+  setActivePerson(null);
+  await signIn();
+});
+afterEach(() => jest.useRealTimers());
+
+test('case 15: the form says that the 1-day reminder has passed, and the 1-hour one works', async () => {
+  show(<VisitFormScreen />);
+  await press('Save');
+  expect(await screen.findAllByText('This is required')).toHaveLength(2);
+
+  await type('Hospital', 'Sample Hospital');
+  await pickWhen('When: date', dayFromToday(0));
+  await pickWhen('When: time', '12:00');
+  await press('1 hour before', 'checkbox');
+  screen.getByText('The time for the 1-day reminder has passed, so it will not be sent.');
+  screen.getByText('Reminder: Today, 11:00');
+
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(await listRecords('visit')).toMatchObject([
+    { at: at(0, '12:00'), leadTimes: ['1d', '1h'] },
+  ]);
+  expect(askForReminders).toHaveBeenCalled();
+});
+
+test('a done visit that is moved ahead keeps its questions and is reminded again', async () => {
+  const questions = [{ text: 'Is the rash related?', asked: false }];
+  const visitId = await addVisit(at(-1), { done: true, questions, notes: 'Cancelled' });
+  show(<VisitFormScreen visitId={visitId} />);
+  await screen.findByText(/saved as a past visit/);
+  await pickWhen('When: date', dayFromToday(7));
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(await getRecord('visit', visitId)).toMatchObject({
+    at: at(7),
+    done: false,
+    questions,
+    notes: 'Cancelled',
+  });
+});
+
+test('booking the next one keeps the place and carries the unanswered questions', async () => {
+  const questions = [
+    { text: 'Answered', asked: true },
+    { text: 'Still open', asked: false },
+  ];
+  const after = await addVisit(at(-1, '10:30'), {
+    department: 'Nephrology',
+    questions,
+    notes: 'Fine',
+  });
+  show(<VisitFormScreen after={after} />);
+  await screen.findByText('Carry over 1 unanswered question');
+  await pickWhen('When: date', dayFromToday(28));
+  await press('Save');
+  await screen.findByText('Saved');
+  expect((await listRecords('visit'))[1]).toMatchObject({
+    at: at(28, '10:30'),
+    department: 'Nephrology',
+    questions: [questions[1]],
+    notes: null,
+  });
+});
+
+test('only a visit whose time has passed offers Mark done, which can be undone', async () => {
+  const passed = await addVisit(at(0, '08:30'));
+  await addVisit(at(1, '10:00'));
+  show(<VisitsView />);
+  await screen.findByText('Tomorrow, 10:00');
+  await press('Mark done');
+  await screen.findByText('Sample Hospital · Done');
+  await press('Undo');
+  await screen.findByText('Mark done');
+  expect((await getRecord('visit', passed)).done).toBe(false);
+});
+
+test('Home says whose visit is next, and the lists keep people apart', async () => {
+  const personId = await add('person', { name: 'Child' });
+  const questions = [{ text: 'Why?', asked: false }];
+  const visitId = await addVisit(at(1, '10:00'), { personId, questions });
+  await addVisit(at(9));
+  await addVisit(at(-20), { hospitalName: 'Mine' });
+  await addVisit(at(-21), { hospitalName: 'Theirs', personId });
+  show(<NextVisit />);
+  await press('Visit: Tomorrow, 10:00, Child · Sample Hospital · 1 question to ask');
+  expect(navigated()).toMatchObject([{ name: 'Visit', params: { visitId } }]);
+
+  show(<PastVisitsScreen />);
+  await screen.findByText('Mine');
+  expect(screen.queryByText('Theirs')).toBeNull();
+});
+
+test('questions are added, ticked and removed, and notes are kept', async () => {
+  const visitId = await addVisit(at(1));
+  const stored = () => getRecord('visit', visitId);
+  show(<VisitScreen visitId={visitId} />);
+  for (const text of ['First', 'Second']) {
+    await type('New question', text);
+    await press('Add question');
+    await screen.findByRole('checkbox', { name: text });
+  }
+  expect(screen.getByLabelText('New question').props.value).toBe('');
+  await type('New question', 'First');
+  await press('Add question');
+  await screen.findByText('This is in the list already');
+
+  await press('Second', 'checkbox');
+  await press('Remove “First”');
+  await press('Undo');
+  await press('Add notes');
+  await type('Notes', 'Blood test in May');
+  await press('Save');
+  await screen.findByText('Blood test in May');
+  expect((await stored()).questions).toEqual([
+    { text: 'First', asked: false },
+    { text: 'Second', asked: true },
+  ]);
+
+  await press('Delete visit');
+  await screen.findByText('This is no longer available.');
+  await press('Undo');
+  expect((await stored()).notes).toBe('Blood test in May');
+});
+
+test('two changes made at once both count', async () => {
+  const id = await addVisit(at(-1));
+  await Promise.all([
+    changeVisit(id, () => ({ done: true })),
+    changeVisit(id, () => ({ notes: 'Kept' })),
+  ]);
+  expect(await getRecord('visit', id)).toMatchObject({ done: true, notes: 'Kept' });
+});
+
+test('the calendar file holds the visit and its alarms as text, and no notes', async () => {
+  const hospitalName = '예시병원; A, B\nEND:VEVENT';
+  const visitId = await addVisit('2027-07-01T10:00:00+09:00', {
+    hospitalName,
+    leadTimes: ['1h', '1d'],
+    notes: 'Private',
+  });
+  show(<VisitScreen visitId={visitId} />);
+  await press(/^Add to calendar/);
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  const [name, mimeType, content] = shareFile.mock.calls[0];
+  expect([name.endsWith('.ics'), mimeType]).toEqual([true, 'text/calendar']);
+  const lines = content.split('\r\n');
+  expect(lines).toEqual(
+    expect.arrayContaining([
+      `UID:${visitId}`,
+      'DTSTART:20270701T010000Z',
+      'LOCATION:예시병원\\; A\\, B\\nEND:VEVENT',
+      'TRIGGER:-PT1H',
+      'TRIGGER:-PT24H',
+    ]),
+  );
+  expect(content.match(/^END:VEVENT/gm)).toHaveLength(1);
+  expect(content).not.toContain('Private');
+});
