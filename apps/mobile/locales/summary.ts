@@ -35,6 +35,8 @@ export const summaryText = defineText('summary', {
   questions: { en: 'Questions for this visit', ko: '여쭤볼 내용' },
   medicines: { en: 'Medicines', ko: '복용 약' },
   asOf: { en: 'As taken on {{date}}', ko: '{{date}} 기준' },
+  planned: { en: 'from {{date}}: {{dose}}', ko: '{{date}}부터 {{dose}}' },
+  lastTaken: { en: 'last taken {{when}}', ko: '마지막 투약 {{when}}' },
   noMedicines: { en: 'No medicines are recorded.', ko: '기록된 약이 없습니다.' },
   allMedicines: { en: 'All medicines', ko: '전체' },
   taken: { en: 'Taken', ko: '복용' },

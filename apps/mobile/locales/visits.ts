@@ -59,6 +59,7 @@ export const visitText = defineText('visits', {
     ko: '답을 못 들은 질문 {{count}}개 가져오기',
   },
   notes: { en: 'Notes', ko: '진료 메모' },
+  notesField: { en: 'Notes on this visit', ko: '진료 메모 내용' },
   notesHint: {
     en: 'What was said, test results, what changes',
     ko: '들은 내용, 검사 결과, 달라지는 점',

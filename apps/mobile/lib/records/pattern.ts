@@ -6,6 +6,7 @@ import { momentsOf, patternOf, rangeBefore } from '@rare/core/rules/pattern';
 import type { DayRange, Pattern } from '@rare/core/rules/pattern';
 import { regimensOf } from '@rare/core/rules/regimen';
 import { patternText } from '../../locales/pattern';
+import { wordChange } from '../i18n/rhythms';
 import { listRecords } from './store';
 import { loadEntriesOf } from './symptoms';
 import type { LocalVisit } from './visits';
@@ -38,7 +39,7 @@ export function markersOf(
     ...changes.map((change) => ({
       day: change.date,
       shape: 'triangle' as const,
-      label: `${t('doseChanged')}: ${change.name}`,
+      label: `${change.name}: ${wordChange(change, language)}`,
     })),
     ...visits.map(({ at, hospitalName }) => ({
       day: dayOf(new Date(at)),

@@ -11,7 +11,7 @@ import { openQuestions } from '../records/visits';
 import { printedChart } from './chart';
 import type { Summary } from './load';
 import { PAGE_STYLES } from './styles';
-import { wordChange, wordRegimen } from './words';
+import { wordChangeInFull, wordLastTaken, wordRegimen } from './words';
 
 type Part = (summary: Summary, language: Language) => Html | false;
 
@@ -64,7 +64,9 @@ const medicines: Part = (summary, language) => {
   const rows = summary.medicines.map(({ regimen, adherence, extraDoses }) => {
     const { name, hospitalName } = regimen.medication;
     const extra = extraDoses > 0 && t('extraDoses', { count: extraDoses });
-    const details = dotted(wordRegimen(regimen, summary.today, language), extra, hospitalName);
+    const { today, range } = summary;
+    const last = range.to === today && wordLastTaken(regimen, today, language);
+    const details = dotted(wordRegimen(regimen, today, language), last, extra, hospitalName);
     return html`<tr>
       <td><b>${name}</b><br />${details}</td>
       ${figures(adherence)}
@@ -94,7 +96,7 @@ const changes: Part = ({ events, medicines: listed }, language) => {
     (change) =>
       html`<tr>
         <td class="label">${FORMATS[language].fullDate(change.date)}</td>
-        <td><b>${change.name}</b> · ${wordChange(change, language)}</td>
+        <td><b>${change.name}</b> · ${wordChangeInFull(change, language)}</td>
       </tr>`,
   );
   return html`<h2>${t('changes')}</h2>

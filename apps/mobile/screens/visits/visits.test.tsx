@@ -128,7 +128,7 @@ test('questions are added, ticked and removed, and notes are kept', async () => 
   await press('Remove “First”');
   await press('Undo');
   await press('Add notes');
-  await type('Notes', 'Blood test in May');
+  await type('Notes on this visit', 'Blood test in May');
   await press('Save');
   await screen.findByText('Blood test in May');
   expect((await stored()).questions).toEqual([

@@ -57,7 +57,7 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
       ...lastDays(30, today),
       language: useLanguage(),
     },
-    toInput: rangeOf,
+    toInput: (typed) => rangeOf(typed),
     onSubmit: async (range, { language }) =>
       sharePdf(`health-summary-${today}`, summaryPage(await load(range), language)),
   });

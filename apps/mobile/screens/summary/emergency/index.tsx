@@ -1,7 +1,7 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
-import { useFormats } from '../../../lib/i18n/format';
+import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { dial } from '../../../lib/links';
 import { loadEmergencyCard, loadMedicinesInUse } from '../../../lib/records/emergency';
@@ -9,7 +9,7 @@ import { useActivePersonId, usePeople } from '../../../lib/records/people';
 import { MEDICATION_KINDS } from '../../../lib/records/regimens';
 import type { Local } from '../../../lib/records/rows';
 import { useRecords } from '../../../lib/records/use-records';
-import { wordRegimen } from '../../../lib/summary/words';
+import { wordLastTaken, wordRegimen } from '../../../lib/summary/words';
 import { makeStyles } from '../../../lib/theme/theme';
 import { TYPE } from '../../../lib/theme/tokens';
 import { emergencyText } from '../../../locales/emergency';
@@ -114,7 +114,10 @@ export default function EmergencyCardScreen(): ReactElement {
                     key={regimen.medication.id}
                     icon="pills"
                     title={regimen.medication.name}
-                    caption={wordRegimen(regimen, today, language)}
+                    caption={dotted(
+                      wordRegimen(regimen, today, language),
+                      wordLastTaken(regimen, today, language),
+                    )}
                   />
                 ))}
                 {medicines.length === 0 && <Row title={t('noMedicines')} />}

@@ -35,7 +35,7 @@ function NotesSheet({ visit, onClose }: { visit: LocalVisit; onClose(): void }):
         autoFocus
         hideLabel
         multiline
-        label={t('notes')}
+        label={t('notesField')}
         placeholder={t('notesHint')}
         {...form.field('notes')}
       />

@@ -1,0 +1,41 @@
+import type { Language } from '@rare/core/contract/fields';
+import type { DoseChange } from '@rare/core/rules/dose-changes';
+import { currentSchedule, statusOf, timesOf, type Regimen } from '@rare/core/rules/regimen';
+import { lastTaken } from '@rare/core/rules/schedule';
+import { medicationText } from '../../locales/medications';
+import { summaryText } from '../../locales/summary';
+import { dotted, FORMATS } from '../i18n/format';
+import { wordChange, wordTiming } from '../i18n/rhythms';
+
+/** How a medicine is taken today, for a clinician: `10 mg · Daily · 08:00 · from 9 Jun: 5 mg`. */
+export function wordRegimen(regimen: Regimen, today: string, language: Language): string {
+  const { date } = FORMATS[language];
+  const schedule = currentSchedule(regimen, today);
+  const { doseText, rhythm, startDate, endDate, fromDate } = schedule;
+  const status = statusOf(regimen, today);
+  const since = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
+  const [step] = status === 'active' ? schedule.steps : [];
+  return dotted(
+    status !== 'active' && medicationText.in(language)(`status.${status}`, { date: date(since) }),
+    doseText,
+    wordTiming(rhythm, timesOf(schedule), language),
+    step && summaryText.in(language)('planned', { date: date(step.fromDate), dose: step.doseText }),
+  );
+}
+
+/** When an infusion or as-needed medicine was last taken. The regimen's logs must reach today. */
+export function wordLastTaken(regimen: Regimen, today: string, language: Language): string | null {
+  const { type } = currentSchedule(regimen, today).rhythm;
+  const log = type === 'interval' || type === 'asNeeded' ? lastTaken(regimen) : null;
+  const { date, time } = FORMATS[language];
+  return log && summaryText.in(language)('lastTaken', { when: `${date(log.at)} ${time(log.at)}` });
+}
+
+/** A change with the timing that it led to, where the medicine goes on. */
+export function wordChangeInFull(change: DoseChange, language: Language): string {
+  const goesOn = !['paused', 'stopped', 'ended'].includes(change.kind);
+  return dotted(
+    wordChange(change, language),
+    goesOn && wordTiming(change.rhythm, change.times, language),
+  );
+}

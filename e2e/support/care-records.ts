@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { syncRoutes } from '@rare/core/contract/records/sync';
+import { shiftDay } from '@rare/core/rules/local-time';
+import type { Account } from './accounts';
+import { button, expect, field, shown } from './test';
+
+/** A day counted from today in Seoul, where the browser is. */
+export function seoulDay(days = 0) {
+  return shiftDay(new Date().toLocaleDateString('sv', { timeZone: 'Asia/Seoul' }), days);
+}
+
+export const seoulTime = (days: number, time = '09:00') => `${seoulDay(days)}T${time}:00+09:00`;
+
+/** Builds a member's history, as another of their phones would have sent it. */
+export function history(account: Account) {
+  const records: object[] = [];
+  const add = (kind: string, body: object, id: string = randomUUID()) => {
+    records.push({ id, kind, body, updatedAt: new Date().toISOString(), writeId: randomUUID() });
+    return id;
+  };
+  return {
+    add,
+    /** An entry is `[days from today, time, severity, more?]`. */
+    symptom(name: string, entries: [number, string, number, object?][]) {
+      const symptomId = add('symptom', { name });
+      for (const [days, time, severity, more] of entries) {
+        const occurredAt = seoulTime(days, time);
+        add('symptomEntry', { symptomId, symptomName: name, severity, occurredAt, ...more });
+      }
+    },
+    visit: (days: number, more: object = {}) =>
+      add('visit', {
+        hospitalName: 'Sample Hospital',
+        at: seoulTime(days, '10:00'),
+        leadTimes: ['1d'],
+        done: days < 0,
+        ...more,
+      }),
+    /** Daily at 08:00, with a version for each `[days from today, dose]`. */
+    medicine(name: string, versions: [number, string][], takenOn: number[] = []) {
+      const startDate = seoulDay(versions[0]![0]);
+      const medicationId = add('medication', { name, enteredOn: startDate });
+      const slot = '08:00';
+      for (const [days, doseText] of versions) {
+        add('schedule', {
+          ...{ medicationId, doseText, startDate, endDate: null, state: 'active' },
+          ...{ changedAt: seoulTime(days, '00:00'), fromDate: seoulDay(days), fromTime: '00:00' },
+          ...{ rhythm: { type: 'daily' }, slots: [{ slot, time: slot }] },
+        });
+      }
+      for (const days of takenOn) {
+        const log = {
+          medicationId,
+          date: seoulDay(days),
+          slot,
+          state: 'taken',
+          at: seoulTime(days),
+        };
+        add('dose', log, `${medicationId}:${log.date}:${slot}`);
+      }
+    },
+    send: () => account.call(syncRoutes.push, { body: { records } }),
+  };
+}
+
+/** Logs a symptom through the form, starting from Records › Symptoms. */
+export async function logSymptom(
+  page: Page,
+  name: string,
+  severity: number,
+  when?: { day: string; time: string },
+) {
+  await button(page, 'Log a symptom').click();
+  const known = page.getByRole('radio', { name, exact: true });
+  await expect(field(page, 'Severity')).toBeVisible();
+  if (await known.isVisible()) await known.click();
+  else await field(page, 'Symptom name').fill(name);
+  await page.getByRole('radio', { name: String(severity), exact: true }).click();
+  if (when) {
+    await field(page, 'When: date').fill(when.day);
+    await field(page, 'When: time').fill(when.time);
+  }
+  await button(page, 'Save').click();
+  await expect(shown(page, `Severity ${severity} ·`).first()).toBeVisible();
+}
