@@ -52,6 +52,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
     'expo-sqlite',
+    './plugins/keep-out-of-backups',
   ],
 };
 

@@ -2,6 +2,7 @@ import type { Language } from '@rare/core/contract/fields';
 import { toCsv } from '@rare/core/rules/csv';
 import { dayOf, timeOf } from '@rare/core/rules/local-time';
 import type { RecordSections } from '@rare/core/rules/record-export';
+import { wordRhythm } from '../../../lib/i18n/rhythms';
 import type { KeyOf } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
 import { csvText } from '../../../locales/my-data';
@@ -36,7 +37,7 @@ export function csvOf(table: Table, sections: RecordSections, language: Language
         person,
         medicine: (one) => one.name,
         dose: (one) => one.doseText,
-        repeats: (one) => one.rhythm.type,
+        repeats: (one) => wordRhythm(one.rhythm, language),
         times: (one) => one.times.join(', '),
         start: (one) => one.startDate,
         end: (one) => one.endDate,

@@ -1,0 +1,181 @@
+import { RECORD_KINDS, syncErrors, syncRoutes } from '@rare/core/contract/records/sync';
+import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setSession } from '../../lib/account/session';
+import { pickFile } from '../../lib/files/pick-file';
+import { shareFile } from '../../lib/files/share-file';
+import { newId } from '../../lib/ids';
+import { listRecords, saveRecords } from '../../lib/records/store';
+import { syncNow, useSyncStatus } from '../../lib/sync/service';
+import { answer, navigated, show, signIn } from '../../testing/app';
+import { answerSync } from '../../testing/sync-server';
+import MyDataScreen from './my-data';
+import PeopleScreen from './people';
+import RefusedRecordsScreen from './refused';
+import { SyncBanner } from './SyncBanner';
+
+jest.mock('../../lib/files/pick-file', () => ({ pickFile: jest.fn() }));
+jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const everything = async () =>
+  (await Promise.all(RECORD_KINDS.map((kind) => listRecords(kind)))).flat();
+
+function history(personId = null) {
+  const start = shiftDay(dayOf(new Date()), -3);
+  const [symptomId, occurredAt] = [newId(), new Date().toISOString()];
+  const entry = { personId, symptomId, symptomName: '두통', severity: 4, occurredAt, note: '=1+1' };
+  const visit = { personId, hospitalName: 'Clinic', at: occurredAt, leadTimes: [], done: true };
+  return [
+    ...writesOf(logged(regimenOf(start, { personId }), `${start} 08:00`)),
+    { kind: 'visit', id: newId(), body: visit },
+    { kind: 'symptom', id: symptomId, body: { personId, name: '두통' } },
+    { kind: 'symptomEntry', id: newId(), body: entry },
+  ];
+}
+
+async function exported(name) {
+  shareFile.mockClear();
+  await press(name);
+  await screen.findByText('The file is ready');
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  return shareFile.mock.calls[0][2];
+}
+
+async function importFile(text) {
+  const bytes = Uint8Array.from(Buffer.from(text));
+  const content = { size: bytes.length, arrayBuffer: async () => bytes };
+  pickFile.mockResolvedValue({ name: 'records.json', content });
+  const choose = await screen.findByRole('button', { name: 'Choose a file' });
+  await act(async () => fireEvent.press(choose));
+}
+
+beforeEach(() => useSyncStatus.setState({ failures: 0 }, true));
+
+test('a person is added, renamed, and removed with only their records, after asking', async () => {
+  await signIn();
+  await saveRecords([{ kind: 'person', id: newId(), body: { name: 'Elder' } }, ...history()]);
+  const others = await everything();
+  show(<PeopleScreen />);
+  const saveAs = (name) => {
+    fireEvent.changeText(screen.getByLabelText('Name or nickname'), name);
+    return press('Save');
+  };
+  await press('Add a person');
+  await saveAs(' elder');
+  await screen.findByText(/already has this name/);
+  await saveAs('Baby');
+  await press(/^Baby/);
+  await saveAs('Younger');
+  await screen.findByText('Younger');
+
+  const { id } = (await listRecords('person')).find(({ name }) => name === 'Younger');
+  await act(() => saveRecords(history(id)));
+  await press('Remove Younger');
+  await screen.findByText('Remove Younger and their records?');
+  expect(await everything()).toHaveLength(others.length * 2);
+  await press('Remove');
+  await screen.findByText('Younger was removed');
+  expect(await everything()).toEqual(others);
+});
+
+test('an export made with an expired session restores everything, once', async () => {
+  setSession({ profile: await signIn(), expired: true });
+  await saveRecords(history());
+  const original = await everything();
+  const first = show(<MyDataScreen />);
+  await screen.findByText('6 records are waiting to sync');
+  const file = await exported(/^Export my records/);
+  first.unmount();
+  expect(fetch).not.toHaveBeenCalled();
+
+  await signIn();
+  show(<MyDataScreen />);
+  await importFile(file.replaceAll('"severity":4', '"severity":40'));
+  await screen.findByText(
+    /Record \d in the file is damaged, at “body.severity”.*Nothing was changed/,
+  );
+  expect(await everything()).toEqual([]);
+
+  await importFile(file);
+  await screen.findByText('Restored: 6. Already here: 0.');
+  expect(await everything()).toEqual(original);
+  await importFile(file);
+  await screen.findByText('Restored: 0. Already here: 6.');
+});
+
+test('an import keeps later edits, and brings deleted records back only when asked', async () => {
+  await signIn();
+  const writes = history();
+  await saveRecords(writes);
+  show(<MyDataScreen />);
+  const file = await exported(/^Export my records/);
+  const [visit, , entry] = writes.slice(-3);
+  const edited = { ...entry, body: { ...entry.body, severity: 9 } };
+  await act(() => saveRecords([edited, { ...visit, body: null }]));
+
+  await importFile(file);
+  await screen.findByText(/1 record in the file was deleted later/);
+  expect(await listRecords('visit')).toEqual([]);
+  await press('Restore these too');
+  await screen.findByText('Restored: 1. Already here: 5.');
+  expect(await listRecords('visit')).toHaveLength(1);
+  expect(await listRecords('symptomEntry')).toMatchObject([{ severity: 9 }]);
+});
+
+test('the CSV files say whose record it is, and keep text as text', async () => {
+  await signIn();
+  const id = newId();
+  await saveRecords([{ kind: 'person', id, body: { name: 'Elder' } }, ...history(id)]);
+  show(<MyDataScreen />);
+  expect(await exported('Symptoms (CSV)')).toMatch(
+    /^\ufeffPerson,.*\r\nElder,.*,두통,4,,,"'=1\+1"/,
+  );
+  expect(await exported('Doses (CSV)')).toMatch(
+    /Elder,Ramipril,5 mg,\S+ 08:00,taken.*\r\n.*missed/,
+  );
+  expect(await exported('Medications (CSV)')).toMatch(/Elder,Ramipril,5 mg,Daily,08:00/);
+  expect(await exported('Visits (CSV)')).toMatch(/Elder,.*,Clinic,,yes/);
+});
+
+test('Sync now sends what is waiting', async () => {
+  await signIn();
+  await saveRecords(history());
+  answerSync();
+  show(<MyDataScreen />);
+  await press('Sync now');
+  await screen.findByText('Everything is synced');
+});
+
+test('the banner leads to a refused record, its reason and its form, and goes once it is sent', async () => {
+  await signIn();
+  const writes = history();
+  await saveRecords(writes);
+  const refused = { status: 'refused', fields: { 'body.occurredAt': 'in_future' } };
+  answerSync(({ kind }) => (kind === 'symptomEntry' ? refused : { status: 'stored' }));
+  await syncNow();
+  show([<SyncBanner key="banner" />, <RefusedRecordsScreen key="list" />]);
+  await press('Review');
+  await screen.findByText('This cannot be in the future');
+  await press(/^두통/);
+  expect(navigated()).toMatchObject([
+    { name: 'RefusedRecords' },
+    { name: 'SymptomEntry', params: { entryId: writes.at(-1).id } },
+  ]);
+  answerSync();
+  await press('Send again');
+  await screen.findByText('Nothing needs correcting');
+  expect(screen.queryByText(/could not be synced/)).toBeNull();
+});
+
+test('the banner tells of an outdated app, and of an expired session', async () => {
+  const profile = await signIn();
+  answer(syncRoutes.pull, () => Promise.reject(syncErrors.app_outdated()));
+  show(<SyncBanner />);
+  await act(syncNow);
+  await screen.findByText(/Update the app to sync again/);
+  act(() => setSession({ profile, expired: true }));
+  await press('Sign in');
+  expect(navigated()).toMatchObject([{ name: 'SignIn' }]);
+});
