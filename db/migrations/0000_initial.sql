@@ -40,6 +40,20 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_one_nickname" UNIQUE("nickname_key")
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"disease_ids" uuid[] NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"reviewer_credential" text,
+	"gene_symbols" text[] NOT NULL,
+	"status" text NOT NULL,
+	"published_at" timestamp(3) with time zone,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "articles_reviewed" CHECK (status = 'draft' or (reviewer_credential is not null and published_at is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "catalogue_sources" (
 	"catalogue" text NOT NULL,
 	"publisher" text NOT NULL,
@@ -76,6 +90,15 @@ CREATE TABLE "erasures" (
 	"kind" text NOT NULL,
 	"digest" text NOT NULL,
 	CONSTRAINT "erasures_kind_digest_pk" PRIMARY KEY("kind","digest")
+);
+--> statement-breakpoint
+CREATE TABLE "gene_scores" (
+	"efo_id" text NOT NULL,
+	"symbol" text NOT NULL,
+	"name" text,
+	"score" double precision,
+	"fetched_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "gene_scores_efo_id_symbol_pk" PRIMARY KEY("efo_id","symbol")
 );
 --> statement-breakpoint
 CREATE TABLE "hospitals" (
@@ -421,6 +444,9 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_owner_id_users_id_fk" FOREIGN KEY ("
 CREATE INDEX "one_time_links_by_user" ON "one_time_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_disease" ON "users" USING gin ("disease_ids");--> statement-breakpoint
+CREATE INDEX "articles_newest" ON "articles" USING btree ("status","published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_last_changed" ON "articles" USING btree ("status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "articles_by_disease" ON "articles" USING gin ("disease_ids");--> statement-breakpoint
 CREATE INDEX "diseases_subtypes" ON "diseases" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "images_by_owner" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "images_by_post" ON "images" USING btree ("post_id","created_at");--> statement-breakpoint

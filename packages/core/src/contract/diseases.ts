@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import { searchTerm } from './fields';
-import { pageOf, pageQuery } from './page';
+import { isBlank } from '../rules/text';
+import { searchQuery } from './catalogues';
+import { id, idParams, optionalText, text } from './fields';
+import { pageOf } from './page';
 import { defineRoute } from './route';
 
 /** What any list or label needs to show a disease. */
@@ -15,13 +17,69 @@ export const disease = diseaseName.extend({
 });
 export type Disease = z.infer<typeof disease>;
 
+export const diseaseFacts = disease.extend({
+  aliases: z.array(z.string()),
+  /** The names that imported lists use. */
+  synonyms: z.array(z.string()),
+  orphaCode: z.string().nullable(),
+  /** Other codes, each with its system: `ICD-10 E75.2`. */
+  codes: z.array(z.string()),
+  genes: z.array(z.string()),
+  parent: diseaseName.nullable(),
+  subtypes: z.array(diseaseName),
+});
+export type DiseaseFacts = z.infer<typeof diseaseFacts>;
+
+/** Symbols are not all upper case: C9orf72. */
+export const geneSymbol = z.string().regex(/^[A-Za-z][\w.@-]{0,29}$/, 'gene_symbol');
+
+const code = (pattern: RegExp, issue: string) =>
+  optionalText(30).refine((value) => value === null || pattern.test(value), issue);
+
+export const diseaseInput = z
+  .object({
+    nameKo: text(300, 0),
+    nameEn: text(300, 0),
+    aliases: z.array(text(300)).max(500),
+    orphaCode: code(/^(ORPHA:?\s*)?[1-9]\d{0,8}$/i, 'orpha_code').transform(
+      (value) => value && value.replace(/\D/g, ''),
+    ),
+    efoId: code(/^MONDO[:_]\d{7}$/i, 'mondo_id').transform(
+      (value) => value && `MONDO_${value.slice(-7)}`,
+    ),
+    genes: z.array(geneSymbol).max(300),
+    parentId: id.nullable(),
+  })
+  .refine(({ nameKo, nameEn }) => !isBlank(nameKo + nameEn), {
+    path: ['nameKo'],
+    error: 'required',
+  });
+export type DiseaseInput = z.output<typeof diseaseInput>;
+
 export const diseaseRoutes = {
   search: defineRoute({
     method: 'GET',
     path: '/diseases',
     access: 'public',
     summary: 'Search diseases by name, alias, initial consonants or code',
-    query: pageQuery.extend({ q: searchTerm }),
+    query: searchQuery,
     response: pageOf(disease),
+  }),
+  facts: defineRoute({
+    method: 'GET',
+    path: '/diseases/:id',
+    access: 'public',
+    summary: 'A disease’s names, codes, genes and subtypes',
+    params: idParams,
+    response: diseaseFacts,
+  }),
+  save: defineRoute({
+    method: 'PUT',
+    path: '/diseases/:id',
+    access: 'editor',
+    summary: 'Add a disease under a new id, or change one',
+    params: idParams,
+    body: diseaseInput,
+    response: diseaseFacts,
   }),
 };

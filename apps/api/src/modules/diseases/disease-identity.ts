@@ -70,12 +70,12 @@ export class DiseaseIdentities {
   /** The one disease that `id` is a subtype of. A group is none, unless it is a familiar disease. */
   parentFor(id: string, listed: ListedDisease): string | null {
     if (listed.level === 'group') return null;
-    const familiar = listed.parents.flatMap((listId) =>
-      this.under(`list ${listId}`).filter(
-        ({ rank, orphaCode, efoId }) =>
-          rank !== null && [`ORPHA:${orphaCode}`, efoId?.replace('_', ':')].includes(listId),
-      ),
-    );
+    const familiar = listed.parents
+      .flatMap((listId) => [
+        ...this.under(`mondo ${listId.replace(':', '_')}`),
+        ...this.under(`list ${listId}`).filter(({ orphaCode }) => listId === `ORPHA:${orphaCode}`),
+      ])
+      .filter(({ rank }) => rank !== null);
     const parents = listed.diseaseParents.flatMap((listId) => this.under(`list ${listId}`));
     return [...parents, ...familiar].find((parent) => !this.descends(parent, id))?.id ?? null;
   }

@@ -1,0 +1,101 @@
+import type { Article, ArticleInput, ArticleQuery } from '@rare/core/contract/articles';
+import type { ArticleStatus, ArticleSummary } from '@rare/core/contract/articles';
+import type { DiseaseName } from '@rare/core/contract/diseases';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { and, arrayOverlaps, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { isoNow, type Context } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { diseasesByIds, requireDiseases, withRelatives } from '../diseases/diseases.service';
+import { articles } from './articles.tables';
+
+const { body: _, ...SUMMARY } = getTableColumns(articles);
+const isPublished = eq(articles.status, 'published');
+
+async function withDiseases<Row extends { diseaseIds: string[] }>(
+  ctx: Context,
+  rows: Row[],
+): Promise<(Row & { diseases: DiseaseName[] })[]> {
+  const ids = rows.flatMap(({ diseaseIds }) => diseaseIds);
+  const byId = new Map((await diseasesByIds(ctx, ids)).map((disease) => [disease.id, disease]));
+  return rows.map((row) => ({
+    ...row,
+    diseases: row.diseaseIds.flatMap((id) => byId.get(id) ?? []),
+  }));
+}
+
+async function pageBy(
+  ctx: Context,
+  date: 'publishedAt' | 'updatedAt',
+  filter: SQL | undefined,
+  query: PageQuery,
+): Promise<Page<ArticleSummary>> {
+  const { where, orderBy, limit, page } = keyset([articles[date], articles.id], query);
+  const rows = await ctx.db
+    .select(SUMMARY)
+    .from(articles)
+    .where(and(filter, where))
+    .orderBy(...orderBy)
+    .limit(limit);
+  return page(await withDiseases(ctx, rows), (row) => [row[date] ?? '', row.id]);
+}
+
+/** Filed under one of these diseases or a relative, or under none, which means every disease. */
+async function concerning(ctx: Context, diseaseIds: string[]): Promise<SQL | undefined> {
+  const ids = [...diseaseIds, ...(await withRelatives(ctx, diseaseIds))];
+  return or(arrayOverlaps(articles.diseaseIds, ids), sql`${articles.diseaseIds} = '{}'`);
+}
+
+export async function listArticles(
+  ctx: Context,
+  { diseaseId, category, ...query }: ArticleQuery,
+): Promise<Page<ArticleSummary>> {
+  const filter = and(
+    isPublished,
+    category && eq(articles.category, category),
+    diseaseId?.length ? await concerning(ctx, diseaseId) : undefined,
+  );
+  return pageBy(ctx, 'publishedAt', filter, query);
+}
+
+export function listForEditors(
+  ctx: Context,
+  query: PageQuery & { status: ArticleStatus },
+): Promise<Page<ArticleSummary>> {
+  return pageBy(ctx, 'updatedAt', eq(articles.status, query.status), query);
+}
+
+async function articleWhere(ctx: Context, filter: SQL | undefined): Promise<Article> {
+  return found(await withDiseases(ctx, await ctx.db.select().from(articles).where(filter)));
+}
+
+export function publishedArticle(ctx: Context, id: string): Promise<Article> {
+  return articleWhere(ctx, and(eq(articles.id, id), isPublished));
+}
+
+export function anyArticle(ctx: Context, id: string): Promise<Article> {
+  return articleWhere(ctx, eq(articles.id, id));
+}
+
+/** A correction keeps the date on which the article was first published. */
+export async function saveArticle(ctx: Context, id: string, input: ArticleInput): Promise<Article> {
+  const bySpelling = new Map(input.geneSymbols.map((symbol) => [symbol.toUpperCase(), symbol]));
+  const values = {
+    ...input,
+    diseaseIds: await requireDiseases(ctx, input.diseaseIds),
+    geneSymbols: [...bySpelling.values()],
+    publishedAt: input.status === 'published' ? isoNow(ctx) : null,
+    updatedAt: isoNow(ctx),
+  };
+  const publishedAt = sql`coalesce(${articles.publishedAt}, excluded.published_at)`;
+  const rows = await ctx.db
+    .insert(articles)
+    .values({ id, ...values })
+    .onConflictDoUpdate({ target: articles.id, set: { ...values, publishedAt } })
+    .returning();
+  return found(await withDiseases(ctx, rows));
+}
+
+export async function removeArticle(ctx: Context, id: string): Promise<void> {
+  await ctx.db.delete(articles).where(eq(articles.id, id));
+}
