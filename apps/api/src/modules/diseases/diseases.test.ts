@@ -28,19 +28,19 @@ it('gives a guest the facts of any disease', async () => {
 it('lets an editor add a disease, which another process finds at once', async () => {
   // A second context holds an index and a matcher of its own, as a second process does.
   const other = { ...api.ctx };
-  const search = async () => (await searchDiseases(other, { q: '가나다증', limit: 5 })).items;
-  expect([await search(), (await diseaseMatcher(other)).match('가나다증')]).toEqual([[], []]);
+  const search = async () => (await searchDiseases(other, { q: '솔방울증', limit: 5 })).items;
+  expect([await search(), (await diseaseMatcher(other)).match('솔방울증')]).toEqual([[], []]);
   const id = randomUUID();
   const body = {
     nameKo: '예시병',
-    aliases: ['가나다증'],
+    aliases: ['솔방울증'],
     orphaCode: 'ORPHA:9',
     efoId: 'mondo:0000009',
   };
   await save(id, body);
   expect(await save(id, body)).toMatchObject({ orphaCode: '9', efoId: 'MONDO_0000009' });
   expect(await search()).toMatchObject([{ id }]);
-  expect((await diseaseMatcher(other)).match('가나다증')).toEqual([id]);
+  expect((await diseaseMatcher(other)).match('솔방울증')).toEqual([id]);
 });
 
 it('refuses members, namesakes, taken codes and loops', async () => {
