@@ -1,5 +1,5 @@
 import { textFor, type NewsSummary } from '@rare/core/contract/news';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import { newsText } from '../../locales/news';
@@ -17,16 +17,18 @@ export function NewsRow({ summary, namesDiseases }: Props): ReactElement {
   const [t, formats, language] = [useText(newsText), useFormats(), useLanguage()];
   const text = textFor(summary.texts, language);
   const { retraction, unread, corrections } = summary;
-  const marks = [
-    unread && <Pill key="unread" bare icon="circle" label={t('unread')} />,
-    retraction && <Pill key="retracted" bare tone="danger" icon="ban" label={t('retracted')} />,
-    !retraction && corrections.length > 0 && (
-      <Pill key="corrected" bare tone="warning" icon="pen" label={t('corrected')} />
-    ),
-    text.language !== language && (
-      <Pill key="language" bare tone="soft" icon="language" label={t(`in.${text.language}`)} />
-    ),
-  ].filter(Boolean);
+  const possible: (ComponentProps<typeof Pill> | false)[] = [
+    unread && { icon: 'circle', label: t('unread') },
+    retraction !== null && { icon: 'ban', tone: 'danger', label: t('retracted') },
+    !retraction &&
+      corrections.length > 0 && { icon: 'pen', tone: 'warning', label: t('corrected') },
+    text.language !== language && {
+      icon: 'language',
+      tone: 'soft',
+      label: t(`in.${text.language}`),
+    },
+  ];
+  const marks = possible.filter((mark) => mark !== false);
   return (
     <Row
       icon={summary.bookmarked ? 'bookmark' : 'newspaper'}
@@ -37,7 +39,8 @@ export function NewsRow({ summary, namesDiseases }: Props): ReactElement {
         t(summary.evidence),
         formats.date(summary.publishedAt),
       )}
-      marks={marks.length > 0 && marks}
+      marks={marks.length > 0 && marks.map((mark) => <Pill key={mark.label} bare {...mark} />)}
+      spokenMarks={marks.map(({ label }) => label).join(', ')}
       onPress={() => go('News', { newsId: summary.id })}
     />
   );

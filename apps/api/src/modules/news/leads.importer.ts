@@ -4,6 +4,7 @@ import { nameKey } from '@rare/core/rules/text';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import { isoNow, type Context } from '../../context';
+import { diseaseMatcher } from '../diseases/matcher.service';
 import type { Importer, Outcome } from '../imports/importer';
 import type { LeadRow } from './leads.service';
 import { leadKeys, leads } from './news.tables';
@@ -109,7 +110,16 @@ export const leadsImporter: Importer<SourceRecord> = {
   read: readSource,
   keysOf,
   async start(ctx) {
-    const suggest: Suggest = () => [];
+    const matcher = await diseaseMatcher(ctx);
+    // An abstract names many diseases in passing, so it counts only when nothing else names one.
+    const suggest: Suggest = ({ title, keywords, abstract }) => {
+      const named = matcher.mentions(title);
+      if (named.length > 0) return named;
+      const indexed = keywords.flatMap((keyword) =>
+        matcher.match(keyword.replace(/^\*|\/.*/g, '')),
+      );
+      return [...new Set(indexed.length > 0 ? indexed : matcher.mentions(abstract ?? ''))];
+    };
     return { apply: (records) => apply(ctx, suggest, records) };
   },
 };

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { newsRoutes } from '@rare/core/contract/news';
+import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
+import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import { notificationRoutes } from '@rare/core/contract/notifications';
+import { HOUR_MS } from '@rare/core/rules/local-time';
+import { beforeEach, expect, test } from 'vitest';
+import { isoNow } from '../../context';
+import { finishedNews } from '../../testing/news';
+import { FABRY, POMPE, refusal, startTestApi } from '../../testing/test-api';
+
+const api = await startTestApi();
+const [editor, colleague, member] = [await api.editor(), await api.editor(), await api.member()];
+await editor.call(desk.setEnabled, { params: { id: FABRY }, body: { newsEnabled: true } });
+
+let params;
+beforeEach(() => void (params = { id: randomUUID() }));
+
+const save = (who, version, titleEn) =>
+  who.call(desk.saveDraft, { params, body: { ...EMPTY_DRAFT, version, titleEn } });
+const publish = (overrides = {}) =>
+  editor.call(desk.publish, { params, body: finishedNews([FABRY], overrides) });
+const read = () => api.guest.call(newsRoutes.get, { params });
+const history = async () =>
+  (await editor.call(desk.revisions, { params, query: {} })).items.map(
+    ({ action, content }) => `${action} ${content.titleEn}`,
+  );
+const notifications = async () =>
+  (await member.call(notificationRoutes.list, { query: {} })).items.filter(
+    ({ targetId }) => targetId === params.id,
+  );
+
+test('of two editors saving at once one is refused, and a retry is not', async () => {
+  await save(editor, 0, 'First');
+  expect((await save(editor, 0, 'First')).version).toBe(1);
+  const results = await Promise.allSettled([save(editor, 1, 'Mine'), save(colleague, 1, 'Theirs')]);
+  expect(results.map((result) => result.reason?.code).sort()).toEqual(['news_conflict', undefined]);
+  expect((await refusal(read())).status).toBe(404);
+  expect((await refusal(save(member, 2, 'No'))).status).toBe(403);
+});
+
+test('one sitting’s saves are one revision, and another editor’s are kept apart', async () => {
+  await save(editor, 0, 'a');
+  await save(editor, 1, 'ab');
+  await save(colleague, 2, 'abc');
+  api.clock.advance(HOUR_MS);
+  await save(colleague, 3, 'abcd');
+  expect(await history()).toEqual(['saved abcd', 'saved abc', 'saved ab']);
+});
+
+test('publishing names everything that is missing or wrong', async () => {
+  const body = { ...EMPTY_DRAFT, version: 0, titleKo: '제목', sourceDate: '2027-02-30' };
+  const refused = editor.call(desk.publish, {
+    params,
+    body: { ...body, sourceLink: 'javascript:alert(1)' },
+  });
+  expect((await refusal(refused)).fields).toEqual({
+    summaryKo: 'required',
+    meaningKo: 'required',
+    diseaseIds: 'too_few:1',
+    sourceRegion: 'required',
+    evidence: 'required',
+    sourceName: 'required',
+    sourceDate: 'source_date',
+    sourceLink: 'link',
+    reviewerCredential: 'required',
+  });
+  for (const [field, value] of [
+    ['publishAt', isoNow(api.ctx, -1)],
+    ['diseaseIds', [randomUUID()]],
+    ['trialIds', [randomUUID()]],
+  ]) {
+    expect(Object.keys((await refusal(publish({ [field]: value }))).fields)).toEqual([field]);
+  }
+});
+
+test('one language is enough, and publishing twice notifies once', async () => {
+  const korean = { titleEn: '', summaryEn: '', meaningEn: '' };
+  await Promise.all([publish(korean), publish(korean)]);
+  await api.runTasks();
+  expect((await read()).texts).toMatchObject({ en: null, ko: { title: '새 효소 치료 연구' } });
+  expect(await notifications()).toMatchObject([{ link: `/news/${params.id}` }]);
+});
+
+test('a scheduled summary appears at its latest set time, once, with workers racing', async () => {
+  await publish({ publishAt: isoNow(api.ctx, HOUR_MS) });
+  await publish({ version: 1, publishAt: isoNow(api.ctx, 2 * HOUR_MS) });
+  api.clock.advance(HOUR_MS);
+  await api.runTasks();
+  expect((await refusal(read())).status).toBe(404);
+
+  api.clock.advance(HOUR_MS);
+  await Promise.all([api.runTasks(), api.runTasks(), api.runTasks()]);
+  expect((await read()).publishedAt).toBe(isoNow(api.ctx));
+  expect(await notifications()).toHaveLength(1);
+  expect((await history()).filter((line) => line.startsWith('published'))).toHaveLength(1);
+});
+
+test('a cancelled schedule publishes nothing, and its draft can be deleted', async () => {
+  await publish({ publishAt: isoNow(api.ctx, HOUR_MS) });
+  await editor.call(desk.unschedule, { params, body: { version: 1 } });
+  api.clock.advance(HOUR_MS);
+  await api.runTasks();
+  expect((await editor.call(desk.get, { params })).status).toBe('draft');
+  await editor.call(desk.deleteDraft, { params, body: { version: 2 } });
+  expect((await refusal(editor.call(desk.get, { params }))).status).toBe(404);
+});
+
+test('a published summary changes only with a dated note', async () => {
+  const { publishedAt } = await publish();
+  const correct = (overrides) =>
+    editor.call(desk.correct, {
+      params,
+      body: finishedNews([FABRY, POMPE], { version: 1, noteKo: '', noteEn: '', ...overrides }),
+    });
+  expect((await refusal(save(editor, 1, 'Quiet'))).code).toBe('news_wrong_status');
+  expect((await refusal(publish({ version: 1 }))).code).toBe('news_wrong_status');
+  expect((await refusal(correct({}))).fields).toHaveProperty('noteEn', 'one_language');
+
+  api.clock.advance(HOUR_MS);
+  await correct({ titleEn: 'Right', noteEn: 'The title was wrong.', sourceRegion: 'domestic' });
+  expect(await read()).toMatchObject({
+    publishedAt,
+    texts: { en: { title: 'Right' } },
+    corrections: [{ at: isoNow(api.ctx), en: 'The title was wrong.' }],
+  });
+  const { items } = await member.call(newsRoutes.list, { query: { sourceRegion: 'domestic' } });
+  expect(items.map(({ id }) => id)).toEqual([params.id]);
+  expect(await history()).toEqual(['corrected Right', 'published A new enzyme study']);
+});
+
+test('a retracted summary says so, without its text, and leaves lists and notifications', async () => {
+  await publish();
+  await api.runTasks();
+  await member.call(newsRoutes.bookmark, { params, body: { bookmarked: true } });
+  const body = { version: 1, noteKo: '', noteEn: 'The paper was withdrawn.' };
+  await editor.call(desk.retract, { params, body });
+
+  const summary = await read();
+  expect(summary.retraction.en).toBe(body.noteEn);
+  expect(JSON.stringify(summary)).not.toContain('Forty people');
+  const { items } = await member.call(newsRoutes.list, { query: {} });
+  expect(items.map(({ id }) => id)).not.toContain(params.id);
+  expect(await notifications()).toEqual([]);
+  const bookmarks = await member.call(newsRoutes.bookmarks, { query: {} });
+  expect(bookmarks.items).toMatchObject([{ retraction: summary.retraction }]);
+});
