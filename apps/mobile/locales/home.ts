@@ -40,7 +40,7 @@ export const homeText = defineText('home', {
   'stock.title': { en: '{{name}} is running out', ko: '{{name}}, 곧 떨어져요' },
   'stock.caption': {
     en: 'Runs out: {{day}} · Record a refill',
-    ko: '{{day}} 소진 예정 · 약 채우기',
+    ko: '{{day}} 소진 예정',
   },
   'step.title': { en: '{{name}} changes to {{dose}}', ko: '{{name}} 용량 변경: {{dose}}' },
   'step.caption': { en: '{{day}}, as you planned', ko: '{{day}}부터 바뀌어요' },

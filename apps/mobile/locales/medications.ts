@@ -101,6 +101,7 @@ export const medicationText = defineText('medications', {
   },
   added: { en: 'Refill to add', ko: '새로 받은 수량' },
   unitsPerDose: { en: 'Used per dose', ko: '1회 사용 수량' },
+  uses: { en: 'uses {{units}} per dose', ko: '1회 수량 {{units}}' },
   leadDays: { en: 'Days of warning', ko: '며칠 전에 알릴까요' },
   leadHint: { en: 'Leave it empty for no reminder.', ko: '비워 두면 알리지 않아요.' },
 });

@@ -6,10 +6,20 @@ import { useText } from '../../lib/i18n/text';
 import { makeStyles } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
+import { Inline } from '../common/layout';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
 import { DoseState, shownState } from '../doses/DoseState';
 import { useDoseWords } from '../doses/use-dose-words';
+
+/** The name beside it gives way first: half an amount would read as another amount. */
+export function Amount({ text }: { text: string }): ReactElement {
+  return (
+    <Text numberOfLines={2} tone="soft" style={{ flexShrink: 0, maxWidth: '50%' }}>
+      {text}
+    </Text>
+  );
+}
 
 interface Props {
   dose: Dose;
@@ -26,10 +36,12 @@ export function DoseLine({ dose, now, onPress }: Props): ReactElement {
       onPress={onPress}
       style={styles.line}
     >
-      <Text grow numberOfLines={1}>
-        <Text bold>{words.when(dose)}</Text>{' '}
-        {dotted(words.who(dose.personId), `${dose.name} ${dose.doseText}`)}
-      </Text>
+      <Inline grow gap="xs">
+        <Text numberOfLines={1}>
+          <Text bold>{words.when(dose)}</Text> {dotted(words.who(dose.personId), dose.name)}
+        </Text>
+        <Amount text={dose.doseText} />
+      </Inline>
       <View>
         <DoseState state={state} />
       </View>

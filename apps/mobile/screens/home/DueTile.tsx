@@ -12,6 +12,7 @@ import { Text } from '../common/Text';
 import { DoseState, shownState } from '../doses/DoseState';
 import { MarkButtons } from '../doses/MarkButtons';
 import { useDoseWords } from '../doses/use-dose-words';
+import { Amount } from './DoseLine';
 
 const MAX_NAMES = 3;
 
@@ -59,9 +60,7 @@ export function DueTile({ round, now, answer, onMark }: Props): ReactElement {
           named.map(({ id, name, doseText: amount }) => (
             <Inline key={id} spread>
               <Text numberOfLines={1}>{name}</Text>
-              <Text numberOfLines={1} tone="soft" style={{ flexShrink: 0, maxWidth: '50%' }}>
-                {amount}
-              </Text>
+              <Amount text={amount} />
             </Inline>
           ))}
         {count > named.length && <Text>{t('andMore', { count: count - named.length })}</Text>}

@@ -16,6 +16,7 @@ const SECTIONS = [
   async () => (await import('../reminders/RemindersBanner')).RemindersBanner,
   async () => (await import('../visits/NextVisit')).NextVisit,
   async () => (await import('./GuidanceCards')).GuidanceCards,
+  async () => (await import('../news/LatestNews')).LatestNews,
 ].map(lazySection);
 
 function MemberHome(): ReactElement {

@@ -26,12 +26,12 @@ import type { MedicationProps } from '../WithMedication';
 /** Tapers are mostly stepped by the week. */
 const USUAL_STEP_DAYS = 7;
 
-function StepSheet(props: MedicationProps & { onClose(): void }): ReactElement {
-  const { regimen, stock, now, onClose } = props;
+function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): ReactElement {
+  const { regimen, stock, now, step, onClose } = props;
   const [t, common, today] = [useText(medicationText), useText(commonText), dayOf(now)];
   const plan = currentSchedule(regimen, today);
   const lastDate = plan.steps[plan.steps.length - 1]?.fromDate ?? today;
-  const last = scheduleOn(plan, lastDate);
+  const last = scheduleOn(plan, step?.fromDate ?? lastDate);
   const form = useForm({
     schema: stepInput
       .refine(({ fromDate }) => fromDate > today, { path: ['fromDate'], error: 'step_not_ahead' })
@@ -40,10 +40,10 @@ function StepSheet(props: MedicationProps & { onClose(): void }): ReactElement {
         error: 'step_after_end',
       }),
     initialValues: {
-      fromDate: shiftDay(lastDate, USUAL_STEP_DAYS),
-      doseText: '',
+      fromDate: step?.fromDate ?? shiftDay(lastDate, USUAL_STEP_DAYS),
+      doseText: step?.doseText ?? '',
       unitsPerDose: `${last.unitsPerDose}`,
-      changesTimes: false,
+      changesTimes: Boolean(step?.slots),
       times: timesOf(last),
     },
     toInput: (values) => ({
@@ -52,7 +52,8 @@ function StepSheet(props: MedicationProps & { onClose(): void }): ReactElement {
       times: values.changesTimes ? values.times : null,
     }),
     async onSubmit(input) {
-      await changePlan(regimen, { steps: stepsWith(plan, input) });
+      const steps = plan.steps.filter(({ fromDate }) => fromDate !== step?.fromDate);
+      await changePlan(regimen, { steps: stepsWith({ ...plan, steps }, input) });
       onClose();
       toast(common('saved'));
     },
@@ -75,7 +76,7 @@ function StepSheet(props: MedicationProps & { onClose(): void }): ReactElement {
 
 export function PlannedChanges(props: MedicationProps): ReactElement {
   const [t, format] = [useText(medicationText), useFormats()];
-  const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState<{ step?: Step }>();
   const { steps } = currentSchedule(props.regimen, dayOf(props.now));
   const remove = async (step: Step): Promise<void> => {
     const undo = await changePlan(props.regimen, { steps: steps.filter((one) => one !== step) });
@@ -91,7 +92,12 @@ export function PlannedChanges(props: MedicationProps): ReactElement {
               key={step.fromDate}
               icon="stairs"
               title={step.doseText}
-              caption={dotted(t('from', { date }), slots && timesOf({ slots }).join(', '))}
+              caption={dotted(
+                t('from', { date }),
+                slots && timesOf({ slots }).join(', '),
+                props.stock && t('uses', { units: step.unitsPerDose }),
+              )}
+              onPress={() => setEditing({ step })}
               trailing={
                 <IconButton
                   bare
@@ -108,11 +114,11 @@ export function PlannedChanges(props: MedicationProps): ReactElement {
             icon="plus"
             title={t('plan')}
             caption={steps.length === 0 ? t('planCaption') : null}
-            onPress={() => setAdding(true)}
+            onPress={() => setEditing({})}
           />
         )}
       </Rows>
-      {adding && <StepSheet {...props} onClose={() => setAdding(false)} />}
+      {editing && <StepSheet {...props} {...editing} onClose={() => setEditing(undefined)} />}
     </Section>
   );
 }

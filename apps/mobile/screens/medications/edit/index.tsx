@@ -41,19 +41,15 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
     },
   });
   const input = check(medicationInput, toMedicationInput(form.values, before)).value;
+  const units = stock && (
+    <TextField inputMode="decimal" label={words('unitsPerDose')} {...form.field('unitsPerDose')} />
+  );
+  const preview = input && input.rhythm.type !== 'asNeeded' && (
+    <LeftToday regimen={editedRegimen(regimen, input, now)} now={now} />
+  );
   return (
     <FormScreen title={t('editTitle')} eyebrow={who(regimen.medication.personId)} form={form}>
-      <MedicationFields form={form} />
-      {stock && (
-        <TextField
-          inputMode="decimal"
-          label={words('unitsPerDose')}
-          {...form.field('unitsPerDose')}
-        />
-      )}
-      {input && input.rhythm.type !== 'asNeeded' && (
-        <LeftToday regimen={editedRegimen(regimen, input, now)} now={now} />
-      )}
+      <MedicationFields form={form} underDose={units} underTimes={preview} />
     </FormScreen>
   );
 }

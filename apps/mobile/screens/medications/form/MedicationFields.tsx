@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Form } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
@@ -11,8 +11,14 @@ import { RhythmFields } from './RhythmFields';
 import { TimesField } from './TimesField';
 import type { MedicationValues } from './values';
 
+interface Props {
+  form: Form<MedicationValues>;
+  underDose?: ReactNode;
+  underTimes?: ReactNode;
+}
+
 /** The fields that adding and editing share. */
-export function MedicationFields({ form }: { form: Form<MedicationValues> }): ReactElement {
+export function MedicationFields({ form, underDose, underTimes }: Props): ReactElement {
   const t = useText(medicationFormText);
   return (
     <>
@@ -22,8 +28,10 @@ export function MedicationFields({ form }: { form: Form<MedicationValues> }): Re
         error={form.errorAt('name')}
       />
       <TextField label={t('dose')} placeholder={t('doseExample')} {...form.field('doseText')} />
+      {underDose}
       <RhythmFields form={form} />
       {form.values.rhythm !== 'asNeeded' && <TimesField {...form.field('times')} />}
+      {underTimes}
       <Inline wrap align="flex-start">
         <WhenField grow mode="date" label={t('startDate')} {...form.field('startDate')} />
         <WhenField grow optional mode="date" label={t('endDate')} {...form.field('endDate')} />

@@ -24,7 +24,7 @@ export function TimesField({ value, onChange, error }: FieldProps<string[]>): Re
           <Inline
             key={index}
             gap="none"
-            style={{ flexGrow: 1, flexBasis: value.length > 1 ? 190 : 140 }}
+            style={{ flexGrow: 1, flexBasis: value.length > 1 ? '100%' : 140 }}
           >
             <Column grow>
               <WhenInput

@@ -7,7 +7,7 @@ import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { addMedication } from '../../../lib/records/medications';
-import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { setActivePerson, useActivePersonId, usePeople } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
@@ -23,6 +23,7 @@ import { EarlierDoses } from './EarlierDoses';
 
 export default function NewMedicationScreen(): ReactElement {
   const [t, common, personId] = [useText(medicationText), useText(commonText), useActivePersonId()];
+  const people = usePeople();
   const [earlier, setEarlier] = useState<Dose[]>();
   const finish = (): void => {
     setEarlier(undefined);
@@ -34,7 +35,11 @@ export default function NewMedicationScreen(): ReactElement {
     schema: medicationInput,
     draft: 'medication',
     initialValues: blankValues(personId, dayOf(new Date())),
-    toInput: toMedicationInput,
+    toInput: (values) => {
+      // A draft can outlast the person that it was for.
+      const person = people.find(({ id }) => id === values.personId);
+      return toMedicationInput({ ...values, personId: person?.id ?? null });
+    },
     async onSubmit(input) {
       const regimen = await addMedication(input);
       setActivePerson(input.personId);

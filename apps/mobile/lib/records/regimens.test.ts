@@ -1,0 +1,56 @@
+import { daysBetween } from '@rare/core/rules/local-time';
+import { nextDose } from '@rare/core/rules/schedule';
+import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
+import { signIn } from '../../testing/app';
+import { add } from '../../testing/care-records';
+import { loadDoses, logDoses } from './doses';
+import { loadCurrentRegimens, loadStocks } from './regimens';
+import { listRecords, saveRecords } from './store';
+
+const NOW = at('2027-04-10 12:00');
+const takenOn = (regimen, days) => days.reduce((all, day) => logged(all, `${day} 08:00`), regimen);
+
+beforeEach(() => signIn());
+
+it('places a moved infusion from one earlier log', async () => {
+  const rhythm = {
+    type: 'interval',
+    every: 4,
+    unit: 'week',
+    anchor: '2027-01-04',
+    lateMovesNext: true,
+  };
+  const onTime = takenOn(regimenOf('2027-01-01', { rhythm }), ['2027-01-04', '2027-02-01']);
+  await saveRecords(writesOf(logged(onTime, '2027-03-01 08:00', { when: '2027-03-20 09:00' })));
+  const [regimen] = await loadCurrentRegimens(NOW);
+  expect(regimen.logs).toHaveLength(1);
+  expect(nextDose(regimen, NOW).date).toBe('2027-04-17');
+});
+
+it('takes from the latest count only what was taken after it', async () => {
+  const start = regimenOf('2027-03-01', { unitsPerDose: 2 });
+  const taken = takenOn(start, daysBetween('2027-03-01', '2027-04-08'));
+  await saveRecords(writesOf(logged(taken, '2027-04-09 08:00', { state: 'skipped' })));
+  const count = async (when, units) => {
+    await add('refill', { medicationId: start.medication.id, at: at(when).toISOString(), units });
+    return (await loadStocks(await loadCurrentRegimens(NOW), NOW))[0].left;
+  };
+  expect(await count('2027-03-01 07:00', 9)).toBe(0);
+  expect(await count('2027-04-05 09:00', 20)).toBe(14);
+});
+
+it('logs a dose by its key once, and leaves a logged or withdrawn one alone', async () => {
+  const start = regimenOf('2027-04-01', { times: ['11:00', '20:00'] });
+  await saveRecords(writesOf(changed(start, '2027-04-10 09:00', { times: ['11:00'] })));
+  const keys = ['11:00', '20:00'].map((slot) => ({
+    medicationId: start.medication.id,
+    date: '2027-04-10',
+    slot,
+  }));
+  const undo = await logDoses(keys, 'taken', NOW);
+  await logDoses(keys, 'skipped', NOW);
+  expect(await listRecords('dose')).toMatchObject([{ slot: '11:00', state: 'taken' }]);
+  await undo();
+  const doses = await loadDoses({ from: '2027-04-10', to: '2027-04-10' }, NOW);
+  expect(doses).toMatchObject([{ state: 'open' }]);
+});

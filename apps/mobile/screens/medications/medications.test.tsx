@@ -1,0 +1,202 @@
+import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
+import { screen } from '@testing-library/react-native';
+import { setPreferences } from '../../lib/preferences';
+import { listRecords, saveRecords } from '../../lib/records/store';
+import { navigated, show, signIn } from '../../testing/app';
+import { add, pickWhen, press, setClock, type } from '../../testing/care-records';
+import RecordsScreen from '../records';
+import PastMedicationsScreen from './archive';
+import MedicationScreen from './detail';
+import EditMedicationScreen from './edit';
+import NewMedicationScreen from './new';
+
+async function seed(regimen) {
+  await saveRecords(writesOf(regimen));
+  return regimen.medication.id;
+}
+
+beforeEach(async () => {
+  setClock('2027-04-10', '12:00');
+  await signIn();
+});
+afterEach(() => jest.useRealTimers());
+
+describe('adding', () => {
+  beforeEach(async () => {
+    show(<NewMedicationScreen />);
+    await type('Medicine', 'Ramipril');
+    await type('Dose', '5 mg');
+  });
+
+  it('says what is wrong beside each field, and saves nothing', async () => {
+    await type('Dose', ' ');
+    await press('Add a time');
+    await pickWhen('Time 2', '08:00');
+    await press('Save');
+    await screen.findByText('This is required');
+    await screen.findByText('Each time can be used once');
+    await type('Dose', '5 mg');
+    await pickWhen('End date', '2027-04-09');
+    await screen.findByText('The end must come after the start');
+    expect(screen.getByDisplayValue('Ramipril')).toBeTruthy();
+    expect(await listRecords('medication')).toEqual([]);
+  });
+
+  it('case 14: asks about today’s earlier dose only, however long it has been taken', async () => {
+    await press('Add a time');
+    await pickWhen('Start date', '2019-03-01');
+    await press('Save');
+    await press('Taken', 'radio');
+    await screen.findByRole('radio', { name: 'Taken', checked: true });
+    expect(await listRecords('dose')).toMatchObject([
+      { date: '2027-04-10', slot: '08:00', at: at('2027-04-10 08:00').toISOString() },
+    ]);
+  });
+
+  it('saves an infusion every two weeks, with its stock', async () => {
+    await press('How often: Every day');
+    await press('Every few days, weeks or months', 'radio');
+    await pickWhen('Next dose on', '2027-04-15');
+    await press('A late dose moves the next', 'checkbox');
+    await press('Track stock', 'checkbox');
+    await press('Save');
+    await screen.findByText('This is required');
+    await type('In stock now', '6');
+    await type('Used per dose', '2');
+    await press('Save');
+    await screen.findByText('Saved');
+    const rhythm = {
+      type: 'interval',
+      every: 2,
+      unit: 'week',
+      anchor: '2027-04-15',
+      lateMovesNext: true,
+    };
+    expect(await listRecords('schedule')).toMatchObject([{ rhythm, unitsPerDose: 2 }]);
+    expect(await listRecords('refill')).toMatchObject([{ units: 6 }]);
+  });
+});
+
+describe('editing', () => {
+  it('case 8: shows what is left of today, and adds one version', async () => {
+    const id = await seed(regimenOf('2027-04-01', { times: ['16:00'] }));
+    show(<EditMedicationScreen medicationId={id} />);
+    await screen.findByText('16:00 · 5 mg');
+    await pickWhen('Time 1', '17:50');
+    await screen.findByText('17:50 · 5 mg');
+    expect(screen.queryByText('16:00 · 5 mg')).toBeNull();
+    await press('Save');
+    await screen.findByText('Saved');
+    const slots = (await listRecords('schedule')).flatMap((version) => version.slots);
+    expect(slots.map(({ slot }) => slot)).toEqual(['16:00', '16:00']);
+  });
+
+  it('renames a monthly injection without touching its schedule', async () => {
+    const rhythm = {
+      type: 'interval',
+      every: 1,
+      unit: 'month',
+      anchor: '2027-01-31',
+      lateMovesNext: false,
+    };
+    const id = await seed(regimenOf('2027-01-01', { rhythm }));
+    show(<EditMedicationScreen medicationId={id} />);
+    await type('Medicine', 'Renamed');
+    await press('Save');
+    await screen.findByText('Saved');
+    expect(await listRecords('medication')).toMatchObject([{ name: 'Renamed' }]);
+    expect(await listRecords('schedule')).toHaveLength(1);
+  });
+});
+
+describe('one medication', () => {
+  let id;
+  beforeEach(async () => {
+    id = await seed(logged(regimenOf('2027-04-09'), '2027-04-10 08:00'));
+    show(<MedicationScreen medicationId={id} />);
+    await screen.findByText('1 taken · 0 skipped · 1 missed');
+  });
+
+  it('pauses, and Undo leaves no trace of it', async () => {
+    await press('Pause');
+    await screen.findByRole('button', { name: 'Resume' });
+    await press('Undo');
+    await screen.findByText('In use');
+    expect(await listRecords('schedule')).toHaveLength(1);
+  });
+
+  it('case 7: stops today with its adherence kept, and starts again', async () => {
+    await press(/^Stop taking/);
+    await screen.findByText('Stopped 10 Apr');
+    await screen.findByText('1 taken · 0 skipped · 1 missed');
+    await press('Start again');
+    await screen.findByText('Tomorrow, 08:00 · 5 mg');
+  });
+
+  it('plans a step ahead, but not for today', async () => {
+    await press(/^Plan a dose change/);
+    await type('New dose', '2.5 mg');
+    await pickWhen('First day of the new dose', '2027-04-10');
+    await press('Save');
+    await screen.findByText(/Choose tomorrow or later/);
+    await pickWhen('First day of the new dose', '2027-04-11');
+    await press('Save');
+    await screen.findByText('Tomorrow, 08:00 · 2.5 mg');
+    await press('2.5 mg, From 11 Apr');
+    await type('New dose', '2 mg');
+    await press('Save');
+    await screen.findByText('Tomorrow, 08:00 · 2 mg');
+    await press('Remove the change on 11 Apr');
+    await screen.findByText('Tomorrow, 08:00 · 5 mg');
+  });
+
+  it('counts stock and adds a refill to it', async () => {
+    await press(/^Track stock/);
+    await type('In stock now', '3');
+    await press('Save');
+    await screen.findByText('It is time to get more.');
+    await press('Refill or recount');
+    await type('Refill to add', '30');
+    await press('Save');
+    await screen.findByText('33');
+    await screen.findByText('Refill reminder: 7 May');
+  });
+
+  it('is deleted with its history, after a question', async () => {
+    await press('Delete medication');
+    await press('Delete');
+    await screen.findByText('Deleted');
+    const left = await Promise.all(
+      ['medication', 'schedule', 'dose'].map((kind) => listRecords(kind)),
+    );
+    expect(left.flat()).toEqual([]);
+  });
+});
+
+describe('the lists', () => {
+  it('shows one person’s medications, marked as pending', async () => {
+    const personId = await add('person', { name: 'Child' });
+    await seed(logged(regimenOf('2027-04-09'), '2027-04-10 08:00'));
+    await seed(regimenOf('2027-04-09', { name: 'Risdiplam', personId }));
+    show(<RecordsScreen />);
+    await screen.findByText('Adherence 50%');
+    expect(screen.getByText('Pending')).toBeTruthy();
+    expect(screen.queryByText(/Risdiplam/)).toBeNull();
+    await press('Child', 'radio');
+    await screen.findByText('Adherence 0%');
+    await press('Risdiplam 5 mg, Daily · 08:00');
+    await press('Visits', 'tab');
+    expect(navigated()).toMatchObject([{ name: 'Medication' }, { params: { view: 'visits' } }]);
+  });
+
+  it('keeps stopped and finished ones apart, in Korean too', async () => {
+    setPreferences({ language: 'ko' });
+    await seed(changed(regimenOf('2027-04-01'), '2027-04-05', { state: 'stopped' }));
+    await seed(regimenOf('2027-04-01', { name: 'Course', endDate: '2027-04-07' }));
+    await seed(regimenOf('2027-04-01', { name: 'Current' }));
+    show(<PastMedicationsScreen />);
+    await screen.findByText('4월 5일 중단 · 매일');
+    await screen.findByText('4월 7일 종료 · 매일');
+    expect(screen.queryByText(/Current/)).toBeNull();
+  });
+});
