@@ -16,9 +16,12 @@ const FILES: Record<string, string> = {
 /** The first paint does not wait: it uses the system's font, and Pretendard swaps in. */
 export function useAppFonts(): boolean {
   useEffect(() => {
-    for (const [weight, file] of Object.entries(FILES)) {
-      document.fonts.add(new FontFace('Pretendard', `url(${file})`, { weight, display: 'swap' }));
-    }
+    // As style rules, the faces also reach the copy of the page that a shared picture is drawn from.
+    const faces = Object.entries(FILES).map(
+      ([weight, file]) =>
+        `@font-face { font-family: Pretendard; font-weight: ${weight}; font-display: swap; src: url("${file}") }`,
+    );
+    document.head.appendChild(document.createElement('style')).textContent = faces.join('\n');
   }, []);
   return true;
 }
