@@ -15,6 +15,8 @@ export const MIGRATIONS: string[] = [
    );
    create index records_by_time on records (account, kind, at) where body is not null;
    create index records_by_subject on records (account, kind, subject, at) where body is not null;
+   create index records_by_person on records (account, kind, body ->> 'personId', at)
+     where body is not null;
    create index records_pending on records (account, refused) where pending = 1;
    create table sync_state (
      account text primary key,
