@@ -59,7 +59,7 @@ export function MomentField({
   const { label, error } = field;
   const halves = [
     { mode: 'date', part: 'day', flexBasis: 150 },
-    { mode: 'time', part: 'time', flexBasis: 120 },
+    { mode: 'time', part: 'time', flexBasis: 136 },
   ] as const;
   return (
     <Field {...field}>
