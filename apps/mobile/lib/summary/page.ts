@@ -33,6 +33,7 @@ const heading: Part = ({ name, card, range }, language) => {
   return html`<header>
       <h1>${dotted(t('pageTitle'), name)}</h1>
       <p>${formats.fullDate(range.from)} – ${formats.fullDate(range.to)} (${days})</p>
+      <small>${t('source')}</small>
     </header>
     <table>
       ${facts}
@@ -68,7 +69,7 @@ const medicines: Part = (summary, language) => {
     const last = range.to === today && wordLastTaken(regimen, today, language);
     const details = dotted(wordRegimen(regimen, today, language), last, extra, hospitalName);
     return html`<tr>
-      <td><b>${name}</b><br />${details}</td>
+      <td><b>${name}</b> · ${details}</td>
       ${figures(adherence)}
     </tr>`;
   });
@@ -159,7 +160,6 @@ export function summaryPage(summary: Summary, language: Language): string {
       </head>
       <body>
         ${parts.map((part) => part(summary, language))}
-        <footer>${t('source')}</footer>
       </body>
     </html>`.markup;
 }

@@ -3,17 +3,17 @@ import { LIGHT } from '../theme/tokens';
 
 /** Dark on white with no filled areas, so that a black-and-white printer loses nothing. */
 export const PAGE_STYLES = new Html(`<style>
-  @page { size: A4; margin: 14mm }
+  @page { size: A4; margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif } }
   * { margin: 0; padding: 0; box-sizing: border-box }
   body {
-    font: 10pt/1.45 'Apple SD Gothic Neo', 'Noto Sans KR', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
+    font: 10pt/1.4 'Apple SD Gothic Neo', 'Noto Sans KR', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
     color: ${LIGHT.text}; word-break: keep-all; overflow-wrap: anywhere;
   }
   header { padding-bottom: 6pt; border-bottom: 1.5pt solid ${LIGHT.accent} }
   h1 { font-size: 17pt }
-  h2 { margin: 12pt 0 3pt; font-size: 12pt; color: ${LIGHT.accent}; break-after: avoid }
+  h2 { margin: 10pt 0 2pt; font-size: 12pt; color: ${LIGHT.accent}; break-after: avoid }
   h3 { font-size: 10.5pt }
-  small, figcaption, footer, thead, .soft { color: ${LIGHT.soft}; font-size: 9pt }
+  small, figcaption, thead, .soft { color: ${LIGHT.soft}; font-size: 9pt }
   .key { margin-bottom: 4pt; break-after: avoid }
   ol { padding-left: 18pt }
   table { width: 100%; border-collapse: collapse }
@@ -33,5 +33,4 @@ export const PAGE_STYLES = new Html(`<style>
   .marks { fill: ${LIGHT.accent} }
   .marker-lines { stroke: ${LIGHT.warning}; stroke-width: 0.7; stroke-dasharray: 3 3 }
   .marker-heads { fill: ${LIGHT.warning} }
-  footer { margin-top: 10pt; break-before: avoid }
 </style>`);

@@ -49,7 +49,12 @@ function Contact(props: {
     <Card>
       <Fact label={label} value={name ?? number} />
       {number !== null && (
-        <Button icon="phone" label={t('call', { number })} onPress={() => dial(number)} />
+        <Button
+          icon="phone"
+          label={number}
+          spokenLabel={t('call', { number })}
+          onPress={() => dial(number)}
+        />
       )}
     </Card>
   );

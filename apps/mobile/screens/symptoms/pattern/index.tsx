@@ -88,7 +88,7 @@ export default function PatternScreen(): ReactElement {
     value: symptom.id,
     onChange: setChosenId,
   };
-  const caption = dotted(whose, `${formats.date(range.from)} – ${formats.date(range.to)}`);
+  const caption = dotted(whose, `${formats.fullDate(range.from)} – ${formats.fullDate(range.to)}`);
 
   return (
     <Screen title={words('pattern')} actions={share}>
@@ -110,13 +110,15 @@ export default function PatternScreen(): ReactElement {
         {(data) =>
           data && (
             <>
-              <View ref={picture} collapsable={false} style={styles.picture}>
-                <Charts
-                  name={symptom.name}
-                  caption={caption}
-                  pattern={data.current}
-                  events={data.events}
-                />
+              <View style={styles.frame}>
+                <View ref={picture} collapsable={false} style={styles.picture}>
+                  <Charts
+                    name={symptom.name}
+                    caption={caption}
+                    pattern={data.current}
+                    events={data.events}
+                  />
+                </View>
               </View>
               <DayTable
                 label={t('table', { name: symptom.name })}
@@ -137,12 +139,11 @@ export default function PatternScreen(): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
+  frame: { margin: -SPACE.sm, borderRadius: RADIUS.hero, overflow: 'hidden' },
   // The shared picture needs a ground and a margin of its own.
   picture: {
     gap: SPACE.md,
-    margin: -SPACE.sm,
     padding: SPACE.sm,
-    borderRadius: RADIUS.hero,
     backgroundColor: colors.page,
   },
 }));

@@ -1,3 +1,4 @@
+import { dayOf, daysApart } from '@rare/core/rules/local-time';
 import { visitReminders } from '@rare/core/rules/visit-reminders';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
@@ -27,6 +28,13 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
   const { id: visitId, at, hospitalName, department, done } = visit;
   const passed = hasPassed(visit, now);
   const reminders = visitReminders(visit, now).map((one) => formats.dayAndTime(one.at));
+  const days = daysApart(dayOf(now), dayOf(new Date(at)));
+  const count = Math.abs(days);
+  // The title names a near day in words, and any other by its date.
+  const day =
+    count <= 1
+      ? formats.longDate(at)
+      : dotted(formats.weekday(at), t(days > 0 ? 'inDays' : 'daysAgo', { count }));
   const openSummary = (): void => {
     setActivePerson(visit.personId);
     go('DoctorSummary', { visitId });
@@ -39,7 +47,7 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
     <Screen title={t('visit')} actions={edit}>
       <Card kind="hero">
         <Column gap="xs">
-          <Text variant="caption">{dotted(whose, formats.longDate(at))}</Text>
+          <Text variant="caption">{dotted(whose, day)}</Text>
           <Text variant="title" aria-level={2}>
             {formats.dayAndTime(at)}
           </Text>
