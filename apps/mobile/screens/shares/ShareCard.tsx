@@ -14,6 +14,9 @@ import { Chips } from '../common/Chips';
 import { Column, Inline } from '../common/layout';
 import { Text } from '../common/Text';
 
+/** In dark mode a bare tile would vanish into the page. */
+const OUTLINED = { borderWidth: 1 };
+
 type Series = DayColumn & { kind: 'line' | 'bar'; max?: number };
 
 function valuesOf<Day extends { date: string }>(
@@ -65,7 +68,7 @@ function Figures({ share, compact, snapshot }: Props & { snapshot: Snapshot }): 
   const [symptom, doses, count] = [symptoms[chosen], totalOf(adherence), days.length];
 
   return (
-    <Card kind="tile">
+    <Card kind="tile" style={OUTLINED}>
       <Inline spread wrap>
         <Text variant="caption" bold tone="accent">
           {t('heading', { count })}
@@ -118,7 +121,7 @@ export function ShareCard(props: Props): ReactElement {
   const { snapshot } = props.share;
   if (snapshot) return <Figures {...props} snapshot={snapshot} />;
   return (
-    <Card kind="tile">
+    <Card kind="tile" style={OUTLINED}>
       <Pill bare icon="eye-slash" tone="soft" label={t('withdrawn')} />
     </Card>
   );
