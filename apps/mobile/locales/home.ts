@@ -19,8 +19,8 @@ export const homeText = defineText('home', {
   withAccount: { en: 'With an account', ko: '가입하면 할 수 있어요' },
   reminders: { en: 'Reminders for doses and visits', ko: '복약·진료 알림' },
   remindersCaption: {
-    en: 'For you or someone in your care, offline too',
-    ko: '나와 돌보는 가족 모두, 오프라인에서도',
+    en: 'For you, or someone in your care',
+    ko: '나와 돌보는 가족 모두',
   },
   patterns: { en: 'Symptom patterns for your doctor', ko: '진료 때 보여 줄 증상 패턴' },
   patternsCaption: {

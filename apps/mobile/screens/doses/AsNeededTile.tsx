@@ -10,7 +10,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Inline } from '../common/layout';
 import { Text } from '../common/Text';
-import { takeAsNeeded } from './actions';
+import { steadily, takeAsNeeded } from './actions';
 import { useDoseWords } from './use-dose-words';
 
 export function isAsNeeded(regimen: Regimen, today: string): boolean {
@@ -26,11 +26,13 @@ export function useLastTaken(regimen: Regimen): string {
 
 interface Props {
   regimen: Regimen;
+  /** A tile inside a hero, unless it is a card on the page. */
+  kind?: 'tile' | 'card';
   /** A past day to record a dose on, by way of `onOpen`. Without it a tap takes one now. */
   earlier?: { date: string; onOpen(dose: Dose): void };
 }
 
-export function AsNeededTile({ regimen, earlier }: Props): ReactElement {
+export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactElement {
   const [t, words, last] = [useText(doseText), useDoseWords(), useLastTaken(regimen)];
   const { name, personId } = regimen.medication;
   const now = new Date();
@@ -38,9 +40,9 @@ export function AsNeededTile({ regimen, earlier }: Props): ReactElement {
   const press = (): unknown =>
     earlier
       ? earlier.onOpen(newUnplannedDose(regimen, momentOf(earlier.date, timeOf(now))))
-      : takeAsNeeded(regimen);
+      : steadily(takeAsNeeded(regimen));
   return (
-    <Card kind="tile">
+    <Card kind={kind}>
       <Inline wrap>
         <Column gap="none" grow style={{ minWidth: 120 }}>
           <Text bold numberOfLines={2}>

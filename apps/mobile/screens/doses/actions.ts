@@ -9,6 +9,13 @@ import { logUnplannedDose, markDoses, type Undo } from '../../lib/records/doses'
 import { commonText } from '../../locales/common';
 import { doseText } from '../../locales/doses';
 
+const SECOND_TAP_MS = 700;
+
+/** Keeps a control busy a moment longer, so that a trembling second tap cannot log another dose. */
+export async function steadily(work: Promise<void>): Promise<void> {
+  await Promise.all([work, new Promise((resolve) => setTimeout(resolve, SECOND_TAP_MS))]);
+}
+
 export function toastWithUndo(message: string, undo: Undo): void {
   toast(message, { label: commonText.in(currentLanguage())('undo'), onPress: undo });
 }

@@ -19,15 +19,12 @@ import { Card, Pill } from '../common/Card';
 import { Column, Inline } from '../common/layout';
 import { Loaded } from '../common/states';
 import { Text } from '../common/Text';
-import { markNow } from '../doses/actions';
+import { markNow, steadily } from '../doses/actions';
 import { AsNeededTile, isAsNeeded } from '../doses/AsNeededTile';
 import { DoseSheet } from '../doses/DoseSheet';
 import { useDoseWords } from '../doses/use-dose-words';
 import { DoseLine } from './DoseLine';
 import { DueTile } from './DueTile';
-
-/** The answer stays this long, so that a trembling second tap cannot mark the next dose. */
-const ANSWER_SHOWN_MS = 700;
 
 interface Props {
   regimens: Regimen[];
@@ -87,8 +84,7 @@ function Today({ regimens, now }: Props): ReactElement {
   const mark = async (marked: Round, state: DoseLog['state']): Promise<void> => {
     setAnswered({ round: marked, state });
     try {
-      const shown = new Promise((resolve) => setTimeout(resolve, ANSWER_SHOWN_MS));
-      await Promise.all([markNow(marked, state), shown]);
+      await steadily(markNow(marked, state));
     } finally {
       setAnswered(undefined);
     }

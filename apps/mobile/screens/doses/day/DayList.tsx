@@ -48,6 +48,7 @@ export function DayList({ regimens, date, now }: Props): ReactElement {
           {asNeeded.map((regimen) => (
             <AsNeededTile
               key={regimen.medication.id}
+              kind="card"
               regimen={regimen}
               earlier={date < today ? { date, onOpen } : undefined}
             />

@@ -4,6 +4,7 @@ import { nextRound, type Round } from '@rare/core/rules/today';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
+import { SPACE } from '../../../lib/theme/tokens';
 import { doseText } from '../../../locales/doses';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -41,7 +42,7 @@ function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): Re
     log?.reason,
   );
   return (
-    <Card kind="tile">
+    <Card style={{ paddingVertical: SPACE.md, gap: SPACE.sm }}>
       <Touch label={dotted(words.spoken(dose), t(state), caption)} onPress={() => onOpen(dose)}>
         <Inline wrap>
           <Column gap="none" grow style={{ minWidth: 110 }}>
