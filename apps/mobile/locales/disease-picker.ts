@@ -2,6 +2,9 @@ import { defineText } from '../lib/i18n/text';
 
 export const diseasePickerText = defineText('diseasePicker', {
   search: { en: 'Search diseases', ko: '질환 검색' },
+  disease: { en: 'Disease', ko: '질환' },
+  mine: { en: 'My diseases', ko: '내 질환' },
+  all: { en: 'All diseases', ko: '모든 질환' },
   add: { en: 'Add a disease', ko: '질환 추가' },
   remove: { en: 'Remove {{name}}', ko: '{{name}} 빼기' },
   noMatch: {

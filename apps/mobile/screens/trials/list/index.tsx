@@ -1,9 +1,112 @@
-import type { ReactElement } from 'react';
+import { trialPhase, trialStatus } from '@rare/core/contract/trials';
+import { useState, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
+import { useTrials, type TrialFilter } from '../../../lib/queries/trials';
+import { useSettled } from '../../../lib/use-settled';
 import { commonText } from '../../../locales/common';
-import { Screen } from '../../common/Screen';
+import { trialsText } from '../../../locales/trials';
+import { go, setParams } from '../../../navigation/go';
+import { Chip, type Option } from '../../common/Chips';
+import { ALL_DISEASES, DiseaseFilter, diseaseFilterIds } from '../../common/DiseaseFilter';
+import { Inline } from '../../common/layout';
+import { ListScreen } from '../../common/ListScreen';
+import { Rows } from '../../common/Row';
+import { Select } from '../../common/Select';
+import { SearchField } from '../../common/TextField';
+import { TrialRow } from '../TrialRow';
+import { useTrialWords } from '../use-trial-words';
 
-export default function TrialsScreen(): ReactElement {
-  const t = useText(commonText);
-  return <Screen tab title={t('Trials')} />;
+const PHASES = trialPhase.options.filter((phase) => !/\d\//.test(phase));
+
+export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
+  const [t, common, words, member] = [
+    useText(trialsText),
+    useText(commonText),
+    useTrialWords(),
+    useMember(),
+  ];
+  const [q, setQ] = useState('');
+  const [filter, setFilter] = useState<TrialFilter>({});
+  const following = Boolean(member && filter.following);
+  const diseaseIds = diseaseFilterIds(diseaseId, member);
+  const trials = useTrials({
+    ...filter,
+    following: following || undefined,
+    diseaseId: following ? undefined : diseaseIds,
+    q: useSettled(q.trim()) || undefined,
+  });
+
+  const select = <Name extends 'status' | 'phase' | 'country'>(
+    name: Name,
+    any: string,
+    options: Option<TrialFilter[Name]>[],
+  ): ReactElement => (
+    <Select
+      label={t(name)}
+      options={[{ value: undefined, label: any }, ...options]}
+      value={filter[name]}
+      onChange={(value) => setFilter({ ...filter, [name]: value })}
+    />
+  );
+  const showAll = (): void => {
+    setQ('');
+    setFilter({});
+    setParams({ diseaseId: ALL_DISEASES });
+  };
+  const narrowed = q !== '' || diseaseIds !== undefined || Object.values(filter).some(Boolean);
+
+  return (
+    <ListScreen
+      tab
+      title={common('Trials')}
+      eyebrow={t('eyebrow')}
+      query={trials}
+      renderItem={(trial) => (
+        <Rows>
+          <TrialRow trial={trial} onPress={() => go('Trial', { trialId: trial.id })} />
+        </Rows>
+      )}
+      empty={{
+        icon: 'flask',
+        title: t('emptyTitle'),
+        body: t('emptyBody'),
+        action: narrowed ? { label: t('showAll'), onPress: showAll } : undefined,
+      }}
+    >
+      <SearchField label={t('search')} value={q} onChange={setQ} />
+      <Inline wrap>
+        {!following && (
+          <DiseaseFilter
+            value={diseaseId}
+            onChange={(chosen) => setParams({ diseaseId: chosen })}
+          />
+        )}
+        {select(
+          'status',
+          t('anyStatus'),
+          trialStatus.options.map((value) => ({ value, label: words.status(value) })),
+        )}
+        {select(
+          'phase',
+          t('anyPhase'),
+          PHASES.map((value) => ({ value, label: words.phase(value) })),
+        )}
+        {select(
+          'country',
+          t('anyCountry'),
+          words.countries.filter(({ hasTrials }) => hasTrials),
+        )}
+        {member && (
+          <Chip
+            role="checkbox"
+            icon="star"
+            label={t('following')}
+            checked={following}
+            onPress={() => setFilter({ ...filter, following: !following })}
+          />
+        )}
+      </Inline>
+    </ListScreen>
+  );
 }

@@ -1,0 +1,62 @@
+import { errors } from '@rare/core/contract/errors';
+import { trialErrors, type Trial, type TrialInput } from '@rare/core/contract/trials';
+import { eq } from 'drizzle-orm';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { found, onViolation } from '../../db/results';
+import { requireDiseases } from '../diseases/diseases.service';
+import { announceTrials } from './alerts.service';
+import { COUNTRIES } from './countries';
+import { isSame } from './merge';
+import { emptyTrial, putTrials, withDerived, type TrialRow } from './store';
+import { getTrial } from './trials.service';
+import { trials } from './trials.tables';
+
+const registryIdTaken = onViolation({
+  trials_one_registry_id: () => trialErrors.registry_id_taken({ registryId: 'registry_id_taken' }),
+});
+
+/** Only what the editor changed gets today's date, so imports go on updating the rest. */
+function edit(
+  stored: TrialRow,
+  { registryId, diseaseIds, ...facts }: TrialInput,
+  now: string,
+): TrialRow {
+  const row = {
+    ...stored,
+    registryId: registryId.toUpperCase(),
+    edited: true,
+    fieldDates: { ...stored.fieldDates },
+  };
+  for (const [field, value] of Object.entries({
+    ...facts,
+    countries: [...new Set(facts.countries)].sort(),
+  })) {
+    if (value === undefined || isSame(value, Reflect.get(stored, field))) continue;
+    Object.assign(row, { [field]: value });
+    row.fieldDates[field] = now;
+  }
+  const chosen = [...new Set(diseaseIds)].sort();
+  return withDerived(
+    isSame(chosen, stored.diseaseIds) ? row : { ...row, diseaseIds: chosen, diseasesFixed: true },
+  );
+}
+
+/** Adds a trial, or changes the one with `trialId`, and alerts those whom it concerns. */
+export async function saveTrial(
+  ctx: Context,
+  viewer: Viewer,
+  input: TrialInput,
+  trialId?: string,
+): Promise<Trial> {
+  await requireDiseases(ctx, input.diseaseIds);
+  if (!input.countries.every((code) => COUNTRIES.some((known) => known.code === code)))
+    throw errors.invalid_input({ countries: 'invalid' });
+  return ctx.transaction(async () => {
+    const stored = trialId
+      ? found(await ctx.db.select().from(trials).where(eq(trials.id, trialId)).for('update'))
+      : emptyTrial('');
+    await putTrials(ctx, [edit(stored, input, isoNow(ctx))]).catch(registryIdTaken);
+    await announceTrials(ctx, stored.id);
+    return getTrial(ctx, viewer, stored.id);
+  });
+}

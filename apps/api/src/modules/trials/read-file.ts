@@ -1,0 +1,62 @@
+import { FileRefused, type ImportFile, type ImportRow } from '../imports/importer';
+import { defineLayout, readTable } from '../imports/table.service';
+import { readHead, readText } from '../imports/text.service';
+import { splitLocation } from './countries';
+import { readJsonStudies } from './read-json';
+import { readZipStudies } from './read-zip';
+import { readStudy, type Study } from './study';
+
+const itemsOf = (cell = ''): string[] => cell.split('|').filter((item) => item.trim() !== '');
+
+/** The person downloading chooses the columns, so only the id is sure to be there. */
+const CSV = defineLayout({
+  required: ['NCT Number'],
+  optional: [
+    'Study Title',
+    'Study Status',
+    'Brief Summary',
+    'Conditions',
+    'Interventions',
+    'Sponsor',
+    'Phases',
+    'Enrollment',
+    'Study Type',
+    'Last Update Posted',
+    'Locations',
+  ],
+  read: (cells, line) =>
+    readStudy(
+      {
+        id: cells['NCT Number'],
+        title: cells['Study Title'],
+        summary: cells['Brief Summary'],
+        status: cells['Study Status'],
+        updated: cells['Last Update Posted'],
+        sponsor: cells.Sponsor,
+        studyType: cells['Study Type'],
+        phases: itemsOf(cells.Phases),
+        enrolment: cells.Enrollment,
+        conditions: itemsOf(cells.Conditions),
+        interventions: itemsOf(cells.Interventions).map((item) => item.replace(/^[A-Z_]+: /i, '')),
+        locations: itemsOf(cells.Locations).map(splitLocation),
+      },
+      line,
+    ),
+});
+
+async function formatOf(path: string): Promise<'zip' | 'json' | 'table'> {
+  const head = (await readHead(path, 4096)).toString('latin1');
+  // A workbook is a zip too, and names its own parts at the start.
+  if (head.startsWith('PK')) return /\[Content_Types]|_rels\/|xl\//.test(head) ? 'table' : 'zip';
+  for await (const text of readText(path))
+    return /^\s*(\{|\[\s*[{\]])/.test(text) ? 'json' : 'table';
+  throw new FileRefused('empty_file');
+}
+
+/** Streams the studies of any ClinicalTrials.gov download. */
+export async function* readStudies({ path }: ImportFile): AsyncGenerator<ImportRow<Study>> {
+  const format = await formatOf(path);
+  if (format === 'zip') yield* readZipStudies(path);
+  else if (format === 'json') yield* readJsonStudies(readText(path));
+  else yield* readTable(path, [CSV]);
+}

@@ -1,0 +1,143 @@
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import type {
+  Country,
+  Trial,
+  trialFilter,
+  TrialPhase,
+  TrialSummary,
+} from '@rare/core/contract/trials';
+import { and, arrayContains, arrayOverlaps, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { Context, Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
+import { diseaseMatcher } from '../diseases/matcher.service';
+import { COUNTRIES } from './countries';
+import { wordsOf } from './store';
+import { trialCountries, trialFollows, trials } from './trials.tables';
+
+const PHASES_WITHIN: Partial<Record<TrialPhase, TrialPhase[]>> = {
+  1: ['early_1', '1', '1/2'],
+  2: ['1/2', '2', '2/3'],
+  3: ['2/3', '3'],
+};
+
+const { id, registryId, title, sponsor, phase, status, countries, diseaseIds, updatedAt } = trials;
+const summary = {
+  id,
+  registryId,
+  title,
+  sponsor,
+  phase,
+  status,
+  countries,
+  diseaseIds,
+  updatedAt: sql<string | null>`nullif(${updatedAt}, '')`,
+};
+
+async function aboutAny(ctx: Context, ids: string[]): Promise<SQL> {
+  const family = ids.length > 0 ? await withRelatives(ctx, ids) : [];
+  return family.length > 0 ? arrayOverlaps(trials.diseaseIds, family) : sql`false`;
+}
+
+/** Every word begins a word of the trial, or the search is a name of one of its diseases. */
+async function matching(ctx: Context, q: string): Promise<SQL | undefined> {
+  const terms = wordsOf(q)
+    .map((word) => `'${word}':*`)
+    .join(' & ');
+  if (terms === '') return undefined;
+  const named = await aboutAny(ctx, (await diseaseMatcher(ctx)).match(q));
+  return or(sql`array_to_tsvector(${trials.words}) @@ ${terms}::tsquery`, named);
+}
+
+function followedBy(ctx: Context, viewer: Viewer | null): SQL {
+  if (!viewer) return sql`false`;
+  return inArray(
+    id,
+    ctx.db
+      .select({ id: trialFollows.trialId })
+      .from(trialFollows)
+      .where(eq(trialFollows.userId, viewer.id)),
+  );
+}
+
+export async function listTrials(
+  ctx: Context,
+  viewer: Viewer | null,
+  query: PageQuery & z.output<typeof trialFilter>,
+): Promise<Page<TrialSummary>> {
+  const paging = keyset([updatedAt, id], query);
+  const filter = and(
+    query.diseaseId && (await aboutAny(ctx, query.diseaseId)),
+    query.status && eq(status, query.status),
+    query.phase && inArray(phase, PHASES_WITHIN[query.phase] ?? [query.phase]),
+    query.country ? arrayContains(countries, [query.country]) : undefined,
+    query.following ? followedBy(ctx, viewer) : undefined,
+    await matching(ctx, query.q ?? ''),
+  );
+  const rows = await ctx.db
+    .select(summary)
+    .from(trials)
+    .where(and(filter, paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, (row) => [row.updatedAt ?? '', row.id]);
+}
+
+/** The trials with these ids, in their order. Unknown ids are left out. */
+export async function trialsByIds(ctx: Context, ids: string[]): Promise<TrialSummary[]> {
+  const rows =
+    ids.length > 0 ? await ctx.db.select(summary).from(trials).where(inArray(id, ids)) : [];
+  return [...new Set(ids)].flatMap((wanted) => rows.filter((row) => row.id === wanted));
+}
+
+export async function getTrial(
+  ctx: Context,
+  viewer: Viewer | null,
+  trialId: string,
+): Promise<Trial> {
+  const row = found(await ctx.db.select().from(trials).where(eq(id, trialId)));
+  const follows = await ctx.db.$count(trials, and(eq(id, trialId), followedBy(ctx, viewer)));
+  return {
+    ...row,
+    updatedAt: row.updatedAt || null,
+    diseases: await diseasesByIds(ctx, row.diseaseIds),
+    following: follows > 0,
+  };
+}
+
+export async function listCountries(ctx: Context): Promise<Page<Country>> {
+  const used = new Set((await ctx.db.select().from(trialCountries)).map(({ code }) => code));
+  return {
+    items: COUNTRIES.map((country) => ({ ...country, hasTrials: used.has(country.code) })),
+    nextCursor: null,
+  };
+}
+
+export async function setFollowing(
+  ctx: Context,
+  viewer: Viewer,
+  trialId: string,
+  following: boolean,
+): Promise<void> {
+  found(await trialsByIds(ctx, [trialId]));
+  if (following)
+    await ctx.db.insert(trialFollows).values({ trialId, userId: viewer.id }).onConflictDoNothing();
+  else
+    await ctx.db
+      .delete(trialFollows)
+      .where(and(eq(trialFollows.trialId, trialId), eq(trialFollows.userId, viewer.id)));
+}
+
+export async function exportFollows(
+  ctx: Context,
+  userId: string,
+): Promise<Record<string, unknown>> {
+  const followedTrials = await ctx.db
+    .select({ registryId, title })
+    .from(trialFollows)
+    .innerJoin(trials, eq(id, trialFollows.trialId))
+    .where(eq(trialFollows.userId, userId));
+  return { followedTrials };
+}

@@ -1,0 +1,96 @@
+import type { TrialLocation, TrialPhase, TrialStatus } from '@rare/core/contract/trials';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+import { users } from '../accounts/accounts.tables';
+import { diseases } from '../diseases/diseases.tables';
+
+export const trials = pgTable(
+  'trials',
+  {
+    id: uuid().primaryKey(),
+    registryId: text().notNull().unique('trials_one_registry_id'),
+    title: text().notNull(),
+    summary: text(),
+    intervention: text(),
+    sponsor: text(),
+    phase: text().$type<TrialPhase>(),
+    status: text().$type<TrialStatus>().notNull(),
+    countries: text().array().notNull(),
+    locations: jsonb().$type<TrialLocation[]>().notNull(),
+    enrolment: integer(),
+    conditions: text().array().notNull(),
+    link: text(),
+    /** For each field that has a value, the date of the file or edit that gave it ('' if undated). */
+    fieldDates: jsonb().$type<Record<string, string>>().notNull(),
+    /** The latest of those, so an undated trial sorts last. */
+    updatedAt: text().notNull(),
+    diseaseIds: uuid().array().notNull(),
+    /** An editor chose the diseases, so imports leave them alone. */
+    diseasesFixed: boolean().notNull(),
+    words: text().array().notNull(),
+    importedAt: instant(),
+    edited: boolean().notNull(),
+    /** The status that members were last told of. Null until they hear of the trial. */
+    announcedStatus: text().$type<TrialStatus>(),
+  },
+  (table) => [
+    index('trials_by_update').on(table.updatedAt, table.id),
+    index('trials_by_status').on(table.status, table.updatedAt, table.id),
+    index('trials_by_disease').using('gin', table.diseaseIds),
+    index('trials_by_country').using('gin', table.countries),
+    index('trials_by_word').using('gin', sql`array_to_tsvector(${table.words})`),
+    index('trials_unannounced')
+      .on(table.id)
+      .where(sql`${table.announcedStatus} is distinct from ${table.status}`),
+  ],
+);
+
+const trialId = () =>
+  uuid()
+    .notNull()
+    .references(() => trials.id, { onDelete: 'cascade' });
+
+export const trialFollows = pgTable(
+  'trial_follows',
+  {
+    trialId: trialId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.trialId, table.userId] }),
+    index('trial_follows_by_user').on(table.userId),
+  ],
+);
+
+/** Each condition of a trial that names no known disease. */
+export const unlinkedConditions = pgTable(
+  'unlinked_conditions',
+  { key: text().notNull(), name: text().notNull(), trialId: trialId() },
+  (table) => [
+    primaryKey({ columns: [table.key, table.trialId] }),
+    index('unlinked_conditions_by_trial').on(table.trialId),
+  ],
+);
+
+/** What editors have said that a condition means. */
+export const conditionLinks = pgTable('condition_links', {
+  key: text().primaryKey(),
+  diseaseId: uuid()
+    .notNull()
+    .references(() => diseases.id, { onDelete: 'cascade' }),
+});
+
+/** The countries that any trial has named, so that the filter need not read every trial. */
+export const trialCountries = pgTable('trial_countries', { code: text().primaryKey() });

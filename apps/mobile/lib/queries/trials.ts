@@ -1,0 +1,51 @@
+import type { Page } from '@rare/core/contract/page';
+import {
+  trialRoutes,
+  type Country,
+  type Trial,
+  type TrialInput,
+  type TrialSummary,
+} from '@rare/core/contract/trials';
+import type { trialFilter, UnlinkedCondition } from '@rare/core/contract/trials';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type * as z from 'zod';
+import { call } from '../api/call';
+import { patchReplies, reload, useApiList, useApiQuery, type ListResult } from './api-query';
+
+export type TrialFilter = z.input<typeof trialFilter>;
+
+export function useTrials(filter: TrialFilter): ListResult<TrialSummary> {
+  return useApiList(trialRoutes.list, { query: filter }, { keepPrevious: true });
+}
+
+export function useTrial(id: string): UseQueryResult<Trial> {
+  return useApiQuery(trialRoutes.get, { params: { id } });
+}
+
+export function useCountryList(): UseQueryResult<Page<Country>> {
+  return useApiQuery(trialRoutes.countries, {}, { staleTime: 600_000 });
+}
+
+export async function setFollowing(id: string, following: boolean): Promise<void> {
+  await call(trialRoutes.follow, { params: { id }, body: { following } });
+  patchReplies(trialRoutes.get, (trial) => (trial.id === id ? { ...trial, following } : trial));
+  void reload(trialRoutes.get, trialRoutes.list);
+}
+
+export async function saveTrial(id: string | undefined, body: TrialInput): Promise<Trial> {
+  const saved = await (id
+    ? call(trialRoutes.update, { params: { id }, body })
+    : call(trialRoutes.create, { body }));
+  patchReplies(trialRoutes.get, (trial) => (trial.id === id ? saved : trial));
+  void reload(trialRoutes.list, trialRoutes.countries);
+  return saved;
+}
+
+export function useUnlinkedConditions(q: string): ListResult<UnlinkedCondition> {
+  return useApiList(trialRoutes.unlinked, { query: { q, limit: 100 } }, { keepPrevious: true });
+}
+
+export async function linkCondition(name: string, diseaseId: string): Promise<void> {
+  await call(trialRoutes.link, { body: { name, diseaseId } });
+  await reload(trialRoutes.unlinked, trialRoutes.list, trialRoutes.get);
+}

@@ -1,0 +1,94 @@
+import { trialInput, trialPhase, trialStatus, type Trial } from '@rare/core/contract/trials';
+import type { ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { saveTrial, useTrial } from '../../../lib/queries/trials';
+import { commonText } from '../../../locales/common';
+import { trialDeskText } from '../../../locales/trial-desk';
+import { trialsText } from '../../../locales/trials';
+import { goBack } from '../../../navigation/go';
+import { Chips } from '../../common/Chips';
+import { DiseasePicker } from '../../common/DiseasePicker';
+import { FormScreen } from '../../common/FormScreen';
+import { Screen } from '../../common/Screen';
+import { Failure, Loading } from '../../common/states';
+import { TextField } from '../../common/TextField';
+import { useTrialWords } from '../use-trial-words';
+import { SitesField } from './SitesField';
+import { inputOf, valuesOf } from './values';
+
+function TrialForm({ trial }: { trial?: Trial }): ReactElement {
+  const [t, desk, common, words] = [
+    useText(trialsText),
+    useText(trialDeskText),
+    useText(commonText),
+    useTrialWords(),
+  ];
+  const initialValues = valuesOf(trial);
+  const form = useForm({
+    schema: trialInput,
+    initialValues,
+    toInput: (values) => inputOf(values, initialValues),
+    draft: `trial:${trial?.id}:${trial?.updatedAt}`,
+    async onSubmit(input) {
+      await saveTrial(trial?.id, input);
+      toast(common('saved'));
+      goBack();
+    },
+  });
+  return (
+    <FormScreen wide form={form} title={desk(trial ? 'edit' : 'add')}>
+      <TextField
+        label={desk('registryId')}
+        autoCapitalize="characters"
+        {...form.field('registryId')}
+      />
+      <TextField label={desk('title')} {...form.field('title')} />
+      <Chips
+        label={t('status')}
+        options={trialStatus.options.map((value) => ({ value, label: words.status(value) }))}
+        {...form.field('status')}
+      />
+      <Chips
+        optional
+        label={t('phase')}
+        options={trialPhase.options.map((value) => ({ value, label: words.phase(value) }))}
+        {...form.field('phase')}
+      />
+      <DiseasePicker
+        label={t('diseases')}
+        {...form.field('diseases')}
+        error={form.errorAt('diseaseIds')}
+      />
+      <TextField optional multiline label={t('intervention')} {...form.field('intervention')} />
+      <TextField optional label={t('sponsor')} {...form.field('sponsor')} />
+      <TextField optional label={t('enrolment')} inputMode="numeric" {...form.field('enrolment')} />
+      <TextField optional multiline label={t('summary')} {...form.field('summary')} />
+      <TextField
+        optional
+        label={desk('sourceLink')}
+        inputMode="url"
+        autoCapitalize="none"
+        {...form.field('link')}
+      />
+      <SitesField {...form.field('sites')} error={form.errorAt('locations')} />
+    </FormScreen>
+  );
+}
+
+/** Waits for the server's copy, so that saving cannot put back what a cached one held. */
+function StoredTrialForm({ trialId }: { trialId: string }): ReactElement {
+  const t = useText(trialDeskText);
+  const { data, error, isFetchedAfterMount, refetch } = useTrial(trialId);
+  if (data && isFetchedAfterMount) return <TrialForm trial={data} />;
+  return (
+    <Screen title={t('edit')}>
+      {error ? <Failure error={error} retry={refetch} /> : <Loading />}
+    </Screen>
+  );
+}
+
+export default function TrialFormScreen({ trialId }: { trialId?: string }): ReactElement {
+  return trialId ? <StoredTrialForm trialId={trialId} /> : <TrialForm />;
+}

@@ -1,0 +1,96 @@
+import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { trialRoutes } from '@rare/core/contract/trials';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import UnlinkedConditionsScreen from './conditions';
+import TrialDeskScreen from './desk';
+import TrialScreen from './detail';
+import TrialFormScreen from './form';
+import TrialsScreen from './list';
+
+const trial = {
+  id: '7c1d7a52-0000-4000-8000-000000000001',
+  registryId: 'NCT00000001',
+  title: 'A daily tablet',
+  summary: null,
+  intervention: 'Tablet',
+  sponsor: 'A sponsor',
+  phase: '3',
+  status: 'recruiting',
+  countries: ['KR'],
+  locations: [{ place: 'A hospital, Seoul', country: 'KR' }],
+  enrolment: 1200,
+  conditions: ['Fabry Disease'],
+  diseaseIds: [FABRY.id],
+  diseases: [FABRY],
+  link: null,
+  updatedAt: '2026-05-01',
+  importedAt: '2026-06-01T12:00:00.000Z',
+  edited: false,
+  following: false,
+};
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+beforeEach(() => {
+  answer(trialRoutes.get, trial);
+  answer(
+    trialRoutes.countries,
+    pageOf({ code: 'KR', nameKo: '대한민국', nameEn: 'South Korea', hasTrials: true }),
+  );
+});
+
+test('the list starts with the member’s diseases, and sends each filter', async () => {
+  await signIn();
+  const list = answer(trialRoutes.list, pageOf(trial));
+  show(<TrialsScreen />);
+  await screen.findByText('Phase 3 · South Korea · A sponsor');
+  await press('Country: Any country');
+  await press('South Korea', 'radio');
+  await waitFor(() =>
+    expect(list.mock.lastCall[0].query).toEqual({ diseaseId: FABRY.id, country: 'KR' }),
+  );
+});
+
+test('a guest reads a trial, and Follow leads to sign-in', async () => {
+  show(<TrialScreen trialId={trial.id} />);
+  for (const fact of ['1,200', '1 May 2026', 'A hospital, Seoul', /Source: ClinicalTrials.gov/])
+    await screen.findByText(fact);
+  await press('Follow');
+  expect(navigated()).toMatchObject([{ name: 'SignIn' }]);
+});
+
+test('an editor changes a status, and untouched sites are not sent', async () => {
+  await signIn({ role: 'editor' });
+  const update = answer(trialRoutes.update, trial);
+  show(<TrialFormScreen trialId={trial.id} />);
+  await press('Completed', 'radio');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(update.mock.lastCall[0].body).toMatchObject({
+    status: 'completed',
+    countries: ['KR'],
+    enrolment: 1200,
+  });
+  expect(update.mock.lastCall[0].body).not.toHaveProperty('locations');
+});
+
+test('the desk opens a trial’s form', async () => {
+  answer(trialRoutes.list, pageOf(trial));
+  show(<TrialDeskScreen />);
+  await press(/A daily tablet/);
+  expect(navigated()).toMatchObject([{ name: 'TrialForm', params: { trialId: trial.id } }]);
+});
+
+test('an unlinked condition is linked after a question', async () => {
+  await signIn({ role: 'editor' });
+  answer(trialRoutes.unlinked, pageOf({ id: 'k', name: 'Angiokeratoma', trials: 2 }));
+  answer(diseaseRoutes.search, pageOf(FABRY));
+  const link = answer(trialRoutes.link, {});
+  show(<UnlinkedConditionsScreen />);
+  await press('Angiokeratoma, 2 trials');
+  await press('Fabry disease', 'checkbox');
+  await press('Link');
+  await screen.findByText('Linked');
+  expect(link.mock.lastCall[0].body).toEqual({ name: 'Angiokeratoma', diseaseId: FABRY.id });
+});

@@ -1,0 +1,193 @@
+import * as z from 'zod';
+import { diseaseName } from './diseases';
+import { defineErrors } from './errors';
+import {
+  done,
+  id,
+  idParams,
+  optionalText,
+  queryFlag,
+  queryList,
+  searchTerm,
+  text,
+  webLink,
+} from './fields';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+
+export const trialStatus = z.enum([
+  'recruiting',
+  'not_yet_recruiting',
+  'enrolling_by_invitation',
+  'active_not_recruiting',
+  'completed',
+  'suspended',
+  'terminated',
+  'withdrawn',
+  'expanded_access',
+  'expanded_access_paused',
+  'expanded_access_ended',
+  'approved',
+  'unknown',
+]);
+export type TrialStatus = z.infer<typeof trialStatus>;
+
+export const trialPhase = z.enum(['early_1', '1', '1/2', '2', '2/3', '3', '4', 'n/a']);
+export type TrialPhase = z.infer<typeof trialPhase>;
+
+/** ISO 3166-1 alpha-2. */
+const countryCode = z
+  .string()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/);
+
+const location = z.object({ place: z.string(), country: z.string().nullable() });
+export type TrialLocation = z.infer<typeof location>;
+
+export const trialSummary = z.object({
+  id: z.string(),
+  registryId: z.string(),
+  title: z.string(),
+  sponsor: z.string().nullable(),
+  /** Null when no file has given it. */
+  phase: trialPhase.nullable(),
+  status: trialStatus,
+  countries: z.array(z.string()),
+  diseaseIds: z.array(z.string()),
+  /** The registry's day of last update, or the moment of an editor's change. */
+  updatedAt: z.string().nullable(),
+});
+export type TrialSummary = z.infer<typeof trialSummary>;
+
+export const trial = trialSummary.extend({
+  summary: z.string().nullable(),
+  intervention: z.string().nullable(),
+  enrolment: z.number().nullable(),
+  conditions: z.array(z.string()),
+  locations: z.array(location),
+  diseases: z.array(diseaseName),
+  link: z.string().nullable(),
+  /** When a ClinicalTrials.gov file last changed it. Null for an editor's own record. */
+  importedAt: z.string().nullable(),
+  edited: z.boolean(),
+  following: z.boolean(),
+});
+export type Trial = z.infer<typeof trial>;
+
+export const trialInput = z.object({
+  registryId: text(60),
+  title: text(600),
+  diseaseIds: z.array(id).max(100),
+  summary: optionalText(10_000),
+  intervention: optionalText(10_000),
+  sponsor: optionalText(300),
+  phase: trialPhase.nullable(),
+  status: trialStatus,
+  countries: z.array(countryCode).max(250),
+  /** Left out, the stored ones stay. */
+  locations: z
+    .array(z.object({ place: text(600), country: countryCode.nullable() }))
+    .max(5000)
+    .optional(),
+  enrolment: z.int().min(0).max(100_000_000).nullable(),
+  link: webLink.nullable().optional(),
+});
+export type TrialInput = z.output<typeof trialInput>;
+
+export const trialFilter = z.object({
+  diseaseId: queryList(id, 20).optional(),
+  status: trialStatus.optional(),
+  /** A phase also finds the combined phases that hold it. */
+  phase: trialPhase.optional(),
+  country: countryCode.optional(),
+  following: queryFlag.optional(),
+  q: searchTerm,
+});
+
+export const country = z.object({
+  code: z.string(),
+  nameKo: z.string(),
+  nameEn: z.string(),
+  hasTrials: z.boolean(),
+});
+export type Country = z.infer<typeof country>;
+
+export const unlinkedCondition = z.object({ id: z.string(), name: z.string(), trials: z.number() });
+export type UnlinkedCondition = z.infer<typeof unlinkedCondition>;
+
+export const trialErrors = defineErrors({
+  registry_id_taken: [409, 'Another trial has this registry id.'],
+});
+
+const maxBodyBytes = 2_000_000;
+
+export const trialRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/trials',
+    access: 'public',
+    summary: 'Search and filter trials, last updated first',
+    query: pageQuery.extend(trialFilter.shape),
+    response: pageOf(trialSummary),
+  }),
+  countries: defineRoute({
+    method: 'GET',
+    path: '/trials/countries',
+    access: 'public',
+    summary: 'Every country’s code and names, and whether it has trials',
+    response: pageOf(country),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/trials/:id',
+    access: 'public',
+    summary: 'One trial',
+    params: idParams,
+    response: trial,
+  }),
+  follow: defineRoute({
+    method: 'PUT',
+    path: '/trials/:id/follow',
+    access: 'member',
+    summary: 'Follow a trial, or stop',
+    params: idParams,
+    body: z.object({ following: z.boolean() }),
+    response: done,
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/trials',
+    access: 'editor',
+    summary: 'Add a trial, and alert the members with its diseases',
+    body: trialInput,
+    maxBodyBytes,
+    response: trial,
+    status: 201,
+  }),
+  update: defineRoute({
+    method: 'PUT',
+    path: '/trials/:id',
+    access: 'editor',
+    summary: 'Change a trial. A new status alerts its followers',
+    params: idParams,
+    body: trialInput,
+    maxBodyBytes,
+    response: trial,
+  }),
+  unlinked: defineRoute({
+    method: 'GET',
+    path: '/trial-conditions',
+    access: 'editor',
+    summary: 'The conditions that name no known disease, commonest first. Search to see the rest',
+    query: pageQuery.pick({ limit: true }).extend({ q: searchTerm }),
+    response: pageOf(unlinkedCondition),
+  }),
+  link: defineRoute({
+    method: 'POST',
+    path: '/trial-conditions',
+    access: 'editor',
+    summary: 'Link a condition to a disease, for today’s trials and later imports',
+    body: z.object({ name: text(300), diseaseId: id }),
+    response: done,
+  }),
+};
