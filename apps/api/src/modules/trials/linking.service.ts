@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { enqueue, type Chore, type Task } from '../../services/tasks';
 import { requireDiseases } from '../diseases/diseases.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
+import { diseasesOfCondition } from './conditions';
 import { conditionLinks, trials, unlinkedConditions } from './trials.tables';
 
 const RECHECK_CHUNK = 2000;
@@ -18,7 +19,8 @@ export async function conditionLinker(ctx: Context): Promise<Linker> {
   const matcher = await diseaseMatcher(ctx);
   const links = await ctx.db.select().from(conditionLinks);
   const linked = new Map(links.map(({ key, diseaseId }) => [key, [diseaseId]]));
-  return (condition) => linked.get(conditionKey(condition)) ?? matcher.match(condition);
+  return (condition) =>
+    linked.get(conditionKey(condition)) ?? diseasesOfCondition(matcher.match, condition);
 }
 
 /** Notes which conditions of these trials name no disease, for editors to look through. */

@@ -135,6 +135,10 @@ describe('importing', () => {
     ['Muscular Dystrophy, Duchenne', [DUCHENNE]],
     ['Inherited Non-Duchenne Myopathies', []],
     ['Sickle Cell Trait', []],
+    ['Carrier of Duchenne Muscular Dystrophy', []],
+    ['Pain in Fabry Disease', [FABRY]],
+    ['Fabry or Pompe Disease', [FABRY, POMPE].sort()],
+    ['Cardiac Arrest (ALS)', []],
   ])('case 40: %s', async (condition, diseaseIds) => {
     const id = newId();
     await load(study(id, { conditions: [condition] }));

@@ -1,0 +1,53 @@
+import { isAbbreviation } from '@rare/core/rules/search/disease-names';
+
+type Match = (wholeName: string) => string[];
+
+/** Words around a name that narrow who is studied, and leave the disease the same. */
+const QUALIFIERS = [
+  /\s*\([^)]*\)/g,
+  /^(severe|moderate|mild|familial|sporadic|pa?ediatric|chronic|classic)\s+/i,
+  /\s+(in (children|adults|adolescents|infants)|patients|with(out)? (crisis|inhibitors?))$/i,
+  /,?\s+type \d+[a-z]?$/i,
+  /^.*\b(in|due to|associated with|(patients|children|adults|subjects) with)\s+/i,
+];
+const LIST_SEPARATOR = /\s*[,;&]\s*|\s+(?:and|or)\s+/i;
+/** These are about people who do not have the disease. */
+const NOT_PATIENTS = /\b(non|traits?|carriers?|without a|other than|except)\b/i;
+
+/** A piece of a longer text is too little evidence for an abbreviation. */
+function matchPiece(match: Match, piece: string): string[] {
+  if (isAbbreviation(piece)) return [];
+  const ids = match(piece);
+  return ids.length > 0 ? ids : match(piece.replaceAll('-', ''));
+}
+
+function matchQualified(match: Match, condition: string): string[] {
+  let name = condition;
+  for (const qualifier of QUALIFIERS) {
+    name = name.replace(qualifier, '');
+    const ids = matchPiece(match, name);
+    if (ids.length > 0) return ids;
+  }
+  return [];
+}
+
+/** "Duchenne or Becker muscular dystrophy" names two: the first borrows the second's ending. */
+function matchList(match: Match, condition: string): string[] {
+  const names = condition.split(LIST_SEPARATOR);
+  const ending = (names.at(-1) ?? '').replace(/^\S+/, '');
+  return names.flatMap((name) => {
+    const completed = name.includes(' ') ? [] : matchPiece(match, name + ending);
+    return completed.length > 0 ? completed : matchQualified(match, name);
+  });
+}
+
+/**
+ * The diseases of one registry condition. Only a whole name or alias links, but sponsors qualify
+ * names and put several in one condition, so those are taken apart first.
+ */
+export function diseasesOfCondition(match: Match, condition: string): string[] {
+  const whole = match(condition);
+  if (whole.length > 0 || NOT_PATIENTS.test(condition)) return whole;
+  const qualified = matchQualified(match, condition);
+  return qualified.length > 0 ? qualified : [...new Set(matchList(match, condition))];
+}
