@@ -14,6 +14,7 @@ import {
   SMA_TYPE_1,
   startTestApi,
 } from '../../testing/test-api';
+import { diseaseIdOf } from '../diseases/diseases.service';
 import { importFiles } from '../imports/imports.service';
 
 const api = await startTestApi();
@@ -136,8 +137,8 @@ describe('importing', () => {
     ['Inherited Non-Duchenne Myopathies', []],
     ['Sickle Cell Trait', []],
     ['Carrier of Duchenne Muscular Dystrophy', []],
-    ['Pain in Fabry Disease', [FABRY]],
-    ['Fabry or Pompe Disease', [FABRY, POMPE].sort()],
+    ['Pain in Pompe Disease', [POMPE]],
+    ['Pompe or Gaucher Disease', [POMPE, diseaseIdOf('355')].sort()],
     ['Cardiac Arrest (ALS)', []],
   ])('case 40: %s', async (condition, diseaseIds) => {
     const id = newId();
