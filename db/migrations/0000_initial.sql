@@ -381,6 +381,53 @@ CREATE TABLE "shares" (
 	CONSTRAINT "shares_revoked_are_empty" CHECK ((revoked_at is null) = (snapshot is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "condition_links" (
+	"key" text PRIMARY KEY NOT NULL,
+	"disease_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trial_countries" (
+	"code" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trial_follows" (
+	"trial_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "trial_follows_trial_id_user_id_pk" PRIMARY KEY("trial_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trials" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"registry_id" text NOT NULL,
+	"title" text NOT NULL,
+	"summary" text,
+	"intervention" text,
+	"sponsor" text,
+	"phase" text,
+	"status" text NOT NULL,
+	"countries" text[] NOT NULL,
+	"locations" jsonb NOT NULL,
+	"enrolment" integer,
+	"conditions" text[] NOT NULL,
+	"link" text,
+	"field_dates" jsonb NOT NULL,
+	"updated_at" text NOT NULL,
+	"disease_ids" uuid[] NOT NULL,
+	"diseases_fixed" boolean NOT NULL,
+	"words" text[] NOT NULL,
+	"imported_at" timestamp(3) with time zone,
+	"edited" boolean NOT NULL,
+	"announced_status" text,
+	CONSTRAINT "trials_one_registry_id" UNIQUE("registry_id")
+);
+--> statement-breakpoint
+CREATE TABLE "unlinked_conditions" (
+	"key" text NOT NULL,
+	"name" text NOT NULL,
+	"trial_id" uuid NOT NULL,
+	CONSTRAINT "unlinked_conditions_key_trial_id_pk" PRIMARY KEY("key","trial_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -441,6 +488,10 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_disease_id_diseases_id_fk" FOREIGN KEY
 ALTER TABLE "record_counters" ADD CONSTRAINT "record_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "condition_links" ADD CONSTRAINT "condition_links_disease_id_diseases_id_fk" FOREIGN KEY ("disease_id") REFERENCES "public"."diseases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trial_follows" ADD CONSTRAINT "trial_follows_trial_id_trials_id_fk" FOREIGN KEY ("trial_id") REFERENCES "public"."trials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trial_follows" ADD CONSTRAINT "trial_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlinked_conditions" ADD CONSTRAINT "unlinked_conditions_trial_id_trials_id_fk" FOREIGN KEY ("trial_id") REFERENCES "public"."trials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_links_by_user" ON "one_time_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_disease" ON "users" USING gin ("disease_ids");--> statement-breakpoint
@@ -486,4 +537,12 @@ CREATE INDEX "posts_by_seq" ON "posts" USING hash ("seq");--> statement-breakpoi
 CREATE UNIQUE INDEX "records_by_version" ON "records" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "records_by_day" ON "records" USING btree ("user_id","day","version");--> statement-breakpoint
 CREATE INDEX "shares_by_owner" ON "shares" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "trial_follows_by_user" ON "trial_follows" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "trials_by_update" ON "trials" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "trials_by_status" ON "trials" USING btree ("status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "trials_by_disease" ON "trials" USING gin ("disease_ids");--> statement-breakpoint
+CREATE INDEX "trials_by_country" ON "trials" USING gin ("countries");--> statement-breakpoint
+CREATE INDEX "trials_by_word" ON "trials" USING gin (array_to_tsvector("words"));--> statement-breakpoint
+CREATE INDEX "trials_unannounced" ON "trials" USING btree ("id") WHERE "trials"."announced_status" is distinct from "trials"."status";--> statement-breakpoint
+CREATE INDEX "unlinked_conditions_by_trial" ON "unlinked_conditions" USING btree ("trial_id");--> statement-breakpoint
 CREATE INDEX "tasks_due" ON "tasks" USING btree ("run_at");
