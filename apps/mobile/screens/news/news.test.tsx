@@ -1,0 +1,243 @@
+import { errors } from '@rare/core/contract/errors';
+import { newsErrors, newsRoutes } from '@rare/core/contract/news';
+import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
+import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { setPreferences } from '../../lib/preferences';
+import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import NewsDeskScreen from './desk';
+import NewsEditorScreen from './editor';
+import { LatestNews } from './LatestNews';
+import NewsListScreen from './list';
+import NewsScreen from './summary';
+
+const ID = '7d0f3b4e-1c53-4a0e-9d55-0a4c1f6f2a09';
+const AT = '2026-12-04T12:00:00.000Z';
+const FACTS = {
+  sourceRegion: 'international',
+  evidence: 'phase_3',
+  sourceName: 'Test Journal',
+  sourceDate: '2026-11',
+  sourceLink: 'https://journal.example/1',
+  reviewerCredential: 'Test reviewer',
+};
+const COMMON = { id: ID, version: 1, diseases: [FABRY], trials: [], corrections: [] };
+
+const summary = (overrides = {}) => ({
+  ...COMMON,
+  ...FACTS,
+  texts: { ko: null, en: { title: 'A study', summary: 'Forty took part.', meaning: 'No change.' } },
+  publishedAt: AT,
+  retraction: null,
+  unread: true,
+  bookmarked: false,
+  ...overrides,
+});
+
+const CONTENT = {
+  ...EMPTY_DRAFT,
+  ...FACTS,
+  titleEn: 'A study',
+  summaryEn: 'Forty took part.',
+  meaningEn: 'No change.',
+  diseaseIds: [FABRY.id],
+};
+const stored = (overrides = {}) => ({
+  ...COMMON,
+  status: 'draft',
+  content: CONTENT,
+  editor: 'colleague',
+  savedAt: AT,
+  publishedAt: null,
+  retraction: null,
+  lead: null,
+  ...overrides,
+});
+const echo = ({ body: { version, ...content } }) => stored({ content, version: version + 1 });
+
+async function press(name) {
+  const control = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(control));
+}
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const sent = (handler) => handler.mock.calls.at(-1)?.[0];
+const unreachable = () => {
+  throw errors.unreachable();
+};
+
+describe('readers', () => {
+  test('Home says that a disease has no summaries, and takes a request', async () => {
+    await signIn();
+    let requested = false;
+    answer(newsRoutes.list, pageOf());
+    answer(newsRoutes.coverage, () => ({ items: [{ disease: FABRY, covered: false, requested }] }));
+    answer(newsRoutes.request, ({ body }) => void ({ requested } = body));
+    show(<LatestNews />);
+    await screen.findByText('No summaries for this disease yet');
+    await press('Ask for news on Fabry disease');
+    await screen.findByLabelText('Take back my request');
+  });
+
+  test('what Home has loaded opens offline, labelled when it is in the other language', async () => {
+    await signIn();
+    setPreferences({ language: 'ko' });
+    answer(newsRoutes.list, pageOf(summary()));
+    const home = show(<LatestNews />);
+    await press(/^A study, 해외 · 임상 3상 .*안 읽음, 영어$/);
+    expect(navigated()).toMatchObject([{ name: 'News', params: { newsId: ID } }]);
+    home.unmount();
+
+    global.fetch = jest.fn(async () => unreachable());
+    show(<NewsScreen newsId={ID} />);
+    await screen.findByText('오프라인');
+    screen.getByText('Forty took part.');
+    screen.getByText('이 요약은 영어로만 제공돼요.');
+  });
+
+  test('opening marks it read, and it can be bookmarked, shared and discussed', async () => {
+    await signIn();
+    const marks = {};
+    const corrections = [{ at: AT, ko: '', en: 'Forty, not fifty.' }];
+    answer(newsRoutes.get, () => summary({ corrections, ...marks }));
+    const read = answer(newsRoutes.markRead, () => void (marks.unread = false));
+    answer(newsRoutes.bookmark, ({ body }) => void Object.assign(marks, body));
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    show(<NewsScreen newsId={ID} />);
+    await screen.findByText(/^Correction, \d Dec 2026: Forty, not fifty\.$/);
+    screen.getByText('Test Journal · November 2026');
+    await waitFor(() => expect(sent(read).body).toEqual({ version: 1 }));
+
+    await press('Bookmark');
+    await screen.findByRole('switch', { name: 'Bookmark', checked: true });
+    await press('Share');
+    expect(share.mock.calls[0][0].message).toMatch(`/news/${ID}`);
+    await press('Discuss in the community');
+    expect(navigated()).toMatchObject([
+      { name: 'Compose', params: { diseaseId: FABRY.id, kind: 'question', title: 'A study' } },
+    ]);
+  });
+
+  test('the list filters by region and search, and shows bookmarks', async () => {
+    await signIn();
+    const list = answer(newsRoutes.list, ({ query }) => (query.q ? pageOf() : pageOf(summary())));
+    answer(newsRoutes.bookmarks, pageOf(summary({ retraction: { at: AT, ko: '', en: 'x' } })));
+    show(<NewsListScreen />);
+    await screen.findByText('Unread');
+    await press('Region: All regions');
+    await press('Domestic');
+    await type('Search news', 'gene');
+    await screen.findByText('No summaries match');
+    expect(sent(list).query).toEqual({ diseaseId: FABRY.id, sourceRegion: 'domestic', q: 'gene' });
+    await press('Bookmarks');
+    await screen.findByText('Retracted');
+  });
+});
+
+describe('editors', () => {
+  beforeEach(async () => {
+    await signIn({ role: 'editor' });
+    answer(desk.coverage, { enabled: [], requested: [{ disease: FABRY, requests: 2 }] });
+  });
+
+  test('the desk lists drafts, starts from a lead and switches a disease on', async () => {
+    const source = { sourceName: null, sourceDate: '2026', link: null, abstract: '<b>Raw</b>' };
+    const lead = { ...COMMON, ...source, status: 'new', title: 'A lead', newsId: null };
+    answer(desk.list, pageOf(stored()));
+    answer(desk.leads, pageOf(lead));
+    answer(desk.startFromLead, stored());
+    const enable = answer(desk.setEnabled, {});
+    show(<NewsDeskScreen />);
+    await screen.findByText('A study');
+    await press('Inbox');
+    await press('Abstract');
+    screen.getByText('<b>Raw</b>');
+    await press('Start a summary');
+    expect(navigated()).toMatchObject([{ name: 'NewsEditor', params: { newsId: ID } }]);
+    await press('Diseases');
+    await screen.findByText('2 requests');
+    await press('Fabry disease');
+    expect(sent(enable).body).toEqual({ newsEnabled: true });
+  });
+
+  test('a new draft saves itself, and publishing it names what is missing', async () => {
+    const save = answer(desk.saveDraft, echo);
+    show(<NewsEditorScreen newsId={ID} blank="1" />);
+    await type('Title (Korean)', '가'.repeat(121));
+    await screen.findByText('Use at most 120 characters');
+    await type('Title (Korean)', '제목 ');
+    await screen.findByText('Draft saved');
+    expect(sent(save).body).toMatchObject({ version: 0, titleKo: '제목' });
+    await press('Publish');
+    await screen.findByText('Check the marked fields.');
+  });
+
+  test('work that was not saved comes back, and never overwrites another’s unasked', async () => {
+    answer(desk.get, stored());
+    answer(desk.saveDraft, unreachable);
+    const first = show(<NewsEditorScreen newsId={ID} />);
+    await type('Title (English)', 'Mine');
+    await screen.findByText(/^Not saved yet/);
+    first.unmount();
+
+    answer(desk.get, stored({ version: 2, content: { ...CONTENT, titleEn: 'Theirs' } }));
+    const save = answer(desk.saveDraft, echo);
+    show(<NewsEditorScreen newsId={ID} />);
+    await screen.findByText(/^colleague changed this summary/);
+    screen.getByDisplayValue('Mine');
+    expect(save).not.toHaveBeenCalled();
+    await press('Keep mine');
+    await screen.findByText('Draft saved');
+    expect(sent(save).body).toMatchObject({ version: 2, titleEn: 'Mine' });
+  });
+
+  test('a refused save offers the other editor’s version', async () => {
+    answer(desk.get, stored());
+    answer(desk.saveDraft, () => {
+      answer(desk.get, stored({ version: 2, content: { ...CONTENT, titleEn: 'Theirs' } }));
+      throw newsErrors.news_conflict();
+    });
+    show(<NewsEditorScreen newsId={ID} />);
+    await type('Title (English)', 'Mine');
+    await press('Use theirs');
+    await screen.findByDisplayValue('Theirs');
+  });
+
+  test('publishing asks first, and warns of a disease whose news is off', async () => {
+    answer(desk.get, stored());
+    const publish = answer(desk.publish, stored({ status: 'published', version: 2 }));
+    show(<NewsEditorScreen newsId={ID} />);
+    await screen.findByText(/^News is off for Fabry disease/);
+    await press('Preview');
+    screen.getByText('Reviewed by Test reviewer');
+    await press('Publish');
+    expect(publish).not.toHaveBeenCalled();
+    await press('Publish now');
+    await waitFor(() => expect(sent(publish).body).toEqual({ ...CONTENT, version: 1 }));
+  });
+
+  test('a revision can be brought back, and a retraction needs its reason', async () => {
+    const published = { status: 'published', publishedAt: AT };
+    const earlier = stored({ action: 'saved', content: { ...CONTENT, titleEn: 'Earlier' } });
+    answer(desk.get, stored(published));
+    answer(desk.revisions, pageOf(earlier));
+    answer(desk.retract, ({ body }) =>
+      stored({ status: 'retracted', version: 2, retraction: { at: AT, ko: '', en: body.noteEn } }),
+    );
+    show(<NewsEditorScreen newsId={ID} />);
+    for (const name of ['More actions', 'Revisions', /^Draft saved, /, /^Copy this version/]) {
+      await press(name);
+    }
+    screen.getByDisplayValue('Earlier');
+
+    await press('More actions');
+    await press('Retract');
+    const submit = () =>
+      act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retract' })));
+    await submit();
+    await screen.findAllByText('Write this in at least one language');
+    await type('Reason (English)', 'Withdrawn.');
+    await submit();
+    await screen.findByText(/was retracted on .* Withdrawn\.$/);
+  });
+});
