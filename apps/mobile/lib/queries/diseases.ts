@@ -1,6 +1,15 @@
-import { diseaseRoutes, type Disease } from '@rare/core/contract/diseases';
-import { useApiList, type ListResult } from './api-query';
+import { diseaseRoutes, type Disease, type DiseaseFacts } from '@rare/core/contract/diseases';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useApiList, useApiQuery, type ListResult } from './api-query';
 
 export function useDiseaseSearch(q: string): ListResult<Disease> {
   return useApiList(diseaseRoutes.search, { query: { q, limit: 8 } }, { keepPrevious: true });
+}
+
+export function useDiseaseFacts(id: string | undefined): UseQueryResult<DiseaseFacts> {
+  return useApiQuery(
+    diseaseRoutes.facts,
+    { params: { id: id ?? '' } },
+    { enabled: id !== undefined },
+  );
 }
