@@ -1,0 +1,148 @@
+import { notificationRoutes } from '@rare/core/contract/notifications';
+import { regimenOf } from '@rare/core/testing/regimens';
+import { listenForFaults } from '../support/faults';
+import { inSeoul, seedRegimens } from '../support/medications';
+import { watchNotifications } from '../support/notifications';
+import { button, expect, shown, test } from '../support/test';
+
+const OPEN_TAB = 'reminders arrive only while this tab is open';
+
+async function openAtSeven(page, member, options = {}) {
+  await seedRegimens(member, [regimenOf('2027-03-01', { times: ['08:00', '20:00'] })]);
+  const notifications = await watchNotifications(page, { permission: 'granted', ...options });
+  await page.clock.install({ time: inSeoul('2027-03-01 07:00') });
+  await page.goto('/');
+  return notifications;
+}
+
+const moveClock = async (page, time) => {
+  await page.clock.pauseAt(inSeoul(`2027-03-01 ${time}`));
+  await page.clock.resume();
+};
+
+test('a synced medicine rings, is followed up once, and is cleared by Taken', async ({
+  page,
+  member,
+  server,
+}) => {
+  const faults = listenForFaults(page, server.url);
+  const notifications = await openAtSeven(page, member);
+  await expect(shown(page, OPEN_TAB)).toBeVisible();
+  await moveClock(page, '08:01');
+  await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
+  await moveClock(page, '08:31');
+  await expect
+    .poll(notifications.texts)
+    .toEqual([
+      expect.stringContaining('Time for the 08:00 dose'),
+      expect.stringContaining('The 08:00 dose is not recorded on this device'),
+    ]);
+  await button(page, 'Taken').click();
+  await expect.poll(notifications.texts).toEqual([]);
+  await button(page, 'Notifications').click();
+  await expect(shown(page, 'Dose due at 08:00')).toBeVisible();
+  expect(faults).toEqual([]);
+});
+
+test('with the permission denied, Home and Records say so, and logging still works', async ({
+  page,
+  member,
+}) => {
+  const denied = shown(page, 'Reminders are off — enable notifications in settings.');
+  const notifications = await openAtSeven(page, member, { permission: 'denied' });
+  await expect(denied).toBeVisible();
+  await expect(shown(page, 'Ramipril').first()).toBeVisible();
+  await moveClock(page, '08:01');
+  await button(page, 'Taken').click();
+  await expect(shown(page, '1 of 2 doses taken')).toBeVisible();
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await expect(page.getByRole('heading', { name: 'Records', level: 1 })).toBeVisible();
+  await expect(denied).toBeVisible();
+  expect(await notifications.texts()).toEqual([]);
+});
+
+test.describe('travelling', () => {
+  // Playwright's own zone cannot change while a page is open.
+  test.use({ timezoneId: '' });
+
+  test('case 3: in London, reminders follow local time and the member is told', async ({
+    page,
+    member,
+    context,
+  }) => {
+    const browser = await context.newCDPSession(page);
+    const flyTo = (timezoneId) => browser.send('Emulation.setTimezoneOverride', { timezoneId });
+    await flyTo('Asia/Seoul');
+    const notifications = await openAtSeven(page, member);
+    await expect(shown(page, OPEN_TAB)).toBeVisible();
+    await moveClock(page, '08:01');
+    await button(page, 'Taken').click();
+    await expect.poll(notifications.texts).toEqual([]);
+
+    await flyTo('Europe/London');
+    await page.clock.fastForward('02:00');
+    await expect(shown(page, 'Your time zone changed')).toBeVisible();
+    // Past 08:00 in London, which was taken, and 20:00 in Seoul.
+    await page.clock.pauseAt(new Date('2027-03-01T08:01:00Z'));
+    await page.clock.pauseAt(new Date('2027-03-01T11:01:00Z'));
+    expect(await notifications.texts()).toEqual([]);
+    await page.clock.pauseAt(new Date('2027-03-01T20:00:00Z'));
+    await expect.poll(notifications.texts).toEqual([expect.stringContaining('20:00 dose')]);
+  });
+});
+
+test('a notification arrives live, after a dropped socket too, and stays offline', async ({
+  page,
+  member,
+  context,
+}) => {
+  const sockets = [];
+  await page.routeWebSocket(/\/api\/socket/, (socket) => {
+    socket.connectToServer();
+    sockets.push(socket);
+  });
+  const send = () => member.call(notificationRoutes.sendTest, { body: { language: 'en' } });
+  await page.goto('/');
+  await expect.poll(() => sockets.length).toBe(1);
+  await send();
+  await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
+
+  await sockets[0].close();
+  await send();
+  await button(page, 'Notifications, 2 unread').click();
+  await expect(shown(page, 'Test notification')).toHaveCount(2);
+  await button(page, 'Mark all read').click();
+  await expect.poll(() => member.call(notificationRoutes.unreadCount)).toEqual({ count: 0 });
+
+  await button(page, 'Back').click();
+  await context.setOffline(true);
+  await button(page, 'Notifications').click();
+  await expect(shown(page, /^Offline$/)).toBeVisible();
+  await expect(shown(page, 'Test notification')).toHaveCount(2);
+});
+
+test.describe('in a phone’s browser', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the service worker shows the reminder, and passes its click on', async ({
+    page,
+    member,
+    context,
+  }) => {
+    const notifications = await openAtSeven(page, member, { refuseConstructor: true });
+    await expect(shown(page, OPEN_TAB)).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await moveClock(page, '08:01');
+    await expect.poll(notifications.texts).toEqual([expect.stringContaining('08:00 dose')]);
+
+    const data = await page.evaluate(() => window.raised[0].data);
+    await context.serviceWorkers()[0].evaluate((data) => {
+      const click = {
+        notification: { data, close() {} },
+        waitUntil: (work) => work.catch(() => {}),
+      };
+      self.dispatchEvent(Object.assign(new Event('notificationclick'), click));
+    }, data);
+    await expect(page).toHaveURL('/doses?date=2027-03-01');
+  });
+});
