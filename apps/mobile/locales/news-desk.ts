@@ -83,7 +83,6 @@ export const newsDeskText = defineText('news-desk', {
     en: 'Readers see this line, such as a specialty and hospital.',
     ko: '독자에게 보이는 문구예요. 전문 과목과 소속 등을 적어 주세요.',
   },
-  trials: { en: 'Related trials', ko: '관련 임상시험' },
   newsIsOff: {
     en: 'News is off for {{name}}, so this summary is not listed under it.',
     ko: '{{name}} 뉴스가 꺼져 있어서 이 질환으로는 요약이 제공되지 않아요.',

@@ -51,7 +51,7 @@ export const newsText = defineText('news', {
   evidence: { en: 'Kind of evidence', ko: '근거의 종류' },
   reviewedBy: { en: 'Reviewed by {{credential}}', ko: '감수: {{credential}}' },
   source: { en: 'Read the source', ko: '원문 보기' },
-  relatedTrial: { en: 'Related trial', ko: '관련 임상시험' },
+  relatedTrials: { en: 'Related trials', ko: '관련 임상시험' },
   discuss: { en: 'Discuss in the community', ko: '커뮤니티에서 이야기하기' },
   notAdvice: {
     en: 'This is news, not medical advice. Talk to your care team before you change a treatment.',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useMember } from '../../lib/account/session';
+import { useSession } from '../../lib/account/session';
 import { useOnline } from '../../lib/api/connection';
 import { useText } from '../../lib/i18n/text';
 import { useBookmarks, useLiveNews, useNewsList } from '../../lib/queries/news';
@@ -17,7 +17,9 @@ const SHOWN = 2;
 /** Home's section. It loads a whole page and the bookmarks, which keeps both for offline reading. */
 export function LatestNews(): ReactElement | null {
   const [t, online] = [useText(newsText), useOnline()];
-  const diseaseIds = useMember()?.diseaseIds;
+  const diseaseIds = useSession(({ profile }) =>
+    profile?.consentAt ? profile.diseaseIds : undefined,
+  );
   const news = useNewsList({ diseaseId: diseaseIds });
   useBookmarks();
   useLiveNews();

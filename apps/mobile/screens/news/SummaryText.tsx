@@ -85,7 +85,7 @@ export function SummaryText({ summary, language }: Props): ReactElement {
             <Text selectable>{text.meaning}</Text>
           </Section>
           {evidence && (
-            <Card kind="tile">
+            <Card>
               <Pill bare icon="scale-balanced" label={`${t('evidence')}: ${t(evidence)}`} />
               <Text variant="caption">{t(`about.${evidence}`)}</Text>
             </Card>

@@ -4,6 +4,7 @@ import { defineErrors } from './errors';
 import { done, id, idParams, queryList, searchTerm, type Language } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
+import { trialSummary } from './trials';
 
 export const sourceRegion = z.enum(['domestic', 'international']);
 export type SourceRegion = z.infer<typeof sourceRegion>;
@@ -46,7 +47,7 @@ export const newsSummary = z.object({
   sourceDate: z.string(),
   sourceLink: z.string(),
   reviewerCredential: z.string(),
-  trials: z.array(z.object({ id: z.string(), title: z.string(), registryId: z.string() })),
+  trials: z.array(trialSummary),
   publishedAt: z.string(),
   corrections: z.array(newsNote),
   retraction: newsNote.nullable(),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { newsRoutes } from '@rare/core/contract/news';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import { notificationRoutes } from '@rare/core/contract/notifications';
+import { trialRoutes } from '@rare/core/contract/trials';
 import { beforeEach, expect, test } from 'vitest';
 import { finishedNews } from '../../testing/news';
 import { ALS, FABRY, POMPE, refusal, SMA, SMA_TYPE_1, startTestApi } from '../../testing/test-api';
@@ -99,6 +100,21 @@ test('a subtype gets its disease’s news, but its own need its own switch', asy
 
   await switchNews(SMA_TYPE_1, true);
   expect(await listed(api.guest, { diseaseId: SMA })).toEqual([specific, general]);
+});
+
+test('a summary names its related trials', async () => {
+  const facts = {
+    registryId: 'TEST-1',
+    title: 'A trial',
+    phase: '3',
+    countries: [],
+    enrolment: null,
+  };
+  const body = { ...facts, diseaseIds: [FABRY], status: 'recruiting' };
+  const trial = await editor.call(trialRoutes.create, { body });
+  const params = { id: await publish([FABRY], { trialIds: [trial.id] }) };
+  const { trials } = await api.guest.call(newsRoutes.get, { params });
+  expect(trials).toMatchObject([{ id: trial.id, status: 'recruiting' }]);
 });
 
 test('marks are each member’s own, and a correction makes a summary unread again', async () => {

@@ -1,4 +1,5 @@
-import { describeImportProblem } from '@rare/core/contract/import-problems';
+import type { Language } from '@rare/core/contract/fields';
+import { describeImportProblem, type ImportProblem } from '@rare/core/contract/import-problems';
 import { rowsDone, type ImportReport } from '@rare/core/contract/imports';
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
@@ -10,13 +11,22 @@ import { Card, Meter, Stat } from '../../common/Card';
 import { Column, Inline } from '../../common/layout';
 import { Text } from '../../common/Text';
 
-const COUNTS = ['added', 'changed', 'unchanged', 'refused'] as const;
+/** In pairs, so that a narrow screen breaks them two and two. */
+const COUNTS = [
+  ['added', 'changed'],
+  ['unchanged', 'refused'],
+] as const;
+
+/** The card already names the file, unless there were several. */
+function describe(problem: ImportProblem, report: ImportReport, language: Language): string {
+  const file = report.fileNames.length > 1 ? problem.file : undefined;
+  return describeImportProblem({ ...problem, file }, language);
+}
 
 function Refusals({ report }: { report: ImportReport }): ReactElement {
   const [t, language] = [useText(importsText), useLanguage()];
   const [open, setOpen] = useState(false);
   const unlisted = report.counts.refused - report.refusals.length;
-  const oneFile = report.fileNames.length === 1;
   return (
     <Column gap="xs">
       <Button
@@ -28,9 +38,9 @@ function Refusals({ report }: { report: ImportReport }): ReactElement {
         onPress={() => setOpen(!open)}
       />
       {open &&
-        report.refusals.map(({ file, ...refusal }, index) => (
+        report.refusals.map((refusal, index) => (
           <Text key={index} variant="caption" selectable>
-            {describeImportProblem(oneFile ? refusal : { file, ...refusal }, language)}
+            {describe(refusal, report, language)}
           </Text>
         ))}
       {open && unlisted > 0 && (
@@ -64,13 +74,17 @@ export function ReportCard({ report }: { report: ImportReport }): ReactElement {
           <Text variant="caption">{progress}</Text>
         </Column>
       )}
-      {failure && <Banner kind="danger" message={describeImportProblem(failure, language)} />}
+      {failure && <Banner kind="danger" message={describe(failure, report, language)} />}
       {failure && (dryRun || done === 0) && <Text variant="caption">{t('nothingChanged')}</Text>}
       {status === 'interrupted' && <Banner kind="warning" message={t('interruptedBody')} />}
       {done > 0 && (
         <Inline wrap align="stretch">
-          {COUNTS.map((name) => (
-            <Stat key={name} value={formats.number(counts[name])} label={t(name)} />
+          {COUNTS.map((pair) => (
+            <Inline key={pair[0]} wrap align="stretch" style={{ flexGrow: 1, flexBasis: 220 }}>
+              {pair.map((name) => (
+                <Stat key={name} value={formats.number(counts[name])} label={t(name)} />
+              ))}
+            </Inline>
           ))}
         </Inline>
       )}

@@ -13,6 +13,7 @@ import { Column, Inline, Section } from '../../common/layout';
 import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
 import { MomentField } from '../../common/WhenField';
+import { TrialPicker } from '../../trials/TrialPicker';
 import type { Notes, Values } from './values';
 
 const LANGUAGES = [
@@ -81,6 +82,12 @@ export function SubjectFields({ form }: Props): ReactElement {
         hint={evidence ? reader(`about.${evidence}`) : undefined}
         options={evidenceKind.options.map((value) => ({ value, label: reader(value) }))}
         {...form.field('evidence')}
+      />
+      <TrialPicker
+        optional
+        label={reader('relatedTrials')}
+        {...form.field('trials')}
+        error={form.errorAt('trialIds')}
       />
     </Section>
   );

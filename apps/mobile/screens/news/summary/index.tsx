@@ -4,7 +4,6 @@ import { useMember } from '../../../lib/account/session';
 import { useOnline } from '../../../lib/api/connection';
 import { toast } from '../../../lib/feedback';
 import { shareLink } from '../../../lib/files/share-link';
-import { dotted } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { openWebLink } from '../../../lib/links';
 import { markRead, setBookmark, useBookmarks, useNews } from '../../../lib/queries/news';
@@ -12,10 +11,12 @@ import { commonText } from '../../../locales/common';
 import { newsText } from '../../../locales/news';
 import { ensureMember, go } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/Button';
+import { Section } from '../../common/layout';
 import { Row, Rows } from '../../common/Row';
 import { Screen } from '../../common/Screen';
 import { Loaded } from '../../common/states';
 import { Text } from '../../common/Text';
+import { TrialRow } from '../../trials/TrialRow';
 import { SummaryText } from '../SummaryText';
 
 function Actions({ summary: { id, bookmarked } }: { summary: NewsSummary }): ReactElement {
@@ -44,16 +45,20 @@ function NextSteps({ summary }: { summary: NewsSummary }): ReactElement {
   const { title } = textFor(summary.texts, language);
   return (
     <>
+      {summary.trials.length > 0 && (
+        <Section title={t('relatedTrials')}>
+          <Rows>
+            {summary.trials.map((trial) => (
+              <TrialRow
+                key={trial.id}
+                trial={trial}
+                onPress={() => go('Trial', { trialId: trial.id })}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
       <Rows>
-        {summary.trials.map((trial) => (
-          <Row
-            key={trial.id}
-            icon="flask"
-            title={t('relatedTrial')}
-            caption={dotted(trial.title, trial.registryId)}
-            onPress={() => go('Trial', { trialId: trial.id })}
-          />
-        ))}
         <Row
           icon="arrow-up-right-from-square"
           title={t('source')}
