@@ -1,5 +1,5 @@
 import { importErrors, importRoutes } from '@rare/core/contract/imports';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
 import { answer, pageOf, show, signIn } from '../../testing/app';
 import ImportScreen from './run';
@@ -21,7 +21,10 @@ const report = (overrides = {}) => ({
   startedAt: '2026-12-04T12:00:00.000Z',
   ...overrides,
 });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(control));
+}
 
 beforeEach(() => signIn({ role: 'editor' }));
 

@@ -9,7 +9,7 @@ import { toRow, type SourceRecord } from './record';
 
 const MAX_RECORD_CHARACTERS = 5_000_000;
 const PUBMED_TAG = /^(?=.{4}-)([A-Z]{2,4}) *-(?: (.*)|$)/s;
-const RIS_TAG = /^\s*([A-Z][A-Z0-9])\s{1,2}-(?:\s(.*)|$)/s;
+const RIS_TAG = /^\s*([A-Z][A-Z0-9])\s{1,2}[-–—](?:\s(.*)|$)/s;
 
 interface Tagged {
   line: number;
