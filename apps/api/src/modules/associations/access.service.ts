@@ -1,0 +1,78 @@
+// Who may do what in an association. Surveys and programmes ask here too.
+import { ASSOCIATION_CHANGED, associationErrors } from '@rare/core/contract/associations';
+import type { AssociationRole, Host } from '@rare/core/contract/associations';
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { NIL } from 'uuid';
+import type { Context, Viewer } from '../../context';
+import { found } from '../../db/results';
+import { associations, memberships } from './associations.tables';
+
+export const isCurrent = ne(memberships.role, 'removed');
+
+/** Joins an association's row to the viewer's membership of it. A guest has none. */
+export function viewerMembership(viewer: Pick<Viewer, 'id'> | null): SQL | undefined {
+  const mine = eq(memberships.userId, viewer?.id ?? NIL);
+  return and(eq(memberships.associationId, associations.id), mine, isCurrent);
+}
+
+export const hostColumns = {
+  id: associations.id,
+  name: associations.name,
+  myRole: sql<AssociationRole | null>`${memberships.role}`,
+};
+
+export interface Place extends Host {
+  membershipId: string | null;
+}
+
+/** An association, and the viewer's place in it. */
+export async function placeIn(ctx: Context, viewer: Viewer | null, id: string): Promise<Place> {
+  return found(
+    await ctx.db
+      .select({ ...hostColumns, membershipId: memberships.id })
+      .from(associations)
+      .leftJoin(memberships, viewerMembership(viewer))
+      .where(eq(associations.id, id)),
+  );
+}
+
+export async function requireMember(ctx: Context, viewer: Viewer, id: string): Promise<Place> {
+  const place = await placeIn(ctx, viewer, id);
+  if (!place.myRole) throw associationErrors.join_required();
+  return place;
+}
+
+export async function requireManager(ctx: Context, viewer: Viewer, id: string): Promise<Place> {
+  const place = await placeIn(ctx, viewer, id);
+  if (place.myRole !== 'manager') throw associationErrors.managers_only();
+  return place;
+}
+
+export function managersOf(associationId: string | SQLWrapper): SQL | undefined {
+  return and(eq(memberships.associationId, associationId), eq(memberships.role, 'manager'));
+}
+
+export async function countManagers(ctx: Context, id: string): Promise<number> {
+  return ctx.db.$count(memberships, managersOf(id));
+}
+
+/**
+ * A manager, or an editor while there is none. That is enough for the page and the member list,
+ * from which to appoint one. Results and applications stay closed to editors.
+ */
+export async function requireKeeper(ctx: Context, viewer: Viewer, id: string): Promise<Place> {
+  const standsIn = viewer.role === 'editor' && (await countManagers(ctx, id)) === 0;
+  return standsIn ? placeIn(ctx, viewer, id) : requireManager(ctx, viewer, id);
+}
+
+/** For another module's select list. */
+export function associationNameOf(id: SQLWrapper): SQL<string> {
+  return sql`(select host.name from ${associations} host where host.id = ${sql`${id}`})`;
+}
+
+export const roomOf = (associationId: string): string => `association:${associationId}`;
+
+/** Tells members who have the page open to load it again. */
+export function announceChange(ctx: Context, associationId: string): void {
+  ctx.realtime.emit([roomOf(associationId)], ASSOCIATION_CHANGED, { associationId });
+}

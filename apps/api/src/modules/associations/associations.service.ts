@@ -1,0 +1,160 @@
+import { associationErrors } from '@rare/core/contract/associations';
+import type { Association, AssociationInput } from '@rare/core/contract/associations';
+import type { associationQuery, AssociationSummary } from '@rare/core/contract/associations';
+import type { DiseaseName } from '@rare/core/contract/diseases';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { nameKey } from '@rare/core/rules/text';
+import { and, arrayOverlaps, eq, getTableColumns, gte, isNotNull, isNull } from 'drizzle-orm';
+import { not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { Context, Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found, onViolation } from '../../db/results';
+import { diseasesByIds, requireDiseases, searchDiseases } from '../diseases/diseases.service';
+import { withRelatives } from '../diseases/diseases.service';
+import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
+import { requireKeeper, viewerMembership } from './access.service';
+import { associations, membershipMonths, memberships } from './associations.tables';
+
+const GROWTH_MONTHS = 6;
+const DISEASES_SEARCHED = 5;
+
+export const nameTakenError = (): ReturnType<typeof associationErrors.association_name_taken> =>
+  associationErrors.association_name_taken({ name: 'association_name_taken' });
+export const nameTaken = onViolation({ associations_one_name: nameTakenError });
+
+export async function withDiseases<Row extends { diseaseIds: string[] }>(
+  ctx: Context,
+  rows: Row[],
+): Promise<(Row & { diseases: DiseaseName[] })[]> {
+  const ids = rows.flatMap((row) => row.diseaseIds);
+  const known = await diseasesByIds(ctx, ids);
+  return rows.map((row) => ({
+    ...row,
+    diseases: row.diseaseIds.flatMap((id) => known.filter((disease) => disease.id === id)),
+  }));
+}
+
+async function isForDiseases(ctx: Context, ids: string[]): Promise<SQL> {
+  const family = await withRelatives(ctx, ids);
+  return family.length > 0 ? arrayOverlaps(associations.diseaseIds, family) : sql`false`;
+}
+
+async function matches(ctx: Context, q: string): Promise<SQL | undefined> {
+  const diseases = await searchDiseases(ctx, q, DISEASES_SEARCHED);
+  const diseaseIds = diseases.items.map(({ id }) => id);
+  return or(
+    sql`strpos(${associations.nameKey}, ${nameKey(q)}) > 0`,
+    sql`strpos(lower(${associations.description}), lower(${q})) > 0`,
+    await isForDiseases(ctx, diseaseIds),
+  );
+}
+
+async function inScope(
+  ctx: Context,
+  viewer: Viewer | null,
+  scope: z.output<typeof associationQuery>['scope'],
+): Promise<SQL | undefined> {
+  if (scope === 'all') return undefined;
+  if (scope === 'joined') return isNotNull(memberships.id);
+  const related = await isForDiseases(ctx, viewer?.diseaseIds ?? []);
+  return and(isNull(memberships.id), scope === 'related' ? related : not(related));
+}
+
+async function pageWhere(
+  ctx: Context,
+  viewer: Viewer | null,
+  query: PageQuery,
+  condition: SQL | undefined,
+): Promise<Page<AssociationSummary>> {
+  const { nameKey, diseaseIds, memberCount } = associations;
+  const paging = keyset([nameKey], query, 'asc');
+  const rows = await ctx.db
+    .select({ ...hostColumns, nameKey, diseaseIds, memberCount })
+    .from(associations)
+    .leftJoin(memberships, viewerMembership(viewer))
+    .where(and(condition, paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(await withDiseases(ctx, rows), (row) => [row.nameKey]);
+}
+
+export async function listAssociations(
+  ctx: Context,
+  viewer: Viewer | null,
+  query: z.output<typeof associationQuery>,
+): Promise<Page<AssociationSummary>> {
+  const condition = and(
+    await inScope(ctx, viewer, query.scope),
+    query.q ? await matches(ctx, query.q) : undefined,
+    query.diseaseId ? await isForDiseases(ctx, [query.diseaseId]) : undefined,
+  );
+  return pageWhere(ctx, viewer, query, condition);
+}
+
+export function listWithEditors(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<AssociationSummary>> {
+  const managers = ctx.db.select().from(memberships).where(managersOf(associations.id));
+  return pageWhere(ctx, viewer, query, notExists(managers));
+}
+
+export function monthOf(moment: Date, monthsBack = 0): string {
+  const first = Date.UTC(moment.getUTCFullYear(), moment.getUTCMonth() - monthsBack);
+  return new Date(first).toISOString().slice(0, 7);
+}
+
+/** Works back from today's count, so that it reads a few rows however old the association is. */
+async function growthOf(
+  ctx: Context,
+  { id, memberCount, createdAt }: typeof associations.$inferSelect,
+): Promise<Association['growth']> {
+  const oldest = monthOf(ctx.now(), GROWTH_MONTHS - 1);
+  const changes = await ctx.db
+    .select()
+    .from(membershipMonths)
+    .where(and(eq(membershipMonths.associationId, id), gte(membershipMonths.month, oldest)));
+  const growth: Association['growth'] = [];
+  for (let back = 0, count = memberCount; back < GROWTH_MONTHS; back++) {
+    const month = monthOf(ctx.now(), back);
+    if (month < createdAt.slice(0, 7)) break;
+    const change = changes.find((row) => row.month === month)?.change ?? 0;
+    growth.unshift({ month, memberCount: count, change });
+    count -= change;
+  }
+  return growth;
+}
+
+export async function getAssociation(
+  ctx: Context,
+  viewer: Viewer | null,
+  id: string,
+): Promise<Association> {
+  const rows = await ctx.db
+    .select({ ...getTableColumns(associations), myRole: hostColumns.myRole })
+    .from(associations)
+    .leftJoin(memberships, viewerMembership(viewer))
+    .where(eq(associations.id, id));
+  const row = found(await withDiseases(ctx, rows));
+  const withEditors = (await countManagers(ctx, id)) === 0;
+  return { ...row, withEditors, growth: await growthOf(ctx, row) };
+}
+
+export async function editAssociation(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  input: AssociationInput,
+): Promise<Association> {
+  await requireKeeper(ctx, viewer, id);
+  const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
+  await ctx.db
+    .update(associations)
+    .set({ ...input, diseaseIds, nameKey: nameKey(input.name) })
+    .where(eq(associations.id, id))
+    .catch(nameTaken);
+  announceChange(ctx, id);
+  return getAssociation(ctx, viewer, id);
+}

@@ -1,0 +1,109 @@
+import type { AssociationRequest } from '@rare/core/contract/associations';
+import type { Standing } from '@rare/core/contract/memberships';
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+import { users } from '../accounts/accounts.tables';
+
+const page = () => ({
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  diseaseIds: uuid().array().notNull(),
+  description: text().notNull(),
+  contact: text(),
+  website: text(),
+  createdAt: instant().notNull(),
+});
+
+const userId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const associations = pgTable(
+  'associations',
+  {
+    ...page(),
+    /** Equal for names that look the same. Lists are in its order. */
+    nameKey: text().notNull().unique('associations_one_name'),
+    memberCount: integer().notNull().default(0),
+  },
+  (table) => [index('associations_by_disease').using('gin', table.diseaseIds)],
+);
+
+const associationId = () =>
+  uuid()
+    .notNull()
+    .references(() => associations.id, { onDelete: 'cascade' });
+
+export const associationRequests = pgTable(
+  'association_requests',
+  {
+    ...page(),
+    userId: userId(),
+    note: text().notNull(),
+    status: text().$type<AssociationRequest['status']>().notNull().default('pending'),
+    reason: text(),
+  },
+  (table) => [
+    index('association_requests_by_status').on(table.status, table.createdAt, table.id),
+    index('association_requests_by_user').on(table.userId, table.createdAt, table.id),
+  ],
+);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    associationId: associationId(),
+    userId: userId(),
+    role: text().$type<Standing>().notNull(),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [
+    unique('memberships_one_each').on(table.associationId, table.userId),
+    index('memberships_by_role').on(table.associationId, table.role, table.joinedAt, table.id),
+    index('memberships_by_user').on(table.userId),
+  ],
+);
+
+/** Joins less departures in each month (`YYYY-MM`, UTC). */
+export const membershipMonths = pgTable(
+  'membership_months',
+  { associationId: associationId(), month: text().notNull(), change: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.associationId, table.month] })],
+);
+
+export const notices = pgTable(
+  'notices',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    associationId: associationId(),
+    title: text().notNull(),
+    body: text().notNull(),
+    membersOnly: boolean().notNull(),
+    pinned: boolean().notNull(),
+    campaign: boolean().notNull(),
+    supportCount: integer().notNull().default(0),
+    publishedAt: instant().notNull(),
+    editedAt: instant(),
+  },
+  (table) => [
+    index('notices_in_order').on(table.associationId, table.pinned, table.publishedAt, table.id),
+  ],
+);
+
+export const noticeSupports = pgTable(
+  'notice_supports',
+  {
+    noticeId: uuid()
+      .notNull()
+      .references(() => notices.id, { onDelete: 'cascade' }),
+    userId: userId(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.noticeId, table.userId] }),
+    index('notice_supports_by_user').on(table.userId),
+  ],
+);

@@ -1,0 +1,63 @@
+import type { Announcement } from '@rare/core/contract/notifications';
+import { and, asc, eq, gt, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { NIL } from 'uuid';
+import type { Context } from '../../context';
+import { defineBroadcast, type Broadcast } from '../notifications/notify.service';
+import { announceChange, isCurrent, type Place } from './access.service';
+import { memberships } from './associations.tables';
+
+interface Audience {
+  associationId: string;
+  targetId: string;
+  /** The sender's membership and not their account, which would leave a trace in the queue. */
+  senderId: string | null;
+}
+
+export interface MemberBroadcast extends Broadcast<Audience> {
+  /** Notifies an association's members, but for the sender. Returns at once. */
+  tell(ctx: Context, from: Pick<Place, 'id' | 'membershipId'>, about: Announcement): Promise<void>;
+}
+
+/**
+ * Declares a way to notify members about a row of the table that `idColumn` belongs to. It stops
+ * if that row is deleted on the way. `only` narrows the recipients.
+ */
+export function defineMemberBroadcast(
+  name: string,
+  idColumn: PgColumn,
+  only?: (ctx: Context, targetId: string, userId: SQLWrapper) => SQL,
+): MemberBroadcast {
+  const broadcast = defineBroadcast<Audience>(name, async (ctx, audience, afterId, limit) => {
+    // The lock makes a deletion wait for this chunk, whose notifications it then withdraws.
+    const target = await ctx.db
+      .select({ exists: sql`1` })
+      .from(idColumn.table)
+      .where(eq(idColumn, audience.targetId))
+      .for('key share');
+    if (target.length === 0) return [];
+    const rows = await ctx.db
+      .select({ userId: memberships.userId })
+      .from(memberships)
+      .where(
+        and(
+          eq(memberships.associationId, audience.associationId),
+          gt(memberships.userId, afterId),
+          ne(memberships.id, audience.senderId ?? NIL),
+          isCurrent,
+          only?.(ctx, audience.targetId, memberships.userId),
+        ),
+      )
+      .orderBy(asc(memberships.userId))
+      .limit(limit);
+    return rows.map(({ userId }) => userId);
+  });
+  return {
+    ...broadcast,
+    async tell(ctx, { id, membershipId }, about) {
+      const audience = { associationId: id, targetId: about.targetId, senderId: membershipId };
+      await broadcast.send(ctx, audience, about);
+      announceChange(ctx, id);
+    },
+  };
+}

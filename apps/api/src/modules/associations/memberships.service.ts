@@ -1,0 +1,183 @@
+import { errors } from '@rare/core/contract/errors';
+import { MEMBERSHIP_CHANGED, membershipErrors } from '@rare/core/contract/memberships';
+import type { memberQuery, Membership, Standing } from '@rare/core/contract/memberships';
+import type { Page } from '@rare/core/contract/page';
+import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { nicknameOf } from '../accounts/accounts.service';
+import { notify, withdrawNotifications } from '../notifications/notify.service';
+import { countManagers, isCurrent, requireKeeper, roomOf } from './access.service';
+import { monthOf } from './associations.service';
+import { associations, membershipMonths, memberships, notices } from './associations.tables';
+
+type Row = typeof memberships.$inferSelect;
+type MemberParams = { id: string; memberId: string };
+
+/** Changes of membership take turns, so the count is exact and a last manager stays. */
+async function lockAssociation(ctx: Context, id: string): Promise<{ memberCount: number }> {
+  return found(
+    await ctx.db
+      .select({ memberCount: associations.memberCount })
+      .from(associations)
+      .where(eq(associations.id, id))
+      .for('no key update'),
+  );
+}
+
+function membershipsWhere(ctx: Context, associationId: string, which: SQL): Promise<Row[]> {
+  const within = eq(memberships.associationId, associationId);
+  return ctx.db.select().from(memberships).where(and(within, which));
+}
+
+async function countMembers(ctx: Context, associationId: string, change: 1 | -1): Promise<void> {
+  await ctx.db
+    .update(associations)
+    .set({ memberCount: sql`${associations.memberCount} + ${change}` })
+    .where(eq(associations.id, associationId));
+  await ctx.db
+    .insert(membershipMonths)
+    .values({ associationId, month: monthOf(ctx.now()), change })
+    .onConflictDoUpdate({
+      target: [membershipMonths.associationId, membershipMonths.month],
+      set: { change: sql`${membershipMonths.change} + ${change}` },
+    });
+}
+
+function tellDevices(ctx: Context, userId: string, associationId: string): void {
+  ctx.realtime.emit([`user:${userId}`], MEMBERSHIP_CHANGED, { associationId });
+}
+
+export async function addMember(
+  ctx: Context,
+  associationId: string,
+  userId: string,
+  role: 'member' | 'manager',
+): Promise<void> {
+  await ctx.db.insert(memberships).values({ associationId, userId, role, joinedAt: isoNow(ctx) });
+  await countMembers(ctx, associationId, 1);
+  tellDevices(ctx, userId, associationId);
+}
+
+async function endAccess(ctx: Context, { associationId, userId }: Row): Promise<void> {
+  await countMembers(ctx, associationId, -1);
+  // A notification repeats its notice's title.
+  const closed = await ctx.db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(and(eq(notices.associationId, associationId), eq(notices.membersOnly, true)));
+  await withdrawNotifications(ctx, [associationId, ...closed.map(({ id }) => id)], [userId]);
+  ctx.realtime.evict(userId, roomOf(associationId));
+  tellDevices(ctx, userId, associationId);
+}
+
+async function requireSuccessor(ctx: Context, { role, associationId }: Row): Promise<void> {
+  if (role === 'manager' && (await countManagers(ctx, associationId)) === 1) {
+    throw membershipErrors.last_manager();
+  }
+}
+
+export function join(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+  return ctx.transaction(async () => {
+    await lockAssociation(ctx, id);
+    const [mine] = await membershipsWhere(ctx, id, eq(memberships.userId, viewer.id));
+    if (mine?.role === 'removed') throw membershipErrors.removed_from_association();
+    if (!mine) await addMember(ctx, id, viewer.id, 'member');
+  });
+}
+
+export function leave(ctx: Context, viewer: Viewer, id: string, toEditors: boolean): Promise<void> {
+  return ctx.transaction(async () => {
+    const { memberCount } = await lockAssociation(ctx, id);
+    const [mine] = await membershipsWhere(ctx, id, eq(memberships.userId, viewer.id));
+    if (!mine || mine.role === 'removed') return;
+    if (!toEditors || memberCount > 1) await requireSuccessor(ctx, mine);
+    await ctx.db.delete(memberships).where(eq(memberships.id, mine.id));
+    await endAccess(ctx, mine);
+  });
+}
+
+export async function listMembers(
+  ctx: Context,
+  viewer: Viewer,
+  associationId: string,
+  query: z.output<typeof memberQuery>,
+): Promise<Page<Membership>> {
+  await requireKeeper(ctx, viewer, associationId);
+  const { id, role, joinedAt, userId } = memberships;
+  const paging = keyset([joinedAt, id], query);
+  const named = query.q
+    ? sql`strpos(lower(${nicknameOf(userId)}), lower(${query.q})) > 0`
+    : undefined;
+  const rows = await ctx.db
+    .select({ id, role, joinedAt, userId, nickname: nicknameOf(userId) })
+    .from(memberships)
+    .where(
+      and(eq(memberships.associationId, associationId), eq(role, query.role), named, paging.where),
+    )
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  const items = rows.map((row) => ({ ...row, mine: row.userId === viewer.id }));
+  return paging.page(items, (row) => [row.joinedAt, row.id]);
+}
+
+export function changeRole(
+  ctx: Context,
+  viewer: Viewer,
+  { id, memberId }: MemberParams,
+  role: Standing,
+): Promise<void> {
+  return ctx.transaction(async () => {
+    await lockAssociation(ctx, id);
+    const { name } = await requireKeeper(ctx, viewer, id);
+    const member = found(await membershipsWhere(ctx, id, eq(memberships.id, memberId)));
+    if (member.role === role) return;
+    // Only they can make themselves a member again.
+    if (member.role === 'removed') throw errors.not_found();
+    await requireSuccessor(ctx, member);
+    await ctx.db.update(memberships).set({ role }).where(eq(memberships.id, memberId));
+    if (role === 'removed') return endAccess(ctx, member);
+    tellDevices(ctx, member.userId, id);
+    if (role !== 'manager') return;
+    const about = { targetId: id, link: `/associations/${id}`, title: name };
+    await notify(ctx, [member.userId], { ...about, event: 'managerAppointed' });
+  });
+}
+
+export async function allowBack(
+  ctx: Context,
+  viewer: Viewer,
+  { id, memberId }: MemberParams,
+): Promise<void> {
+  await requireKeeper(ctx, viewer, id);
+  const theirs = and(eq(memberships.associationId, id), eq(memberships.id, memberId));
+  await ctx.db.delete(memberships).where(and(theirs, eq(memberships.role, 'removed')));
+}
+
+export function exportMemberships(ctx: Context, userId: string): Promise<object[]> {
+  const { associationId, role, joinedAt } = memberships;
+  return ctx.db
+    .select({ associationId, association: associations.name, role, joinedAt })
+    .from(memberships)
+    .innerJoin(associations, eq(associations.id, associationId))
+    .where(eq(memberships.userId, userId));
+}
+
+/** An association that loses its last manager this way passes to the editors. */
+export async function eraseMemberships(ctx: Context, userId: string): Promise<void> {
+  const mine = await ctx.db
+    .select({ id: memberships.id, associationId: memberships.associationId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId))
+    .orderBy(asc(memberships.associationId));
+  for (const { id, associationId } of mine) {
+    await lockAssociation(ctx, associationId);
+    const ended = await ctx.db
+      .delete(memberships)
+      .where(and(eq(memberships.id, id), isCurrent))
+      .returning({ id: memberships.id });
+    if (ended.length > 0) await countMembers(ctx, associationId, -1);
+  }
+}

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { associationErrors } from '@rare/core/contract/associations';
+import { errors } from '@rare/core/contract/errors';
+import { noticeErrors } from '@rare/core/contract/notices';
+import type { newNotice, Notice, noticeInput, NoticeSummary } from '@rare/core/contract/notices';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { withdrawNotifications } from '../notifications/notify.service';
+import { announceChange, placeIn, requireManager, requireMember } from './access.service';
+import { notices, noticeSupports } from './associations.tables';
+import { defineMemberBroadcast } from './broadcast.service';
+
+export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices.id);
+
+async function noticeRow(ctx: Context, id: string): Promise<typeof notices.$inferSelect> {
+  return found(await ctx.db.select().from(notices).where(eq(notices.id, id)));
+}
+
+const supportBy = (viewer: Viewer, noticeId: string): SQL | undefined =>
+  and(eq(noticeSupports.noticeId, noticeId), eq(noticeSupports.userId, viewer.id));
+
+export async function listNotices(
+  ctx: Context,
+  viewer: Viewer | null,
+  associationId: string,
+  query: PageQuery,
+): Promise<Page<NoticeSummary>> {
+  const { myRole } = await placeIn(ctx, viewer, associationId);
+  const { body, ...summary } = getTableColumns(notices);
+  const paging = keyset([notices.pinned, notices.publishedAt, notices.id], query);
+  const readable = myRole ? undefined : eq(notices.membersOnly, false);
+  const rows = await ctx.db
+    .select(summary)
+    .from(notices)
+    .where(and(eq(notices.associationId, associationId), readable, paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, (row) => [row.pinned, row.publishedAt, row.id]);
+}
+
+export async function getNotice(ctx: Context, viewer: Viewer | null, id: string): Promise<Notice> {
+  const row = await noticeRow(ctx, id);
+  const association = await placeIn(ctx, viewer, row.associationId);
+  if (row.membersOnly && !association.myRole) throw associationErrors.join_required();
+  const supports = viewer ? await ctx.db.$count(noticeSupports, supportBy(viewer, id)) : 0;
+  return { ...row, association, supported: supports > 0 };
+}
+
+export function publishNotice(
+  ctx: Context,
+  viewer: Viewer,
+  associationId: string,
+  { id = randomUUID(), ...input }: z.output<typeof newNotice>,
+): Promise<Notice> {
+  return ctx.transaction(async () => {
+    const sender = await requireManager(ctx, viewer, associationId);
+    const [created] = await ctx.db
+      .insert(notices)
+      .values({ ...input, id, associationId, publishedAt: isoNow(ctx) })
+      .onConflictDoNothing()
+      .returning({ id: notices.id });
+    if (created) {
+      const about = { targetId: id, link: `/notices/${id}`, title: input.title };
+      await noticeBroadcast.tell(ctx, sender, { ...about, event: 'noticePublished' });
+    } else if ((await noticeRow(ctx, id)).associationId !== associationId) {
+      throw errors.invalid_input({ id: 'invalid' });
+    }
+    return getNotice(ctx, viewer, id);
+  });
+}
+
+export async function editNotice(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  input: z.output<typeof noticeInput>,
+): Promise<Notice> {
+  const before = await noticeRow(ctx, id);
+  await requireManager(ctx, viewer, before.associationId);
+  const reworded = input.title !== before.title || input.body !== before.body;
+  await ctx.db
+    .update(notices)
+    .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
+    .where(eq(notices.id, id));
+  announceChange(ctx, before.associationId);
+  return getNotice(ctx, viewer, id);
+}
+
+export function removeNotice(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+  return ctx.transaction(async () => {
+    const { associationId } = await noticeRow(ctx, id);
+    await requireManager(ctx, viewer, associationId);
+    await ctx.db.delete(notices).where(eq(notices.id, id));
+    await withdrawNotifications(ctx, [id]);
+    announceChange(ctx, associationId);
+  });
+}
+
+async function countSupport(ctx: Context, rows: { noticeId: string }[], by: 1 | -1): Promise<void> {
+  const ids = rows.map(({ noticeId }) => noticeId);
+  await ctx.db
+    .update(notices)
+    .set({ supportCount: sql`${notices.supportCount} + ${by}` })
+    .where(inArray(notices.id, ids));
+}
+
+export function setSupport(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  supported: boolean,
+): Promise<Notice> {
+  return ctx.transaction(async () => {
+    const { associationId, campaign } = await noticeRow(ctx, id);
+    if (supported) {
+      await requireMember(ctx, viewer, associationId);
+      if (!campaign) throw noticeErrors.not_a_campaign();
+    }
+    const row = { noticeId: id, userId: viewer.id, createdAt: isoNow(ctx) };
+    const changed = supported
+      ? await ctx.db.insert(noticeSupports).values(row).onConflictDoNothing().returning()
+      : await ctx.db.delete(noticeSupports).where(supportBy(viewer, id)).returning();
+    await countSupport(ctx, changed, supported ? 1 : -1);
+    return getNotice(ctx, viewer, id);
+  });
+}
+
+export function exportSupports(ctx: Context, userId: string): Promise<object[]> {
+  return ctx.db
+    .select({ noticeId: notices.id, title: notices.title, createdAt: noticeSupports.createdAt })
+    .from(noticeSupports)
+    .innerJoin(notices, eq(notices.id, noticeSupports.noticeId))
+    .where(eq(noticeSupports.userId, userId));
+}
+
+export async function eraseSupports(ctx: Context, userId: string): Promise<void> {
+  const mine = eq(noticeSupports.userId, userId);
+  await countSupport(ctx, await ctx.db.delete(noticeSupports).where(mine).returning(), -1);
+}

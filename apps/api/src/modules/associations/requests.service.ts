@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { associationErrors } from '@rare/core/contract/associations';
+import type { AssociationRequest, requestInput } from '@rare/core/contract/associations';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { nameKey } from '@rare/core/rules/text';
+import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { keyset } from '../../db/keyset';
+import { found } from '../../db/results';
+import { nicknameOf } from '../accounts/accounts.service';
+import { requireDiseases } from '../diseases/diseases.service';
+import { notify, withdrawNotifications } from '../notifications/notify.service';
+import { nameTaken, nameTakenError, withDiseases } from './associations.service';
+import { associationRequests as requests, associations } from './associations.tables';
+import { addMember } from './memberships.service';
+
+async function pageWhere(
+  ctx: Context,
+  query: PageQuery,
+  condition: SQL | undefined,
+): Promise<Page<AssociationRequest>> {
+  const paging = keyset([requests.createdAt, requests.id], query, 'asc');
+  const rows = await ctx.db
+    .select({ ...getTableColumns(requests), nickname: nicknameOf(requests.userId) })
+    .from(requests)
+    .where(and(condition, paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(await withDiseases(ctx, rows), (row) => [row.createdAt, row.id]);
+}
+
+const unsettledOf = (viewer: Viewer): SQL | undefined =>
+  and(eq(requests.userId, viewer.id), ne(requests.status, 'approved'));
+
+export function myRequests(
+  ctx: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<AssociationRequest>> {
+  return pageWhere(ctx, query, unsettledOf(viewer));
+}
+
+export function waitingRequests(ctx: Context, query: PageQuery): Promise<Page<AssociationRequest>> {
+  return pageWhere(ctx, query, eq(requests.status, 'pending'));
+}
+
+export async function askToRegister(
+  ctx: Context,
+  viewer: Viewer,
+  { id = randomUUID(), ...input }: z.output<typeof requestInput>,
+): Promise<AssociationRequest> {
+  const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
+  const taken = await ctx.db.$count(associations, eq(associations.nameKey, nameKey(input.name)));
+  if (taken > 0) throw nameTakenError();
+  // The id becomes the association's, and outlives the request of a founder who has since left.
+  if ((await ctx.db.$count(associations, eq(associations.id, id))) > 0) {
+    throw associationErrors.request_decided();
+  }
+  const mine = and(eq(requests.id, id), eq(requests.userId, viewer.id));
+  const asked = { ...input, diseaseIds, createdAt: isoNow(ctx) };
+  // A waiting request cannot change, so an editor approves exactly what they have read.
+  await ctx.db
+    .insert(requests)
+    .values({ ...asked, id, userId: viewer.id })
+    .onConflictDoUpdate({
+      target: requests.id,
+      set: { ...asked, status: 'pending', reason: null },
+      setWhere: and(mine, eq(requests.status, 'declined')),
+    });
+  return found((await pageWhere(ctx, { limit: 1 }, mine)).items);
+}
+
+export async function withdrawRequest(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+  const mine = and(eq(requests.id, id), unsettledOf(viewer));
+  found(await ctx.db.delete(requests).where(mine).returning());
+  await withdrawNotifications(ctx, [id], [viewer.id]);
+}
+
+async function settle(
+  ctx: Context,
+  id: string,
+  decision: { status: 'approved' | 'declined'; reason?: string },
+): Promise<typeof requests.$inferSelect> {
+  const request = found(
+    await ctx.db.select().from(requests).where(eq(requests.id, id)).for('update'),
+  );
+  if (request.status !== 'pending') throw associationErrors.request_decided();
+  await ctx.db.update(requests).set(decision).where(eq(requests.id, id));
+  return request;
+}
+
+export function approveRequest(ctx: Context, id: string): Promise<void> {
+  return ctx.transaction(async () => {
+    const { userId, note, status, reason, ...page } = await settle(ctx, id, { status: 'approved' });
+    await ctx.db
+      .insert(associations)
+      .values({ ...page, nameKey: nameKey(page.name), createdAt: isoNow(ctx) })
+      .catch(nameTaken);
+    await addMember(ctx, id, userId, 'manager');
+    const about = { targetId: id, link: `/associations/${id}`, title: page.name };
+    await notify(ctx, [userId], { ...about, event: 'associationApproved' });
+  });
+}
+
+export function declineRequest(ctx: Context, id: string, reason: string): Promise<void> {
+  return ctx.transaction(async () => {
+    const { userId, name } = await settle(ctx, id, { status: 'declined', reason });
+    const about = { targetId: id, link: '/associations', title: name };
+    await notify(ctx, [userId], { ...about, event: 'associationDeclined' });
+  });
+}
+
+export function exportRequests(ctx: Context, userId: string): Promise<object[]> {
+  return ctx.db.select().from(requests).where(eq(requests.userId, userId));
+}

@@ -1,0 +1,55 @@
+import type { ApplicationStatus } from '@rare/core/contract/programmes';
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+import { users } from '../accounts/accounts.tables';
+import { associations } from '../associations/associations.tables';
+
+export const programmes = pgTable(
+  'programmes',
+  {
+    id: uuid().primaryKey(),
+    associationId: uuid()
+      .notNull()
+      .references(() => associations.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    eligibility: text().notNull(),
+    benefit: text().notNull(),
+    prompt: text(),
+    deadline: instant().notNull(),
+    /** Null for no limit. */
+    places: integer(),
+    applicationCount: integer().notNull().default(0),
+    acceptedCount: integer().notNull().default(0),
+  },
+  (table) => [
+    index('programmes_in_order').on(table.associationId, table.deadline, table.id),
+    check('programmes_within_places', sql`accepted_count <= places`),
+  ],
+);
+
+export const applications = pgTable(
+  'applications',
+  {
+    id: uuid().primaryKey(),
+    programmeId: uuid()
+      .notNull()
+      .references(() => programmes.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    formText: text().notNull(),
+    contact: text(),
+    status: text().$type<ApplicationStatus>().notNull().default('submitted'),
+    message: text(),
+    /** Also when the applicant agreed to what is passed on. */
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+  },
+  (table) => [
+    unique('applications_one_each').on(table.programmeId, table.userId),
+    index('applications_in_order').on(table.programmeId, table.createdAt, table.id),
+    index('applications_by_status').on(table.programmeId, table.status, table.createdAt, table.id),
+    index('applications_by_user').on(table.userId, table.createdAt, table.id),
+  ],
+);

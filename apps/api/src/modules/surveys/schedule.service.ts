@@ -1,0 +1,53 @@
+import type { Announcement } from '@rare/core/contract/notifications';
+import { eq, not } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { enqueue, type Task } from '../../services/tasks';
+import { announceChange } from '../associations/access.service';
+import { defineMemberBroadcast } from '../associations/broadcast.service';
+import { releaseOf } from './release.service';
+import { hasAnswered, statusOf, type SurveyRow } from './surveys.service';
+import { surveys } from './surveys.tables';
+
+export const toAllMembers = defineMemberBroadcast('notify-of-survey', surveys.id);
+
+export const toThoseYetToAnswer = defineMemberBroadcast(
+  'remind-of-survey',
+  surveys.id,
+  (ctx, surveyId, userId) => not(hasAnswered(ctx, surveyId, userId)),
+);
+
+export function aboutSurvey({ id, title }: SurveyRow, event: Announcement['event']): Announcement {
+  const link = event === 'surveyResults' ? `/surveys/${id}/results` : `/surveys/${id}`;
+  return { event, targetId: id, link, title };
+}
+
+/**
+ * Announces an opening, or makes a closed survey's results final. It acts on the status that it
+ * finds, so a run left over from an earlier schedule does no harm.
+ */
+export const followSchedule: Task<{ surveyId: string }> = {
+  name: 'follow-survey-schedule',
+  async run(ctx, { surveyId }) {
+    const thisOne = eq(surveys.id, surveyId);
+    const [survey] = await ctx.db.select().from(surveys).where(thisOne).for('no key update');
+    if (!survey) return;
+    const status = statusOf(ctx, survey);
+    if (status === 'closed') {
+      await releaseOf(ctx, surveyId);
+      announceChange(ctx, survey.associationId);
+    } else if (status === 'open' && !survey.announced) {
+      await ctx.db.update(surveys).set({ announced: true }).where(thisOne);
+      const from = { id: survey.associationId, membershipId: null };
+      await toThoseYetToAnswer.tell(ctx, from, aboutSurvey(survey, 'surveyOpened'));
+    }
+  },
+};
+
+/** Queues a run for each of these moments. None replaces another, which could deadlock with it. */
+export async function scheduleRuns(
+  ctx: Context,
+  surveyId: string,
+  moments: string[],
+): Promise<void> {
+  for (const runAt of moments) await enqueue(ctx, followSchedule, { surveyId }, { runAt });
+}

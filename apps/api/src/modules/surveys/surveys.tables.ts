@@ -1,0 +1,79 @@
+import type { Answers, Question } from '@rare/core/contract/survey-questions';
+import type { Tally } from '@rare/core/contract/surveys';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+import { users } from '../accounts/accounts.tables';
+import { associations } from '../associations/associations.tables';
+
+export const surveys = pgTable(
+  'surveys',
+  {
+    id: uuid().primaryKey(),
+    associationId: uuid()
+      .notNull()
+      .references(() => associations.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    purpose: text().notNull(),
+    questions: jsonb().$type<Question[]>().notNull(),
+    opensAt: instant().notNull(),
+    closesAt: instant().notNull(),
+    /** Null for a draft. From then on the status follows from the clock. */
+    publishedAt: instant(),
+    announced: boolean().notNull().default(false),
+    remindedAt: instant(),
+    resultsPublished: boolean().notNull().default(false),
+    /** Shared by the rounds of one survey. */
+    seriesId: uuid().notNull(),
+    round: integer().notNull(),
+    /** Never leaves the server as it is: see `responsesInView`. */
+    responseCount: integer().notNull().default(0),
+  },
+  (table) => [
+    index('surveys_in_order').on(table.associationId, table.closesAt, table.id),
+    unique('surveys_one_round').on(table.seriesId, table.round),
+  ],
+);
+
+const surveyId = () =>
+  uuid()
+    .notNull()
+    .references(() => surveys.id, { onDelete: 'cascade' });
+
+export const surveyResponses = pgTable(
+  'survey_responses',
+  {
+    surveyId: surveyId(),
+    /** The order of arrival, from 1 and without gaps. */
+    position: integer().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The member's own copy. Results are counted from `survey_answers`. */
+    answers: jsonb().$type<Answers>().notNull(),
+    submittedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.surveyId, table.position] }),
+    unique('survey_responses_one_each').on(table.userId, table.surveyId),
+  ],
+);
+
+/** One row for each question that a response answered. */
+export const surveyAnswers = pgTable(
+  'survey_answers',
+  {
+    surveyId: surveyId(),
+    questionId: text().notNull(),
+    position: integer().notNull(),
+    /** What it counts towards, each once: option ids, a scale point, or words. */
+    keys: text().array().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.surveyId, table.questionId, table.position] })],
+);
+
+/** The figures that have been released. Every view of the results is a view of this row. */
+export const surveyReleases = pgTable('survey_releases', {
+  surveyId: surveyId().primaryKey(),
+  responseCount: integer().notNull().default(0),
+  final: boolean().notNull().default(false),
+  tallies: jsonb().$type<Record<string, Tally>>().notNull().default({}),
+});

@@ -1,0 +1,177 @@
+import * as z from 'zod';
+import { chosenDiseases } from './account';
+import { diseaseName } from './diseases';
+import { defineErrors } from './errors';
+import { done, id, idParams, optionalText, searchTerm, text, webLink } from './fields';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+
+export const associationErrors = defineErrors({
+  association_name_taken: [409, 'Another association has this name.'],
+  request_decided: [409, 'This request has already been decided.'],
+  join_required: [403, 'Only members of the association may do this.'],
+  managers_only: [403, 'Only managers of the association may do this.'],
+});
+
+/** To the room `association:<id>`, which only its members hear. */
+export const ASSOCIATION_CHANGED = 'association:changed';
+
+export const associationInput = z.object({
+  name: text(80, 2),
+  diseaseIds: chosenDiseases,
+  description: text(3000),
+  contact: optionalText(200),
+  website: optionalText(2000).pipe(webLink.nullable()),
+});
+export type AssociationInput = z.output<typeof associationInput>;
+
+export const associationRole = z.enum(['member', 'manager']);
+export type AssociationRole = z.infer<typeof associationRole>;
+
+/** The association that a notice, survey or programme belongs to, and the viewer's place in it. */
+export const host = z.object({
+  id: z.string(),
+  name: z.string(),
+  myRole: associationRole.nullable(),
+});
+export type Host = z.infer<typeof host>;
+
+export const associationSummary = host.extend({
+  diseases: z.array(diseaseName),
+  memberCount: z.number(),
+});
+export type AssociationSummary = z.infer<typeof associationSummary>;
+
+const pageText = {
+  description: z.string(),
+  contact: z.string().nullable(),
+  website: z.string().nullable(),
+};
+
+export const association = associationSummary.extend({
+  ...pageText,
+  /** Members at the end of each recent month (`YYYY-MM`, UTC), oldest first. */
+  growth: z.array(z.object({ month: z.string(), memberCount: z.number(), change: z.number() })),
+  /** It has no manager, so the editors look after it. */
+  withEditors: z.boolean(),
+});
+export type Association = z.infer<typeof association>;
+
+export const associationQuery = pageQuery.extend({
+  q: searchTerm,
+  /** `joined`, `related` (to the viewer's diseases) and `other` divide `all` between them. */
+  scope: z.enum(['all', 'joined', 'related', 'other']).default('all'),
+  diseaseId: id.optional(),
+});
+
+export const requestInput = associationInput.extend({
+  /** Makes a retry safe. With the id of a declined request, it is asked again. */
+  id: id.optional(),
+  /** For editors only: the asker's part in the association, and how to check it. */
+  note: text(1000),
+});
+
+export const associationRequest = z.object({
+  id: z.string(),
+  name: z.string(),
+  diseases: z.array(diseaseName),
+  ...pageText,
+  note: z.string(),
+  nickname: z.string().nullable(),
+  status: z.enum(['pending', 'approved', 'declined']),
+  reason: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type AssociationRequest = z.infer<typeof associationRequest>;
+
+export const declineInput = z.object({ reason: text(1000) });
+
+export const associationRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/associations',
+    access: 'public',
+    summary: 'List or search associations by name, description or disease',
+    query: associationQuery,
+    response: pageOf(associationSummary),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/associations/:id',
+    access: 'public',
+    summary: 'An association’s page',
+    params: idParams,
+    response: association,
+  }),
+  edit: defineRoute({
+    method: 'PUT',
+    path: '/associations/:id',
+    access: 'member',
+    summary: 'Edit an association’s page, as its manager',
+    params: idParams,
+    body: associationInput,
+    response: association,
+  }),
+  withEditors: defineRoute({
+    method: 'GET',
+    path: '/associations/with-editors',
+    access: 'editor',
+    summary: 'Associations that have no manager',
+    query: pageQuery,
+    response: pageOf(associationSummary),
+  }),
+};
+
+export const associationRequestRoutes = {
+  ask: defineRoute({
+    method: 'POST',
+    path: '/association-requests',
+    access: 'member',
+    summary: 'Ask to register an association',
+    body: requestInput,
+    response: associationRequest,
+    status: 201,
+    rateLimit: { requests: 20, seconds: 86_400 },
+  }),
+  mine: defineRoute({
+    method: 'GET',
+    path: '/me/association-requests',
+    access: 'member',
+    summary: 'My requests that are waiting or were declined',
+    query: pageQuery,
+    response: pageOf(associationRequest),
+  }),
+  withdraw: defineRoute({
+    method: 'DELETE',
+    path: '/association-requests/:id',
+    access: 'member',
+    summary: 'Withdraw my request',
+    params: idParams,
+    response: done,
+  }),
+  waiting: defineRoute({
+    method: 'GET',
+    path: '/association-requests',
+    access: 'editor',
+    summary: 'Requests that wait for a decision, oldest first',
+    query: pageQuery,
+    response: pageOf(associationRequest),
+  }),
+  approve: defineRoute({
+    method: 'POST',
+    path: '/association-requests/:id/approve',
+    access: 'editor',
+    summary: 'Register the association under the request’s id, with the asker as its manager',
+    params: idParams,
+    response: done,
+  }),
+  decline: defineRoute({
+    method: 'POST',
+    path: '/association-requests/:id/decline',
+    access: 'editor',
+    summary: 'Decline a request, with a reason',
+    params: idParams,
+    body: declineInput,
+    response: done,
+  }),
+};

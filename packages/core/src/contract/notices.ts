@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import { host } from './associations';
+import { defineErrors } from './errors';
+import { done, id, idParams, text } from './fields';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+
+export const noticeErrors = defineErrors({
+  not_a_campaign: [409, 'This notice does not collect support.'],
+});
+
+export const noticeInput = z.object({
+  title: text(120),
+  body: text(10_000),
+  membersOnly: z.boolean().default(true),
+  pinned: z.boolean().default(false),
+  /** Members can add their support to it. */
+  campaign: z.boolean().default(false),
+});
+export const newNotice = noticeInput.extend({ id: id.optional() });
+
+export const noticeSummary = z.object({
+  id: z.string(),
+  title: z.string(),
+  membersOnly: z.boolean(),
+  pinned: z.boolean(),
+  campaign: z.boolean(),
+  supportCount: z.number(),
+  publishedAt: z.string(),
+});
+export type NoticeSummary = z.infer<typeof noticeSummary>;
+
+export const notice = noticeSummary.extend({
+  association: host,
+  body: z.string(),
+  editedAt: z.string().nullable(),
+  supported: z.boolean(),
+});
+export type Notice = z.infer<typeof notice>;
+
+export const noticeRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/associations/:id/notices',
+    access: 'public',
+    summary: 'The notices that the viewer may read, pinned ones first',
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(noticeSummary),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/notices/:id',
+    access: 'public',
+    summary: 'A notice',
+    params: idParams,
+    response: notice,
+  }),
+  publish: defineRoute({
+    method: 'POST',
+    path: '/associations/:id/notices',
+    access: 'member',
+    summary: 'Publish a notice and notify the members, as a manager',
+    params: idParams,
+    body: newNotice,
+    response: notice,
+    status: 201,
+    rateLimit: { requests: 30, seconds: 3600 },
+  }),
+  edit: defineRoute({
+    method: 'PUT',
+    path: '/notices/:id',
+    access: 'member',
+    summary: 'Edit a notice, as a manager',
+    params: idParams,
+    body: noticeInput,
+    response: notice,
+  }),
+  remove: defineRoute({
+    method: 'DELETE',
+    path: '/notices/:id',
+    access: 'member',
+    summary: 'Delete a notice and its notifications, as a manager',
+    params: idParams,
+    response: done,
+  }),
+  support: defineRoute({
+    method: 'PUT',
+    path: '/notices/:id/support',
+    access: 'member',
+    summary: 'Add my support to a campaign, or take it back',
+    params: idParams,
+    body: z.object({ supported: z.boolean() }),
+    response: notice,
+  }),
+};

@@ -1,0 +1,219 @@
+import * as z from 'zod';
+import { host } from './associations';
+import { defineErrors } from './errors';
+import { done, id, idParams, instant, language, text } from './fields';
+import { pageOf, pageQuery } from './page';
+import { defineRoute } from './route';
+import { answers, questions, questionType } from './survey-questions';
+
+const MAX_SURVEY_BYTES = 1_000_000;
+
+export const surveyErrors = defineErrors({
+  already_answered: [409, 'This member has already answered this survey.'],
+  survey_not_open: [409, 'The survey has not opened yet.'],
+  survey_closed: [409, 'The survey has closed.'],
+  survey_not_closed: [409, 'Close the survey first.'],
+  questions_frozen: [409, 'Questions cannot change after the first response.'],
+  survey_has_responses: [409, 'A survey with responses cannot be deleted.'],
+  reminded_recently: [409, 'A reminder was sent within the last day.'],
+  results_not_published: [403, 'The managers have not published these results.'],
+});
+
+export const surveyInput = z
+  .object({
+    title: text(120),
+    purpose: text(2000),
+    questions,
+    opensAt: instant,
+    closesAt: instant,
+  })
+  .refine(({ opensAt, closesAt }) => opensAt < closesAt, {
+    path: ['closesAt'],
+    error: 'closes_before_opening',
+  });
+
+export const newSurvey = surveyInput.safeExtend({
+  id: id.optional(),
+  /** Makes it the next round of that survey, with a trend across the rounds. */
+  repeats: id.optional(),
+});
+
+export const surveyStatus = z.enum(['draft', 'scheduled', 'open', 'closed']);
+export type SurveyStatus = z.infer<typeof surveyStatus>;
+
+export const surveySummary = z.object({
+  id: z.string(),
+  title: z.string(),
+  status: surveyStatus,
+  round: z.number(),
+  questionCount: z.number(),
+  opensAt: z.string(),
+  closesAt: z.string(),
+  answered: z.boolean(),
+  resultsPublished: z.boolean(),
+});
+export type SurveySummary = z.infer<typeof surveySummary>;
+
+const storedQuestion = z.object({
+  id: z.string(),
+  type: questionType,
+  title: z.string(),
+  required: z.boolean(),
+  options: z.array(z.object({ id: z.string(), label: z.string() })),
+  lowLabel: z.string().nullable(),
+  highLabel: z.string().nullable(),
+  showIf: z.object({ questionId: z.string(), anyOf: z.array(z.string()) }).nullable(),
+});
+
+export const survey = surveySummary.extend({
+  association: host,
+  purpose: z.string(),
+  /** Empty for anyone outside the association, and for members until it opens. */
+  questions: z.array(storedQuestion),
+  /** For managers. `frozen`: there is a response, so the questions cannot change. */
+  managing: z.object({ frozen: z.boolean(), remindedAt: z.string().nullable() }).nullable(),
+});
+export type Survey = z.infer<typeof survey>;
+
+export const ownResponse = z.object({
+  title: z.string(),
+  questions: z.array(storedQuestion),
+  answers,
+  submittedAt: z.string(),
+});
+export type OwnResponse = z.infer<typeof ownResponse>;
+
+const tally = z.object({
+  /** The released answers. It is 0 until there are enough. */
+  answerCount: z.number(),
+  /** People by option id, scale point or word. */
+  counts: z.array(z.object({ key: z.string(), count: z.number() })),
+});
+export type Tally = z.infer<typeof tally>;
+
+export const questionResult = tally.extend({
+  question: storedQuestion,
+  /** The closed rounds that asked this same question, oldest first, if there are two or more. */
+  trend: z.array(tally.extend({ round: z.number(), closesAt: z.string() })),
+});
+export type QuestionResult = z.infer<typeof questionResult>;
+
+export const surveyResults = z.object({
+  title: z.string(),
+  closed: z.boolean(),
+  /** Rounded down to a multiple of 5 while the survey is open, and 0 for fewer than 5. */
+  responseCount: z.number(),
+  questions: z.array(questionResult),
+});
+export type SurveyResults = z.infer<typeof surveyResults>;
+
+const onSurvey = { access: 'member', params: idParams } as const;
+
+export const surveyRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/associations/:id/surveys',
+    access: 'public',
+    summary: 'An association’s surveys, latest closing first. Drafts are for managers',
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(surveySummary),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/surveys/:id',
+    access: 'public',
+    summary: 'A survey',
+    params: idParams,
+    response: survey,
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/associations/:id/surveys',
+    access: 'member',
+    summary: 'Save a draft survey, as a manager',
+    params: idParams,
+    body: newSurvey,
+    maxBodyBytes: MAX_SURVEY_BYTES,
+    response: survey,
+    status: 201,
+    rateLimit: { requests: 60, seconds: 3600 },
+  }),
+  edit: defineRoute({
+    ...onSurvey,
+    method: 'PUT',
+    path: '/surveys/:id',
+    summary: 'Edit a survey that has not closed, as a manager',
+    body: surveyInput,
+    maxBodyBytes: MAX_SURVEY_BYTES,
+    response: survey,
+  }),
+  remove: defineRoute({
+    ...onSurvey,
+    method: 'DELETE',
+    path: '/surveys/:id',
+    summary: 'Delete a survey that has no response, as a manager',
+    response: done,
+  }),
+  publish: defineRoute({
+    ...onSurvey,
+    method: 'POST',
+    path: '/surveys/:id/publish',
+    summary: 'Let a draft open at its time, as a manager. Members are notified when it opens',
+    response: survey,
+  }),
+  close: defineRoute({
+    ...onSurvey,
+    method: 'POST',
+    path: '/surveys/:id/close',
+    summary: 'Close a survey now and for good, as a manager',
+    response: survey,
+  }),
+  remind: defineRoute({
+    ...onSurvey,
+    method: 'POST',
+    path: '/surveys/:id/reminders',
+    summary: 'Remind those who have not answered, as a manager. Says neither who nor how many',
+    response: done,
+    status: 202,
+  }),
+  respond: defineRoute({
+    ...onSurvey,
+    method: 'POST',
+    path: '/surveys/:id/responses',
+    summary: 'Answer an open survey, once',
+    body: z.object({ answers }),
+    maxBodyBytes: MAX_SURVEY_BYTES,
+    response: ownResponse,
+    status: 201,
+  }),
+  myResponse: defineRoute({
+    ...onSurvey,
+    method: 'GET',
+    path: '/surveys/:id/responses/mine',
+    summary: 'My own answers',
+    response: ownResponse,
+  }),
+  results: defineRoute({
+    ...onSurvey,
+    method: 'GET',
+    path: '/surveys/:id/results',
+    summary: 'Released counts, for managers, and for members once published',
+    response: surveyResults,
+  }),
+  resultsCsv: defineRoute({
+    ...onSurvey,
+    method: 'GET',
+    path: '/surveys/:id/results.csv',
+    summary: 'The same counts as CSV, for managers',
+    query: z.object({ language: language.default('en') }),
+    response: 'file',
+  }),
+  publishResults: defineRoute({
+    ...onSurvey,
+    method: 'POST',
+    path: '/surveys/:id/results/publish',
+    summary: 'Show a closed survey’s results to members and notify them, as a manager',
+    response: survey,
+  }),
+};
