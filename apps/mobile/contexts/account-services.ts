@@ -13,6 +13,7 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/reminders/service')).startReminders,
   async () => (await import('../lib/queries/withdrawn-shares')).watchWithdrawnShares,
   async () => (await import('../lib/realtime/service')).startRealtime,
+  async () => (await import('../lib/queries/memberships')).watchMemberships,
 ];
 
 export function useAccountServices(): void {

@@ -41,7 +41,7 @@ async function isForDiseases(ctx: Context, ids: string[]): Promise<SQL> {
 }
 
 async function matches(ctx: Context, q: string): Promise<SQL | undefined> {
-  const diseases = await searchDiseases(ctx, q, DISEASES_SEARCHED);
+  const diseases = await searchDiseases(ctx, { q, limit: DISEASES_SEARCHED });
   const diseaseIds = diseases.items.map(({ id }) => id);
   return or(
     sql`strpos(${associations.nameKey}, ${nameKey(q)}) > 0`,

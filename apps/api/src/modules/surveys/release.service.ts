@@ -1,8 +1,13 @@
 // Turns answers into the figures that may be shown. Counting happens in SQL, so memory does not
-// grow with the responses, and only when a new block of them has come into view.
+// grow with the responses, and only when a new block of them may be counted.
 import { choicesOf, type Question } from '@rare/core/contract/survey-questions';
 import type { Tally } from '@rare/core/contract/surveys';
-import { answersReleased, BLOCK, responsesInView } from '@rare/core/rules/survey-release';
+import {
+  answersReleased,
+  BLOCK,
+  responsesCounted,
+  responsesShown,
+} from '@rare/core/rules/survey-release';
 import { and, asc, count, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../db/results';
@@ -70,16 +75,17 @@ async function talliesOf(
   survey: SurveyRow,
   { responseCount, final, tallies: earlier }: Release,
 ): Promise<Release['tallies']> {
+  const lastCounted = responsesCounted(responseCount, final);
   const inView = await ctx.db
     .select({ questionId: surveyAnswers.questionId, answers: count() })
     .from(surveyAnswers)
-    .where(and(eq(surveyAnswers.surveyId, survey.id), lte(surveyAnswers.position, responseCount)))
+    .where(and(eq(surveyAnswers.surveyId, survey.id), lte(surveyAnswers.position, lastCounted)))
     .groupBy(surveyAnswers.questionId);
   const tallies: Release['tallies'] = {};
   for (const question of survey.questions) {
     const { id } = question;
     const answers = inView.find(({ questionId }) => questionId === id)?.answers ?? 0;
-    const released = answersReleased(answers, final);
+    const released = answersReleased(question, answers, final);
     tallies[id] = await tallyOf(ctx, survey.id, question, released, earlier[id] ?? NO_TALLY);
   }
   return tallies;
@@ -91,7 +97,7 @@ export async function releaseOf(ctx: Context, surveyId: string): Promise<Release
   const final = statusOf(ctx, await surveyRow(ctx, surveyId)) === 'closed';
   const survey = await surveyRow(ctx, surveyId, 'share');
   const closed = final && statusOf(ctx, survey) === 'closed';
-  const responseCount = responsesInView(survey.responseCount, closed);
+  const responseCount = responsesShown(survey.responseCount, closed);
   return ctx.transaction(async () => {
     const thisOne = eq(surveyReleases.surveyId, surveyId);
     await ctx.db.insert(surveyReleases).values({ surveyId }).onConflictDoNothing();

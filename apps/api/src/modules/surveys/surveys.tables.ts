@@ -26,7 +26,7 @@ export const surveys = pgTable(
     /** Shared by the rounds of one survey. */
     seriesId: uuid().notNull(),
     round: integer().notNull(),
-    /** Never leaves the server as it is: see `responsesInView`. */
+    /** Never leaves the server as it is: see `responsesShown`. */
     responseCount: integer().notNull().default(0),
   },
   (table) => [

@@ -1,0 +1,64 @@
+import type { Answers } from '@rare/core/contract/survey-questions';
+import { surveyRoutes } from '@rare/core/contract/surveys';
+import type { newSurvey, OwnResponse, Survey, surveyInput } from '@rare/core/contract/surveys';
+import type { SurveyResults, SurveySummary } from '@rare/core/contract/surveys';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type * as z from 'zod';
+import { call } from '../api/call';
+import { shareCsv } from '../files/share-csv';
+import { currentLanguage } from '../i18n/text';
+import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
+
+export function useSurveys(associationId: string, enabled: boolean): ListResult<SurveySummary> {
+  return useApiList(surveyRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
+}
+
+export function useSurvey(id: string): UseQueryResult<Survey> {
+  return useApiQuery(surveyRoutes.get, { params: { id } });
+}
+
+export function useMyResponse(id: string): UseQueryResult<OwnResponse> {
+  return useApiQuery(surveyRoutes.myResponse, { params: { id } });
+}
+
+export function useSurveyResults(id: string): UseQueryResult<SurveyResults> {
+  return useApiQuery(surveyRoutes.results, { params: { id } });
+}
+
+export function reloadSurveys(): Promise<void> {
+  return reload(surveyRoutes.list, surveyRoutes.get, surveyRoutes.results);
+}
+
+async function reloading<Reply>(write: Promise<Reply>): Promise<Reply> {
+  const reply = await write;
+  await reloadSurveys();
+  return reply;
+}
+
+export function createSurvey(id: string, body: z.output<typeof newSurvey>): Promise<Survey> {
+  return reloading(call(surveyRoutes.create, { params: { id }, body }));
+}
+
+export function editSurvey(id: string, body: z.output<typeof surveyInput>): Promise<Survey> {
+  return reloading(call(surveyRoutes.edit, { params: { id }, body }));
+}
+
+export type SurveyStep = 'publish' | 'close' | 'remind' | 'publishResults';
+
+export async function takeSurveyStep(id: string, step: SurveyStep): Promise<void> {
+  await reloading(call(surveyRoutes[step], { params: { id } }));
+}
+
+export async function removeSurvey(id: string): Promise<void> {
+  await call(surveyRoutes.remove, { params: { id } });
+  await reload(surveyRoutes.list);
+}
+
+export async function submitAnswers(id: string, answers: Answers): Promise<void> {
+  await call(surveyRoutes.respond, { params: { id }, body: { answers } });
+}
+
+export async function exportResults(id: string): Promise<void> {
+  const input = { params: { id }, query: { language: currentLanguage() } };
+  await shareCsv('survey-results.csv', await call(surveyRoutes.resultsCsv, input));
+}

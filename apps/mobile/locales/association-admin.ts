@@ -1,0 +1,85 @@
+import { defineText } from '../lib/i18n/text';
+
+export const associationAdminText = defineText('association-admin', {
+  register: { en: 'Register an association', ko: '환우회 등록' },
+  registerIntro: {
+    en: 'An editor checks each request. Once it is approved, you are the association’s first manager.',
+    ko: '편집자가 신청 내용을 확인해요. 승인되면 첫 운영자가 돼요.',
+  },
+  editPage: { en: 'Edit page', ko: '소개 수정' },
+  name: { en: 'Name', ko: '환우회 이름' },
+  diseases: { en: 'Diseases', ko: '질환' },
+  description: { en: 'Description', ko: '소개' },
+  contact: { en: 'Contact', ko: '연락처' },
+  contactHint: {
+    en: 'An e-mail address or phone number. Everyone can see it.',
+    ko: '이메일이나 전화번호를 적어 주세요. 누구나 볼 수 있어요.',
+  },
+  website: { en: 'Website', ko: '웹사이트' },
+  note: { en: 'Note to the editors', ko: '편집자에게 전할 말' },
+  noteHint: {
+    en: 'Your part in the association, and how they can check it. Only editors read this.',
+    ko: '환우회에서 맡은 역할과 확인할 방법을 적어 주세요. 편집자만 읽어요.',
+  },
+  send: { en: 'Send request', ko: '등록 신청' },
+  sent: {
+    en: 'Request sent. You are notified of the decision.',
+    ko: '신청했어요. 결과는 알림으로 알려 드려요.',
+  },
+  requests: { en: 'Association requests', ko: '환우회 등록 신청' },
+  noRequests: { en: 'No requests are waiting', ko: '기다리는 신청이 없어요' },
+  askedBy: { en: 'Asked by {{nickname}}', ko: '신청자 {{nickname}}' },
+  approve: { en: 'Approve', ko: '승인' },
+  approveTitle: { en: 'Approve {{name}}?', ko: '{{name}} 등록을 승인할까요?' },
+  approveBody: {
+    en: 'It becomes public, with {{nickname}} as its manager.',
+    ko: '환우회가 공개되고 {{nickname}} 님이 운영자가 돼요.',
+  },
+  approved: { en: 'Approved', ko: '승인했어요' },
+  decline: { en: 'Decline', ko: '반려' },
+  reason: { en: 'Reason', ko: '반려 사유' },
+  reasonHint: {
+    en: 'The asker reads this, and can ask again.',
+    ko: '신청자가 읽고 다시 신청할 수 있어요.',
+  },
+  declineSend: { en: 'Decline request', ko: '반려하기' },
+  declined: { en: 'Declined', ko: '반려했어요' },
+  withEditors: { en: 'Without a manager', ko: '운영자가 없는 환우회' },
+  withEditorsHint: {
+    en: 'Open one and appoint a manager from its members.',
+    ko: '환우회를 열어 회원 중에서 운영자를 지정해 주세요.',
+  },
+  title: { en: 'Members and managers', ko: '회원·운영자 관리' },
+  member: { en: 'Members', ko: '회원' },
+  manager: { en: 'Managers', ko: '운영자' },
+  removed: { en: 'Removed', ko: '내보낸 회원' },
+  search: { en: 'Search nicknames', ko: '닉네임 검색' },
+  nobody: { en: 'Nobody here', ko: '해당하는 회원이 없어요' },
+  invite: { en: 'Invite', ko: '초대하기' },
+  joinedOn: { en: 'Joined {{date}}', ko: '{{date}} 가입' },
+  actionsFor: { en: 'Actions for {{nickname}}', ko: '{{nickname}} 관리' },
+  'to.manager': { en: 'Make a manager', ko: '운영자로 지정' },
+  'to.member': { en: 'End manager role', ko: '운영자에서 해제' },
+  'to.removed': { en: 'Remove from association', ko: '내보내기' },
+  'explain.manager': {
+    en: 'A manager can edit everything, read applications and results, and appoint or remove anyone.',
+    ko: '운영자는 모든 내용을 수정하고, 신청서와 설문 결과를 보고, 회원과 운영자를 관리할 수 있어요.',
+  },
+  'explain.member': {
+    en: 'They stay a member, and lose access to applications and unpublished results.',
+    ko: '회원으로는 남지만 신청서와 공개 전 설문 결과는 볼 수 없게 돼요.',
+  },
+  'explain.removed': {
+    en: 'They lose members-only access at once, and cannot join again until you allow it.',
+    ko: '회원 전용 내용을 바로 볼 수 없게 되고, 허용하기 전에는 다시 가입할 수 없어요.',
+  },
+  allowBack: { en: 'Allow to join again', ko: '재가입 허용' },
+  'error.association_name_taken': {
+    en: 'An association has this name already',
+    ko: '같은 이름의 환우회가 이미 있어요',
+  },
+  'error.request_decided': {
+    en: 'This request has already been decided.',
+    ko: '이미 처리된 신청이에요.',
+  },
+});

@@ -1,0 +1,111 @@
+import type { Notice } from '@rare/core/contract/notices';
+import type { ReactElement } from 'react';
+import { shareLink } from '../../../lib/files/share-link';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { removeNotice, setSupport, useNotice } from '../../../lib/queries/notices';
+import { commonText } from '../../../locales/common';
+import { noticesText } from '../../../locales/notices';
+import { go } from '../../../navigation/go';
+import { Button, IconButton } from '../../common/Button';
+import { Card, Pill } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import { Screen } from '../../common/Screen';
+import { Menu } from '../../common/Select';
+import { Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+import { useJoining } from '../joining';
+import { NoticeMarks } from '../marks';
+import { deleteAndGoBack, HostLink } from '../parts';
+
+function Campaign({ notice, onSupport }: { notice: Notice; onSupport(): unknown }): ReactElement {
+  const [t, formats] = [useText(noticesText), useFormats()];
+  const count = notice.supportCount;
+  return (
+    <Card kind="hero">
+      <Text variant="section">{t('supporting', { count, figure: formats.number(count) })}</Text>
+      <Text variant="caption">{t('supportHint')}</Text>
+      {notice.supported ? (
+        <>
+          <Pill bare icon="circle-check" label={t('youSupport')} />
+          <Button
+            kind="outline"
+            label={t('unsupport')}
+            onPress={() => setSupport(notice.id, false)}
+          />
+        </>
+      ) : (
+        <Button icon="hand-fist" label={t('support')} onPress={onSupport} />
+      )}
+    </Card>
+  );
+}
+
+function Actions({ notice: { id, association } }: { notice: Notice }): ReactElement {
+  const [t, common] = [useText(noticesText), useText(commonText)];
+  const question = { title: t('deleteTitle'), body: t('deleteBody') };
+  return (
+    <>
+      <IconButton
+        icon="share-nodes"
+        label={common('share')}
+        onPress={() => shareLink(`/notices/${id}`)}
+      />
+      {association.myRole === 'manager' && (
+        <Menu
+          label={t('actions')}
+          items={[
+            {
+              icon: 'pen',
+              title: common('edit'),
+              onPress: () => go('EditNotice', { noticeId: id }),
+            },
+            {
+              icon: 'trash',
+              title: common('delete'),
+              destructive: true,
+              onPress: () => deleteAndGoBack(question, () => removeNotice(id)),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactElement {
+  const [t, formats] = [useText(noticesText), useFormats()];
+  const query = useNotice(noticeId);
+  const { asMember, sheet } = useJoining();
+  return (
+    <Screen title={t('notice')} actions={query.data && <Actions notice={query.data} />}>
+      <Loaded query={query}>
+        {(notice) => (
+          <>
+            <Inline wrap>
+              <NoticeMarks notice={notice} />
+              <Text variant="caption">
+                {dotted(
+                  formats.dayAndTime(notice.publishedAt),
+                  notice.editedAt && t('edited', { date: formats.date(notice.editedAt) }),
+                )}
+              </Text>
+            </Inline>
+            <Text variant="title" aria-level={2}>
+              {notice.title}
+            </Text>
+            <Text selectable>{notice.body}</Text>
+            {notice.campaign && (
+              <Campaign
+                notice={notice}
+                onSupport={() => asMember(notice.association, () => setSupport(noticeId, true))}
+              />
+            )}
+            <HostLink host={notice.association} />
+          </>
+        )}
+      </Loaded>
+      {sheet}
+    </Screen>
+  );
+}

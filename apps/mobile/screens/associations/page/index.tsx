@@ -1,0 +1,123 @@
+import type { Association } from '@rare/core/contract/associations';
+import { useState, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { useText } from '../../../lib/i18n/text';
+import { useAssociation, useLiveAssociation } from '../../../lib/queries/associations';
+import { associationsText } from '../../../locales/associations';
+import { joiningText } from '../../../locales/joining';
+import { go } from '../../../navigation/go';
+import { Banner } from '../../common/Banner';
+import { Button, IconButton } from '../../common/Button';
+import { Segmented } from '../../common/Chips';
+import { Inline } from '../../common/layout';
+import { ListScreen } from '../../common/ListScreen';
+import { Gate } from '../gates';
+import { useJoining } from '../joining';
+import { Overview } from '../Overview';
+import { About } from './About';
+import { ActivityRow, useActivities, VIEWS, type View } from './activities';
+import { LeaveButton } from './LeaveButton';
+
+const NAMES = Object.keys(VIEWS) as View[];
+
+type ScreenOfAssociation =
+  (typeof VIEWS)[View]['form'] | 'InviteToAssociation' | 'EditAssociation' | 'AssociationMembers';
+
+interface PageProps {
+  association: Association;
+  firstView?: View;
+  onJoin(): unknown;
+  onRefresh(): unknown;
+}
+
+function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactElement {
+  const [t, joining] = [useText(associationsText), useText(joiningText)];
+  const { id: associationId, myRole, withEditors } = association;
+  const [view, setView] = useState<View>(NAMES.find((name) => name === firstView) ?? 'notices');
+  const activities = useActivities(associationId, view);
+  const editor = useMember()?.role === 'editor';
+  const keeper = myRole === 'manager' || (withEditors && editor);
+  const open = (screen: ScreenOfAssociation) => () => go(screen, { associationId });
+
+  return (
+    <ListScreen
+      title={t('association')}
+      actions={
+        <IconButton icon="share-nodes" label={t('invite')} onPress={open('InviteToAssociation')} />
+      }
+      query={{ ...activities, refetch: () => Promise.all([activities.refetch(), onRefresh()]) }}
+      renderItem={(activity) => <ActivityRow activity={activity} />}
+      empty={{
+        icon: VIEWS[view].icon,
+        title: t(`none.${view}`),
+        body: myRole === 'manager' ? undefined : t(myRole ? 'noneForMembers' : 'noneForOthers'),
+      }}
+      footer={
+        myRole === 'manager' && (
+          <Button icon="plus" label={t(`new.${view}`)} onPress={open(VIEWS[view].form)} />
+        )
+      }
+    >
+      <Overview association={association}>
+        {keeper && (
+          <Inline wrap align="stretch">
+            <Button
+              small
+              grow
+              kind="outline"
+              label={t('editPage')}
+              onPress={open('EditAssociation')}
+            />
+            <Button
+              small
+              grow
+              kind="outline"
+              label={t('members')}
+              spokenLabel={t('manageMembers')}
+              onPress={open('AssociationMembers')}
+            />
+          </Inline>
+        )}
+        {!myRole && <Button label={joining('join')} onPress={onJoin} />}
+        <Inline spread wrap gap="xs">
+          <About association={association} />
+          {myRole && <LeaveButton association={association} />}
+        </Inline>
+      </Overview>
+      {withEditors && <Banner message={t('withEditors')} />}
+      <Segmented
+        label={t('activities')}
+        options={NAMES.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={setView}
+      />
+    </ListScreen>
+  );
+}
+
+interface Props {
+  associationId: string;
+  view?: View;
+}
+
+export default function AssociationScreen({ associationId, view }: Props): ReactElement {
+  const t = useText(associationsText);
+  const query = useAssociation(associationId);
+  const { asMember, sheet } = useJoining();
+  useLiveAssociation(query.data);
+  return (
+    <>
+      <Gate title={t('association')} query={query}>
+        {(association) => (
+          <Page
+            association={association}
+            firstView={view}
+            onJoin={() => asMember(association)}
+            onRefresh={query.refetch}
+          />
+        )}
+      </Gate>
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+// Small pieces that the screens of associations, surveys and programmes share.
+import type { AssociationSummary, Host } from '@rare/core/contract/associations';
+import type { ReactElement } from 'react';
+import { confirm, toast } from '../../lib/feedback';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { currentLanguage, useText } from '../../lib/i18n/text';
+import { associationsText } from '../../locales/associations';
+import { commonText } from '../../locales/common';
+import { go, goBack } from '../../navigation/go';
+import { Meter, Pill } from '../common/Card';
+import { Column, Inline } from '../common/layout';
+import { Row, Rows } from '../common/Row';
+import { Text } from '../common/Text';
+
+export function AssociationRow({ association }: { association: AssociationSummary }): ReactElement {
+  const [t, formats] = [useText(associationsText), useFormats()];
+  const { id, name, diseases, memberCount: count, myRole } = association;
+  const members = t('memberCount', { count, figure: formats.number(count) });
+  return (
+    <Row
+      icon="people-group"
+      title={name}
+      caption={dotted(diseases.slice(0, 3).map(formats.disease).join(', '), members)}
+      marks={myRole && <Pill bare icon="circle-check" label={t(myRole)} />}
+      onPress={() => go('Association', { associationId: id })}
+    />
+  );
+}
+
+/** The way from a notice, survey or programme to its association. */
+export function HostLink({ host }: { host: Host }): ReactElement {
+  const open = (): void => go('Association', { associationId: host.id });
+  return (
+    <Rows>
+      <Row icon="people-group" title={host.name} onPress={open} />
+    </Rows>
+  );
+}
+
+export function Fact({ label, children }: { label: string; children: string }): ReactElement {
+  return (
+    <Column gap="none">
+      <Text variant="caption" bold>
+        {label}
+      </Text>
+      <Text selectable>{children}</Text>
+    </Column>
+  );
+}
+
+interface BarProps {
+  label: string;
+  figure: string;
+  share: number;
+}
+
+/** One line of a bar chart. */
+export function Bar({ label, figure, share }: BarProps): ReactElement {
+  return (
+    <Column gap="xs">
+      <Inline spread align="flex-end">
+        <Text grow>{label}</Text>
+        <Text bold style={{ flexShrink: 0 }}>
+          {figure}
+        </Text>
+      </Inline>
+      <Meter share={share} label={label} />
+    </Column>
+  );
+}
+
+/** Asks, deletes the thing that the screen shows, and goes back. */
+export async function deleteAndGoBack(
+  question: { title: string; body?: string },
+  remove: () => Promise<void>,
+): Promise<void> {
+  const t = commonText.in(currentLanguage());
+  if (!(await confirm({ ...question, confirmLabel: t('delete'), destructive: true }))) return;
+  await remove();
+  toast(t('deleted'));
+  goBack();
+}
+
+/** Ends a form that has changed what the screen behind it shows. */
+export function savedAndGoBack(message = commonText.in(currentLanguage())('saved')): void {
+  toast(message);
+  goBack();
+}

@@ -1,0 +1,46 @@
+import type { Application } from '@rare/core/contract/programmes';
+import type { ReactElement, ReactNode } from 'react';
+import { dotted, useFormats } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { programmesText } from '../../locales/programmes';
+import { ApplicationMark } from '../associations/marks';
+import { Fact } from '../associations/parts';
+import { Card } from '../common/Card';
+import { Column, Inline } from '../common/layout';
+import { Text } from '../common/Text';
+
+interface Props {
+  title: string;
+  application: Application;
+  /** Its buttons. */
+  children: ReactNode;
+}
+
+export function ApplicationCard({ title, application, children }: Props): ReactElement {
+  const [t, formats] = [useText(programmesText), useFormats()];
+  const { status, formText, contact, message, createdAt, editedAt } = application;
+  return (
+    <Card>
+      <Column gap="none">
+        <Inline spread wrap>
+          <Text variant="section">{title}</Text>
+          <ApplicationMark status={status} />
+        </Inline>
+        <Text variant="caption">
+          {dotted(
+            t('appliedOn', { date: formats.date(createdAt) }),
+            editedAt && t('editedOn', { date: formats.date(editedAt) }),
+          )}
+        </Text>
+      </Column>
+      <Text selectable>{formText}</Text>
+      {contact !== null && <Fact label={t('contact')}>{contact}</Fact>}
+      {message !== null && (
+        <Card kind="tile">
+          <Fact label={t('fromManagers')}>{message}</Fact>
+        </Card>
+      )}
+      {Boolean(children) && <Inline wrap>{children}</Inline>}
+    </Card>
+  );
+}

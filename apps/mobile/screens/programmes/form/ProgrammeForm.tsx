@@ -1,0 +1,72 @@
+import { newProgramme, type Programme } from '@rare/core/contract/programmes';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { editProgramme, publishProgramme } from '../../../lib/queries/programmes';
+import { programmesText } from '../../../locales/programmes';
+import { replace } from '../../../navigation/go';
+import { savedAndGoBack } from '../../associations/parts';
+import { useZonedTime } from '../../associations/zoned-time';
+import { FormScreen } from '../../common/FormScreen';
+import { TextField } from '../../common/TextField';
+import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
+
+interface Props {
+  associationId: string;
+  programme?: Programme;
+}
+
+export function ProgrammeForm({ associationId, programme }: Props): ReactElement {
+  const [t, zoned] = [useText(programmesText), useZonedTime()];
+  const [id] = useState(newId);
+  const form = useForm({
+    schema: newProgramme,
+    initialValues: {
+      id,
+      title: programme?.title ?? '',
+      eligibility: programme?.eligibility ?? '',
+      benefit: programme?.benefit ?? '',
+      prompt: programme?.prompt ?? '',
+      places: String(programme?.places ?? ''),
+      deadline: programme ? toDayAndTime(programme.deadline) : { day: '', time: '23:59' },
+    },
+    toInput: (values) => ({
+      ...values,
+      places: typedNumber(values.places),
+      deadline: toInstant(values.deadline),
+    }),
+    draft: `programme:${programme?.id ?? associationId}`,
+    async onSubmit(input) {
+      if (programme) return editProgramme(programme.id, input).then(() => savedAndGoBack());
+      const published = await publishProgramme(associationId, input);
+      toast(t('published'));
+      replace('Programme', { programmeId: published.id });
+    },
+  });
+  return (
+    <FormScreen
+      title={t(programme ? 'editProgramme' : 'newProgramme')}
+      form={form}
+      submitLabel={programme ? undefined : t('publish')}
+    >
+      <TextField label={t('title')} {...form.field('title')} />
+      <TextField multiline label={t('eligibility')} {...form.field('eligibility')} />
+      <TextField multiline label={t('benefit')} {...form.field('benefit')} />
+      <MomentField
+        label={t('deadline')}
+        hint={zoned.hint(toInstant(form.values.deadline))}
+        {...form.field('deadline')}
+      />
+      <TextField
+        optional
+        inputMode="numeric"
+        label={t('places')}
+        hint={t('placesHint')}
+        {...form.field('places')}
+      />
+      <TextField optional multiline label={t('prompt')} {...form.field('prompt')} />
+    </FormScreen>
+  );
+}

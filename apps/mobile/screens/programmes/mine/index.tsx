@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { useMyApplications } from '../../../lib/queries/programmes';
+import { programmesText } from '../../../locales/programmes';
+import { go, goToTab } from '../../../navigation/go';
+import { ApplicationMark } from '../../associations/marks';
+import { ListScreen } from '../../common/ListScreen';
+import { Row, Rows } from '../../common/Row';
+
+export default function MyApplicationsScreen(): ReactElement {
+  const [t, formats] = [useText(programmesText), useFormats()];
+  return (
+    <ListScreen
+      title={t('myApplications')}
+      query={useMyApplications()}
+      renderItem={({ programmeId, title, associationName, status, createdAt }) => (
+        <Rows>
+          <Row
+            icon="hand-holding-heart"
+            title={title}
+            caption={dotted(associationName, t('appliedOn', { date: formats.date(createdAt) }))}
+            marks={<ApplicationMark bare status={status} />}
+            onPress={() => go('Programme', { programmeId })}
+          />
+        </Rows>
+      )}
+      empty={{
+        icon: 'hand-holding-heart',
+        title: t('noneSent'),
+        body: t('noneSentBody'),
+        action: { label: t('toAssociations'), onPress: () => goToTab('Associations') },
+      }}
+    />
+  );
+}

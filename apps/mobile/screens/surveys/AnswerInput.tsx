@@ -1,0 +1,107 @@
+import { SCALE_POINTS, type Answer, type Question } from '@rare/core/contract/survey-questions';
+import { chosenIn } from '@rare/core/rules/survey-answers';
+import type { ReactElement } from 'react';
+import type { FieldProps } from '../../lib/forms/use-form';
+import { dotted } from '../../lib/i18n/format';
+import { useText } from '../../lib/i18n/text';
+import { makeStyles, pick } from '../../lib/theme/theme';
+import { RADIUS } from '../../lib/theme/tokens';
+import { surveysText } from '../../locales/surveys';
+import { toggled } from '../common/Chips';
+import { FieldError } from '../common/Field';
+import { Column, Inline } from '../common/layout';
+import { Rows } from '../common/Row';
+import { Text } from '../common/Text';
+import { TextField } from '../common/TextField';
+import { Toggle } from '../common/Toggle';
+import { Touch } from '../common/Touch';
+
+interface Props extends FieldProps<Answer> {
+  question: Question;
+}
+
+function Scale({ question: { title, lowLabel, highLabel }, value, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const meanings: Record<number, string | null> = { 1: lowLabel, 5: highLabel };
+  return (
+    <Column gap="sm">
+      <Inline role="radiogroup" aria-label={title}>
+        {SCALE_POINTS.map((point) => (
+          <Touch
+            key={point}
+            role="radio"
+            label={dotted(String(point), meanings[point])}
+            checked={value === point}
+            onPress={() => onChange(point)}
+            style={pick(styles, 'point', { chosen: value === point })}
+          >
+            <Text bold center tone={value === point ? 'onAccent' : 'text'}>
+              {point}
+            </Text>
+          </Touch>
+        ))}
+      </Inline>
+      <Inline aria-hidden spread gap="xl" align="flex-start">
+        <Text variant="caption">{lowLabel}</Text>
+        <Text variant="caption" style={styles.highEnd}>
+          {highLabel}
+        </Text>
+      </Inline>
+    </Column>
+  );
+}
+
+function Options({ question: { type, title, options }, value, onChange }: Props): ReactElement {
+  const [several, chosen] = [type === 'multiple', chosenIn(value)];
+  return (
+    <Column role={several ? 'group' : 'radiogroup'} aria-label={title}>
+      <Rows>
+        {options.map(({ id, label }) => (
+          <Toggle
+            key={id}
+            kind={several ? 'checkbox' : 'radio'}
+            label={label}
+            value={chosen.includes(id)}
+            onChange={() => onChange(several ? toggled(chosen, id) : id)}
+          />
+        ))}
+      </Rows>
+    </Column>
+  );
+}
+
+export function AnswerInput(props: Props): ReactElement {
+  const t = useText(surveysText);
+  const { question, value, onChange, error } = props;
+  if (question.type === 'text') {
+    return (
+      <TextField
+        multiline
+        hideLabel
+        label={question.title}
+        hint={t('textHint')}
+        value={typeof value === 'string' ? value : ''}
+        {...{ onChange, error }}
+      />
+    );
+  }
+  return (
+    <>
+      {question.type === 'scale' ? <Scale {...props} /> : <Options {...props} />}
+      <FieldError error={error} />
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  point: {
+    flex: 1,
+    minHeight: 56,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.tile,
+  },
+  chosen: { backgroundColor: colors.accent, borderColor: colors.accent },
+  highEnd: { textAlign: 'right' },
+}));

@@ -1,0 +1,118 @@
+import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
+import { askedQuestions, checkAnswer, isAnswered } from '@rare/core/rules/survey-answers';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { dotted } from '../../lib/i18n/format';
+import { wordIssue } from '../../lib/i18n/problems';
+import { useText } from '../../lib/i18n/text';
+import { SPACE } from '../../lib/theme/tokens';
+import { commonText } from '../../locales/common';
+import { surveysText } from '../../locales/surveys';
+import { Button } from '../common/Button';
+import { Meter } from '../common/Card';
+import { Column, Inline } from '../common/layout';
+import { columnStyle, ScreenFrame } from '../common/Screen';
+import { Text } from '../common/Text';
+import { AnswerInput } from './AnswerInput';
+import { AnswerList } from './AnswerList';
+
+export interface Progress {
+  answers: Answers;
+  /** Among the questions that are asked. One past the last is the review. */
+  step: number;
+}
+
+interface Props {
+  title: string;
+  questions: Question[];
+  progress: Progress;
+  onProgress(change: Partial<Progress>): void;
+  errorOf?(question: Question): string | undefined;
+  /** What ends it, under the review. */
+  finish: ReactNode;
+  onBack?(): void;
+  /** A note above the question. */
+  children?: ReactNode;
+}
+
+/** One question at a time, then a review: for members, and for the builder's preview. */
+export function Questionnaire(props: Props): ReactElement {
+  const { title, questions, progress, onProgress, errorOf, finish, onBack, children } = props;
+  const [t, common] = [useText(surveysText), useText(commonText)];
+  const [issue, setIssue] = useState<string>();
+  const { answers } = progress;
+  const asked = askedQuestions(questions, answers);
+  const step = Math.min(progress.step, asked.length);
+  const question = asked[step];
+  const answer = (question && answers[question.id]) ?? null;
+  const where = question ? t('progress', { at: step + 1, count: asked.length }) : t('review');
+
+  const goTo = (next: number): void => {
+    setIssue(undefined);
+    onProgress({ step: next });
+  };
+  const forward = (current: Question): void => {
+    const checked = checkAnswer(current, answer);
+    if (checked.issue) setIssue(checked.issue);
+    else goTo(step + 1);
+  };
+  const setAnswer = (current: Question, value: Answer): void => {
+    setIssue(undefined);
+    onProgress({ answers: { ...answers, [current.id]: value } });
+  };
+
+  const skips = !question?.required && !isAnswered(answer);
+  const footer = question ? (
+    <Inline wrap>
+      {step > 0 && (
+        <Button grow kind="outline" label={t('previous')} onPress={() => goTo(step - 1)} />
+      )}
+      <Button grow label={skips ? t('skip') : common('next')} onPress={() => forward(question)} />
+    </Inline>
+  ) : (
+    finish
+  );
+
+  return (
+    <ScreenFrame title={title} footer={footer} onBack={onBack}>
+      {/* The key starts each step at the top, while Next keeps the keyboard's focus. */}
+      <ScrollView
+        key={step}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[columnStyle(), { gap: SPACE.md, paddingBottom: SPACE.xl }]}
+      >
+        {children}
+        <Column gap="xs">
+          <Text variant="caption" aria-live="polite">
+            {dotted(where, question?.required === false && t('optional'))}
+          </Text>
+          <Meter share={step / asked.length} label={where} />
+        </Column>
+        {question ? (
+          <>
+            <Text variant="section">{question.title}</Text>
+            {question.type === 'multiple' && <Text variant="caption">{t('chooseAll')}</Text>}
+            <AnswerInput
+              question={question}
+              value={answer}
+              onChange={(value) => setAnswer(question, value)}
+              error={issue && wordIssue(issue)}
+            />
+            {!question.required && question.type !== 'text' && isAnswered(answer) && (
+              <Button
+                kind="plain"
+                label={t('clearAnswer')}
+                onPress={() => setAnswer(question, null)}
+              />
+            )}
+          </>
+        ) : (
+          <>
+            <Text>{t('reviewHint')}</Text>
+            <AnswerList {...{ questions, answers, errorOf }} onChange={goTo} />
+          </>
+        )}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

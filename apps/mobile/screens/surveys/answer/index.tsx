@@ -1,0 +1,111 @@
+import { hasCode } from '@rare/core/contract/errors';
+import { answers, type Question } from '@rare/core/contract/survey-questions';
+import type { Survey } from '@rare/core/contract/surveys';
+import { answersToSend, checkAnswers } from '@rare/core/rules/survey-answers';
+import { useMemo, type ReactElement } from 'react';
+import * as z from 'zod';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { reloadSurveys, submitAnswers, useSurvey } from '../../../lib/queries/surveys';
+import { commonText } from '../../../locales/common';
+import { joiningText } from '../../../locales/joining';
+import { surveysText } from '../../../locales/surveys';
+import { replace } from '../../../navigation/go';
+import { Gate, Refused } from '../../associations/gates';
+import { useJoining } from '../../associations/joining';
+import { savedAndGoBack } from '../../associations/parts';
+import { Banner } from '../../common/Banner';
+import { FieldError } from '../../common/Field';
+import { Submit } from '../../common/FormScreen';
+import { Screen } from '../../common/Screen';
+import { Empty } from '../../common/states';
+import { Questionnaire, type Progress } from '../Questionnaire';
+
+const START: Progress = { answers: {}, step: 0 };
+
+/** The server's own check of a response, as a form's schema. */
+function responseTo(questions: Question[]) {
+  return z.object({ answers }).check(({ value, issues }) => {
+    const { fields = {} } = checkAnswers(questions, value.answers);
+    for (const [path, message] of Object.entries(fields)) {
+      issues.push({ code: 'custom', message, path: path.split('.'), input: value });
+    }
+  });
+}
+
+function Answering({ survey: { id, title, questions } }: { survey: Survey }): ReactElement {
+  const [t, common] = [useText(surveysText), useText(commonText)];
+  const form = useForm({
+    schema: useMemo(() => responseTo(questions), [questions]),
+    initialValues: START,
+    toInput: (values) => ({ answers: answersToSend(questions, values.answers) }),
+    draft: `survey-answers:${id}`,
+    async onSubmit(input) {
+      try {
+        await submitAnswers(id, input.answers);
+        savedAndGoBack(t('thanks'));
+      } catch (error) {
+        // The reload below then shows that refusal, and the draft is of no more use.
+        if (!hasCode(error, 'already_answered')) throw error;
+      } finally {
+        void reloadSurveys();
+      }
+    },
+  });
+  const errorOf = (question: Question): string | undefined =>
+    form.errorAt(`answers.${question.id}`);
+  return (
+    <Questionnaire
+      {...{ title, questions, errorOf }}
+      progress={form.values}
+      onProgress={form.set}
+      finish={
+        <>
+          {!questions.some(errorOf) && <FieldError error={form.errorAt('answers')} />}
+          <Submit form={form} submitLabel={t('submit')} />
+        </>
+      }
+    >
+      {form.restored && !form.dirty && (
+        <Banner
+          message={common('draftRestored')}
+          action={{ label: common('discardDraft'), onPress: form.reset }}
+        />
+      )}
+    </Questionnaire>
+  );
+}
+
+export default function AnswerScreen({ surveyId }: { surveyId: string }): ReactElement {
+  const [t, joining] = [useText(surveysText), useText(joiningText)];
+  const { asMember, sheet } = useJoining();
+
+  const content = (survey: Survey): ReactElement => {
+    const { title, status, answered, association } = survey;
+    if (answered) {
+      const action = { label: t('myAnswers'), onPress: () => replace('MyAnswers', { surveyId }) };
+      return (
+        <Screen title={title}>
+          <Empty icon="circle-check" title={t('error.already_answered')} action={action} />
+        </Screen>
+      );
+    }
+    if (status !== 'open') {
+      const reason = t(status === 'closed' ? 'error.survey_closed' : 'error.survey_not_open');
+      return <Refused title={title} reason={reason} />;
+    }
+    if (association.myRole) return <Answering survey={survey} />;
+    const action = { label: joining('join'), onPress: () => asMember(association) };
+    return (
+      <Screen title={title}>
+        <Empty icon="people-group" title={joining('membersOnly')} action={action} />
+        {sheet}
+      </Screen>
+    );
+  };
+  return (
+    <Gate title={t('survey')} query={useSurvey(surveyId)}>
+      {content}
+    </Gate>
+  );
+}

@@ -1,0 +1,149 @@
+import { newSurvey, type Survey } from '@rare/core/contract/surveys';
+import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { useState, type ReactElement } from 'react';
+import { useForm } from '../../../lib/forms/use-form';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { createSurvey, editSurvey } from '../../../lib/queries/surveys';
+import { surveyBuilderText } from '../../../locales/survey-builder';
+import { replace } from '../../../navigation/go';
+import { savedAndGoBack } from '../../associations/parts';
+import { useZonedTime } from '../../associations/zoned-time';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Chip } from '../../common/Chips';
+import { Field } from '../../common/Field';
+import { FormScreen } from '../../common/FormScreen';
+import { Inline, Section } from '../../common/layout';
+import { TextField } from '../../common/TextField';
+import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
+import { Questionnaire, type Progress } from '../Questionnaire';
+import { asSent } from './editing';
+import { QuestionList } from './QuestionList';
+import { templatesIn, type Template } from './templates';
+
+const USUAL_DAYS_OPEN = 14;
+const BLANK: Template = { title: '', purpose: '', questions: [] };
+
+interface Props {
+  heading: string;
+  associationId: string;
+  /** The survey that is being edited. */
+  existing?: Survey;
+  /** Or the one that a new survey starts from, and whether as its next round. */
+  source?: Survey;
+  asRound?: boolean;
+}
+
+function initialValues({ existing, source }: Props) {
+  const { title, purpose, questions } = existing ?? source ?? BLANK;
+  const usualClose = { day: shiftDay(dayOf(new Date()), USUAL_DAYS_OPEN), time: '23:59' };
+  return {
+    id: newId(),
+    title,
+    purpose,
+    questions,
+    opensAt: toDayAndTime(existing?.opensAt ?? new Date()),
+    closesAt: existing ? toDayAndTime(existing.closesAt) : usualClose,
+  };
+}
+
+export function Builder(props: Props): ReactElement {
+  const { heading, associationId, existing, source, asRound } = props;
+  const [t, language, zoned] = [useText(surveyBuilderText), useLanguage(), useZonedTime()];
+  const [initial] = useState(() => initialValues(props));
+  const [preview, setPreview] = useState<Progress>();
+  const opened = existing?.status === 'open' ? existing : undefined;
+  const frozen = existing?.managing?.frozen ? existing : undefined;
+  const form = useForm({
+    schema: newSurvey,
+    initialValues: initial,
+    toInput: (values) => ({
+      ...values,
+      questions: frozen?.questions ?? values.questions.map(asSent),
+      opensAt: opened?.opensAt ?? toInstant(values.opensAt),
+      closesAt: toInstant(values.closesAt),
+      repeats: asRound ? source?.id : undefined,
+    }),
+    draft: source ? `survey-copy:${source.id}` : `survey:${existing?.id ?? associationId}`,
+    async onSubmit(input) {
+      if (existing) return editSurvey(existing.id, input).then(() => savedAndGoBack());
+      replace('Survey', { surveyId: (await createSurvey(associationId, input)).id });
+    },
+  });
+  const { title, purpose, closesAt } = form.values;
+  const { questions } = frozen ?? form.values;
+
+  if (preview) {
+    const end = (): void => setPreview(undefined);
+    return (
+      <Questionnaire
+        title={title || t('preview')}
+        questions={questions}
+        progress={preview}
+        onProgress={(change) => setPreview({ ...preview, ...change })}
+        finish={<Button label={t('endPreview')} onPress={end} />}
+        onBack={end}
+      >
+        <Banner
+          icon="eye"
+          message={t('previewHint')}
+          action={{ label: t('endPreview'), onPress: end }}
+        />
+      </Questionnaire>
+    );
+  }
+
+  const startFrom = (template: Template): void =>
+    form.set({ ...template, title: title || template.title, purpose: purpose || template.purpose });
+  const startPreview = (): void => setPreview({ answers: {}, step: 0 });
+  return (
+    <FormScreen title={heading} form={form} submitLabel={existing ? undefined : t('saveDraft')}>
+      {asRound && <Banner icon="repeat" message={t('roundHint')} />}
+      {questions.length === 0 && (
+        <Field label={t('templates')}>
+          <Inline wrap>
+            {templatesIn(language).map((template) => (
+              <Chip
+                key={template.title}
+                label={template.title}
+                onPress={() => startFrom(template)}
+              />
+            ))}
+          </Inline>
+        </Field>
+      )}
+      <TextField label={t('title')} {...form.field('title')} />
+      <TextField
+        multiline
+        label={t('purpose')}
+        hint={t('purposeHint')}
+        {...form.field('purpose')}
+      />
+      {!opened && <MomentField label={t('opensAt')} {...form.field('opensAt')} />}
+      <MomentField
+        label={t('closesAt')}
+        hint={zoned.hint(toInstant(closesAt))}
+        {...form.field('closesAt')}
+      />
+      <Section
+        title={t('questions')}
+        aside={
+          questions.length > 0 && (
+            <Button small kind="plain" icon="eye" label={t('preview')} onPress={startPreview} />
+          )
+        }
+      >
+        {frozen ? (
+          <Banner icon="lock" message={t('error.questions_frozen')} />
+        ) : (
+          <QuestionList
+            questions={questions}
+            onChange={(changed) => form.set({ questions: changed })}
+            errorAt={form.errorAt}
+          />
+        )}
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,144 @@
+import { choicesOf, hasOptions, MAX_OPTIONS } from '@rare/core/contract/survey-questions';
+import { questionType, type Question } from '@rare/core/contract/survey-questions';
+import type { QuestionType } from '@rare/core/contract/survey-questions';
+import { excerpt } from '@rare/core/rules/text';
+import type { ReactElement } from 'react';
+import { useText } from '../../../lib/i18n/text';
+import { surveyBuilderText } from '../../../locales/survey-builder';
+import { Button, IconButton } from '../../common/Button';
+import { Chips, MultiChips } from '../../common/Chips';
+import { Field, FieldError } from '../../common/Field';
+import { Column, Inline } from '../../common/layout';
+import { Select } from '../../common/Select';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+import { Toggle } from '../../common/Toggle';
+import { blankOption } from './editing';
+
+interface Props {
+  question: Question;
+  earlier: Question[];
+  set(change: Partial<Question>): void;
+  /** The worded issue at a path within this question. */
+  errorAt(path: string): string | undefined;
+}
+
+function OptionFields({ question: { options }, set, errorAt }: Props): ReactElement {
+  const t = useText(surveyBuilderText);
+  const rename = (id: string, label: string): void =>
+    set({ options: options.map((option) => (option.id === id ? { id, label } : option)) });
+  return (
+    <Column gap="sm">
+      {options.map(({ id, label }, at) => (
+        <TextField
+          key={id}
+          hideLabel
+          label={t('option', { count: at + 1 })}
+          placeholder={t('option', { count: at + 1 })}
+          value={label}
+          onChange={(typed) => rename(id, typed)}
+          error={errorAt(`options.${at}`)}
+          trailing={
+            options.length > 2 && (
+              <IconButton
+                bare
+                icon="xmark"
+                label={t('removeOption', { count: at + 1 })}
+                onPress={() => set({ options: options.filter((option) => option.id !== id) })}
+              />
+            )
+          }
+        />
+      ))}
+      {options.length < MAX_OPTIONS && (
+        <Button
+          small
+          kind="plain"
+          icon="plus"
+          label={t('addOption')}
+          onPress={() => set({ options: [...options, blankOption()] })}
+        />
+      )}
+    </Column>
+  );
+}
+
+function ShowIfFields({ question: { showIf }, earlier, set, errorAt }: Props): ReactElement | null {
+  const t = useText(surveyBuilderText);
+  const sources = earlier.flatMap(({ id, type, title }, at) =>
+    type === 'text'
+      ? []
+      : { value: id, label: `${at + 1}. ${excerpt(title || t('untitled'), 40)}` },
+  );
+  if (sources.length === 0 && !showIf) return null;
+  const source = earlier.find(({ id, type }) => id === showIf?.questionId && type !== 'text');
+  const dependOn = (questionId: string): void =>
+    set({ showIf: questionId ? { questionId, anyOf: [] } : null });
+  return (
+    <Field label={t('show')}>
+      <Inline>
+        <Select
+          label={t('show')}
+          options={[{ value: '', label: t('always') }, ...sources]}
+          value={showIf?.questionId ?? ''}
+          onChange={(questionId) => questionId !== showIf?.questionId && dependOn(questionId)}
+        />
+      </Inline>
+      {source && showIf && (
+        <MultiChips
+          label={t('whenAnswerIs')}
+          options={choicesOf(source).map(({ id, label }, at) => ({
+            value: id,
+            label: label || t('option', { count: at + 1 }),
+          }))}
+          value={showIf.anyOf}
+          onChange={(anyOf) => set({ showIf: { ...showIf, anyOf } })}
+        />
+      )}
+      <FieldError error={showIf && !source ? t('issue.show_if_not_earlier') : errorAt('showIf')} />
+    </Field>
+  );
+}
+
+export function QuestionEditor(props: Props): ReactElement {
+  const t = useText(surveyBuilderText);
+  const { question, earlier, set, errorAt } = props;
+  const textField = (name: 'title' | 'lowLabel' | 'highLabel') => ({
+    value: question[name] ?? '',
+    onChange: (typed: string) => set({ [name]: typed }),
+    error: errorAt(name),
+  });
+  const setType = (type: QuestionType): void => {
+    const needsOptions = hasOptions(type) && question.options.length === 0;
+    set({ type, options: needsOptions ? [blankOption(), blankOption()] : question.options });
+  };
+  return (
+    <>
+      <TextField
+        label={t('questionNumber', { count: earlier.length + 1 })}
+        {...textField('title')}
+      />
+      <Chips
+        hideLabel
+        label={t('type')}
+        options={questionType.options.map((value) => ({ value, label: t(value) }))}
+        value={question.type}
+        onChange={setType}
+      />
+      {hasOptions(question.type) && <OptionFields {...props} />}
+      {question.type === 'scale' && (
+        <Inline wrap align="flex-start">
+          <TextField grow optional label={t('lowLabel')} {...textField('lowLabel')} />
+          <TextField grow optional label={t('highLabel')} {...textField('highLabel')} />
+        </Inline>
+      )}
+      {question.type === 'text' && <Text variant="caption">{t('textHint')}</Text>}
+      <Toggle
+        label={t('required')}
+        value={question.required}
+        onChange={(required) => set({ required })}
+      />
+      <ShowIfFields {...props} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { SCALE_POINTS } from '@rare/core/contract/survey-questions';
+import type { QuestionResult } from '@rare/core/contract/surveys';
+import { useState, type ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { activitiesText } from '../../../locales/activities';
+import { surveyResultsText } from '../../../locales/survey-results';
+import { Bar } from '../../associations/parts';
+import { Card } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import { Select } from '../../common/Select';
+import { Text } from '../../common/Text';
+import { averageOf, countOf } from './figures';
+
+/** A scale's average, or one option's share, in each closed round. */
+export function Trend({ result: { question, trend } }: { result: QuestionResult }): ReactElement {
+  const [t, labels, formats] = [useText(surveyResultsText), useText(activitiesText), useFormats()];
+  const options = question.options.map(({ id, label }) => ({ value: id, label }));
+  const [option, setOption] = useState(options[0]?.value ?? '');
+  const scale = question.type === 'scale';
+  return (
+    <Card kind="tile">
+      <Inline spread wrap>
+        <Text bold>{t(scale ? 'trendAverage' : 'trend')}</Text>
+        {!scale && (
+          <Select label={t('trendOf')} options={options} value={option} onChange={setOption} />
+        )}
+      </Inline>
+      {trend.map((round) => {
+        const share = scale
+          ? averageOf(round) / SCALE_POINTS.length
+          : countOf(round, option) / round.answerCount;
+        const label = dotted(
+          labels('round', { count: round.round }),
+          formats.date(round.closesAt),
+          t('answers', { figure: formats.number(round.answerCount) }),
+        );
+        const figure = scale ? averageOf(round).toFixed(1) : formats.percent(share);
+        return <Bar key={round.round} {...{ label, figure, share }} />;
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Survey } from '@rare/core/contract/surveys';
+import type { ReactElement } from 'react';
+import { confirm, toast } from '../../../lib/feedback';
+import { useFormats } from '../../../lib/i18n/format';
+import { currentLanguage, useText } from '../../../lib/i18n/text';
+import { removeSurvey, takeSurveyStep, type SurveyStep } from '../../../lib/queries/surveys';
+import { commonText } from '../../../locales/common';
+import { surveysText } from '../../../locales/surveys';
+import { go } from '../../../navigation/go';
+import { deleteAndGoBack } from '../../associations/parts';
+import { Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+
+/** Each step reaches the members or cannot be undone, so each asks first. */
+export async function askAndTake(surveyId: string, step: SurveyStep): Promise<void> {
+  const t = surveysText.in(currentLanguage());
+  const question = { title: t(step), body: t(`${step}.body`), confirmLabel: t(step) };
+  if (!(await confirm({ ...question, destructive: step === 'close' }))) return;
+  await takeSurveyStep(surveyId, step);
+  toast(t(`${step}.done`));
+}
+
+export function Managing({ survey }: { survey: Survey }): ReactElement | null {
+  const [t, common, formats] = [useText(surveysText), useText(commonText), useFormats()];
+  const { id: surveyId, status, managing } = survey;
+  if (!managing) return null;
+  const [open, closed] = [status === 'open', status === 'closed'];
+  const stepOf = (step: SurveyStep) => ({
+    title: t(step),
+    onPress: () => askAndTake(surveyId, step),
+  });
+  const reminded =
+    managing.remindedAt && t('lastReminded', { when: formats.dayAndTime(managing.remindedAt) });
+  return (
+    <Section title={t('manage')}>
+      <Rows>
+        {(open || closed) && (
+          <Row
+            icon="chart-simple"
+            title={t('results')}
+            onPress={() => go('SurveyResults', { surveyId })}
+          />
+        )}
+        {open && <Row icon="bell" caption={reminded} {...stepOf('remind')} />}
+        {closed && !survey.resultsPublished && (
+          <Row icon="bullhorn" {...stepOf('publishResults')} />
+        )}
+        {closed ? (
+          <Row
+            icon="repeat"
+            title={t('nextRound')}
+            caption={t('nextRoundHint')}
+            onPress={() => go('CopySurvey', { surveyId, as: 'round' })}
+          />
+        ) : (
+          <Row icon="pen" title={t('edit')} onPress={() => go('EditSurvey', { surveyId })} />
+        )}
+        <Row icon="clone" title={t('duplicate')} onPress={() => go('CopySurvey', { surveyId })} />
+        {open && <Row destructive icon="lock" {...stepOf('close')} />}
+        {!managing.frozen && (
+          <Row
+            destructive
+            icon="trash"
+            title={common('delete')}
+            onPress={() =>
+              deleteAndGoBack({ title: t('deleteTitle') }, () => removeSurvey(surveyId))
+            }
+          />
+        )}
+      </Rows>
+    </Section>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Survey } from '@rare/core/contract/surveys';
+import type { ReactElement } from 'react';
+import { shareLink } from '../../../lib/files/share-link';
+import { dotted } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { useSurvey } from '../../../lib/queries/surveys';
+import { activitiesText } from '../../../locales/activities';
+import { commonText } from '../../../locales/common';
+import { surveysText } from '../../../locales/surveys';
+import { go } from '../../../navigation/go';
+import { useJoining } from '../../associations/joining';
+import { SurveyMarks } from '../../associations/marks';
+import { Fact, HostLink } from '../../associations/parts';
+import { useZonedTime } from '../../associations/zoned-time';
+import { Banner } from '../../common/Banner';
+import { Button, IconButton } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+import { askAndTake, Managing } from './Managing';
+
+function Summary({ survey }: { survey: Survey }): ReactElement {
+  const [t, labels, zoned] = [useText(surveysText), useText(activitiesText), useZonedTime()];
+  const { status, round, questionCount } = survey;
+  return (
+    <Card kind="hero">
+      <Inline wrap>
+        <SurveyMarks survey={survey} />
+      </Inline>
+      <Text variant="title" aria-level={2}>
+        {survey.title}
+      </Text>
+      <Text variant="caption">
+        {dotted(
+          round > 1 && labels('round', { count: round }),
+          labels('questions', { count: questionCount }),
+        )}
+      </Text>
+      <Text selectable>{survey.purpose}</Text>
+      <Card kind="tile">
+        {(status === 'draft' || status === 'scheduled') && (
+          <Fact label={t('opens')}>{zoned.full(survey.opensAt)}</Fact>
+        )}
+        <Fact label={t('closes')}>{zoned.full(survey.closesAt)}</Fact>
+      </Card>
+    </Card>
+  );
+}
+
+export default function SurveyScreen({ surveyId }: { surveyId: string }): ReactElement {
+  const [t, common] = [useText(surveysText), useText(commonText)];
+  const query = useSurvey(surveyId);
+  const { asMember, sheet } = useJoining();
+
+  const actionsOf = ({ association, status, answered, resultsPublished, managing }: Survey) => {
+    const open = (screen: 'AnswerSurvey' | 'SurveyResults') => () =>
+      asMember(association, () => go(screen, { surveyId }));
+    const myAnswers = (): void => go('MyAnswers', { surveyId });
+    return (
+      <>
+        {status === 'draft' && (
+          <Button label={t('publish')} onPress={() => askAndTake(surveyId, 'publish')} />
+        )}
+        {status === 'open' && !answered && (
+          <Button label={t('answer')} onPress={open('AnswerSurvey')} />
+        )}
+        {resultsPublished && !managing && (
+          <Button label={t('results')} onPress={open('SurveyResults')} />
+        )}
+        {answered && <Button kind="outline" label={t('myAnswers')} onPress={myAnswers} />}
+      </>
+    );
+  };
+  const share = (): Promise<void> => shareLink(`/surveys/${surveyId}`);
+
+  return (
+    <Screen
+      title={t('survey')}
+      actions={
+        query.data?.status !== 'draft' && (
+          <IconButton icon="share-nodes" label={common('share')} onPress={share} />
+        )
+      }
+      footer={query.data && actionsOf(query.data)}
+    >
+      <Loaded query={query}>
+        {(survey) => (
+          <>
+            {survey.status === 'draft' && <Banner message={t('draftHint')} />}
+            <Summary survey={survey} />
+            <Managing survey={survey} />
+            <Card>
+              <Text bold>{t('whoSees')}</Text>
+              <Text>{t('whoSeesBody')}</Text>
+              <Text variant="caption">{t('whoSeesAfter')}</Text>
+            </Card>
+            <HostLink host={survey.association} />
+          </>
+        )}
+      </Loaded>
+      {sheet}
+    </Screen>
+  );
+}
