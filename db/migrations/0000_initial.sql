@@ -54,6 +54,69 @@ CREATE TABLE "articles" (
 	CONSTRAINT "articles_reviewed" CHECK (status = 'draft' or (reviewer_credential is not null and published_at is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "association_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"disease_ids" uuid[] NOT NULL,
+	"description" text NOT NULL,
+	"contact" text,
+	"website" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "associations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"disease_ids" uuid[] NOT NULL,
+	"description" text NOT NULL,
+	"contact" text,
+	"website" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"name_key" text NOT NULL,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "associations_one_name" UNIQUE("name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "membership_months" (
+	"association_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"change" integer NOT NULL,
+	CONSTRAINT "membership_months_association_id_month_pk" PRIMARY KEY("association_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"association_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "memberships_one_each" UNIQUE("association_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notice_supports" (
+	"notice_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "notice_supports_notice_id_user_id_pk" PRIMARY KEY("notice_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"association_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"members_only" boolean NOT NULL,
+	"pinned" boolean NOT NULL,
+	"campaign" boolean NOT NULL,
+	"support_count" integer DEFAULT 0 NOT NULL,
+	"published_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "catalogue_sources" (
 	"catalogue" text NOT NULL,
 	"publisher" text NOT NULL,
@@ -349,6 +412,33 @@ CREATE TABLE "posts" (
 	CONSTRAINT "posts_counts" CHECK (cheer_count >= 0 and comment_count >= 0 and answer_count >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"programme_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"form_text" text NOT NULL,
+	"contact" text,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"message" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	CONSTRAINT "applications_one_each" UNIQUE("programme_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "programmes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"association_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"eligibility" text NOT NULL,
+	"benefit" text NOT NULL,
+	"prompt" text,
+	"deadline" timestamp(3) with time zone NOT NULL,
+	"places" integer,
+	"application_count" integer DEFAULT 0 NOT NULL,
+	"accepted_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "programmes_within_places" CHECK (accepted_count <= places)
+);
+--> statement-breakpoint
 CREATE TABLE "record_counters" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL,
@@ -379,6 +469,49 @@ CREATE TABLE "shares" (
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"revoked_at" timestamp(3) with time zone,
 	CONSTRAINT "shares_revoked_are_empty" CHECK ((revoked_at is null) = (snapshot is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "survey_answers" (
+	"survey_id" uuid NOT NULL,
+	"question_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"keys" text[] NOT NULL,
+	CONSTRAINT "survey_answers_survey_id_question_id_position_pk" PRIMARY KEY("survey_id","question_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "survey_releases" (
+	"survey_id" uuid PRIMARY KEY NOT NULL,
+	"response_count" integer DEFAULT 0 NOT NULL,
+	"final" boolean DEFAULT false NOT NULL,
+	"tallies" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "survey_responses" (
+	"survey_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"user_id" uuid,
+	"answers" jsonb NOT NULL,
+	"submitted_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "survey_responses_survey_id_position_pk" PRIMARY KEY("survey_id","position"),
+	CONSTRAINT "survey_responses_one_each" UNIQUE("user_id","survey_id")
+);
+--> statement-breakpoint
+CREATE TABLE "surveys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"association_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"purpose" text NOT NULL,
+	"questions" jsonb NOT NULL,
+	"opens_at" timestamp(3) with time zone NOT NULL,
+	"closes_at" timestamp(3) with time zone NOT NULL,
+	"published_at" timestamp(3) with time zone,
+	"announced" boolean DEFAULT false NOT NULL,
+	"reminded_at" timestamp(3) with time zone,
+	"results_published" boolean DEFAULT false NOT NULL,
+	"series_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"response_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "surveys_one_round" UNIQUE("series_id","round")
 );
 --> statement-breakpoint
 CREATE TABLE "condition_links" (
@@ -452,6 +585,13 @@ CREATE TABLE "tasks" (
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "one_time_links" ADD CONSTRAINT "one_time_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "association_requests" ADD CONSTRAINT "association_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "membership_months" ADD CONSTRAINT "membership_months_association_id_associations_id_fk" FOREIGN KEY ("association_id") REFERENCES "public"."associations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_association_id_associations_id_fk" FOREIGN KEY ("association_id") REFERENCES "public"."associations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_supports" ADD CONSTRAINT "notice_supports_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_supports" ADD CONSTRAINT "notice_supports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_association_id_associations_id_fk" FOREIGN KEY ("association_id") REFERENCES "public"."associations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diseases" ADD CONSTRAINT "diseases_parent_id_diseases_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."diseases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -485,9 +625,17 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN K
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_disease_id_diseases_id_fk" FOREIGN KEY ("disease_id") REFERENCES "public"."diseases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programmes" ADD CONSTRAINT "programmes_association_id_associations_id_fk" FOREIGN KEY ("association_id") REFERENCES "public"."associations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_counters" ADD CONSTRAINT "record_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_answers" ADD CONSTRAINT "survey_answers_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_releases" ADD CONSTRAINT "survey_releases_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "surveys" ADD CONSTRAINT "surveys_association_id_associations_id_fk" FOREIGN KEY ("association_id") REFERENCES "public"."associations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "condition_links" ADD CONSTRAINT "condition_links_disease_id_diseases_id_fk" FOREIGN KEY ("disease_id") REFERENCES "public"."diseases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trial_follows" ADD CONSTRAINT "trial_follows_trial_id_trials_id_fk" FOREIGN KEY ("trial_id") REFERENCES "public"."trials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trial_follows" ADD CONSTRAINT "trial_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -498,6 +646,13 @@ CREATE INDEX "users_by_disease" ON "users" USING gin ("disease_ids");--> stateme
 CREATE INDEX "articles_newest" ON "articles" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_last_changed" ON "articles" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "articles_by_disease" ON "articles" USING gin ("disease_ids");--> statement-breakpoint
+CREATE INDEX "association_requests_by_status" ON "association_requests" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "association_requests_by_user" ON "association_requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "associations_by_disease" ON "associations" USING gin ("disease_ids");--> statement-breakpoint
+CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("association_id","role","joined_at","id");--> statement-breakpoint
+CREATE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notice_supports_by_user" ON "notice_supports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notices_in_order" ON "notices" USING btree ("association_id","pinned","published_at","id");--> statement-breakpoint
 CREATE INDEX "diseases_subtypes" ON "diseases" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "images_by_owner" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "images_by_post" ON "images" USING btree ("post_id","created_at");--> statement-breakpoint
@@ -534,9 +689,14 @@ CREATE INDEX "posts_unanswered_by_topic" ON "posts" USING btree ("disease_id","t
 CREATE INDEX "posts_pinned" ON "posts" USING btree ("disease_id") WHERE pinned_at is not null;--> statement-breakpoint
 CREATE INDEX "posts_by_author" ON "posts" USING btree ("author_id","seq");--> statement-breakpoint
 CREATE INDEX "posts_by_seq" ON "posts" USING hash ("seq");--> statement-breakpoint
+CREATE INDEX "applications_in_order" ON "applications" USING btree ("programme_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_by_status" ON "applications" USING btree ("programme_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_by_user" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "programmes_in_order" ON "programmes" USING btree ("association_id","deadline","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_by_version" ON "records" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "records_by_day" ON "records" USING btree ("user_id","day","version");--> statement-breakpoint
 CREATE INDEX "shares_by_owner" ON "shares" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "surveys_in_order" ON "surveys" USING btree ("association_id","closes_at","id");--> statement-breakpoint
 CREATE INDEX "trial_follows_by_user" ON "trial_follows" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "trials_by_update" ON "trials" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "trials_by_status" ON "trials" USING btree ("status","updated_at","id");--> statement-breakpoint
