@@ -10,6 +10,8 @@ export interface Action {
 interface Toast {
   message: string;
   failed?: boolean;
+  /** It is something to attend to, so it carries a bell rather than a tick. */
+  reminder?: boolean;
   action?: Action;
 }
 

@@ -33,7 +33,7 @@ export function Toast(): ReactElement {
           style={[styles.toast, { pointerEvents: action ? 'auto' : 'none' }]}
         >
           <Icon
-            name={toast.failed ? 'circle-exclamation' : 'circle-check'}
+            name={toast.failed ? 'circle-exclamation' : toast.reminder ? 'bell' : 'circle-check'}
             tone={toast.failed ? 'danger' : 'accent'}
           />
           <Text style={styles.message}>{toast.message}</Text>
