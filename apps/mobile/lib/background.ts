@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { recordsAccountOf, useSession } from './account/session';
 
 // The system may start the app with no screen just to run one of these, so they are defined as the
 // bundle loads. What they need is loaded when they run.
@@ -31,13 +32,15 @@ defineTask<Notifications.NotificationTaskPayload>(PRESS_TASK, async ({ data }) =
 });
 
 defineTask(TOP_UP_TASK, async () => {
+  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  // A session that could not be read looks like a sign-out, and must not clear the plan unseen.
+  if (!recordsAccountOf(useSession.getState())) return Success;
   const { refreshReminders } = await import('./reminders/refresh');
   // Planning comes first, since a slow network could use up the time that the system allows.
   await refreshReminders();
   await (await import('./sync/service')).syncNow();
   await refreshReminders();
   const { fetchArrivals } = await import('./notifications/arrivals');
-  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
   return fetchArrivals().then(
     () => Success,
     () => Failed,

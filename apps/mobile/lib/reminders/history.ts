@@ -38,6 +38,11 @@ export function advanceHistory(coming: PastReminder[], stillDue: Set<string>, no
   lastPlan.set({ coming });
 }
 
+/** The medicines or hospital of a coming reminder, which its notification may not name. */
+export function subjectOf(id: string): string | undefined {
+  return lastPlan.get().coming.find((one) => one.id === id)?.subject;
+}
+
 export function isHistoryBehind(now: number): boolean {
   return lastPlan.get().coming.some(({ at }) => at <= now);
 }

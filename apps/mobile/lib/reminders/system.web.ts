@@ -1,5 +1,5 @@
 import { remindersText } from '../../locales/reminders';
-import { toast } from '../feedback';
+import { useFeedback } from '../feedback';
 import { currentLanguage } from '../i18n/text';
 import type { Notice, Press } from './notice';
 import type * as phone from './system';
@@ -45,7 +45,8 @@ async function notifySystem(notice: Notice): Promise<void> {
 
 function raise(notice: Notice): void {
   const label = remindersText.in(currentLanguage())('open');
-  toast(notice.title, { label, onPress: () => open(notice) });
+  const action = { label, onPress: () => open(notice) };
+  useFeedback.setState({ toast: { message: notice.title, reminder: true, action } });
   if (globalThis.Notification?.permission === 'granted') {
     // The toast and the notification center remain if the browser refuses both ways.
     notifySystem(notice).catch(() => undefined);

@@ -88,6 +88,7 @@ describe('Check my reminders', () => {
     await screen.findByText('8 reminders scheduled');
     expect(screen.getByText(/They run out at 08:00 on 17 Apr/)).toBeTruthy();
     expect(screen.getByText('Visit on Sunday, 11 April at 10:00')).toBeTruthy();
+    expect(screen.getAllByText('Ramipril 5 mg')).toHaveLength(3);
     await press('Show more');
     expect(screen.getByText('Open the app to keep your reminders')).toBeTruthy();
 

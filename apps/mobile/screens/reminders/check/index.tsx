@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
+import { subjectOf } from '../../../lib/reminders/history';
 import type { Notice } from '../../../lib/reminders/notice';
 import { askForReminders, refreshPermission } from '../../../lib/reminders/permission';
 import { sendTestReminder, TEST_DELAY_SECONDS } from '../../../lib/reminders/raise';
@@ -78,7 +79,7 @@ function ByDay({ notices }: { notices: Notice[] }): ReactElement | null {
       </Text>
       <Column gap="none" grow>
         <Text>{title}</Text>
-        <Text variant="caption">{body}</Text>
+        <Text variant="caption">{subjectOf(id) ?? body}</Text>
       </Column>
     </Inline>
   );
