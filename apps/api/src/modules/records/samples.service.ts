@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { emergencyCardId } from '@rare/core/contract/records/emergency';
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import { medication, type Rhythm } from '@rare/core/contract/records/medications';
 import { dayOf, MINUTE_MS, momentOf, shiftDay } from '@rare/core/rules/local-time';
@@ -119,6 +120,14 @@ function memberRecords(now: Date): RecordWrite[] {
   symptom('손발 통증', 9, 8);
   symptom('피로', 13, 5);
   symptom('어지럼', 23, 3);
+  const card = {
+    diagnosis: '파브리병 (예시)',
+    allergies: '예시: 페니실린',
+    cautions: '예시: 더운 곳에 오래 있으면 통증이 심해져요.',
+    contactName: '어머니 (예시)',
+    contactPhone: '010-0000-0000',
+  };
+  writes.push({ kind: 'emergencyCard', id: emergencyCardId(null), body: card });
   return writes;
 }
 
