@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { logSymptom, seoulDay } from '../support/care-records';
+import { logSymptom, seoulDay, startToday } from '../support/care-records';
 import { button, expect, shown, test } from '../support/test';
 
 /** Reads a chart as a person does: each mark's day of the 30, and its height against the grid. */
@@ -33,12 +33,10 @@ test('check 5: five entries on three days give the right counts and maximums', a
     [-1, '08:00', 9],
     [-1, '20:00', 2],
   ] as const;
-  // The date holds still, so that a run across midnight counts the same days.
-  const days = entries.map(([back]) => seoulDay(back));
-  await page.clock.setFixedTime(new Date());
+  await startToday(page);
   await page.goto('/records?view=symptoms');
-  for (const [index, [, time, severity]] of entries.entries()) {
-    await logSymptom(page, 'Hand pain', severity, { day: days[index]!, time });
+  for (const [days, time, severity] of entries) {
+    await logSymptom(page, 'Hand pain', severity, { day: seoulDay(days), time });
   }
 
   await button(page, /^Pattern/).click();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { history, seoulDay } from '../support/care-records';
+import { history, seoulDay, startToday } from '../support/care-records';
 import { listenForFaults } from '../support/faults';
 import { button, expect, field, shown, test } from '../support/test';
 
@@ -17,6 +17,7 @@ test('a known symptom is logged from Home in three taps, with no scrolling', asy
   for (const name of ['Fatigue', 'Dizziness', 'Hand pain']) past.symptom(name, [[-1, '09:00', 4]]);
   past.medicine('Sample tablet', [[-3, '5 mg']]);
   await past.send();
+  await startToday(page, '08:00');
   await page.setViewportSize({ width: 375, height: 667 });
   await page.goto('/');
   const six = page.getByRole('radio', { name: '6', exact: true });
@@ -44,7 +45,7 @@ test('merged symptoms share a Pattern, which answers a tap and downloads', async
     [-29, '10 mg'],
   ]);
   await past.send();
-  await page.clock.setFixedTime(new Date());
+  await startToday(page);
   await page.goto('/records?view=symptoms');
   await button(page, /^Symptom list/).click();
   await button(page, 'Change Ache').click();
@@ -71,7 +72,7 @@ test('a visit is added, prepared for, put in the calendar, done and followed up'
 }) => {
   const faults = listenForFaults(page, server.url);
   const [today, later] = [seoulDay(), seoulDay(28)];
-  await page.clock.install({ time: new Date(`${today}T09:00:00+09:00`) });
+  await startToday(page, '09:00');
   await page.goto('/records?view=visits');
   await button(page, 'Add visit').click();
   await field(page, 'Hospital').fill('Sample Hospital');

@@ -1,22 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { syncRoutes } from '@rare/core/contract/records/sync';
 import { shiftDay } from '@rare/core/rules/local-time';
 import type { Account } from './accounts';
+import { pushWrites } from './records';
 import { button, expect, field, shown } from './test';
 
-/** A day counted from today in Seoul, where the browser is. */
+const TODAY = new Date().toLocaleDateString('sv', { timeZone: 'Asia/Seoul' });
+
+/** A day counted from the one on which the run began in Seoul, where the browser is. */
 export function seoulDay(days = 0) {
-  return shiftDay(new Date().toLocaleDateString('sv', { timeZone: 'Asia/Seoul' }), days);
+  return shiftDay(TODAY, days);
 }
 
 export const seoulTime = (days: number, time = '09:00') => `${seoulDay(days)}T${time}:00+09:00`;
+
+/** Starts the page's clock on that day, so that a run across midnight counts the same days. */
+export const startToday = (page: Page, time = '12:00') =>
+  page.clock.install({ time: new Date(seoulTime(0, time)) });
 
 /** Builds a member's history, as another of their phones would have sent it. */
 export function history(account: Account) {
   const records: object[] = [];
   const add = (kind: string, body: object, id: string = randomUUID()) => {
-    records.push({ id, kind, body, updatedAt: new Date().toISOString(), writeId: randomUUID() });
+    records.push({ id, kind, body });
     return id;
   };
   return {
@@ -60,7 +66,7 @@ export function history(account: Account) {
         add('dose', log, `${medicationId}:${log.date}:${slot}`);
       }
     },
-    send: () => account.call(syncRoutes.push, { body: { records } }),
+    send: () => pushWrites(account, records),
   };
 }
 

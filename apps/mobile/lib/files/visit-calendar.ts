@@ -1,5 +1,6 @@
 import type { Saved } from '@rare/core/contract/records/kinds';
 import { dayOf } from '@rare/core/rules/local-time';
+import { getRandomValues } from 'expo-crypto';
 import { shareFile } from './share-file';
 
 /** In hours, because the library writes a whole day as `P1DT`, which is not a valid duration. */
@@ -7,6 +8,8 @@ const LEAD_HOURS = { '1h': 1, '1d': 24 };
 
 /** Hands over a visit as a calendar file. Questions and notes stay out: calendars get shared. */
 export async function addToCalendar(visit: Saved<'visit'>, title: string): Promise<void> {
+  // The library draws a random id even when it is given one, and Hermes has no `crypto`.
+  globalThis.crypto ??= { getRandomValues } as unknown as Crypto;
   const { createEvent } = await import('ics');
   const { error, value } = createEvent({
     productId: 'rare-community',

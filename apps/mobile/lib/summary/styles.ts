@@ -3,7 +3,7 @@ import { LIGHT } from '../theme/tokens';
 
 /** Dark on white with no filled areas, so that a black-and-white printer loses nothing. */
 export const PAGE_STYLES = new Html(`<style>
-  @page { size: A4; margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif } }
+  @page { size: A4; margin: 12mm 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif } }
   * { margin: 0; padding: 0; box-sizing: border-box }
   body {
     font: 10pt/1.4 'Apple SD Gothic Neo', 'Noto Sans KR', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
@@ -17,7 +17,7 @@ export const PAGE_STYLES = new Html(`<style>
   .key { margin-bottom: 4pt; break-after: avoid }
   ol { padding-left: 18pt }
   table { width: 100%; border-collapse: collapse }
-  th, td { padding: 3pt 8pt 3pt 0; text-align: left; vertical-align: top }
+  th, td { padding: 2pt 8pt 2pt 0; text-align: left; vertical-align: top }
   tr { border-bottom: 0.5pt solid #c9cfd1 }
   tr, li, article { break-inside: avoid }
   .label { width: 22% }

@@ -14,6 +14,10 @@ import PastVisitsScreen from './past';
 import { VisitsView } from './VisitsView';
 
 jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return { randomUUID: () => crypto.randomUUID(), getRandomValues: crypto.randomFillSync };
+});
 jest.mock('../../lib/reminders/permission', () => ({ askForReminders: jest.fn() }));
 
 beforeEach(async () => {
@@ -152,6 +156,8 @@ test('two changes made at once both count', async () => {
 });
 
 test('the calendar file holds the visit and its alarms as text, and no notes', async () => {
+  // As on Hermes.
+  delete globalThis.crypto;
   const hospitalName = '예시병원; A, B\nEND:VEVENT';
   const visitId = await addVisit('2027-07-01T10:00:00+09:00', {
     hospitalName,
