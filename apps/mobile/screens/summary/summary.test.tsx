@@ -87,7 +87,7 @@ describe('the summary', () => {
     );
     expect(page).toContain('12 Jun 2027 – 15 Jun 2027 (4 days)');
     expect(page).toContain('Lower the dose?');
-    expect(page).toMatch(/Ramipril 10 mg · .* 3 0 1 75%/);
+    expect(page).toMatch(/Ramipril · 10 mg · .* 3 0 1 75%/);
     expect(page).toMatch(/13 Jun 2027 Ramipril .*5 mg.*10 mg/);
     expect(page).toContain('Hand pain on 1 of 4 days 2 entries · Worst 7, average 5.5');
     expect(page).not.toMatch(/Syrup|Seizure|School|Answered|Long stopped/);
