@@ -11,7 +11,11 @@ import { readStudy, type Study } from './study';
 const STUDY_PATH = /^((studies\.)?\d+\.)?protocolSection$/;
 
 const part = <Shape extends z.ZodRawShape>(shape: Shape) => z.object(shape).partial();
-const [word, words] = [z.string(), z.array(z.string())];
+const word = z
+  .string()
+  .nullable()
+  .transform((value) => value ?? '');
+const words = z.array(word);
 
 const protocol = part({
   identificationModule: part({ nctId: word, briefTitle: word }),

@@ -59,7 +59,14 @@ const PHASES: Record<string, TrialPhase> = {
 
 /** Only spellings that cannot be read two ways: 03/10/2025 is refused. */
 const DATE_FORMATS = ['yyyy M d', 'yyyyMMdd', 'MMMM d yyyy', 'd MMMM yyyy'];
-const LIMITS = { title: 600, summary: 10_000, sponsor: 300, item: 600, items: 5000 };
+const LIMITS = {
+  title: 600,
+  summary: 10_000,
+  sponsor: 300,
+  item: 600,
+  items: 5000,
+  enrolment: 1e9,
+};
 
 class Unreadable extends Error {
   constructor(
@@ -111,10 +118,12 @@ function readDay(raw = ''): string {
 }
 
 function readCount(raw = ''): number | undefined {
-  if (raw.trim() === '') return undefined;
-  const whole = /^(\d{1,9}|\d{1,3}(?:[,.\s']\d{3}){1,2})(?:[.,]0{1,2})?$/.exec(raw.trim())?.[1];
-  if (!whole) throw new Unreadable('Enrollment', raw);
-  return Number(whole.replace(/\D/g, ''));
+  const typed = raw.normalize('NFKC').trim();
+  if (/^(n\/?a|-)?$/i.test(typed)) return undefined;
+  const grouped = /^\d{1,3}([,.\s']\d{3})+$/.test(typed);
+  const count = Number(grouped ? typed.replace(/\D/g, '') : typed.replace(',', '.'));
+  if (Number.isInteger(count) && count >= 0 && count <= LIMITS.enrolment) return count;
+  throw new Unreadable('Enrollment', raw);
 }
 
 function readFacts(raw: RawStudy): Partial<TrialFacts> {
