@@ -77,6 +77,10 @@ export const problemText = defineText('problems', {
     en: 'Choose a disease from the list',
     ko: '목록에서 질환을 골라 주세요',
   },
+  'issue.gene_symbol': {
+    en: 'Enter symbols such as GLA, with commas between them',
+    ko: 'GLA처럼 영문 기호를 쉼표로 구분해 입력해 주세요',
+  },
   'issue.end_before_start': {
     en: 'The end must come after the start',
     ko: '종료는 시작보다 뒤여야 해요',

@@ -1,6 +1,8 @@
 import { catalogueRoutes } from '@rare/core/contract/catalogues';
 import type { CatalogueSource, Hospital, Medicine } from '@rare/core/contract/catalogues';
-import { useApiList, type ListResult } from './api-query';
+import { diseaseRoutes, type DiseaseInput } from '@rare/core/contract/diseases';
+import { call } from '../api/call';
+import { reload, useApiList, type ListResult } from './api-query';
 
 const SUGGESTIONS = 5;
 
@@ -17,4 +19,9 @@ export function useHospitalSuggestions(q: string): ListResult<Hospital> {
 
 export function useCatalogueSources(): ListResult<CatalogueSource> {
   return useApiList(catalogueRoutes.sources, {});
+}
+
+export async function saveDisease(id: string, body: DiseaseInput): Promise<void> {
+  await call(diseaseRoutes.save, { params: { id }, body });
+  await reload(diseaseRoutes.search, diseaseRoutes.facts);
 }

@@ -1,1 +1,24 @@
-export const cataloguesScreens = {};
+import { screen } from '../screen';
+
+export const cataloguesScreens = {
+  Sources: screen({
+    path: 'sources',
+    access: 'public',
+    load: () => import('../../screens/catalogues/sources'),
+  }),
+  DiseaseDesk: screen({
+    path: 'console/diseases',
+    access: 'editor',
+    load: () => import('../../screens/catalogues/desk'),
+  }),
+  NewDisease: screen({
+    path: 'console/new-disease',
+    access: 'editor',
+    load: () => import('../../screens/catalogues/editor'),
+  }),
+  EditDisease: screen<{ diseaseId: string }>({
+    path: 'console/diseases/:diseaseId',
+    access: 'editor',
+    load: () => import('../../screens/catalogues/editor'),
+  }),
+};

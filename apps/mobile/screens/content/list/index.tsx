@@ -1,9 +1,98 @@
-import type { ReactElement } from 'react';
+import { articleCategory, type ArticleCategory } from '@rare/core/contract/articles';
+import { useState, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
+import { useArticles } from '../../../lib/queries/articles';
+import { useDiseaseFacts } from '../../../lib/queries/diseases';
 import { commonText } from '../../../locales/common';
-import { Screen } from '../../common/Screen';
+import { contentText } from '../../../locales/content';
+import { go, setParams } from '../../../navigation/go';
+import { ALL_DISEASES, DiseaseFilter, diseaseFilterIds } from '../../common/DiseaseFilter';
+import { DiseaseSearch } from '../../common/DiseasePicker';
+import { Inline, Section } from '../../common/layout';
+import { ListScreen } from '../../common/ListScreen';
+import { Row, Rows } from '../../common/Row';
+import { Select } from '../../common/Select';
+import { Sheet } from '../../common/Sheet';
+import { ArticleRow, FactsRow } from '../rows';
 
-export default function ContentScreen(): ReactElement {
-  const t = useText(commonText);
-  return <Screen tab title={t('Content')} />;
+function FindDisease(): ReactElement {
+  const t = useText(contentText);
+  const [open, setOpen] = useState(false);
+  const show = ({ id }: { id: string }): void => {
+    setOpen(false);
+    go('DiseaseFacts', { diseaseId: id });
+  };
+  return (
+    <>
+      <Row icon="magnifying-glass" title={t('findDisease')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('findDisease')} onClose={() => setOpen(false)}>
+          <DiseaseSearch chosen={[]} onPick={show} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export default function ContentScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
+  const [t, common, member] = [useText(contentText), useText(commonText), useMember()];
+  const [category, setCategory] = useState<ArticleCategory>();
+  const diseaseIds = diseaseFilterIds(diseaseId, member);
+  const articles = useArticles({ diseaseId: diseaseIds, category });
+  const chosenId = diseaseId === ALL_DISEASES ? undefined : diseaseId;
+  const chosen = useDiseaseFacts(chosenId).data;
+  const diseases = chosen ? [chosen] : diseaseId ? [] : (member?.diseases ?? []);
+  const categories = [
+    { value: undefined, label: t('anyCategory') },
+    ...articleCategory.options.map((value) => ({ value, label: t(value) })),
+  ];
+  const showEverything = (): void => {
+    setCategory(undefined);
+    setParams({ diseaseId: ALL_DISEASES });
+  };
+  const isFiltered = Boolean(diseaseIds ?? category);
+  return (
+    <ListScreen
+      tab
+      title={common('Content')}
+      eyebrow={t('eyebrow')}
+      query={articles}
+      renderItem={(article) => (
+        <Rows>
+          <ArticleRow article={article} />
+        </Rows>
+      )}
+      empty={{
+        icon: 'book-open',
+        title: t('noArticles'),
+        body: t('noArticlesBody'),
+        action: isFiltered ? { label: t('showEverything'), onPress: showEverything } : undefined,
+      }}
+    >
+      <Rows>
+        {diseases.map((disease) => (
+          <FactsRow key={disease.id} disease={disease} />
+        ))}
+        <Row
+          icon="newspaper"
+          title={t('news')}
+          caption={t('newsCaption')}
+          onPress={() => go('NewsList', { diseaseId: chosenId })}
+        />
+        <FindDisease />
+      </Rows>
+      <Section title={t('articles')}>
+        <Inline wrap>
+          <DiseaseFilter value={diseaseId} onChange={(id) => setParams({ diseaseId: id })} />
+          <Select
+            label={t('category')}
+            options={categories}
+            value={category}
+            onChange={setCategory}
+          />
+        </Inline>
+      </Section>
+    </ListScreen>
+  );
 }

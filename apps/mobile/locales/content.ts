@@ -1,0 +1,60 @@
+import { defineText } from '../lib/i18n/text';
+
+export const contentText = defineText('content', {
+  eyebrow: { en: 'Reviewed by medical professionals', ko: '의료 전문가가 감수해요' },
+  category: { en: 'Category', ko: '분류' },
+  anyCategory: { en: 'All categories', ko: '모든 분류' },
+  treatment: { en: 'Treatment', ko: '치료' },
+  gene: { en: 'Genes', ko: '유전자' },
+  trial: { en: 'Clinical trials', ko: '임상시험' },
+  general: { en: 'General', ko: '일반' },
+  news: { en: 'News summaries', ko: '뉴스 요약' },
+  newsCaption: { en: 'From Korea and abroad', ko: '국내외 의학 소식' },
+  findDisease: { en: 'Look up a disease', ko: '질환 찾아보기' },
+  factsCaption: { en: 'Names, genes and codes', ko: '이름, 유전자, 질병 코드' },
+  articles: { en: 'Articles', ko: '전문가 감수 글' },
+  noArticles: { en: 'No articles here yet', ko: '아직 올라온 글이 없어요' },
+  noArticlesBody: {
+    en: 'An article appears once a medical professional has reviewed it.',
+    ko: '의료 전문가의 감수를 마친 글만 올라와요.',
+  },
+  showEverything: { en: 'Show all articles', ko: '모든 글 보기' },
+  myContent: { en: 'About your diseases', enOne: 'About your disease', ko: '내 질환 정보' },
+  allContent: { en: 'See all', ko: '모두 보기' },
+
+  article: { en: 'Article', ko: '질환 정보' },
+  reviewedBy: { en: 'Reviewed by {{credential}}', ko: '감수: {{credential}}' },
+  publishedOn: { en: 'Published {{date}}', ko: '{{date}} 게시' },
+  notAdvice: {
+    en: 'This is general information. Decide on treatment with your own doctor.',
+    ko: '일반적인 정보예요. 치료는 담당 의료진과 상의해서 결정해 주세요.',
+  },
+  associationScores: { en: 'Gene–disease association', ko: '유전자와 질환의 연관성' },
+  unavailable: { en: 'Association data unavailable', ko: '연관성 데이터를 불러올 수 없어요' },
+  noEvidence: { en: 'No evidence recorded', ko: '등록된 근거 없음' },
+  scoreOf: { en: '{{gene}} association score', ko: '{{gene}} 연관성 점수' },
+  scoreMeaning: {
+    en: 'A score from 0 to 1 ranks how much research evidence links a gene to a disease. It is not your personal risk.',
+    ko: '점수(0~1)는 유전자와 질환을 잇는 연구 근거가 얼마나 많은지를 나타내요. 개인의 발병 위험이 아니에요.',
+  },
+  fetchedOn: { en: 'Open Targets Platform, {{date}}', ko: '출처: Open Targets Platform, {{date}}' },
+  stale: {
+    en: 'The source did not answer, so this is the copy from {{date}}.',
+    ko: '출처가 응답하지 않아 {{date}}에 받은 자료를 보여 드려요.',
+  },
+
+  facts: { en: 'Disease facts', ko: '질환 기본 정보' },
+  alsoKnownAs: { en: 'Also known as', ko: '다른 이름' },
+  mainGenes: { en: 'Main genes', ko: '주요 유전자' },
+  codes: { en: 'Codes', ko: '질병 코드' },
+  parent: { en: 'A subtype of', ko: '상위 질환' },
+  subtypes: { en: 'Subtypes', ko: '세부 유형' },
+  explore: { en: 'For this disease', ko: '이 질환 더 알아보기' },
+  orphanet: { en: 'Read on Orphanet', ko: 'Orphanet에서 보기' },
+  opensOutside: { en: 'Opens in the browser', ko: '영문 페이지가 브라우저에서 열려요' },
+  factsNote: {
+    en: 'These facts come from the disease catalogue. They are not a diagnosis.',
+    ko: '질환 목록에서 가져온 정보예요. 진단을 대신하지 않아요.',
+  },
+  sources: { en: 'Data sources', ko: '데이터 출처' },
+});

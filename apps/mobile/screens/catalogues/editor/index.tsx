@@ -1,0 +1,98 @@
+import { diseaseInput, type DiseaseFacts } from '@rare/core/contract/diseases';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { typedLines, typedWords } from '../../../lib/forms/typed-list';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { saveDisease } from '../../../lib/queries/catalogues';
+import { useDiseaseFacts } from '../../../lib/queries/diseases';
+import { commonText } from '../../../locales/common';
+import { diseaseDeskText } from '../../../locales/disease-desk';
+import { goBack } from '../../../navigation/go';
+import { DiseasePicker } from '../../common/DiseasePicker';
+import { FormScreen } from '../../common/FormScreen';
+import { Fresh } from '../../common/Fresh';
+import { Inline } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, optional: true } as const;
+
+function DiseaseForm({ facts }: { facts?: DiseaseFacts }): ReactElement {
+  const [t, common] = [useText(diseaseDeskText), useText(commonText)];
+  const [initialValues] = useState(() => ({
+    id: facts?.id ?? newId(),
+    nameKo: facts?.nameKo ?? '',
+    nameEn: facts?.nameEn ?? '',
+    aliases: facts?.aliases.join('\n') ?? '',
+    parent: facts?.parent ? [facts.parent] : [],
+    orphaCode: facts?.orphaCode ?? '',
+    efoId: facts?.efoId?.replace('_', ':') ?? '',
+    genes: facts?.genes.join(', ') ?? '',
+  }));
+  const form = useForm({
+    schema: diseaseInput,
+    initialValues,
+    draft: `disease:${facts?.id ?? 'new'}`,
+    toInput: (values) => ({
+      ...values,
+      aliases: typedLines(values.aliases),
+      genes: typedWords(values.genes),
+      parentId: values.parent[0]?.id ?? null,
+    }),
+    async onSubmit(input, { id }) {
+      await saveDisease(id, input);
+      toast(common('saved'));
+      goBack();
+    },
+  });
+  return (
+    <FormScreen wide title={t(facts ? 'editDisease' : 'newDisease')} form={form}>
+      <TextField label={t('nameKo')} hint={t('nameHint')} {...form.field('nameKo')} />
+      <TextField label={t('nameEn')} {...form.field('nameEn')} />
+      <TextField
+        {...AS_TYPED}
+        multiline
+        label={t('aliases')}
+        hint={t('aliasesHint')}
+        {...form.field('aliases')}
+      />
+      {facts && facts.synonyms.length > 0 && (
+        <Text variant="caption">{t('synonyms', { names: facts.synonyms.join(' · ') })}</Text>
+      )}
+      <DiseasePicker
+        optional
+        label={t('parent')}
+        hint={t('parentHint')}
+        value={form.values.parent}
+        onChange={(chosen) => form.set({ parent: chosen.slice(-1) })}
+        error={form.errorAt('parentId')}
+      />
+      <Inline wrap gap="md" align="flex-start">
+        <TextField
+          {...AS_TYPED}
+          grow
+          inputMode="numeric"
+          label={t('orphaCode')}
+          {...form.field('orphaCode')}
+        />
+        <TextField {...AS_TYPED} grow label={t('mondoId')} {...form.field('efoId')} />
+      </Inline>
+      <TextField {...AS_TYPED} label={t('genes')} {...form.field('genes')} />
+    </FormScreen>
+  );
+}
+
+function Stored({ id }: { id: string }): ReactElement {
+  const t = useText(diseaseDeskText);
+  return (
+    <Fresh title={t('editDisease')} query={useDiseaseFacts(id)}>
+      {(facts) => <DiseaseForm facts={facts} />}
+    </Fresh>
+  );
+}
+
+export default function DiseaseEditorScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
+  return diseaseId ? <Stored key={diseaseId} id={diseaseId} /> : <DiseaseForm />;
+}

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Screen } from './Screen';
+import { Failure, Loading } from './states';
+
+interface Props<Data> {
+  /** The screen's title while it loads. */
+  title: string;
+  query: UseQueryResult<Data>;
+  children(data: Data): ReactElement;
+}
+
+/** Opens a form once, on the server's copy: a cached one could undo someone else's change. */
+export function Fresh<Data>({ title, query, children }: Props<Data>): ReactElement {
+  const { data, error, isFetchedAfterMount, refetch } = query;
+  const [opened, setOpened] = useState<Data>();
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
+  if (opened !== undefined) return children(opened);
+  if (isFetchedAfterMount && data !== undefined && !error) setOpened(data);
+  return (
+    <Screen wide title={title}>
+      {error ? <Failure error={error} retry={() => refetch()} /> : <Loading />}
+    </Screen>
+  );
+}

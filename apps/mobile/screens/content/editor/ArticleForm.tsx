@@ -1,0 +1,141 @@
+import { articleCategory, articleInput } from '@rare/core/contract/articles';
+import type { Article, ArticleStatus } from '@rare/core/contract/articles';
+import { useRef, useState, type ReactElement } from 'react';
+import { confirm, toast } from '../../../lib/feedback';
+import { typedWords } from '../../../lib/forms/typed-list';
+import { useForm, type Form } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { removeArticle, saveArticle } from '../../../lib/queries/articles';
+import { articleDeskText } from '../../../locales/article-desk';
+import { commonText } from '../../../locales/common';
+import { contentText } from '../../../locales/content';
+import { goBack } from '../../../navigation/go';
+import { Button, IconButton } from '../../common/Button';
+import { Chips, Segmented } from '../../common/Chips';
+import { DiseasePicker } from '../../common/DiseasePicker';
+import { FormScreen } from '../../common/FormScreen';
+import { TextField } from '../../common/TextField';
+import { ArticleText } from '../ArticleText';
+
+type Values = Pick<Article, 'id' | 'title' | 'category' | 'diseases' | 'body'> & {
+  reviewerCredential: string;
+  geneSymbols: string;
+};
+
+const VIEWS = ['write', 'preview'] as const;
+
+function valuesOf(article: Article | undefined): Values {
+  return {
+    id: article?.id ?? newId(),
+    title: article?.title ?? '',
+    category: article?.category ?? 'general',
+    diseases: article?.diseases ?? [],
+    body: article?.body ?? '',
+    reviewerCredential: article?.reviewerCredential ?? '',
+    geneSymbols: article?.geneSymbols.join(', ') ?? '',
+  };
+}
+
+function Fields({ form }: { form: Form<Values> }): ReactElement {
+  const [t, content] = [useText(articleDeskText), useText(contentText)];
+  const categories = articleCategory.options.map((value) => ({ value, label: content(value) }));
+  return (
+    <>
+      <TextField label={t('title')} {...form.field('title')} />
+      <TextField
+        label={t('credential')}
+        hint={t('credentialHint')}
+        {...form.field('reviewerCredential')}
+      />
+      <Chips label={content('category')} options={categories} {...form.field('category')} />
+      <DiseasePicker
+        label={t('diseases')}
+        hint={t('diseasesHint')}
+        {...form.field('diseases')}
+        error={form.errorAt('diseaseIds')}
+      />
+      <TextField
+        multiline
+        numberOfLines={14}
+        label={t('body')}
+        hint={t('bodyHint')}
+        {...form.field('body')}
+      />
+      <TextField
+        optional
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t('genes')}
+        hint={t('genesHint')}
+        {...form.field('geneSymbols')}
+      />
+    </>
+  );
+}
+
+export function ArticleForm({ article }: { article?: Article }): ReactElement {
+  const [t, common] = [useText(articleDeskText), useText(commonText)];
+  const [view, setView] = useState<(typeof VIEWS)[number]>('write');
+  const [initialValues] = useState(() => valuesOf(article));
+  // The two buttons submit the same values, and the pressed one says as what.
+  const status = useRef<ArticleStatus>('draft');
+  const form = useForm({
+    schema: articleInput,
+    initialValues,
+    draft: `article:${article?.id ?? 'new'}`,
+    toInput: (values) => ({
+      ...values,
+      diseaseIds: values.diseases.map(({ id }) => id),
+      geneSymbols: typedWords(values.geneSymbols),
+      status: status.current,
+    }),
+    async onSubmit(input, { id }) {
+      await saveArticle(id, input);
+      toast(t(input.status === 'published' ? 'wasPublished' : 'savedAsDraft'));
+      goBack();
+    },
+  });
+  const submitAs = (wanted: ArticleStatus) => (): Promise<void> => {
+    status.current = wanted;
+    setView('write');
+    return form.submit();
+  };
+  const remove = async (): Promise<void> => {
+    const question = { title: t('deleteTitle'), body: t('deleteBody'), destructive: true };
+    if (!(await confirm({ ...question, confirmLabel: common('delete') }))) return;
+    await removeArticle(initialValues.id);
+    form.reset();
+    toast(common('deleted'));
+    goBack();
+  };
+  const isPublished = article?.status === 'published';
+  return (
+    <FormScreen
+      wide
+      title={t(article ? 'editArticle' : 'newArticle')}
+      actions={article && <IconButton icon="trash" label={common('delete')} onPress={remove} />}
+      form={{ ...form, submit: submitAs('published') }}
+      submitLabel={isPublished ? common('save') : t('publish')}
+      footer={
+        <Button
+          kind="outline"
+          label={t(isPublished ? 'unpublish' : 'saveDraft')}
+          onPress={submitAs('draft')}
+        />
+      }
+    >
+      <Segmented
+        label={t('preview')}
+        options={VIEWS.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'write' ? (
+        <Fields form={form} />
+      ) : (
+        <ArticleText article={{ ...form.values, publishedAt: article?.publishedAt ?? null }} />
+      )}
+    </FormScreen>
+  );
+}

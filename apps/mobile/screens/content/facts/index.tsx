@@ -1,0 +1,136 @@
+import type { DiseaseFacts, DiseaseName } from '@rare/core/contract/diseases';
+import type { ReactElement } from 'react';
+import { FORMATS, useFormats } from '../../../lib/i18n/format';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { openWebLink } from '../../../lib/links';
+import { useDiseaseFacts } from '../../../lib/queries/diseases';
+import { commonText } from '../../../locales/common';
+import { contentText } from '../../../locales/content';
+import { go, goToTab, push } from '../../../navigation/go';
+import { TAB_ICONS } from '../../../navigation/tabs';
+import { Banner } from '../../common/Banner';
+import { Card } from '../../common/Card';
+import { Column, Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import { Text } from '../../common/Text';
+
+const NAMES_SHOWN = 12;
+const LINKED_TABS = ['Community', 'Associations', 'Trials'] as const;
+
+function Fact({ label, values }: { label: string; values: string[] }): ReactElement | null {
+  if (values.length === 0) return null;
+  return (
+    <Card kind="tile">
+      <Column gap="none">
+        <Text variant="caption">{label}</Text>
+        <Text selectable>{values.join(' · ')}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+function Summary({ facts }: { facts: DiseaseFacts }): ReactElement {
+  const [t, formats, korean] = [useText(contentText), useFormats(), useLanguage() === 'ko'];
+  const [name, otherName] = [formats.disease(facts), FORMATS[korean ? 'en' : 'ko'].disease(facts)];
+  const names = [...facts.aliases, ...facts.synonyms];
+  const isOwn = (alias: string): boolean => /[가-힣]/.test(alias) === korean;
+  const ownFirst = [...names.filter(isOwn), ...names.filter((alias) => !isOwn(alias))];
+  const codes = [
+    ...(facts.orphaCode ? [`ORPHA:${facts.orphaCode}`] : []),
+    ...(facts.efoId ? [facts.efoId.replace('_', ':')] : []),
+    ...facts.codes,
+  ];
+  return (
+    <Card kind="hero">
+      <Column gap="none">
+        <Text variant="title" aria-level={2}>
+          {name}
+        </Text>
+        {otherName !== name && <Text tone="soft">{otherName}</Text>}
+      </Column>
+      <Fact label={t('alsoKnownAs')} values={ownFirst.slice(0, NAMES_SHOWN)} />
+      <Fact label={t('mainGenes')} values={facts.genes} />
+      <Fact label={t('codes')} values={codes} />
+    </Card>
+  );
+}
+
+function Relatives({
+  title,
+  diseases,
+}: {
+  title: string;
+  diseases: DiseaseName[];
+}): ReactElement | null {
+  const formats = useFormats();
+  if (diseases.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Rows>
+        {diseases.map((disease) => (
+          <Row
+            key={disease.id}
+            title={formats.disease(disease)}
+            onPress={() => push('DiseaseFacts', { diseaseId: disease.id })}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+function Links({ facts: { id: diseaseId, orphaCode } }: { facts: DiseaseFacts }): ReactElement {
+  const [t, common] = [useText(contentText), useText(commonText)];
+  return (
+    <Section title={t('explore')}>
+      <Rows>
+        <Row
+          icon="book-open"
+          title={t('articles')}
+          onPress={() => goToTab('Content', { diseaseId })}
+        />
+        <Row icon="newspaper" title={t('news')} onPress={() => go('NewsList', { diseaseId })} />
+        {LINKED_TABS.map((tab) => (
+          <Row
+            key={tab}
+            icon={TAB_ICONS[tab]}
+            title={common(tab)}
+            onPress={() => goToTab(tab, { diseaseId })}
+          />
+        ))}
+        {orphaCode !== null && (
+          <Row
+            icon="arrow-up-right-from-square"
+            title={t('orphanet')}
+            caption={t('opensOutside')}
+            onPress={() => openWebLink(`https://www.orpha.net/en/disease/detail/${orphaCode}`)}
+          />
+        )}
+      </Rows>
+    </Section>
+  );
+}
+
+export default function DiseaseFactsScreen({ diseaseId }: { diseaseId: string }): ReactElement {
+  const t = useText(contentText);
+  return (
+    <Screen title={t('facts')}>
+      <Loaded query={useDiseaseFacts(diseaseId)}>
+        {(facts) => (
+          <>
+            <Summary facts={facts} />
+            <Links facts={facts} />
+            <Relatives title={t('parent')} diseases={facts.parent ? [facts.parent] : []} />
+            <Relatives title={t('subtypes')} diseases={facts.subtypes} />
+            <Banner
+              message={t('factsNote')}
+              action={{ label: t('sources'), onPress: () => go('Sources') }}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
