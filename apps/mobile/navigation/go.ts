@@ -32,6 +32,14 @@ export function go<Name extends ScreenName>(
   navigator.dispatch(CommonActions.navigate(name, params));
 }
 
+/** As `go`, from a screen to another of its own kind, which `go` would only change in place. */
+export function push<Name extends ScreenName>(
+  name: Name,
+  ...[params]: Arguments<Screens[Name]>
+): void {
+  navigator.dispatch(StackActions.push(name, params));
+}
+
 /** Opens a screen in place of this one, so that Back skips a finished form. */
 export function replace<Name extends ScreenName>(
   name: Name,

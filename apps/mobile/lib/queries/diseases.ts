@@ -2,8 +2,8 @@ import { diseaseRoutes, type Disease, type DiseaseFacts } from '@rare/core/contr
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiList, useApiQuery, type ListResult } from './api-query';
 
-export function useDiseaseSearch(q: string): ListResult<Disease> {
-  return useApiList(diseaseRoutes.search, { query: { q, limit: 8 } }, { keepPrevious: true });
+export function useDiseaseSearch(q: string, limit = 8): ListResult<Disease> {
+  return useApiList(diseaseRoutes.search, { query: { q, limit } }, { keepPrevious: true });
 }
 
 export function useDiseaseFacts(id: string | undefined): UseQueryResult<DiseaseFacts> {
