@@ -6,6 +6,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'markdown-it',
+  'get-east-asian-width',
   'nanoid',
 ];
 
