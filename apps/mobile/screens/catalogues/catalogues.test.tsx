@@ -1,0 +1,94 @@
+import { catalogueRoutes } from '@rare/core/contract/catalogues';
+import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { errors } from '@rare/core/contract/errors';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { setOnline } from '../../lib/api/connection';
+import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import DiseaseDeskScreen from './desk';
+import DiseaseEditorScreen from './editor';
+import { HospitalField } from './HospitalField';
+import { MedicineField } from './MedicineField';
+import SourcesScreen from './sources';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Shows a field that holds its value, and gives a function that reads that. */
+function showField(Field, initial) {
+  const onChange = jest.fn();
+  function Holder() {
+    const [value, setValue] = useState(initial);
+    return <Field label="Name" value={value} onChange={onChange.mockImplementation(setValue)} />;
+  }
+  show(<Holder />);
+  return () => onChange.mock.lastCall[0];
+}
+
+it('fills in a suggested medicine, which becomes free text when changed', async () => {
+  const names = {
+    nameKo: '갈라폴드',
+    nameEn: 'Galafold',
+    ingredientKo: '',
+    ingredientEn: 'migalastat',
+  };
+  answer(
+    catalogueRoutes.medicines,
+    pageOf({ id: 'STARTER:galafold', ...names, pack: '', maker: '' }),
+  );
+  const value = showField(MedicineField, { name: '', catalogueId: null });
+  await type('Name', 'miga');
+  await press('Galafold, migalastat · 갈라폴드');
+  expect(value()).toEqual({ name: 'Galafold', catalogueId: 'STARTER:galafold' });
+  expect(screen.queryByText('migalastat · 갈라폴드')).toBeNull();
+  await type('Name', 'Galafold 123');
+  await press('Use “Galafold 123” as typed');
+  expect(value()).toEqual({ name: 'Galafold 123', catalogueId: null });
+});
+
+it('takes any hospital name offline, without asking the server', async () => {
+  setOnline(false);
+  const search = answer(catalogueRoutes.hospitals, pageOf());
+  const value = showField(HospitalField, '');
+  await type('Name', '동네 의원');
+  await screen.findByText('No suggestions right now. It is saved as you typed it.');
+  expect(value()).toBe('동네 의원');
+  expect(search).not.toHaveBeenCalled();
+});
+
+it('credits the lists that are loaded, and no others', async () => {
+  const loadedAt = '2027-01-06T03:00:00.000Z';
+  answer(
+    catalogueRoutes.sources,
+    pageOf({ catalogue: 'diseases', publisher: 'orphanet', loadedAt }),
+  );
+  show(<SourcesScreen />);
+  await screen.findByText(/^Orphadata: free access data/);
+  expect(screen.queryByText('The drug benefit list.')).toBeNull();
+});
+
+it('lets an editor find a disease and change its aliases', async () => {
+  await signIn({ role: 'editor' });
+  answer(diseaseRoutes.search, pageOf(FABRY));
+  const desk = show(<DiseaseDeskScreen />);
+  await press(/^Fabry disease/);
+  desk.unmount();
+
+  const lists = { aliases: ['Fabry'], synonyms: [], codes: [], genes: ['GLA'], subtypes: [] };
+  const facts = { ...FABRY, ...lists, orphaCode: '324', parent: null };
+  answer(diseaseRoutes.facts, facts);
+  answer(diseaseRoutes.save, () =>
+    Promise.reject(errors.invalid_input({ orphaCode: 'disease_exists' })),
+  );
+  show(<DiseaseEditorScreen {...navigated()[0].params} />);
+  await type('Aliases', 'Fabry\n\nDisease, Fabry ');
+  await press('Save');
+  await screen.findByText('Another disease in the catalogue has this');
+  const save = answer(diseaseRoutes.save, facts);
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(save.mock.lastCall[0]).toMatchObject({
+    params: { id: FABRY.id },
+    body: { aliases: ['Fabry', 'Disease, Fabry'], efoId: 'MONDO_0010526', genes: ['GLA'] },
+  });
+});

@@ -1,0 +1,149 @@
+import { articleRoutes } from '@rare/core/contract/articles';
+import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { errors } from '@rare/core/contract/errors';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { reload } from '../../lib/queries/api-query';
+import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import ArticleScreen from './article';
+import ArticleDeskScreen from './desk';
+import ArticleEditorScreen from './editor';
+import DiseaseFactsScreen from './facts';
+import ContentScreen from './list';
+import { Markdown } from './Markdown';
+import { MyContent } from './MyContent';
+
+const ARTICLE = {
+  id: '5d1f0c9e-2b7a-4c3d-8e1f-0a4c1f6f2a02',
+  title: 'Reading a gene report',
+  category: 'gene',
+  status: 'published',
+  diseaseIds: [FABRY.id],
+  diseases: [FABRY],
+  reviewerCredential: 'a clinical geneticist',
+  publishedAt: '2026-03-04T12:00:00.000Z',
+  updatedAt: '2026-03-04T12:00:00.000Z',
+  body: 'The **first** step',
+  geneSymbols: ['GLA'],
+};
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+it('lists the member’s diseases’ articles, by category', async () => {
+  await signIn();
+  const list = answer(articleRoutes.list, ({ query }) =>
+    query.category ? pageOf() : pageOf(ARTICLE),
+  );
+  show(<ContentScreen />);
+  await press(/^Reading a gene report/);
+  await press(/^News summaries/);
+  expect(navigated()).toMatchObject([
+    { name: 'Article', params: { articleId: ARTICLE.id } },
+    { name: 'NewsList' },
+  ]);
+  await press('Category: All categories');
+  await press('Treatment', 'radio');
+  await screen.findByText('No articles here yet');
+  expect(list.mock.lastCall[0].query).toMatchObject({ diseaseId: FABRY.id, category: 'treatment' });
+});
+
+it('gives Home the facts page even when no article can be loaded', async () => {
+  await signIn();
+  show(<MyContent />);
+  await press(/^Fabry disease/);
+  expect(navigated()).toMatchObject([{ name: 'DiseaseFacts', params: { diseaseId: FABRY.id } }]);
+});
+
+it('shows an article before its scores, and says when they are missing or old', async () => {
+  answer(articleRoutes.get, ARTICLE);
+  let finish;
+  const pending = new Promise((resolve) => (finish = resolve));
+  answer(articleRoutes.genes, () => pending);
+  show(<ArticleScreen articleId={ARTICLE.id} />);
+  await screen.findByText('Reviewed by a clinical geneticist');
+  expect(screen.getByText(/^Published [45] Mar 2026$/)).toBeTruthy();
+  finish(pageOf({ disease: FABRY, data: null }));
+  await screen.findByText('Association data unavailable');
+
+  const scores = [{ symbol: 'GLA', name: 'galactosidase alpha', score: 0.876 }];
+  const data = { scores, fetchedAt: ARTICLE.updatedAt, stale: true };
+  answer(articleRoutes.genes, pageOf({ disease: FABRY, data }));
+  await press('Retry');
+  await screen.findByText('0.88');
+  expect(screen.getByText(/this is the copy from [45] Mar 2026/)).toBeTruthy();
+  expect(screen.getByText(/not your personal risk/)).toBeTruthy();
+
+  answer(articleRoutes.get, () => Promise.reject(errors.not_found()));
+  await act(() => reload(articleRoutes.get));
+  await screen.findByText('This is no longer available.');
+  expect(screen.queryByText(ARTICLE.title)).toBeNull();
+});
+
+it('runs no HTML, loads no image, and opens web links only', () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const body =
+    '<b>raw</b>\n\n![scan](https://a.example/x.png) [bad](tel:119)\n\n**희귀질환(RD)**은';
+  show(<Markdown>{body}</Markdown>);
+  expect(screen.getByText('<b>raw</b>')).toBeTruthy();
+  expect(screen.getByText('희귀질환(RD)')).toBeTruthy();
+  expect(JSON.stringify(screen.toJSON())).not.toMatch(/Image|"!"/);
+  expect(screen.getAllByRole('link')).toHaveLength(1);
+  fireEvent.press(screen.getByRole('link', { name: 'scan' }));
+  expect(open).toHaveBeenCalledWith('https://a.example/x.png');
+});
+
+it('shows a disease’s facts, with the ways to its trials and subtypes', async () => {
+  const subtypes = [{ id: 'subtype', nameKo: '', nameEn: 'Classic form' }];
+  const lists = { aliases: ['Anderson-Fabry'], synonyms: [], codes: ['KCD E75.2'], genes: ['GLA'] };
+  answer(diseaseRoutes.facts, { ...FABRY, ...lists, orphaCode: '324', parent: null, subtypes });
+  show(<DiseaseFactsScreen diseaseId={FABRY.id} />);
+  await screen.findByText('ORPHA:324 · MONDO:0010526 · KCD E75.2');
+  await press('Trials');
+  await press('Classic form');
+  expect(navigated()).toMatchObject([
+    { params: { screen: 'Trials', params: { diseaseId: FABRY.id } } },
+    { name: 'DiseaseFacts', params: { diseaseId: 'subtype' } },
+  ]);
+});
+
+describe('an editor', () => {
+  beforeEach(() => signIn({ role: 'editor' }));
+
+  it('previews an article, and cannot publish it without a credential', async () => {
+    const save = answer(articleRoutes.save, ARTICLE);
+    show(<ArticleEditorScreen />);
+    type('Title', 'New title');
+    type('Body', '## A heading');
+    await press('Preview', 'tab');
+    await screen.findByText('A heading');
+    await press('Publish');
+    await screen.findByText('Name the reviewer before publishing');
+    expect(save).not.toHaveBeenCalled();
+    await press('Save draft');
+    await screen.findByText('Saved as a draft');
+    expect(save.mock.lastCall[0].body).toMatchObject({ title: 'New title', status: 'draft' });
+  });
+
+  it('opens a published article from the desk, and withdraws or deletes it', async () => {
+    answer(articleRoutes.desk, ({ query }) =>
+      query.status === 'draft' ? pageOf() : pageOf(ARTICLE),
+    );
+    const desk = show(<ArticleDeskScreen />);
+    await press('Published', 'tab');
+    await press(/^Reading a gene report/);
+    desk.unmount();
+
+    answer(articleRoutes.open, ARTICLE);
+    const [save, remove] = [answer(articleRoutes.save, ARTICLE), answer(articleRoutes.remove, {})];
+    show(<ArticleEditorScreen {...navigated()[0].params} />);
+    await press('Unpublish');
+    await screen.findByText('Saved as a draft');
+    expect(save.mock.lastCall[0].body).toMatchObject({ status: 'draft', geneSymbols: ['GLA'] });
+    await press('Delete');
+    await screen.findByText('Delete this article?');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+    await waitFor(() => expect(remove).toHaveBeenCalled());
+  });
+});
