@@ -17,6 +17,8 @@ const SECTIONS = [
   async () => (await import('../visits/NextVisit')).NextVisit,
   async () => (await import('./GuidanceCards')).GuidanceCards,
   async () => (await import('../news/LatestNews')).LatestNews,
+  async () => (await import('../trials/TrialAlerts')).TrialAlerts,
+  async () => (await import('../content/MyContent')).MyContent,
 ].map(lazySection);
 
 function MemberHome(): ReactElement {
