@@ -14,6 +14,8 @@ export const homeText = defineText('home', {
   browse: { en: 'Look around first', ko: '먼저 둘러보기' },
   content: { en: 'Read about a disease', ko: '질환 정보 읽기' },
   contentCaption: { en: 'Treatments, genes and news', ko: '치료, 유전자, 최신 소식' },
+  news: { en: 'Read the news', ko: '뉴스 읽기' },
+  newsCaption: { en: 'New research, in plain words', ko: '쉬운 말로 풀어 쓴 최신 연구 소식' },
   trials: { en: 'Find a clinical trial', ko: '임상시험 찾기' },
   trialsCaption: { en: 'By disease, phase and country', ko: '질환, 단계, 국가별로 검색' },
   withAccount: { en: 'With an account', ko: '가입하면 할 수 있어요' },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
 import { homeText } from '../../locales/home';
-import { ensureMember, goToTab } from '../../navigation/go';
+import { ensureMember, go, goToTab } from '../../navigation/go';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Section } from '../common/layout';
@@ -29,6 +29,12 @@ export function Welcome(): ReactElement {
             title={t('content')}
             caption={t('contentCaption')}
             onPress={() => goToTab('Content')}
+          />
+          <Row
+            icon="newspaper"
+            title={t('news')}
+            caption={t('newsCaption')}
+            onPress={() => go('NewsList')}
           />
           <Row
             icon="flask"
