@@ -11,6 +11,7 @@ export const peopleText = defineText('people', {
     en: 'Add a child or anyone you care for. Home and reminders will say whose dose it is.',
     ko: '자녀나 돌보는 가족을 추가해 보세요. 홈과 알림에서 누구의 약인지 알려 드려요.',
   },
+  unnamed: { en: 'Removed person', ko: '삭제한 사람' },
   add: { en: 'Add a person', ko: '사람 추가' },
   rename: { en: 'Rename', ko: '이름 바꾸기' },
   name: { en: 'Name or nickname', ko: '이름 또는 애칭' },

@@ -10,6 +10,10 @@ const FILE_LOCK = 'records-file';
 const HANDOVER_MS = 1500;
 const RELOADED_KEY = 'records-reloaded';
 
+/** Each read or write of a browser's file is costly, so there are few, and none to check for rivals. */
+const TUNING = `pragma page_size = 16384; pragma cache_size = -32000; pragma temp_store = memory;
+  pragma locking_mode = exclusive; pragma journal_mode = truncate`;
+
 let claimed = false;
 let triedBefore = false;
 let opening: Promise<SQLiteDatabase> | undefined;
@@ -40,6 +44,7 @@ async function openClaimed(): Promise<SQLiteDatabase> {
   await hold(FILE_LOCK);
   try {
     const database = await openDatabaseAsync('records.db');
+    await database.execAsync(TUNING);
     sessionStorage.removeItem(RELOADED_KEY);
     return database;
   } catch (error) {

@@ -3,6 +3,9 @@ import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { nameKey } from '@rare/core/rules/text';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { peopleText } from '../../locales/people';
+import { recordsAccountOf, useSession } from '../account/session';
+import { useText } from '../i18n/text';
 import { newId } from '../ids';
 import { recordsDatabase } from './database';
 import { kindsOf, writeRows, type Local } from './rows';
@@ -13,11 +16,36 @@ const MAX_PEOPLE = 20;
 const NOBODY: Local<'person'>[] = [];
 const useChoice = create<{ personId: string | null }>(() => ({ personId: null }));
 
+/**
+ * People removed on one device while another, offline, added a medicine or visit for them. They are
+ * listed again, or its reminders would go on with no way to reach it.
+ */
+async function removedWithRecordsLeft(name: string): Promise<Local<'person'>[]> {
+  const account = recordsAccountOf(useSession.getState()) ?? '';
+  const rows = await recordsDatabase.read((sql) =>
+    sql.getAllAsync<{ id: string; updatedAt: string }>(
+      `select id, updated_at as updatedAt from records
+       where account = ?1 and body is null and id in (
+         select body ->> 'personId' from records
+         where account = ?1 and body is not null and kind = 'medication'
+         union select body ->> 'personId' from records
+         where account = ?1 and body is not null and kind = 'visit' and at > ?2)`,
+      [account, new Date().toISOString()],
+    ),
+  );
+  return rows.map((row) => ({ ...row, name, pending: false, refused: null }));
+}
+
 /** By name, so that the order is the same on every device. */
 export function usePeopleQuery(): UseQueryResult<Local<'person'>[]> {
-  return useRecords(['person'], ['people'], async () =>
-    (await listRecords('person')).sort((a, b) => a.name.localeCompare(b.name)),
-  );
+  const unnamed = useText(peopleText)('unnamed');
+  return useRecords(['person', 'medication', 'visit'], ['people', unnamed], async () => {
+    const [people, removed] = await Promise.all([
+      listRecords('person'),
+      removedWithRecordsLeft(unnamed),
+    ]);
+    return [...people.sort((a, b) => a.name.localeCompare(b.name)), ...removed];
+  });
 }
 
 /** The people in the member's care. Empty for someone who keeps only their own records. */

@@ -63,4 +63,6 @@ export async function eraseRecords(account: string): Promise<void> {
     await sql.runAsync('delete from records where account = ?', [account]);
     await sql.runAsync('delete from sync_state where account = ?', [account]);
   });
+  // The write-ahead log would otherwise keep the erased pages.
+  await recordsDatabase.read((sql) => sql.execAsync('pragma wal_checkpoint(truncate)'));
 }

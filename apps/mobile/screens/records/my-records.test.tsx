@@ -80,6 +80,17 @@ test('a person is added, renamed, and removed with only their records, after ask
   expect(await everything()).toEqual(others);
 });
 
+test('someone removed while another phone added their medicine is listed until that goes too', async () => {
+  await signIn();
+  const id = newId();
+  await saveRecords([{ kind: 'person', id, body: null }, ...history(id)]);
+  show(<PeopleScreen />);
+  await press('Remove Removed person');
+  await press('Remove');
+  await screen.findByText('You keep only your own records');
+  expect(await everything()).toEqual([]);
+});
+
 test('an export made with an expired session restores everything, once', async () => {
   setSession({ profile: await signIn(), expired: true });
   await saveRecords(history());

@@ -17,8 +17,9 @@ export const exportFileErrors = defineErrors({
 });
 
 /** The export of a whole account holds the same records. */
+const named = z.looseObject({ format: z.enum([EXPORT_NAME, 'rare-community-account']) });
+
 const header = z.object({
-  format: z.enum([EXPORT_NAME, 'rare-community-account']),
   version: z.int().min(1),
   recordFormat: z.int().min(1).optional(),
   records: z.unknown().optional(),
@@ -43,8 +44,10 @@ function parse(text: string): unknown {
 
 /** Every record of an export, validated, or a refusal that says what is wrong with the file. */
 export function readExport(bytes: ArrayBuffer | Uint8Array): StampedRecord[] {
-  const { data } = header.safeParse(parse(decode(bytes)));
-  if (!data) throw exportFileErrors.export_foreign();
+  const file = named.safeParse(parse(decode(bytes)));
+  if (!file.success) throw exportFileErrors.export_foreign();
+  const { data } = header.safeParse(file.data);
+  if (!data) throw exportFileErrors.export_incomplete();
   const { version, recordFormat = RECORD_FORMAT, records } = data;
   if (version > EXPORT_VERSION || recordFormat > RECORD_FORMAT)
     throw exportFileErrors.export_too_new();
