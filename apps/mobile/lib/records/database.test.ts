@@ -40,7 +40,12 @@ test.each([
   [
     'a range of days',
     'kind=? AND at>? AND at<?',
-    (sql) => selectRows(sql, 'a', 'dose', { from: '1', before: '2', personId: null }),
+    (sql) => selectRows(sql, 'a', 'dose', { from: '1', before: '2' }),
+  ],
+  [
+    'a person’s latest',
+    'records_by_person',
+    (sql) => selectRows(sql, 'a', 'visit', { personId: 'x' }),
   ],
   [
     'the latest of one subject',
