@@ -1,0 +1,61 @@
+import { useEffect, useRef, useState } from 'react';
+import { newId } from '../ids';
+import type { PickedImage } from './pick';
+import { uploadImage } from './upload';
+
+/** A photo on its way to the server, or one that did not get there. */
+export interface Upload {
+  key: string;
+  image: PickedImage;
+  progress: number;
+  error?: unknown;
+}
+
+export interface Uploads {
+  unfinished: Upload[];
+  add(images: PickedImage[]): void;
+  retry(upload: Upload): void;
+  cancel(upload: Upload): void;
+}
+
+/** Uploads one photo after another, so that they arrive in the order in which they were chosen. */
+export function useUploads(onUploaded: (imageId: string) => void): Uploads {
+  const [unfinished, setUnfinished] = useState<Upload[]>([]);
+  const latest = useRef(onUploaded);
+  useEffect(() => {
+    latest.current = onUploaded;
+  });
+  const update = (key: string, change: Partial<Upload>): void =>
+    setUnfinished((all) => all.map((one) => (one.key === key ? { ...one, ...change } : one)));
+  const drop = (key: string): void => setUnfinished((all) => all.filter((one) => one.key !== key));
+
+  const { key, image } = unfinished.find(({ error }) => !error) ?? {};
+  useEffect(() => {
+    if (!key || !image) return undefined;
+    const stop = new AbortController();
+    const { signal } = stop;
+    uploadImage({ image, signal, onProgress: (progress) => update(key, { progress }) }).then(
+      ({ id }) => {
+        if (signal.aborted) return;
+        latest.current(id);
+        drop(key);
+      },
+      (error: unknown) => signal.aborted || update(key, { error }),
+    );
+    return () => stop.abort();
+  }, [key, image]);
+
+  const add = (images: PickedImage[]): void => {
+    const added = images.map((picked) => ({ key: newId(), image: picked, progress: 0 }));
+    setUnfinished((all) => [...all, ...added]);
+  };
+  return {
+    unfinished,
+    add,
+    retry(upload) {
+      drop(upload.key);
+      add([upload.image]);
+    },
+    cancel: (upload) => drop(upload.key),
+  };
+}

@@ -1,0 +1,78 @@
+import { defineText } from '../lib/i18n/text';
+
+export const composeText = defineText('compose', {
+  'new.question': { en: 'Ask a question', ko: '질문하기' },
+  'new.peer': { en: 'Share your experience', ko: '이야기 나누기' },
+  editPost: { en: 'Edit post', ko: '글 수정' },
+  title: { en: 'Title', ko: '제목' },
+  titleExample: { en: 'Your question in one line', ko: '궁금한 점을 한 줄로 적어 주세요' },
+  'body.question': { en: 'Details', ko: '내용' },
+  'body.peer': { en: 'Your post', ko: '내용' },
+  'example.question': {
+    en: 'What is happening, and what have you tried?',
+    ko: '어떤 상황인지, 무엇을 해 봤는지 알려 주세요',
+  },
+  'example.peer': {
+    en: 'What has helped, or what has been hard?',
+    ko: '도움이 된 일이나 힘들었던 일을 들려주세요',
+  },
+  similar: { en: 'Others have asked', ko: '비슷한 질문이 있어요' },
+  badge: { en: 'Badge beside your nickname', ko: '닉네임 옆 배지' },
+  noBadge: { en: 'No badge', ko: '배지 없음' },
+  publish: { en: 'Post', ko: '올리기' },
+  published: { en: 'Posted', ko: '글을 올렸어요' },
+  audience: {
+    en: 'Every signed-in member can read this. It is shown as personal experience.',
+    ko: '로그인한 모든 회원이 볼 수 있고, 개인의 경험으로 표시돼요.',
+  },
+
+  photos: { en: 'Photos', ko: '사진' },
+  addPhotos: { en: 'Add photos', ko: '사진 추가' },
+  photoRules: {
+    en: 'Up to 4, of 10 MB each. Location data is removed. Cover any names and hospital numbers.',
+    ko: '10MB 이하로 4장까지 올릴 수 있어요. 위치 정보는 지워져요. 이름과 환자 번호는 가려 주세요.',
+  },
+  describe: { en: 'Description of photo {{number}}', ko: '사진 {{number}} 설명' },
+  describeExample: { en: 'Describe it (optional)', ko: '사진 설명 (선택)' },
+  removePhoto: { en: 'Remove photo {{number}}', ko: '사진 {{number}} 빼기' },
+  uploading: { en: 'Uploading, {{percent}}', ko: '올리는 중 {{percent}}' },
+  tooLarge: { en: 'This photo is over 10 MB.', ko: '10MB가 넘는 사진이에요.' },
+  tooMany: { en: 'A post can have 4 photos', ko: '사진은 4장까지 올릴 수 있어요' },
+  pickFailed: {
+    en: 'That could not be opened as a photo. Choose a JPEG or PNG.',
+    ko: '사진으로 열 수 없는 파일이에요. JPEG나 PNG를 골라 주세요.',
+  },
+  waitForPhotos: { en: 'Photos are still uploading.', ko: '사진을 올리고 있어요.' },
+  mendPhotos: {
+    en: 'A photo was not uploaded. Retry or remove it to post.',
+    ko: '올리지 못한 사진이 있어요. 다시 시도하거나 뺀 뒤에 올려 주세요.',
+  },
+
+  'found.phone': { en: 'This looks like a phone number', ko: '전화번호가 있는 것 같아요' },
+  'found.resident': {
+    en: 'This looks like a resident registration number',
+    ko: '주민등록번호가 있는 것 같아요',
+  },
+  foundBody: {
+    en: 'Every member will be able to read it. Cancel to take it out.',
+    ko: '모든 회원이 볼 수 있어요. 지우려면 취소를 눌러 주세요.',
+  },
+  postAnyway: { en: 'Post anyway', ko: '그대로 올리기' },
+
+  'error.not_an_image': {
+    en: 'This is not a whole JPEG, PNG, WebP, GIF or AVIF image.',
+    ko: '손상되었거나 지원하지 않는 파일이에요. JPEG, PNG, WebP, GIF, AVIF를 올릴 수 있어요.',
+  },
+  'error.heic_image': {
+    en: 'This photo is HEIC. Save it as JPEG and add it again.',
+    ko: 'HEIC 사진이에요. JPEG로 저장한 뒤 다시 올려 주세요.',
+  },
+  'error.too_many_pixels': {
+    en: 'This photo has too many pixels. Make it smaller and add it again.',
+    ko: '해상도가 너무 높아요. 크기를 줄인 뒤 다시 올려 주세요.',
+  },
+  'issue.image_gone': {
+    en: 'This photo has expired. Remove it and add it again',
+    ko: '보관 기간이 지난 사진이에요. 뺀 뒤 다시 추가해 주세요',
+  },
+});

@@ -1,0 +1,43 @@
+import { postInput, type PostDetail } from '@rare/core/contract/posts';
+import type { ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { editPost, usePost } from '../../../lib/queries/posts';
+import { commonText } from '../../../locales/common';
+import { composeText } from '../../../locales/compose';
+import { goBack } from '../../../navigation/go';
+import { Screen } from '../../common/Screen';
+import { Loaded } from '../../common/states';
+import NotFoundScreen from '../../not-found';
+import { PostForm } from '../compose/PostForm';
+import { toPostInput, valuesOf } from '../compose/values';
+
+function Editing({ post }: { post: PostDetail }): ReactElement {
+  const [t, common] = [useText(composeText), useText(commonText)];
+  const form = useForm({
+    schema: postInput,
+    draft: `post:${post.id}`,
+    initialValues: valuesOf(post),
+    toInput: toPostInput,
+    async onSubmit(input) {
+      await editPost(post.id, input);
+      toast(common('saved'));
+      goBack();
+    },
+  });
+  return <PostForm form={form} title={t('editPost')} submitLabel={common('save')} />;
+}
+
+export default function EditPostScreen({ postId }: { postId: string }): ReactElement {
+  const [t, member, query] = [useText(composeText), useMember(), usePost(postId)];
+  // A cached copy may be older than an edit from another device.
+  const post = query.isFetchedAfterMount ? query.data : undefined;
+  if (post) return post.authorId === member?.id ? <Editing post={post} /> : <NotFoundScreen />;
+  return (
+    <Screen title={t('editPost')}>
+      <Loaded query={{ ...query, data: post }}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { OwnComment } from '@rare/core/contract/comments';
+import { excerpt } from '@rare/core/rules/text';
+import type { ReactElement } from 'react';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { useOwnComments } from '../../../lib/queries/comments';
+import { useBookmarks, useOwnPosts } from '../../../lib/queries/posts';
+import { communityText } from '../../../locales/community';
+import { moderationText } from '../../../locales/moderation';
+import { go, goToTab, setParams } from '../../../navigation/go';
+import { Banner } from '../../common/Banner';
+import { Pill } from '../../common/Card';
+import { Segmented } from '../../common/Chips';
+import { ListScreen } from '../../common/ListScreen';
+import { Row, Rows } from '../../common/Row';
+import { Menu } from '../../common/Select';
+import { PostCard } from '../PostCard';
+import { useSuspensionNotice } from '../writing';
+
+const VIEWS = ['posts', 'answers', 'bookmarks'] as const;
+const ICONS = { posts: 'pen', answers: 'comment', bookmarks: 'bookmark' } as const;
+
+function Answer({ comment }: { comment: OwnComment }): ReactElement {
+  const [t, formats] = [useText(communityText), useFormats()];
+  const marks =
+    comment.status === 'hidden' ? (
+      <Pill bare icon="eye-slash" tone="warning" label={t('hiddenMark')} />
+    ) : (
+      comment.accepted && <Pill bare icon="circle-check" label={t('accepted')} />
+    );
+  return (
+    <Rows>
+      <Row
+        title={excerpt(comment.body, 90)}
+        caption={dotted(comment.postTitle ?? t('postGone'), formats.ago(comment.createdAt))}
+        marks={marks}
+        onPress={() => go('Post', { postId: comment.postId })}
+      />
+    </Rows>
+  );
+}
+
+export default function MyActivityScreen(params: { view?: string }): ReactElement {
+  const [t, safety] = [useText(communityText), useText(moderationText)];
+  const view = VIEWS.find((one) => one === params.view) ?? 'posts';
+  const suspended = useSuspensionNotice();
+  const [posts, answers, bookmarks] = [useOwnPosts(), useOwnComments(), useBookmarks()];
+  const frame = {
+    title: t('mine'),
+    actions: (
+      <Menu
+        label={t('more')}
+        items={[
+          { title: t('myShares'), icon: 'chart-line', onPress: () => go('MyShares') },
+          { title: safety('blocked'), icon: 'ban', onPress: () => go('BlockedMembers') },
+          { title: safety('guidelines'), icon: 'book-open', onPress: () => go('Guidelines') },
+        ]}
+      />
+    ),
+    empty: {
+      icon: ICONS[view],
+      title: t(`noneOf.${view}`),
+      action: { label: t('toCommunity'), onPress: () => goToTab('Community') },
+    },
+    children: (
+      <>
+        {suspended !== undefined && <Banner kind="warning" message={suspended} />}
+        <Segmented
+          label={t('mine')}
+          options={VIEWS.map((value) => ({ value, label: t(`mine.${value}`) }))}
+          value={view}
+          onChange={(chosen) => setParams({ view: chosen })}
+        />
+      </>
+    ),
+  };
+  return view === 'answers' ? (
+    <ListScreen {...frame} query={answers} renderItem={(comment) => <Answer comment={comment} />} />
+  ) : (
+    <ListScreen
+      {...frame}
+      query={view === 'posts' ? posts : bookmarks}
+      renderItem={(post) => <PostCard post={post} />}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ImageSize } from '@rare/core/contract/images';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useText } from '../../../lib/i18n/text';
+import { useImageSource } from '../../../lib/images/source';
+import { makeStyles, pick } from '../../../lib/theme/theme';
+import { RADIUS, SPACE } from '../../../lib/theme/tokens';
+import { communityText } from '../../../locales/community';
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+
+interface Props {
+  id: string;
+  label: string;
+  /** A thumbnail fills its frame; the full image fits inside it. */
+  size?: ImageSize;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A member's photo. It is never written to the device, where it would outlast its post. */
+export function Photo({ id, label, size = 'thumbnail', style }: Props): ReactElement {
+  const t = useText(communityText);
+  const { source, failed, onError } = useImageSource(id, size);
+  const thumbnail = size === 'thumbnail';
+  return (
+    <View style={[pick(useStyles(), 'frame', { thumbnail }), style]}>
+      {failed ? (
+        <>
+          <Icon name="image" tone="soft" />
+          <Text variant="caption" center>
+            {t('photoFailed')}
+          </Text>
+        </>
+      ) : (
+        source && (
+          <Image
+            accessible
+            alt={label}
+            accessibilityLabel={label}
+            source={source}
+            onError={onError}
+            cachePolicy="memory"
+            contentFit={thumbnail ? 'cover' : 'contain'}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, overflow: 'hidden' },
+  thumbnail: { borderRadius: RADIUS.icon, backgroundColor: colors.hairline },
+}));

@@ -1,0 +1,94 @@
+import type { PostImage } from '@rare/core/contract/posts';
+import { useState, type ReactElement } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../../../lib/i18n/text';
+import { makeStyles } from '../../../lib/theme/theme';
+import { SPACE } from '../../../lib/theme/tokens';
+import { commonText } from '../../../locales/common';
+import { communityText } from '../../../locales/community';
+import { IconButton } from '../../common/Button';
+import { Inline } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { Photo } from './Photo';
+
+const ZOOM = 2.5;
+
+interface Props {
+  photos: (PostImage & { label: string })[];
+  first: number;
+  onClose(): void;
+}
+
+/** Buttons do everything, since a pinch or a swipe is hard with weak hands. */
+export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
+  const [t, common, styles] = [useText(communityText), useText(commonText), useStyles()];
+  const { top, bottom } = useSafeAreaInsets();
+  const [at, setAt] = useState(first);
+  const [zoomed, setZoomed] = useState(false);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const photo = photos[at];
+  if (!photo) return null;
+
+  const position = t('photo', { number: at + 1, count: photos.length });
+  const scale =
+    Math.min(room.width / photo.width, room.height / photo.height) * (zoomed ? ZOOM : 1);
+  const frame = {
+    width: Math.max(room.width, photo.width * scale),
+    height: Math.max(room.height, photo.height * scale),
+  };
+  const step = (by: 1 | -1): ReactElement | false =>
+    photos.length > 1 && (
+      <IconButton
+        icon={by === 1 ? 'chevron-right' : 'chevron-left'}
+        label={t(by === 1 ? 'nextPhoto' : 'previousPhoto')}
+        onPress={() => {
+          setZoomed(false);
+          setAt((at + by + photos.length) % photos.length);
+        }}
+      />
+    );
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={position}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+        <Inline style={styles.bar}>
+          <Text variant="section" grow aria-live="polite">
+            {position}
+          </Text>
+          <IconButton
+            icon="magnifying-glass-plus"
+            label={t('zoom')}
+            active={zoomed}
+            onPress={() => setZoomed(!zoomed)}
+          />
+          <IconButton icon="xmark" label={common('close')} onPress={onClose} />
+        </Inline>
+        <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+          <ScrollView focusable={zoomed} maximumZoomScale={ZOOM}>
+            <ScrollView horizontal focusable={zoomed}>
+              <Photo key={photo.id} id={photo.id} label={photo.label} size="full" style={frame} />
+            </ScrollView>
+          </ScrollView>
+        </View>
+        <Inline style={styles.bar}>
+          {step(-1)}
+          <Text grow center numberOfLines={8}>
+            {photo.description}
+          </Text>
+          {step(1)}
+        </Inline>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  bar: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
+  room: { flex: 1 },
+}));

@@ -1,0 +1,82 @@
+import type { PostDetail } from '@rare/core/contract/posts';
+import type { ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { toast } from '../../../lib/feedback';
+import { useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { openPath } from '../../../lib/links';
+import { setPinned } from '../../../lib/queries/moderation';
+import { deletePost } from '../../../lib/queries/posts';
+import { commonText } from '../../../locales/common';
+import { communityText } from '../../../locales/community';
+import { moderationText } from '../../../locales/moderation';
+import { go, goBack } from '../../../navigation/go';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Card, Pill } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import type { MenuItem } from '../../common/Select';
+import { Text } from '../../common/Text';
+import { ShareCard } from '../../shares/ShareCard';
+import { Byline } from '../Byline';
+import { PhotoGrid } from '../photos/Photos';
+import { Reactions } from '../Reactions';
+import { Options } from './Options';
+
+/** The post itself, above its comments. */
+export function Article({ post }: { post: PostDetail }): ReactElement {
+  const [t, safety, common] = [
+    useText(communityText),
+    useText(moderationText),
+    useText(commonText),
+  ];
+  const [formats, member] = [useFormats(), useMember()];
+  if (post.status === 'deleted') return <Banner icon="trash" message={t('postDeleted')} />;
+
+  const pin: MenuItem | false = member?.role === 'editor' && {
+    title: safety(post.pinned ? 'unpin' : 'pin'),
+    icon: 'thumbtack',
+    onPress: () => setPinned(post.id, !post.pinned).then(() => toast(common('saved'))),
+  };
+  return (
+    <>
+      {post.status === 'hidden' && <Banner kind="warning" message={t('hiddenPost')} />}
+      <Card role="article">
+        <Byline writing={post}>
+          <Options
+            targetType="post"
+            writing={post}
+            extra={pin}
+            onEdit={() => go('EditPost', { postId: post.id })}
+            onDelete={() => deletePost(post.id).then(goBack)}
+            onBlocked={goBack}
+          />
+        </Byline>
+        {post.title !== null && (
+          <Text selectable variant="section">
+            {post.title}
+          </Text>
+        )}
+        <Text selectable>{post.body}</Text>
+        <PhotoGrid images={post.images} />
+        {post.share && <ShareCard share={post.share} />}
+        {post.newsId !== null && (
+          <Button
+            small
+            kind="outline"
+            icon="newspaper"
+            label={t('aboutNews')}
+            onPress={() => openPath(`/news/${post.newsId}`)}
+          />
+        )}
+        <Inline wrap>
+          <Pill label={formats.disease(post.disease)} />
+          {post.topic && <Pill label={t(post.topic)} />}
+          {post.pinned && <Pill icon="thumbtack" label={t('pinned')} />}
+        </Inline>
+        <Text variant="caption">{t('experience')}</Text>
+        <Reactions post={post} />
+      </Card>
+    </>
+  );
+}

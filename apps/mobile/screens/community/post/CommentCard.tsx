@@ -1,0 +1,88 @@
+import type { Comment } from '@rare/core/contract/comments';
+import type { Post } from '@rare/core/contract/posts';
+import type { ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { useText } from '../../../lib/i18n/text';
+import { acceptAnswer, deleteComment } from '../../../lib/queries/comments';
+import { SPACE } from '../../../lib/theme/tokens';
+import { communityText } from '../../../locales/community';
+import { Button } from '../../common/Button';
+import { Card, Pill } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import type { MenuItem } from '../../common/Select';
+import { Text } from '../../common/Text';
+import { Byline, useNameOf } from '../Byline';
+import type { Intent } from './CommentForm';
+import { Options } from './Options';
+
+interface Props {
+  post: Post;
+  comment: Comment;
+  onWrite(intent: Intent): void;
+}
+
+export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
+  const [t, member, nameOf] = [useText(communityText), useMember(), useNameOf()];
+  const { id, status, parentId } = comment;
+  if (status !== 'visible' && comment.body === '') {
+    return (
+      <Card kind="tile">
+        <Text variant="caption">{t(`comment.${status}`)}</Text>
+      </Card>
+    );
+  }
+
+  const open = post.status === 'visible' && status === 'visible';
+  const accepted = post.acceptedCommentId === id;
+  const asker = post.kind === 'question' && post.authorId === member?.id;
+  const mayAccept = asker && !accepted && parentId === null && !comment.byAuthor;
+  const unaccept: MenuItem | false = asker &&
+    accepted && {
+      title: t('unaccept'),
+      icon: 'rotate-left',
+      onPress: () => acceptAnswer(post.id, null),
+    };
+  const layout = { gap: SPACE.xs, marginLeft: parentId ? SPACE.xl : 0 };
+  return (
+    <Card
+      role="article"
+      kind={accepted ? 'hero' : 'tile'}
+      style={[layout, open && { paddingBottom: SPACE.xs }]}
+    >
+      {accepted && <Pill bare icon="circle-check" label={t('accepted')} />}
+      {status === 'hidden' && <Pill bare icon="eye-slash" tone="warning" label={t('hiddenMark')} />}
+      <Byline writing={comment} note={comment.byAuthor && t('author')}>
+        <Options
+          key={id}
+          targetType="comment"
+          writing={comment}
+          extra={unaccept}
+          onEdit={() => onWrite({ editing: comment })}
+          onDelete={() => deleteComment(id)}
+        />
+      </Byline>
+      <Text selectable>{comment.body}</Text>
+      {open && (
+        <Inline wrap gap="md">
+          <Button
+            small
+            kind="plain"
+            icon="reply"
+            label={t('reply')}
+            spokenLabel={t('replyTo', { name: nameOf(comment.nickname) })}
+            onPress={() => onWrite({ parent: comment })}
+          />
+          {mayAccept && (
+            <Button
+              small
+              kind="plain"
+              icon="check"
+              label={t('accept')}
+              onPress={() => acceptAnswer(post.id, id)}
+            />
+          )}
+        </Inline>
+      )}
+    </Card>
+  );
+}

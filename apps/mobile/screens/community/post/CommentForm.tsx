@@ -1,0 +1,94 @@
+import { commentInput, type Comment } from '@rare/core/contract/comments';
+import type { Post } from '@rare/core/contract/posts';
+import type { ReactElement } from 'react';
+import { lastBadge, rememberBadge } from '../../../lib/account/badge';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { newId } from '../../../lib/ids';
+import { createComment, editComment } from '../../../lib/queries/comments';
+import { commonText } from '../../../locales/common';
+import { communityText } from '../../../locales/community';
+import { composeText } from '../../../locales/compose';
+import { Button, IconButton } from '../../common/Button';
+import { FieldError } from '../../common/Field';
+import { Inline } from '../../common/layout';
+import { Select } from '../../common/Select';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+import { useNameOf } from '../Byline';
+import { meantToPublish, useBadgeOptions } from '../writing';
+
+/** With neither, an answer to the post itself. */
+export interface Intent {
+  parent?: Comment;
+  editing?: Comment;
+}
+
+/** Each answer, reply and edit has a draft of its own. */
+export function draftNameOf(post: Post, { parent, editing }: Intent): string {
+  return editing ? `comment:${editing.id}` : `reply:${(parent ?? post).id}`;
+}
+
+interface Props extends Intent {
+  post: Post;
+  /** Why it cannot be sent just now. */
+  obstacle?: string;
+  onClose(): void;
+}
+
+export function CommentForm({ post, parent, editing, obstacle, onClose }: Props): ReactElement {
+  const [t, compose, common] = [useText(communityText), useText(composeText), useText(commonText)];
+  const [nameOf, badges] = [useNameOf(), useBadgeOptions()];
+  const form = useForm({
+    schema: commentInput,
+    draft: draftNameOf(post, { parent, editing }),
+    initialValues: {
+      id: undefined as string | undefined,
+      body: editing?.body ?? '',
+      badge: lastBadge(),
+    },
+    async onSubmit({ id = newId(), body, badge = null }) {
+      form.set({ id });
+      if (editing) await editComment(editing.id, body);
+      else await createComment(post.id, { id, body, badge, parentId: parent?.id });
+      rememberBadge(badge);
+      toast(editing ? common('saved') : t('sent'));
+      onClose();
+    },
+  });
+  const newLabel = parent
+    ? t('replyTo', { name: nameOf(parent.nickname) })
+    : t(`respond.${post.kind}`);
+  const label = editing ? t('editComment') : newLabel;
+  const problem = form.errorAt('parentId') ?? form.errorAt('body') ?? form.problem;
+  return (
+    <>
+      <Inline>
+        <Text bold grow numberOfLines={1}>
+          {label}
+        </Text>
+        <IconButton bare icon="xmark" label={common('close')} onPress={onClose} />
+      </Inline>
+      <TextField
+        hideLabel
+        multiline
+        scrolls
+        autoFocus
+        label={label}
+        {...form.field('body')}
+        error={problem}
+      />
+      <FieldError error={obstacle} />
+      <Inline wrap>
+        {!editing && <Select label={compose('badge')} options={badges} {...form.field('badge')} />}
+        <Button
+          grow
+          label={editing ? common('save') : t('send')}
+          disabled={Boolean(obstacle)}
+          onPress={async () => (await meantToPublish(form.values.body)) && form.submit()}
+        />
+      </Inline>
+    </>
+  );
+}

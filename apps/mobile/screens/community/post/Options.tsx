@@ -1,0 +1,92 @@
+import type { TargetType } from '@rare/core/contract/moderation';
+import type { Writing } from '@rare/core/contract/posts';
+import { useState, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
+import { confirm, toast, toastError } from '../../../lib/feedback';
+import { useText } from '../../../lib/i18n/text';
+import { setBlocked } from '../../../lib/queries/moderation';
+import { commonText } from '../../../locales/common';
+import { communityText } from '../../../locales/community';
+import { moderationText } from '../../../locales/moderation';
+import { Menu, type MenuItem } from '../../common/Select';
+import { useNameOf } from '../Byline';
+import { RemoveSheet } from '../safety/RemoveSheet';
+import { ReportSheet } from '../safety/ReportSheet';
+import { SuspendSheet } from '../safety/SuspendSheet';
+
+interface Props {
+  targetType: TargetType;
+  writing: Writing;
+  onEdit(): void;
+  onDelete(): Promise<void>;
+  onBlocked?(): void;
+  /** What only this kind of writing offers. */
+  extra: MenuItem | false;
+}
+
+/** What its author, another member or an editor can do with a post or comment. */
+export function Options(props: Props): ReactElement {
+  const { targetType, writing, onEdit, onDelete, onBlocked, extra } = props;
+  const [t, safety, common] = [
+    useText(communityText),
+    useText(moderationText),
+    useText(commonText),
+  ];
+  const [member, name] = [useMember(), useNameOf()(writing.nickname)];
+  const [sheet, setSheet] = useState<'report' | 'remove' | 'suspend'>();
+  const { authorId } = writing;
+  const own = authorId === member?.id;
+  const moderates = !own && member?.role === 'editor';
+  const sheetProps = {
+    target: { targetType, targetId: writing.id },
+    onClose: () => setSheet(undefined),
+  };
+
+  const remove = async (): Promise<void> => {
+    const question = { title: t(`delete.${targetType}`), body: t('deleteBody'), destructive: true };
+    if (!(await confirm({ ...question, confirmLabel: common('delete') }))) return;
+    await onDelete();
+    toast(common('deleted'));
+  };
+  const block = async (id: string): Promise<void> => {
+    await setBlocked(id, true);
+    onBlocked?.();
+    const undo = (): unknown => setBlocked(id, false).catch(toastError);
+    toast(safety('blockedOne', { name }), { label: common('undo'), onPress: undo });
+  };
+  const items: (MenuItem | false)[] = [
+    extra,
+    own && writing.status === 'visible' && { title: common('edit'), icon: 'pen', onPress: onEdit },
+    own && { title: common('delete'), icon: 'trash', destructive: true, onPress: remove },
+    !own && { title: safety('report'), icon: 'flag', onPress: () => setSheet('report') },
+    !own &&
+      authorId !== null && {
+        title: safety('block', { name }),
+        icon: 'ban',
+        onPress: () => block(authorId),
+      },
+    moderates && {
+      title: safety('removeAsEditor'),
+      icon: 'trash',
+      destructive: true,
+      onPress: () => setSheet('remove'),
+    },
+    moderates &&
+      authorId !== null && {
+        title: safety('suspend'),
+        icon: 'user-lock',
+        destructive: true,
+        onPress: () => setSheet('suspend'),
+      },
+  ];
+  return (
+    <>
+      <Menu label={t(`${targetType}Actions`)} items={items} />
+      {sheet === 'report' && <ReportSheet {...sheetProps} />}
+      {sheet === 'remove' && <RemoveSheet {...sheetProps} />}
+      {sheet === 'suspend' && authorId && (
+        <SuspendSheet memberId={authorId} name={name} onClose={sheetProps.onClose} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReportCase } from '@rare/core/contract/moderation';
+import { excerpt } from '@rare/core/rules/text';
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import { decide } from '../../../lib/queries/moderation';
+import { moderationText } from '../../../locales/moderation';
+import { go } from '../../../navigation/go';
+import { Button } from '../../common/Button';
+import { Card, Pill } from '../../common/Card';
+import { Inline } from '../../common/layout';
+import { Text } from '../../common/Text';
+import { Byline, useNameOf } from '../Byline';
+import { PhotoGrid } from '../photos/Photos';
+import { RemoveSheet } from '../safety/RemoveSheet';
+import { SuspendSheet } from '../safety/SuspendSheet';
+
+export function CaseCard({ item }: { item: ReportCase }): ReactElement {
+  const [t, formats, nameOf] = [useText(moderationText), useFormats(), useNameOf()];
+  const [sheet, setSheet] = useState<'remove' | 'suspend'>();
+  const { targetType, status, title, parentBody, authorId, earlierRemovals, suspendedUntil } = item;
+  const target = { targetType, targetId: item.id };
+  const close = (): void => setSheet(undefined);
+  const keep = async (): Promise<void> => {
+    await decide({ ...target, action: 'restore', note: null });
+    toast(t('resolved'));
+  };
+  const history = dotted(
+    earlierRemovals > 0 && t('earlierRemovals', { count: earlierRemovals }),
+    suspendedUntil && t('until', { until: formats.date(suspendedUntil) }),
+  );
+  return (
+    <Card role="article">
+      <Inline wrap spread>
+        <Pill
+          icon={status === 'visible' ? 'eye' : 'eye-slash'}
+          tone={status === 'hidden' ? 'warning' : 'accent'}
+          label={dotted(t(targetType), t(`state.${status}`))}
+        />
+        <Text variant="caption">{t('firstReported', { when: formats.ago(item.openedAt) })}</Text>
+      </Inline>
+      <Card kind="tile">
+        <Byline writing={item} note={history} />
+        {title !== null &&
+          (targetType === 'post' ? (
+            <Text bold>{title}</Text>
+          ) : (
+            <Text variant="caption">{t('under', { text: title })}</Text>
+          ))}
+        {Boolean(parentBody) && (
+          <Text variant="caption">{t('replyingTo', { text: excerpt(parentBody ?? '', 200) })}</Text>
+        )}
+        {status !== 'deleted' && <Text selectable>{item.body}</Text>}
+        <PhotoGrid images={item.images} />
+      </Card>
+      <Inline wrap gap="md">
+        {item.reasons.map(({ reason, count }) => (
+          <Pill bare key={reason} icon="flag" tone="danger" label={`${t(reason)} ${count}`} />
+        ))}
+      </Inline>
+      {item.notes.map((note, at) => (
+        <Text key={at} variant="caption">{`“${note}”`}</Text>
+      ))}
+      <Inline wrap>
+        <Button
+          grow
+          kind="outline"
+          label={t(status === 'hidden' ? 'restore' : 'dismiss')}
+          onPress={keep}
+        />
+        {status !== 'deleted' && (
+          <Button grow kind="danger" label={t('remove')} onPress={() => setSheet('remove')} />
+        )}
+      </Inline>
+      <Inline wrap spread>
+        <Button
+          small
+          kind="plain"
+          label={t('openThread')}
+          onPress={() => go('Post', { postId: item.postId })}
+        />
+        {authorId !== null && (
+          <Button small kind="plain" label={t('suspend')} onPress={() => setSheet('suspend')} />
+        )}
+      </Inline>
+      {sheet === 'remove' && <RemoveSheet target={target} onClose={close} />}
+      {sheet === 'suspend' && authorId !== null && (
+        <SuspendSheet memberId={authorId} name={nameOf(item.nickname)} onClose={close} />
+      )}
+    </Card>
+  );
+}

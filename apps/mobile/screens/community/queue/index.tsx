@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { useText } from '../../../lib/i18n/text';
+import {
+  liftSuspension,
+  useReportQueue,
+  useSuspendedMembers,
+} from '../../../lib/queries/moderation';
+import { commonText } from '../../../locales/common';
+import { moderationText } from '../../../locales/moderation';
+import { go } from '../../../navigation/go';
+import { IconButton } from '../../common/Button';
+import { Segmented } from '../../common/Chips';
+import { ListScreen } from '../../common/ListScreen';
+import { useNameOf } from '../Byline';
+import { MemberRow } from '../safety/MemberRow';
+import { CaseCard } from './CaseCard';
+
+const VIEWS = ['waiting', 'suspendedMembers'] as const;
+
+export default function ReportQueueScreen(): ReactElement {
+  const [t, common] = [useText(moderationText), useText(commonText)];
+  const [formats, nameOf] = [useFormats(), useNameOf()];
+  const [view, setView] = useState<(typeof VIEWS)[number]>('waiting');
+  const [queue, suspended] = [useReportQueue(), useSuspendedMembers()];
+  const frame = {
+    wide: true,
+    title: t('queue'),
+    eyebrow: common('console'),
+    actions: (
+      <IconButton icon="clock-rotate-left" label={t('log')} onPress={() => go('ModerationLog')} />
+    ),
+    children: (
+      <Segmented
+        label={t('queue')}
+        options={VIEWS.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={setView}
+      />
+    ),
+  };
+  return view === 'waiting' ? (
+    <ListScreen
+      {...frame}
+      query={queue}
+      empty={{ icon: 'circle-check', title: t('queueEmpty') }}
+      renderItem={(item) => <CaseCard key={item.id} item={item} />}
+    />
+  ) : (
+    <ListScreen
+      {...frame}
+      query={suspended}
+      empty={{ icon: 'user-check', title: t('nobodySuspended') }}
+      renderItem={({ id, nickname, until, reason }) => (
+        <MemberRow
+          name={nameOf(nickname)}
+          caption={dotted(t('until', { until: formats.dayAndTime(until) }), reason)}
+          label={t('lift')}
+          onPress={() => liftSuspension(id).then(() => toast(t('lifted')))}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { decisionInput, type Target } from '@rare/core/contract/moderation';
+import type { ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { decide } from '../../../lib/queries/moderation';
+import { moderationText } from '../../../locales/moderation';
+import { Button } from '../../common/Button';
+import { FieldError } from '../../common/Field';
+import { Sheet } from '../../common/Sheet';
+import { Text } from '../../common/Text';
+import { TextField } from '../../common/TextField';
+
+export function RemoveSheet({
+  target,
+  onClose,
+}: {
+  target: Target;
+  onClose(): void;
+}): ReactElement {
+  const t = useText(moderationText);
+  const form = useForm({
+    schema: decisionInput,
+    initialValues: { ...target, action: 'remove', note: '' },
+    async onSubmit(input) {
+      await decide(input);
+      onClose();
+      toast(t('removed'));
+    },
+  });
+  return (
+    <Sheet title={t('removeAsEditor')} onClose={onClose}>
+      <Text>{t('removeBody')}</Text>
+      <TextField optional label={t('logNote')} {...form.field('note')} />
+      <FieldError error={form.problem} />
+      <Button kind="danger" label={t('removeForGood')} onPress={form.submit} />
+    </Sheet>
+  );
+}

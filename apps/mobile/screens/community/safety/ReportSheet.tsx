@@ -1,0 +1,42 @@
+import { reportInput, reportReason } from '@rare/core/contract/moderation';
+import type { ReportReason, Target } from '@rare/core/contract/moderation';
+import type { ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
+import { useForm } from '../../../lib/forms/use-form';
+import { useText } from '../../../lib/i18n/text';
+import { sendReport } from '../../../lib/queries/moderation';
+import { moderationText } from '../../../locales/moderation';
+import { Chips } from '../../common/Chips';
+import { Submit } from '../../common/FormScreen';
+import { Sheet } from '../../common/Sheet';
+import { TextField } from '../../common/TextField';
+
+export function ReportSheet({
+  target,
+  onClose,
+}: {
+  target: Target;
+  onClose(): void;
+}): ReactElement {
+  const t = useText(moderationText);
+  const form = useForm({
+    schema: reportInput,
+    initialValues: { ...target, reason: null as ReportReason | null, note: '' },
+    async onSubmit(input) {
+      await sendReport(input);
+      onClose();
+      toast(t('reported'));
+    },
+  });
+  return (
+    <Sheet title={t('report')} onClose={onClose}>
+      <Chips<ReportReason | null>
+        label={t('reason')}
+        options={reportReason.options.map((value) => ({ value, label: t(value) }))}
+        {...form.field('reason')}
+      />
+      <TextField optional label={t('reportNote')} hint={t('anonymous')} {...form.field('note')} />
+      <Submit form={form} submitLabel={t('sendReport')} />
+    </Sheet>
+  );
+}
