@@ -17,11 +17,13 @@ interface Props extends Labelled, FieldProps<string>, InputProps {
   icon?: IconName;
   /** A button inside the box, at its right. */
   trailing?: ReactElement | false;
+  /** A multiline field scrolls and does not grow: for one that sits above the keyboard. */
+  scrolls?: boolean;
 }
 
 export function TextField(props: Props): ReactElement {
   const { label, hideLabel, optional, hint, error, grow, ...rest } = props;
-  const { onChange, icon, trailing, ...input } = rest;
+  const { onChange, icon, trailing, scrolls, ...input } = rest;
   const [styles, box] = [useStyles(), useInputStyles()];
   const { colors } = useTheme();
   return (
@@ -36,6 +38,7 @@ export function TextField(props: Props): ReactElement {
             pick(box, 'box', { invalid: error }),
             pick(styles, 'input', {
               tall: input.multiline,
+              scrolls,
               afterIcon: icon,
               beforeButton: trailing,
             }),
@@ -84,6 +87,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: SPACE.md,
   },
   tall: { minHeight: 120, textAlignVertical: 'top' },
+  scrolls: { minHeight: 96, maxHeight: 96 },
   afterIcon: { paddingLeft: TARGET },
   beforeButton: { paddingRight: TARGET },
   icon: { ...adornment, left: SPACE.lg, pointerEvents: 'none' },
