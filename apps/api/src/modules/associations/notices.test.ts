@@ -1,0 +1,72 @@
+import { membershipRoutes } from '@rare/core/contract/memberships';
+import { noticeRoutes as routes } from '@rare/core/contract/notices';
+import { expect, test } from 'vitest';
+import { at, scenesOn } from '../../testing/association-scenes';
+import { refusal, startTestApi } from '../../testing/test-api';
+
+const api = await startTestApi();
+const scenes = scenesOn(api);
+
+async function setUp() {
+  const association = await scenes.association();
+  const publish = (title: string, rest = {}) => {
+    api.clock.advance(1000);
+    const body = { title, body: 'Text', ...rest };
+    return association.manager.call(routes.publish, { ...at(association.id), body });
+  };
+  const titlesFor = async (caller) => {
+    const { items } = await caller.call(routes.list, { ...at(association.id), query: {} });
+    return items.map(({ title }) => title);
+  };
+  return { ...association, member: await association.member(), publish, titlesFor };
+}
+
+test('pinned notices come first, and members-only ones end with the membership', async () => {
+  const { id, member, publish, titlesFor } = await setUp();
+  await publish('Welcome', { membersOnly: false, pinned: true });
+  const meeting = await publish('Meeting');
+  expect(await titlesFor(member)).toEqual(['Welcome', 'Meeting']);
+  expect(await titlesFor(api.guest)).toEqual(['Welcome']);
+  expect(await scenes.eventsOf(member)).toHaveLength(2);
+
+  await member.call(membershipRoutes.leave, { ...at(id), query: {} });
+  expect(await titlesFor(member)).toEqual(['Welcome']);
+  expect((await refusal(member.call(routes.get, at(meeting.id)))).code).toBe('join_required');
+  expect(await scenes.eventsOf(member)).toHaveLength(1);
+});
+
+test('a retried or edited notice notifies once, and never its sender', async () => {
+  const { manager, member, publish } = await setUp();
+  const { id } = await publish('Meeting', { id: crypto.randomUUID() });
+  await publish('Meeting', { id });
+  const edit = (change) =>
+    manager.call(routes.edit, { ...at(id), body: { title: 'Meeting', body: 'Text', ...change } });
+  expect(await edit({ pinned: true })).toMatchObject({ pinned: true, editedAt: null });
+  expect((await edit({ body: 'At ten' })).editedAt).not.toBeNull();
+  expect(await scenes.eventsOf(member)).toEqual(['noticePublished']);
+  expect(await scenes.eventsOf(manager)).toEqual(['associationApproved']);
+});
+
+test('deleting a notice withdraws its notifications, sent or still queued', async () => {
+  const { manager, member, publish } = await setUp();
+  const sent = await publish('Sent');
+  await api.runTasks();
+  for (const { id } of [sent, await publish('Queued')]) await manager.call(routes.remove, at(id));
+  expect(await scenes.eventsOf(member)).toEqual([]);
+});
+
+test('a campaign counts each member once, and loses a deleted account’s support', async () => {
+  const { manager, member, publish } = await setUp();
+  const { id } = await publish('Treatment at home', { campaign: true, membersOnly: false });
+  const support = (caller, supported = true, on = id) =>
+    caller.call(routes.support, { ...at(on), body: { supported } });
+  await Promise.all([support(member), support(member), support(manager)]);
+  expect(await member.call(routes.get, at(id))).toMatchObject({ supportCount: 2, supported: true });
+  expect((await refusal(support(await api.member()))).code).toBe('join_required');
+  const plain = await publish('Plain');
+  expect((await refusal(support(member, true, plain.id))).code).toBe('not_a_campaign');
+  expect((await support(manager, false)).supportCount).toBe(1);
+  expect((await scenes.exportOf('associations', member)).campaignsSupported).toHaveLength(1);
+  await scenes.deleteAccount(member);
+  expect((await api.guest.call(routes.get, at(id))).supportCount).toBe(0);
+});

@@ -1,0 +1,113 @@
+import { applicationRoutes as routes, programmeRoutes } from '@rare/core/contract/programmes';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { parse } from 'csv-parse/sync';
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { at, scenesOn } from '../../testing/association-scenes';
+import { refusal, startTestApi } from '../../testing/test-api';
+
+const api = await startTestApi();
+const scenes = scenesOn(api);
+const association = await scenes.association();
+const { manager } = association;
+
+const form = (change = {}) => ({ formText: 'By train', consent: true as const, ...change });
+const apply = (member, id, change) => member.call(routes.apply, { ...at(id), body: form(change) });
+const edit = (member, id) =>
+  member.call(routes.edit, { ...at(id), body: form({ formText: 'Bus' }) });
+const decide = (id, status, message) =>
+  manager.call(routes.decide, { ...at(id), body: { status, message } });
+
+test('a member applies once, with consent, and a retry is not a second time', async () => {
+  const [member, { id }] = [await association.member(), await association.programme()];
+  expect(await scenes.eventsOf(member)).toEqual(['programmeOpened']);
+  expect((await refusal(apply(await api.member(), id))).code).toBe('join_required');
+  const unagreed = await refusal(apply(member, id, { consent: false }));
+  expect(unagreed.fields).toEqual({ consent: 'agree_to_apply' });
+
+  const once = { id: crypto.randomUUID() };
+  await Promise.all([apply(member, id, once), apply(member, id, once)]);
+  expect((await refusal(apply(member, id))).code).toBe('already_applied');
+  expect((await manager.call(programmeRoutes.get, at(id))).applicationCount).toBe(1);
+  expect((await member.call(routes.mine, { query: {} })).items).toMatchObject([
+    { title: 'Travel costs', associationName: expect.stringMatching(/^Association/) },
+  ]);
+  const removal = await refusal(manager.call(programmeRoutes.remove, at(id)));
+  expect(removal.code).toBe('programme_has_applications');
+});
+
+test('an application can be edited and withdrawn until the deadline, in any zone', async () => {
+  const member = await association.member();
+  const { id } = await association.programme({ deadline: '2027-01-08T18:00:00+09:00' });
+  await member.call(routes.withdraw, at((await apply(member, id)).id));
+  const application = await apply(member, id);
+  api.clock.set('2027-01-08T08:59:59Z');
+  expect((await edit(member, application.id)).formText).toBe('Bus');
+
+  api.clock.set('2027-01-08T09:00:00Z');
+  for (const late of [
+    () => edit(member, application.id),
+    () => member.call(routes.withdraw, at(application.id)),
+    async () => apply(await association.member(), id),
+  ]) {
+    expect(await refusal(late())).toMatchObject({ status: 409, code: 'deadline_passed' });
+  }
+  const past = await refusal(association.programme({ deadline: scenes.inDays(-1) }));
+  expect(past.fields).toEqual({ deadline: 'in_past' });
+});
+
+test('places are never oversubscribed, however many decisions come at once', async () => {
+  const { id } = await association.programme({ places: 2 });
+  const members = await Promise.all([1, 2, 3, 4, 5].map(association.member));
+  const sent = await Promise.all(members.map((member) => apply(member, id)));
+  const outcomes = await Promise.allSettled(sent.map((one) => decide(one.id, 'accepted')));
+  expect(outcomes.flatMap((one) => one.reason?.code ?? [])).toEqual(
+    Array(3).fill('no_places_left'),
+  );
+  const body = scenes.programmeInput({ places: 1 });
+  const shrunk = await refusal(manager.call(programmeRoutes.edit, { ...at(id), body }));
+  expect(shrunk.fields).toEqual({ places: 'fewer_than_accepted' });
+
+  const [first, second] = [0, 1, 2, 3, 4].filter((one) => outcomes[one].status === 'fulfilled');
+  await members[first].call(routes.withdraw, at(sent[first].id));
+  expect((await scenes.exportOf('programmes', members[second])).applications).toHaveLength(1);
+  await scenes.deleteAccount(members[second]);
+  const after = await manager.call(programmeRoutes.get, at(id));
+  expect(after).toMatchObject({ acceptedCount: 0, applicationCount: 3 });
+});
+
+test('the applicant is told of the latest decision, which they cannot edit away', async () => {
+  const { id } = await association.programme();
+  await api.runTasks();
+  const member = await association.member();
+  const application = await apply(member, id);
+  await decide(application.id, 'accepted');
+  await decide(application.id, 'declined', 'Next year.');
+  await decide(application.id, 'declined', 'Next year.');
+  expect(await scenes.eventsOf(member)).toEqual(['applicationDeclined']);
+  expect(await member.call(programmeRoutes.get, at(id))).toMatchObject({
+    acceptedCount: 0,
+    myApplication: { status: 'declined', message: 'Next year.' },
+  });
+  expect((await refusal(edit(member, application.id))).code).toBe('application_decided');
+  expect((await refusal(member.call(routes.withdraw, at(application.id)))).status).toBe(409);
+});
+
+test('the CSV holds every application as text, across its chunks', async () => {
+  const { id } = await association.programme();
+  const member = await association.member();
+  await apply(member, id, { formText: '=HYPERLINK("x")\n두 줄', contact: '+82 10 0000 0000' });
+  api.clock.advance(DAY_MS);
+  await api.ctx.db.execute(sql`
+    with made as (
+      insert into users (email, password_hash, recovery_hash, locale, created_at)
+      select gen_random_uuid(), '', '', 'en', now() from generate_series(1, 600) returning id)
+    insert into applications (id, programme_id, user_id, form_text, created_at)
+    select gen_random_uuid(), ${id}, id, 'More', ${scenes.inDays(0)} from made`);
+  const reply = await manager.call(routes.csv, { ...at(id), query: { language: 'ko' } });
+  const text = Buffer.from(await reply.arrayBuffer()).toString();
+  const rows = parse(text, { bom: true });
+  expect(text.lastIndexOf('\ufeff')).toBe(0);
+  expect(rows).toHaveLength(602);
+  expect(rows[1].slice(2, 5)).toEqual(['검토 중', `'=HYPERLINK("x")\n두 줄`, "'+82 10 0000 0000"]);
+});

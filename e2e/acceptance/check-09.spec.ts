@@ -1,0 +1,50 @@
+import { surveyRoutes } from '@rare/core/contract/surveys';
+import { createAssociation } from '../support/associations';
+import { button, expect, shown, test } from '../support/test';
+
+test('check 9: a non-member is prompted to join, answers, and a second submit is refused', async ({
+  page,
+  member,
+  server,
+  device,
+}) => {
+  const { id, name, manager } = await createAssociation(server);
+  const draft = await manager.call(surveyRoutes.create, {
+    params: { id },
+    body: {
+      title: 'Daily life',
+      purpose: 'To know how members are.',
+      opensAt: new Date().toISOString(),
+      closesAt: new Date(Date.now() + 86_400_000).toISOString(),
+      questions: [{ id: 'sleep', type: 'scale', title: 'How well do you sleep?' }],
+    },
+  });
+  const params = { id: draft.id };
+  await manager.call(surveyRoutes.publish, { params });
+
+  await page.goto('/associations');
+  await button(page, new RegExp(`^${name}`)).click();
+  await page.getByRole('tab', { name: 'Surveys' }).click();
+  await button(page, /^Daily life/).click();
+  await button(page, 'Answer').click();
+  await expect(shown(page, 'Managers will not see')).toBeVisible();
+  await button(page, 'Join the association').click();
+  await page.getByRole('radio', { name: '4' }).click();
+  await button(page, 'Next').click();
+
+  // The same member has got as far on a second device.
+  const other = await device(member);
+  await other.goto(`/surveys/${draft.id}/answer`);
+  await other.getByRole('radio', { name: '1' }).click();
+  await button(other, 'Next').click();
+
+  await button(page, 'Submit').click();
+  await expect(button(page, 'My answers')).toBeVisible();
+  await expect(button(page, 'Answer')).toBeHidden();
+
+  const refused = other.waitForResponse(/\/responses$/);
+  await button(other, 'Submit').click();
+  expect((await refused).status()).toBe(409);
+  await expect(shown(other, 'You have already answered this survey.')).toBeVisible();
+  expect((await member.call(surveyRoutes.myResponse, { params })).answers).toEqual({ sleep: 4 });
+});
