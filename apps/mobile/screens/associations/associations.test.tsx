@@ -1,0 +1,201 @@
+import { associationRequestRoutes as requests } from '@rare/core/contract/associations';
+import { associationErrors, associationRoutes } from '@rare/core/contract/associations';
+import { membershipErrors, membershipRoutes } from '@rare/core/contract/memberships';
+import { noticeRoutes } from '@rare/core/contract/notices';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { newId } from '../../lib/ids';
+import { queryClient } from '../../lib/queries/client';
+import { watchMemberships } from '../../lib/queries/memberships';
+import { useSubscriptions } from '../../lib/realtime/rooms';
+import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answerAssociation, associationOf, HOST, hostFor } from '../../testing/associations';
+import { lastBody, press, type } from '../../testing/associations';
+import EditScreen from './edit';
+import InviteScreen from './invite';
+import JoinScreen from './join';
+import AssociationsScreen from './list';
+import MembersScreen from './members';
+import NoticeScreen from './notice';
+import EditNoticeScreen from './notice-form/Edit';
+import NewNoticeScreen from './notice-form/New';
+import AssociationScreen from './page';
+import RegisterScreen from './register';
+import RequestsScreen from './requests';
+
+const associationId = HOST.id;
+const NOTICE = {
+  id: newId(),
+  title: 'Treatment at home',
+  body: 'Our request.',
+  membersOnly: true,
+  pinned: false,
+  campaign: true,
+  supportCount: 2,
+  supported: false,
+  publishedAt: '2027-01-02T00:00:00.000Z',
+  editedAt: null,
+  association: hostFor('member'),
+};
+const REQUEST = {
+  ...associationOf(null, { name: 'Pompe Circle' }),
+  note: 'I chair it.',
+  nickname: 'maple',
+  status: 'pending',
+  reason: null,
+  createdAt: NOTICE.publishedAt,
+};
+const cached = () => JSON.stringify(queryClient.getQueriesData({}));
+
+let me;
+beforeEach(async () => void (me = await signIn()));
+
+test('the tab puts my diseases first, searches all, and offers a declined request again', async () => {
+  const lists = {
+    related: [associationOf(null)],
+    all: [associationOf(null, { name: 'SMA Parents' })],
+  };
+  answer(associationRoutes.list, ({ query }) => pageOf(...(lists[query.scope ?? 'all'] ?? [])));
+  answer(requests.mine, pageOf({ ...REQUEST, status: 'declined', reason: 'No contact' }));
+  show(<AssociationsScreen />);
+  await screen.findByText('For my diseases');
+  await screen.findByText('Declined: No contact');
+  await press('Actions for Pompe Circle');
+  await press('Edit and ask again');
+  expect(navigated()).toMatchObject([{ name: 'RegisterAssociation' }]);
+  await type('Search all associations', 'sma');
+  await screen.findByText('SMA Parents');
+  expect(screen.queryByText('Fabry Families')).toBeNull();
+});
+
+test('joining says what managers see, and leaving drops members-only copies', async () => {
+  let role = null;
+  answer(associationRoutes.get, () => associationOf(role));
+  answer(noticeRoutes.list, () => (role ? pageOf(NOTICE) : pageOf()));
+  answer(membershipRoutes.join, () => associationOf((role = 'member')));
+  answer(membershipRoutes.leave, () => associationOf((role = null)));
+  show(<AssociationScreen associationId={associationId} />);
+  await screen.findByText('+18');
+  await press('Contact and growth');
+  await screen.findByText('office@example.org');
+  await press('Close');
+  await press('Join');
+  await screen.findByText('Managers will not see');
+  await press('Join the association');
+  await screen.findByText(NOTICE.title);
+
+  await press('Leave');
+  await screen.findByText('Leave Fabry Families?');
+  await press('Leave');
+  await screen.findByText('You have left');
+  expect(cached()).not.toContain(NOTICE.title);
+});
+
+test('a removal that this device missed drops its copies at the next connection', async () => {
+  const stop = watchMemberships(me.id);
+  const connect = () => act(() => useSubscriptions.getState().all.at(-1).listener());
+  answer(associationRoutes.list, pageOf(associationOf('member')));
+  await connect();
+  queryClient.setQueryData([noticeRoutes.get.path, 'one', {}], NOTICE);
+  await connect();
+  expect(cached()).toContain(NOTICE.title);
+  answer(associationRoutes.list, pageOf());
+  await connect();
+  expect(cached()).not.toContain(NOTICE.title);
+  stop();
+});
+
+test('the last manager is led to hand over', async () => {
+  answerAssociation('manager');
+  answer(noticeRoutes.list, pageOf());
+  answer(membershipRoutes.leave, () => Promise.reject(membershipErrors.last_manager()));
+  show(<AssociationScreen associationId={associationId} />);
+  await press('Leave');
+  await screen.findByText('Leave Fabry Families?');
+  await press('Leave');
+  await press('Choose a manager');
+  await waitFor(() => expect(navigated()).toMatchObject([{ name: 'AssociationMembers' }]));
+});
+
+test('an invitation is shared as a link and a QR code, and joins in one tap', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  answerAssociation(null);
+  const join = answer(membershipRoutes.join, associationOf('member'));
+  show(<InviteScreen associationId={associationId} />);
+  await screen.findByLabelText('QR code of the invitation link');
+  await press('Share the link');
+  expect(share.mock.lastCall[0].message).toMatch(`/associations/${associationId}/join`);
+
+  show(<JoinScreen associationId={associationId} />);
+  await press('Join the association');
+  await waitFor(() => expect(navigated()).toMatchObject([{ name: 'Association' }]));
+  expect(join).toHaveBeenCalledTimes(1);
+});
+
+test('a taken name is marked beside its field, and what was typed stays', async () => {
+  const taken = associationErrors.association_name_taken({ name: 'association_name_taken' });
+  const ask = answer(requests.ask, () => Promise.reject(taken));
+  show(<RegisterScreen />);
+  await type('Name', 'Fabry Families');
+  await type('Description', 'Together.');
+  await type('Note to the editors', 'I chair it.');
+  await press('Send request');
+  await screen.findByText('An association has this name already');
+  expect(lastBody(ask)).toMatchObject({ diseaseIds: [FABRY.id], website: null });
+  expect(screen.getByDisplayValue('Together.')).toBeTruthy();
+});
+
+test('an editor declines a request with a reason', async () => {
+  answer(requests.waiting, pageOf(REQUEST));
+  answer(associationRoutes.withEditors, pageOf(associationOf(null)));
+  const decline = answer(requests.decline, {});
+  show(<RequestsScreen />);
+  await screen.findByText('Without a manager');
+  await press('Decline');
+  await type('Reason', 'No contact');
+  await press('Decline request');
+  await screen.findByText('Declined');
+  expect(lastBody(decline)).toEqual({ reason: 'No contact' });
+});
+
+test('a manager edits the page and appoints another manager', async () => {
+  answerAssociation('manager');
+  const edit = answer(associationRoutes.edit, associationOf('manager'));
+  show(<EditScreen associationId={associationId} />);
+  await type('Website', 'https://example.org');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(lastBody(edit)).toMatchObject({ name: HOST.name, website: 'https://example.org' });
+
+  const member = { id: newId(), nickname: 'maple', role: 'member', mine: false };
+  answer(membershipRoutes.list, pageOf({ ...member, joinedAt: NOTICE.publishedAt }));
+  const change = answer(membershipRoutes.change, {});
+  show(<MembersScreen associationId={associationId} />);
+  await press('Actions for maple');
+  await press('Make a manager');
+  await screen.findByText(/^A manager can edit everything/);
+  await press('Make a manager');
+  await waitFor(() => expect(lastBody(change)).toEqual({ role: 'manager' }));
+});
+
+test('a member supports a campaign, but gets no form to edit it', async () => {
+  answer(noticeRoutes.get, NOTICE);
+  answer(noticeRoutes.support, { ...NOTICE, supported: true, supportCount: 3 });
+  show(<NoticeScreen noticeId={NOTICE.id} />);
+  await press('Add my support');
+  await screen.findByText('3 members support this');
+  show(<EditNoticeScreen noticeId={NOTICE.id} />);
+  await screen.findByText('This is for the association’s managers.');
+});
+
+test('a new notice is members-only unless its manager says otherwise', async () => {
+  answerAssociation('manager');
+  const publish = answer(noticeRoutes.publish, NOTICE);
+  show(<NewNoticeScreen associationId={associationId} />);
+  await type('Title', 'Meeting');
+  await type('Text', 'At ten.');
+  await press('Pin to the top', 'switch');
+  await press('Publish and notify members');
+  await screen.findByText('Published');
+  expect(lastBody(publish)).toMatchObject({ title: 'Meeting', membersOnly: true, pinned: true });
+});

@@ -1,0 +1,113 @@
+import {
+  applicationRoutes,
+  programmeErrors,
+  programmeRoutes,
+} from '@rare/core/contract/programmes';
+import { screen, waitFor } from '@testing-library/react-native';
+import { newId } from '../../lib/ids';
+import { answer, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answerAssociation, HOST, hostFor } from '../../testing/associations';
+import { lastBody, press, type } from '../../testing/associations';
+import ApplyScreen from './apply';
+import EditProgrammeScreen from './form/Edit';
+import NewProgrammeScreen from './form/New';
+import MyApplicationsScreen from './mine';
+import ProgrammeScreen from './programme';
+import ReviewScreen from './review';
+
+const programmeId = newId();
+const APPLICATION = {
+  id: newId(),
+  formText: 'Three hours each way.',
+  contact: null,
+  status: 'submitted',
+  message: null,
+  createdAt: '2027-01-02T00:00:00.000Z',
+  editedAt: null,
+};
+const programmeFor = (role, myApplication = null) => ({
+  id: programmeId,
+  association: hostFor(role),
+  title: 'Travel costs',
+  eligibility: 'Members who travel far.',
+  benefit: 'A train ticket.',
+  prompt: null,
+  deadline: '2099-01-01T00:00:00.000Z',
+  open: true,
+  places: 5,
+  acceptedCount: 2,
+  applicationCount: role === 'manager' ? 3 : null,
+  myApplication,
+  myStatus: myApplication?.status ?? null,
+});
+
+beforeEach(() => signIn());
+
+test('applying needs consent, and a late application keeps what was typed', async () => {
+  answer(programmeRoutes.get, programmeFor('member'));
+  const apply = answer(applicationRoutes.apply, () =>
+    Promise.reject(programmeErrors.deadline_passed()),
+  );
+  show(<ApplyScreen programmeId={programmeId} />);
+  await type('Your application', 'By train.');
+  await press('Send application');
+  await screen.findByText('Agree to this to apply');
+  expect(apply).not.toHaveBeenCalled();
+  await press(/^I agree/, 'checkbox');
+  await press('Send application');
+  await screen.findByText('The deadline has passed.');
+  expect(screen.getByDisplayValue('By train.')).toBeTruthy();
+});
+
+test('the deadline names its zone, and an application can be withdrawn', async () => {
+  let mine = APPLICATION;
+  answer(programmeRoutes.get, () => programmeFor('member', mine));
+  answer(applicationRoutes.withdraw, () => void (mine = null));
+  show(<ProgrammeScreen programmeId={programmeId} />);
+  await screen.findByText(/\(your time, GMT[+-]\d/);
+  await press('Withdraw');
+  await screen.findByText('Withdraw your application?');
+  await press('Withdraw');
+  await press('Apply');
+  await waitFor(() => expect(navigated()).toMatchObject([{ name: 'Apply' }]));
+});
+
+test('My applications gives each one’s outcome', async () => {
+  const sent = { programmeId, title: 'Travel costs', associationName: HOST.name };
+  answer(applicationRoutes.mine, pageOf({ ...APPLICATION, ...sent, status: 'accepted' }));
+  show(<MyApplicationsScreen />);
+  await screen.findByText('Accepted');
+  await press(/^Travel costs/);
+  expect(navigated()).toMatchObject([{ name: 'Programme', params: { programmeId } }]);
+});
+
+test('a manager who accepts past the last place is told what to do', async () => {
+  answer(programmeRoutes.get, programmeFor('manager'));
+  answer(applicationRoutes.received, pageOf({ ...APPLICATION, nickname: 'maple' }));
+  const decide = answer(applicationRoutes.decide, () =>
+    Promise.reject(programmeErrors.no_places_left()),
+  );
+  show(<ReviewScreen programmeId={programmeId} />);
+  await press('Accept maple');
+  await type('Message to the applicant', 'Welcome.');
+  await press('Send decision');
+  await screen.findByText(/^Every place is taken\. Add places/);
+  expect(lastBody(decide)).toEqual({ status: 'accepted', message: 'Welcome.' });
+});
+
+test('a new programme needs its text and deadline, and an edit can lift the limit', async () => {
+  answerAssociation('manager');
+  show(<NewProgrammeScreen associationId={HOST.id} />);
+  await type('Title', 'Travel costs');
+  await press('Publish and notify members');
+  expect(await screen.findAllByText('This is required')).toHaveLength(3);
+
+  const programme = programmeFor('manager');
+  answer(programmeRoutes.get, programme);
+  const edit = answer(programmeRoutes.edit, programme);
+  show(<EditProgrammeScreen programmeId={programmeId} />);
+  await type('Places', '');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(lastBody(edit)).toMatchObject({ places: null, deadline: programme.deadline });
+});
