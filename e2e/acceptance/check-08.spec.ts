@@ -1,5 +1,5 @@
 import { createAccount } from '../support/accounts';
-import { pushWrites, symptomWrites } from '../support/records';
+import { history } from '../support/care-records';
 import { button, expect, field, shown, test } from '../support/test';
 
 test('check 8: a 30-day health share is a read-only chart for others until it is revoked', async ({
@@ -8,7 +8,14 @@ test('check 8: a 30-day health share is a read-only chart for others until it is
   server,
   device,
 }) => {
-  await pushWrites(member, symptomWrites('Hand tingling', [3, 7, 5], 'a private note'));
+  const records = history(member);
+  const privately = { note: 'a private note' };
+  records.symptom('Hand tingling', [
+    [-3, '09:00', 3],
+    [-2, '09:00', 7, privately],
+    [-1, '09:00', 5],
+  ]);
+  await records.send();
   await page.goto('/community/write?kind=peer');
   await field(page, 'Your post').fill('A calmer month.');
   await button(page, 'Attach a health share').click();

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createAccount } from '../support/accounts';
-import { pushWrites, symptomWrites } from '../support/records';
+import { history } from '../support/care-records';
 import { button, expect, field, shown, test } from '../support/test';
 
 test('an export made offline restores another account, and a damaged copy changes nothing', async ({
@@ -10,7 +10,12 @@ test('an export made offline restores another account, and a damaged copy change
   server,
   device,
 }) => {
-  await pushWrites(member, symptomWrites('손발 통증', [3, 7]));
+  const records = history(member);
+  records.symptom('손발 통증', [
+    [-2, '09:00', 3],
+    [-1, '09:00', 7],
+  ]);
+  await records.send();
   await page.goto('/my-data');
   await expect(shown(page, 'Everything is synced')).toBeVisible();
   await context.setOffline(true);

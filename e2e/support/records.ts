@@ -13,14 +13,3 @@ export async function pushWrites(account: Pick<Account, 'call'>, writes: object[
     if (refused) throw new Error(JSON.stringify(refused));
   }
 }
-
-/** A symptom with an entry on each of the days before today, a severity for each. */
-export function symptomWrites(name: string, severities: number[], note?: string) {
-  const symptomId = randomUUID();
-  const entries = severities.map((severity, ago) => {
-    const occurredAt = new Date(Date.now() - (ago + 1) * 86_400_000).toISOString();
-    const body = { symptomId, symptomName: name, severity, occurredAt, note };
-    return { kind: 'symptomEntry', id: randomUUID(), body };
-  });
-  return [{ kind: 'symptom', id: symptomId, body: { name } }, ...entries];
-}
