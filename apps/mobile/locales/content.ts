@@ -1,7 +1,7 @@
 import { defineText } from '../lib/i18n/text';
 
 export const contentText = defineText('content', {
-  eyebrow: { en: 'Reviewed by medical professionals', ko: '의료 전문가가 감수해요' },
+  eyebrow: { en: 'Know your disease', ko: '내 질환 알아보기' },
   category: { en: 'Category', ko: '분류' },
   anyCategory: { en: 'All categories', ko: '모든 분류' },
   treatment: { en: 'Treatment', ko: '치료' },
@@ -44,7 +44,7 @@ export const contentText = defineText('content', {
   },
 
   facts: { en: 'Disease facts', ko: '질환 기본 정보' },
-  alsoKnownAs: { en: 'Also known as', ko: '다른 이름' },
+  alsoKnownAs: { en: 'Other and related names', ko: '다른 이름과 관련 이름' },
   mainGenes: { en: 'Main genes', ko: '주요 유전자' },
   codes: { en: 'Codes', ko: '질병 코드' },
   parent: { en: 'A subtype of', ko: '상위 질환' },

@@ -99,7 +99,7 @@ it('shows a disease’s facts, with the ways to its trials and subtypes', async 
   const lists = { aliases: ['Anderson-Fabry'], synonyms: [], codes: ['KCD E75.2'], genes: ['GLA'] };
   answer(diseaseRoutes.facts, { ...FABRY, ...lists, orphaCode: '324', parent: null, subtypes });
   show(<DiseaseFactsScreen diseaseId={FABRY.id} />);
-  await screen.findByText('ORPHA:324 · MONDO:0010526 · KCD E75.2');
+  await screen.findByText('ORPHA:324 MONDO:0010526 KCD E75.2');
   await press('Trials');
   await press('Classic form');
   expect(navigated()).toMatchObject([

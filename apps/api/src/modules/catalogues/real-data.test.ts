@@ -85,6 +85,9 @@ describe.skipIf(!REAL_DATA_DIR)('against the publishers’ lists', { timeout: 30
     expect(
       (await search('dravet syndrome')).filter((row) => /^dravet syndrome$/i.test(row.nameEn)),
     ).toHaveLength(1);
+    for (const official of ['중증[뒤쉔] 근디스트로피', '영아척수성 근위축, I형']) {
+      expect((await search(official)).map(({ rank }) => rank)).toEqual([expect.any(Number)]);
+    }
     const [group] = await search('Rare genetic disease');
     expect(await withRelatives(api.ctx, [group.id])).toEqual([group.id]);
     const [hurler] = await search('ORPHA:93473');

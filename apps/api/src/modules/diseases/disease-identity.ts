@@ -5,8 +5,12 @@ import type { DiseaseRow } from './diseases.service';
 type Known = Pick<DiseaseRow, 'id' | 'orphaCode' | 'efoId' | 'rank' | 'parentId'>;
 type NameKind = 'name' | 'alias' | 'synonym';
 
-/** KDCA's additions to a name: `Fabry disease [Anderson]`, `Myopathy, unspecified`, `… NOS`. */
-const QUALIFIERS = /\[[^\]]*\]|\([A-Z\d]+\)$|\bunspecified\b|\bNOS\b/g;
+/**
+ * What KDCA adds to a name without changing its meaning: `[Anderson]`, `(-Dimitri)`, `unspecified`,
+ * `NOS`. Brackets that name a gene or a type do change it.
+ */
+const QUALIFIERS =
+  /\[[^\]]*\]|\([A-Z\d]+\)$|\((?![^)]*(?:related|type|\d))[^)]*\)|\bunspecified\b|\bNOS\b/g;
 
 const isCoded = (listed: ListedDisease): boolean => Boolean(listed.orphaCode ?? listed.mondoId);
 

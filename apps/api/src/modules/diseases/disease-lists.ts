@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Publisher } from '@rare/core/contract/catalogues';
+import { searchKey } from '@rare/core/rules/search/keys';
 import { MAX_CELL_LENGTH } from '../catalogues/merge.service';
 import { listIn } from '../catalogues/rows.service';
 import { FileRefused, refuseRow, type ImportFile, type ImportRow } from '../imports/importer';
@@ -8,6 +9,7 @@ import { defineLayout, readTable } from '../imports/table.service';
 /** A list is held whole, to gather each disease's rows and to put subtypes after their disease. */
 const MAX_ROWS = 200_000;
 const MAX_NAME_LENGTH = 300;
+const LEVELS = ['', 'disorder', 'subtype', 'group', 'mondo', 'kdca'];
 
 /** A disease as one list has it. */
 export interface ListedDisease {
@@ -54,6 +56,12 @@ const hashOf = (name: string): string => createHash('sha1').update(name).digest(
 const codesIn = (system: string, cell = ''): string[] =>
   listIn(cell.replaceAll(',', '|')).map((code) => `${system} ${code}`);
 
+/** OMIM numbers have six digits, which a spreadsheet may have written as 301,500 or 301500.0. */
+const omimCodesIn = (cell = ''): string[] =>
+  [...cell.normalize('NFKC').matchAll(/(\d{3})[,.\s]?(\d{3})(?!\d*E)/gi)].map(
+    ([, high, low]) => `OMIM ${high}${low}`,
+  );
+
 const plainList = defineLayout({
   required: ['name_en', 'orpha_code'],
   optional: [
@@ -74,12 +82,16 @@ const plainList = defineLayout({
     if (mondo && !mondoId) {
       return refuseRow(line, 'invalid_value', { field: 'mondo_id', value: mondo });
     }
+    const level = searchKey(cells.level ?? '');
+    if (!LEVELS.includes(level)) {
+      return refuseRow(line, 'invalid_value', { field: 'level', value: level });
+    }
     const credits = { orphanet: orphaCode, mondo: mondoId, kdca: cells.kdca_name_en || cells.kcd };
     const publishers = (['orphanet', 'mondo', 'kdca'] as const).filter((name) => credits[name]);
     const codedId = orphaCode ? `ORPHA:${orphaCode}` : mondoId?.replace('_', ':');
     return listed(line, {
       listId: codedId ?? (id || `NAME:${hashOf(nameEn || nameKo)}`),
-      level: cells.level?.toLowerCase() ?? '',
+      level,
       nameKo,
       nameEn,
       orphaCode,
@@ -88,7 +100,7 @@ const plainList = defineLayout({
       codes: [
         ...codesIn('ICD-10', cells.icd10),
         ...codesIn('KCD', cells.kcd),
-        ...codesIn('OMIM', cells.omim),
+        ...omimCodesIn(cells.omim),
       ],
       genes: listIn(cells.genes || cells.subtype_genes),
       parents: listIn(cells.parent_ids),

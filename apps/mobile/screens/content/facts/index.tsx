@@ -16,7 +16,7 @@ import { Screen } from '../../common/Screen';
 import { Loaded } from '../../common/states';
 import { Text } from '../../common/Text';
 
-const NAMES_SHOWN = 12;
+const NAMES_SHOWN = 6;
 const LINKED_TABS = ['Community', 'Associations', 'Trials'] as const;
 
 function Fact({ label, values }: { label: string; values: string[] }): ReactElement | null {
@@ -25,7 +25,7 @@ function Fact({ label, values }: { label: string; values: string[] }): ReactElem
     <Card kind="tile">
       <Column gap="none">
         <Text variant="caption">{label}</Text>
-        <Text selectable>{values.join(' · ')}</Text>
+        <Text selectable>{values.join('\n')}</Text>
       </Column>
     </Card>
   );
@@ -51,7 +51,10 @@ function Summary({ facts }: { facts: DiseaseFacts }): ReactElement {
         {otherName !== name && <Text tone="soft">{otherName}</Text>}
       </Column>
       <Fact label={t('alsoKnownAs')} values={ownFirst.slice(0, NAMES_SHOWN)} />
-      <Fact label={t('mainGenes')} values={facts.genes} />
+      <Fact
+        label={t('mainGenes')}
+        values={facts.genes.length > 0 ? [facts.genes.join(', ')] : []}
+      />
       <Fact label={t('codes')} values={codes} />
     </Card>
   );

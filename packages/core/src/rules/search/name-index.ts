@@ -1,14 +1,15 @@
 const BUCKETS = 2 ** 15;
 const FIRST_SYLLABLE = 0xac00;
 
-/** Visits the hash of each piece of a text: a Hangul syllable, or any other three characters. */
+/** Visits the hash of each piece of a text: three characters, or fewer that end in a syllable. */
 function eachPiece(text: string, visit: (bucket: number) => void): void {
   for (let at = 0; at < text.length; at++) {
-    const code = text.charCodeAt(at);
-    if (code >= FIRST_SYLLABLE) visit(code % BUCKETS);
-    else if (at + 2 < text.length) {
-      visit(((code * 131 + text.charCodeAt(at + 1)) * 131 + text.charCodeAt(at + 2)) % BUCKETS);
-    }
+    const first = text.charCodeAt(at);
+    const second = text.charCodeAt(at + 1);
+    const pair = first * 131 + second;
+    if (first >= FIRST_SYLLABLE) visit(first % BUCKETS);
+    else if (second >= FIRST_SYLLABLE) visit(pair % BUCKETS);
+    else if (at + 2 < text.length) visit((pair * 131 + text.charCodeAt(at + 2)) % BUCKETS);
   }
 }
 

@@ -101,7 +101,7 @@ function searchOver(shelves: Shelf[], listed: string[]): Search {
     const typoFrom = hasSyllable(key) ? TYPO_FROM.syllables : TYPO_FROM.letters;
     // A code with one digit wrong is another code.
     if (found.size === 0 && key.length >= typoFrom && !/\d\d/.test(key)) {
-      for (const shelf of shelves) take(withOneTypo(shelf, key));
+      for (const shelf of shelves) if (found.size === 0) take(withOneTypo(shelf, key));
     }
     return [...found];
   };
