@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import { finishedNews } from '../../apps/api/src/testing/news';
-import { createAccount, type Account } from '../support/accounts';
+import { createAccount, signIn, type Account } from '../support/accounts';
 import { button, expect, field, shown, test } from '../support/test';
 
 const RIS = `TY  - JOUR
@@ -16,13 +16,17 @@ ER  -
 `;
 const TITLE = 'Kidneys after ten years';
 
+test.use({ serviceWorkers: 'allow' });
+
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
-/** Waits until the app's files and this text are both on the device. */
-async function keptOnDevice(page: Page, text: string) {
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
-  await page.waitForFunction((wanted) => Object.values(localStorage).join().includes(wanted), text);
+/** Once this text is on the device, starts the app afresh at a path with no network. */
+async function restartOffline(page: Page, kept: string, path: string) {
+  await page.waitForFunction((text) => Object.values(localStorage).join().includes(text), kept);
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+  await page.goto(path);
 }
 
 async function publishFor(editor: Account, overrides = {}) {
@@ -93,10 +97,9 @@ test('a summary goes from a source file to a member, who later sees its correcti
   await expect(shown(page, 'Fifty people were followed.')).toBeVisible();
   await expect(shown(page, 'An abstract for editors.')).toHaveCount(0);
   await page.getByRole('switch', { name: 'Bookmark' }).click();
-  await keptOnDevice(page, '"bookmarked":true');
+  await expect(shown(page, /^Bookmarked/)).toBeVisible();
 
-  await page.context().setOffline(true);
-  await page.goto('/news');
+  await restartOffline(page, '"bookmarked":true', '/news');
   await tab(page, 'Bookmarks').click();
   await button(page, new RegExp(TITLE)).click();
   await expect(shown(page, 'Keep your yearly kidney tests.')).toBeVisible();
@@ -115,14 +118,12 @@ test('a summary goes from a source file to a member, who later sees its correcti
   await expect(shown(page, 'Forty people were followed.')).toBeVisible();
 });
 
-test('a recent summary reads offline though it was never opened', async ({ server, device }) => {
+test('a recent summary reads offline though it was never opened', async ({ server, page }) => {
   const editor = await createAccount(server, { editor: true, diseases: ['Pompe disease'] });
   const { id, content } = await publishFor(editor, { summaryEn: 'Never opened before.' });
-  const page = await device(await createAccount(server, { diseases: ['Pompe disease'] }));
+  await signIn(page, await createAccount(server, { diseases: ['Pompe disease'] }));
   await page.goto('/');
-  await keptOnDevice(page, content.summaryEn);
-  await page.context().setOffline(true);
-  await page.goto(`/news/${id}`);
+  await restartOffline(page, content.summaryEn, `/news/${id}`);
   await expect(shown(page, content.summaryEn)).toBeVisible();
 });
 
