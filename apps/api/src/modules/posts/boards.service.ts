@@ -5,6 +5,7 @@ import { and, asc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { isoNow, perContext, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
+import { diseasesOfGenes } from '../diseases/related.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { lockPost, requireVisible, type PostRow } from './access.service';
 import { cardColumns, toPosts } from './cards.service';
@@ -50,7 +51,9 @@ export async function readBoard(
     .orderBy(asc(posts.pinnedAt), asc(posts.seq))
     .limit(2 * POST_LIMITS.pinned);
   const kin = await familyOf(ctx, [disease.parentId ?? diseaseId]);
-  const related = kin.filter((id) => id !== diseaseId).slice(0, MAX_RELATED);
+  const related = [...kin, ...(await diseasesOfGenes(ctx, disease.genes))]
+    .filter((id) => id !== diseaseId)
+    .slice(0, MAX_RELATED);
   return {
     disease,
     mayPost: await mayPostUnder(ctx, viewer, diseaseId),

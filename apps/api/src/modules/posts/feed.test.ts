@@ -37,6 +37,11 @@ test('every sort and filter pages through a disease and its subtypes in order', 
   expect(idsOf(...board.related)).toContain(SMA);
 });
 
+test('diseases of the same gene are related', async () => {
+  const { related } = await reader.call(postRoutes.board, { query: { diseaseId: DUCHENNE } });
+  expect(related.map(({ nameEn }) => nameEn)).toContain('Becker muscular dystrophy');
+});
+
 test('a cursor that is not one is refused', async () => {
   const reply = reader.call(postRoutes.feed, { query: { cursor: 'e30', sort: 'cheered' } });
   expect((await refusal(reply)).fields).toEqual({ cursor: 'invalid' });

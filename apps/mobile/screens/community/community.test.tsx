@@ -1,0 +1,163 @@
+import { commentRoutes } from '@rare/core/contract/comments';
+import { errors } from '@rare/core/contract/errors';
+import { moderationRoutes } from '@rare/core/contract/moderation';
+import { postRoutes } from '@rare/core/contract/posts';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setOnline } from '../../lib/api/connection';
+import { newId } from '../../lib/ids';
+import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import BlockedMembersScreen from './blocked';
+import FeedScreen from './feed';
+import GuidelinesScreen from './guidelines';
+import ModerationLogScreen from './log';
+import MyActivityScreen from './mine';
+import PostScreen from './post';
+import ReportQueueScreen from './queue';
+import { commentOf, postOf, press, type } from './testing/things';
+
+let me;
+beforeEach(async () => {
+  me = await signIn();
+});
+
+function openPost(post, ...comments) {
+  answer(postRoutes.read, post);
+  answer(commentRoutes.list, pageOf(...comments));
+  show(<PostScreen postId={post.id} />);
+}
+
+test('the feed filters, searches, and offers pinned posts and related diseases', async () => {
+  const pompe = { id: newId(), nameKo: '폼페병', nameEn: 'Pompe disease' };
+  const pinned = [postOf({ title: 'First steps' })];
+  answer(postRoutes.board, { disease: FABRY, mayPost: true, pinned, related: [pompe] });
+  const feed = answer(postRoutes.feed, pageOf(postOf({ authorId: null, nickname: null })));
+  show(<FeedScreen />);
+  await screen.findByText('Withdrawn member');
+  await press('First steps');
+  await press('Pompe disease');
+  expect(navigated()).toMatchObject([
+    { params: { postId: pinned[0].id } },
+    { params: { diseaseId: pompe.id } },
+  ]);
+
+  await press('Order: Newest');
+  await press('Unanswered');
+  await type('Search posts', '두통');
+  const query = { diseaseId: FABRY.id, kind: 'question', sort: 'unanswered', q: '두통' };
+  await waitFor(() => expect(feed.mock.lastCall[0].query).toEqual(query));
+  act(() => setOnline(false));
+  await press('Write');
+  await screen.findByText(/You are offline/);
+});
+
+test('quick cheers show at once and end at the last; a failed one goes back', async () => {
+  const replies = [];
+  const cheer = answer(postRoutes.cheer, () => new Promise((...settle) => replies.push(settle)));
+  openPost(postOf({ cheerCount: 4 }));
+  for (const count of [4, 5, 4, 5]) await press(`Cheer, ${count}`);
+  await screen.findByLabelText('Cheer, 4');
+  await act(async () => replies[0][0]({ cheered: true, cheerCount: 7 }));
+  await waitFor(() => expect(replies).toHaveLength(2));
+  await act(async () => replies[1][0]({ cheered: false, cheerCount: 6 }));
+  expect(cheer.mock.calls.map(([{ body }]) => body.cheered)).toEqual([true, false]);
+
+  await press('Cheer, 6');
+  await screen.findByLabelText('Cheer, 7');
+  await waitFor(() => expect(replies).toHaveLength(3));
+  await act(async () => replies[2][1](errors.unavailable()));
+  await screen.findByLabelText('Cheer, 6');
+});
+
+test('the asker accepts an answer and replies to it', async () => {
+  const comment = commentOf();
+  const accept = answer(commentRoutes.accept, {});
+  const create = answer(commentRoutes.create, commentOf());
+  openPost(postOf({ authorId: me.id }), comment);
+  await press('Mark answer accepted');
+  await press('Reply to maple');
+  fireEvent.changeText(screen.getAllByLabelText('Reply to maple').at(-1), 'Thank you');
+  await press('Send');
+  await screen.findByText('Sent');
+  expect(accept.mock.lastCall[0].body).toEqual({ commentId: comment.id });
+  expect(create.mock.lastCall[0].body).toMatchObject({ body: 'Thank you', parentId: comment.id });
+});
+
+test('a deleted post keeps its replies, which can be reported and their authors blocked', async () => {
+  const comment = commentOf();
+  const report = answer(moderationRoutes.report, { id: newId() });
+  const block = answer(moderationRoutes.block, {});
+  openPost(postOf({ status: 'deleted', title: null, body: '' }), comment);
+  await screen.findByText('This post was deleted');
+  expect(screen.queryByLabelText('Write an answer')).toBeNull();
+  for (const label of ['Comment options', 'Report', 'Abuse or harassment', 'Send report'])
+    await press(label);
+  await screen.findByText(/^Reported/);
+  expect(report.mock.lastCall[0].body).toMatchObject({ targetId: comment.id, reason: 'abuse' });
+  for (const label of ['Comment options', 'Block maple']) await press(label);
+  await screen.findByText('Blocked maple');
+  expect(block.mock.lastCall[0].params.id).toBe(comment.authorId);
+});
+
+test('a photo is fetched with the token and opens full screen', async () => {
+  openPost(postOf({ images: [{ id: newId(), width: 9, height: 6, description: null }] }));
+  await waitFor(() => expect(screen.getAllByLabelText('Photo 1 of 1')).toHaveLength(2));
+  const [button, image] = screen.getAllByLabelText('Photo 1 of 1');
+  expect(image.props.source[0].headers).toEqual({ Authorization: 'Bearer access' });
+  fireEvent.press(button);
+  await press('Zoom in');
+  expect(screen.getByLabelText('Zoom in')).toBeChecked();
+});
+
+test('my answers lead to their posts, under any suspension', async () => {
+  const own = { ...commentOf(), postTitle: 'Heat', accepted: true };
+  answer(commentRoutes.mine, pageOf(own));
+  answer(moderationRoutes.standing, { suspension: { until: own.createdAt, reason: 'Adverts' } });
+  show(<MyActivityScreen view="answers" />);
+  await screen.findByText(/Reason: Adverts/);
+  await press(/^Try a vest, Heat/);
+  expect(navigated()).toMatchObject([{ name: 'Post', params: { postId: own.postId } }]);
+});
+
+test('a member is unblocked', async () => {
+  answer(moderationRoutes.blocked, pageOf({ id: newId(), nickname: 'maple' }));
+  const block = answer(moderationRoutes.block, {});
+  show(<BlockedMembersScreen />);
+  await press('Unblock: maple');
+  await screen.findByText('Unblocked maple');
+  expect(block.mock.lastCall[0].body).toEqual({ blocked: false });
+});
+
+test('an editor suspends an author and removes their comment', async () => {
+  const context = { targetType: 'comment', title: 'Heat', parentBody: null, images: [], notes: [] };
+  const history = { reasons: [], earlierRemovals: 0, suspendedUntil: null };
+  const item = commentOf({ ...context, ...history, openedAt: '2027-01-01T00:00:00Z' });
+  answer(moderationRoutes.queue, pageOf(item));
+  const [suspend, decide] = [
+    answer(moderationRoutes.suspend, {}),
+    answer(moderationRoutes.decide, {}),
+  ];
+  show(<ReportQueueScreen />);
+  await screen.findByText('Under: Heat');
+  await press('Suspend from posting');
+  await type('Reason', 'Adverts');
+  await press('Suspend maple');
+  await screen.findByText('Suspended from posting');
+  for (const label of ['Remove', 'Remove for good']) await press(label);
+  await screen.findByText('Removed');
+  expect(suspend.mock.lastCall[0].body).toEqual({ days: 7, reason: 'Adverts' });
+  expect(decide.mock.lastCall[0].body).toMatchObject({ targetId: item.id, action: 'remove' });
+});
+
+test('the log says who did what', async () => {
+  const entry = { id: '1', action: 'restore', editor: 'desk', member: 'maple', targetType: 'post' };
+  const rest = { postId: newId(), days: null, note: null, createdAt: '2027-01-01T00:00:00Z' };
+  answer(moderationRoutes.log, pageOf({ ...entry, ...rest }));
+  show(<ModerationLogScreen />);
+  await press(/^Restored · Post · maple, By: desk/);
+  expect(navigated()).toMatchObject([{ params: { postId: rest.postId } }]);
+});
+
+test('the guidelines say what to do in an emergency', () => {
+  show(<GuidelinesScreen />);
+  expect(screen.getByText(/119/)).toBeOnTheScreen();
+});

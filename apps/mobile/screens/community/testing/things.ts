@@ -1,0 +1,33 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { newId } from '../../../lib/ids';
+import { FABRY } from '../../../testing/app';
+
+const writing = () => ({
+  id: newId(),
+  authorId: newId(),
+  nickname: 'maple',
+  badge: null,
+  status: 'visible',
+  createdAt: '2027-01-01T00:00:00.000Z',
+  editedAt: null,
+});
+
+export const postOf = (overrides = {}) => ({
+  ...writing(),
+  ...{ diseaseId: FABRY.id, disease: FABRY, kind: 'question', topic: 'other' },
+  ...{ title: 'Heat', body: 'How do you cope?', imageIds: [], images: [] },
+  ...{ shareId: null, share: null, newsId: null, acceptedCommentId: null },
+  ...{ cheerCount: 0, commentCount: 0, pinned: false, cheered: false, bookmarked: false },
+  ...overrides,
+});
+
+export const commentOf = (overrides = {}) => ({
+  ...writing(),
+  ...{ postId: newId(), parentId: null, byAuthor: false, body: 'Try a vest' },
+  ...overrides,
+});
+
+export const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);

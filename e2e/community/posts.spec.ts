@@ -1,0 +1,115 @@
+import { MAX_IMAGE_BYTES } from '@rare/core/contract/images';
+import { moderationRoutes } from '@rare/core/contract/moderation';
+import { createAccount, findDisease, signIn } from '../support/accounts';
+import { addPhotos, ask, photo } from '../support/community';
+import { listenForFaults } from '../support/faults';
+import { button, expect, field, shown, test } from '../support/test';
+
+test('a question is asked, answered live in the asker’s browser, and accepted', async ({
+  page,
+  member,
+  server,
+  device,
+}) => {
+  const faults = listenForFaults(page, server.url);
+  await page.goto('/community');
+  await button(page, 'Write').click();
+  await field(page, 'Title').fill('여름에 손발 통증이 심해져요');
+  await field(page, 'Details').fill('다들 어떻게 지내세요?');
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('여름에 손발 통증이 심해져요');
+  await button(page, 'Post').dblclick();
+  await expect(shown(page, 'No answers yet')).toBeVisible();
+
+  const helper = await device(await createAccount(server));
+  await helper.goto('/community');
+  await field(helper, 'Search posts').fill('통증은');
+  await expect(helper.getByRole('link', { name: /손발 통증/ })).toHaveCount(1);
+  await helper.getByRole('link', { name: /손발 통증/ }).click();
+  await expect(shown(helper, member.nickname).last()).toBeVisible();
+  await button(helper, 'Write an answer').click();
+  await helper.getByRole('textbox', { name: 'Write an answer' }).fill('A cooling vest helps me.');
+  await button(helper, 'Send').click();
+
+  await expect(shown(page, 'A cooling vest helps me.')).toBeVisible();
+  await button(page, 'Mark answer accepted').click();
+  await expect(shown(helper, 'Accepted answer')).toBeVisible();
+  expect(faults).toEqual([]);
+});
+
+test('a failed upload blocks the post; once sent, others open the photo', async ({
+  page,
+  member,
+  server,
+  device,
+}) => {
+  await page.goto('/community/write?kind=peer');
+  await field(page, 'Your post').fill('The rash today');
+  await page.route('**/api/images', (route) => route.abort(), { times: 1 });
+  const good = await photo();
+  await addPhotos(page, [good, { ...good, buffer: Buffer.alloc(MAX_IMAGE_BYTES + 1) }]);
+  await expect(shown(page, 'This photo is over 10 MB.')).toBeVisible();
+  await expect(button(page, 'Post')).toBeDisabled();
+  await button(page, 'Remove photo 2').click();
+  await button(page, 'Retry').click();
+  await field(page, 'Description of photo 1').fill('Left forearm');
+  await button(page, 'Post').click();
+  await expect(page).toHaveURL(/\/posts\//);
+
+  const reader = await device(await createAccount(server));
+  await reader.goto(page.url());
+  await expect(shown(reader, member.nickname)).toBeVisible();
+  await button(reader, 'Left forearm').click();
+  const full = reader.getByRole('dialog').getByRole('img', { name: 'Left forearm' }).last();
+  await expect(full).toHaveJSProperty('naturalWidth', 900);
+});
+
+test('a third report hides a post, and an editor restores it', async ({
+  page,
+  member,
+  server,
+  device,
+}) => {
+  const { id } = await ask(await createAccount(server), 'Has anyone tried this tea?');
+  for (const reporter of [await createAccount(server), await createAccount(server)]) {
+    const body = { targetType: 'post', targetId: id, reason: 'spam' } as const;
+    await reporter.call(moderationRoutes.report, { body });
+  }
+  await page.goto(`/posts/${id}`);
+  await button(page, 'Post options').click();
+  await button(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Medical misinformation' }).click();
+  await button(page, 'Send report').click();
+  await expect(shown(page, 'This post is no longer available')).toBeVisible();
+
+  const editor = await device(await createAccount(server, { editor: true }));
+  await editor.goto('/console/reports');
+  await expect(shown(editor, 'Spam or advertising 2')).toBeVisible();
+  await expect(shown(editor, member.nickname)).toHaveCount(0);
+  await button(editor, 'Restore').click();
+  await expect(shown(editor, 'No reports are waiting')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'Has anyone tried this tea?')).toBeVisible();
+});
+
+test('a long feed has no blank rows, and is still there offline', async ({
+  page,
+  server,
+  context,
+}) => {
+  const member = await createAccount(server, { diseases: ['Pompe disease'] });
+  const { id: diseaseId } = await findDisease(server, 'Pompe disease');
+  for (let n = 1; n <= 45; n++) await ask(member, `Question ${n}.`, { diseaseId });
+  await signIn(page, member);
+  await page.goto('/community');
+  for (let n = 45; n >= 1; n -= 2) {
+    await shown(page, `Question ${n}.`).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await expect(shown(page, `Question ${Math.max(n - 1, 1)}.`)).toBeInViewport();
+  }
+
+  await context.setOffline(true);
+  await expect(shown(page, /^Offline$/)).toBeVisible();
+  await expect(shown(page, 'Question 1.')).toBeVisible();
+  await button(page, 'Write').click();
+  await expect(shown(page, 'You are offline. You can post again')).toBeVisible();
+});
