@@ -9,6 +9,6 @@ test('posting and reporting are limited for each member', async () => {
   const [post] = [await write(author), await write(author)];
   expect((await refusal(write(author))).status).toBe(429);
   await write(other);
-  for (const _try of [1, 2, 3]) await report(other, post);
+  for (let sent = 0; sent < 3; sent++) await report(other, post);
   expect((await refusal(report(other, post))).status).toBe(429);
 });

@@ -37,7 +37,7 @@ test('a comment is edited and deleted by its author alone', async () => {
   expect((await refusal(asker.call(commentRoutes.edit, edit))).status).toBe(404);
   expect((await refusal(asker.call(commentRoutes.remove, { params }))).status).toBe(404);
   expect((await helper.call(commentRoutes.edit, edit)).editedAt).not.toBeNull();
-  for (const _twice of [1, 2]) await helper.call(commentRoutes.remove, { params });
+  for (let sent = 0; sent < 2; sent++) await helper.call(commentRoutes.remove, { params });
   expect([await bodies(post), (await read(asker, post)).commentCount]).toEqual([[], 0]);
 });
 
