@@ -4,6 +4,7 @@ import { nameKey } from '@rare/core/rules/text';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import { isoNow, type Context } from '../../context';
+import { putRows } from '../catalogues/rows.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
 import type { Importer, Outcome } from '../imports/importer';
 import type { LeadRow } from './leads.service';
@@ -61,25 +62,11 @@ async function leadsByKey(ctx: Context, keys: string[]): Promise<Map<string, Lea
   return new Map(rows.map(({ key, lead }) => [key, byId.get(lead.id) ?? lead]));
 }
 
-async function store(ctx: Context, rows: LeadRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  const filled = {
-    sourceName: sql`excluded.source_name`,
-    sourceDate: sql`excluded.source_date`,
-    link: sql`excluded.link`,
-    doi: sql`excluded.doi`,
-    pmid: sql`excluded.pmid`,
-    abstract: sql`excluded.abstract`,
-    diseaseIds: sql`excluded.disease_ids`,
-  };
-  await ctx.db.insert(leads).values(rows).onConflictDoUpdate({ target: leads.id, set: filled });
-}
-
 async function apply(ctx: Context, suggest: Suggest, records: SourceRecord[]): Promise<Outcome> {
   const known = await leadsByKey(ctx, records.flatMap(keysOf));
   const counts = { added: 0, changed: 0, unchanged: 0 };
   const written = new Set<LeadRow>();
-  const newKeys: (typeof leadKeys.$inferInsert)[] = [];
+  const newKeys: Record<string, string> = {};
   for (const record of records) {
     const { keywords, ...facts } = record;
     const found: LeadRow = {
@@ -97,10 +84,13 @@ async function apply(ctx: Context, suggest: Suggest, records: SourceRecord[]): P
     const result = !same ? 'added' : fillIn(same, found) ? 'changed' : 'unchanged';
     counts[result]++;
     if (result !== 'unchanged') written.add(lead);
-    for (const key of keys) if (!known.has(key)) newKeys.push({ key, leadId: lead.id });
+    for (const key of keys) if (!known.has(key)) newKeys[key] = lead.id;
   }
-  await store(ctx, [...written]);
-  if (newKeys.length > 0) await ctx.db.insert(leadKeys).values(newKeys);
+  // An editor may be dismissing a lead or starting its summary at this moment.
+  await putRows(ctx, leads, [...written], ['status', 'newsId']);
+  await ctx.db.execute(sql`
+    insert into ${leadKeys} (key, lead_id)
+    select key, value::uuid from jsonb_each_text(${JSON.stringify(newKeys)}::text::jsonb)`);
   return counts;
 }
 

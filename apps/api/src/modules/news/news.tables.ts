@@ -99,7 +99,7 @@ export const leads = pgTable(
   'news_leads',
   {
     id: uuid().primaryKey(),
-    status: text().$type<LeadStatus>().notNull(),
+    status: text().$type<LeadStatus>().notNull().default('new'),
     title: text().notNull(),
     sourceName: text(),
     sourceDate: text(),
