@@ -261,7 +261,7 @@ CREATE TABLE "news_lead_keys" (
 --> statement-breakpoint
 CREATE TABLE "news_leads" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"status" text NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
 	"title" text NOT NULL,
 	"source_name" text,
 	"source_date" text,
