@@ -1,5 +1,5 @@
 import { surveyRoutes } from '@rare/core/contract/surveys';
-import { createAssociation } from '../support/associations';
+import { createAssociation, openSurvey } from '../support/associations';
 import { button, expect, shown, test } from '../support/test';
 
 test('check 9: a non-member is prompted to join, answers, and a second submit is refused', async ({
@@ -8,22 +8,11 @@ test('check 9: a non-member is prompted to join, answers, and a second submit is
   server,
   device,
 }) => {
-  const { id, name, manager } = await createAssociation(server);
-  const draft = await manager.call(surveyRoutes.create, {
-    params: { id },
-    body: {
-      title: 'Daily life',
-      purpose: 'To know how members are.',
-      opensAt: new Date().toISOString(),
-      closesAt: new Date(Date.now() + 86_400_000).toISOString(),
-      questions: [{ id: 'sleep', type: 'scale', title: 'How well do you sleep?' }],
-    },
-  });
-  const params = { id: draft.id };
-  await manager.call(surveyRoutes.publish, { params });
+  const association = await createAssociation(server);
+  const params = { id: await openSurvey(association) };
 
   await page.goto('/associations');
-  await button(page, new RegExp(`^${name}`)).click();
+  await button(page, new RegExp(`^${association.name}`)).click();
   await page.getByRole('tab', { name: 'Surveys' }).click();
   await button(page, /^Daily life/).click();
   await button(page, 'Answer').click();
@@ -34,7 +23,7 @@ test('check 9: a non-member is prompted to join, answers, and a second submit is
 
   // The same member has got as far on a second device.
   const other = await device(member);
-  await other.goto(`/surveys/${draft.id}/answer`);
+  await other.goto(`/surveys/${params.id}/answer`);
   await other.getByRole('radio', { name: '1' }).click();
   await button(other, 'Next').click();
 

@@ -4,7 +4,7 @@ import { noticeRoutes } from '@rare/core/contract/notices';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { createAccount, signIn } from '../support/accounts';
-import { createAssociation, createMemberOf } from '../support/associations';
+import { createAssociation, createMemberOf, openSurvey } from '../support/associations';
 import { listenForFaults } from '../support/faults';
 import { signUpOnScreen } from '../support/onboarding';
 import { button, expect, field, shown, test } from '../support/test';
@@ -188,4 +188,15 @@ test('leaving on one device takes a members-only notice off another, and out of 
   await member.call(membershipRoutes.leave, { params: { id }, query: {} });
   await expect(shown(page, 'This is for members of the association.')).toBeVisible();
   await expect.poll(stored).not.toContain(body.body);
+});
+
+test('a guest who taps Answer signs up, joins and is back at the survey', async ({
+  page,
+  server,
+}) => {
+  await page.goto(`/surveys/${await openSurvey(await createAssociation(server))}`);
+  await button(page, 'Answer').click();
+  await signUpOnScreen(page, '파브리병');
+  await button(page, 'Join the association').click();
+  await expect(shown(page, 'How well do you sleep?')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { associationRequestRoutes } from '@rare/core/contract/associations';
 import { membershipRoutes } from '@rare/core/contract/memberships';
+import { surveyRoutes } from '@rare/core/contract/surveys';
 import { createAccount } from './accounts';
 import type { Server } from './server';
 
@@ -19,4 +20,17 @@ export async function createMemberOf(server: Server, id: string) {
   const account = await createAccount(server);
   await account.call(membershipRoutes.join, { params: { id } });
   return account;
+}
+
+/** An open survey, "Daily life", of one scale question. Gives its id. */
+export async function openSurvey({ id, manager }: Awaited<ReturnType<typeof createAssociation>>) {
+  const body = {
+    title: 'Daily life',
+    purpose: 'To know how members are.',
+    opensAt: new Date().toISOString(),
+    closesAt: new Date(Date.now() + 86_400_000).toISOString(),
+    questions: [{ id: 'sleep', type: 'scale' as const, title: 'How well do you sleep?' }],
+  };
+  const draft = await manager.call(surveyRoutes.create, { params: { id }, body });
+  return (await manager.call(surveyRoutes.publish, { params: { id: draft.id } })).id;
 }

@@ -32,7 +32,7 @@ export const associationsText = defineText('associations', {
   manager: { en: 'Manager', ko: '운영자' },
   members: { en: 'Members', ko: '회원' },
   thisMonth: { en: 'This month', ko: '이번 달' },
-  about: { en: 'Contact and growth', ko: '연락처와 회원 추이' },
+  about: { en: 'About and contact', ko: '소개와 연락처' },
   contact: { en: 'Contact', ko: '연락처' },
   website: { en: 'Website', ko: '웹사이트' },
   growth: { en: 'Members by month', ko: '월별 회원 수' },

@@ -5,6 +5,7 @@ export const joiningText = defineText('joining', {
   join: { en: 'Join', ko: '가입하기' },
   joinTitle: { en: 'Join {{name}}', ko: '{{name}} 가입' },
   joinNow: { en: 'Join the association', ko: '환우회 가입하기' },
+  toAssociations: { en: 'See associations', ko: '환우회 보기' },
   welcome: { en: 'You have joined', ko: '가입했어요' },
   membersOnly: {
     en: 'This is for members. Join, and you can carry on from here.',

@@ -28,7 +28,7 @@ export function Overview({ association, children }: Props): ReactElement {
       <Text variant="title" aria-level={2}>
         {name}
       </Text>
-      <Text selectable>{description}</Text>
+      <Text numberOfLines={6}>{description}</Text>
       <Inline wrap align="stretch">
         <Stat value={formats.number(memberCount)} label={t('members')} />
         <Stat value={`${change > 0 ? '+' : ''}${formats.number(change)}`} label={t('thisMonth')} />

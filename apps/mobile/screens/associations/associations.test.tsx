@@ -3,7 +3,7 @@ import { associationErrors, associationRoutes } from '@rare/core/contract/associ
 import { membershipErrors, membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { newId } from '../../lib/ids';
 import { queryClient } from '../../lib/queries/client';
 import { watchMemberships } from '../../lib/queries/memberships';
@@ -27,7 +27,7 @@ const associationId = HOST.id;
 const NOTICE = {
   id: newId(),
   title: 'Treatment at home',
-  body: 'Our request.',
+  body: 'Read it (https://example.org/a?b=1).',
   membersOnly: true,
   pinned: false,
   campaign: true,
@@ -76,7 +76,7 @@ test('joining says what managers see, and leaving drops members-only copies', as
   answer(membershipRoutes.leave, () => associationOf((role = null)));
   show(<AssociationScreen associationId={associationId} />);
   await screen.findByText('+18');
-  await press('Contact and growth');
+  await press('About and contact');
   await screen.findByText('office@example.org');
   await press('Close');
   await press('Join');
@@ -184,6 +184,9 @@ test('a member supports a campaign, but gets no form to edit it', async () => {
   show(<NoticeScreen noticeId={NOTICE.id} />);
   await press('Add my support');
   await screen.findByText('3 members support this');
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await press(/example/, 'link');
+  expect(open).toHaveBeenCalledWith('https://example.org/a?b=1');
   show(<EditNoticeScreen noticeId={NOTICE.id} />);
   await screen.findByText('This is for the association’s managers.');
 });

@@ -1,8 +1,12 @@
 import type { Host } from '@rare/core/contract/associations';
 import type { ReactElement } from 'react';
+import { useMember } from '../../lib/account/session';
+import type { Action } from '../../lib/feedback';
 import { useText } from '../../lib/i18n/text';
 import { useAssociation } from '../../lib/queries/associations';
+import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
+import { ensureMember, goToTab } from '../../navigation/go';
 import { Screen } from '../common/Screen';
 import { Empty, Loaded, type Loadable } from '../common/states';
 
@@ -22,12 +26,27 @@ export function Gate<Data>({ title, query, children }: Props<Data>): ReactElemen
   );
 }
 
-export function Refused({ title, reason }: { title: string; reason: string }): ReactElement {
+interface RefusedProps {
+  title: string;
+  reason: string;
+  action?: Action;
+}
+
+export function Refused({ title, reason, action }: RefusedProps): ReactElement {
   return (
     <Screen title={title}>
-      <Empty icon="lock" title={reason} />
+      <Empty icon="lock" title={reason} action={action} />
     </Screen>
   );
+}
+
+/** For a link to something members-only. Whoever opens it may be a member who is signed out. */
+export function MembersOnly({ title }: { title: string }): ReactElement {
+  const [t, common] = [useText(joiningText), useText(commonText)];
+  const action = useMember()
+    ? { label: t('toAssociations'), onPress: () => goToTab('Associations') }
+    : { label: common('signIn'), onPress: ensureMember };
+  return <Refused title={title} reason={t('error.join_required')} action={action} />;
 }
 
 /** The same for a manager's form, so that nobody else fills it in only to be refused. */

@@ -52,7 +52,9 @@ function Scale({ question: { title, lowLabel, highLabel }, value, onChange }: Pr
 }
 
 function Options({ question: { type, title, options }, value, onChange }: Props): ReactElement {
-  const [several, chosen] = [type === 'multiple', chosenIn(value)];
+  const several = type === 'multiple';
+  // A draft may name an option that has since been edited away, and could not be unticked.
+  const chosen = chosenIn(value).filter((id) => options.some((option) => option.id === id));
   return (
     <Column role={several ? 'group' : 'radiogroup'} aria-label={title}>
       <Rows>

@@ -74,7 +74,7 @@ export function Questionnaire(props: Props): ReactElement {
   );
 
   return (
-    <ScreenFrame title={title} footer={footer} onBack={onBack}>
+    <ScreenFrame title={t('survey')} footer={footer} onBack={onBack}>
       {/* The key starts each step at the top, while Next keeps the keyboard's focus. */}
       <ScrollView
         key={step}
@@ -83,6 +83,9 @@ export function Questionnaire(props: Props): ReactElement {
       >
         {children}
         <Column gap="xs">
+          <Text bold numberOfLines={2}>
+            {title}
+          </Text>
           <Text variant="caption" aria-live="polite">
             {dotted(where, question?.required === false && t('optional'))}
           </Text>

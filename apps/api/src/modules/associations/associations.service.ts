@@ -2,6 +2,7 @@ import { associationErrors } from '@rare/core/contract/associations';
 import type { Association, AssociationInput } from '@rare/core/contract/associations';
 import type { associationQuery, AssociationSummary } from '@rare/core/contract/associations';
 import type { DiseaseName } from '@rare/core/contract/diseases';
+import type { ApiError } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { nameKey } from '@rare/core/rules/text';
 import { and, arrayOverlaps, eq, getTableColumns, gte, isNotNull, isNull } from 'drizzle-orm';
@@ -19,7 +20,10 @@ import { associations, membershipMonths, memberships } from './associations.tabl
 const GROWTH_MONTHS = 6;
 const DISEASES_SEARCHED = 5;
 
-export const nameTakenError = (): ReturnType<typeof associationErrors.association_name_taken> =>
+/** Cut to a length that fits an index entry and a cursor, whatever marks the name piles up. */
+export const associationKey = (name: string): string => [...nameKey(name)].slice(0, 80).join('');
+
+export const nameTakenError = (): ApiError =>
   associationErrors.association_name_taken({ name: 'association_name_taken' });
 export const nameTaken = onViolation({ associations_one_name: nameTakenError });
 
@@ -152,7 +156,7 @@ export async function editAssociation(
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
   await ctx.db
     .update(associations)
-    .set({ ...input, diseaseIds, nameKey: nameKey(input.name) })
+    .set({ ...input, diseaseIds, nameKey: associationKey(input.name) })
     .where(eq(associations.id, id))
     .catch(nameTaken);
   announceChange(ctx, id);

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { associationErrors } from '@rare/core/contract/associations';
 import type { AssociationRequest, requestInput } from '@rare/core/contract/associations';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { nameKey } from '@rare/core/rules/text';
 import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -11,7 +10,7 @@ import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
 import { requireDiseases } from '../diseases/diseases.service';
 import { notify, withdrawNotifications } from '../notifications/notify.service';
-import { nameTaken, nameTakenError, withDiseases } from './associations.service';
+import { associationKey, nameTaken, nameTakenError, withDiseases } from './associations.service';
 import { associationRequests as requests, associations } from './associations.tables';
 import { addMember } from './memberships.service';
 
@@ -51,7 +50,10 @@ export async function askToRegister(
   { id = randomUUID(), ...input }: z.output<typeof requestInput>,
 ): Promise<AssociationRequest> {
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
-  const taken = await ctx.db.$count(associations, eq(associations.nameKey, nameKey(input.name)));
+  const taken = await ctx.db.$count(
+    associations,
+    eq(associations.nameKey, associationKey(input.name)),
+  );
   if (taken > 0) throw nameTakenError();
   // The id becomes the association's, and outlives the request of a founder who has since left.
   if ((await ctx.db.$count(associations, eq(associations.id, id))) > 0) {
@@ -95,7 +97,7 @@ export function approveRequest(ctx: Context, id: string): Promise<void> {
     const { userId, note, status, reason, ...page } = await settle(ctx, id, { status: 'approved' });
     await ctx.db
       .insert(associations)
-      .values({ ...page, nameKey: nameKey(page.name), createdAt: isoNow(ctx) })
+      .values({ ...page, nameKey: associationKey(page.name), createdAt: isoNow(ctx) })
       .catch(nameTaken);
     await addMember(ctx, id, userId, 'manager');
     const about = { targetId: id, link: `/associations/${id}`, title: page.name };

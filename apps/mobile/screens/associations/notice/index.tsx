@@ -1,3 +1,4 @@
+import { hasCode } from '@rare/core/contract/errors';
 import type { Notice } from '@rare/core/contract/notices';
 import type { ReactElement } from 'react';
 import { shareLink } from '../../../lib/files/share-link';
@@ -14,7 +15,9 @@ import { Screen } from '../../common/Screen';
 import { Menu } from '../../common/Select';
 import { Loaded } from '../../common/states';
 import { Text } from '../../common/Text';
+import { MembersOnly } from '../gates';
 import { useJoining } from '../joining';
+import { LinkedText } from '../LinkedText';
 import { NoticeMarks } from '../marks';
 import { deleteAndGoBack, HostLink } from '../parts';
 
@@ -77,6 +80,7 @@ export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactE
   const [t, formats] = [useText(noticesText), useFormats()];
   const query = useNotice(noticeId);
   const { asMember, sheet } = useJoining();
+  if (hasCode(query.error, 'join_required')) return <MembersOnly title={t('notice')} />;
   return (
     <Screen title={t('notice')} actions={query.data && <Actions notice={query.data} />}>
       <Loaded query={query}>
@@ -94,7 +98,7 @@ export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactE
             <Text variant="title" aria-level={2}>
               {notice.title}
             </Text>
-            <Text selectable>{notice.body}</Text>
+            <LinkedText text={notice.body} />
             {notice.campaign && (
               <Campaign
                 notice={notice}

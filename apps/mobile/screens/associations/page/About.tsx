@@ -10,12 +10,13 @@ import { Card } from '../../common/Card';
 import { Row, Rows } from '../../common/Row';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
+import { LinkedText } from '../LinkedText';
 import { Bar } from '../parts';
 
 export function About({ association }: { association: Association }): ReactElement {
   const [t, formats] = [useText(associationsText), useFormats()];
   const [open, setOpen] = useState(false);
-  const { contact, website, growth } = association;
+  const { description, contact, website, growth } = association;
   const most = Math.max(1, ...growth.map(({ memberCount }) => memberCount));
   return (
     <>
@@ -28,6 +29,7 @@ export function About({ association }: { association: Association }): ReactEleme
       />
       {open && (
         <Sheet title={t('about')} onClose={() => setOpen(false)}>
+          <LinkedText text={description} />
           {Boolean(contact ?? website) && (
             <Rows>
               {contact !== null && (
