@@ -9,7 +9,6 @@ import { listenForFaults } from '../support/faults';
 import { signUpOnScreen } from '../support/onboarding';
 import { button, expect, field, shown, test } from '../support/test';
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
 const idIn = (page: Page) => /[0-9a-f-]{36}/.exec(page.url())![0];
 
