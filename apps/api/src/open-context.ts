@@ -1,7 +1,9 @@
-import { mkdirSync } from 'node:fs';
+import type { KeyObject } from 'node:crypto';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import type { Logger } from 'pino';
-import type { Config } from './config/env';
+import { OperatorError, type Config } from './config/env';
 import { createLogger } from './config/logger';
+import { outageOf } from './config/outage';
 import { packageFile } from './config/paths';
 import { loadTokenKey } from './config/secret';
 import type { Context } from './context';
@@ -9,13 +11,28 @@ import { createDatabase } from './db/database';
 import type { Driver } from './db/driver';
 import { lockDataFolder } from './db/lock';
 import { openPostgres } from './db/postgres';
+import { requireRoom } from './db/upkeep';
 import { modules } from './modules';
 import { createRealtime } from './services/realtime';
 import { scheduleChores } from './services/tasks';
 
+function prepareFolder(config: Config): KeyObject {
+  try {
+    mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+    if (!config.DATABASE_URL) accessSync(config.DATA_DIR, constants.W_OK);
+    return loadTokenKey(config);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (!code) throw error;
+    const advice = outageOf(error) ?? 'Check DATA_DIR and its permissions.';
+    throw new OperatorError(`Cannot use the folder ${config.DATA_DIR} (${code}). ${advice}`);
+  }
+}
+
 async function openDriver(config: Config, log: Logger): Promise<Driver> {
   if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL, log);
   const unlock = lockDataFolder(config.DATA_DIR);
+  requireRoom(config.DATA_DIR);
   const { openEmbedded } = await import('./db/embedded');
   const driver = await openEmbedded(config.DATA_DIR);
   return { ...driver, close: () => driver.close().finally(unlock) };
@@ -26,7 +43,7 @@ export async function openContext(
   config: Config,
   given: Partial<Pick<Context, 'driver' | 'log' | 'now'>> = {},
 ): Promise<Context> {
-  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  const tokenKey = prepareFolder(config);
   const log = given.log ?? createLogger(config);
   const driver = given.driver ?? (await openDriver(config, log));
   const database = createDatabase(driver, log);
@@ -36,7 +53,7 @@ export async function openContext(
     driver,
     log,
     modules,
-    tokenKey: loadTokenKey(config),
+    tokenKey,
     realtime: createRealtime(database.afterCommit),
     now: given.now ?? (() => new Date()),
   };
@@ -46,7 +63,8 @@ export async function openContext(
     await scheduleChores(ctx);
   } catch (error) {
     await driver.close();
-    throw error;
+    const outage = outageOf(error);
+    throw outage ? new OperatorError(outage) : error;
   }
   return ctx;
 }

@@ -1,31 +1,69 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
 import { createApp } from './app';
-import { OperatorError } from './config/env';
+import { OperatorError, type Config } from './config/env';
 import type { Context } from './context';
+import { startRelay } from './services/relay';
+import { storage } from './services/storage';
 import { attachSockets } from './sockets';
 
 const DRAIN_MS = 10_000;
+/** A phone that has gone to sleep never answers the closing of its socket. */
+const SOCKET_GOODBYE_MS = 1000;
+/** Longer than proxies keep an idle connection, so that none reuses one as it is being closed. */
+const KEEP_ALIVE_MS = 130_000;
+/** After a restart every app reconnects within a second or so. */
+const BACKLOG = 4096;
 
-/** Listens for requests and sockets. The returned function lets running requests finish. */
-export async function listen(ctx: Context): Promise<() => Promise<void>> {
-  const { PORT, HOST } = ctx.config;
-  const server = createServer(createApp(ctx));
-  await once(server.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+async function bind(server: Server, { PORT, HOST }: Config): Promise<number> {
+  server.listen({ port: PORT, host: HOST, backlog: BACKLOG });
+  await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new OperatorError(
       code === 'EADDRINUSE'
         ? `Port ${PORT} is taken. Stop what uses it, or set another PORT.`
         : `Cannot listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`,
     );
   });
-  ctx.config.PORT = (server.address() as AddressInfo).port;
-  attachSockets(ctx, server);
-  return async () => {
-    const idle = setInterval(() => server.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+  return (server.address() as AddressInfo).port;
+}
+
+/** Node's own ways to close connections pass over those that have become WebSockets. */
+function trackUpgraded(server: Server): Set<Duplex> {
+  const upgraded = new Set<Duplex>();
+  server.on('upgrade', (_request, socket) => {
+    upgraded.add(socket.once('close', () => upgraded.delete(socket)));
+  });
+  return upgraded;
+}
+
+/** Listens for requests and sockets. The returned function lets running requests finish. */
+export async function listen(ctx: Context): Promise<() => Promise<void>> {
+  await storage(ctx).identify();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
+  const relay = ctx.driver.pool && (await startRelay(ctx, ctx.driver.pool));
+  attachSockets(ctx, server, relay);
+  const upgraded = trackUpgraded(server);
+
+  const stop = async (): Promise<void> => {
+    const timers = [
+      setInterval(() => server.closeIdleConnections(), 50),
+      setInterval(() => upgraded.forEach((socket) => socket.destroy()), SOCKET_GOODBYE_MS),
+      setInterval(() => server.closeAllConnections(), DRAIN_MS),
+    ];
+    // A client that keeps its connection busy would otherwise be served until the deadline.
+    server.prependListener('request', (_request, reply) => reply.setHeader('Connection', 'close'));
+    relay?.stopReconnecting();
     await ctx.realtime.io.close();
-    clearInterval(idle);
-    clearTimeout(deadline);
+    timers.forEach(clearInterval);
   };
+
+  try {
+    ctx.config.PORT = await bind(server, ctx.config);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return stop;
 }

@@ -1,10 +1,10 @@
 import type { Server } from 'node:http';
 import { ApiError, errors } from '@rare/core/contract/errors';
 import { id } from '@rare/core/contract/fields';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Socket } from 'socket.io';
 import type { Context, Viewer } from './context';
 import { viewerOfToken } from './modules/accounts/sessions.service';
+import type { Relay } from './services/relay';
 
 const MAX_ROOMS = 50;
 
@@ -33,14 +33,13 @@ function serve(ctx: Context, socket: Socket): void {
 }
 
 /** Accepts members' sockets, with the access token in `auth.token`. */
-export function attachSockets(ctx: Context, server: Server): void {
+export function attachSockets(ctx: Context, server: Server, relay?: Relay): void {
   const { io } = ctx.realtime;
-  const errorHandler = (err: Error): void => ctx.log.warn({ err }, 'socket adapter failed');
-  if (ctx.driver.pool) io.adapter(createAdapter(ctx.driver.pool, { errorHandler }));
   io.use(async (socket, next) => {
     try {
       const viewer = await viewerOfToken(ctx, String(socket.handshake.auth.token));
       if (!viewer.onboarded) throw errors.onboarding_required();
+      if (relay && !relay.isListening()) throw errors.unavailable();
       socket.data.viewer = viewer;
       next();
     } catch (error) {

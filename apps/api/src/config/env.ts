@@ -2,6 +2,12 @@ import { homedir } from 'node:os';
 import path from 'node:path';
 import * as z from 'zod';
 
+export const MIN_SECRET_LENGTH = 32;
+
+const S3_FORM = /^https?:\/\/[^:/@]+:([^/@%]|%[0-7][\da-f])+@[^/]+\/[\w.-]+\/?(\?region=[\w-]+)?$/i;
+const S3_HINT =
+  'Write it as https://KEY:SECRET@host/bucket, with / @ % in the secret as %2F %40 %25';
+
 const settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -14,14 +20,14 @@ const settings = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   /** How many reverse proxies stand in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
-  TOKEN_SECRET: z.string().min(32).optional(),
+  TOKEN_SECRET: z.string().min(MIN_SECRET_LENGTH).optional(),
   GENE_API_URL: z
     .url({ protocol: /^https?$/ })
     .default('https://api.platform.opentargets.org/api/v4/graphql'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   /** `https://KEY:SECRET@host/bucket`. Without it, files are kept in DATA_DIR. */
-  S3_URL: z.url({ protocol: /^https?$/ }).optional(),
+  S3_URL: z.url({ error: S3_HINT, abort: true }).regex(S3_FORM, S3_HINT).optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

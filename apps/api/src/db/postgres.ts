@@ -2,12 +2,48 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { OperatorError } from '../config/env';
 import type { Connection, Db, Driver } from './driver';
 
 const MIGRATION_LOCK = 7_402_701;
 
+/** Parameters of the same names in DATABASE_URL replace the last two. */
+const TIME_OUTS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+  statement_timeout: 60_000,
+  // Frees the locks of a process whose machine has vanished.
+  idle_in_transaction_session_timeout: 120_000,
+};
+
+const REFUSALS: Record<string, string> = {
+  '28P01': 'the password is wrong',
+  '28000': 'it does not admit this user',
+  '3D000': 'it has no database of that name',
+  '57P03': 'it is starting or stopping',
+};
+
+async function firstConnection(pool: pg.Pool, connectionString: string): Promise<pg.PoolClient> {
+  // Errors from connecting quote no data, and some (about TLS, say) have only their message.
+  return pool.connect().catch(({ code = '', message }: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at ${new URL(connectionString).host}: ` +
+        `${REFUSALS[code] ?? (code || message)}. Check that it is running, and DATABASE_URL.`,
+    );
+  });
+}
+
+async function requireUnicode(client: pg.PoolClient): Promise<void> {
+  const encoding = (await client.query('show server_encoding')).rows[0].server_encoding;
+  if (encoding === 'UTF8') return;
+  throw new OperatorError(
+    `The database in DATABASE_URL is encoded as ${encoding}. Create it with the encoding UTF8.`,
+  );
+}
+
 export function openPostgres(connectionString: string, log: Logger): Driver {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, ...TIME_OUTS });
   // A connection that the server drops raises an event, which would end the process if unheard.
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -23,7 +59,9 @@ export function openPostgres(connectionString: string, log: Logger): Driver {
       try {
         await client.query('begin');
         const result = await work(client as Connection);
-        await client.query('commit');
+        // After an error that `work` caught, PostgreSQL answers a commit by rolling back.
+        const { command } = await client.query('commit');
+        if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
         return result;
       } catch (error) {
         await client.query('rollback').catch(() => (broken = true));
@@ -33,8 +71,10 @@ export function openPostgres(connectionString: string, log: Logger): Driver {
       }
     },
     async migrate(migrationsFolder) {
-      const client = await pool.connect();
+      const client = await firstConnection(pool, connectionString);
       try {
+        await requireUnicode(client);
+        await client.query('set statement_timeout = 0');
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
         await migrate(drizzle({ client }), { migrationsFolder });
       } finally {

@@ -1,6 +1,7 @@
 import { ApiError, errors } from '@rare/core/contract/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { outageOf } from '../config/outage';
 
 function refusalOf(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
@@ -11,9 +12,11 @@ function refusalOf(error: unknown): ApiError | undefined {
 export function errorReply(log: Logger): ErrorRequestHandler {
   return (err: unknown, req, res, _next) => {
     const refusal = refusalOf(err);
-    if (!refusal) log.error({ err, route: req.route?.path }, 'request failed');
+    const outage = refusal ? undefined : outageOf(err);
+    if (!refusal) log.error({ err, route: req.route?.path }, outage ?? 'request failed');
     if (res.headersSent) return void res.destroy();
-    const { status, code, message, fields } = refusal ?? errors.internal();
+    const { status, code, message, fields } =
+      refusal ?? errors[outage ? 'unavailable' : 'internal']();
     res.status(status).json({ error: { code, message, fields } });
   };
 }

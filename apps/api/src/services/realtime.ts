@@ -12,7 +12,13 @@ export interface Realtime {
 
 /** Each call waits for the current transaction's commit. */
 export function createRealtime(afterCommit: (effect: () => unknown) => void): Realtime {
-  const io = new Server({ path: '/api/socket', serveClient: false, maxHttpBufferSize: 4096 });
+  const io = new Server({
+    path: '/api/socket',
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    // Long polling would need a proxy that keeps each client on one process.
+    transports: ['websocket'],
+  });
   // To Socket.IO, no rooms means everyone.
   const inRooms = (rooms: string[], effect: () => unknown): void => {
     if (rooms.length > 0) afterCommit(effect);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { and, asc, eq, inArray, lte } from 'drizzle-orm';
+import { and, asc, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { outageOf } from '../config/outage';
 import { isoNow, perContext, type Context } from '../context';
 import { tasks } from './services.tables';
 
@@ -44,9 +45,12 @@ const known = perContext((ctx) => {
   return new Map(work.map((item) => [item.name, item]));
 });
 
+const sameRun = (row: typeof tasks.$inferSelect): SQL | undefined =>
+  and(eq(tasks.key, row.key), eq(tasks.runAt, row.runAt));
+
 async function runClaimed(ctx: Context, row: typeof tasks.$inferSelect): Promise<void> {
   const work = known(ctx).get(row.name);
-  const thisRun = and(eq(tasks.key, row.key), eq(tasks.runAt, row.runAt));
+  const thisRun = sameRun(row);
   const payload = await work?.run(ctx, row.payload as never);
   if (work && 'everyMs' in work) {
     await ctx.db
@@ -78,12 +82,13 @@ async function runNext(ctx: Context): Promise<boolean> {
     });
   } catch (err) {
     if (!claimed) throw err;
-    ctx.log.error({ err, task: claimed.name }, 'task failed');
+    ctx.log.error({ err, task: claimed.name }, outageOf(err) ?? 'task failed');
     const wait = Math.min(POLL_MS * 2 ** claimed.failures, MAX_RETRY_MS);
     await ctx.db
       .update(tasks)
       .set({ runAt: isoNow(ctx, wait), failures: claimed.failures + 1 })
-      .where(eq(tasks.key, claimed.key));
+      // Another process may have done it since the lock was given back.
+      .where(sameRun(claimed));
   }
   return claimed !== undefined;
 }
@@ -105,10 +110,16 @@ export async function runDueTasks(ctx: Context, signal?: AbortSignal): Promise<v
 export function startWorker(ctx: Context): () => Promise<void> {
   const stopping = new AbortController();
   let running: Promise<void> | undefined;
+  let failing = false;
+  // An outage is logged when it starts, and not at every poll.
+  const report = (err: unknown): void => {
+    if (!failing) ctx.log.error({ err }, outageOf(err) ?? 'task queue unavailable');
+    failing = true;
+  };
   const wake = (): void => {
     running ??= yieldToRequests()
       .then(() => runDueTasks(ctx, stopping.signal))
-      .catch((err: unknown) => ctx.log.error({ err }, 'task queue unavailable'))
+      .then(() => void (failing = false), report)
       .finally(() => (running = undefined));
   };
   const timer = setInterval(wake, POLL_MS);
