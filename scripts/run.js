@@ -58,7 +58,9 @@ const TASKS = {
   async bench() {
     await build();
     const env = { CHROME_PATH: await findBrowser() };
-    await run(...bin('tsx', ['bench/run.ts', ...args]), { env });
+    const [program, rest] = bin('tsx', ['bench/run.ts', ...args]);
+    if (process.env.TEST_DATABASE_URL) await run(program, rest, { env });
+    else await run(path.join(ROOT, 'scripts/with-postgres'), [program, ...rest], { env });
   },
 };
 
