@@ -10,9 +10,10 @@ import { blocks } from './moderation.tables';
 
 /** True unless either of the two has blocked the other. The list is read once a statement. */
 export function notBlocked(viewerId: string | SQLWrapper, authorId: SQLWrapper): SQL {
-  return sql`(${authorId} = any(array(
+  // Behind `coalesce` the planner makes no estimate from the authors, which can be far too low.
+  return sql`coalesce(${authorId} <> all(array(
     select blocked_id from ${blocks} where blocker_id = ${viewerId}
-    union all select blocker_id from ${blocks} where blocked_id = ${viewerId}))) is not true`;
+    union all select blocker_id from ${blocks} where blocked_id = ${viewerId})), true)`;
 }
 
 export async function setBlocked(

@@ -35,12 +35,16 @@ function prepareFeed(ctx: Context, name: string, sort: FeedSort, byTopic: boolea
       : sql`seq < (select ${given('seq')}::bigint)`,
     notBlocked(given('viewerId'), sql`author_id`),
   ].filter((condition) => condition !== false);
+  // The planner expects an average disease, and would sort its few posts: slow for a large one. A
+  // limit that it cannot see makes it read in index order; the plain one outside keeps JIT off.
+  const inIndexOrder = sql`
+    select id, cheer_count, seq from posts where ${sql.join(conditions, sql` and `)}
+    order by ${order} limit (select ${limit})`;
   const page = sql`
     select head.id
     from unnest((select ${given('diseaseIds')}::uuid[]), (select ${given('kinds')}::text[]))
         lane(disease_id, kind),
-      lateral (select id, cheer_count, seq from posts where ${sql.join(conditions, sql` and `)}
-        order by ${order} limit ${limit}) head
+      lateral (select * from (${inIndexOrder}) ordered order by ${order} limit ${limit}) head
     order by ${order} limit ${limit}`;
   return ctx.db
     .select(cardColumns(given('viewerId')))
