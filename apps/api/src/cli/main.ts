@@ -7,6 +7,7 @@ import { FolderInUse } from '../db/lock';
 import { openContext } from '../open-context';
 import { sendCommand } from './control';
 import { createProgram } from './program';
+import { addRestoreCommand } from './restore';
 import { serve } from './serve';
 import type { Terminal } from './terminal';
 
@@ -20,6 +21,7 @@ async function main(args: string[]): Promise<void> {
     resolve: (file) => path.resolve(cwd, file),
   };
   const program = createProgram(terminal);
+  addRestoreCommand(program, terminal, config);
   program
     .command('serve')
     .description('run the API and the web app')

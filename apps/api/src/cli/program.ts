@@ -1,10 +1,16 @@
 import { Command } from 'commander';
+import { addBackupCommand } from './backup';
 import { addEditorCommand } from './editor';
 import { addImportCommand } from './import';
 import { addResetLinkCommand } from './reset-link';
 import type { AddCommand, Terminal } from './terminal';
 
-const COMMANDS: AddCommand[] = [addImportCommand, addEditorCommand, addResetLinkCommand];
+const COMMANDS: AddCommand[] = [
+  addImportCommand,
+  addEditorCommand,
+  addResetLinkCommand,
+  addBackupCommand,
+];
 
 /** The commands that also work while the server runs. */
 export function createProgram(terminal: Terminal): Command {

@@ -8,9 +8,11 @@ import { nameKey } from '@rare/core/rules/text';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';
-import { readConfig } from '../config/env';
+import { readConfig, type Config } from '../config/env';
 import { createLogger } from '../config/logger';
 import { isoNow } from '../context';
+import type { Driver } from '../db/driver';
+import { openPostgres } from '../db/postgres';
 import { users } from '../modules/accounts/accounts.tables';
 import { accessTokenFor, startSession, viewerOfToken } from '../modules/accounts/sessions.service';
 import { diseaseIdOf } from '../modules/diseases/diseases.service';
@@ -49,7 +51,10 @@ function createClock() {
  * A real server on real SQL for one test file: `const api = await startTestApi()` at its top.
  * Its clock stands still, and queued tasks run only on `runTasks()`.
  */
-export async function startTestApi(env: Record<string, string> = {}) {
+export async function startTestApi(
+  env: Record<string, string> = {},
+  beforeStart?: (config: Config, driver: Driver) => Promise<unknown>,
+) {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'rare-test-'));
   const database = POSTGRES_URL ? await createPostgresDatabase() : undefined;
   const config = readConfig({
@@ -66,8 +71,9 @@ export async function startTestApi(env: Record<string, string> = {}) {
     logs.push(line);
     if (JSON.parse(line).level >= 50) process.stderr.write(line);
   };
-  const driver = database ? undefined : await openMemoryDriver();
   const log = createLogger(config, { write });
+  const driver = database ? openPostgres(database.url, log) : await openMemoryDriver();
+  await beforeStart?.(config, driver);
   const ctx = await openContext(config, { driver, log, now: clock.now });
   const stop = await listen(ctx);
   const url = `http://127.0.0.1:${config.PORT}`;

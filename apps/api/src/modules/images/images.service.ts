@@ -16,9 +16,11 @@ import { images } from './images.tables';
 /** How long an image waits in a draft for its post. */
 const UNUSED_MS = 7 * DAY_MS;
 const REMOVAL_CHUNK = 50;
+const SWEEP_CHUNK = 1000;
 
 const imageColumns = { id: images.id, width: images.width, height: images.height };
 const keyOf = (id: string, size: ImageSize): string => `image-${id}-${size}.jpg`;
+const ID_IN_KEY = /^image-([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})-/;
 
 export async function uploadImage(ctx: Context, viewer: Viewer, path: string): Promise<Image> {
   await requireNotSuspended(ctx, viewer.id);
@@ -62,6 +64,23 @@ export const removeFiles: Task<object> = {
     return ids.length === REMOVAL_CHUNK ? {} : undefined;
   },
 };
+
+/** After a restore: removes the files of images that are newer than the backup. */
+export async function removeStrayFiles(ctx: Context): Promise<void> {
+  const batch = new Map<string, string>();
+  const sweep = async (): Promise<void> => {
+    const asked = inArray(images.id, [...batch.values()]);
+    const rows = await ctx.db.select({ id: images.id }).from(images).where(asked);
+    const known = new Set(rows.map(({ id }) => id));
+    for (const [key, id] of batch) if (!known.has(id)) await storage(ctx).remove(key);
+    batch.clear();
+  };
+  for await (const key of storage(ctx).keys()) {
+    const id = ID_IN_KEY.exec(key)?.[1];
+    if (id && batch.set(key, id).size === SWEEP_CHUNK) await sweep();
+  }
+  await sweep();
+}
 
 /** Nobody can open these images from now on. Their files go after the commit. */
 async function release(ctx: Context, which: SQL | undefined): Promise<void> {

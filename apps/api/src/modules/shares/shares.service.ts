@@ -7,7 +7,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { recordErasure } from '../erasures/erasures.service';
+import { isErased, recordErasure } from '../erasures/erasures.service';
 import { shares } from './shares.tables';
 
 const { id, fromDate, toDate, includes, snapshot, revokedAt, createdAt } = shares;
@@ -67,6 +67,16 @@ export async function revokeShare(
     await recordErasure(ctx, 'share', shareId);
     return share;
   });
+}
+
+/** Revokes the shares that a restore brought back. Gives their number. */
+export async function revokeSharesAgain(ctx: Context): Promise<number> {
+  const returned = await ctx.db
+    .select({ id, ownerId: shares.ownerId })
+    .from(shares)
+    .where(and(isNull(revokedAt), isErased('share', id)));
+  for (const share of returned) await revokeShare(ctx, share.ownerId, share.id);
+  return returned.length;
 }
 
 /** Refuses, as the field `shareId`, a share that is someone else's, revoked or unknown. */

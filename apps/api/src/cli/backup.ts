@@ -1,0 +1,46 @@
+import { stat } from 'node:fs/promises';
+import { createBackup } from '../backup/create';
+import type { Contents } from '../backup/manifest';
+import { OperatorError } from '../config/env';
+import type { AddCommand } from './terminal';
+
+const CAUSES: Record<string, string> = {
+  ENOENT: 'there is no such file or folder',
+  EACCES: 'permission is denied',
+  EISDIR: 'it is a folder',
+  ENOSPC: 'the disk is full',
+  EROFS: 'the disk is read-only',
+};
+
+/** For `.catch`: words a failure of the system, such as a full disk, for the operator. */
+export function explainAs(what: string): (error: NodeJS.ErrnoException) => never {
+  return (error) => {
+    if (!error.syscall) throw error;
+    throw new OperatorError(`${what}: ${CAUSES[error.code ?? ''] ?? error.code}.`);
+  };
+}
+
+export const counted = (count: number, thing: string): string =>
+  `${count.toLocaleString('en')} ${thing}${count === 1 ? '' : 's'}`;
+
+export const summary = ({ accounts, files }: Contents): string =>
+  `${counted(accounts, 'account')} and ${counted(files, 'stored file')}`;
+
+export const addBackupCommand: AddCommand = (program, terminal) => {
+  program
+    .command('backup <file>')
+    .description('write the database and stored files to one file')
+    .option('--overwrite', 'replace the file if it exists')
+    .action(async (name: string, { overwrite }: { overwrite?: boolean }) => {
+      const file = terminal.resolve(name);
+      const existing = await stat(file).catch(() => undefined);
+      if (existing && !existing.isFile())
+        throw new OperatorError(`${file} is not a file. Give the backup a file name.`);
+      // `backup` typed for `restore`, on a new machine, would wipe the only copy.
+      if (existing?.size && !overwrite)
+        throw new OperatorError(`${file} exists. Choose another name, or add --overwrite.`);
+      const ctx = await terminal.context();
+      const contents = await createBackup(ctx, file).catch(explainAs(`Cannot back up to ${file}`));
+      terminal.print(`Backed up ${summary(contents)} to ${file}.`);
+    });
+};
