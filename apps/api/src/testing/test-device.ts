@@ -46,8 +46,12 @@ export async function loseReply(send) {
 }
 
 /** A phone with a SQLite database of its own, signed in as `member`. Its clock is `skewMs` out. */
-export function testDevice(api, member, { skewMs = 0, pageSize = undefined } = {}) {
-  const file = openTestSqlite();
+export function testDevice(
+  api,
+  member,
+  { skewMs = 0, pageSize = undefined, path = undefined } = {},
+) {
+  const file = openTestSqlite(path);
   const database = createRecordsDatabase(async () => file);
   const account = member.id;
   const read = (work, ...rest) => database.read((sql) => work(sql, account, ...rest));
