@@ -3,6 +3,6 @@ import { defineConfig } from 'drizzle-kit';
 export default defineConfig({
   dialect: 'postgresql',
   schema: './apps/api/src/**/*.tables.ts',
-  out: './db/migrations',
+  out: process.env.MIGRATIONS_OUT ?? './db/migrations',
   casing: 'snake_case',
 });

@@ -46,13 +46,20 @@ const TASKS = {
     // Hermes' compiler has no build for Linux on Arm.
     if (process.platform === 'linux' && process.arch !== 'x64') options.push('--no-bytecode');
     const cwd = path.join(ROOT, 'apps/mobile');
-    await run(...bin('expo', ['export', ...options]), { env: EXPO_ENV, cwd });
+    // These bundles only prove that the app compiles, so an address that leads nowhere will do.
+    const env = { ...EXPO_ENV, EXPO_PUBLIC_API_URL: 'https://api.invalid' };
+    await run(...bin('expo', ['export', ...options]), { env, cwd });
   },
+  fixtures: () =>
+    run(...bin('vitest', ['run', 'apps/api/src/backup/releases.test.ts']), {
+      env: { KEEP_FIXTURES: '1', TEST_DATABASE_URL: '' },
+    }),
   // `records` means that folder, not every file with the word in its path.
   e2e: () => e2e(args.map((arg, at) => (at === 0 && /^\w[\w-]*$/.test(arg) ? `e2e/${arg}/` : arg))),
   async test() {
     await buildServer();
-    for (const script of ['lint', 'typecheck', 'test:server', 'test:app']) await npm(script);
+    for (const script of ['lint', 'typecheck', 'db:check', 'test:server', 'test:app'])
+      await npm(script);
     await e2e([]);
   },
   async bench() {
