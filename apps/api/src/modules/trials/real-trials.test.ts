@@ -62,5 +62,5 @@ test.skipIf(!root)('linking keeps its precision and recall on the labelled sampl
   }
   console.info('Disease linking:', tally);
   expect(tally.right / tally.linked).toBeGreaterThanOrEqual(0.99);
-  expect(tally.right / tally.labelled).toBeGreaterThanOrEqual(0.9);
+  expect(tally.right / tally.labelled).toBeGreaterThanOrEqual(0.95);
 });
