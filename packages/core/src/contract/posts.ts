@@ -93,7 +93,7 @@ export const postInput = postEdit
   .refine(({ kind, title }) => kind !== 'question' || title !== null, {
     path: ['title'],
     error: 'required',
-    when: () => true,
+    when: ({ value }) => typeof value === 'object' && value !== null,
   });
 export type PostInput = z.output<typeof postInput>;
 
