@@ -5,13 +5,18 @@ import type { Route } from '@rare/core/contract/route';
 import { validated } from '@rare/core/contract/validate';
 import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
+import { isWithinBounds } from './json-bounds';
 
-const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
 type BodyReader = (req: Request, res: Response) => Promise<object>;
 
 function jsonReader(schema: NonNullable<Route['body']>, limit: number): BodyReader {
-  const parse = promisify(express.json({ limit }));
+  const verify = (_req: unknown, _res: unknown, json: Buffer, charset: string): void => {
+    if (charset !== 'utf-8') throw errors.invalid_input();
+    if (!isWithinBounds(json, limit)) throw errors.too_large();
+  };
+  const parse = promisify(express.json({ limit, verify }));
   return async (req, res) => {
     await parse(req, res).catch((error: { status?: number }) => {
       throw error.status === 413 ? errors.too_large() : errors.invalid_input({ body: 'not_json' });
