@@ -14,3 +14,11 @@ export function onViolation(refusals: Record<string, () => ApiError>): (error: u
     throw refusals[constraint ?? '']?.() ?? error;
   };
 }
+
+const RACES = { '23503': 'row_gone', '40P01': 'deadlock' } as const;
+
+/** How a statement lost a race: a row that it names was deleted, or it was picked in a deadlock. */
+export function raceLost(error: unknown): 'row_gone' | 'deadlock' | undefined {
+  const code = (error as { cause?: { code?: string } } | undefined)?.cause?.code;
+  return RACES[code as keyof typeof RACES];
+}

@@ -2,10 +2,14 @@ import { ApiError, errors } from '@rare/core/contract/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { outageOf } from '../config/outage';
+import { raceLost } from '../db/results';
 
 function refusalOf(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (error instanceof URIError) return errors.invalid_input({ path: 'invalid' });
+  // Such as a write that arrives while its account is being deleted.
+  if (raceLost(error) === 'row_gone') return errors.not_found();
+  if (raceLost(error) === 'deadlock') return errors.unavailable();
   return undefined;
 }
 

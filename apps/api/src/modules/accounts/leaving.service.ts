@@ -2,10 +2,13 @@ import type { deletionInput } from '@rare/core/contract/settings';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
+import { raceLost } from '../../db/results';
 import { recordErasure } from '../erasures/erasures.service';
 import { profileOf } from './accounts.service';
 import { users } from './accounts.tables';
 import { listConsents, listDevices, requirePassword } from './settings.service';
+
+const DELETION_TRIES = 5;
 
 /** Everything that the account holds, with a section from each module that holds any. */
 export async function exportAccount(ctx: Context, viewer: Viewer): Promise<object> {
@@ -16,7 +19,7 @@ export async function exportAccount(ctx: Context, viewer: Viewer): Promise<objec
     exportedAt: isoNow(ctx),
     profile: await profileOf(ctx, viewer.id),
     consents: (await listConsents(ctx, viewer, all)).items,
-    devices: (await listDevices(ctx, viewer, all)).items,
+    sessions: (await listDevices(ctx, viewer, all)).items,
   };
   for (const module of ctx.modules)
     Object.assign(sections, await module.exportAccount?.(ctx, viewer.id));
@@ -51,5 +54,12 @@ export async function deleteAccount(
   { currentPassword, erasePosts }: z.output<typeof deletionInput>,
 ): Promise<void> {
   await requirePassword(ctx, viewer, currentPassword);
-  await eraseAccount(ctx, viewer.id, { erasePosts });
+  for (let tries = 1; ; tries++) {
+    try {
+      return await eraseAccount(ctx, viewer.id, { erasePosts });
+    } catch (error) {
+      // A write that holds a post or an association may be waiting for the account's row.
+      if (raceLost(error) !== 'deadlock' || tries === DELETION_TRIES) throw error;
+    }
+  }
 }
