@@ -1,29 +1,26 @@
 import type { Server } from 'node:http';
 import { ApiError, errors } from '@rare/core/contract/errors';
-import { id } from '@rare/core/contract/fields';
 import type { Socket } from 'socket.io';
 import type { Context, Viewer } from './context';
 import { viewerOfToken } from './modules/accounts/sessions.service';
+import { consumeOverall } from './services/rate-limit';
+import { mayJoin, ownRooms, RECHECK_EVENT, recheckHere } from './services/rooms';
 import type { Relay } from './services/relay';
 
-const MAX_ROOMS = 50;
-
-async function mayJoin(ctx: Context, viewer: Viewer, room: string): Promise<boolean> {
-  const [kind = '', roomId = '', ...rest] = room.split(':');
-  const rooms = ctx.modules.find((module) => Object.hasOwn(module.rooms ?? {}, kind))?.rooms;
-  if (rest.length > 0 || !id.safeParse(roomId).success) return false;
-  return (await rooms?.[kind]?.(ctx, viewer, roomId)) ?? false;
-}
+export const MAX_ROOMS = 50;
 
 function serve(ctx: Context, socket: Socket): void {
   const viewer: Viewer = socket.data.viewer;
-  const own = [`user:${viewer.id}`, `session:${viewer.sessionId}`];
+  const own = ownRooms(viewer);
   void socket.join(own);
   socket.on('room:join', async (room: unknown, answer: unknown) => {
     const joined =
       typeof room === 'string' &&
-      socket.rooms.size < MAX_ROOMS &&
-      (await mayJoin(ctx, viewer, room).catch(() => false));
+      (await consumeOverall(ctx, viewer.id).then(
+        () => mayJoin(ctx, viewer, room),
+        () => false,
+      )) &&
+      socket.rooms.size < MAX_ROOMS;
     if (joined && socket.connected) await socket.join(room);
     if (typeof answer === 'function') answer({ joined });
   });
@@ -47,5 +44,6 @@ export function attachSockets(ctx: Context, server: Server, relay?: Relay): void
     }
   });
   io.on('connection', (socket) => serve(ctx, socket));
+  io.on(RECHECK_EVENT, (rooms: string[]) => ctx.afterCommit(() => recheckHere(ctx, rooms)));
   io.attach(server);
 }

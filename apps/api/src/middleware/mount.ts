@@ -5,7 +5,7 @@ import { Router, type Request } from 'express';
 import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
-import { consume } from '../services/rate-limit';
+import { consume, consumeOverall, networkOf } from '../services/rate-limit';
 import { bodyReader } from './read-body';
 
 function requireAccess(access: Access, viewer: Viewer | null): void {
@@ -19,8 +19,9 @@ async function admit(ctx: Context, route: Route, req: Request): Promise<Viewer |
   const token = req.headers.authorization?.replace(/^Bearer /i, '');
   const viewer = token ? await viewerOfToken(ctx, token) : null;
   requireAccess(route.access, viewer);
+  await consumeOverall(ctx, viewer?.id ?? networkOf(req.ip));
   if (route.rateLimit) {
-    const who = (route.access === 'public' ? req.ip : viewer?.id) ?? '';
+    const who = viewer && route.access !== 'public' ? viewer.id : networkOf(req.ip);
     await consume(ctx, `${route.method} ${route.path}`, route.rateLimit, who);
   }
   return viewer;

@@ -1,11 +1,36 @@
 import { createHmac } from 'node:crypto';
 import { errors } from '@rare/core/contract/errors';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { perContext, type Context } from '../context';
 
 export interface RateLimit {
   requests: number;
   seconds: number;
+}
+
+/** Every request and room join of one account, or of one address's guests. */
+export const OVERALL_LIMIT: RateLimit = { requests: 3000, seconds: 60 };
+
+/** One subscriber has a whole IPv6 /64, so it counts as one address. */
+export function networkOf(address = ''): string {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+}
+
+function refuse(reason: unknown): never {
+  throw reason instanceof RateLimiterRes ? errors.rate_limited() : reason;
+}
+
+const overall = perContext(({ config }) => {
+  const points = Math.ceil(OVERALL_LIMIT.requests * config.RATE_LIMIT_SCALE);
+  return new RateLimiterMemory({ points, duration: OVERALL_LIMIT.seconds });
+});
+
+/** Counts towards `OVERALL_LIMIT`. Each process counts for itself, so it costs no query. */
+export async function consumeOverall(ctx: Context, who: string): Promise<void> {
+  await overall(ctx).consume(who).catch(refuse);
 }
 
 const limiters = perContext(() => new Map<string, RateLimiterMemory | RateLimiterPostgres>());
@@ -31,10 +56,7 @@ export async function consume(
 ): Promise<void> {
   const limiter = limiters(ctx).get(name) ?? createLimiter(ctx, name, limit);
   limiters(ctx).set(name, limiter);
-  try {
-    // The table holds no address or account in the clear.
-    await limiter.consume(createHmac('sha256', ctx.tokenKey).update(who).digest('base64url'));
-  } catch (reason) {
-    throw reason instanceof RateLimiterRes ? errors.rate_limited() : reason;
-  }
+  // The table holds no address or account in the clear.
+  const key = createHmac('sha256', ctx.tokenKey).update(who).digest('base64url');
+  await limiter.consume(key).catch(refuse);
 }

@@ -52,6 +52,7 @@ export const accountRoutes = {
     summary: 'Give health-data consent, and choose diseases and a nickname',
     body: onboardingInput,
     response: profile,
+    rateLimit: { requests: 60, seconds: 600 },
   }),
   claimEditor: defineRoute({
     method: 'POST',

@@ -57,6 +57,7 @@ export const importRoutes = {
     upload: { maxBytes: MAX_UPLOAD_BYTES },
     response: importReport,
     status: 202,
+    rateLimit: { requests: 120, seconds: 3600 },
   }),
   get: defineRoute({
     method: 'GET',

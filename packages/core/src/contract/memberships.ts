@@ -67,6 +67,7 @@ export const membershipRoutes = {
     params: memberParams,
     body: z.object({ role: standing }),
     response: done,
+    rateLimit: { requests: 120, seconds: 600 },
   }),
   allowBack: defineRoute({
     method: 'DELETE',

@@ -143,6 +143,7 @@ export const applicationRoutes = {
     body: newApplication,
     response: application,
     status: 201,
+    rateLimit: { requests: 30, seconds: 3600 },
   }),
   edit: defineRoute({
     ...onOne,
@@ -182,6 +183,7 @@ export const applicationRoutes = {
     summary: 'The same as CSV, for managers',
     query: z.object({ language: language.default('en') }),
     response: 'file',
+    rateLimit: { requests: 60, seconds: 3600 },
   }),
   decide: defineRoute({
     ...onOne,
@@ -190,5 +192,6 @@ export const applicationRoutes = {
     summary: 'Accept or decline an application and notify the applicant, as a manager',
     body: decisionInput,
     response: application,
+    rateLimit: { requests: 600, seconds: 600 },
   }),
 };

@@ -40,6 +40,7 @@ export const settingsRoutes = {
     summary: 'Change the nickname, diseases, phone number or language',
     body: profileChange,
     response: profile,
+    rateLimit: { requests: 60, seconds: 600 },
   }),
   changeEmail: defineRoute({
     method: 'PUT',

@@ -208,6 +208,7 @@ export const surveyRoutes = {
     summary: 'The same counts as CSV, for managers',
     query: z.object({ language: language.default('en') }),
     response: 'file',
+    rateLimit: { requests: 60, seconds: 3600 },
   }),
   publishResults: defineRoute({
     ...onSurvey,

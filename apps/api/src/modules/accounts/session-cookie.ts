@@ -1,6 +1,7 @@
 import { SESSION_HEADER, type Tokens } from '@rare/core/contract/auth';
 import { parse } from 'cookie';
 import type { CookieOptions, Request, Response } from 'express';
+import { networkOf } from '../../services/rate-limit';
 import type { Origin } from './auth.service';
 import { SESSION_IDLE_MS } from './sessions.service';
 
@@ -38,5 +39,5 @@ const SYSTEMS = ['iPhone', 'iPad', 'iOS', 'Android', 'Windows', 'Mac', 'Linux'];
 /** The device is kept as its system's name only, for the list of signed-in devices. */
 export function originOf(req: Request): Origin {
   const agent = req.get('User-Agent') ?? '';
-  return { address: req.ip ?? '', device: SYSTEMS.find((name) => agent.includes(name)) ?? '' };
+  return { address: networkOf(req.ip), device: SYSTEMS.find((name) => agent.includes(name)) ?? '' };
 }

@@ -9,7 +9,7 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { announceChange, placeIn, requireManager, requireMember } from './access.service';
 import { notices, noticeSupports } from './associations.tables';
 import { defineMemberBroadcast } from './broadcast.service';
@@ -95,7 +95,7 @@ export function removeNotice(ctx: Context, viewer: Viewer, id: string): Promise<
     const { associationId } = await noticeRow(ctx, id);
     await requireManager(ctx, viewer, associationId);
     await ctx.db.delete(notices).where(eq(notices.id, id));
-    await withdrawNotifications(ctx, [id]);
+    await withdrawFromAll(ctx, 'notice', [id]);
     announceChange(ctx, associationId);
   });
 }

@@ -5,6 +5,7 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { onViolation } from '../../db/results';
+import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
 import { blocks } from './moderation.tables';
 
@@ -29,6 +30,7 @@ export async function setBlocked(
       .values({ blockerId: viewer.id, blockedId, createdAt: isoNow(ctx) })
       .onConflictDoNothing()
       .catch(onViolation({ blocks_a_member: errors.not_found }));
+    recheckListeners(ctx, [`user:${viewer.id}`, `user:${blockedId}`]);
   } else {
     await ctx.db
       .delete(blocks)

@@ -6,7 +6,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { diseasesByIds, newsEnabledDiseases } from '../diseases/diseases.service';
 import { setNewsEnabled, withRelatives } from '../diseases/diseases.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { news, newsFeed, newsRequests } from './news.tables';
 import { enabledDiseaseIds, uuidArray } from './reading.service';
 
@@ -109,7 +109,7 @@ async function withdrawHidden(ctx: Context, diseaseId: string): Promise<void> {
       .for('no key update', { of: news });
     const hidden = rows.filter((row) => !row.diseaseIds.some((id) => enabled.has(id)));
     const ids = hidden.map(({ id }) => id);
-    await withdrawNotifications(ctx, ids);
+    await withdrawFromAll(ctx, 'news', ids);
     afterId = rows[WITHDRAWAL_CHUNK - 1]?.id;
   }
 }

@@ -8,7 +8,7 @@ import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';
 import { enqueue } from '../../services/tasks';
 import { requireDiseases } from '../diseases/diseases.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { namesFor } from './names';
 import { leads, news } from './news.tables';
 import { enabledDiseasesOf, goLive, refile, scheduledPublication } from './publishing.service';
@@ -78,7 +78,7 @@ export async function correct(
     });
     await refile(ctx, row);
     const hidden = (await enabledDiseasesOf(ctx, row)).length === 0;
-    if (hidden) await withdrawNotifications(ctx, [row.id]);
+    if (hidden) await withdrawFromAll(ctx, 'news', [row.id]);
     return row;
   });
 }
@@ -92,7 +92,7 @@ export function retract(
     const changes = { status: 'retracted', retraction: noteOf(ctx, request) } as const;
     const row = await writeVersion(ctx, locked, 'retracted', edit.editorId, changes);
     await refile(ctx, row);
-    await withdrawNotifications(ctx, [row.id]);
+    await withdrawFromAll(ctx, 'news', [row.id]);
     return row;
   });
 }

@@ -12,6 +12,7 @@ import {
   markRead,
   pruneNotifications,
 } from './notifications.service';
+import { eraseFromBroadcasts } from './notify.service';
 import { setToggle, togglesOf } from './toggles.service';
 
 const TEST = {
@@ -52,6 +53,7 @@ export const notificationsModule: Module = {
       'Reminders, replies and alerts gather here. / 복약, 댓글, 소식 알림이 여기에 모여요.',
       'welcome',
     ),
+  eraseAccount: eraseFromBroadcasts,
   exportAccount: async (ctx, userId) => ({
     notifications: await allNotificationsOf(ctx, userId),
     notificationSettings: await togglesOf(ctx, userId),

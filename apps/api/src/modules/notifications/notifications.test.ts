@@ -7,7 +7,7 @@ import { refusal, startTestApi } from '../../testing/test-api';
 import { users } from '../accounts/accounts.tables';
 import { devicesOf } from './devices.service';
 import { notificationsModule } from './notifications.routes';
-import { defineBroadcast, notify, withdrawNotifications } from './notify.service';
+import { defineBroadcast, notify, withdrawFromAll } from './notify.service';
 
 const api = await startTestApi();
 const { ctx } = api;
@@ -110,7 +110,7 @@ describe('notifying', () => {
     expect(await heard).toEqual({ type: 'reply', targetId: reply.targetId });
 
     const changed = next(socket, 'notification:changed');
-    await withdrawNotifications(ctx, [reply.targetId]);
+    await withdrawFromAll(ctx, 'writing', [reply.targetId]);
     await changed;
     expect(await listOf(member)).toEqual([]);
   });

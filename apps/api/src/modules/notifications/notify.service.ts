@@ -1,8 +1,9 @@
-import type { Announcement } from '@rare/core/contract/notifications';
-import { and, inArray } from 'drizzle-orm';
+import type { Announcement, NotificationEvent } from '@rare/core/contract/notifications';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context } from '../../context';
 import { pushGateway } from '../../services/push';
+import { tasks } from '../../services/services.tables';
 import { enqueue, type Task } from '../../services/tasks';
 import { tellListsChanged } from './notifications.service';
 import { notifications } from './notifications.tables';
@@ -19,21 +20,51 @@ export async function notify(
   await pushGateway(ctx).announce(userIds, announcement);
 }
 
-/** Removes the notifications about these things (for some members only, if they are given). */
-export async function withdrawNotifications(
-  ctx: Context,
-  targetIds: string[],
-  userIds?: string[],
-): Promise<void> {
-  const recipients = userIds && inArray(notifications.userId, userIds);
+const EVENTS_ABOUT = {
+  writing: [
+    'postReplied',
+    'commentReplied',
+    'answerAccepted',
+    'contentHidden',
+    'contentRestored',
+    'contentRemoved',
+  ],
+  notice: ['noticePublished'],
+  survey: ['surveyOpened', 'surveyReminder', 'surveyResults'],
+  programme: ['programmeOpened'],
+  news: ['newsPublished'],
+} satisfies Record<string, NotificationEvent[]>;
+
+async function withdraw(ctx: Context, targetIds: string[], among: SQL): Promise<void> {
   const removed = await ctx.db
     .delete(notifications)
-    .where(and(inArray(notifications.targetId, targetIds), recipients))
+    .where(and(inArray(notifications.targetId, targetIds), among))
     .returning({ userId: notifications.userId });
   const affected = [...new Set(removed.map(({ userId }) => userId))];
   for (let from = 0; from < affected.length; from += BROADCAST_CHUNK) {
     tellListsChanged(ctx, affected.slice(from, from + BROADCAST_CHUNK));
   }
+}
+
+/** Removes these members' notifications about these things. */
+export function withdrawNotifications(
+  ctx: Context,
+  targetIds: string[],
+  userIds: string[],
+): Promise<void> {
+  return withdraw(ctx, targetIds, inArray(notifications.userId, userIds));
+}
+
+/**
+ * Removes everyone's notifications about these things. Senders choose their ids, so a post can
+ * have a notice's, and only the kind tells the two apart.
+ */
+export function withdrawFromAll(
+  ctx: Context,
+  kind: keyof typeof EVENTS_ABOUT,
+  targetIds: string[],
+): Promise<void> {
+  return withdraw(ctx, targetIds, inArray(notifications.event, EVENTS_ABOUT[kind]));
 }
 
 interface Progress<Audience> {
@@ -75,4 +106,13 @@ export function defineBroadcast<Audience>(
     send: (ctx, audience, announcement) =>
       enqueue(ctx, task, { audience, announcement, afterId: NIL }),
   };
+}
+
+/** A broadcast that has got as far as this member goes on from the id before theirs instead. */
+export async function eraseFromBroadcasts(ctx: Context, userId: string): Promise<void> {
+  const before = sql`(select id from users where id < ${userId} order by id desc limit 1)`;
+  await ctx.db
+    .update(tasks)
+    .set({ payload: sql`jsonb_set(payload, '{afterId}', to_jsonb(coalesce(${before}, ${NIL})))` })
+    .where(sql`payload ->> 'afterId' = ${userId}`);
 }

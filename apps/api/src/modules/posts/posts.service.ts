@@ -5,10 +5,11 @@ import { postErrors, type PostDetail, type PostEdit } from '@rare/core/contract/
 import type { PostInput, PostKind } from '@rare/core/contract/posts';
 import { eq, inArray } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
+import { recheckListeners } from '../../services/rooms';
 import { requireDiseases } from '../diseases/diseases.service';
 import { attachImages, removeImagesOfPosts } from '../images/images.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { requireOwnShare } from '../shares/shares.service';
 import { announceChange, lockPost, requireVisible, type PostRow } from './access.service';
 import { mayPostUnder } from './boards.service';
@@ -47,7 +48,7 @@ async function rewrite(ctx: Context, viewer: Viewer, id: string, input: PostEdit
   await removeTerms(ctx, [post]);
   await addTerms(ctx, edited);
   // Notifications quote the headline, and what the author took out of it should not live on there.
-  if (headlineOf(edited) !== headlineOf(post)) await withdrawNotifications(ctx, [id]);
+  if (headlineOf(edited) !== headlineOf(post)) await withdrawFromAll(ctx, 'writing', [id]);
   announceChange(ctx, [id]);
 }
 
@@ -101,8 +102,12 @@ export async function erasePosts(ctx: Context, locked: PostRow[]): Promise<void>
     .where(inArray(posts.id, ids));
   await removeTerms(ctx, locked);
   await removeImagesOfPosts(ctx, ids);
-  await withdrawNotifications(ctx, ids);
+  await withdrawFromAll(ctx, 'writing', ids);
   announceChange(ctx, ids);
+  recheckListeners(
+    ctx,
+    ids.map((id) => `post:${id}`),
+  );
 }
 
 export async function deletePost(ctx: Context, viewer: Viewer, id: string): Promise<void> {

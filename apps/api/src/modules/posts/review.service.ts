@@ -3,8 +3,9 @@ import type { ContentStatus } from '@rare/core/contract/posts';
 import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
+import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { announceChange, lockComment, lockPost, type PostRow } from './access.service';
 import { headlineOf } from './cards.service';
 import { setCommentStatus } from './comments.service';
@@ -28,11 +29,12 @@ export async function holdTarget(ctx: Context, { targetType, targetId }: Target)
 
 export async function setStatus(ctx: Context, held: Held, status: ContentStatus): Promise<void> {
   const { targetType, targetId, post } = held;
-  await withdrawNotifications(ctx, [targetId]);
+  await withdrawFromAll(ctx, 'writing', [targetId]);
   if (targetType === 'comment') return setCommentStatus(ctx, eq(comments.id, targetId), status);
   if (status === 'deleted') return erasePosts(ctx, [post]);
   await ctx.db.update(posts).set({ status }).where(eq(posts.id, targetId));
   announceChange(ctx, [targetId]);
+  recheckListeners(ctx, [`post:${targetId}`]);
 }
 
 /** The posts and comments with these ids, hidden ones too, with what they were said about. */

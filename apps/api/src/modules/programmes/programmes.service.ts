@@ -12,7 +12,7 @@ import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { announceChange, placeIn, requireManager } from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { applications, programmes } from './programmes.tables';
 
 export type ProgrammeRow = typeof programmes.$inferSelect;
@@ -119,7 +119,7 @@ export function removeProgramme(ctx: Context, viewer: Viewer, id: string): Promi
     await requireManager(ctx, viewer, associationId);
     if (applicationCount > 0) throw programmeErrors.programme_has_applications();
     await ctx.db.delete(programmes).where(eq(programmes.id, id));
-    await withdrawNotifications(ctx, [id]);
+    await withdrawFromAll(ctx, 'programme', [id]);
     announceChange(ctx, associationId);
   });
 }

@@ -9,7 +9,7 @@ import { and, eq, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { announceChange, requireManager, type Place } from '../associations/access.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/notify.service';
 import { aboutSurvey, scheduleRuns, toAllMembers, toThoseYetToAnswer } from './schedule.service';
 import { getSurvey, requireOpen, statusOf, surveyRow, type SurveyRow } from './surveys.service';
 import { surveys } from './surveys.tables';
@@ -114,7 +114,7 @@ export function removeSurvey(ctx: Context, viewer: Viewer, id: string): Promise<
     await requireManager(ctx, viewer, survey.associationId);
     if (survey.responseCount > 0) throw surveyErrors.survey_has_responses();
     await ctx.db.delete(surveys).where(eq(surveys.id, id));
-    await withdrawNotifications(ctx, [id]);
+    await withdrawFromAll(ctx, 'survey', [id]);
     announceChange(ctx, survey.associationId);
   });
 }
