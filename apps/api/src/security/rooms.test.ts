@@ -1,0 +1,110 @@
+import { membershipRoutes } from '@rare/core/contract/memberships';
+import { moderationRoutes } from '@rare/core/contract/moderation';
+import { postRoutes } from '@rare/core/contract/posts';
+import { afterEach, expect, test, vi } from 'vitest';
+import { setRole } from '../modules/accounts/editors.service';
+import { at } from '../testing/association-scenes';
+import { EVERYONE } from '../testing/world/people';
+import { whoMayHear } from '../testing/world/who-may';
+import { startWorld } from '../testing/world/world';
+
+const world = await startWorld();
+const { api, people, things } = world;
+const { owner, peer, stranger, former, manager, rival, editor } = people;
+const { io } = api.ctx.realtime;
+const PATIENTLY = { timeout: 30_000 };
+afterEach(world.restore);
+
+const join = async (socket, room) => (await socket.emitWithAck('room:join', room)).joined;
+
+test('every kind of room has a row', () => {
+  const kinds = api.ctx.modules.flatMap(({ rooms = {} }) => Object.keys(rooms));
+  const written = whoMayHear(world).map(([room]) => room.split(':')[0]);
+  expect(written).toEqual(expect.arrayContaining(kinds));
+});
+
+test.for(EVERYONE)('the rooms that %s may join', async (role) => {
+  const socket = await people[role].socket().catch(() => undefined);
+  expect(socket === undefined).toBe(role === 'guest' || role === 'unconsented');
+  for (const [room, may] of whoMayHear(world)) {
+    expect(socket ? await join(socket, room) : false, room).toBe(may.includes(role));
+  }
+  socket?.close();
+});
+
+test('anything but a room’s name is refused', async () => {
+  const socket = await peer.socket();
+  for (const room of [
+    null,
+    7,
+    {},
+    [`post:${things.post}`],
+    '',
+    'post:',
+    'post:\0',
+    ':',
+    '__proto__',
+  ]) {
+    expect(await join(socket, room)).toBe(false);
+  }
+});
+
+const [association, post] = [`association:${things.association}`, `post:${things.post}`];
+const block = (who, whom) =>
+  who.call(moderationRoutes.block, { ...at(whom.id), body: { blocked: true } });
+const target = { targetType: 'post' as const, targetId: things.post };
+
+async function hidePost() {
+  for (const reporter of [former, manager, rival]) {
+    await reporter.call(moderationRoutes.report, { body: { ...target, reason: 'spam' } });
+  }
+}
+
+function removeOwner() {
+  const params = { id: things.association, memberId: things.membership };
+  return manager.call(membershipRoutes.change, { params, body: { role: 'removed' } });
+}
+
+async function deleteUnansweredPost() {
+  const body = {
+    targetType: 'comment' as const,
+    targetId: things.answer,
+    action: 'remove' as const,
+  };
+  await editor.call(moderationRoutes.decide, { body });
+  await owner.call(postRoutes.remove, at(things.post));
+}
+
+const leave = () => owner.call(membershipRoutes.leave, { ...at(things.association), query: {} });
+
+test.for([
+  ['leaving', association, owner, peer, leave],
+  ['being removed', association, owner, peer, removeOwner],
+  ['the post being hidden', post, stranger, owner, hidePost],
+  ['the post being deleted', post, stranger, undefined, deleteUnansweredPost],
+  ['being blocked by its author', post, stranger, peer, () => block(owner, stranger)],
+  ['blocking its author', post, stranger, peer, () => block(stranger, owner)],
+  [
+    'ceasing to be an editor',
+    `post:${things.hiddenPost}`,
+    editor,
+    owner,
+    () => setRole(api.ctx, editor.nickname, 'member'),
+  ],
+] as const)('a room is no longer heard after %s', async ([, room, loser, keeper, loseAccess]) => {
+  const [lost, kept] = [await loser.socket(), await keeper?.socket()];
+  const [lostId, heard] = [lost.id, vi.fn()];
+  for (const socket of [lost, kept].filter(Boolean)) {
+    expect(await join(socket, room)).toBe(true);
+    socket.on('probe', () => heard(socket === lost ? 'loser' : 'keeper'));
+  }
+  await loseAccess();
+  await vi.waitUntil(() => !io.sockets.adapter.rooms.get(room)?.has(lostId), PATIENTLY);
+
+  io.local.to(room).emit('probe');
+  // A socket's messages keep their order, so the probe would come before this answer.
+  if (lost.connected && loser !== editor) expect(await join(lost, room)).toBe(false);
+  if (kept) await join(kept, room);
+  expect(heard.mock.calls.flat()).toEqual(kept ? ['keeper'] : []);
+  for (const socket of [lost, kept]) socket?.close();
+});
