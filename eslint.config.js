@@ -35,6 +35,23 @@ export default ts.config(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    files: ['apps/mobile/{screens,navigation,lib}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXAttribute[name.name="icon"] TemplateLiteral',
+          'JSXOpeningElement[name.name="Icon"] > JSXAttribute[name.name="name"] TemplateLiteral',
+          'Property[key.name="icon"] TemplateLiteral',
+          'TSAsExpression > TSTypeReference[typeName.name="IconName"]',
+        ].map((selector) => ({
+          selector,
+          message: 'Write an icon’s name out in full, or the web build leaves it out of its font.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/**/*.js', 'e2e/**', 'bench/**', 'scripts/**'],
     languageOptions: { globals: { ...globals.browser, ...globals.jest } },
   },

@@ -1,13 +1,13 @@
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
+import { precompress } from './compress.js';
+import { packSharedCode } from './packs.js';
 import { bin, EXPO_ENV, ROOT, run } from './shell.js';
 import { whenStale } from './stale.js';
 
 const SERVER = path.join(ROOT, 'dist/server');
 const WEB = path.join(ROOT, 'dist/web');
-const SHARED_INPUTS = ['packages/core/src', 'package-lock.json', 'scripts/lib/build.js'];
+const SHARED_INPUTS = ['packages/core/src', 'package-lock.json', 'scripts/lib'];
 
 export const CLI = path.join(SERVER, 'cli.js');
 
@@ -34,11 +34,13 @@ export function buildServer() {
   });
 }
 
-async function precompress(file) {
-  const content = await readFile(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 };
-  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
-  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content));
+/** The icons would otherwise be asked for only once the app has started, and appear late. */
+async function preloadIcons() {
+  const files = await readdir(WEB, { recursive: true });
+  const font = files.find((file) => /icons\.\w+\.woff2$/.test(file)).replaceAll(path.sep, '/');
+  const link = `<link rel="preload" href="/${font}" as="font" crossorigin>`;
+  const page = path.join(WEB, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${link}</head>`));
 }
 
 export function buildWeb() {
@@ -46,7 +48,11 @@ export function buildWeb() {
     console.error('Building the web app (a minute or two the first time)…');
     const options = ['--platform', 'web', '--output-dir', WEB];
     const cwd = path.join(ROOT, 'apps/mobile');
-    await run(...bin('expo', ['export', ...options]), { env: EXPO_ENV, cwd });
+    const { cutIconFont } = await import('./icon-font.js');
+    const env = { ...EXPO_ENV, CUT_ICONS: await cutIconFont() };
+    await run(...bin('expo', ['export', ...options]), { env, cwd });
+    await preloadIcons();
+    await packSharedCode(WEB);
 
     const { generateSW } = await import('workbox-build');
     await generateSW({
@@ -64,8 +70,6 @@ export function buildWeb() {
       sourcemap: false,
     });
 
-    const files = await readdir(WEB, { recursive: true });
-    const compressible = files.filter((file) => /\.(html|js|wasm|ttf)$/.test(file));
-    await Promise.all(compressible.map((file) => precompress(path.join(WEB, file))));
+    await precompress(WEB);
   });
 }

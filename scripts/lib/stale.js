@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import path from 'node:path';
 import { ROOT } from './shell.js';
 
-const NOT_INPUT = /^(node_modules|dist|ios|android|testing|\..*)$|\.test\.tsx?$/;
+const NOT_INPUT = /^(node_modules|dist|ios|android|testing|generated|\..*)$|\.test\.tsx?$/;
 
 function addTo(hash, file) {
   const absolute = path.join(ROOT, file);

@@ -1,14 +1,12 @@
 import { useEffect } from 'react';
-import { keepProfileFresh } from '../lib/account/profile';
 import { useRecordsAccount } from '../lib/account/session';
-import { finishSignOuts } from '../lib/account/sign-out';
 
 /** Work that runs for as long as an account is on this device. It returns the way to stop. */
 type Service = (accountId: string) => () => void;
 
 /** Each is loaded after the first paint, and never for a guest. */
 const SERVICES: (() => Promise<Service>)[] = [
-  async () => keepProfileFresh,
+  async () => (await import('../lib/account/profile')).keepProfileFresh,
   async () => (await import('../lib/sync/service')).startSync,
   async () => (await import('../lib/reminders/service')).startReminders,
   async () => (await import('../lib/queries/withdrawn-shares')).watchWithdrawnShares,
@@ -16,19 +14,37 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/queries/memberships')).watchMemberships,
 ];
 
+const RETRY_MS = 5000;
+
+/** Starts work once its code has come, asking again if the download fails. Returns the way to stop. */
+function startWhenLoaded(load: () => Promise<() => () => void>): () => void {
+  let active = true;
+  let stop: (() => void) | undefined;
+  const attempt = (): void => {
+    if (!active) return;
+    load().then(
+      (start) => (stop = active ? start() : undefined),
+      () => setTimeout(attempt, RETRY_MS),
+    );
+  };
+  attempt();
+  return () => {
+    active = false;
+    stop?.();
+  };
+}
+
 export function useAccountServices(): void {
   const accountId = useRecordsAccount();
-  useEffect(finishSignOuts, []);
+  useEffect(
+    () => startWhenLoaded(async () => (await import('../lib/account/sign-out')).finishSignOuts),
+    [],
+  );
   useEffect(() => {
     if (!accountId) return undefined;
-    let active = true;
-    const running = SERVICES.map(async (load) => {
-      const start = await load();
-      return active ? start(accountId) : undefined;
-    });
-    return () => {
-      active = false;
-      for (const service of running) void service.then((stop) => stop?.());
-    };
+    const stops = SERVICES.map((load) =>
+      startWhenLoaded(async () => (await load()).bind(null, accountId)),
+    );
+    return () => stops.forEach((stop) => stop());
   }, [accountId]);
 }

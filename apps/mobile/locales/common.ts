@@ -20,6 +20,8 @@ export const commonText = defineText('common', {
   deleted: { en: 'Deleted', ko: '삭제했어요' },
   undo: { en: 'Undo', ko: '되돌리기' },
   retry: { en: 'Retry', ko: '다시 시도' },
+  newVersion: { en: 'A new version is ready', ko: '새 버전이 준비됐어요' },
+  update: { en: 'Update', ko: '업데이트' },
   next: { en: 'Next', ko: '다음' },
   done: { en: 'Done', ko: '완료' },
   all: { en: 'All', ko: '전체' },

@@ -1,16 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, useState, type FunctionComponent, type ReactElement, type ReactNode } from 'react';
+import type { FunctionComponent, ReactElement, ReactNode } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useMember, useRecordsAccount } from '../lib/account/session';
 import { useText } from '../lib/i18n/text';
 import { commonText } from '../locales/common';
 import { Boundary } from '../screens/common/Boundary';
+import { OnDemand } from '../screens/common/OnDemand';
 import { Screen } from '../screens/common/Screen';
+import { Loading } from '../screens/common/states';
 import NotFoundScreen from '../screens/not-found';
 import type { ScreenDefinition } from './screen';
 import type { TabName } from './tabs';
 
-const AccountFlow = lazy(() => import('../screens/account/flow'));
+const loadAccountFlow = () => import('../screens/account/flow');
 
 /** A browser would let the keyboard reach the tabs that lie under the current one. */
 const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
@@ -24,19 +26,11 @@ export function guard(
   { access, load }: ScreenDefinition<object>,
   tab?: TabName,
 ): FunctionComponent<RouteProps> {
-  let Content = lazy(load);
-
   return function Guarded({ route }): ReactElement {
     const t = useText(commonText);
     const [member, account, focused] = [useMember(), useRecordsAccount(), useIsFocused()];
-    const [, setAttempt] = useState(0);
     const title = tab ? t(tab) : '';
 
-    // A failed download stays failed in a lazy component, so a retry needs a new one.
-    const loadAgain = (): void => {
-      Content = lazy(load);
-      setAttempt((attempt) => attempt + 1);
-    };
     const frame = (content: ReactNode): ReactNode => (
       <Screen tab={Boolean(tab)} title={title}>
         {content}
@@ -44,18 +38,27 @@ export function guard(
     );
     const content = (): ReactElement => {
       const admitted = access === 'public' || (access === 'records' ? account : member);
-      if (!admitted) return <AccountFlow tab={tab} />;
+      const waiting = frame(<Loading />);
+      if (!admitted)
+        return (
+          <OnDemand load={loadAccountFlow} props={{ tab }}>
+            {waiting}
+          </OnDemand>
+        );
       if (access === 'editor' && member?.role !== 'editor')
         return <NotFoundScreen reason="editorsOnly" />;
       // Nothing that one account had on screen is left for the next.
-      return <Content key={access === 'public' ? undefined : account} {...route.params} />;
+      const key = access === 'public' ? undefined : account;
+      return (
+        <OnDemand key={key} load={load} props={route.params ?? {}}>
+          {waiting}
+        </OnDemand>
+      );
     };
 
     return (
       <View style={[{ flex: 1 }, tab && !focused && COVERED]}>
-        <Boundary frame={frame} onRetry={loadAgain}>
-          {content()}
-        </Boundary>
+        <Boundary frame={frame}>{content()}</Boundary>
       </View>
     );
   };

@@ -1,8 +1,10 @@
 import type { IconName } from '../screens/common/Icon';
+import HomeScreen from '../screens/home';
 import { screen } from './screen';
 
 export const TABS = {
-  Home: screen({ path: '', access: 'public', load: () => import('../screens/home') }),
+  // The first screen comes with the app, which saves a round trip.
+  Home: screen({ path: '', access: 'public', load: async () => ({ default: HomeScreen }) }),
   Records: screen<{ view?: 'medications' | 'visits' | 'symptoms' }>({
     path: 'records',
     access: 'records',

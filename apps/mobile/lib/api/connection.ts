@@ -1,7 +1,5 @@
 import type { ApiRequest } from '@rare/core/contract/client';
-import { urlOf } from '@rare/core/contract/client';
 import { errors } from '@rare/core/contract/errors';
-import { systemRoutes } from '@rare/core/contract/system';
 import { create } from 'zustand';
 import { API_ORIGIN } from './address';
 import { watchNetwork } from './network';
@@ -9,6 +7,13 @@ import { watchNetwork } from './network';
 const TIMEOUT_MS = 20_000;
 const PROBE_MS = 10_000;
 const GATEWAY_FAILURES = [502, 504];
+
+type Request = Omit<ApiRequest, 'route'> & {
+  route: Pick<ApiRequest['route'], 'method' | 'upload'>;
+};
+
+/** Spelt out, since the contract's route would bring zod into the web app's first download. */
+const PROBE: Request = { route: { method: 'GET' }, url: '/api/health', headers: {} };
 
 /** `online`: the device has a network, and the server answered the last request. */
 export const useConnection = create(() => ({ online: true }));
@@ -28,14 +33,13 @@ export function setOnline(online: boolean): void {
   if (online !== useConnection.getState().online) useConnection.setState({ online });
   clearTimeout(probe);
   if (online) return;
-  const request = { route: systemRoutes.health, url: urlOf(systemRoutes.health), headers: {} };
-  probe = setTimeout(() => transmit(request).catch(() => undefined), PROBE_MS);
+  probe = setTimeout(() => transmit(PROBE).catch(() => undefined), PROBE_MS);
 }
 
 watchNetwork(setOnline);
 
 /** Sends one request as it is. Throws `unreachable` when no reply comes in time. */
-export async function transmit({ route, url, headers, body }: ApiRequest): Promise<Response> {
+export async function transmit({ route, url, headers, body }: Request): Promise<Response> {
   const abort = new AbortController();
   const timer = route.upload ? undefined : setTimeout(() => abort.abort(), TIMEOUT_MS);
   try {

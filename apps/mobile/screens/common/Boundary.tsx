@@ -1,7 +1,7 @@
-import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
-import { Empty, Loading } from './states';
+import { Empty } from './states';
 
 function Crashed({ retry }: { retry(): void }): ReactElement {
   const t = useText(commonText);
@@ -18,12 +18,11 @@ function Crashed({ retry }: { retry(): void }): ReactElement {
 
 interface Props {
   children: ReactNode;
-  /** Wraps the loading and failed states, for a whole screen. */
+  /** Wraps the failed state, for a whole screen. */
   frame?(content: ReactNode): ReactNode;
-  onRetry?(): void;
 }
 
-/** Keeps a part that crashes, or whose code is still loading, from taking the rest with it. */
+/** Keeps a part that crashes, or whose code fails to load, from taking the rest with it. */
 export class Boundary extends Component<Props, { crashed: boolean }> {
   state = { crashed: false };
 
@@ -32,13 +31,11 @@ export class Boundary extends Component<Props, { crashed: boolean }> {
   }
 
   retry = (): void => {
-    this.props.onRetry?.();
     this.setState({ crashed: false });
   };
 
   render(): ReactNode {
     const { children, frame = (content) => content } = this.props;
-    if (this.state.crashed) return frame(<Crashed retry={this.retry} />);
-    return <Suspense fallback={frame(<Loading />)}>{children}</Suspense>;
+    return this.state.crashed ? frame(<Crashed retry={this.retry} />) : children;
   }
 }

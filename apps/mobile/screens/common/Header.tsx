@@ -5,11 +5,17 @@ import { useText } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
 import { go, goBack } from '../../navigation/go';
-import { NotificationBell } from '../notifications/NotificationBell';
 import { IconButton } from './Button';
 import { Column, Inline } from './layout';
+import { lazySection } from './lazy-section';
 import { OfflineLabel } from './states';
 import { Text } from './Text';
+
+/** Every screen has a header, and the bell would bring the API's client into the first download. */
+const NotificationBell = lazySection(
+  async () => (await import('../notifications/NotificationBell')).NotificationBell,
+  { optional: true },
+);
 
 export interface HeaderProps {
   title: string;

@@ -1,22 +1,20 @@
-import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Boundary } from './Boundary';
+import { OnDemand, type Load } from './OnDemand';
 
-/** A part whose code loads on demand, and which can fail and be retried without the rest. */
-export function lazySection(load: () => Promise<ComponentType>): ComponentType {
-  const create = (): ComponentType => lazy(async () => ({ default: await load() }));
-  let Content = create();
-
+/**
+ * A part whose code loads on demand, and which can fail and be retried without the rest.
+ * An `optional` one is simply left out when it fails.
+ */
+export function lazySection(
+  loadPart: () => Promise<ComponentType>,
+  { optional = false } = {},
+): ComponentType {
+  const load: Load<object> = async () => ({ default: await loadPart() });
   return function LazySection(): ReactElement {
-    const [, setAttempt] = useState(0);
-    const loadAgain = (): void => {
-      Content = create();
-      setAttempt((attempt) => attempt + 1);
-    };
     return (
-      <Boundary onRetry={loadAgain}>
-        <Suspense>
-          <Content />
-        </Suspense>
+      <Boundary frame={optional ? () => null : undefined}>
+        <OnDemand load={load} props={{}} />
       </Boundary>
     );
   };

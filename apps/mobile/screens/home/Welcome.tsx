@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
 import { homeText } from '../../locales/home';
@@ -13,6 +13,8 @@ import { Text } from '../common/Text';
 /** A guest's Home. It imports nothing that would open the records database. */
 export function Welcome(): ReactElement {
   const [t, common] = [useText(homeText), useText(commonText)];
+  // Most guests go on to sign in, so its code is fetched while they read.
+  useEffect(() => void import('../account/sign-in').catch(() => undefined), []);
   return (
     <Screen tab title={t('welcome')} eyebrow={common('appName')}>
       <Card kind="hero">

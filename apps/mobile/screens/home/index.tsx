@@ -19,7 +19,7 @@ const SECTIONS = [
   async () => (await import('../news/LatestNews')).LatestNews,
   async () => (await import('../trials/TrialAlerts')).TrialAlerts,
   async () => (await import('../content/MyContent')).MyContent,
-].map(lazySection);
+].map((load) => lazySection(load));
 
 function MemberHome(): ReactElement {
   const [t, format, now] = [useText(commonText), useFormats(), useNow()];

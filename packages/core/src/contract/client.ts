@@ -1,5 +1,14 @@
-import { ApiError, errorReply, errors } from './errors';
+import * as z from 'zod';
+import { ApiError, errors } from './errors';
 import type { Call, Route } from './route';
+
+export const errorReply = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
 
 export interface LooseInput {
   params?: Record<string, unknown>;

@@ -1,15 +1,5 @@
-import * as z from 'zod';
-
 /** Field path (`times.0`) to issue code (`required`, `too_long:20`). */
 export type FieldIssues = Record<string, string>;
-
-export const errorReply = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
 
 /** A refusal, as the server throws it and as the client receives it. Status 0: no reply came. */
 export class ApiError extends Error {

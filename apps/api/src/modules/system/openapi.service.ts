@@ -1,5 +1,5 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { errorReply } from '@rare/core/contract/errors';
+import { errorReply } from '@rare/core/contract/client';
 import type { Route } from '@rare/core/contract/route';
 import * as z from 'zod';
 import { perContext } from '../../context';
