@@ -43,8 +43,11 @@ export async function createAccount(
 }
 
 /** Leaves a page's browser as signing in would. The test then opens the path that it wants. */
-export async function signIn(page: Page, account: Pick<Account, 'email'>) {
-  const data = { email: account.email, password: PASSWORD };
+export async function signIn(
+  page: Page,
+  { email, password = PASSWORD }: { email: string; password?: string },
+) {
+  const data = { email, password };
   const reply = await page.request.post('/api/auth/sign-in', {
     data,
     headers: { 'X-Session': 'cookie' },
