@@ -654,6 +654,7 @@ CREATE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id");--> 
 CREATE INDEX "notice_supports_by_user" ON "notice_supports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_in_order" ON "notices" USING btree ("association_id","pinned","published_at","id");--> statement-breakpoint
 CREATE INDEX "diseases_subtypes" ON "diseases" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "diseases_with_news" ON "diseases" USING btree ("id") WHERE news_enabled;--> statement-breakpoint
 CREATE INDEX "images_by_owner" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "images_by_post" ON "images" USING btree ("post_id","created_at");--> statement-breakpoint
 CREATE INDEX "imports_by_kind" ON "imports" USING btree ("kind","started_at","id");--> statement-breakpoint

@@ -1,3 +1,5 @@
+// First, so that every schema is compiled to a plain function on its first use.
+import 'zod/compile';
 import path from 'node:path';
 import { ApiError } from '@rare/core/contract/errors';
 import { CommanderError } from 'commander';

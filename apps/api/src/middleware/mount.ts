@@ -7,6 +7,7 @@ import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
 import { consume, consumeOverall, networkOf } from '../services/rate-limit';
 import { bodyReader } from './read-body';
+import { sendJson } from './send-json';
 
 function requireAccess(access: Access, viewer: Viewer | null): void {
   if (access === 'public') return;
@@ -47,7 +48,7 @@ export function mountRoutes(ctx: Context): Router {
         const reply = await run(ctx, { ...received, params, query, viewer, req, res } as never);
         if (route.response === 'file') return;
         // Parsing drops every field that the contract does not name, so none can leak.
-        res.status(route.status ?? 200).json(route.response.parse(reply ?? {}));
+        await sendJson(req, res.status(route.status ?? 200), route.response.parse(reply ?? {}));
       },
     );
   }

@@ -45,7 +45,7 @@ export const id = z.uuid().overwrite((value) => value.toLowerCase());
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
   .refine(isPlausibleYear, { error: 'invalid', abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => (/\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString()));
 
 /** A calendar day, YYYY-MM-DD. */
 export const day = z.iso.date().refine(isPlausibleYear, 'invalid');

@@ -5,6 +5,8 @@ import { id } from '@rare/core/contract/fields';
 import { and, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
 import jwt from 'jsonwebtoken';
 import { isoNow, perContext, type Context, type Viewer } from '../../context';
+import { batched } from '../../db/batched';
+import { unplanned } from '../../db/prepared';
 import { wasErased } from '../erasures/erasures.service';
 import { sessions, users } from './accounts.tables';
 import { digest, randomSecret } from './secrets';
@@ -36,8 +38,8 @@ export async function startSession(ctx: Context, userId: string, device: string)
   return { accessToken: accessTokenFor(ctx, sessionId), refreshToken };
 }
 
-const viewerQuery = perContext((ctx) =>
-  ctx.db
+const sessionReader = perContext((ctx) => {
+  const query = ctx.db
     .select({
       id: users.id,
       sessionId: sessions.id,
@@ -47,9 +49,12 @@ const viewerQuery = perContext((ctx) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('viewer'),
-);
+    .where(sql`${sessions.id} = any(${unplanned('ids', 'uuid[]')})`)
+    .prepare('viewers');
+  return batched<string, Viewer>(
+    async (ids) => new Map((await query.execute({ ids })).map((row) => [row.sessionId, row])),
+  );
+});
 
 function sessionIdOf(ctx: Context, accessToken: string): string {
   try {
@@ -62,9 +67,12 @@ function sessionIdOf(ctx: Context, accessToken: string): string {
   }
 }
 
-/** Reads the session afresh, so that sign-out, a lost role and deletion take effect at once. */
+/**
+ * Reads the session afresh, so that sign-out, a lost role and deletion take effect at once.
+ * Concurrent calls share a read, so a server that is taking requests calls it outside transactions.
+ */
 export async function viewerOfToken(ctx: Context, accessToken: string): Promise<Viewer> {
-  const [viewer] = await viewerQuery(ctx).execute({ sessionId: sessionIdOf(ctx, accessToken) });
+  const viewer = await sessionReader(ctx)(sessionIdOf(ctx, accessToken));
   if (!viewer) throw errors.sign_in_required();
   return viewer;
 }

@@ -1,7 +1,9 @@
+import type { DiseaseName } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 import type { Context } from '../../context';
+import { jsonRows } from '../../db/prepared';
 import { catalogueSearch } from '../catalogues/search.service';
 import { diseases } from './diseases.tables';
 
@@ -61,6 +63,17 @@ export async function setNewsEnabled(ctx: Context, id: string, enabled: boolean)
 
 export async function newsEnabledDiseases(ctx: Context): Promise<DiseaseRow[]> {
   return ctx.db.select().from(diseases).where(eq(diseases.newsEnabled, true));
+}
+
+/** For another module's select list: the names of those of a set of ids that have news enabled. */
+export function newsEnabledNames(ids: SQL): SQL<DiseaseName[]> {
+  const { id, nameKo, nameEn } = diseases;
+  return jsonRows(
+    { id, nameKo, nameEn },
+    sql`from ${ids} with ordinality chosen(id, place),
+          lateral (select * from diseases where diseases.id = chosen.id::uuid limit 1) diseases
+        where news_enabled order by place`,
+  );
 }
 
 export const searchDiseases = catalogueSearch('diseases', diseases, (row) => ({

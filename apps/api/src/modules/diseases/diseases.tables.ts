@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
@@ -29,5 +30,5 @@ export const diseases = pgTable(
     /** An editor has saved it, so the starter list leaves it alone. */
     edited: boolean().notNull().default(false),
   },
-  (table) => [index('diseases_subtypes').on(table.parentId)],
+  (table) => [index('diseases_subtypes').on(table.parentId), index('diseases_with_news').on(table.id).where(sql`news_enabled`)],
 );

@@ -7,7 +7,7 @@ import { trialsByIds } from '../trials/trials.service';
 type Ids = Pick<NewsDraft, 'diseaseIds'> & Partial<Pick<NewsDraft, 'trialIds'>>;
 type Names = { diseases: DiseaseRow[]; trials: NewsSummary['trials'] };
 
-function pickFrom<Row extends { id: string }>(rows: Row[], ids: string[] = []): Row[] {
+export function pickFrom<Row extends { id: string }>(rows: Row[], ids: string[] = []): Row[] {
   return ids.flatMap((id) => rows.filter((row) => row.id === id));
 }
 

@@ -2,13 +2,16 @@ import type { NewsSummary, SourceRegion } from '@rare/core/contract/news';
 import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { nameKey } from '@rare/core/rules/text';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
+import { jsonRows, preparedVariants, unplanned } from '../../db/prepared';
 import { found } from '../../db/results';
-import { newsEnabledDiseases, withRelatives } from '../diseases/diseases.service';
-import { namesFor } from './names';
+import { newsEnabledDiseases, newsEnabledNames } from '../diseases/diseases.service';
+import { familyOf } from '../diseases/family.service';
+import { trialsByIds } from '../trials/trials.service';
+import { pickFrom } from './names';
 import { news, newsBookmarks, newsFeed, newsReads } from './news.tables';
 
 export async function enabledDiseaseIds(ctx: Context): Promise<string[]> {
@@ -18,10 +21,15 @@ export async function enabledDiseaseIds(ctx: Context): Promise<string[]> {
 /** A list of ids as one parameter, however long it is. */
 export const uuidArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::uuid[]`;
 
+const wordsOf = (q = ''): string[] => q.split(/\s+/).map(nameKey).filter(Boolean);
+
+const hasWords = (words: SQL): SQL =>
+  sql`not exists (select from unnest(${words}) word where strpos(search_text, word) = 0)`;
+
 /** Every word occurs in the summary's text, whatever its case, width and spacing. */
-export function matchesSearch(q = ''): SQL | undefined {
-  const words = q.split(/\s+/).map(nameKey).filter(Boolean);
-  return and(...words.map((word) => sql`strpos(${news.searchText}, ${word}) > 0`));
+export function matchesSearch(q?: string): SQL | undefined {
+  const words = wordsOf(q);
+  return words.length > 0 ? hasWords(sql`${sql.param(words)}::text[]`) : undefined;
 }
 
 function titlesOnly({ ko, en }: NewsSummary['texts']): NewsSummary['texts'] {
@@ -29,90 +37,109 @@ function titlesOnly({ ko, en }: NewsSummary['texts']): NewsSummary['texts'] {
   return { ko: ko && { ...ko, ...withheld }, en: en && { ...en, ...withheld } };
 }
 
+type ReadRow = Pick<NewsSummary, 'id' | 'version' | 'corrections' | 'retraction' | 'diseases'> & {
+  content: FinishedNews;
+  publishedAt: string;
+  readVersion: number | null;
+  bookmarked: boolean | null;
+};
+
 /**
- * The only way from a summary to a reader. It leaves out whatever is unpublished, or has no
- * disease with news enabled, and keeps the order of `ids`.
+ * The only way from a summary to a reader. It leaves out whatever is unpublished, and names only
+ * the diseases that have news enabled. `ids` is an array, whose order it keeps.
  */
+function readableRows(ids: SQL): SQL<ReadRow[]> {
+  const { id, version, content, publishedAt, corrections, retraction } = news;
+  const mine = sql`where user_id = ${sql.placeholder('userId')} and news_id = news.id`;
+  const diseaseIds = sql`jsonb_array_elements_text(news.content -> 'diseaseIds')`;
+  return jsonRows(
+    {
+      ...{ id, version, content, publishedAt, corrections, retraction },
+      diseases: newsEnabledNames(diseaseIds),
+      readVersion: sql`(select version from ${newsReads} ${mine})`,
+      bookmarked: sql`(select true from ${newsBookmarks} ${mine})`,
+    },
+    sql`from unnest(${ids}) with ordinality listed(id, place),
+          lateral (select * from news where news.id = listed.id limit 1) news
+        where status in ('published', 'retracted') order by place`,
+  );
+}
+
+async function toSummaries(
+  ctx: Context,
+  viewer: Viewer | null,
+  rows: ReadRow[],
+): Promise<NewsSummary[]> {
+  const shown = rows.filter(({ diseases }) => diseases.length > 0);
+  const trials = await trialsByIds(
+    ctx,
+    shown.flatMap(({ content }) => content.trialIds),
+  );
+  return shown.map(({ content, ...row }) => ({
+    id: row.id,
+    version: row.version,
+    texts: row.retraction ? titlesOnly(textsOf(content)) : textsOf(content),
+    diseases: row.diseases,
+    sourceRegion: content.sourceRegion,
+    evidence: content.evidence,
+    sourceName: content.sourceName,
+    sourceDate: content.sourceDate,
+    sourceLink: content.sourceLink,
+    reviewerCredential: content.reviewerCredential,
+    trials: row.retraction ? [] : pickFrom(trials, content.trialIds),
+    publishedAt: row.publishedAt,
+    corrections: row.corrections,
+    retraction: row.retraction,
+    unread: viewer !== null && (row.readVersion ?? 0) < row.version,
+    bookmarked: row.bookmarked !== null,
+  }));
+}
+
+const rowsByIds = preparedVariants('news_by_ids', () => readableRows(unplanned('ids', 'uuid[]')));
+
 async function readable(
   ctx: Context,
   viewer: Viewer | null,
   ids: string[],
 ): Promise<NewsSummary[]> {
   if (ids.length === 0) return [];
-  const userId = viewer?.id ?? NIL;
-  const rows = await ctx.db
-    .select({
-      id: news.id,
-      version: news.version,
-      content: news.content,
-      publishedAt: news.publishedAt,
-      corrections: news.corrections,
-      retraction: news.retraction,
-      readVersion: newsReads.version,
-      bookmarkedAt: newsBookmarks.createdAt,
-    })
-    .from(news)
-    .leftJoin(newsReads, and(eq(newsReads.userId, userId), eq(newsReads.newsId, news.id)))
-    .leftJoin(
-      newsBookmarks,
-      and(eq(newsBookmarks.userId, userId), eq(newsBookmarks.newsId, news.id)),
-    )
-    .where(and(inArray(news.id, ids), inArray(news.status, ['published', 'retracted'])));
-  const contents = rows.map(({ content }) => content);
-  const namesOf = await namesFor(ctx, contents);
-  return rows
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .flatMap(({ content, publishedAt, readVersion, bookmarkedAt, ...row }) => {
-      const names = namesOf(content);
-      const diseases = names.diseases.filter(({ newsEnabled }) => newsEnabled);
-      if (diseases.length === 0 || !publishedAt) return [];
-      return {
-        ...(content as FinishedNews),
-        ...row,
-        publishedAt,
-        diseases,
-        texts: row.retraction ? titlesOnly(textsOf(content)) : textsOf(content),
-        trials: row.retraction ? [] : names.trials,
-        unread: viewer !== null && (readVersion ?? 0) < row.version,
-        bookmarked: bookmarkedAt !== null,
-      };
-    });
+  return toSummaries(ctx, viewer, await rowsByIds(ctx, [], { userId: viewer?.id ?? NIL, ids }));
 }
+
+/** Each disease gives its own newest few from the index, so history's length does not matter. */
+const listRows = preparedVariants(
+  'news_list',
+  (byDisease: boolean, byRegion: boolean, bySearch: boolean) => {
+    const conditions = and(
+      sql`disease_id = diseases.id`,
+      sql`(published_at, news_id) < (${unplanned('at', 'timestamptz')}, ${unplanned('id', 'uuid')})`,
+      byRegion ? sql`source_region = ${unplanned('region', 'text')}` : undefined,
+      bySearch
+        ? sql`(select ${hasWords(unplanned('words', 'text[]'))} from news where id = news_id)`
+        : undefined,
+    );
+    const wanted = byDisease ? sql`diseases.id = any(${unplanned('family', 'uuid[]')})` : sql`true`;
+    const newest = sql`order by published_at desc, news_id desc limit ${unplanned('limit', 'int')}`;
+    return readableRows(sql`array(
+      select news_id from diseases,
+        lateral (select news_id, published_at from news_feed where ${conditions} ${newest}) head
+      where news_enabled and ${wanted} group by published_at, news_id ${newest})`);
+  },
+);
 
 export async function listNews(
   ctx: Context,
   viewer: Viewer | null,
   query: PageQuery & { diseaseId?: string[]; sourceRegion?: SourceRegion; q?: string },
 ): Promise<Page<NewsSummary>> {
-  const family = query.diseaseId && (await withRelatives(ctx, query.diseaseId));
-  const wanted = (await enabledDiseaseIds(ctx)).filter((id) => family?.includes(id) ?? true);
-  const { where, orderBy, limit, page } = keyset([newsFeed.publishedAt, newsFeed.newsId], query);
-  const search = matchesSearch(query.q);
-  // Each disease gives its own newest few from the index, so history's length does not matter.
-  const newest = ctx.db
-    .select({ id: newsFeed.newsId, publishedAt: newsFeed.publishedAt })
-    .from(newsFeed)
-    .where(
-      and(
-        eq(newsFeed.diseaseId, sql`wanted.id`),
-        query.sourceRegion && eq(newsFeed.sourceRegion, query.sourceRegion),
-        search &&
-          sql`exists (select from ${news} where ${news.id} = ${newsFeed.newsId} and ${search})`,
-        where,
-      ),
-    )
-    .orderBy(...orderBy)
-    .limit(limit)
-    .as('newest');
-  const keys = await ctx.db
-    .selectDistinct({ id: newest.id, publishedAt: newest.publishedAt })
-    .from(sql`unnest(${uuidArray(wanted)}) wanted (id)`)
-    .crossJoinLateral(newest)
-    .orderBy(sql`${newest.publishedAt} desc, ${newest.id} desc`)
-    .limit(limit);
-  const { items, nextCursor } = page(keys, ({ publishedAt, id }) => [publishedAt, id]);
-  const ids = items.map(({ id }) => id);
-  return { items: await readable(ctx, viewer, ids), nextCursor };
+  const family = query.diseaseId && (await familyOf(ctx, query.diseaseId));
+  const { after, limit, page } = keyset([newsFeed.publishedAt, newsFeed.newsId], query);
+  const [at, id] = after ?? ['infinity', NIL];
+  const [region, words] = [query.sourceRegion, wordsOf(query.q)];
+  const values = { userId: viewer?.id ?? NIL, family, region, words, at, id, limit };
+  const rows = await listRows(ctx, [Boolean(family), Boolean(region), words.length > 0], values);
+  const { items, nextCursor } = page(rows, (row) => [row.publishedAt, row.id]);
+  return { items: await toSummaries(ctx, viewer, items), nextCursor };
 }
 
 export async function getNews(

@@ -1,31 +1,17 @@
 import { postErrors, POST_LIMITS, type postRoutes } from '@rare/core/contract/posts';
 import type { RouteReply } from '@rare/core/contract/route';
-import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { and, asc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import { isoNow, perContext, type Context, type Viewer } from '../../context';
+import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
-import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
+import { diseasesByIds } from '../diseases/diseases.service';
+import { familyOf } from '../diseases/family.service';
 import { diseasesOfGenes } from '../diseases/related.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { lockPost, requireVisible, type PostRow } from './access.service';
 import { cardColumns, toPosts } from './cards.service';
 import { posts } from './posts.tables';
 
-const MAX_REMEMBERED = 2000;
 const MAX_RELATED = 8;
-
-const remembered = perContext(() => new Map<string, { family: string[]; until: number }>());
-
-/** The diseases whose posts these diseases' feed shows. Kept for a minute, to spare a query. */
-export async function familyOf(ctx: Context, diseaseIds: string[]): Promise<string[]> {
-  const [families, key, now] = [remembered(ctx), diseaseIds.join(), ctx.now().getTime()];
-  const known = families.get(key);
-  if (known && known.until > now) return known.family;
-  const family = await withRelatives(ctx, diseaseIds);
-  if (families.size >= MAX_REMEMBERED) families.clear();
-  families.set(key, { family, until: now + MINUTE_MS });
-  return family;
-}
 
 export async function mayPostUnder(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
   return viewer.diseaseIds.includes(id) || (await familyOf(ctx, viewer.diseaseIds)).includes(id);

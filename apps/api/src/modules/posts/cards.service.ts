@@ -13,7 +13,7 @@ import { bookmarks, cheers, posts } from './posts.tables';
 
 const HEADLINE_LENGTH = 60;
 
-type CardRow = PostRow & Pick<Post, 'nickname' | 'cheered' | 'bookmarked'>;
+export type CardRow = PostRow & Pick<Post, 'nickname' | 'cheered' | 'bookmarked'>;
 
 type Computed = { [Name in 'body' | Exclude<keyof CardRow, keyof PostRow>]: SQL<CardRow[Name]> };
 type CardColumns = Omit<typeof posts._.columns, 'body'> & Computed;
@@ -37,8 +37,9 @@ export function cardColumns(viewerId: string | SQLWrapper): CardColumns {
 export async function toPosts(ctx: Context, rows: CardRow[]): Promise<Post[]> {
   const shareIds = rows.map(({ shareId }) => shareId);
   const shares = await shareViewsByIds(ctx, shareIds);
-  return rows.map((row) => ({
-    ...row,
+  return rows.map((row) =>
+    // Copying a row of this width costs more than reading it did.
+    Object.assign(row, {
     imageIds: row.images.map(({ id }) => id),
     share: shares.get(row.shareId ?? '') ?? null,
     pinned: row.pinnedAt !== null,

@@ -1,12 +1,13 @@
 import type { Page } from '@rare/core/contract/page';
 import { postKind, type FeedQuery, type Post, type PostKind } from '@rare/core/contract/posts';
 import type { FeedSort } from '@rare/core/contract/posts';
-import { desc, sql } from 'drizzle-orm';
-import { perContext, type Context, type Viewer } from '../../context';
+import { sql } from 'drizzle-orm';
+import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
+import { jsonRows, preparedVariants, unplanned } from '../../db/prepared';
+import { familyOf } from '../diseases/family.service';
 import { notBlocked } from '../moderation/blocks.service';
-import { familyOf } from './boards.service';
-import { cardColumns, toPage } from './cards.service';
+import { cardColumns, toPage, type CardRow } from './cards.service';
 import { posts } from './posts.tables';
 import { searchPosts } from './search.service';
 
@@ -21,7 +22,7 @@ const keyColumns = (sort: FeedSort) =>
  * Reads one page from the index for each disease and kind, and merges them, so the work depends on
  * neither the number of posts nor the depth of the page.
  */
-function prepareFeed(ctx: Context, name: string, sort: FeedSort, byTopic: boolean, size: number) {
+const feedRows = preparedVariants('feed', (sort: FeedSort, byTopic: boolean, size: number) => {
   const given = sql.placeholder;
   const order = sql.raw(sort === 'cheered' ? 'cheer_count desc, seq desc' : 'seq desc');
   const limit = sql.raw(String(size));
@@ -29,10 +30,9 @@ function prepareFeed(ctx: Context, name: string, sort: FeedSort, byTopic: boolea
     sql`status = 'visible' and disease_id = lane.disease_id`,
     sort === 'unanswered' ? sql`kind = 'question' and answer_count = 0` : sql`kind = lane.kind`,
     byTopic && sql`topic = ${given('topic')}`,
-    // Values behind a subquery are unknown to the planner, which then keeps its first plan.
     sort === 'cheered'
-      ? sql`(cheer_count, seq) < ((select ${given('cheers')}::int), (select ${given('seq')}::bigint))`
-      : sql`seq < (select ${given('seq')}::bigint)`,
+      ? sql`(cheer_count, seq) < (${unplanned('cheers', 'int')}, ${unplanned('seq', 'bigint')})`
+      : sql`seq < ${unplanned('seq', 'bigint')}`,
     notBlocked(given('viewerId'), sql`author_id`),
   ].filter((condition) => condition !== false);
   // The planner expects an average disease, and would sort its few posts: slow for a large one. A
@@ -42,27 +42,15 @@ function prepareFeed(ctx: Context, name: string, sort: FeedSort, byTopic: boolea
     order by ${order} limit (select ${limit})`;
   const page = sql`
     select head.id
-    from unnest((select ${given('diseaseIds')}::uuid[]), (select ${given('kinds')}::text[]))
+    from unnest(${unplanned('diseaseIds', 'uuid[]')}, ${unplanned('kinds', 'text[]')})
         lane(disease_id, kind),
       lateral (select * from (${inIndexOrder}) ordered order by ${order} limit ${limit}) head
     order by ${order} limit ${limit}`;
-  return ctx.db
-    .select(cardColumns(given('viewerId')))
-    .from(posts)
-    .where(sql`${posts.id} = any(array(${page}))`)
-    .orderBy(...keyColumns(sort).map(desc))
-    .prepare(name);
-}
-
-const statements = perContext(() => new Map<string, ReturnType<typeof prepareFeed>>());
-
-function statementFor(ctx: Context, { sort, topic, limit }: FeedQuery) {
-  const size = limit < READ_SIZES.usual ? READ_SIZES.usual : READ_SIZES.largest;
-  const name = `feed_${sort}_${topic ? 'topic' : 'all'}_${size}`;
-  const statement = statements(ctx).get(name) ?? prepareFeed(ctx, name, sort, Boolean(topic), size);
-  statements(ctx).set(name, statement);
-  return statement;
-}
+  return jsonRows<CardRow>(
+    cardColumns(given('viewerId')),
+    sql`from posts where id = any(array(${page})) order by ${order}`,
+  );
+});
 
 function kindsOf({ kind, sort }: FeedQuery): PostKind[] {
   const kinds = kind ? [kind] : postKind.options;
@@ -79,7 +67,8 @@ export async function readFeed(
   if (query.q) return searchPosts(ctx, viewer, lanes, query);
 
   const paging = keyset(keyColumns(query.sort), query);
-  const rows = await statementFor(ctx, query).execute({
+  const size = query.limit < READ_SIZES.usual ? READ_SIZES.usual : READ_SIZES.largest;
+  const rows = await feedRows(ctx, [query.sort, Boolean(query.topic), size], {
     viewerId: viewer.id,
     diseaseIds: lanes.map((lane) => lane.diseaseId),
     kinds: lanes.map((lane) => lane.kind),

@@ -4,9 +4,10 @@ import { RECENT_DAYS, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
 import { recordSections, type RecordSections } from '@rare/core/rules/record-export';
-import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
+import { jsonRows, unplanned } from '../../db/prepared';
 import { recordCounters, records } from './records.tables';
 
 const { id, kind, body, updatedAt, writeId, version, day } = records;
@@ -25,25 +26,19 @@ export function requireFormat(format: number): void {
   if (format > RECORD_FORMAT) throw syncErrors.server_outdated();
 }
 
-const queries = perContext(({ db }) => ({
-  counter: db
-    .select({ epoch: recordCounters.epoch, version: recordCounters.version })
+const pullQuery = perContext(({ db }) => {
+  const [after, until] = [unplanned('after', 'bigint'), unplanned('until', 'bigint')];
+  const items = jsonRows<StampedRecord>(
+    STAMPED,
+    sql`from records where user_id = record_counters.user_id
+        and records.version > ${after} and records.version <= ${until} order by records.version`,
+  );
+  return db
+    .select({ epoch: recordCounters.epoch, version: recordCounters.version, items })
     .from(recordCounters)
     .where(eq(recordCounters.userId, sql.placeholder('userId')))
-    .prepare('record_counter'),
-  between: db
-    .select(STAMPED)
-    .from(records)
-    .where(
-      and(
-        eq(records.userId, sql.placeholder('userId')),
-        gt(version, sql.placeholder('after')),
-        lte(version, sql.placeholder('until')),
-      ),
-    )
-    .orderBy(version)
-    .prepare('records_between'),
-}));
+    .prepare('pull_records');
+});
 
 /**
  * The records stored after a version. A page is a span of `limit` versions, so its cost has a
@@ -55,12 +50,14 @@ export async function pullRecords(
   { cursor = '0', limit }: PageWanted,
 ): Promise<PullReply> {
   const after = Number(cursor);
-  const { counter, between } = queries(ctx);
-  const [head = { epoch: null, version: 0 }] = await counter.execute({ userId });
-  const until = Math.min(after + limit, head.version);
-  const items = until > after ? await between.execute({ userId, after, until }) : [];
+  const until = after + limit;
+  const [head = { epoch: null, version: 0, items: [] }] = await pullQuery(ctx).execute({
+    userId,
+    after,
+    until,
+  });
   const nextCursor = until < head.version ? String(until) : null;
-  return { items, nextCursor, ...head, serverTime: isoNow(ctx) };
+  return { ...head, nextCursor, serverTime: isoNow(ctx) };
 }
 
 /** A dose's id begins with its medication's and goes on with its date, so the key finds it. */

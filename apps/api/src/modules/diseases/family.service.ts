@@ -1,0 +1,18 @@
+import { MINUTE_MS } from '@rare/core/rules/local-time';
+import { perContext, type Context } from '../../context';
+import { withRelatives } from './diseases.service';
+
+const MAX_REMEMBERED = 2000;
+
+const remembered = perContext(() => new Map<string, { family: string[]; until: number }>());
+
+/** The diseases whose posts and news these diseases' lists show. Kept a minute, to spare a query. */
+export async function familyOf(ctx: Context, diseaseIds: string[]): Promise<string[]> {
+  const [families, key, now] = [remembered(ctx), diseaseIds.join(), ctx.now().getTime()];
+  const known = families.get(key);
+  if (known && known.until > now) return known.family;
+  const family = await withRelatives(ctx, diseaseIds);
+  if (families.size >= MAX_REMEMBERED) families.clear();
+  families.set(key, { family, until: now + MINUTE_MS });
+  return family;
+}
