@@ -6,7 +6,10 @@ export default defineConfig({
     hookTimeout: 180_000,
     projects: [
       { extends: true, test: { name: 'core', include: ['packages/core/src/**/*.test.ts'] } },
-      { extends: true, test: { name: 'api', include: ['apps/api/src/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'api', setupFiles: ['zod/compile'], include: ['apps/api/src/**/*.test.ts'] },
+      },
       { extends: true, test: { name: 'scripts', include: ['scripts/**/*.test.js'] } },
     ],
   },

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
-import { createApp } from './app';
+import { createApp, messageClasses } from './app';
 import { OperatorError, type Config } from './config/env';
 import type { Context } from './context';
 import { startRelay } from './services/relay';
@@ -41,7 +41,8 @@ function trackUpgraded(server: Server): Set<Duplex> {
 /** Listens for requests and sockets. The returned function lets running requests finish. */
 export async function listen(ctx: Context): Promise<() => Promise<void>> {
   await storage(ctx).identify();
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
+  const app = createApp(ctx);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS, ...messageClasses(app) }, app);
   const relay = ctx.driver.pool && (await startRelay(ctx, ctx.driver.pool));
   attachSockets(ctx, server, relay);
   const upgraded = trackUpgraded(server);

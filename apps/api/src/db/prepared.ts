@@ -18,7 +18,10 @@ function asInJson(value: SQLWrapper): SQLWrapper {
  * A query's rows as one JSON value, which is read several times faster than the driver and Drizzle
  * read rows. `rest` is the query from its `from` on.
  */
-export function jsonRows<Row>(columns: Record<keyof Row, SQLWrapper>, rest: SQL): SQL<Row[]> {
+export function jsonRows<Row>(
+  columns: NoInfer<Record<keyof Row, SQLWrapper>>,
+  rest: SQL,
+): SQL<Row[]> {
   const list = Object.entries<SQLWrapper>(columns).map(
     ([name, value]) => sql`${asInJson(value)} as ${sql.identifier(name)}`,
   );

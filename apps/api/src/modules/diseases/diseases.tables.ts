@@ -30,5 +30,10 @@ export const diseases = pgTable(
     /** An editor has saved it, so the starter list leaves it alone. */
     edited: boolean().notNull().default(false),
   },
-  (table) => [index('diseases_subtypes').on(table.parentId), index('diseases_with_news').on(table.id).where(sql`news_enabled`)],
+  (table) => [
+    index('diseases_subtypes').on(table.parentId),
+    index('diseases_with_news')
+      .on(table.id)
+      .where(sql`news_enabled`),
+  ],
 );

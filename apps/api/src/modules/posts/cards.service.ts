@@ -40,10 +40,11 @@ export async function toPosts(ctx: Context, rows: CardRow[]): Promise<Post[]> {
   return rows.map((row) =>
     // Copying a row of this width costs more than reading it did.
     Object.assign(row, {
-    imageIds: row.images.map(({ id }) => id),
-    share: shares.get(row.shareId ?? '') ?? null,
-    pinned: row.pinnedAt !== null,
-  }));
+      imageIds: row.images.map(({ id }) => id),
+      share: shares.get(row.shareId ?? '') ?? null,
+      pinned: row.pinnedAt !== null,
+    }),
+  );
 }
 
 export async function toPage(ctx: Context, page: Page<CardRow>): Promise<Page<Post>> {

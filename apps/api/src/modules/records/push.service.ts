@@ -56,7 +56,7 @@ const storeQuery = perContext(({ db }) => {
       epoch: sql<string>`epoch`,
       version: sql`version`.mapWith(Number),
       previousVersion: sql`previous`.mapWith(Number),
-      storedIds: sql<string[]>`array(select id from stored)`,
+      storedIds: sql<string[]>`array_to_json(array(select id from stored))`,
     })
     .from(sql`counter`)
     .prepare('store_records');
@@ -71,11 +71,10 @@ function latestOfEach(records: StampedRecord[]): Map<string, StampedRecord> {
   return latest;
 }
 
-function checkSent(ctx: Context, input: unknown): ReturnType<typeof checkRecord> {
+function checkSent(input: unknown, latestMoment: string): ReturnType<typeof checkRecord> {
   const checked = checkRecord(input);
   const occurredAt = checked.value?.body?.occurredAt;
-  // A phone's clock may run fast, and what it logs as "now" is still true.
-  const inFuture = typeof occurredAt === 'string' && occurredAt > isoNow(ctx, DAY_MS);
+  const inFuture = typeof occurredAt === 'string' && occurredAt > latestMoment;
   return inFuture ? { fields: { 'body.occurredAt': 'in_future' } } : checked;
 }
 
@@ -93,7 +92,9 @@ export async function pushRecords(
   userId: string,
   sent: unknown[],
 ): Promise<PushReply> {
-  const checked = sent.map((input) => checkSent(ctx, input));
+  // A phone's clock may run fast, and what it logs as "now" is still true.
+  const latestMoment = isoNow(ctx, DAY_MS);
+  const checked = sent.map((input) => checkSent(input, latestMoment));
   const latest = latestOfEach(checked.flatMap(({ value }) => value ?? []));
   if (latest.size === 0)
     throw errors.invalid_input(nameByPlace(checked.map(({ fields }) => fields)));
