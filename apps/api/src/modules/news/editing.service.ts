@@ -11,7 +11,13 @@ import { requireDiseases } from '../diseases/diseases.service';
 import { withdrawFromAll } from '../notifications/notify.service';
 import { namesFor } from './names';
 import { leads, news } from './news.tables';
-import { enabledDiseasesOf, goLive, refile, scheduledPublication } from './publishing.service';
+import {
+  enabledDiseasesOf,
+  goLive,
+  refile,
+  retitle,
+  scheduledPublication,
+} from './publishing.service';
 import { editing, writeVersion, type Edit, type NewsRow } from './versions';
 
 /** Which summary, who changes it, and what they sent. */
@@ -76,6 +82,7 @@ export async function correct(
       content,
       corrections,
     });
+    await retitle(ctx, row);
     await refile(ctx, row);
     const hidden = (await enabledDiseasesOf(ctx, row)).length === 0;
     if (hidden) await withdrawFromAll(ctx, 'news', [row.id]);

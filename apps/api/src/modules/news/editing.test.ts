@@ -129,6 +129,15 @@ test('a published summary changes only with a dated note', async () => {
   expect(await history()).toEqual(['corrected Right', 'published A new enzyme study']);
 });
 
+test.each([true, false])('a correction retitles its notifications (sent: %s)', async (sent) => {
+  await publish();
+  if (sent) await api.runTasks();
+  const change = { version: 1, titleEn: 'Right', noteKo: '', noteEn: 'The title was wrong.' };
+  await editor.call(desk.correct, { params, body: finishedNews([FABRY], change) });
+  await api.runTasks();
+  expect(await notifications()).toMatchObject([{ titleEn: 'Right' }]);
+});
+
 test('a retracted summary says so, without its text, and leaves lists and notifications', async () => {
   await publish();
   await api.runTasks();

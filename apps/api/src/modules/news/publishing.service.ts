@@ -2,9 +2,11 @@ import { textFor } from '@rare/core/contract/news';
 import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
+import { found } from '../../db/results';
 import type { Task } from '../../services/tasks';
 import { membersWithDiseases } from '../accounts/accounts.service';
 import { diseasesByIds } from '../diseases/diseases.service';
+import { retitleNotifications, type Titles } from '../notifications/notifications.service';
 import { defineBroadcast } from '../notifications/notify.service';
 import { news, newsFeed } from './news.tables';
 import { lockSummary, writeVersion, type NewsRow } from './versions';
@@ -29,6 +31,15 @@ export async function enabledDiseasesOf(
   return diseases.filter(({ newsEnabled }) => newsEnabled).map(({ id }) => id);
 }
 
+function titlesOf({ content }: Pick<NewsRow, 'content'>): Titles {
+  const texts = textsOf(content);
+  return { title: textFor(texts, 'ko').title, titleEn: textFor(texts, 'en').title };
+}
+
+export function retitle(ctx: Context, row: NewsRow): Promise<void> {
+  return retitleNotifications(ctx, { event: 'newsPublished', targetId: row.id }, titlesOf(row));
+}
+
 /** Each chunk looks again, under a lock, so a retraction or a disabled disease stops the rest. */
 export const newsBroadcast = defineBroadcast<{ id: string }>(
   'news.notify',
@@ -40,6 +51,7 @@ export const newsBroadcast = defineBroadcast<{ id: string }>(
       .for('share');
     return row ? membersWithDiseases(ctx, await enabledDiseasesOf(ctx, row), afterId, limit) : [];
   },
+  async (ctx, { id }) => titlesOf(found(await ctx.db.select().from(news).where(eq(news.id, id)))),
 );
 
 /** Publishes a locked summary, and queues its readers' notifications in the same transaction. */
@@ -52,7 +64,6 @@ export async function goLive(
   const changes = { status: 'published', content, publishedAt: isoNow(ctx) } as const;
   const row = await writeVersion(ctx, locked, 'published', editorId, changes);
   await refile(ctx, row);
-  const texts = textsOf(content);
   await newsBroadcast.send(
     ctx,
     { id: row.id },
@@ -60,8 +71,7 @@ export async function goLive(
       event: 'newsPublished',
       targetId: row.id,
       link: `/news/${row.id}`,
-      title: textFor(texts, 'ko').title,
-      titleEn: textFor(texts, 'en').title,
+      ...titlesOf(row),
     },
   );
   return row;

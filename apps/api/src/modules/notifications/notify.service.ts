@@ -80,7 +80,8 @@ export interface Broadcast<Audience> extends Task<Progress<Audience>> {
 
 /**
  * Declares a way to notify many members; list it in the module's `tasks`. `recipients` gives up
- * to `limit` user ids greater than `afterId`, in ascending order.
+ * to `limit` user ids greater than `afterId`, in ascending order. `titlesNow` is for a thing
+ * whose title can be corrected on the way.
  */
 export function defineBroadcast<Audience>(
   name: string,
@@ -90,12 +91,17 @@ export function defineBroadcast<Audience>(
     afterId: string,
     limit: number,
   ) => Promise<string[]>,
+  titlesNow?: (
+    ctx: Context,
+    audience: Audience,
+  ) => Promise<Pick<Announcement, 'title' | 'titleEn'>>,
 ): Broadcast<Audience> {
   const task: Task<Progress<Audience>> = {
     name,
     async run(ctx, progress) {
       const userIds = await recipients(ctx, progress.audience, progress.afterId, BROADCAST_CHUNK);
-      await notify(ctx, userIds, progress.announcement);
+      const titles = userIds.length > 0 && (await titlesNow?.(ctx, progress.audience));
+      await notify(ctx, userIds, { ...progress.announcement, ...titles });
       return userIds.length < BROADCAST_CHUNK
         ? undefined
         : { ...progress, afterId: userIds.at(-1) };
