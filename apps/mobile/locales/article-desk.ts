@@ -38,6 +38,14 @@ export const articleDeskText = defineText('articleDesk', {
   savedAsDraft: { en: 'Saved as a draft', ko: '초안으로 저장했어요' },
   deleteTitle: { en: 'Delete this article?', ko: '이 글을 삭제할까요?' },
   deleteBody: { en: 'This cannot be undone.', ko: '삭제하면 되돌릴 수 없어요.' },
+  conflict: {
+    en: 'Another editor saved this article on {{time}}. Your changes are not saved yet.',
+    ko: '{{time}}에 다른 편집자가 이 글을 저장했어요. 내가 고친 내용은 아직 저장되지 않았어요.',
+  },
+  'error.article_conflict': {
+    en: 'Choose which version to go on with, then save again.',
+    ko: '어느 내용으로 계속할지 고른 뒤 다시 저장해 주세요.',
+  },
   'issue.credential_required': {
     en: 'Name the reviewer before publishing',
     ko: '게시하려면 감수자를 입력해 주세요',

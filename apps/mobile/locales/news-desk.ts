@@ -130,9 +130,6 @@ export const newsDeskText = defineText('news-desk', {
     en: '{{editor}} changed this summary while you were working ({{time}}). Your changes are not saved.',
     ko: '작업하는 동안 {{editor}} 님이 이 요약을 바꿨어요({{time}}). 내가 고친 내용은 아직 저장되지 않았어요.',
   },
-  seeTheirs: { en: 'See theirs', ko: '바뀐 내용 보기' },
-  takeTheirs: { en: 'Use theirs', ko: '바뀐 내용 쓰기' },
-  keepMine: { en: 'Keep mine', ko: '내 내용 유지' },
 
   'issue.one_language': {
     en: 'Write this in at least one language',

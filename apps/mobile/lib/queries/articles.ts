@@ -46,3 +46,7 @@ export async function removeArticle(id: string): Promise<void> {
   await call(articleRoutes.remove, { params: { id } });
   await outdateArticles();
 }
+
+export function fetchDeskArticle(id: string): Promise<Article> {
+  return call(articleRoutes.open, { params: { id } });
+}

@@ -1,4 +1,4 @@
-import { articleRoutes } from '@rare/core/contract/articles';
+import { articleErrors, articleRoutes } from '@rare/core/contract/articles';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -124,6 +124,27 @@ describe('an editor', () => {
     await press('Save draft');
     await screen.findByText('Saved as a draft');
     expect(save.mock.lastCall[0].body).toMatchObject({ title: 'New title', status: 'draft' });
+  });
+
+  it('is shown another editor’s save, and replaces it only by choosing to', async () => {
+    const theirs = { ...ARTICLE, body: 'Their text', updatedAt: '2026-03-05T12:00:00.000Z' };
+    answer(articleRoutes.open, ARTICLE);
+    const save = answer(articleRoutes.save, ({ body }) => {
+      if (body.basedOn !== theirs.updatedAt) throw articleErrors.article_conflict();
+      return theirs;
+    });
+    show(<ArticleEditorScreen articleId={ARTICLE.id} />);
+    await screen.findByText('Unpublish');
+    type('Body', 'My text');
+    answer(articleRoutes.open, theirs);
+    await press('Save');
+    await press('See theirs');
+    await screen.findByText('Their text');
+    await press('Close');
+    await press('Keep mine');
+    await press('Save');
+    await screen.findByText('The article is published');
+    expect(save.mock.lastCall[0].body.body).toBe('My text');
   });
 
   it('opens a published article from the desk, and withdraws or deletes it', async () => {

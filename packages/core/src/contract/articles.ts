@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { diseaseName, geneSymbol } from './diseases';
+import { defineErrors } from './errors';
 import { done, id, idParams, optionalText, queryList, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
@@ -41,6 +42,8 @@ export const articleInput = z
     reviewerCredential: optionalText(200),
     geneSymbols: z.array(geneSymbol).max(20).default([]),
     status: articleStatus.default('draft'),
+    /** The `updatedAt` of the copy that was edited. Without it, whatever is stored is replaced. */
+    basedOn: z.iso.datetime().optional(),
   })
   .refine((input) => input.status === 'draft' || input.reviewerCredential !== null, {
     path: ['reviewerCredential'],
@@ -75,6 +78,10 @@ const articleQuery = pageQuery.extend({
   category: articleCategory.optional(),
 });
 export type ArticleQuery = z.output<typeof articleQuery>;
+
+export const articleErrors = defineErrors({
+  article_conflict: [409, 'Someone else has changed this article since it was loaded.'],
+});
 
 export const articleRoutes = {
   list: defineRoute({

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { articleErrors } from '@rare/core/contract/articles';
 import type { Article, ArticleInput, ArticleQuery } from '@rare/core/contract/articles';
 import type { ArticleStatus, ArticleSummary } from '@rare/core/contract/articles';
 import type { DiseaseName } from '@rare/core/contract/diseases';
@@ -78,22 +80,39 @@ export function anyArticle(ctx: Context, id: string): Promise<Article> {
 }
 
 /** A correction keeps the date on which the article was first published. */
-export async function saveArticle(ctx: Context, id: string, input: ArticleInput): Promise<Article> {
+export async function saveArticle(
+  ctx: Context,
+  id: string,
+  { basedOn, ...input }: ArticleInput,
+): Promise<Article> {
   const bySpelling = new Map(input.geneSymbols.map((symbol) => [symbol.toUpperCase(), symbol]));
-  const values = {
+  const content = {
     ...input,
     diseaseIds: await requireDiseases(ctx, input.diseaseIds),
     geneSymbols: [...bySpelling.values()],
+  };
+  const values = {
+    ...content,
     publishedAt: input.status === 'published' ? isoNow(ctx) : null,
     updatedAt: isoNow(ctx),
   };
   const publishedAt = sql`coalesce(${articles.publishedAt}, excluded.published_at)`;
+  // It tells versions apart, so it moves on even where two processes' clocks disagree.
+  const updatedAt = sql`greatest(excluded.updated_at, ${articles.updatedAt} + interval '1 ms')`;
   const rows = await ctx.db
     .insert(articles)
     .values({ id, ...values })
-    .onConflictDoUpdate({ target: articles.id, set: { ...values, publishedAt } })
+    .onConflictDoUpdate({
+      target: articles.id,
+      set: { ...values, publishedAt, updatedAt },
+      setWhere: basedOn ? eq(articles.updatedAt, basedOn) : undefined,
+    })
     .returning();
-  return found(await withDiseases(ctx, rows));
+  if (rows.length > 0) return found(await withDiseases(ctx, rows));
+  const stored = await anyArticle(ctx, id);
+  const isRetry = isDeepStrictEqual(stored, { ...stored, ...content });
+  if (!isRetry) throw articleErrors.article_conflict();
+  return stored;
 }
 
 export async function removeArticle(ctx: Context, id: string): Promise<void> {

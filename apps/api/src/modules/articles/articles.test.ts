@@ -65,3 +65,15 @@ it('refuses a member, and an unknown disease', async () => {
     diseaseIds: 'unknown_disease',
   });
 });
+
+it('refuses the later of two saves of one copy, but not a retry', async () => {
+  const { id, updatedAt: basedOn } = await save({});
+  const mine = await save({ title: 'Mine', basedOn }, id);
+  expect(await save({ title: 'Mine', basedOn }, id)).toEqual(mine);
+  expect(await refusal(save({ title: 'Theirs', basedOn }, id))).toMatchObject({
+    status: 409,
+    code: 'article_conflict',
+  });
+  expect(await editor.call(routes.open, { params: { id } })).toEqual(mine);
+  expect((await save({ title: 'Theirs', basedOn: mine.updatedAt }, id)).title).toBe('Theirs');
+});

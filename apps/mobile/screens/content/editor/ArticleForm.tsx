@@ -1,12 +1,14 @@
 import { articleCategory, articleInput } from '@rare/core/contract/articles';
 import type { Article, ArticleStatus } from '@rare/core/contract/articles';
+import { hasCode } from '@rare/core/contract/errors';
 import { useRef, useState, type ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { typedWords } from '../../../lib/forms/typed-list';
 import { useForm, type Form } from '../../../lib/forms/use-form';
+import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { removeArticle, saveArticle } from '../../../lib/queries/articles';
+import { fetchDeskArticle, removeArticle, saveArticle } from '../../../lib/queries/articles';
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
@@ -14,6 +16,7 @@ import { goBack } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/Button';
 import { Chips, Segmented } from '../../common/Chips';
 import { DiseasePicker } from '../../common/DiseasePicker';
+import { EditConflict } from '../../common/EditConflict';
 import { FormScreen } from '../../common/FormScreen';
 import { TextField } from '../../common/TextField';
 import { ArticleText } from '../ArticleText';
@@ -21,6 +24,7 @@ import { ArticleText } from '../ArticleText';
 type Values = Pick<Article, 'id' | 'title' | 'category' | 'diseases' | 'body'> & {
   reviewerCredential: string;
   geneSymbols: string;
+  basedOn?: string;
 };
 
 const VIEWS = ['write', 'preview'] as const;
@@ -34,6 +38,7 @@ function valuesOf(article: Article | undefined): Values {
     body: article?.body ?? '',
     reviewerCredential: article?.reviewerCredential ?? '',
     geneSymbols: article?.geneSymbols.join(', ') ?? '',
+    basedOn: article?.updatedAt,
   };
 }
 
@@ -75,7 +80,8 @@ function Fields({ form }: { form: Form<Values> }): ReactElement {
 }
 
 export function ArticleForm({ article }: { article?: Article }): ReactElement {
-  const [t, common] = [useText(articleDeskText), useText(commonText)];
+  const [t, common, formats] = [useText(articleDeskText), useText(commonText), useFormats()];
+  const [theirs, setTheirs] = useState<Article>();
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');
   const [initialValues] = useState(() => valuesOf(article));
   // The two buttons submit the same values, and the pressed one says as what.
@@ -91,7 +97,10 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
       status: status.current,
     }),
     async onSubmit(input, { id }) {
-      await saveArticle(id, input);
+      await saveArticle(id, input).catch(async (error: unknown) => {
+        if (hasCode(error, 'article_conflict')) setTheirs(await fetchDeskArticle(id));
+        throw error;
+      });
       toast(t(input.status === 'published' ? 'wasPublished' : 'savedAsDraft'));
       goBack();
     },
@@ -109,6 +118,10 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
     toast(common('deleted'));
     goBack();
   };
+  const goOnWith = (change: Partial<Values>): void => {
+    form.set(change);
+    setTheirs(undefined);
+  };
   const isPublished = article?.status === 'published';
   return (
     <FormScreen
@@ -118,11 +131,21 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
       form={{ ...form, submit: submitAs('published') }}
       submitLabel={isPublished ? common('save') : t('publish')}
       footer={
-        <Button
-          kind="outline"
-          label={t(isPublished ? 'unpublish' : 'saveDraft')}
-          onPress={submitAs('draft')}
-        />
+        theirs ? (
+          <EditConflict
+            message={t('conflict', { time: formats.dayAndTime(theirs.updatedAt) })}
+            onTakeTheirs={() => goOnWith(valuesOf(theirs))}
+            onKeepMine={() => goOnWith({ basedOn: theirs.updatedAt })}
+          >
+            <ArticleText article={theirs} />
+          </EditConflict>
+        ) : (
+          <Button
+            kind="outline"
+            label={t(isPublished ? 'unpublish' : 'saveDraft')}
+            onPress={submitAs('draft')}
+          />
+        )
       }
     >
       <Segmented

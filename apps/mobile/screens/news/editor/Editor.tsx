@@ -8,6 +8,7 @@ import { dotted, useFormats } from '../../../lib/i18n/format';
 import { wordIssue } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { changeSummary } from '../../../lib/queries/news-desk';
+import { commonText } from '../../../locales/common';
 import { newsDeskText } from '../../../locales/news-desk';
 import { goBack } from '../../../navigation/go';
 import { Segmented } from '../../common/Chips';
@@ -15,9 +16,9 @@ import { Submit } from '../../common/FormScreen';
 import { Section } from '../../common/layout';
 import { Screen } from '../../common/Screen';
 import { Text } from '../../common/Text';
+import { EditConflict } from '../../common/EditConflict';
 import { toInstant } from '../../common/WhenField';
 import { LeadCard } from '../LeadCard';
-import { Conflict } from './Conflict';
 import { NoteFields, SourceFields, SubjectFields, TextFields, TimingFields } from './Fields';
 import { MoreActions } from './MoreActions';
 import { Preview } from './Preview';
@@ -71,7 +72,7 @@ interface Props {
 }
 
 export function Editor({ opened, lead }: Props): ReactElement {
-  const [t, formats] = [useText(newsDeskText), useFormats()];
+  const [t, common, formats] = [useText(newsDeskText), useText(commonText), useFormats()];
   const [kept] = useState(() => keptWork(opened));
   const versions = useVersions(opened, kept?.version ?? opened.version);
   const plainForm = useSummaryForm(versions, kept?.values ?? valuesOf(opened));
@@ -107,11 +108,16 @@ export function Editor({ opened, lead }: Props): ReactElement {
     status === 'published' ? 'correct' : form.values.when === 'now' ? 'publish' : 'schedule';
   const untouched = autosave.state === 'saved' && stored.version === 0;
   const footer = theirs ? (
-    <Conflict
-      theirs={theirs}
+    <EditConflict
+      message={t('conflict', {
+        editor: theirs.editor ?? common('withdrawnMember'),
+        time: formats.dayAndTime(theirs.savedAt),
+      })}
       onTakeTheirs={() => takeTheirs(theirs)}
       onKeepMine={() => versions.adopt(theirs)}
-    />
+    >
+      <Preview {...theirs} />
+    </EditConflict>
   ) : (
     <>
       {(status === 'draft' || autosave.state !== 'saved') && (
