@@ -35,8 +35,8 @@ export const importsText = defineText('imports', {
   dryRun: { en: 'Dry run', ko: '미리 확인' },
   import: { en: 'Import', ko: '가져오기' },
   uploading: {
-    en: 'Uploading. Keep this screen open.',
-    ko: '올리는 중이에요. 화면을 닫지 마세요.',
+    en: 'Uploading: {{percent}}. Keep this screen open.',
+    ko: '{{percent}} 올렸어요. 화면을 닫지 마세요.',
   },
   reports: { en: 'Reports', ko: '가져오기 결과' },
   checking: { en: 'Checking the file', ko: '파일 검사 중' },

@@ -1,13 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { blobAt } from './blob';
 
-export interface PickedFile {
-  name: string;
+export interface LocalFile {
+  uri: string;
   content: Blob;
+}
+
+export interface PickedFile extends LocalFile {
+  name: string;
 }
 
 /** Lets the member choose a file. Undefined when they cancel. */
 export async function pickFile(): Promise<PickedFile | undefined> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  return asset && { name: asset.name, content: asset.file ?? (await blobAt(asset.uri)) };
+  if (!asset) return undefined;
+  const { name, uri, file } = asset;
+  return { name, uri, content: file ?? (await blobAt(uri)) };
 }

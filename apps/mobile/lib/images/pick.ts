@@ -3,15 +3,10 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { blobAt } from '../files/blob';
-
-export interface PickedImage {
-  /** Shows it before it is uploaded. */
-  uri: string;
-  content: Blob;
-}
+import type { LocalFile } from '../files/pick-file';
 
 /** Lets the member choose up to `limit` photos. A browser may give more. */
-export async function pickImages(limit: number): Promise<PickedImage[]> {
+export async function pickImages(limit: number): Promise<LocalFile[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: true,

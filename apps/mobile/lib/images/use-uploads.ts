@@ -1,19 +1,20 @@
+import { imageRoutes } from '@rare/core/contract/images';
 import { useEffect, useRef, useState } from 'react';
+import { uploading } from '../api/upload';
+import type { LocalFile } from '../files/pick-file';
 import { newId } from '../ids';
-import type { PickedImage } from './pick';
-import { uploadImage } from './upload';
 
 /** A photo on its way to the server, or one that did not get there. */
 export interface Upload {
   key: string;
-  image: PickedImage;
+  image: LocalFile;
   progress: number;
   error?: unknown;
 }
 
 export interface Uploads {
   unfinished: Upload[];
-  add(images: PickedImage[]): void;
+  add(images: LocalFile[]): void;
   retry(upload: Upload): void;
   cancel(upload: Upload): void;
 }
@@ -34,7 +35,10 @@ export function useUploads(onUploaded: (imageId: string) => void): Uploads {
     if (!key || !image) return undefined;
     const stop = new AbortController();
     const { signal } = stop;
-    uploadImage({ image, signal, onProgress: (progress) => update(key, { progress }) }).then(
+    const onProgress = (progress: number): void => update(key, { progress });
+    uploading({ file: image, signal, onProgress })(imageRoutes.upload, {
+      file: image.content,
+    }).then(
       ({ id }) => {
         if (signal.aborted) return;
         latest.current(id);
@@ -45,7 +49,7 @@ export function useUploads(onUploaded: (imageId: string) => void): Uploads {
     return () => stop.abort();
   }, [key, image]);
 
-  const add = (images: PickedImage[]): void => {
+  const add = (images: LocalFile[]): void => {
     const added = images.map((picked) => ({ key: newId(), image: picked, progress: 0 }));
     setUnfinished((all) => [...all, ...added]);
   };

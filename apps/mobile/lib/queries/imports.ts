@@ -1,8 +1,7 @@
-import { importRoutes, isUnderWay, MAX_UPLOAD_BYTES } from '@rare/core/contract/imports';
+import { importRoutes, isUnderWay } from '@rare/core/contract/imports';
 import type { ImportKind, ImportReport } from '@rare/core/contract/imports';
-import { errors } from '@rare/core/contract/errors';
 import { useEffect, useRef, useState } from 'react';
-import { call } from '../api/call';
+import { uploading } from '../api/upload';
 import type { PickedFile } from '../files/pick-file';
 import { reload, useApiList, type ListResult } from './api-query';
 import { queryClient } from './client';
@@ -30,12 +29,16 @@ export function useImports(kind: ImportKind): ListResult<ImportReport> {
 
 export async function startImport(
   kind: ImportKind,
-  { name, content }: PickedFile,
+  file: PickedFile,
   dryRun: boolean,
+  onProgress: (share: number) => void,
 ): Promise<ImportReport> {
-  if (content.size > MAX_UPLOAD_BYTES) throw errors.too_large();
-  const query = { kind, dryRun };
-  const report = await call(importRoutes.start, { query, file: content, fileName: name });
+  // A phone uploads the picker's copy, whose own name is random.
+  const query = { kind, dryRun, name: file.name };
+  const report = await uploading({ file, onProgress })(importRoutes.start, {
+    query,
+    file: file.content,
+  });
   await reload(importRoutes.list);
   return report;
 }

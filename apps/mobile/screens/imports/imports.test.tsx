@@ -1,12 +1,15 @@
-import { importErrors, importRoutes } from '@rare/core/contract/imports';
+import { importRoutes } from '@rare/core/contract/imports';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
+import { sendFile } from '../../lib/api/transfer';
 import { answer, pageOf, show, signIn } from '../../testing/app';
 import ImportScreen from './run';
 
 jest.mock('../../lib/files/pick-file', () => ({
   pickFile: async () => ({ name: 'search.ris', content: new Blob(['TY  - JOUR']) }),
 }));
+
+jest.mock('../../lib/api/transfer', () => ({ sendFile: jest.fn() }));
 
 const report = (overrides = {}) => ({
   id: 'one',
@@ -28,15 +31,22 @@ async function press(name) {
 
 beforeEach(() => signIn({ role: 'editor' }));
 
-test('a dry run shows its progress, then its counts and reasons', async () => {
+test('a dry run shows its upload and its progress, then its counts and reasons', async () => {
   let reports = [];
   answer(importRoutes.list, () => pageOf(...reports));
-  const start = answer(importRoutes.start, () => (reports = [report()])[0]);
+  let arrive;
+  sendFile.mockImplementation(({ onProgress }) => {
+    onProgress(0.4);
+    return new Promise((resolve) => (arrive = resolve));
+  });
   show(<ImportScreen kind="news" />);
   await press('Choose a file');
   await press('Dry run');
+  await screen.findByText(/^Uploading: 40%/);
+  reports = [report()];
+  await act(async () => arrive({ status: 202, body: JSON.stringify(report()) }));
   await screen.findByText('500 of 1,200 rows');
-  expect(start.mock.calls[0][0].query).toEqual({ kind: 'news', dryRun: 'true' });
+  expect(sendFile.mock.lastCall[0].url).toMatch(/\?kind=news&dryRun=true&name=search\.ris$/);
 
   const counts = { added: 1197, changed: 0, unchanged: 0, refused: 3 };
   const refusals = [{ code: 'missing_value', details: { field: 'title' }, line: 7 }];
@@ -51,9 +61,8 @@ test('a refused file and a refused upload are worded in Korean, and the file sta
   setPreferences({ language: 'ko' });
   const failure = { code: 'cut_short', file: 'old.ris', line: 40 };
   answer(importRoutes.list, pageOf(report({ status: 'failed', failure })));
-  answer(importRoutes.start, () => {
-    throw importErrors.import_running();
-  });
+  const error = { code: 'import_running', message: '' };
+  sendFile.mockResolvedValue({ status: 409, body: JSON.stringify({ error }) });
   show(<ImportScreen kind="news" />);
   await screen.findByText(/^40행: 파일이 중간에서 끊겼어요/);
   await press('파일 선택');

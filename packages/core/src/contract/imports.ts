@@ -53,7 +53,12 @@ export const importRoutes = {
     path: '/imports',
     access: 'editor',
     summary: 'Upload a file and start importing it',
-    query: z.object({ kind: importKind, dryRun: queryFlag.default(false) }),
+    query: z.object({
+      kind: importKind,
+      dryRun: queryFlag.default(false),
+      /** Shown in the report in place of the uploaded file's own name. */
+      name: z.string().min(1).max(255).optional(),
+    }),
     upload: { maxBytes: MAX_UPLOAD_BYTES },
     response: importReport,
     status: 202,

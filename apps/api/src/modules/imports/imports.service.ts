@@ -96,10 +96,10 @@ export async function importFiles(
 export async function importUpload(
   ctx: Context,
   upload: ImportFile,
-  { kind, dryRun }: { kind: ImportKind; dryRun: boolean },
+  { kind, dryRun, name = upload.name }: { kind: ImportKind; dryRun: boolean; name?: string },
 ): Promise<ImportReport> {
   const id = timeOrderedId();
-  const file = { path: uploadPath(id), name: upload.name };
+  const file = { path: uploadPath(id), name };
   const discard = (): Promise<void> => rm(file.path, { force: true });
   await rename(upload.path, file.path);
   try {

@@ -1,12 +1,13 @@
 import { importKind, isUnderWay, type ImportKind } from '@rare/core/contract/imports';
 import { useState, type ReactElement } from 'react';
 import { pickFile, type PickedFile } from '../../../lib/files/pick-file';
+import { useFormats } from '../../../lib/i18n/format';
 import { wordError } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { startImport, useImports } from '../../../lib/queries/imports';
 import { importsText } from '../../../locales/imports';
 import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
+import { Card, Meter } from '../../common/Card';
 import { FieldError } from '../../common/Field';
 import { Icon } from '../../common/Icon';
 import { Inline } from '../../common/layout';
@@ -16,9 +17,9 @@ import NotFoundScreen from '../../not-found';
 import { ReportCard } from './ReportCard';
 
 function Upload({ kind, waiting }: { kind: ImportKind; waiting: boolean }): ReactElement {
-  const t = useText(importsText);
+  const [t, formats] = [useText(importsText), useFormats()];
   const [file, setFile] = useState<PickedFile>();
-  const [uploading, setUploading] = useState(false);
+  const [sent, setSent] = useState<number>();
   const [failure, setFailure] = useState<unknown>();
   const choose = async (): Promise<void> => {
     setFile((await pickFile()) ?? file);
@@ -26,10 +27,12 @@ function Upload({ kind, waiting }: { kind: ImportKind; waiting: boolean }): Reac
   };
   const upload = async (chosen: PickedFile, dryRun: boolean): Promise<void> => {
     setFailure(undefined);
-    setUploading(true);
-    await startImport(kind, chosen, dryRun).catch(setFailure);
-    setUploading(false);
+    setSent(0);
+    await startImport(kind, chosen, dryRun, setSent).catch(setFailure);
+    setSent(undefined);
   };
+  const uploading = sent !== undefined;
+  const progress = t('uploading', { percent: formats.percent(sent ?? 0) });
   const disabled = uploading || waiting;
   return (
     <Card kind="hero">
@@ -56,7 +59,8 @@ function Upload({ kind, waiting }: { kind: ImportKind; waiting: boolean }): Reac
               onPress={() => upload(file, false)}
             />
           </Inline>
-          {uploading && <Text variant="caption">{t('uploading')}</Text>}
+          {uploading && <Meter share={sent} label={progress} />}
+          {uploading && <Text variant="caption">{progress}</Text>}
           {failure !== undefined && <FieldError error={wordError(failure)} />}
         </Card>
       )}

@@ -2,8 +2,8 @@ import { File, UploadType } from 'expo-file-system';
 import type { Sent, Transfer } from './transfer-types';
 
 /** React Native's XMLHttpRequest cannot send a `File`, and `fetch` reports no progress. */
-export function sendImage({ url, headers, image, signal, onProgress }: Transfer): Promise<Sent> {
-  return new File(image.uri).upload(url, {
+export function sendFile({ url, headers, file, signal, onProgress }: Transfer): Promise<Sent> {
+  return new File(file.uri).upload(url, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     sessionType: 'foreground',

@@ -1,10 +1,10 @@
-import type { PickedImage } from './pick';
+import type { LocalFile } from '../files/pick-file';
 
 export interface Transfer {
   url: string;
   headers: Record<string, string>;
-  image: PickedImage;
-  signal: AbortSignal;
+  file: LocalFile;
+  signal?: AbortSignal;
   /** The share that has been sent, from 0 to 1. */
   onProgress(share: number): void;
 }

@@ -1,7 +1,7 @@
 import type { Sent, Transfer } from './transfer-types';
 
 /** XMLHttpRequest, because `fetch` reports no progress. */
-export function sendImage({ url, headers, image, signal, onProgress }: Transfer): Promise<Sent> {
+export function sendFile({ url, headers, file, signal, onProgress }: Transfer): Promise<Sent> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open('POST', url);
@@ -9,9 +9,9 @@ export function sendImage({ url, headers, image, signal, onProgress }: Transfer)
     request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
     request.onerror = request.onabort = reject;
-    signal.addEventListener('abort', () => request.abort());
+    signal?.addEventListener('abort', () => request.abort());
     const body = new FormData();
-    body.append('file', image.content, 'photo');
+    body.append('file', file.content, 'upload');
     request.send(body);
   });
 }
