@@ -2,11 +2,12 @@
 // names, sizes and contents of all that came before.
 import { createHash, randomUUID, type Hash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { open, rename, rm } from 'node:fs/promises';
+import { open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { Header, Parser, type ReadEntry } from 'tar';
+import { syncFolder } from '../config/disk';
 import { OperatorError } from '../config/env';
 
 export interface Entry {
@@ -49,13 +50,6 @@ async function* pack(entries: AsyncIterable<Entry>, mtime: Date): AsyncGenerator
   yield Buffer.alloc(2 * BLOCK);
 }
 
-/** Makes a rename survive a power cut, where the file system lets a folder be synced. */
-async function syncFolder(folder: string): Promise<void> {
-  const handle = await open(folder).catch(() => undefined);
-  await handle?.sync().catch(() => undefined);
-  await handle?.close();
-}
-
 /** `file` appears whole or not at all, and only its owner can read it. */
 export async function writeArchive(
   file: string,
@@ -63,9 +57,9 @@ export async function writeArchive(
   mtime: Date,
 ): Promise<void> {
   const partial = `${file}.${randomUUID().slice(0, 8)}.partial`;
-  const handle = await open(partial, 'wx', 0o600);
+  // Made first, so that a failure cannot come before the file that it must remove.
+  await writeFile(partial, '', { flag: 'wx', mode: 0o600 });
   try {
-    await handle.close();
     const output = createWriteStream(partial, { flush: true });
     // Most of the bytes are photos, which no higher level shrinks.
     await pipeline(pack(entries, mtime), createGzip({ level: 3 }), output);

@@ -88,7 +88,7 @@ test('the command writes a private tar file, and replaces one only when told to'
   const before = readFileSync(file);
   const full = Object.assign(new Error(), { code: 'ENOSPC', syscall: 'write' });
   vi.spyOn(storage(ctx), 'get').mockRejectedValueOnce(full);
-  await expect(run('backup', file, '--overwrite')).rejects.toThrow('the disk is full');
+  await expect(run('backup', file, '--overwrite')).rejects.toThrow('The disk is full');
   expect(readFileSync(file).equals(before)).toBe(true);
   expect(readdirSync(folder)).toEqual([path.basename(file)]);
   await run('backup', file, '--overwrite');

@@ -85,17 +85,12 @@ export function createBackup(ctx: Context, file: string): Promise<Contents> {
       // that is newer than the rows is dropped by the restore.
       for await (const key of storage(ctx).keys()) {
         const stored = keyOfEntry(fileEntry(key)) && (await storage(ctx).get(key));
-        const content = stored && (await buffer(stored).catch(unlessRemoved));
-        if (!content) continue;
+        if (!stored) continue;
         files++;
-        yield { name: fileEntry(key), content };
+        yield { name: fileEntry(key), content: await buffer(stored) };
       }
     }
     await writeArchive(file, entries(), ctx.now());
     return { accounts: snapshot.accounts, files };
   });
-}
-
-function unlessRemoved(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
 }

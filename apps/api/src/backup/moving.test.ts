@@ -36,7 +36,8 @@ async function restore(config, ...args) {
 
 function filesOf({ DATA_DIR }) {
   const files = path.join(DATA_DIR, 'files');
-  return readdirSync(files).map((name) => [name, readFileSync(path.join(files, name), 'base64')]);
+  const keys = readdirSync(files).filter((name) => !name.startsWith('.'));
+  return keys.map((name) => [name, readFileSync(path.join(files, name), 'base64')]);
 }
 
 /** Opens a restored server, which must equal the source and keep restores out while it runs. */

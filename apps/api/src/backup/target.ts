@@ -2,22 +2,41 @@
 // release, or broken. It also has it alone, so no server is left with what it remembered.
 import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
+import type { PoolClient } from 'pg';
 import { OperatorError, type Config } from '../config/env';
 import { createLogger } from '../config/logger';
 import type { Driver } from '../db/driver';
 import { FolderInUse, lockDataFolder } from '../db/lock';
-import { openPostgres } from '../db/postgres';
+import { firstConnection, openPostgres, requireUnicode } from '../db/postgres';
+import { requireRoom } from '../db/upkeep';
 import { readPresent, type Destination } from './restore';
-import { select } from './schema';
 
 export interface Target extends Destination {
   /** Where an embedded database that would not open has been put. */
   setAside?: string;
 }
 
+/** A running server always holds a connection, on which it listens for the others' events. */
+async function requireAlone(client: PoolClient): Promise<void> {
+  const { rowCount } = await client.query(
+    `select 1 from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()
+       and (starts_with(application_name, 'rare-community:')
+         or usename = session_user and backend_type = 'client backend')`,
+  );
+  if (rowCount === 0) return;
+  throw new OperatorError(
+    'Something else is connected to the database. Stop every server, then restore.',
+  );
+}
+
 async function inspect(config: Config, driver: Driver): Promise<Target> {
   try {
-    if (driver.pool) await requireAlone(driver);
+    if (driver.pool && config.DATABASE_URL) {
+      const client = await firstConnection(driver.pool, config.DATABASE_URL);
+      await requireUnicode(client)
+        .then(() => requireAlone(client))
+        .finally(() => client.release());
+    }
     return { config, driver, present: await readPresent(driver.root) };
   } catch (error) {
     await driver.close();
@@ -25,22 +44,8 @@ async function inspect(config: Config, driver: Driver): Promise<Target> {
   }
 }
 
-/** A running server always holds a connection, on which it listens for the others' events. */
-async function requireAlone({ root }: Driver): Promise<void> {
-  const others = await select(
-    root,
-    `select 1 from pg_stat_activity where datname = current_database() and usename = session_user
-       and backend_type = 'client backend' and pid <> pg_backend_pid()`,
-  ).catch(({ code = 'no answer' }: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot connect to the database (${code}). Check DATABASE_URL.`);
-  });
-  if (others.length === 0) return;
-  throw new OperatorError(
-    'Something else is connected to the database. Stop every server, then restore.',
-  );
-}
-
 async function openFolder(config: Config, overwrite: boolean): Promise<Target> {
+  requireRoom(config.DATA_DIR);
   const { openEmbedded } = await import('../db/embedded');
   const open = async (): Promise<Target> => inspect(config, await openEmbedded(config.DATA_DIR));
   const folder = path.join(config.DATA_DIR, 'database');

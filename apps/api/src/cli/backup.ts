@@ -2,19 +2,21 @@ import { stat } from 'node:fs/promises';
 import { createBackup } from '../backup/create';
 import type { Contents } from '../backup/manifest';
 import { OperatorError } from '../config/env';
+import { outageOf } from '../config/outage';
 import type { AddCommand } from './terminal';
 
 const CAUSES: Record<string, string> = {
   ENOENT: 'there is no such file or folder',
   EACCES: 'permission is denied',
   EISDIR: 'it is a folder',
-  ENOSPC: 'the disk is full',
   EROFS: 'the disk is read-only',
 };
 
 /** For `.catch`: words a failure of the system, such as a full disk, for the operator. */
 export function explainAs(what: string): (error: NodeJS.ErrnoException) => never {
   return (error) => {
+    const outage = outageOf(error);
+    if (outage) throw new OperatorError(`${what}. ${outage}`);
     if (!error.syscall) throw error;
     throw new OperatorError(`${what}: ${CAUSES[error.code ?? ''] ?? error.code}.`);
   };

@@ -24,7 +24,10 @@ const REFUSALS: Record<string, string> = {
   '57P03': 'it is starting or stopping',
 };
 
-async function firstConnection(pool: pg.Pool, connectionString: string): Promise<pg.PoolClient> {
+export async function firstConnection(
+  pool: pg.Pool,
+  connectionString: string,
+): Promise<pg.PoolClient> {
   // Errors from connecting quote no data, and some (about TLS, say) have only their message.
   return pool.connect().catch(({ code = '', message }: NodeJS.ErrnoException) => {
     throw new OperatorError(
@@ -34,7 +37,7 @@ async function firstConnection(pool: pg.Pool, connectionString: string): Promise
   });
 }
 
-async function requireUnicode(client: pg.PoolClient): Promise<void> {
+export async function requireUnicode(client: pg.PoolClient): Promise<void> {
   const encoding = (await client.query('show server_encoding')).rows[0].server_encoding;
   if (encoding === 'UTF8') return;
   throw new OperatorError(
