@@ -10,6 +10,12 @@ export const medicationFormText = defineText('medication-form', {
   time: { en: 'Time {{number}}', ko: '시간 {{number}}' },
   addTime: { en: 'Add a time', ko: '시간 추가' },
   removeTime: { en: 'Remove time {{number}}', ko: '시간 {{number}} 삭제' },
+  varies: { en: 'The dose differs by time', ko: '시간마다 용량이 달라요' },
+  variesCaption: {
+    en: 'A time left empty takes the dose above.',
+    ko: '비워 둔 시간에는 위에 적은 용량을 써요.',
+  },
+  doseAt: { en: 'Dose at {{time}}', ko: '{{time}} 용량' },
   startDate: { en: 'Start date', ko: '시작일' },
   endDate: { en: 'End date', ko: '종료일' },
   howOften: { en: 'How often', ko: '복용 주기' },

@@ -100,6 +100,7 @@ export const medicationText = defineText('medications', {
     ko: '정, 바이알, mL 등 편한 단위로 세어 주세요.',
   },
   added: { en: 'Refill to add', ko: '새로 받은 수량' },
+  unitsAt: { en: 'Used at {{time}}', ko: '{{time}} 사용 수량' },
   unitsPerDose: { en: 'Used per dose', ko: '1회 사용 수량' },
   uses: { en: 'uses {{units}} per dose', ko: '1회 수량 {{units}}' },
   leadDays: { en: 'Days of warning', ko: '며칠 전에 알릴까요' },

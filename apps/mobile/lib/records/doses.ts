@@ -6,6 +6,7 @@ import { dosesBetween, findDose, logOf, unplannedDose } from '@rare/core/rules/s
 import type { Dose, DoseOutcome } from '@rare/core/rules/schedule';
 import { newId } from '../ids';
 import { loadRegimens, type RegimenFilter } from './regimens';
+import type { Local } from './rows';
 import { saveRecords } from './store';
 
 /** Puts back what a write replaced. */
@@ -16,6 +17,12 @@ export async function loadDoses(
   now: Date,
 ): Promise<Dose[]> {
   return dosesBetween(await loadRegimens(filter), filter.from, filter.to, now);
+}
+
+/** Whether a dose's log is on this device only. The rules pass a log on with its marks. */
+export function syncStateOfDose({ log }: Dose): Pick<Local<'dose'>, 'pending' | 'refused'> {
+  const { pending = false, refused = null }: Partial<Local<'dose'>> = log ?? {};
+  return { pending, refused };
 }
 
 const writeOf = (dose: DoseKey, body: DoseLog | null): RecordWrite => ({

@@ -1,6 +1,11 @@
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import type { MedicationInput, StockInput } from '@rare/core/contract/records/medication-forms';
-import { editedRegimen, newRegimen, withChange } from '@rare/core/rules/medication-edits';
+import {
+  editedRegimen,
+  newRegimen,
+  withChange,
+  withUnits,
+} from '@rare/core/rules/medication-edits';
 import type { Plan, Regimen } from '@rare/core/rules/regimen';
 import { newId } from '../ids';
 import type { Undo } from './doses';
@@ -46,9 +51,9 @@ export async function changePlan(regimen: Regimen, change: Partial<Plan>): Promi
 
 /** Saves the stock form. `known` is what the app had worked out, which needs no new count. */
 export function saveStock(regimen: Regimen, input: StockInput, known?: number): Promise<void> {
-  const { left, added, unitsPerDose, refillLeadDays } = input;
+  const { left, added, refillLeadDays } = input;
   const medication = { ...regimen.medication, refillLeadDays };
-  const after = { ...withChange(regimen, { unitsPerDose }, new Date()), medication };
+  const after = { ...withUnits(regimen, input, new Date()), medication };
   const count = added > 0 || left !== known ? [countWrite(medication.id, left + added, added)] : [];
   return save([...writesBetween(regimen, after), ...count]);
 }

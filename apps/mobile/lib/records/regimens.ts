@@ -72,7 +72,9 @@ export function loadCurrentRegimens(
 
 /** What was taken since a count. It stops reading once the whole count must have been used. */
 async function unitsTakenSince(regimen: Regimen, count: Local<'refill'>): Promise<number> {
-  const amounts = regimen.schedules.flatMap((version) => [version, ...version.steps]);
+  const amounts = regimen.schedules
+    .flatMap((version) => [version, ...version.steps])
+    .flatMap((usual) => [usual, ...(usual.slots ?? []).flatMap(({ amount }) => amount ?? [])]);
   const smallest = Math.min(...amounts.map(({ unitsPerDose }) => unitsPerDose));
   // Logs are filed under the day that the dose was due, which can be before the count.
   const lateBy = latestSchedule(regimen).rhythm.type === 'interval' ? 180 : 3;

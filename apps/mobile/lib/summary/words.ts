@@ -1,6 +1,7 @@
 import type { Language } from '@rare/core/contract/fields';
 import type { DoseChange } from '@rare/core/rules/dose-changes';
-import { currentSchedule, statusOf, timesOf, type Regimen } from '@rare/core/rules/regimen';
+import { currentSchedule, doseTextOf, statusOf, timesOf } from '@rare/core/rules/regimen';
+import type { Regimen } from '@rare/core/rules/regimen';
 import { lastTaken } from '@rare/core/rules/schedule';
 import { medicationText } from '../../locales/medications';
 import { summaryText } from '../../locales/summary';
@@ -11,15 +12,16 @@ import { wordChange, wordTiming } from '../i18n/rhythms';
 export function wordRegimen(regimen: Regimen, today: string, language: Language): string {
   const { date } = FORMATS[language];
   const schedule = currentSchedule(regimen, today);
-  const { doseText, rhythm, startDate, endDate, fromDate } = schedule;
+  const { rhythm, startDate, endDate, fromDate } = schedule;
   const status = statusOf(regimen, today);
   const since = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
   const [step] = status === 'active' ? schedule.steps : [];
   return dotted(
     status !== 'active' && medicationText.in(language)(`status.${status}`, { date: date(since) }),
-    doseText,
+    doseTextOf(schedule),
     wordTiming(rhythm, timesOf(schedule), language),
-    step && summaryText.in(language)('planned', { date: date(step.fromDate), dose: step.doseText }),
+    step &&
+      summaryText.in(language)('planned', { date: date(step.fromDate), dose: doseTextOf(step) }),
   );
 }
 

@@ -2,7 +2,8 @@ import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
-import { listRecords, saveRecords } from '../../lib/records/store';
+import { recordsDatabase } from '../../lib/records/database';
+import { announceChange, listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, show, signIn } from '../../testing/app';
 import { add, pickWhen, press, setClock } from '../../testing/care-records';
 import HomeScreen from '../home';
@@ -25,6 +26,19 @@ it('leads a guest from Home to signing in', async () => {
   show(<HomeScreen />);
   await press('Sign up or sign in');
   expect(navigated()).toMatchObject([{ name: 'SignIn' }]);
+});
+
+it('marks a logged dose as pending until the server has it', async () => {
+  await signIn();
+  await seed(regimenOf('2027-04-10'));
+  show(<DosesScreen />);
+  await screen.findByText('Ramipril');
+  expect(screen.queryByText('Pending')).toBeNull();
+  await press(/^Taken/);
+  await screen.findByText('Pending');
+  await recordsDatabase.write((sql) => sql.runAsync('update records set pending = 0', []));
+  await act(async () => announceChange({ source: 'sync', kinds: ['dose'] }));
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });
 
 describe('Home', () => {

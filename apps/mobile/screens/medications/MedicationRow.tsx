@@ -1,5 +1,6 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, statusOf, timesOf, type Regimen } from '@rare/core/rules/regimen';
+import { amountsOf, currentSchedule, statusOf, timesOf } from '@rare/core/rules/regimen';
+import type { Regimen } from '@rare/core/rules/regimen';
 import { openDoses } from '@rare/core/rules/schedule';
 import type { Stock } from '@rare/core/rules/stock';
 import type { ReactElement } from 'react';
@@ -69,7 +70,7 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   return (
     <Row
       icon={rhythm.type === 'interval' ? 'calendar-day' : 'pills'}
-      title={`${name} ${schedule.doseText}`}
+      title={`${name} ${amountsOf(schedule).join(' / ')}`}
       caption={dotted(timing(), !stock?.low && left)}
       marks={marks}
       onPress={() => go('Medication', { medicationId })}

@@ -109,6 +109,54 @@ describe('editing', () => {
   });
 });
 
+describe('a dose that differs by time', () => {
+  it('is entered on request, and stays with its time when another is removed', async () => {
+    setClock('2027-04-10', '07:00');
+    show(<NewMedicationScreen />);
+    await type('Medicine', 'Hydrocortisone');
+    await type('Dose', '10 mg');
+    expect(screen.queryByText('The dose differs by time')).toBeNull();
+    await press('Add a time');
+    await press('Add a time');
+    await press('The dose differs by time', 'checkbox');
+    await type('Dose at 13:00', '5 mg');
+    await press('Remove time 2');
+    await press('Track stock', 'checkbox');
+    await type('In stock now', '30');
+    await type('Used at 13:00', 'half');
+    await press('Save');
+    await screen.findByText(/Check/);
+    await type('Used at 13:00', '0.5');
+    await press('Save');
+    await screen.findByText('Saved');
+    expect((await listRecords('schedule'))[0].slots).toEqual([
+      { slot: '08:00', time: '08:00' },
+      { slot: '13:00', time: '13:00', amount: { doseText: '5 mg', unitsPerDose: 0.5 } },
+    ]);
+  });
+
+  it('is shown, counted in stock and carried into a planned change', async () => {
+    const amount = { doseText: '2.5 mg', unitsPerDose: 1 };
+    const slots = [
+      { slot: '08:00', time: '08:00' },
+      { slot: '20:00', time: '20:00', amount },
+    ];
+    const id = await seed(changed(regimenOf('2027-04-09'), '2027-04-09 07:00', { slots }));
+    show(<MedicationScreen medicationId={id} />);
+    await screen.findByText('5 mg (08:00), 2.5 mg (20:00) · Daily · 08:00, 20:00');
+    await press(/^Track stock/);
+    await type('In stock now', '15');
+    await type('Used at 20:00', '0.5');
+    await press('Save');
+    await screen.findByText('10');
+    await press(/^Plan a dose change/);
+    await type('New dose', '4 mg');
+    await type('Dose at 20:00', '1 mg');
+    await press('Save');
+    await screen.findByText('4 mg (08:00), 1 mg (20:00)');
+  });
+});
+
 describe('one medication', () => {
   let id;
   beforeEach(async () => {

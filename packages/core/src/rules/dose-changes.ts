@@ -1,5 +1,12 @@
 import type { Rhythm, Schedule } from '../contract/records/medications';
-import { latestSchedule, scheduleOn, timesOf, type Regimen } from './regimen';
+import {
+  amountsOf,
+  doseTextOf,
+  latestSchedule,
+  scheduleOn,
+  timesOf,
+  type Regimen,
+} from './regimen';
 
 export interface DoseChange {
   medicationId: string;
@@ -15,7 +22,7 @@ export interface DoseChange {
 
 function kindOf(before: Schedule, after: Schedule): DoseChange['kind'] | undefined {
   if (before.state !== after.state) return after.state === 'active' ? 'resumed' : after.state;
-  if (before.doseText !== after.doseText) return 'dose';
+  if (JSON.stringify(amountsOf(before)) !== JSON.stringify(amountsOf(after))) return 'dose';
   const timing = (version: Schedule): string =>
     JSON.stringify([timesOf(version), Object.entries(version.rhythm).sort()]);
   return timing(before) === timing(after) ? undefined : 'timing';
@@ -39,8 +46,8 @@ function changesOf(regimen: Regimen): DoseChange[] {
   const changes: DoseChange[] = [];
   let before: Schedule | undefined;
   const note = (date: string, kind: DoseChange['kind'], version: Schedule): void => {
-    const { doseText, rhythm } = version;
-    const previousDoseText = before?.doseText ?? null;
+    const [doseText, { rhythm }] = [doseTextOf(version), version];
+    const previousDoseText = before ? doseTextOf(before) : null;
     const times = timesOf(version);
     changes.push({ medicationId, name, date, kind, doseText, previousDoseText, rhythm, times });
   };

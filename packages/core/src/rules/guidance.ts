@@ -1,6 +1,6 @@
 import type { Saved } from '../contract/records/kinds';
 import { dayOf, shiftDay } from './local-time';
-import { currentSchedule, statusOf, type Regimen } from './regimen';
+import { currentSchedule, doseTextOf, statusOf, type Regimen } from './regimen';
 import { dosesBetween } from './schedule';
 import type { Stock } from './stock';
 
@@ -45,7 +45,7 @@ function medicationCards(regimen: Regimen, stocks: Stock[], now: Date): Guidance
   if (stock?.low && stock.runsOutOn) cards.push({ ...about, kind: 'stock', date: stock.runsOutOn });
   const [step] = steps;
   if (step && step.fromDate <= shiftDay(today, STEP_NOTICE_DAYS))
-    cards.push({ ...about, kind: 'step', date: step.fromDate, doseText: step.doseText });
+    cards.push({ ...about, kind: 'step', date: step.fromDate, doseText: doseTextOf(step) });
   return cards;
 }
 

@@ -1,5 +1,5 @@
-import type { MedicationInput, StepInput } from '../contract/records/medication-forms';
-import { DEFAULT_REFILL_LEAD_DAYS, type Step } from '../contract/records/medications';
+import type { MedicationInput, StepInput, StockInput } from '../contract/records/medication-forms';
+import { DEFAULT_REFILL_LEAD_DAYS, type Slot, type Step } from '../contract/records/medications';
 import { dayOf } from './local-time';
 import { currentSchedule, firstSchedule, revisedSchedule, slotsFor } from './regimen';
 import type { Plan, Regimen } from './regimen';
@@ -18,11 +18,18 @@ export function withChange(regimen: Regimen, change: Partial<Plan>, now: Date): 
   return { ...regimen, schedules: [...regimen.schedules, revisedSchedule(regimen, change, now)] };
 }
 
+function dosedSlots(times: string[], amounts: StepInput['amounts'], previous: Slot[]): Slot[] {
+  return slotsFor(times, previous).map((slot) => {
+    const amount = amounts?.[times.indexOf(slot.time)];
+    return amount ? { ...slot, amount } : slot;
+  });
+}
+
 function planOf(input: MedicationInput, before?: Plan): Omit<Plan, 'state' | 'steps'> {
   const { doseText, unitsPerDose, rhythm, startDate, endDate } = input;
   // An as-needed medication keeps its slots, so that going back does not offer a dose twice.
   const kept = before?.slots ?? [];
-  const slots = rhythm.type === 'asNeeded' ? kept : slotsFor(input.times, kept);
+  const slots = rhythm.type === 'asNeeded' ? kept : dosedSlots(input.times, input.amounts, kept);
   return { doseText, unitsPerDose, rhythm, slots, startDate, endDate };
 }
 
@@ -45,7 +52,18 @@ export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Dat
 }
 
 /** The planned steps with one more, which replaces any on the same day. */
-export function stepsWith(plan: Plan, { times, ...step }: StepInput): Step[] {
+export function stepsWith(plan: Plan, { times, amounts, ...step }: StepInput): Step[] {
   const others = plan.steps.filter(({ fromDate }) => fromDate !== step.fromDate);
-  return [...others, { ...step, slots: times && slotsFor(times, plan.slots) }];
+  return [...others, { ...step, slots: times && dosedSlots(times, amounts, plan.slots) }];
+}
+
+/** The regimen after the stock form has said how much each dose uses. */
+export function withUnits(regimen: Regimen, input: StockInput, now: Date): Regimen {
+  const slots = currentSchedule(regimen, dayOf(now)).slots.map((slot) => {
+    const unitsPerDose = input.unitsByTime?.[slot.time];
+    return slot.amount && unitsPerDose
+      ? { ...slot, amount: { ...slot.amount, unitsPerDose } }
+      : slot;
+  });
+  return withChange(regimen, { unitsPerDose: input.unitsPerDose, slots }, now);
 }

@@ -2,8 +2,8 @@ import { RECORD_FORMAT, type RecordKind, type Saved } from '../contract/records/
 import type { Rhythm } from '../contract/records/medications';
 import type { StampedRecord } from '../contract/records/sync';
 import { dayOf, shiftDay, timeOf } from './local-time';
-import { currentSchedule, latestSchedule, regimensOf, statusOf, timesOf } from './regimen';
-import type { Regimen } from './regimen';
+import { currentSchedule, doseTextOf, latestSchedule, regimensOf, statusOf } from './regimen';
+import { timesOf, type Regimen } from './regimen';
 import { dosesBetween } from './schedule';
 import { currentName, listSymptoms } from './symptom-list';
 
@@ -53,9 +53,10 @@ function sortedBy<Row>(rows: Row[], keyOf: (row: Row) => string): Row[] {
 }
 
 function medicationOf(regimen: Regimen, userId: string, today: string): ExportedMedication {
-  const { doseText, slots, rhythm, startDate, endDate } = currentSchedule(regimen, today);
+  const schedule = currentSchedule(regimen, today);
+  const { rhythm, startDate, endDate } = schedule;
   const active = ['active', 'upcoming'].includes(statusOf(regimen, today));
-  const times = timesOf({ slots });
+  const [doseText, times] = [doseTextOf(schedule), timesOf(schedule)];
   return { ...regimen.medication, userId, doseText, times, rhythm, startDate, endDate, active };
 }
 

@@ -1,5 +1,5 @@
 import type { Saved } from '../contract/records/kinds';
-import type { DoseLog, Schedule, Slot } from '../contract/records/medications';
+import type { DoseLog, Rhythm, Schedule, Slot } from '../contract/records/medications';
 import { dayOf, timeOf } from './local-time';
 
 /** A medication with all that its doses are derived from. */
@@ -56,7 +56,7 @@ export function scheduleOn(version: Schedule, day: string): Schedule {
             ...current,
             doseText,
             unitsPerDose,
-            slots: slots ?? current.slots,
+            slots: slots ?? current.slots.map(({ slot, time }) => ({ slot, time })),
             steps: version.steps.slice(index + 1),
           },
     version,
@@ -91,6 +91,32 @@ export function isArchived(regimen: Regimen, today: string): boolean {
 
 export function timesOf({ slots }: { slots: Slot[] }): string[] {
   return slots.map(({ time }) => time).sort();
+}
+
+/** A schedule or one of its planned steps. */
+interface Dosing {
+  doseText: string;
+  slots: Slot[] | null;
+  rhythm?: Rhythm;
+}
+
+export function slotsInOrder({ slots }: Pick<Dosing, 'slots'>): Slot[] {
+  return [...(slots ?? [])].sort((a, b) => minutesOf(a.time) - minutesOf(b.time));
+}
+
+/** The dose of each time of day in order, or the one dose if they are all the same. */
+export function amountsOf(dosing: Dosing): string[] {
+  const slots = dosing.rhythm?.type === 'asNeeded' ? [] : slotsInOrder(dosing);
+  const texts = slots.map(({ amount }) => (amount ?? dosing).doseText);
+  return new Set(texts).size > 1 ? texts : [texts[0] ?? dosing.doseText];
+}
+
+/** `5 mg`, or `10 mg (08:00), 5 mg (20:00)`. */
+export function doseTextOf(dosing: Dosing): string {
+  const [amounts, slots] = [amountsOf(dosing), slotsInOrder(dosing)];
+  return amounts
+    .map((text, index) => (amounts.length > 1 ? `${text} (${slots[index]?.time})` : text))
+    .join(', ');
 }
 
 export function minutesOf(time: string): number {

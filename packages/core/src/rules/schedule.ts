@@ -45,13 +45,14 @@ function plannedOn(regimen: Regimen, day: string): Map<string, Planned> {
         ? -Infinity
         : daysApart(day, version.fromDate) * 1440 + minutesOf(version.fromTime);
     const wasOpen = (time: string): boolean => minutesOf(time) + MISSED_AFTER_MINUTES > changedAt;
-    const { slots, doseText, unitsPerDose: units } = scheduleOn(version, day);
-    const wanted = isDoseDay(version, day, regimen.logs) ? slots : [];
+    const usual = scheduleOn(version, day);
+    const wanted = isDoseDay(version, day, regimen.logs) ? usual.slots : [];
 
     for (const [name, { time }] of planned) {
       if (wasOpen(time) && !wanted.some(({ slot }) => slot === name)) planned.delete(name);
     }
-    for (const { slot, time } of wanted) {
+    for (const { slot, time, amount } of wanted) {
+      const { doseText, unitsPerDose: units } = amount ?? usual;
       const before = planned.get(slot);
       if (before && !wasOpen(before.time)) {
         if (minutesOf(time) >= changedAt) planned.set(slot, { time, doseText, units });

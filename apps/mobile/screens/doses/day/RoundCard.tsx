@@ -4,12 +4,14 @@ import { nextRound, type Round } from '@rare/core/rules/today';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
+import { syncStateOfDose } from '../../../lib/records/doses';
 import { SPACE } from '../../../lib/theme/tokens';
 import { doseText } from '../../../locales/doses';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Column, Inline } from '../../common/layout';
+import { SyncMark } from '../../common/SyncMark';
 import { Text } from '../../common/Text';
 import { Touch } from '../../common/Touch';
 import { markNow } from '../actions';
@@ -49,7 +51,11 @@ function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): Re
             <Text bold>{dose.name}</Text>
             <Text variant="caption">{caption}</Text>
           </Column>
-          <DoseState state={state} />
+          {/* Under the state, so that the tiles below stay put when the mark clears. */}
+          <Column gap="none" style={{ alignItems: 'flex-end' }}>
+            <DoseState state={state} />
+            <SyncMark record={syncStateOfDose(dose)} />
+          </Column>
           <Icon name="chevron-right" size={13} tone="soft" />
         </Inline>
       </Touch>

@@ -1,6 +1,6 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, statusOf, timesOf, type Plan } from '@rare/core/rules/regimen';
-import type { Regimen } from '@rare/core/rules/regimen';
+import { currentSchedule, doseTextOf, statusOf, timesOf } from '@rare/core/rules/regimen';
+import type { Plan, Regimen } from '@rare/core/rules/regimen';
 import { openDoses } from '@rare/core/rules/schedule';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
@@ -53,7 +53,7 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
           {name}
         </Text>
         <Text>
-          {dotted(schedule.doseText, wordTiming(schedule.rhythm, timesOf(schedule), language))}
+          {dotted(doseTextOf(schedule), wordTiming(schedule.rhythm, timesOf(schedule), language))}
         </Text>
         <Text variant="caption">{period}</Text>
       </Column>

@@ -2,7 +2,7 @@ import { stepInput } from '@rare/core/contract/records/medication-forms';
 import { MAX_STEPS, type Step } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { stepsWith } from '@rare/core/rules/medication-edits';
-import { currentSchedule, scheduleOn, timesOf } from '@rare/core/rules/regimen';
+import { currentSchedule, doseTextOf, scheduleOn, timesOf } from '@rare/core/rules/regimen';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
@@ -21,6 +21,7 @@ import { Toggle } from '../../common/Toggle';
 import { WhenField } from '../../common/WhenField';
 import { toastWithUndo } from '../../doses/actions';
 import { TimesField } from '../form/TimesField';
+import { timesInput, timesValues } from '../form/times-values';
 import type { MedicationProps } from '../WithMedication';
 
 /** Tapers are mostly stepped by the week. */
@@ -32,6 +33,7 @@ function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): R
   const plan = currentSchedule(regimen, today);
   const lastDate = plan.steps[plan.steps.length - 1]?.fromDate ?? today;
   const last = scheduleOn(plan, step?.fromDate ?? lastDate);
+  const timing = timesValues(last);
   const form = useForm({
     schema: stepInput
       .refine(({ fromDate }) => fromDate > today, { path: ['fromDate'], error: 'step_not_ahead' })
@@ -43,13 +45,13 @@ function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): R
       fromDate: step?.fromDate ?? shiftDay(lastDate, USUAL_STEP_DAYS),
       doseText: step?.doseText ?? '',
       unitsPerDose: `${last.unitsPerDose}`,
-      changesTimes: Boolean(step?.slots),
-      times: timesOf(last),
+      changesTimes: Boolean(step?.slots) || timing.varies,
+      ...timing,
     },
     toInput: (values) => ({
       ...values,
       unitsPerDose: typedNumber(values.unitsPerDose),
-      times: values.changesTimes ? values.times : null,
+      ...(values.changesTimes ? timesInput(values) : { times: null, amounts: [] }),
     }),
     async onSubmit(input) {
       const steps = plan.steps.filter(({ fromDate }) => fromDate !== step?.fromDate);
@@ -68,7 +70,7 @@ function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): R
       {plan.rhythm.type !== 'asNeeded' && (
         <Toggle kind="checkbox" label={t('changeTimes')} {...form.field('changesTimes')} />
       )}
-      {form.values.changesTimes && <TimesField {...form.field('times')} />}
+      {form.values.changesTimes && <TimesField form={form} counted={Boolean(stock)} />}
       <Submit form={form} />
     </Sheet>
   );
@@ -91,7 +93,7 @@ export function PlannedChanges(props: MedicationProps): ReactElement {
             <Row
               key={step.fromDate}
               icon="stairs"
-              title={step.doseText}
+              title={doseTextOf(step)}
               caption={dotted(
                 t('from', { date }),
                 slots && timesOf({ slots }).join(', '),

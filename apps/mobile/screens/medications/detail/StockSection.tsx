@@ -1,6 +1,6 @@
 import { stockInput } from '@rare/core/contract/records/medication-forms';
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule } from '@rare/core/rules/regimen';
+import { currentSchedule, slotsInOrder } from '@rare/core/rules/regimen';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
@@ -27,18 +27,26 @@ function StockSheet(props: MedicationProps & { onClose(): void }): ReactElement 
     onClose();
     toast(common('saved'));
   };
+  const schedule = currentSchedule(regimen, dayOf(now));
+  const ownUnits = (schedule.rhythm.type === 'asNeeded' ? [] : slotsInOrder(schedule)).flatMap(
+    ({ time, amount }) => (amount ? [[time, String(amount.unitsPerDose)] as const] : []),
+  );
   const form = useForm({
     schema: stockInput,
     initialValues: {
       left: `${stock?.left ?? ''}`,
       added: '',
-      unitsPerDose: `${currentSchedule(regimen, dayOf(now)).unitsPerDose}`,
+      unitsPerDose: `${schedule.unitsPerDose}`,
+      unitsByTime: Object.fromEntries(ownUnits),
       refillLeadDays: `${regimen.medication.refillLeadDays ?? ''}`,
     },
     toInput: (values) => ({
       left: typedNumber(values.left),
       added: typedNumber(values.added) ?? 0,
       unitsPerDose: typedNumber(values.unitsPerDose),
+      unitsByTime: Object.fromEntries(
+        Object.entries(values.unitsByTime).map(([time, units]) => [time, typedNumber(units)]),
+      ),
       refillLeadDays: typedNumber(values.refillLeadDays),
     }),
     onSubmit: (input) => saveStock(regimen, input, stock?.left).then(finish),
@@ -69,6 +77,18 @@ function StockSheet(props: MedicationProps & { onClose(): void }): ReactElement 
           {...form.field('refillLeadDays')}
         />
       </Inline>
+      {Object.entries(form.values.unitsByTime).map(([time, units]) => (
+        <TextField
+          key={time}
+          inputMode="decimal"
+          label={t('unitsAt', { time })}
+          value={units}
+          error={form.errorAt(`unitsByTime.${time}`)}
+          onChange={(typed) =>
+            form.set({ unitsByTime: { ...form.values.unitsByTime, [time]: typed } })
+          }
+        />
+      ))}
       <Submit form={form} />
       {stock && (
         <Button

@@ -49,7 +49,12 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
   );
   return (
     <FormScreen title={t('editTitle')} eyebrow={who(regimen.medication.personId)} form={form}>
-      <MedicationFields form={form} underDose={units} underTimes={preview} />
+      <MedicationFields
+        form={form}
+        counted={Boolean(stock)}
+        underDose={units}
+        underTimes={preview}
+      />
     </FormScreen>
   );
 }

@@ -13,12 +13,14 @@ import type { MedicationValues } from './values';
 
 interface Props {
   form: Form<MedicationValues>;
+  /** Its stock is tracked. */
+  counted: boolean;
   underDose?: ReactNode;
   underTimes?: ReactNode;
 }
 
 /** The fields that adding and editing share. */
-export function MedicationFields({ form, underDose, underTimes }: Props): ReactElement {
+export function MedicationFields({ form, counted, underDose, underTimes }: Props): ReactElement {
   const t = useText(medicationFormText);
   return (
     <>
@@ -30,7 +32,7 @@ export function MedicationFields({ form, underDose, underTimes }: Props): ReactE
       <TextField label={t('dose')} placeholder={t('doseExample')} {...form.field('doseText')} />
       {underDose}
       <RhythmFields form={form} />
-      {form.values.rhythm !== 'asNeeded' && <TimesField {...form.field('times')} />}
+      {form.values.rhythm !== 'asNeeded' && <TimesField form={form} counted={counted} />}
       {underTimes}
       <Inline wrap align="flex-start">
         <WhenField grow mode="date" label={t('startDate')} {...form.field('startDate')} />

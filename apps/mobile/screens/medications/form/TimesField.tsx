@@ -1,56 +1,65 @@
 import { MAX_TIMES_PER_DAY } from '@rare/core/contract/records/medications';
 import type { ReactElement } from 'react';
-import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
 import { Button, IconButton } from '../../common/Button';
 import { Field } from '../../common/Field';
 import { Column, Inline } from '../../common/layout';
 import { WhenInput } from '../../common/WhenInput';
+import { AmountsField, type TimesProps } from './AmountsField';
 
 /** Each added time is the likeliest that is still free. */
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00', '10:00'];
 
-export function TimesField({ value, onChange, error }: FieldProps<string[]>): ReactElement {
+export function TimesField({ form, counted }: TimesProps): ReactElement {
   const t = useText(medicationFormText);
+  const [{ times: value, amounts }, error] = [form.values, form.errorAt('times')];
+  const onChange = (times: string[]): void => form.set({ times });
+  const remove = (index: number): void => {
+    const isKept = (_: unknown, at: number): boolean => at !== index;
+    form.set({ times: value.filter(isKept), amounts: amounts.filter(isKept) });
+  };
   const add = (): void =>
     onChange([...value, USUAL_TIMES.find((time) => !value.includes(time)) ?? '']);
   const isWrong = (time: string, index: number): boolean =>
     Boolean(error) && (time === '' || value.indexOf(time) < index);
   return (
-    <Field label={t('times')} error={error}>
-      <Inline wrap>
-        {value.map((time, index) => (
-          <Inline
-            key={index}
-            gap="none"
-            style={{ flexGrow: 1, flexBasis: value.length > 1 ? '100%' : 140 }}
-          >
-            <Column grow>
-              <WhenInput
-                mode="time"
-                label={t('time', { number: index + 1 })}
-                value={time}
-                invalid={isWrong(time, index)}
-                onChange={(chosen) =>
-                  onChange(value.map((was, at) => (at === index ? chosen : was)))
-                }
-              />
-            </Column>
-            {value.length > 1 && (
-              <IconButton
-                bare
-                icon="xmark"
-                label={t('removeTime', { number: index + 1 })}
-                onPress={() => onChange(value.filter((_, at) => at !== index))}
-              />
-            )}
-          </Inline>
-        ))}
-        {value.length < MAX_TIMES_PER_DAY && (
-          <Button small kind="plain" icon="plus" label={t('addTime')} onPress={add} />
-        )}
-      </Inline>
-    </Field>
+    <>
+      <Field label={t('times')} error={error}>
+        <Inline wrap>
+          {value.map((time, index) => (
+            <Inline
+              key={index}
+              gap="none"
+              style={{ flexGrow: 1, flexBasis: value.length > 1 ? '100%' : 140 }}
+            >
+              <Column grow>
+                <WhenInput
+                  mode="time"
+                  label={t('time', { number: index + 1 })}
+                  value={time}
+                  invalid={isWrong(time, index)}
+                  onChange={(chosen) =>
+                    onChange(value.map((was, at) => (at === index ? chosen : was)))
+                  }
+                />
+              </Column>
+              {value.length > 1 && (
+                <IconButton
+                  bare
+                  icon="xmark"
+                  label={t('removeTime', { number: index + 1 })}
+                  onPress={() => remove(index)}
+                />
+              )}
+            </Inline>
+          ))}
+          {value.length < MAX_TIMES_PER_DAY && (
+            <Button small kind="plain" icon="plus" label={t('addTime')} onPress={add} />
+          )}
+        </Inline>
+      </Field>
+      <AmountsField form={form} counted={counted} />
+    </>
   );
 }

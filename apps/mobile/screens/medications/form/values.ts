@@ -1,14 +1,15 @@
 import type { Rhythm } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, timesOf, type Regimen } from '@rare/core/rules/regimen';
+import { currentSchedule, type Regimen } from '@rare/core/rules/regimen';
 import { openDoses } from '@rare/core/rules/schedule';
 import { typedNumber } from '../../../lib/forms/use-form';
 import type { MedicineChoice } from '../../catalogues/MedicineField';
+import { timesInput, timesValues, type TimesValues } from './times-values';
 
 type Interval = Extract<Rhythm, { type: 'interval' }>;
 
 /** The form as typed. Each rhythm keeps its fields while another is looked at. */
-export interface MedicationValues {
+export interface MedicationValues extends TimesValues {
   personId: string | null;
   medicine: MedicineChoice;
   doseText: string;
@@ -22,7 +23,6 @@ export interface MedicationValues {
   daysOff: string;
   /** Empty until chosen. It then follows the start date, or today once that has passed. */
   anchor: string;
-  times: string[];
   startDate: string;
   endDate: string;
   tracksStock: boolean;
@@ -45,6 +45,8 @@ export function blankValues(personId: string | null, today: string): MedicationV
     daysOff: '7',
     anchor: '',
     times: ['08:00'],
+    varies: false,
+    amounts: [],
     startDate: today,
     endDate: '',
     tracksStock: false,
@@ -79,7 +81,7 @@ export function valuesOf(regimen: Regimen, now: Date): MedicationValues {
     doseText: schedule.doseText,
     rhythm: schedule.rhythm.type,
     ...rhythmValues(regimen, schedule.rhythm, now),
-    ...(schedule.slots.length > 0 && { times: timesOf(schedule) }),
+    ...(schedule.slots.length > 0 && timesValues(schedule)),
     endDate: schedule.endDate ?? '',
     unitsPerDose: `${schedule.unitsPerDose}`,
   };
@@ -122,7 +124,7 @@ export function toMedicationInput(values: MedicationValues, before?: Before): ob
     doseText: values.doseText,
     unitsPerDose: before || values.tracksStock ? typedNumber(values.unitsPerDose) : 1,
     rhythm: isUntouched ? before.rhythm : rhythm,
-    times: values.rhythm === 'asNeeded' ? [] : values.times,
+    ...(values.rhythm === 'asNeeded' ? { times: [] } : timesInput(values)),
     startDate: values.startDate,
     endDate: values.endDate || null,
     // An empty count is asked for, not taken as no count.

@@ -53,7 +53,7 @@ export default function NewMedicationScreen(): ReactElement {
   return (
     <FormScreen title={t('add')} form={form}>
       <PersonChips {...form.field('personId')} />
-      <MedicationFields form={form} />
+      <MedicationFields form={form} counted={form.values.tracksStock} />
       <Toggle
         kind="checkbox"
         label={t('trackStock')}

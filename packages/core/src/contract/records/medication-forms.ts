@@ -2,7 +2,10 @@
 import * as z from 'zod';
 import { day, instant } from '../fields';
 import { doseLog, doseText, endsAfterStart, medication, rhythm } from './medications';
-import { stockUnits, times, unitsPerDose } from './medications';
+import { amount, MAX_TIMES_PER_DAY, stockUnits, times, unitsPerDose } from './medications';
+
+/** In the order of `times`. Null is the usual dose. */
+const amounts = z.array(amount.nullable()).max(MAX_TIMES_PER_DAY).optional();
 
 export const medicationInput = medication
   .pick({ personId: true, catalogueId: true, name: true, hospitalName: true })
@@ -11,6 +14,7 @@ export const medicationInput = medication
     unitsPerDose,
     rhythm,
     times,
+    amounts,
     startDate: day,
     endDate: day.nullable(),
     stock: stockUnits.nullable(),
@@ -32,12 +36,19 @@ export const stepInput = z.object({
   unitsPerDose,
   /** Null keeps the times. */
   times: times.min(1).nullable(),
+  amounts,
 });
 export type StepInput = z.infer<typeof stepInput>;
 
 export const stockInput = medication
   .pick({ refillLeadDays: true })
-  .extend({ left: stockUnits, added: stockUnits, unitsPerDose })
+  .extend({
+    left: stockUnits,
+    added: stockUnits,
+    unitsPerDose,
+    /** For the times that have an amount of their own. */
+    unitsByTime: z.record(z.string(), unitsPerDose).optional(),
+  })
   .refine(({ left, added }) => stockUnits.safeParse(left + added).success, {
     path: ['added'],
     error: `too_large:${stockUnits.maxValue}`,

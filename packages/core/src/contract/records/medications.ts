@@ -60,15 +60,19 @@ export const times = z
   .max(MAX_TIMES_PER_DAY)
   .refine(isDistinct, { error: 'repeated_time' });
 
+/** What one time of day takes in place of the medicine's usual dose. */
+export const amount = z.object({ doseText, unitsPerDose: unitsPerDose.default(1) });
+export type Amount = z.infer<typeof amount>;
+
 /** A slot keeps its name when its time moves, so a logged dose is not offered again. */
 const slots = z
-  .array(z.object({ slot: text(40), time: timeOfDay }))
+  .array(z.object({ slot: text(40), time: timeOfDay, amount: amount.optional() }))
   .max(MAX_TIMES_PER_DAY)
   .refine((all) => isDistinct(all.map(({ slot }) => slot)), { error: 'invalid' })
   .refine((all) => isDistinct(all.map(({ time }) => time)), { error: 'repeated_time' });
 export type Slot = z.infer<typeof slots>[number];
 
-/** A change planned ahead, as in a taper. Without slots it keeps the times before it. */
+/** A change planned ahead, as in a taper. Without slots its dose is for every time before it. */
 export const step = z.object({
   fromDate: day,
   doseText,
