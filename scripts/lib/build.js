@@ -19,7 +19,10 @@ export function buildServer() {
     const { dependencies } = JSON.parse(await readFile(path.join(ROOT, 'package.json'), 'utf8'));
     await rm(SERVER, { recursive: true, force: true });
     await build({
-      entryPoints: { cli: path.join(ROOT, 'apps/api/src/cli/main.ts') },
+      entryPoints: {
+        cli: path.join(ROOT, 'apps/api/src/cli/main.ts'),
+        draw: path.join(ROOT, 'apps/api/src/modules/images/draw.js'),
+      },
       outdir: SERVER,
       bundle: true,
       splitting: true,

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { errors } from '@rare/core/contract/errors';
 import { imageSize, type Image, type ImageSize } from '@rare/core/contract/images';
@@ -24,7 +23,7 @@ const ID_IN_KEY = /^image-([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})-/;
 
 export async function uploadImage(ctx: Context, viewer: Viewer, path: string): Promise<Image> {
   await requireNotSuspended(ctx, viewer.id);
-  const { files, ...shape } = await convertImage(await readFile(path));
+  const { files, ...shape } = await convertImage(path);
   // The row comes first, so that no file is ever without one to remove it by.
   const row = { ...shape, ownerId: viewer.id, createdAt: isoNow(ctx) };
   const image = found(await ctx.db.insert(images).values(row).returning(imageColumns));
