@@ -62,6 +62,17 @@ const TASKS = {
       await npm(script);
     await e2e([]);
   },
+  async faults() {
+    const quick = args.includes('--quick');
+    const parts = args.filter((arg) => arg !== '--quick');
+    const browser = !quick && (parts.length === 0 || parts.includes('browser'));
+    await (browser ? build() : buildServer());
+    const env = {
+      FAULTS_QUICK: quick ? '1' : '',
+      CHROME_PATH: browser ? await findBrowser() : '',
+    };
+    await run(...bin('vitest', ['run', '--config', 'faults/vitest.config.ts', ...parts]), { env });
+  },
   async bench() {
     await build();
     const env = { CHROME_PATH: await findBrowser() };

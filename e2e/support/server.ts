@@ -23,22 +23,29 @@ export async function startServer(settings: Record<string, string> = {}, args: s
   };
   const child = spawn(process.execPath, [CLI, 'serve', ...args], {
     env,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close').then(([code]) => {
+    rmSync(dataDir, { recursive: true, force: true });
+    return code as number | null;
+  });
   let output = '';
+  child.stderr.setEncoding('utf8').on('data', (text) => (output += text));
   const url = await new Promise<string>((resolve, reject) => {
     const findAddress = () => {
       const address = / is at (http:\S+)\//.exec(output)?.[1];
       if (!address) return;
       child.stdout.off('data', findAddress);
+      child.stderr.on('data', (text) => process.stderr.write(text));
       resolve(address);
     };
     child.stdout
       .setEncoding('utf8')
       .on('data', (text) => (output += text))
       .on('data', findAddress);
-    void exited.then(() => reject(new Error(`The server did not start:\n${output}`)));
+    void exited.then((code) =>
+      reject(Object.assign(new Error(`The server did not start:\n${output}`), { code, output })),
+    );
   });
 
   return {
@@ -49,10 +56,11 @@ export async function startServer(settings: Record<string, string> = {}, args: s
     /** Runs a `rare-community` command against it, and gives what that printed. */
     cli: async (...command: string[]) =>
       (await promisify(execFile)(process.execPath, [CLI, ...command], { env })).stdout,
-    async stop() {
-      child.kill('SIGTERM');
+    /** Its exit code, once it has ended. */
+    exited,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
       await exited;
-      rmSync(dataDir, { recursive: true, force: true });
     },
   };
 }

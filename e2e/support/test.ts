@@ -1,8 +1,11 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createAccount, signIn, type Account } from './accounts';
+import { startCluster } from './cluster';
 import { startServer, type Server } from './server';
 
 export { expect };
+
+const start = process.env.E2E_CLUSTER ? startCluster : startServer;
 
 interface Fixtures {
   /** Settings for this file's server: `test.use({ serverSettings })`. */
@@ -29,7 +32,7 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: S
   async server({ running, serverSettings }, use, { file }) {
     if (running.file !== file) {
       await running.server?.stop();
-      Object.assign(running, { file, server: await startServer(serverSettings) });
+      Object.assign(running, { file, server: await start(serverSettings) });
     }
     await use(running.server!);
   },
