@@ -4,6 +4,7 @@ import path from 'node:path';
 import { ApiError } from '@rare/core/contract/errors';
 import { CommanderError } from 'commander';
 import { OperatorError, readConfig } from '../config/env';
+import { outageOf } from '../config/outage';
 import type { Context } from '../context';
 import { FolderInUse } from '../db/lock';
 import { openContext } from '../open-context';
@@ -44,8 +45,10 @@ async function main(args: string[]): Promise<void> {
 
 function report(error: unknown): number {
   if (error instanceof CommanderError) return error.exitCode;
-  if (!(error instanceof OperatorError || error instanceof ApiError)) throw error;
-  process.stderr.write(`${error.message}\n`);
+  const expected = error instanceof OperatorError || error instanceof ApiError;
+  const message = expected ? error.message : outageOf(error);
+  if (!message) throw error;
+  process.stderr.write(`${message}\n`);
   return 1;
 }
 
