@@ -2,7 +2,7 @@ import { errors } from '@rare/core/contract/errors';
 import { id, instant } from '@rare/core/contract/fields';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { isStorable } from '@rare/core/rules/text';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
@@ -33,7 +33,15 @@ export function cursorOf(values: KeyValue[]): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
+interface Select<Row> {
+  where(condition: SQL | undefined): {
+    orderBy(...order: SQL[]): { limit(count: number): Promise<Row[]> };
+  };
+}
+
 export interface Keyset {
+  /** Runs a select for this page, narrowed by `filters`. The parts below suit a hand-built query. */
+  rows<Row>(select: Select<Row>, ...filters: (SQL | undefined)[]): Promise<Row[]>;
   where: SQL | undefined;
   /** The cursor's values, for a prepared query that cannot take `where`. */
   after: KeyValue[] | undefined;
@@ -54,11 +62,18 @@ export function keyset(
   direction: 'asc' | 'desc' = 'desc',
 ): Keyset {
   const after = cursor ? readCursor(cursor, columns) : undefined;
+  const where = after && sql`${columns} ${sql.raw(direction === 'desc' ? '<' : '>')} ${after}`;
+  const orderBy = columns.map((column) => sql`${column} ${sql.raw(direction)}`);
   return {
     after,
-    where: after && sql`${columns} ${sql.raw(direction === 'desc' ? '<' : '>')} ${after}`,
-    orderBy: columns.map((column) => sql`${column} ${sql.raw(direction)}`),
+    where,
+    orderBy,
     limit: limit + 1,
+    rows: (select, ...filters) =>
+      select
+        .where(and(...filters, where))
+        .orderBy(...orderBy)
+        .limit(limit + 1),
     page(rows, keyOf) {
       const last = rows.length > limit ? rows[limit - 1] : undefined;
       const key = last && cursorOf(keyOf(last));

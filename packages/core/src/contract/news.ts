@@ -22,7 +22,6 @@ export const evidenceKind = z.enum([
   'safety',
   'announcement',
 ]);
-export type EvidenceKind = z.infer<typeof evidenceKind>;
 
 /** `summary` is "In brief", and `meaning` is "What it means for you". */
 const newsText = z.object({ title: z.string(), summary: z.string(), meaning: z.string() });

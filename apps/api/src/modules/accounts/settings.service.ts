@@ -103,18 +103,18 @@ export async function listDevices(
 ): Promise<Page<Device>> {
   const paging = keyset([sessions.createdAt, sessions.id], query);
   const { id, device, createdAt, refreshedAt } = sessions;
-  const rows = await ctx.db
-    .select({
-      id,
-      device,
-      createdAt,
-      refreshedAt,
-      current: eq(id, viewer.sessionId).mapWith(Boolean),
-    })
-    .from(sessions)
-    .where(and(eq(sessions.userId, viewer.id), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({
+        id,
+        device,
+        createdAt,
+        refreshedAt,
+        current: eq(id, viewer.sessionId).mapWith(Boolean),
+      })
+      .from(sessions),
+    eq(sessions.userId, viewer.id),
+  );
   return paging.page(rows, (row) => [row.createdAt, row.id]);
 }
 
@@ -124,11 +124,9 @@ export async function listConsents(
   query: PageQuery,
 ): Promise<Page<Consent>> {
   const paging = keyset([consents.version], query);
-  const rows = await ctx.db
-    .select({ version: consents.version, givenAt: consents.givenAt })
-    .from(consents)
-    .where(and(eq(consents.userId, viewer.id), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db.select({ version: consents.version, givenAt: consents.givenAt }).from(consents),
+    eq(consents.userId, viewer.id),
+  );
   return paging.page(rows, (row) => [row.version]);
 }

@@ -32,14 +32,9 @@ async function pageBy(
   filter: SQL | undefined,
   query: PageQuery,
 ): Promise<Page<ArticleSummary>> {
-  const { where, orderBy, limit, page } = keyset([articles[date], articles.id], query);
-  const rows = await ctx.db
-    .select(SUMMARY)
-    .from(articles)
-    .where(and(filter, where))
-    .orderBy(...orderBy)
-    .limit(limit);
-  return page(await withDiseases(ctx, rows), (row) => [row[date] ?? '', row.id]);
+  const paging = keyset([articles[date], articles.id], query);
+  const rows = await paging.rows(ctx.db.select(SUMMARY).from(articles), filter);
+  return paging.page(await withDiseases(ctx, rows), (row) => [row[date] ?? '', row.id]);
 }
 
 /** Filed under one of these diseases or a relative, or under none, which means every disease. */

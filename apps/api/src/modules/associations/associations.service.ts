@@ -73,13 +73,13 @@ async function pageWhere(
 ): Promise<Page<AssociationSummary>> {
   const { nameKey, diseaseIds, memberCount } = associations;
   const paging = keyset([nameKey], query, 'asc');
-  const rows = await ctx.db
-    .select({ ...hostColumns, nameKey, diseaseIds, memberCount })
-    .from(associations)
-    .leftJoin(memberships, viewerMembership(viewer))
-    .where(and(condition, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...hostColumns, nameKey, diseaseIds, memberCount })
+      .from(associations)
+      .leftJoin(memberships, viewerMembership(viewer)),
+    condition,
+  );
   return paging.page(await withDiseases(ctx, rows), (row) => [row.nameKey]);
 }
 

@@ -111,14 +111,12 @@ export async function listMembers(
   const named = query.q
     ? sql`strpos(lower(${nicknameOf(userId)}), lower(${query.q})) > 0`
     : undefined;
-  const rows = await ctx.db
-    .select({ id, role, joinedAt, userId, nickname: nicknameOf(userId) })
-    .from(memberships)
-    .where(
-      and(eq(memberships.associationId, associationId), eq(role, query.role), named, paging.where),
-    )
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db.select({ id, role, joinedAt, userId, nickname: nicknameOf(userId) }).from(memberships),
+    eq(memberships.associationId, associationId),
+    eq(role, query.role),
+    named,
+  );
   const items = rows.map((row) => ({ ...row, mine: row.userId === viewer.id }));
   return paging.page(items, (row) => [row.joinedAt, row.id]);
 }

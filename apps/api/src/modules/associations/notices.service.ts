@@ -33,12 +33,11 @@ export async function listNotices(
   const { body, ...summary } = getTableColumns(notices);
   const paging = keyset([notices.pinned, notices.publishedAt, notices.id], query);
   const readable = myRole ? undefined : eq(notices.membersOnly, false);
-  const rows = await ctx.db
-    .select(summary)
-    .from(notices)
-    .where(and(eq(notices.associationId, associationId), readable, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db.select(summary).from(notices),
+    eq(notices.associationId, associationId),
+    readable,
+  );
   return paging.page(rows, (row) => [row.pinned, row.publishedAt, row.id]);
 }
 

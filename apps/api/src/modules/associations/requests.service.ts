@@ -20,12 +20,12 @@ async function pageWhere(
   condition: SQL | undefined,
 ): Promise<Page<AssociationRequest>> {
   const paging = keyset([requests.createdAt, requests.id], query, 'asc');
-  const rows = await ctx.db
-    .select({ ...getTableColumns(requests), nickname: nicknameOf(requests.userId) })
-    .from(requests)
-    .where(and(condition, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...getTableColumns(requests), nickname: nicknameOf(requests.userId) })
+      .from(requests),
+    condition,
+  );
   return paging.page(await withDiseases(ctx, rows), (row) => [row.createdAt, row.id]);
 }
 

@@ -127,13 +127,8 @@ export async function listImports(
   ctx: Context,
   query: PageQuery & { kind: ImportKind },
 ): Promise<Page<ImportReport>> {
-  const { where, orderBy, limit, page } = keyset([imports.startedAt, imports.id], query);
-  const rows = await ctx.db
-    .select()
-    .from(imports)
-    .where(and(eq(imports.kind, query.kind), where))
-    .orderBy(...orderBy)
-    .limit(limit);
+  const paging = keyset([imports.startedAt, imports.id], query);
+  const rows = await paging.rows(ctx.db.select().from(imports), eq(imports.kind, query.kind));
   const reports = await Promise.all(rows.map((row) => settled(ctx, row)));
-  return page(reports, ({ startedAt, id }) => [startedAt, id]);
+  return paging.page(reports, ({ startedAt, id }) => [startedAt, id]);
 }

@@ -44,11 +44,9 @@ export async function blockedMembers(
   query: PageQuery,
 ): Promise<Page<NamedMember>> {
   const paging = keyset([blocks.blockedId], query);
-  const rows = await ctx.db
-    .select({ id: blocks.blockedId, nickname: nicknameOf(blocks.blockedId) })
-    .from(blocks)
-    .where(and(eq(blocks.blockerId, viewer.id), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db.select({ id: blocks.blockedId, nickname: nicknameOf(blocks.blockedId) }).from(blocks),
+    eq(blocks.blockerId, viewer.id),
+  );
   return paging.page(rows, ({ id }) => [id]);
 }

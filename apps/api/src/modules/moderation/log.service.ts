@@ -14,17 +14,16 @@ export async function record(ctx: Context, act: Act): Promise<void> {
 
 export async function readLog(ctx: Context, query: PageQuery): Promise<Page<LogEntry>> {
   const paging = keyset([moderationLog.seq], query);
-  const rows = await ctx.db
-    .select({
-      ...getTableColumns(moderationLog),
-      id: sql<string>`${moderationLog.seq}::text`,
-      editor: nicknameOf(moderationLog.editorId),
-      member: nicknameOf(moderationLog.memberId),
-    })
-    .from(moderationLog)
-    .where(paging.where)
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({
+        ...getTableColumns(moderationLog),
+        id: sql<string>`${moderationLog.seq}::text`,
+        editor: nicknameOf(moderationLog.editorId),
+        member: nicknameOf(moderationLog.memberId),
+      })
+      .from(moderationLog),
+  );
   return paging.page(rows, ({ seq }) => [seq]);
 }
 

@@ -35,12 +35,7 @@ async function historyOf(ctx: Context, memberIds: string[]) {
 
 export async function readQueue(ctx: Context, query: PageQuery): Promise<Page<ReportCase>> {
   const paging = keyset([reportCases.openedAt, reportCases.targetId], query, 'asc');
-  const rows = await ctx.db
-    .select()
-    .from(reportCases)
-    .where(paging.where)
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(ctx.db.select().from(reportCases));
   const { items: cases, nextCursor } = paging.page(rows, (row) => [row.openedAt, row.targetId]);
   const ids = cases.map(({ targetId }) => targetId);
   const [targets, reasons] = await Promise.all([forReview(ctx, ids), reasonsFor(ctx, ids)]);

@@ -70,11 +70,11 @@ export async function suspendedMembers(
   query: PageQuery,
 ): Promise<Page<NamedMember & Suspension>> {
   const paging = keyset([suspensions.until, suspensions.userId], query, 'asc');
-  const rows = await ctx.db
-    .select({ ...columns, id: suspensions.userId, nickname: nicknameOf(suspensions.userId) })
-    .from(suspensions)
-    .where(and(inForce(ctx), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...columns, id: suspensions.userId, nickname: nicknameOf(suspensions.userId) })
+      .from(suspensions),
+    inForce(ctx),
+  );
   return paging.page(rows, ({ until, id }) => [until, id]);
 }

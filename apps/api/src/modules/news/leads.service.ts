@@ -3,7 +3,7 @@ import { newsErrors } from '@rare/core/contract/news';
 import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
 import type { Lead, LeadStatus } from '@rare/core/contract/news-desk';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
@@ -22,14 +22,9 @@ export async function listLeads(
   ctx: Context,
   query: PageQuery & { status: LeadStatus },
 ): Promise<Page<Lead>> {
-  const { where, orderBy, limit, page } = keyset([leads.createdAt, leads.id], query);
-  const rows = await ctx.db
-    .select()
-    .from(leads)
-    .where(and(eq(leads.status, query.status), where))
-    .orderBy(...orderBy)
-    .limit(limit);
-  return page(await withDiseases(ctx, rows), ({ createdAt, id }) => [createdAt, id]);
+  const paging = keyset([leads.createdAt, leads.id], query);
+  const rows = await paging.rows(ctx.db.select().from(leads), eq(leads.status, query.status));
+  return paging.page(await withDiseases(ctx, rows), ({ createdAt, id }) => [createdAt, id]);
 }
 
 export async function leadOfSummary(ctx: Context, newsId: string): Promise<Lead | null> {

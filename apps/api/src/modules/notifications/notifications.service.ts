@@ -80,16 +80,15 @@ export async function listNotifications(
   userId: string,
   query: NotificationsQuery,
 ): Promise<Page<ServerNotification>> {
-  const keys = keyset([notifications.createdAt, notifications.id], query);
+  const paging = keyset([notifications.createdAt, notifications.id], query);
   const own = query.unread ? unreadOf(userId) : eq(notifications.userId, userId);
-  const rows = await ctx.db
-    .select(SHOWN)
-    .from(notifications)
-    .where(and(own, query.type && eq(notifications.type, query.type), keys.where))
-    .orderBy(...keys.orderBy)
-    .limit(keys.limit);
+  const rows = await paging.rows(
+    ctx.db.select(SHOWN).from(notifications),
+    own,
+    query.type && eq(notifications.type, query.type),
+  );
   const items = rows.map((row) => ({ ...row, details: row.details ?? null }));
-  return keys.page(items, (row) => [row.createdAt, row.id]);
+  return paging.page(items, (row) => [row.createdAt, row.id]);
 }
 
 export async function countUnread(ctx: Context, userId: string): Promise<{ count: number }> {

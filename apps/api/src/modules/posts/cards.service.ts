@@ -74,12 +74,11 @@ export async function ownPosts(
   query: PageQuery,
 ): Promise<Page<Post>> {
   const paging = keyset([posts.seq], query);
-  const rows = await ctx.db
-    .select(cardColumns(viewer.id))
-    .from(posts)
-    .where(and(eq(posts.authorId, viewer.id), ne(posts.status, 'deleted'), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db.select(cardColumns(viewer.id)).from(posts),
+    eq(posts.authorId, viewer.id),
+    ne(posts.status, 'deleted'),
+  );
   return toPage(
     ctx,
     paging.page(rows, (row) => [row.seq]),
@@ -92,13 +91,14 @@ export async function bookmarkedPosts(
   query: PageQuery,
 ): Promise<Page<Post>> {
   const paging = keyset([bookmarks.createdAt, bookmarks.postId], query);
-  const rows = await ctx.db
-    .select({ ...cardColumns(viewer.id), savedAt: bookmarks.createdAt })
-    .from(bookmarks)
-    .innerJoin(posts, eq(posts.id, bookmarks.postId))
-    .where(and(eq(bookmarks.userId, viewer.id), readable(viewer, posts), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...cardColumns(viewer.id), savedAt: bookmarks.createdAt })
+      .from(bookmarks)
+      .innerJoin(posts, eq(posts.id, bookmarks.postId)),
+    eq(bookmarks.userId, viewer.id),
+    readable(viewer, posts),
+  );
   return toPage(
     ctx,
     paging.page(rows, (row) => [row.savedAt, row.id]),

@@ -1,7 +1,7 @@
 import type { Comment, OwnComment } from '@rare/core/contract/comments';
 import { errors } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
+import { eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
@@ -36,14 +36,13 @@ export async function commentsOf(
     select from ${comments} reply
     where reply.post_id = ${postId} and reply.thread = ${comments.thread}
       and reply.status = 'visible' and ${notBlocked(viewer.id, sql`reply.author_id`)})`;
-  const rows = await ctx.db
-    .select({ ...commentColumns, shown: sql<boolean>`${readable(viewer, comments)}` })
-    .from(comments)
-    .where(
-      and(eq(comments.postId, postId), or(readable(viewer, comments), hasReplies), paging.where),
-    )
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...commentColumns, shown: sql<boolean>`${readable(viewer, comments)}` })
+      .from(comments),
+    eq(comments.postId, postId),
+    or(readable(viewer, comments), hasReplies),
+  );
   const { items, nextCursor } = paging.page(rows, ({ thread, seq }) => [thread, seq]);
   return { items: items.map((row) => (row.shown ? row : placeholderOf(row))), nextCursor };
 }
@@ -55,17 +54,18 @@ export async function ownComments(
 ): Promise<Page<OwnComment>> {
   const paging = keyset([comments.seq], query);
   const { title, body, acceptedCommentId } = posts;
-  const rows = await ctx.db
-    .select({
-      ...commentColumns,
-      post: { body, title, acceptedCommentId },
-      postShown: sql<boolean>`${readable(viewer, posts)}`,
-    })
-    .from(comments)
-    .innerJoin(posts, eq(posts.id, comments.postId))
-    .where(and(eq(comments.authorId, viewer.id), ne(comments.status, 'deleted'), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({
+        ...commentColumns,
+        post: { body, title, acceptedCommentId },
+        postShown: sql<boolean>`${readable(viewer, posts)}`,
+      })
+      .from(comments)
+      .innerJoin(posts, eq(posts.id, comments.postId)),
+    eq(comments.authorId, viewer.id),
+    ne(comments.status, 'deleted'),
+  );
   const { items, nextCursor } = paging.page(rows, ({ seq }) => [seq]);
   return {
     items: items.map(({ post, postShown, ...comment }) => ({

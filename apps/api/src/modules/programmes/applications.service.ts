@@ -5,7 +5,7 @@ import type { Page, PageQuery } from '@rare/core/contract/page';
 import { programmeErrors } from '@rare/core/contract/programmes';
 import type { Application, applicationInput } from '@rare/core/contract/programmes';
 import type { newApplication, SentApplication } from '@rare/core/contract/programmes';
-import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { asc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -125,13 +125,10 @@ export async function myApplications(
   query: PageQuery,
 ): Promise<Page<SentApplication>> {
   const paging = keyset([applications.createdAt, applications.id], query);
-  const rows = await ctx.db
-    .select(sentColumns)
-    .from(applications)
-    .innerJoin(programmes, itsProgramme)
-    .where(and(eq(applications.userId, viewer.id), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db.select(sentColumns).from(applications).innerJoin(programmes, itsProgramme),
+    eq(applications.userId, viewer.id),
+  );
   return paging.page(rows, (row) => [row.createdAt, row.id]);
 }
 

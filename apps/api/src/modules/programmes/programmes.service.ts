@@ -44,13 +44,13 @@ export async function listProgrammes(
   await placeIn(ctx, viewer, associationId);
   const { id, title, deadline, places, acceptedCount } = programmes;
   const paging = keyset([deadline, id], query);
-  const rows = await ctx.db
-    .select({ id, title, deadline, places, acceptedCount, myStatus: applications.status })
-    .from(programmes)
-    .leftJoin(applications, applicationBy(viewer, id))
-    .where(and(eq(programmes.associationId, associationId), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ id, title, deadline, places, acceptedCount, myStatus: applications.status })
+      .from(programmes)
+      .leftJoin(applications, applicationBy(viewer, id)),
+    eq(programmes.associationId, associationId),
+  );
   const items = rows.map((row) => ({ ...row, open: isOpen(ctx, row) }));
   return paging.page(items, (row) => [row.deadline, row.id]);
 }

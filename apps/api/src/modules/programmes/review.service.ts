@@ -4,7 +4,7 @@ import type { Page } from '@rare/core/contract/page';
 import type { Application, applicationQuery } from '@rare/core/contract/programmes';
 import type { decisionInput, ReceivedApplication } from '@rare/core/contract/programmes';
 import { toCsv } from '@rare/core/rules/csv';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -26,12 +26,13 @@ export async function receivedApplications(
   await requireManager(ctx, viewer, (await programmeRow(ctx, programmeId)).associationId);
   const paging = keyset([applications.createdAt, applications.id], query, 'asc');
   const inStatus = query.status && eq(applications.status, query.status);
-  const rows = await ctx.db
-    .select({ ...getTableColumns(applications), nickname: nicknameOf(applications.userId) })
-    .from(applications)
-    .where(and(eq(applications.programmeId, programmeId), inStatus, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...getTableColumns(applications), nickname: nicknameOf(applications.userId) })
+      .from(applications),
+    eq(applications.programmeId, programmeId),
+    inStatus,
+  );
   return paging.page(rows, (row) => [row.createdAt, row.id]);
 }
 

@@ -42,14 +42,9 @@ export async function listOwnShares(
   ownerId: string,
   query: PageQuery,
 ): Promise<Page<OwnShare>> {
-  const { where, orderBy, limit, page } = keyset([createdAt, id], query);
-  const rows = await ctx.db
-    .select(OWN)
-    .from(shares)
-    .where(and(eq(shares.ownerId, ownerId), where))
-    .orderBy(...orderBy)
-    .limit(limit);
-  return page(rows, (row) => [row.createdAt, row.id]);
+  const paging = keyset([createdAt, id], query);
+  const rows = await paging.rows(ctx.db.select(OWN).from(shares), eq(shares.ownerId, ownerId));
+  return paging.page(rows, (row) => [row.createdAt, row.id]);
 }
 
 export async function revokeShare(

@@ -2,7 +2,7 @@ import { errors } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { surveyErrors } from '@rare/core/contract/surveys';
 import type { Survey, SurveyStatus, SurveySummary } from '@rare/core/contract/surveys';
-import { and, eq, exists, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { eq, exists, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -61,16 +61,17 @@ export async function listSurveys(
   const { questions, purpose, ...summary } = getTableColumns(surveys);
   const paging = keyset([surveys.closesAt, surveys.id], query);
   const visible = myRole === 'manager' ? undefined : isNotNull(surveys.publishedAt);
-  const rows = await ctx.db
-    .select({
-      ...summary,
-      questionCount: sql<number>`jsonb_array_length(${questions})`,
-      answered: hasAnswered(ctx, surveys.id, viewer?.id ?? NIL),
-    })
-    .from(surveys)
-    .where(and(eq(surveys.associationId, associationId), visible, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(
+    ctx.db
+      .select({
+        ...summary,
+        questionCount: sql<number>`jsonb_array_length(${questions})`,
+        answered: hasAnswered(ctx, surveys.id, viewer?.id ?? NIL),
+      })
+      .from(surveys),
+    eq(surveys.associationId, associationId),
+    visible,
+  );
   const items = rows.map((row) => ({ ...row, status: statusOf(ctx, row) }));
   return paging.page(items, (row) => [row.closesAt, row.id]);
 }

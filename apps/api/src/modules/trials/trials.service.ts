@@ -76,12 +76,7 @@ export async function listTrials(
     query.following ? followedBy(ctx, viewer) : undefined,
     await matching(ctx, query.q ?? ''),
   );
-  const rows = await ctx.db
-    .select(summary)
-    .from(trials)
-    .where(and(filter, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await paging.rows(ctx.db.select(summary).from(trials), filter);
   return paging.page(rows, (row) => [row.updatedAt ?? '', row.id]);
 }
 

@@ -8,8 +8,7 @@ import { editPost, usePost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
 import { composeText } from '../../../locales/compose';
 import { goBack } from '../../../navigation/go';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
+import { Fresh } from '../../common/Fresh';
 import NotFoundScreen from '../../not-found';
 import { PostForm } from '../compose/PostForm';
 import { toPostInput, valuesOf } from '../compose/values';
@@ -32,12 +31,9 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
 
 export default function EditPostScreen({ postId }: { postId: string }): ReactElement {
   const [t, member, query] = [useText(composeText), useMember(), usePost(postId)];
-  // A cached copy may be older than an edit from another device.
-  const post = query.isFetchedAfterMount ? query.data : undefined;
-  if (post) return post.authorId === member?.id ? <Editing post={post} /> : <NotFoundScreen />;
   return (
-    <Screen title={t('editPost')}>
-      <Loaded query={{ ...query, data: post }}>{() => null}</Loaded>
-    </Screen>
+    <Fresh title={t('editPost')} query={query}>
+      {(post) => (post.authorId === member?.id ? <Editing post={post} /> : <NotFoundScreen />)}
+    </Fresh>
   );
 }

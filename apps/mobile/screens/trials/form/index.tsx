@@ -11,8 +11,7 @@ import { goBack } from '../../../navigation/go';
 import { Chips } from '../../common/Chips';
 import { DiseasePicker } from '../../common/DiseasePicker';
 import { FormScreen } from '../../common/FormScreen';
-import { Screen } from '../../common/Screen';
-import { Failure, Loading } from '../../common/states';
+import { Fresh } from '../../common/Fresh';
 import { TextField } from '../../common/TextField';
 import { useTrialWords } from '../use-trial-words';
 import { SitesField } from './SitesField';
@@ -77,15 +76,12 @@ function TrialForm({ trial }: { trial?: Trial }): ReactElement {
   );
 }
 
-/** Waits for the server's copy, so that saving cannot put back what a cached one held. */
 function StoredTrialForm({ trialId }: { trialId: string }): ReactElement {
   const t = useText(trialDeskText);
-  const { data, error, isFetchedAfterMount, refetch } = useTrial(trialId);
-  if (data && isFetchedAfterMount) return <TrialForm trial={data} />;
   return (
-    <Screen title={t('edit')}>
-      {error ? <Failure error={error} retry={refetch} /> : <Loading />}
-    </Screen>
+    <Fresh title={t('edit')} query={useTrial(trialId)}>
+      {(trial) => <TrialForm trial={trial} />}
+    </Fresh>
   );
 }
 

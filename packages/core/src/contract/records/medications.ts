@@ -21,7 +21,6 @@ export const medication = z.object({
   /** How long before the stock runs out to remind. Null turns the reminder off. */
   refillLeadDays: z.int().min(1).max(90).nullable().default(DEFAULT_REFILL_LEAD_DAYS),
 });
-export type Medication = z.infer<typeof medication>;
 
 const dayCount = z.int().min(1).max(365);
 
@@ -155,4 +154,3 @@ export const refill = z.object({
   units: stockUnits,
   added: stockUnits.default(0),
 });
-export type Refill = z.infer<typeof refill>;

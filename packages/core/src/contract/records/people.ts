@@ -5,4 +5,3 @@ import { id, text } from '../fields';
 export const personId = id.nullable().default(null);
 
 export const person = z.object({ name: text(30) });
-export type Person = z.infer<typeof person>;
