@@ -7,24 +7,9 @@ import { useAssociation } from '../../lib/queries/associations';
 import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
 import { ensureMember, goToTab } from '../../navigation/go';
+import { LoadedScreen, type LoadedScreenProps } from '../common/LoadedScreen';
 import { Screen } from '../common/Screen';
-import { Empty, Loaded, type Loadable } from '../common/states';
-
-interface Props<Data> {
-  title: string;
-  query: Loadable<Data>;
-  children(data: Data): ReactElement;
-}
-
-/** Holds a screen back until what it starts from has loaded. */
-export function Gate<Data>({ title, query, children }: Props<Data>): ReactElement {
-  if (query.data !== undefined) return children(query.data);
-  return (
-    <Screen title={title}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
-}
+import { Empty } from '../common/states';
 
 interface RefusedProps {
   title: string;
@@ -49,16 +34,16 @@ export function MembersOnly({ title }: { title: string }): ReactElement {
   return <Refused title={title} reason={t('error.join_required')} action={action} />;
 }
 
-/** The same for a manager's form, so that nobody else fills it in only to be refused. */
+/** Loads a manager's form, and shows it to managers only, so that nobody else fills it in only to be refused. */
 export function ManagerGate<Data extends Host | { association: Host }>({
   children,
   ...gate
-}: Props<Data>): ReactElement {
+}: LoadedScreenProps<Data>): ReactElement {
   const t = useText(joiningText);
   const roleIn = (data: Host | { association: Host }): Host['myRole'] =>
     ('association' in data ? data.association : data).myRole;
   return (
-    <Gate {...gate}>
+    <LoadedScreen {...gate}>
       {(data) =>
         roleIn(data) === 'manager' ? (
           children(data)
@@ -66,7 +51,7 @@ export function ManagerGate<Data extends Host | { association: Host }>({
           <Refused title={gate.title} reason={t('error.managers_only')} />
         )
       }
-    </Gate>
+    </LoadedScreen>
   );
 }
 

@@ -30,7 +30,7 @@ interface Joining {
   sheet: ReactNode;
 }
 
-/** Call it above the screen's `Gate`: signing in loads everything below that again. */
+/** Call it above the screen's `LoadedScreen`: signing in loads everything below that again. */
 export function useJoining(): Joining {
   const t = useText(joiningText);
   const signedIn = useMember() !== null;

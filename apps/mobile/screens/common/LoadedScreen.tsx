@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from './Screen';
 import { Loaded, type Loadable } from './states';
 
-interface Props<Data> {
+export interface LoadedScreenProps<Data> {
   query: Loadable<Data>;
   /** The screen's title until the data is there. */
   title: string;
@@ -10,7 +10,11 @@ interface Props<Data> {
 }
 
 /** For a form that needs data before it has its first values: until then, loading or failure. */
-export function LoadedScreen<Data>({ query, title, children }: Props<Data>): ReactElement {
+export function LoadedScreen<Data>({
+  query,
+  title,
+  children,
+}: LoadedScreenProps<Data>): ReactElement {
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen title={title}>

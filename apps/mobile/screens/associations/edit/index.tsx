@@ -6,7 +6,8 @@ import { useText } from '../../../lib/i18n/text';
 import { editAssociation, useAssociation } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
 import { FormScreen } from '../../common/FormScreen';
-import { Gate, ManagerGate } from '../gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
+import { ManagerGate } from '../gates';
 import { PageFields, pageInput, pageValues } from '../PageFields';
 import { savedAndGoBack } from '../parts';
 
@@ -33,7 +34,7 @@ export default function EditScreen({ associationId }: { associationId: string })
   const t = useText(associationAdminText);
   const query = useAssociation(associationId);
   const standsIn = useMember()?.role === 'editor' && query.data?.withEditors;
-  const Guard = standsIn ? Gate<Association> : ManagerGate<Association>;
+  const Guard = standsIn ? LoadedScreen<Association> : ManagerGate<Association>;
   return (
     <Guard title={t('editPage')} query={query}>
       {(association) => <EditForm association={association} />}

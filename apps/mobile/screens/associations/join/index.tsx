@@ -9,7 +9,7 @@ import { ensureMember, replace } from '../../../navigation/go';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Screen } from '../../common/Screen';
-import { Gate } from '../gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { JoinTerms } from '../joining';
 import { Overview } from '../Overview';
 
@@ -24,7 +24,7 @@ export default function JoinScreen({ associationId }: { associationId: string })
     openPage();
   };
   return (
-    <Gate title={t('invitation')} query={useAssociation(associationId)}>
+    <LoadedScreen title={t('invitation')} query={useAssociation(associationId)}>
       {(association) => (
         <Screen
           title={t('invitation')}
@@ -47,6 +47,6 @@ export default function JoinScreen({ associationId }: { associationId: string })
           )}
         </Screen>
       )}
-    </Gate>
+    </LoadedScreen>
   );
 }

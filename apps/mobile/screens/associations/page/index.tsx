@@ -11,7 +11,7 @@ import { Button, IconButton } from '../../common/Button';
 import { Segmented } from '../../common/Chips';
 import { Inline } from '../../common/layout';
 import { ListScreen } from '../../common/ListScreen';
-import { Gate } from '../gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { useJoining } from '../joining';
 import { Overview } from '../Overview';
 import { About } from './About';
@@ -107,7 +107,7 @@ export default function AssociationScreen({ associationId, view }: Props): React
   useLiveAssociation(query.data);
   return (
     <>
-      <Gate title={t('association')} query={query}>
+      <LoadedScreen title={t('association')} query={query}>
         {(association) => (
           <Page
             association={association}
@@ -116,7 +116,7 @@ export default function AssociationScreen({ associationId, view }: Props): React
             onRefresh={query.refetch}
           />
         )}
-      </Gate>
+      </LoadedScreen>
       {sheet}
     </>
   );

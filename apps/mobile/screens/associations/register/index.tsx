@@ -9,7 +9,7 @@ import { associationAdminText } from '../../../locales/association-admin';
 import { FormScreen } from '../../common/FormScreen';
 import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
-import { Gate } from '../gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { PageFields, pageInput, pageValues } from '../PageFields';
 import { savedAndGoBack } from '../parts';
 
@@ -41,8 +41,8 @@ export default function RegisterScreen({ requestId }: { requestId?: string }): R
   const requests = useMyRequests(Boolean(requestId));
   if (!requestId) return <RequestForm />;
   return (
-    <Gate title={t('register')} query={requests}>
+    <LoadedScreen title={t('register')} query={requests}>
       {(mine) => <RequestForm declined={mine.find(({ id }) => id === requestId)} />}
-    </Gate>
+    </LoadedScreen>
   );
 }

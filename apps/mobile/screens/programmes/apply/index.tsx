@@ -5,7 +5,7 @@ import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { apply, editApplication, useProgramme } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
-import { Gate } from '../../associations/gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { Fact, savedAndGoBack } from '../../associations/parts';
 import { useZonedTime } from '../../associations/zoned-time';
 import { Banner } from '../../common/Banner';
@@ -61,8 +61,8 @@ function ApplicationForm({ programme }: { programme: Programme }): ReactElement 
 
 export default function ApplyScreen({ programmeId }: { programmeId: string }): ReactElement {
   return (
-    <Gate title={useText(programmesText)('application')} query={useProgramme(programmeId)}>
+    <LoadedScreen title={useText(programmesText)('application')} query={useProgramme(programmeId)}>
       {(programme) => <ApplicationForm programme={programme} />}
-    </Gate>
+    </LoadedScreen>
   );
 }

@@ -11,7 +11,8 @@ import { commonText } from '../../../locales/common';
 import { joiningText } from '../../../locales/joining';
 import { surveysText } from '../../../locales/surveys';
 import { replace } from '../../../navigation/go';
-import { Gate, Refused } from '../../associations/gates';
+import { Refused } from '../../associations/gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { useJoining } from '../../associations/joining';
 import { savedAndGoBack } from '../../associations/parts';
 import { Banner } from '../../common/Banner';
@@ -104,8 +105,8 @@ export default function AnswerScreen({ surveyId }: { surveyId: string }): ReactE
     );
   };
   return (
-    <Gate title={t('survey')} query={useSurvey(surveyId)}>
+    <LoadedScreen title={t('survey')} query={useSurvey(surveyId)}>
       {content}
-    </Gate>
+    </LoadedScreen>
   );
 }

@@ -5,7 +5,7 @@ import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { exportResults, useSurvey, useSurveyResults } from '../../../lib/queries/surveys';
 import { surveyResultsText } from '../../../locales/survey-results';
-import { Gate } from '../../associations/gates';
+import { LoadedScreen } from '../../common/LoadedScreen';
 import { Bar } from '../../associations/parts';
 import { Button } from '../../common/Button';
 import { Card, Pill } from '../../common/Card';
@@ -82,7 +82,7 @@ export default function ResultsScreen({ surveyId }: { surveyId: string }): React
   const t = useText(surveyResultsText);
   const manager = Boolean(useSurvey(surveyId).data?.managing);
   return (
-    <Gate title={t('results')} query={useSurveyResults(surveyId)}>
+    <LoadedScreen title={t('results')} query={useSurveyResults(surveyId)}>
       {(results) => (
         <Screen wide={manager} title={t('results')}>
           <Headline results={results} />
@@ -99,6 +99,6 @@ export default function ResultsScreen({ surveyId }: { surveyId: string }): React
           )}
         </Screen>
       )}
-    </Gate>
+    </LoadedScreen>
   );
 }
