@@ -1,6 +1,6 @@
 import { ApiError } from '@rare/core/contract/errors';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { setSession, SIGNED_OUT } from '../lib/account/session';
 import { setOnline } from '../lib/api/connection';
 import { dropTokens, keepTokens } from '../lib/api/tokens';
@@ -93,6 +93,12 @@ export function show(element) {
     </QueryClientProvider>,
   );
 }
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const navigated = () => navigator.dispatch.mock.calls.map(([action]) => action.payload);
 

@@ -2,10 +2,20 @@ import { accountErrors, accountRoutes } from '@rare/core/contract/account';
 import { authErrors, authRoutes } from '@rare/core/contract/auth';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { mailRoutes } from '@rare/core/contract/settings';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { memberOf, useSession } from '../../lib/account/session';
 import { ensureMember, navigator } from '../../navigation/go';
-import { answer, FABRY, navigated, pageOf, profileOf, show, signIn } from '../../testing/app';
+import {
+  answer,
+  FABRY,
+  navigated,
+  pageOf,
+  press,
+  profileOf,
+  show,
+  signIn,
+  type,
+} from '../../testing/app';
 import ConfirmEmailScreen from './confirm-email';
 import FirstEditorScreen from './first-editor';
 import AccountFlow from './flow';
@@ -15,9 +25,6 @@ import SignInScreen from './sign-in';
 const tokens = { accessToken: 'a', refreshToken: 'r' };
 const withCode = { ...tokens, recoveryCode: 'ABCD-EFGH' };
 const token = 'x'.repeat(43);
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const member = () => memberOf(useSession.getState());
 
 test('sign-up leads through the code, consent, diseases and a free nickname', async () => {

@@ -1,18 +1,15 @@
 import { catalogueRoutes } from '@rare/core/contract/catalogues';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { setOnline } from '../../lib/api/connection';
-import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answer, FABRY, navigated, pageOf, press, show, signIn, type } from '../../testing/app';
 import DiseaseDeskScreen from './desk';
 import DiseaseEditorScreen from './editor';
 import { HospitalField } from './HospitalField';
 import { MedicineField } from './MedicineField';
 import SourcesScreen from './sources';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Shows a field that holds its value, and gives a function that reads that. */
 function showField(Field, initial) {

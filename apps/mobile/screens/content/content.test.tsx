@@ -4,7 +4,7 @@ import { errors } from '@rare/core/contract/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { reload } from '../../lib/queries/api-query';
-import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answer, FABRY, navigated, pageOf, press, show, signIn } from '../../testing/app';
 import ArticleScreen from './article';
 import ArticleDeskScreen from './desk';
 import ArticleEditorScreen from './editor';
@@ -27,8 +27,6 @@ const ARTICLE = {
   geneSymbols: ['GLA'],
 };
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 it('lists the member’s diseases’ articles, by category', async () => {

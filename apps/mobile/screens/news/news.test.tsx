@@ -5,7 +5,7 @@ import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { setPreferences } from '../../lib/preferences';
-import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answer, FABRY, navigated, pageOf, show, signIn, type } from '../../testing/app';
 import NewsDeskScreen from './desk';
 import NewsEditorScreen from './editor';
 import { LatestNews } from './LatestNews';
@@ -60,7 +60,6 @@ async function press(name) {
   const control = await screen.findByLabelText(name);
   await act(async () => fireEvent.press(control));
 }
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const sent = (handler) => handler.mock.calls.at(-1)?.[0];
 const unreachable = () => {
   throw errors.unreachable();

@@ -4,13 +4,13 @@ import {
   notificationRoutes as routes,
 } from '@rare/core/contract/notifications';
 import { at } from '@rare/core/testing/regimens';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { newId } from '../../lib/ids';
 import { useWantedPath } from '../../lib/links';
 import { wordNotification } from '../../lib/notifications/wording';
 import { saveRecords } from '../../lib/records/store';
 import { refreshReminders } from '../../lib/reminders/refresh';
-import { answer, navigated, pageOf, show } from '../../testing/app';
+import { answer, navigated, pageOf, press, show } from '../../testing/app';
 import { phone } from '../../testing/phone-notifications';
 import { addMedicine, addVisit, closeApp, openApp } from '../../testing/reminders';
 import { ringAt, startApp, TODAY } from '../../testing/reminders';
@@ -18,9 +18,6 @@ import NotificationsScreen from './center';
 import { mergeByTime } from './center/merge';
 import { NotificationBell } from './NotificationBell';
 import NotificationSettingsScreen from './settings';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 const notification = (event, more = {}) => ({
   id: newId(),

@@ -8,7 +8,7 @@ import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { syncNow, useSyncStatus } from '../../lib/sync/service';
-import { answer, navigated, show, signIn } from '../../testing/app';
+import { answer, navigated, press, show, signIn } from '../../testing/app';
 import { answerSync } from '../../testing/sync-server';
 import MyDataScreen from './my-data';
 import PeopleScreen from './people';
@@ -18,7 +18,6 @@ import { SyncBanner } from './SyncBanner';
 jest.mock('../../lib/files/pick-file', () => ({ pickFile: jest.fn() }));
 jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const everything = async () =>
   (await Promise.all(RECORD_KINDS.map((kind) => listRecords(kind)))).flat();
 

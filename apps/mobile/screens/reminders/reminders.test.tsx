@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
 import { setSession, SIGNED_OUT } from '../../lib/account/session';
 import { refreshReminders } from '../../lib/reminders/refresh';
 import { accountKey, writeStored } from '../../lib/storage/stored';
-import { show } from '../../testing/app';
+import { press, show } from '../../testing/app';
 import { phone } from '../../testing/phone-notifications';
 import {
   addMedicine,
@@ -19,7 +19,6 @@ import { RemindersBanner } from './RemindersBanner';
 
 const DENIED = 'Reminders are off — enable notifications in settings.';
 const IS_ANDROID = Platform.OS === 'android';
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   jest.spyOn(Linking, 'openSettings').mockReset().mockResolvedValue();

@@ -1,9 +1,9 @@
 import { authErrors } from '@rare/core/contract/auth';
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../lib/account/session';
 import { listRecords, saveRecords } from '../../lib/records/store';
-import { answer, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answer, navigated, pageOf, press, show, signIn, type } from '../../testing/app';
 import AboutScreen from './about';
 import ConsentsScreen from './consents';
 import ConsoleScreen from './console';
@@ -14,9 +14,6 @@ import SettingsScreen from './menu';
 import PasswordScreen from './password';
 import ProfileScreen from './profile';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const saveOne = () =>
   saveRecords([{ kind: 'person', id: crypto.randomUUID(), body: { name: '하늘' } }]);
 const at = '2027-01-02T03:00:00.000Z';

@@ -7,14 +7,12 @@ import { newId } from '../../lib/ids';
 import { queryClient } from '../../lib/queries/client';
 import { watchWithdrawnShares } from '../../lib/queries/withdrawn-shares';
 import { saveRecords } from '../../lib/records/store';
-import { answer, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answer, navigated, pageOf, press, show, signIn } from '../../testing/app';
 import MySharesScreen from './list';
 import NewShareScreen from './new';
 import { ShareField } from './ShareField';
 
 const ago = (days) => shiftDay(dayOf(new Date()), -days);
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const made = ({ body }) => ({ ...body, revokedAt: null, createdAt: new Date().toISOString() });
 
 function entry(symptomName, days, severity, personId = null) {

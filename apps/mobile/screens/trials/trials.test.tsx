@@ -1,7 +1,7 @@
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { trialRoutes } from '@rare/core/contract/trials';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { answer, FABRY, navigated, pageOf, press, show, signIn } from '../../testing/app';
 import UnlinkedConditionsScreen from './conditions';
 import TrialDeskScreen from './desk';
 import TrialScreen from './detail';
@@ -29,8 +29,6 @@ const trial = {
   edited: false,
   following: false,
 };
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 beforeEach(() => {
   answer(trialRoutes.get, trial);

@@ -2,29 +2,16 @@ import { isDeepStrictEqual } from 'node:util';
 import { articleErrors } from '@rare/core/contract/articles';
 import type { Article, ArticleInput, ArticleQuery } from '@rare/core/contract/articles';
 import type { ArticleStatus, ArticleSummary } from '@rare/core/contract/articles';
-import type { DiseaseName } from '@rare/core/contract/diseases';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { and, arrayOverlaps, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { diseasesByIds, requireDiseases, withRelatives } from '../diseases/diseases.service';
+import { requireDiseases, withRelatives, withDiseases } from '../diseases/diseases.service';
 import { articles } from './articles.tables';
 
 const { body: _, ...SUMMARY } = getTableColumns(articles);
 const isPublished = eq(articles.status, 'published');
-
-async function withDiseases<Row extends { diseaseIds: string[] }>(
-  ctx: Context,
-  rows: Row[],
-): Promise<(Row & { diseases: DiseaseName[] })[]> {
-  const ids = rows.flatMap(({ diseaseIds }) => diseaseIds);
-  const byId = new Map((await diseasesByIds(ctx, ids)).map((disease) => [disease.id, disease]));
-  return rows.map((row) => ({
-    ...row,
-    diseases: row.diseaseIds.flatMap((id) => byId.get(id) ?? []),
-  }));
-}
 
 async function pageBy(
   ctx: Context,

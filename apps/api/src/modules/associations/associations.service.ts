@@ -1,7 +1,6 @@
 import { associationErrors } from '@rare/core/contract/associations';
 import type { Association, AssociationInput } from '@rare/core/contract/associations';
 import type { associationQuery, AssociationSummary } from '@rare/core/contract/associations';
-import type { DiseaseName } from '@rare/core/contract/diseases';
 import type { ApiError } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { nameKey } from '@rare/core/rules/text';
@@ -11,7 +10,7 @@ import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
-import { diseasesByIds, requireDiseases, searchDiseases } from '../diseases/diseases.service';
+import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
 import { withRelatives } from '../diseases/diseases.service';
 import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
 import { requireKeeper, viewerMembership } from './access.service';
@@ -26,18 +25,6 @@ export const associationKey = (name: string): string => [...nameKey(name)].slice
 export const nameTakenError = (): ApiError =>
   associationErrors.association_name_taken({ name: 'association_name_taken' });
 export const nameTaken = onViolation({ associations_one_name: nameTakenError });
-
-export async function withDiseases<Row extends { diseaseIds: string[] }>(
-  ctx: Context,
-  rows: Row[],
-): Promise<(Row & { diseases: DiseaseName[] })[]> {
-  const ids = rows.flatMap((row) => row.diseaseIds);
-  const known = await diseasesByIds(ctx, ids);
-  return rows.map((row) => ({
-    ...row,
-    diseases: row.diseaseIds.flatMap((id) => known.filter((disease) => disease.id === id)),
-  }));
-}
 
 async function isForDiseases(ctx: Context, ids: string[]): Promise<SQL> {
   const family = await withRelatives(ctx, ids);

@@ -8,9 +8,9 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
-import { requireDiseases } from '../diseases/diseases.service';
+import { requireDiseases, withDiseases } from '../diseases/diseases.service';
 import { notify, withdrawNotifications } from '../notifications/notify.service';
-import { associationKey, nameTaken, nameTakenError, withDiseases } from './associations.service';
+import { associationKey, nameTaken, nameTakenError } from './associations.service';
 import { associationRequests as requests, associations } from './associations.tables';
 import { addMember } from './memberships.service';
 

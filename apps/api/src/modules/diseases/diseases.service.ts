@@ -86,3 +86,19 @@ export const searchDiseases = catalogueSearch('diseases', diseases, (row) => ({
     ...[row.efoId ?? '', ...row.codes, ...row.genes],
   ],
 }));
+
+/** Adds each row's diseases to it, with one query for them all. */
+export async function withDiseases<Row extends { diseaseIds: string[] }>(
+  ctx: Context,
+  rows: Row[],
+): Promise<(Row & { diseases: DiseaseRow[] })[]> {
+  const known = await diseasesByIds(
+    ctx,
+    rows.flatMap(({ diseaseIds }) => diseaseIds),
+  );
+  const byId = new Map(known.map((disease) => [disease.id, disease]));
+  return rows.map((row) => ({
+    ...row,
+    diseases: row.diseaseIds.flatMap((id) => byId.get(id) ?? []),
+  }));
+}

@@ -7,16 +7,11 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { withDiseases } from '../diseases/diseases.service';
 import { saveDraft } from './editing.service';
-import { namesFor } from './names';
 import { leads } from './news.tables';
 
 export type LeadRow = typeof leads.$inferSelect;
-
-async function withDiseases(ctx: Context, rows: LeadRow[]): Promise<(LeadRow & Lead)[]> {
-  const namesOf = await namesFor(ctx, rows);
-  return rows.map((row) => ({ ...row, diseases: namesOf(row).diseases }));
-}
 
 export async function listLeads(
   ctx: Context,
