@@ -9,6 +9,11 @@ import { consume, consumeOverall, networkOf } from '../services/rate-limit';
 import { bodyReader } from './read-body';
 import { sendJson } from './send-json';
 
+/** `?status=&q=` is how a form sends filters that were left empty. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 function requireAccess(access: Access, viewer: Viewer | null): void {
   if (access === 'public') return;
   if (!viewer) throw errors.sign_in_required();
@@ -43,7 +48,7 @@ export function mountRoutes(ctx: Context): Router {
         res.setHeader('Cache-Control', 'no-store');
         const viewer = await admit(ctx, route, req);
         const params = route.params && validated(route.params, req.params);
-        const query = route.query && validated(route.query, req.query);
+        const query = route.query && validated(route.query, withoutBlanks(req.query));
         const received = await readBody(req, res);
         const reply = await run(ctx, { ...received, params, query, viewer, req, res } as never);
         if (route.response === 'file') return;
