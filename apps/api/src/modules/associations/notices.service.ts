@@ -9,6 +9,7 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { retitleNotifications } from '../notifications/notifications.service';
 import { withdrawFromAll } from '../notifications/notify.service';
 import { announceChange, placeIn, requireManager, requireMember } from './access.service';
 import { notices, noticeSupports } from './associations.tables';
@@ -85,6 +86,7 @@ export async function editNotice(
     .update(notices)
     .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
     .where(eq(notices.id, id));
+  await retitleNotifications(ctx, { event: 'noticePublished', targetId: id }, input);
   announceChange(ctx, before.associationId);
   return getNotice(ctx, viewer, id);
 }

@@ -1,5 +1,6 @@
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes as routes } from '@rare/core/contract/notices';
+import { notificationRoutes } from '@rare/core/contract/notifications';
 import { expect, test } from 'vitest';
 import { at, scenesOn } from '../../testing/association-scenes';
 import { refusal, startTestApi } from '../../testing/test-api';
@@ -45,6 +46,9 @@ test('a retried or edited notice notifies once, and never its sender', async () 
   expect((await edit({ body: 'At ten' })).editedAt).not.toBeNull();
   expect(await scenes.eventsOf(member)).toEqual(['noticePublished']);
   expect(await scenes.eventsOf(manager)).toEqual(['associationApproved']);
+  await edit({ title: 'Meeting moved' });
+  const { items } = await member.call(notificationRoutes.list, { query: {} });
+  expect(items).toMatchObject([{ title: 'Meeting moved' }]);
 });
 
 test('deleting a notice withdraws its notifications, sent or still queued', async () => {
