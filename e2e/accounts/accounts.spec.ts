@@ -5,8 +5,9 @@ import { button, expect, field, shown, test } from '../support/test';
 
 test('the first-editor link leads through sign-up to the console', async ({ page, server }) => {
   await page.goto(/http\S+first-editor\S+/.exec(server.output())[0]);
-  await signUpOnScreen(page);
   await button(page, 'Become an editor').click();
+  await expect(button(page, 'Create account')).toBeVisible();
+  await signUpOnScreen(page);
   await expect(page.getByRole('heading', { name: 'Editor console' })).toBeVisible();
 });
 

@@ -75,8 +75,8 @@ export const accountText = defineText('account', {
   finish: { en: 'Get started', ko: '시작하기' },
   firstEditorTitle: { en: 'First editor', ko: '첫 편집자' },
   firstEditorBody: {
-    en: 'This link makes your account an editor, who publishes content and moderates the community. It works once.',
-    ko: '이 링크로 내 계정이 편집자가 돼요. 편집자는 콘텐츠를 발행하고 커뮤니티를 관리해요. 링크는 한 번만 쓸 수 있어요.',
+    en: 'This link makes your account an editor, who publishes content and moderates the community. It works once. With no account yet, you make one first.',
+    ko: '이 링크로 내 계정이 편집자가 돼요. 편집자는 콘텐츠를 발행하고 커뮤니티를 관리해요. 링크는 한 번만 쓸 수 있어요. 계정이 없으면 먼저 가입해요.',
   },
   becomeEditor: { en: 'Become an editor', ko: '편집자 되기' },
   confirmTitle: { en: 'Confirm your address', ko: '이메일 주소 확인' },

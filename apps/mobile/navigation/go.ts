@@ -68,11 +68,14 @@ export function setParams(params: Record<string, string | undefined>): void {
 
 let finishSignIn: ((signedIn: boolean) => void) | undefined;
 
-/** True for a member. A guest is taken to sign in first, and comes back here with the answer. */
-export async function ensureMember(): Promise<boolean> {
+/**
+ * True for a member. A guest is taken to sign in first, and comes back here with the answer.
+ * `newcomer` opens the form on signing up, for a link that is sent to people with no account.
+ */
+export async function ensureMember({ newcomer = false } = {}): Promise<boolean> {
   if (memberOf(useSession.getState())) return true;
   finishSignIn?.(false);
-  go('SignIn');
+  go('SignIn', newcomer ? { mode: 'signUp' } : undefined);
   return new Promise((resolve) => (finishSignIn = resolve));
 }
 

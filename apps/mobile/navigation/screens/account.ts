@@ -1,7 +1,7 @@
 import { screen } from '../screen';
 
 export const accountScreens = {
-  SignIn: screen({
+  SignIn: screen<{ mode?: string }>({
     path: 'sign-in',
     access: 'public',
     load: () => import('../../screens/account/sign-in'),
@@ -18,7 +18,7 @@ export const accountScreens = {
   }),
   FirstEditor: screen<{ token: string }>({
     path: 'first-editor/:token',
-    access: 'member',
+    access: 'public',
     load: () => import('../../screens/account/first-editor'),
   }),
 };

@@ -30,7 +30,7 @@ export function MembersOnly({ title }: { title: string }): ReactElement {
   const [t, common] = [useText(joiningText), useText(commonText)];
   const action = useMember()
     ? { label: t('toAssociations'), onPress: () => goToTab('Associations') }
-    : { label: common('signIn'), onPress: ensureMember };
+    : { label: common('signIn'), onPress: () => ensureMember() };
   return <Refused title={title} reason={t('error.join_required')} action={action} />;
 }
 

@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { claimEditor } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
-import { replace } from '../../../navigation/go';
+import { ensureMember, replace } from '../../../navigation/go';
 import { Screen } from '../../common/Screen';
 import { Empty } from '../../common/states';
 
 export default function FirstEditorScreen({ token }: { token: string }): ReactElement {
   const t = useText(accountText);
-  const onPress = (): Promise<void> => claimEditor(token).then(() => replace('Console'));
+  const onPress = async (): Promise<void> => {
+    if (!(await ensureMember({ newcomer: true }))) return;
+    await claimEditor(token);
+    replace('Console');
+  };
   return (
     <Screen title={t('firstEditorTitle')}>
       <Empty

@@ -19,14 +19,17 @@ const MODES = ['signIn', 'signUp'] as const;
 
 interface Props {
   tab?: TabName;
+  newcomer?: boolean;
   enter: Enter;
   onForgot(email: string): void;
 }
 
-export function Credentials({ tab, enter, onForgot }: Props): ReactElement {
+export function Credentials({ tab, newcomer, enter, onForgot }: Props): ReactElement {
   const [t, common, locale] = [useText(accountText), useText(commonText), useLanguage()];
   const { profile, expired } = useSession();
-  const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
+  const [mode, setMode] = useState<(typeof MODES)[number]>(
+    newcomer && !expired ? 'signUp' : 'signIn',
+  );
   const joining = mode === 'signUp';
   const form = useForm({
     schema: joining ? signUpInput : signInInput,

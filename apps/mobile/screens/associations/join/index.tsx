@@ -18,7 +18,7 @@ export default function JoinScreen({ associationId }: { associationId: string })
   const [t, joining] = [useText(associationsText), useText(joiningText)];
   const openPage = (): void => replace('Association', { associationId });
   const join = async (): Promise<void> => {
-    if (!(await ensureMember())) return;
+    if (!(await ensureMember({ newcomer: true }))) return;
     await joinAssociation(associationId);
     toast(joining('welcome'));
     openPage();
