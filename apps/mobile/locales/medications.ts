@@ -16,7 +16,7 @@ export const medicationText = defineText('medications', {
     ko: '약과 복용 시간을 등록하면 때마다 알려 드려요.',
   },
   add: { en: 'Add medication', ko: '약 추가' },
-  thisWeek: { en: 'This week', ko: '최근 7일' },
+  lastWeek: { en: 'Last 7 days', ko: '최근 7일' },
   archive: { en: 'Past medications', ko: '지난 약' },
   archiveCount: { en: '{{count}} stopped or finished', ko: '중단하거나 마친 약 {{count}}개' },
   archiveEmpty: { en: 'No past medications', ko: '지난 약이 없어요' },

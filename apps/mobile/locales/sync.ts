@@ -12,6 +12,10 @@ export const syncText = defineText('sync', {
     ko: '동기화하지 못한 기록이 있어요. 지금은 이 기기에만 있어요.',
   },
   review: { en: 'Review', ko: '확인하기' },
+  notArrived: {
+    en: 'Records from your other devices have not arrived yet, so some medicines may be missing here.',
+    ko: '다른 기기의 기록을 아직 받지 못했어요. 등록한 약이 여기에 보이지 않을 수 있어요.',
+  },
   behind: {
     en: 'Your older records are still arriving. Today’s doses are up to date.',
     ko: '예전 기록을 받아 오는 중이에요. 오늘 복약은 모두 받았어요.',

@@ -20,6 +20,8 @@ const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 interface SyncStatus {
   /** When this device last matched the server. */
   syncedAt?: string;
+  /** This device has yet to fetch the account's records, so having none proves nothing. */
+  isNewDevice?: boolean;
   /** Why the last try failed, and how many in a row have. */
   problem?: unknown;
   failures: number;
@@ -92,7 +94,8 @@ export function startSync(accountId: string): () => void {
     // An edit made meanwhile has set an earlier time already.
     if (timer === undefined) syncIn(nextWaitMs());
   };
-  useSyncStatus.setState({ syncedAt: readStored(syncedAtKey(accountId)), failures: 0 }, true);
+  const syncedAt = readStored<string>(syncedAtKey(accountId));
+  useSyncStatus.setState({ syncedAt, isNewDevice: !syncedAt, failures: 0 }, true);
   const stops = [
     onForeground(sync),
     onReconnect(sync),

@@ -5,7 +5,7 @@ import { reclaimRecordsFile } from '../records/open';
 import { announceChange, requireRecordsAccount } from '../records/store';
 import { useRecords } from '../records/use-records';
 import { clearRefusals, readPosition, selectRefused, type RefusedRecord } from './ledger';
-import { syncNow, unsentCount } from './service';
+import { syncNow, unsentCount, useSyncStatus } from './service';
 
 /** As these are mended, the next ones take their place. */
 const REFUSALS_SHOWN = 100;
@@ -18,6 +18,14 @@ function read<T>(work: (sql: Sql, account: string) => Promise<T>): Promise<T> {
 /** True while older records are still on their way to this device. */
 export function useBehind(): boolean {
   return useRecords(RECORD_KINDS, ['behind'], () => read(readPosition)).data?.behind ?? false;
+}
+
+/** How a new device's first sync stands. Undefined once the account's records have arrived. */
+export function useFirstSync(): 'running' | 'failing' | undefined {
+  return useSyncStatus(({ isNewDevice, failures }) => {
+    if (!isNewDevice) return undefined;
+    return failures > 0 ? 'failing' : 'running';
+  });
 }
 
 export function useUnsentCount(): number | undefined {

@@ -10,6 +10,7 @@ import { useNow } from '../../lib/clock';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { recentFrom, useCabinet } from '../../lib/records/use-medications';
+import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
 import { medicationText } from '../../locales/medications';
@@ -17,7 +18,7 @@ import { go } from '../../navigation/go';
 import { Button } from '../common/Button';
 import { Card, Pill } from '../common/Card';
 import { Column, Inline } from '../common/layout';
-import { Loaded } from '../common/states';
+import { Loaded, Loading } from '../common/states';
 import { Text } from '../common/Text';
 import { markNow, steadily } from '../doses/actions';
 import { AsNeededTile, isAsNeeded } from '../doses/AsNeededTile';
@@ -119,6 +120,7 @@ function Today({ regimens, now }: Props): ReactElement {
 
 function NoMedications({ hadSome }: { hadSome: boolean }): ReactElement {
   const t = useText(medicationText);
+  if (useFirstSync() === 'running') return <Loading />;
   return (
     <Card kind="hero">
       <Column gap="xs">

@@ -8,6 +8,7 @@ import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { useActivePersonId } from '../../lib/records/people';
 import { recentFrom, useCabinet, type Cabinet } from '../../lib/records/use-medications';
+import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
 import { medicationText } from '../../locales/medications';
@@ -16,7 +17,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Inline } from '../common/layout';
 import { Row, Rows } from '../common/Row';
-import { Empty, Loaded } from '../common/states';
+import { Empty, Loaded, Loading } from '../common/states';
 import { Text } from '../common/Text';
 import { DayCell } from '../doses/DayCell';
 import { MedicationRow } from './MedicationRow';
@@ -29,7 +30,7 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
   return (
     <Card style={{ padding: SPACE.sm, paddingTop: SPACE.xs, gap: 0 }}>
       <Inline spread wrap style={{ paddingHorizontal: SPACE.sm }}>
-        <Text bold>{t('thisWeek')}</Text>
+        <Text bold>{t('lastWeek')}</Text>
         <Button small kind="plain" label={adherence} onPress={() => go('Adherence')} />
       </Inline>
       <Inline gap="none">
@@ -51,6 +52,7 @@ function Medications({ regimens, stocks, now }: Cabinet & { now: Date }): ReactE
   const t = useText(medicationText);
   const inUse = regimens.filter((regimen) => !isArchived(regimen, dayOf(now)));
   const archived = regimens.length - inUse.length;
+  if (useFirstSync() === 'running' && regimens.length === 0) return <Loading />;
   return (
     <>
       {regimens.length > 0 && <WeekStrip regimens={regimens} now={now} />}

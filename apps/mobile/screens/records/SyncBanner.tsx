@@ -4,8 +4,8 @@ import { useRecordsAccount, useSession } from '../../lib/account/session';
 import { wordError } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
 import { useStorageProblem } from '../../lib/records/database';
-import { useSyncStatus } from '../../lib/sync/service';
-import { reopenRecords, useBehind, useRefused } from '../../lib/sync/status';
+import { syncNow, useSyncStatus } from '../../lib/sync/service';
+import { reopenRecords, useBehind, useFirstSync, useRefused } from '../../lib/sync/status';
 import { commonText } from '../../locales/common';
 import { syncText } from '../../locales/sync';
 import { go } from '../../navigation/go';
@@ -20,7 +20,7 @@ function MostPressing(): ReactElement | null {
   const expired = useSession((session) => session.expired);
   const failure = useSyncStatus(({ problem }) => problem);
   const count = useRefused().data?.length ?? 0;
-  const behind = useBehind();
+  const [behind, firstSync] = [useBehind(), useFirstSync()];
 
   if (hasCode(storage, 'records_elsewhere')) {
     const action = { label: t('useHere'), onPress: reopenRecords };
@@ -39,6 +39,10 @@ function MostPressing(): ReactElement | null {
   if (count > 0) {
     const action = { label: t('review'), onPress: () => go('RefusedRecords') };
     return <Banner kind="danger" message={t('refusedCount', { count })} action={action} />;
+  }
+  if (firstSync === 'failing' && !behind) {
+    const retry = { label: common('retry'), onPress: syncNow };
+    return <Banner kind="warning" message={t('notArrived')} action={retry} />;
   }
   return behind ? <Banner icon="cloud-arrow-down" message={t('behind')} /> : null;
 }

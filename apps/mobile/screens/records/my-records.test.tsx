@@ -1,3 +1,4 @@
+import { errors } from '@rare/core/contract/errors';
 import { RECORD_KINDS, syncErrors, syncRoutes } from '@rare/core/contract/records/sync';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
@@ -7,9 +8,10 @@ import { pickFile } from '../../lib/files/pick-file';
 import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
 import { listRecords, saveRecords } from '../../lib/records/store';
-import { syncNow, useSyncStatus } from '../../lib/sync/service';
+import { startSync, syncNow, useSyncStatus } from '../../lib/sync/service';
 import { answer, navigated, press, show, signIn } from '../../testing/app';
 import { answerSync } from '../../testing/sync-server';
+import { TodayHero } from '../home/TodayHero';
 import MyDataScreen from './my-data';
 import PeopleScreen from './people';
 import RefusedRecordsScreen from './refused';
@@ -188,4 +190,27 @@ test('the banner tells of an outdated app, and of an expired session', async () 
   act(() => setSession({ profile, expired: true }));
   await press('Sign in');
   expect(navigated()).toMatchObject([{ name: 'SignIn' }]);
+});
+
+test('a new device does not say that there are no medications before it has asked', async () => {
+  const { id } = await signIn();
+  let fail;
+  const pull = answer(syncRoutes.pull, () => new Promise((_, reject) => (fail = reject)));
+  const stop = startSync(id);
+  show(
+    <>
+      <SyncBanner />
+      <TodayHero />
+    </>,
+  );
+  await waitFor(() => expect(pull).toHaveBeenCalled());
+  await act(() => listRecords('medication'));
+  expect(screen.queryByText('No medications yet')).toBeNull();
+  stop();
+  await act(async () => fail(errors.unavailable()));
+  await screen.findByText(/^Records from your other devices have not arrived/);
+  await screen.findByText('No medications yet');
+  answerSync();
+  await press('Retry');
+  await waitFor(() => expect(screen.queryByText(/have not arrived/)).toBeNull());
 });
