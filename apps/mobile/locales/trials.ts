@@ -15,6 +15,7 @@ export const trialsText = defineText('trials', {
   noPhase: { en: 'No phase', ko: '단계 없음' },
   countryCount: { en: '{{count}} countries', ko: '{{count}}개국' },
   emptyTitle: { en: 'No trials match', ko: '조건에 맞는 임상시험이 없어요' },
+  noneYet: { en: 'No trials yet', ko: '아직 등록된 임상시험이 없어요' },
   emptyBody: {
     en: 'Members get an alert when a trial for their disease is added.',
     ko: '내 질환의 임상시험이 새로 등록되면 회원에게 알려 드려요.',

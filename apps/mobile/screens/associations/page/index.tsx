@@ -5,7 +5,7 @@ import { useText } from '../../../lib/i18n/text';
 import { useAssociation, useLiveAssociation } from '../../../lib/queries/associations';
 import { associationsText } from '../../../locales/associations';
 import { joiningText } from '../../../locales/joining';
-import { go } from '../../../navigation/go';
+import { go, setParams } from '../../../navigation/go';
 import { Banner } from '../../common/Banner';
 import { Button, IconButton } from '../../common/Button';
 import { Segmented } from '../../common/Chips';
@@ -34,6 +34,10 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
   const [t, joining] = [useText(associationsText), useText(joiningText)];
   const { id: associationId, myRole, withEditors } = association;
   const [view, setView] = useState<View>(NAMES.find((name) => name === firstView) ?? 'notices');
+  const showView = (chosen: View): void => {
+    setView(chosen);
+    setParams({ view: chosen });
+  };
   const activities = useActivities(associationId, view);
   const editor = useMember()?.role === 'editor';
   const keeper = myRole === 'manager' || (withEditors && editor);
@@ -89,7 +93,7 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
         label={t('activities')}
         options={NAMES.map((value) => ({ value, label: t(value) }))}
         value={view}
-        onChange={setView}
+        onChange={showView}
       />
     </ListScreen>
   );

@@ -69,7 +69,7 @@ export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): Rea
       )}
       empty={{
         icon: 'flask',
-        title: t('emptyTitle'),
+        title: t(narrowed ? 'emptyTitle' : 'noneYet'),
         body: t('emptyBody'),
         action: narrowed ? { label: t('showAll'), onPress: showAll } : undefined,
       }}
