@@ -48,6 +48,10 @@ export const problemText = defineText('problems', {
     en: 'Your records could not be opened. Nothing was erased. Free some storage, leave any private window, and try again.',
     ko: '기록을 열지 못했어요. 지워진 기록은 없어요. 저장 공간이 남아 있는지, 시크릿 창이 아닌지 확인하고 다시 시도해 주세요.',
   },
+  'error.records_not_saved': {
+    en: 'This was not saved. Your earlier records are safe. Free some storage and try again.',
+    ko: '저장하지 못했어요. 이전 기록은 그대로 있어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+  },
   'error.records_too_new': {
     en: 'Your records were saved by a newer version of the app. Update it to open them.',
     ko: '더 새로운 버전의 앱에서 저장한 기록이에요. 앱을 업데이트하면 열 수 있어요.',

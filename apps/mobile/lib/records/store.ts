@@ -1,9 +1,10 @@
-import { errors } from '@rare/core/contract/errors';
+import { ApiError, errors } from '@rare/core/contract/errors';
 import type { RecordKind, RecordWrite } from '@rare/core/contract/records/kinds';
 import { RECORD_KINDS } from '@rare/core/contract/records/sync';
 import { recordsAccountOf, useSession } from '../account/session';
 import { recordsDatabase, useStorageProblem } from './database';
 import { kindsOf, selectRows, writeRows, type Local, type RecordFilter } from './rows';
+import { storageErrors } from './storage-errors';
 
 /** `local`: the member wrote something here. `sync`: records arrived, or marks cleared. */
 export interface RecordsChange {
@@ -54,7 +55,11 @@ export async function getRecord<Kind extends RecordKind>(
 /** Saves all of the writes or none. They are on disk when it resolves, and sync later. */
 export async function saveRecords(writes: RecordWrite[]): Promise<void> {
   const account = requireRecordsAccount();
-  await recordsDatabase.write((sql) => writeRows(sql, account, writes, Date.now()));
+  await recordsDatabase
+    .write((sql) => writeRows(sql, account, writes, Date.now()))
+    .catch((error: unknown) => {
+      throw error instanceof ApiError ? error : storageErrors.records_not_saved();
+    });
   announceChange({ source: 'local', kinds: kindsOf(writes) });
 }
 
