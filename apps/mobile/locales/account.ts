@@ -28,13 +28,13 @@ export const accountText = defineText('account', {
     en: 'Other members never see your contact details.',
     ko: '연락처는 다른 회원에게 보이지 않아요.',
   },
-  forgot: { en: 'Forgot your password?', ko: '비밀번호를 잊었나요?' },
+  forgot: { en: 'Forgot your password?', ko: '비밀번호를 잊으셨나요?' },
   resetTitle: { en: 'Set a new password', ko: '비밀번호 재설정' },
   setPassword: { en: 'Set password', ko: '비밀번호 바꾸기' },
   recoveryCode: { en: 'Recovery code', ko: '복구 코드' },
   recoverHint: {
     en: 'It was shown when you signed up. If it is lost too, ask whoever runs this service for a reset link.',
-    ko: '가입할 때 받은 코드예요. 코드도 잃어버렸다면 운영자에게 재설정 링크를 요청해 주세요.',
+    ko: '가입할 때 받은 코드예요. 코드도 잃어버렸다면 서비스 관리자에게 재설정 링크를 요청해 주세요.',
   },
   mailLink: { en: 'Mail me a link instead', ko: '메일로 링크 받기' },
   mailSent: {

@@ -3,9 +3,9 @@ import { defineText } from '../lib/i18n/text';
 export const articleDeskText = defineText('articleDesk', {
   desk: { en: 'Articles', ko: '질환 정보 글' },
   draft: { en: 'Drafts', ko: '초안' },
-  published: { en: 'Published', ko: '게시됨' },
+  published: { en: 'Published', ko: '발행됨' },
   noDrafts: { en: 'No drafts', ko: '초안이 없어요' },
-  nonePublished: { en: 'Nothing is published yet', ko: '게시한 글이 없어요' },
+  nonePublished: { en: 'Nothing is published yet', ko: '발행한 글이 없어요' },
   newArticle: { en: 'New article', ko: '새 글 쓰기' },
   editArticle: { en: 'Edit article', ko: '글 수정' },
   write: { en: 'Write', ko: '작성' },
@@ -29,12 +29,12 @@ export const articleDeskText = defineText('articleDesk', {
   credential: { en: 'Reviewer’s credential', ko: '감수자 정보' },
   credentialHint: {
     en: 'The name, speciality and hospital that readers see. Needed to publish.',
-    ko: '독자에게 보이는 이름, 전문 과목, 소속이에요. 게시하려면 꼭 필요해요.',
+    ko: '독자에게 보이는 이름, 전문 과목, 소속이에요. 발행하려면 꼭 필요해요.',
   },
-  publish: { en: 'Publish', ko: '게시' },
+  publish: { en: 'Publish', ko: '발행' },
   saveDraft: { en: 'Save draft', ko: '초안 저장' },
-  unpublish: { en: 'Unpublish', ko: '게시 내리기' },
-  wasPublished: { en: 'The article is published', ko: '게시했어요' },
+  unpublish: { en: 'Unpublish', ko: '발행 취소' },
+  wasPublished: { en: 'The article is published', ko: '발행했어요' },
   savedAsDraft: { en: 'Saved as a draft', ko: '초안으로 저장했어요' },
   deleteTitle: { en: 'Delete this article?', ko: '이 글을 삭제할까요?' },
   deleteBody: { en: 'This cannot be undone.', ko: '삭제하면 되돌릴 수 없어요.' },
@@ -48,7 +48,7 @@ export const articleDeskText = defineText('articleDesk', {
   },
   'issue.credential_required': {
     en: 'Name the reviewer before publishing',
-    ko: '게시하려면 감수자를 입력해 주세요',
+    ko: '발행하려면 감수자를 입력해 주세요',
   },
   'issue.genes_need_disease': {
     en: 'Gene scores need a disease',

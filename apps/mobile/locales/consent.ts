@@ -15,7 +15,7 @@ export const consentText = defineText('consent', {
   who: { en: 'Who sees it', ko: '볼 수 있는 사람' },
   whoBody: {
     en: 'In the app only you see your records, unless you share a summary. Associations see survey totals, never your answers. The data is stored on the operator’s server.',
-    ko: '직접 요약을 공유하지 않는 한 앱에서 기록은 나만 볼 수 있어요. 환우회는 설문 합계만 보고 개별 응답은 볼 수 없어요. 정보는 운영자의 서버에 저장돼요.',
+    ko: '직접 요약을 공유하지 않는 한 앱에서 기록은 나만 볼 수 있어요. 환우회는 설문 합계만 보고 개별 응답은 볼 수 없어요. 정보는 서비스 관리자의 서버에 저장돼요.',
   },
   until: { en: 'For how long', ko: '보유 기간과 거부할 권리' },
   untilBody: {

@@ -62,7 +62,7 @@ export const newsDeskText = defineText('news-desk', {
   editorTitle: { en: 'News summary', ko: '뉴스 요약' },
   view: { en: 'View', ko: '보기' },
   writeView: { en: 'Write', ko: '작성' },
-  preview: { en: 'Preview', ko: '미리보기' },
+  preview: { en: 'Preview', ko: '미리 보기' },
   previewLanguage: { en: 'Reader’s language', ko: '독자의 언어' },
   ko: { en: 'Korean', ko: '한국어' },
   en: { en: 'English', ko: '영어' },

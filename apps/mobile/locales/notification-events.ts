@@ -29,11 +29,11 @@ export const eventText = defineText<NotificationEvent>('notification-events', {
     ko: '아직 답하지 않은 설문이 있어요',
   },
   surveyResults: { en: 'Survey results are out', ko: '설문 결과가 나왔어요' },
-  programmeOpened: { en: 'A support programme has opened', ko: '새 지원 프로그램 신청을 받아요' },
-  applicationAccepted: { en: 'Your application was accepted', ko: '지원 프로그램에 선정되었어요' },
+  programmeOpened: { en: 'A support programme has opened', ko: '새 지원 사업 신청을 받아요' },
+  applicationAccepted: { en: 'Your application was accepted', ko: '지원 사업에 선정되었어요' },
   applicationDeclined: {
     en: 'Your application was declined',
-    ko: '지원 프로그램에 선정되지 않았어요',
+    ko: '지원 사업에 선정되지 않았어요',
   },
   associationApproved: { en: 'Your association was approved', ko: '환우회 등록이 승인되었어요' },
   associationDeclined: {

@@ -11,7 +11,7 @@ export const remindersText = defineText('reminders', {
   medicines: {
     en: '{{count}} medicines. Open the app to see them.',
     enOne: '1 medicine. Open the app to see it.',
-    ko: '약 {{count}}가지 · 앱에서 확인해 주세요.',
+    ko: '약 {{count}}개 · 앱에서 확인해 주세요.',
   },
   visitToday: { en: 'Visit today at {{time}}', ko: '오늘 {{time}} 진료가 있어요' },
   visitOn: { en: 'Visit on {{day}} at {{time}}', ko: '{{day}} {{time}} 진료가 있어요' },

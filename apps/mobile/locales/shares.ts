@@ -11,7 +11,7 @@ export const shareText = defineText('shares', {
     en: '{{name}} on {{days}} of {{count}} days',
     ko: '{{name}}: {{count}}일 중 {{days}}일',
   },
-  severity: { en: 'Daily maximum severity', ko: '하루 최고 강도' },
+  severity: { en: 'Daily maximum severity', ko: '하루 중 가장 심한 정도' },
   entries: { en: 'Entries per day', ko: '하루 횟수' },
   dosesTaken: { en: 'Doses taken (%)', ko: '하루 복약률 (%)' },
   doseTotals: {

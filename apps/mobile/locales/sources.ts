@@ -37,6 +37,9 @@ export const sourcesText = defineText('sources', {
   fdaCredit: { en: 'Orphan drug designations and approvals.', ko: '희귀의약품 지정 및 허가 목록' },
   mois: { en: 'Ministry of the Interior and Safety', ko: '행정안전부' },
   moisCredit: { en: 'The hospital licence register.', ko: '지방행정 인허가 데이터(병원)' },
-  other: { en: 'The operator’s own list', ko: '운영자가 만든 목록' },
-  otherCredit: { en: 'Added by the people who run this service.', ko: '운영자가 직접 추가했어요.' },
+  other: { en: 'The operator’s own list', ko: '서비스 관리자가 만든 목록' },
+  otherCredit: {
+    en: 'Added by the people who run this service.',
+    ko: '서비스 관리자가 직접 추가했어요.',
+  },
 });
