@@ -1,14 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { getActionFromState, getStateFromPath } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSession } from '../lib/account/session';
 import { useText } from '../lib/i18n/text';
 import { useWantedPath } from '../lib/links';
-import { useTheme } from '../lib/theme/theme';
-import { WIDTH } from '../lib/theme/tokens';
+import { useTheme, useWide } from '../lib/theme/theme';
 import { commonText } from '../locales/common';
 import { go, navigator } from './go';
 import { guard } from './guard';
@@ -37,14 +40,30 @@ const stackScreens = Object.entries(SCREENS).map(([name, definition]) => (
 ));
 
 function Tabs(): ReactElement {
-  const rail = useWindowDimensions().width >= WIDTH.rail;
+  const wide = useWide();
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar {...props} rail={rail} />}
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <TabBar state={state} />}
     >
       {tabScreens}
     </Tab.Navigator>
+  );
+}
+
+/** The rail stands beside the whole stack, so it stays while screens are open over the tabs. */
+function WithRail({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {useWide() && <TabBar rail state={state.routes[0]?.state} />}
+      <View style={{ flex: 1 }}>{children}</View>
+    </View>
   );
 }
 
@@ -79,7 +98,10 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: (options) => options?.title || t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <WithRail state={state}>{children}</WithRail>}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {stackScreens}
       </Stack.Navigator>

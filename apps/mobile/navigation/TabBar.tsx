@@ -1,6 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../lib/i18n/text';
 import { makeStyles, pick } from '../lib/theme/theme';
 import { RADIUS, SPACE } from '../lib/theme/tokens';
@@ -8,24 +9,28 @@ import { commonText } from '../locales/common';
 import { Icon } from '../screens/common/Icon';
 import { Text } from '../screens/common/Text';
 import { Touch } from '../screens/common/Touch';
+import { goToTab } from './go';
 import { TAB_ICONS, type TabName } from './tabs';
 
+interface Props {
+  /** The tabs' own state, which is missing until one of them has been opened. */
+  state?: NavigationState | PartialState<NavigationState>;
+  rail?: boolean;
+}
+
 /** Six tabs, each as wide as its label needs. In a wide window they are a rail at the side. */
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  rail,
-}: BottomTabBarProps & { rail: boolean }): ReactElement {
+export function TabBar({ state, rail = false }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const shown = state?.routes[state.index ?? 0]?.name ?? 'Home';
   const t = useText(commonText);
   const styles = useStyles();
   const clearance = rail ? { paddingTop: insets.top + SPACE.xl } : { paddingBottom: insets.bottom };
   return (
     <View role="navigation" style={[rail ? styles.rail : styles.bar, clearance]}>
       <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName;
-          const current = index === state.index;
+        {(Object.keys(TAB_ICONS) as TabName[]).map((name) => {
+          const params = state?.routes.find((route) => route.name === name)?.params;
+          const current = name === shown;
           const tone = current ? 'accent' : 'soft';
           return (
             <Touch
@@ -33,7 +38,7 @@ export function TabBar({
               role="tab"
               label={t(name)}
               checked={current}
-              onPress={() => navigation.navigate(name, route.params)}
+              onPress={() => goToTab(name, params)}
               style={rail ? pick(styles, 'railTab', { current }) : styles.barTab}
             >
               <View style={pick(styles, 'icon', { current })}>
@@ -44,7 +49,7 @@ export function TabBar({
                 tone={tone}
                 bold={current}
                 numberOfLines={1}
-                allowFontScaling={rail}
+                maxFontSizeMultiplier={rail ? 1.4 : 1}
               >
                 {t(name)}
               </Text>

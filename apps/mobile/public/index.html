@@ -18,6 +18,13 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 3px solid #4b8f84;
+        outline-offset: 1px;
+      }
+      h1:focus-visible {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121c22;

@@ -1,13 +1,14 @@
 import { ApiError, type FieldIssues } from '@rare/core/contract/errors';
 import { check } from '@rare/core/contract/validate';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type * as z from 'zod';
 import { commonText } from '../../locales/common';
 import { useSession } from '../account/session';
 import { wordError, wordIssue } from '../i18n/problems';
 import { useText } from '../i18n/text';
 import { accountKey, readStored, writeStored } from '../storage/stored';
+import { useRefusals } from './refusals';
 
 /** What every input of the kit takes, so that `{...form.field('name')}` binds any of them. */
 export interface FieldProps<Value> {
@@ -93,6 +94,11 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   };
   const set = (change: Partial<Values>): void =>
     void formik.setValues((current) => ({ ...current, ...change }), formik.submitCount > 0);
+  const [ended, setEnded] = useState(0);
+  const reportRefusal = useEffectEvent(() => {
+    if (issues.length > 0) useRefusals.setState(({ count }) => ({ count: count + 1 }));
+  });
+  useEffect(() => reportRefusal(), [ended]);
   const fieldProblem = issues.length > 0 ? t('checkFields') : undefined;
 
   return {
@@ -105,7 +111,11 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
       error: errorAt(name),
     }),
     problem: failure === undefined ? fieldProblem : wordError(failure),
-    submit: async () => void (formik.isSubmitting || (await formik.submitForm())),
+    async submit() {
+      if (formik.isSubmitting) return;
+      await formik.submitForm();
+      setEnded((count) => count + 1);
+    },
     submitting: formik.isSubmitting,
     dirty,
     restored: draft !== undefined,

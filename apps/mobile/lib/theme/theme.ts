@@ -1,13 +1,18 @@
 import { clsx, type ClassValue } from 'clsx';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../preferences';
-import { DARK, LIGHT, type Colors } from './tokens';
+import { DARK, LIGHT, WIDTH, type Colors } from './tokens';
 
 export function useTheme(): { dark: boolean; colors: Colors } {
   const system = useColorScheme();
   const chosen = usePreferences((preferences) => preferences.theme);
   const dark = (chosen === 'system' ? system : chosen) === 'dark';
   return { dark, colors: dark ? DARK : LIGHT };
+}
+
+/** A desktop's or tablet's window, where the tabs are a rail and sheets are dialogs. */
+export function useWide(): boolean {
+  return useWindowDimensions().width >= WIDTH.rail;
 }
 
 /** Declares styles from the theme's colours, and gives the hook that reads them. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Action } from '../../lib/feedback';
+import { textRoom } from '../../lib/theme/text-scale';
 import { makeStyles, pick } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { Button } from './Button';
@@ -50,7 +51,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(180), paddingVertical: SPACE.sm },
   info: { backgroundColor: colors.tile },
   warning: { backgroundColor: colors.warningSurface },
   danger: { backgroundColor: colors.dangerSurface },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { textRoom } from '../../lib/theme/text-scale';
 import { makeStyles, pick, useTheme } from '../../lib/theme/theme';
 import { RADIUS, SPACE, TARGET } from '../../lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -102,7 +103,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: 'transparent',
   },
   small: { minHeight: TARGET, paddingHorizontal: SPACE.md },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(100) },
   primary: { backgroundColor: colors.accent },
   outline: { backgroundColor: colors.tile, borderColor: colors.accent },
   danger: { backgroundColor: colors.tile, borderColor: colors.danger },

@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useText } from '../../lib/i18n/text';
+import { textRoom } from '../../lib/theme/text-scale';
 import { makeStyles } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
 import { Icon } from './Icon';
 import { Column, Inline } from './layout';
+import { ShownErrors } from './Scroll';
 import { Text } from './Text';
 
 export interface Labelled {
@@ -19,14 +22,24 @@ export interface Labelled {
 }
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
+  const shown = useContext(ShownErrors);
+  const report = useCallback(
+    (view: View) => {
+      shown?.add(view);
+      return () => void shown?.delete(view);
+    },
+    [shown],
+  );
   if (!error) return null;
   return (
-    <Inline gap="xs" role="alert" aria-live="polite">
-      <Icon name="circle-exclamation" size={13} tone="danger" />
-      <Text variant="caption" tone="danger">
-        {error}
-      </Text>
-    </Inline>
+    <View ref={report} accessible role="alert" aria-live="polite">
+      <Inline gap="xs">
+        <Icon name="circle-exclamation" size={13} tone="danger" />
+        <Text variant="caption" tone="danger">
+          {error}
+        </Text>
+      </Inline>
+    </View>
   );
 }
 
@@ -35,7 +48,7 @@ export function Field(props: Labelled & { children: ReactNode }): ReactElement {
   const { label, hideLabel, optional, hint, error, grow, children } = props;
   const t = useText(commonText);
   return (
-    <Column gap="sm" style={grow && { flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
+    <Column gap="sm" style={grow && { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(130) }}>
       {!hideLabel && <Text bold>{optional ? t('optional', { label }) : label}</Text>}
       {children}
       <FieldError error={error} />

@@ -1,6 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { Text as NativeText } from 'react-native';
 import { useMember } from '../../lib/account/session';
+import { useScreenFocus } from '../../lib/focus';
 import { useText } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
@@ -39,6 +41,8 @@ export function Header({
   const member = useMember();
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  const heading = useRef<NativeText>(null);
+  useScreenFocus(heading);
   return (
     <Inline gap="md" style={{ paddingTop: SPACE.lg, paddingBottom: SPACE.sm }}>
       {!tab && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
@@ -47,12 +51,18 @@ export function Header({
           <Text
             variant="small"
             numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
             style={{ letterSpacing: 0.6, textTransform: 'uppercase' }}
           >
             {eyebrow}
           </Text>
         )}
-        <Text variant={tab ? 'title' : 'section'} aria-level={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          ref={heading}
+          variant={tab ? 'title' : 'section'}
+          aria-level={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         <OfflineLabel />

@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../../lib/theme/theme';
 import { SPACE, WIDTH } from '../../lib/theme/tokens';
 import { Header, type HeaderProps } from './Header';
+import { Scroll } from './Scroll';
 
 export interface ScreenProps extends HeaderProps {
   /** For editors' and managers' screens, which use the room of a wide window. */
@@ -55,12 +56,7 @@ export function Screen({ children, ...frame }: ScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[columnStyle(frame.wide), styles.content]}
-      >
-        {children}
-      </ScrollView>
+      <Scroll contentStyle={[columnStyle(frame.wide), styles.content]}>{children}</Scroll>
     </ScreenFrame>
   );
 }

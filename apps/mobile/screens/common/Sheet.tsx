@@ -1,14 +1,16 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '../../lib/focus';
 import { useText } from '../../lib/i18n/text';
-import { makeStyles } from '../../lib/theme/theme';
+import { makeStyles, pick, useWide } from '../../lib/theme/theme';
 import { RADIUS, SPACE, WIDTH } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
 import { Appear } from './Appear';
 import { IconButton } from './Button';
 import { Inline } from './layout';
 import { useOpenSheets } from './open-sheets';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 import { Toast } from './ToastHost';
 
@@ -26,6 +28,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const t = useText(commonText);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  useFocusReturn();
   useEffect(() => {
     useOpenSheets.setState(({ count }) => ({ count: count + 1 }));
     return () => useOpenSheets.setState(({ count }) => ({ count: count - 1 }));
@@ -40,7 +44,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: top + SPACE.xl }]}
+        style={[pick(styles, 'scrim', { centred: wide }), { paddingTop: top + SPACE.xl }]}
       >
         <View
           aria-hidden
@@ -48,19 +52,16 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <Appear style={styles.panel}>
+        <Appear style={pick(styles, 'panel', { floating: wide })}>
           <Inline style={styles.heading}>
-            <Text variant="section" grow>
+            <Text variant="section" grow maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
             <IconButton icon="xmark" label={t('close')} onPress={onClose} />
           </Inline>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.gutter }]}
-          >
+          <Scroll contentStyle={[styles.content, { paddingBottom: bottom + SPACE.gutter }]}>
             {children}
-          </ScrollView>
+          </Scroll>
         </Appear>
         <Toast />
       </KeyboardAvoidingView>
@@ -83,6 +84,8 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: RADIUS.hero,
     backgroundColor: colors.page,
   },
+  centred: { justifyContent: 'center' },
+  floating: { borderRadius: RADIUS.hero, marginBottom: SPACE.xl, overflow: 'hidden' },
   heading: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
 }));

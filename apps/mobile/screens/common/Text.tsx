@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { FONT } from '../../lib/theme/fonts';
+import { textSize } from '../../lib/theme/text-scale';
 import { useTheme } from '../../lib/theme/theme';
 import { TYPE, type Tone } from '../../lib/theme/tokens';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof TYPE;
   tone?: Tone;
   bold?: boolean;
@@ -28,13 +30,15 @@ export function Text({
   const { colors } = useTheme();
   const heading = variant === 'title' || variant === 'section';
   const color = colors[tone ?? (heading || variant === 'body' ? 'text' : 'soft')];
+  const maxScale = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? undefined);
+  const { fontSize, lineHeight } = TYPE[variant];
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       aria-level={heading ? HEADING_LEVEL[variant] : undefined}
       lineBreakStrategyIOS="hangul-word"
       style={[
-        TYPE[variant],
+        { fontSize: textSize(fontSize, maxScale), lineHeight: textSize(lineHeight, maxScale) },
         (bold ?? heading) ? FONT.bold : FONT.regular,
         { color, flexShrink: 1 },
         center && { textAlign: 'center' },

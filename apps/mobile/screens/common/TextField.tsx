@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { FONT } from '../../lib/theme/fonts';
+import { textSize } from '../../lib/theme/text-scale';
 import { makeStyles, pick, useTheme } from '../../lib/theme/theme';
 import { SPACE, TARGET, TYPE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
@@ -82,7 +83,7 @@ const adornment = { position: 'absolute', top: 0, bottom: 0, justifyContent: 'ce
 const useStyles = makeStyles((colors) => ({
   input: {
     ...FONT.regular,
-    fontSize: TYPE.body.fontSize,
+    fontSize: textSize(TYPE.body.fontSize),
     color: colors.text,
     paddingVertical: SPACE.md,
   },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
+import { textRoom } from '../../lib/theme/text-scale';
 import { commonText } from '../../locales/common';
 import { IconButton } from './Button';
 import { Field, type Labelled } from './Field';
@@ -65,7 +66,7 @@ export function MomentField({
     <Field {...field}>
       <Inline wrap>
         {halves.map(({ mode, part, flexBasis }) => (
-          <View key={mode} style={{ flexGrow: 1, flexBasis }}>
+          <View key={mode} style={{ flexGrow: 1, flexShrink: 1, flexBasis: textRoom(flexBasis) }}>
             <WhenInput
               mode={mode}
               label={t(mode, { label })}

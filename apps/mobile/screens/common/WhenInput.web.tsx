@@ -1,5 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { FONT } from '../../lib/theme/fonts';
+import { textSize } from '../../lib/theme/text-scale';
 import { useTheme } from '../../lib/theme/theme';
 import { RADIUS, SPACE, TYPE } from '../../lib/theme/tokens';
 import type { WhenInputProps } from './WhenInput';
@@ -19,7 +20,7 @@ export function WhenInput({ mode, label, value, onChange, invalid }: WhenInputPr
     color: colors.text,
     colorScheme: dark ? 'dark' : 'light',
     fontFamily: FONT.regular.fontFamily,
-    fontSize: TYPE.body.fontSize,
+    fontSize: textSize(TYPE.body.fontSize),
   };
   return (
     <input

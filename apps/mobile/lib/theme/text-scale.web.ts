@@ -1,0 +1,8 @@
+/** In rem, text follows the browser's font size as it follows a phone's font scale. */
+export function textSize(points: number, maxScale?: number): string {
+  return maxScale ? `min(${textRoom(points)}, ${points * maxScale}px)` : textRoom(points);
+}
+
+export function textRoom(points: number): string {
+  return `${points / 16}rem`;
+}
