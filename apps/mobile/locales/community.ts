@@ -107,6 +107,7 @@ export const communityText = defineText('community', {
   'noneOf.posts': { en: 'You have not posted yet', ko: '아직 쓴 글이 없어요' },
   'noneOf.answers': { en: 'You have not answered yet', ko: '아직 쓴 답변이 없어요' },
   'noneOf.bookmarks': { en: 'No bookmarks yet', ko: '아직 북마크한 글이 없어요' },
+  eyebrow: { en: 'Ask and share', ko: '함께 나누는 이야기' },
   more: { en: 'Community options', ko: '커뮤니티 메뉴' },
   myShares: { en: 'My shares', ko: '내 건강 기록 공유' },
 

@@ -16,7 +16,7 @@ export const patternText = defineText('pattern', {
   average: { en: 'Average', ko: '평균' },
   entries: { en: 'Entries', ko: '횟수' },
   entryCount: { en: '{{count}} entries', enOne: '1 entry', ko: '{{count}}회' },
-  mostOften: { en: 'Most often', ko: '잦은 때' },
+  mostOften: { en: 'Most often', ko: '잦은 시간대' },
   maxSeverity: { en: 'Daily maximum severity', ko: '하루 중 가장 심한 정도' },
   perDay: { en: 'Entries per day', ko: '하루 기록 횟수' },
   table: { en: '{{name}} by day', ko: '{{name}} 날짜별 기록' },

@@ -2,15 +2,43 @@ import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMember } from '../lib/account/session';
 import { useText } from '../lib/i18n/text';
 import { makeStyles, pick } from '../lib/theme/theme';
 import { RADIUS, SPACE } from '../lib/theme/tokens';
 import { commonText } from '../locales/common';
-import { Icon } from '../screens/common/Icon';
+import { Icon, type IconName } from '../screens/common/Icon';
 import { Text } from '../screens/common/Text';
-import { Touch } from '../screens/common/Touch';
-import { goToTab } from './go';
+import { Touch, type TouchProps } from '../screens/common/Touch';
+import { go, goToTab } from './go';
 import { TAB_ICONS, type TabName } from './tabs';
+
+interface ItemProps extends Pick<TouchProps, 'label' | 'onPress' | 'role' | 'checked'> {
+  icon: IconName;
+  rail: boolean;
+}
+
+function Item({ icon, rail, ...touch }: ItemProps): ReactElement {
+  const styles = useStyles();
+  const current = touch.checked;
+  const tone = current ? 'accent' : 'soft';
+  return (
+    <Touch {...touch} style={rail ? pick(styles, 'railTab', { current }) : styles.barTab}>
+      <View style={pick(styles, 'icon', { current })}>
+        <Icon name={icon} size={17} tone={tone} />
+      </View>
+      <Text
+        variant={rail ? 'body' : 'small'}
+        tone={tone}
+        bold={current}
+        numberOfLines={1}
+        maxFontSizeMultiplier={rail ? 1.4 : 1}
+      >
+        {touch.label}
+      </Text>
+    </Touch>
+  );
+}
 
 interface Props {
   /** The tabs' own state, which is missing until one of them has been opened. */
@@ -20,43 +48,36 @@ interface Props {
 
 /** Six tabs, each as wide as its label needs. In a wide window they are a rail at the side. */
 export function TabBar({ state, rail = false }: Props): ReactElement {
+  const [t, styles, member] = [useText(commonText), useStyles(), useMember()];
   const insets = useSafeAreaInsets();
   const shown = state?.routes[state.index ?? 0]?.name ?? 'Home';
-  const t = useText(commonText);
-  const styles = useStyles();
-  const clearance = rail ? { paddingTop: insets.top + SPACE.xl } : { paddingBottom: insets.bottom };
+  const clearance = rail ? { paddingTop: insets.top + SPACE.lg } : { paddingBottom: insets.bottom };
   return (
     <View role="navigation" style={[rail ? styles.rail : styles.bar, clearance]}>
       <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
-        {(Object.keys(TAB_ICONS) as TabName[]).map((name) => {
-          const params = state?.routes.find((route) => route.name === name)?.params;
-          const current = name === shown;
-          const tone = current ? 'accent' : 'soft';
-          return (
-            <Touch
-              key={name}
-              role="tab"
-              label={t(name)}
-              checked={current}
-              onPress={() => goToTab(name, params)}
-              style={rail ? pick(styles, 'railTab', { current }) : styles.barTab}
-            >
-              <View style={pick(styles, 'icon', { current })}>
-                <Icon name={TAB_ICONS[name]} size={17} tone={tone} />
-              </View>
-              <Text
-                variant={rail ? 'body' : 'small'}
-                tone={tone}
-                bold={current}
-                numberOfLines={1}
-                maxFontSizeMultiplier={rail ? 1.4 : 1}
-              >
-                {t(name)}
-              </Text>
-            </Touch>
-          );
-        })}
+        {(Object.keys(TAB_ICONS) as TabName[]).map((name) => (
+          <Item
+            key={name}
+            role="tab"
+            rail={rail}
+            icon={TAB_ICONS[name]}
+            label={t(name)}
+            checked={name === shown}
+            onPress={() => goToTab(name, state?.routes.find((tab) => tab.name === name)?.params)}
+          />
+        ))}
       </View>
+      {rail && member?.role === 'editor' && (
+        <View style={styles.console}>
+          <Item
+            rail
+            role="link"
+            icon="user-pen"
+            label={t('console')}
+            onPress={() => go('Console')}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -67,6 +88,12 @@ const useStyles = makeStyles((colors) => ({
   barTab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
   rail: { backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline },
   railTabs: { gap: SPACE.xs, paddingHorizontal: SPACE.md, minWidth: 208 },
+  console: {
+    margin: SPACE.md,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
   railTab: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      textarea[rows='1'] {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 3px solid #4b8f84;
         outline-offset: 1px;

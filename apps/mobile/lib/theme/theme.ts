@@ -1,7 +1,8 @@
 import { clsx, type ClassValue } from 'clsx';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../preferences';
-import { DARK, LIGHT, WIDTH, type Colors } from './tokens';
+import { useFontScale } from './text-scale';
+import { DARK, LARGE_TEXT, LIGHT, WIDTH, type Colors } from './tokens';
 
 export function useTheme(): { dark: boolean; colors: Colors } {
   const system = useColorScheme();
@@ -13,6 +14,10 @@ export function useTheme(): { dark: boolean; colors: Colors } {
 /** A desktop's or tablet's window, where the tabs are a rail and sheets are dialogs. */
 export function useWide(): boolean {
   return useWindowDimensions().width >= WIDTH.rail;
+}
+
+export function useLargeText(): boolean {
+  return useFontScale() >= LARGE_TEXT;
 }
 
 /** Declares styles from the theme's colours, and gives the hook that reads them. */

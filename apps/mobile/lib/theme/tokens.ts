@@ -47,6 +47,8 @@ export const RADIUS = { hero: 28, card: 20, control: 16, icon: 12, pill: 999 };
 export const TYPE = {
   title: { fontSize: 26, lineHeight: 34 },
   section: { fontSize: 19, lineHeight: 26 },
+  /** A figure or fact that stands out and heads nothing. */
+  figure: { fontSize: 19, lineHeight: 26 },
   body: { fontSize: 16, lineHeight: 24 },
   caption: { fontSize: 14, lineHeight: 20 },
   /** For eyebrows, tabs and axes only. */
@@ -55,4 +57,6 @@ export const TYPE = {
 
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 44;
-export const WIDTH = { column: 640, wide: 1080, rail: 900 };
+export const WIDTH = { column: 640, wide: 1080, rail: 900, button: 360 };
+/** From this font scale on, decoration gives its room to the text. */
+export const LARGE_TEXT = 1.5;

@@ -22,7 +22,7 @@ export function RecoveryCodeStep({ code, onKept }: Props): ReactElement {
     >
       <Text>{t('codeBody')}</Text>
       <Card kind="hero">
-        <Text variant="section" role={undefined} aria-level={undefined} center selectable>
+        <Text variant="figure" bold center selectable>
           {code}
         </Text>
         <Button kind="outline" icon="copy" label={t('copy')} onPress={() => copyText(code)} />

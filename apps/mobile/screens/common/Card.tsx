@@ -18,7 +18,7 @@ export function Card({ kind = 'card', style, ...rest }: CardProps): ReactElement
 export function Stat({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <Card kind="tile" accessible style={useStyles().stat}>
-      <Text variant="section" role={undefined} aria-level={undefined}>
+      <Text variant="figure" bold>
         {value}
       </Text>
       <Text variant="caption">{label}</Text>

@@ -19,9 +19,11 @@ interface ChipProps extends Pick<
 > {
   icon?: IconName;
   spokenLabel?: string;
+  /** It opens a choice, and says so with a chevron. */
+  opens?: boolean;
 }
 
-export function Chip({ icon, spokenLabel, ...touch }: ChipProps): ReactElement {
+export function Chip({ icon, spokenLabel, opens, ...touch }: ChipProps): ReactElement {
   const tone = touch.checked ? 'onAccent' : 'text';
   return (
     <Touch
@@ -33,6 +35,7 @@ export function Chip({ icon, spokenLabel, ...touch }: ChipProps): ReactElement {
       <Text tone={tone} bold={touch.checked}>
         {touch.label}
       </Text>
+      {opens && <Icon name="chevron-down" size={11} tone="soft" />}
     </Touch>
   );
 }
@@ -139,7 +142,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.hero,
     borderWidth: 1,

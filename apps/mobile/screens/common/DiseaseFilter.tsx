@@ -47,7 +47,7 @@ export function DiseaseFilter({ value, onChange }: FieldProps<string | undefined
   return (
     <>
       <Chip
-        icon="chevron-down"
+        opens
         label={label}
         spokenLabel={`${t('disease')}: ${label}`}
         onPress={() => setOpen(true)}

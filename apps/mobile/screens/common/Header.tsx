@@ -61,7 +61,7 @@ export function Header({
           ref={heading}
           variant={tab ? 'title' : 'section'}
           aria-level={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={tab ? 1 : 1.4}
         >
           {title}
         </Text>

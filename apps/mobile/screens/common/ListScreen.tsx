@@ -57,7 +57,11 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
         onEndReached={() =>
           query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage?.()
         }
-        ListHeaderComponent={<Column style={[column, { paddingTop: SPACE.xs }]}>{children}</Column>}
+        ListHeaderComponent={
+          <Column style={[Boolean(children) && column, { paddingTop: SPACE.xs }]}>
+            {children}
+          </Column>
+        }
         ListFooterComponent={
           <Column style={column}>
             <Loaded query={query}>

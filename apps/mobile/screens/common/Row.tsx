@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, pick } from '../../lib/theme/theme';
+import { makeStyles, pick, useLargeText } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -34,9 +34,10 @@ export function Row({
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !largeText && (
         <View style={styles.square}>
           <Icon name={icon} tone={destructive ? 'danger' : 'accent'} />
         </View>

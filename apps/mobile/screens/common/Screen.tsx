@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../../lib/theme/theme';
+import { makeStyles, pick, useTheme, useWide } from '../../lib/theme/theme';
 import { SPACE, WIDTH } from '../../lib/theme/tokens';
 import { Header, type HeaderProps } from './Header';
 import { Scroll } from './Scroll';
@@ -26,6 +26,7 @@ export function ScreenFrame({ wide, footer, children, ...header }: ScreenProps):
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const aside = useWide() && wide;
   // On a tab, the tab bar keeps clear of the home bar.
   const insets = {
     paddingTop: top,
@@ -45,7 +46,13 @@ export function ScreenFrame({ wide, footer, children, ...header }: ScreenProps):
           <Header {...header} />
         </View>
         <View style={styles.fill}>{children}</View>
-        {Boolean(footer) && <View style={[columnStyle(wide), styles.footer]}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={styles.footer}>
+            <View style={columnStyle(wide)}>
+              <View style={pick(styles, 'actions', { aside })}>{footer}</View>
+            </View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </LinearGradient>
   );
@@ -61,8 +68,10 @@ export function Screen({ children, ...frame }: ScreenProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   content: { gap: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
-  footer: { gap: SPACE.sm, paddingVertical: SPACE.md },
+  footer: { borderTopWidth: 1, borderColor: colors.hairline },
+  actions: { gap: SPACE.sm, paddingVertical: SPACE.md },
+  aside: { alignSelf: 'flex-end', minWidth: WIDTH.button, maxWidth: '100%' },
 }));

@@ -26,7 +26,7 @@ export function Select<Value>({
   return (
     <>
       <Chip
-        icon="chevron-down"
+        opens
         label={current}
         spokenLabel={`${label}: ${current}`}
         onPress={() => setOpen(true)}

@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { FONT } from '../../lib/theme/fonts';
-import { textSize } from '../../lib/theme/text-scale';
 import { useTheme } from '../../lib/theme/theme';
-import { TYPE, type Tone } from '../../lib/theme/tokens';
+import type { Tone, TYPE } from '../../lib/theme/tokens';
+import { typeStyle } from '../../lib/theme/type-style';
 
 interface Props extends TextProps {
   ref?: Ref<NativeText>;
@@ -16,6 +16,8 @@ interface Props extends TextProps {
 }
 
 const HEADING_LEVEL = { title: 1, section: 2 };
+/** A title is large already: doubled, few words would fit on a phone's line. */
+const MAX_SCALE: Partial<Record<keyof typeof TYPE, number>> = { title: 1.5 };
 
 /** Titles and sections are bold headings; captions and small text are soft. */
 export function Text({
@@ -29,18 +31,21 @@ export function Text({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const heading = variant === 'title' || variant === 'section';
-  const color = colors[tone ?? (heading || variant === 'body' ? 'text' : 'soft')];
-  const maxScale = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? undefined);
-  const { fontSize, lineHeight } = TYPE[variant];
+  const color =
+    colors[tone ?? (heading || variant === 'body' || variant === 'figure' ? 'text' : 'soft')];
+  const maxScale =
+    rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? MAX_SCALE[variant]);
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       aria-level={heading ? HEADING_LEVEL[variant] : undefined}
+      maxFontSizeMultiplier={maxScale}
       lineBreakStrategyIOS="hangul-word"
       style={[
-        { fontSize: textSize(fontSize, maxScale), lineHeight: textSize(lineHeight, maxScale) },
+        typeStyle(variant, maxScale),
         (bold ?? heading) ? FONT.bold : FONT.regular,
-        { color, flexShrink: 1 },
+        // Without the least width, a browser lets a long word push out of its row.
+        { color, flexShrink: 1, minWidth: 0 },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

@@ -87,7 +87,7 @@ const useStyles = makeStyles((colors) => ({
     color: colors.text,
     paddingVertical: SPACE.md,
   },
-  tall: { minHeight: 120, textAlignVertical: 'top' },
+  tall: { minHeight: 120, lineHeight: textSize(TYPE.body.lineHeight), textAlignVertical: 'top' },
   scrolls: { minHeight: 96, maxHeight: 96 },
   afterIcon: { paddingLeft: TARGET },
   beforeButton: { paddingRight: TARGET },

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useOnline } from '../../lib/api/connection';
 import type { Action } from '../../lib/feedback';
 import { wordError } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
-import { useTheme } from '../../lib/theme/theme';
-import { SPACE } from '../../lib/theme/tokens';
+import { makeStyles, useTheme } from '../../lib/theme/theme';
+import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -36,10 +36,13 @@ export interface EmptyProps {
 }
 
 export function Empty({ icon, title, body, action }: EmptyProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Column style={{ alignItems: 'center', paddingVertical: SPACE.xl }}>
-      <Icon name={icon} size={28} tone="accent" />
-      <Column gap="xs">
+    <Column style={styles.empty}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={24} tone="accent" />
+      </View>
+      <Column gap="xs" style={styles.words}>
         <Text bold center>
           {title}
         </Text>
@@ -82,3 +85,16 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
   if (query.data !== undefined) return children(query.data);
   return query.error ? <Failure error={query.error} retry={() => query.refetch()} /> : <Loading />;
 }
+
+const useStyles = makeStyles((colors) => ({
+  empty: { alignItems: 'center', paddingVertical: SPACE.xl },
+  disc: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.hero,
+  },
+  words: { width: '100%', maxWidth: 400, paddingHorizontal: SPACE.md },
+}));

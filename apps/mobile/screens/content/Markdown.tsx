@@ -6,7 +6,8 @@ import MarkdownDisplay, { type RenderRules } from 'react-native-markdown-display
 import { openWebLink } from '../../lib/links';
 import { FONT } from '../../lib/theme/fonts';
 import { makeStyles } from '../../lib/theme/theme';
-import { RADIUS, SPACE, TYPE } from '../../lib/theme/tokens';
+import { typeStyle } from '../../lib/theme/type-style';
+import { RADIUS, SPACE } from '../../lib/theme/tokens';
 
 // Without the image rule, `![text](address)` is a link, so an article loads nothing by itself.
 // The plug-in lets emphasis end before a Korean particle: `**희귀질환(RD)**은`.
@@ -48,12 +49,12 @@ export function Markdown({ children }: { children: string }): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => {
-  const major = { ...TYPE.section, ...FONT.bold, marginTop: SPACE.lg };
-  const minor = { ...TYPE.body, ...FONT.bold, marginTop: SPACE.md };
+  const major = { ...typeStyle('section'), ...FONT.bold, marginTop: SPACE.lg };
+  const minor = { ...typeStyle('body'), ...FONT.bold, marginTop: SPACE.md };
   const code = { backgroundColor: colors.tile, borderColor: colors.hairline, padding: SPACE.xs };
   const marker = { marginLeft: SPACE.xs, marginRight: SPACE.sm };
   return {
-    body: { ...TYPE.body, ...FONT.regular, color: colors.text },
+    body: { ...typeStyle('body'), ...FONT.regular, color: colors.text },
     paragraph: { marginTop: SPACE.xs, marginBottom: SPACE.sm },
     heading1: major,
     heading2: major,

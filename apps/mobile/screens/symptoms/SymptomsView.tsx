@@ -24,6 +24,9 @@ export function SymptomsView(): ReactElement {
   }));
   return (
     <Column>
+      {query.data?.entries.length === 0 && (
+        <Empty icon="wave-square" title={t('none')} body={t('noneBody')} />
+      )}
       <Button icon="plus" label={t('log')} onPress={() => go('LogSymptom')} />
       <Loaded query={query}>
         {({ symptoms, entries }) => (
@@ -44,9 +47,7 @@ export function SymptomsView(): ReactElement {
                 />
               </Rows>
             )}
-            {entries.length === 0 ? (
-              <Empty icon="wave-square" title={t('none')} body={t('noneBody')} />
-            ) : (
+            {entries.length > 0 && (
               <Section title={t('recent')}>
                 <Rows>
                   {entries.slice(0, SHOWN).map((entry) => (

@@ -37,7 +37,6 @@ export function VisitsView(): ReactElement {
     );
   return (
     <Column>
-      <Button icon="plus" label={t('add')} onPress={() => go('NewVisit')} />
       <Loaded query={query}>
         {(visits) => {
           const past = visits.filter((visit) => hasPassed(visit, now)).reverse();
@@ -46,6 +45,7 @@ export function VisitsView(): ReactElement {
               {section(t('upcoming'), visits.slice(past.length)) || (
                 <Empty icon="hospital" title={t('none')} body={t('noneBody')} />
               )}
+              <Button icon="plus" label={t('add')} onPress={() => go('NewVisit')} />
               {section(t('past'), past.slice(0, PAST_SHOWN))}
               {past.length > PAST_SHOWN && (
                 <Button kind="outline" label={t('allPast')} onPress={() => go('PastVisits')} />

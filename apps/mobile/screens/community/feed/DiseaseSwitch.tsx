@@ -42,7 +42,7 @@ export function DiseaseSwitch({ current, onChoose }: Props): ReactElement {
   return (
     <>
       <Chip
-        icon="chevron-down"
+        opens
         label={name}
         spokenLabel={`${t('disease')}: ${name}`}
         onPress={() => setOpen(true)}

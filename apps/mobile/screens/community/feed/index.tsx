@@ -86,18 +86,26 @@ export default function FeedScreen(params: { diseaseId?: string; kind?: PostKind
       <ListScreen
         tab
         title={common('Community')}
+        eyebrow={t('eyebrow')}
         query={{ ...feed, data: posts }}
         renderItem={(post) => <PostCard post={post} />}
         empty={empty}
         after={after}
       >
+        <Segmented
+          label={t('kind')}
+          options={postKind.options.map((value) => ({ value, label: t(value) }))}
+          value={kind}
+          onChange={(chosen) => setParams({ kind: chosen })}
+        />
         <Inline>
-          <Inline grow>
-            <DiseaseSwitch
-              current={board?.disease ?? member?.diseases.find(({ id }) => id === diseaseId)}
-              onChoose={showDisease}
+          <Column grow>
+            <SearchField
+              label={t('search')}
+              value={filters.typed}
+              onChange={(typed) => filter({ typed })}
             />
-          </Inline>
+          </Column>
           <IconButton
             icon="bookmark"
             label={t('mine.bookmarks')}
@@ -105,18 +113,11 @@ export default function FeedScreen(params: { diseaseId?: string; kind?: PostKind
           />
           <IconButton icon="user-pen" label={t('mine')} onPress={() => go('MyActivity')} />
         </Inline>
-        <Segmented
-          label={t('kind')}
-          options={postKind.options.map((value) => ({ value, label: t(value) }))}
-          value={kind}
-          onChange={(chosen) => setParams({ kind: chosen })}
-        />
-        <SearchField
-          label={t('search')}
-          value={filters.typed}
-          onChange={(typed) => filter({ typed })}
-        />
         <Inline wrap>
+          <DiseaseSwitch
+            current={board?.disease ?? member?.diseases.find(({ id }) => id === diseaseId)}
+            onChoose={showDisease}
+          />
           <Select<PostTopic | undefined>
             label={t('topic')}
             options={[

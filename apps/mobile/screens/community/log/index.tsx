@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useModerationLog } from '../../../lib/queries/moderation';
-import { commonText } from '../../../locales/common';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
 import type { IconName } from '../../common/Icon';
@@ -41,12 +40,11 @@ function Entry({ entry }: { entry: LogEntry }): ReactElement {
 }
 
 export default function ModerationLogScreen(): ReactElement {
-  const [t, common] = [useText(moderationText), useText(commonText)];
+  const t = useText(moderationText);
   return (
     <ListScreen
       wide
       title={t('log')}
-      eyebrow={common('console')}
       query={useModerationLog()}
       empty={{ icon: 'clock-rotate-left', title: t('logEmpty') }}
       renderItem={(entry) => <Entry entry={entry} />}

@@ -7,7 +7,6 @@ import {
   useReportQueue,
   useSuspendedMembers,
 } from '../../../lib/queries/moderation';
-import { commonText } from '../../../locales/common';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
 import { IconButton } from '../../common/Button';
@@ -20,14 +19,13 @@ import { CaseCard } from './CaseCard';
 const VIEWS = ['waiting', 'suspendedMembers'] as const;
 
 export default function ReportQueueScreen(): ReactElement {
-  const [t, common] = [useText(moderationText), useText(commonText)];
+  const t = useText(moderationText);
   const [formats, nameOf] = [useFormats(), useNameOf()];
   const [view, setView] = useState<(typeof VIEWS)[number]>('waiting');
   const [queue, suspended] = [useReportQueue(), useSuspendedMembers()];
   const frame = {
     wide: true,
     title: t('queue'),
-    eyebrow: common('console'),
     actions: (
       <IconButton icon="clock-rotate-left" label={t('log')} onPress={() => go('ModerationLog')} />
     ),

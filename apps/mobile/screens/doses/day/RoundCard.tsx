@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { syncStateOfDose } from '../../../lib/records/doses';
+import { textRoom } from '../../../lib/theme/text-scale';
 import { SPACE } from '../../../lib/theme/tokens';
 import { doseText } from '../../../locales/doses';
 import { Button } from '../../common/Button';
@@ -47,7 +48,7 @@ function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): Re
     <Card style={{ paddingVertical: SPACE.md, gap: SPACE.sm }}>
       <Touch label={dotted(words.spoken(dose), t(state), caption)} onPress={() => onOpen(dose)}>
         <Inline wrap>
-          <Column gap="none" grow style={{ minWidth: 110 }}>
+          <Column gap="none" grow style={{ minWidth: textRoom(100) }}>
             <Text bold>{dose.name}</Text>
             <Text variant="caption">{caption}</Text>
           </Column>

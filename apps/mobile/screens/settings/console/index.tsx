@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
+import { Column, Inline } from '../../common/layout';
 import { Screen } from '../../common/Screen';
 import { LinkRows, type Link } from '../LinkRows';
 
@@ -16,12 +17,21 @@ const COMMUNITY: Link[] = [
   ['associationRequests', 'people-group', 'AssociationRequests'],
 ];
 
+/** Side by side where there is room. */
+const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
+
 export default function ConsoleScreen(): ReactElement {
   const t = useText(commonText);
   return (
     <Screen wide title={t('console')}>
-      <LinkRows title="publishing" links={PUBLISHING} />
-      <LinkRows title="community" links={COMMUNITY} />
+      <Inline wrap gap="md" align="flex-start">
+        <Column style={HALF}>
+          <LinkRows title="publishing" links={PUBLISHING} />
+        </Column>
+        <Column style={HALF}>
+          <LinkRows title="community" links={COMMUNITY} />
+        </Column>
+      </Inline>
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import type { Local } from '../../../lib/records/rows';
 import { useRecords } from '../../../lib/records/use-records';
 import { wordLastTaken, wordRegimen } from '../../../lib/summary/words';
 import { makeStyles } from '../../../lib/theme/theme';
-import { TYPE } from '../../../lib/theme/tokens';
 import { emergencyText } from '../../../locales/emergency';
 import { go } from '../../../navigation/go';
 import { ActivePerson } from '../../common/ActivePerson';
@@ -30,7 +29,7 @@ function Fact({ label, value }: { label: string; value: string | null }): ReactE
   return (
     <Column gap="none" accessible>
       <Text variant="caption">{label}</Text>
-      <Text selectable bold={value !== null} style={value !== null && TYPE.section}>
+      <Text selectable bold={value !== null} variant={value === null ? 'body' : 'figure'}>
         {value ?? t('notGiven')}
       </Text>
     </Column>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { typedNumber, type FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
+import { textRoom } from '../../../lib/theme/text-scale';
 import { makeStyles, pick } from '../../../lib/theme/theme';
-import { RADIUS, TYPE } from '../../../lib/theme/tokens';
+import { RADIUS } from '../../../lib/theme/tokens';
 import { symptomText } from '../../../locales/symptoms';
 import { FieldError } from '../../common/Field';
 import { Column, Inline } from '../../common/layout';
@@ -49,7 +50,7 @@ export function SeverityField({ value, onChange, error, last }: Props): ReactEle
                   bold={level === chosen}
                   tone={level === chosen ? 'onAccent' : 'text'}
                   maxFontSizeMultiplier={1.6}
-                  style={styles.figure}
+                  variant="figure"
                 >
                   {level}
                 </Text>
@@ -58,8 +59,8 @@ export function SeverityField({ value, onChange, error, last }: Props): ReactEle
           </Inline>
         ))}
       </Column>
-      <Inline>
-        <Text grow tone={chosen ? 'text' : 'soft'} aria-live="polite">
+      <Inline wrap>
+        <Text style={styles.meaning} tone={chosen ? 'text' : 'soft'} aria-live="polite">
           {wordFor(chosen)}
         </Text>
         <View style={styles.typed}>
@@ -89,6 +90,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.tile,
   },
   chosen: { backgroundColor: colors.accent, borderColor: colors.accent },
-  figure: { fontSize: TYPE.section.fontSize },
-  typed: { width: 76 },
+  meaning: { flexGrow: 1, flexBasis: textRoom(150) },
+  typed: { width: textRoom(72) },
 }));

@@ -6,10 +6,9 @@ import { commonText } from '../../../locales/common';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Inline } from '../../common/layout';
+import { Button, IconButton } from '../../common/Button';
 import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
+import { Row, Rows } from '../../common/Row';
 import { SearchField } from '../../common/TextField';
 import { TrialRow } from '../TrialRow';
 
@@ -20,7 +19,14 @@ export default function TrialDeskScreen(): ReactElement {
     <ListScreen
       wide
       title={common('Trials')}
-      eyebrow={common('console')}
+      actions={
+        <IconButton
+          icon="file-import"
+          label={desk('import')}
+          onPress={() => go('Import', { kind: 'trials' })}
+        />
+      }
+      footer={<Button icon="plus" label={desk('add')} onPress={() => go('TrialForm')} />}
       query={useTrials({ q: useSettled(q.trim()) || undefined })}
       renderItem={(trial) => (
         <Rows>
@@ -29,21 +35,9 @@ export default function TrialDeskScreen(): ReactElement {
       )}
       empty={{ icon: 'flask', title: t('emptyTitle') }}
     >
-      <Inline wrap>
-        <Button icon="plus" label={desk('add')} onPress={() => go('TrialForm')} />
-        <Button
-          kind="outline"
-          icon="file-import"
-          label={desk('import')}
-          onPress={() => go('Import', { kind: 'trials' })}
-        />
-        <Button
-          kind="outline"
-          icon="link"
-          label={desk('unlinked')}
-          onPress={() => go('UnlinkedConditions')}
-        />
-      </Inline>
+      <Rows>
+        <Row icon="link" title={desk('unlinked')} onPress={() => go('UnlinkedConditions')} />
+      </Rows>
       <SearchField label={t('search')} value={q} onChange={setQ} />
     </ListScreen>
   );
