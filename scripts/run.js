@@ -56,6 +56,7 @@ const TASKS = {
     }),
   // `records` means that folder, not every file with the word in its path.
   e2e: () => e2e(args.map((arg, at) => (at === 0 && /^\w[\w-]*$/.test(arg) ? `e2e/${arg}/` : arg))),
+  screenshots: () => e2e(['--config', 'scripts/screenshots']),
   async test() {
     await buildServer();
     for (const script of ['lint', 'typecheck', 'db:check', 'test:server', 'test:app'])

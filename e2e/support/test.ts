@@ -10,6 +10,8 @@ const start = process.env.E2E_CLUSTER ? startCluster : startServer;
 interface Fixtures {
   /** Settings for this file's server: `test.use({ serverSettings })`. */
   serverSettings: Record<string, string>;
+  /** Options of its `serve` command, such as `--demo`. */
+  serverArgs: string[];
   /** Each test file has a server and database of its own. */
   server: Server;
   /** A new member with Fabry disease, signed in on `page`. */
@@ -20,6 +22,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { running: { file?: string; server?: Server } }>({
   serverSettings: [{}, { option: true }],
+  serverArgs: [[], { option: true }],
   running: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
     async ({}, use) => {
@@ -29,10 +32,10 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: S
     },
     { scope: 'worker' },
   ],
-  async server({ running, serverSettings }, use, { file }) {
+  async server({ running, serverSettings, serverArgs }, use, { file }) {
     if (running.file !== file) {
       await running.server?.stop();
-      Object.assign(running, { file, server: await start(serverSettings) });
+      Object.assign(running, { file, server: await start(serverSettings, serverArgs) });
     }
     await use(running.server!);
   },

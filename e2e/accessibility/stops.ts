@@ -1,0 +1,118 @@
+import { createRequire } from 'node:module';
+import { importKind } from '@rare/core/contract/imports';
+import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
+import { demoApi, type Part } from '../support/demo';
+import type { Server } from '../support/server';
+
+// The app's package is CommonJS to Node.
+const { SCREENS } = createRequire(import.meta.url)('../../apps/mobile/navigation/screens/index.ts');
+
+export type Visitor = Part | 'guest';
+
+export const TAB_PATHS = ['/', '/records', '/community', '/content', '/associations', '/trials'];
+
+const FOR_GUESTS = ['SignIn', 'Reset', 'ConfirmEmail', 'JoinAssociation', 'NotFound'];
+const FOR_MANAGERS = [
+  ...['EditAssociation', 'AssociationMembers', 'InviteToAssociation', 'NewNotice', 'EditNotice'],
+  ...['NewSurvey', 'EditSurvey', 'CopySurvey', 'SurveyResults'],
+  ...['NewProgramme', 'EditProgramme', 'ReviewApplications'],
+];
+
+/** The tabs, and the views of a screen that its plain path does not show. */
+const MORE: Record<Visitor, string[]> = {
+  guest: ['/', '/community', '/associations'],
+  member: [...TAB_PATHS, '/records?view=visits', '/records?view=symptoms', '/community?kind=peer'],
+  manager: [
+    ...['/', '/records', '/records?view=visits', '/records?view=symptoms'],
+    ...['/associations/:associationId?view=surveys', '/surveys/:surveyId'],
+  ],
+  caregiver: ['/', '/records', '/people', '/doses', '/my-applications'],
+  editor: ['/console/news?view=inbox', '/console/news?view=diseases'],
+};
+
+/** A sheet or a refused form of each kind, and the button that leads to it. */
+const PRESSES: [path: string, button: RegExp][] = [
+  ['/', /라미프릴/],
+  ['/trials', /^(Disease|질환):/],
+  ['/settings', /^(Sign out|로그아웃)$/],
+  ['/people', /^(Add a person|사람 추가)$/],
+  ['/posts/:postId', /^(Post options|글 메뉴)$/],
+  ['/posts/:postId', /^(Write an answer|답변 쓰기)$/],
+  ['/medications/:medicationId', /^(Refill|약 채우기)/],
+  ['/medications/new', /^(Save|저장)$/],
+];
+
+/** A value from the demo for each path parameter, or for one screen's as `Screen.parameter`. */
+async function sampleParams(server: Server): Promise<Record<string, string>> {
+  const [member, manager] = [await demoApi(server, 'member'), await demoApi(server, 'manager')];
+  const first = async (path: string, test = (_item) => true) =>
+    (await member(path)).items.find(test).id;
+  const record = (kind: string, test = (_body) => true) =>
+    first(
+      `/records/pull?format=${RECORD_FORMAT}&limit=500`,
+      (r) => r.kind === kind && test(r.body),
+    );
+
+  const [diseaseId] = (await member('/me')).diseaseIds;
+  const associationId = await first(`/associations?diseaseIds=${diseaseId}`, ({ name }) =>
+    name.includes('파브리'),
+  );
+  const association = `/associations/${associationId}`;
+  const surveyId = await first(`${association}/surveys`, ({ round }) => round === 3);
+  const { title, purpose, questions, opensAt, closesAt } = await manager(`/surveys/${surveyId}`);
+  const [draft, answered] = [
+    await manager(`${association}/surveys`, { title, purpose, questions, opensAt, closesAt }),
+    await manager(`${association}/surveys`, { title, purpose, questions, opensAt, closesAt }),
+  ];
+  await manager(`/surveys/${answered.id}/publish`, {});
+  const answers = { travel: 'near', energy: 3 };
+  await member(`/surveys/${answered.id}/responses`, { answers });
+
+  return {
+    token: 'expired',
+    kind: importKind.options[0],
+    diseaseId,
+    associationId,
+    surveyId,
+    'EditSurvey.surveyId': draft.id,
+    'MyAnswers.surveyId': answered.id,
+    'SurveyResults.surveyId': await first(`${association}/surveys`, ({ round }) => round === 2),
+    noticeId: await first(`${association}/notices`),
+    programmeId: await first(`${association}/programmes`),
+    postId: await first('/me/posts'),
+    newsId: await first('/news'),
+    articleId: await first('/articles'),
+    trialId: await first('/trials'),
+    medicationId: await record('medication'),
+    visitId: await record('visit', ({ done }) => !done),
+    entryId: await record('symptomEntry'),
+  };
+}
+
+function visitorOf(name: string, access: string): Visitor {
+  if (FOR_GUESTS.includes(name)) return 'guest';
+  if (FOR_MANAGERS.includes(name)) return 'manager';
+  return access === 'editor' ? 'editor' : 'member';
+}
+
+/** Every screen of the app. A new one joins by itself, and throws if it has a new parameter. */
+export async function tourStops(server: Server) {
+  const params = await sampleParams(server);
+  const stop = (name: string, pattern: string, visitor: string, press?: RegExp) => ({
+    name,
+    press,
+    visitor,
+    path: pattern.replace(/:(\w+)/g, (_, key) => {
+      const value = params[`${name}.${key}`] ?? params[key];
+      if (!value) throw new Error(`The tour needs a sample ${key} for ${name}`);
+      return value;
+    }),
+  });
+  return [
+    ...Object.entries(MORE).flatMap(([who, paths]) => paths.map((path) => stop(path, path, who))),
+    ...Object.entries(SCREENS).map(([name, { path, access }]) =>
+      stop(name, `/${path}`, visitorOf(name, access)),
+    ),
+    ...PRESSES.map(([path, press]) => stop(`${path} ${press}`, path, 'member', press)),
+  ];
+}

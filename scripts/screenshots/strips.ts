@@ -1,0 +1,80 @@
+// Makes the README's pictures from the demo: `npm run screenshots`.
+import { mkdir } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
+import sharp from 'sharp';
+import { clientOf } from '../../e2e/support/accounts';
+import { demoApi, onDemo, signInToDemo } from '../../e2e/support/demo';
+import { watchNotifications } from '../../e2e/support/notifications';
+import { pushWrites } from '../../e2e/support/records';
+import type { Server } from '../../e2e/support/server';
+import { openInPlace, watchWork } from '../../e2e/support/settle';
+import { test } from '../../e2e/support/test';
+
+const FOLDER = fileURLToPath(new URL('../../docs/images', import.meta.url));
+const SCALE = 1.5;
+const [WIDTH, HEIGHT, GAP] = [390 * SCALE, 800 * SCALE, 24];
+const PATHS = ['/', '/records', '/symptoms/pattern', '/community?kind=peer', '/news'];
+
+/** The demo's records are written in Korean, as a member would type them. */
+const IN_ENGLISH = {
+  '예시 병원 (Sample Hospital)': 'Sample Hospital',
+  '카르바마제핀 (예시)': 'Carbamazepine',
+  '라미프릴 (예시)': 'Ramipril',
+  '아갈시다제 베타 (예시)': 'Agalsidase beta',
+  '손발 통증': 'Hand pain',
+  피로: 'Fatigue',
+  어지럼: 'Dizziness',
+  신장내과: 'Nephrology',
+};
+
+async function renameInEnglish(server: Server) {
+  const api = await demoApi(server, 'member');
+  const { items } = await api(`/records/pull?format=${RECORD_FORMAT}&limit=500`);
+  const writes = items.map(({ id, kind, body }) => ({
+    id,
+    kind,
+    body: JSON.parse(JSON.stringify(body), (_, value) => IN_ENGLISH[value] ?? value),
+  }));
+  await pushWrites({ call: clientOf(server, api.token) }, writes);
+}
+
+function framed(picture: Buffer) {
+  const shape = (paint: string) =>
+    Buffer.from(
+      `<svg width="${WIDTH}" height="${HEIGHT}"><rect x="1" y="1" width="${WIDTH - 2}" height="${HEIGHT - 2}" rx="40" ${paint}/></svg>`,
+    );
+  const outline = shape('fill="none" stroke="#9aa5a8" stroke-width="2"');
+  return sharp(picture)
+    .composite([{ input: shape(''), blend: 'dest-in' }, { input: outline }])
+    .toBuffer();
+}
+
+test.use({ ...onDemo(), viewport: { width: 390, height: 800 }, deviceScaleFactor: SCALE });
+
+for (const language of ['ko', 'en']) {
+  test(`screens-${language}.webp`, async ({ server, device }, { title }) => {
+    if (language === 'en') await renameInEnglish(server);
+    const locale = language === 'ko' ? 'ko-KR' : 'en-GB';
+    const page = await device(undefined, { locale });
+    // A headless browser always refuses notifications, which the app would warn of.
+    await watchNotifications(page, { permission: 'granted' });
+    await watchWork(page);
+    await signInToDemo(page, 'member');
+    await page.goto('/');
+    await page.getByRole('button', { name: /Ramipril|라미프릴/ }).waitFor();
+
+    const screens = [];
+    for (const [place, path] of PATHS.entries()) {
+      await openInPlace(page, path);
+      const input = await framed(await page.screenshot());
+      screens.push({ input, top: 0, left: place * (WIDTH + GAP) });
+    }
+    const width = screens.length * (WIDTH + GAP) - GAP;
+    await mkdir(FOLDER, { recursive: true });
+    await sharp({ create: { width, height: HEIGHT, channels: 4, background: '#0000' } })
+      .composite(screens)
+      .webp({ quality: 85 })
+      .toFile(`${FOLDER}/${title}`);
+  });
+}
