@@ -7,7 +7,7 @@ import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
 import { namesFor } from './names';
 import { news, newsRevisions } from './news.tables';
-import { matchesSearch } from './reading.service';
+import { matchesSearch } from './search.service';
 import type { NewsRow } from './versions';
 
 async function withNames<Row extends Pick<NewsRow, 'content'>>(ctx: Context, rows: Row[]) {
@@ -47,7 +47,8 @@ export async function listDeskSummaries(
   query: PageQuery & { status: NewsStatus; q?: string },
 ): Promise<Page<DeskSummary>> {
   const paging = keyset([news.savedAt, news.id], query);
-  const where = and(eq(news.status, query.status), matchesSearch(query.q), paging.where);
+  const search = await matchesSearch(ctx, query.q);
+  const where = and(eq(news.status, query.status), search, paging.where);
   return paging.page(await summariesWhere(ctx, where, paging), (row) => [row.savedAt, row.id]);
 }
 

@@ -9,7 +9,8 @@ import { correct, deleteDraft, publish, retract, saveDraft, unschedule } from '.
 import { leadsImporter } from './leads.importer';
 import { dismissLead, leadOfSummary, listLeads, startFromLead } from './leads.service';
 import { newsBroadcast, scheduledPublication } from './publishing.service';
-import { getNews, listBookmarks, listNews, markRead, setBookmark } from './reading.service';
+import { listBookmarks, markRead, setBookmark } from './marks.service';
+import { getNews, listNews } from './reading.service';
 import { addSampleNews } from './samples.service';
 
 /** The handler of a route that changes one summary and replies with it. */

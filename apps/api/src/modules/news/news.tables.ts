@@ -1,6 +1,7 @@
 import type { NewsNote, SourceRegion } from '@rare/core/contract/news';
 import type { NewsDraft } from '@rare/core/contract/news-content';
 import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
+import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
@@ -22,6 +23,8 @@ const newsId = () =>
     .notNull()
     .references(() => news.id, CASCADE);
 
+export const searchVector = sql`array_to_tsvector(string_to_array(search_text, ' '))`;
+
 export const news = pgTable(
   'news',
   {
@@ -29,6 +32,7 @@ export const news = pgTable(
     status: text().$type<NewsStatus>().notNull(),
     version: integer().notNull(),
     content: jsonb().$type<NewsDraft>().notNull(),
+    /** The terms that find it, with spaces between them. */
     searchText: text().notNull(),
     publishedAt: instant(),
     corrections: jsonb().$type<NewsNote[]>().notNull().default([]),
@@ -38,6 +42,8 @@ export const news = pgTable(
   },
   (table) => [
     index('news_by_status').on(table.status, table.savedAt, table.id),
+    index('news_by_publication').on(table.status, table.publishedAt, table.id),
+    index('news_by_term').using('gin', searchVector).with({ fastupdate: 'off' }),
     index('news_by_editor').on(table.editorId),
   ],
 );

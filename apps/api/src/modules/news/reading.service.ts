@@ -1,10 +1,9 @@
 import type { NewsSummary, SourceRegion } from '@rare/core/contract/news';
 import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { nameKey } from '@rare/core/rules/text';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { NIL } from 'uuid';
-import { isoNow, type Context, type Viewer } from '../../context';
+import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { jsonRows, preparedVariants, unplanned } from '../../db/prepared';
 import { found } from '../../db/results';
@@ -13,6 +12,7 @@ import { familyOf } from '../diseases/family.service';
 import { trialsByIds } from '../trials/trials.service';
 import { pickFrom } from './names';
 import { news, newsBookmarks, newsFeed, newsReads } from './news.tables';
+import { matchesSearch } from './search.service';
 
 export async function enabledDiseaseIds(ctx: Context): Promise<string[]> {
   return (await newsEnabledDiseases(ctx)).map(({ id }) => id);
@@ -20,17 +20,6 @@ export async function enabledDiseaseIds(ctx: Context): Promise<string[]> {
 
 /** A list of ids as one parameter, however long it is. */
 export const uuidArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::uuid[]`;
-
-const wordsOf = (q = ''): string[] => q.split(/\s+/).map(nameKey).filter(Boolean);
-
-const hasWords = (words: SQL): SQL =>
-  sql`not exists (select from unnest(${words}) word where strpos(search_text, word) = 0)`;
-
-/** Every word occurs in the summary's text, whatever its case, width and spacing. */
-export function matchesSearch(q?: string): SQL | undefined {
-  const words = wordsOf(q);
-  return words.length > 0 ? hasWords(sql`${sql.param(words)}::text[]`) : undefined;
-}
 
 function titlesOnly({ ko, en }: NewsSummary['texts']): NewsSummary['texts'] {
   const withheld = { summary: '', meaning: '' };
@@ -97,7 +86,7 @@ async function toSummaries(
 
 const rowsByIds = preparedVariants('news_by_ids', () => readableRows(unplanned('ids', 'uuid[]')));
 
-async function readable(
+export async function readable(
   ctx: Context,
   viewer: Viewer | null,
   ids: string[],
@@ -107,37 +96,65 @@ async function readable(
 }
 
 /** Each disease gives its own newest few from the index, so history's length does not matter. */
-const listRows = preparedVariants(
-  'news_list',
-  (byDisease: boolean, byRegion: boolean, bySearch: boolean) => {
-    const conditions = and(
-      sql`disease_id = diseases.id`,
-      sql`(published_at, news_id) < (${unplanned('at', 'timestamptz')}, ${unplanned('id', 'uuid')})`,
-      byRegion ? sql`source_region = ${unplanned('region', 'text')}` : undefined,
-      bySearch
-        ? sql`(select ${hasWords(unplanned('words', 'text[]'))} from news where id = news_id)`
-        : undefined,
-    );
-    const wanted = byDisease ? sql`diseases.id = any(${unplanned('family', 'uuid[]')})` : sql`true`;
-    const newest = sql`order by published_at desc, news_id desc limit ${unplanned('limit', 'int')}`;
-    return readableRows(sql`array(
+const listRows = preparedVariants('news_list', (byDisease: boolean, byRegion: boolean) => {
+  const conditions = and(
+    sql`disease_id = diseases.id`,
+    sql`(published_at, news_id) < (${unplanned('at', 'timestamptz')}, ${unplanned('id', 'uuid')})`,
+    byRegion ? sql`source_region = ${unplanned('region', 'text')}` : undefined,
+  );
+  const wanted = byDisease ? sql`diseases.id = any(${unplanned('family', 'uuid[]')})` : sql`true`;
+  const newest = sql`order by published_at desc, news_id desc limit ${unplanned('limit', 'int')}`;
+  return readableRows(sql`array(
       select news_id from diseases,
         lateral (select news_id, published_at from news_feed where ${conditions} ${newest}) head
       where news_enabled and ${wanted} group by published_at, news_id ${newest})`);
-  },
-);
+});
+
+type NewsQuery = PageQuery & { diseaseId?: string[]; sourceRegion?: SourceRegion; q?: string };
+
+/** Left unprepared, since its best plan depends on how many summaries match. */
+async function searchNews(
+  ctx: Context,
+  viewer: Viewer | null,
+  query: NewsQuery,
+  family: string[] | undefined,
+): Promise<Page<NewsSummary>> {
+  const wanted = (await enabledDiseaseIds(ctx)).filter((id) => family?.includes(id) ?? true);
+  const { where, orderBy, limit, page } = keyset([news.publishedAt, news.id], query);
+  const filed = and(
+    eq(newsFeed.newsId, news.id),
+    sql`${newsFeed.diseaseId} = any(${uuidArray(wanted)})`,
+    query.sourceRegion && eq(newsFeed.sourceRegion, query.sourceRegion),
+  );
+  const keys = await ctx.db
+    .select({ id: news.id, publishedAt: news.publishedAt })
+    .from(news)
+    .where(
+      and(
+        eq(news.status, 'published'),
+        await matchesSearch(ctx, query.q),
+        sql`exists (select from ${newsFeed} where ${filed})`,
+        where,
+      ),
+    )
+    .orderBy(...orderBy)
+    .limit(limit);
+  const { items, nextCursor } = page(keys, ({ publishedAt, id }) => [publishedAt ?? '', id]);
+  const ids = items.map(({ id }) => id);
+  return { items: await readable(ctx, viewer, ids), nextCursor };
+}
 
 export async function listNews(
   ctx: Context,
   viewer: Viewer | null,
-  query: PageQuery & { diseaseId?: string[]; sourceRegion?: SourceRegion; q?: string },
+  query: NewsQuery,
 ): Promise<Page<NewsSummary>> {
   const family = query.diseaseId && (await familyOf(ctx, query.diseaseId));
+  if (query.q) return searchNews(ctx, viewer, query, family);
   const { after, limit, page } = keyset([newsFeed.publishedAt, newsFeed.newsId], query);
   const [at, id] = after ?? ['infinity', NIL];
-  const [region, words] = [query.sourceRegion, wordsOf(query.q)];
-  const values = { userId: viewer?.id ?? NIL, family, region, words, at, id, limit };
-  const rows = await listRows(ctx, [Boolean(family), Boolean(region), words.length > 0], values);
+  const values = { userId: viewer?.id ?? NIL, family, region: query.sourceRegion, at, id, limit };
+  const rows = await listRows(ctx, [Boolean(family), Boolean(query.sourceRegion)], values);
   const { items, nextCursor } = page(rows, (row) => [row.publishedAt, row.id]);
   return { items: await toSummaries(ctx, viewer, items), nextCursor };
 }
@@ -148,58 +165,4 @@ export async function getNews(
   id: string,
 ): Promise<NewsSummary> {
   return found(await readable(ctx, viewer, [id]));
-}
-
-export async function markRead(
-  ctx: Context,
-  viewer: Viewer,
-  newsId: string,
-  readVersion: number,
-): Promise<void> {
-  const version = Math.min(readVersion, (await getNews(ctx, viewer, newsId)).version);
-  await ctx.db
-    .insert(newsReads)
-    .values({ userId: viewer.id, newsId, version })
-    .onConflictDoUpdate({
-      target: [newsReads.userId, newsReads.newsId],
-      set: { version: sql`greatest(${newsReads.version}, ${version})` },
-    });
-}
-
-export async function setBookmark(
-  ctx: Context,
-  viewer: Viewer,
-  newsId: string,
-  bookmarked: boolean,
-): Promise<void> {
-  if (bookmarked) {
-    await getNews(ctx, viewer, newsId);
-    const bookmark = { userId: viewer.id, newsId, createdAt: isoNow(ctx) };
-    await ctx.db.insert(newsBookmarks).values(bookmark).onConflictDoNothing();
-  } else {
-    await ctx.db
-      .delete(newsBookmarks)
-      .where(and(eq(newsBookmarks.userId, viewer.id), eq(newsBookmarks.newsId, newsId)));
-  }
-}
-
-export async function listBookmarks(
-  ctx: Context,
-  viewer: Viewer,
-  query: PageQuery,
-): Promise<Page<NewsSummary>> {
-  const { createdAt, newsId } = newsBookmarks;
-  const { where, orderBy, limit, page } = keyset([createdAt, newsId], query);
-  const enabled = uuidArray(await enabledDiseaseIds(ctx));
-  const isEnabled = sql`jsonb_exists_any(${news.content} -> 'diseaseIds', ${enabled}::text[])`;
-  const rows = await ctx.db
-    .select({ createdAt, newsId })
-    .from(newsBookmarks)
-    .innerJoin(news, eq(news.id, newsId))
-    .where(and(eq(newsBookmarks.userId, viewer.id), isEnabled, where))
-    .orderBy(...orderBy)
-    .limit(limit);
-  const { items, nextCursor } = page(rows, (row) => [row.createdAt, row.newsId]);
-  const ids = items.map((row) => row.newsId);
-  return { items: await readable(ctx, viewer, ids), nextCursor };
 }

@@ -3,6 +3,7 @@ import { newsRoutes } from '@rare/core/contract/news';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { trialRoutes } from '@rare/core/contract/trials';
+import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { finishedNews } from '../../testing/news';
 import { ALS, FABRY, POMPE, refusal, SMA, SMA_TYPE_1, startTestApi } from '../../testing/test-api';
@@ -56,7 +57,29 @@ test('region and search narrow the list, in either language and any Unicode form
   expect(await listed(api.guest, { sourceRegion: 'domestic' })).toEqual([home]);
   expect(await listed(api.guest, { q: '급여기준'.normalize('NFD') })).toEqual([home]);
   expect(await listed(api.guest, { q: 'THERAPY gene' })).toEqual([abroad]);
-  expect(await listed(api.guest, { q: '%' })).toEqual([home]);
+  expect(await listed(api.guest, { q: 'thera' })).toEqual([abroad]);
+  expect(await listed(api.guest, { q: '급여는 100%' })).toEqual([home]);
+  expect(await listed(api.guest, { q: 'gene', sourceRegion: 'domestic' })).toEqual([]);
+  for (const q of ['%', "':* | !\\", 'nowhere']) expect(await listed(api.guest, { q })).toEqual([]);
+});
+
+test('a search with hundreds of matches pages through each of them once', async () => {
+  const id = await publish([FABRY], { titleEn: 'Zebrafish' });
+  await api.ctx.db.execute(sql`
+    with copies as (
+      insert into news (id, status, version, content, search_text, published_at, saved_at)
+      select gen_random_uuid(), status, version, content, search_text, published_at, saved_at
+      from news, generate_series(1, 319) where id = ${id} returning id, published_at)
+    insert into news_feed (news_id, disease_id, source_region, published_at)
+    select id, ${FABRY}, 'domestic', published_at from copies`);
+  const ids = [];
+  for (let cursor; cursor !== null;) {
+    const query = { q: 'zebrafish', limit: 100, cursor };
+    const page = await api.guest.call(newsRoutes.list, { query });
+    ids.push(...page.items.map((item) => item.id));
+    cursor = page.nextCursor;
+  }
+  expect([ids.length, new Set(ids).size]).toEqual([320, 320]);
 });
 
 test('a disabled disease’s summaries reach no reader by any route', async () => {

@@ -6,7 +6,7 @@ import type { SampleCast } from '../../module';
 import { setRequested, switchNews } from './coverage.service';
 import { correct, publish, saveDraft } from './editing.service';
 import { leads } from './news.tables';
-import { setBookmark } from './reading.service';
+import { setBookmark } from './marks.service';
 
 type Sample = Omit<
   FinishedNews,

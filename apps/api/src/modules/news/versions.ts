@@ -3,11 +3,11 @@ import { newsErrors } from '@rare/core/contract/news';
 import { EMPTY_DRAFT, type NewsDraft } from '@rare/core/contract/news-content';
 import type { NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
 import { MINUTE_MS } from '@rare/core/rules/local-time';
-import { nameKey } from '@rare/core/rules/text';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { found } from '../../db/results';
 import { news, newsRevisions } from './news.tables';
+import { searchTextOf } from './search.service';
 
 /** One editor's automatic saves within such a span of the clock are kept as one revision. */
 const SITTING_MS = 10 * MINUTE_MS;
@@ -21,12 +21,6 @@ type Changes = Partial<
 export async function lockSummary(ctx: Context, id: string): Promise<NewsRow | undefined> {
   const [row] = await ctx.db.select().from(news).where(eq(news.id, id)).for('no key update');
   return row;
-}
-
-function searchTextOf(content: NewsDraft): string {
-  const { titleKo, summaryKo, meaningKo, titleEn, summaryEn, meaningEn, sourceName } = content;
-  const parts = [titleKo, summaryKo, meaningKo, titleEn, summaryEn, meaningEn, sourceName];
-  return parts.map(nameKey).join('\n');
 }
 
 const revisionOf = ({ id, version }: NewsRow) =>

@@ -34,3 +34,24 @@ test('an unknown route is a JSON 404, and its address is not logged', async () =
   expect((await api.guest.call(systemRoutes.health)).status).toBe('ok');
   expect(api.logs.join('')).not.toContain('secret');
 });
+
+test('only a large reply is compressed, and only for a client that accepts it', async () => {
+  const get = (path: string, accepted: string) =>
+    api.guest.http().get(path).set('Accept-Encoding', accepted).expect(200);
+  const [packed, plain] = [
+    await get('/api/openapi.json', 'gzip'),
+    await get('/api/openapi.json', 'identity'),
+  ];
+  expect(packed.headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'Accept-Encoding' });
+  expect(plain.headers['content-encoding']).toBeUndefined();
+  expect(packed.body).toEqual(plain.body);
+  expect((await get('/api/health', 'gzip')).headers['content-encoding']).toBeUndefined();
+});
+
+test('a browser may neither run, frame nor store a reply', async () => {
+  expect((await api.guest.http().get('/api/health')).headers).toMatchObject({
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+});
