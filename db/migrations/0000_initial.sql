@@ -667,6 +667,8 @@ CREATE INDEX "suspensions_by_end" ON "suspensions" USING btree ("until","user_id
 CREATE INDEX "news_leads_by_status" ON "news_leads" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "news_leads_by_summary" ON "news_leads" USING btree ("news_id");--> statement-breakpoint
 CREATE INDEX "news_by_status" ON "news" USING btree ("status","saved_at","id");--> statement-breakpoint
+CREATE INDEX "news_by_publication" ON "news" USING btree ("status","published_at","id");--> statement-breakpoint
+CREATE INDEX "news_by_term" ON "news" USING gin (array_to_tsvector(string_to_array(search_text, ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "news_by_editor" ON "news" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "news_bookmarks_by_user" ON "news_bookmarks" USING btree ("user_id","created_at","news_id");--> statement-breakpoint
 CREATE INDEX "news_feed_by_disease" ON "news_feed" USING btree ("disease_id","published_at","news_id");--> statement-breakpoint
