@@ -4,6 +4,7 @@ import path from 'node:path';
 import { postRoutes } from '@rare/core/contract/posts';
 import { expect, onTestFinished, test } from 'vitest';
 import which from 'which';
+import { freeMegabytes } from '../apps/api/src/config/disk';
 import { createAccount } from '../e2e/support/accounts';
 import { freePort } from '../e2e/support/ports';
 import { pushBatch, startLoad, uploadPicture } from './support/load';
@@ -28,8 +29,10 @@ test('a full disk stops writes with a 503, until there is room', async ({ skip }
   const filler = path.join(DATA_DIR, 'filler');
   await load.progress();
 
-  fill(filler);
+  // A disk that fills between two checks may stop the database instead, as in the next test.
+  appendFileSync(filler, Buffer.alloc((freeMegabytes(DATA_DIR) - 48) * 2 ** 20));
   await expect.poll(server.output).toContain('is nearly full');
+  fill(filler);
   expect(await statusOf(pushBatch(account.call))).toBe(503);
   expect(await statusOf(uploadPicture(account.call))).toBe(503);
   expect(await statusOf(account.call(postRoutes.feed, { query: {} }))).toBe('ok');

@@ -60,7 +60,7 @@ async function blockedWrite(parameters = '') {
 }
 
 test('a statement that waits too long gives a 503, and writes nothing', async () => {
-  const { account, holder, write } = await blockedWrite(`?statement_timeout=${size(5000, 15_000)}`);
+  const { account, holder, write } = await blockedWrite('?statement_timeout=15000');
   expect(await write).toBe(503);
   await holder.end();
   expect((await account.call(syncRoutes.pull, { query: {} })).items).toEqual([]);

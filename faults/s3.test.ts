@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import pLimit from 'p-limit';
@@ -64,6 +65,27 @@ describe.skipIf(skipped)('with S3_URL', () => {
     expect(await said({ password: 'hunter2' })).toMatch(/\(SignatureDoesNotMatch\). Check S3_URL/);
     expect(await said({ pathname: 'typo' })).toContain('NoSuchBucket');
     expect(await said({ port: await freePort() })).toContain('ECONNREFUSED');
+  });
+
+  test('a backup moves images from a folder to the bucket', async () => {
+    const settings = {
+      ...(await shared()),
+      DATA_DIR: scratchFolder(),
+      PORT: `${await freePort()}`,
+    };
+    const DATABASE_URL = await postgres.createDatabase();
+    const before = await serve({ ...settings, DATABASE_URL, S3_URL: '' });
+    const { call } = await createAccount(before);
+    const id = await uploadPicture(call);
+    const file = path.join(scratchFolder(), 'backup.tar.gz');
+    await before.cli('backup', file);
+    await before.stop();
+
+    const target = await serve(settings);
+    await target.stop();
+    await target.cli('restore', file, '--keep-sessions');
+    await serve(settings);
+    expect(await pictureWidth(call, id)).toBe(64);
   });
 
   test('processes share images, and only images wait for a silent S3 server', async () => {
