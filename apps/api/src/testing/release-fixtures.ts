@@ -32,7 +32,7 @@ export async function countRows({ root }) {
 
 /** What an account holds, less what depends on its sessions or on the machine's time zone. */
 export async function accountOf({ ctx }, { viewer }) {
-  const { devices, exportedAt, doseLogs, missedFrom, medications, ...sections } =
+  const { sessions, exportedAt, doseLogs, missedFrom, medications, ...sections } =
     await exportAccount(ctx, viewer);
   // Rows made at the same moment come in any order.
   const keyOf = (item) => item?.id ?? JSON.stringify(item);
