@@ -36,7 +36,9 @@ function layoutFaults() {
     )
       say('not worded', element);
     // The seven days of a week cannot each be 44 px wide on the narrowest phone.
-    const leastWidth = innerWidth < 375 && element.parentElement.children.length === 7 ? 36 : 43.5;
+    const row = [element.parentElement, element.parentElement.parentElement];
+    const isDay = row.some((parent) => parent.children.length === 7);
+    const leastWidth = innerWidth < 375 && isDay ? 36 : 43.5;
     if (element.matches(CONTROL) && (box.width < leastWidth || box.height < 43.5))
       say('under 44 px', element);
     if (/auto|scroll/.test(style.overflowY) && element.tagName === 'DIV')

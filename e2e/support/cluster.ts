@@ -8,7 +8,7 @@ import { startServer } from './server';
  * Two servers behind a round-robin proxy, in the shape of one. They share a new database at
  * TEST_DATABASE_URL and the bucket at TEST_S3_URL, and no folder.
  */
-export async function startCluster(settings: Record<string, string> = {}) {
+export async function startCluster(settings: Record<string, string> = {}, args: string[] = []) {
   const database = await createPostgresDatabase();
   const ports = [await freePort(), await freePort()];
   const proxy = await startProxy(ports);
@@ -20,7 +20,7 @@ export async function startCluster(settings: Record<string, string> = {}) {
     TRUST_PROXY: '1',
     ...settings,
   };
-  const first = await startServer({ ...shared, PORT: String(ports[0]) });
+  const first = await startServer({ ...shared, PORT: String(ports[0]) }, args);
   const second = await startServer({ ...shared, PORT: String(ports[1]) });
   return {
     ...second,

@@ -32,6 +32,7 @@ function Item({ icon, rail, ...touch }: ItemProps): ReactElement {
         tone={tone}
         bold={current}
         numberOfLines={1}
+        style={!rail && styles.barLabel}
         maxFontSizeMultiplier={rail ? 1.4 : 1}
       >
         {touch.label}
@@ -86,6 +87,7 @@ const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
   barTabs: { flexDirection: 'row' },
   barTab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  barLabel: { letterSpacing: -0.3 },
   rail: { backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline },
   railTabs: { gap: SPACE.xs, paddingHorizontal: SPACE.md, minWidth: 208 },
   console: {

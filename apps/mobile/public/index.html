@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       textarea[rows='1'] {
         field-sizing: content;
       }

@@ -32,7 +32,7 @@ export function Chip({ icon, spokenLabel, opens, ...touch }: ChipProps): ReactEl
       style={pick(useStyles(), 'chip', { chosen: touch.checked })}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text tone={tone} bold={touch.checked}>
+      <Text variant={opens ? 'caption' : 'body'} tone={tone} bold={touch.checked}>
         {touch.label}
       </Text>
       {opens && <Icon name="chevron-down" size={11} tone="soft" />}

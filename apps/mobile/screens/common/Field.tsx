@@ -1,4 +1,4 @@
-import { useCallback, useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useText } from '../../lib/i18n/text';
 import { textRoom } from '../../lib/theme/text-scale';
@@ -23,16 +23,16 @@ export interface Labelled {
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
   const shown = useContext(ShownErrors);
-  const report = useCallback(
-    (view: View) => {
-      shown?.add(view);
-      return () => void shown?.delete(view);
-    },
-    [shown],
-  );
+  const box = useRef<View>(null);
+  useEffect(() => {
+    const view = box.current;
+    if (!view) return undefined;
+    shown?.add(view);
+    return () => void shown?.delete(view);
+  }, [shown, error]);
   if (!error) return null;
   return (
-    <View ref={report} accessible role="alert" aria-live="polite">
+    <View ref={box} accessible role="alert" aria-live="polite">
       <Inline gap="xs">
         <Icon name="circle-exclamation" size={13} tone="danger" />
         <Text variant="caption" tone="danger">
@@ -48,7 +48,7 @@ export function Field(props: Labelled & { children: ReactNode }): ReactElement {
   const { label, hideLabel, optional, hint, error, grow, children } = props;
   const t = useText(commonText);
   return (
-    <Column gap="sm" style={grow && { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(130) }}>
+    <Column gap="sm" style={grow && { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(150) }}>
       {!hideLabel && <Text bold>{optional ? t('optional', { label }) : label}</Text>}
       {children}
       <FieldError error={error} />
