@@ -1,25 +1,31 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { createAccount } from '../e2e/support/accounts';
 import { freePort } from '../e2e/support/ports';
-import { startLoad } from './support/load';
+import { startLoad, withLastingToken } from './support/load';
 import { startPostgres } from './support/postgres';
 import { health, scratchFolder, serve, size } from './support/stage';
 
 const KILLS = size(2, 50);
+const TOKEN_SECRET = randomUUID();
 const postgres = await startPostgres();
+
+const loadOn = async (server) =>
+  startLoad(withLastingToken(server, await createAccount(server), TOKEN_SECRET));
 
 test.for(['PGlite', 'PostgreSQL'])(
   'killing the server loses no acknowledged write on %s',
   async (database) => {
     const settings = {
       PORT: String(await freePort()),
+      TOKEN_SECRET,
       DATA_DIR: scratchFolder(),
       DATABASE_URL: database === 'PGlite' ? '' : await postgres.createDatabase(),
     };
     let server = await serve(settings);
-    const load = await startLoad(await createAccount(server));
+    const load = await loadOn(server);
     for (let kill = 0; kill < KILLS; kill++) {
       await load.progress();
       await server.stop('SIGKILL');
@@ -31,8 +37,8 @@ test.for(['PGlite', 'PostgreSQL'])(
 );
 
 test('killing PostgreSQL itself loses no acknowledged write, and gives only 503s', async () => {
-  const server = await serve({ DATABASE_URL: await postgres.createDatabase() });
-  const load = await startLoad(await createAccount(server));
+  const server = await serve({ TOKEN_SECRET, DATABASE_URL: await postgres.createDatabase() });
+  const load = await loadOn(server);
   for (let kill = 0; kill < KILLS; kill++) {
     await load.progress();
     await postgres.kill();

@@ -4,9 +4,11 @@ import { commentRoutes } from '@rare/core/contract/comments';
 import { imageRoutes } from '@rare/core/contract/images';
 import { postRoutes } from '@rare/core/contract/posts';
 import { syncRoutes } from '@rare/core/contract/records/sync';
+import jwt from 'jsonwebtoken';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
-import type { Account } from '../../e2e/support/accounts';
+import { clientOf, type Account } from '../../e2e/support/accounts';
+import type { Server } from '../../e2e/support/server';
 
 type Call = Account['call'];
 
@@ -58,6 +60,12 @@ async function everyItem(call: Call, route, request = {}) {
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
+}
+
+/** The account with a token that never expires, for runs that outlast a real one. */
+export function withLastingToken(server: Server, account: Account, secret: string) {
+  const token = jwt.sign({ sid: jwt.decode(account.accessToken).sid }, secret);
+  return { ...account, call: clientOf(server, token) };
 }
 
 /** Six clients that write records, replies and images without pause, and note each answer. */
