@@ -33,6 +33,10 @@ const WORDING = {
     ko: '파일이나 항목 하나가 {limit}보다 커요. 나누어서 가져와 주세요.',
     en: 'The file, or one record in it, is larger than {limit}. Import it in parts.',
   },
+  too_many_cells: {
+    ko: '시트의 범위가 {max}칸을 넘어요. 표에서 멀리 떨어진 칸을 지우거나 CSV로 저장해 주세요.',
+    en: 'The sheets span more than {max} cells. Clear any cell far from the table, or save it as CSV.',
+  },
   internal: {
     ko: '서버 문제로 가져오기가 멈췄어요. 다시 실행하면 나머지를 가져와요.',
     en: 'A fault on the server stopped the import. Run it again to finish it.',

@@ -1,17 +1,13 @@
 import { pipeline } from 'node:stream';
-import { promisify } from 'node:util';
 import { CsvError, parse, type Info } from 'csv-parse';
-import yauzl from 'yauzl';
 import { FileRefused } from './importer';
-import { readHead, readText } from './text.service';
+import { limitRecords, readHead, readText } from './text.service';
+import { EXPECTED, readWorkbook } from './workbook';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MEGABYTE = 1024 * 1024;
 const MAX_RECORD_MB = 8;
-/** A workbook cannot be streamed, so this bounds the memory that it takes. */
-const MAX_UNPACKED_MB = 150;
 const SIGNATURES = { zip: '504b0304', oldExcel: 'd0cf11e0' };
-const EXPECTED = { expected: 'CSV, XLSX' };
 
 export interface SheetRow {
   line: number;
@@ -31,15 +27,18 @@ async function* csvRows(path: string, delimiter: string): AsyncGenerator<SheetRo
     ltrim: delimiter !== '\t',
     max_record_size: MAX_RECORD_MB * MEGABYTE,
   });
+  // The parser's own limit does not count separators.
+  const text = limitRecords(readText(path), 2 * MAX_RECORD_MB);
   // A failure of either stream reaches the loop through the parser.
   const records: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
-    readText(path),
+    text.stream,
     parser,
     () => {},
   );
   let line = 1;
   try {
     for await (const { record, info } of records) {
+      text.next();
       yield { line, cells: record };
       line = info.lines + 1;
     }
@@ -53,38 +52,13 @@ async function* csvRows(path: string, delimiter: string): AsyncGenerator<SheetRo
   }
 }
 
-async function zipEntries(path: string): Promise<yauzl.Entry[]> {
-  const zip = await promisify<string, yauzl.ZipFile>(yauzl.open)(path);
-  const entries: yauzl.Entry[] = [];
-  return new Promise((resolve, reject) => {
-    zip.on('entry', (entry: yauzl.Entry) => entries.push(entry));
-    zip.once('end', () => resolve(entries)).once('error', reject);
-  });
-}
-
 function cellText(cell: unknown): string {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
 }
 
 async function workbookSheets(path: string): Promise<Sheet[]> {
-  const damaged = (): never => {
-    throw new FileRefused('damaged', { format: 'XLSX' });
-  };
-  const entries = await zipEntries(path).catch(damaged);
-  if (!entries.some(({ fileName }) => fileName === 'xl/workbook.xml')) {
-    throw new FileRefused('wrong_format', EXPECTED);
-  }
-  const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
-  if (unpacked > MAX_UNPACKED_MB * MEGABYTE) {
-    throw new FileRefused('too_large', { limit: `${MAX_UNPACKED_MB} MB` });
-  }
-  const { default: readWorkbook } = await import('read-excel-file/node');
-  // Numbers stay as they were written, since most of them are codes.
-  const sheets = await readWorkbook<string>(path, { parseNumber: (text) => text }).catch(damaged);
-  return sheets.map(
-    ({ data }) =>
-      () =>
-        data.map((cells, index) => ({ line: index + 1, cells: cells.map(cellText) })),
+  return (await readWorkbook(path)).map(
+    (data) => () => data.map((cells, index) => ({ line: index + 1, cells: cells.map(cellText) })),
   );
 }
 

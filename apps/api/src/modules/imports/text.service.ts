@@ -36,3 +36,23 @@ async function* decode(path: string): AsyncGenerator<string> {
 export function readText(path: string): Readable {
   return Readable.from(decode(path), { objectMode: false, encoding: 'utf8' });
 }
+
+interface RecordLimit {
+  /** The source, which raises `FileRefused` once the limit has passed with no call of `next`. */
+  stream: Readable;
+  next(): void;
+}
+
+/** Parsers gather a record whole before they give it out, so its size is watched as it goes in. */
+export function limitRecords(source: Readable, megabytes: number): RecordLimit {
+  let size = 0;
+  async function* watched(): AsyncGenerator<string | Buffer> {
+    for await (const chunk of source as AsyncIterable<string | Buffer>) {
+      size += chunk.length;
+      if (size > megabytes * 1024 * 1024)
+        throw new FileRefused('too_large', { limit: `${megabytes} MB` });
+      yield chunk;
+    }
+  }
+  return { stream: Readable.from(watched(), { highWaterMark: 1 }), next: () => void (size = 0) };
+}

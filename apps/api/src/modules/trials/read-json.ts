@@ -4,11 +4,17 @@ import { pick } from 'stream-json/filters/pick.js';
 import { streamValues } from 'stream-json/streamers/stream-values.js';
 import * as z from 'zod';
 import { FileRefused, refuseRow, type ImportRow } from '../imports/importer';
+import { limitRecords } from '../imports/text.service';
 import { splitLocation } from './countries';
 import { readStudy, type Study } from './study';
 
 /** A single study, an item of an array, or an item of an API page. */
 const STUDY_PATH = /^((studies\.)?\d+\.)?protocolSection$/;
+
+/** With its results, which are passed over. */
+const MAX_STUDY_MB = 64;
+/** Keys, values and brackets of the part that is read. A site takes about 50. */
+const MAX_PROTOCOL_TOKENS = 400_000;
 
 const part = <Shape extends z.ZodRawShape>(shape: Shape) => z.object(shape).partial();
 const word = z
@@ -66,10 +72,17 @@ export async function* readJsonStudies(
   source: Readable,
   before = 0,
 ): AsyncGenerator<ImportRow<Study>> {
+  const text = limitRecords(source, MAX_STUDY_MB);
+  let tokens = 0;
+  const objectFilter = ({ depth }: { depth: number }): undefined => {
+    tokens = depth === 0 ? 0 : tokens + 1;
+    if (depth === 0) text.next();
+    if (tokens > MAX_PROTOCOL_TOKENS) throw new FileRefused('damaged', { format: 'JSON' });
+  };
   const sections = pipeline(
-    source,
+    text.stream,
     pick.withParserAsStream({ filter: STUDY_PATH, streamValues: false }),
-    streamValues.asStream(),
+    streamValues.asStream({ objectFilter, includeUndecided: true }),
     () => undefined,
   );
   let number = before;

@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { FileRefused, type ImportRow } from '../../imports/importer';
-import { readText } from '../../imports/text.service';
+import { limitRecords, readText } from '../../imports/text.service';
 import { readSourceDate } from './dates';
 import { toRow, type SourceRecord } from './record';
 
@@ -8,6 +8,7 @@ import { toRow, type SourceRecord } from './record';
 // and reports neither line numbers nor a file that is cut short.
 
 const MAX_RECORD_CHARACTERS = 5_000_000;
+const MAX_LINE_MB = 8;
 const PUBMED_TAG = /^(?=.{4}-)([A-Z]{2,4}) *-(?: (.*)|$)/s;
 const RIS_TAG = /^\s*([A-Z][A-Z0-9])\s{1,2}[-–—](?:\s(.*)|$)/s;
 
@@ -25,12 +26,13 @@ function tagged(line: number, values: Map<string, string[]>): Tagged {
 
 /** A record runs from one `opener` tag to the next. An untagged line continues the last value. */
 async function* readTagged(path: string, tagLine: RegExp, opener: string): AsyncGenerator<Tagged> {
-  const input = readText(path);
+  const { stream: input, next } = limitRecords(readText(path), MAX_LINE_MB);
   let record: { line: number; values: Map<string, string[]>; size: number } | undefined;
   let latest: string[] = [];
   let line = 0;
   try {
     for await (const text of createInterface({ input, crlfDelay: Infinity })) {
+      next();
       line++;
       const [, tag, value = ''] = tagLine.exec(text) ?? [];
       if (tag === opener) {
