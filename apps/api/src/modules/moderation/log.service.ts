@@ -31,3 +31,13 @@ export async function readLog(ctx: Context, query: PageQuery): Promise<Page<LogE
 export async function eraseNotesAbout(ctx: Context, userId: string): Promise<void> {
   await ctx.db.update(moderationLog).set({ note: null }).where(eq(moderationLog.memberId, userId));
 }
+
+/** What was done about a member's writing or account. Editors' names and notes are not theirs. */
+export function actsAbout(ctx: Context, userId: string): Promise<object[]> {
+  const { action, targetType, postId, days, createdAt, memberId, seq } = moderationLog;
+  return ctx.db
+    .select({ action, targetType, postId, days, createdAt })
+    .from(moderationLog)
+    .where(eq(memberId, userId))
+    .orderBy(seq);
+}

@@ -8,7 +8,7 @@ import { diseasesByIds } from '../diseases/diseases.service';
 import { notify } from '../notifications/notify.service';
 import { setPinned } from '../posts/boards.service';
 import { holdTarget, setStatus, type Held } from '../posts/review.service';
-import { record } from './log.service';
+import { actsAbout, record } from './log.service';
 import { blocks, reportCases, reports } from './moderation.tables';
 import { suspensionOf } from './suspensions.service';
 
@@ -103,5 +103,6 @@ export async function exportSafety(ctx: Context, userId: string): Promise<Record
     reports: await ctx.db.select().from(reports).where(eq(reports.reporterId, userId)),
     blocks: await ctx.db.select().from(blocks).where(eq(blocks.blockerId, userId)),
     suspension: await suspensionOf(ctx, userId),
+    moderation: await actsAbout(ctx, userId),
   };
 }
