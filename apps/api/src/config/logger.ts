@@ -8,7 +8,7 @@ import type { Config } from './env';
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { code, constraint } = error as { code?: string; constraint?: string };
-  const stack = error.stack?.replace(error.message, '').split('\n').slice(1);
+  const stack = error.stack?.replace(error.message, '').match(/^ +at .*/gm);
   const cause = error.cause === undefined ? undefined : describeError(error.cause);
   return { type: error.constructor.name, code, constraint, stack, cause };
 }
