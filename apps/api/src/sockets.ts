@@ -7,7 +7,7 @@ import { consumeOverall } from './services/rate-limit';
 import { mayJoin, ownRooms, RECHECK_EVENT, recheckHere } from './services/rooms';
 import type { Relay } from './services/relay';
 
-export const MAX_ROOMS = 50;
+const MAX_ROOMS = 50;
 
 function serve(ctx: Context, socket: Socket): void {
   const viewer: Viewer = socket.data.viewer;

@@ -5,7 +5,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { setRole } from '../modules/accounts/editors.service';
 import { at } from '../testing/association-scenes';
 import { EVERYONE } from '../testing/world/people';
-import { whoMayHear } from '../testing/world/who-may';
+import { INSIDERS, MEMBERS } from '../testing/world/who-may';
 import { startWorld } from '../testing/world/world';
 
 const world = await startWorld();
@@ -15,18 +15,28 @@ const { io } = api.ctx.realtime;
 const PATIENTLY = { timeout: 30_000 };
 afterEach(world.restore);
 
+/** Members are put in their own two rooms, and nobody can ask for one. */
+const WHO_MAY_HEAR: [room: string, may: readonly string[]][] = [
+  [`post:${things.post}`, MEMBERS],
+  [`post:${things.hiddenPost}`, ['owner', 'editor']],
+  [`association:${things.association}`, INSIDERS],
+  [`user:${owner.id}`, []],
+  [`session:${things.session}`, []],
+  [`constructor:${things.post}`, []],
+];
+
 const join = async (socket, room) => (await socket.emitWithAck('room:join', room)).joined;
 
 test('every kind of room has a row', () => {
   const kinds = api.ctx.modules.flatMap(({ rooms = {} }) => Object.keys(rooms));
-  const written = whoMayHear(world).map(([room]) => room.split(':')[0]);
+  const written = WHO_MAY_HEAR.map(([room]) => room.split(':')[0]);
   expect(written).toEqual(expect.arrayContaining(kinds));
 });
 
 test.for(EVERYONE)('the rooms that %s may join', async (role) => {
   const socket = await people[role].socket().catch(() => undefined);
   expect(socket === undefined).toBe(role === 'guest' || role === 'unconsented');
-  for (const [room, may] of whoMayHear(world)) {
+  for (const [room, may] of WHO_MAY_HEAR) {
     expect(socket ? await join(socket, room) : false, room).toBe(may.includes(role));
   }
   socket?.close();

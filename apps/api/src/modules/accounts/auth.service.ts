@@ -20,7 +20,7 @@ export interface Origin {
 type TokensWithCode = Tokens & { recoveryCode: string };
 
 /** Counted by e-mail and address together, so that a guesser elsewhere cannot shut the owner out. */
-const GUESSES = { requests: 10, seconds: 600 };
+export const GUESSES = { requests: 10, seconds: 600 };
 
 export const emailTaken = onViolation({
   users_one_email: () => authErrors.email_taken({ email: 'email_taken' }),

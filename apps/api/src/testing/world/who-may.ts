@@ -8,8 +8,8 @@ import { allBut, EVERYONE, PASSWORD, type Role } from './people';
 import type { World } from './world';
 
 const ACCOUNTS = allBut(EVERYONE, 'guest');
-const MEMBERS = allBut(ACCOUNTS, 'unconsented');
-const INSIDERS: Role[] = ['owner', 'peer', 'manager'];
+export const MEMBERS = allBut(ACCOUNTS, 'unconsented');
+export const INSIDERS: Role[] = ['owner', 'peer', 'manager'];
 const OWNER: Role[] = ['owner'];
 const MANAGER: Role[] = ['manager'];
 const EDITOR: Role[] = ['editor'];
@@ -289,16 +289,4 @@ function editorialRows({ things }: World): Row[] {
 export function whoMay(world: World): Row[] {
   const parts = [accountRows, personalRows, communityRows, associationRows, editorialRows];
   return parts.flatMap((rows) => rows(world));
-}
-
-/** Who may join each socket room. Members are put in their own two, and nobody can ask for one. */
-export function whoMayHear({ people, things }: World): [room: string, may: readonly Role[]][] {
-  return [
-    [`post:${things.post}`, MEMBERS],
-    [`post:${things.hiddenPost}`, ['owner', 'editor']],
-    [`association:${things.association}`, INSIDERS],
-    [`user:${people.owner.id}`, []],
-    [`session:${things.session}`, []],
-    [`constructor:${things.post}`, []],
-  ];
 }
