@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createAccount, signIn, type Account } from './accounts';
 import { startCluster } from './cluster';
+import { strayOutput, watchForLeaks } from './leaks';
 import { startServer, type Server } from './server';
 
 export { expect };
@@ -38,8 +39,15 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: S
       Object.assign(running, { file, server: await start(serverSettings, serverArgs) });
     }
     await use(running.server!);
+    expect(strayOutput(running.server!.output()), 'in the server’s log').toEqual([]);
   },
   baseURL: ({ server }, use) => use(server.url),
+  async context({ context, server }, use) {
+    const leaks: string[] = [];
+    watchForLeaks(context, server.url, leaks);
+    await use(context);
+    expect(leaks, 'leaks from the browser').toEqual([]);
+  },
   async member({ server, page }, use) {
     const account = await createAccount(server);
     await signIn(page, account);
@@ -47,14 +55,17 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: S
   },
   async device({ browser, server }, use) {
     const pages: Page[] = [];
+    const leaks: string[] = [];
     await use(async (account, options) => {
       const context = await browser.newContext({ baseURL: server.url, ...options });
+      watchForLeaks(context, server.url, leaks);
       const page = await context.newPage();
       pages.push(page);
       if (account) await signIn(page, account);
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));
+    expect(leaks, 'leaks from the browser').toEqual([]);
   },
 });
 
