@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { FIXED_TOKEN_SETTINGS, issueFixedTokens } from '../../testing/fixed-tokens';
 import { FABRY, startTestApi } from '../../testing/test-api';
 
 // Other programs rely on these paths and fields, so they are written out and not taken from the contract.
-const api = await startTestApi();
+const api = await startTestApi(FIXED_TOKEN_SETTINGS);
+const tokens = await issueFixedTokens(api);
 const post = async (who, path, body?) => {
   const reply = await who.http().post(`/api${path}`).send(body);
   expect(reply.ok, reply.text).toBe(true);
@@ -31,7 +33,7 @@ test.each([
   '/notifications?',
   '/records/pull?',
 ])('%s takes a blank filter as none', async (path) => {
-  const member = await api.member();
+  const member = api.withToken(tokens.first);
   const { status, body } = await member.http().get(`/api${path}&cursor=&limit=`);
   const unfiltered = await member.http().get(`/api${path.split('?')[0]}`);
   expect(status).toBe(200);
@@ -42,7 +44,7 @@ test.each([
 });
 
 test('a post with an image is made, cheered and reported', async () => {
-  const [author, reader] = [await api.member(), await api.member()];
+  const [author, reader] = [api.withToken(tokens.first), api.withToken(tokens.second)];
   const create = { width: 8, height: 8, channels: 3, background: 'green' } as const;
   const png = await sharp({ create }).png().toBuffer();
   const image = await author.http().post('/api/images').attach('file', png, 'photo.png');
@@ -60,4 +62,13 @@ test('a post with an image is made, cheered and reported', async () => {
   expect((await reader.http().get(`/api/posts/${randomUUID()}`)).body).toEqual({
     error: { code: 'not_found', message: expect.any(String) },
   });
+});
+
+test('the fixed tokens name two members and an editor, whom alone the console admits', async () => {
+  const statuses = [];
+  for (const token of Object.values(tokens)) {
+    const reply = await api.withToken(token).http().get('/api/editor/articles?status=draft');
+    statuses.push(reply.status);
+  }
+  expect(statuses).toEqual([403, 403, 200]);
 });
