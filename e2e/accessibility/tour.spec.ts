@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { onDemo, signInToDemo } from '../support/demo';
 import { listenForFaults } from '../support/faults';
 import { openInPlace, settle, watchWork } from '../support/settle';
-import { button, expect, test } from '../support/test';
+import { button, expect, shown, test } from '../support/test';
 import { inspect } from './inspect';
 import { TAB_PATHS, tourStops, type Visitor } from './stops';
 
@@ -12,6 +12,8 @@ const ROUNDS = [
   { locale: 'ko-KR', colorScheme: 'light' },
   { locale: 'en-GB', colorScheme: 'dark' },
 ] as const;
+
+const CRASHED = /could not be shown|열지 못했어요|is for editors|편집자만 볼 수/;
 
 test.use(onDemo());
 test.describe.configure({ timeout: 900_000 });
@@ -53,7 +55,8 @@ for (const round of ROUNDS) {
       for (const { name, path, press } of stops.filter((stop) => stop.visitor === visitor)) {
         await openInPlace(page, path);
         // A screen that shows only a failure would pass every other check.
-        const failures = await page.getByRole('alert').allInnerTexts();
+        const broken = page.getByRole('alert').or(shown(page, CRASHED));
+        const failures = await broken.allInnerTexts();
         if (press) await button(page, press).first().click();
         const found = [...failures, ...(await inspect(page)), ...errors.splice(0)];
         faults.push(...found.map((fault) => `${name}: ${fault}`));

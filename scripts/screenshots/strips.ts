@@ -9,12 +9,11 @@ import { watchNotifications } from '../../e2e/support/notifications';
 import { pushWrites } from '../../e2e/support/records';
 import type { Server } from '../../e2e/support/server';
 import { openInPlace, watchWork } from '../../e2e/support/settle';
-import { test } from '../../e2e/support/test';
+import { button, test } from '../../e2e/support/test';
 
 const FOLDER = fileURLToPath(new URL('../../docs/images', import.meta.url));
 const SCALE = 1.5;
 const [WIDTH, HEIGHT, GAP] = [390 * SCALE, 800 * SCALE, 24];
-const PATHS = ['/', '/records', '/symptoms/pattern', '/community?kind=peer', '/news'];
 
 /** The demo's records are written in Korean, as a member would type them. */
 const IN_ENGLISH = {
@@ -63,9 +62,13 @@ for (const language of ['ko', 'en']) {
     await signInToDemo(page, 'member');
     await page.goto('/');
     await page.getByRole('button', { name: /Ramipril|라미프릴/ }).waitFor();
+    await button(page, /^(Got it|확인)$/).click();
 
+    const [news] = (await (await page.request.get('/api/news')).json()).items;
+    const feed = language === 'ko' ? '/community' : '/community?kind=peer';
+    const paths = ['/', '/records', '/symptoms/pattern', feed, `/news/${news.id}`];
     const screens = [];
-    for (const [place, path] of PATHS.entries()) {
+    for (const [place, path] of paths.entries()) {
       await openInPlace(page, path);
       const input = await framed(await page.screenshot());
       screens.push({ input, top: 0, left: place * (WIDTH + GAP) });

@@ -17,7 +17,7 @@ export const settingsText = defineText('settings', {
   consents: { en: 'Consent history', ko: '동의 내역' },
   notifications: { en: 'Notifications', ko: '알림 설정' },
   checkReminders: { en: 'Check my reminders', ko: '알림 점검' },
-  people: { en: 'People I care for', ko: '돌보는 사람' },
+  people: { en: 'People in my care', ko: '돌보는 사람' },
   myData: { en: 'My data', ko: '내 데이터' },
   myShares: { en: 'My shares', ko: '내 건강 기록 공유' },
   myApplications: { en: 'My applications', ko: '내 신청 내역' },

@@ -21,6 +21,7 @@
       input {
         text-overflow: ellipsis;
       }
+      textarea:not([rows]),
       textarea[rows='1'] {
         field-sizing: content;
       }

@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback } from '../../lib/feedback';
-import { makeStyles } from '../../lib/theme/theme';
-import { RADIUS, SPACE, TARGET, WIDTH } from '../../lib/theme/tokens';
+import { makeStyles, pick, useLargeText } from '../../lib/theme/theme';
+import { RADIUS, SPACE, TARGET } from '../../lib/theme/tokens';
 import { Appear } from './Appear';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -20,6 +20,7 @@ export function Toast(): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const toast = useFeedback((feedback) => feedback.toast);
+  const stacked = useLargeText();
   const action = toast?.action;
   const act = (): unknown => {
     dismiss();
@@ -30,7 +31,7 @@ export function Toast(): ReactElement {
       {toast && (
         <Appear
           key={toast.message}
-          style={[styles.toast, { pointerEvents: action ? 'auto' : 'none' }]}
+          style={[pick(styles, 'toast', { stacked }), { pointerEvents: action ? 'auto' : 'none' }]}
         >
           <Icon
             name={toast.failed ? 'circle-exclamation' : toast.reminder ? 'bell' : 'circle-check'}
@@ -80,5 +81,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.tile,
     boxShadow: '0 6px 20px rgba(18, 28, 34, 0.2)',
   },
-  message: { paddingVertical: SPACE.sm, maxWidth: WIDTH.column },
+  stacked: { flexDirection: 'column', gap: 0, paddingTop: SPACE.md },
+  message: { paddingVertical: SPACE.sm, maxWidth: '100%' },
 }));
