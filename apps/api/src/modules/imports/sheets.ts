@@ -6,7 +6,7 @@ import { EXPECTED, readWorkbook } from './workbook';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MEGABYTE = 1024 * 1024;
-const MAX_RECORD_MB = 8;
+const MAX_RECORD_MB = 4;
 const SIGNATURES = { zip: '504b0304', oldExcel: 'd0cf11e0' };
 
 export interface SheetRow {
@@ -28,7 +28,7 @@ async function* csvRows(path: string, delimiter: string): AsyncGenerator<SheetRo
     max_record_size: MAX_RECORD_MB * MEGABYTE,
   });
   // The parser's own limit does not count separators.
-  const text = limitRecords(readText(path), 2 * MAX_RECORD_MB);
+  const text = limitRecords(readText(path), MAX_RECORD_MB);
   // A failure of either stream reaches the loop through the parser.
   const records: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
     text.stream,
