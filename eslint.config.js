@@ -5,6 +5,16 @@ import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
 
+/** What Node and browsers have and Hermes, the phones' engine, lacks in whole or in part. */
+const NOT_ON_PHONES = {
+  globals: ['window', 'document', 'localStorage', 'crypto', 'Buffer', 'Intl', 'Iterator'],
+  members: [
+    ...['toSorted', 'toReversed', 'toSpliced', 'groupBy', 'fromAsync', 'withResolvers'],
+    ...['isWellFormed', 'toWellFormed', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf'],
+  ],
+  message: 'Phones lack this. Code for browsers alone goes in a .web.ts file.',
+};
+
 export default ts.config(
   { ignores: ['**/dist/', '**/.expo/', '.cache/', '.data*/', 'test-results/'] },
   js.configs.recommended,
@@ -48,6 +58,20 @@ export default ts.config(
           selector,
           message: 'Write an icon’s name out in full, or the web build leaves it out of its font.',
         })),
+      ],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages/core}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}', 'apps/mobile/lib/{loading/*,theme/web-fonts.ts}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_ON_PHONES.globals.map((name) => ({ name, message: NOT_ON_PHONES.message })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_PHONES.members.map((property) => ({ property, message: NOT_ON_PHONES.message })),
       ],
     },
   },

@@ -22,24 +22,31 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** A session that could not be read looks like a sign-out, and must not clear the plan unseen. */
+const hasRecords = (): boolean => recordsAccountOf(useSession.getState()) !== undefined;
+
+/** A dose that another device has recorded must not ring here. */
+async function syncAndPlan(): Promise<void> {
+  await (await import('./sync/service')).syncNow();
+  await (await import('./reminders/refresh')).refreshReminders();
+}
+
 defineTask<Notifications.NotificationTaskPayload>(PRESS_TASK, async ({ data }) => {
-  if (!data || !('actionIdentifier' in data)) return;
+  if (!data || !('actionIdentifier' in data) || !hasRecords()) return;
   const press = (await import('./reminders/system')).pressOf(data);
   if (!press) return;
   await (await import('./reminders/presses')).handlePress(press);
   // A second caregiver's phone should learn of it before its own follow-up.
-  await (await import('./sync/service')).syncNow();
+  await syncAndPlan();
 });
 
 defineTask(TOP_UP_TASK, async () => {
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
-  // A session that could not be read looks like a sign-out, and must not clear the plan unseen.
-  if (!recordsAccountOf(useSession.getState())) return Success;
-  const { refreshReminders } = await import('./reminders/refresh');
+  if (!hasRecords()) return Success;
+  await (await import('./reminders/follow-zone')).followPhoneZone();
   // Planning comes first, since a slow network could use up the time that the system allows.
-  await refreshReminders();
-  await (await import('./sync/service')).syncNow();
-  await refreshReminders();
+  await (await import('./reminders/refresh')).refreshReminders();
+  await syncAndPlan();
   const { fetchArrivals } = await import('./notifications/arrivals');
   return fetchArrivals().then(
     () => Success,

@@ -1,2 +1,3 @@
 // Runs before anything else, also when the system wakes the app with no screen.
 import './background';
+import './engine-zone';

@@ -2,6 +2,12 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// Hermes lacks these, so the app and its libraries are tested without them.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale']) {
+  delete Intl[name];
+}
+for (const name of ['toSorted', 'toReversed', 'toSpliced']) delete Array.prototype[name];
+
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => require('./sqlite').openTestSqlite(),
 }));
@@ -27,7 +33,10 @@ jest.mock('expo-task-manager', () => require('./phone-notifications').taskManage
 jest.mock('expo-background-task', () => require('./phone-notifications').backgroundTask);
 jest.mock('expo-intent-launcher', () => require('./phone-notifications').intentLauncher);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Seoul' }]),
+}));
 jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

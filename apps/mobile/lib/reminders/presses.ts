@@ -50,6 +50,8 @@ async function handle(press: Press): Promise<void> {
 
 let last: Promise<unknown> = Promise.resolve();
 
+export const pressesHandled = (): Promise<unknown> => last;
+
 /** Acts on a tap or a button, one at a time, and once however often it is reported. */
 export function handlePress(press: Press): Promise<unknown> {
   return (last = last.then(() => handle(press)).catch(toastError));

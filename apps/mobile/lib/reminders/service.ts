@@ -8,6 +8,7 @@ import { usePreferences } from '../preferences';
 import { MEDICATION_KINDS } from '../records/regimens';
 import { onRecordsChanged } from '../records/store';
 import { useSyncStatus } from '../sync/service';
+import { followPhoneZone } from './follow-zone';
 import { isHistoryBehind } from './history';
 import { refreshPermission, usePermission } from './permission';
 import { handlePress } from './presses';
@@ -30,6 +31,7 @@ function watchClock(): () => void {
     const newHour = new Date().getMinutes() === 0;
     const moved = minutesMovedSincePlan() !== 0;
     if (isPlanOwed() || newHour || moved || isHistoryBehind(Date.now())) replan();
+    void followPhoneZone();
     wait();
   };
   wait();
@@ -40,6 +42,7 @@ function resume(): void {
   refreshPermission().catch(() => undefined);
   // An Android alarm stays inexact until it is set again after the member allows exact ones.
   void refreshReminders({ rewrite: Platform.OS === 'android' });
+  void followPhoneZone();
 }
 
 /** Keeps the device's reminders in step with one account's records, with or without a session. */

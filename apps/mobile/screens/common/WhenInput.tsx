@@ -21,8 +21,11 @@ export interface WhenInputProps {
   invalid?: boolean;
 }
 
-/** A day with no clock change anywhere, on which every time exists. */
-const PLAIN_DAY = '2001-01-15';
+/**
+ * A day with no clock change, on which every time exists. It is of this year, since Hermes and the
+ * picker disagree about the past of a zone that has changed its offset.
+ */
+const plainDay = (): string => `${new Date().getFullYear()}-01-15`;
 
 /** The system's own date or time picker. */
 export function WhenInput({ mode, label, value, onChange, invalid }: WhenInputProps): ReactElement {
@@ -37,7 +40,7 @@ export function WhenInput({ mode, label, value, onChange, invalid }: WhenInputPr
   const open = (): void => {
     Keyboard.dismiss();
     const start =
-      value === '' ? new Date() : isDate ? momentOf(value, '12:00') : momentOf(PLAIN_DAY, value);
+      value === '' ? new Date() : isDate ? momentOf(value, '12:00') : momentOf(plainDay(), value);
     if (Platform.OS === 'ios') return setSpinning(start);
     DateTimePickerAndroid.open({
       mode,
