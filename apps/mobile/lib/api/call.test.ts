@@ -69,3 +69,12 @@ test('one account’s request is never sent with another’s token', async () =>
   await expect(callAs(first.id)(accountRoutes.me)).rejects.toMatchObject({ code: 'session_ended' });
   expect(fetch).not.toHaveBeenCalled();
 });
+
+test('a reply that stops halfway is given up', async () => {
+  jest.useFakeTimers();
+  fetch.mockResolvedValueOnce({ ok: true, status: 200, json: () => new Promise(() => undefined) });
+  const outcome = call(accountRoutes.me).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(120_000);
+  jest.useRealTimers();
+  expect(await outcome).toMatchObject({ code: 'unreachable' });
+});

@@ -5,6 +5,8 @@ import { API_ORIGIN } from './address';
 import { watchNetwork } from './network';
 
 const TIMEOUT_MS = 20_000;
+/** Time enough for the largest page on the slowest network. */
+const BODY_TIMEOUT_MS = 120_000;
 const PROBE_MS = 10_000;
 const GATEWAY_FAILURES = [502, 504];
 
@@ -38,6 +40,22 @@ export function setOnline(online: boolean): void {
 
 watchNetwork(setOnline);
 
+/** A phone waits for ever on a reply that stops halfway, and every later sync would wait behind it. */
+function withBodyDeadline(reply: Response, abort: AbortController): Response {
+  const read = reply.json.bind(reply);
+  reply.json = () =>
+    new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        reject(errors.unreachable());
+        abort.abort();
+      }, BODY_TIMEOUT_MS);
+      void read()
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
+  return reply;
+}
+
 /** Sends one request as it is. Throws `unreachable` when no reply comes in time. */
 export async function transmit({ route, url, headers, body }: Request): Promise<Response> {
   const abort = new AbortController();
@@ -46,7 +64,7 @@ export async function transmit({ route, url, headers, body }: Request): Promise<
     const options = { method: route.method, headers, body, signal: abort.signal };
     const reply = await fetch(API_ORIGIN + url, options);
     setOnline(!GATEWAY_FAILURES.includes(reply.status));
-    return reply;
+    return withBodyDeadline(reply, abort);
   } catch {
     setOnline(false);
     throw errors.unreachable();
