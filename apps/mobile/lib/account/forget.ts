@@ -1,3 +1,4 @@
+import { clearCachedFiles } from '../files/cached';
 import { removeAccountValues } from '../storage/stored';
 import { setSession, SIGNED_OUT } from './session';
 
@@ -8,5 +9,6 @@ export async function forgetAccount(accountId: string): Promise<void> {
   // Queued first and signed out at once, so that no write can come after the erasure.
   setSession(SIGNED_OUT);
   removeAccountValues(accountId);
+  clearCachedFiles();
   await erased;
 }

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { EXPORTS } from './cached';
 
 /** Hands a file to the member: the share sheet on a phone, a download in a browser. */
 export async function shareFile(
@@ -7,8 +8,8 @@ export async function shareFile(
   mimeType: string,
   content: string | Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, EXPORTS, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

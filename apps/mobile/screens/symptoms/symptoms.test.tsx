@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
+import { shareFile } from '../../lib/files/share-file';
 import { setActivePerson } from '../../lib/records/people';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, show, signIn } from '../../testing/app';
@@ -12,8 +12,8 @@ import PatternScreen from './pattern';
 import { QuickSymptoms } from './QuickSymptoms';
 import { SymptomsView } from './SymptomsView';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/pattern.png' }));
+jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('\x89PNG') }));
 
 beforeEach(async () => {
   setClock('2027-06-15', '13:05');
@@ -204,9 +204,10 @@ describe('Pattern', () => {
     show(<PatternScreen />);
     await screen.findByText('Hand pain on 1 of 30 days');
     await press('Share as an image');
-    expect(shareAsync).toHaveBeenCalledWith(
-      'file:///cache/pattern.png',
-      expect.objectContaining({ mimeType: 'image/png' }),
+    expect(shareFile).toHaveBeenCalledWith(
+      'pattern-2027-06-15.png',
+      'image/png',
+      Uint8Array.of(137, 80, 78, 71),
     );
   });
 
