@@ -13,6 +13,7 @@ import { Meter } from '../common/Card';
 import { Column, Inline } from '../common/layout';
 import { columnStyle, ScreenFrame } from '../common/Screen';
 import { Text } from '../common/Text';
+import { useStepBack } from '../common/use-step-back';
 import { AnswerInput } from './AnswerInput';
 import { AnswerList } from './AnswerList';
 
@@ -51,6 +52,7 @@ export function Questionnaire(props: Props): ReactElement {
     setIssue(undefined);
     onProgress({ step: next });
   };
+  useStepBack(step > 0 ? () => goTo(step - 1) : undefined);
   const forward = (current: Question): void => {
     const checked = checkAnswer(current, answer);
     if (checked.issue) setIssue(checked.issue);
