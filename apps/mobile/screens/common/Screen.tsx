@@ -6,6 +6,7 @@ import { makeStyles, pick, useTheme, useWide } from '../../lib/theme/theme';
 import { SPACE, WIDTH } from '../../lib/theme/tokens';
 import { Header, type HeaderProps } from './Header';
 import { Scroll } from './Scroll';
+import { useStepBack } from './use-step-back';
 
 export interface ScreenProps extends HeaderProps {
   /** For editors' and managers' screens, which use the room of a wide window. */
@@ -27,6 +28,7 @@ export function ScreenFrame({ wide, footer, children, ...header }: ScreenProps):
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aside = useWide() && wide;
+  useStepBack(header.onBack);
   // On a tab, the tab bar keeps clear of the home bar.
   const insets = {
     paddingTop: top,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { focusWrongField } from '../../lib/focus';
 import { useRefusals } from '../../lib/forms/refusals';
+import { useRevealFocused } from './use-reveal-focused';
 
 /** An error sits under its field, so this much above it is shown too. */
 const FIELD_ROOM = 200;
@@ -25,6 +26,7 @@ interface Props {
 export function Scroll({ contentStyle, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const revealFocused = useRevealFocused(scroller, content);
   const [errors] = useState(() => new Set<View>());
   useEffect(
     () =>
@@ -40,7 +42,7 @@ export function Scroll({ contentStyle, children }: Props): ReactElement {
     [errors],
   );
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...revealFocused}>
       <View ref={content} collapsable={false} style={contentStyle}>
         <ShownErrors value={errors}>{children}</ShownErrors>
       </View>
