@@ -42,14 +42,15 @@ watchNetwork(setOnline);
 
 /** A phone waits for ever on a reply that stops halfway, and every later sync would wait behind it. */
 function withBodyDeadline(reply: Response, abort: AbortController): Response {
-  const read = reply.json.bind(reply);
+  const { json } = reply;
   reply.json = () =>
     new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
         reject(errors.unreachable());
         abort.abort();
       }, BODY_TIMEOUT_MS);
-      void read()
+      void json
+        .call(reply)
         .then(resolve, reject)
         .finally(() => clearTimeout(timer));
     });

@@ -57,3 +57,13 @@ test('case 22: a draft comes back for its account only, until it is sent', async
   await waitFor(() => expect(screen.queryByText('Start over')).toBeNull());
   expect(await reopenAs({ id })).toHaveDisplayValue('');
 });
+
+test('an edit that was taken back leaves no draft', async () => {
+  await signIn();
+  show(<NameForm />);
+  type('50 mg');
+  type('');
+  screen.unmount();
+  show(<NameForm />);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});

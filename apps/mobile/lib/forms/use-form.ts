@@ -1,7 +1,7 @@
 import { ApiError, type FieldIssues } from '@rare/core/contract/errors';
 import { check } from '@rare/core/contract/validate';
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type * as z from 'zod';
 import { commonText } from '../../locales/common';
 import { useSession } from '../account/session';
@@ -83,9 +83,13 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   });
 
   const { values, dirty } = formik;
-  useEffect(() => {
-    if (dirty) keepDraft(draftKey, values);
-  }, [draftKey, values, dirty]);
+  const edited = useRef(false);
+  // An edit that was taken back must not come back as a draft.
+  const keepValues = useEffectEvent(() => {
+    edited.current ||= dirty;
+    if (edited.current) keepDraft(draftKey, dirty || draft ? values : undefined);
+  });
+  useEffect(() => keepValues(), [values, dirty]);
 
   const issues = Object.entries(formik.submitCount > 0 ? (formik.errors as FieldIssues) : {});
   const errorAt = (path: string): string | undefined => {
