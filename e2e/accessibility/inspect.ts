@@ -49,7 +49,7 @@ function layoutFaults() {
     if (text && !shortened && element.tagName !== 'TEXTAREA') {
       if (element.scrollWidth > element.clientWidth + 1) say('spills', element);
       const em = parseFloat(style.fontSize);
-      if (/^[\w%]{2,12}$/.test(text) && box.height > 2 * em) say('broken word', element);
+      if (/^[a-z\d%]{2,12}$/i.test(text) && box.height > 2 * em) say('broken word', element);
       if (text.length > 3 && box.width < 2.5 * em && box.height > 3.5 * em)
         say('squeezed', element);
     }

@@ -68,8 +68,8 @@ for (const round of ROUNDS) {
 }
 
 test('the tabs fit and are accessible when the server is out of reach', async ({ page }) => {
-  await page.route(/\/api\/(posts|articles|associations|trials|news)/, (route) => route.abort());
   await arrive(page, 'member');
+  await page.route('**/api/**', (route) => route.abort());
   for (const path of TAB_PATHS) {
     await openInPlace(page, path);
     expect(await inspect(page), path).toEqual([]);
