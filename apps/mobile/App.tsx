@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAccountServices } from './contexts/account-services';
 import { queryClient } from './lib/queries/client';
@@ -13,13 +13,14 @@ import { ToastHost } from './screens/common/ToastHost';
 export function App(): ReactElement | null {
   const { dark } = useTheme();
   const fontsReady = useAppFonts();
-  useAccountServices();
+  const [onScreen, setOnScreen] = useState(false);
+  useAccountServices(onScreen);
   if (!fontsReady) return null;
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <StatusBar style={dark ? 'light' : 'dark'} />
-        <Navigation />
+        <Navigation onReady={() => setOnScreen(true)} />
         <ToastHost />
         <DialogHost />
       </QueryClientProvider>

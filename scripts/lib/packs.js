@@ -9,7 +9,7 @@ import { runInNewContext } from 'node:vm';
 
 const SCRIPTS = '/_expo/static/js/web/';
 /** More packs mean less unneeded code for each screen, but more requests and worse compression. */
-const PACKS = 16;
+const PACKS = 24;
 /** What Metro makes of `import()`: a call with a place in the dependency map, and the map's paths. */
 const LAZY_IMPORT = /\(\w+\[(\d+)\],\w+\.paths\b/g;
 const CHANGED = 'Expo’s output is not what scripts/lib/packs.js expects';

@@ -4,7 +4,7 @@ import { useRecordsAccount } from '../lib/account/session';
 /** Work that runs for as long as an account is on this device. It returns the way to stop. */
 type Service = (accountId: string) => () => void;
 
-/** Each is loaded after the first paint, and never for a guest. */
+/** None is loaded for a guest. */
 const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/account/profile')).keepProfileFresh,
   async () => (await import('../lib/sync/service')).startSync,
@@ -34,17 +34,18 @@ function startWhenLoaded(load: () => Promise<() => () => void>): () => void {
   };
 }
 
-export function useAccountServices(): void {
+/** Nothing starts until the first screen is up, and has asked for its own code. */
+export function useAccountServices(onScreen: boolean): void {
   const accountId = useRecordsAccount();
-  useEffect(
-    () => startWhenLoaded(async () => (await import('../lib/account/sign-out')).finishSignOuts),
-    [],
-  );
   useEffect(() => {
-    if (!accountId) return undefined;
+    if (!onScreen) return undefined;
+    return startWhenLoaded(async () => (await import('../lib/account/sign-out')).finishSignOuts);
+  }, [onScreen]);
+  useEffect(() => {
+    if (!onScreen || !accountId) return undefined;
     const stops = SERVICES.map((load) =>
       startWhenLoaded(async () => (await load()).bind(null, accountId)),
     );
     return () => stops.forEach((stop) => stop());
-  }, [accountId]);
+  }, [onScreen, accountId]);
 }

@@ -84,7 +84,7 @@ function useOutsideRequests(ready: boolean): void {
   }, [ready]);
 }
 
-export function Navigation(): ReactElement {
+export function Navigation({ onReady }: { onReady?(): void }): ReactElement {
   const t = useText(commonText);
   const { dark, colors } = useTheme();
   const [ready, setReady] = useState(false);
@@ -96,7 +96,10 @@ export function Navigation(): ReactElement {
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ formatter: (options) => options?.title || t('appName') }}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        onReady?.();
+      }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

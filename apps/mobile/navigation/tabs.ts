@@ -1,10 +1,11 @@
 import type { IconName } from '../screens/common/Icon';
+import { atHand } from '../screens/common/OnDemand';
 import HomeScreen from '../screens/home';
 import { screen } from './screen';
 
 export const TABS = {
   // The first screen comes with the app, which saves a round trip.
-  Home: screen({ path: '', access: 'public', load: async () => ({ default: HomeScreen }) }),
+  Home: screen({ path: '', access: 'public', load: atHand(HomeScreen) }),
   Records: screen<{ view?: 'medications' | 'visits' | 'symptoms' }>({
     path: 'records',
     access: 'records',
