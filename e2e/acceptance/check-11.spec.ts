@@ -1,3 +1,4 @@
+import { untilOfflineCopy } from '../support/offline-copy';
 import { button, expect, shown, test } from '../support/test';
 
 test.use({ serviceWorkers: 'allow' });
@@ -10,7 +11,7 @@ test('check 11: a symptom logged offline is pending, then syncs and reaches a se
 }) => {
   await page.goto('/');
   await expect(shown(page, 'No medications yet')).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await untilOfflineCopy(page);
 
   await context.setOffline(true);
   await button(page, 'Log Fatigue').click();

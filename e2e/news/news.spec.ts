@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import { finishedNews } from '../../apps/api/src/testing/news';
 import { createAccount, signIn, type Account } from '../support/accounts';
+import { untilOfflineCopy } from '../support/offline-copy';
 import { button, expect, field, shown, test } from '../support/test';
 
 const RIS = `TY  - JOUR
@@ -25,7 +26,7 @@ const choice = (page: Page, name: string) => page.getByRole('radio', { name, exa
 async function restartOffline(page: Page, kept: string, path: string) {
   await page.waitForFunction((text) => Object.values(localStorage).join().includes(text), kept);
   // Storing the whole app takes longer than an action may on a busy machine.
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 0 });
+  await untilOfflineCopy(page);
   await page.context().setOffline(true);
   await page.goto(path);
 }

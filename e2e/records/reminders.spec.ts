@@ -3,6 +3,7 @@ import { regimenOf } from '@rare/core/testing/regimens';
 import { listenForFaults } from '../support/faults';
 import { inSeoul, seedRegimens } from '../support/medications';
 import { watchNotifications } from '../support/notifications';
+import { untilOfflineCopy } from '../support/offline-copy';
 import { button, expect, shown, test } from '../support/test';
 
 const OPEN_TAB = 'reminders arrive only while this tab is open';
@@ -131,7 +132,7 @@ test.describe('in a phone’s browser', () => {
   }) => {
     const notifications = await openAtSeven(page, member, { refuseConstructor: true });
     await expect(shown(page, OPEN_TAB)).toBeVisible();
-    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await untilOfflineCopy(page);
     await moveClock(page, '08:01');
     await expect.poll(notifications.texts).toEqual([expect.stringContaining('08:00 dose')]);
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { history, seoulDay, startToday } from '../support/care-records';
 import { listenForFaults } from '../support/faults';
+import { untilOfflineCopy } from '../support/offline-copy';
 import { button, expect, field, shown, test } from '../support/test';
 
 async function download(page: Page, name: string | RegExp) {
@@ -166,7 +167,7 @@ test.describe('after one visit to the app', () => {
     await past.send();
     await page.goto('/emergency');
     await expect(shown(page, 'Sample tablet')).toBeVisible();
-    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await untilOfflineCopy(page);
     await context.setOffline(true);
 
     await button(page, 'Fill in the card').click();

@@ -4,6 +4,7 @@ import { ask } from '../support/community';
 import { createAccount } from '../support/accounts';
 import { fillMedication, inSeoul, seedRegimens } from '../support/medications';
 import { serveReleases } from '../support/releases';
+import { untilOfflineCopy } from '../support/offline-copy';
 import { button, expect, field, shown, test as base } from '../support/test';
 
 const test = base.extend({
@@ -16,7 +17,6 @@ const test = base.extend({
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const title = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
-const offlineCopy = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const runs = (page: Page, release: number) =>
   expect(page.locator(`body script[src^="/_expo/${release}/index-"]`)).toBeAttached();
 
@@ -106,7 +106,7 @@ test.describe('with an offline copy', () => {
     releases,
   }) => {
     await page.goto(releases.url);
-    await offlineCopy(page);
+    await untilOfflineCopy(page);
     releases.deploy();
     await tab(page, 'Trials').click();
     await expect(title(page, 'Trials')).toBeVisible();
@@ -126,7 +126,7 @@ test.describe('with an offline copy', () => {
     releases,
   }) => {
     await page.goto(releases.url);
-    await offlineCopy(page);
+    await untilOfflineCopy(page);
     releases.deploy();
     await page.reload();
     await expect(shown(page, 'A new version is ready')).toBeVisible({ timeout: 120_000 });

@@ -1,4 +1,5 @@
 import { listenForFaults } from '../support/faults';
+import { untilOfflineCopy } from '../support/offline-copy';
 import { button, expect, shown, test } from '../support/test';
 
 const TABS = ['Records', 'Community', 'Content', 'Associations', 'Trials'];
@@ -31,7 +32,7 @@ test.describe('after one visit', () => {
 
   test('the app opens offline', async ({ page, context }) => {
     await page.goto('/');
-    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await untilOfflineCopy(page);
     await context.setOffline(true);
     await page.goto('/trials');
     await expect(page.getByRole('heading', { name: 'Trials', level: 1 })).toBeVisible();
