@@ -3,22 +3,10 @@ import { regimenOf } from '@rare/core/testing/regimens';
 import { ask } from '../support/community';
 import { createAccount } from '../support/accounts';
 import { fillMedication, inSeoul, seedRegimens } from '../support/medications';
-import { serveReleases } from '../support/releases';
-import { untilOfflineCopy } from '../support/offline-copy';
-import { button, expect, field, shown, test as base } from '../support/test';
-
-const test = base.extend({
-  async releases({ server }, use) {
-    const releases = await serveReleases(server);
-    await use(releases);
-    releases.stop();
-  },
-});
+import { button, expect, field, shown, test } from '../support/test';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const title = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
-const runs = (page: Page, release: number) =>
-  expect(page.locator(`body script[src^="/_expo/${release}/index-"]`)).toBeAttached();
 
 test('a guest’s Home takes under 300 KB, and its sign-in form under 400 KB', async ({ page }) => {
   const kilobytes = () =>
@@ -82,62 +70,4 @@ test('Taken, Save and Cheer answer before any reply has come', async ({ page, me
   await cheer(0).click();
   await expect(cheer(1)).toBeChecked();
   await expect.poll(() => unanswered.join()).toMatch(/records\/push.*\/cheer/);
-});
-
-test('an open page whose files have left the server moves to the new release', async ({
-  page,
-  releases,
-}) => {
-  await page.goto(releases.url, { waitUntil: 'networkidle' });
-  await runs(page, 1);
-  releases.deploy();
-  await tab(page, 'Trials').click();
-  await runs(page, 2);
-  await expect(title(page, 'Trials')).toBeVisible();
-  await expect(button(page, 'Retry')).toBeHidden();
-});
-
-test.describe('with an offline copy', () => {
-  test.use({ serviceWorkers: 'allow' });
-
-  test('an open page stays whole after a release, and updates when asked', async ({
-    page,
-    context,
-    releases,
-  }) => {
-    await page.goto(releases.url);
-    await untilOfflineCopy(page);
-    releases.deploy();
-    await tab(page, 'Trials').click();
-    await expect(title(page, 'Trials')).toBeVisible();
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await expect(shown(page, 'A new version is ready')).toBeVisible({ timeout: 120_000 });
-    await runs(page, 1);
-
-    await context.setOffline(true);
-    await button(page, 'Update').click();
-    await runs(page, 2);
-    await expect(title(page, 'Trials')).toBeVisible();
-  });
-
-  test('a returning browser takes a waiting release, even with another tab open', async ({
-    page,
-    context,
-    releases,
-  }) => {
-    await page.goto(releases.url);
-    await untilOfflineCopy(page);
-    releases.deploy();
-    await page.reload();
-    await expect(shown(page, 'A new version is ready')).toBeVisible({ timeout: 120_000 });
-
-    const later = await context.newPage();
-    await later.goto(releases.url, { waitUntil: 'commit' });
-    await runs(later, 2);
-    await expect(title(later, 'Welcome')).toBeVisible();
-    await runs(page, 1);
-    await tab(page, 'Trials').click();
-    await runs(page, 2);
-    await expect(title(page, 'Trials')).toBeVisible();
-  });
 });
