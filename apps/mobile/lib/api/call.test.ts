@@ -6,6 +6,7 @@ import { answer, signIn } from '../../testing/app';
 import { useSession } from '../account/session';
 import { listRecords, saveRecords } from '../records/store';
 import { call, callAs } from './call';
+import { useConnection } from './connection';
 import { dropTokens } from './tokens';
 
 const fail = (error) => () => Promise.reject(error);
@@ -77,4 +78,22 @@ test('a reply that stops halfway is given up', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
   jest.useRealTimers();
   expect(await outcome).toMatchObject({ code: 'unreachable' });
+});
+
+test('a reply that was under way when another request failed is not a reconnect', async () => {
+  const profile = await signIn();
+  let reply;
+  const asked = new Promise((heard) =>
+    answer(accountRoutes.me, () => new Promise((resolve) => heard((reply = resolve)))),
+  );
+  const slow = call(accountRoutes.me);
+  await asked;
+  answer(authRoutes.signOut, fail(errors.unreachable()));
+  await expect(call(authRoutes.signOut)).rejects.toMatchObject({ code: 'unreachable' });
+  reply(profile);
+  await slow;
+  expect(useConnection.getState().online).toBe(false);
+  answer(accountRoutes.me, profile);
+  await call(accountRoutes.me);
+  expect(useConnection.getState().online).toBe(true);
 });

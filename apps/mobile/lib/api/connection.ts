@@ -30,11 +30,13 @@ export function onReconnect(listener: () => void): () => void {
 }
 
 let probe: ReturnType<typeof setTimeout> | undefined;
+let failures = 0;
 
 export function setOnline(online: boolean): void {
   if (online !== useConnection.getState().online) useConnection.setState({ online });
   clearTimeout(probe);
   if (online) return;
+  failures++;
   probe = setTimeout(() => transmit(PROBE).catch(() => undefined), PROBE_MS);
 }
 
@@ -61,10 +63,13 @@ function withBodyDeadline(reply: Response, abort: AbortController): Response {
 export async function transmit({ route, url, headers, body }: Request): Promise<Response> {
   const abort = new AbortController();
   const timer = route.upload ? undefined : setTimeout(() => abort.abort(), TIMEOUT_MS);
+  const failuresBefore = failures;
   try {
     const options = { method: route.method, headers, body, signal: abort.signal };
     const reply = await fetch(API_ORIGIN + url, options);
-    setOnline(!GATEWAY_FAILURES.includes(reply.status));
+    if (GATEWAY_FAILURES.includes(reply.status)) setOnline(false);
+    // Coming back online reloads everything, so a reply that merely outran a failure would loop.
+    else if (failures === failuresBefore) setOnline(true);
     return withBodyDeadline(reply, abort);
   } catch {
     setOnline(false);
