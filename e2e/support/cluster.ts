@@ -4,6 +4,11 @@ import { freePort } from './ports';
 import { startProxy } from './proxy';
 import { startServer } from './server';
 
+function splitAtFirstRequest(output: string) {
+  const at = output.search(/^.*"msg":"request"/m);
+  return at < 0 ? [output, ''] : [output.slice(0, at), output.slice(at)];
+}
+
 /**
  * Two servers behind a round-robin proxy, in the shape of one. They share a new database at
  * TEST_DATABASE_URL and the bucket at TEST_S3_URL, and no folder.
@@ -24,8 +29,11 @@ export async function startCluster(settings: Record<string, string> = {}, args: 
   const second = await startServer({ ...shared, PORT: String(ports[1]) });
   return {
     ...second,
-    // The later start's link for the first editor is the one that works.
-    output: () => second.output() + first.output(),
+    // As one server prints: greetings, then requests. The later first-editor link is the live one.
+    output() {
+      const halves = [second, first].map((server) => splitAtFirstRequest(server.output()));
+      return [0, 1].flatMap((half) => halves.map((output) => output[half])).join('');
+    },
     async stop() {
       proxy.stop();
       await Promise.all([first.stop(), second.stop()]);

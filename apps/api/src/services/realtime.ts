@@ -3,6 +3,8 @@ import { Server } from 'socket.io';
 /** Rooms are `user:<id>`, `session:<id>`, and those that modules declare. */
 export interface Realtime {
   io: Server;
+  /** False in a command's own process, whose events reach no socket and no other process. */
+  isServing(): boolean;
   emit(rooms: string[], event: string, payload: object): void;
   /** Takes a member's sockets out of a room that they may no longer hear. */
   evict(userId: string, room: string): void;
@@ -25,6 +27,7 @@ export function createRealtime(afterCommit: (effect: () => unknown) => void): Re
   };
   return {
     io,
+    isServing: () => io.engine !== undefined,
     emit: (rooms, event, payload) => inRooms(rooms, () => io.to(rooms).emit(event, payload)),
     evict: (userId, room) => afterCommit(() => io.in(`user:${userId}`).socketsLeave(room)),
     disconnect: (rooms) => inRooms(rooms, () => io.in(rooms).disconnectSockets(true)),

@@ -39,5 +39,6 @@ export function recheckListeners(ctx: Context, rooms: string[]): void {
   // To Socket.IO, no rooms means everyone.
   if (rooms.length === 0) return;
   ctx.afterCommit(() => recheckHere(ctx, rooms));
-  if (ctx.driver.pool) ctx.afterCommit(() => ctx.realtime.io.serverSideEmit(RECHECK_EVENT, rooms));
+  if (ctx.driver.pool && ctx.realtime.isServing())
+    ctx.afterCommit(() => ctx.realtime.io.serverSideEmit(RECHECK_EVENT, rooms));
 }
