@@ -12,6 +12,7 @@ import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
 import { withRelatives } from '../diseases/diseases.service';
+import { retitleNotifications } from '../notifications/notify.service';
 import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
 import { requireKeeper, viewerMembership } from './access.service';
 import { associations, membershipMonths, memberships } from './associations.tables';
@@ -146,6 +147,7 @@ export async function editAssociation(
     .set({ ...input, diseaseIds, nameKey: associationKey(input.name) })
     .where(eq(associations.id, id))
     .catch(nameTaken);
+  await retitleNotifications(ctx, 'association', [id], { title: input.name });
   announceChange(ctx, id);
   return getAssociation(ctx, viewer, id);
 }

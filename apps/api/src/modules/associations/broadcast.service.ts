@@ -1,9 +1,10 @@
 import type { Announcement } from '@rare/core/contract/notifications';
 import { and, asc, eq, gt, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { NIL } from 'uuid';
 import type { Context } from '../../context';
-import { defineBroadcast, type Broadcast } from '../notifications/notify.service';
+import { found } from '../../db/results';
+import { defineBroadcast, type Broadcast, type Titles } from '../notifications/notify.service';
 import { announceChange, isCurrent, type Place } from './access.service';
 import { memberships } from './associations.tables';
 
@@ -20,22 +21,23 @@ export interface MemberBroadcast extends Broadcast<Audience> {
 }
 
 /**
- * Declares a way to notify members about a row of the table that `idColumn` belongs to. It stops
- * if that row is deleted on the way. `only` narrows the recipients.
+ * Declares a way to notify members about a row of a table. It stops if that row is deleted on the
+ * way, and follows a change of its title. `only` narrows the recipients.
  */
 export function defineMemberBroadcast(
   name: string,
-  idColumn: PgColumn,
+  table: PgTable & { id: PgColumn; title: PgColumn },
   only?: (ctx: Context, targetId: string, userId: SQLWrapper) => SQL,
 ): MemberBroadcast {
-  const broadcast = defineBroadcast<Audience>(name, async (ctx, audience, afterId, limit) => {
-    // The lock makes a deletion wait for this chunk, whose notifications it then withdraws.
-    const target = await ctx.db
-      .select({ exists: sql`1` })
-      .from(idColumn.table)
-      .where(eq(idColumn, audience.targetId))
+  // The lock makes a deletion wait for this chunk, whose notifications it then withdraws.
+  const target = (ctx: Context, { targetId }: Audience): Promise<Titles[]> =>
+    ctx.db
+      .select({ title: sql<string>`${table.title}` })
+      .from(table)
+      .where(eq(table.id, targetId))
       .for('key share');
-    if (target.length === 0) return [];
+  const recipients = async (ctx: Context, audience: Audience, afterId: string, limit: number) => {
+    if ((await target(ctx, audience)).length === 0) return [];
     const rows = await ctx.db
       .select({ userId: memberships.userId })
       .from(memberships)
@@ -51,7 +53,10 @@ export function defineMemberBroadcast(
       .orderBy(asc(memberships.userId))
       .limit(limit);
     return rows.map(({ userId }) => userId);
-  });
+  };
+  const broadcast = defineBroadcast(name, recipients, async (ctx, audience) =>
+    found(await target(ctx, audience)),
+  );
   return {
     ...broadcast,
     async tell(ctx, { id, membershipId }, about) {

@@ -9,13 +9,12 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { retitleNotifications } from '../notifications/notifications.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import { announceChange, placeIn, requireManager, requireMember } from './access.service';
 import { notices, noticeSupports } from './associations.tables';
 import { defineMemberBroadcast } from './broadcast.service';
 
-export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices.id);
+export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices);
 
 async function noticeRow(ctx: Context, id: string): Promise<typeof notices.$inferSelect> {
   return found(await ctx.db.select().from(notices).where(eq(notices.id, id)));
@@ -86,7 +85,7 @@ export async function editNotice(
     .update(notices)
     .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
     .where(eq(notices.id, id));
-  await retitleNotifications(ctx, { event: 'noticePublished', targetId: id }, input);
+  await retitleNotifications(ctx, 'notice', [id], input);
   announceChange(ctx, before.associationId);
   return getNotice(ctx, viewer, id);
 }

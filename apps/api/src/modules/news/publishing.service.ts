@@ -6,8 +6,11 @@ import { found } from '../../db/results';
 import type { Task } from '../../services/tasks';
 import { membersWithDiseases } from '../accounts/accounts.service';
 import { diseasesByIds } from '../diseases/diseases.service';
-import { retitleNotifications, type Titles } from '../notifications/notifications.service';
-import { defineBroadcast } from '../notifications/notify.service';
+import {
+  defineBroadcast,
+  retitleNotifications,
+  type Titles,
+} from '../notifications/notify.service';
 import { news, newsFeed } from './news.tables';
 import { lockSummary, writeVersion, type NewsRow } from './versions';
 
@@ -37,7 +40,7 @@ function titlesOf({ content }: Pick<NewsRow, 'content'>): Titles {
 }
 
 export function retitle(ctx: Context, row: NewsRow): Promise<void> {
-  return retitleNotifications(ctx, { event: 'newsPublished', targetId: row.id }, titlesOf(row));
+  return retitleNotifications(ctx, 'news', [row.id], titlesOf(row));
 }
 
 /** Each chunk looks again, under a lock, so a retraction or a disabled disease stops the rest. */

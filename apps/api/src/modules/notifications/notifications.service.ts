@@ -60,21 +60,6 @@ export function tellListsChanged(ctx: Context, userIds: string[]): void {
   ctx.realtime.emit(roomsOf(userIds), 'notification:changed', {});
 }
 
-export type Titles = Pick<Announcement, 'title' | 'titleEn'>;
-
-/** Gives the notifications that announced a thing its corrected title, and alerts no one. */
-export async function retitleNotifications(
-  ctx: Context,
-  { event, targetId }: Pick<Announcement, 'event' | 'targetId'>,
-  { title, titleEn }: Titles,
-): Promise<void> {
-  const outdated = sql`(title, title_en) is distinct from (${title}::text, ${titleEn ?? null}::text)`;
-  await ctx.db
-    .update(notifications)
-    .set({ title, titleEn: titleEn ?? null })
-    .where(and(eq(notifications.targetId, targetId), eq(notifications.event, event), outdated));
-}
-
 export async function listNotifications(
   ctx: Context,
   userId: string,

@@ -1,5 +1,5 @@
 import type { Announcement, NotificationEvent } from '@rare/core/contract/notifications';
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context } from '../../context';
 import { pushGateway } from '../../services/push';
@@ -32,7 +32,10 @@ const EVENTS_ABOUT = {
   notice: ['noticePublished'],
   survey: ['surveyOpened', 'surveyReminder', 'surveyResults'],
   programme: ['programmeOpened'],
+  application: ['applicationAccepted', 'applicationDeclined'],
+  association: ['associationApproved', 'managerAppointed'],
   news: ['newsPublished'],
+  trial: ['trialAdded', 'trialStatusChanged'],
 } satisfies Record<string, NotificationEvent[]>;
 
 async function withdraw(ctx: Context, targetIds: string[], among: SQL): Promise<void> {
@@ -67,6 +70,28 @@ export function withdrawFromAll(
   return withdraw(ctx, targetIds, inArray(notifications.event, EVENTS_ABOUT[kind]));
 }
 
+export type Titles = Pick<Announcement, 'title' | 'titleEn'>;
+
+/** Gives the notifications about these things their corrected title, and alerts no one. */
+export async function retitleNotifications(
+  ctx: Context,
+  kind: keyof typeof EVENTS_ABOUT,
+  targetIds: string[] | SQLWrapper,
+  { title, titleEn }: Titles,
+): Promise<void> {
+  const outdated = sql`(title, title_en) is distinct from (${title}::text, ${titleEn ?? null}::text)`;
+  await ctx.db
+    .update(notifications)
+    .set({ title, titleEn: titleEn ?? null })
+    .where(
+      and(
+        inArray(notifications.targetId, targetIds),
+        inArray(notifications.event, EVENTS_ABOUT[kind]),
+        outdated,
+      ),
+    );
+}
+
 interface Progress<Audience> {
   audience: Audience;
   announcement: Announcement;
@@ -91,10 +116,7 @@ export function defineBroadcast<Audience>(
     afterId: string,
     limit: number,
   ) => Promise<string[]>,
-  titlesNow?: (
-    ctx: Context,
-    audience: Audience,
-  ) => Promise<Pick<Announcement, 'title' | 'titleEn'>>,
+  titlesNow?: (ctx: Context, audience: Audience) => Promise<Titles>,
 ): Broadcast<Audience> {
   const task: Task<Progress<Audience>> = {
     name,

@@ -4,7 +4,7 @@ import type { Page, PageQuery } from '@rare/core/contract/page';
 import { programmeErrors } from '@rare/core/contract/programmes';
 import type { newProgramme, Programme, programmeInput } from '@rare/core/contract/programmes';
 import type { ProgrammeSummary } from '@rare/core/contract/programmes';
-import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -12,12 +12,12 @@ import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { announceChange, placeIn, requireManager } from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import { applications, programmes } from './programmes.tables';
 
 export type ProgrammeRow = typeof programmes.$inferSelect;
 
-export const programmeBroadcast = defineMemberBroadcast('notify-of-programme', programmes.id);
+export const programmeBroadcast = defineMemberBroadcast('notify-of-programme', programmes);
 
 /** Whatever changes a programme's applications locks it first, and so they take turns. */
 export async function programmeRow(ctx: Context, id: string, lock = false): Promise<ProgrammeRow> {
@@ -109,6 +109,12 @@ export async function editProgramme(
     programmes_within_places: () => errors.invalid_input({ places: 'fewer_than_accepted' }),
   });
   await ctx.db.update(programmes).set(input).where(eq(programmes.id, id)).catch(tooFew);
+  const itsApplications = ctx.db
+    .select({ id: sql`${applications.id}::text` })
+    .from(applications)
+    .where(eq(applications.programmeId, id));
+  await retitleNotifications(ctx, 'programme', [id], input);
+  await retitleNotifications(ctx, 'application', itsApplications, input);
   announceChange(ctx, associationId);
   return getProgramme(ctx, viewer, id);
 }

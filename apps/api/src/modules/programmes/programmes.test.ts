@@ -1,4 +1,6 @@
+import { notificationRoutes } from '@rare/core/contract/notifications';
 import { applicationRoutes as routes, programmeRoutes } from '@rare/core/contract/programmes';
+import { surveyRoutes } from '@rare/core/contract/surveys';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'drizzle-orm';
@@ -110,4 +112,22 @@ test('the CSV holds every application as text, across its chunks', async () => {
   expect(text.lastIndexOf('\ufeff')).toBe(0);
   expect(rows).toHaveLength(602);
   expect(rows[1].slice(2, 5)).toEqual(['검토 중', `'=HYPERLINK("x")\n두 줄`, "'+82 10 0000 0000"]);
+});
+
+test('a renamed survey or programme is renamed in its notifications, sent or still queued', async () => {
+  const [member, title] = [await association.member(), 'Renamed'];
+  const [programme, survey] = [await association.programme(), await association.survey()];
+  await decide((await apply(member, programme.id)).id, 'accepted');
+  await api.runTasks();
+  const queued = await association.programme();
+  for (const { id } of [programme, queued]) {
+    await manager.call(programmeRoutes.edit, { ...at(id), body: scenes.programmeInput({ title }) });
+  }
+  const body = scenes.surveyInput({ title, opensAt: survey.opensAt });
+  await manager.call(surveyRoutes.edit, { ...at(survey.id), body });
+  await api.runTasks();
+  const { items } = await member.call(notificationRoutes.list, { query: {} });
+  const ids = [programme.id, queued.id, survey.id];
+  const about = items.filter(({ link }) => ids.some((id) => link.endsWith(id)));
+  expect(about.map((item) => item.title)).toEqual([title, title, title, title]);
 });

@@ -9,7 +9,7 @@ import { and, eq, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { announceChange, requireManager, type Place } from '../associations/access.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import { aboutSurvey, scheduleRuns, toAllMembers, toThoseYetToAnswer } from './schedule.service';
 import { getSurvey, requireOpen, statusOf, surveyRow, type SurveyRow } from './surveys.service';
 import { surveys } from './surveys.tables';
@@ -104,6 +104,7 @@ export function editSurvey(
         id,
         moved.map((at) => input[at]),
       );
+    await retitleNotifications(ctx, 'survey', [id], input);
     return input;
   });
 }

@@ -8,11 +8,11 @@ import { releaseOf } from './release.service';
 import { hasAnswered, statusOf, type SurveyRow } from './surveys.service';
 import { surveys } from './surveys.tables';
 
-export const toAllMembers = defineMemberBroadcast('notify-of-survey', surveys.id);
+export const toAllMembers = defineMemberBroadcast('notify-of-survey', surveys);
 
 export const toThoseYetToAnswer = defineMemberBroadcast(
   'remind-of-survey',
-  surveys.id,
+  surveys,
   (ctx, surveyId, userId) => not(hasAnswered(ctx, surveyId, userId)),
 );
 

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found, onViolation } from '../../db/results';
 import { requireDiseases } from '../diseases/diseases.service';
+import { retitleNotifications } from '../notifications/notify.service';
 import { announceTrials } from './alerts.service';
 import { COUNTRIES } from './countries';
 import { isSame } from './merge';
@@ -56,6 +57,7 @@ export async function saveTrial(
       ? found(await ctx.db.select().from(trials).where(eq(trials.id, trialId)).for('update'))
       : emptyTrial('');
     await putTrials(ctx, [edit(stored, input, isoNow(ctx))]).catch(registryIdTaken);
+    await retitleNotifications(ctx, 'trial', [stored.id], input);
     await announceTrials(ctx, stored.id);
     return getTrial(ctx, viewer, stored.id);
   });
