@@ -63,3 +63,34 @@ export function queryTerms(query: string): string[] {
   });
   return [...new Set(terms)];
 }
+
+const LONGEST_START = 12;
+const hasStarts = (word: string): boolean => /^\p{L}./u.test(word) && !STARTS_PAIRED.test(word);
+const startTerm = (letters: string): string => `${letters.slice(0, LONGEST_START)}*`;
+
+/** The terms under which a half-typed word finds a text. Korean's pairs do that already. */
+export function startTerms(text: string): string[] {
+  const terms = wordsOf(text)
+    .filter((word) => hasStarts(word) && !COMMON_WORDS.has(word))
+    .flatMap((word) =>
+      Array.from({ length: Math.min(word.length - 2, LONGEST_START - 1) }, (_, more) =>
+        startTerm(word.slice(0, more + 2)),
+      ),
+    );
+  return [...new Set(terms)];
+}
+
+export interface LastWord {
+  /** Its term in `queryTerms`, which leaves out the commonest words. */
+  whole?: string;
+  /** Its term among `startTerms`. */
+  start: string;
+}
+
+/** A query's last word, if it may be half typed. */
+export function lastWordOf(query: string): LastWord | undefined {
+  const word = wordsOf(query).at(-1);
+  return word && hasStarts(word)
+    ? { whole: queryTerms(word)[0], start: startTerm(word) }
+    : undefined;
+}

@@ -1,6 +1,6 @@
 import type { Page } from '@rare/core/contract/page';
 import type { FeedQuery, Post } from '@rare/core/contract/posts';
-import { queryTerms } from '@rare/core/rules/post-terms';
+import { lastWordOf, queryTerms } from '@rare/core/rules/post-terms';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { cursorOf, keyset } from '../../db/keyset';
@@ -13,13 +13,38 @@ import { termKey, type Lane } from './terms.service';
 const MAX_TERMS = 16;
 /** Index probes that one request may spend. Past them it answers with what it has, and a cursor. */
 const PROBE_BUDGET = 8000;
+const LONGEST_ACRONYM = 3;
 const SIMILAR = { shown: 3, candidates: 20, newestPerTerm: 100 };
 
-/** The rows `(term, key)`: each term's number, with its key in every lane. */
-function wantedKeys(lanes: Lane[], terms: string[]): SQL {
-  const numbers = terms.flatMap((_, term) => lanes.map(() => term));
-  const keys = terms.flatMap((term) => lanes.map((lane) => termKey(lane, term)));
+/** A term's forms, of which a post needs any one. */
+type Forms = string[];
+
+/** The rows `(term, key)`: each term's number, with the key of each of its forms in every lane. */
+function wantedKeys(lanes: Lane[], terms: Forms[]): SQL {
+  const keysOf = (forms: Forms): string[] =>
+    forms.flatMap((form) => lanes.map((lane) => termKey(lane, form)));
+  const numbers = terms.flatMap((forms, term) => keysOf(forms).map(() => term));
+  const keys = terms.flatMap(keysOf);
   return sql`unnest(${sql.param(numbers)}::int[], ${sql.param(keys)}::bigint[]) wanted(term, key)`;
+}
+
+async function isInUse(ctx: Context, lanes: Lane[], term: string): Promise<boolean> {
+  const { rows } = await ctx.db.execute(sql`select 1 from ${wantedKeys(lanes, [[term]])},
+    lateral (select from post_terms where key = wanted.key order by seq desc limit 1) used limit 1`);
+  return rows.length > 0;
+}
+
+/**
+ * The last word also matches as the start of a longer one, unless it is short and posts use it as
+ * it stands: ALS must not find "also".
+ */
+async function termsOf(ctx: Context, lanes: Lane[], q: string): Promise<Forms[]> {
+  const terms = queryTerms(q).slice(0, MAX_TERMS);
+  const { whole, start } = lastWordOf(q) ?? {};
+  if (start && terms.length === 0) return [[start]];
+  const finished =
+    !whole || (whole.length <= LONGEST_ACRONYM && (await isInUse(ctx, lanes, whole)));
+  return terms.map((term) => (start && term === whole && !finished ? [term, start] : [term]));
 }
 
 const shownTo = (viewer: Viewer): SQL | undefined =>
@@ -45,9 +70,9 @@ export async function searchPosts(
   query: FeedQuery,
 ): Promise<Page<Post>> {
   const paging = keyset([posts.seq], query);
-  const terms = queryTerms(query.q ?? '').slice(0, MAX_TERMS);
+  const terms = await termsOf(ctx, lanes, query.q ?? '');
   if (terms.length === 0 || lanes.length === 0) return { items: [], nextCursor: null };
-  const maxSteps = Math.ceil(PROBE_BUDGET / (terms.length * lanes.length));
+  const maxSteps = Math.ceil(PROBE_BUDGET / (terms.flat().length * lanes.length));
   const start = Number(paging.after?.[0] ?? Number.MAX_SAFE_INTEGER) - 1;
   const filter = and(
     shownTo(viewer),
@@ -94,7 +119,9 @@ export async function similarQuestions(
   viewer: Viewer,
   { diseaseId, q }: { diseaseId: string; q: string },
 ): Promise<Page<Post>> {
-  const terms = queryTerms(q).slice(0, MAX_TERMS);
+  const terms = queryTerms(q)
+    .slice(0, MAX_TERMS)
+    .map((term) => [term]);
   const family = await familyOf(ctx, [diseaseId]);
   const lanes = family.map((id): Lane => ({ diseaseId: id, kind: 'question' }));
   const { rows } = await ctx.db.execute<{ seq: number }>(sql`

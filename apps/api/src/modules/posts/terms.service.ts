@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { indexTerms } from '@rare/core/rules/post-terms';
+import { indexTerms, startTerms } from '@rare/core/rules/post-terms';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { PostRow } from './access.service';
@@ -16,12 +16,11 @@ export function termKey({ diseaseId, kind }: Lane, term: string): string {
 }
 
 function entriesOf(indexed: Indexed[]) {
-  const entries = indexed.flatMap((post) =>
-    indexTerms(`${post.title ?? ''} ${post.body}`).map((term) => ({
-      key: termKey(post, term),
-      seq: post.seq,
-    })),
-  );
+  const entries = indexed.flatMap((post) => {
+    const text = `${post.title ?? ''} ${post.body}`;
+    const terms = [...indexTerms(text), ...startTerms(text)];
+    return terms.map((term) => ({ key: termKey(post, term), seq: post.seq }));
+  });
   const column = (name: 'key' | 'seq') => sql.param(entries.map((entry) => entry[name]));
   return sql`select * from unnest(${column('key')}::bigint[], ${column('seq')}::bigint[])`;
 }
