@@ -110,6 +110,9 @@ export type FeedQuery = z.output<typeof feedQuery>;
 const cheerState = post.pick({ cheered: true, cheerCount: true });
 export type CheerState = z.infer<typeof cheerState>;
 
+export const MAX_CHECKED_POSTS = 200;
+const postIds = z.object({ ids: z.array(id).max(MAX_CHECKED_POSTS) });
+
 const ofDisease = z.object({ diseaseId: id });
 
 export const postRoutes = {
@@ -133,6 +136,14 @@ export const postRoutes = {
       pinned: z.array(post),
       related: z.array(diseaseName),
     }),
+  }),
+  gone: defineRoute({
+    method: 'POST',
+    path: '/posts/gone',
+    access: 'member',
+    summary: 'Which of the posts that a device has cached its member may no longer read',
+    body: postIds,
+    response: postIds,
   }),
   similar: defineRoute({
     method: 'GET',

@@ -1,6 +1,6 @@
 import { errors } from '@rare/core/contract/errors';
 import { postErrors } from '@rare/core/contract/posts';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
 import { notBlocked } from '../moderation/blocks.service';
@@ -32,6 +32,15 @@ export function mayOpenPost(ctx: Context, viewer: Viewer, id: string): Promise<b
 
 export function mayReadPost(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
   return anyPost(ctx, and(eq(posts.id, id), readable(viewer, posts)));
+}
+
+export async function goneAmong(ctx: Context, viewer: Viewer, ids: string[]): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(and(inArray(posts.id, ids), readable(viewer, posts)));
+  const kept = new Set(rows.map(({ id }) => id));
+  return ids.filter((id) => !kept.has(id));
 }
 
 /** Every change to a post, its comments or its cheers takes this lock first. */

@@ -65,6 +65,18 @@ test('search finds Korean and English as people write them', async () => {
   expect(await find('두통', { diseaseId: ALS })).toEqual([]);
 });
 
+test('a half-typed last word finds its posts, and an acronym in use stays whole', async () => {
+  const diseaseId = SMA;
+  const therapy = await write(author, 'Gene therapy is a small infusion', { diseaseId });
+  const find = (q) => feed(reader, { diseaseId, q });
+  for (const q of ['th', 'the', 'thera', 'gene infu', 'infusio', 'sma', 'therapy in the']) {
+    expect(await find(q), q).toEqual(idsOf(therapy));
+  }
+  for (const q of ['herapy', 'infu gene']) expect(await find(q)).toEqual([]);
+  const named = await write(author, 'Living with SMA', { diseaseId });
+  expect(await find('sma')).toEqual(idsOf(named));
+});
+
 test('a search that runs out of its budget goes on from its cursor', async () => {
   const match = await write(author, 'north south', { diseaseId: DUCHENNE });
   const [north, south] = ['north', 'south'].map((term) => termKey(match, term));
@@ -87,4 +99,12 @@ test('similar questions are those that share the most words', async () => {
     idsOf(...(await reader.call(postRoutes.similar, { query: { diseaseId, q } })).items);
   expect(await similar('휠체어 지원금을 받아 보신 분 계신가요?')).toEqual(idsOf(best, near));
   expect(await similar('???')).toEqual([]);
+});
+
+test('a device learns which of its cached posts are gone', async () => {
+  const [kept, deleted] = [await write(author, 'kept'), await write(author, 'deleted')];
+  await author.call(postRoutes.remove, { params: { id: deleted.id } });
+  const unknown = { id: crypto.randomUUID() };
+  const body = { ids: idsOf(kept, deleted, unknown) };
+  expect(await reader.call(postRoutes.gone, { body })).toEqual({ ids: idsOf(deleted, unknown) });
 });

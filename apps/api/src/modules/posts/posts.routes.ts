@@ -1,7 +1,7 @@
 import { commentRoutes } from '@rare/core/contract/comments';
 import { postRoutes } from '@rare/core/contract/posts';
 import { handle, type Module } from '../../module';
-import { mayOpenPost } from './access.service';
+import { goneAmong, mayOpenPost } from './access.service';
 import { readBoard } from './boards.service';
 import { bookmarkedPosts, ownPosts, readPost } from './cards.service';
 import { acceptAnswer, createComment, deleteComment, editComment } from './comments.service';
@@ -18,6 +18,9 @@ export const postsModule: Module = {
   handlers: [
     handle(postRoutes.feed, (ctx, { viewer, query }) => readFeed(ctx, viewer, query)),
     handle(postRoutes.board, (ctx, { viewer, query }) => readBoard(ctx, viewer, query.diseaseId)),
+    handle(postRoutes.gone, async (ctx, { viewer, body }) => ({
+      ids: await goneAmong(ctx, viewer, body.ids),
+    })),
     handle(postRoutes.similar, (ctx, { viewer, query }) => similarQuestions(ctx, viewer, query)),
     handle(postRoutes.mine, (ctx, { viewer, query }) => ownPosts(ctx, viewer, query)),
     handle(postRoutes.bookmarks, (ctx, { viewer, query }) => bookmarkedPosts(ctx, viewer, query)),

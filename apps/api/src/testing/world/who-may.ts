@@ -102,6 +102,7 @@ function communityRows({ things }: World): Row[] {
     ['GET /posts', MEMBERS, asking({ diseaseId: FABRY, q: 'about' })],
     ['GET /posts/board', MEMBERS, asking({ diseaseId: FABRY })],
     ['GET /posts/similar', MEMBERS, asking({ diseaseId: FABRY, q: 'About hiddenpost' })],
+    ['POST /posts/gone', MEMBERS, { body: { ids: [post, hiddenPost] } }],
     ['GET /me/posts', MEMBERS],
     ['GET /me/bookmarks', MEMBERS],
     ['GET /posts/:id', MEMBERS, at(post)],
