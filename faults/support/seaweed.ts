@@ -55,7 +55,10 @@ export async function startSeaweed() {
     await client.putObject(BUCKET, 'ready', Buffer.alloc(10_000));
     await client.removeObject(BUCKET, 'ready');
   };
-  await vi.waitFor(takeAFile, { timeout: 180_000, interval: 250 });
+  // The first file makes a volume, and SeaweedFS 4.18 then holds every write until 15 s after its
+  // election, which is as long as the app waits for an answer. The second file sits that out.
+  for (let file = 0; file < 2; file++)
+    await vi.waitFor(takeAFile, { timeout: 180_000, interval: 250 });
 
   const login = `${CREDENTIALS.accessKey}:${encodeURIComponent(CREDENTIALS.secretKey)}`;
   return {
