@@ -67,6 +67,13 @@ export async function reload(...routes: Route[]): Promise<void> {
   await Promise.all(routes.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
 }
 
+/** A write's reply, once the routes that it outdates have been reloaded. */
+export async function reloadAfter<Reply>(write: Promise<Reply>, routes: Route[]): Promise<Reply> {
+  const reply = await write;
+  await reload(...routes);
+  return reply;
+}
+
 /** As `reload`, but the old copies are dropped at once, from the device too. */
 export async function discard(...routes: Route[]): Promise<void> {
   await Promise.all(routes.map(({ path }) => queryClient.resetQueries({ queryKey: [path] })));

@@ -8,7 +8,15 @@ import type * as z from 'zod';
 import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
-import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import { reload, reloadAfter, useApiList, useApiQuery, type ListResult } from './api-query';
+
+/** What a write changes. */
+const OUTDATED = [
+  programmeRoutes.get,
+  programmeRoutes.list,
+  applicationRoutes.mine,
+  applicationRoutes.received,
+];
 
 export function useProgrammes(id: string, enabled: boolean): ListResult<ProgrammeSummary> {
   return useApiList(programmeRoutes.list, { params: { id }, query: {} }, { enabled });
@@ -31,22 +39,15 @@ export function useReceivedApplications(
   return useApiList(applicationRoutes.received, input, { persist: false });
 }
 
-async function reloading<Reply>(write: Promise<Reply>): Promise<Reply> {
-  const reply = await write;
-  const lists = [programmeRoutes.list, applicationRoutes.mine, applicationRoutes.received];
-  await reload(programmeRoutes.get, ...lists);
-  return reply;
-}
-
 export function publishProgramme(
   id: string,
   body: z.output<typeof newProgramme>,
 ): Promise<Programme> {
-  return reloading(call(programmeRoutes.publish, { params: { id }, body }));
+  return reloadAfter(call(programmeRoutes.publish, { params: { id }, body }), OUTDATED);
 }
 
 export function editProgramme(id: string, body: z.output<typeof programmeInput>): Promise<unknown> {
-  return reloading(call(programmeRoutes.edit, { params: { id }, body }));
+  return reloadAfter(call(programmeRoutes.edit, { params: { id }, body }), OUTDATED);
 }
 
 export async function removeProgramme(id: string): Promise<void> {
@@ -55,22 +56,22 @@ export async function removeProgramme(id: string): Promise<void> {
 }
 
 export function apply(id: string, body: z.output<typeof newApplication>): Promise<unknown> {
-  return reloading(call(applicationRoutes.apply, { params: { id }, body }));
+  return reloadAfter(call(applicationRoutes.apply, { params: { id }, body }), OUTDATED);
 }
 
 export function editApplication(
   id: string,
   body: z.output<typeof applicationInput>,
 ): Promise<unknown> {
-  return reloading(call(applicationRoutes.edit, { params: { id }, body }));
+  return reloadAfter(call(applicationRoutes.edit, { params: { id }, body }), OUTDATED);
 }
 
 export function withdrawApplication(id: string): Promise<unknown> {
-  return reloading(call(applicationRoutes.withdraw, { params: { id } }));
+  return reloadAfter(call(applicationRoutes.withdraw, { params: { id } }), OUTDATED);
 }
 
 export function decide(id: string, body: z.output<typeof decisionInput>): Promise<unknown> {
-  return reloading(call(applicationRoutes.decide, { params: { id }, body }));
+  return reloadAfter(call(applicationRoutes.decide, { params: { id }, body }), OUTDATED);
 }
 
 export async function exportApplications(id: string): Promise<void> {

@@ -7,7 +7,10 @@ import type * as z from 'zod';
 import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
-import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import { reload, reloadAfter, useApiList, useApiQuery, type ListResult } from './api-query';
+
+/** What a write changes. */
+const OUTDATED = [surveyRoutes.list, surveyRoutes.get, surveyRoutes.results];
 
 export function useSurveys(associationId: string, enabled: boolean): ListResult<SurveySummary> {
   return useApiList(surveyRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
@@ -26,27 +29,21 @@ export function useSurveyResults(id: string): UseQueryResult<SurveyResults> {
 }
 
 export function reloadSurveys(): Promise<void> {
-  return reload(surveyRoutes.list, surveyRoutes.get, surveyRoutes.results);
-}
-
-async function reloading<Reply>(write: Promise<Reply>): Promise<Reply> {
-  const reply = await write;
-  await reloadSurveys();
-  return reply;
+  return reload(...OUTDATED);
 }
 
 export function createSurvey(id: string, body: z.output<typeof newSurvey>): Promise<Survey> {
-  return reloading(call(surveyRoutes.create, { params: { id }, body }));
+  return reloadAfter(call(surveyRoutes.create, { params: { id }, body }), OUTDATED);
 }
 
 export function editSurvey(id: string, body: z.output<typeof surveyInput>): Promise<Survey> {
-  return reloading(call(surveyRoutes.edit, { params: { id }, body }));
+  return reloadAfter(call(surveyRoutes.edit, { params: { id }, body }), OUTDATED);
 }
 
 export type SurveyStep = 'publish' | 'close' | 'remind' | 'publishResults';
 
 export async function takeSurveyStep(id: string, step: SurveyStep): Promise<void> {
-  await reloading(call(surveyRoutes[step], { params: { id } }));
+  await reloadAfter(call(surveyRoutes[step], { params: { id } }), OUTDATED);
 }
 
 export async function removeSurvey(id: string): Promise<void> {
