@@ -12,15 +12,28 @@ interface SubmitProps {
   form: Pick<Form<object>, 'problem' | 'submit' | 'restored' | 'reset'>;
   /** "Save" unless given. */
   submitLabel?: string;
+  /** Submitting destroys something. */
+  danger?: boolean;
+  /** Why the form cannot be sent just now. */
+  obstacle?: string;
 }
 
 /** A form's button, under the reason that its last submit failed. */
-export function Submit({ form, submitLabel }: SubmitProps): ReactElement {
+export function Submit({ form, submitLabel, danger, obstacle }: SubmitProps): ReactElement {
   const t = useText(commonText);
   return (
     <>
-      <FieldError error={form.problem} />
-      <Button label={submitLabel ?? t('save')} onPress={form.submit} />
+      {obstacle ? (
+        <Banner kind="warning" message={obstacle} />
+      ) : (
+        <FieldError error={form.problem} />
+      )}
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        disabled={Boolean(obstacle)}
+        label={submitLabel ?? t('save')}
+        onPress={form.submit}
+      />
     </>
   );
 }
@@ -29,6 +42,8 @@ export function Submit({ form, submitLabel }: SubmitProps): ReactElement {
 export function FormScreen({
   form,
   submitLabel,
+  danger,
+  obstacle,
   footer,
   children,
   ...screen
@@ -36,7 +51,7 @@ export function FormScreen({
   const t = useText(commonText);
   const actions = (
     <>
-      <Submit form={form} submitLabel={submitLabel} />
+      <Submit {...{ form, submitLabel, danger, obstacle }} />
       {footer}
     </>
   );

@@ -5,17 +5,13 @@ import type { Form } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useUploads } from '../../../lib/images/use-uploads';
-import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
 import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
 import { Chips } from '../../common/Chips';
-import { FieldError } from '../../common/Field';
-import { Column } from '../../common/layout';
-import { Screen } from '../../common/Screen';
+import { FormScreen } from '../../common/FormScreen';
 import { TextField } from '../../common/TextField';
 import { ShareField } from '../../shares/ShareField';
 import { meantToPublish, useBadgeOptions, useObstacle } from '../writing';
@@ -32,67 +28,54 @@ interface Props {
 }
 
 export function PostForm({ form, title, submitLabel, placing, underTitle }: Props): ReactElement {
-  const [t, community, common] = [
-    useText(composeText),
-    useText(communityText),
-    useText(commonText),
-  ];
+  const [t, community] = [useText(composeText), useText(communityText)];
   const [safety, formats] = [useText(moderationText), useFormats()];
   const [obstacle, badges] = [useObstacle(), useBadgeOptions()];
   const { kind, body, photos, topic } = form.values;
   const uploads = useUploads((id) => form.set({ photos: [...photos, { id, description: '' }] }));
   const failed = uploads.unfinished.some(({ error }) => error);
-  const waiting = uploads.unfinished.length > 0 && t(failed ? 'mendPhotos' : 'waitForPhotos');
-  const blocked = obstacle ?? waiting;
+  const waiting =
+    uploads.unfinished.length > 0 ? t(failed ? 'mendPhotos' : 'waitForPhotos') : undefined;
 
   const submit = async (): Promise<void> => {
     const descriptions = photos.map(({ description }) => description);
     const heading = kind === 'question' ? form.values.title : '';
     if (await meantToPublish(heading, body, ...descriptions)) await form.submit();
   };
-  const footer = (
-    <>
-      {blocked ? <Banner kind="warning" message={blocked} /> : <FieldError error={form.problem} />}
-      <Button label={submitLabel} disabled={Boolean(blocked)} onPress={submit} />
-    </>
-  );
   return (
-    <Screen title={title} footer={footer}>
-      {form.restored && (
-        <Banner
-          message={common('draftRestored')}
-          action={{ label: common('discardDraft'), onPress: form.reset }}
-        />
+    <FormScreen
+      title={title}
+      form={{ ...form, submit }}
+      submitLabel={submitLabel}
+      obstacle={obstacle ?? waiting}
+    >
+      {placing}
+      {kind === 'question' && (
+        <TextField label={t('title')} placeholder={t('titleExample')} {...form.field('title')} />
       )}
-      <Column gap="lg">
-        {placing}
-        {kind === 'question' && (
-          <TextField label={t('title')} placeholder={t('titleExample')} {...form.field('title')} />
-        )}
-        {underTitle}
-        <TextField
-          multiline
-          numberOfLines={7}
-          label={t(`body.${kind}`)}
-          placeholder={t(`example.${kind}`)}
-          hint={`${formats.number(textLength(body.trim()))} / ${formats.number(POST_LIMITS.body)}`}
-          {...form.field('body')}
-        />
-        <Chips<PostTopic | null>
-          optional
-          label={community('topic')}
-          options={postTopic.options.map((value) => ({ value, label: community(value) }))}
-          value={topic}
-          onChange={(chosen) => form.set({ topic: chosen === topic ? null : chosen })}
-        />
-        <PhotosField form={form} uploads={uploads} />
-        <ShareField {...form.field('shareId')} />
-        <Chips label={t('badge')} options={badges} {...form.field('badge')} />
-        <Banner
-          message={t('audience')}
-          action={{ label: safety('guidelines'), onPress: () => go('Guidelines') }}
-        />
-      </Column>
-    </Screen>
+      {underTitle}
+      <TextField
+        multiline
+        numberOfLines={7}
+        label={t(`body.${kind}`)}
+        placeholder={t(`example.${kind}`)}
+        hint={`${formats.number(textLength(body.trim()))} / ${formats.number(POST_LIMITS.body)}`}
+        {...form.field('body')}
+      />
+      <Chips<PostTopic | null>
+        optional
+        label={community('topic')}
+        options={postTopic.options.map((value) => ({ value, label: community(value) }))}
+        value={topic}
+        onChange={(chosen) => form.set({ topic: chosen === topic ? null : chosen })}
+      />
+      <PhotosField form={form} uploads={uploads} />
+      <ShareField {...form.field('shareId')} />
+      <Chips label={t('badge')} options={badges} {...form.field('badge')} />
+      <Banner
+        message={t('audience')}
+        action={{ label: safety('guidelines'), onPress: () => go('Guidelines') }}
+      />
+    </FormScreen>
   );
 }

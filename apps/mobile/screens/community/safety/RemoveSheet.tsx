@@ -5,19 +5,17 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { decide } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
-import { Button } from '../../common/Button';
-import { FieldError } from '../../common/Field';
+import { Submit } from '../../common/FormScreen';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
 
-export function RemoveSheet({
-  target,
-  onClose,
-}: {
+interface Props {
   target: Target;
   onClose(): void;
-}): ReactElement {
+}
+
+export function RemoveSheet({ target, onClose }: Props): ReactElement {
   const t = useText(moderationText);
   const form = useForm({
     schema: decisionInput,
@@ -32,8 +30,7 @@ export function RemoveSheet({
     <Sheet title={t('removeAsEditor')} onClose={onClose}>
       <Text>{t('removeBody')}</Text>
       <TextField optional label={t('logNote')} {...form.field('note')} />
-      <FieldError error={form.problem} />
-      <Button kind="danger" label={t('removeForGood')} onPress={form.submit} />
+      <Submit danger form={form} submitLabel={t('removeForGood')} />
     </Sheet>
   );
 }

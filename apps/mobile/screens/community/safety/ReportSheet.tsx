@@ -11,13 +11,12 @@ import { Submit } from '../../common/FormScreen';
 import { Sheet } from '../../common/Sheet';
 import { TextField } from '../../common/TextField';
 
-export function ReportSheet({
-  target,
-  onClose,
-}: {
+interface Props {
   target: Target;
   onClose(): void;
-}): ReactElement {
+}
+
+export function ReportSheet({ target, onClose }: Props): ReactElement {
   const t = useText(moderationText);
   const form = useForm({
     schema: reportInput,

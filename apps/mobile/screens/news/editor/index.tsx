@@ -1,11 +1,9 @@
-import { hasCode } from '@rare/core/contract/errors';
 import type { DeskSummary } from '@rare/core/contract/news-desk';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { useDeskSummary } from '../../../lib/queries/news-desk';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Screen } from '../../common/Screen';
-import { Failure, Loading } from '../../common/states';
+import { Fresh } from '../../common/Fresh';
 import { Editor } from './Editor';
 import { blankSummary } from './values';
 
@@ -15,21 +13,17 @@ interface Props {
   blank?: string;
 }
 
-function Opening({ newsId, blank }: Props): ReactElement {
+export default function NewsEditorScreen({ newsId, blank }: Props): ReactElement {
   const t = useText(newsDeskText);
-  const { data, error, isFetchedAfterMount, refetch } = useDeskSummary(newsId);
-  // The form opens once, on a fresh copy. A later reload must not replace what is being typed.
-  const [opened, setOpened] = useState<DeskSummary>();
-  if (opened) return <Editor opened={opened} lead={data?.lead} />;
-  if (isFetchedAfterMount && data && !error) setOpened(data);
-  if (isFetchedAfterMount && blank && hasCode(error, 'not_found')) setOpened(blankSummary(newsId));
+  const query = useDeskSummary(newsId);
   return (
-    <Screen wide title={t('editorTitle')}>
-      {error ? <Failure error={error} retry={() => refetch()} /> : <Loading />}
-    </Screen>
+    <Fresh<DeskSummary>
+      key={newsId}
+      title={t('editorTitle')}
+      query={query}
+      blank={blank ? blankSummary(newsId) : undefined}
+    >
+      {(opened) => <Editor opened={opened} lead={query.data?.lead} />}
+    </Fresh>
   );
-}
-
-export default function NewsEditorScreen(props: Props): ReactElement {
-  return <Opening key={props.newsId} {...props} />;
 }

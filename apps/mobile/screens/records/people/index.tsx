@@ -1,20 +1,17 @@
 import { person as personSchema } from '@rare/core/contract/records/people';
 import { useState, type ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
-import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { removePerson, savePerson, usePeopleQuery } from '../../../lib/records/people';
 import { commonText } from '../../../locales/common';
 import { peopleText } from '../../../locales/people';
 import { Button, IconButton } from '../../common/Button';
-import { Submit } from '../../common/FormScreen';
+import { NameSheet } from '../../common/NameSheet';
 import { Row, Rows } from '../../common/Row';
 import { Screen } from '../../common/Screen';
-import { Sheet } from '../../common/Sheet';
 import { Empty, Loaded } from '../../common/states';
 import { SyncMark } from '../../common/SyncMark';
 import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
 
 /** Someone new has no id yet. */
 interface Named {
@@ -22,32 +19,8 @@ interface Named {
   name: string;
 }
 
-function NameSheet({ person, onClose }: { person: Named; onClose(): void }): ReactElement {
-  const [t, common] = [useText(peopleText), useText(commonText)];
-  const form = useForm({
-    schema: personSchema,
-    initialValues: { name: person.name },
-    async onSubmit({ name }) {
-      await savePerson(name, person.id);
-      onClose();
-      toast(common('saved'));
-    },
-  });
-  return (
-    <Sheet title={t(person.id ? 'rename' : 'add')} onClose={onClose}>
-      <TextField
-        autoFocus
-        label={t('name')}
-        onSubmitEditing={form.submit}
-        {...form.field('name')}
-      />
-      <Submit form={form} />
-    </Sheet>
-  );
-}
-
 export default function PeopleScreen(): ReactElement {
-  const t = useText(peopleText);
+  const [t, common] = [useText(peopleText), useText(commonText)];
   const people = usePeopleQuery();
   const [editing, setEditing] = useState<Named>();
 
@@ -95,7 +68,16 @@ export default function PeopleScreen(): ReactElement {
           )
         }
       </Loaded>
-      {editing && <NameSheet person={editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <NameSheet
+          title={t(editing.id ? 'rename' : 'add')}
+          label={t('name')}
+          name={editing.name}
+          schema={personSchema}
+          onSave={(name) => savePerson(name, editing.id).then(() => toast(common('saved')))}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,8 +9,7 @@ import { settingsText } from '../../../locales/settings';
 import { goToTab } from '../../../navigation/go';
 import { PasswordField } from '../../account/fields';
 import AccountFlow from '../../account/flow';
-import { Button } from '../../common/Button';
-import { FieldError } from '../../common/Field';
+import { Submit } from '../../common/FormScreen';
 import { Screen } from '../../common/Screen';
 import { Text } from '../../common/Text';
 import { Toggle } from '../../common/Toggle';
@@ -22,14 +21,8 @@ function DeletionForm({ accountId }: { accountId: string }): ReactElement {
     schema: deletionInput,
     initialValues: { currentPassword: '', erasePosts: false },
     async onSubmit(input) {
-      if (
-        !(await confirm({
-          title: t('deleteQuestion'),
-          confirmLabel: t('deleteForGood'),
-          destructive: true,
-        }))
-      )
-        return;
+      const question = { title: t('deleteQuestion'), confirmLabel: t('deleteForGood') };
+      if (!(await confirm({ ...question, destructive: true }))) return;
       await deleteAccount(accountId, input);
       toast(t('accountDeleted'));
       goToTab('Home');
@@ -46,8 +39,7 @@ function DeletionForm({ accountId }: { accountId: string }): ReactElement {
         {...form.field('erasePosts')}
       />
       <PasswordField label={t('yourPassword')} {...form.field('currentPassword')} />
-      <FieldError error={form.problem} />
-      <Button kind="danger" label={t('deleteAccount')} onPress={form.submit} />
+      <Submit danger form={form} submitLabel={t('deleteAccount')} />
     </Screen>
   );
 }
