@@ -8,9 +8,9 @@ import { listRecords, saveRecords } from './lib/records/store';
 import { navigator } from './navigation/go';
 import { SCREENS } from './navigation/screens';
 import { TABS } from './navigation/tabs';
-import { FABRY, signIn } from './testing/app';
+import { FABRY, press, signIn } from './testing/app';
 import { answerAssociation, HOST } from './testing/associations';
-import { addSymptom, addVisit, at, dayFromToday, press } from './testing/care-records';
+import { addSymptom, addVisit, at, dayFromToday } from './testing/care-records';
 import { phone } from './testing/phone-notifications';
 import { answerSync } from './testing/sync-server';
 

@@ -6,8 +6,8 @@ import { MIGRATIONS } from '../lib/records/migrations';
 import { listRecords } from '../lib/records/store';
 import { SyncBanner } from '../screens/records/SyncBanner';
 import SymptomFormScreen from '../screens/symptoms/form';
-import { show, signIn } from '../testing/app';
-import { addSymptom, at, press, type } from '../testing/care-records';
+import { press, show, signIn, type } from '../testing/app';
+import { addSymptom, at } from '../testing/care-records';
 import { guard } from './guard';
 
 beforeEach(() => signIn());

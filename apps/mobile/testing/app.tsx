@@ -1,6 +1,15 @@
 import { ApiError } from '@rare/core/contract/errors';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { setSession, SIGNED_OUT } from '../lib/account/session';
 import { setOnline } from '../lib/api/connection';
 import { dropTokens, keepTokens } from '../lib/api/tokens';
@@ -33,6 +42,9 @@ export function answer(route, reply) {
   answers.unshift({ route, pattern, handler });
   return handler;
 }
+
+/** The last request that an `answer` got. */
+export const sentTo = (handler) => handler.mock.lastCall?.[0];
 
 export const pageOf = (...items) => ({ items, nextCursor: null });
 
@@ -94,11 +106,35 @@ export function show(element) {
   );
 }
 
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** What a member can reach: the topmost sheet, or else the screen. */
+function front() {
+  const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return sheet ? within(sheet) : screen;
+}
 
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+/** Presses a control once it is ready, since a busy or disabled one would ignore the tap. */
+export async function press(name, role = 'button') {
+  const ready = { name, busy: false, disabled: false };
+  const control = await waitFor(() => front().getByRole(role, ready));
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  const isInput = (element) => element.type === 'TextInput';
+  const input = await waitFor(() => {
+    const inputs = front().getAllByLabelText(label).filter(isInput);
+    expect(inputs).toHaveLength(1);
+    return inputs[0];
+  });
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Sets a date or time field, as the platform's picker does. */
+export async function pickWhen(label, value) {
+  const isField = ({ props }) => props.mode && props.label === label;
+  const input = await waitFor(() => screen.UNSAFE_root.find(isField));
+  await act(async () => input.props.onChange(value));
+}
 
 export const navigated = () => navigator.dispatch.mock.calls.map(([action]) => action.payload);
 

@@ -1,5 +1,5 @@
 import { dayOf, momentOf, shiftDay } from '@rare/core/rules/local-time';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { newId } from '../lib/ids';
 import { saveRecords } from '../lib/records/store';
 
@@ -70,20 +70,4 @@ export async function addMedicine(name, versions, personId = null) {
     });
   }
   return medicationId;
-}
-
-export async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-export async function type(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
-/** Sets a date or time field, as the platform's picker does. */
-export async function pickWhen(label, value) {
-  const [input] = screen.UNSAFE_root.findAll(({ props }) => props.mode && props.label === label);
-  await act(async () => input.props.onChange(value));
 }

@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as z from 'zod';
 import { FormScreen } from '../../screens/common/FormScreen';
 import { TextField } from '../../screens/common/TextField';
-import { show, signIn } from '../../testing/app';
+import { press, show, signIn, type } from '../../testing/app';
 import { useForm } from './use-form';
 
 function NameForm({ onSubmit }) {
@@ -17,14 +17,11 @@ function NameForm({ onSubmit }) {
   );
 }
 
-const type = (value) => fireEvent.changeText(screen.getByLabelText('Name'), value);
-const save = () => fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-
 test('an issue is worded beside its field and nothing is sent', async () => {
   const onSubmit = jest.fn();
   show(<NameForm onSubmit={onSubmit} />);
-  type('abcdef');
-  save();
+  await type('Name', 'abcdef');
+  await press('Save');
   await screen.findByText('Use at most 5 characters');
   expect(onSubmit).not.toHaveBeenCalled();
 });
@@ -32,9 +29,10 @@ test('an issue is worded beside its field and nothing is sent', async () => {
 test('a double tap submits once, and a failure keeps what was typed', async () => {
   const onSubmit = jest.fn().mockRejectedValue(errors.unreachable());
   show(<NameForm onSubmit={onSubmit} />);
-  type(' abc ');
-  save();
-  save();
+  await type('Name', ' abc ');
+  const save = screen.getByRole('button', { name: 'Save' });
+  fireEvent.press(save);
+  fireEvent.press(save);
   await screen.findByText(/cannot be reached/);
   expect(onSubmit.mock.calls).toEqual([[{ name: 'abc' }, { name: ' abc ' }]]);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(' abc ');
@@ -50,10 +48,10 @@ test('case 22: a draft comes back for its account only, until it is sent', async
   };
   const { id } = await signIn();
   show(<NameForm onSubmit={onSubmit} />);
-  type('abc');
+  await type('Name', 'abc');
   expect(await reopenAs({})).toHaveDisplayValue('');
   expect(await reopenAs({ id })).toHaveDisplayValue('abc');
-  save();
+  await press('Save');
   await waitFor(() => expect(screen.queryByText('Start over')).toBeNull());
   expect(await reopenAs({ id })).toHaveDisplayValue('');
 });
@@ -61,8 +59,8 @@ test('case 22: a draft comes back for its account only, until it is sent', async
 test('an edit that was taken back leaves no draft', async () => {
   await signIn();
   show(<NameForm />);
-  type('50 mg');
-  type('');
+  await type('Name', '50 mg');
+  await type('Name', '');
   screen.unmount();
   show(<NameForm />);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');

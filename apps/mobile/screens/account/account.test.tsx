@@ -12,6 +12,7 @@ import {
   pageOf,
   press,
   profileOf,
+  sentTo,
   show,
   signIn,
   type,
@@ -57,7 +58,7 @@ test('sign-up leads through the code, consent, diseases and a free nickname', as
   await type('Nickname', 'bluehour');
   await press('Get started');
   await waitFor(() => expect(member()).toEqual(profile));
-  expect(onboard.mock.lastCall[0].body).toEqual({
+  expect(sentTo(onboard).body).toEqual({
     consent: true,
     diseaseIds: [FABRY.id],
     nickname: 'bluehour',

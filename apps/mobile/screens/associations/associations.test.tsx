@@ -8,9 +8,18 @@ import { newId } from '../../lib/ids';
 import { queryClient } from '../../lib/queries/client';
 import { watchMemberships } from '../../lib/queries/memberships';
 import { useSubscriptions } from '../../lib/realtime/rooms';
-import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import {
+  answer,
+  FABRY,
+  navigated,
+  pageOf,
+  press,
+  sentTo,
+  show,
+  signIn,
+  type,
+} from '../../testing/app';
 import { answerAssociation, associationOf, HOST, hostFor } from '../../testing/associations';
-import { lastBody, press, type } from '../../testing/associations';
 import EditScreen from './edit';
 import InviteScreen from './invite';
 import JoinScreen from './join';
@@ -141,7 +150,7 @@ test('a taken name is marked beside its field, and what was typed stays', async 
   await type('Note to the editors', 'I chair it.');
   await press('Send request');
   await screen.findByText('An association has this name already');
-  expect(lastBody(ask)).toMatchObject({ diseaseIds: [FABRY.id], website: null });
+  expect(sentTo(ask).body).toMatchObject({ diseaseIds: [FABRY.id], website: null });
   expect(screen.getByDisplayValue('Together.')).toBeTruthy();
 });
 
@@ -155,7 +164,7 @@ test('an editor declines a request with a reason', async () => {
   await type('Reason', 'No contact');
   await press('Decline request');
   await screen.findByText('Declined');
-  expect(lastBody(decline)).toEqual({ reason: 'No contact' });
+  expect(sentTo(decline).body).toEqual({ reason: 'No contact' });
 });
 
 test('a manager edits the page and appoints another manager', async () => {
@@ -165,7 +174,7 @@ test('a manager edits the page and appoints another manager', async () => {
   await type('Website', 'https://example.org');
   await press('Save');
   await screen.findByText('Saved');
-  expect(lastBody(edit)).toMatchObject({ name: HOST.name, website: 'https://example.org' });
+  expect(sentTo(edit).body).toMatchObject({ name: HOST.name, website: 'https://example.org' });
 
   const member = { id: newId(), nickname: 'maple', role: 'member', mine: false };
   answer(membershipRoutes.list, pageOf({ ...member, joinedAt: NOTICE.publishedAt }));
@@ -175,7 +184,7 @@ test('a manager edits the page and appoints another manager', async () => {
   await press('Make a manager');
   await screen.findByText(/^A manager can edit everything/);
   await press('Make a manager');
-  await waitFor(() => expect(lastBody(change)).toEqual({ role: 'manager' }));
+  await waitFor(() => expect(sentTo(change).body).toEqual({ role: 'manager' }));
 });
 
 test('a member supports a campaign, but gets no form to edit it', async () => {
@@ -200,5 +209,5 @@ test('a new notice is members-only unless its manager says otherwise', async () 
   await press('Pin to the top', 'switch');
   await press('Publish and notify members');
   await screen.findByText('Published');
-  expect(lastBody(publish)).toMatchObject({ title: 'Meeting', membersOnly: true, pinned: true });
+  expect(sentTo(publish).body).toMatchObject({ title: 'Meeting', membersOnly: true, pinned: true });
 });

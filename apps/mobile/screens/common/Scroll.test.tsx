@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import * as z from 'zod';
 import { useForm } from '../../lib/forms/use-form';
-import { show } from '../../testing/app';
+import { press, show, type } from '../../testing/app';
 import { FormScreen } from './FormScreen';
 import { TextField } from './TextField';
 
@@ -27,13 +27,13 @@ test('each refused submit scrolls to the highest error and moves the screen read
   const focus = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent');
   show(<Form />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('Save');
   await waitFor(() => expect(scrollTo).toHaveBeenLastCalledWith({ y: 300, animated: false }));
   expect(focus.mock.calls[0][0]).toBe(measure.mock.contexts[1]);
 
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Ramipril');
+  await type('Name', 'Ramipril');
   await waitFor(() => expect(screen.getAllByRole('alert').length).toBe(2));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('Save');
   await waitFor(() => expect(scrollTo).toHaveBeenLastCalledWith({ y: 500, animated: false }));
   expect(measure).toHaveBeenCalledTimes(3);
 });

@@ -5,7 +5,17 @@ import { postRoutes } from '@rare/core/contract/posts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '../../lib/api/connection';
 import { newId } from '../../lib/ids';
-import { answer, FABRY, navigated, pageOf, show, signIn } from '../../testing/app';
+import {
+  answer,
+  FABRY,
+  navigated,
+  pageOf,
+  press,
+  sentTo,
+  show,
+  signIn,
+  type,
+} from '../../testing/app';
 import BlockedMembersScreen from './blocked';
 import FeedScreen from './feed';
 import GuidelinesScreen from './guidelines';
@@ -13,7 +23,7 @@ import ModerationLogScreen from './log';
 import MyActivityScreen from './mine';
 import PostScreen from './post';
 import ReportQueueScreen from './queue';
-import { commentOf, postOf, press, type } from './testing/things';
+import { commentOf, postOf } from './testing/things';
 
 let me;
 beforeEach(async () => {
@@ -41,10 +51,10 @@ test('the feed filters, searches, and offers pinned posts and related diseases',
   ]);
 
   await press('Order: Newest');
-  await press('Unanswered');
+  await press('Unanswered', 'radio');
   await type('Search posts', '두통');
   const query = { diseaseId: FABRY.id, kind: 'question', sort: 'unanswered', q: '두통' };
-  await waitFor(() => expect(feed.mock.lastCall[0].query).toEqual(query));
+  await waitFor(() => expect(sentTo(feed).query).toEqual(query));
   act(() => setOnline(false));
   await press('Write');
   await screen.findByText(/You are offline/);
@@ -54,14 +64,14 @@ test('quick cheers show at once and end at the last; a failed one goes back', as
   const replies = [];
   const cheer = answer(postRoutes.cheer, () => new Promise((...settle) => replies.push(settle)));
   openPost(postOf({ cheerCount: 4 }));
-  for (const count of [4, 5, 4, 5]) await press(`Cheer, ${count}`);
+  for (const count of [4, 5, 4, 5]) await press(`Cheer, ${count}`, 'switch');
   await screen.findByLabelText('Cheer, 4');
   await act(async () => replies[0][0]({ cheered: true, cheerCount: 7 }));
   await waitFor(() => expect(replies).toHaveLength(2));
   await act(async () => replies[1][0]({ cheered: false, cheerCount: 6 }));
   expect(cheer.mock.calls.map(([{ body }]) => body.cheered)).toEqual([true, false]);
 
-  await press('Cheer, 6');
+  await press('Cheer, 6', 'switch');
   await screen.findByLabelText('Cheer, 7');
   await waitFor(() => expect(replies).toHaveLength(3));
   await act(async () => replies[2][1](errors.unavailable()));
@@ -75,11 +85,11 @@ test('the asker accepts an answer and replies to it', async () => {
   openPost(postOf({ authorId: me.id }), comment);
   await press('Mark answer accepted');
   await press('Reply to maple');
-  fireEvent.changeText(screen.getAllByLabelText('Reply to maple').at(-1), 'Thank you');
+  await type('Reply to maple', 'Thank you');
   await press('Send');
   await screen.findByText('Sent');
-  expect(accept.mock.lastCall[0].body).toEqual({ commentId: comment.id });
-  expect(create.mock.lastCall[0].body).toMatchObject({ body: 'Thank you', parentId: comment.id });
+  expect(sentTo(accept).body).toEqual({ commentId: comment.id });
+  expect(sentTo(create).body).toMatchObject({ body: 'Thank you', parentId: comment.id });
 });
 
 test('a deleted post keeps its replies, which can be reported and their authors blocked', async () => {
@@ -89,13 +99,14 @@ test('a deleted post keeps its replies, which can be reported and their authors 
   openPost(postOf({ status: 'deleted', title: null, body: '' }), comment);
   await screen.findByText('This post was deleted');
   expect(screen.queryByLabelText('Write an answer')).toBeNull();
-  for (const label of ['Comment options', 'Report', 'Abuse or harassment', 'Send report'])
-    await press(label);
+  for (const label of ['Comment options', 'Report']) await press(label);
+  await press('Abuse or harassment', 'radio');
+  await press('Send report');
   await screen.findByText(/^Reported/);
-  expect(report.mock.lastCall[0].body).toMatchObject({ targetId: comment.id, reason: 'abuse' });
+  expect(sentTo(report).body).toMatchObject({ targetId: comment.id, reason: 'abuse' });
   for (const label of ['Comment options', 'Block maple']) await press(label);
   await screen.findByText('Blocked maple');
-  expect(block.mock.lastCall[0].params.id).toBe(comment.authorId);
+  expect(sentTo(block).params.id).toBe(comment.authorId);
 });
 
 test('a photo is fetched with the token and opens full screen', async () => {
@@ -104,7 +115,7 @@ test('a photo is fetched with the token and opens full screen', async () => {
   const [button, image] = screen.getAllByLabelText('Photo 1 of 1');
   expect(image.props.source[0].headers).toEqual({ Authorization: 'Bearer access' });
   fireEvent.press(button);
-  await press('Zoom in');
+  await press('Zoom in', 'switch');
   expect(screen.getByLabelText('Zoom in')).toBeChecked();
 });
 
@@ -124,7 +135,7 @@ test('a member is unblocked', async () => {
   show(<BlockedMembersScreen />);
   await press('Unblock: maple');
   await screen.findByText('Unblocked maple');
-  expect(block.mock.lastCall[0].body).toEqual({ blocked: false });
+  expect(sentTo(block).body).toEqual({ blocked: false });
 });
 
 test('an editor suspends an author and removes their comment', async () => {
@@ -144,8 +155,8 @@ test('an editor suspends an author and removes their comment', async () => {
   await screen.findByText('Suspended from posting');
   for (const label of ['Remove', 'Remove for good']) await press(label);
   await screen.findByText('Removed');
-  expect(suspend.mock.lastCall[0].body).toEqual({ days: 7, reason: 'Adverts' });
-  expect(decide.mock.lastCall[0].body).toMatchObject({ targetId: item.id, action: 'remove' });
+  expect(sentTo(suspend).body).toEqual({ days: 7, reason: 'Adverts' });
+  expect(sentTo(decide).body).toMatchObject({ targetId: item.id, action: 'remove' });
 });
 
 test('the log says who did what', async () => {

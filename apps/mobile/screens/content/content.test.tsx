@@ -1,10 +1,20 @@
 import { articleErrors, articleRoutes } from '@rare/core/contract/articles';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { reload } from '../../lib/queries/api-query';
-import { answer, FABRY, navigated, pageOf, press, show, signIn } from '../../testing/app';
+import {
+  answer,
+  FABRY,
+  navigated,
+  pageOf,
+  press,
+  sentTo,
+  show,
+  signIn,
+  type,
+} from '../../testing/app';
 import ArticleScreen from './article';
 import ArticleDeskScreen from './desk';
 import ArticleEditorScreen from './editor';
@@ -27,8 +37,6 @@ const ARTICLE = {
   geneSymbols: ['GLA'],
 };
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
 it('lists the member’s diseases’ articles, by category', async () => {
   await signIn();
   const list = answer(articleRoutes.list, ({ query }) =>
@@ -44,7 +52,7 @@ it('lists the member’s diseases’ articles, by category', async () => {
   await press('Category: All categories');
   await press('Treatment', 'radio');
   await screen.findByText('No articles here yet');
-  expect(list.mock.lastCall[0].query).toMatchObject({ diseaseId: FABRY.id, category: 'treatment' });
+  expect(sentTo(list).query).toMatchObject({ diseaseId: FABRY.id, category: 'treatment' });
 });
 
 it('gives Home the facts page even when no article can be loaded', async () => {
@@ -79,7 +87,7 @@ it('shows an article before its scores, and says when they are missing or old', 
   expect(screen.queryByText(ARTICLE.title)).toBeNull();
 });
 
-it('runs no HTML, loads no image, and opens web links only', () => {
+it('runs no HTML, loads no image, and opens web links only', async () => {
   const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const body =
     '<b>raw</b>\n\n![scan](https://a.example/x.png) [bad](tel:119)\n\n**희귀질환(RD)**은';
@@ -88,7 +96,7 @@ it('runs no HTML, loads no image, and opens web links only', () => {
   expect(screen.getByText('희귀질환(RD)')).toBeTruthy();
   expect(JSON.stringify(screen.toJSON())).not.toMatch(/Image|"!"/);
   expect(screen.getAllByRole('link')).toHaveLength(1);
-  fireEvent.press(screen.getByRole('link', { name: 'scan' }));
+  await press('scan', 'link');
   expect(open).toHaveBeenCalledWith('https://a.example/x.png');
 });
 
@@ -112,8 +120,8 @@ describe('an editor', () => {
   it('previews an article, and cannot publish it without a credential', async () => {
     const save = answer(articleRoutes.save, ARTICLE);
     show(<ArticleEditorScreen />);
-    type('Title', 'New title');
-    type('Body', '## A heading');
+    await type('Title', 'New title');
+    await type('Body', '## A heading');
     await press('Preview', 'tab');
     await screen.findByText('A heading');
     await press('Publish');
@@ -121,7 +129,7 @@ describe('an editor', () => {
     expect(save).not.toHaveBeenCalled();
     await press('Save draft');
     await screen.findByText('Saved as a draft');
-    expect(save.mock.lastCall[0].body).toMatchObject({ title: 'New title', status: 'draft' });
+    expect(sentTo(save).body).toMatchObject({ title: 'New title', status: 'draft' });
   });
 
   it('is shown another editor’s save, and replaces it only by choosing to', async () => {
@@ -133,7 +141,7 @@ describe('an editor', () => {
     });
     show(<ArticleEditorScreen articleId={ARTICLE.id} />);
     await screen.findByText('Unpublish');
-    type('Body', 'My text');
+    await type('Body', 'My text');
     answer(articleRoutes.open, theirs);
     await press('Save');
     await press('See theirs');
@@ -142,7 +150,7 @@ describe('an editor', () => {
     await press('Keep mine');
     await press('Save');
     await screen.findByText('The article is published');
-    expect(save.mock.lastCall[0].body.body).toBe('My text');
+    expect(sentTo(save).body.body).toBe('My text');
   });
 
   it('opens a published article from the desk, and withdraws or deletes it', async () => {
@@ -159,10 +167,10 @@ describe('an editor', () => {
     show(<ArticleEditorScreen {...navigated()[0].params} />);
     await press('Unpublish');
     await screen.findByText('Saved as a draft');
-    expect(save.mock.lastCall[0].body).toMatchObject({ status: 'draft', geneSymbols: ['GLA'] });
+    expect(sentTo(save).body).toMatchObject({ status: 'draft', geneSymbols: ['GLA'] });
     await press('Delete');
     await screen.findByText('Delete this article?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+    await press('Delete');
     await waitFor(() => expect(remove).toHaveBeenCalled());
   });
 });

@@ -1,8 +1,8 @@
 import { importRoutes } from '@rare/core/contract/imports';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
 import { sendFile } from '../../lib/api/transfer';
-import { answer, pageOf, show, signIn } from '../../testing/app';
+import { answer, pageOf, press, show, signIn } from '../../testing/app';
 import ImportScreen from './run';
 
 jest.mock('../../lib/files/pick-file', () => ({
@@ -24,10 +24,6 @@ const report = (overrides = {}) => ({
   startedAt: '2026-12-04T12:00:00.000Z',
   ...overrides,
 });
-async function press(name) {
-  const control = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(control));
-}
 
 beforeEach(() => signIn({ role: 'editor' }));
 

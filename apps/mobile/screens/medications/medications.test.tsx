@@ -2,8 +2,8 @@ import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/reg
 import { screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
 import { listRecords, saveRecords } from '../../lib/records/store';
-import { navigated, show, signIn } from '../../testing/app';
-import { add, pickWhen, press, setClock, type } from '../../testing/care-records';
+import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
+import { add, setClock } from '../../testing/care-records';
 import RecordsScreen from '../records';
 import PastMedicationsScreen from './archive';
 import MedicationScreen from './detail';

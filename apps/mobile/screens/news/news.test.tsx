@@ -2,10 +2,20 @@ import { errors } from '@rare/core/contract/errors';
 import { newsErrors, newsRoutes } from '@rare/core/contract/news';
 import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { setPreferences } from '../../lib/preferences';
-import { answer, FABRY, navigated, pageOf, show, signIn, type } from '../../testing/app';
+import {
+  answer,
+  FABRY,
+  navigated,
+  pageOf,
+  press,
+  sentTo,
+  show,
+  signIn,
+  type,
+} from '../../testing/app';
 import NewsDeskScreen from './desk';
 import NewsEditorScreen from './editor';
 import { LatestNews } from './LatestNews';
@@ -56,11 +66,6 @@ const stored = (overrides = {}) => ({
 });
 const echo = ({ body: { version, ...content } }) => stored({ content, version: version + 1 });
 
-async function press(name) {
-  const control = await screen.findByLabelText(name);
-  await act(async () => fireEvent.press(control));
-}
-const sent = (handler) => handler.mock.calls.at(-1)?.[0];
 const unreachable = () => {
   throw errors.unreachable();
 };
@@ -105,9 +110,9 @@ describe('readers', () => {
     show(<NewsScreen newsId={ID} />);
     await screen.findByText(/^Correction, \d Dec 2026: Forty, not fifty\.$/);
     screen.getByText('Test Journal · November 2026');
-    await waitFor(() => expect(sent(read).body).toEqual({ version: 1 }));
+    await waitFor(() => expect(sentTo(read).body).toEqual({ version: 1 }));
 
-    await press('Bookmark');
+    await press('Bookmark', 'switch');
     await screen.findByRole('switch', { name: 'Bookmark', checked: true });
     await press('Share');
     expect(share.mock.calls[0][0].message).toMatch(`/news/${ID}`);
@@ -124,11 +129,15 @@ describe('readers', () => {
     show(<NewsListScreen />);
     await screen.findByText('Unread');
     await press('Region: All regions');
-    await press('Domestic');
+    await press('Domestic', 'radio');
     await type('Search news', 'gene');
     await screen.findByText('No summaries match');
-    expect(sent(list).query).toEqual({ diseaseId: FABRY.id, sourceRegion: 'domestic', q: 'gene' });
-    await press('Bookmarks');
+    expect(sentTo(list).query).toEqual({
+      diseaseId: FABRY.id,
+      sourceRegion: 'domestic',
+      q: 'gene',
+    });
+    await press('Bookmarks', 'tab');
     await screen.findByText('Retracted');
   });
 });
@@ -148,15 +157,15 @@ describe('editors', () => {
     const enable = answer(desk.setEnabled, {});
     show(<NewsDeskScreen />);
     await screen.findByText('A study');
-    await press('Inbox');
+    await press('Inbox', 'tab');
     await press('Abstract');
     screen.getByText('<b>Raw</b>');
     await press('Start a summary');
     expect(navigated()).toMatchObject([{ name: 'NewsEditor', params: { newsId: ID } }]);
-    await press('Diseases');
+    await press('Diseases', 'tab');
     await screen.findByText('2 requests');
-    await press('Fabry disease');
-    expect(sent(enable).body).toEqual({ newsEnabled: true });
+    await press('Fabry disease', 'switch');
+    expect(sentTo(enable).body).toEqual({ newsEnabled: true });
   });
 
   test('a new draft saves itself, and publishing it names what is missing', async () => {
@@ -166,7 +175,7 @@ describe('editors', () => {
     await screen.findByText('Use at most 120 characters');
     await type('Title (Korean)', '제목 ');
     await screen.findByText('Draft saved');
-    expect(sent(save).body).toMatchObject({ version: 0, titleKo: '제목' });
+    expect(sentTo(save).body).toMatchObject({ version: 0, titleKo: '제목' });
     await press('Publish');
     await screen.findByText('Check the marked fields.');
   });
@@ -187,7 +196,7 @@ describe('editors', () => {
     expect(save.mock.calls.map(([{ body }]) => body.version)).not.toContain(2);
     await press('Keep mine');
     await screen.findByText('Draft saved');
-    expect(sent(save).body).toMatchObject({ version: 2, titleEn: 'Mine' });
+    expect(sentTo(save).body).toMatchObject({ version: 2, titleEn: 'Mine' });
   });
 
   test('a refused save offers the other editor’s version', async () => {
@@ -207,12 +216,12 @@ describe('editors', () => {
     const publish = answer(desk.publish, stored({ status: 'published', version: 2 }));
     show(<NewsEditorScreen newsId={ID} />);
     await screen.findByText(/^News is off for Fabry disease/);
-    await press('Preview');
+    await press('Preview', 'tab');
     screen.getByText('Reviewed by Test reviewer');
     await press('Publish');
     expect(publish).not.toHaveBeenCalled();
     await press('Publish now');
-    await waitFor(() => expect(sent(publish).body).toEqual({ ...CONTENT, version: 1 }));
+    await waitFor(() => expect(sentTo(publish).body).toEqual({ ...CONTENT, version: 1 }));
   });
 
   test('a revision can be brought back, and a retraction needs its reason', async () => {
@@ -231,12 +240,10 @@ describe('editors', () => {
 
     await press('More actions');
     await press('Retract');
-    const submit = () =>
-      act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retract' })));
-    await submit();
+    await press('Retract');
     await screen.findAllByText('Write this in at least one language');
     await type('Reason (English)', 'Withdrawn.');
-    await submit();
+    await press('Retract');
     await screen.findByText(/was retracted on .* Withdrawn\.$/);
   });
 });

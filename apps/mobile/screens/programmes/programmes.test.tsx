@@ -5,9 +5,8 @@ import {
 } from '@rare/core/contract/programmes';
 import { screen, waitFor } from '@testing-library/react-native';
 import { newId } from '../../lib/ids';
-import { answer, navigated, pageOf, show, signIn } from '../../testing/app';
+import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
 import { answerAssociation, HOST, hostFor } from '../../testing/associations';
-import { lastBody, press, type } from '../../testing/associations';
 import ApplyScreen from './apply';
 import EditProgrammeScreen from './form/Edit';
 import NewProgrammeScreen from './form/New';
@@ -92,7 +91,7 @@ test('a manager who accepts past the last place is told what to do', async () =>
   await type('Message to the applicant', 'Welcome.');
   await press('Send decision');
   await screen.findByText(/^Every place is taken\. Add places/);
-  expect(lastBody(decide)).toEqual({ status: 'accepted', message: 'Welcome.' });
+  expect(sentTo(decide).body).toEqual({ status: 'accepted', message: 'Welcome.' });
 });
 
 test('a new programme needs its text and deadline, and an edit can lift the limit', async () => {
@@ -109,5 +108,5 @@ test('a new programme needs its text and deadline, and an edit can lift the limi
   await type('Places', '');
   await press('Save');
   await screen.findByText('Saved');
-  expect(lastBody(edit)).toMatchObject({ places: null, deadline: programme.deadline });
+  expect(sentTo(edit).body).toMatchObject({ places: null, deadline: programme.deadline });
 });

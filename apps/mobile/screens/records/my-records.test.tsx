@@ -2,14 +2,14 @@ import { errors } from '@rare/core/contract/errors';
 import { RECORD_KINDS, syncErrors, syncRoutes } from '@rare/core/contract/records/sync';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setSession } from '../../lib/account/session';
 import { pickFile } from '../../lib/files/pick-file';
 import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { startSync, syncNow, useSyncStatus } from '../../lib/sync/service';
-import { answer, navigated, press, show, signIn } from '../../testing/app';
+import { answer, navigated, press, show, signIn, type } from '../../testing/app';
 import { answerSync } from '../../testing/sync-server';
 import { TodayHero } from '../home/TodayHero';
 import MyDataScreen from './my-data';
@@ -48,8 +48,7 @@ async function importFile(text) {
   const bytes = Uint8Array.from(Buffer.from(text));
   const content = { size: bytes.length, arrayBuffer: async () => bytes };
   pickFile.mockResolvedValue({ name: 'records.json', content });
-  const choose = await screen.findByRole('button', { name: 'Choose a file' });
-  await act(async () => fireEvent.press(choose));
+  await press('Choose a file');
 }
 
 beforeEach(() => useSyncStatus.setState({ failures: 0 }, true));
@@ -59,9 +58,9 @@ test('a person is added, renamed, and removed with only their records, after ask
   await saveRecords([{ kind: 'person', id: newId(), body: { name: 'Elder' } }, ...history()]);
   const others = await everything();
   show(<PeopleScreen />);
-  const saveAs = (name) => {
-    fireEvent.changeText(screen.getByLabelText('Name or nickname'), name);
-    return press('Save');
+  const saveAs = async (name) => {
+    await type('Name or nickname', name);
+    await press('Save');
   };
   await press('Add a person');
   await saveAs(' elder');

@@ -3,7 +3,7 @@ import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../lib/account/session';
 import { listRecords, saveRecords } from '../../lib/records/store';
-import { answer, navigated, pageOf, press, show, signIn, type } from '../../testing/app';
+import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
 import AboutScreen from './about';
 import ConsentsScreen from './consents';
 import ConsoleScreen from './console';
@@ -56,7 +56,7 @@ test('deletion needs the password and a second yes, and empties the phone', asyn
   await press(/my posts/, 'checkbox');
   await attempt('right');
   await screen.findByText('Your account was deleted');
-  expect(remove.mock.lastCall[0].body.erasePosts).toBe(true);
+  expect(sentTo(remove).body.erasePosts).toBe(true);
   expect(useSession.getState().profile).toBeNull();
 });
 
@@ -102,7 +102,7 @@ test('another device can be signed out', async () => {
   show(<DevicesScreen />);
   await press('Sign out Android');
   await screen.findByText('That device is signed out');
-  expect(signOut.mock.lastCall[0].params).toEqual({ id: 'b' });
+  expect(sentTo(signOut).params).toEqual({ id: 'b' });
 });
 
 test.each([

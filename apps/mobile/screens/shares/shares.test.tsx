@@ -2,7 +2,7 @@ import { errors } from '@rare/core/contract/errors';
 import { shareRoutes } from '@rare/core/contract/shares';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { newId } from '../../lib/ids';
 import { queryClient } from '../../lib/queries/client';
 import { watchWithdrawnShares } from '../../lib/queries/withdrawn-shares';
@@ -105,7 +105,7 @@ test('My shares revokes one after asking', async () => {
   await press('Revoke');
   await screen.findByText('Revoke this share?');
   expect(revoke).not.toHaveBeenCalled();
-  fireEvent.press(screen.getAllByRole('button', { name: 'Revoke' }).at(-1));
+  await press('Revoke');
   await screen.findByText('Share withdrawn');
   expect(screen.queryByText('Adherence 75%')).toBeNull();
 });

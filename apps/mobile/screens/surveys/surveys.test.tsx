@@ -4,9 +4,8 @@ import { surveyErrors, surveyRoutes } from '@rare/core/contract/surveys';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
-import { answer, navigated, show, signIn } from '../../testing/app';
+import { answer, navigated, press, sentTo, show, signIn, type } from '../../testing/app';
 import { answerAssociation, associationOf, HOST, hostFor } from '../../testing/associations';
-import { lastBody, press, type } from '../../testing/associations';
 import AnswerScreen from './answer';
 import CopySurveyScreen from './builder/Copy';
 import EditSurveyScreen from './builder/Edit';
@@ -87,7 +86,7 @@ test('answers outlast a restart and a refusal, and a branch that was left is not
   const respond = answer(surveyRoutes.respond, RESPONSE);
   await press('Submit');
   await screen.findByText('Thank you. Your answers are in.');
-  expect(lastBody(respond)).toEqual({ answers: { pain: 'no', more: null } });
+  expect(sentTo(respond).body).toEqual({ answers: { pain: 'no', more: null } });
 });
 
 test('a member reads their own answers', async () => {
@@ -114,7 +113,7 @@ test('the builder refuses no questions, then previews and saves a reordered temp
   await press('End preview');
   await press('Save draft');
   await waitFor(() => expect(navigated()).toMatchObject([{ name: 'Survey' }]));
-  const { title, questions } = lastBody(create);
+  const { title, questions } = sentTo(create).body;
   expect(title).toBe('Our survey');
   expect(questions[0]).toMatchObject({ id: 'cost', type: 'text', lowLabel: null });
 });
@@ -142,12 +141,12 @@ test('an answered survey keeps its questions when edited, and passes them to a n
   await screen.findByText(/questions can no longer change/);
   await press('Save');
   await screen.findByText('Saved');
-  expect(lastBody(edit)).toMatchObject({ questions: QUESTIONS, opensAt: survey.opensAt });
+  expect(sentTo(edit).body).toMatchObject({ questions: QUESTIONS, opensAt: survey.opensAt });
 
   show(<CopySurveyScreen surveyId={surveyId} as="round" />);
   await press('Save draft');
   await waitFor(() =>
-    expect(lastBody(create)).toMatchObject({ repeats: surveyId, questions: QUESTIONS }),
+    expect(sentTo(create).body).toMatchObject({ repeats: surveyId, questions: QUESTIONS }),
   );
 });
 

@@ -1,7 +1,7 @@
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { trialRoutes } from '@rare/core/contract/trials';
 import { screen, waitFor } from '@testing-library/react-native';
-import { answer, FABRY, navigated, pageOf, press, show, signIn } from '../../testing/app';
+import { answer, FABRY, navigated, pageOf, press, sentTo, show, signIn } from '../../testing/app';
 import UnlinkedConditionsScreen from './conditions';
 import TrialDeskScreen from './desk';
 import TrialScreen from './detail';
@@ -45,9 +45,7 @@ test('the list starts with the member’s diseases, and sends each filter', asyn
   await screen.findByText('Phase 3 · South Korea · A sponsor');
   await press('Country: Any country');
   await press('South Korea', 'radio');
-  await waitFor(() =>
-    expect(list.mock.lastCall[0].query).toEqual({ diseaseId: FABRY.id, country: 'KR' }),
-  );
+  await waitFor(() => expect(sentTo(list).query).toEqual({ diseaseId: FABRY.id, country: 'KR' }));
 });
 
 test('a guest reads a trial, and Follow leads to sign-in', async () => {
@@ -65,12 +63,12 @@ test('an editor changes a status, and untouched sites are not sent', async () =>
   await press('Completed', 'radio');
   await press('Save');
   await screen.findByText('Saved');
-  expect(update.mock.lastCall[0].body).toMatchObject({
+  expect(sentTo(update).body).toMatchObject({
     status: 'completed',
     countries: ['KR'],
     enrolment: 1200,
   });
-  expect(update.mock.lastCall[0].body).not.toHaveProperty('locations');
+  expect(sentTo(update).body).not.toHaveProperty('locations');
 });
 
 test('the desk opens a trial’s form', async () => {
@@ -90,5 +88,5 @@ test('an unlinked condition is linked after a question', async () => {
   await press('Fabry disease', 'checkbox');
   await press('Link');
   await screen.findByText('Linked');
-  expect(link.mock.lastCall[0].body).toEqual({ name: 'Angiokeratoma', diseaseId: FABRY.id });
+  expect(sentTo(link).body).toEqual({ name: 'Angiokeratoma', diseaseId: FABRY.id });
 });

@@ -4,9 +4,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { setOnline } from '../../../lib/api/connection';
 import { newId } from '../../../lib/ids';
-import { answer, navigated, pageOf, show, signIn } from '../../../testing/app';
+import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../../testing/app';
 import EditPostScreen from '../edit';
-import { postOf, press, type } from '../testing/things';
+import { postOf } from '../testing/things';
 import ComposeScreen from '.';
 
 const mockUpload = jest.fn();
@@ -36,11 +36,11 @@ test('a title starts a question, and similar ones are offered', async () => {
   show(<ComposeScreen title="A new study" newsId={newsId} />);
   await screen.findByText('The same study');
   await type('Details', 'What do you make of it?');
-  await press('Caregiver');
+  await press('Caregiver', 'radio');
   await press('Post');
   await screen.findByText('Posted');
   const sent = { kind: 'question', title: 'A new study', newsId, badge: 'caregiver' };
-  expect(create.mock.lastCall[0].body).toMatchObject(sent);
+  expect(sentTo(create).body).toMatchObject(sent);
 });
 
 test('cases 28 and 29: the form counts characters as the server does', async () => {
@@ -108,7 +108,7 @@ test('a photo shows its progress, and blocks the post until it has arrived', asy
   await screen.findByText('Posted');
   expect(mockUpload.mock.lastCall[1].headers).toEqual({ Authorization: 'Bearer access' });
   const sent = { body: 'Today', imageIds: [image.id], imageDescriptions: ['Forearm'] };
-  expect(create.mock.lastCall[0].body).toMatchObject(sent);
+  expect(sentTo(create).body).toMatchObject(sent);
 });
 
 test('an edit starts from the post', async () => {
@@ -119,5 +119,5 @@ test('an edit starts from the post', async () => {
   await type('Title', 'Summer heat');
   await press('Save');
   await waitFor(() => expect(edit).toHaveBeenCalled());
-  expect(edit.mock.lastCall[0].body).toMatchObject({ title: 'Summer heat', body: post.body });
+  expect(sentTo(edit).body).toMatchObject({ title: 'Summer heat', body: post.body });
 });

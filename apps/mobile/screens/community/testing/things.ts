@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { newId } from '../../../lib/ids';
 import { FABRY } from '../../../testing/app';
 
@@ -26,8 +25,3 @@ export const commentOf = (overrides = {}) => ({
   ...{ postId: newId(), parentId: null, byAuthor: false, body: 'Try a vest' },
   ...overrides,
 });
-
-export const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
