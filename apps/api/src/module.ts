@@ -2,6 +2,7 @@ import type { Route, RouteReply, RouteRequest } from '@rare/core/contract/route'
 import type { Request, Response } from 'express';
 import type { Context, Viewer } from './context';
 import type { Importer } from './modules/imports/importer';
+import type { RoomRule } from './services/rooms';
 import type { Chore, Task } from './services/tasks';
 
 export type HandlerInput<R extends Route> = RouteRequest<R> & {
@@ -44,7 +45,7 @@ export interface Module {
   chores?: Chore[];
   importers?: Importer<unknown>[];
   /** Who may join the socket room `<kind>:<id>`, by kind. */
-  rooms?: Record<string, (ctx: Context, viewer: Viewer, id: string) => Promise<boolean>>;
+  rooms?: Record<string, RoomRule>;
   /** Runs at every start, after migrations. */
   prepare?(ctx: Context): Promise<void>;
   /** Adds this feature's sample content to a new demo. */

@@ -57,6 +57,7 @@ export async function listen(ctx: Context): Promise<() => Promise<void>> {
     server.prependListener('request', (_request, reply) => reply.setHeader('Connection', 'close'));
     relay?.stopReconnecting();
     await ctx.realtime.io.close();
+    await relay?.flush();
     timers.forEach(clearInterval);
   };
 

@@ -10,16 +10,15 @@ import type { Relay } from './services/relay';
 const MAX_ROOMS = 50;
 
 function serve(ctx: Context, socket: Socket): void {
-  const viewer: Viewer = socket.data.viewer;
-  const own = ownRooms(viewer);
+  const own = ownRooms(socket.data.viewer);
   void socket.join(own);
   socket.on('room:join', async (room: unknown, answer: unknown) => {
+    const viewer: Viewer = socket.data.viewer;
     const joined =
       typeof room === 'string' &&
-      (await consumeOverall(ctx, viewer.id).then(
-        () => mayJoin(ctx, viewer, room),
-        () => false,
-      )) &&
+      (await consumeOverall(ctx, viewer.id)
+        .then(() => mayJoin(ctx, viewer, room))
+        .catch(() => false)) &&
       socket.rooms.size < MAX_ROOMS;
     if (joined && socket.connected) await socket.join(room);
     if (typeof answer === 'function') answer({ joined });

@@ -8,6 +8,7 @@ import { outageOf } from '../config/outage';
 import type { Context } from '../context';
 import { FolderInUse } from '../db/lock';
 import { openContext } from '../open-context';
+import { startSending } from '../services/relay';
 import { sendCommand } from './control';
 import { createProgram } from './program';
 import { addRestoreCommand } from './restore';
@@ -18,8 +19,14 @@ async function main(args: string[]): Promise<void> {
   const config = readConfig(process.env);
   const cwd = process.cwd();
   let ctx: Context | undefined;
+  let stopSending: (() => Promise<void>) | undefined;
+  const open = async (): Promise<Context> => (ctx ??= await openContext(config));
   const terminal: Terminal = {
-    context: async () => (ctx ??= await openContext(config)),
+    async context() {
+      const opened = await open();
+      stopSending ??= opened.driver.pool && startSending(opened, opened.driver.pool);
+      return opened;
+    },
     print: (line) => void process.stdout.write(`${line}\n`),
     resolve: (file) => path.resolve(cwd, file),
   };
@@ -29,7 +36,7 @@ async function main(args: string[]): Promise<void> {
     .command('serve')
     .description('run the API and the web app')
     .option('--demo', 'fill an empty database with sample accounts and content')
-    .action(async (options) => serve(await terminal.context(), options, terminal.print));
+    .action(async (options) => serve(await open(), options, terminal.print));
 
   try {
     await program.parseAsync(args, { from: 'user' });
@@ -39,6 +46,7 @@ async function main(args: string[]): Promise<void> {
       serverMayRunIt && (await sendCommand(config.DATA_DIR, { args, cwd }, terminal.print));
     if (!ran) throw error;
   } finally {
+    await stopSending?.();
     await ctx?.driver.close();
   }
 }

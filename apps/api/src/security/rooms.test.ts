@@ -1,8 +1,10 @@
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
+import { sql } from 'drizzle-orm';
 import { afterEach, expect, test, vi } from 'vitest';
 import { setRole } from '../modules/accounts/editors.service';
+import { startRechecking } from '../services/rooms';
 import { at } from '../testing/association-scenes';
 import { EVERYONE } from '../testing/world/people';
 import { INSIDERS, MEMBERS } from '../testing/world/who-may';
@@ -117,4 +119,39 @@ test.for([
   if (kept) await join(kept, room);
   expect(heard.mock.calls.flat()).toEqual(kept ? ['keeper'] : []);
   for (const socket of [lost, kept]) socket?.close();
+});
+
+test('a right that was lost with no event, as when its process is killed, ends at the next recheck', async () => {
+  const hidden = `post:${things.hiddenPost}`;
+  const seats = [
+    [stranger, post],
+    [owner, association],
+    [editor, hidden],
+    [peer, association],
+    [owner, hidden],
+  ] as const;
+  const sockets = await Promise.all(seats.map(([who]) => who.socket()));
+  for (const [at, [, room]] of seats.entries()) expect(await join(sockets[at], room)).toBe(true);
+  const ids = sockets.map(({ id }) => id);
+  const told = new Promise((resolve) => sockets[1].once('association:changed', resolve));
+  const closed = new Promise((resolve) => sockets[0].once('disconnect', resolve));
+
+  await api.ctx.db.execute(sql`delete from sessions where user_id = ${stranger.id}`);
+  await api.ctx.db.execute(
+    sql`update memberships set role = 'removed' where user_id = ${owner.id}`,
+  );
+  await api.ctx.db.execute(sql`update users set role = 'member' where id = ${editor.id}`);
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const stop = startRechecking(api.ctx);
+  vi.advanceTimersToNextTimer();
+  const stopped = stop();
+  vi.useRealTimers();
+  await stopped;
+
+  const kept = seats.map(([, room], at) => io.sockets.adapter.socketRooms(ids[at])?.has(room));
+  expect(kept).toEqual([undefined, false, false, true, true]);
+  expect(await closed).toBe('io server disconnect');
+  expect(await told).toEqual({ associationId: things.association });
+  expect(await join(sockets[2], hidden)).toBe(false);
+  for (const socket of sockets) socket.close();
 });

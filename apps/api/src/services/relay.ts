@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { OperatorError } from '../config/env';
@@ -5,6 +6,8 @@ import type { Context } from '../context';
 import { connectionName, requireSameSettings } from '../db/peers';
 
 const CHANNEL_PREFIX = 'socket.io';
+/** A NOTIFY must be shorter than 8000 bytes, and by default the adapter lets exactly 8000 through. */
+const LONGEST_NOTIFY = 7999;
 
 /** Carries socket events between the processes on one PostgreSQL. */
 export interface Relay {
@@ -12,6 +15,44 @@ export interface Relay {
   isListening(): boolean;
   /** Call it before closing `io`, which ends the connection. */
   stopReconnecting(): void;
+  /** Resolves once every event so far has been handed to the database. */
+  flush(): Promise<void>;
+}
+
+const never = (): Promise<never> => new Promise(() => undefined);
+
+/** Sends `io`'s events through the pool, and hears others' on what `connect` gives. Gives `flush`. */
+function useAdapter(ctx: Context, pool: pg.Pool, connect: () => Promise<object>): Relay['flush'] {
+  const sending = new Set<Promise<unknown>>();
+  const query = (text: string, values?: unknown[]): Promise<unknown> => {
+    const result = pool.query(text, values);
+    const settled = result.catch(() => undefined).finally(() => sending.delete(settled));
+    sending.add(settled);
+    return result;
+  };
+  ctx.realtime.io.adapter(
+    createAdapter({ connect, query } as unknown as pg.Pool, {
+      channelPrefix: CHANNEL_PREFIX,
+      payloadThreshold: LONGEST_NOTIFY,
+      errorHandler: (err) => ctx.log.warn({ err }, 'socket adapter failed'),
+    }),
+  );
+  return async () => {
+    // A large event takes a second statement after its first.
+    while (sending.size > 0) await Promise.all(sending).then(() => endOfTurn());
+  };
+}
+
+/**
+ * Lets a command's events reach the servers' sockets, although it has a process of its own. Call
+ * the returned function before closing the pool.
+ */
+export function startSending(ctx: Context, pool: pg.Pool): () => Promise<void> {
+  const flush = useAdapter(ctx, pool, never);
+  return async () => {
+    await ctx.realtime.io.sockets.adapter.close();
+    await flush();
+  };
 }
 
 async function listenOn(pool: pg.Pool, name: string): Promise<pg.Client> {
@@ -52,7 +93,7 @@ export async function startRelay(ctx: Context, pool: pg.Pool): Promise<Relay> {
     if (closed) {
       await client?.end();
       // A refusal would make the adapter try again, and keep the process alive.
-      return new Promise(() => undefined);
+      return never();
     }
     if (!client) throw new Error('The database is still away.');
     if (!first) ctx.log.info('The database is back.');
@@ -67,8 +108,6 @@ export async function startRelay(ctx: Context, pool: pg.Pool): Promise<Relay> {
     };
   };
 
-  const errorHandler = (err: Error): void => ctx.log.warn({ err }, 'socket adapter failed');
-  const source = { connect, query: pool.query.bind(pool) } as unknown as pg.Pool;
-  io.adapter(createAdapter(source, { channelPrefix: CHANNEL_PREFIX, errorHandler }));
-  return { isListening: () => listening, stopReconnecting: () => void (closed = true) };
+  const flush = useAdapter(ctx, pool, connect);
+  return { isListening: () => listening, stopReconnecting: () => void (closed = true), flush };
 }

@@ -1,44 +1,106 @@
 import { id } from '@rare/core/contract/fields';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Socket } from 'socket.io';
 import type { Context, Viewer } from '../context';
+import { viewerOfSession } from '../modules/accounts/sessions.service';
 
-/** Passes between server processes, and never to a client. */
+/** Passes between processes, and never to a client. */
 export const RECHECK_EVENT = 'rooms:recheck';
+const RECHECK_MS = 30_000;
+
+/** Who may be in a room, as a condition, so that one statement can ask for many sockets. */
+export type RoomRule = (listener: { id: SQL; role: Viewer['role'] }, roomId: SQL) => SQL;
+
+interface Seat {
+  viewer: Viewer;
+  room: string;
+}
 
 /** The rooms that each of a member's sockets is in from the start. */
 export function ownRooms(viewer: Viewer): string[] {
   return [`user:${viewer.id}`, `session:${viewer.sessionId}`];
 }
 
-export async function mayJoin(ctx: Context, viewer: Viewer, room: string): Promise<boolean> {
-  const [kind = '', roomId = '', ...rest] = room.split(':');
-  const rooms = ctx.modules.find((module) => Object.hasOwn(module.rooms ?? {}, kind))?.rooms;
-  if (rest.length > 0 || !id.safeParse(roomId).success) return false;
-  return (await rooms?.[kind]?.(ctx, viewer, roomId).catch(() => false)) ?? false;
+/** Those of the seats that their rooms' rules allow, by one statement for each kind and role. */
+async function allowedAmong<Asked extends Seat>(ctx: Context, seats: Asked[]): Promise<Set<Asked>> {
+  const allowed = new Set<Asked>();
+  for (const [kind, rule] of ctx.modules.flatMap(({ rooms = {} }) => Object.entries(rooms))) {
+    const ofKind = seats.filter(({ room }) => room.startsWith(`${kind}:`));
+    for (const role of new Set(ofKind.map(({ viewer }) => viewer.role))) {
+      const asked = ofKind.filter(({ viewer }) => viewer.role === role);
+      const { rows } = await ctx.db.execute<{ place: number }>(sql`
+        select place::int from unnest(
+          ${sql.param(asked.map(({ viewer }) => viewer.id))}::uuid[],
+          ${sql.param(asked.map(({ room }) => room.slice(kind.length + 1)))}::uuid[]
+        ) with ordinality seat(listener, room, place)
+        where ${rule({ id: sql`seat.listener`, role }, sql`seat.room`)}`);
+      const places = new Set(rows.map(({ place }) => place));
+      for (const [at, seat] of asked.entries()) if (places.has(at + 1)) allowed.add(seat);
+    }
+  }
+  return allowed;
 }
 
-/** This process's part of `recheckListeners`. */
-export async function recheckHere(ctx: Context, rooms: string[]): Promise<void> {
-  for (const socket of await ctx.realtime.io.local.in(rooms).fetchSockets()) {
-    const viewer: Viewer = socket.data.viewer;
-    const own = [socket.id, ...ownRooms(viewer)];
-    for (const room of [...socket.rooms].filter((joined) => !own.includes(joined))) {
-      if (await mayJoin(ctx, viewer, room)) continue;
-      socket.leave(room);
-      // The room's own event may come too late, and the page must drop what it shows.
-      const [kind, roomId] = room.split(':');
-      socket.emit(`${kind}:changed`, { [`${kind}Id`]: roomId });
-    }
+export async function mayJoin(ctx: Context, viewer: Viewer, room: string): Promise<boolean> {
+  if (!id.safeParse(room.slice(room.indexOf(':') + 1)).success) return false;
+  return (await allowedAmong(ctx, [{ viewer, room }])).size > 0;
+}
+
+/** Reads a socket's session again, and gives the rooms that it has asked into. */
+async function seatsOf(ctx: Context, socket: Socket): Promise<(Seat & { socket: Socket })[]> {
+  const viewer = await viewerOfSession(ctx, socket.data.viewer.sessionId);
+  if (!viewer) {
+    socket.disconnect(true);
+    return [];
+  }
+  socket.data.viewer = viewer;
+  const own = [socket.id, ...ownRooms(viewer)];
+  const joined = [...socket.rooms].filter((room) => !own.includes(room));
+  return joined.map((room) => ({ socket, viewer, room }));
+}
+
+/**
+ * Closes this process's sockets whose session has ended, and takes the others out of the rooms that
+ * they could no longer join. With `rooms`, it looks only at the sockets in those.
+ */
+export async function recheckHere(ctx: Context, rooms?: string[]): Promise<void> {
+  const { adapter, sockets } = ctx.realtime.io.sockets;
+  const ids = new Set(
+    rooms?.flatMap((room) => [...(adapter.rooms.get(room) ?? [])]) ?? sockets.keys(),
+  );
+  const chosen = [...ids].flatMap((socketId) => sockets.get(socketId) ?? []);
+  const seats = (await Promise.all(chosen.map((socket) => seatsOf(ctx, socket)))).flat();
+  const allowed = await allowedAmong(ctx, seats);
+  for (const { socket, room } of seats.filter((seat) => !allowed.has(seat))) {
+    void socket.leave(room);
+    // The room's own event may come too late, and the page must drop what it shows.
+    const [kind, roomId] = room.split(':');
+    socket.emit(`${kind}:changed`, { [`${kind}Id`]: roomId });
   }
 }
 
 /**
- * After the commit, takes the sockets in these rooms out of every room that they could no longer
- * join. Where it is known who lost which room, `realtime.evict` is cheaper.
+ * After the commit, every process rechecks its sockets in these rooms. Where it is known who lost
+ * which room, `realtime.evict` is cheaper.
  */
 export function recheckListeners(ctx: Context, rooms: string[]): void {
-  // To Socket.IO, no rooms means everyone.
-  if (rooms.length === 0) return;
   ctx.afterCommit(() => recheckHere(ctx, rooms));
-  if (ctx.driver.pool && ctx.realtime.isServing())
-    ctx.afterCommit(() => ctx.realtime.io.serverSideEmit(RECHECK_EVENT, rooms));
+  ctx.realtime.tellPeers(RECHECK_EVENT, rooms);
+}
+
+/**
+ * An event follows its commit, so a process that is killed between the two never sends it. This
+ * bounds how long a socket can outstay its right. The returned function stops it.
+ */
+export function startRechecking(ctx: Context): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    running ??= recheckHere(ctx)
+      .catch((err: unknown) => ctx.log.warn({ err }, 'sockets not rechecked'))
+      .finally(() => (running = undefined));
+  }, RECHECK_MS);
+  return async () => {
+    clearInterval(timer);
+    await running;
+  };
 }

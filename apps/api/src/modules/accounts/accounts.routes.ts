@@ -4,7 +4,7 @@ import { HOUR_MS } from '@rare/core/rules/local-time';
 import { handle, type Module } from '../../module';
 import { onboard, profileOf } from './accounts.service';
 import { recover, resetPassword, signIn, signUp } from './auth.service';
-import { claimEditor, closeSockets } from './editors.service';
+import { claimEditor } from './editors.service';
 import { removeExpiredLinks } from './links.service';
 import { cookieToken, dropCookie, handOver, originOf } from './session-cookie';
 import { endIdleSessions, endSession, refreshSession } from './sessions.service';
@@ -40,7 +40,6 @@ export const accountsModule: Module = {
     ),
     ...settingsHandlers,
   ],
-  tasks: [closeSockets],
   chores: [
     { name: 'end-idle-sessions', everyMs: HOUR_MS, run: endIdleSessions },
     { name: 'remove-expired-links', everyMs: HOUR_MS, run: removeExpiredLinks },

@@ -1,7 +1,6 @@
 import { accountRoutes } from '@rare/core/contract/account';
 import { authRoutes } from '@rare/core/contract/auth';
 import { describe, expect, test } from 'vitest';
-import { createRealtime } from '../../services/realtime';
 import { FABRY, refusal, startTestApi } from '../../testing/test-api';
 import { resetLinkFor } from './auth.service';
 import { firstEditorLink, setRole } from './editors.service';
@@ -148,14 +147,4 @@ test('the first-editor link makes one editor, and a lost role takes effect at on
   expect(await firstEditorLink(api.ctx)).toBeUndefined();
   await setRole(api.ctx, first.nickname, 'member');
   expect((await first.call(accountRoutes.me)).role).toBe('member');
-});
-
-test('a role taken by a command in another process closes the editor’s sockets', async () => {
-  const editor = await api.editor();
-  const socket = await editor.socket();
-  const closed = new Promise((resolve) => socket.once('disconnect', resolve));
-  const command = { ...api.ctx, realtime: createRealtime(api.ctx.afterCommit) };
-  await setRole(command, editor.nickname, 'member');
-  await api.runTasks();
-  expect(await closed).toBe('io server disconnect');
 });

@@ -4,7 +4,6 @@ import { nameKey } from '@rare/core/rules/text';
 import { eq } from 'drizzle-orm';
 import { OperatorError } from '../../config/env';
 import type { Context, Viewer } from '../../context';
-import { enqueue, type Task } from '../../services/tasks';
 import { profileOf } from './accounts.service';
 import { users } from './accounts.tables';
 import { issueLink, redeemLink } from './links.service';
@@ -13,12 +12,6 @@ async function hasEditor(ctx: Context): Promise<boolean> {
   return (await ctx.db.$count(users, eq(users.role, 'editor'))) > 0;
 }
 
-/** Sockets reconnect by themselves, and are admitted again under the new role. */
-export const closeSockets: Task<{ userId: string }> = {
-  name: 'close-sockets',
-  run: async (ctx, { userId }) => ctx.realtime.disconnect([`user:${userId}`]),
-};
-
 export async function setRole(ctx: Context, nickname: string, role: Viewer['role']): Promise<void> {
   const [user] = await ctx.db
     .update(users)
@@ -26,9 +19,8 @@ export async function setRole(ctx: Context, nickname: string, role: Viewer['role
     .where(eq(users.nicknameKey, nameKey(nickname)))
     .returning({ id: users.id });
   if (!user) throw new OperatorError(`No member has the nickname "${nickname}".`);
-  // On PostgreSQL the command has a process of its own, so it leaves this to a server.
-  if (ctx.realtime.isServing()) await closeSockets.run(ctx, { userId: user.id });
-  else await enqueue(ctx, closeSockets, { userId: user.id });
+  // Sockets reconnect by themselves, and are admitted again under the new role.
+  ctx.realtime.disconnect([`user:${user.id}`]);
 }
 
 /** A link that makes its opener an editor, while there is none. */

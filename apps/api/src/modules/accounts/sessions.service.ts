@@ -71,8 +71,12 @@ function sessionIdOf(ctx: Context, accessToken: string): string {
  * Reads the session afresh, so that sign-out, a lost role and deletion take effect at once.
  * Concurrent calls share a read, so a server that is taking requests calls it outside transactions.
  */
+export function viewerOfSession(ctx: Context, sessionId: string): Promise<Viewer | undefined> {
+  return sessionReader(ctx)(sessionId);
+}
+
 export async function viewerOfToken(ctx: Context, accessToken: string): Promise<Viewer> {
-  const viewer = await sessionReader(ctx)(sessionIdOf(ctx, accessToken));
+  const viewer = await viewerOfSession(ctx, sessionIdOf(ctx, accessToken));
   if (!viewer) throw errors.sign_in_required();
   return viewer;
 }

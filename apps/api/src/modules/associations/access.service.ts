@@ -5,6 +5,7 @@ import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
+import type { RoomRule } from '../../services/rooms';
 import { associations, memberships } from './associations.tables';
 
 export const isCurrent = ne(memberships.role, 'removed');
@@ -71,6 +72,10 @@ export function associationNameOf(id: SQLWrapper): SQL<string> {
 }
 
 export const roomOf = (associationId: string): string => `association:${associationId}`;
+
+export const associationRoom: RoomRule = (listener, id) =>
+  sql`exists (select from ${memberships} where ${memberships.associationId} = ${id}
+    and ${memberships.userId} = ${listener.id} and ${isCurrent})`;
 
 /** Tells members who have the page open to load it again. */
 export function announceChange(ctx: Context, associationId: string): void {

@@ -2,7 +2,7 @@ import { associationRequestRoutes, associationRoutes } from '@rare/core/contract
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { handle, type Module } from '../../module';
-import { placeIn } from './access.service';
+import { associationRoom } from './access.service';
 import * as associations from './associations.service';
 import * as memberships from './memberships.service';
 import * as notices from './notices.service';
@@ -82,9 +82,7 @@ export const associationsModule: Module = {
     ),
   ],
   tasks: [notices.noticeBroadcast],
-  rooms: {
-    association: async (ctx, viewer, id) => (await placeIn(ctx, viewer, id)).myRole !== null,
-  },
+  rooms: { association: associationRoom },
   addSamples: addSampleAssociations,
   exportAccount: async (ctx, userId) => ({
     memberships: await memberships.exportMemberships(ctx, userId),

@@ -3,24 +3,30 @@ import { postErrors } from '@rare/core/contract/posts';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
+import type { RoomRule } from '../../services/rooms';
 import { notBlocked } from '../moderation/blocks.service';
 import { comments, posts } from './posts.tables';
 
 export type PostRow = typeof posts.$inferSelect;
 export type CommentRow = typeof comments.$inferSelect;
 
+type Reader = Pick<Viewer, 'role'> & { id: string | SQL };
+
 /** Posts and comments whose text a viewer may read. Hidden ones are their author's and editors'. */
-export function readable(viewer: Viewer, table: typeof posts | typeof comments): SQL {
+export function readable(viewer: Reader, table: typeof posts | typeof comments): SQL {
   if (viewer.role === 'editor') return sql`${table.status} <> 'deleted'`;
   return sql`((${table.status} = 'visible' and ${notBlocked(viewer.id, table.authorId)})
     or (${table.status} = 'hidden' and ${table.authorId} is not distinct from ${viewer.id}))`;
 }
 
 /** Posts that a viewer may open: those too that were deleted, for the sake of their replies. */
-export function openable(viewer: Viewer): SQL | undefined {
+export function openable(viewer: Reader): SQL | undefined {
   const hasReplies = sql`(${posts.status} = 'deleted' and ${posts.commentCount} > 0)`;
   return or(readable(viewer, posts), hasReplies);
 }
+
+export const postRoom: RoomRule = (listener, id) =>
+  sql`exists (select from ${posts} where ${posts.id} = ${id} and ${openable(listener)})`;
 
 async function anyPost(ctx: Context, where: SQL | undefined): Promise<boolean> {
   return (await ctx.db.select({ id: posts.id }).from(posts).where(where).limit(1)).length > 0;
