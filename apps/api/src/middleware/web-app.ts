@@ -7,8 +7,7 @@ import { packageFile } from '../config/paths';
 const HASHED = /[\\/](_expo|assets)[\\/]/;
 
 /** Serves the web build. Any path that is not a file is a screen of the app. */
-export function webApp(): Router {
-  const root = packageFile('dist/web');
+export function webApp(root = packageFile('dist/web')): Router {
   const files = staticFiles(root, {
     enableBrotli: true,
     orderPreference: ['br'],
@@ -26,6 +25,14 @@ export function webApp(): Router {
   });
   return Router().use((req, res, next) => {
     if (path.extname(req.path) === '') req.url = '/index.html';
-    files(req, res, next);
+    files(req, res, (error?: unknown) => {
+      // These would be wrong for the reply that follows, which is not the file.
+      for (const name of ['Content-Encoding', 'Content-Type', 'Cache-Control'])
+        res.removeHeader(name);
+      // A range or a precondition that the file does not meet.
+      const { status } = (error ?? {}) as { status?: number };
+      if (status === 412 || status === 416) res.status(status).end();
+      else next(error);
+    });
   });
 }
