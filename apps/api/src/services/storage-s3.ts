@@ -1,23 +1,51 @@
 import http from 'node:http';
 import https from 'node:https';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { BucketItem, Client } from 'minio';
+import { setTimeout as pause } from 'node:timers/promises';
+import type { Client } from 'minio';
 import { OperatorError } from '../config/env';
 import { StorageUnavailable } from '../config/outage';
 import type { Storage } from './storage';
 
 const SILENCE_MS = 15_000;
+/** The waits before each further try. Every request here is safe to repeat. */
+const RETRY_MS = [200, 1000];
+/** A kept connection that the server has just closed, and S3's ways to say "try again". */
+const PASSING = /^(ECONNRESET|EPIPE|RequestTimeout|HTTP (408|429|5\d\d))$/;
 
 const codeOf = (error: unknown): string | undefined => (error as { code?: string }).code;
 
-/** The minio client has no time-out, so a silent server would hold a request for ever. */
+/**
+ * The minio client has no time-out, so a silent server would hold a request for ever. Its own retry
+ * covers no lost connection, leaves the refused reply open and prints to the console, so such
+ * replies are kept from it.
+ */
 function impatient(transport: typeof http | typeof https): Pick<typeof http, 'request'> {
-  const request = (options: http.RequestOptions, onReply: () => void): http.ClientRequest => {
-    const sent = transport.request({ ...options, timeout: SILENCE_MS }, onReply);
-    const silence = (): Error => Object.assign(new Error('No answer.'), { code: 'ETIMEDOUT' });
-    return sent.on('timeout', () => sent.destroy(silence()));
+  const failure = (code: string): Error => Object.assign(new Error(code), { code });
+  const request = (options: http.RequestOptions, onReply: (reply: unknown) => void) => {
+    const sent = transport.request({ ...options, timeout: SILENCE_MS }, (reply) => {
+      const code = `HTTP ${reply.statusCode}`;
+      if (PASSING.test(code)) sent.destroy(failure(code));
+      else onReply(reply);
+      // Otherwise a reply that falls silent halfway would seem reset, and be asked for again.
+      sent.prependOnceListener('timeout', () => reply.destroy(failure('ETIMEDOUT')));
+    });
+    return sent.on('timeout', () => sent.destroy(failure('ETIMEDOUT')));
   };
   return { request: request as typeof http.request };
+}
+
+async function retrying<T>(work: () => Promise<T>): Promise<T> {
+  for (const wait of RETRY_MS) {
+    try {
+      return await work();
+    } catch (error) {
+      if (!PASSING.test(codeOf(error) ?? '')) throw error;
+      await pause(wait);
+    }
+  }
+  return work();
 }
 
 async function connect(url: URL): Promise<Client> {
@@ -40,14 +68,16 @@ export function s3Storage(address: string): Storage {
   const bucket = url.pathname.replaceAll('/', '');
   let connecting: Promise<Client> | undefined;
   const client = (): Promise<Client> => (connecting ??= connect(url));
+  const send = <T>(work: (s3: Client) => Promise<T>): Promise<T> =>
+    retrying(() => client().then(work));
   const ask = <T>(work: (s3: Client) => Promise<T>): Promise<T> =>
-    client()
-      .then(work)
-      .catch((cause: unknown) => Promise.reject(new StorageUnavailable(cause)));
-  const read = (s3: Client, key: string) =>
-    s3
-      .getObject(bucket, key)
-      .catch((error) => (codeOf(error) === 'NoSuchKey' ? undefined : Promise.reject(error)));
+    send(work).catch((cause: unknown) => Promise.reject(new StorageUnavailable(cause)));
+  // Read whole, so that a reply which is cut short is tried again, and a slow reader holds nothing.
+  const read = (s3: Client, key: string): Promise<Readable | undefined> =>
+    s3.getObject(bucket, key).then(
+      async (content) => Readable.from([await buffer(content)], { objectMode: false }),
+      (error) => (codeOf(error) === 'NoSuchKey' ? undefined : Promise.reject(error)),
+    );
 
   return {
     async put(key, content) {
@@ -58,17 +88,18 @@ export function s3Storage(address: string): Storage {
     get: (key) => ask((s3) => read(s3, key)),
     remove: (key) => ask((s3) => s3.removeObject(bucket, key)),
     async *keys() {
-      try {
-        const items: AsyncIterable<BucketItem> = (await client()).listObjectsV2(bucket);
-        for await (const { name } of items) if (name) yield name;
-      } catch (cause) {
-        throw new StorageUnavailable(cause);
+      let token: string | undefined = '';
+      while (token !== undefined) {
+        const after: string = token;
+        const page = await ask((s3) => s3.listObjectsV2Query(bucket, '', after, '/', 1000, ''));
+        for (const { name } of page.objects) if (name) yield name;
+        token = page.isTruncated ? String(page.nextContinuationToken) : undefined;
       }
     },
     async identify() {
       try {
         // A missing key is told apart from a missing bucket and from refused credentials.
-        (await read(await client(), '.absent'))?.destroy();
+        await send((s3) => read(s3, '.absent'));
         return `s3:${bucket}`;
       } catch (error) {
         const reason = codeOf(error) ?? 'not an S3 reply';
