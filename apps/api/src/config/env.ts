@@ -25,7 +25,7 @@ const settings = z.object({
     .url({ protocol: /^https?$/ })
     .default('https://api.platform.opentargets.org/api/v4/graphql'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'Write it as an address, or as Name <address>').optional(),
   /** `https://KEY:SECRET@host/bucket`. Without it, files are kept in DATA_DIR. */
   S3_URL: z.url({ error: S3_HINT, abort: true }).regex(S3_FORM, S3_HINT).optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
