@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as fileOutput, pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './env';
 
 /**
@@ -13,7 +13,15 @@ function describeError(error: unknown): object {
   return { type: error.constructor.name, code, constraint, stack, cause };
 }
 
-export function createLogger(config: Config, destination?: DestinationStream): Logger {
+/**
+ * Pino's own output ends the process at its first failed write, as when the log's disk is full.
+ * Here the lines wait, and each new one tries again.
+ */
+export function logOutput(dest: number | string = process.stdout.fd): DestinationStream {
+  return fileOutput({ dest, sync: false }).on('error', () => undefined);
+}
+
+export function createLogger(config: Config, destination = logOutput()): Logger {
   return pino(
     {
       level: config.LOG_LEVEL,
