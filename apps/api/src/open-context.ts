@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import type { Logger } from 'pino';
+import { knownMigrations, MIGRATION_LOG, select } from './backup/schema';
 import { OperatorError, type Config } from './config/env';
 import { createLogger } from './config/logger';
 import { outageOf } from './config/outage';
@@ -38,6 +39,15 @@ async function openDriver(config: Config, log: Logger): Promise<Driver> {
   return { ...driver, close: () => driver.close().finally(unlock) };
 }
 
+/** Drizzle's migrator passes over migrations that it does not know, and old code would run on them. */
+async function requireKnownSchema({ root }: Driver): Promise<void> {
+  const ran = await select(root, `select 1 from ${MIGRATION_LOG}`);
+  if (ran.length <= knownMigrations().length) return;
+  throw new OperatorError(
+    'A later release has migrated this database. Run that release, or restore a backup of this one.',
+  );
+}
+
 /** Opens and migrates the database, and readies every module. `ctx.driver.close` undoes it. */
 export async function openContext(
   config: Config,
@@ -59,6 +69,7 @@ export async function openContext(
   };
   try {
     await driver.migrate(packageFile('db/migrations'));
+    await requireKnownSchema(driver);
     for (const module of modules) await module.prepare?.(ctx);
     await scheduleChores(ctx);
   } catch (error) {
