@@ -43,6 +43,12 @@ const inbox = async (status = 'new') =>
 
 beforeEach(() => api.ctx.db.delete(leads));
 
+test('colour codes on a tag line lose no field', async () => {
+  const coloured = ris('TI  - Title\r\nAB  - Abstract.').replace(/^.+/gm, '\x1b[32m$&\x1b[0m');
+  await load(coloured);
+  expect(await inbox()).toMatchObject([{ title: 'Title', abstract: 'Abstract.' }]);
+});
+
 test('PubMed records become leads with suggested diseases, and markup stays text', async () => {
   await load(NBIB);
   expect(await inbox()).toMatchObject([

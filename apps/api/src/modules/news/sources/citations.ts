@@ -1,4 +1,5 @@
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { FileRefused, type ImportRow } from '../../imports/importer';
 import { limitRecords, readText } from '../../imports/text.service';
 import { readSourceDate } from './dates';
@@ -31,9 +32,11 @@ async function* readTagged(path: string, tagLine: RegExp, opener: string): Async
   let latest: string[] = [];
   let line = 0;
   try {
-    for await (const text of createInterface({ input, crlfDelay: Infinity })) {
+    for await (const written of createInterface({ input, crlfDelay: Infinity })) {
       next();
       line++;
+      // Text that was copied from a terminal has colour codes, which would hide a tag.
+      const text = stripVTControlCharacters(written);
       const [, tag, value = ''] = tagLine.exec(text) ?? [];
       if (tag === opener) {
         if (record) yield tagged(record.line, record.values);

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { FileRefused, type ImportFile, type ImportRow } from '../../imports/importer';
 import { readText } from '../../imports/text.service';
 import { readPubMed, readRis } from './citations';
@@ -11,7 +12,7 @@ const FORMATS = [
 ];
 
 async function openingOf(path: string): Promise<string> {
-  for await (const text of readText(path)) return text;
+  for await (const text of readText(path)) return stripVTControlCharacters(text);
   return '';
 }
 
