@@ -14,6 +14,8 @@ const DRAIN_MS = 10_000;
 const SOCKET_GOODBYE_MS = 1000;
 /** Longer than proxies keep an idle connection, so that none reuses one as it is being closed. */
 const KEEP_ALIVE_MS = 130_000;
+/** Node's five minutes would cut off a large import, or a photo on a poor connection. */
+const RECEIVE_MS = 30 * 60_000;
 /** After a restart every app reconnects within a second or so. */
 const BACKLOG = 4096;
 
@@ -42,7 +44,8 @@ function trackUpgraded(server: Server): Set<Duplex> {
 export async function listen(ctx: Context): Promise<() => Promise<void>> {
   await storage(ctx).identify();
   const app = createApp(ctx);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS, ...messageClasses(app) }, app);
+  const timeOuts = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: RECEIVE_MS };
+  const server = createServer({ ...timeOuts, ...messageClasses(app) }, app);
   const relay = ctx.driver.pool && (await startRelay(ctx, ctx.driver.pool));
   attachSockets(ctx, server, relay);
   const upgraded = trackUpgraded(server);

@@ -49,8 +49,9 @@ export function mountRoutes(ctx: Context): Router {
         const viewer = await admit(ctx, route, req);
         const params = route.params && validated(route.params, req.params);
         const query = route.query && validated(route.query, withoutBlanks(req.query));
-        const received = await readBody(req, res);
-        const reply = await run(ctx, { ...received, params, query, viewer, req, res } as never);
+        const reply = await readBody(req, res, (received) =>
+          run(ctx, { ...received, params, query, viewer, req, res } as never),
+        );
         if (route.response === 'file') return;
         // Parsing drops every field that the contract does not name, so none can leak.
         await sendJson(req, res.status(route.status ?? 200), route.response.parse(reply ?? {}));

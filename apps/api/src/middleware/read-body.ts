@@ -1,4 +1,6 @@
-import { rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { errors } from '@rare/core/contract/errors';
 import type { Route } from '@rare/core/contract/route';
@@ -9,7 +11,8 @@ import { isWithinBounds } from './json-bounds';
 
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
-type BodyReader = (req: Request, res: Response) => Promise<object>;
+/** Calls `use` with the body. What it needed on disk is gone once that has ended. */
+type BodyReader = (req: Request, res: Response, use: (body: object) => unknown) => Promise<unknown>;
 
 function jsonReader(schema: NonNullable<Route['body']>, limit: number): BodyReader {
   const verify = (_req: unknown, _res: unknown, json: Buffer, charset: string): void => {
@@ -17,30 +20,42 @@ function jsonReader(schema: NonNullable<Route['body']>, limit: number): BodyRead
     if (!isWithinBounds(json, limit)) throw errors.too_large();
   };
   const parse = promisify(express.json({ limit, verify }));
-  return async (req, res) => {
+  return async (req, res, use) => {
     await parse(req, res).catch((error: { status?: number }) => {
       throw error.status === 413 ? errors.too_large() : errors.invalid_input({ body: 'not_json' });
     });
-    return { body: validated(schema, req.body ?? {}) };
+    return use({ body: validated(schema, req.body ?? {}) });
   };
 }
 
+/** Multer reads `a[99999999]` as an array of that length unless it is told not to. */
+const FORM_LIMITS = { files: 1, fields: 10, parts: 11, fieldSize: 1024, fieldNestingDepth: 0 };
+
+async function receive(req: Request, res: Response, maxBytes: number, folder: string) {
+  const limits = { ...FORM_LIMITS, fileSize: maxBytes };
+  const parse = multer({ dest: folder, limits, defParamCharset: 'utf8' }).single('file');
+  await promisify(parse)(req, res).catch((error: NodeJS.ErrnoException) => {
+    if (error.syscall) throw error;
+    const tooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
+    throw tooLarge
+      ? errors.too_large({ file: `too_large:${maxBytes}` })
+      : errors.invalid_input({ file: 'invalid' });
+  });
+  if (!req.file) throw errors.invalid_input({ file: 'required' });
+  return { path: req.file.path, name: req.file.originalname, size: req.file.size };
+}
+
 function uploadReader(maxBytes: number): BodyReader {
-  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
-  const receive = multer({ storage: multer.diskStorage({}), limits, defParamCharset: 'utf8' });
-  const parse = promisify(receive.single('file'));
-  return async (req, res) => {
-    await parse(req, res).catch((error: NodeJS.ErrnoException) => {
-      if (error.syscall) throw error;
-      const tooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
-      throw tooLarge
-        ? errors.too_large({ file: `too_large:${maxBytes}` })
-        : errors.invalid_input({ file: 'invalid' });
-    });
-    if (!req.file) throw errors.invalid_input({ file: 'required' });
-    const { path, originalname: name, size } = req.file;
-    res.once('close', () => void rm(path, { force: true }).catch(() => undefined));
-    return { file: { path, name, size } };
+  return async (req, res, use) => {
+    // Multer's files are open to every user of the machine, and a photo still has its location.
+    const folder = await mkdtemp(join(tmpdir(), 'rare-community-upload-'));
+    try {
+      // Multer would wait for ever on a request that was cut off before it began to listen.
+      if (req.destroyed) throw errors.invalid_input({ file: 'required' });
+      return await use({ file: await receive(req, res, maxBytes, folder) });
+    } finally {
+      await rm(folder, { recursive: true, force: true });
+    }
   };
 }
 
@@ -48,5 +63,5 @@ function uploadReader(maxBytes: number): BodyReader {
 export function bodyReader(route: Route): BodyReader {
   if (route.upload) return uploadReader(route.upload.maxBytes);
   if (route.body) return jsonReader(route.body, route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
-  return async () => ({});
+  return async (_req, _res, use) => use({});
 }

@@ -39,4 +39,5 @@ async function draw(upload) {
 }
 
 const upload = await readFile(process.argv[2]);
-process.send(await draw(upload).catch(() => UNREADABLE));
+// With no callback, finding the parent gone would raise an error.
+process.send(await draw(upload).catch(() => UNREADABLE), () => undefined);
