@@ -21,7 +21,8 @@ services:
       - database:/var/lib/postgresql/data
     healthcheck:
       # Over TCP, because the server that sets up a new database answers on the socket only.
-      test: [CMD, pg_isready, --host=127.0.0.1, --username=community]
+      # Not to the app's database, which a restore must have to itself.
+      test: [CMD, pg_isready, --host=127.0.0.1, --username=community, --dbname=postgres]
       interval: 5s
       retries: 24
 

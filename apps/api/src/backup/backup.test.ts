@@ -73,7 +73,8 @@ test('the command writes a private tar file, and replaces one only when told to'
   const [file, lines] = [newFile(), []];
   const terminal = { context: async () => ctx, print: (l) => lines.push(l), resolve: (f) => f };
   const run = (...args) => createProgram(terminal).parseAsync(args, { from: 'user' });
-  await uploadPhoto(await api.member());
+  const author = await api.member();
+  await write(author, 'Look.', { imageIds: [(await uploadPhoto(author)).id] });
   await run('backup', file);
   expect(lines).toEqual([`Backed up 1 account and 2 stored files to ${file}.`]);
   expect(statSync(file).mode & 0o777).toBe(0o600);
@@ -92,19 +93,24 @@ test('the command writes a private tar file, and replaces one only when told to'
   expect(readFileSync(file).equals(before)).toBe(true);
   expect(readdirSync(folder)).toEqual([path.basename(file)]);
   await run('backup', file, '--overwrite');
+
+  // As when the command is not given the server's S3_URL.
+  vi.spyOn(storage(ctx), 'keys').mockReturnValueOnce([]);
+  await run('backup', file, '--overwrite');
+  expect(lines.at(-1)).toContain('2 stored files that the database names');
 });
 
 test('writes go on during a backup, which holds the moment at which it began', async () => {
   const author = await api.member();
   const before = await write(author);
-  const { select } = schema;
+  const { textRows } = ctx.driver;
   let during, photo;
-  vi.spyOn(schema, 'select').mockImplementation(async (connection, statement) => {
-    if (statement.startsWith('fetch') && !during) {
+  vi.spyOn(ctx.driver, 'textRows').mockImplementation(async (connection, statement) => {
+    if (!during) {
       photo = await uploadPhoto(author);
       during = await write(author, 'Meanwhile.', { imageIds: [photo.id] });
     }
-    return select(connection, statement);
+    return textRows(connection, statement);
   });
   const file = await backUp();
   vi.restoreAllMocks();

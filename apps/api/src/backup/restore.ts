@@ -8,7 +8,7 @@ import { removeStrayFiles } from '../modules/images/images.service';
 import { startNewEpoch } from '../modules/records/records.service';
 import { revokeSharesAgain } from '../modules/shares/shares.service';
 import { openContext } from '../open-context';
-import { storage } from '../services/storage';
+import { openStorage, storage } from '../services/storage';
 import { readArchive } from './archive';
 import { loadDatabase } from './load';
 import { keyOfEntry, type Contents, type Manifest } from './manifest';
@@ -70,6 +70,7 @@ function openWithin(
   const within: Driver = {
     root: connection,
     drizzle: driver.drizzle,
+    textRows: driver.textRows,
     transaction: (work) => work(connection),
     migrate: async () => undefined,
     close: async () => undefined,
@@ -104,6 +105,7 @@ export async function restoreBackup(
 ): Promise<Restored> {
   const { driver, present } = destination;
   requireLeave(present, options);
+  await openStorage(destination.config).identify();
   const { ownsStore, ...restored } = await driver.transaction(async (connection) => {
     await prepareTransaction(connection);
     await dropEverything(connection);

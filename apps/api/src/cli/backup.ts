@@ -3,6 +3,7 @@ import { createBackup } from '../backup/create';
 import type { Contents } from '../backup/manifest';
 import { OperatorError } from '../config/env';
 import { outageOf } from '../config/outage';
+import { countImageFiles } from '../modules/images/images.service';
 import type { AddCommand } from './terminal';
 
 const CAUSES: Record<string, string> = {
@@ -42,7 +43,15 @@ export const addBackupCommand: AddCommand = (program, terminal) => {
       if (existing?.size && !overwrite)
         throw new OperatorError(`${file} exists. Choose another name, or add --overwrite.`);
       const ctx = await terminal.context();
+      const expectedBefore = await countImageFiles(ctx);
       const contents = await createBackup(ctx, file).catch(explainAs(`Cannot back up to ${file}`));
       terminal.print(`Backed up ${summary(contents)} to ${file}.`);
+      // Members may add and delete images meanwhile.
+      const missing = Math.min(expectedBefore, await countImageFiles(ctx)) - contents.files;
+      if (missing > 0)
+        terminal.print(
+          `Warning: it lacks ${counted(missing, 'stored file')} that the database names. ` +
+            'Check that this command has the server’s S3_URL and DATA_DIR.',
+        );
     });
 };

@@ -56,6 +56,10 @@ export function openPostgres(connectionString: string, log: Logger): Driver {
     root: pool as Connection,
     drizzle: (connection) =>
       drizzle({ client: connection as pg.Pool, casing: 'snake_case' }) as unknown as Db,
+    async textRows(connection, text) {
+      const types = { getTypeParser: () => String };
+      return (await (connection as pg.Pool).query({ text, rowMode: 'array', types })).rows;
+    },
     async transaction(work) {
       const client = await pool.connect();
       let broken = false;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+import type { Config } from '../config/env';
 import { perContext } from '../context';
 import { folderStorage } from './storage-folder';
 import { s3Storage } from './storage-s3';
@@ -16,6 +17,8 @@ export interface Storage {
   identify(): Promise<string>;
 }
 
-export const storage = perContext(({ config }): Storage =>
-  config.S3_URL ? s3Storage(config.S3_URL) : folderStorage(path.join(config.DATA_DIR, 'files')),
-);
+export function openStorage({ S3_URL, DATA_DIR }: Config): Storage {
+  return S3_URL ? s3Storage(S3_URL) : folderStorage(path.join(DATA_DIR, 'files'));
+}
+
+export const storage = perContext(({ config }) => openStorage(config));

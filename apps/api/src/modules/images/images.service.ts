@@ -3,7 +3,18 @@ import { buffer } from 'node:stream/consumers';
 import { errors } from '@rare/core/contract/errors';
 import { imageSize, type Image, type ImageSize } from '@rare/core/contract/images';
 import { DAY_MS } from '@rare/core/rules/local-time';
-import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  notInArray,
+  or,
+  type SQL,
+} from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { storage } from '../../services/storage';
@@ -15,8 +26,6 @@ import { images } from './images.tables';
 
 /** How long an image waits in a draft for its post. */
 const UNUSED_MS = 7 * DAY_MS;
-/** A phone holds the whole export in memory. */
-const MAX_EXPORTED_BYTES = 20 * 1024 * 1024;
 const REMOVAL_CHUNK = 50;
 const SWEEP_CHUNK = 1000;
 
@@ -127,21 +136,21 @@ export function removeUnusedImages(ctx: Context): Promise<void> {
   return release(ctx, and(isNull(images.postId), lt(images.createdAt, isoNow(ctx, -UNUSED_MS))));
 }
 
-/** The pictures themselves, newest first, while there is room. The rest have only their address. */
+/** How many files the images of posts have. */
+export async function countImageFiles(ctx: Context): Promise<number> {
+  return (await ctx.db.$count(images, isNotNull(images.postId))) * imageSize.options.length;
+}
+
+/** The pictures themselves, newest first. Each is read only as the export is sent. */
 export async function exportImages(ctx: Context, userId: string): Promise<Record<string, unknown>> {
   const own = eq(images.ownerId, userId);
   const rows = await ctx.db.select().from(images).where(own).orderBy(desc(images.createdAt));
-  const exported = [];
-  let room = MAX_EXPORTED_BYTES;
-  for (const row of rows) {
-    const file = room > 0 ? await storage(ctx).get(keyOf(row.id, 'full')) : undefined;
-    const jpeg = file && (await buffer(file));
-    room -= jpeg?.length ?? 0;
-    exported.push({
-      ...row,
-      path: `/api/images/${row.id}`,
-      jpegBase64: jpeg?.toString('base64') ?? null,
-    });
+  async function* exported(): AsyncGenerator<object> {
+    for (const row of rows) {
+      const file = await storage(ctx).get(keyOf(row.id, 'full'));
+      const jpegBase64 = file ? (await buffer(file)).toString('base64') : null;
+      yield { ...row, path: `/api/images/${row.id}`, jpegBase64 };
+    }
   }
-  return { images: exported };
+  return { images: exported() };
 }
