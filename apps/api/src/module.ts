@@ -7,7 +7,7 @@ import type { Chore, Task } from './services/tasks';
 
 export type HandlerInput<R extends Route> = RouteRequest<R> & {
   viewer: R['access'] extends 'public' ? Viewer | null : Viewer;
-  /** An upload waits in a temporary file, which is removed after the reply. */
+  /** An upload waits in a temporary file, which is removed when the handler ends. */
   file: R['upload'] extends object ? { path: string; name: string; size: number } : undefined;
   req: Request;
   res: Response;
@@ -50,7 +50,7 @@ export interface Module {
   prepare?(ctx: Context): Promise<void>;
   /** Adds this feature's sample content to a new demo. */
   addSamples?(ctx: Context, cast: SampleCast): Promise<void>;
-  /** This feature's sections of "everything the account holds". */
+  /** This feature's sections of "everything the account holds". A list may be an async iterable. */
   exportAccount?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
   /**
    * Runs in the deletion's transaction, before the user row goes. It does what foreign keys

@@ -18,7 +18,7 @@ export function errorReply(log: Logger): ErrorRequestHandler {
     const refusal = refusalOf(err);
     const outage = refusal ? undefined : outageOf(err);
     if (!refusal) log.error({ err, route: req.route?.path }, outage ?? 'request failed');
-    if (res.headersSent) return void res.destroy();
+    if (res.headersSent || res.destroyed) return void res.destroy();
     const { status, code, message, fields } =
       refusal ?? errors[outage ? 'unavailable' : 'internal']();
     res.status(status).json({ error: { code, message, fields } });

@@ -1,5 +1,6 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { authRoutes } from '@rare/core/contract/auth';
 import { exportFile, recordSections } from '@rare/core/rules/record-export';
@@ -32,8 +33,9 @@ export async function countRows({ root }) {
 
 /** What an account holds, less what depends on its sessions or on the machine's time zone. */
 export async function accountOf({ ctx }, { viewer }) {
-  const { sessions, exportedAt, doseLogs, missedFrom, medications, ...sections } =
-    await exportAccount(ctx, viewer);
+  const { sessions, exportedAt, doseLogs, missedFrom, medications, ...sections } = await json(
+    await exportAccount(ctx, viewer),
+  );
   // Rows made at the same moment come in any order.
   const keyOf = (item) => item?.id ?? JSON.stringify(item);
   return JSON.parse(JSON.stringify(sections), (_, value) =>

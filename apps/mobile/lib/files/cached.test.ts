@@ -4,6 +4,7 @@ import { signOut } from '../account/sign-out';
 import { shareFile } from './share-file';
 
 const mockDisk = new Set();
+const mockWritten = [];
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
@@ -16,6 +17,8 @@ jest.mock('expo-file-system', () => {
     }
     create() {}
     write = () => mockDisk.add(this.uri);
+    writableStream = () =>
+      new WritableStream({ write: (chunk) => void mockWritten.push(...chunk) });
     delete = () => this.inside().forEach((path) => mockDisk.delete(path));
   }
   return { Paths: { cache: 'cache' }, File: Entry, Directory: Entry };
@@ -31,4 +34,23 @@ test('signing out removes exported and picked files, and nothing else', async ()
   expect(mockDisk).toContain(shareAsync.mock.lastCall[0]);
   await signOut(id);
   expect([...mockDisk]).toEqual(['cache/font.otf']);
+});
+
+test('a stream is written whole before it is shared, and one that fails is not shared', async () => {
+  const streamOf = (end) =>
+    new ReadableStream({
+      start(controller) {
+        for (const byte of [1, 2]) controller.enqueue(Uint8Array.of(byte));
+        end(controller);
+      },
+    });
+  shareAsync.mockReset().mockImplementation(() => expect(mockWritten).toEqual([1, 2]));
+  await shareFile(
+    'account.json',
+    'application/json',
+    streamOf((stream) => stream.close()),
+  );
+  const broken = streamOf((stream) => stream.error(new Error('cut')));
+  await expect(shareFile('account.json', 'application/json', broken)).rejects.toThrow('cut');
+  expect(shareAsync).toHaveBeenCalledTimes(1);
 });

@@ -6,10 +6,12 @@ import { EXPORTS } from './cached';
 export async function shareFile(
   name: string,
   mimeType: string,
-  content: string | Uint8Array<ArrayBuffer>,
+  content: string | Uint8Array<ArrayBuffer> | ReadableStream<Uint8Array<ArrayBuffer>>,
 ): Promise<void> {
   const file = new File(Paths.cache, EXPORTS, name);
   file.create({ overwrite: true, intermediates: true });
-  file.write(content);
+  if (typeof content === 'object' && 'pipeTo' in content)
+    await content.pipeTo(file.writableStream());
+  else file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

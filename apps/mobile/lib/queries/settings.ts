@@ -91,7 +91,8 @@ export function useConsents(): ListResult<Consent> {
 
 export async function exportAccount(): Promise<void> {
   const reply = await call(settingsRoutes.exportAccount);
-  await shareFile('account.json', 'application/json', await reply.text());
+  // With its images it can be larger than a phone's memory.
+  await shareFile('account.json', 'application/json', reply.body ?? (await reply.text()));
 }
 
 export async function deleteAccount(

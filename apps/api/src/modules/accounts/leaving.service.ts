@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { deletionInput } from '@rare/core/contract/settings';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
@@ -6,12 +7,13 @@ import { raceLost } from '../../db/results';
 import { recordErasure } from '../erasures/erasures.service';
 import { profileOf } from './accounts.service';
 import { users } from './accounts.tables';
+import { jsonStream } from './json-stream';
 import { listConsents, listDevices, requirePassword } from './settings.service';
 
 const DELETION_TRIES = 5;
 
-/** Everything that the account holds, with a section from each module that holds any. */
-export async function exportAccount(ctx: Context, viewer: Viewer): Promise<object> {
+/** Everything that the account holds as JSON text, with a section from each module that holds any. */
+export async function exportAccount(ctx: Context, viewer: Viewer): Promise<Readable> {
   const all = { limit: 10_000 };
   const sections = {
     format: 'rare-community-account',
@@ -23,7 +25,7 @@ export async function exportAccount(ctx: Context, viewer: Viewer): Promise<objec
   };
   for (const module of ctx.modules)
     Object.assign(sections, await module.exportAccount?.(ctx, viewer.id));
-  return sections;
+  return jsonStream(sections);
 }
 
 /** Removes an account and all that it holds, in one transaction. */

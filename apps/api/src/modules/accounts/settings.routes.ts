@@ -1,4 +1,5 @@
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
+import { sendStream } from '../../middleware/send-stream';
 import { handle, type Handler } from '../../module';
 import { deleteAccount, exportAccount } from './leaving.service';
 import { confirmEmail, mailStatus, sendConfirmation, sendResetMail } from './mail.service';
@@ -29,8 +30,8 @@ export const settingsHandlers: Handler[] = [
     settings.listConsents(ctx, viewer, query),
   ),
   handle(settingsRoutes.exportAccount, async (ctx, { viewer, res }) => {
-    const sections = await exportAccount(ctx, viewer);
-    res.attachment('account.json').json(sections);
+    const content = await exportAccount(ctx, viewer);
+    await sendStream(res.attachment('account.json'), content);
   }),
   handle(settingsRoutes.deleteAccount, async (ctx, call) => {
     await deleteAccount(ctx, call.viewer, call.body);

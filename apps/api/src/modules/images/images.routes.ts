@@ -1,13 +1,9 @@
-import { pipeline } from 'node:stream/promises';
 import { imageRoutes } from '@rare/core/contract/images';
 import { HOUR_MS } from '@rare/core/rules/local-time';
+import { sendStream } from '../../middleware/send-stream';
 import { handle, type Module } from '../../module';
 import { exportImages, openImage, removeFiles, removeImagesOfMember } from './images.service';
 import { removeUnusedImages, uploadImage } from './images.service';
-
-function unlessReaderLeft(error: NodeJS.ErrnoException): void {
-  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-}
 
 export const imagesModule: Module = {
   name: 'images',
@@ -15,7 +11,7 @@ export const imagesModule: Module = {
     handle(imageRoutes.upload, (ctx, { viewer, file }) => uploadImage(ctx, viewer, file.path)),
     handle(imageRoutes.read, async (ctx, { viewer, params, query, res }) => {
       const content = await openImage(ctx, viewer, params.id, query.size);
-      await pipeline(content, res.type('jpeg')).catch(unlessReaderLeft);
+      await sendStream(res.type('jpeg'), content);
     }),
   ],
   tasks: [removeFiles],

@@ -1,13 +1,20 @@
+import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { existsSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { imageRoutes, MAX_IMAGE_BYTES } from '@rare/core/contract/images';
 import { postRoutes } from '@rare/core/contract/posts';
+import { settingsRoutes } from '@rare/core/contract/settings';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { storage } from '../../services/storage';
 import { scheduleChores } from '../../services/tasks';
+import { saveFile } from '../../testing/imports';
 import { refusal, startTestApi } from '../../testing/test-api';
 import { eraseAccount, read, report, several, write } from '../posts/testing/scene';
+import * as convert from './convert';
 
 const api = await startTestApi();
 const [author, reader] = await several(api, 2);
@@ -120,4 +127,43 @@ test('files go with an edit, a deleted post, a deleted account, or a week unused
   expect([await filesOf(unused), await filesOf(kept)]).toEqual([0, 2]);
   await eraseAccount(api, member, false);
   expect([await filesOf(kept), (await read(reader, lasting)).images]).toEqual([0, []]);
+});
+
+test('an upload waits where no other user can read it, and is gone by the reply', async () => {
+  const { convertImage } = convert;
+  let folder, mode;
+  vi.spyOn(convert, 'convertImage').mockImplementationOnce((file) => {
+    folder = path.dirname(file);
+    mode = statSync(folder).mode & 0o777;
+    return convertImage(file);
+  });
+  await upload();
+  expect([mode, existsSync(folder)]).toEqual([0o700, false]);
+});
+
+test('a form field with a huge index is refused', async () => {
+  const sent = author.http().post('/api/images').field('a[999999999]', '1');
+  expect((await sent.attach('file', jpeg, 'a.jpg')).body.error.fields).toEqual({ file: 'invalid' });
+});
+
+test('the drawing process ends in silence when its parent has gone', async () => {
+  const program = new URL('./draw.js', import.meta.url);
+  const child = fork(program, [saveFile(api.ctx, 'a.jpg', jpeg)], { execArgv: [], silent: true });
+  const exited = new Promise((resolve) => child.once('exit', resolve));
+  child.disconnect();
+  expect([await text(child.stderr), await exited]).toEqual(['', 0]);
+});
+
+test('the export holds every image whatever their size, or else fails', async () => {
+  const member = await api.member();
+  const large = Buffer.concat([jpeg], 11 * 1024 * 1024);
+  for (let count = 0; count < 3; count++)
+    await storage(api.ctx).put(`image-${(await upload(jpeg, member)).id}-full.jpg`, large);
+  const exported = async () => (await member.call(settingsRoutes.exportAccount)).json();
+  const whole = ({ jpegBase64 }) => Buffer.from(jpegBase64, 'base64').equals(large);
+  expect((await exported()).images.map(whole)).toEqual([true, true, true]);
+
+  const { get } = storage(api.ctx);
+  vi.spyOn(storage(api.ctx), 'get').mockImplementationOnce(get).mockRejectedValueOnce(new Error());
+  await expect(exported()).rejects.toThrow();
 });
