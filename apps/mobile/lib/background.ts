@@ -2,7 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { recordsAccountOf, useSession } from './account/session';
+import { currentRecordsAccount } from './account/session';
 
 // The system may start the app with no screen just to run one of these, so they are defined as the
 // bundle loads. What they need is loaded when they run.
@@ -23,7 +23,7 @@ Notifications.setNotificationHandler({
 });
 
 /** A session that could not be read looks like a sign-out, and must not clear the plan unseen. */
-const hasRecords = (): boolean => recordsAccountOf(useSession.getState()) !== undefined;
+const hasRecords = (): boolean => currentRecordsAccount() !== undefined;
 
 /** A dose that another device has recorded must not ring here. */
 async function syncAndPlan(): Promise<void> {

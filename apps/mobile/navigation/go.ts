@@ -3,7 +3,7 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
-import { memberOf, useSession } from '../lib/account/session';
+import { currentMember } from '../lib/account/session';
 import type { ParamsOf } from './screen';
 import type { SCREENS } from './screens';
 import type { TabName, TABS } from './tabs';
@@ -73,7 +73,7 @@ let finishSignIn: ((signedIn: boolean) => void) | undefined;
  * `newcomer` opens the form on signing up, for a link that is sent to people with no account.
  */
 export async function ensureMember({ newcomer = false } = {}): Promise<boolean> {
-  if (memberOf(useSession.getState())) return true;
+  if (currentMember()) return true;
   finishSignIn?.(false);
   go('SignIn', newcomer ? { mode: 'signUp' } : undefined);
   return new Promise((resolve) => (finishSignIn = resolve));
@@ -81,6 +81,6 @@ export async function ensureMember({ newcomer = false } = {}): Promise<boolean> 
 
 /** The sign-in screen calls this as it closes. */
 export function signInClosed(): void {
-  finishSignIn?.(memberOf(useSession.getState()) !== null);
+  finishSignIn?.(currentMember() !== null);
   finishSignIn = undefined;
 }

@@ -40,3 +40,8 @@ export function recordsAccountOf({ profile }: Session): string | undefined {
 export function useRecordsAccount(): string | undefined {
   return useSession(recordsAccountOf);
 }
+
+// The same two, for code outside components.
+export const currentMember = (): Profile | null => memberOf(useSession.getState());
+export const currentRecordsAccount = (): string | undefined =>
+  recordsAccountOf(useSession.getState());

@@ -3,7 +3,7 @@ import type { ServerNotification } from '@rare/core/contract/notifications';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { AppState, Platform } from 'react-native';
 import { remindersText } from '../../locales/reminders';
-import { memberOf, useSession } from '../account/session';
+import { currentMember } from '../account/session';
 import { callAs } from '../api/call';
 import { currentLanguage } from '../i18n/text';
 import { newId } from '../ids';
@@ -45,11 +45,11 @@ function noticeOf(item: ServerNotification, accountId: string): Notice {
  * the bell shows them. Those read or withdrawn since leave the screen.
  */
 export async function fetchArrivals(): Promise<void> {
-  const accountId = memberOf(useSession.getState())?.id;
+  const accountId = currentMember()?.id;
   if (!accountId) return;
   const query = { unread: true, limit: FETCHED };
   const { items } = await callAs(accountId)(notificationRoutes.list, { query });
-  if (memberOf(useSession.getState())?.id !== accountId) return;
+  if (currentMember()?.id !== accountId) return;
 
   const unread = items.map(({ id }) => id);
   const before = known.get().ids;

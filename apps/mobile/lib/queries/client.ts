@@ -3,7 +3,7 @@ import { DAY_MS } from '@rare/core/rules/local-time';
 import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount, recordsAccountOf, useSession } from '../account/session';
 import { useConnection } from '../api/connection';
 import { onForeground } from '../clock';
 import { accountKey, readStored, writeStored } from '../storage/stored';
@@ -71,7 +71,7 @@ function persistFor(accountId: string | undefined): () => void {
   };
 }
 
-let stopPersisting = persistFor(recordsAccountOf(useSession.getState()));
+let stopPersisting = persistFor(currentRecordsAccount());
 
 useSession.subscribe((session, before) => {
   if (recordsAccountOf(session) !== recordsAccountOf(before)) {

@@ -15,7 +15,7 @@ import type {
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { setProfile } from '../account/profile';
-import { memberOf, useSession } from '../account/session';
+import { currentMember } from '../account/session';
 import { removeFromDevice } from '../account/sign-out';
 import { call } from '../api/call';
 import { shareFile } from '../files/share-file';
@@ -40,7 +40,7 @@ export async function changeProfile(body: z.input<typeof profileChange>): Promis
 /** The server's copy chooses the language of mail only, so a failure to send it is let go. */
 export function changeLanguage(language: Language): void {
   setPreferences({ language });
-  if (!memberOf(useSession.getState())) return;
+  if (!currentMember()) return;
   call(settingsRoutes.changeProfile, { body: { locale: language } }).then(
     setProfile,
     () => undefined,

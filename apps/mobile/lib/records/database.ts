@@ -1,6 +1,7 @@
 import { ApiError } from '@rare/core/contract/errors';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { create } from 'zustand';
+import { oneAtATime } from '../turns';
 import { MIGRATIONS } from './migrations';
 import { openRecordsFile } from './open';
 import { storageErrors } from './storage-errors';
@@ -46,7 +47,7 @@ export const useStorageProblem = create<{ problem?: ApiError }>(() => ({}));
 export function createRecordsDatabase(open: () => Promise<Sql>): RecordsDatabase {
   let file: Sql | undefined;
   let sql: Sql | undefined;
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
   const prepare = async (): Promise<Sql> => {
     try {
       const ready = await migrate((file ??= await open()));
@@ -58,11 +59,8 @@ export function createRecordsDatabase(open: () => Promise<Sql>): RecordsDatabase
       throw problem;
     }
   };
-  const read: RecordsDatabase['read'] = (work) => {
-    const result = last.then(async () => work((sql ??= await prepare())));
-    last = result.catch(() => undefined);
-    return result;
-  };
+  const read: RecordsDatabase['read'] = (work) =>
+    inTurn(async () => work((sql ??= await prepare())));
   return { read, write: (work) => read((opened) => inTransaction(opened, work)) };
 }
 

@@ -4,7 +4,7 @@ import { nameKey } from '@rare/core/rules/text';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { peopleText } from '../../locales/people';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { useText } from '../i18n/text';
 import { newId } from '../ids';
 import { recordsDatabase } from './database';
@@ -21,7 +21,7 @@ const useChoice = create<{ personId: string | null }>(() => ({ personId: null })
  * listed again, or its reminders would go on with no way to reach it.
  */
 async function removedWithRecordsLeft(name: string): Promise<Local<'person'>[]> {
-  const account = recordsAccountOf(useSession.getState()) ?? '';
+  const account = currentRecordsAccount() ?? '';
   const rows = await recordsDatabase.read((sql) =>
     sql.getAllAsync<{ id: string; updatedAt: string }>(
       `select id, updated_at as updatedAt from records

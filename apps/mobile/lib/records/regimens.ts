@@ -4,7 +4,7 @@ import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { isArchived, latestSchedule, regimensOf, type Regimen } from '@rare/core/rules/regimen';
 import { stockOf, type Stock } from '@rare/core/rules/stock';
 import type { SQLiteBindValue } from 'expo-sqlite';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase } from './database';
 import type { Local } from './rows';
 import { listRecords } from './store';
@@ -28,7 +28,7 @@ const TAKEN = `from records where account = ? and kind = 'dose' and body is not 
   and subject = ? and body ->> 'state' = 'taken'`;
 
 async function firstRow<Row>(query: string, values: SQLiteBindValue[]): Promise<Row | null> {
-  const account = recordsAccountOf(useSession.getState());
+  const account = currentRecordsAccount();
   if (!account) return null;
   return recordsDatabase.read((sql) => sql.getFirstAsync<Row>(query, [account, ...values]));
 }

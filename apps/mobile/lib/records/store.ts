@@ -1,7 +1,7 @@
 import { ApiError, errors } from '@rare/core/contract/errors';
 import type { RecordKind, RecordWrite } from '@rare/core/contract/records/kinds';
 import { RECORD_KINDS } from '@rare/core/contract/records/sync';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase, useStorageProblem } from './database';
 import { kindsOf, selectRows, writeRows, type Local, type RecordFilter } from './rows';
 import { storageErrors } from './storage-errors';
@@ -31,7 +31,7 @@ useStorageProblem.subscribe(({ problem }, before) => {
 
 /** The account whose records this device holds. A guest is refused. */
 export function requireRecordsAccount(): string {
-  const account = recordsAccountOf(useSession.getState());
+  const account = currentRecordsAccount();
   if (!account) throw errors.sign_in_required();
   return account;
 }
@@ -41,7 +41,7 @@ export async function listRecords<Kind extends RecordKind>(
   kind: Kind,
   filter: RecordFilter = {},
 ): Promise<Local<Kind>[]> {
-  const account = recordsAccountOf(useSession.getState());
+  const account = currentRecordsAccount();
   return account ? recordsDatabase.read((sql) => selectRows(sql, account, kind, filter)) : [];
 }
 

@@ -2,6 +2,7 @@ import { errors } from '@rare/core/contract/errors';
 import type { Saved } from '@rare/core/contract/records/kinds';
 import type { Visit } from '@rare/core/contract/records/visits';
 import { dayOf, momentOf, shiftDay } from '@rare/core/rules/local-time';
+import { oneAtATime } from '../turns';
 import type { Local } from './rows';
 import { getRecord, listRecords, saveRecords } from './store';
 import { useRecords } from './use-records';
@@ -20,20 +21,18 @@ export function saveVisit(id: string, body: Visit): Promise<void> {
   return saveRecords([{ kind: 'visit', id, body }]);
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Changes a visit as it is stored now. Changes take turns, so that two quick taps both count. */
 export function changeVisit(
   id: string,
   change: (visit: Saved<'visit'>) => Partial<Visit>,
 ): Promise<void> {
-  const changed = lastChange.then(async () => {
+  return inTurn(async () => {
     const visit = await getRecord('visit', id);
     if (!visit) throw errors.not_found();
     await saveVisit(id, { ...visit, ...change(visit) });
   });
-  lastChange = changed.catch(() => undefined);
-  return changed;
 }
 
 /** Everyone's next visit, and the latest that has just passed without being marked done. */

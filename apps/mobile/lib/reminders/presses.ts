@@ -1,12 +1,13 @@
 import { SNOOZE_MINUTES } from '@rare/core/rules/reminders';
 import { remindersText } from '../../locales/reminders';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { toast, toastError } from '../feedback';
 import { currentLanguage } from '../i18n/text';
 import { openPath } from '../links';
 import { markNotificationRead } from '../queries/notifications';
 import { logDoses } from '../records/doses';
 import { accountValue } from '../storage/account-value';
+import { oneAtATime } from '../turns';
 import { markRemindersRead } from './history';
 import type { Press } from './notice';
 import { raise } from './raise';
@@ -34,7 +35,7 @@ async function pressButton({ notice, action, opensApp }: Press): Promise<void> {
 
 async function handle(press: Press): Promise<void> {
   const { notice, opensApp } = press;
-  if (notice.accountId !== recordsAccountOf(useSession.getState())) return refreshReminders();
+  if (notice.accountId !== currentRecordsAccount()) return refreshReminders();
   if (opensApp) openPath(notice.link);
   if (notice.source === 'server') void markNotificationRead(notice.id);
   if (notice.source !== 'plan') return;
@@ -48,11 +49,11 @@ async function handle(press: Press): Promise<void> {
   markRemindersRead(notice.id);
 }
 
-let last: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
-export const pressesHandled = (): Promise<unknown> => last;
+export const pressesHandled = (): Promise<void> => inTurn(async () => undefined);
 
 /** Acts on a tap or a button, one at a time, and once however often it is reported. */
 export function handlePress(press: Press): Promise<unknown> {
-  return (last = last.then(() => handle(press)).catch(toastError));
+  return inTurn(() => handle(press)).catch(toastError);
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { remindersText } from '../../locales/reminders';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { currentLanguage, type KeyOf } from '../i18n/text';
 import { newId } from '../ids';
 import * as system from './system';
@@ -12,7 +12,7 @@ type Phrase = KeyOf<typeof remindersText>;
 
 /** Shows a message of the app's own, which is no part of the plan. */
 export async function raise(title: Phrase, body: Phrase, link: string, delayMs = 0): Promise<void> {
-  const accountId = recordsAccountOf(useSession.getState());
+  const accountId = currentRecordsAccount();
   if (!accountId) return;
   const t = remindersText.in(currentLanguage());
   const at = Date.now() + delayMs;

@@ -1,10 +1,11 @@
 import { hasCode } from '@rare/core/contract/errors';
 import { planReminders, type ReminderRecords } from '@rare/core/rules/reminder-plan';
 import type { Reminder } from '@rare/core/rules/reminders';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { currentLanguage } from '../i18n/text';
 import { loadCurrentRegimens, loadStocks } from '../records/regimens';
 import { listRecords } from '../records/store';
+import { sharedRuns } from '../turns';
 import { advanceHistory } from './history';
 import { reconcile } from './reconcile';
 import { reminderSettings } from './settings';
@@ -14,13 +15,9 @@ import * as system from './system';
 import { centerEntries, wordReminder, type Reader } from './wording';
 import { noteZone } from './zone';
 
-let running: Promise<void> = Promise.resolve();
-let waiting: Promise<void> | undefined;
 // The first planning of each run sets everything: Android forgets a force-stopped app's alarms,
 // yet goes on listing them.
 let rewriteNext = true;
-
-const currentAccount = (): string | undefined => recordsAccountOf(useSession.getState());
 
 async function loadRecords(now: Date): Promise<ReminderRecords> {
   const settings = reminderSettings.get();
@@ -36,7 +33,7 @@ async function loadRecords(now: Date): Promise<ReminderRecords> {
 async function planFor(accountId: string, rewrite: boolean): Promise<void> {
   const records = await loadRecords(new Date());
   const people = new Map((await listRecords('person')).map(({ id, name }) => [id, name]));
-  if (currentAccount() !== accountId) return;
+  if (currentRecordsAccount() !== accountId) return;
 
   const now = new Date();
   const { showNames, followUps } = reminderSettings.get();
@@ -47,7 +44,7 @@ async function planFor(accountId: string, rewrite: boolean): Promise<void> {
   // Scheduling comes before any write, since the device may be full.
   const failed = !(await reconcile(wanted, rewrite));
   rewriteNext ||= failed;
-  if (currentAccount() !== accountId) return;
+  if (currentRecordsAccount() !== accountId) return;
 
   const entries = plan.upcoming.flatMap((reminder) => centerEntries(reminder, reader));
   advanceHistory(entries, new Set(plan.due.map(({ id }) => id)), now.getTime());
@@ -63,8 +60,7 @@ async function planFor(accountId: string, rewrite: boolean): Promise<void> {
 export const isPlanOwed = (): boolean => rewriteNext;
 
 async function runOnce(): Promise<void> {
-  const [accountId, rewrite] = [currentAccount(), rewriteNext];
-  waiting = undefined;
+  const [accountId, rewrite] = [currentRecordsAccount(), rewriteNext];
   rewriteNext = false;
   try {
     if (accountId) return await planFor(accountId, rewrite);
@@ -79,12 +75,13 @@ async function runOnce(): Promise<void> {
   }
 }
 
+const planSoon = sharedRuns(runOnce);
+
 /**
  * Plans for whoever's records are on the device now, and clears the plan if nobody's are. It
  * resolves after a whole planning that began after the call. A failure goes to the banner.
  */
 export function refreshReminders({ rewrite = false } = {}): Promise<void> {
   rewriteNext ||= rewrite;
-  waiting ??= running = running.then(runOnce);
-  return waiting;
+  return planSoon();
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount, recordsAccountOf, useSession } from '../account/session';
 import { accountKey, readStored, writeStored } from './stored';
 
 export interface AccountValue<Value> {
@@ -14,8 +14,10 @@ export function accountValue<Value extends object>(
   name: string,
   initial: Value,
 ): AccountValue<Value> {
-  const account = (): string | undefined => recordsAccountOf(useSession.getState());
-  const read = (): Value => ({ ...initial, ...readStored<Value>(accountKey(account(), name)) });
+  const read = (): Value => ({
+    ...initial,
+    ...readStored<Value>(accountKey(currentRecordsAccount(), name)),
+  });
   const useStore = create<Value>(read);
   useSession.subscribe((now, before) => {
     if (recordsAccountOf(now) !== recordsAccountOf(before)) useStore.setState(read(), true);
@@ -24,9 +26,10 @@ export function accountValue<Value extends object>(
     get: useStore.getState,
     set(change) {
       const value = { ...useStore.getState(), ...change };
-      if (!account() || JSON.stringify(value) === JSON.stringify(useStore.getState())) return;
+      if (!currentRecordsAccount() || JSON.stringify(value) === JSON.stringify(useStore.getState()))
+        return;
       useStore.setState(value);
-      writeStored(accountKey(account(), name), value);
+      writeStored(accountKey(currentRecordsAccount(), name), value);
     },
     useValue: () => useStore(),
   };

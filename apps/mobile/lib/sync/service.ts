@@ -1,13 +1,14 @@
 import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { memberOf, recordsAccountOf, useSession } from '../account/session';
+import { currentMember, currentRecordsAccount, useSession } from '../account/session';
 import { callAs } from '../api/call';
 import { onReconnect } from '../api/connection';
 import { onForeground } from '../clock';
 import { recordsDatabase } from '../records/database';
 import { announceChange, onRecordsChanged } from '../records/store';
 import { accountKey, readStored, writeStored } from '../storage/stored';
+import { sharedRuns } from '../turns';
 import { syncDevice } from './engine';
 import { countUnsent } from './ledger';
 
@@ -32,9 +33,9 @@ export const useSyncStatus = create<SyncStatus>(() => ({ failures: 0 }));
 const syncedAtKey = (account: string): string => accountKey(account, 'synced-at');
 
 async function runOnce(): Promise<void> {
-  const account = memberOf(useSession.getState())?.id;
+  const account = currentMember()?.id;
   if (!account) return;
-  const isPresent = (): boolean => recordsAccountOf(useSession.getState()) === account;
+  const isPresent = (): boolean => currentRecordsAccount() === account;
   try {
     await syncDevice({
       account,
@@ -54,21 +55,12 @@ async function runOnce(): Promise<void> {
   }
 }
 
-let running: Promise<void> = Promise.resolve();
-let waiting: Promise<void> | undefined;
-
 /** Resolves after a whole sync that began after the call. A failure goes to `useSyncStatus`. */
-export function syncNow(): Promise<void> {
-  waiting ??= running = running.then(() => {
-    waiting = undefined;
-    return runOnce();
-  });
-  return waiting;
-}
+export const syncNow = sharedRuns(runOnce);
 
 /** How many writes of the account on this device the server lacks, refused ones included. */
 export async function unsentCount(): Promise<number> {
-  const account = recordsAccountOf(useSession.getState());
+  const account = currentRecordsAccount();
   return account ? recordsDatabase.read((sql) => countUnsent(sql, account)) : 0;
 }
 

@@ -2,6 +2,7 @@ import { hasCode } from '@rare/core/contract/errors';
 import type { DeskSummary } from '@rare/core/contract/news-desk';
 import { useCallback, useRef, useState } from 'react';
 import { loadDeskSummary } from '../../../lib/queries/news-desk';
+import { oneAtATime } from '../../../lib/turns';
 
 export interface Versions {
   /** The server's copy that the form is based on. */
@@ -19,7 +20,7 @@ export function useVersions(opened: DeskSummary, baseVersion: number): Versions 
   const [stored, setStored] = useState({ ...opened, version: baseVersion });
   const [theirs, setTheirs] = useState(baseVersion === opened.version ? undefined : opened);
   const latest = useRef(stored);
-  const queue = useRef<Promise<unknown>>(Promise.resolve());
+  const [inTurn] = useState(oneAtATime);
 
   const adopt = useCallback((summary: DeskSummary): void => {
     latest.current = summary;
@@ -28,8 +29,8 @@ export function useVersions(opened: DeskSummary, baseVersion: number): Versions 
   }, []);
 
   const send = useCallback<Versions['send']>(
-    (change) => {
-      const attempt = async (): Promise<DeskSummary> => {
+    (change) =>
+      inTurn(async () => {
         try {
           adopt(await change(latest.current));
           return latest.current;
@@ -37,12 +38,8 @@ export function useVersions(opened: DeskSummary, baseVersion: number): Versions 
           if (hasCode(error, 'news_conflict')) setTheirs(await loadDeskSummary(latest.current.id));
           throw error;
         }
-      };
-      const sent = queue.current.then(attempt, attempt);
-      queue.current = sent;
-      return sent;
-    },
-    [adopt],
+      }),
+    [adopt, inTurn],
   );
 
   return { stored, theirs, send, adopt };
