@@ -1,5 +1,5 @@
 import type { Badge } from '@rare/core/contract/posts';
-import { accountKey, readStored, writeStored } from '../storage/stored';
+import { accountKey, readStored, tryToStore } from '../storage/stored';
 import { useSession } from './session';
 
 const key = (): string => accountKey(useSession.getState().profile?.id, 'badge');
@@ -10,9 +10,5 @@ export function lastBadge(): Badge | null {
 }
 
 export function rememberBadge(badge: Badge | null): void {
-  try {
-    writeStored(key(), badge ?? undefined);
-  } catch {
-    // The device is full, and the next form starts with no badge.
-  }
+  tryToStore(key(), badge ?? undefined);
 }

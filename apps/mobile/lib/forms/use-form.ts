@@ -4,10 +4,10 @@ import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type * as z from 'zod';
 import { commonText } from '../../locales/common';
-import { useSession } from '../account/session';
 import { wordError, wordIssue } from '../i18n/problems';
 import { useText } from '../i18n/text';
-import { accountKey, readStored, writeStored } from '../storage/stored';
+import { readStored, tryToStore } from '../storage/stored';
+import { draftKeyOf } from './drafts';
 import { useRefusals } from './refusals';
 
 /** What every input of the kit takes, so that `{...form.field('name')}` binds any of them. */
@@ -46,22 +46,13 @@ interface FormOptions<Values, Schema extends z.ZodType> {
   draft?: string;
 }
 
-function keepDraft(key: string | undefined, values: unknown): void {
-  try {
-    if (key) writeStored(key, values);
-  } catch {
-    // The device is full. The form still works, and saving it reports any failure of its own.
-  }
-}
-
 export function useForm<Values extends object, Schema extends z.ZodType>(
   options: FormOptions<Values, Schema>,
 ): Form<Values> {
   const t = useText(commonText);
-  const [draftKey] = useState(
-    () => options.draft && accountKey(useSession.getState().profile?.id, `draft:${options.draft}`),
-  );
+  const [draftKey] = useState(() => options.draft && draftKeyOf(options.draft));
   const [draft, setDraft] = useState(() => (draftKey ? readStored<Values>(draftKey) : undefined));
+  const keepDraft = (values?: Values): unknown => draftKey && tryToStore(draftKey, values);
   const [failure, setFailure] = useState<unknown>();
   const checked = (values: Values) => check(options.schema, options.toInput?.(values) ?? values);
 
@@ -73,7 +64,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
       setFailure(undefined);
       try {
         await options.onSubmit(checked(values).value as z.output<Schema>, values);
-        keepDraft(draftKey, undefined);
+        keepDraft(undefined);
         setDraft(undefined);
       } catch (error) {
         if (error instanceof ApiError && error.fields) helpers.setErrors(error.fields as never);
@@ -87,7 +78,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   // An edit that was taken back must not come back as a draft.
   const keepValues = useEffectEvent(() => {
     edited.current ||= dirty;
-    if (edited.current) keepDraft(draftKey, dirty || draft ? values : undefined);
+    if (edited.current) keepDraft(dirty || draft ? values : undefined);
   });
   useEffect(() => keepValues(), [values, dirty]);
 
@@ -124,7 +115,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     dirty,
     restored: draft !== undefined,
     reset() {
-      keepDraft(draftKey, undefined);
+      keepDraft(undefined);
       setDraft(undefined);
       setFailure(undefined);
       formik.resetForm({ values: options.initialValues });

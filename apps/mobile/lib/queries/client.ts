@@ -6,7 +6,7 @@ import type { PersistedClient, Persister } from '@tanstack/react-query-persist-c
 import { currentRecordsAccount, recordsAccountOf, useSession } from '../account/session';
 import { useConnection } from '../api/connection';
 import { onForeground } from '../clock';
-import { accountKey, readStored, writeStored } from '../storage/stored';
+import { accountKey, readStored, tryToStore, writeStored } from '../storage/stored';
 
 /** Raise it when a reply's shape changes, so that no screen meets an old copy. */
 const CACHE_VERSION = '1';
@@ -35,12 +35,8 @@ function saveWithinLimit(key: string, client: PersistedClient): void {
   while (kept && JSON.stringify(kept).length > MAX_CACHE_CHARACTERS) {
     kept = removeOldestQuery({ persistedClient: kept, error: new RangeError(), errorCount: 1 });
   }
-  try {
-    writeStored(key, kept);
-  } catch {
-    // The device is full. An older copy might hold something since withdrawn, so it goes.
-    writeStored(key, undefined);
-  }
+  // An older copy might hold something since withdrawn, so on a full device it goes.
+  if (!tryToStore(key, kept)) writeStored(key, undefined);
 }
 
 /** Keeps one account's replies on the device for offline reading. Returns the way to stop. */

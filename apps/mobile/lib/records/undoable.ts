@@ -1,7 +1,7 @@
 import type { RecordKind, RecordWrite, Saved } from '@rare/core/contract/records/kinds';
 import { commonText } from '../../locales/common';
-import { toast } from '../feedback';
 import { currentLanguage } from '../i18n/text';
+import { toastWithUndo } from '../undo';
 import { saveRecords } from './store';
 
 /** Saves and confirms, offering Undo, which saves `undo`. */
@@ -11,8 +11,7 @@ export async function saveWithUndo(
   undo: RecordWrite[],
 ): Promise<void> {
   await saveRecords(writes);
-  const label = commonText.in(currentLanguage())('undo');
-  toast(message, { label, onPress: () => saveRecords(undo) });
+  toastWithUndo(message, () => saveRecords(undo));
 }
 
 export function deleteWithUndo<Kind extends RecordKind>(

@@ -23,3 +23,13 @@ export function removeAccountValues(accountId: string): void {
   const prefix = accountKey(accountId, '');
   for (const key of keyValue.keys()) if (key.startsWith(prefix)) keyValue.remove(key);
 }
+
+/** For what the app can do without, such as a draft. False when the device is full. */
+export function tryToStore(key: string, value: unknown): boolean {
+  try {
+    writeStored(key, value);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,12 +1,10 @@
 // Small pieces that the screens of associations, surveys and programmes share.
 import type { AssociationSummary, Host } from '@rare/core/contract/associations';
 import type { ReactElement } from 'react';
-import { confirm, toast } from '../../lib/feedback';
 import { dotted, useFormats } from '../../lib/i18n/format';
-import { currentLanguage, useText } from '../../lib/i18n/text';
+import { useText } from '../../lib/i18n/text';
 import { associationsText } from '../../locales/associations';
-import { commonText } from '../../locales/common';
-import { go, goBack } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import { Meter, Pill } from '../common/Card';
 import { Column, Inline } from '../common/layout';
 import { Row, Rows } from '../common/Row';
@@ -67,22 +65,4 @@ export function Bar({ label, figure, share }: BarProps): ReactElement {
       <Meter share={share} label={label} />
     </Column>
   );
-}
-
-/** Asks, deletes the thing that the screen shows, and goes back. */
-export async function deleteAndGoBack(
-  question: { title: string; body?: string },
-  remove: () => Promise<void>,
-): Promise<void> {
-  const t = commonText.in(currentLanguage());
-  if (!(await confirm({ ...question, confirmLabel: t('delete'), destructive: true }))) return;
-  await remove();
-  toast(t('deleted'));
-  goBack();
-}
-
-/** Ends a form that has changed what the screen behind it shows. */
-export function savedAndGoBack(message = commonText.in(currentLanguage())('saved')): void {
-  toast(message);
-  goBack();
 }

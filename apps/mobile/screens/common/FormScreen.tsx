@@ -38,6 +38,13 @@ export function Submit({ form, submitLabel, danger, obstacle }: SubmitProps): Re
   );
 }
 
+/** Says that a form's values came from a draft, and offers to start over. */
+export function DraftNotice({ form }: Pick<SubmitProps, 'form'>): ReactElement | null {
+  const t = useText(commonText);
+  const action = { label: t('discardDraft'), onPress: form.reset };
+  return form.restored ? <Banner message={t('draftRestored')} action={action} /> : null;
+}
+
 /** A screen of fields whose button stays in view. */
 export function FormScreen({
   form,
@@ -48,7 +55,6 @@ export function FormScreen({
   children,
   ...screen
 }: SubmitProps & ScreenProps): ReactElement {
-  const t = useText(commonText);
   const actions = (
     <>
       <Submit {...{ form, submitLabel, danger, obstacle }} />
@@ -57,12 +63,7 @@ export function FormScreen({
   );
   return (
     <Screen {...screen} footer={actions}>
-      {form.restored && (
-        <Banner
-          message={t('draftRestored')}
-          action={{ label: t('discardDraft'), onPress: form.reset }}
-        />
-      )}
+      <DraftNotice form={form} />
       <Column gap="lg">{children}</Column>
     </Screen>
   );

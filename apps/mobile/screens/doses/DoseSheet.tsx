@@ -6,6 +6,7 @@ import { useForm } from '../../lib/forms/use-form';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { markDoses, retimeUnplannedDose, writeDoses } from '../../lib/records/doses';
+import { toastWithUndo } from '../../lib/undo';
 import { doseText } from '../../locales/doses';
 import { Button } from '../common/Button';
 import { Chip, Chips } from '../common/Chips';
@@ -15,7 +16,6 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
 import { MomentField, toDayAndTime, toInstant } from '../common/WhenField';
-import { toastWithUndo } from './actions';
 import { useDoseWords } from './use-dose-words';
 
 const STATES = ['taken', 'skipped'] as const;

@@ -3,10 +3,9 @@ import type { Regimen } from '@rare/core/rules/regimen';
 import type { Round } from '@rare/core/rules/today';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Platform } from 'react-native';
-import { toast } from '../../lib/feedback';
 import { currentLanguage } from '../../lib/i18n/text';
 import { logUnplannedDose, markDoses, type Undo } from '../../lib/records/doses';
-import { commonText } from '../../locales/common';
+import { toastWithUndo } from '../../lib/undo';
 import { doseText } from '../../locales/doses';
 
 const SECOND_TAP_MS = 700;
@@ -14,10 +13,6 @@ const SECOND_TAP_MS = 700;
 /** Keeps a control busy a moment longer, so that a trembling second tap cannot log another dose. */
 export async function steadily(work: Promise<void>): Promise<void> {
   await Promise.all([work, new Promise((resolve) => setTimeout(resolve, SECOND_TAP_MS))]);
-}
-
-export function toastWithUndo(message: string, undo: Undo): void {
-  toast(message, { label: commonText.in(currentLanguage())('undo'), onPress: undo });
 }
 
 function confirmLogged(state: DoseLog['state'], name: string, undo: Undo): void {

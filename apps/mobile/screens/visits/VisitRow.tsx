@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { toast } from '../../lib/feedback';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { changeVisit, hasPassed, openQuestions, type LocalVisit } from '../../lib/records/visits';
 import { SPACE } from '../../lib/theme/tokens';
-import { commonText } from '../../locales/common';
+import { toastWithUndo } from '../../lib/undo';
 import { visitText } from '../../locales/visits';
 import { go } from '../../navigation/go';
 import { Button } from '../common/Button';
@@ -13,11 +12,11 @@ import { Row } from '../common/Row';
 import { SyncMark } from '../common/SyncMark';
 
 export function MarkDone({ visit, small }: { visit: LocalVisit; small?: boolean }): ReactElement {
-  const [t, common] = [useText(visitText), useText(commonText)];
+  const t = useText(visitText);
   const mark = (done: boolean): Promise<void> => changeVisit(visit.id, () => ({ done }));
   const finish = async (): Promise<void> => {
     await mark(true);
-    toast(t('markedDone'), { label: common('undo'), onPress: () => mark(false) });
+    toastWithUndo(t('markedDone'), () => mark(false));
   };
   const kind = small ? 'outline' : 'primary';
   return <Button {...{ small, kind }} icon="check" label={t('markDone')} onPress={finish} />;

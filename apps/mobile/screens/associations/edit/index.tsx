@@ -5,11 +5,11 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { editAssociation, useAssociation } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { LoadedScreen } from '../../common/LoadedScreen';
 import { ManagerGate } from '../gates';
 import { PageFields, pageInput, pageValues } from '../PageFields';
-import { savedAndGoBack } from '../parts';
 
 function EditForm({ association }: { association: Association }): ReactElement {
   const t = useText(associationAdminText);

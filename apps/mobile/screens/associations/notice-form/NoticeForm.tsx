@@ -7,11 +7,11 @@ import { newId } from '../../../lib/ids';
 import { editNotice, publishNotice } from '../../../lib/queries/notices';
 import { noticesText } from '../../../locales/notices';
 import { replace } from '../../../navigation/go';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { Rows } from '../../common/Row';
 import { TextField } from '../../common/TextField';
 import { Toggle } from '../../common/Toggle';
-import { savedAndGoBack } from '../parts';
 
 const BLANK = { title: '', body: '', membersOnly: true, pinned: false, campaign: false };
 

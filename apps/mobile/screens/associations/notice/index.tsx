@@ -10,6 +10,7 @@ import { noticesText } from '../../../locales/notices';
 import { go } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/Button';
 import { Card, Pill } from '../../common/Card';
+import { deleteAndGoBack } from '../../common/endings';
 import { Inline } from '../../common/layout';
 import { Screen } from '../../common/Screen';
 import { Menu } from '../../common/Select';
@@ -19,7 +20,7 @@ import { MembersOnly } from '../gates';
 import { useJoining } from '../joining';
 import { LinkedText } from '../LinkedText';
 import { NoticeMarks } from '../marks';
-import { deleteAndGoBack, HostLink } from '../parts';
+import { HostLink } from '../parts';
 
 function Campaign({ notice, onSupport }: { notice: Notice; onSupport(): unknown }): ReactElement {
   const [t, formats] = [useText(noticesText), useFormats()];

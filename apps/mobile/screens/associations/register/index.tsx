@@ -6,12 +6,12 @@ import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { askToRegister, useMyRequests } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
 import { LoadedScreen } from '../../common/LoadedScreen';
 import { PageFields, pageInput, pageValues } from '../PageFields';
-import { savedAndGoBack } from '../parts';
 
 function RequestForm({ declined }: { declined?: AssociationRequest }): ReactElement {
   const t = useText(associationAdminText);

@@ -1,16 +1,14 @@
 import { diseaseInput, type DiseaseFacts } from '@rare/core/contract/diseases';
 import { useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { typedLines, typedWords } from '../../../lib/forms/typed-list';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { saveDisease } from '../../../lib/queries/catalogues';
 import { useDiseaseFacts } from '../../../lib/queries/diseases';
-import { commonText } from '../../../locales/common';
 import { diseaseDeskText } from '../../../locales/disease-desk';
-import { goBack } from '../../../navigation/go';
 import { DiseasePicker } from '../../common/DiseasePicker';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { Fresh } from '../../common/Fresh';
 import { Inline } from '../../common/layout';
@@ -20,7 +18,7 @@ import { TextField } from '../../common/TextField';
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, optional: true } as const;
 
 function DiseaseForm({ facts }: { facts?: DiseaseFacts }): ReactElement {
-  const [t, common] = [useText(diseaseDeskText), useText(commonText)];
+  const t = useText(diseaseDeskText);
   const [initialValues] = useState(() => ({
     id: facts?.id ?? newId(),
     nameKo: facts?.nameKo ?? '',
@@ -43,8 +41,7 @@ function DiseaseForm({ facts }: { facts?: DiseaseFacts }): ReactElement {
     }),
     async onSubmit(input, { id }) {
       await saveDisease(id, input);
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
     },
   });
   return (

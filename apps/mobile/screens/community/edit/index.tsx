@@ -1,13 +1,12 @@
 import { postInput, type PostDetail } from '@rare/core/contract/posts';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { editPost, usePost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
 import { composeText } from '../../../locales/compose';
-import { goBack } from '../../../navigation/go';
+import { savedAndGoBack } from '../../common/endings';
 import { Fresh } from '../../common/Fresh';
 import NotFoundScreen from '../../not-found';
 import { PostForm } from '../compose/PostForm';
@@ -22,8 +21,7 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
     toInput: toPostInput,
     async onSubmit(input) {
       await editPost(post.id, input);
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
     },
   });
   return <PostForm form={form} title={t('editPost')} submitLabel={common('save')} />;

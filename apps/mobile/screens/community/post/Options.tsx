@@ -2,12 +2,13 @@ import type { TargetType } from '@rare/core/contract/moderation';
 import type { Writing } from '@rare/core/contract/posts';
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
-import { confirm, toast, toastError } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { setBlocked } from '../../../lib/queries/moderation';
+import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
+import { askAndDelete } from '../../common/endings';
 import { Menu, type MenuItem } from '../../common/Select';
 import { useNameOf } from '../Byline';
 import { RemoveSheet } from '../safety/RemoveSheet';
@@ -42,17 +43,12 @@ export function Options(props: Props): ReactElement {
     onClose: () => setSheet(undefined),
   };
 
-  const remove = async (): Promise<void> => {
-    const question = { title: t(`delete.${targetType}`), body: t('deleteBody'), destructive: true };
-    if (!(await confirm({ ...question, confirmLabel: common('delete') }))) return;
-    await onDelete();
-    toast(common('deleted'));
-  };
+  const remove = (): Promise<unknown> =>
+    askAndDelete({ title: t(`delete.${targetType}`), body: t('deleteBody') }, onDelete);
   const block = async (id: string): Promise<void> => {
     await setBlocked(id, true);
     onBlocked?.();
-    const undo = (): unknown => setBlocked(id, false).catch(toastError);
-    toast(safety('blockedOne', { name }), { label: common('undo'), onPress: undo });
+    toastWithUndo(safety('blockedOne', { name }), () => setBlocked(id, false));
   };
   const items: (MenuItem | false)[] = [
     extra,

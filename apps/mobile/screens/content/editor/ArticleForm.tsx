@@ -2,7 +2,6 @@ import { articleCategory, articleInput } from '@rare/core/contract/articles';
 import type { Article, ArticleStatus } from '@rare/core/contract/articles';
 import { hasCode } from '@rare/core/contract/errors';
 import { useRef, useState, type ReactElement } from 'react';
-import { confirm, toast } from '../../../lib/feedback';
 import { typedWords } from '../../../lib/forms/typed-list';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
@@ -12,11 +11,11 @@ import { fetchDeskArticle, removeArticle, saveArticle } from '../../../lib/queri
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
-import { goBack } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/Button';
 import { Chips, Segmented } from '../../common/Chips';
 import { DiseasePicker } from '../../common/DiseasePicker';
 import { EditConflict } from '../../common/EditConflict';
+import { savedAndGoBack, deleteAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { TextField } from '../../common/TextField';
 import { ArticleText } from '../ArticleText';
@@ -101,8 +100,7 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
         if (hasCode(error, 'article_conflict')) setTheirs(await fetchDeskArticle(id));
         throw error;
       });
-      toast(t(input.status === 'published' ? 'wasPublished' : 'savedAsDraft'));
-      goBack();
+      savedAndGoBack(t(input.status === 'published' ? 'wasPublished' : 'savedAsDraft'));
     },
   });
   const submitAs = (wanted: ArticleStatus) => (): Promise<void> => {
@@ -110,14 +108,10 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
     setView('write');
     return form.submit();
   };
-  const remove = async (): Promise<void> => {
-    const question = { title: t('deleteTitle'), body: t('deleteBody'), destructive: true };
-    if (!(await confirm({ ...question, confirmLabel: common('delete') }))) return;
-    await removeArticle(initialValues.id);
-    form.reset();
-    toast(common('deleted'));
-    goBack();
-  };
+  const remove = (): Promise<void> =>
+    deleteAndGoBack({ title: t('deleteTitle'), body: t('deleteBody') }, () =>
+      removeArticle(initialValues.id).then(form.reset),
+    );
   const goOnWith = (change: Partial<Values>): void => {
     form.set(change);
     setTheirs(undefined);

@@ -2,14 +2,12 @@ import { dayOf } from '@rare/core/rules/local-time';
 import { currentSchedule, isArchived } from '@rare/core/rules/regimen';
 import type { Dose } from '@rare/core/rules/schedule';
 import { useState, type ReactElement } from 'react';
-import { confirm, toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { newUnplannedDose } from '../../../lib/records/doses';
 import { deleteMedication } from '../../../lib/records/medications';
-import { commonText } from '../../../locales/common';
 import { doseText } from '../../../locales/doses';
 import { medicationText } from '../../../locales/medications';
-import { goBack } from '../../../navigation/go';
+import { deleteAndGoBack } from '../../common/endings';
 import { Section } from '../../common/layout';
 import { Row, Rows } from '../../common/Row';
 import { Screen } from '../../common/Screen';
@@ -24,7 +22,7 @@ import { StockSection } from './StockSection';
 
 function Detail(props: MedicationProps): ReactElement {
   const { regimen, now } = props;
-  const [t, words, common] = [useText(medicationText), useText(doseText), useText(commonText)];
+  const [t, words] = [useText(medicationText), useText(doseText)];
   const [extra, setExtra] = useState<Dose>();
   const { id, name, personId } = regimen.medication;
   const today = dayOf(now);
@@ -33,14 +31,8 @@ function Detail(props: MedicationProps): ReactElement {
   const lastDay = state === 'stopped' ? fromDate : (endDate ?? today);
   const isScheduled = rhythm.type !== 'asNeeded';
 
-  const remove = async (): Promise<void> => {
-    const question = { title: t('removeTitle', { name }), body: t('removeBody') };
-    if (!(await confirm({ ...question, confirmLabel: common('delete'), destructive: true })))
-      return;
-    await deleteMedication(id);
-    toast(common('deleted'));
-    goBack();
-  };
+  const warning = { title: t('removeTitle', { name }), body: t('removeBody') };
+  const remove = (): Promise<void> => deleteAndGoBack(warning, () => deleteMedication(id));
   return (
     <Screen title={t('medication')} eyebrow={useDoseWords().who(personId)}>
       <Overview {...props} />

@@ -4,15 +4,13 @@ import { dayOf } from '@rare/core/rules/local-time';
 import { editedRegimen } from '@rare/core/rules/medication-edits';
 import { currentSchedule, latestSchedule } from '@rare/core/rules/regimen';
 import { useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { editMedication } from '../../../lib/records/medications';
 import { askForReminders } from '../../../lib/reminders/permission';
-import { commonText } from '../../../locales/common';
 import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
-import { goBack } from '../../../navigation/go';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { TextField } from '../../common/TextField';
 import { useDoseWords } from '../../doses/use-dose-words';
@@ -23,7 +21,7 @@ import { WithMedication, type MedicationProps } from '../WithMedication';
 
 function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
   const [t, words] = [useText(medicationFormText), useText(medicationText)];
-  const [common, { who }] = [useText(commonText), useDoseWords()];
+  const { who } = useDoseWords();
   const { rhythm, changedAt, steps } = latestSchedule(regimen);
   const [before] = useState(() => ({ values: valuesOf(regimen, now), rhythm }));
   const stepsAhead = currentSchedule(regimen, dayOf(now)).steps.length;
@@ -36,8 +34,7 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
     async onSubmit(input) {
       await editMedication(regimen, input);
       void askForReminders();
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
     },
   });
   const input = check(medicationInput, toMedicationInput(form.values, before)).value;

@@ -3,15 +3,13 @@ import { dayOf } from '@rare/core/rules/local-time';
 import type { Dose } from '@rare/core/rules/schedule';
 import { dosesBetween } from '@rare/core/rules/schedule';
 import { useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { addMedication } from '../../../lib/records/medications';
 import { setActivePerson, useActivePersonId, usePeople } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
-import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
-import { goBack } from '../../../navigation/go';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { Inline } from '../../common/layout';
 import { PersonChips } from '../../common/PersonChips';
@@ -22,14 +20,13 @@ import { blankValues, toMedicationInput } from '../form/values';
 import { EarlierDoses } from './EarlierDoses';
 
 export default function NewMedicationScreen(): ReactElement {
-  const [t, common, personId] = [useText(medicationText), useText(commonText), useActivePersonId()];
+  const [t, personId] = [useText(medicationText), useActivePersonId()];
   const people = usePeople();
   const [earlier, setEarlier] = useState<Dose[]>();
   const finish = (): void => {
     setEarlier(undefined);
     void askForReminders();
-    toast(common('saved'));
-    goBack();
+    savedAndGoBack();
   };
   const form = useForm({
     schema: medicationInput,

@@ -1,9 +1,8 @@
 import { leadStatus, type Lead, type LeadStatus } from '@rare/core/contract/news-desk';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { dismissLead, startFromLead, useLeads } from '../../../lib/queries/news-desk';
-import { commonText } from '../../../locales/common';
+import { toastWithUndo } from '../../../lib/undo';
 import { newsDeskText } from '../../../locales/news-desk';
 import { go } from '../../../navigation/go';
 import { Button } from '../../common/Button';
@@ -13,13 +12,13 @@ import { ListScreen } from '../../common/ListScreen';
 import { LeadCard } from '../LeadCard';
 
 function LeadActions({ lead: { id, status } }: { lead: Lead }): ReactElement {
-  const [t, common] = [useText(newsDeskText), useText(commonText)];
+  const t = useText(newsDeskText);
   const open = async (): Promise<void> =>
     go('NewsEditor', { newsId: (await startFromLead(id)).id });
   const restore = (): Promise<void> => dismissLead(id, false);
   const dismiss = async (): Promise<void> => {
     await dismissLead(id, true);
-    toast(t('lead.dismissed'), { label: common('undo'), onPress: restore });
+    toastWithUndo(t('lead.dismissed'), restore);
   };
   if (status === 'started') return <Button small kind="outline" label={t('open')} onPress={open} />;
   if (status === 'dismissed') {

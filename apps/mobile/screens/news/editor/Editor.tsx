@@ -2,7 +2,7 @@ import { correctionInput, publishInput } from '@rare/core/contract/news-content'
 import type { DeskSummary, Lead } from '@rare/core/contract/news-desk';
 import { useState, type ReactElement } from 'react';
 import type * as z from 'zod';
-import { confirm, toast } from '../../../lib/feedback';
+import { confirm } from '../../../lib/feedback';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { wordIssue } from '../../../lib/i18n/problems';
@@ -10,8 +10,8 @@ import { useText } from '../../../lib/i18n/text';
 import { changeSummary } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
 import { newsDeskText } from '../../../locales/news-desk';
-import { goBack } from '../../../navigation/go';
 import { Segmented } from '../../common/Chips';
+import { savedAndGoBack } from '../../common/endings';
 import { Submit } from '../../common/FormScreen';
 import { Section } from '../../common/layout';
 import { Screen } from '../../common/Screen';
@@ -53,8 +53,7 @@ function useSummaryForm({ stored, send }: Versions, initialValues: Values): Form
           : changeSummary('publish', { params, body: { ...input, version } }),
       );
       keepWork(stored.id, undefined);
-      toast(t(correcting ? 'corrected' : status));
-      goBack();
+      savedAndGoBack(t(correcting ? 'corrected' : status));
     },
   });
 }

@@ -1,12 +1,12 @@
 import { retractionInput } from '@rare/core/contract/news-content';
 import { useState, type ReactElement } from 'react';
-import { confirm, toast, toastError } from '../../../lib/feedback';
+import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { changeSummary, deleteDraft } from '../../../lib/queries/news-desk';
-import { commonText } from '../../../locales/common';
 import { newsDeskText } from '../../../locales/news-desk';
-import { go, goBack } from '../../../navigation/go';
+import { go } from '../../../navigation/go';
+import { deleteAndGoBack } from '../../common/endings';
 import { Submit } from '../../common/FormScreen';
 import { Menu } from '../../common/Select';
 import { Sheet } from '../../common/Sheet';
@@ -45,7 +45,7 @@ interface Props {
 }
 
 export function MoreActions({ versions, onRestore, onDeleted }: Props): ReactElement {
-  const [t, common] = [useText(newsDeskText), useText(commonText)];
+  const t = useText(newsDeskText);
   const [sheet, setSheet] = useState<'revisions' | 'retract'>();
   const { id, status } = versions.stored;
   const close = (): void => setSheet(undefined);
@@ -56,17 +56,11 @@ export function MoreActions({ versions, onRestore, onDeleted }: Props): ReactEle
     );
     toast(t('unscheduled'));
   };
-  const remove = async (): Promise<void> => {
-    const question = { title: t('deleteTitle'), body: t('deleteBody'), destructive: true };
-    if (!(await confirm({ ...question, confirmLabel: common('delete') }))) return;
-    await versions.send(async (base) => {
-      await deleteDraft(id, base.version);
-      return base;
+  const remove = (): Promise<void> =>
+    deleteAndGoBack({ title: t('deleteTitle'), body: t('deleteBody') }, async () => {
+      await versions.send((base) => deleteDraft(id, base.version).then(() => base));
+      onDeleted();
     });
-    onDeleted();
-    toast(common('deleted'));
-    goBack();
-  };
 
   return (
     <>
@@ -81,7 +75,7 @@ export function MoreActions({ versions, onRestore, onDeleted }: Props): ReactEle
           status === 'scheduled' && {
             title: t('unschedule'),
             icon: 'calendar-xmark',
-            onPress: () => unschedule().catch(toastError),
+            onPress: unschedule,
           },
           status === 'published' && {
             title: t('asReader'),
@@ -98,7 +92,7 @@ export function MoreActions({ versions, onRestore, onDeleted }: Props): ReactEle
             title: t('deleteDraft'),
             icon: 'trash',
             destructive: true,
-            onPress: () => remove().catch(toastError),
+            onPress: remove,
           },
         ]}
       />

@@ -3,10 +3,10 @@ import { newsDraft, type NewsDraft } from '@rare/core/contract/news-content';
 import type { DeskSummary } from '@rare/core/contract/news-desk';
 import { check } from '@rare/core/contract/validate';
 import { useEffect, useState } from 'react';
-import { useSession } from '../../../lib/account/session';
 import { useOnline } from '../../../lib/api/connection';
+import { draftKeyOf } from '../../../lib/forms/drafts';
 import { changeSummary } from '../../../lib/queries/news-desk';
-import { accountKey, readStored, writeStored } from '../../../lib/storage/stored';
+import { readStored, tryToStore } from '../../../lib/storage/stored';
 import type { Versions } from './use-versions';
 import { contentOf, type Values } from './values';
 
@@ -18,8 +18,7 @@ interface Kept {
   version: number;
 }
 
-const keyOf = (id: string): string =>
-  accountKey(useSession.getState().profile?.id, `draft:news:${id}`);
+const keyOf = (id: string): string => draftKeyOf(`news:${id}`);
 
 function sameContent(content: NewsDraft | undefined, { content: stored }: DeskSummary): boolean {
   return JSON.stringify(content) === JSON.stringify(check(newsDraft, stored).value);
@@ -33,11 +32,7 @@ export function keptWork(summary: DeskSummary): Kept | undefined {
 }
 
 export function keepWork(id: string, work: Kept | undefined): void {
-  try {
-    writeStored(keyOf(id), work);
-  } catch {
-    // The device is full. The form still says that its changes are not saved.
-  }
+  tryToStore(keyOf(id), work);
 }
 
 export interface Autosave {

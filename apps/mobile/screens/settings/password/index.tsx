@@ -1,6 +1,5 @@
 import { passwordChange, passwordProof } from '@rare/core/contract/settings';
 import { useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { changePassword, renewRecoveryCode } from '../../../lib/queries/settings';
@@ -10,6 +9,7 @@ import { goBack } from '../../../navigation/go';
 import { PasswordField } from '../../account/fields';
 import { RecoveryCodeStep } from '../../account/RecoveryCodeStep';
 import { Card } from '../../common/Card';
+import { savedAndGoBack } from '../../common/endings';
 import { Submit } from '../../common/FormScreen';
 import { Section } from '../../common/layout';
 import { Screen } from '../../common/Screen';
@@ -23,8 +23,7 @@ export default function PasswordScreen(): ReactElement {
     initialValues: { currentPassword: '', password: '' },
     async onSubmit(input) {
       await changePassword(input);
-      toast(t('passwordChanged'));
-      goBack();
+      savedAndGoBack(t('passwordChanged'));
     },
   });
   const renewal = useForm({

@@ -2,20 +2,18 @@ import type { DiseaseName } from '@rare/core/contract/diseases';
 import { profileChange } from '@rare/core/contract/settings';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { changeProfile } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
-import { commonText } from '../../../locales/common';
 import { settingsText } from '../../../locales/settings';
-import { goBack } from '../../../navigation/go';
 import { NicknameField } from '../../account/fields';
 import { DiseasePicker } from '../../common/DiseasePicker';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 
 export default function ProfileScreen(): ReactElement {
-  const [t, account, common] = [useText(settingsText), useText(accountText), useText(commonText)];
+  const [t, account] = [useText(settingsText), useText(accountText)];
   const member = useMember();
   const form = useForm({
     schema: profileChange,
@@ -26,8 +24,7 @@ export default function ProfileScreen(): ReactElement {
     toInput: ({ nickname, diseases }) => ({ nickname, diseaseIds: diseases.map(({ id }) => id) }),
     async onSubmit(change) {
       await changeProfile(change);
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
     },
   });
   return (

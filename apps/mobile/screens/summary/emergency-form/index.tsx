@@ -1,18 +1,16 @@
 import { emergencyCard, type EmergencyCard } from '@rare/core/contract/records/emergency';
 import type { ReactElement } from 'react';
 import { useSession } from '../../../lib/account/session';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { loadEmergencyCard, saveEmergencyCard } from '../../../lib/records/emergency';
 import { useActivePersonId, usePeople } from '../../../lib/records/people';
 import { useRecords } from '../../../lib/records/use-records';
-import { commonText } from '../../../locales/common';
 import { emergencyText } from '../../../locales/emergency';
-import { goBack } from '../../../navigation/go';
 import { HospitalField } from '../../catalogues/HospitalField';
 import { Chip } from '../../common/Chips';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { Inline } from '../../common/layout';
 import { LoadedScreen } from '../../common/LoadedScreen';
@@ -29,7 +27,7 @@ interface FormProps {
 }
 
 function CardForm({ personId, card }: FormProps): ReactElement {
-  const [t, common, formats] = [useText(emergencyText), useText(commonText), useFormats()];
+  const [t, formats] = [useText(emergencyText), useFormats()];
   const whose = usePeople().find(({ id }) => id === personId)?.name;
   const diseases = useSession(({ profile }) => profile?.diseases) ?? [];
   const form = useForm({
@@ -42,8 +40,7 @@ function CardForm({ personId, card }: FormProps): ReactElement {
     toInput: (values) => ({ ...values, personId }),
     async onSubmit(body) {
       await saveEmergencyCard(body);
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
     },
   });
   const bind = (name: Name) => ({ label: t(name), ...form.field(name) });

@@ -7,17 +7,15 @@ import * as z from 'zod';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { reloadSurveys, submitAnswers, useSurvey } from '../../../lib/queries/surveys';
-import { commonText } from '../../../locales/common';
 import { joiningText } from '../../../locales/joining';
 import { surveysText } from '../../../locales/surveys';
 import { replace } from '../../../navigation/go';
 import { Refused } from '../../associations/gates';
+import { savedAndGoBack } from '../../common/endings';
 import { LoadedScreen } from '../../common/LoadedScreen';
 import { useJoining } from '../../associations/joining';
-import { savedAndGoBack } from '../../associations/parts';
-import { Banner } from '../../common/Banner';
 import { FieldError } from '../../common/Field';
-import { Submit } from '../../common/FormScreen';
+import { DraftNotice, Submit } from '../../common/FormScreen';
 import { Screen } from '../../common/Screen';
 import { Empty } from '../../common/states';
 import { Questionnaire, type Progress } from '../Questionnaire';
@@ -35,7 +33,7 @@ function responseTo(questions: Question[]) {
 }
 
 function Answering({ survey: { id, title, questions } }: { survey: Survey }): ReactElement {
-  const [t, common] = [useText(surveysText), useText(commonText)];
+  const t = useText(surveysText);
   const form = useForm({
     schema: useMemo(() => responseTo(questions), [questions]),
     initialValues: START,
@@ -67,12 +65,7 @@ function Answering({ survey: { id, title, questions } }: { survey: Survey }): Re
         </>
       }
     >
-      {form.restored && !form.dirty && (
-        <Banner
-          message={common('draftRestored')}
-          action={{ label: common('discardDraft'), onPress: form.reset }}
-        />
-      )}
+      {!form.dirty && <DraftNotice form={form} />}
     </Questionnaire>
   );
 }

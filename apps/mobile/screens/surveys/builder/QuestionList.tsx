@@ -1,9 +1,9 @@
 import { MAX_QUESTIONS, type Question } from '@rare/core/contract/survey-questions';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { dotted } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
+import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { Button, IconButton } from '../../common/Button';
@@ -36,7 +36,7 @@ export function QuestionList({ questions, onChange, errorAt }: Props): ReactElem
   const remove = (id: string): void => {
     onChange(without(questions, id));
     const undo = (): void => onChange(withRestored(latest.current, questions, id));
-    toast(t('removed'), { label: common('undo'), onPress: undo });
+    toastWithUndo(t('removed'), undo);
   };
   const moveButton = (at: number, by: -1 | 1): ReactElement => {
     const moved = withMoved(questions, at, by);

@@ -7,7 +7,7 @@ import { removeSurvey, takeSurveyStep, type SurveyStep } from '../../../lib/quer
 import { commonText } from '../../../locales/common';
 import { surveysText } from '../../../locales/surveys';
 import { go } from '../../../navigation/go';
-import { deleteAndGoBack } from '../../associations/parts';
+import { deleteAndGoBack } from '../../common/endings';
 import { Section } from '../../common/layout';
 import { Row, Rows } from '../../common/Row';
 

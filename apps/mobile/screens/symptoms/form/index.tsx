@@ -3,7 +3,6 @@ import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/sympt
 import { isBlank, tidyText } from '@rare/core/rules/text';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
-import { toast } from '../../../lib/feedback';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
@@ -15,6 +14,7 @@ import { commonText } from '../../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
 import { goBack } from '../../../navigation/go';
 import { IconButton } from '../../common/Button';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { LoadedScreen } from '../../common/LoadedScreen';
 import { PersonChips } from '../../common/PersonChips';
@@ -64,8 +64,7 @@ function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactE
     }),
     async onSubmit(input) {
       await saveEntry(id, input, entry);
-      toast(entry ? common('saved') : t('logged', { name: input.symptomName }));
-      goBack();
+      savedAndGoBack(entry ? common('saved') : t('logged', { name: input.symptomName }));
       setActivePerson(input.personId);
     },
   });

@@ -1,15 +1,13 @@
 import { trialInput, trialPhase, trialStatus, type Trial } from '@rare/core/contract/trials';
 import type { ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { saveTrial, useTrial } from '../../../lib/queries/trials';
-import { commonText } from '../../../locales/common';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
-import { goBack } from '../../../navigation/go';
 import { Chips } from '../../common/Chips';
 import { DiseasePicker } from '../../common/DiseasePicker';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { Fresh } from '../../common/Fresh';
 import { TextField } from '../../common/TextField';
@@ -18,12 +16,7 @@ import { SitesField } from './SitesField';
 import { inputOf, valuesOf } from './values';
 
 function TrialForm({ trial }: { trial?: Trial }): ReactElement {
-  const [t, desk, common, words] = [
-    useText(trialsText),
-    useText(trialDeskText),
-    useText(commonText),
-    useTrialWords(),
-  ];
+  const [t, desk, words] = [useText(trialsText), useText(trialDeskText), useTrialWords()];
   const initialValues = valuesOf(trial);
   const form = useForm({
     schema: trialInput,
@@ -32,8 +25,7 @@ function TrialForm({ trial }: { trial?: Trial }): ReactElement {
     draft: `trial:${trial?.id}:${trial?.updatedAt}`,
     async onSubmit(input) {
       await saveTrial(trial?.id, input);
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
     },
   });
   return (

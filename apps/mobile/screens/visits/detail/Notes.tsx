@@ -6,10 +6,9 @@ import { useText } from '../../../lib/i18n/text';
 import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
-import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
-import { Submit } from '../../common/FormScreen';
+import { DraftNotice, Submit } from '../../common/FormScreen';
 import { Section } from '../../common/layout';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
@@ -27,10 +26,10 @@ function NotesSheet({ visit, onClose }: { visit: LocalVisit; onClose(): void }):
       toast(common('saved'));
     },
   });
-  const discard = { label: common('discardDraft'), onPress: form.reset };
+
   return (
     <Sheet title={t('notes')} onClose={onClose}>
-      {form.restored && <Banner message={common('draftRestored')} action={discard} />}
+      <DraftNotice form={form} />
       <TextField
         autoFocus
         hideLabel

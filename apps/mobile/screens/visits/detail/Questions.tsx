@@ -1,9 +1,9 @@
 import { MAX_QUESTIONS, question, type Question } from '@rare/core/contract/records/visits';
 import type { ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
+import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
 import { IconButton } from '../../common/Button';
@@ -41,10 +41,9 @@ export function Questions({ visit }: { visit: LocalVisit }): ReactElement {
     change((all) => all.map((one) => (one.text === text ? { text, asked } : one)));
   const remove = async (removed: Question, index: number): Promise<void> => {
     await change((all) => all.filter(({ text }) => text !== removed.text));
-    toast(common('deleted'), {
-      label: common('undo'),
-      onPress: () => change((all) => [...all.slice(0, index), removed, ...all.slice(index)]),
-    });
+    toastWithUndo(common('deleted'), () =>
+      change((all) => [...all.slice(0, index), removed, ...all.slice(index)]),
+    );
   };
 
   return (

@@ -1,17 +1,15 @@
 import { visit as visitBody, type LeadTime } from '@rare/core/contract/records/visits';
 import { useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
 import { hasPassed, saveVisit, type LocalVisit } from '../../../lib/records/visits';
 import { askForReminders } from '../../../lib/reminders/permission';
-import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
-import { goBack } from '../../../navigation/go';
 import { HospitalField } from '../../catalogues/HospitalField';
 import { MultiChips } from '../../common/Chips';
+import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
 import { PersonChips } from '../../common/PersonChips';
 import { RecordGate } from '../../common/RecordGate';
@@ -29,11 +27,7 @@ interface FormProps {
 }
 
 function VisitForm({ edited, previous }: FormProps): ReactElement {
-  const [t, common, activePersonId] = [
-    useText(visitText),
-    useText(commonText),
-    useActivePersonId(),
-  ];
+  const [t, activePersonId] = [useText(visitText), useActivePersonId()];
   const [id] = useState(() => edited?.id ?? newId());
   const model = edited ?? previous;
   const unanswered = previous?.questions.filter(({ asked }) => !asked) ?? [];
@@ -61,8 +55,7 @@ function VisitForm({ edited, previous }: FormProps): ReactElement {
       // A visit moved into the future is one to be reminded of again.
       await saveVisit(id, { ...visit, done: visit.done && passed });
       if (!passed && visit.leadTimes.length > 0) void askForReminders();
-      toast(common('saved'));
-      goBack();
+      savedAndGoBack();
       setActivePerson(visit.personId);
     },
   });
