@@ -43,3 +43,9 @@ export function wordChange(change: DoseChange, language: Language): string {
   const values = { dose: change.doseText, before: change.previousDoseText ?? '' };
   return rhythmText.in(language)(`change.${change.kind}`, values);
 }
+
+/** The timing that a change led to, where the medicine goes on. */
+export function wordTimingAfter(change: DoseChange, language: Language): string | false {
+  const goesOn = !['paused', 'stopped', 'ended'].includes(change.kind);
+  return goesOn && wordTiming(change.rhythm, change.times, language);
+}

@@ -1,5 +1,5 @@
 import { imageRoutes } from '@rare/core/contract/images';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { uploading } from '../api/upload';
 import type { LocalFile } from '../files/pick-file';
 import { newId } from '../ids';
@@ -22,10 +22,7 @@ export interface Uploads {
 /** Uploads one photo after another, so that they arrive in the order in which they were chosen. */
 export function useUploads(onUploaded: (imageId: string) => void): Uploads {
   const [unfinished, setUnfinished] = useState<Upload[]>([]);
-  const latest = useRef(onUploaded);
-  useEffect(() => {
-    latest.current = onUploaded;
-  });
+  const arrived = useEffectEvent(onUploaded);
   const update = (key: string, change: Partial<Upload>): void =>
     setUnfinished((all) => all.map((one) => (one.key === key ? { ...one, ...change } : one)));
   const drop = (key: string): void => setUnfinished((all) => all.filter((one) => one.key !== key));
@@ -41,7 +38,7 @@ export function useUploads(onUploaded: (imageId: string) => void): Uploads {
     }).then(
       ({ id }) => {
         if (signal.aborted) return;
-        latest.current(id);
+        arrived(id);
         drop(key);
       },
       (error: unknown) => signal.aborted || update(key, { error }),

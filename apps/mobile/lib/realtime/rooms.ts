@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
 /** Called with no payload when events may have been missed, so that the caller refetches. */
@@ -34,12 +34,9 @@ export function useRoom<Payload>(
   event: string,
   listener: ServerListener<Payload>,
 ): void {
-  const latest = useRef(listener);
-  useEffect(() => {
-    latest.current = listener;
-  });
+  const hear = useEffectEvent(listener);
   useEffect(() => {
     if (!room) return undefined;
-    return subscribe({ room, event, listener: (payload?: Payload) => latest.current(payload) });
+    return subscribe({ room, event, listener: (payload?: Payload) => hear(payload) });
   }, [room, event]);
 }

@@ -3,6 +3,7 @@ import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { nameKey } from '@rare/core/rules/text';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { commonText } from '../../locales/common';
 import { peopleText } from '../../locales/people';
 import { currentRecordsAccount } from '../account/session';
 import { useText } from '../i18n/text';
@@ -53,10 +54,34 @@ export function usePeople(): Local<'person'>[] {
   return usePeopleQuery().data ?? NOBODY;
 }
 
+/** The name of someone in the member's care. The member has none here. */
+export function usePersonName(personId: string | null): string | undefined {
+  return usePeople().find(({ id }) => id === personId)?.name;
+}
+
+/** The member and everyone in their care. Empty for someone who keeps only their own records. */
+export function usePersonOptions(): { value: string | null; label: string }[] {
+  const me = { value: null, label: useText(commonText)('me') };
+  const people = usePeople().map(({ id, name }) => ({ value: id, label: name }));
+  return people.length > 0 ? [me, ...people] : [];
+}
+
+/** Says whose a record is, where there is more than one person that it could be. */
+export function useWhose(): (personId: string | null) => string | undefined {
+  const options = usePersonOptions();
+  return (personId) => options.find(({ value }) => value === personId)?.label;
+}
+
+/** Reads a choice that can outlast its person, such as a draft's. It then falls to the member. */
+export function useListedPerson(): (personId: string | null) => string | null {
+  const people = usePeople();
+  return (personId) => people.find(({ id }) => id === personId)?.id ?? null;
+}
+
 /** Whose records Records, charts and new entries are about. Null is the member. */
 export function useActivePersonId(): string | null {
   const chosen = useChoice((choice) => choice.personId);
-  return usePeople().find(({ id }) => id === chosen)?.id ?? null;
+  return useListedPerson()(chosen);
 }
 
 export function setActivePerson(personId: string | null): void {

@@ -3,23 +3,22 @@ import type { DoseChange } from '@rare/core/rules/dose-changes';
 import { currentSchedule, doseTextOf, statusOf, timesOf } from '@rare/core/rules/regimen';
 import type { Regimen } from '@rare/core/rules/regimen';
 import { lastTaken } from '@rare/core/rules/schedule';
-import { medicationText } from '../../locales/medications';
 import { summaryText } from '../../locales/summary';
 import { dotted, FORMATS } from '../i18n/format';
-import { wordChange, wordTiming } from '../i18n/rhythms';
+import { wordStatus } from '../i18n/medication-status';
+import { wordChange, wordTiming, wordTimingAfter } from '../i18n/rhythms';
 
 /** How a medicine is taken today, for a clinician: `10 mg · Daily · 08:00 · from 9 Jun: 5 mg`. */
 export function wordRegimen(regimen: Regimen, today: string, language: Language): string {
   const { date } = FORMATS[language];
   const schedule = currentSchedule(regimen, today);
-  const { rhythm, startDate, endDate, fromDate } = schedule;
+
   const status = statusOf(regimen, today);
-  const since = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
   const [step] = status === 'active' ? schedule.steps : [];
   return dotted(
-    status !== 'active' && medicationText.in(language)(`status.${status}`, { date: date(since) }),
+    status !== 'active' && wordStatus(regimen, today, language),
     doseTextOf(schedule),
-    wordTiming(rhythm, timesOf(schedule), language),
+    wordTiming(schedule.rhythm, timesOf(schedule), language),
     step &&
       summaryText.in(language)('planned', { date: date(step.fromDate), dose: doseTextOf(step) }),
   );
@@ -35,9 +34,5 @@ export function wordLastTaken(regimen: Regimen, today: string, language: Languag
 
 /** A change with the timing that it led to, where the medicine goes on. */
 export function wordChangeInFull(change: DoseChange, language: Language): string {
-  const goesOn = !['paused', 'stopped', 'ended'].includes(change.kind);
-  return dotted(
-    wordChange(change, language),
-    goesOn && wordTiming(change.rhythm, change.times, language),
-  );
+  return dotted(wordChange(change, language), wordTimingAfter(change, language));
 }

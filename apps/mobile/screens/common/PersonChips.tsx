@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
-import { usePeople } from '../../lib/records/people';
+import { usePersonOptions } from '../../lib/records/people';
 import { commonText } from '../../locales/common';
 import { Chips } from './Chips';
 
@@ -10,9 +10,6 @@ export function PersonChips(
   props: FieldProps<string | null> & { hideLabel?: boolean },
 ): ReactElement | null {
   const t = useText(commonText);
-  const people = usePeople().map(({ id, name }) => ({ value: id, label: name }));
-  if (people.length === 0) return null;
-  return (
-    <Chips label={t('whose')} options={[{ value: null, label: t('me') }, ...people]} {...props} />
-  );
+  const options = usePersonOptions();
+  return options.length > 0 ? <Chips label={t('whose')} options={options} {...props} /> : null;
 }

@@ -1,9 +1,7 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import type { Dose } from '@rare/core/rules/schedule';
 import { dotted, useFormats } from '../../lib/i18n/format';
-import { useText } from '../../lib/i18n/text';
-import { usePeople } from '../../lib/records/people';
-import { commonText } from '../../locales/common';
+import { useWhose } from '../../lib/records/people';
 
 interface DoseWords {
   /** Whose it is. Nothing for a member who keeps only their own records. */
@@ -15,11 +13,7 @@ interface DoseWords {
 }
 
 export function useDoseWords(): DoseWords {
-  const [common, format, people] = [useText(commonText), useFormats(), usePeople()];
-  const who: DoseWords['who'] = (personId) => {
-    if (people.length === 0) return undefined;
-    return personId === null ? common('me') : people.find(({ id }) => id === personId)?.name;
-  };
+  const [format, who] = [useFormats(), useWhose()];
   const when: DoseWords['when'] = ({ date, time }) =>
     date === dayOf(new Date()) ? time : `${format.day(date)} ${time}`;
   return { who, when, spoken: (dose) => dotted(who(dose.personId), when(dose), dose.name) };

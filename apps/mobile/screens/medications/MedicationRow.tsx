@@ -1,10 +1,10 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import { amountsOf, currentSchedule, statusOf, timesOf } from '@rare/core/rules/regimen';
-import type { Regimen } from '@rare/core/rules/regimen';
 import { openDoses } from '@rare/core/rules/schedule';
 import type { Stock } from '@rare/core/rules/stock';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
+import { wordStatus } from '../../lib/i18n/medication-status';
 import { wordRhythm, wordTiming } from '../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import type { LocalRegimen } from '../../lib/records/regimens';
@@ -27,15 +27,6 @@ export function syncStateOf({ medication, schedules }: LocalRegimen): {
   };
 }
 
-/** `Paused`, `Starts 8 Feb`, `Stopped 3 Jan`… */
-export function useStatusWords(regimen: Regimen, today: string): string {
-  const [t, format] = [useText(medicationText), useFormats()];
-  const status = statusOf(regimen, today);
-  const { startDate, endDate, fromDate } = currentSchedule(regimen, today);
-  const date = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
-  return t(`status.${status}`, { date: format.date(date) });
-}
-
 interface Props {
   regimen: LocalRegimen;
   stock?: Stock;
@@ -45,14 +36,14 @@ interface Props {
 export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   const [t, format, language] = [useText(medicationText), useFormats(), useLanguage()];
   const today = dayOf(now);
-  const [statusWords, lastTaken] = [useStatusWords(regimen, today), useLastTaken(regimen)];
+  const lastTaken = useLastTaken(regimen);
   const { id: medicationId, name } = regimen.medication;
   const schedule = currentSchedule(regimen, today);
   const { rhythm } = schedule;
 
   const timing = (): string => {
     if (statusOf(regimen, today) !== 'active')
-      return dotted(statusWords, wordRhythm(rhythm, language));
+      return dotted(wordStatus(regimen, today, language), wordRhythm(rhythm, language));
     if (rhythm.type === 'asNeeded') return dotted(wordRhythm(rhythm, language), lastTaken);
     const [next] = rhythm.type === 'interval' ? openDoses(regimen, now) : [];
     if (!next) return wordTiming(rhythm, timesOf(schedule), language);

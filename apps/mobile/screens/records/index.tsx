@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
-import { setActivePerson, useActivePersonId } from '../../lib/records/people';
 import { commonText } from '../../locales/common';
 import { medicationText } from '../../locales/medications';
 import { go, setParams } from '../../navigation/go';
+import { ActivePerson } from '../common/ActivePerson';
 import { Segmented } from '../common/Chips';
 import { lazySection } from '../common/lazy-section';
-import { PersonChips } from '../common/PersonChips';
 import { Row, Rows } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { MedicationsView } from '../medications/MedicationsView';
@@ -32,7 +31,7 @@ export default function RecordsScreen(params: { view?: keyof typeof VIEWS }): Re
         value={view}
         onChange={(chosen) => setParams({ view: chosen })}
       />
-      <PersonChips hideLabel value={useActivePersonId()} onChange={setActivePerson} />
+      <ActivePerson />
       <SyncBanner />
       <RemindersBanner />
       <View />

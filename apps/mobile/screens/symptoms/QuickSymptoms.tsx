@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRecordsAccount } from '../../lib/account/session';
 import { useText } from '../../lib/i18n/text';
-import { setActivePerson, useActivePersonId, usePeople } from '../../lib/records/people';
+import { setActivePerson, useActivePersonId, usePersonOptions } from '../../lib/records/people';
 import { useSymptomChoices } from '../../lib/records/symptoms';
 import { commonText } from '../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../locales/symptoms';
@@ -15,7 +15,11 @@ const SHOWN = 6;
 /** Home's shortcuts: a symptom, its severity and Save make three taps. */
 export function QuickSymptoms(): ReactElement | null {
   const [t, common] = [useText(symptomText), useText(commonText)];
-  const [account, people, personId] = [useRecordsAccount(), usePeople(), useActivePersonId()];
+  const [account, people, personId] = [
+    useRecordsAccount(),
+    usePersonOptions(),
+    useActivePersonId(),
+  ];
   const symptoms = useSymptomChoices(personId).data?.symptoms;
   if (!account) return null;
 
@@ -24,15 +28,7 @@ export function QuickSymptoms(): ReactElement | null {
       ? STARTER_SYMPTOMS.map((key) => ({ id: key, name: t(key) }))
       : (symptoms ?? []).filter(({ hidden }) => !hidden);
   const whose = people.length > 0 && (
-    <Select
-      label={common('whose')}
-      options={[
-        { value: null, label: common('me') },
-        ...people.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
-      value={personId}
-      onChange={setActivePerson}
-    />
+    <Select label={common('whose')} options={people} value={personId} onChange={setActivePerson} />
   );
   return (
     <Section title={t('log')} aside={whose}>

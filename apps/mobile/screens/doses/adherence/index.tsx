@@ -2,11 +2,11 @@ import { adherenceByMedication } from '@rare/core/rules/adherence';
 import type { Dose } from '@rare/core/rules/schedule';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
-import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { useActivePersonId } from '../../../lib/records/people';
 import { doseText } from '../../../locales/doses';
+import { ActivePerson } from '../../common/ActivePerson';
 import { Card } from '../../common/Card';
 import { Section } from '../../common/layout';
-import { PersonChips } from '../../common/PersonChips';
 import { Screen } from '../../common/Screen';
 import { Text } from '../../common/Text';
 import { AdherenceBar, AdherenceByRange } from '../AdherenceByRange';
@@ -30,7 +30,7 @@ export default function AdherenceScreen(): ReactElement {
   const [t, personId] = [useText(doseText), useActivePersonId()];
   return (
     <Screen title={t('adherence')}>
-      <PersonChips hideLabel value={personId} onChange={setActivePerson} />
+      <ActivePerson />
       <AdherenceByRange personId={personId}>
         {(doses) => <ByMedicine doses={doses} />}
       </AdherenceByRange>

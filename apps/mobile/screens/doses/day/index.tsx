@@ -7,7 +7,7 @@ import { useNow } from '../../../lib/clock';
 import { useFormats } from '../../../lib/i18n/format';
 import { WEEK_ORDER } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
-import { usePeople } from '../../../lib/records/people';
+import { usePersonOptions } from '../../../lib/records/people';
 import { useRegimens } from '../../../lib/records/use-medications';
 import { commonText } from '../../../locales/common';
 import { doseText } from '../../../locales/doses';
@@ -24,7 +24,7 @@ import { DayList } from './DayList';
 /** Without a date it follows today, across midnight too. */
 export default function DosesScreen(params: { date?: string }): ReactElement {
   const [t, common, format] = [useText(doseText), useText(commonText), useFormats()];
-  const [now, language, people] = [useNow(), useLanguage(), usePeople()];
+  const [now, language, people] = [useNow(), useLanguage(), usePersonOptions()];
   const [span, setSpan] = useState<Span>('week');
   // It opens on everyone, since a reminder for any of them leads here.
   const [personId, setPersonId] = useState<string | null>();
@@ -35,11 +35,7 @@ export default function DosesScreen(params: { date?: string }): ReactElement {
   const doses = dosesBetween(query.data ?? [], page.from, page.to, now);
   const select = (chosen: string): void =>
     setParams({ date: chosen === today ? undefined : chosen });
-  const persons = [
-    { value: undefined, label: t('everyone') },
-    { value: null, label: common('me') },
-    ...people.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const persons = [{ value: undefined, label: t('everyone') }, ...people];
   const monthToggle = (
     <IconButton
       icon="calendar-days"

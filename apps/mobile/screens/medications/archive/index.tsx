@@ -3,11 +3,11 @@ import { isArchived } from '@rare/core/rules/regimen';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { useText } from '../../../lib/i18n/text';
-import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { useActivePersonId } from '../../../lib/records/people';
 import { useRegimens } from '../../../lib/records/use-medications';
 import { medicationText } from '../../../locales/medications';
+import { ActivePerson } from '../../common/ActivePerson';
 import { ListScreen } from '../../common/ListScreen';
-import { PersonChips } from '../../common/PersonChips';
 import { Rows } from '../../common/Row';
 import { MedicationRow } from '../MedicationRow';
 
@@ -29,7 +29,7 @@ export default function PastMedicationsScreen(): ReactElement {
         </Rows>
       )}
     >
-      <PersonChips hideLabel value={personId} onChange={setActivePerson} />
+      <ActivePerson />
     </ListScreen>
   );
 }

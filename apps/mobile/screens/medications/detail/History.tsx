@@ -1,8 +1,8 @@
-import { doseChanges, type DoseChange } from '@rare/core/rules/dose-changes';
+import { doseChanges } from '@rare/core/rules/dose-changes';
 import type { Regimen } from '@rare/core/rules/regimen';
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
-import { wordChange, wordTiming } from '../../../lib/i18n/rhythms';
+import { wordChange, wordTimingAfter } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
@@ -11,7 +11,6 @@ import { Section } from '../../common/layout';
 import { Row, Rows } from '../../common/Row';
 
 const PAGE = 5;
-const WITHOUT_TIMING: DoseChange['kind'][] = ['paused', 'stopped', 'ended'];
 
 export function History({
   regimen,
@@ -34,11 +33,7 @@ export function History({
           <Row
             key={index}
             title={wordChange(change, language)}
-            caption={dotted(
-              format.date(change.date),
-              !WITHOUT_TIMING.includes(change.kind) &&
-                wordTiming(change.rhythm, change.times, language),
-            )}
+            caption={dotted(format.date(change.date), wordTimingAfter(change, language))}
           />
         ))}
       </Rows>

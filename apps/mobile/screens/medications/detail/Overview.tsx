@@ -4,6 +4,7 @@ import type { Plan, Regimen } from '@rare/core/rules/regimen';
 import { openDoses } from '@rare/core/rules/schedule';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
+import { wordStatus } from '../../../lib/i18n/medication-status';
 import { wordTiming } from '../../../lib/i18n/rhythms';
 import { currentLanguage, useLanguage, useText } from '../../../lib/i18n/text';
 import { changePlan } from '../../../lib/records/medications';
@@ -17,7 +18,7 @@ import { Column, Inline } from '../../common/layout';
 import { SyncMark } from '../../common/SyncMark';
 import { Text } from '../../common/Text';
 import { AsNeededTile, isAsNeeded } from '../../doses/AsNeededTile';
-import { syncStateOf, useStatusWords } from '../MedicationRow';
+import { syncStateOf } from '../MedicationRow';
 import type { MedicationProps } from '../WithMedication';
 
 /** Pauses, stops or resumes. Starting again drops an end date that has passed. */
@@ -45,7 +46,10 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
   return (
     <Card kind="hero">
       <Inline spread wrap>
-        <Pill label={useStatusWords(regimen, today)} tone={isRunning ? 'accent' : 'warning'} />
+        <Pill
+          label={wordStatus(regimen, today, language)}
+          tone={isRunning ? 'accent' : 'warning'}
+        />
         <SyncMark record={syncStateOf(regimen)} />
       </Inline>
       <Column gap="xs">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LANGUAGES } from '../../../lib/i18n/languages';
 import { useText } from '../../../lib/i18n/text';
 import { setPreferences, usePreferences } from '../../../lib/preferences';
 import { changeLanguage } from '../../../lib/queries/settings';
@@ -7,11 +8,6 @@ import { Card } from '../../common/Card';
 import { Chips } from '../../common/Chips';
 import { Section } from '../../common/layout';
 
-/** Each in its own language, so that it can be found from the other. */
-const LANGUAGES = [
-  { value: 'ko', label: '한국어' },
-  { value: 'en', label: 'English' },
-] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function DisplayChoices(): ReactElement {

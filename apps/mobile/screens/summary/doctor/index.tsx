@@ -1,4 +1,3 @@
-import type { Language } from '@rare/core/contract/fields';
 import { MAX_SUMMARY_DAYS, summaryRange } from '@rare/core/contract/records/summary';
 import { check } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
@@ -8,6 +7,7 @@ import { useNow } from '../../../lib/clock';
 import { PDF_BY_PRINT_DIALOG, sharePdf } from '../../../lib/files/share-pdf';
 import { useForm } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
+import { LANGUAGES } from '../../../lib/i18n/languages';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
 import { useRecords } from '../../../lib/records/use-records';
@@ -27,11 +27,6 @@ import { WhenField } from '../../common/WhenField';
 import { Contents } from './Contents';
 
 type Period = 'visit' | 'chosen' | number;
-
-const LANGUAGES: Option<Language>[] = [
-  { value: 'ko', label: '한국어' },
-  { value: 'en', label: 'English' },
-];
 
 interface FormProps extends VisitsAround {
   personId: string | null;

@@ -5,7 +5,7 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { loadEmergencyCard, saveEmergencyCard } from '../../../lib/records/emergency';
-import { useActivePersonId, usePeople } from '../../../lib/records/people';
+import { useActivePersonId, usePersonName } from '../../../lib/records/people';
 import { useRecords } from '../../../lib/records/use-records';
 import { emergencyText } from '../../../locales/emergency';
 import { HospitalField } from '../../catalogues/HospitalField';
@@ -28,7 +28,7 @@ interface FormProps {
 
 function CardForm({ personId, card }: FormProps): ReactElement {
   const [t, formats] = [useText(emergencyText), useFormats()];
-  const whose = usePeople().find(({ id }) => id === personId)?.name;
+  const whose = usePersonName(personId);
   const diseases = useSession(({ profile }) => profile?.diseases) ?? [];
   const form = useForm({
     schema: emergencyCard,

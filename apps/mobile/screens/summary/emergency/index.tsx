@@ -5,7 +5,7 @@ import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { dial } from '../../../lib/links';
 import { loadEmergencyCard, loadMedicinesInUse } from '../../../lib/records/emergency';
-import { useActivePersonId, usePeople } from '../../../lib/records/people';
+import { useActivePersonId, usePersonName } from '../../../lib/records/people';
 import { MEDICATION_KINDS } from '../../../lib/records/regimens';
 import type { Local } from '../../../lib/records/rows';
 import { useRecords } from '../../../lib/records/use-records';
@@ -84,7 +84,7 @@ function Facts({ card, whose }: { card: Local<'emergencyCard'>; whose?: string }
 export default function EmergencyCardScreen(): ReactElement {
   const [t, formats, language] = [useText(emergencyText), useFormats(), useLanguage()];
   const [personId, today] = [useActivePersonId(), dayOf(useNow())];
-  const whose = usePeople().find(({ id }) => id === personId)?.name;
+  const whose = usePersonName(personId);
   const query = useRecords(
     ['emergencyCard', ...MEDICATION_KINDS],
     ['emergency', personId, today],

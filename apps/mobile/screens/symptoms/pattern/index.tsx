@@ -9,7 +9,7 @@ import { shareView } from '../../../lib/files/share-view';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { loadCareEvents, loadPatterns } from '../../../lib/records/pattern';
-import { useActivePersonId, usePeople } from '../../../lib/records/people';
+import { useActivePersonId, usePersonName } from '../../../lib/records/people';
 import { useSymptomChoices } from '../../../lib/records/symptoms';
 import { useRecords } from '../../../lib/records/use-records';
 import { makeStyles } from '../../../lib/theme/theme';
@@ -37,7 +37,7 @@ const MOST_CHIPS = 6;
 export default function PatternScreen(): ReactElement {
   const [t, words, formats] = [useText(patternText), useText(symptomText), useFormats()];
   const [styles, personId, today] = [useStyles(), useActivePersonId(), dayOf(useNow())];
-  const whose = usePeople().find(({ id }) => id === personId)?.name;
+  const whose = usePersonName(personId);
   const [days, setDays] = useState(30);
   const [chosenId, setChosenId] = useState<string>();
   const picture = useRef<View>(null);

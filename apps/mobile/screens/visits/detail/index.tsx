@@ -5,7 +5,7 @@ import { useNow } from '../../../lib/clock';
 import { addToCalendar } from '../../../lib/files/visit-calendar';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { setActivePerson, usePeople } from '../../../lib/records/people';
+import { setActivePerson, usePersonName } from '../../../lib/records/people';
 import { deleteWithUndo } from '../../../lib/records/undoable';
 import { changeVisit, hasPassed, type LocalVisit } from '../../../lib/records/visits';
 import { visitText } from '../../../locales/visits';
@@ -24,7 +24,7 @@ import { Questions } from './Questions';
 
 function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
   const [t, formats, now] = [useText(visitText), useFormats(), useNow()];
-  const whose = usePeople().find(({ id }) => id === visit.personId)?.name;
+  const whose = usePersonName(visit.personId);
   const { id: visitId, at, hospitalName, department, done } = visit;
   const passed = hasPassed(visit, now);
   const reminders = visitReminders(visit, now).map((one) => formats.dayAndTime(one.at));

@@ -1,0 +1,13 @@
+import type { Language } from '@rare/core/contract/fields';
+import { currentSchedule, statusOf } from '@rare/core/rules/regimen';
+import type { Regimen } from '@rare/core/rules/regimen';
+import { medicationText } from '../../locales/medications';
+import { FORMATS } from './format';
+
+/** `Paused`, `Starts 8 Feb`, `Stopped 3 Jan`… */
+export function wordStatus(regimen: Regimen, today: string, language: Language): string {
+  const status = statusOf(regimen, today);
+  const { startDate, endDate, fromDate } = currentSchedule(regimen, today);
+  const date = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
+  return medicationText.in(language)(`status.${status}`, { date: FORMATS[language].date(date) });
+}
