@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareFile } from '../../lib/files/share-file';
-import { setActivePerson } from '../../lib/records/people';
+import { removePerson, setActivePerson } from '../../lib/records/people';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
@@ -85,6 +85,21 @@ describe('the form', () => {
     expect(await entries()).toEqual([]);
     await press('Undo');
     expect(await entries()).toMatchObject([{ id, severity: 7, occurredAt: at(0, '13:50') }]);
+  });
+
+  test('a draft that outlasts its person is not saved where nobody could see it', async () => {
+    const personId = await add('person', { name: 'Child' });
+    const first = show(<SymptomFormScreen symptom="fatigue" />);
+    await press('Child', 'radio');
+    first.unmount();
+    await removePerson(personId);
+
+    show(<SymptomFormScreen symptom="fatigue" />);
+    await screen.findByText('Your unsaved draft is back.');
+    await press('2', 'radio');
+    await press('Save');
+    await screen.findByText(/logged$/);
+    expect(await entries()).toMatchObject([{ personId: null }]);
   });
 
   test('another person gets a list of their own', async () => {

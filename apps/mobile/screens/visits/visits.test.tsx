@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareFile } from '../../lib/files/share-file';
-import { setActivePerson } from '../../lib/records/people';
+import { removePerson, setActivePerson } from '../../lib/records/people';
 import { getRecord, listRecords } from '../../lib/records/store';
 import { changeVisit } from '../../lib/records/visits';
 import { askForReminders } from '../../lib/reminders/permission';
@@ -45,6 +45,24 @@ test('case 15: the form says that the 1-day reminder has passed, and the 1-hour 
     { at: at(0, '12:00'), leadTimes: ['1d', '1h'] },
   ]);
   expect(askForReminders).toHaveBeenCalled();
+});
+
+test('a draft that outlasts its person is not saved under them', async () => {
+  const personId = await add('person', { name: 'Child' });
+  const first = show(<VisitFormScreen />);
+  await press('Child', 'radio');
+  await type('Hospital', 'Sample Hospital');
+  first.unmount();
+  await removePerson(personId);
+
+  show(<VisitFormScreen />);
+  await pickWhen('When: date', dayFromToday(1));
+  await pickWhen('When: time', '12:00');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(await listRecords('visit')).toMatchObject([
+    { hospitalName: 'Sample Hospital', personId: null },
+  ]);
 });
 
 test('a done visit that is moved ahead keeps its questions and is reminded again', async () => {

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { addMedication } from '../../../lib/records/medications';
-import { setActivePerson, useActivePersonId, usePeople } from '../../../lib/records/people';
+import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { medicationText } from '../../../locales/medications';
 import { savedAndGoBack } from '../../common/endings';
@@ -21,7 +21,7 @@ import { EarlierDoses } from './EarlierDoses';
 
 export default function NewMedicationScreen(): ReactElement {
   const [t, personId] = [useText(medicationText), useActivePersonId()];
-  const people = usePeople();
+  const listed = useListedPerson();
   const [earlier, setEarlier] = useState<Dose[]>();
   const finish = (): void => {
     setEarlier(undefined);
@@ -32,11 +32,7 @@ export default function NewMedicationScreen(): ReactElement {
     schema: medicationInput,
     draft: 'medication',
     initialValues: blankValues(personId, dayOf(new Date())),
-    toInput: (values) => {
-      // A draft can outlast the person that it was for.
-      const person = people.find(({ id }) => id === values.personId);
-      return toMedicationInput({ ...values, personId: person?.id ?? null });
-    },
+    toInput: (values) => toMedicationInput({ ...values, personId: listed(values.personId) }),
     async onSubmit(input) {
       const regimen = await addMedication(input);
       setActivePerson(input.personId);

@@ -6,7 +6,7 @@ import { useNow } from '../../../lib/clock';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
 import type { Local } from '../../../lib/records/rows';
 import { saveEntry, useLastEntry, useSymptomChoices } from '../../../lib/records/symptoms';
 import { deleteWithUndo } from '../../../lib/records/undoable';
@@ -39,6 +39,7 @@ interface FormProps extends StartProps {
 function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactElement {
   const [t, common, now] = [useText(symptomText), useText(commonText), useNow()];
   const [id] = useState(() => entry?.id ?? newId());
+  const listed = useListedPerson();
   const form = useForm({
     schema: symptomEntryInput(() => new Date(), entry?.occurredAt),
     draft: entry ? undefined : `symptom:${personId}:${symptom}`,
@@ -55,6 +56,7 @@ function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactE
     },
     toInput: ({ occurredAt, triggers, otherTrigger, ...values }) => ({
       ...values,
+      personId: entry ? values.personId : listed(values.personId),
       severity: typedNumber(values.severity),
       durationMin: typedNumber(values.durationMin),
       occurredAt: occurredAt

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
+import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
 import { hasPassed, saveVisit, type LocalVisit } from '../../../lib/records/visits';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { visitText } from '../../../locales/visits';
@@ -31,6 +31,7 @@ function VisitForm({ edited, previous }: FormProps): ReactElement {
   const [id] = useState(() => edited?.id ?? newId());
   const model = edited ?? previous;
   const unanswered = previous?.questions.filter(({ asked }) => !asked) ?? [];
+  const listed = useListedPerson();
   const form = useForm({
     schema: visitBody,
     draft: edited ? undefined : `visit:${previous?.id ?? activePersonId}`,
@@ -48,6 +49,7 @@ function VisitForm({ edited, previous }: FormProps): ReactElement {
     toInput: ({ carryOver, at, ...values }) => ({
       ...(edited ?? { done: false, questions: carryOver ? unanswered : [] }),
       ...values,
+      personId: edited ? values.personId : listed(values.personId),
       at: toInstant(at),
     }),
     async onSubmit(visit) {
