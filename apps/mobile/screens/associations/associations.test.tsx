@@ -200,6 +200,32 @@ test('a member supports a campaign, but gets no form to edit it', async () => {
   await screen.findByText('This is for the association’s managers.');
 });
 
+test('an edit starts from the server’s copy, and so keeps another manager’s change', async () => {
+  const managed = { ...NOTICE, association: hostFor('manager') };
+  queryClient.setQueryData([noticeRoutes.get.path, 'one', { params: { id: NOTICE.id } }], managed);
+  answer(noticeRoutes.get, { ...managed, body: 'Their correction.' });
+  const edit = answer(noticeRoutes.edit, managed);
+  show(<EditNoticeScreen noticeId={NOTICE.id} />);
+  await type('Title', 'My title');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(sentTo(edit).body).toMatchObject({ title: 'My title', body: 'Their correction.' });
+});
+
+test('a manager deletes a notice, whose link tells an outsider that it is for members', async () => {
+  answer(noticeRoutes.get, { ...NOTICE, association: hostFor('manager') });
+  const remove = answer(noticeRoutes.remove, {});
+  show(<NoticeScreen noticeId={NOTICE.id} />);
+  for (const label of ['Notice actions', 'Delete', 'Delete']) await press(label);
+  await screen.findByText('Deleted');
+  expect(sentTo(remove).params.id).toBe(NOTICE.id);
+
+  answer(noticeRoutes.get, () => Promise.reject(associationErrors.join_required()));
+  show(<NoticeScreen noticeId={newId()} />);
+  await press('See associations');
+  expect(navigated()).toMatchObject([{ params: { screen: 'Associations' } }]);
+});
+
 test('a new notice is members-only unless its manager says otherwise', async () => {
   answerAssociation('manager');
   const publish = answer(noticeRoutes.publish, NOTICE);

@@ -1,4 +1,5 @@
 import type { Host } from '@rare/core/contract/associations';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useMember } from '../../lib/account/session';
 import type { Action } from '../../lib/feedback';
@@ -7,6 +8,7 @@ import { useAssociation } from '../../lib/queries/associations';
 import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
 import { ensureMember, goToTab } from '../../navigation/go';
+import { Fresh } from '../common/Fresh';
 import { LoadedScreen, type LoadedScreenProps } from '../common/LoadedScreen';
 import { Screen } from '../common/Screen';
 import { Empty } from '../common/states';
@@ -34,13 +36,15 @@ export function MembersOnly({ title }: { title: string }): ReactElement {
   return <Refused title={title} reason={t('error.join_required')} action={action} />;
 }
 
-/** Loads a manager's form, and shows it to managers only, so that nobody else fills it in only to be refused. */
-export function ManagerGate<Data extends Host | { association: Host }>({
+type Hosted = Host | { association: Host };
+
+/** Shows a form to managers only, so that nobody else fills it in just to be refused. */
+export function ManagerGate<Data extends Hosted>({
   children,
   ...gate
 }: LoadedScreenProps<Data>): ReactElement {
   const t = useText(joiningText);
-  const roleIn = (data: Host | { association: Host }): Host['myRole'] =>
+  const roleIn = (data: Hosted): Host['myRole'] =>
     ('association' in data ? data.association : data).myRole;
   return (
     <LoadedScreen {...gate}>
@@ -52,6 +56,17 @@ export function ManagerGate<Data extends Host | { association: Host }>({
         )
       }
     </LoadedScreen>
+  );
+}
+
+/** The same for a change to something that another manager may have changed since it was cached. */
+export function EditGate<Data extends Hosted>(
+  gate: LoadedScreenProps<Data> & { query: UseQueryResult<Data> },
+): ReactElement {
+  return (
+    <Fresh title={gate.title} query={gate.query}>
+      {() => <ManagerGate {...gate} />}
+    </Fresh>
   );
 }
 

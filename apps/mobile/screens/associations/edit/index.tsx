@@ -7,8 +7,8 @@ import { editAssociation, useAssociation } from '../../../lib/queries/associatio
 import { associationAdminText } from '../../../locales/association-admin';
 import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
-import { LoadedScreen } from '../../common/LoadedScreen';
-import { ManagerGate } from '../gates';
+import { Fresh } from '../../common/Fresh';
+import { EditGate } from '../gates';
 import { PageFields, pageInput, pageValues } from '../PageFields';
 
 function EditForm({ association }: { association: Association }): ReactElement {
@@ -34,7 +34,7 @@ export default function EditScreen({ associationId }: { associationId: string })
   const t = useText(associationAdminText);
   const query = useAssociation(associationId);
   const standsIn = useMember()?.role === 'editor' && query.data?.withEditors;
-  const Guard = standsIn ? LoadedScreen<Association> : ManagerGate<Association>;
+  const Guard = standsIn ? Fresh<Association> : EditGate<Association>;
   return (
     <Guard title={t('editPage')} query={query}>
       {(association) => <EditForm association={association} />}
