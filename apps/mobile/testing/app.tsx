@@ -1,4 +1,6 @@
 import { ApiError } from '@rare/core/contract/errors';
+import { momentOf } from '@rare/core/rules/local-time';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
   act,
@@ -9,7 +11,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { setSession, SIGNED_OUT } from '../lib/account/session';
 import { setOnline } from '../lib/api/connection';
 import { dropTokens, keepTokens } from '../lib/api/tokens';
@@ -19,7 +21,8 @@ import { setPreferences } from '../lib/preferences';
 import { queryClient } from '../lib/queries/client';
 import { navigator } from '../navigation/go';
 import { DialogHost } from '../screens/common/DialogHost';
-import { ToastHost } from '../screens/common/ToastHost';
+import { useOpenSheets } from '../screens/common/open-sheets';
+import { Toast } from '../screens/common/ToastHost';
 
 export const FABRY = {
   id: '0b6f3b4e-1c53-5a0e-9d55-0a4c1f6f2a01',
@@ -55,6 +58,7 @@ async function fakeServer(address, { method, body, headers }) {
     status,
     ok: status < 400,
     json: async () => JSON.parse(JSON.stringify(json)),
+    text: async () => JSON.stringify(json),
   });
   try {
     if (!found) throw new ApiError(404, 'not_found', `No answer for ${method} ${path}`);
@@ -95,12 +99,15 @@ export async function signIn(overrides = {}) {
   return profile;
 }
 
+/** Unlike the app's own it never times out, so that a slow machine cannot miss it. */
+const LastingToast = () => (useOpenSheets(({ count }) => count) > 0 ? null : <Toast />);
+
 /** Renders a screen with the app's providers. `navigated()` lists where it asked to go. */
 export function show(element) {
   return render(
     <QueryClientProvider client={queryClient}>
       {element}
-      <ToastHost />
+      <LastingToast />
       <DialogHost />
     </QueryClientProvider>,
   );
@@ -129,11 +136,21 @@ export async function type(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-/** Sets a date or time field, as the platform's picker does. */
+/** Sets a date or time field through the platform's own picker. */
 export async function pickWhen(label, value) {
-  const isField = ({ props }) => props.mode && props.label === label;
-  const input = await waitFor(() => screen.UNSAFE_root.find(isField));
-  await act(async () => input.props.onChange(value));
+  if (value === '') {
+    // Only a browser's input can be emptied.
+    const input = screen.UNSAFE_root.find(({ props }) => props.mode && props.label === label);
+    return act(async () => input.props.onChange(''));
+  }
+  const moment = value.includes(':') ? momentOf('2027-01-15', value) : momentOf(value, '12:00');
+  await press(new RegExp(`^${label}, `));
+  const isIos = Platform.OS === 'ios';
+  const picker = isIos
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(async () => picker.onValueChange({}, moment));
+  if (isIos) await press('Done');
 }
 
 export const navigated = () => navigator.dispatch.mock.calls.map(([action]) => action.payload);

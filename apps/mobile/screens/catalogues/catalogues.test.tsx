@@ -43,6 +43,17 @@ it('fills in a suggested medicine, which becomes free text when changed', async 
   expect(value()).toEqual({ name: 'Galafold 123', catalogueId: null });
 });
 
+it('fills in a suggested hospital', async () => {
+  answer(
+    catalogueRoutes.hospitals,
+    pageOf({ id: '1', nameKo: '예시병원', nameEn: '', address: '서울' }),
+  );
+  const value = showField(HospitalField, '');
+  await type('Name', '예시');
+  await press('예시병원, 서울');
+  expect(value()).toBe('예시병원');
+});
+
 it('takes any hospital name offline, without asking the server', async () => {
   setOnline(false);
   const search = answer(catalogueRoutes.hospitals, pageOf());

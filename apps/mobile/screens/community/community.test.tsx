@@ -1,4 +1,5 @@
 import { commentRoutes } from '@rare/core/contract/comments';
+import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
@@ -119,6 +120,33 @@ test('a photo is fetched with the token and opens full screen', async () => {
   expect(screen.getByLabelText('Zoom in')).toBeChecked();
 });
 
+test('the feed switches to a disease that is searched for', async () => {
+  const pompe = { ...FABRY, id: newId(), nameKo: '폼페병', nameEn: 'Pompe disease' };
+  answer(postRoutes.feed, pageOf());
+  answer(diseaseRoutes.search, pageOf(pompe));
+  show(<FeedScreen />);
+  await press('Disease: Fabry disease');
+  await press('Pompe disease', 'checkbox');
+  expect(navigated()).toMatchObject([{ params: { diseaseId: pompe.id } }]);
+});
+
+test('an author edits their comment, and deletes their post after a question', async () => {
+  const [post, comment] = [postOf({ authorId: me.id }), commentOf({ authorId: me.id })];
+  const [edit, remove] = [answer(commentRoutes.edit, comment), answer(postRoutes.remove, {})];
+  openPost(post, comment);
+  for (const label of ['Comment options', 'Edit']) await press(label);
+  await type('Edit comment', 'Try a cooling vest');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(sentTo(edit).body).toEqual({ body: 'Try a cooling vest' });
+
+  for (const label of ['Post options', 'Delete']) await press(label);
+  await screen.findByText('Delete this post?');
+  await press('Delete');
+  await screen.findByText('Deleted');
+  expect(sentTo(remove).params.id).toBe(post.id);
+});
+
 test('my answers lead to their posts, under any suspension', async () => {
   const own = { ...commentOf(), postTitle: 'Heat', accepted: true };
   answer(commentRoutes.mine, pageOf(own));
@@ -157,6 +185,22 @@ test('an editor suspends an author and removes their comment', async () => {
   await screen.findByText('Removed');
   expect(sentTo(suspend).body).toEqual({ days: 7, reason: 'Adverts' });
   expect(sentTo(decide).body).toMatchObject({ targetId: item.id, action: 'remove' });
+});
+
+test('an editor lifts a suspension', async () => {
+  const member = {
+    id: newId(),
+    nickname: 'maple',
+    until: '2099-01-01T00:00:00Z',
+    reason: 'Adverts',
+  };
+  answer(moderationRoutes.suspended, pageOf(member));
+  const lift = answer(moderationRoutes.lift, {});
+  show(<ReportQueueScreen />);
+  await press('Suspended', 'tab');
+  await press('Lift: maple');
+  await screen.findByText('Suspension lifted');
+  expect(sentTo(lift).params.id).toBe(member.id);
 });
 
 test('the log says who did what', async () => {

@@ -55,6 +55,18 @@ it('lists the member’s diseases’ articles, by category', async () => {
   expect(sentTo(list).query).toMatchObject({ diseaseId: FABRY.id, category: 'treatment' });
 });
 
+it('narrows the articles to a disease that is searched for, and looks one up', async () => {
+  answer(articleRoutes.list, pageOf());
+  answer(diseaseRoutes.search, pageOf(FABRY));
+  show(<ContentScreen />);
+  for (const opener of ['Disease: All diseases', 'Look up a disease']) {
+    await press(opener);
+    await press('Fabry disease', 'checkbox');
+  }
+  const params = { diseaseId: FABRY.id };
+  expect(navigated()).toMatchObject([{ params }, { name: 'DiseaseFacts', params }]);
+});
+
 it('gives Home the facts page even when no article can be loaded', async () => {
   await signIn();
   show(<MyContent />);

@@ -7,6 +7,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { newId } from '../../lib/ids';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
 import { answerAssociation, HOST, hostFor } from '../../testing/associations';
+import AssociationScreen from '../associations/page';
 import ApplyScreen from './apply';
 import EditProgrammeScreen from './form/Edit';
 import NewProgrammeScreen from './form/New';
@@ -69,6 +70,15 @@ test('the deadline names its zone, and an application can be withdrawn', async (
   await press('Withdraw');
   await press('Apply');
   await waitFor(() => expect(navigated()).toMatchObject([{ name: 'Apply' }]));
+});
+
+test('the association’s page lists a programme with its places', async () => {
+  answerAssociation('member');
+  answer(programmeRoutes.list, pageOf(programmeFor('member', APPLICATION)));
+  show(<AssociationScreen associationId={HOST.id} view="programmes" />);
+  await screen.findByText('Submitted');
+  await press(/^Travel costs, 3 of 5 places left/);
+  expect(navigated()).toMatchObject([{ name: 'Programme', params: { programmeId } }]);
 });
 
 test('My applications gives each one’s outcome', async () => {

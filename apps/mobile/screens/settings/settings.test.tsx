@@ -2,8 +2,10 @@ import { authErrors } from '@rare/core/contract/auth';
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../lib/account/session';
+import { shareFile } from '../../lib/files/share-file';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
+import { answerSync } from '../../testing/sync-server';
 import AboutScreen from './about';
 import ConsentsScreen from './consents';
 import ConsoleScreen from './console';
@@ -13,6 +15,8 @@ import DevicesScreen from './devices';
 import SettingsScreen from './menu';
 import PasswordScreen from './password';
 import ProfileScreen from './profile';
+
+jest.mock('../../lib/files/share-file');
 
 const saveOne = () =>
   saveRecords([{ kind: 'person', id: crypto.randomUUID(), body: { name: '하늘' } }]);
@@ -58,6 +62,17 @@ test('deletion needs the password and a second yes, and empties the phone', asyn
   await screen.findByText('Your account was deleted');
   expect(sentTo(remove).body.erasePosts).toBe(true);
   expect(useSession.getState().profile).toBeNull();
+});
+
+test('the account is exported as a file, once this phone’s records have been sent', async () => {
+  await signIn();
+  await saveOne();
+  const { push } = answerSync();
+  answer(settingsRoutes.exportAccount, () => ({ pushes: push.mock.calls.length }));
+  show(<SettingsScreen />);
+  await press('Export everything in my account');
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  expect(shareFile).toHaveBeenCalledWith('account.json', 'application/json', '{"pushes":1}');
 });
 
 test('a profile keeps at least one disease', async () => {

@@ -4,8 +4,9 @@ import { surveyErrors, surveyRoutes } from '@rare/core/contract/surveys';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
-import { answer, navigated, press, sentTo, show, signIn, type } from '../../testing/app';
+import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
 import { answerAssociation, associationOf, HOST, hostFor } from '../../testing/associations';
+import AssociationScreen from '../associations/page';
 import AnswerScreen from './answer';
 import CopySurveyScreen from './builder/Copy';
 import EditSurveyScreen from './builder/Edit';
@@ -116,6 +117,42 @@ test('the builder refuses no questions, then previews and saves a reordered temp
   const { title, questions } = sentTo(create).body;
   expect(title).toBe('Our survey');
   expect(questions[0]).toMatchObject({ id: 'cost', type: 'text', lowLabel: null });
+});
+
+test('a question is written from nothing, with options added and removed', async () => {
+  answerAssociation('manager');
+  const create = answer(surveyRoutes.create, surveyFor('manager'));
+  show(<NewSurveyScreen associationId={HOST.id} />);
+  await type('Title', 'Our survey');
+  await type('Purpose', 'To know.');
+  await press('Add a question');
+  await type('Question 1', 'How do you travel?');
+  await press('Add an option');
+  for (const [at, label] of ['Bus', 'Car', 'Train'].entries())
+    await type(`Option ${at + 1}`, label);
+  await press('Remove option 2');
+  await press('Save draft');
+  await waitFor(() => expect(create).toHaveBeenCalled());
+  expect(sentTo(create).body.questions).toMatchObject([
+    { options: [{ label: 'Bus' }, { label: 'Train' }] },
+  ]);
+});
+
+test('a manager finds a survey on the association’s page, and closes it after a question', async () => {
+  answerAssociation('manager');
+  answer(surveyRoutes.list, pageOf(surveyFor('manager')));
+  show(<AssociationScreen associationId={HOST.id} view="surveys" />);
+  await press(/^Daily life, 3 questions/);
+  expect(navigated()).toMatchObject([{ name: 'Survey', params: { surveyId } }]);
+
+  let status = 'open';
+  answer(surveyRoutes.get, () => surveyFor('manager', { status }));
+  answer(surveyRoutes.close, () => surveyFor('manager', { status: (status = 'closed') }));
+  show(<SurveyScreen surveyId={surveyId} />);
+  await press(/^Close now/);
+  await screen.findByText(/^Closing is final/);
+  await press('Close now');
+  await screen.findByText('Repeat as a new round');
 });
 
 test.each(['en', 'ko'])('each template is a valid survey in %s', (language) => {

@@ -1,12 +1,23 @@
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { trialRoutes } from '@rare/core/contract/trials';
 import { screen, waitFor } from '@testing-library/react-native';
-import { answer, FABRY, navigated, pageOf, press, sentTo, show, signIn } from '../../testing/app';
+import {
+  answer,
+  FABRY,
+  navigated,
+  pageOf,
+  press,
+  sentTo,
+  show,
+  signIn,
+  type,
+} from '../../testing/app';
 import UnlinkedConditionsScreen from './conditions';
 import TrialDeskScreen from './desk';
 import TrialScreen from './detail';
 import TrialFormScreen from './form';
 import TrialsScreen from './list';
+import { TrialPicker } from './TrialPicker';
 
 const trial = {
   id: '7c1d7a52-0000-4000-8000-000000000001',
@@ -69,6 +80,32 @@ test('an editor changes a status, and untouched sites are not sent', async () =>
     enrolment: 1200,
   });
   expect(sentTo(update).body).not.toHaveProperty('locations');
+});
+
+test('an editor adds a trial with its sites, a line each', async () => {
+  await signIn({ role: 'editor' });
+  const create = answer(trialRoutes.create, trial);
+  show(<TrialFormScreen />);
+  await type('Registry id', 'KCT0000001');
+  await type('Title', 'A weekly infusion');
+  await press(/^Add a country/);
+  await press('South Korea', 'radio');
+  await type('Sites in South Korea', 'Seoul\n\nBusan');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(sentTo(create).body.locations).toEqual(
+    ['Seoul', 'Busan'].map((place) => ({ place, country: 'KR' })),
+  );
+});
+
+test('a related trial is picked from a search', async () => {
+  answer(trialRoutes.list, ({ query }) => (query.q === 'tablet' ? pageOf(trial) : pageOf()));
+  const onChange = jest.fn();
+  show(<TrialPicker label="Related trials" value={[]} onChange={onChange} />);
+  await press('Add a trial');
+  await type('Search trials', 'tablet');
+  await press(/^A daily tablet/);
+  expect(onChange.mock.calls).toMatchObject([[[{ id: trial.id }]]]);
 });
 
 test('the desk opens a trial’s form', async () => {
