@@ -4,6 +4,7 @@ import { createHash, randomUUID, type Hash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { Header, Parser, type ReadEntry } from 'tar';
@@ -82,7 +83,9 @@ async function* unpack(file: string): AsyncGenerator<Entry> {
   const parser = new Parser({ strict: true, onReadEntry: collect });
   parser.on('error', (error) => (problem ??= error));
 
-  const [input, plain] = [createReadStream(file), createGunzip()];
+  // Safari unzips what it downloads, and leaves the tar file.
+  const plain = (await startsAsGzip(file)) ? createGunzip() : new PassThrough();
+  const input = createReadStream(file);
   input.on('error', (error) => plain.destroy(error));
   try {
     for await (const chunk of input.pipe(plain)) {
@@ -103,7 +106,6 @@ async function startsAsGzip(file: string): Promise<boolean> {
 
 /** The manifest, then every other entry. Only a reading that ends proves the file whole. */
 export async function* readArchive(file: string): AsyncGenerator<Entry> {
-  if (!(await startsAsGzip(file))) throw notABackup(file);
   const hash = createHash('sha256');
   let [begun, checksum] = [false, ''];
   try {

@@ -253,6 +253,11 @@ describe('a restore that is refused changes nothing', () => {
     await expect(checkBackup(await spoil(good))).rejects.toThrow(reason);
   });
 
+  test('a file that a browser has unzipped is still whole', async () => {
+    const file = await backUp();
+    expect(await checkBackup(changed(file, gunzipSync))).toEqual(await checkBackup(file));
+  });
+
   test('without --overwrite, or when the database refuses a row', async () => {
     const member = await api.member();
     const file = await backUp();
