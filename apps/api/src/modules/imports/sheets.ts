@@ -1,10 +1,11 @@
 import { pipeline } from 'node:stream';
-import { CsvError, parse, type Info } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 import { FileRefused } from './importer';
 import { limitRecords, readHead, readText } from './text.service';
 import { EXPECTED, readWorkbook } from './workbook';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const LINE_END = /\r\n?|\n/;
 const MEGABYTE = 1024 * 1024;
 const MAX_RECORD_MB = 4;
 const SIGNATURES = { zip: '504b0304', oldExcel: 'd0cf11e0' };
@@ -18,9 +19,16 @@ export interface SheetRow {
 export type Sheet = () => AsyncIterable<SheetRow> | Iterable<SheetRow>;
 
 async function* csvRows(path: string, delimiter: string): AsyncGenerator<SheetRow> {
+  // The parser's own count takes a CRLF inside quotes for two lines.
+  let line = 1;
+  const starts: number[] = [];
   const parser = parse({
     delimiter,
-    info: true,
+    on_record(cells) {
+      starts.push(line);
+      line += cells.join().split(LINE_END).length;
+      return cells;
+    },
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
@@ -30,25 +38,18 @@ async function* csvRows(path: string, delimiter: string): AsyncGenerator<SheetRo
   // The parser's own limit does not count separators.
   const text = limitRecords(readText(path), MAX_RECORD_MB);
   // A failure of either stream reaches the loop through the parser.
-  const records: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
-    text.stream,
-    parser,
-    () => {},
-  );
-  let line = 1;
+  const records: AsyncIterable<string[]> = pipeline(text.stream, parser, () => {});
   try {
-    for await (const { record, info } of records) {
+    for await (const cells of records) {
       text.next();
-      yield { line, cells: record };
-      line = info.lines + 1;
+      yield { line: starts.shift() ?? line, cells };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const at = typeof error.lines === 'number' ? error.lines : line;
-    if (error.code === 'CSV_QUOTE_NOT_CLOSED') throw new FileRefused('cut_short', undefined, at);
+    if (error.code === 'CSV_QUOTE_NOT_CLOSED') throw new FileRefused('cut_short', undefined, line);
     throw error.code === 'CSV_MAX_RECORD_SIZE'
-      ? new FileRefused('too_large', { limit: `${MAX_RECORD_MB} MB` }, at)
-      : new FileRefused('damaged', { format: 'CSV' }, at);
+      ? new FileRefused('too_large', { limit: `${MAX_RECORD_MB} MB` }, line)
+      : new FileRefused('damaged', { format: 'CSV' }, line);
   }
 }
 

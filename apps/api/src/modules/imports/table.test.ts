@@ -45,7 +45,14 @@ function workbook(...sheets: string[][][]) {
   });
   return zipSync(
     Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])),
+    { level: 0 },
   );
+}
+
+function altered(zip: Uint8Array, word: string) {
+  const bytes = Buffer.from(zip);
+  bytes[bytes.indexOf(word)] ^= 1;
+  return bytes;
 }
 
 const CLEAN = 'code,full_name\n007,"파브리병, 고전형"\n008,척수성 근위축증\n';
@@ -71,8 +78,9 @@ it.each([
   expect(await read(content)).toEqual(ROWS);
 });
 
-it('refuses a bad row by its line, and reads the rest', async () => {
-  const rows = await read(`code,full_name\n1,a,b\n2,${'x'.repeat(51)}\n3,"two\nlines"\n4`);
+it.each(['\n', '\r\n'])('refuses a bad row by its line (%j), and reads the rest', async (end) => {
+  const lines = ['code,full_name', '1,a,b', `2,${'x'.repeat(51)}`, '3,"two', 'lines"', '4'];
+  const rows = await read(lines.join(end));
   expect(rows).toMatchObject([
     { code: 'uneven_row', line: 2 },
     { code: 'too_long', line: 3 },
@@ -86,6 +94,7 @@ it.each([
   ['{"studies": []}', { code: 'missing_columns', details: { columns: 'code, full_name' } }],
   ['code,full_name\n1,"cut', { code: 'cut_short' }],
   [workbook([['a']]).slice(0, 200), { code: 'damaged' }],
+  [altered(workbook([['code', 'full_name']]), 'full_name'), { code: 'damaged' }],
   [zipSync({ 'a.csv': strToU8(CLEAN) }), { code: 'wrong_format' }],
 ])('names why a file is unusable (%#)', async (content, problem) => {
   expect(await read(content)).toMatchObject(problem);

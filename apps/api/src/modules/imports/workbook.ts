@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
 import { FileRefused } from './importer';
+import { unzipped } from './zip.service';
 
 const MEGABYTE = 1024 * 1024;
 /** A workbook cannot be streamed, so these bound the memory that it takes. */
@@ -45,7 +46,7 @@ async function requireBounded(path: string): Promise<void> {
     unpacked += entry.uncompressedSize;
     if (unpacked > limit)
       throw new FileRefused('too_large', { limit: `${Math.floor(limit / MEGABYTE)} MB` });
-    cells += await gridSize(await zip.openReadStreamPromise(entry));
+    cells += await gridSize(unzipped(zip, entry));
     if (cells > MAX_CELLS)
       throw new FileRefused('too_many_cells', { max: MAX_CELLS.toLocaleString('en') });
   }

@@ -1,5 +1,5 @@
-import { pipeline } from 'node:stream/promises';
 import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
+import { sendStream } from '../../middleware/send-stream';
 import { handle, type Module } from '../../module';
 import * as applications from './applications.service';
 import * as programmes from './programmes.service';
@@ -42,7 +42,7 @@ export const programmesModule: Module = {
     ),
     handle(applicationRoutes.csv, async (ctx, { viewer, params, query, res }) => {
       const chunks = await applicationsCsv(ctx, viewer, params.id, query.language);
-      await pipeline(chunks, res.attachment('applications.csv'));
+      await sendStream(res.attachment('applications.csv'), chunks);
     }),
     handle(applicationRoutes.decide, (ctx, { viewer, params, body }) =>
       decide(ctx, viewer, params.id, body),

@@ -1,5 +1,6 @@
 import yauzl from 'yauzl';
 import { FileRefused, type ImportRow } from '../imports/importer';
+import { unzipped } from '../imports/zip.service';
 import { readJsonStudies } from './read-json';
 import type { Study } from './study';
 
@@ -24,7 +25,7 @@ export async function* readZipStudies(path: string): AsyncGenerator<ImportRow<St
       const limit = Math.min(MAX_UNPACKED_GB * GIGABYTE, zip.fileSize * MAX_PACKING_RATIO);
       if (unpacked > limit)
         throw new FileRefused('too_large', { limit: `${Math.ceil(limit / 1024 ** 2)} MB` });
-      for await (const row of readJsonStudies(await zip.openReadStreamPromise(entry), number)) {
+      for await (const row of readJsonStudies(unzipped(zip, entry), number)) {
         number++;
         yield row;
       }
