@@ -6,8 +6,8 @@ export const accountText = defineText('account', {
   createAccount: { en: 'Create account', ko: '가입하기' },
   signInOrUp: { en: 'Sign in or sign up', ko: '로그인 또는 회원가입' },
   why: {
-    en: 'Sign in to keep records, get reminders and meet others with your disease.',
-    ko: '로그인하면 기록과 알림을 쓰고, 같은 질환의 환우들을 만날 수 있어요.',
+    en: 'With an account you can keep records, get reminders and meet others with your disease.',
+    ko: '계정이 있으면 기록을 남기고 알림을 받고, 같은 질환의 환우들을 만날 수 있어요.',
   },
   expired: {
     en: 'Your session has ended. Your records and reminders are still on this device; sign in again to sync them.',

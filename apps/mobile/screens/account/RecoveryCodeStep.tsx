@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { setCodeUnkept } from '../../lib/account/recovery-code';
 import { copyText } from '../../lib/files/copy-text';
 import { useText } from '../../lib/i18n/text';
 import { accountText } from '../../locales/account';
@@ -8,17 +9,24 @@ import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 
 interface Props {
+  accountId: string;
   code: string;
-  onKept(): unknown;
+  onLeave(): unknown;
 }
 
-export function RecoveryCodeStep({ code, onKept }: Props): ReactElement {
+/** Leaving it any way but by its button, a reload included, brings up `RecoveryCodeBanner`. */
+export function RecoveryCodeStep({ accountId, code, onLeave }: Props): ReactElement {
   const t = useText(accountText);
+  useEffect(() => setCodeUnkept(accountId, true), [accountId, code]);
+  const kept = (): unknown => {
+    setCodeUnkept(accountId, false);
+    return onLeave();
+  };
   return (
     <Screen
       title={t('codeTitle')}
-      onBack={onKept}
-      footer={<Button label={t('codeKept')} onPress={onKept} />}
+      onBack={onLeave}
+      footer={<Button label={t('codeKept')} onPress={kept} />}
     >
       <Text>{t('codeBody')}</Text>
       <Card kind="hero">

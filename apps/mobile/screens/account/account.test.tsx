@@ -4,6 +4,7 @@ import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { mailRoutes } from '@rare/core/contract/settings';
 import { screen, waitFor } from '@testing-library/react-native';
 import { memberOf, useSession } from '../../lib/account/session';
+import { keyValue } from '../../lib/storage/key-value';
 import { ensureMember, navigator } from '../../navigation/go';
 import {
   answer,
@@ -20,6 +21,8 @@ import {
 import ConfirmEmailScreen from './confirm-email';
 import FirstEditorScreen from './first-editor';
 import AccountFlow from './flow';
+import { RecoveryCodeBanner } from './RecoveryCodeBanner';
+import { RecoveryCodeStep } from './RecoveryCodeStep';
 import ResetScreen from './reset';
 import SignInScreen from './sign-in';
 
@@ -44,6 +47,7 @@ test('sign-up leads through the code, consent, diseases and a free nickname', as
   await type('Password', 'paper and sage');
   await press('Create account');
   await screen.findByText('ABCD-EFGH');
+  await waitFor(() => expect(useSession.getState().profile?.id).toBe(profile.id));
   await press('I have kept it');
   await press('Next');
   expect(await screen.findAllByText('An account needs this')).toHaveLength(2);
@@ -63,6 +67,29 @@ test('sign-up leads through the code, consent, diseases and a free nickname', as
     diseaseIds: [FABRY.id],
     nickname: 'bluehour',
   });
+});
+
+test('a code that was left unkept is asked for until one is kept, and is never stored', async () => {
+  const { id } = await signIn();
+  const step = <RecoveryCodeStep accountId={id} code="ABCD-EFGH" onLeave={jest.fn()} />;
+  show(step).unmount();
+  expect(
+    keyValue
+      .keys()
+      .map((key) => keyValue.get(key))
+      .join(),
+  ).not.toContain('ABCD');
+  show(<RecoveryCodeBanner />);
+  await press('Get a new code');
+  expect(navigated()).toMatchObject([{ name: 'Password', params: { only: 'code' } }]);
+  show(
+    <>
+      {step}
+      <RecoveryCodeBanner />
+    </>,
+  );
+  await press('I have kept it');
+  expect(screen.queryByText('Get a new code')).toBeNull();
 });
 
 test('a guest’s action goes on after signing in', async () => {

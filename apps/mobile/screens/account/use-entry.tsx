@@ -12,15 +12,18 @@ export type Enter = (reply: Tokens & { recoveryCode?: string }) => Promise<void>
 export function useEntry(onEntered?: () => void): { enter: Enter; codeStep?: ReactElement } {
   const [codeStep, setCodeStep] = useState<ReactElement>();
   const enter: Enter = async (reply) => {
-    const entry = await prepareEntry(reply);
+    const { profile, open } = await prepareEntry(reply);
     const finish = async (): Promise<void> => {
-      await entry();
+      await open();
       setCodeStep(undefined);
       onEntered?.();
     };
-    if (reply.recoveryCode)
-      setCodeStep(<RecoveryCodeStep code={reply.recoveryCode} onKept={finish} />);
-    else await finish();
+    if (!reply.recoveryCode) return finish();
+    setCodeStep(
+      <RecoveryCodeStep accountId={profile.id} code={reply.recoveryCode} onLeave={finish} />,
+    );
+    // Onboarding keeps this screen up, so a new account can open now and outlast a reload.
+    if (!profile.consentAt) await open();
   };
   return { enter, codeStep };
 }

@@ -22,7 +22,7 @@ export function Welcome(): ReactElement {
           {t('promise')}
         </Text>
         <Text>{t('promiseBody')}</Text>
-        <Button label={t('join')} onPress={() => void ensureMember()} />
+        <Button label={t('join')} onPress={() => void ensureMember({ newcomer: true })} />
       </Card>
       <Section title={t('browse')}>
         <Rows>

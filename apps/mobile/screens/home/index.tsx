@@ -14,6 +14,7 @@ const SECTIONS = [
   async () => (await import('./TodayHero')).TodayHero,
   async () => (await import('../symptoms/QuickSymptoms')).QuickSymptoms,
   async () => (await import('../reminders/RemindersBanner')).RemindersBanner,
+  async () => (await import('../account/RecoveryCodeBanner')).RecoveryCodeBanner,
   async () => (await import('../visits/NextVisit')).NextVisit,
   async () => (await import('./GuidanceCards')).GuidanceCards,
   async () => (await import('../news/LatestNews')).LatestNews,

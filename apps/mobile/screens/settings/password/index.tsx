@@ -1,5 +1,6 @@
 import { passwordChange, passwordProof } from '@rare/core/contract/settings';
 import { useState, type ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { changePassword, renewRecoveryCode } from '../../../lib/queries/settings';
@@ -15,7 +16,8 @@ import { Section } from '../../common/layout';
 import { Screen } from '../../common/Screen';
 import { Text } from '../../common/Text';
 
-export default function PasswordScreen(): ReactElement {
+export default function PasswordScreen({ only }: { only?: 'code' }): ReactElement {
+  const accountId = useMember()?.id;
   const [t, account] = [useText(settingsText), useText(accountText)];
   const [code, setCode] = useState<string>();
   const change = useForm({
@@ -31,14 +33,16 @@ export default function PasswordScreen(): ReactElement {
     initialValues: { currentPassword: '' },
     onSubmit: ({ currentPassword }) => renewRecoveryCode(currentPassword).then(setCode),
   });
-  if (code) return <RecoveryCodeStep code={code} onKept={goBack} />;
+  if (code && accountId) return <RecoveryCodeStep {...{ accountId, code }} onLeave={goBack} />;
   return (
     <Screen title={t('password')}>
-      <Card>
-        <PasswordField label={account('currentPassword')} {...change.field('currentPassword')} />
-        <PasswordField fresh label={account('newPassword')} {...change.field('password')} />
-        <Submit form={change} submitLabel={t('changePassword')} />
-      </Card>
+      {only !== 'code' && (
+        <Card>
+          <PasswordField label={account('currentPassword')} {...change.field('currentPassword')} />
+          <PasswordField fresh label={account('newPassword')} {...change.field('password')} />
+          <Submit form={change} submitLabel={t('changePassword')} />
+        </Card>
+      )}
       <Section title={account('recoveryCode')}>
         <Card>
           <Text>{t('renewCodeBody')}</Text>
