@@ -1,6 +1,7 @@
 import { accountRoutes } from '@rare/core/contract/account';
 import { authErrors, authRoutes } from '@rare/core/contract/auth';
 import { errors } from '@rare/core/contract/errors';
+import { settingsRoutes } from '@rare/core/contract/settings';
 import * as SecureStore from 'expo-secure-store';
 import { answer, signIn } from '../../testing/app';
 import { useSession } from '../account/session';
@@ -79,6 +80,23 @@ test('a reply that stops halfway is given up', async () => {
   jest.useRealTimers();
   expect(await outcome).toMatchObject({ code: 'unreachable' });
 });
+
+test.each(['text', 'blob', 'arrayBuffer'])(
+  'a file that stops halfway is given up (%s)',
+  async (read) => {
+    jest.useFakeTimers();
+    fetch.mockResolvedValueOnce({
+      ok: true,
+      status: 200,
+      [read]: () => new Promise(() => undefined),
+    });
+    const reply = await call(settingsRoutes.exportAccount);
+    const outcome = reply[read]().catch((error) => error);
+    await jest.advanceTimersByTimeAsync(600_000);
+    jest.useRealTimers();
+    expect(await outcome).toMatchObject({ code: 'unreachable' });
+  },
+);
 
 test('a reply that was under way when another request failed is not a reconnect', async () => {
   const profile = await signIn();

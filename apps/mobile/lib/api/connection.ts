@@ -7,6 +7,8 @@ import { watchNetwork } from './network';
 const TIMEOUT_MS = 20_000;
 /** Time enough for the largest page on the slowest network. */
 const BODY_TIMEOUT_MS = 120_000;
+/** The same for a file, such as an account's export. */
+export const FILE_TIMEOUT_MS = 600_000;
 const PROBE_MS = 10_000;
 const GATEWAY_FAILURES = [502, 504];
 
@@ -44,18 +46,23 @@ watchNetwork(setOnline);
 
 /** A phone waits for ever on a reply that stops halfway, and every later sync would wait behind it. */
 function withBodyDeadline(reply: Response, abort: AbortController): Response {
-  const { json } = reply;
-  reply.json = () =>
-    new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        reject(errors.unreachable());
-        abort.abort();
-      }, BODY_TIMEOUT_MS);
-      void json
-        .call(reply)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timer));
-    });
+  const limited =
+    <Body>(read: () => Promise<Body>, limit: number) =>
+    (): Promise<Body> =>
+      new Promise((resolve, reject) => {
+        const timer = setTimeout(() => {
+          reject(errors.unreachable());
+          abort.abort();
+        }, limit);
+        void read
+          .call(reply)
+          .then(resolve, reject)
+          .finally(() => clearTimeout(timer));
+      });
+  reply.json = limited(reply.json, BODY_TIMEOUT_MS);
+  reply.text = limited(reply.text, FILE_TIMEOUT_MS);
+  reply.blob = limited(reply.blob, FILE_TIMEOUT_MS);
+  reply.arrayBuffer = limited(reply.arrayBuffer, FILE_TIMEOUT_MS);
   return reply;
 }
 
