@@ -1,9 +1,10 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../lib/account/session';
 import { useText } from '../lib/i18n/text';
+import { useFontScale } from '../lib/theme/text-scale';
 import { makeStyles, pick } from '../lib/theme/theme';
 import { RADIUS, SPACE } from '../lib/theme/tokens';
 import { commonText } from '../locales/common';
@@ -12,6 +13,18 @@ import { Text } from '../screens/common/Text';
 import { Touch, type TouchProps } from '../screens/common/Touch';
 import { go, goToTab } from './go';
 import { TAB_ICONS, type TabName } from './tabs';
+
+/** The width that six labels need at the usual text size. */
+const ROW_WIDTH = 320;
+/** Text that is more than this much too large for one row is worth a second. */
+const TWO_ROWS_FROM = 1.25;
+
+/** How far the labels may grow, and whether they need two rows for it. */
+function useLabelRoom(): { twoRows: boolean; maxScale: number } {
+  const fits = Math.max(1, useWindowDimensions().width / ROW_WIDTH);
+  const twoRows = useFontScale() > fits * TWO_ROWS_FROM;
+  return { twoRows, maxScale: twoRows ? fits * 1.75 : fits };
+}
 
 interface ItemProps extends Pick<TouchProps, 'label' | 'onPress' | 'role' | 'checked'> {
   icon: IconName;
@@ -22,18 +35,22 @@ function Item({ icon, rail, ...touch }: ItemProps): ReactElement {
   const styles = useStyles();
   const current = touch.checked;
   const tone = current ? 'accent' : 'soft';
+  const { twoRows, maxScale } = useLabelRoom();
+  const kind = rail ? 'railTab' : twoRows ? 'wordTab' : 'barTab';
   return (
-    <Touch {...touch} style={rail ? pick(styles, 'railTab', { current }) : styles.barTab}>
-      <View style={pick(styles, 'icon', { current })}>
-        <Icon name={icon} size={17} tone={tone} />
-      </View>
+    <Touch {...touch} style={pick(styles, kind, { current: current && kind !== 'barTab' })}>
+      {kind !== 'wordTab' && (
+        <View style={pick(styles, 'icon', { current })}>
+          <Icon name={icon} size={17} tone={tone} />
+        </View>
+      )}
       <Text
         variant={rail ? 'body' : 'small'}
         tone={tone}
         bold={current}
         numberOfLines={1}
         style={!rail && styles.barLabel}
-        maxFontSizeMultiplier={rail ? 1.4 : 1}
+        maxFontSizeMultiplier={rail ? 1.4 : maxScale}
       >
         {touch.label}
       </Text>
@@ -51,11 +68,12 @@ interface Props {
 export function TabBar({ state, rail = false }: Props): ReactElement {
   const [t, styles, member] = [useText(commonText), useStyles(), useMember()];
   const insets = useSafeAreaInsets();
+  const { twoRows } = useLabelRoom();
   const shown = state?.routes[state.index ?? 0]?.name ?? 'Home';
   const clearance = rail ? { paddingTop: insets.top + SPACE.lg } : { paddingBottom: insets.bottom };
   return (
     <View role="navigation" style={[rail ? styles.rail : styles.bar, clearance]}>
-      <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
+      <View role="tablist" style={rail ? styles.railTabs : pick(styles, 'barTabs', { twoRows })}>
         {(Object.keys(TAB_ICONS) as TabName[]).map((name) => (
           <Item
             key={name}
@@ -87,6 +105,9 @@ const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
   barTabs: { flexDirection: 'row' },
   barTab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  twoRows: { flexWrap: 'wrap', padding: 2 },
+  // Over a quarter of the width, so that a row takes three.
+  wordTab: { flexGrow: 1, minWidth: '26%', alignItems: 'center', borderRadius: RADIUS.icon },
   barLabel: { letterSpacing: -0.3 },
   rail: { backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline },
   railTabs: { gap: SPACE.xs, paddingHorizontal: SPACE.md, minWidth: 208 },
