@@ -2,6 +2,10 @@ import { defineText } from '../lib/i18n/text';
 
 export const medicationFormText = defineText('medication-form', {
   editTitle: { en: 'Edit medication', ko: '약 정보 수정' },
+  movesHistory: {
+    en: 'All of its recorded doses move to this person too.',
+    ko: '지금까지의 복약 기록도 함께 옮겨져요.',
+  },
   medicine: { en: 'Medicine', ko: '약 이름' },
   dose: { en: 'Dose', ko: '1회 용량' },
   doseExample: { en: 'For example, 200 mg or 1 tablet', ko: '예: 200 mg, 1정' },

@@ -2,12 +2,12 @@ import { errors } from '@rare/core/contract/errors';
 import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { nameKey } from '@rare/core/rules/text';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { create } from 'zustand';
 import { commonText } from '../../locales/common';
 import { peopleText } from '../../locales/people';
 import { currentRecordsAccount } from '../account/session';
 import { useText } from '../i18n/text';
 import { newId } from '../ids';
+import { accountValue } from '../storage/account-value';
 import { recordsDatabase } from './database';
 import { kindsOf, writeRows, type Local } from './rows';
 import { announceChange, listRecords, requireRecordsAccount, saveRecords } from './store';
@@ -15,7 +15,8 @@ import { useRecords } from './use-records';
 
 const MAX_PEOPLE = 20;
 const NOBODY: Local<'person'>[] = [];
-const useChoice = create<{ personId: string | null }>(() => ({ personId: null }));
+const OWN_KINDS = ['medication', 'visit', 'symptom'] as const;
+const choice = accountValue<{ personId?: string | null }>('active-person', {});
 
 /**
  * People removed on one device while another, offline, added a medicine or visit for them. They are
@@ -37,21 +38,34 @@ async function removedWithRecordsLeft(name: string): Promise<Local<'person'>[]> 
   return rows.map((row) => ({ ...row, name, pending: false, refused: null }));
 }
 
-/** By name, so that the order is the same on every device. */
-export function usePeopleQuery(): UseQueryResult<Local<'person'>[]> {
+interface Household {
+  /** By name, so that the order is the same on every device. */
+  people: Local<'person'>[];
+  /** Whose records show until the member chooses: their own, unless they keep only others'. */
+  usualId: string | null;
+}
+
+async function keepsOwnRecords(): Promise<boolean> {
+  const found = OWN_KINDS.map((kind) => listRecords(kind, { personId: null, limit: 1 }));
+  return (await Promise.all(found)).some((records) => records.length > 0);
+}
+
+export function useHousehold(): UseQueryResult<Household> {
   const unnamed = useText(peopleText)('unnamed');
-  return useRecords(['person', 'medication', 'visit'], ['people', unnamed], async () => {
+  return useRecords(['person', ...OWN_KINDS], ['people', unnamed], async () => {
     const [people, removed] = await Promise.all([
       listRecords('person'),
       removedWithRecordsLeft(unnamed),
     ]);
-    return [...people.sort((a, b) => a.name.localeCompare(b.name)), ...removed];
+    const [first] = people.sort((a, b) => a.name.localeCompare(b.name));
+    const usualId = first && !(await keepsOwnRecords()) ? first.id : null;
+    return { people: [...people, ...removed], usualId };
   });
 }
 
 /** The people in the member's care. Empty for someone who keeps only their own records. */
 export function usePeople(): Local<'person'>[] {
-  return usePeopleQuery().data ?? NOBODY;
+  return useHousehold().data?.people ?? NOBODY;
 }
 
 /** The name of someone in the member's care. The member has none here. */
@@ -80,12 +94,13 @@ export function useListedPerson(): (personId: string | null) => string | null {
 
 /** Whose records Records, charts and new entries are about. Null is the member. */
 export function useActivePersonId(): string | null {
-  const chosen = useChoice((choice) => choice.personId);
-  return useListedPerson()(chosen);
+  const [{ personId }, listed] = [choice.useValue(), useListedPerson()];
+  const usualId = useHousehold().data?.usualId ?? null;
+  return personId === null ? null : (listed(personId ?? null) ?? usualId);
 }
 
 export function setActivePerson(personId: string | null): void {
-  useChoice.setState({ personId });
+  choice.set({ personId });
 }
 
 /** Adds a person, or renames one. Names differ, so that a reminder leaves no doubt whose it is. */

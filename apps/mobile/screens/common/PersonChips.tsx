@@ -7,7 +7,7 @@ import { Chips } from './Chips';
 
 /** Chooses whose records. Someone who keeps only their own never sees it. */
 export function PersonChips(
-  props: FieldProps<string | null> & { hideLabel?: boolean },
+  props: FieldProps<string | null> & { hideLabel?: boolean; hint?: string },
 ): ReactElement | null {
   const t = useText(commonText);
   const options = usePersonOptions();

@@ -45,9 +45,9 @@ export function newRegimen(id: string, input: MedicationInput, now: Date): Regim
 
 /** The regimen as the edit form would leave it. Whose it is never changes. */
 export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Date): Regimen {
-  const { catalogueId, name, hospitalName } = input;
+  const { personId, catalogueId, name, hospitalName } = input;
   const change = planOf(input, currentSchedule(regimen, dayOf(now)));
-  const medication = { ...regimen.medication, catalogueId, name, hospitalName };
+  const medication = { ...regimen.medication, personId, catalogueId, name, hospitalName };
   return { ...withChange(regimen, change, now), medication };
 }
 

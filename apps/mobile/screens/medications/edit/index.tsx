@@ -7,13 +7,14 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { editMedication } from '../../../lib/records/medications';
+import { setActivePerson, useListedPerson } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
 import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
+import { PersonChips } from '../../common/PersonChips';
 import { TextField } from '../../common/TextField';
-import { useDoseWords } from '../../doses/use-dose-words';
 import { LeftToday } from '../form/LeftToday';
 import { MedicationFields } from '../form/MedicationFields';
 import { toMedicationInput, valuesOf } from '../form/values';
@@ -21,7 +22,7 @@ import { WithMedication, type MedicationProps } from '../WithMedication';
 
 function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
   const [t, words] = [useText(medicationFormText), useText(medicationText)];
-  const { who } = useDoseWords();
+  const listed = useListedPerson();
   const { rhythm, changedAt, steps } = latestSchedule(regimen);
   const [before] = useState(() => ({ values: valuesOf(regimen, now), rhythm }));
   const stepsAhead = currentSchedule(regimen, dayOf(now)).steps.length;
@@ -30,14 +31,19 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
     // A draft is of one dose: once that has changed, bringing it back would undo the change.
     draft: `medication:${regimen.medication.id}:${changedAt}:${steps.length - stepsAhead}`,
     initialValues: before.values,
-    toInput: (values) => toMedicationInput(values, before),
+    toInput({ personId: chosen, ...values }) {
+      const personId = listed(chosen) === chosen ? chosen : before.values.personId;
+      return toMedicationInput({ ...values, personId }, before);
+    },
     async onSubmit(input) {
       await editMedication(regimen, input);
+      if (input.personId !== before.values.personId) setActivePerson(input.personId);
       void askForReminders();
       savedAndGoBack();
     },
   });
   const input = check(medicationInput, toMedicationInput(form.values, before)).value;
+  const isMoved = form.values.personId !== before.values.personId;
   const units = stock && (
     <TextField inputMode="decimal" label={words('unitsPerDose')} {...form.field('unitsPerDose')} />
   );
@@ -45,7 +51,8 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
     <LeftToday regimen={editedRegimen(regimen, input, now)} now={now} />
   );
   return (
-    <FormScreen title={t('editTitle')} eyebrow={who(regimen.medication.personId)} form={form}>
+    <FormScreen title={t('editTitle')} form={form}>
+      <PersonChips {...form.field('personId')} hint={isMoved ? t('movesHistory') : undefined} />
       <MedicationFields
         form={form}
         counted={Boolean(stock)}

@@ -2,7 +2,7 @@ import { person as personSchema } from '@rare/core/contract/records/people';
 import { useState, type ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
-import { removePerson, savePerson, usePeopleQuery } from '../../../lib/records/people';
+import { removePerson, savePerson, useHousehold } from '../../../lib/records/people';
 import { commonText } from '../../../locales/common';
 import { peopleText } from '../../../locales/people';
 import { Button, IconButton } from '../../common/Button';
@@ -21,7 +21,7 @@ interface Named {
 
 export default function PeopleScreen(): ReactElement {
   const [t, common] = [useText(peopleText), useText(commonText)];
-  const people = usePeopleQuery();
+  const people = useHousehold();
   const [editing, setEditing] = useState<Named>();
 
   const remove = async ({ id, name }: Required<Named>): Promise<void> => {
@@ -38,7 +38,7 @@ export default function PeopleScreen(): ReactElement {
       footer={<Button icon="plus" label={t('add')} onPress={() => setEditing({ name: '' })} />}
     >
       <Loaded query={people}>
-        {(all) =>
+        {({ people: all }) =>
           all.length === 0 ? (
             <Empty icon="people-roof" title={t('empty')} body={t('emptyBody')} />
           ) : (
