@@ -35,11 +35,7 @@ function layoutFaults() {
       )
     )
       say('not worded', element);
-    // The seven days of a week cannot each be 44 px wide on the narrowest phone.
-    const row = [element.parentElement, element.parentElement.parentElement];
-    const isDay = row.some((parent) => parent.children.length === 7);
-    const leastWidth = innerWidth < 375 && isDay ? 36 : 43.5;
-    if (element.matches(CONTROL) && (box.width < leastWidth || box.height < 43.5))
+    if (element.matches(CONTROL) && (box.width < 43.5 || box.height < 43.5))
       say('under 44 px', element);
     if (/auto|scroll/.test(style.overflowY) && element.tagName === 'DIV')
       if (box.height < Math.min(150, element.scrollHeight - 1)) say('no room to scroll', element);

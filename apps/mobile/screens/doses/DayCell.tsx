@@ -16,6 +16,8 @@ const MARKS = {
   skipped: { name: 'minus', tone: 'soft' },
   missed: { name: 'xmark', tone: 'danger' },
   open: { name: 'ellipsis', tone: 'soft' },
+  occasion: { name: 'calendar-day', tone: 'accent' },
+  ahead: undefined,
   none: undefined,
 } as const;
 
@@ -29,24 +31,31 @@ function markOf({ taken, skipped, missed, open }: DayAdherence): keyof typeof MA
 interface Props {
   day: DayAdherence;
   label: string;
-  isToday: boolean;
+  today: string;
+  /** Its figures are not known yet, so it says nothing of them. */
+  loading?: boolean;
+  /** The name of an infusion or the like that is due on it. */
+  occasion?: string;
   /** Makes it one choice of a calendar's. */
   selected?: boolean;
   onPress(): void;
 }
 
 /** How a day went, as a shape and a colour, over its label. Seven share a row. */
-export function DayCell({ day, label, isToday, selected, onPress }: Props): ReactElement {
+export function DayCell(props: Props): ReactElement {
+  const { day, label, today, loading, occasion, selected, onPress } = props;
   const [t, format, styles] = [useText(doseText), useFormats(), useStyles()];
-  const mark = markOf(day);
+  const [isToday, isAhead] = [day.date === today, day.date > today && day.open > 0];
+  const mark = occasion ? 'occasion' : isAhead ? 'ahead' : markOf(day);
   const icon = MARKS[mark];
   const count = day.taken + day.skipped + day.missed + day.open;
-  const summary = count > 0 ? t('progress', { taken: day.taken, count }) : t('noDoses');
+  const tally = isAhead ? t('planned', { count }) : t('progress', { taken: day.taken, count });
+  const summary = !loading && (count > 0 ? tally : t('noDoses'));
   return (
     <Touch
       role={selected === undefined ? 'button' : 'radio'}
       checked={selected}
-      label={`${format.longDate(day.date)}, ${summary}`}
+      label={[format.longDate(day.date), summary, occasion].filter(Boolean).join(', ')}
       onPress={onPress}
       style={pick(styles, 'cell', { selected })}
     >
@@ -89,5 +98,7 @@ const useStyles = makeStyles((colors) => ({
   skipped: { borderColor: colors.outline },
   missed: { borderColor: colors.danger },
   open: { borderColor: colors.outline, borderStyle: 'dashed' },
+  occasion: { borderColor: colors.accent, backgroundColor: colors.hero },
+  ahead: { borderColor: colors.outline, borderStyle: 'dashed', backgroundColor: 'transparent' },
   none: { borderColor: colors.hairline, backgroundColor: 'transparent' },
 }));

@@ -130,6 +130,14 @@ describe('the dose list', () => {
     expect(navigated().map(({ params }) => params.date)).toEqual(['2027-04-03', '2027-04-30']);
   });
 
+  it('names no figures while it loads, and then shows the day of the next infusion', async () => {
+    const rhythm = { type: 'interval', every: 2, unit: 'week', anchor: '2027-04-11' };
+    await seed(regimenOf('2027-04-01', { rhythm: { ...rhythm, lateMovesNext: false } }));
+    show(<DosesScreen />);
+    screen.getByRole('radio', { name: /^Sunday, 11 April$/ });
+    await screen.findByRole('radio', { name: 'Sunday, 11 April, 1 dose planned, Ramipril' });
+  });
+
   it('says when an as-needed medicine was last taken, and moves a dose to its real day', async () => {
     await seed(regimenOf('2027-04-01', { rhythm: { type: 'asNeeded' } }));
     show(<DosesScreen />);

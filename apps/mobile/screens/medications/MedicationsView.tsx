@@ -14,12 +14,12 @@ import { doseText } from '../../locales/doses';
 import { medicationText } from '../../locales/medications';
 import { go } from '../../navigation/go';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { Inline } from '../common/layout';
 import { Row, Rows } from '../common/Row';
 import { Empty, Loaded, Loading } from '../common/states';
 import { Text } from '../common/Text';
 import { DayCell } from '../doses/DayCell';
+import { WeekCard } from '../doses/WeekCard';
 import { MedicationRow } from './MedicationRow';
 
 function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): ReactElement {
@@ -28,8 +28,8 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
   const doses = dosesBetween(regimens, recentFrom(today), today, now);
   const adherence = words('adherenceIs', { share: format.percent(adherenceOf(doses).share) });
   return (
-    <Card style={{ padding: SPACE.sm, paddingTop: SPACE.xs, gap: 0 }}>
-      <Inline spread wrap style={{ paddingHorizontal: SPACE.sm }}>
+    <WeekCard>
+      <Inline spread wrap style={{ paddingHorizontal: SPACE.md, marginVertical: -SPACE.xs }}>
         <Text bold>{t('lastWeek')}</Text>
         <Button small kind="plain" label={adherence} onPress={() => go('Adherence')} />
       </Inline>
@@ -39,12 +39,12 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
             key={day.date}
             day={day}
             label={format.weekday(day.date)}
-            isToday={day.date === today}
+            today={today}
             onPress={() => go('Doses', day.date === today ? undefined : { date: day.date })}
           />
         ))}
       </Inline>
-    </Card>
+    </WeekCard>
   );
 }
 

@@ -1,27 +1,40 @@
-import type { DayAdherence } from '@rare/core/rules/adherence';
+import { adherenceByDay } from '@rare/core/rules/adherence';
+import { currentSchedule, type Regimen } from '@rare/core/rules/regimen';
+import type { Dose } from '@rare/core/rules/schedule';
 import type { ReactElement } from 'react';
 import { useFormats } from '../../../lib/i18n/format';
 import { WEEK_ORDER, wordWeekday } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
-import { SPACE } from '../../../lib/theme/tokens';
 import { doseText } from '../../../locales/doses';
 import { IconButton } from '../../common/Button';
-import { Card } from '../../common/Card';
 import { Column, Inline } from '../../common/layout';
 import { Text } from '../../common/Text';
 import { DayCell } from '../DayCell';
+import { WeekCard } from '../WeekCard';
 import type { CalendarPage, Span } from './calendar-page';
 
 interface Props {
   span: Span;
   page: CalendarPage;
-  days: DayAdherence[];
+  /** Undefined while they load. */
+  doses: Dose[] | undefined;
+  regimens: Regimen[];
   selected: string;
   today: string;
   onSelect(date: string): void;
 }
 
-export function Calendar({ span, page, days, selected, today, onSelect }: Props): ReactElement {
+/** A medicine given weeks or months apart, such as an infusion, whose days are worth finding. */
+function isOccasional({ medicationId, date }: Dose, regimens: Regimen[]): boolean {
+  const regimen = regimens.find(({ medication }) => medication.id === medicationId);
+  const rhythm = regimen && currentSchedule(regimen, date).rhythm;
+  return rhythm?.type === 'interval' && (rhythm.unit !== 'day' || rhythm.every >= 7);
+}
+
+export function Calendar(props: Props): ReactElement {
+  const { span, page, doses, regimens, selected, today, onSelect } = props;
+  const days = adherenceByDay(doses ?? [], page.from, page.to);
+  const occasions = doses?.filter((dose) => dose.state === 'open' && isOccasional(dose, regimens));
   const [t, format, language] = [useText(doseText), useFormats(), useLanguage()];
   const order = WEEK_ORDER[language];
   const weeks = Array.from({ length: Math.ceil((page.offset + days.length) / 7) }, (_, week) =>
@@ -36,7 +49,7 @@ export function Calendar({ span, page, days, selected, today, onSelect }: Props)
     />
   );
   return (
-    <Card style={{ padding: SPACE.sm, gap: SPACE.xs }}>
+    <WeekCard>
       <Inline>
         {arrow('earlier')}
         <Text bold center grow>
@@ -51,7 +64,7 @@ export function Calendar({ span, page, days, selected, today, onSelect }: Props)
           </Text>
         ))}
       </Inline>
-      <Column gap="none" role="radiogroup" aria-label={t('calendar')}>
+      <Column gap="xs" role="radiogroup" aria-label={t('calendar')} aria-busy={!doses}>
         {weeks.map((week, row) => (
           <Inline key={row} gap="none">
             {week.map((day, column) => (
@@ -60,7 +73,9 @@ export function Calendar({ span, page, days, selected, today, onSelect }: Props)
                   <DayCell
                     day={day}
                     label={String(Number(day.date.slice(8)))}
-                    isToday={day.date === today}
+                    today={today}
+                    loading={!doses}
+                    occasion={occasions?.find(({ date }) => date === day.date)?.name}
                     selected={day.date === selected}
                     onPress={() => onSelect(day.date)}
                   />
@@ -70,6 +85,6 @@ export function Calendar({ span, page, days, selected, today, onSelect }: Props)
           </Inline>
         ))}
       </Column>
-    </Card>
+    </WeekCard>
   );
 }

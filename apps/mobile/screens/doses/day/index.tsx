@@ -1,5 +1,4 @@
 import { day } from '@rare/core/contract/fields';
-import { adherenceByDay } from '@rare/core/rules/adherence';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { dosesBetween } from '@rare/core/rules/schedule';
 import { useState, type ReactElement } from 'react';
@@ -32,7 +31,7 @@ export default function DosesScreen(params: { date?: string }): ReactElement {
   const date = day.safeParse(params.date).data ?? today;
   const page = calendarPage(date, span, WEEK_ORDER[language]);
   const query = useRegimens({ personId, from: shiftDay(page.from, -1), to: page.to });
-  const doses = dosesBetween(query.data ?? [], page.from, page.to, now);
+  const doses = query.data && dosesBetween(query.data, page.from, page.to, now);
   const select = (chosen: string): void =>
     setParams({ date: chosen === today ? undefined : chosen });
   const persons = [{ value: undefined, label: t('everyone') }, ...people];
@@ -59,8 +58,8 @@ export default function DosesScreen(params: { date?: string }): ReactElement {
         />
       )}
       <Calendar
-        {...{ span, page, today }}
-        days={adherenceByDay(doses, page.from, page.to)}
+        {...{ span, page, today, doses }}
+        regimens={query.data ?? []}
         selected={date}
         onSelect={select}
       />
