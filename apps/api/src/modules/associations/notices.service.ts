@@ -62,12 +62,14 @@ export function publishNotice(
       .values({ ...input, id, associationId, publishedAt: isoNow(ctx) })
       .onConflictDoNothing()
       .returning({ id: notices.id });
-    if (created) {
-      const about = { targetId: id, link: `/notices/${id}`, title: input.title };
-      await noticeBroadcast.tell(ctx, sender, { ...about, event: 'noticePublished' });
-    } else if ((await noticeRow(ctx, id)).associationId !== associationId) {
-      throw errors.invalid_input({ id: 'invalid' });
+    if (!created) {
+      if ((await noticeRow(ctx, id)).associationId !== associationId)
+        throw errors.invalid_input({ id: 'invalid' });
+      // A retry after a lost reply. What was changed in between is kept, as an edit.
+      return editNotice(ctx, viewer, id, input);
     }
+    const about = { targetId: id, link: `/notices/${id}`, title: input.title };
+    await noticeBroadcast.tell(ctx, sender, { ...about, event: 'noticePublished' });
     return getNotice(ctx, viewer, id);
   });
 }

@@ -57,7 +57,11 @@ export function apply(
       .select()
       .from(applications)
       .where(applicationBy(viewer, programmeId));
-    if (mine?.id === id) return mine;
+    if (mine?.id === id) {
+      // A retry after a lost reply. What was changed in between is kept, as an edit.
+      const same = mine.formText === form.formText && mine.contact === form.contact;
+      return same ? mine : editApplication(ctx, viewer, id, { ...form, consent });
+    }
     if (mine) throw programmeErrors.already_applied();
     if (!isOpen(ctx, programme)) throw programmeErrors.deadline_passed();
     await recount(ctx, programmeId, { applied: 1 });

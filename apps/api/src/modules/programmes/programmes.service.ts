@@ -87,12 +87,14 @@ export function publishProgramme(
       .values({ ...input, id, associationId })
       .onConflictDoNothing()
       .returning({ id: programmes.id });
-    if (created) {
-      const about = { targetId: id, link: `/programmes/${id}`, title: input.title };
-      await programmeBroadcast.tell(ctx, sender, { ...about, event: 'programmeOpened' });
-    } else if ((await programmeRow(ctx, id)).associationId !== associationId) {
-      throw errors.invalid_input({ id: 'invalid' });
+    if (!created) {
+      if ((await programmeRow(ctx, id)).associationId !== associationId)
+        throw errors.invalid_input({ id: 'invalid' });
+      // A retry after a lost reply. What was changed in between is kept, as an edit.
+      return editProgramme(ctx, viewer, id, input);
     }
+    const about = { targetId: id, link: `/programmes/${id}`, title: input.title };
+    await programmeBroadcast.tell(ctx, sender, { ...about, event: 'programmeOpened' });
     return getProgramme(ctx, viewer, id);
   });
 }

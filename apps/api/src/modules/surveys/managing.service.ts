@@ -5,7 +5,7 @@ import { errors } from '@rare/core/contract/errors';
 import { surveyErrors } from '@rare/core/contract/surveys';
 import type { newSurvey, Survey, surveyInput } from '@rare/core/contract/surveys';
 import { DAY_MS } from '@rare/core/rules/local-time';
-import { and, eq, max } from 'drizzle-orm';
+import { and, eq, isNull, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { announceChange, requireManager, type Place } from '../associations/access.service';
@@ -70,10 +70,12 @@ export function createSurvey(
     const series = repeats
       ? await nextRoundOf(ctx, associationId, repeats)
       : { seriesId: randomUUID(), round: 1 };
+    const sameDraft = and(eq(surveys.associationId, associationId), isNull(surveys.publishedAt));
+    // A retry after a lost reply keeps what was changed in between.
     await ctx.db
       .insert(surveys)
       .values({ ...input, ...series, id, associationId })
-      .onConflictDoNothing({ target: surveys.id });
+      .onConflictDoUpdate({ target: surveys.id, set: input, setWhere: sameDraft });
     if ((await surveyRow(ctx, id)).associationId !== associationId) {
       throw errors.invalid_input({ id: 'invalid' });
     }
