@@ -1,4 +1,12 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import {
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 
 export const users = pgTable(
@@ -25,12 +33,16 @@ export const users = pgTable(
   (table) => [index('users_by_disease').using('gin', table.diseaseIds)],
 );
 
+/** A column for the user whose row this is. The row goes with their account. */
+export const ofUser = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
 export const consents = pgTable(
   'consents',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ofUser(),
     version: text().notNull(),
     givenAt: instant().notNull(),
   },
@@ -41,9 +53,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ofUser(),
     tokenHash: text().notNull(),
     /** The token before it, which a phone still holds if the last reply was lost. */
     previousHash: text(),

@@ -1,4 +1,5 @@
 import { authErrors } from '@rare/core/contract/auth';
+import { HOUR_MS } from '@rare/core/rules/local-time';
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
 import { publicLink } from '../../config/env';
 import { isoNow, type Context } from '../../context';
@@ -13,7 +14,7 @@ const HOURS_VALID: Record<Purpose, number> = { reset: 2, 'confirm-email': 48, 'f
 export async function issueLink(ctx: Context, purpose: Purpose, userId?: string): Promise<string> {
   const token = randomSecret();
   const owner = userId ? eq(oneTimeLinks.userId, userId) : isNull(oneTimeLinks.userId);
-  const expiresAt = isoNow(ctx, HOURS_VALID[purpose] * 3_600_000);
+  const expiresAt = isoNow(ctx, HOURS_VALID[purpose] * HOUR_MS);
   await ctx.transaction(async () => {
     await ctx.db.delete(oneTimeLinks).where(and(eq(oneTimeLinks.purpose, purpose), owner));
     await ctx.db

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rare/core/rules/local-time';
 import { createHmac, randomUUID } from 'node:crypto';
 import { authErrors, type Tokens } from '@rare/core/contract/auth';
 import { errors } from '@rare/core/contract/errors';
@@ -13,7 +14,7 @@ import { digest, randomSecret } from './secrets';
 
 const ACCESS_SECONDS = 15 * 60;
 /** A session ends when it has not been used for this long. */
-export const SESSION_IDLE_MS = 180 * 86_400_000;
+export const SESSION_IDLE_MS = 180 * DAY_MS;
 /** Repeats of one refresh within this time get the same answer, in whichever order they arrive. */
 const REPEAT_MS = 120_000;
 

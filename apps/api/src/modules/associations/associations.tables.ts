@@ -1,9 +1,18 @@
+import type { NotNull } from 'drizzle-orm';
 import type { AssociationRequest } from '@rare/core/contract/associations';
 import type { Standing } from '@rare/core/contract/memberships';
-import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser } from '../accounts/accounts.tables';
 
 const page = () => ({
   id: uuid().primaryKey().defaultRandom(),
@@ -14,11 +23,6 @@ const page = () => ({
   website: text(),
   createdAt: instant().notNull(),
 });
-
-const userId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 export const associations = pgTable(
   'associations',
@@ -31,7 +35,7 @@ export const associations = pgTable(
   (table) => [index('associations_by_disease').using('gin', table.diseaseIds)],
 );
 
-const associationId = () =>
+export const ofAssociation = (): NotNull<PgUUIDBuilderInitial<''>> =>
   uuid()
     .notNull()
     .references(() => associations.id, { onDelete: 'cascade' });
@@ -40,7 +44,7 @@ export const associationRequests = pgTable(
   'association_requests',
   {
     ...page(),
-    userId: userId(),
+    userId: ofUser(),
     note: text().notNull(),
     status: text().$type<AssociationRequest['status']>().notNull().default('pending'),
     reason: text(),
@@ -55,8 +59,8 @@ export const memberships = pgTable(
   'memberships',
   {
     id: uuid().primaryKey().defaultRandom(),
-    associationId: associationId(),
-    userId: userId(),
+    associationId: ofAssociation(),
+    userId: ofUser(),
     role: text().$type<Standing>().notNull(),
     joinedAt: instant().notNull(),
   },
@@ -70,7 +74,7 @@ export const memberships = pgTable(
 /** Joins less departures in each month (`YYYY-MM`, UTC). */
 export const membershipMonths = pgTable(
   'membership_months',
-  { associationId: associationId(), month: text().notNull(), change: integer().notNull() },
+  { associationId: ofAssociation(), month: text().notNull(), change: integer().notNull() },
   (table) => [primaryKey({ columns: [table.associationId, table.month] })],
 );
 
@@ -78,7 +82,7 @@ export const notices = pgTable(
   'notices',
   {
     id: uuid().primaryKey().defaultRandom(),
-    associationId: associationId(),
+    associationId: ofAssociation(),
     title: text().notNull(),
     body: text().notNull(),
     membersOnly: boolean().notNull(),
@@ -99,7 +103,7 @@ export const noticeSupports = pgTable(
     noticeId: uuid()
       .notNull()
       .references(() => notices.id, { onDelete: 'cascade' }),
-    userId: userId(),
+    userId: ofUser(),
     createdAt: instant().notNull(),
   },
   (table) => [

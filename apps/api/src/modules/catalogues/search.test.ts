@@ -1,9 +1,10 @@
 import { catalogueRoutes } from '@rare/core/contract/catalogues';
-import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { diseaseInput, diseaseRoutes } from '@rare/core/contract/diseases';
 import { describe, expect, it } from 'vitest';
 import { refusal, SMA, SMA_TYPE_1, startTestApi } from '../../testing/test-api';
 import { withRelatives } from '../diseases/diseases.service';
-import { addDiseaseAlias, diseaseMatcher } from '../diseases/matcher.service';
+import { diseaseFacts, saveDisease } from '../diseases/facts.service';
+import { diseaseMatcher } from '../diseases/matcher.service';
 
 const api = await startTestApi();
 
@@ -136,7 +137,12 @@ describe('the matcher', async () => {
   });
 
   it('learns an alias at once, for search too', async () => {
-    await addDiseaseAlias(api.ctx, SMA, 'Later-onset SMA');
+    const facts = await diseaseFacts(api.ctx, SMA);
+    await saveDisease(
+      api.ctx,
+      SMA,
+      diseaseInput.parse({ ...facts, aliases: [...facts.aliases, 'Later-onset SMA'] }),
+    );
     expect(await ask('match', 'SMA, later onset')).toEqual(['Spinal muscular atrophy']);
     expect(await names(diseaseRoutes.search, 'lateronset')).toEqual(['Spinal muscular atrophy']);
   });

@@ -3,12 +3,8 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, foreignKey, index, integer, pgTable } from 'drizzle-orm/pg-core';
 import { primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser, users } from '../accounts/accounts.tables';
 
-const owner = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 const mentioned = () => uuid().references(() => users.id, { onDelete: 'set null' });
 
 /** A resolved report stays, which is why its reporter cannot count a second time. */
@@ -18,7 +14,7 @@ export const reports = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     targetType: text().$type<TargetType>().notNull(),
     targetId: uuid().notNull(),
-    reporterId: owner(),
+    reporterId: ofUser(),
     reason: text().$type<ReportReason>().notNull(),
     note: text(),
     resolved: boolean().notNull().default(false),
@@ -46,7 +42,7 @@ export const reportCases = pgTable(
 
 export const blocks = pgTable(
   'blocks',
-  { blockerId: owner(), blockedId: uuid().notNull(), createdAt: instant().notNull() },
+  { blockerId: ofUser(), blockedId: uuid().notNull(), createdAt: instant().notNull() },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     foreignKey({

@@ -57,13 +57,13 @@ export async function listRevisions(
   newsId: string,
   query: PageQuery,
 ): Promise<Page<NewsRevision>> {
-  const { where, orderBy, limit, page } = keyset([newsRevisions.version], query);
-  const rows = await ctx.db
-    .select({ ...getTableColumns(newsRevisions), editor: nicknameOf(newsRevisions.editorId) })
-    .from(newsRevisions)
-    .where(and(eq(newsRevisions.newsId, newsId), where))
-    .orderBy(...orderBy)
-    .limit(limit);
+  const paging = keyset([newsRevisions.version], query);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ ...getTableColumns(newsRevisions), editor: nicknameOf(newsRevisions.editorId) })
+      .from(newsRevisions),
+    eq(newsRevisions.newsId, newsId),
+  );
   const revisions = rows.map((row) => ({ ...row, id: `${newsId}:${row.version}` }));
-  return page(await withNames(ctx, revisions), ({ version }) => [version]);
+  return paging.page(await withNames(ctx, revisions), ({ version }) => [version]);
 }

@@ -45,17 +45,15 @@ export async function listBookmarks(
   query: PageQuery,
 ): Promise<Page<NewsSummary>> {
   const { createdAt, newsId } = newsBookmarks;
-  const { where, orderBy, limit, page } = keyset([createdAt, newsId], query);
+  const paging = keyset([createdAt, newsId], query);
   const enabled = uuidArray(await enabledDiseaseIds(ctx));
   const isEnabled = sql`jsonb_exists_any(${news.content} -> 'diseaseIds', ${enabled}::text[])`;
-  const rows = await ctx.db
-    .select({ createdAt, newsId })
-    .from(newsBookmarks)
-    .innerJoin(news, eq(news.id, newsId))
-    .where(and(eq(newsBookmarks.userId, viewer.id), isEnabled, where))
-    .orderBy(...orderBy)
-    .limit(limit);
-  const { items, nextCursor } = page(rows, (row) => [row.createdAt, row.newsId]);
+  const rows = await paging.rows(
+    ctx.db.select({ createdAt, newsId }).from(newsBookmarks).innerJoin(news, eq(news.id, newsId)),
+    eq(newsBookmarks.userId, viewer.id),
+    isEnabled,
+  );
+  const { items, nextCursor } = paging.page(rows, (row) => [row.createdAt, row.newsId]);
   const ids = items.map((row) => row.newsId);
   return { items: await readable(ctx, viewer, ids), nextCursor };
 }

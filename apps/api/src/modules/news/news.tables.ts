@@ -4,16 +4,12 @@ import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/n
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser, users } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
 const CASCADE = { onDelete: 'cascade' } as const;
 
 const editorId = () => uuid().references(() => users.id, { onDelete: 'set null' });
-const userId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, CASCADE);
 const diseaseId = () =>
   uuid()
     .notNull()
@@ -82,13 +78,13 @@ export const newsRevisions = pgTable(
 
 export const newsReads = pgTable(
   'news_reads',
-  { userId: userId(), newsId: newsId(), version: integer().notNull() },
+  { userId: ofUser(), newsId: newsId(), version: integer().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.newsId] })],
 );
 
 export const newsBookmarks = pgTable(
   'news_bookmarks',
-  { userId: userId(), newsId: newsId(), createdAt: instant().notNull() },
+  { userId: ofUser(), newsId: newsId(), createdAt: instant().notNull() },
   (table) => [
     primaryKey({ columns: [table.userId, table.newsId] }),
     index('news_bookmarks_by_user').on(table.userId, table.createdAt, table.newsId),
@@ -97,7 +93,7 @@ export const newsBookmarks = pgTable(
 
 export const newsRequests = pgTable(
   'news_requests',
-  { userId: userId(), diseaseId: diseaseId(), createdAt: instant().notNull() },
+  { userId: ofUser(), diseaseId: diseaseId(), createdAt: instant().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.diseaseId] })],
 );
 

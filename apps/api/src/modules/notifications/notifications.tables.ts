@@ -3,18 +3,13 @@ import type { DevicePlatform, ServerType } from '@rare/core/contract/notificatio
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
-
-const owner = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
+import { ofUser } from '../accounts/accounts.tables';
 
 export const notifications = pgTable(
   'notifications',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: owner(),
+    userId: ofUser(),
     type: text().$type<NotificationType>().notNull(),
     event: text().$type<Announcement['event']>().notNull(),
     targetId: text().notNull(),
@@ -39,7 +34,7 @@ export const notifications = pgTable(
 /** A row turns a type off. */
 export const notificationMutes = pgTable(
   'notification_mutes',
-  { userId: owner(), type: text().$type<ServerType>().notNull() },
+  { userId: ofUser(), type: text().$type<ServerType>().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.type] })],
 );
 
@@ -48,7 +43,7 @@ export const deviceTokens = pgTable(
   'device_tokens',
   {
     token: text().primaryKey(),
-    userId: owner(),
+    userId: ofUser(),
     platform: text().$type<DevicePlatform>().notNull(),
     updatedAt: instant().notNull(),
   },

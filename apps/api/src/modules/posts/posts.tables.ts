@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser, users } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
 /** A deleted post or comment keeps its row with no text, so replies and retries still find it. */
@@ -82,9 +82,7 @@ export const comments = pgTable(
 );
 
 const mark = () => ({
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: ofUser(),
   postId: ofPost(),
   createdAt: instant().notNull(),
 });

@@ -2,16 +2,14 @@ import type { ApplicationStatus } from '@rare/core/contract/programmes';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
-import { associations } from '../associations/associations.tables';
+import { ofUser } from '../accounts/accounts.tables';
+import { ofAssociation } from '../associations/associations.tables';
 
 export const programmes = pgTable(
   'programmes',
   {
     id: uuid().primaryKey(),
-    associationId: uuid()
-      .notNull()
-      .references(() => associations.id, { onDelete: 'cascade' }),
+    associationId: ofAssociation(),
     title: text().notNull(),
     eligibility: text().notNull(),
     benefit: text().notNull(),
@@ -35,9 +33,7 @@ export const applications = pgTable(
     programmeId: uuid()
       .notNull()
       .references(() => programmes.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ofUser(),
     formText: text().notNull(),
     contact: text(),
     status: text().$type<ApplicationStatus>().notNull().default('submitted'),

@@ -88,15 +88,14 @@ export async function currentRecords(
   userId: string,
   query: PageWanted,
 ): Promise<Page<StampedRecord>> {
-  const { where, orderBy, limit, page } = keyset([day, version], query);
+  const paging = keyset([day, version], query);
   const since = isoNow(ctx, -RECENT_DAYS * DAY_MS).slice(0, 10);
-  const rows = await ctx.db
-    .select({ ...STAMPED, day, version })
-    .from(records)
-    .where(and(eq(records.userId, userId), gte(day, since), where))
-    .orderBy(...orderBy)
-    .limit(limit);
-  const { items, nextCursor } = page(rows, (row) => [row.day ?? since, row.version]);
+  const rows = await paging.rows(
+    ctx.db.select({ ...STAMPED, day, version }).from(records),
+    eq(records.userId, userId),
+    gte(day, since),
+  );
+  const { items, nextCursor } = paging.page(rows, (row) => [row.day ?? since, row.version]);
   const medicationIds = items.filter((row) => row.kind === 'medication').map((row) => row.id);
   return { items: [...items, ...(await lastTakenDoses(ctx, userId, medicationIds))], nextCursor };
 }

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, check, date, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser, users } from '../accounts/accounts.tables';
 
 /** One row for each account that has pushed. A push holds its lock, so versions commit in order. */
 export const recordCounters = pgTable(
@@ -24,9 +24,7 @@ export const recordCounters = pgTable(
 export const records = pgTable(
   'records',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ofUser(),
     id: text().notNull(),
     kind: text().$type<RecordKind>().notNull(),
     /** Null once deleted. */

@@ -2,15 +2,13 @@ import type { SharedLog, Snapshot } from '@rare/core/contract/shares';
 import { sql } from 'drizzle-orm';
 import { check, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser } from '../accounts/accounts.tables';
 
 export const shares = pgTable(
   'shares',
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: ofUser(),
     fromDate: date().notNull(),
     toDate: date().notNull(),
     includes: text().array().$type<SharedLog[]>().notNull(),

@@ -4,15 +4,13 @@ import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizz
 import { unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
-import { associations } from '../associations/associations.tables';
+import { ofAssociation } from '../associations/associations.tables';
 
 export const surveys = pgTable(
   'surveys',
   {
     id: uuid().primaryKey(),
-    associationId: uuid()
-      .notNull()
-      .references(() => associations.id, { onDelete: 'cascade' }),
+    associationId: ofAssociation(),
     title: text().notNull(),
     purpose: text().notNull(),
     questions: jsonb().$type<Question[]>().notNull(),

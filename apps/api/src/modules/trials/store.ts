@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getTableColumns, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Context } from '../../context';
+import { putRows } from '../catalogues/rows.service';
 import { latestDate, noFacts } from './merge';
 import { trialCountries, trials } from './trials.tables';
 
@@ -37,22 +36,9 @@ export function withDerived(row: TrialRow): TrialRow {
   return { ...row, updatedAt: latestDate(row), words: wordsOf(searched.join(' ')) };
 }
 
-const COLUMNS = Object.keys(getTableColumns(trials));
-const UPDATES = sql.raw(
-  COLUMNS.map(toSnakeCase)
-    .map((name) => `"${name}" = excluded."${name}"`)
-    .join(', '),
-);
-
 /** Adds or replaces trials. */
 export async function putTrials(ctx: Context, rows: TrialRow[]): Promise<void> {
-  const records = rows.map((row) =>
-    Object.fromEntries(COLUMNS.map((name) => [toSnakeCase(name), Reflect.get(row, name)])),
-  );
-  await ctx.db.execute(sql`
-    insert into ${trials}
-    select * from jsonb_populate_recordset(null::${trials}, ${JSON.stringify(records)}::text::jsonb)
-    on conflict (id) do update set ${UPDATES}`);
+  await putRows(ctx, trials, rows);
   const codes = [...new Set(rows.flatMap(({ countries }) => countries))]
     .sort()
     .map((code) => ({ code }));

@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { ofUser } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
 export const trials = pgTable(
@@ -64,9 +64,7 @@ export const trialFollows = pgTable(
   'trial_follows',
   {
     trialId: trialId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ofUser(),
   },
   (table) => [
     primaryKey({ columns: [table.trialId, table.userId] }),
