@@ -118,7 +118,10 @@ describe('readers', () => {
     expect(share.mock.calls[0][0].message).toMatch(`/news/${ID}`);
     await press('Discuss in the community');
     expect(navigated()).toMatchObject([
-      { name: 'Compose', params: { diseaseId: FABRY.id, kind: 'question', title: 'A study' } },
+      {
+        name: 'Compose',
+        params: { diseaseId: FABRY.id, kind: 'question', title: 'A study', newsId: ID },
+      },
     ]);
   });
 

@@ -70,7 +70,9 @@ function NextSteps({ summary }: { summary: NewsSummary }): ReactElement {
         kind="outline"
         icon="comments"
         label={t('discuss')}
-        onPress={() => go('Compose', { diseaseId: disease?.id, kind: 'question', title })}
+        onPress={() =>
+          go('Compose', { diseaseId: disease?.id, kind: 'question', title, newsId: summary.id })
+        }
       />
       <Text variant="caption">{t('notAdvice')}</Text>
     </>
