@@ -1,3 +1,6 @@
+// Expo sets up the loading of chunks.
+import 'expo';
+import { currentRecordsAccount } from './account/session';
 import { keepOfflineCopy, startedFromCopy, takeWaitingRelease } from './loading/offline-copy';
 import { untilQuiet } from './loading/quiet';
 import { queryClient } from './queries/client';
@@ -14,6 +17,15 @@ async function finishLoading(): Promise<void> {
   await keepOfflineCopy();
 }
 
+/** SQLite takes long to start, and does so on another thread while the screens' code loads. */
+async function openRecordsEarly(): Promise<void> {
+  if (!currentRecordsAccount()) return;
+  const { recordsDatabase } = await import('./records/database');
+  await recordsDatabase.read(async () => undefined);
+}
+
+// The first screen that needs the records tries again, and says what is wrong.
+openRecordsEarly().catch(() => undefined);
 // A browser may refuse service workers. The app then works online only.
 takeWaitingRelease().catch(() => undefined);
 finishLoading().catch(() => undefined);

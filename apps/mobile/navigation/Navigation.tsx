@@ -6,7 +6,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../lib/account/session';
 import { useText } from '../lib/i18n/text';
@@ -68,7 +68,7 @@ function WithRail({
 }
 
 /** Follows what code outside the screens asks for: a tapped notification, an ended session. */
-function useOutsideRequests(ready: boolean): void {
+export function useOutsideRequests(ready: boolean): void {
   const path = useWantedPath((wanted) => wanted.path);
   useEffect(() => {
     if (!ready || path === undefined) return;
@@ -84,11 +84,9 @@ function useOutsideRequests(ready: boolean): void {
   }, [ready]);
 }
 
-export function Navigation({ onReady }: { onReady?(): void }): ReactElement {
+export function Navigation(): ReactElement {
   const t = useText(commonText);
   const { dark, colors } = useTheme();
-  const [ready, setReady] = useState(false);
-  useOutsideRequests(ready);
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -96,10 +94,6 @@ export function Navigation({ onReady }: { onReady?(): void }): ReactElement {
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ formatter: (options) => options?.title || t('appName') }}
-      onReady={() => {
-        setReady(true);
-        onReady?.();
-      }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

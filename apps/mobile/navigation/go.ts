@@ -3,6 +3,7 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { currentMember } from '../lib/account/session';
 import type { ParamsOf } from './screen';
 import type { SCREENS } from './screens';
@@ -23,6 +24,16 @@ export type PlainScreenName = {
 }[ScreenName];
 
 export const navigator = createNavigationContainerRef<Record<string, object | undefined>>();
+
+const onReady = (listener: () => void): (() => void) => {
+  navigator.addListener('ready', listener);
+  return () => navigator.removeListener('ready', listener);
+};
+
+/** True once the first screen is up. */
+export function useNavigatorReady(): boolean {
+  return useSyncExternalStore(onReady, navigator.isReady);
+}
 
 /** Opens a screen on top of this one. */
 export function go<Name extends ScreenName>(

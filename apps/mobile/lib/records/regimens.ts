@@ -1,4 +1,4 @@
-import type { RecordKind } from '@rare/core/contract/records/kinds';
+import type { RecordBody, RecordKind } from '@rare/core/contract/records/kinds';
 import type { DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { isArchived, latestSchedule, regimensOf, type Regimen } from '@rare/core/rules/regimen';
@@ -27,23 +27,38 @@ export interface RegimenFilter {
 const TAKEN = `from records where account = ? and kind = 'dose' and body is not null
   and subject = ? and body ->> 'state' = 'taken'`;
 
-async function firstRow<Row>(query: string, values: SQLiteBindValue[]): Promise<Row | null> {
+/** Asks a query of one value about each item, in one statement: trips to SQLite are costly. */
+async function askOfEach<Item, Value>(
+  items: Item[],
+  query: string,
+  valuesOf: (item: Item) => SQLiteBindValue[],
+): Promise<Map<Item, Value>> {
   const account = currentRecordsAccount();
-  if (!account) return null;
-  return recordsDatabase.read((sql) => sql.getFirstAsync<Row>(query, [account, ...values]));
+  if (!account || items.length === 0) return new Map();
+  const rows = await recordsDatabase.read((sql) =>
+    sql.getAllAsync<{ column1: number; column2: Value }>(
+      `select * from (values ${items.map((_, at) => `(${at}, (${query}))`).join()})
+       where column2 is not null`,
+      items.flatMap((item) => [account, ...valuesOf(item)]),
+    ),
+  );
+  return new Map(rows.map(({ column1, column2 }) => [items[column1] as Item, column2]));
 }
 
+const endsAsNeeded = (regimen: Regimen): boolean =>
+  latestSchedule(regimen).rhythm.type === 'asNeeded';
+
 /** The one earlier log that matters: it places the next dose, or says when one was last taken. */
-async function lastTakenBefore(regimen: Regimen, day: string): Promise<DoseLog[]> {
-  const types = regimen.schedules.map(({ rhythm }) => rhythm.type);
-  const asNeeded = latestSchedule(regimen).rhythm.type === 'asNeeded';
-  if (!asNeeded && !types.includes('interval')) return [];
-  const row = await firstRow<{ body: string }>(
+function lastTakenBefore(regimens: Regimen[], day: string): Promise<Map<Regimen, string>> {
+  return askOfEach(
+    regimens.filter(
+      (regimen) =>
+        endsAsNeeded(regimen) || regimen.schedules.some(({ rhythm }) => rhythm.type === 'interval'),
+    ),
     `select body ${TAKEN} and at < ? and (? or body ->> 'asNeeded' is not true)
      order by at desc, body ->> 'at' desc limit 1`,
-    [regimen.medication.id, day, Number(asNeeded)],
+    (regimen) => [regimen.medication.id, day, Number(endsAsNeeded(regimen))],
   );
-  return row ? [JSON.parse(row.body)] : [];
 }
 
 /** Medications, archived ones too, with the logs that the rules need for these days. */
@@ -54,12 +69,12 @@ export async function loadRegimens(filter: RegimenFilter): Promise<LocalRegimen[
     listRecords('schedule', { subject }),
     listRecords('dose', { subject, from, before: to && shiftDay(to, 1) }),
   ]);
-  return Promise.all(
-    regimensOf(medications, schedules, logs).map(async (regimen) => ({
-      ...regimen,
-      logs: [...(await lastTakenBefore(regimen, from)), ...regimen.logs],
-    })),
-  );
+  const regimens = regimensOf(medications, schedules, logs);
+  const earlier = await lastTakenBefore(regimens, from);
+  return regimens.map((regimen) => {
+    const body = earlier.get(regimen);
+    return body ? { ...regimen, logs: [JSON.parse(body) as DoseLog, ...regimen.logs] } : regimen;
+  });
 }
 
 /** Regimens fit for today's doses, next doses and stock. Last night's dose may still be open. */
@@ -70,39 +85,40 @@ export function loadCurrentRegimens(
   return loadRegimens({ ...filter, from: shiftDay(dayOf(now), -1) });
 }
 
-/** What was taken since a count. It stops reading once the whole count must have been used. */
-async function unitsTakenSince(regimen: Regimen, count: Local<'refill'>): Promise<number> {
-  const amounts = regimen.schedules
-    .flatMap((version) => [version, ...version.steps])
-    .flatMap((usual) => [usual, ...(usual.slots ?? []).flatMap(({ amount }) => amount ?? [])]);
-  const smallest = Math.min(...amounts.map(({ unitsPerDose }) => unitsPerDose));
-  // Logs are filed under the day that the dose was due, which can be before the count.
-  const lateBy = latestSchedule(regimen).rhythm.type === 'interval' ? 180 : 3;
-  const row = await firstRow<{ units: number }>(
-    `select total(units) as units from (
+interface Counted {
+  regimen: Regimen;
+  count: RecordBody<'refill'>;
+}
+
+/** What was taken since each count. It stops reading once the whole count must have been used. */
+function unitsTakenSince(counted: Counted[]): Promise<Map<Counted, number>> {
+  return askOfEach(
+    counted,
+    `select total(units) from (
        select coalesce(body ->> 'units', 1) as units ${TAKEN} and at >= ? and body ->> 'at' > ?
        order by at desc limit ?)`,
-    [
-      regimen.medication.id,
-      shiftDay(dayOf(new Date(count.at)), -lateBy),
-      count.at,
-      Math.ceil(count.units / smallest),
-    ],
+    ({ regimen, count }) => {
+      const amounts = regimen.schedules
+        .flatMap((version) => [version, ...version.steps])
+        .flatMap((usual) => [usual, ...(usual.slots ?? []).flatMap(({ amount }) => amount ?? [])]);
+      const smallest = Math.min(...amounts.map(({ unitsPerDose }) => unitsPerDose));
+      // Logs are filed under the day that the dose was due, which can be before the count.
+      const lateBy = latestSchedule(regimen).rhythm.type === 'interval' ? 180 : 3;
+      const from = shiftDay(dayOf(new Date(count.at)), -lateBy);
+      return [regimen.medication.id, from, count.at, Math.ceil(count.units / smallest)];
+    },
   );
-  return row?.units ?? 0;
 }
 
 /** The stock of each medication in use whose stock has been counted. */
 export async function loadStocks(regimens: Regimen[], now: Date): Promise<Stock[]> {
-  const stocks = await Promise.all(
-    regimens.map(async (regimen) => {
-      if (isArchived(regimen, dayOf(now))) return [];
-      const subject = regimen.medication.id;
-      const [count] = await listRecords('refill', { subject, newestFirst: true, limit: 1 });
-      return count
-        ? [stockOf(regimen, count.units, await unitsTakenSince(regimen, count), now)]
-        : [];
-    }),
+  const latest = await askOfEach<Regimen, string>(
+    regimens.filter((regimen) => !isArchived(regimen, dayOf(now))),
+    `select body from records where account = ? and kind = 'refill' and body is not null
+       and subject = ? order by at desc limit 1`,
+    ({ medication }) => [medication.id],
   );
-  return stocks.flat();
+  const counted = [...latest].map(([regimen, body]) => ({ regimen, count: JSON.parse(body) }));
+  const taken = await unitsTakenSince(counted);
+  return counted.map((one) => stockOf(one.regimen, one.count.units, taken.get(one) ?? 0, now));
 }

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { RecoveryCodeBanner } from '../account/RecoveryCodeBanner';
+import { Boundary } from '../common/Boundary';
+import { lazySection } from '../common/lazy-section';
+import { SyncBanner } from '../records/SyncBanner';
+import { RemindersBanner } from '../reminders/RemindersBanner';
+import { QuickSymptoms } from '../symptoms/QuickSymptoms';
+import { NextVisit } from '../visits/NextVisit';
+import { GuidanceCards } from './GuidanceCards';
+import { TodayHero } from './TodayHero';
+
+/** What is done many times a day comes first, within reach without scrolling. */
+const OWN = [
+  SyncBanner,
+  TodayHero,
+  QuickSymptoms,
+  RemindersBanner,
+  RecoveryCodeBanner,
+  NextVisit,
+  GuidanceCards,
+];
+
+/** Today's doses do not wait for these. */
+const READING = [
+  async () => (await import('../news/LatestNews')).LatestNews,
+  async () => (await import('../trials/TrialAlerts')).TrialAlerts,
+  async () => (await import('../content/MyContent')).MyContent,
+].map((load) => lazySection(load));
+
+export function Sections(): ReactElement {
+  return (
+    <>
+      {OWN.map((Section, index) => (
+        <Boundary key={index}>
+          <Section />
+        </Boundary>
+      ))}
+      {READING.map((Section, index) => (
+        <Section key={index} />
+      ))}
+    </>
+  );
+}
