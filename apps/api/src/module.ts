@@ -1,6 +1,7 @@
 import type { Route, RouteReply, RouteRequest } from '@rare/core/contract/route';
 import type { Request, Response } from 'express';
 import type { Context, Viewer } from './context';
+import type { Replacement } from './db/replace-id';
 import type { Importer } from './modules/imports/importer';
 import type { RoomRule } from './services/rooms';
 import type { Chore, Task } from './services/tasks';
@@ -57,4 +58,6 @@ export interface Module {
    * cannot: counters, files, hand-overs.
    */
   eraseAccount?(ctx: Context, userId: string, choice: { erasePosts: boolean }): Promise<void>;
+  /** Runs in a merge's transaction: files what is under one disease under another. */
+  moveDisease?(ctx: Context, ids: Replacement): Promise<void>;
 }

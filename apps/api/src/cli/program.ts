@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addBackupCommand } from './backup';
+import { addDiseaseCommand } from './disease';
 import { addEditorCommand } from './editor';
 import { addImportCommand } from './import';
 import { addResetLinkCommand } from './reset-link';
@@ -7,6 +8,7 @@ import type { AddCommand, Terminal } from './terminal';
 
 const COMMANDS: AddCommand[] = [
   addImportCommand,
+  addDiseaseCommand,
   addEditorCommand,
   addResetLinkCommand,
   addBackupCommand,

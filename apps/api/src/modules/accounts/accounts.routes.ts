@@ -2,7 +2,7 @@ import { accountRoutes } from '@rare/core/contract/account';
 import { authRoutes } from '@rare/core/contract/auth';
 import { HOUR_MS } from '@rare/core/rules/local-time';
 import { handle, type Module } from '../../module';
-import { onboard, profileOf } from './accounts.service';
+import { onboard, profileOf, moveMembers } from './accounts.service';
 import { recover, resetPassword, signIn, signUp } from './auth.service';
 import { claimEditor } from './editors.service';
 import { removeExpiredLinks } from './links.service';
@@ -44,4 +44,5 @@ export const accountsModule: Module = {
     { name: 'end-idle-sessions', everyMs: HOUR_MS, run: endIdleSessions },
     { name: 'remove-expired-links', everyMs: HOUR_MS, run: removeExpiredLinks },
   ],
+  moveDisease: moveMembers,
 };

@@ -4,6 +4,7 @@ import { nameKey } from '@rare/core/rules/text';
 import { and, arrayOverlaps, asc, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';
+import { replaceId, type Replacement } from '../../db/replace-id';
 import { found, onViolation } from '../../db/results';
 import { diseasesByIds, requireDiseases, withRelatives } from '../diseases/diseases.service';
 import { consents, users } from './accounts.tables';
@@ -80,4 +81,8 @@ export async function membersWithDiseases(
   limit: number,
 ): Promise<string[]> {
   return membersWhoChose(ctx, await withRelatives(ctx, diseaseIds), afterId, limit);
+}
+
+export async function moveMembers(ctx: Context, ids: Replacement): Promise<void> {
+  await replaceId(ctx, users.diseaseIds, ids);
 }

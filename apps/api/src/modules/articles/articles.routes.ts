@@ -14,4 +14,5 @@ export const articlesModule: Module = {
     handle(routes.remove, (ctx, { params }) => service.removeArticle(ctx, params.id)),
   ],
   addSamples: addSampleArticles,
+  moveDisease: service.moveArticles,
 };

@@ -5,6 +5,7 @@ import type { ArticleStatus, ArticleSummary } from '@rare/core/contract/articles
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { and, arrayOverlaps, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
+import { replaceId, type Replacement } from '../../db/replace-id';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { requireDiseases, withRelatives, withDiseases } from '../diseases/diseases.service';
@@ -99,4 +100,8 @@ export async function saveArticle(
 
 export async function removeArticle(ctx: Context, id: string): Promise<void> {
   await ctx.db.delete(articles).where(eq(articles.id, id));
+}
+
+export async function moveArticles(ctx: Context, ids: Replacement): Promise<void> {
+  await replaceId(ctx, articles.diseaseIds, ids);
 }

@@ -93,4 +93,5 @@ export const associationsModule: Module = {
     await memberships.eraseMemberships(ctx, userId);
     await notices.eraseSupports(ctx, userId);
   },
+  moveDisease: associations.moveAssociations,
 };

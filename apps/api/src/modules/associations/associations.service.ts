@@ -8,6 +8,7 @@ import { and, arrayOverlaps, eq, getTableColumns, gte, isNotNull, isNull } from 
 import { not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
+import { replaceId, type Replacement } from '../../db/replace-id';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
@@ -15,7 +16,12 @@ import { withRelatives } from '../diseases/diseases.service';
 import { retitleNotifications } from '../notifications/notify.service';
 import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
 import { requireKeeper, viewerMembership } from './access.service';
-import { associations, membershipMonths, memberships } from './associations.tables';
+import {
+  associationRequests,
+  associations,
+  membershipMonths,
+  memberships,
+} from './associations.tables';
 
 const GROWTH_MONTHS = 6;
 const DISEASES_SEARCHED = 5;
@@ -150,4 +156,9 @@ export async function editAssociation(
   await retitleNotifications(ctx, 'association', [id], { title: input.name });
   announceChange(ctx, id);
   return getAssociation(ctx, viewer, id);
+}
+
+export async function moveAssociations(ctx: Context, ids: Replacement): Promise<void> {
+  await replaceId(ctx, associations.diseaseIds, ids);
+  await replaceId(ctx, associationRequests.diseaseIds, ids);
 }

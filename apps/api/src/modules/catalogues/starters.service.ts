@@ -8,13 +8,19 @@ import type { Context } from '../../context';
 import { catalogues } from './catalogues.tables';
 import { changeCatalogue } from './editions.service';
 
+const starterFile = (kind: CatalogueKind): Buffer => readFileSync(packageFile(`data/${kind}.csv`));
+
+export function starterIds(kind: CatalogueKind): string[] {
+  return parse<{ id: string }>(starterFile(kind), { columns: true }).map(({ id }) => id);
+}
+
 /** Hands the rows of `data/<kind>.csv` to `load`, unless this very file was loaded before. */
 export async function loadStarter<Column extends string>(
   ctx: Context,
   kind: CatalogueKind,
   load: (rows: Record<Column, string>[]) => Promise<void>,
 ): Promise<void> {
-  const file = readFileSync(packageFile(`data/${kind}.csv`));
+  const file = starterFile(kind);
   const starterHash = createHash('sha256').update(file).digest('hex');
   const thisOne = eq(catalogues.kind, kind);
   const [state] = await ctx.db.select().from(catalogues).where(thisOne);

@@ -17,7 +17,7 @@ function blankDisease(id: string): DiseaseRow {
 }
 
 /** `stored` and then those of `more` that are neither there nor `taken`, however spelt. */
-function adding(stored: string[], more: string[], taken: string[] = []): string[] {
+export function adding(stored: string[], more: string[], taken: string[] = []): string[] {
   const seen = new Set(['', ...stored, ...taken].map(searchKey));
   return [...stored, ...more.filter((text) => seen.size < seen.add(searchKey(text)).size)];
 }

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { eachRow } from '../catalogues/editions.service';
 import { listIn, putRows } from '../catalogues/rows.service';
-import { loadStarter } from '../catalogues/starters.service';
+import { loadStarter, starterIds } from '../catalogues/starters.service';
 import { listedDiseaseId, type DiseaseRow } from './diseases.service';
 import { diseases } from './diseases.tables';
 
@@ -9,6 +9,12 @@ type Column =
   'id' | 'name_ko' | 'name_en' | 'aliases' | 'search_only' | 'mondo_id' | 'genes' | 'parent_id';
 
 const orphaCodeIn = (listId: string): string | null => /^ORPHA:(\d+)$/.exec(listId)?.[1] ?? null;
+
+export function isStarter({ id, orphaCode }: DiseaseRow): boolean {
+  return starterIds('diseases').some(
+    (listId) => listId === `ORPHA:${orphaCode}` || listedDiseaseId(listId) === id,
+  );
+}
 
 /** Loads data/diseases.csv. What imports and editors added stays, and an edited row is skipped. */
 export function addStarterDiseases(ctx: Context): Promise<void> {

@@ -11,7 +11,7 @@ import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { printable, type ImportFile } from './importer';
 import { imports } from './imports.tables';
-import { isImportLockHeld, takeImportLock } from './lock';
+import { isImportLockHeld, takeImportLock } from './lock.service';
 import { runJob } from './runner';
 
 const SAVE_EVERY_MS = 300;

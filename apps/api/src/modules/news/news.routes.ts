@@ -12,6 +12,7 @@ import { newsBroadcast, scheduledPublication } from './publishing.service';
 import { listBookmarks, markRead, setBookmark } from './marks.service';
 import { getNews, listNews } from './reading.service';
 import { addSampleNews } from './samples.service';
+import { moveNews } from './moving.service';
 
 /** The handler of a route that changes one summary and replies with it. */
 function changing<Body>(
@@ -75,4 +76,5 @@ export const newsModule: Module = {
   importers: [leadsImporter],
   addSamples: addSampleNews,
   exportAccount: exportNews,
+  moveDisease: moveNews,
 };

@@ -12,7 +12,7 @@ import {
   markRead,
   pruneNotifications,
 } from './notifications.service';
-import { eraseFromBroadcasts } from './notify.service';
+import { eraseFromBroadcasts, retarget } from './notify.service';
 import { setToggle, togglesOf } from './toggles.service';
 
 const TEST = {
@@ -59,4 +59,5 @@ export const notificationsModule: Module = {
     notificationSettings: await togglesOf(ctx, userId),
     devices: await devicesOf(ctx, userId),
   }),
+  moveDisease: retarget,
 };

@@ -1,7 +1,8 @@
 import type { Announcement, NotificationEvent } from '@rare/core/contract/notifications';
-import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context } from '../../context';
+import type { Replacement } from '../../db/replace-id';
 import { pushGateway } from '../../services/push';
 import { tasks } from '../../services/services.tables';
 import { enqueue, type Task } from '../../services/tasks';
@@ -143,4 +144,16 @@ export async function eraseFromBroadcasts(ctx: Context, userId: string): Promise
     .update(tasks)
     .set({ payload: sql`jsonb_set(payload, '{afterId}', to_jsonb(coalesce(${before}, ${NIL})))` })
     .where(sql`payload ->> 'afterId' = ${userId}`);
+}
+
+/** Points the notifications about one thing, sent or on their way, at another. */
+export async function retarget(ctx: Context, { from, into }: Replacement): Promise<void> {
+  await ctx.db
+    .update(notifications)
+    .set({ targetId: into, link: sql`replace(${notifications.link}, ${from}, ${into})` })
+    .where(eq(notifications.targetId, from));
+  await ctx.db
+    .update(tasks)
+    .set({ payload: sql`replace(payload::text, ${from}, ${into})::jsonb` })
+    .where(sql`strpos(payload::text, ${from}) > 0`);
 }

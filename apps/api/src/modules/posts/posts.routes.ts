@@ -12,6 +12,7 @@ import { createPost, deletePost, editPost } from './posts.service';
 import { addSamplePosts } from './samples.service';
 import { similarQuestions } from './search.service';
 import { commentsOf, ownComments } from './threads.service';
+import { movePosts } from './terms.service';
 
 export const postsModule: Module = {
   name: 'posts',
@@ -57,4 +58,5 @@ export const postsModule: Module = {
   addSamples: addSamplePosts,
   exportAccount: exportWritings,
   eraseAccount: withdrawWritings,
+  moveDisease: movePosts,
 };

@@ -1,9 +1,12 @@
 import { createHash } from 'node:crypto';
 import { indexTerms, startTerms } from '@rare/core/rules/post-terms';
-import { sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Replacement } from '../../db/replace-id';
 import type { PostRow } from './access.service';
-import { postTerms } from './posts.tables';
+import { posts, postTerms } from './posts.tables';
+
+const MOVE_CHUNK = 100;
 
 /** One disease's questions, or its peer posts: the unit that feeds and the index are read by. */
 export type Lane = Pick<PostRow, 'diseaseId' | 'kind'>;
@@ -32,4 +35,23 @@ export async function addTerms(ctx: Context, post: Indexed): Promise<void> {
 /** Takes the posts as they were indexed. A release that changes the terms must rebuild the index. */
 export async function removeTerms(ctx: Context, indexed: Indexed[]): Promise<void> {
   await ctx.db.execute(sql`delete from ${postTerms} where (key, seq) in (${entriesOf(indexed)})`);
+}
+
+/** Files posts under another disease, whose board keeps its own pins. */
+export async function movePosts(ctx: Context, { from, into }: Replacement): Promise<void> {
+  const { id, diseaseId } = posts;
+  const chunk = ctx.db.select({ id }).from(posts).where(eq(diseaseId, from)).limit(MOVE_CHUNK);
+  for (;;) {
+    const moved = await ctx.db
+      .update(posts)
+      .set({ diseaseId: into, pinnedAt: null })
+      .where(inArray(id, chunk))
+      .returning();
+    if (moved.length === 0) return;
+    await removeTerms(
+      ctx,
+      moved.map((post) => ({ ...post, diseaseId: from })),
+    );
+    await ctx.db.execute(sql`insert into ${postTerms} ${entriesOf(moved)} on conflict do nothing`);
+  }
 }

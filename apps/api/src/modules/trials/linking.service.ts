@@ -4,6 +4,7 @@ import { DAY_MS } from '@rare/core/rules/local-time';
 import { conditionKey } from '@rare/core/rules/search/disease-names';
 import { and, asc, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { replaceId, type Replacement } from '../../db/replace-id';
 import { enqueue, type Chore, type Task } from '../../services/tasks';
 import { requireDiseases } from '../diseases/diseases.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
@@ -120,3 +121,8 @@ export const recheckChore: Chore = {
   everyMs: DAY_MS,
   run: (ctx) => enqueue(ctx, recheckTask, { afterKey: '' }, { key: 'all' }),
 };
+
+export async function moveTrials(ctx: Context, ids: Replacement): Promise<void> {
+  await replaceId(ctx, trials.diseaseIds, ids);
+  await replaceId(ctx, conditionLinks.diseaseId, ids);
+}

@@ -3,7 +3,13 @@ import { handle, type Module } from '../../module';
 import { trialBroadcasts } from './alerts.service';
 import { saveTrial } from './editing.service';
 import { trialImporter } from './importing.service';
-import { linkCondition, listUnlinked, recheckChore, recheckTask } from './linking.service';
+import {
+  linkCondition,
+  listUnlinked,
+  recheckChore,
+  recheckTask,
+  moveTrials,
+} from './linking.service';
 import { addSampleTrials } from './samples.service';
 import { exportFollows, getTrial, listCountries, listTrials, setFollowing } from './trials.service';
 
@@ -28,4 +34,5 @@ export const trialsModule: Module = {
   chores: [recheckChore],
   addSamples: addSampleTrials,
   exportAccount: exportFollows,
+  moveDisease: moveTrials,
 };

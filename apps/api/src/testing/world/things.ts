@@ -18,7 +18,7 @@ import { shareRoutes } from '@rare/core/contract/shares';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { trialRoutes } from '@rare/core/contract/trials';
 import { vi } from 'vitest';
-import { isImportLockHeld } from '../../modules/imports/lock';
+import { isImportLockHeld } from '../../modules/imports/lock.service';
 import { at, pageInput, scenesOn, yesOrNo } from '../association-scenes';
 import { finishedNews } from '../news';
 import { FABRY, POMPE, type TestApi } from '../test-api';
