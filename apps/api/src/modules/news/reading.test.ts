@@ -53,11 +53,12 @@ test('a guest pages through several diseases newest first, each summary once', a
 
 test('region and search narrow the list, in either language and any Unicode form', async () => {
   const home = await publish([FABRY], { sourceRegion: 'domestic', titleKo: '급여 기준 100% 확대' });
-  const abroad = await publish([FABRY], { titleEn: 'Gene therapy' });
+  const abroad = await publish([FABRY], { titleEn: 'Gene therapy or enzyme' });
   expect(await listed(api.guest, { sourceRegion: 'domestic' })).toEqual([home]);
   expect(await listed(api.guest, { q: '급여기준'.normalize('NFD') })).toEqual([home]);
   expect(await listed(api.guest, { q: 'THERAPY gene' })).toEqual([abroad]);
   expect(await listed(api.guest, { q: 'thera' })).toEqual([abroad]);
+  expect(await listed(api.guest, { q: 'therapy enzy' })).toEqual([abroad]);
   expect(await listed(api.guest, { q: '급여는 100%' })).toEqual([home]);
   expect(await listed(api.guest, { q: 'gene', sourceRegion: 'domestic' })).toEqual([]);
   for (const q of ['%', "':* | !\\", 'nowhere']) expect(await listed(api.guest, { q })).toEqual([]);

@@ -1,4 +1,4 @@
-import { indexTerms, queryTerms } from '@rare/core/rules/post-terms';
+import { indexTerms, lastWordOf, queryTerms } from '@rare/core/rules/post-terms';
 import type { NewsDraft } from '@rare/core/contract/news-content';
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -22,7 +22,11 @@ export async function matchesSearch(ctx: Context, q?: string): Promise<SQL | und
   if (!q) return undefined;
   const terms = queryTerms(q).slice(0, MAX_TERMS);
   if (terms.length === 0) return sql`false`;
-  const matches = sql`${searchVector} @@ ${terms.map((term) => `'${term}':*`).join(' & ')}::tsquery`;
+  // A half-typed word is also tried as typed, since its stem may begin no word: enzy, enzi.
+  const { whole, start } = lastWordOf(q) ?? {};
+  const typed = ` | '${start?.slice(0, -1)}':*`;
+  const wanted = terms.map((term) => `('${term}':*${term === whole ? typed : ''})`).join(' & ');
+  const matches = sql`${searchVector} @@ ${wanted}::tsquery`;
   const { rows } = await ctx.db.execute<{ id: string }>(sql`
     with matching as materialized (select id from ${news} where ${matches})
     select id from matching limit ${FEW + 1}`);

@@ -1,3 +1,5 @@
+import { splitWords } from '@rare/core/rules/text';
+
 const LONGEST_WORD = 40;
 
 /** Words that say nothing of a subject. */
@@ -21,12 +23,7 @@ function withoutParticle(word: string): string {
 
 /** The distinct words of a written answer, in no order that would let its sentences be rebuilt. */
 export function wordsOf(text: string): string[] {
-  const words =
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return [...new Set(words.map(withoutParticle))]
+  return [...new Set(splitWords(text).map(withoutParticle))]
     .filter((word) => word.length <= LONGEST_WORD && !COMMON.has(word))
     .filter((word) => word.length > 1 && /\p{L}/u.test(word))
     .sort();

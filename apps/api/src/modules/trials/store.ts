@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { splitWords } from '@rare/core/rules/text';
 import type { Context } from '../../context';
 import { putRows } from '../catalogues/rows.service';
 import { latestDate, noFacts } from './merge';
@@ -9,12 +10,7 @@ export type TrialRow = typeof trials.$inferSelect;
 const LONGEST_WORD = 60;
 
 export function wordsOf(text: string): string[] {
-  const words =
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
-  return [...new Set(words.map((word) => [...word].slice(0, LONGEST_WORD).join('')))];
+  return [...new Set(splitWords(text).map((word) => [...word].slice(0, LONGEST_WORD).join('')))];
 }
 
 export function emptyTrial(registryId: string): TrialRow {
