@@ -12,6 +12,7 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/queries/withdrawn-shares')).watchWithdrawnShares,
   async () => (await import('../lib/realtime/service')).startRealtime,
   async () => (await import('../lib/queries/memberships')).watchMemberships,
+  async () => (await import('../lib/queries/when-idle')).tendCopiesWhenIdle,
 ];
 
 const RETRY_MS = 5000;

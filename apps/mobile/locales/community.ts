@@ -63,6 +63,10 @@ export const communityText = defineText('community', {
     en: 'Personal experience, not medical advice.',
     ko: '개인의 경험이며 의학적 조언이 아니에요.',
   },
+  restWhenOnline: {
+    en: 'The rest appears when you are online.',
+    ko: '나머지 내용은 인터넷에 연결되면 보여요.',
+  },
   aboutNews: { en: 'Read the news summary', ko: '관련 뉴스 요약 보기' },
   cheer: { en: 'Cheer', ko: '응원' },
   cheerWithCount: { en: 'Cheer, {{count}}', ko: '응원 {{count}}' },

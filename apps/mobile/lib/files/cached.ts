@@ -3,8 +3,11 @@ import { Directory, Paths } from 'expo-file-system';
 /** Where exports wait for the app that they are handed to, which may read them later. */
 export const EXPORTS = 'Exports';
 
+/** Photos of cached posts. */
+export const PHOTOS = 'Photos';
+
 /** The pickers and the printer keep their copies under these names. */
-const FOLDERS = [EXPORTS, 'DocumentPicker', 'ImagePicker', 'Print'];
+const FOLDERS = [EXPORTS, PHOTOS, 'DocumentPicker', 'ImagePicker', 'Print'];
 
 /** Removes every copy of a member's files from the cache folder. */
 export function clearCachedFiles(): void {

@@ -1,5 +1,6 @@
 import type { Page } from '@rare/core/contract/page';
 import type { Route, RouteInput, RouteReply } from '@rare/core/contract/route';
+import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
@@ -21,6 +22,8 @@ interface Options {
 export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;
 export type ListResult<Item> = UseInfiniteQueryResult<Item[]>;
 
+const AHEAD = { staleTime: 30 * MINUTE_MS, meta: { persist: true } };
+
 type Input = { query?: { q?: string } };
 const callLoosely = call as (route: Route, input: unknown) => Promise<never>;
 
@@ -30,14 +33,26 @@ function optionsOf(route: Route, input: unknown, { persist, keepPrevious, ...res
   return { ...rest, meta, placeholderData: keepPrevious ? keepPreviousData : undefined };
 }
 
+const oneQuery = (route: Route, input: unknown) => ({
+  queryKey: [route.path, 'one', input],
+  queryFn: () => callLoosely(route, input),
+});
+
+const listQuery = <R extends Route>(route: R, input: RouteInput<R>) => ({
+  queryKey: [route.path, 'list', input],
+  queryFn: ({ pageParam: cursor }: { pageParam?: string }): Promise<Page<ItemOf<R>>> =>
+    callLoosely(route, { ...input, query: { ...(input as Input).query, cursor } }),
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Page<ItemOf<R>>) => page.nextCursor,
+});
+
 export function useApiQuery<R extends Route>(
   route: R,
   input: RouteInput<R>,
   options: Options = {},
 ): UseQueryResult<RouteReply<R>> {
   return useQuery<RouteReply<R>>({
-    queryKey: [route.path, 'one', input],
-    queryFn: () => callLoosely(route, input),
+    ...oneQuery(route, input),
     ...(optionsOf(route, input, options) as object),
   });
 }
@@ -52,14 +67,42 @@ export function useApiList<R extends Route>(
   options: Options = {},
 ): ListResult<ItemOf<R>> {
   return useInfiniteQuery({
-    queryKey: [route.path, 'list', input],
-    queryFn: ({ pageParam: cursor }): Promise<Page<ItemOf<R>>> =>
-      callLoosely(route, { ...input, query: { ...(input as Input).query, cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...listQuery(route, input),
     select: allItems,
     ...optionsOf(route, input, options),
   });
+}
+
+/** Fetches a reply ahead of its screen, unless the copy is recent. */
+export function keepReply<R extends Route>(route: R, input: RouteInput<R>): Promise<void> {
+  return queryClient.prefetchQuery({ ...oneQuery(route, input), ...AHEAD });
+}
+
+/** The same for a list's first page. Gives the items that the device then has. */
+export async function keepList<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+): Promise<ItemOf<R>[]> {
+  const list = listQuery(route, input);
+  // A list that is open keeps its own pages fresh, and its reader's place in them.
+  if (!queryClient.getQueryCache().find({ queryKey: list.queryKey })?.isActive())
+    await queryClient.prefetchInfiniteQuery({ ...list, ...AHEAD, pages: 1 });
+  const copy = queryClient.getQueryData<InfiniteData<Page<ItemOf<R>>>>(list.queryKey);
+  return copy ? allItems(copy) : [];
+}
+
+/** The items of a paged route's cached replies, whatever their input. */
+export function cachedItems<R extends Route>({ path }: R): ItemOf<R>[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<ItemOf<R>>>>({ queryKey: [path, 'list'] })
+    .flatMap(([, list]) => (list ? allItems(list) : []));
+}
+
+/** The cached replies of any other route. */
+export function cachedReplies<R extends Route>({ path }: R): RouteReply<R>[] {
+  return queryClient
+    .getQueriesData<RouteReply<R>>({ queryKey: [path, 'one'] })
+    .flatMap(([, reply]) => (reply ? [reply] : []));
 }
 
 /** Marks every cached reply of these routes as outdated, and reloads those on screen. */

@@ -3,6 +3,7 @@ import type { LogEntry, NamedMember, ReportCase } from '@rare/core/contract/mode
 import type { ReportInput, Suspension, SuspensionInput } from '@rare/core/contract/moderation';
 import { call } from '../api/call';
 import { discard, reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import { dropPosts } from './cached-posts';
 import { WRITING_ROUTES } from './posts';
 
 const FIRST_PAGE = { query: {} };
@@ -43,8 +44,9 @@ async function afterAct(act: Promise<unknown>): Promise<void> {
   void reload(routes.queue, routes.log, routes.suspended, ...WRITING_ROUTES);
 }
 
-export function decide(body: DecisionInput): Promise<void> {
-  return afterAct(call(routes.decide, { body }));
+export async function decide(body: DecisionInput): Promise<void> {
+  await afterAct(call(routes.decide, { body }));
+  if (body.action === 'remove' && body.targetType === 'post') await dropPosts([body.targetId]);
 }
 
 export function setPinned(id: string, pinned: boolean): Promise<void> {

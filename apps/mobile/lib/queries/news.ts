@@ -1,15 +1,20 @@
 import { hasCode } from '@rare/core/contract/errors';
 import { newsRoutes } from '@rare/core/contract/news';
 import type { NewsCoverage, NewsSummary, SourceRegion } from '@rare/core/contract/news';
-import type { Page } from '@rare/core/contract/page';
-import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMember } from '../account/session';
 import { call } from '../api/call';
 import { onServerEvent } from '../realtime/rooms';
-import { patchItems, patchReplies, reload, useApiList, useApiQuery } from './api-query';
+import {
+  cachedItems,
+  patchItems,
+  patchReplies,
+  reload,
+  useApiList,
+  useApiQuery,
+} from './api-query';
 import type { ListResult } from './api-query';
-import { queryClient } from './client';
 
 /** So many of the latest bookmarks are on the device without the member having to scroll. */
 const BOOKMARKS_KEPT = 100;
@@ -48,11 +53,7 @@ export function useLiveNews(): void {
 }
 
 function listedCopies(id: string): NewsSummary[] {
-  return LISTS.flatMap(({ path }) =>
-    queryClient.getQueriesData<InfiniteData<Page<NewsSummary>>>({ queryKey: [path, 'list'] }),
-  )
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items.filter((item) => item.id === id));
+  return LISTS.flatMap(cachedItems).filter((item) => item.id === id);
 }
 
 function patchListed(id: string, change: (summary: NewsSummary) => NewsSummary | null): void {

@@ -6,15 +6,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
 import { patchItems, patchReplies, reload, useApiList, useApiQuery } from './api-query';
 import type { ListResult } from './api-query';
+import { dropPosts, POST_LISTS } from './cached-posts';
 import { converge } from './converge';
 
 export type FeedFilter = RouteInput<typeof postRoutes.feed>['query'];
 export type Board = RouteReply<typeof postRoutes.board>;
 
-const LISTS = [postRoutes.feed, postRoutes.mine, postRoutes.bookmarks];
 /** Every reply that can hold what a member wrote. */
 export const WRITING_ROUTES = [
-  ...LISTS,
+  ...POST_LISTS,
   postRoutes.board,
   postRoutes.read,
   commentRoutes.list,
@@ -49,23 +49,14 @@ export function usePost(id: string): UseQueryResult<PostDetail> {
 }
 
 export function reloadFeeds(): Promise<void> {
-  return reload(...LISTS, postRoutes.board);
+  return reload(...POST_LISTS, postRoutes.board);
 }
 
 function patchPost(id: string, change: (post: Post) => Partial<Post>): void {
   const patch = <One extends Post>(post: One): One =>
     post.id === id ? { ...post, ...change(post) } : post;
-  for (const route of LISTS) patchItems(route, patch);
+  for (const route of POST_LISTS) patchItems(route, patch);
   patchReplies(postRoutes.read, patch);
-}
-
-/** Takes a post that is gone out of every list, the copies on the device too. */
-export function dropPost(id: string): void {
-  for (const route of LISTS) patchItems(route, (post) => (post.id === id ? null : post));
-  patchReplies(postRoutes.board, (board) => ({
-    ...board,
-    pinned: board.pinned.filter((post) => post.id !== id),
-  }));
 }
 
 export async function createPost(body: PostInput): Promise<PostDetail> {
@@ -82,7 +73,7 @@ export async function editPost(id: string, body: PostEdit): Promise<void> {
 
 export async function deletePost(id: string): Promise<void> {
   await call(postRoutes.remove, { params: { id } });
-  dropPost(id);
+  await dropPosts([id]);
   void reload(postRoutes.read, commentRoutes.mine);
 }
 

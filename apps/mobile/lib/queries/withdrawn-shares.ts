@@ -1,11 +1,9 @@
 // A snapshot can sit in any cached reply that holds its post: a feed, a search, a bookmark list.
 import { MAX_CHECKED_SHARES, shareRoutes, type ShareView } from '@rare/core/contract/shares';
-import { MINUTE_MS } from '@rare/core/rules/local-time';
 import type { Query } from '@tanstack/react-query';
 import { callAs } from '../api/call';
-import { onReconnect } from '../api/connection';
-import { onForeground } from '../clock';
 import { queryClient } from './client';
+import { atEachContact, isReply, onReply } from './contact';
 
 const isShare = (value: object): value is ShareView => 'snapshot' in value && 'revokedAt' in value;
 
@@ -24,7 +22,6 @@ function sharesIn(value: unknown): ShareView[] {
   return isShare(value) ? [value] : Object.values(value).flatMap(sharesIn);
 }
 
-const isReply = ({ queryKey }: Pick<Query, 'queryKey'>): boolean => queryKey[0] !== 'records';
 const replies = (): Query[] => queryClient.getQueryCache().findAll({ predicate: isReply });
 
 function idsWithFigures(reply: unknown): string[] {
@@ -53,19 +50,12 @@ async function askServer(accountId: string): Promise<void> {
 
 /** Checks the cached shares at each contact with the server, without waiting for their screens. */
 export function watchWithdrawnShares(accountId: string): () => void {
-  let askedAt = 0;
-  const ask = (): void => {
-    askedAt = Date.now();
-    askServer(accountId).catch(() => (askedAt = 0));
-  };
-  const onReply = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success' || !isReply(event.query))
-      return;
-    const withdrawn = sharesIn(event.query.state.data).filter(({ snapshot }) => !snapshot);
-    forgetSnapshots(withdrawn.map(({ id }) => id));
-    if (Date.now() - askedAt > MINUTE_MS) ask();
-  });
-  ask();
-  const stops = [onReply, onForeground(ask), onReconnect(ask)];
+  const stops = [
+    onReply((reply) => {
+      const withdrawn = sharesIn(reply).filter(({ snapshot }) => !snapshot);
+      forgetSnapshots(withdrawn.map(({ id }) => id));
+    }),
+    atEachContact(() => askServer(accountId)),
+  ];
   return () => stops.forEach((stop) => stop());
 }

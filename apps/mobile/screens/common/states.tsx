@@ -1,3 +1,4 @@
+import { hasCode } from '@rare/core/contract/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -80,10 +81,18 @@ interface LoadedProps<Data> {
   children(data: Data): ReactNode;
 }
 
+function NoCopy({ retry }: { retry(): unknown }): ReactElement {
+  const t = useText(commonText);
+  const action = { label: t('retry'), onPress: retry };
+  return <Empty icon="plane" title={t('noCopy')} body={t('noCopyBody')} action={action} />;
+}
+
 /** A query's data (a cached copy too), or else its loading or failed state. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <Failure error={query.error} retry={() => query.refetch()} /> : <Loading />;
+  const retry = (): unknown => query.refetch();
+  if (hasCode(query.error, 'unreachable')) return <NoCopy retry={retry} />;
+  return query.error ? <Failure error={query.error} retry={retry} /> : <Loading />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -7,7 +7,14 @@ import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 import { shareView } from './shares';
 
-export const POST_LIMITS = { title: 150, body: 5000, images: 4, description: 300, pinned: 5 };
+export const POST_LIMITS = {
+  title: 150,
+  body: 5000,
+  preview: 300,
+  images: 4,
+  description: 300,
+  pinned: 5,
+};
 
 export const postErrors = defineErrors({
   not_your_disease: [403, 'Members post under their own diseases.'],
@@ -44,7 +51,7 @@ export type Writing = z.infer<typeof writing>;
 export const postImage = image.extend({ description: z.string().nullable() });
 export type PostImage = z.infer<typeof postImage>;
 
-/** In a list, `body` is cut to its first 300 characters. */
+/** In a list, `body` is cut to its first `POST_LIMITS.preview` characters. */
 export const post = writing.extend({
   diseaseId: z.string(),
   kind: postKind,

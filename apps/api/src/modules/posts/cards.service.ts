@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import type { Post, PostDetail } from '@rare/core/contract/posts';
+import { POST_LIMITS, type Post, type PostDetail } from '@rare/core/contract/posts';
 import { excerpt } from '@rare/core/rules/text';
 import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
@@ -26,7 +26,7 @@ export function cardColumns(viewerId: string | SQLWrapper): CardColumns {
       where mark.user_id = ${viewerId} and mark.post_id = posts.id), false)`;
   return {
     ...getTableColumns(posts),
-    body: sql`left(${posts.body}, 300)`,
+    body: sql`left(${posts.body}, ${sql.raw(String(POST_LIMITS.preview))})`,
     nickname: nicknameOf(posts.authorId),
     cheered: marked(cheers),
     bookmarked: marked(bookmarks),

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useText } from '../../../lib/i18n/text';
-import { useImageSource } from '../../../lib/images/source';
+import { usePhoto } from '../../../lib/images/use-photo';
 import { makeStyles, pick } from '../../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
@@ -18,10 +18,10 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** A member's photo. It is never written to the device, where it would outlast its post. */
+/** A member's photo. The image view keeps no copy on disk, where it would outlast its post. */
 export function Photo({ id, label, size = 'thumbnail', style }: Props): ReactElement {
   const t = useText(communityText);
-  const { source, failed, onError } = useImageSource(id, size);
+  const { uri, failed } = usePhoto(id, size);
   const thumbnail = size === 'thumbnail';
   return (
     <View style={[pick(useStyles(), 'frame', { thumbnail }), style]}>
@@ -33,13 +33,13 @@ export function Photo({ id, label, size = 'thumbnail', style }: Props): ReactEle
           </Text>
         </>
       ) : (
-        source && (
+        uri !== undefined && (
           <Image
             accessible
             alt={label}
             accessibilityLabel={label}
-            source={source}
-            onError={onError}
+            source={{ uri }}
+            recyclingKey={id}
             cachePolicy="memory"
             contentFit={thumbnail ? 'cover' : 'contain'}
             style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import type { PostDetail } from '@rare/core/contract/posts';
+import { POST_LIMITS, type Post, type PostDetail } from '@rare/core/contract/posts';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { toast } from '../../../lib/feedback';
@@ -23,8 +23,8 @@ import { PhotoGrid } from '../photos/Photos';
 import { Reactions } from '../Reactions';
 import { Options } from './Options';
 
-/** The post itself, above its comments. */
-export function Article({ post }: { post: PostDetail }): ReactElement {
+/** The post itself, above its comments. Offline, it may be the shorter copy from a list. */
+export function Article({ post }: { post: PostDetail | Post }): ReactElement {
   const [t, safety, common] = [
     useText(communityText),
     useText(moderationText),
@@ -33,6 +33,8 @@ export function Article({ post }: { post: PostDetail }): ReactElement {
   const [formats, member] = [useFormats(), useMember()];
   if (post.status === 'deleted') return <Banner icon="trash" message={t('postDeleted')} />;
 
+  const disease = 'disease' in post ? post.disease : undefined;
+  const cutShort = !disease && [...post.body].length >= POST_LIMITS.preview;
   const pin: MenuItem | false = member?.role === 'editor' && {
     title: safety(post.pinned ? 'unpin' : 'pin'),
     icon: 'thumbtack',
@@ -57,7 +59,8 @@ export function Article({ post }: { post: PostDetail }): ReactElement {
             {post.title}
           </Text>
         )}
-        <Text selectable>{post.body}</Text>
+        <Text selectable>{cutShort ? `${post.body}…` : post.body}</Text>
+        {cutShort && <Text variant="caption">{t('restWhenOnline')}</Text>}
         <PhotoGrid images={post.images} />
         {post.share && <ShareCard share={post.share} />}
         {post.newsId !== null && (
@@ -70,7 +73,7 @@ export function Article({ post }: { post: PostDetail }): ReactElement {
           />
         )}
         <Inline wrap>
-          <Pill label={formats.disease(post.disease)} />
+          {disease && <Pill label={formats.disease(disease)} />}
           {post.topic && <Pill label={t(post.topic)} />}
           {post.pinned && <Pill icon="thumbtack" label={t('pinned')} />}
         </Inline>

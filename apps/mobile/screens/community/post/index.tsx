@@ -1,8 +1,9 @@
 import { hasCode } from '@rare/core/contract/errors';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useText } from '../../../lib/i18n/text';
+import { cachedPosts, dropPosts } from '../../../lib/queries/cached-posts';
 import { useLiveComments } from '../../../lib/queries/comments';
-import { dropPost, usePost } from '../../../lib/queries/posts';
+import { usePost } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { goToTab } from '../../../navigation/go';
 import { Banner } from '../../common/Banner';
@@ -20,11 +21,14 @@ export default function PostScreen({ postId }: { postId: string }): ReactElement
   const [t, obstacle] = [useText(communityText), useObstacle()];
   const [query, comments] = [usePost(postId), useLiveComments(postId)];
   const [intent, setIntent] = useState<Intent>();
-  const post = query.data;
+  const listed = hasCode(query.error, 'unreachable')
+    ? cachedPosts().find(({ id }) => id === postId)
+    : undefined;
+  const post = query.data ?? listed;
   const gone = hasCode(query.error, 'not_found', 'invalid_input');
   const unlisted = gone || post?.status === 'deleted';
   useEffect(() => {
-    if (unlisted) dropPost(postId);
+    if (unlisted) void dropPosts([postId]);
   }, [unlisted, postId]);
 
   if (!post) {

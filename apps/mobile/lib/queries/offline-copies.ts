@@ -1,0 +1,63 @@
+import type { Profile } from '@rare/core/contract/account';
+import { articleRoutes } from '@rare/core/contract/articles';
+import { associationRoutes } from '@rare/core/contract/associations';
+import { noticeRoutes } from '@rare/core/contract/notices';
+import { MAX_CHECKED_POSTS, postKind, postRoutes } from '@rare/core/contract/posts';
+import { trialRoutes } from '@rare/core/contract/trials';
+import { useSession } from '../account/session';
+import { callAs } from '../api/call';
+import { keepList, keepReply } from './api-query';
+import { cachedPosts, dropPosts } from './cached-posts';
+
+/** So many of a tab's first items are kept whole. */
+const OPENED = 5;
+
+async function dropGonePosts(accountId: string): Promise<void> {
+  const withText = cachedPosts().filter(({ status }) => status !== 'deleted');
+  const held = [...new Set(withText.map(({ id }) => id))];
+  const gone: string[] = [];
+  while (held.length > 0) {
+    const body = { ids: held.splice(0, MAX_CHECKED_POSTS) };
+    gone.push(...(await callAs(accountId)(postRoutes.gone, { body })).ids);
+  }
+  await dropPosts(gone);
+}
+
+// Each input is the one that its tab opens with, or the tab would not find the copy.
+const TABS: ((member: Profile) => Promise<unknown>)[] = [
+  ({ diseaseIds: [diseaseId = ''] }) =>
+    Promise.all([
+      keepReply(postRoutes.board, { query: { diseaseId } }),
+      ...postKind.options.map((kind) =>
+        keepList(postRoutes.feed, { query: { diseaseId, kind, sort: 'newest' } }),
+      ),
+    ]),
+  async ({ diseaseIds }) => {
+    const articles = await keepList(articleRoutes.list, { query: { diseaseId: diseaseIds } });
+    for (const { id } of articles.slice(0, OPENED))
+      await keepReply(articleRoutes.get, { params: { id } });
+  },
+  async () => {
+    const listOf = (scope: 'joined' | 'related' | 'other') =>
+      keepList(associationRoutes.list, { query: { scope } });
+    const [joined] = await Promise.all([listOf('joined'), listOf('related'), listOf('other')]);
+    for (const { id } of joined.slice(0, OPENED)) {
+      await keepReply(associationRoutes.get, { params: { id } });
+      await keepList(noticeRoutes.list, { params: { id }, query: {} });
+    }
+  },
+  ({ diseaseIds }) =>
+    Promise.all([
+      keepList(trialRoutes.list, { query: { diseaseId: diseaseIds } }),
+      keepReply(trialRoutes.countries, {}),
+    ]),
+];
+
+/** Drops the posts that are gone, and fetches each tab's first page for offline reading. */
+export async function tend(accountId: string): Promise<void> {
+  await dropGonePosts(accountId);
+  for (const keepTab of TABS) {
+    const { profile, expired } = useSession.getState();
+    if (profile?.id === accountId && !expired) await keepTab(profile);
+  }
+}
