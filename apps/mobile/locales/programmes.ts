@@ -19,6 +19,8 @@ export const programmesText = defineText('programmes', {
     ko: '모집 인원이 다 찼어요. 자리가 날 경우에 대비해 신청할 수는 있어요.',
   },
   apply: { en: 'Apply', ko: '신청하기' },
+  applyMyself: { en: 'Apply myself', ko: '나도 신청하기' },
+  applications: { en: 'Applications', ko: '받은 신청' },
   application: { en: 'Application', ko: '신청서' },
   myApplication: { en: 'My application', ko: '내 신청서' },
   formText: { en: 'Your application', ko: '신청 내용' },

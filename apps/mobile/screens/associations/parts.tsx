@@ -48,12 +48,13 @@ export function Fact({ label, children }: { label: string; children: string }): 
 
 interface BarProps {
   label: string;
+  note?: string;
   figure: string;
   share: number;
 }
 
 /** One line of a bar chart. */
-export function Bar({ label, figure, share }: BarProps): ReactElement {
+export function Bar({ label, note, figure, share }: BarProps): ReactElement {
   return (
     <Column gap="xs">
       <Inline spread align="flex-end">
@@ -63,6 +64,7 @@ export function Bar({ label, figure, share }: BarProps): ReactElement {
         </Text>
       </Inline>
       <Meter share={share} label={label} />
+      {Boolean(note) && <Text variant="caption">{note}</Text>}
     </Column>
   );
 }

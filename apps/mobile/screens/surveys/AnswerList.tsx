@@ -1,4 +1,4 @@
-import { choicesOf } from '@rare/core/contract/survey-questions';
+import { choicesOf, SCALE_POINTS } from '@rare/core/contract/survey-questions';
 import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
 import { askedQuestions, chosenIn } from '@rare/core/rules/survey-answers';
 import type { ReactElement } from 'react';
@@ -11,7 +11,8 @@ function inWords(question: Question, answer: Answer | undefined): string {
   const chosen = chosenIn(answer);
   if (question.type === 'text') return chosen.join('');
   const labels = choicesOf(question).flatMap(({ id, label }) => (chosen.includes(id) ? label : []));
-  return labels.join(', ');
+  const words = labels.join(', ');
+  return question.type === 'scale' ? words.replace(/^\d/, `$& / ${SCALE_POINTS.length}`) : words;
 }
 
 interface Props {

@@ -1,7 +1,6 @@
 import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
 import { askedQuestions, checkAnswer, isAnswered } from '@rare/core/rules/survey-answers';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { dotted } from '../../lib/i18n/format';
 import { wordIssue } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
@@ -12,6 +11,7 @@ import { Button } from '../common/Button';
 import { Meter } from '../common/Card';
 import { Column, Inline } from '../common/layout';
 import { columnStyle, ScreenFrame } from '../common/Screen';
+import { Scroll } from '../common/Scroll';
 import { Text } from '../common/Text';
 import { useStepBack } from '../common/use-step-back';
 import { AnswerInput } from './AnswerInput';
@@ -78,11 +78,7 @@ export function Questionnaire(props: Props): ReactElement {
   return (
     <ScreenFrame title={t('survey')} footer={footer} onBack={onBack}>
       {/* The key starts each step at the top, while Next keeps the keyboard's focus. */}
-      <ScrollView
-        key={step}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[columnStyle(), { gap: SPACE.md, paddingBottom: SPACE.xl }]}
-      >
+      <Scroll key={step} contentStyle={[columnStyle(), { gap: SPACE.md, paddingBottom: SPACE.xl }]}>
         {children}
         <Column gap="xs">
           <Text bold numberOfLines={2}>
@@ -117,7 +113,7 @@ export function Questionnaire(props: Props): ReactElement {
             <AnswerList {...{ questions, answers, errorOf }} onChange={goTo} />
           </>
         )}
-      </ScrollView>
+      </Scroll>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { Programme } from '@rare/core/contract/programmes';
 import type { ReactElement } from 'react';
 import { shareLink } from '../../../lib/files/share-link';
+import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { removeProgramme, useProgramme } from '../../../lib/queries/programmes';
 import { activitiesText } from '../../../locales/activities';
@@ -12,7 +13,7 @@ import { Fact, HostLink } from '../../associations/parts';
 import { useZonedTime } from '../../associations/zoned-time';
 import { Banner } from '../../common/Banner';
 import { Button, IconButton } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
+import { Card, Pill, Stat } from '../../common/Card';
 import { deleteAndGoBack } from '../../common/endings';
 import { Inline } from '../../common/layout';
 import { Row, Rows } from '../../common/Row';
@@ -23,7 +24,8 @@ import { MyApplication } from './MyApplication';
 
 function Summary({ programme }: { programme: Programme }): ReactElement {
   const [t, labels, zoned] = [useText(programmesText), useText(activitiesText), useZonedTime()];
-  const { open, places, acceptedCount } = programme;
+  const formats = useFormats();
+  const { open, places, applicationCount, acceptedCount } = programme;
   return (
     <Card kind="hero">
       <Inline wrap>
@@ -38,30 +40,38 @@ function Summary({ programme }: { programme: Programme }): ReactElement {
       <Card kind="tile">
         <Fact label={t('deadline')}>{zoned.full(programme.deadline)}</Fact>
       </Card>
+      {applicationCount !== null && (
+        <Inline wrap align="stretch">
+          <Stat value={formats.number(applicationCount)} label={t('applications')} />
+          <Stat value={formats.number(acceptedCount)} label={labels('accepted')} />
+        </Inline>
+      )}
     </Card>
   );
 }
 
-function Managing({ programme }: { programme: Programme }): ReactElement | null {
+function Managing({
+  programme,
+  onApply,
+}: {
+  programme: Programme;
+  onApply?(): unknown;
+}): ReactElement {
   const [t, common] = [useText(programmesText), useText(commonText)];
-  const { id: programmeId, applicationCount: count, acceptedCount: accepted } = programme;
-  if (count === null) return null;
+  const { id: programmeId, applicationCount } = programme;
   const remove = (): Promise<void> =>
     deleteAndGoBack({ title: t('deleteTitle') }, () => removeProgramme(programmeId));
   return (
     <Rows>
       <Row
-        icon="inbox"
-        title={t('review')}
-        caption={t('received', { count, accepted })}
-        onPress={() => go('ReviewApplications', { programmeId })}
-      />
-      <Row
         icon="pen"
         title={t('editProgramme')}
         onPress={() => go('EditProgramme', { programmeId })}
       />
-      {count === 0 && <Row destructive icon="trash" title={common('delete')} onPress={remove} />}
+      {onApply && <Row icon="file-lines" title={t('applyMyself')} onPress={onApply} />}
+      {applicationCount === 0 && (
+        <Row destructive icon="trash" title={common('delete')} onPress={remove} />
+      )}
     </Rows>
   );
 }
@@ -72,14 +82,19 @@ export default function ProgrammeScreen({ programmeId }: { programmeId: string }
   const { asMember, sheet } = useJoining();
   const inviting = query.data?.open && !query.data.myApplication ? query.data : undefined;
   const share = (): Promise<void> => shareLink(`/programmes/${programmeId}`);
-  const apply = (): void => go('Apply', { programmeId });
+  const managing = query.data?.association.myRole === 'manager';
+  const apply =
+    inviting && (() => asMember(inviting.association, () => go('Apply', { programmeId })));
+  const review = (): void => go('ReviewApplications', { programmeId });
   return (
     <Screen
       title={t('programme')}
       actions={<IconButton icon="share-nodes" label={common('share')} onPress={share} />}
       footer={
-        inviting && (
-          <Button label={t('apply')} onPress={() => asMember(inviting.association, apply)} />
+        managing ? (
+          <Button label={t('review')} onPress={review} />
+        ) : (
+          apply && <Button label={t('apply')} onPress={apply} />
         )
       }
     >
@@ -87,15 +102,15 @@ export default function ProgrammeScreen({ programmeId }: { programmeId: string }
         {(programme) => (
           <>
             <Summary programme={programme} />
-            {inviting && inviting.places === inviting.acceptedCount && (
+            {!managing && inviting && inviting.places === inviting.acceptedCount && (
               <Banner message={t('full')} />
             )}
             <MyApplication programme={programme} />
-            <Managing programme={programme} />
             <Card>
               <Fact label={t('eligibility')}>{programme.eligibility}</Fact>
               <Fact label={t('benefit')}>{programme.benefit}</Fact>
             </Card>
+            {managing && <Managing programme={programme} onApply={apply} />}
             <HostLink host={programme.association} />
           </>
         )}

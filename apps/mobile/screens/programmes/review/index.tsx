@@ -13,7 +13,7 @@ import { commonText } from '../../../locales/common';
 import { programmesText } from '../../../locales/programmes';
 import { ManagerGate } from '../../associations/gates';
 import { Button, IconButton } from '../../common/Button';
-import { Chips } from '../../common/Chips';
+import { Segmented } from '../../common/Chips';
 import { Submit } from '../../common/FormScreen';
 import { Column } from '../../common/layout';
 import { ListScreen } from '../../common/ListScreen';
@@ -110,8 +110,7 @@ function Review({ programme }: { programme: Programme }): ReactElement {
             )}
           </Text>
         </Column>
-        <Chips
-          hideLabel
+        <Segmented
           label={t('status')}
           options={[{ value: undefined, label: common('all') }, ...filters]}
           value={shown}

@@ -30,13 +30,13 @@ export function Trend({ result: { question, trend } }: { result: QuestionResult 
         const share = scale
           ? averageOf(round) / SCALE_POINTS.length
           : countOf(round, option) / round.answerCount;
-        const label = dotted(
-          labels('round', { count: round.round }),
+        const label = labels('round', { count: round.round });
+        const note = dotted(
           formats.date(round.closesAt),
           t('answers', { figure: formats.number(round.answerCount) }),
         );
         const figure = scale ? averageOf(round).toFixed(1) : formats.percent(share);
-        return <Bar key={round.round} {...{ label, figure, share }} />;
+        return <Bar key={round.round} {...{ label, note, figure, share }} />;
       })}
     </Card>
   );

@@ -34,13 +34,6 @@ export function Managing({ survey }: { survey: Survey }): ReactElement | null {
   return (
     <Section title={t('manage')}>
       <Rows>
-        {(open || closed) && (
-          <Row
-            icon="chart-simple"
-            title={t('results')}
-            onPress={() => go('SurveyResults', { surveyId })}
-          />
-        )}
         {open && <Row icon="bell" caption={reminded} {...stepOf('remind')} />}
         {closed && !survey.resultsPublished && (
           <Row icon="bullhorn" {...stepOf('publishResults')} />

@@ -58,19 +58,25 @@ export default function SurveyScreen({ surveyId }: { surveyId: string }): ReactE
     const open = (screen: 'AnswerSurvey' | 'SurveyResults') => () =>
       asMember(association, () => go(screen, { surveyId }));
     const myAnswers = (): void => go('MyAnswers', { surveyId });
+    const seesResults = managing ? status === 'open' || status === 'closed' : resultsPublished;
+    const answering = status === 'open' && !answered;
+    if (status !== 'draft' && !answering && !seesResults && !answered) return null;
     return (
-      <>
+      <Inline wrap>
         {status === 'draft' && (
-          <Button label={t('publish')} onPress={() => askAndTake(surveyId, 'publish')} />
+          <Button grow label={t('publish')} onPress={() => askAndTake(surveyId, 'publish')} />
         )}
-        {status === 'open' && !answered && (
-          <Button label={t('answer')} onPress={open('AnswerSurvey')} />
+        {answering && (
+          <Button
+            grow
+            kind={managing ? 'outline' : 'primary'}
+            label={t('answer')}
+            onPress={open('AnswerSurvey')}
+          />
         )}
-        {resultsPublished && !managing && (
-          <Button label={t('results')} onPress={open('SurveyResults')} />
-        )}
-        {answered && <Button kind="outline" label={t('myAnswers')} onPress={myAnswers} />}
-      </>
+        {answered && <Button grow kind="outline" label={t('myAnswers')} onPress={myAnswers} />}
+        {seesResults && <Button grow label={t('results')} onPress={open('SurveyResults')} />}
+      </Inline>
     );
   };
   const share = (): Promise<void> => shareLink(`/surveys/${surveyId}`);
