@@ -91,13 +91,4 @@ export const settingsText = defineText('settings', {
     en: 'There are no analytics, advertising or trackers. The server asks one outside service, Open Targets, for gene scores, and tells it nothing about you.',
     ko: '분석 도구, 광고, 추적기를 쓰지 않아요. 서버가 이용하는 외부 서비스는 유전자 점수를 조회하는 Open Targets뿐이고, 회원 정보는 보내지 않아요.',
   },
-  reportQueue: { en: 'Reports', ko: '신고 처리' },
-  moderationLog: { en: 'Moderation log', ko: '처리 기록' },
-  associationRequests: { en: 'Association requests', ko: '환우회 등록 신청' },
-  newsDesk: { en: 'News summaries', ko: '뉴스 요약' },
-  articleDesk: { en: 'Articles', ko: '질환 정보 글' },
-  trialDesk: { en: 'Trials', ko: '임상시험' },
-  diseaseDesk: { en: 'Diseases and catalogues', ko: '질환과 목록 관리' },
-  publishing: { en: 'Publishing', ko: '발행' },
-  community: { en: 'Community', ko: '커뮤니티' },
 });

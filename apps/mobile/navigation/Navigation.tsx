@@ -59,9 +59,14 @@ function WithRail({
   state: NavigationState;
   children: ReactNode;
 }): ReactElement {
+  const front: ScreenDefinition<never> | undefined = Reflect.get(
+    SCREENS,
+    state.routes[state.index]?.name ?? '',
+  );
+  const inConsole = front?.access === 'editor';
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
-      {useWide() && <TabBar rail state={state.routes[0]?.state} />}
+      {useWide() && <TabBar rail state={state.routes[0]?.state} inConsole={inConsole} />}
       <View style={{ flex: 1 }}>{children}</View>
     </View>
   );

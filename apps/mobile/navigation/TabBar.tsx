@@ -29,11 +29,12 @@ function useLabelRoom(): { twoRows: boolean; maxScale: number } {
 interface ItemProps extends Pick<TouchProps, 'label' | 'onPress' | 'role' | 'checked'> {
   icon: IconName;
   rail: boolean;
+  current?: boolean;
 }
 
-function Item({ icon, rail, ...touch }: ItemProps): ReactElement {
+function Item({ icon, rail, current: here, ...touch }: ItemProps): ReactElement {
   const styles = useStyles();
-  const current = touch.checked;
+  const current = here ?? touch.checked;
   const tone = current ? 'accent' : 'soft';
   const { twoRows, maxScale } = useLabelRoom();
   const kind = rail ? 'railTab' : twoRows ? 'wordTab' : 'barTab';
@@ -62,10 +63,12 @@ interface Props {
   /** The tabs' own state, which is missing until one of them has been opened. */
   state?: NavigationState | PartialState<NavigationState>;
   rail?: boolean;
+  /** One of the editor console's screens is in front of the tabs. */
+  inConsole?: boolean;
 }
 
 /** Six tabs, each as wide as its label needs. In a wide window they are a rail at the side. */
-export function TabBar({ state, rail = false }: Props): ReactElement {
+export function TabBar({ state, rail = false, inConsole }: Props): ReactElement {
   const [t, styles, member] = [useText(commonText), useStyles(), useMember()];
   const insets = useSafeAreaInsets();
   const { twoRows } = useLabelRoom();
@@ -81,7 +84,7 @@ export function TabBar({ state, rail = false }: Props): ReactElement {
             rail={rail}
             icon={TAB_ICONS[name]}
             label={t(name)}
-            checked={name === shown}
+            checked={name === shown && !inConsole}
             onPress={() => goToTab(name, state?.routes.find((tab) => tab.name === name)?.params)}
           />
         ))}
@@ -91,6 +94,7 @@ export function TabBar({ state, rail = false }: Props): ReactElement {
           <Item
             rail
             role="link"
+            current={inConsole}
             icon="user-pen"
             label={t('console')}
             onPress={() => go('Console')}

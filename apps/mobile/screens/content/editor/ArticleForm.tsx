@@ -8,6 +8,7 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { fetchDeskArticle, removeArticle, saveArticle } from '../../../lib/queries/articles';
+import { useWide } from '../../../lib/theme/theme';
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
@@ -17,6 +18,8 @@ import { DiseasePicker } from '../../common/DiseasePicker';
 import { EditConflict } from '../../common/EditConflict';
 import { savedAndGoBack, deleteAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
+import { Column, Inline } from '../../common/layout';
+import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
 import { ArticleText } from '../ArticleText';
 
@@ -80,6 +83,7 @@ function Fields({ form }: { form: Form<Values> }): ReactElement {
 
 export function ArticleForm({ article }: { article?: Article }): ReactElement {
   const [t, common, formats] = [useText(articleDeskText), useText(commonText), useFormats()];
+  const sideBySide = useWide();
   const [theirs, setTheirs] = useState<Article>();
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');
   const [initialValues] = useState(() => valuesOf(article));
@@ -142,17 +146,31 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
         )
       }
     >
-      <Segmented
-        label={t('preview')}
-        options={VIEWS.map((value) => ({ value, label: t(value) }))}
-        value={view}
-        onChange={setView}
-      />
-      {view === 'write' ? (
-        <Fields form={form} />
-      ) : (
-        <ArticleText article={{ ...form.values, publishedAt: article?.publishedAt ?? null }} />
+      {!sideBySide && (
+        <Segmented
+          label={t('preview')}
+          options={VIEWS.map((value) => ({ value, label: t(value) }))}
+          value={view}
+          onChange={setView}
+        />
       )}
+      <Inline gap="xl" align="flex-start">
+        {(sideBySide || view === 'write') && (
+          <Column grow gap="lg">
+            <Fields form={form} />
+          </Column>
+        )}
+        {(sideBySide || view === 'preview') && (
+          <Column grow gap="lg">
+            {sideBySide && (
+              <Text variant="caption" bold>
+                {t('preview')}
+              </Text>
+            )}
+            <ArticleText article={{ ...form.values, publishedAt: article?.publishedAt ?? null }} />
+          </Column>
+        )}
+      </Inline>
     </FormScreen>
   );
 }

@@ -1,37 +1,94 @@
+import { importKind } from '@rare/core/contract/imports';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
+import type { ListResult } from '../../../lib/queries/api-query';
+import { useWaitingRequests } from '../../../lib/queries/associations';
+import { useReportQueue } from '../../../lib/queries/moderation';
+import { useLeads } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
-import { Column, Inline } from '../../common/layout';
+import { consoleText } from '../../../locales/console';
+import { go } from '../../../navigation/go';
+import { Pill } from '../../common/Card';
+import { Chip } from '../../common/Chips';
+import { Column, Inline, Section } from '../../common/layout';
+import { Row, Rows } from '../../common/Row';
 import { Screen } from '../../common/Screen';
-import { LinkRows, type Link } from '../LinkRows';
 
-const PUBLISHING: Link[] = [
-  ['newsDesk', 'newspaper', 'NewsDesk'],
-  ['articleDesk', 'book-open', 'ArticleDesk'],
-  ['trialDesk', 'flask', 'TrialDesk'],
-  ['diseaseDesk', 'dna', 'DiseaseDesk'],
-];
-const COMMUNITY: Link[] = [
-  ['reportQueue', 'flag', 'ReportQueue'],
-  ['moderationLog', 'list-check', 'ModerationLog'],
-  ['associationRequests', 'people-group', 'AssociationRequests'],
-];
+const ICONS = {
+  NewsDesk: 'newspaper',
+  ArticleDesk: 'book-open',
+  TrialDesk: 'flask',
+  DiseaseDesk: 'dna',
+  ReportQueue: 'flag',
+  AssociationRequests: 'people-group',
+  ModerationLog: 'list-check',
+} as const;
 
 /** Side by side where there is room. */
 const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
 
-export default function ConsoleScreen(): ReactElement {
-  const t = useText(commonText);
+function Desk({
+  name,
+  queue,
+}: {
+  name: keyof typeof ICONS;
+  queue?: ListResult<unknown>;
+}): ReactElement {
+  const t = useText(consoleText);
+  const count = queue?.data?.length ?? 0;
+  const waiting =
+    count > 0 ? t('waiting', { figure: `${count}${queue?.hasNextPage ? '+' : ''}` }) : undefined;
   return (
-    <Screen wide title={t('console')}>
+    <Row
+      icon={ICONS[name]}
+      title={t(name)}
+      caption={t(`about.${name}`)}
+      marks={waiting && <Pill bare icon="hourglass-half" tone="warning" label={waiting} />}
+      spokenMarks={waiting}
+      onPress={() => go(name)}
+    />
+  );
+}
+
+export default function ConsoleScreen(): ReactElement {
+  const [t, common] = [useText(consoleText), useText(commonText)];
+  const [leads, reports, requests] = [useLeads('new'), useReportQueue(), useWaitingRequests()];
+  return (
+    <Screen wide title={common('console')}>
       <Inline wrap gap="md" align="flex-start">
         <Column style={HALF}>
-          <LinkRows title="publishing" links={PUBLISHING} />
+          <Section title={t('community')}>
+            <Rows>
+              <Desk name="ReportQueue" queue={reports} />
+              <Desk name="AssociationRequests" queue={requests} />
+              <Desk name="ModerationLog" />
+            </Rows>
+          </Section>
         </Column>
         <Column style={HALF}>
-          <LinkRows title="community" links={COMMUNITY} />
+          <Section title={t('publishing')}>
+            <Rows>
+              <Desk name="NewsDesk" queue={leads} />
+              <Desk name="ArticleDesk" />
+              <Desk name="TrialDesk" />
+              <Desk name="DiseaseDesk" />
+            </Rows>
+          </Section>
         </Column>
       </Inline>
+      <Section title={t('importing')}>
+        <Inline wrap>
+          {importKind.options.map((kind) => (
+            <Chip
+              key={kind}
+              icon="file-import"
+              label={t(kind)}
+              spokenLabel={`${t('importing')}: ${t(kind)}`}
+              onPress={() => go('Import', { kind })}
+            />
+          ))}
+        </Inline>
+      </Section>
     </Screen>
   );
 }

@@ -1,0 +1,27 @@
+import { defineText } from '../lib/i18n/text';
+
+export const consoleText = defineText('console', {
+  publishing: { en: 'Publishing', ko: '발행' },
+  NewsDesk: { en: 'News summaries', ko: '뉴스 요약' },
+  'about.NewsDesk': { en: 'Write, schedule and correct; sources', ko: '작성·예약·정정, 자료함' },
+  ArticleDesk: { en: 'Articles', ko: '질환 정보 글' },
+  'about.ArticleDesk': { en: 'Reviewed information, by disease', ko: '전문가가 감수한 질환 정보' },
+  TrialDesk: { en: 'Trials', ko: '임상시험' },
+  'about.TrialDesk': { en: 'Edit them and link them to diseases', ko: '내용 수정과 질환 연결' },
+  DiseaseDesk: { en: 'Disease catalogue', ko: '질환 목록' },
+  'about.DiseaseDesk': { en: 'Names, aliases and codes', ko: '이름, 다른 이름, 코드' },
+  community: { en: 'Community', ko: '커뮤니티' },
+  ReportQueue: { en: 'Reports', ko: '신고 처리' },
+  'about.ReportQueue': { en: 'Restore, remove or suspend', ko: '복구, 삭제, 글쓰기 제한' },
+  AssociationRequests: { en: 'Association requests', ko: '환우회 등록 신청' },
+  'about.AssociationRequests': { en: 'Approve or decline', ko: '승인 또는 반려' },
+  ModerationLog: { en: 'Moderation log', ko: '처리 기록' },
+  'about.ModerationLog': { en: 'Who did what, and when', ko: '누가 언제 무엇을 처리했는지' },
+  waiting: { en: '{{figure}} waiting', ko: '{{figure}}건 대기' },
+  importing: { en: 'Import a file', ko: '파일 가져오기' },
+  news: { en: 'News sources', ko: '뉴스 자료' },
+  trials: { en: 'Trials', ko: '임상시험' },
+  diseases: { en: 'Diseases', ko: '질환' },
+  medicines: { en: 'Medicines', ko: '의약품' },
+  hospitals: { en: 'Hospitals', ko: '병원' },
+});
