@@ -1,9 +1,12 @@
 import { commentInput } from '@rare/core/contract/comments';
 import { postInput } from '@rare/core/contract/posts';
+import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
+import type { NewShare } from '@rare/core/contract/shares';
 import type * as z from 'zod';
-import type { Context, Viewer } from '../../context';
+import { isoNow, type Context, type Viewer } from '../../context';
 import type { SampleCast } from '../../module';
 import { diseaseIdOf } from '../diseases/diseases.service';
+import { createShare } from '../shares/shares.service';
 import { setPinned } from './boards.service';
 import { acceptAnswer, createComment } from './comments.service';
 import { cheerPost } from './marks.service';
@@ -11,10 +14,40 @@ import { createPost } from './posts.service';
 
 type Sample = Omit<z.input<typeof postInput>, 'diseaseId'>;
 
-export async function addSamplePosts(ctx: Context, cast: SampleCast): Promise<void> {
+/** The worst severity on each of 30 days. Zero is a day with no entry. */
+const CALMER_MONTH = [...'567065046503540430032003020020'].map(Number);
+
+function sampleShare(ctx: Context): NewShare {
+  const dayAt = (at: number): string =>
+    isoNow(ctx, (at - CALMER_MONTH.length) * DAY_MS).slice(0, 10);
+  const [fromDate, toDate] = [dayAt(0), dayAt(CALMER_MONTH.length - 1)];
+  const days = CALMER_MONTH.map((maxSeverity, at) => ({ date: dayAt(at), maxSeverity }));
+  const pain = days.filter(({ maxSeverity }) => maxSeverity > 0);
+  const snapshot = {
+    symptoms: [
+      {
+        name: '손발 통증',
+        days: pain.map((day) => ({ ...day, count: Math.ceil(day.maxSeverity / 3) })),
+      },
+    ],
+    adherence: days.map(({ date }, at) => {
+      const missed = Number(at % 8 === 5);
+      return { date, taken: 2 - missed, skipped: 0, missed };
+    }),
+  };
+  return { fromDate, toDate, includes: ['symptoms', 'adherence'], snapshot };
+}
+
+export async function addSamplePosts(real: Context, cast: SampleCast): Promise<void> {
+  // Each post is written a few hours after the last, as in a community that has been going a while.
+  let hoursAgo = 29;
+  const ctx: Context = Object.assign(Object.create(real), {
+    now: () => new Date(isoNow(real, -hoursAgo * HOUR_MS)),
+  });
   const { member, peer, caregiver, manager, editor } = cast;
   const diseaseId = diseaseIdOf('324');
   const write = async (author: Viewer, sample: Sample, ...cheering: Viewer[]) => {
+    hoursAgo -= 5;
     const { id } = await createPost(ctx, author, postInput.parse({ diseaseId, ...sample }));
     for (const friend of cheering) await cheerPost(ctx, friend, id);
     return id;
@@ -64,4 +97,18 @@ export async function addSamplePosts(ctx: Context, cast: SampleCast): Promise<vo
   });
   await say(member, asked, { parentId: answer, body: '예시: 고마워요. 그렇게 해 볼게요.' });
   await acceptAnswer(ctx, member, asked, answer);
+
+  const share = await createShare(ctx, peer.id, sampleShare(ctx));
+  const calmer = await write(
+    peer,
+    {
+      kind: 'peer',
+      badge: 'patient',
+      shareId: share.id,
+      body: '예시: 이번 달은 한결 편했어요. 저녁 산책을 조금 앞당긴 게 저한테는 맞나 봐요.',
+    },
+    caregiver,
+    manager,
+  );
+  await say(caregiver, calmer, { badge: 'caregiver', body: '예시: 좋은 소식이네요. 응원해요!' });
 }
