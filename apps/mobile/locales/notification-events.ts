@@ -41,7 +41,7 @@ export const eventText = defineText<NotificationEvent>('notification-events', {
     ko: '환우회 등록이 승인되지 않았어요',
   },
   managerAppointed: { en: 'You are now an association manager', ko: '환우회 운영자가 되었어요' },
-  newsPublished: { en: 'New news summary', ko: '새 뉴스 요약이 올라왔어요' },
+  newsPublished: { en: 'News about your disease', ko: '새 뉴스 요약이 올라왔어요' },
   trialAdded: { en: 'New trial for your disease', ko: '내 질환의 새 임상시험이 등록되었어요' },
   trialsAdded: {
     en: '{{count}} new trials for your disease',

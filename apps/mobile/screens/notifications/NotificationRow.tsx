@@ -38,7 +38,7 @@ function Entry({ type, headline, subject, at, read, onPress }: EntryProps): Reac
   const ago = useFormats().ago(at);
   const marks = (
     <>
-      {!read && <Pill bare icon="circle-dot" tone="danger" label={t('unread')} />}
+      {!read && <Pill bare icon="circle" label={t('unread')} />}
       <Text variant="caption">{ago}</Text>
     </>
   );

@@ -56,7 +56,7 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
       </Card>
       <Inline wrap gap="md">
         {item.reasons.map(({ reason, count }) => (
-          <Pill bare key={reason} icon="flag" tone="danger" label={`${t(reason)} ${count}`} />
+          <Pill bare key={reason} icon="flag" tone="danger" label={`${t(reason)} ×${count}`} />
         ))}
       </Inline>
       {item.notes.map((note, at) => (
