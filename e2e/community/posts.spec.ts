@@ -37,7 +37,7 @@ test('a question is asked, answered live in the asker’s browser, and accepted'
   expect(faults).toEqual([]);
 });
 
-test('a failed upload blocks the post; once sent, others open the photo', async ({
+test('a failed upload blocks the post; once sent, others open the photo, offline too', async ({
   page,
   member,
   server,
@@ -62,6 +62,15 @@ test('a failed upload blocks the post; once sent, others open the photo', async 
   await button(reader, 'Left forearm').click();
   const full = reader.getByRole('dialog').getByRole('img', { name: 'Left forearm' }).last();
   await expect(full).toHaveJSProperty('naturalWidth', 900);
+
+  await expect
+    .poll(() => reader.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Left forearm');
+  await reader.route('**/api/**', (route) => route.abort());
+  await reader.reload();
+  await expect(shown(reader, 'Offline')).toBeVisible();
+  const kept = reader.getByRole('img', { name: 'Left forearm' }).last();
+  await expect.poll(() => kept.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 });
 
 test('a third report hides a post, and an editor restores it', async ({

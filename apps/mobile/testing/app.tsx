@@ -59,6 +59,7 @@ async function fakeServer(address, { method, body, headers }) {
     ok: status < 400,
     json: async () => JSON.parse(JSON.stringify(json)),
     text: async () => JSON.stringify(json),
+    arrayBuffer: async () => new ArrayBuffer(1),
   });
   try {
     if (!found) throw new ApiError(404, 'not_found', `No answer for ${method} ${path}`);

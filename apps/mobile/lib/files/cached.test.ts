@@ -1,39 +1,22 @@
 import { shareAsync } from 'expo-sharing';
 import { signIn } from '../../testing/app';
+import { disk, streamed } from '../../testing/disk';
 import { signOut } from '../account/sign-out';
 import { shareFile } from './share-file';
 
-const mockDisk = new Set();
-const mockWritten = [];
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    inside = () => [...mockDisk].filter((path) => path.startsWith(`${this.uri}/`));
-    get exists() {
-      return this.inside().length > 0;
-    }
-    create() {}
-    write = () => mockDisk.add(this.uri);
-    writableStream = () =>
-      new WritableStream({ write: (chunk) => void mockWritten.push(...chunk) });
-    delete = () => this.inside().forEach((path) => mockDisk.delete(path));
-  }
-  return { Paths: { cache: 'cache' }, File: Entry, Directory: Entry };
-});
+jest.mock('expo-file-system', () => require('../../testing/disk').fileSystem);
 
 test('signing out removes exported and picked files, and nothing else', async () => {
   const { id } = await signIn();
-  mockDisk
+  disk
     .add('cache/DocumentPicker/records.json')
     .add('cache/ImagePicker/1.jpg')
     .add('cache/font.otf');
   await shareFile('doses.csv', 'text/csv', 'Ramipril');
-  expect(mockDisk).toContain(shareAsync.mock.lastCall[0]);
+  expect(disk).toContain(shareAsync.mock.lastCall[0]);
   await signOut(id);
-  expect([...mockDisk]).toEqual(['cache/font.otf']);
+  expect([...disk]).toEqual(['cache/font.otf']);
 });
 
 test('a stream is written whole before it is shared, and one that fails is not shared', async () => {
@@ -44,7 +27,7 @@ test('a stream is written whole before it is shared, and one that fails is not s
         end(controller);
       },
     });
-  shareAsync.mockReset().mockImplementation(() => expect(mockWritten).toEqual([1, 2]));
+  shareAsync.mockReset().mockImplementation(() => expect(streamed).toEqual([1, 2]));
   await shareFile(
     'account.json',
     'application/json',

@@ -2,6 +2,7 @@ import type { Profile } from '@rare/core/contract/account';
 import { articleRoutes } from '@rare/core/contract/articles';
 import { associationRoutes } from '@rare/core/contract/associations';
 import { noticeRoutes } from '@rare/core/contract/notices';
+import { notificationRoutes } from '@rare/core/contract/notifications';
 import { MAX_CHECKED_POSTS, postKind, postRoutes } from '@rare/core/contract/posts';
 import { trialRoutes } from '@rare/core/contract/trials';
 import { useSession } from '../account/session';
@@ -25,13 +26,16 @@ async function dropGonePosts(accountId: string): Promise<void> {
 
 // Each input is the one that its tab opens with, or the tab would not find the copy.
 const TABS: ((member: Profile) => Promise<unknown>)[] = [
-  ({ diseaseIds: [diseaseId = ''] }) =>
-    Promise.all([
-      keepReply(postRoutes.board, { query: { diseaseId } }),
-      ...postKind.options.map((kind) =>
-        keepList(postRoutes.feed, { query: { diseaseId, kind, sort: 'newest' } }),
-      ),
-    ]),
+  async ({ diseaseIds }) => {
+    for (const diseaseId of diseaseIds.slice(0, OPENED)) {
+      await Promise.all([
+        keepReply(postRoutes.board, { query: { diseaseId } }),
+        ...postKind.options.map((kind) =>
+          keepList(postRoutes.feed, { query: { diseaseId, kind, sort: 'newest' } }),
+        ),
+      ]);
+    }
+  },
   async ({ diseaseIds }) => {
     const articles = await keepList(articleRoutes.list, { query: { diseaseId: diseaseIds } });
     for (const { id } of articles.slice(0, OPENED))
@@ -46,11 +50,13 @@ const TABS: ((member: Profile) => Promise<unknown>)[] = [
       await keepList(noticeRoutes.list, { params: { id }, query: {} });
     }
   },
-  ({ diseaseIds }) =>
-    Promise.all([
-      keepList(trialRoutes.list, { query: { diseaseId: diseaseIds } }),
-      keepReply(trialRoutes.countries, {}),
-    ]),
+  async ({ diseaseIds }) => {
+    const trials = await keepList(trialRoutes.list, { query: { diseaseId: diseaseIds } });
+    await keepReply(trialRoutes.countries, {});
+    for (const { id } of trials.slice(0, OPENED))
+      await keepReply(trialRoutes.get, { params: { id } });
+  },
+  () => keepList(notificationRoutes.list, { query: {} }),
 ];
 
 /** Drops the posts that are gone, and fetches each tab's first page for offline reading. */

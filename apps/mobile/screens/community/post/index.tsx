@@ -56,7 +56,7 @@ export default function PostScreen({ postId }: { postId: string }): ReactElement
   return (
     <ListScreen
       title={t(`title.${post.kind}`)}
-      query={comments}
+      query={listed?.commentCount === 0 ? { ...comments, data: comments.data ?? [] } : comments}
       renderItem={(comment) => <CommentCard post={post} comment={comment} onWrite={setIntent} />}
       empty={{ icon: 'comment', title: t(`noReplies.${post.kind}`) }}
       footer={footer()}
