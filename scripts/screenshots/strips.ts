@@ -15,7 +15,7 @@ const FOLDER = fileURLToPath(new URL('../../docs/images', import.meta.url));
 const SCALE = 1.5;
 const [WIDTH, HEIGHT, GAP] = [390 * SCALE, 800 * SCALE, 24];
 
-/** The demo's records are written in Korean, as a member would type them. */
+/** The demo's records and posts are written in Korean, as a member would type them. */
 const IN_ENGLISH = {
   '예시 병원 (Sample Hospital)': 'Sample Hospital',
   '카르바마제핀 (예시)': 'Carbamazepine',
@@ -25,7 +25,19 @@ const IN_ENGLISH = {
   피로: 'Fatigue',
   어지럼: 'Dizziness',
   신장내과: 'Nephrology',
+  '예시 학술지 (Sample Journal)': 'Sample Journal',
+  '예시 검토자 (Sample reviewer)': 'Sample reviewer',
+  '예시: 진단받은 첫 달에 해 두길 잘한 일': 'Sample: what helped in the first month',
+  '예시: 이번 달은 한결 편했어요. 저녁 산책을 조금 앞당긴 게 저한테는 맞나 봐요.':
+    'Sample: a calmer month. An earlier evening walk seems to suit me.',
 };
+
+/** A text is known by its first line. */
+const inEnglish = (json: string) =>
+  JSON.parse(
+    json,
+    (_, value) => (typeof value === 'string' && IN_ENGLISH[value.split('\n')[0]]) || value,
+  );
 
 async function renameInEnglish(server: Server) {
   const api = await demoApi(server, 'member');
@@ -33,7 +45,7 @@ async function renameInEnglish(server: Server) {
   const writes = items.map(({ id, kind, body }) => ({
     id,
     kind,
-    body: JSON.parse(JSON.stringify(body), (_, value) => IN_ENGLISH[value] ?? value),
+    body: inEnglish(JSON.stringify(body)),
   }));
   await pushWrites({ call: clientOf(server, api.token) }, writes);
 }
@@ -56,6 +68,10 @@ for (const language of ['ko', 'en']) {
     if (language === 'en') await renameInEnglish(server);
     const locale = language === 'ko' ? 'ko-KR' : 'en-GB';
     const page = await device(undefined, { locale });
+    if (language === 'en')
+      await page.route(/\/api\/(posts|news)/, async (route) =>
+        route.fulfill({ json: inEnglish(await (await route.fetch()).text()) }),
+      );
     // A headless browser always refuses notifications, which the app would warn of.
     await watchNotifications(page, { permission: 'granted' });
     await watchWork(page);
@@ -63,10 +79,20 @@ for (const language of ['ko', 'en']) {
     await page.goto('/');
     await page.getByRole('button', { name: /Ramipril|라미프릴/ }).waitFor();
     await button(page, /^(Got it|확인)$/).click();
+    await page.waitForFunction(() =>
+      [...document.fonts].some(
+        ({ family, status }) => family.includes('Pretendard') && status === 'loaded',
+      ),
+    );
 
     const [news] = (await (await page.request.get('/api/news')).json()).items;
-    const feed = language === 'ko' ? '/community' : '/community?kind=peer';
-    const paths = ['/', '/records', '/symptoms/pattern', feed, `/news/${news.id}`];
+    const paths = [
+      '/',
+      '/records',
+      '/symptoms/pattern',
+      '/community?kind=peer',
+      `/news/${news.id}`,
+    ];
     const screens = [];
     for (const [place, path] of paths.entries()) {
       await openInPlace(page, path);
