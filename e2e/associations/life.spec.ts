@@ -90,7 +90,7 @@ test('an association’s life, from its request to a decided application', async
     await button(manager, 'Add a question').click();
     await field(manager, 'Question 2').fill('How bad was it?');
     await choice(manager, 'Scale 1–5').click();
-    await button(manager, 'Show: Always shown').click();
+    await button(manager, 'Depends on: Nothing (always shown)').click();
     await choice(manager, /^1\. Any pain/).click();
     await manager.getByRole('checkbox', { name: '두통' }).click();
     await button(manager, 'Save draft').click();

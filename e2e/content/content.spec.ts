@@ -103,7 +103,7 @@ test('a new alias finds a disease’s facts page, which leads to its subtypes', 
   await button(page, 'Look up a disease').click();
   await field(page, 'Search diseases').fill('에스엠에이');
   await page
-    .getByRole('checkbox', { name: /^Spinal muscular atrophy/ })
+    .getByRole('button', { name: /^Spinal muscular atrophy/ })
     .and(page.locator(':not([aria-label*="type"])'))
     .click();
   await expect(shown(page, 'SMN1')).toBeVisible();

@@ -35,17 +35,6 @@ export function HostLink({ host }: { host: Host }): ReactElement {
   );
 }
 
-export function Fact({ label, children }: { label: string; children: string }): ReactElement {
-  return (
-    <Column gap="none">
-      <Text variant="caption" bold>
-        {label}
-      </Text>
-      <Text selectable>{children}</Text>
-    </Column>
-  );
-}
-
 interface BarProps {
   label: string;
   note?: string;

@@ -65,7 +65,7 @@ export function DiseaseFilter({ value, onChange }: FieldProps<string | undefined
               />
             ))}
           </Column>
-          <DiseaseSearch chosen={other && !listed ? [other] : []} onPick={({ id }) => choose(id)} />
+          <DiseaseSearch onPick={({ id }) => choose(id)} />
         </Sheet>
       )}
     </>

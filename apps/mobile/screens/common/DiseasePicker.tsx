@@ -10,7 +10,7 @@ import { Chip, toggled } from './Chips';
 import { Field, FieldError, type Labelled } from './Field';
 import { Column, Inline } from './layout';
 import { ShowMore } from './ListScreen';
-import { Rows } from './Row';
+import { Row, Rows } from './Row';
 import { Sheet } from './Sheet';
 import { Loaded } from './states';
 import { Text } from './Text';
@@ -18,7 +18,8 @@ import { SearchField } from './TextField';
 import { Toggle } from './Toggle';
 
 interface SearchProps {
-  chosen: DiseaseName[];
+  /** Makes the results checkboxes. Without it they are rows, of which one is picked. */
+  chosen?: DiseaseName[];
   onPick(disease: DiseaseName): void;
 }
 
@@ -28,6 +29,21 @@ export function DiseaseSearch({ chosen, onPick }: SearchProps): ReactElement {
   const otherLanguage = FORMATS[useLanguage() === 'ko' ? 'en' : 'ko'];
   const [q, setQ] = useState('');
   const results = useDiseaseSearch(useSettled(q.trim()));
+  const result = (disease: DiseaseName): ReactElement => {
+    const [name, caption] = [formats.disease(disease), otherLanguage.disease(disease)];
+    const pick = (): void => onPick(disease);
+    if (!chosen) return <Row key={disease.id} title={name} caption={caption} onPress={pick} />;
+    const value = chosen.some(({ id }) => id === disease.id);
+    return (
+      <Toggle
+        key={disease.id}
+        kind="checkbox"
+        label={name}
+        {...{ caption, value }}
+        onChange={pick}
+      />
+    );
+  };
   return (
     <Column>
       <SearchField label={t('search')} value={q} onChange={setQ} />
@@ -36,18 +52,7 @@ export function DiseaseSearch({ chosen, onPick }: SearchProps): ReactElement {
           diseases.length === 0 ? (
             <Text variant="caption">{t('noMatch')}</Text>
           ) : (
-            <Rows>
-              {diseases.map((disease) => (
-                <Toggle
-                  key={disease.id}
-                  kind="checkbox"
-                  label={formats.disease(disease)}
-                  caption={otherLanguage.disease(disease)}
-                  value={chosen.some(({ id }) => id === disease.id)}
-                  onChange={() => onPick(disease)}
-                />
-              ))}
-            </Rows>
+            <Rows>{diseases.map(result)}</Rows>
           )
         }
       </Loaded>

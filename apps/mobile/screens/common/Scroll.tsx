@@ -6,7 +6,7 @@ import { useRefusals } from '../../lib/forms/refusals';
 import { useRevealFocused } from './use-reveal-focused';
 
 /** An error sits under its field, so this much above it is shown too. */
-const FIELD_ROOM = 200;
+const FIELD_ROOM = 250;
 
 /** The field errors that are showing in the nearest `Scroll`. */
 export const ShownErrors = createContext<Set<View> | undefined>(undefined);

@@ -8,12 +8,18 @@ import { Row, Rows } from './Row';
 import { Sheet } from './Sheet';
 import { Toggle } from './Toggle';
 
-type SelectProps<Value> = FieldProps<Value> & { label: string; options: readonly Option<Value>[] };
+type SelectProps<Value> = FieldProps<Value> & {
+  label: string;
+  options: readonly Option<Value>[];
+  /** With no value, the chip shows its label, which is shorter than "Any status". */
+  filter?: boolean;
+};
 
 /** A chip that shows the current choice and opens the rest: for filters and sort orders. */
 export function Select<Value>({
   label,
   options,
+  filter,
   value,
   onChange,
 }: SelectProps<Value>): ReactElement {
@@ -27,7 +33,7 @@ export function Select<Value>({
     <>
       <Chip
         opens
-        label={current}
+        label={filter && value === undefined ? label : current}
         spokenLabel={`${label}: ${current}`}
         onPress={() => setOpen(true)}
       />

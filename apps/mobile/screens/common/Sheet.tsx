@@ -17,6 +17,8 @@ import { Toast } from './ToastHost';
 interface Props {
   title: string;
   onClose(): void;
+  /** Stays in view under content that is long enough to scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -24,7 +26,7 @@ interface Props {
  * A panel over the screen, open for as long as it is rendered. Close it before `confirm`: iOS
  * shows one modal at a time.
  */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const t = useText(commonText);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -59,9 +61,14 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             </Text>
             <IconButton icon="xmark" label={t('close')} onPress={onClose} />
           </Inline>
-          <Scroll contentStyle={[styles.content, { paddingBottom: bottom + SPACE.gutter }]}>
+          <Scroll
+            contentStyle={[styles.content, { paddingBottom: (footer ? 0 : bottom) + SPACE.gutter }]}
+          >
             {children}
           </Scroll>
+          {Boolean(footer) && (
+            <View style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>{footer}</View>
+          )}
         </Appear>
         <Toast />
       </KeyboardAvoidingView>
@@ -87,5 +94,12 @@ const useStyles = makeStyles((colors) => ({
   centred: { justifyContent: 'center' },
   floating: { borderRadius: RADIUS.hero, marginBottom: SPACE.xl, overflow: 'hidden' },
   heading: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
 }));

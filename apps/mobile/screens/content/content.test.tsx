@@ -61,7 +61,7 @@ it('narrows the articles to a disease that is searched for, and looks one up', a
   show(<ContentScreen />);
   for (const opener of ['Disease: All diseases', 'Look up a disease']) {
     await press(opener);
-    await press('Fabry disease', 'checkbox');
+    await press(/^Fabry disease, 파/);
   }
   const params = { diseaseId: FABRY.id };
   expect(navigated()).toMatchObject([{ params }, { name: 'DiseaseFacts', params }]);

@@ -4,8 +4,8 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { programmesText } from '../../locales/programmes';
 import { ApplicationMark } from '../associations/marks';
-import { Fact } from '../associations/parts';
 import { Card } from '../common/Card';
+import { Fact } from '../common/Fact';
 import { Column, Inline } from '../common/layout';
 import { Text } from '../common/Text';
 

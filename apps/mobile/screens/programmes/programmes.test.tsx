@@ -90,6 +90,17 @@ test('My applications gives each one’s outcome', async () => {
   expect(navigated()).toMatchObject([{ name: 'Programme', params: { programmeId } }]);
 });
 
+test('a manager’s main action is to review, and they can still apply', async () => {
+  answer(programmeRoutes.get, programmeFor('manager'));
+  show(<ProgrammeScreen programmeId={programmeId} />);
+  await press('Review applications');
+  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  await press('Apply myself');
+  await waitFor(() =>
+    expect(navigated()).toMatchObject([{ name: 'ReviewApplications' }, { name: 'Apply' }]),
+  );
+});
+
 test('a manager who accepts past the last place is told what to do', async () => {
   answer(programmeRoutes.get, programmeFor('manager'));
   answer(applicationRoutes.received, pageOf({ ...APPLICATION, nickname: 'maple' }));

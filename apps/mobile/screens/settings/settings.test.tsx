@@ -123,7 +123,8 @@ test('another device can be signed out', async () => {
 test.each([
   [ConsentsScreen, /Withdraw consent/, 'DeleteAccount'],
   [AboutScreen, 'Data sources', 'Sources'],
-  [ConsoleScreen, 'Reports', 'ReportQueue'],
+  [ConsoleScreen, /^Reports/, 'ReportQueue'],
+  [ConsoleScreen, 'Import a file: Medicines', 'Import'],
 ])('%p: %s leads to %s', async (Screen, row, name) => {
   await signIn();
   answer(settingsRoutes.consents, pageOf({ version: '2027-01', givenAt: at }));

@@ -22,9 +22,12 @@ function AttachSheet(props: { attach(id: string): void; onClose(): void }): Reac
   const draft = useShareForm(({ id }) => props.attach(id));
   const standing = useMyShares().data?.filter(({ snapshot }) => snapshot) ?? [];
   return (
-    <Sheet title={t('newTitle')} onClose={props.onClose}>
+    <Sheet
+      title={t('newTitle')}
+      onClose={props.onClose}
+      footer={<Submit form={draft.form} submitLabel={t('createAndAttach')} />}
+    >
       <ShareChoices {...draft} />
-      <Submit form={draft.form} submitLabel={t('createAndAttach')} />
       {standing.length > 0 && (
         <Section title={t('earlier')}>
           <Rows>

@@ -122,7 +122,7 @@ test('an unlinked condition is linked after a question', async () => {
   const link = answer(trialRoutes.link, {});
   show(<UnlinkedConditionsScreen />);
   await press('Angiokeratoma, 2 trials');
-  await press('Fabry disease', 'checkbox');
+  await press(/^Fabry disease/);
   await press('Link');
   await screen.findByText('Linked');
   expect(sentTo(link).body).toEqual({ name: 'Angiokeratoma', diseaseId: FABRY.id });

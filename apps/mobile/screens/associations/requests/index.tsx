@@ -9,6 +9,7 @@ import { useAssociationsWithEditors, useWaitingRequests } from '../../../lib/que
 import { associationAdminText } from '../../../locales/association-admin';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
+import { Fact } from '../../common/Fact';
 import { Submit } from '../../common/FormScreen';
 import { Column, Inline, Section } from '../../common/layout';
 import { ListScreen, ShowMore } from '../../common/ListScreen';
@@ -16,7 +17,7 @@ import { Rows } from '../../common/Row';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
-import { AssociationRow, Fact } from '../parts';
+import { AssociationRow } from '../parts';
 
 function DeclineSheet({ request, onClose }: { request: AssociationRequest; onClose(): void }) {
   const t = useText(associationAdminText);

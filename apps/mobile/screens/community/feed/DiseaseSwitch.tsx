@@ -16,9 +16,11 @@ interface Props {
 
 export function DiseaseChips(props: Props & { diseases: DiseaseName[] }): ReactElement {
   const formats = useFormats();
+  const byName = (a: DiseaseName, b: DiseaseName): number =>
+    formats.disease(a).localeCompare(formats.disease(b));
   return (
     <Inline wrap>
-      {props.diseases.map((disease) => (
+      {[...props.diseases].sort(byName).map((disease) => (
         <Chip
           key={disease.id}
           label={formats.disease(disease)}
@@ -51,7 +53,7 @@ export function DiseaseSwitch({ current, onChoose }: Props): ReactElement {
         <Sheet title={t('disease')} onClose={() => setOpen(false)}>
           <DiseaseChips diseases={member?.diseases ?? []} current={current} onChoose={choose} />
           <Section title={t('otherDiseases')}>
-            <DiseaseSearch chosen={current ? [current] : []} onPick={({ id }) => choose(id)} />
+            <DiseaseSearch onPick={({ id }) => choose(id)} />
           </Section>
         </Sheet>
       )}

@@ -119,6 +119,7 @@ export default function FeedScreen(params: { diseaseId?: string; kind?: PostKind
             onChoose={showDisease}
           />
           <Select<PostTopic | undefined>
+            filter
             label={t('topic')}
             options={[
               { value: undefined, label: t('allTopics') },

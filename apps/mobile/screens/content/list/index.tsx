@@ -28,7 +28,7 @@ function FindDisease(): ReactElement {
       <Row icon="magnifying-glass" title={t('findDisease')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('findDisease')} onClose={() => setOpen(false)}>
-          <DiseaseSearch chosen={[]} onPick={show} />
+          <DiseaseSearch onPick={show} />
         </Sheet>
       )}
     </>

@@ -2,7 +2,7 @@ import { choicesOf, hasOptions, MAX_OPTIONS } from '@rare/core/contract/survey-q
 import { questionType, type Question } from '@rare/core/contract/survey-questions';
 import type { QuestionType } from '@rare/core/contract/survey-questions';
 import { excerpt } from '@rare/core/rules/text';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { Button, IconButton } from '../../common/Button';
@@ -25,6 +25,12 @@ interface Props {
 
 function OptionFields({ question: { options }, set, errorAt }: Props): ReactElement {
   const t = useText(surveyBuilderText);
+  const [addedId, setAddedId] = useState<string>();
+  const add = (): void => {
+    const option = blankOption();
+    setAddedId(option.id);
+    set({ options: [...options, option] });
+  };
   const rename = (id: string, label: string): void =>
     set({ options: options.map((option) => (option.id === id ? { id, label } : option)) });
   return (
@@ -32,6 +38,7 @@ function OptionFields({ question: { options }, set, errorAt }: Props): ReactElem
       {options.map(({ id, label }, at) => (
         <TextField
           key={id}
+          autoFocus={id === addedId}
           hideLabel
           label={t('option', { count: at + 1 })}
           placeholder={t('option', { count: at + 1 })}
@@ -51,13 +58,7 @@ function OptionFields({ question: { options }, set, errorAt }: Props): ReactElem
         />
       ))}
       {options.length < MAX_OPTIONS && (
-        <Button
-          small
-          kind="plain"
-          icon="plus"
-          label={t('addOption')}
-          onPress={() => set({ options: [...options, blankOption()] })}
-        />
+        <Button small kind="plain" icon="plus" label={t('addOption')} onPress={add} />
       )}
     </Column>
   );
@@ -115,6 +116,7 @@ export function QuestionEditor(props: Props): ReactElement {
   return (
     <>
       <TextField
+        autoFocus={question.title === ''}
         label={t('questionNumber', { count: earlier.length + 1 })}
         {...textField('title')}
       />

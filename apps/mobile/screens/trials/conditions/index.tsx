@@ -43,7 +43,7 @@ export default function UnlinkedConditionsScreen(): ReactElement {
       <SearchField label={t('searchConditions')} value={q} onChange={setQ} />
       {linking !== undefined && (
         <Sheet title={linking} onClose={() => setLinking(undefined)}>
-          <DiseaseSearch chosen={[]} onPick={(disease) => link(linking, disease)} />
+          <DiseaseSearch onPick={(disease) => link(linking, disease)} />
         </Sheet>
       )}
     </ListScreen>

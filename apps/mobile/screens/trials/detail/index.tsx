@@ -11,6 +11,7 @@ import { trialsText } from '../../../locales/trials';
 import { ensureMember, go } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/Button';
 import { Card, Pill } from '../../common/Card';
+import { Fact } from '../../common/Fact';
 import { Inline, Section } from '../../common/layout';
 import { Row, Rows } from '../../common/Row';
 import { Screen } from '../../common/Screen';
@@ -49,17 +50,16 @@ function Facts({ trial }: { trial: Trial }): ReactElement {
   const [t, formats] = [useText(trialsText), useFormats()];
   const { link, importedAt, enrolment, updatedAt } = trial;
   const facts = [
-    ['intervention', 'syringe', trial.intervention],
-    ['sponsor', 'building', trial.sponsor],
+    ['intervention', trial.intervention],
+    ['sponsor', trial.sponsor],
     [
       'conditions',
-      'dna',
       (trial.conditions.length > 0 ? trial.conditions : trial.diseases.map(formats.disease)).join(
         ' · ',
       ),
     ],
-    ['enrolment', 'users', enrolment !== null && formats.number(enrolment)],
-    ['updated', 'calendar', updatedAt && formats.fullDate(updatedAt)],
+    ['enrolment', enrolment !== null && formats.number(enrolment)],
+    ['updated', updatedAt && formats.fullDate(updatedAt)],
   ] as const;
   const source = importedAt
     ? [
@@ -69,19 +69,23 @@ function Facts({ trial }: { trial: Trial }): ReactElement {
     : [t('fromEditor')];
   return (
     <>
-      <Rows>
-        {facts.map(([name, icon, value]) => (
-          <Row key={name} icon={icon} title={t(name)} caption={value || t('notGiven')} />
+      <Card>
+        {facts.map(([name, value]) => (
+          <Fact key={name} label={t(name)}>
+            {value || t('notGiven')}
+          </Fact>
         ))}
-        {link && (
+      </Card>
+      {link && (
+        <Rows>
           <Row
             icon="arrow-up-right-from-square"
             title={t('openSource')}
             caption={trial.registryId}
             onPress={() => openWebLink(link)}
           />
-        )}
-      </Rows>
+        </Rows>
+      )}
       {trial.summary && (
         <Section title={t('summary')}>
           <Text selectable>{trial.summary}</Text>

@@ -43,6 +43,7 @@ export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): Rea
     options: Option<TrialFilter[Name]>[],
   ): ReactElement => (
     <Select
+      filter
       label={t(name)}
       options={[{ value: undefined, label: any }, ...options]}
       value={filter[name]}

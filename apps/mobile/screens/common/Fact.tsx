@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Column } from './layout';
+import { Text } from './Text';
+
+/** A value under its name. */
+export function Fact({ label, children }: { label: string; children: string }): ReactElement {
+  return (
+    <Column gap="none">
+      <Text variant="caption" bold>
+        {label}
+      </Text>
+      <Text selectable>{children}</Text>
+    </Column>
+  );
+}
