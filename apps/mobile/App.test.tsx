@@ -1,6 +1,6 @@
 import { regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { App } from './App';
 import { openPath } from './lib/links';
 import { queryClient } from './lib/queries/client';
@@ -8,7 +8,7 @@ import { listRecords, saveRecords } from './lib/records/store';
 import { navigator } from './navigation/go';
 import { SCREENS } from './navigation/screens';
 import { TABS } from './navigation/tabs';
-import { FABRY, press, signIn } from './testing/app';
+import { FABRY, press, signIn, strayText } from './testing/app';
 import { answerAssociation, HOST } from './testing/associations';
 import { addSymptom, addVisit, at, dayFromToday } from './testing/care-records';
 import { phone } from './testing/phone-notifications';
@@ -38,13 +38,6 @@ async function open(link, name) {
     expect(queryClient.isFetching()).toBe(0);
     expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
   });
-}
-
-/** A phone cannot draw text outside a `Text`. A browser can, so only this finds it. */
-function strayText(node) {
-  if (!node || typeof node === 'string' || /Text|TSpan/.test(node.type)) return [];
-  const children = Array.isArray(node) ? node : (node.children ?? []);
-  return children.flatMap((child) => (typeof child === 'string' ? [child] : strayText(child)));
 }
 
 async function seedIds() {
@@ -77,12 +70,33 @@ test(
       const link = `/${path}`.replace(/:(\w+)/g, (_, key) => ids[key] ?? HOST.id);
       await open(link, name).catch((error) => faults.push(`${name}: ${error.message}`));
       if (screen.queryByText('This part could not be shown')) faults.push(`${name} crashed`);
-      faults.push(...strayText(screen.toJSON()).map((text) => `${name} has stray text: ${text}`));
+      faults.push(...strayText().map((text) => `${name} has stray text: ${text}`));
     }
     expect(faults).toEqual([]);
   },
   SLOW_MS,
 );
+
+test('a tapped reminder and a link from outside both open their screens', async () => {
+  const hear = jest.spyOn(Linking, 'addEventListener');
+  await signIn();
+  const date = dayFromToday(2);
+  await saveRecords(writesOf(regimenOf(dayFromToday(0), { startDate: date, endDate: date })));
+  phone.reset();
+  await boot();
+  await waitFor(() => expect(phone.upcoming()).not.toEqual([]));
+  const [request] = phone.upcoming();
+  phone.shown.set(request.identifier, { request });
+  await act(() => phone.press(request.identifier));
+  await waitFor(() =>
+    expect(navigator.getCurrentRoute()).toMatchObject({ name: 'Doses', params: { date } }),
+  );
+  await screen.findByText('Ramipril');
+
+  const [, onAddress] = hear.mock.lastCall;
+  await act(async () => onAddress({ url: 'rarecommunity://emergency' }));
+  await waitFor(() => expect(navigator.getCurrentRoute().name).toBe('EmergencyCard'));
+});
 
 test('the phone’s Back goes one step back in a flow, and only then leaves it', async () => {
   const handlers = [];

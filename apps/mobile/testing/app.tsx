@@ -100,6 +100,13 @@ export async function signIn(overrides = {}) {
   return profile;
 }
 
+/** A phone cannot draw text outside a `Text`. A browser can, so only these tests find it. */
+export function strayText(node = screen.toJSON()) {
+  if (!node || typeof node === 'string' || /Text|TSpan/.test(node.type)) return [];
+  const children = Array.isArray(node) ? node : (node.children ?? []);
+  return children.flatMap((child) => (typeof child === 'string' ? [child] : strayText(child)));
+}
+
 /** Unlike the app's own it never times out, so that a slow machine cannot miss it. */
 const LastingToast = () => (useOpenSheets(({ count }) => count) > 0 ? null : <Toast />);
 
@@ -124,7 +131,9 @@ function front() {
 export async function press(name, role = 'button') {
   const ready = { name, busy: false, disabled: false };
   const control = await waitFor(() => front().getByRole(role, ready));
+  expect(strayText()).toEqual([]);
   await act(async () => void fireEvent.press(control));
+  expect(strayText()).toEqual([]);
 }
 
 export async function type(label, text) {

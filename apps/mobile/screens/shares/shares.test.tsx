@@ -8,9 +8,13 @@ import { queryClient } from '../../lib/queries/client';
 import { watchWithdrawnShares } from '../../lib/queries/withdrawn-shares';
 import { saveRecords } from '../../lib/records/store';
 import { answer, navigated, pageOf, press, show, signIn } from '../../testing/app';
+import { setClock } from '../../testing/care-records';
 import MySharesScreen from './list';
 import NewShareScreen from './new';
 import { ShareField } from './ShareField';
+
+beforeEach(() => setClock('2027-06-15', '13:05'));
+afterEach(() => jest.useRealTimers());
 
 const ago = (days) => shiftDay(dayOf(new Date()), -days);
 const made = ({ body }) => ({ ...body, revokedAt: null, createdAt: new Date().toISOString() });
