@@ -88,8 +88,9 @@ export function useWhose(): (personId: string | null) => string | undefined {
 
 /** Reads a choice that can outlast its person, such as a draft's. It then falls to the member. */
 export function useListedPerson(): (personId: string | null) => string | null {
-  const people = usePeople();
-  return (personId) => people.find(({ id }) => id === personId)?.id ?? null;
+  const people = useHousehold().data?.people;
+  // Until the list is there, the choice stands.
+  return (personId) => (!people || people.some(({ id }) => id === personId) ? personId : null);
 }
 
 /** Whose records Records, charts and new entries are about. Null is the member. */

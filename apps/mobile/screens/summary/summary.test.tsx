@@ -26,9 +26,9 @@ jest.mock('expo-file-system', () => ({
 
 beforeEach(async () => {
   setClock('2027-06-15', '13:00');
-  setActivePerson(null);
   shareFile.mockClear();
   await signIn();
+  setActivePerson(null);
   setOnline(false);
 });
 afterEach(() => jest.useRealTimers());

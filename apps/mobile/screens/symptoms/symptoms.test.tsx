@@ -17,8 +17,8 @@ jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('\x89P
 
 beforeEach(async () => {
   setClock('2027-06-15', '13:05');
-  setActivePerson(null);
   await signIn();
+  setActivePerson(null);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -100,6 +100,13 @@ describe('the form', () => {
     await press('Save');
     await screen.findByText(/logged$/);
     expect(await entries()).toMatchObject([{ personId: null }]);
+  });
+
+  test('a form that is opened first is for the person who was last chosen', async () => {
+    const personId = await add('person', { name: 'Child' });
+    setActivePerson(personId);
+    show(<SymptomFormScreen symptom="fatigue" />);
+    expect(await screen.findByRole('radio', { name: 'Child' })).toBeChecked();
   });
 
   test('another person gets a list of their own', async () => {

@@ -22,8 +22,8 @@ jest.mock('../../lib/reminders/permission', () => ({ askForReminders: jest.fn() 
 
 beforeEach(async () => {
   setClock('2027-06-15', '09:00');
-  setActivePerson(null);
   await signIn();
+  setActivePerson(null);
 });
 afterEach(() => jest.useRealTimers());
 
