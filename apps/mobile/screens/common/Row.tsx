@@ -12,6 +12,8 @@ interface Props {
   title: string;
   caption?: string | null;
   icon?: IconName;
+  /** A number in place of the icon. The caption says it too. */
+  figure?: number;
   /** Marks under the caption, such as pills. */
   marks?: ReactNode;
   /** What the marks say, since a screen reader hears only the label of a row that can be tapped. */
@@ -27,6 +29,7 @@ export function Row({
   title,
   caption,
   icon,
+  figure,
   marks,
   spokenMarks,
   trailing,
@@ -37,9 +40,15 @@ export function Row({
   const largeText = useLargeText();
   const content = (
     <>
-      {icon && !largeText && (
+      {(icon || figure !== undefined) && !largeText && (
         <View style={styles.square}>
-          <Icon name={icon} tone={destructive ? 'danger' : 'accent'} />
+          {icon ? (
+            <Icon name={icon} tone={destructive ? 'danger' : 'accent'} />
+          ) : (
+            <Text aria-hidden bold variant="figure" tone="accent">
+              {figure}
+            </Text>
+          )}
         </View>
       )}
       <Column gap="none" grow>

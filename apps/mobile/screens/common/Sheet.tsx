@@ -70,7 +70,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             <View style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>{footer}</View>
           )}
         </Appear>
-        <Toast />
+        <Toast overSheet />
       </KeyboardAvoidingView>
     </Modal>
   );

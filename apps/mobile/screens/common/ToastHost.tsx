@@ -16,9 +16,10 @@ const LIFT = 88;
 
 const dismiss = (): void => useFeedback.setState({ toast: undefined });
 
-export function Toast(): ReactElement {
+/** Over a sheet it sits at the top, clear of what the sheet asks. */
+export function Toast({ overSheet }: { overSheet?: boolean }): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const toast = useFeedback((feedback) => feedback.toast);
   const stacked = useLargeText();
   const action = toast?.action;
@@ -27,7 +28,10 @@ export function Toast(): ReactElement {
     return action?.onPress();
   };
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + LIFT }]}>
+    <View
+      role="status"
+      style={[styles.place, overSheet ? { top: top + SPACE.sm } : { bottom: bottom + LIFT }]}
+    >
       {toast && (
         <Appear
           key={toast.message}
