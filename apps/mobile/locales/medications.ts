@@ -102,6 +102,7 @@ export const medicationText = defineText('medications', {
   added: { en: 'Refill to add', ko: '새로 받은 수량' },
   unitsAt: { en: 'Used at {{time}}', ko: '{{time}} 사용 수량' },
   unitsPerDose: { en: 'Used per dose', ko: '1회 사용 수량' },
+  unitsHint: { en: 'From the stock: 2 for two tablets.', ko: '두 알을 먹으면 2라고 적어요.' },
   uses: { en: 'uses {{units}} per dose', ko: '1회 수량 {{units}}' },
   leadDays: { en: 'Days of warning', ko: '며칠 전에 알릴까요' },
   leadHint: { en: 'Leave it empty for no reminder.', ko: '비워 두면 알리지 않아요.' },

@@ -2,7 +2,7 @@ import { defineText } from '../lib/i18n/text';
 
 export const suggestionText = defineText('suggestions', {
   list: { en: 'Suggestions', ko: '추천 검색 결과' },
-  medicineHint: { en: 'Brand, ingredient or any name', ko: '제품명이나 성분명, 직접 입력도 돼요' },
+  medicineHint: { en: 'Brand, ingredient or any name', ko: '제품명·성분명 또는 직접 입력' },
   hospitalHint: { en: 'Search, or type any name', ko: '검색하거나 직접 입력해요' },
   keepTyped: { en: 'Use “{{name}}” as typed', ko: '입력한 대로 ‘{{name}}’ 쓰기' },
   noMatch: {

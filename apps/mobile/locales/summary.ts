@@ -34,7 +34,7 @@ export const summaryText = defineText('summary', {
   pageTitle: { en: 'Health summary', ko: '건강 기록 요약' },
   questions: { en: 'Questions for this visit', ko: '여쭤볼 내용' },
   medicines: { en: 'Medicines', ko: '복용 약' },
-  asOf: { en: 'As taken on {{date}}', ko: '{{date}} 기준' },
+  asOf: { en: 'As of {{date}}', ko: '{{date}} 기준' },
   planned: { en: 'from {{date}}: {{dose}}', ko: '{{date}}부터 {{dose}}' },
   lastTaken: { en: 'last taken {{when}}', ko: '마지막 투약 {{when}}' },
   noMedicines: { en: 'No medicines are recorded.', ko: '기록된 약이 없습니다.' },
@@ -44,9 +44,9 @@ export const summaryText = defineText('summary', {
   missed: { en: 'Missed', ko: '놓침' },
   adherence: { en: 'Adherence', ko: '복약률' },
   extraDoses: {
-    en: '{{count}} unscheduled doses',
-    enOne: '1 unscheduled dose',
-    ko: '일정 외 복용 {{count}}회',
+    en: '{{count}} doses as needed or extra',
+    enOne: '1 dose as needed or extra',
+    ko: '필요시·추가 복용 {{count}}회',
   },
   adherenceNote: {
     en: 'Adherence is taken ÷ (taken + skipped + missed). Missed means that nothing was recorded within 2 hours.',

@@ -1,7 +1,8 @@
 import type { Language } from '@rare/core/contract/fields';
-import type { Rhythm } from '@rare/core/contract/records/medications';
+import type { Rhythm, Schedule } from '@rare/core/contract/records/medications';
 import type { DoseChange } from '@rare/core/rules/dose-changes';
 import { shiftDay } from '@rare/core/rules/local-time';
+import { amountsOf, doseTextOf, timesOf } from '@rare/core/rules/regimen';
 import { rhythmText } from '../../locales/rhythms';
 import { dotted, FORMATS } from './format';
 
@@ -39,6 +40,14 @@ export function wordTiming(rhythm: Rhythm, times: string[], language: Language):
   return dotted(wordRhythm(rhythm, language), rhythm.type !== 'asNeeded' && times.join(', '));
 }
 
+/** `5 mg · Daily · 08:00`. Amounts that differ by time name their times themselves. */
+export function wordDosing(schedule: Schedule, language: Language): string {
+  const times = amountsOf(schedule).length > 1 ? [] : timesOf(schedule);
+  // A line must not break between a number and its unit.
+  const amounts = doseTextOf(schedule).replace(/(\d) /g, '$1\u00a0');
+  return dotted(amounts, wordTiming(schedule.rhythm, times, language));
+}
+
 export function wordChange(change: DoseChange, language: Language): string {
   const values = { dose: change.doseText, before: change.previousDoseText ?? '' };
   return rhythmText.in(language)(`change.${change.kind}`, values);
@@ -47,5 +56,7 @@ export function wordChange(change: DoseChange, language: Language): string {
 /** The timing that a change led to, where the medicine goes on. */
 export function wordTimingAfter(change: DoseChange, language: Language): string | false {
   const goesOn = !['paused', 'stopped', 'ended'].includes(change.kind);
-  return goesOn && wordTiming(change.rhythm, change.times, language);
+  // Amounts that differ by time have already named them.
+  const times = change.times.filter((time) => !change.doseText.includes(`(${time})`));
+  return goesOn && wordTiming(change.rhythm, times, language);
 }

@@ -14,6 +14,9 @@ const DAYS_TO_MARK = 3;
 
 export const hasPassed = (visit: Visit, now: Date): boolean => new Date(visit.at) <= now;
 
+export const isSameClinic = (a: Visit, b: Visit): boolean =>
+  a.hospitalName === b.hospitalName && a.department === b.department;
+
 export const openQuestions = (visit: Visit): string[] =>
   visit.questions.filter(({ asked }) => !asked).map(({ text }) => text);
 
@@ -36,11 +39,12 @@ export function changeVisit(
 }
 
 /** Everyone's next visit, and the latest that has just passed without being marked done. */
-export function useVisitsInView(now: Date): LocalVisit[] {
+export function useVisitsInView(now: Date): LocalVisit[] | undefined {
   const from = momentOf(shiftDay(dayOf(now), -DAYS_TO_MARK)).toISOString();
-  const { data = [] } = useRecords(['visit'], ['visitsFrom', from], () =>
+  const { data } = useRecords(['visit'], ['visitsFrom', from], () =>
     listRecords('visit', { from, limit: 50 }),
   );
+  if (!data) return undefined;
   const open = data.filter(({ done }) => !done);
   const passed = open.filter((visit) => hasPassed(visit, now));
   return [...passed.slice(-1), ...open.slice(passed.length, passed.length + 1)];

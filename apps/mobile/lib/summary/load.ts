@@ -4,13 +4,13 @@ import { adherenceOf, type Adherence } from '@rare/core/rules/adherence';
 import { dayOf, momentOf } from '@rare/core/rules/local-time';
 import { patternOf, type DayRange, type Pattern } from '@rare/core/rules/pattern';
 import { isArchived, type Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween } from '@rare/core/rules/schedule';
+import { dosesBetween, type Dose } from '@rare/core/rules/schedule';
 import { loadEmergencyCard } from '../records/emergency';
 import { loadCareEvents, type CareEvents } from '../records/pattern';
 import { loadRegimens, MEDICATION_KINDS } from '../records/regimens';
 import { getRecord, listRecords } from '../records/store';
 import { loadEntriesBySymptom } from '../records/symptoms';
-import type { LocalVisit } from '../records/visits';
+import { isSameClinic, type LocalVisit } from '../records/visits';
 
 export const SUMMARY_KINDS: RecordKind[] = [
   ...MEDICATION_KINDS,
@@ -26,6 +26,8 @@ export interface SummaryMedicine {
   adherence: Adherence;
   /** Doses taken as needed or on top of the schedule, which adherence leaves out. */
   extraDoses: number;
+  /** The reasons given for skipping it, the commonest first. */
+  skipReasons: { reason: string; count: number }[];
 }
 
 /** One person's records over a range, as their doctor gets them. */
@@ -61,10 +63,18 @@ export async function loadVisitsAround(
     listRecords('visit', { personId, before: midnight, newestFirst: true, limit: 30 }),
   ]);
   const next = asked?.personId === personId ? asked : (coming.find(({ done }) => !done) ?? null);
-  const alike = past.find(
-    (visit) => visit.hospitalName === next?.hospitalName && visit.department === next.department,
-  );
+  const alike = next && past.find((visit) => isSameClinic(visit, next));
   return { next, last: alike ?? past[0] ?? null };
+}
+
+function skipReasonsOf(doses: Dose[]): SummaryMedicine['skipReasons'] {
+  const counts = new Map<string, number>();
+  for (const { log } of doses)
+    if (log?.state === 'skipped' && log.reason)
+      counts.set(log.reason, (counts.get(log.reason) ?? 0) + 1);
+  return [...counts]
+    .map(([reason, count]) => ({ reason, count }))
+    .sort((a, b) => b.count - a.count);
 }
 
 export async function loadSummary(
@@ -88,7 +98,7 @@ export async function loadSummary(
     );
     if (isArchived(regimen, today) && own.length === 0 && !changed) return [];
     const extraDoses = own.filter(({ asNeeded, state }) => asNeeded && state === 'taken').length;
-    return [{ regimen, adherence: adherenceOf(own), extraDoses }];
+    return [{ regimen, adherence: adherenceOf(own), extraDoses, skipReasons: skipReasonsOf(own) }];
   });
   return {
     range,

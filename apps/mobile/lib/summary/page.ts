@@ -1,4 +1,5 @@
 import type { Language } from '@rare/core/contract/fields';
+import { MAX_STEPS } from '@rare/core/contract/records/medications';
 import { html, type Html } from '@rare/core/rules/html';
 import { daysApart } from '@rare/core/rules/local-time';
 import { seriesOf } from '@rare/core/rules/pattern';
@@ -10,8 +11,11 @@ import { markersOf } from '../records/pattern';
 import { openQuestions } from '../records/visits';
 import { printedChart } from './chart';
 import type { Summary } from './load';
-import { PAGE_STYLES } from './styles';
+import { PAGE_STYLES, runningFooter } from './styles';
 import { wordChangeInFull, wordLastTaken, wordRegimen } from './words';
+
+/** Of triggers, and of reasons for skipping. */
+const MOST_LISTED = 5;
 
 type Part = (summary: Summary, language: Language) => Html | false;
 
@@ -22,7 +26,7 @@ const heading: Part = ({ name, card, range }, language) => {
     FORMATS[language],
   ];
   const days = patternText.in(language)('days', { count: daysApart(range.from, range.to) + 1 });
-  const facts = (['diagnosis', 'allergies'] as const).map(
+  const facts = (['diagnosis', 'allergies', 'cautions'] as const).map(
     (key) =>
       card?.[key] &&
       html`<tr>
@@ -62,26 +66,34 @@ const medicines: Part = (summary, language) => {
       ...counts.map((state) => (adherence.share === null ? '–' : adherence[state])),
       html`<b>${percent(adherence.share)}</b>`,
     ].map((figure) => html`<td class="figure">${figure}</td>`);
-  const rows = summary.medicines.map(({ regimen, adherence, extraDoses }) => {
+  const rows = summary.medicines.map(({ regimen, adherence, extraDoses, skipReasons }) => {
     const { name, hospitalName } = regimen.medication;
     const extra = extraDoses > 0 && t('extraDoses', { count: extraDoses });
     const { today, range } = summary;
     const last = range.to === today && wordLastTaken(regimen, today, language);
-    const details = dotted(wordRegimen(regimen, today, language), last, extra, hospitalName);
+    const reasons = skipReasons
+      .slice(0, MOST_LISTED)
+      .map(({ reason, count }) => `${reason} (${count})`);
+    const skips = reasons.length > 0 && `${t('skipped')}: ${reasons.join(', ')}`;
+    const notes = dotted(extra, last, skips, hospitalName);
     return html`<tr>
-      <td><b>${name}</b> · ${details}</td>
+      <th class="label">${name}</th>
+      <td>
+        ${wordRegimen(regimen, today, language, MAX_STEPS)}
+        ${notes && html`<div class="soft">${notes}</div>`}
+      </td>
       ${figures(adherence)}
     </tr>`;
   });
   const total = html`<tr>
-    <th>${t('allMedicines')}</th>
+    <th colspan="2">${t('allMedicines')}</th>
     ${figures(summary.adherence)}
   </tr>`;
   return html`${title}
     <table>
       <thead>
         <tr>
-          <th>${t('asOf', { date: FORMATS[language].fullDate(summary.today) })}</th>
+          <th colspan="2">${t('asOf', { date: FORMATS[language].fullDate(summary.today) })}</th>
           ${[...counts, 'adherence' as const].map((key) => html`<th class="figure">${t(key)}</th>`)}
         </tr>
       </thead>
@@ -119,7 +131,9 @@ const symptoms: Part = (summary, language) => {
   const markers = markersOf(summary.events, language);
   const articles = summary.symptoms.map(({ name, pattern }) => {
     const { days, daysWithEntries, entries, worst, average, commonestPart, triggers } = pattern;
-    const noted = triggers.slice(0, 5).map((trigger) => `${trigger.name} (${trigger.count})`);
+    const noted = triggers
+      .slice(0, MOST_LISTED)
+      .map((trigger) => `${trigger.name} (${trigger.count})`);
     const facts = dotted(
       words('entryCount', { count: entries }),
       t('severities', { worst: worst ?? '–', average: average ?? '–' }),
@@ -157,6 +171,7 @@ export function summaryPage(summary: Summary, language: Language): string {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${t('pageTitle')} ${summary.today}</title>
         ${PAGE_STYLES}
+        ${runningFooter(dotted(summary.name, FORMATS[language].fullDate(summary.today)))}
       </head>
       <body>
         ${parts.map((part) => part(summary, language))}

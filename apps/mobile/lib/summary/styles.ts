@@ -20,9 +20,9 @@ export const PAGE_STYLES = new Html(`<style>
   th, td { padding: 2pt 8pt 2pt 0; text-align: left; vertical-align: top }
   tr { border-bottom: 0.5pt solid #c9cfd1 }
   tr, li, article { break-inside: avoid }
-  .label { width: 22% }
+  .label { width: 20% }
   .typed { white-space: pre-wrap }
-  .figure { width: 11%; padding-right: 0; text-align: right; font-variant-numeric: tabular-nums }
+  .figure { width: 9%; white-space: nowrap; padding-left: 7pt; padding-right: 0; text-align: right; font-variant-numeric: tabular-nums }
   article { margin-bottom: 6pt }
   .charts { display: flex; margin-top: 2pt }
   figure { width: 50%; padding-right: 8pt }
@@ -34,3 +34,11 @@ export const PAGE_STYLES = new Html(`<style>
   .marker-lines { stroke: ${LIGHT.warning}; stroke-width: 0.7; stroke-dasharray: 3 3 }
   .marker-heads { fill: ${LIGHT.warning} }
 </style>`);
+
+/** Names every page, since sheets get parted in a clinic. Each character is a CSS escape, so it stays text. */
+export function runningFooter(text: string): Html {
+  const escaped = Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)} `);
+  return new Html(
+    `<style>@page { @bottom-left { content: '${escaped.join('')}'; font: 8pt sans-serif } }</style>`,
+  );
+}

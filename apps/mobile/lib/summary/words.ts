@@ -1,26 +1,30 @@
 import type { Language } from '@rare/core/contract/fields';
 import type { DoseChange } from '@rare/core/rules/dose-changes';
-import { currentSchedule, doseTextOf, statusOf, timesOf } from '@rare/core/rules/regimen';
+import { currentSchedule, doseTextOf, statusOf } from '@rare/core/rules/regimen';
 import type { Regimen } from '@rare/core/rules/regimen';
 import { lastTaken } from '@rare/core/rules/schedule';
 import { summaryText } from '../../locales/summary';
 import { dotted, FORMATS } from '../i18n/format';
 import { wordStatus } from '../i18n/medication-status';
-import { wordChange, wordTiming, wordTimingAfter } from '../i18n/rhythms';
+import { wordChange, wordDosing, wordTimingAfter } from '../i18n/rhythms';
 
 /** How a medicine is taken today, for a clinician: `10 mg · Daily · 08:00 · from 9 Jun: 5 mg`. */
-export function wordRegimen(regimen: Regimen, today: string, language: Language): string {
+export function wordRegimen(
+  regimen: Regimen,
+  today: string,
+  language: Language,
+  maxSteps = 1,
+): string {
   const { date } = FORMATS[language];
   const schedule = currentSchedule(regimen, today);
-
   const status = statusOf(regimen, today);
-  const [step] = status === 'active' ? schedule.steps : [];
+  const steps = status === 'active' ? schedule.steps.slice(0, maxSteps) : [];
   return dotted(
     status !== 'active' && wordStatus(regimen, today, language),
-    doseTextOf(schedule),
-    wordTiming(schedule.rhythm, timesOf(schedule), language),
-    step &&
+    wordDosing(schedule, language),
+    ...steps.map((step) =>
       summaryText.in(language)('planned', { date: date(step.fromDate), dose: doseTextOf(step) }),
+    ),
   );
 }
 

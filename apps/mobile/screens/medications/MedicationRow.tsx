@@ -5,7 +5,7 @@ import type { Stock } from '@rare/core/rules/stock';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { wordStatus } from '../../lib/i18n/medication-status';
-import { wordRhythm, wordTiming } from '../../lib/i18n/rhythms';
+import { wordDosing, wordRhythm, wordTiming } from '../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import type { LocalRegimen } from '../../lib/records/regimens';
 import { medicationText } from '../../locales/medications';
@@ -40,14 +40,17 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   const { id: medicationId, name } = regimen.medication;
   const schedule = currentSchedule(regimen, today);
   const { rhythm } = schedule;
+  const [amount, ...otherAmounts] = amountsOf(schedule);
+  const varies = otherAmounts.length > 0;
 
   const timing = (): string => {
     if (statusOf(regimen, today) !== 'active')
       return dotted(wordStatus(regimen, today, language), wordRhythm(rhythm, language));
     if (rhythm.type === 'asNeeded') return dotted(wordRhythm(rhythm, language), lastTaken);
     const [next] = rhythm.type === 'interval' ? openDoses(regimen, now) : [];
-    if (!next) return wordTiming(rhythm, timesOf(schedule), language);
-    return dotted(wordRhythm(rhythm, language), t('next', { date: format.date(next.date) }));
+    const nextOn = next && t('next', { date: format.date(next.date) });
+    if (varies) return dotted(wordDosing(schedule, language), nextOn);
+    return dotted(wordTiming(rhythm, next ? [] : timesOf(schedule), language), nextOn);
   };
   const count = stock?.daysLeft ?? null;
   const left = count !== null && (count === 0 ? t('runsOutToday') : t('daysLeft', { count }));
@@ -61,9 +64,10 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   return (
     <Row
       icon={rhythm.type === 'interval' ? 'calendar-day' : 'pills'}
-      title={`${name} ${amountsOf(schedule).join(' / ')}`}
+      title={varies ? name : `${name} ${amount}`}
       caption={dotted(timing(), !stock?.low && left)}
       marks={marks}
+      spokenMarks={(stock?.low && left) || undefined}
       onPress={() => go('Medication', { medicationId })}
     />
   );

@@ -21,6 +21,23 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
+it('opens on the child for a parent with no records, and moves a medicine to another', async () => {
+  const personId = await add('person', { name: 'Elder' });
+  const younger = await add('person', { name: 'Younger' });
+  const medicationId = await seed(regimenOf('2027-04-01', { personId }));
+  show(<RecordsScreen />);
+  await screen.findByText('Ramipril 5 mg');
+
+  show(<EditMedicationScreen medicationId={medicationId} />);
+  await press('Younger', 'radio');
+  await screen.findByText(/move to this person too/);
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(await listRecords('medication')).toMatchObject([{ personId: younger }]);
+  show(<RecordsScreen />);
+  await screen.findByRole('radio', { name: 'Younger', checked: true });
+});
+
 describe('adding', () => {
   beforeEach(async () => {
     show(<NewMedicationScreen />);
@@ -143,7 +160,7 @@ describe('a dose that differs by time', () => {
     ];
     const id = await seed(changed(regimenOf('2027-04-09'), '2027-04-09 07:00', { slots }));
     show(<MedicationScreen medicationId={id} />);
-    await screen.findByText('5 mg (08:00), 2.5 mg (20:00) · Daily · 08:00, 20:00');
+    await screen.findByText('5 mg (08:00), 2.5 mg (20:00) · Daily');
     await press(/^Track stock/);
     await type('In stock now', '15');
     await type('Used at 20:00', '0.5');

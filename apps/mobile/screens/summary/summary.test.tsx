@@ -4,7 +4,6 @@ import { printToFileAsync } from 'expo-print';
 import { Linking } from 'react-native';
 import { setOnline } from '../../lib/api/connection';
 import { shareFile } from '../../lib/files/share-file';
-import { setActivePerson } from '../../lib/records/people';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
@@ -63,6 +62,7 @@ describe('the summary', () => {
       state: 'taken',
       at: at(days),
     }));
+    logs.push({ ...logs[0], date: dayFromToday(0), state: 'skipped', reason: 'Side effects' });
     await saveRecords(logs.map((body) => ({ kind: 'dose', id: doseId(body), body })));
     await addSymptom('Hand pain', [
       [at(-9), 10],
@@ -87,7 +87,7 @@ describe('the summary', () => {
     );
     expect(page).toContain('12 Jun 2027 – 15 Jun 2027 (4 days)');
     expect(page).toContain('Lower the dose?');
-    expect(page).toMatch(/Ramipril · 10 mg · .* 3 0 1 75%/);
+    expect(page).toMatch(/Ramipril 10 mg · .* Skipped: Side effects \(1\) 3 1 0 75%/);
     expect(page).toMatch(/13 Jun 2027 Ramipril .*5 mg.*10 mg/);
     expect(page).toContain('Hand pain on 1 of 4 days 2 entries · Worst 7, average 5.5');
     expect(page).not.toMatch(/Syrup|Seizure|School|Answered|Long stopped/);

@@ -1,11 +1,11 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, doseTextOf, statusOf, timesOf } from '@rare/core/rules/regimen';
+import { currentSchedule, statusOf } from '@rare/core/rules/regimen';
 import type { Plan, Regimen } from '@rare/core/rules/regimen';
 import { openDoses } from '@rare/core/rules/schedule';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { wordStatus } from '../../../lib/i18n/medication-status';
-import { wordTiming } from '../../../lib/i18n/rhythms';
+import { wordDosing } from '../../../lib/i18n/rhythms';
 import { currentLanguage, useLanguage, useText } from '../../../lib/i18n/text';
 import { changePlan } from '../../../lib/records/medications';
 import { toastWithUndo } from '../../../lib/undo';
@@ -56,9 +56,7 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
         <Text variant="title" aria-level={2}>
           {name}
         </Text>
-        <Text>
-          {dotted(doseTextOf(schedule), wordTiming(schedule.rhythm, timesOf(schedule), language))}
-        </Text>
+        <Text>{wordDosing(schedule, language)}</Text>
         <Text variant="caption">{period}</Text>
       </Column>
       {isAsNeeded(regimen, today) && <AsNeededTile regimen={regimen} />}

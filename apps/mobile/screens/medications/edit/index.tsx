@@ -45,7 +45,12 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
   const input = check(medicationInput, toMedicationInput(form.values, before)).value;
   const isMoved = form.values.personId !== before.values.personId;
   const units = stock && (
-    <TextField inputMode="decimal" label={words('unitsPerDose')} {...form.field('unitsPerDose')} />
+    <TextField
+      inputMode="decimal"
+      label={words('unitsPerDose')}
+      hint={words('unitsHint')}
+      {...form.field('unitsPerDose')}
+    />
   );
   const preview = input && input.rhythm.type !== 'asNeeded' && (
     <LeftToday regimen={editedRegimen(regimen, input, now)} now={now} />

@@ -56,6 +56,7 @@ export function AmountsField({ form, counted }: TimesProps): ReactElement | null
                 grow
                 inputMode="decimal"
                 label={words('unitsAt', { time })}
+                hint={words('unitsHint')}
                 value={amount.unitsPerDose}
                 {...bind(index, 'unitsPerDose')}
               />

@@ -55,8 +55,18 @@ export default function NewMedicationScreen(): ReactElement {
       />
       {form.values.tracksStock && (
         <Inline wrap align="flex-start">
-          <TextField {...amount} label={t('leftNow')} {...form.field('stock')} />
-          <TextField {...amount} label={t('unitsPerDose')} {...form.field('unitsPerDose')} />
+          <TextField
+            {...amount}
+            label={t('leftNow')}
+            hint={t('leftHint')}
+            {...form.field('stock')}
+          />
+          <TextField
+            {...amount}
+            label={t('unitsPerDose')}
+            hint={t('unitsHint')}
+            {...form.field('unitsPerDose')}
+          />
         </Inline>
       )}
       {earlier && <EarlierDoses doses={earlier} onDone={finish} />}

@@ -46,7 +46,7 @@ function Contact(props: {
   if (name === null && number === null) return null;
   return (
     <Card>
-      <Fact label={label} value={name ?? number} />
+      {name === null ? <Text variant="caption">{label}</Text> : <Fact label={label} value={name} />}
       {number !== null && (
         <Button
           icon="phone"
