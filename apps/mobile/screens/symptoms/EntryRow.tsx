@@ -17,14 +17,22 @@ interface Props {
 export function EntryRow({ entry, symptoms }: Props): ReactElement {
   const [t, formats] = [useText(symptomText), useFormats()];
   const { severity, occurredAt, durationMin, triggers, note } = entry;
+  const lasting = (minutes: number): string =>
+    [
+      minutes >= 60 && t('hours', { count: Math.floor(minutes / 60) }),
+      minutes % 60 > 0 && t('minutes', { count: minutes % 60 }),
+    ]
+      .filter(Boolean)
+      .join(' ')
+      .replace(/ /g, '\u00a0');
   return (
     <Row
-      icon="wave-square"
+      figure={severity}
       title={currentName(symptoms, entry)}
       caption={dotted(
         t('severityOf', { severity }),
         formats.dayAndTime(occurredAt),
-        durationMin !== null && t('minutes', { count: durationMin }),
+        durationMin !== null && lasting(durationMin),
         triggers.join(', '),
         note && excerpt(note, 60),
       )}

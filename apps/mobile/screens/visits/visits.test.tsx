@@ -49,6 +49,7 @@ test('case 15: the form says that the 1-day reminder has passed, and the 1-hour 
 
 test('a draft that outlasts its person is not saved under them', async () => {
   const personId = await add('person', { name: 'Child' });
+  setActivePerson(null);
   const first = show(<VisitFormScreen />);
   await press('Child', 'radio');
   await type('Hospital', 'Sample Hospital');
@@ -63,6 +64,21 @@ test('a draft that outlasts its person is not saved under them', async () => {
   expect(await listRecords('visit')).toMatchObject([
     { hospitalName: 'Sample Hospital', personId: null },
   ]);
+});
+
+test('a visit shows the last notes of its clinic, and the next is booked whole weeks on', async () => {
+  await addVisit(at(-30), { notes: 'Repeat bloods' });
+  await addVisit(at(-2), { department: 'Dentistry', notes: 'One filling' });
+  const visitId = await addVisit(at(1));
+  show(<VisitScreen visitId={visitId} />);
+  await screen.findByText('Repeat bloods');
+  expect(screen.queryByText('One filling')).toBeNull();
+
+  show(<VisitFormScreen after={visitId} />);
+  await press('4 weeks', 'radio');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect((await listRecords('visit')).pop()).toMatchObject({ at: at(29) });
 });
 
 test('a done visit that is moved ahead keeps its questions and is reminded again', async () => {

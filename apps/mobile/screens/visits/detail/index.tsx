@@ -19,6 +19,7 @@ import { Screen } from '../../common/Screen';
 import { SyncMark } from '../../common/SyncMark';
 import { Text } from '../../common/Text';
 import { MarkDone } from '../VisitRow';
+import { LastTime } from './LastTime';
 import { Notes } from './Notes';
 import { Questions } from './Questions';
 
@@ -66,6 +67,7 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
         {passed && !done && <MarkDone visit={visit} />}
       </Card>
       <Questions visit={visit} />
+      {!visit.done && <LastTime visit={visit} />}
       <Notes visit={visit} />
       <Rows>
         {!passed && (

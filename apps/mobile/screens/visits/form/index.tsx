@@ -17,6 +17,7 @@ import { TextField } from '../../common/TextField';
 import { Toggle } from '../../common/Toggle';
 import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
 import { ReminderTimes } from './ReminderTimes';
+import { UsualGaps } from './UsualGaps';
 
 const LEAD_TIMES: LeadTime[] = ['1d', '1h'];
 
@@ -70,6 +71,13 @@ function VisitForm({ edited, previous }: FormProps): ReactElement {
       <PersonChips hideLabel {...field('personId')} />
       <HospitalField label={t('hospital')} {...field('hospitalName')} />
       <TextField optional label={t('department')} {...field('department')} />
+      {previous && (
+        <UsualGaps
+          after={previous.at}
+          day={values.at.day}
+          onChange={(day) => form.set({ at: { ...values.at, day } })}
+        />
+      )}
       <MomentField label={t('when')} {...field('at')} />
       <MultiChips label={t('remind')} options={options} {...field('leadTimes')} />
       {at !== null && <ReminderTimes at={at} leadTimes={values.leadTimes} />}
