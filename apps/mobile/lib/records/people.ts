@@ -96,8 +96,9 @@ export function useListedPerson(): (personId: string | null) => string | null {
 /** Whose records Records, charts and new entries are about. Null is the member. */
 export function useActivePersonId(): string | null {
   const [{ personId }, listed] = [choice.useValue(), useListedPerson()];
-  const usualId = useHousehold().data?.usualId ?? null;
-  return personId === null ? null : (listed(personId ?? null) ?? usualId);
+  const household = useHousehold().data;
+  if (!household || personId === null) return personId ?? null;
+  return listed(personId ?? null) ?? household.usualId;
 }
 
 export function setActivePerson(personId: string | null): void {

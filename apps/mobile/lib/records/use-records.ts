@@ -4,7 +4,7 @@ import { useRecordsAccount } from '../account/session';
 import { queryClient } from '../queries/client';
 import { onRecordsChanged } from './store';
 
-onRecordsChanged(async ({ kinds }) => {
+async function reload(kinds: RecordKind[]): Promise<void> {
   const touched = {
     queryKey: ['records'],
     predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
@@ -13,7 +13,13 @@ onRecordsChanged(async ({ kinds }) => {
   // A first load that is still running would not be repeated by invalidation alone.
   await queryClient.cancelQueries(touched);
   await queryClient.invalidateQueries(touched);
-});
+}
+
+let reloading = Promise.resolve();
+onRecordsChanged(({ kinds }) => (reloading = reload(kinds)));
+
+/** Resolves once the screens hold the latest change. */
+export const untilShown = (): Promise<void> => reloading;
 
 /** The options that tie a query to the account's records of `kinds`. */
 export function useRecordsQuery(

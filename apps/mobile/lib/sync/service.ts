@@ -7,6 +7,7 @@ import { onReconnect } from '../api/connection';
 import { onForeground } from '../clock';
 import { recordsDatabase } from '../records/database';
 import { announceChange, onRecordsChanged } from '../records/store';
+import { untilShown } from '../records/use-records';
 import { accountKey, readStored, writeStored } from '../storage/stored';
 import { sharedRuns } from '../turns';
 import { syncDevice } from './engine';
@@ -45,6 +46,8 @@ async function runOnce(): Promise<void> {
       isPresent,
       onChange: (kinds) => announceChange({ source: 'sync', kinds }),
     });
+    // A screen that has yet to read what arrived would say, for a moment, that there is nothing.
+    if (useSyncStatus.getState().isNewDevice) await untilShown();
     if (!isPresent()) return;
     const syncedAt = new Date().toISOString();
     useSyncStatus.setState({ syncedAt, failures: 0 }, true);

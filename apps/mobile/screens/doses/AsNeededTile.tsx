@@ -40,7 +40,7 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
   const press = (): unknown =>
     earlier
       ? earlier.onOpen(newUnplannedDose(regimen, momentOf(earlier.date, timeOf(now))))
-      : steadily(takeAsNeeded(regimen));
+      : steadily(takeAsNeeded(regimen, words.who(personId)));
   return (
     <Card kind={kind}>
       <Inline wrap>

@@ -1,4 +1,5 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
+import { HOUR_MS } from '@rare/core/rules/local-time';
 import type { Dose } from '@rare/core/rules/schedule';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
@@ -7,13 +8,18 @@ import { Button } from '../common/Button';
 import { Inline } from '../common/layout';
 import { useDoseWords } from './use-dose-words';
 
+export const isFarOff = ({ dueAt }: Dose, now: Date): boolean =>
+  dueAt.getTime() - now.getTime() > HOUR_MS;
+
 interface Props {
+  /** Its time is far off, so Taken is offered but does not call to be pressed. */
+  early: boolean;
   /** Names the dose to a screen reader, where a list has several pairs of these. */
   naming?: Dose;
   onMark(state: DoseLog['state']): unknown;
 }
 
-export function MarkButtons({ naming, onMark }: Props): ReactElement {
+export function MarkButtons({ early, naming, onMark }: Props): ReactElement {
   const [t, words] = [useText(doseText), useDoseWords()];
   const labels = (key: 'taken' | 'skip'): { label: string; spokenLabel?: string } => ({
     label: t(key),
@@ -22,7 +28,13 @@ export function MarkButtons({ naming, onMark }: Props): ReactElement {
   const size = { grow: true, small: Boolean(naming) };
   return (
     <Inline wrap>
-      <Button {...size} {...labels('taken')} icon="check" onPress={() => onMark('taken')} />
+      <Button
+        {...size}
+        {...labels('taken')}
+        kind={early ? 'outline' : 'primary'}
+        icon="check"
+        onPress={() => onMark('taken')}
+      />
       <Button {...size} {...labels('skip')} kind="outline" onPress={() => onMark('skipped')} />
     </Inline>
   );

@@ -3,6 +3,7 @@ import type { Regimen } from '@rare/core/rules/regimen';
 import type { Round } from '@rare/core/rules/today';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Platform } from 'react-native';
+import { dotted } from '../../lib/i18n/format';
 import { currentLanguage } from '../../lib/i18n/text';
 import { logUnplannedDose, markDoses, type Undo } from '../../lib/records/doses';
 import { toastWithUndo } from '../../lib/undo';
@@ -22,13 +23,21 @@ function confirmLogged(state: DoseLog['state'], name: string, undo: Undo): void 
 }
 
 /** What a tap on Taken or Skip does. */
-export async function markNow(doses: Round, state: DoseLog['state']): Promise<void> {
+export async function markNow(
+  doses: Round,
+  state: DoseLog['state'],
+  whose?: string,
+): Promise<void> {
   const undo = await markDoses(doses, { state, at: new Date() });
   const count = doses.length;
   const name = count > 1 ? doseText.in(currentLanguage())('medicines', { count }) : doses[0].name;
-  confirmLogged(state, name, undo);
+  confirmLogged(state, dotted(whose, name), undo);
 }
 
-export async function takeAsNeeded(regimen: Regimen): Promise<void> {
-  confirmLogged('taken', regimen.medication.name, await logUnplannedDose(regimen, new Date()));
+export async function takeAsNeeded(regimen: Regimen, whose?: string): Promise<void> {
+  confirmLogged(
+    'taken',
+    dotted(whose, regimen.medication.name),
+    await logUnplannedDose(regimen, new Date()),
+  );
 }

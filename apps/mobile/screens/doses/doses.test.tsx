@@ -81,9 +81,25 @@ describe('Home', () => {
     show(<HomeScreen />);
     await screen.findByText('Child · 2 medicines');
     await press('Take all 2');
+    await screen.findByText('Child · 2 medicines: taken');
     await screen.findByText('Me · C');
     await screen.findByText('2 of 3 doses taken');
     expect(screen.queryByText(/Last 7 days/)).toBeNull();
+  });
+
+  it('gives a round one line, and keeps an as-needed medicine in reach', async () => {
+    setClock('2027-04-10', '13:00');
+    const morning = ['A', 'B', 'C'].map((name) =>
+      logged(regimenOf('2027-04-10', { name }), '2027-04-10 08:00'),
+    );
+    const painkiller = regimenOf('2027-04-10', { name: 'P', rhythm: { type: 'asNeeded' } });
+    await seed(...morning, regimenOf('2027-04-10', { name: 'D' }));
+    show(<HomeScreen />);
+    await screen.findByRole('button', { name: '08:00 · D · Missed · 5 mg' });
+    screen.getByRole('button', { name: '08:00 · 3 medicines · Taken' });
+    await act(() => seed(painkiller));
+    await screen.findByRole('button', { name: 'Take now: P' });
+    screen.getByText('Missed');
   });
 
   it('leads from a guidance card to the medicine that is running out', async () => {

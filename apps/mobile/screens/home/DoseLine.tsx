@@ -1,4 +1,4 @@
-import type { Dose } from '@rare/core/rules/schedule';
+import type { Round } from '@rare/core/rules/today';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dotted } from '../../lib/i18n/format';
@@ -6,42 +6,62 @@ import { useText } from '../../lib/i18n/text';
 import { makeStyles } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
-import { Inline } from '../common/layout';
+import { Column, Inline } from '../common/layout';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
 import { DoseState, shownState } from '../doses/DoseState';
 import { useDoseWords } from '../doses/use-dose-words';
 
 /** The name beside it gives way first: half an amount would read as another amount. */
-export function Amount({ text }: { text: string }): ReactElement {
+export function Amount({ text, small }: { text: string; small?: boolean }): ReactElement {
   return (
-    <Text numberOfLines={2} tone="soft" style={{ flexShrink: 0, maxWidth: '50%' }}>
+    <Text
+      numberOfLines={2}
+      tone="soft"
+      variant={small ? 'caption' : 'body'}
+      style={{ flexShrink: 0, maxWidth: '50%' }}
+    >
       {text}
     </Text>
   );
 }
 
 interface Props {
-  dose: Dose;
+  /** One person's doses of one time, all in one state. */
+  doses: Round;
   now: Date;
   onPress(): void;
 }
 
-export function DoseLine({ dose, now, onPress }: Props): ReactElement {
+export function DoseLine({ doses, now, onPress }: Props): ReactElement {
   const [t, words, styles] = [useText(doseText), useDoseWords(), useStyles()];
-  const state = shownState(dose, now);
+  const [[dose], count] = [doses, doses.length];
+  const [state, who] = [shownState(dose, now), words.who(dose.personId)];
+  const name = count > 1 ? t('medicines', { count }) : dose.name;
+  const amount = count === 1 && dose.doseText;
+  const what = (
+    <Inline gap="xs">
+      <Text numberOfLines={1} variant={who ? 'caption' : 'body'} tone="text">
+        {!who && <Text bold>{words.when(dose)} </Text>}
+        {name}
+      </Text>
+      {amount && <Amount text={amount} small={Boolean(who)} />}
+    </Inline>
+  );
   return (
     <Touch
-      label={dotted(words.spoken(dose), t(state), dose.doseText)}
+      label={dotted(words.spoken({ ...dose, name }), t(state), amount)}
       onPress={onPress}
       style={styles.line}
     >
-      <Inline grow gap="xs">
-        <Text numberOfLines={1}>
-          <Text bold>{words.when(dose)}</Text> {dotted(words.who(dose.personId), dose.name)}
-        </Text>
-        <Amount text={dose.doseText} />
-      </Inline>
+      <Column grow gap="none">
+        {who && (
+          <Text bold numberOfLines={1}>
+            {dotted(words.when(dose), who)}
+          </Text>
+        )}
+        {what}
+      </Column>
       <View>
         <DoseState state={state} />
       </View>
@@ -55,6 +75,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.tile,
   },

@@ -10,26 +10,27 @@ import { Card } from '../common/Card';
 import { Column, Inline } from '../common/layout';
 import { Text } from '../common/Text';
 import { DoseState, shownState } from '../doses/DoseState';
-import { MarkButtons } from '../doses/MarkButtons';
+import { isFarOff, MarkButtons } from '../doses/MarkButtons';
 import { useDoseWords } from '../doses/use-dose-words';
 import { Amount } from './DoseLine';
-
-const MAX_NAMES = 3;
 
 interface Props {
   round: Round;
   now: Date;
+  /** How many lines there are for its medicines' names. */
+  names: number;
   /** What was just tapped. It shows in place of the buttons. */
   answer?: DoseLog['state'];
   onMark(state: DoseLog['state']): unknown;
 }
 
 /** The dose to deal with next, or all that one person takes at that time. */
-export function DueTile({ round, now, answer, onMark }: Props): ReactElement {
+export function DueTile({ round, now, names, answer, onMark }: Props): ReactElement {
   const [t, words] = [useText(doseText), useDoseWords()];
   const [first] = round;
   const count = round.length;
-  const named = count > MAX_NAMES ? round.slice(0, MAX_NAMES - 1) : round;
+  const early = isFarOff(first, now);
+  const named = count > names ? round.slice(0, names - 1) : round;
 
   const actions = (): ReactElement => {
     if (answer) {
@@ -39,10 +40,15 @@ export function DueTile({ round, now, answer, onMark }: Props): ReactElement {
         </Inline>
       );
     }
-    if (count === 1) return <MarkButtons onMark={onMark} />;
+    if (count === 1) return <MarkButtons early={early} onMark={onMark} />;
     return (
       <Inline wrap align="stretch">
-        <Button grow label={t('takeAll', { count })} onPress={() => onMark('taken')} />
+        <Button
+          grow
+          kind={early ? 'outline' : 'primary'}
+          label={t('takeAll', { count })}
+          onPress={() => onMark('taken')}
+        />
         <Button grow kind="outline" label={t('oneByOne')} onPress={() => go('Doses')} />
       </Inline>
     );

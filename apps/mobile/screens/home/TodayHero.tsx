@@ -4,15 +4,18 @@ import { RECENT_DAYS } from '@rare/core/rules/guidance';
 import { dayOf } from '@rare/core/rules/local-time';
 import { isArchived, type Regimen } from '@rare/core/rules/regimen';
 import { dosesBetween, nextDose, type Dose } from '@rare/core/rules/schedule';
-import { nextRound, notableDoses, todaysDoses, type Round } from '@rare/core/rules/today';
+import { isPressing, linesOf, nextRound, notableLines } from '@rare/core/rules/today';
+import { todaysDoses, type Round } from '@rare/core/rules/today';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../lib/clock';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
+import { useHousehold } from '../../lib/records/people';
 import { recentFrom, useCabinet } from '../../lib/records/use-medications';
 import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
+import { homeText } from '../../locales/home';
 import { medicationText } from '../../locales/medications';
 import { go } from '../../navigation/go';
 import { Button } from '../common/Button';
@@ -26,6 +29,12 @@ import { DoseSheet } from '../doses/DoseSheet';
 import { useDoseWords } from '../doses/use-dose-words';
 import { DoseLine } from './DoseLine';
 import { DueTile } from './DueTile';
+import { useSpareLines } from './use-hero-room';
+
+/** The shortest screen names this many of a round's medicines. */
+const LEAST_NAMES = 3;
+/** An as-needed tile is taller than a line. */
+const TILE_LINES = 1.5;
 
 interface Props {
   regimens: Regimen[];
@@ -70,22 +79,32 @@ function NothingOpen({ regimens, now, doses }: Props & { doses: Dose[] }): React
 
 /** Its height is bounded, so that what follows it stays on the first screen. */
 function Today({ regimens, now }: Props): ReactElement {
-  const t = useText(doseText);
+  const [t, words, spare] = [useText(doseText), useDoseWords(), useSpareLines()];
   const [answered, setAnswered] = useState<{ round: Round; state: DoseLog['state'] }>();
   const [opened, setOpened] = useState<Dose>();
   const doses = todaysDoses(regimens, now);
   const round = answered?.round ?? nextRound(doses);
-  const others = doses.filter(({ id }) => !round?.some((due) => due.id === id));
+  const others = linesOf(doses.filter(({ id }) => !round?.some((due) => due.id === id)));
   const asNeeded = regimens.filter((regimen) => isAsNeeded(regimen, dayOf(now)));
-  const room = round ? (round.length > 1 ? 1 : 2) : 3;
-  const lines = notableDoses(others, round || asNeeded.length === 0 ? room : 1, now);
-  // An as-needed tile is taller than a line.
-  const tiles = asNeeded.slice(0, Math.floor((room - lines.length) / 1.5));
+  // Two names take the room of one line.
+  const names = Math.min(round?.length ?? 0, LEAST_NAMES + 2 * spare);
+  const forNames = names > 1 ? Math.floor(names / 2) : 0;
+  const room = (round ? 2 : 3) + spare - forNames;
+  const pressing = others.filter((line) => isPressing(line, now)).length;
+  const tiles = asNeeded.slice(0, Math.max(0, Math.floor((room - pressing) / TILE_LINES)));
+  // A tile says when its medicine was last taken.
+  const untold = others.filter(
+    (line) =>
+      !line.every((dose) => tiles.some(({ medication }) => medication.id === dose.medicationId)),
+  );
+  const lines = notableLines(untold, Math.floor(room - tiles.length * TILE_LINES), now);
+  const unseen = untold.filter((line) => !lines.includes(line)).flat();
+  const missed = unseen.filter(({ state }) => state === 'missed').length;
 
   const mark = async (marked: Round, state: DoseLog['state']): Promise<void> => {
     setAnswered({ round: marked, state });
     try {
-      await steadily(markNow(marked, state));
+      await steadily(markNow(marked, state, words.who(marked[0].personId)));
     } finally {
       setAnswered(undefined);
     }
@@ -95,22 +114,32 @@ function Today({ regimens, now }: Props): ReactElement {
       <Progress regimens={regimens} now={now} />
       {round ? (
         <DueTile
-          {...{ round, now }}
+          {...{ round, now, names }}
           answer={answered?.state}
           onMark={(state) => mark(round, state)}
         />
       ) : (
         <NothingOpen {...{ regimens, now, doses }} />
       )}
-      {lines.map((dose) => (
-        <DoseLine key={dose.id} dose={dose} now={now} onPress={() => setOpened(dose)} />
+      {lines.map((line) => (
+        <DoseLine
+          key={line[0].id}
+          doses={line}
+          now={now}
+          onPress={() => (line.length > 1 ? go('Doses') : setOpened(line[0]))}
+        />
       ))}
       {tiles.map((regimen) => (
         <AsNeededTile key={regimen.medication.id} regimen={regimen} />
       ))}
-      {(lines.length < others.length || tiles.length < asNeeded.length) && (
+      {(unseen.length > 0 || tiles.length < asNeeded.length) && (
         <Column style={{ marginTop: -SPACE.xs, marginBottom: -SPACE.md }}>
-          <Button small kind="plain" label={t('seeAll')} onPress={() => go('Doses')} />
+          <Button
+            small
+            kind="plain"
+            label={dotted(t('seeAll'), missed > 0 && t('missedCount', { count: missed }))}
+            onPress={() => go('Doses')}
+          />
         </Column>
       )}
       {opened && <DoseSheet dose={opened} onClose={() => setOpened(undefined)} />}
@@ -119,15 +148,23 @@ function Today({ regimens, now }: Props): ReactElement {
 }
 
 function NoMedications({ hadSome }: { hadSome: boolean }): ReactElement {
-  const t = useText(medicationText);
+  const [t, words] = [useText(medicationText), useText(homeText)];
+  const isAlone = useHousehold().data?.people.length === 0;
   if (useFirstSync() === 'running') return <Loading />;
   return (
     <Card kind="hero">
       <Column gap="xs">
-        <Text variant="section">{t(hadSome ? 'noneInUse' : 'none')}</Text>
+        <Text variant="section" maxFontSizeMultiplier={1.5}>
+          {t(hadSome ? 'noneInUse' : 'none')}
+        </Text>
         <Text>{t('noneBody')}</Text>
       </Column>
       <Button icon="plus" label={t('add')} onPress={() => go('NewMedication')} />
+      {!hadSome && isAlone && (
+        <Column style={{ marginVertical: -SPACE.sm }}>
+          <Button small kind="plain" label={words('forSomeoneElse')} onPress={() => go('People')} />
+        </Column>
+      )}
     </Card>
   );
 }

@@ -28,15 +28,28 @@ export function nextRound(doses: Dose[]): Round | undefined {
   return roundsOf(doses.filter(({ state }) => state === 'open'))[0];
 }
 
-/** The few doses most worth a line, in order of time: due, then missed, coming and last logged. */
-export function notableDoses(doses: Dose[], count: number, now: Date): Dose[] {
-  const rank = ({ state, dueAt }: Dose): number => {
+/** Due or missed, and so worth Home's room before anything else. */
+export const isPressing = ([{ state, dueAt }]: Round, now: Date): boolean =>
+  state === 'missed' || (state === 'open' && dueAt <= now);
+
+/** Rounds, split where their doses' states differ, so that one line can speak for each. */
+export function linesOf(doses: Dose[]): Round[] {
+  return roundsOf(doses).flatMap((round) =>
+    [...new Set(round.map(({ state }) => state))].map(
+      (state) => round.filter((dose) => dose.state === state) as Round,
+    ),
+  );
+}
+
+/** The few lines most worth showing, in order of time: due, then missed, coming and last logged. */
+export function notableLines(lines: Round[], count: number, now: Date): Round[] {
+  const rank = ([{ state, dueAt }]: Round): number => {
     if (state === 'open') return dueAt <= now ? 0 : 2;
     return state === 'missed' ? 1 : 3;
   };
-  const distance = ({ dueAt }: Dose): number => Math.abs(dueAt.getTime() - now.getTime());
-  const chosen = [...doses]
+  const distance = ([{ dueAt }]: Round): number => Math.abs(dueAt.getTime() - now.getTime());
+  const chosen = [...lines]
     .sort((a, b) => rank(a) - rank(b) || distance(a) - distance(b))
     .slice(0, count);
-  return doses.filter((dose) => chosen.includes(dose));
+  return lines.filter((line) => chosen.includes(line));
 }

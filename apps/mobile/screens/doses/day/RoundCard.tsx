@@ -17,7 +17,7 @@ import { Text } from '../../common/Text';
 import { Touch } from '../../common/Touch';
 import { markNow } from '../actions';
 import { DoseState, shownState } from '../DoseState';
-import { MarkButtons } from '../MarkButtons';
+import { isFarOff, MarkButtons } from '../MarkButtons';
 import { useDoseWords } from '../use-dose-words';
 
 interface Shared {
@@ -61,7 +61,11 @@ function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): Re
         </Inline>
       </Touch>
       {isMarkable(dose, now) && (
-        <MarkButtons naming={dose} onMark={(marked) => markNow([dose], marked)} />
+        <MarkButtons
+          early={isFarOff(dose, now)}
+          naming={dose}
+          onMark={(marked) => markNow([dose], marked, words.who(dose.personId))}
+        />
       )}
     </Card>
   );
@@ -86,10 +90,11 @@ export function RoundCard({ round, date, ...shared }: Props): ReactElement {
         {takeAll && open.length > 1 && (
           <Button
             small
+            kind={isFarOff(first, shared.now) ? 'outline' : 'primary'}
             icon="check-double"
             label={takeAll}
             spokenLabel={`${takeAll}: ${title}`}
-            onPress={() => markNow(open, 'taken')}
+            onPress={() => markNow(open, 'taken', words.who(first.personId))}
           />
         )}
       </Inline>
