@@ -74,5 +74,5 @@ test('the tabs fit and are accessible when the server is out of reach', async ({
     await openInPlace(page, path);
     expect(await inspect(page), path).toEqual([]);
   }
-  await expect(shown(page, 'Offline')).toBeVisible();
+  await expect(shown(page, /^Offline$/)).toBeVisible();
 });

@@ -66,9 +66,11 @@ test('a failed upload blocks the post; once sent, others open the photo, offline
   await expect
     .poll(() => reader.evaluate(() => JSON.stringify(localStorage)))
     .toContain('Left forearm');
+  const keptPhotos = async () => (await (await caches.open('photos')).keys()).length;
+  await expect.poll(() => reader.evaluate(keptPhotos)).toBe(2);
   await reader.route('**/api/**', (route) => route.abort());
   await reader.reload();
-  await expect(shown(reader, 'Offline')).toBeVisible();
+  await expect(shown(reader, /^Offline$/)).toBeVisible();
   const kept = reader.getByRole('img', { name: 'Left forearm' }).last();
   await expect.poll(() => kept.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 });
@@ -93,7 +95,7 @@ test('a third report hides a post, and an editor restores it', async ({
 
   const editor = await device(await createAccount(server, { editor: true }));
   await editor.goto('/console/reports');
-  await expect(shown(editor, 'Spam or advertising 2')).toBeVisible();
+  await expect(shown(editor, 'Spam or advertising ×2')).toBeVisible();
   await expect(shown(editor, member.nickname)).toHaveCount(0);
   await button(editor, 'Restore').click();
   await expect(shown(editor, 'No reports are waiting')).toBeVisible();

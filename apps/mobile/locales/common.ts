@@ -35,8 +35,8 @@ export const commonText = defineText('common', {
   offline: { en: 'Offline', ko: '오프라인' },
   noCopy: { en: 'Not saved on this device yet', ko: '아직 이 기기에 저장되지 않았어요' },
   noCopyBody: {
-    en: 'It loads by itself once you are connected. Records and reminders work offline.',
-    ko: '연결되면 자동으로 불러와요. 기록과 복약 알림은 오프라인에서도 쓸 수 있어요.',
+    en: 'It loads by itself once you are connected. Your records and reminders still work.',
+    ko: '연결되면 자동으로 불러와요. 기록과 복약 알림은 그대로 쓸 수 있어요.',
   },
   pending: { en: 'Pending', ko: '동기화 대기' },
   refused: { en: 'Not synced', ko: '동기화 안 됨' },
