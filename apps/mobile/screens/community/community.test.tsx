@@ -6,6 +6,7 @@ import { postRoutes } from '@rare/core/contract/posts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '../../lib/api/connection';
 import { newId } from '../../lib/ids';
+import { useWantedPath } from '../../lib/links';
 import {
   answer,
   FABRY,
@@ -145,6 +146,30 @@ test('my answers lead to their posts, under any suspension', async () => {
   await screen.findByText(/Reason: Adverts/);
   await press(/^Try a vest, Heat/);
   expect(navigated()).toMatchObject([{ name: 'Post', params: { postId: own.postId } }]);
+});
+
+test.each([
+  ['posts', postRoutes.mine],
+  ['bookmarks', postRoutes.bookmarks],
+])('my %s lead to their posts', async (view, route) => {
+  const post = postOf();
+  answer(route, pageOf(post));
+  show(<MyActivityScreen view={view} />);
+  await press(/Heat/, 'link');
+  expect(navigated()).toMatchObject([{ name: 'Post', params: { postId: post.id } }]);
+});
+
+test('a post leads to its news summary, and an editor pins it', async () => {
+  await signIn({ role: 'editor' });
+  const pin = answer(moderationRoutes.pin, {});
+  const post = postOf({ newsId: newId() });
+  openPost(post);
+  await press('Read the news summary');
+  expect(useWantedPath.getState().path).toBe(`/news/${post.newsId}`);
+  await press('Post options');
+  await press('Pin for the newly diagnosed');
+  await screen.findByText('Saved');
+  expect(sentTo(pin)).toMatchObject({ params: { id: post.id }, body: { pinned: true } });
 });
 
 test('a member is unblocked', async () => {

@@ -1,3 +1,4 @@
+import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
 import { newsErrors, newsRoutes } from '@rare/core/contract/news';
 import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
@@ -169,6 +170,24 @@ describe('editors', () => {
     await screen.findByText('2 requests');
     await press('Fabry disease', 'switch');
     expect(sentTo(enable).body).toEqual({ newsEnabled: true });
+  });
+
+  test('a disease is switched on from a search, and off only after a question', async () => {
+    let enabled = [];
+    answer(desk.coverage, () => ({ enabled, requested: [] }));
+    answer(desk.setEnabled, ({ body }) => {
+      enabled = body.newsEnabled ? [{ disease: FABRY, lastPublishedAt: null }] : [];
+    });
+    answer(diseaseRoutes.search, pageOf(FABRY));
+    show(<NewsDeskScreen />);
+    await press('Diseases', 'tab');
+    await press('Switch on a disease');
+    await press('Fabry disease', 'checkbox');
+    await screen.findByText('News is on for Fabry disease');
+    await press('Fabry disease', 'switch');
+    expect(enabled).toHaveLength(1);
+    await press('Switch off');
+    await waitFor(() => expect(screen.queryByRole('switch')).toBeNull());
   });
 
   test('a new draft saves itself, and publishing it names what is missing', async () => {

@@ -14,6 +14,7 @@ import { answer, navigated, pageOf, press, show } from '../../testing/app';
 import { phone } from '../../testing/phone-notifications';
 import { addMedicine, addVisit, closeApp, openApp } from '../../testing/reminders';
 import { ringAt, startApp, TODAY } from '../../testing/reminders';
+import { TrialAlerts } from '../trials/TrialAlerts';
 import NotificationsScreen from './center';
 import { mergeByTime } from './center/merge';
 import { NotificationBell } from './NotificationBell';
@@ -115,6 +116,19 @@ describe('the notification center', () => {
     show(<NotificationsScreen />);
     expect(await screen.findByText('No notifications yet')).toBeTruthy();
   });
+});
+
+test('Home lists the trial alerts of the last 30 days, and a tap opens one', async () => {
+  await startApp();
+  const [recent] = serve([
+    notification('trialAdded'),
+    notification('trialAdded', { titleEn: 'An old study', createdAt: '2020-01-01T00:00:00Z' }),
+  ]);
+  show(<TrialAlerts />);
+  await press(/A Fabry study/);
+  expect(screen.queryByText(/An old study/)).toBeNull();
+  expect(useWantedPath.getState().path).toBe(recent.link);
+  await waitFor(() => expect(recent.readAt).not.toBeNull());
 });
 
 test('the background task raises each new notification once, naming nothing', async () => {

@@ -15,6 +15,7 @@ import { TodayHero } from '../home/TodayHero';
 import MyDataScreen from './my-data';
 import PeopleScreen from './people';
 import RefusedRecordsScreen from './refused';
+import { openRecord } from './refused/open-record';
 import { SyncBanner } from './SyncBanner';
 
 jest.mock('../../lib/files/pick-file', () => ({ pickFile: jest.fn() }));
@@ -178,6 +179,22 @@ test('the banner leads to a refused record, its reason and its form, and goes on
   await press('Send again');
   await screen.findByText('Nothing needs correcting');
   expect(screen.queryByText(/could not be synced/)).toBeNull();
+});
+
+test('a refused record opens the screen that corrects it', async () => {
+  await signIn();
+  const writes = history();
+  const first = (kind) => writes.find((write) => write.kind === kind);
+  const medicationId = first('medication').id;
+  for (const kind of ['medication', 'schedule', 'dose', 'visit', 'symptom'])
+    openRecord(first(kind));
+  expect(navigated()).toMatchObject([
+    { name: 'EditMedication', params: { medicationId } },
+    { name: 'EditMedication', params: { medicationId } },
+    { name: 'Doses', params: { date: first('dose').body.date } },
+    { name: 'EditVisit', params: { visitId: first('visit').id } },
+    { name: 'SymptomList' },
+  ]);
 });
 
 test('the banner tells of an outdated app, and of an expired session', async () => {

@@ -83,6 +83,17 @@ test('a profile keeps at least one disease', async () => {
   expect(await screen.findByText('Add at least 1')).toBeOnTheScreen();
 });
 
+test('a new nickname is saved with the diseases', async () => {
+  const profile = await signIn();
+  const change = answer(settingsRoutes.changeProfile, ({ body }) => ({ ...profile, ...body }));
+  show(<ProfileScreen />);
+  await type('Nickname', 'maple');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(sentTo(change).body).toEqual({ nickname: 'maple', diseaseIds: profile.diseaseIds });
+  expect(useSession.getState().profile.nickname).toBe('maple');
+});
+
 test('a phone number is saved, and confirmation is offered where mail works', async () => {
   const profile = await signIn();
   answer(mailRoutes.status, { available: true, confirmed: false });
