@@ -16,6 +16,10 @@ export interface Formats {
   monthDay(when: When): string;
   /** 6 Jan 2027 */
   fullDate(when: When): string;
+  /** 6 Jan – 4 Feb */
+  span(from: When, to: When): string;
+  /** 6 Jan 2027 – 4 Feb 2027 */
+  fullSpan(from: When, to: When): string;
   /** Wednesday, 6 January */
   longDate(when: When): string;
   /** January 2027 */
@@ -58,6 +62,8 @@ function createFormats(language: Language): Formats {
     },
     monthDay: (when) => format(toDate(when), patterns.short),
     fullDate: (when) => format(toDate(when), patterns.full),
+    span: (from, to) => `${formats.date(from)} – ${formats.date(to)}`,
+    fullSpan: (from, to) => `${formats.fullDate(from)} – ${formats.fullDate(to)}`,
     longDate: (when) =>
       format(toDate(when), patterns.long) + (korean ? ` ${formats.weekday(when)}요일` : ''),
     month: (when) => format(toDate(when), patterns.month),

@@ -1,20 +1,20 @@
 import { hasCode } from '@rare/core/contract/errors';
 import { imageRoutes, type ImageSize } from '@rare/core/contract/images';
 import { useQuery } from '@tanstack/react-query';
-import { recordsAccountOf, useSession } from '../account/session';
+import { currentRecordsAccount } from '../account/session';
 import { callAs } from '../api/call';
 import { queryClient } from '../queries/client';
 import { readPhoto, removePhotos, useAddressOf, writePhoto, type KeptPhoto } from './kept';
 
 const KEY = imageRoutes.read.path;
 const nameOf = (id: string, size: ImageSize): string => `${id}-${size}.jpg`;
-const currentAccount = (): string => recordsAccountOf(useSession.getState()) ?? '';
 
 async function download(id: string, size: ImageSize): Promise<KeptPhoto> {
-  const accountId = currentAccount();
+  const accountId = currentRecordsAccount() ?? '';
   const reply = await callAs(accountId)(imageRoutes.read, { params: { id }, query: { size } });
   const bytes = await reply.arrayBuffer();
-  if (accountId !== currentAccount()) throw new Error('Signed out while a photo was on its way');
+  if (accountId !== currentRecordsAccount())
+    throw new Error('Signed out while a photo was on its way');
   return writePhoto(nameOf(id, size), bytes);
 }
 

@@ -5,7 +5,7 @@ import { noticeRoutes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { MAX_CHECKED_POSTS, postKind, postRoutes } from '@rare/core/contract/posts';
 import { trialRoutes } from '@rare/core/contract/trials';
-import { useSession } from '../account/session';
+import { currentMember } from '../account/session';
 import { callAs } from '../api/call';
 import { keepList, keepReply } from './api-query';
 import { cachedPosts, dropPosts } from './cached-posts';
@@ -63,7 +63,7 @@ const TABS: ((member: Profile) => Promise<unknown>)[] = [
 export async function tend(accountId: string): Promise<void> {
   await dropGonePosts(accountId);
   for (const keepTab of TABS) {
-    const { profile, expired } = useSession.getState();
-    if (profile?.id === accountId && !expired) await keepTab(profile);
+    const member = currentMember();
+    if (member?.id === accountId) await keepTab(member);
   }
 }

@@ -1,6 +1,7 @@
 import type { EmergencyCard } from '@rare/core/contract/records/emergency';
 import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { adherenceOf, type Adherence } from '@rare/core/rules/adherence';
+import { tally, type Tally } from '@rare/core/rules/groups';
 import { dayOf, momentOf } from '@rare/core/rules/local-time';
 import { patternOf, type DayRange, type Pattern } from '@rare/core/rules/pattern';
 import { isArchived, type Regimen } from '@rare/core/rules/regimen';
@@ -27,7 +28,7 @@ export interface SummaryMedicine {
   /** Doses taken as needed or on top of the schedule, which adherence leaves out. */
   extraDoses: number;
   /** The reasons given for skipping it, the commonest first. */
-  skipReasons: { reason: string; count: number }[];
+  skipReasons: Tally[];
 }
 
 /** One person's records over a range, as their doctor gets them. */
@@ -67,14 +68,8 @@ export async function loadVisitsAround(
   return { next, last: alike ?? past[0] ?? null };
 }
 
-function skipReasonsOf(doses: Dose[]): SummaryMedicine['skipReasons'] {
-  const counts = new Map<string, number>();
-  for (const { log } of doses)
-    if (log?.state === 'skipped' && log.reason)
-      counts.set(log.reason, (counts.get(log.reason) ?? 0) + 1);
-  return [...counts]
-    .map(([reason, count]) => ({ reason, count }))
-    .sort((a, b) => b.count - a.count);
+function skipReasonsOf(doses: Dose[]): Tally[] {
+  return tally(doses.flatMap(({ log }) => (log?.state === 'skipped' && log.reason) || []));
 }
 
 export async function loadSummary(

@@ -36,7 +36,7 @@ const heading: Part = ({ name, card, range }, language) => {
   );
   return html`<header>
       <h1>${dotted(t('pageTitle'), name)}</h1>
-      <p>${formats.fullDate(range.from)} – ${formats.fullDate(range.to)} (${days})</p>
+      <p>${formats.fullSpan(range.from, range.to)} (${days})</p>
       <small>${t('source')}</small>
     </header>
     <table>
@@ -73,7 +73,7 @@ const medicines: Part = (summary, language) => {
     const last = range.to === today && wordLastTaken(regimen, today, language);
     const reasons = skipReasons
       .slice(0, MOST_LISTED)
-      .map(({ reason, count }) => `${reason} (${count})`);
+      .map(({ name: reason, count }) => `${reason} (${count})`);
     const skips = reasons.length > 0 && `${t('skipped')}: ${reasons.join(', ')}`;
     const notes = dotted(extra, last, skips, hospitalName);
     return html`<tr>

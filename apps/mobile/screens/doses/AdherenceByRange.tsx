@@ -17,7 +17,7 @@ import { Text } from '../common/Text';
 const RANGES = [7, 30, 90];
 
 export function AdherenceBar({ title, of }: { title: string; of: Adherence }): ReactElement {
-  const [t, format] = [useText(doseText), useFormats()];
+  const [t, formats] = [useText(doseText), useFormats()];
   const { taken, skipped, missed, share } = of;
   return (
     <Column gap="xs">
@@ -25,7 +25,7 @@ export function AdherenceBar({ title, of }: { title: string; of: Adherence }): R
         <Text bold grow>
           {title}
         </Text>
-        <Text bold>{format.percent(share)}</Text>
+        <Text bold>{formats.percent(share)}</Text>
       </Inline>
       {share !== null && <Meter share={share} label={title} />}
       <Text variant="caption">
@@ -43,7 +43,7 @@ interface Props extends Pick<RegimenFilter, 'personId' | 'medicationId'> {
 }
 
 export function AdherenceByRange({ until, children, ...filter }: Props): ReactElement {
-  const [t, format, now] = [useText(doseText), useFormats(), useNow()];
+  const [t, formats, now] = [useText(doseText), useFormats(), useNow()];
   const [days, setDays] = useState(30);
   const to = until ?? dayOf(now);
   const from = shiftDay(to, 1 - days);
@@ -55,7 +55,7 @@ export function AdherenceByRange({ until, children, ...filter }: Props): ReactEl
       <Loaded query={query}>
         {(regimens) => {
           const doses = dosesBetween(regimens, from, to, now);
-          const title = `${format.date(from)} – ${format.date(to)}`;
+          const title = formats.span(from, to);
           return (
             <>
               <Card kind={children ? 'hero' : 'card'}>

@@ -19,9 +19,9 @@ export function isAsNeeded(regimen: Regimen, today: string): boolean {
 }
 
 export function useLastTaken(regimen: Regimen): string {
-  const [t, format] = [useText(doseText), useFormats()];
+  const [t, formats] = [useText(doseText), useFormats()];
   const last = lastTaken(regimen);
-  return last ? t('lastTaken', { when: format.dayAndTime(last.at) }) : t('neverTaken');
+  return last ? t('lastTaken', { when: formats.dayAndTime(last.at) }) : t('neverTaken');
 }
 
 interface Props {

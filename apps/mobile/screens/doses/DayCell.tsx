@@ -44,7 +44,7 @@ interface Props {
 /** How a day went, as a shape and a colour, over its label. Seven share a row. */
 export function DayCell(props: Props): ReactElement {
   const { day, label, today, loading, occasion, selected, onPress } = props;
-  const [t, format, styles] = [useText(doseText), useFormats(), useStyles()];
+  const [t, formats, styles] = [useText(doseText), useFormats(), useStyles()];
   const [isToday, isAhead] = [day.date === today, day.date > today && day.open > 0];
   const mark = occasion ? 'occasion' : isAhead ? 'ahead' : markOf(day);
   const icon = MARKS[mark];
@@ -55,7 +55,7 @@ export function DayCell(props: Props): ReactElement {
     <Touch
       role={selected === undefined ? 'button' : 'radio'}
       checked={selected}
-      label={[format.longDate(day.date), summary, occasion].filter(Boolean).join(', ')}
+      label={[formats.longDate(day.date), summary, occasion].filter(Boolean).join(', ')}
       onPress={onPress}
       style={pick(styles, 'cell', { selected })}
     >

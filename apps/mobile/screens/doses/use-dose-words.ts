@@ -13,8 +13,8 @@ interface DoseWords {
 }
 
 export function useDoseWords(): DoseWords {
-  const [format, who] = [useFormats(), useWhose()];
+  const [formats, who] = [useFormats(), useWhose()];
   const when: DoseWords['when'] = ({ date, time }) =>
-    date === dayOf(new Date()) ? time : `${format.day(date)} ${time}`;
+    date === dayOf(new Date()) ? time : `${formats.day(date)} ${time}`;
   return { who, when, spoken: (dose) => dotted(who(dose.personId), when(dose), dose.name) };
 }

@@ -26,7 +26,7 @@ function open({ kind, id, date }: Guidance): void {
 }
 
 export function GuidanceCards(): ReactElement | null {
-  const [t, format, words, now] = [useText(homeText), useFormats(), useDoseWords(), useNow()];
+  const [t, formats, words, now] = [useText(homeText), useFormats(), useDoseWords(), useNow()];
   const today = dayOf(now);
   const cabinet = useCabinet(today).data;
   const visits = useRecords(['visit'], ['visits-to-prepare', today], () =>
@@ -41,7 +41,7 @@ export function GuidanceCards(): ReactElement | null {
     <Rows>
       {cards.map((card) => {
         const dose = card.kind === 'step' ? card.doseText : '';
-        const values = { name: card.name, day: format.day(card.date), dose };
+        const values = { name: card.name, day: formats.day(card.date), dose };
         return (
           <Row
             key={card.kind + card.id}

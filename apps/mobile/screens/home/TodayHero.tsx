@@ -42,11 +42,11 @@ interface Props {
 }
 
 function Progress({ regimens, now }: Props): ReactElement {
-  const [t, format, today] = [useText(doseText), useFormats(), dayOf(now)];
+  const [t, formats, today] = [useText(doseText), useFormats(), dayOf(now)];
   const week = dosesBetween(regimens, recentFrom(today), today, now);
   const { taken, skipped, missed, open } = adherenceOf(week.filter(({ date }) => date === today));
   const count = taken + skipped + missed + open;
-  const share = format.percent(adherenceOf(week).share);
+  const share = formats.percent(adherenceOf(week).share);
   // One figure for several people would describe none of them.
   const isOnePerson = new Set(week.map(({ personId }) => personId)).size === 1;
   return (

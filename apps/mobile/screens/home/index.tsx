@@ -11,9 +11,9 @@ import { Welcome } from './Welcome';
 const Sections = lazySection(async () => (await import('./Sections')).Sections);
 
 function MemberHome(): ReactElement {
-  const [t, format, now] = [useText(commonText), useFormats(), useNow()];
+  const [t, formats, now] = [useText(commonText), useFormats(), useNow()];
   return (
-    <Screen tab title={t('today')} eyebrow={format.longDate(now)}>
+    <Screen tab title={t('today')} eyebrow={formats.longDate(now)}>
       <Sections />
     </Screen>
   );

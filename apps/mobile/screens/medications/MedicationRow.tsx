@@ -34,7 +34,7 @@ interface Props {
 }
 
 export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
-  const [t, format, language] = [useText(medicationText), useFormats(), useLanguage()];
+  const [t, formats, language] = [useText(medicationText), useFormats(), useLanguage()];
   const today = dayOf(now);
   const lastTaken = useLastTaken(regimen);
   const { id: medicationId, name } = regimen.medication;
@@ -48,7 +48,7 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
       return dotted(wordStatus(regimen, today, language), wordRhythm(rhythm, language));
     if (rhythm.type === 'asNeeded') return dotted(wordRhythm(rhythm, language), lastTaken);
     const [next] = rhythm.type === 'interval' ? openDoses(regimen, now) : [];
-    const nextOn = next && t('next', { date: format.date(next.date) });
+    const nextOn = next && t('next', { date: formats.date(next.date) });
     if (varies) return dotted(wordDosing(schedule, language), nextOn);
     return dotted(wordTiming(rhythm, next ? [] : timesOf(schedule), language), nextOn);
   };

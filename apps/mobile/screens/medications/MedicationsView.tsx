@@ -23,10 +23,10 @@ import { WeekCard } from '../doses/WeekCard';
 import { MedicationRow } from './MedicationRow';
 
 function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): ReactElement {
-  const [t, words, format] = [useText(medicationText), useText(doseText), useFormats()];
+  const [t, words, formats] = [useText(medicationText), useText(doseText), useFormats()];
   const today = dayOf(now);
   const doses = dosesBetween(regimens, recentFrom(today), today, now);
-  const adherence = words('adherenceIs', { share: format.percent(adherenceOf(doses).share) });
+  const adherence = words('adherenceIs', { share: formats.percent(adherenceOf(doses).share) });
   return (
     <WeekCard>
       <Inline spread wrap style={{ paddingHorizontal: SPACE.md, marginVertical: -SPACE.xs }}>
@@ -38,7 +38,7 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
           <DayCell
             key={day.date}
             day={day}
-            label={format.weekday(day.date)}
+            label={formats.weekday(day.date)}
             today={today}
             onPress={() => go('Doses', day.date === today ? undefined : { date: day.date })}
           />

@@ -103,10 +103,7 @@ function Figures({ share, compact, snapshot }: Props & { snapshot: Snapshot }): 
         <>
           {adherence.length > 0 && <Text variant="caption">{t('doseTotals', doses)}</Text>}
           <Text variant="caption">
-            {dotted(
-              `${formats.date(share.fromDate)} – ${formats.date(share.toDate)}`,
-              t('readOnly'),
-            )}
+            {dotted(formats.span(share.fromDate, share.toDate), t('readOnly'))}
           </Text>
           <DayTable label={t('healthShare')} columns={series} />
         </>

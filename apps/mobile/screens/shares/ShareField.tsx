@@ -35,7 +35,7 @@ function AttachSheet(props: { attach(id: string): void; onClose(): void }): Reac
               <Row
                 key={id}
                 icon="chart-line"
-                title={`${formats.date(fromDate)} – ${formats.date(toDate)}`}
+                title={formats.span(fromDate, toDate)}
                 caption={dotted(...includes.map((log) => t(log)))}
                 onPress={() => props.attach(id)}
               />

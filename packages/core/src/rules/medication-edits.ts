@@ -43,7 +43,7 @@ export function newRegimen(id: string, input: MedicationInput, now: Date): Regim
   };
 }
 
-/** The regimen as the edit form would leave it. Whose it is never changes. */
+/** The regimen as the edit form would leave it. */
 export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Date): Regimen {
   const { personId, catalogueId, name, hospitalName } = input;
   const change = planOf(input, currentSchedule(regimen, dayOf(now)));

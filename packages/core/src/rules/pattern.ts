@@ -1,5 +1,6 @@
 import type { SymptomEntry } from '../contract/records/symptoms';
 import type { DayValue } from './day-chart';
+import { tally } from './groups';
 import { dayOf, daysApart, daysBetween, momentOf, shiftDay } from './local-time';
 
 type Occurrence = Pick<SymptomEntry, 'occurredAt' | 'severity'>;
@@ -69,11 +70,7 @@ export function seriesOf(days: SymptomDay[], figure: 'count' | 'max'): DayValue[
 }
 
 export function countTriggers(entries: Pick<SymptomEntry, 'triggers'>[]): Pattern['triggers'] {
-  const counts = new Map<string, number>();
-  for (const name of entries.flatMap(({ triggers }) => triggers)) {
-    counts.set(name, (counts.get(name) ?? 0) + 1);
-  }
-  return [...counts].map(([name, count]) => ({ name, count })).sort((a, b) => b.count - a.count);
+  return tally(entries.flatMap(({ triggers }) => triggers));
 }
 
 /** Describes one symptom's entries over a range. Entries outside the range are left out. */

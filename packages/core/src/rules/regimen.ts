@@ -1,5 +1,6 @@
 import type { Saved } from '../contract/records/kinds';
 import type { DoseLog, Rhythm, Schedule, Slot } from '../contract/records/medications';
+import { groupBy } from './groups';
 import { dayOf, timeOf } from './local-time';
 
 /** A medication with all that its doses are derived from. */
@@ -14,13 +15,7 @@ export interface Regimen<Medication = Saved<'medication'>, Version = Schedule> {
 export type RegimenStatus = Schedule['state'] | 'upcoming' | 'ended';
 
 function byMedication<Row extends { medicationId: string }>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.medicationId);
-    if (group) group.push(row);
-    else groups.set(row.medicationId, [row]);
-  }
-  return groups;
+  return groupBy(rows, ({ medicationId }) => medicationId);
 }
 
 /** Joins records into regimens, by name. A medication waits until a schedule of it has arrived. */

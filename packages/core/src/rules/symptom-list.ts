@@ -1,4 +1,5 @@
 import type { Saved } from '../contract/records/kinds';
+import { groupBy } from './groups';
 import { nameKey } from './text';
 
 type Item = Saved<'symptom'>;
@@ -84,12 +85,7 @@ export function groupBySymptom<Entry extends Named>(
   list: ListedSymptom[],
   entries: Entry[],
 ): { name: string; entries: Entry[] }[] {
-  const groups = new Map<string, { name: string; entries: Entry[] }>();
-  for (const entry of entries) {
-    const name = currentName(list, entry);
-    const group = groups.get(name) ?? { name, entries: [] };
-    groups.set(name, group);
-    group.entries.push(entry);
-  }
-  return [...groups.values()].sort((a, b) => b.entries.length - a.entries.length);
+  return [...groupBy(entries, (entry) => currentName(list, entry))]
+    .map(([name, group]) => ({ name, entries: group }))
+    .sort((a, b) => b.entries.length - a.entries.length);
 }

@@ -1,3 +1,4 @@
+import { groupBy, type Group } from './groups';
 import { dayOf, shiftDay } from './local-time';
 import type { Regimen } from './regimen';
 import { dosesBetween, MISSED_AFTER_MS, type Dose } from './schedule';
@@ -12,15 +13,10 @@ export function todaysDoses(regimens: Regimen[], now: Date): Dose[] {
 }
 
 /** One person's doses of the same minute, which can be taken in one tap. */
-export type Round = [Dose, ...Dose[]];
+export type Round = Group<Dose>;
 
 export function roundsOf(doses: Dose[]): Round[] {
-  const rounds = new Map<string, Round>();
-  for (const dose of doses) {
-    const key = `${dose.date} ${dose.time} ${dose.personId}`;
-    rounds.set(key, [...(rounds.get(key) ?? []), dose] as Round);
-  }
-  return [...rounds.values()];
+  return [...groupBy(doses, ({ date, time, personId }) => `${date} ${time} ${personId}`).values()];
 }
 
 /** The round to deal with next: the earliest that is still open. */
@@ -34,11 +30,7 @@ export const isPressing = ([{ state, dueAt }]: Round, now: Date): boolean =>
 
 /** Rounds, split where their doses' states differ, so that one line can speak for each. */
 export function linesOf(doses: Dose[]): Round[] {
-  return roundsOf(doses).flatMap((round) =>
-    [...new Set(round.map(({ state }) => state))].map(
-      (state) => round.filter((dose) => dose.state === state) as Round,
-    ),
-  );
+  return roundsOf(doses).flatMap((round) => [...groupBy(round, ({ state }) => state).values()]);
 }
 
 /** The few lines most worth showing, in order of time: due, then missed, coming and last logged. */

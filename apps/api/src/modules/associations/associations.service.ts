@@ -4,7 +4,7 @@ import type { associationQuery, AssociationSummary } from '@rare/core/contract/a
 import type { ApiError } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { nameKey } from '@rare/core/rules/text';
-import { and, arrayOverlaps, eq, getTableColumns, gte, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, isNull } from 'drizzle-orm';
 import { not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
@@ -12,7 +12,7 @@ import { replaceId, type Replacement } from '../../db/replace-id';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
-import { withRelatives } from '../diseases/diseases.service';
+import { filedUnder } from '../diseases/family.service';
 import { retitleNotifications } from '../notifications/notify.service';
 import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
 import { requireKeeper, viewerMembership } from './access.service';
@@ -33,18 +33,13 @@ export const nameTakenError = (): ApiError =>
   associationErrors.association_name_taken({ name: 'association_name_taken' });
 export const nameTaken = onViolation({ associations_one_name: nameTakenError });
 
-async function isForDiseases(ctx: Context, ids: string[]): Promise<SQL> {
-  const family = await withRelatives(ctx, ids);
-  return family.length > 0 ? arrayOverlaps(associations.diseaseIds, family) : sql`false`;
-}
-
 async function matches(ctx: Context, q: string): Promise<SQL | undefined> {
   const diseases = await searchDiseases(ctx, { q, limit: DISEASES_SEARCHED });
   const diseaseIds = diseases.items.map(({ id }) => id);
   return or(
     sql`strpos(${associations.nameKey}, ${nameKey(q)}) > 0`,
     sql`strpos(lower(${associations.description}), lower(${q})) > 0`,
-    await isForDiseases(ctx, diseaseIds),
+    await filedUnder(ctx, associations.diseaseIds, diseaseIds),
   );
 }
 
@@ -55,7 +50,7 @@ async function inScope(
 ): Promise<SQL | undefined> {
   if (scope === 'all') return undefined;
   if (scope === 'joined') return isNotNull(memberships.id);
-  const related = await isForDiseases(ctx, viewer?.diseaseIds ?? []);
+  const related = await filedUnder(ctx, associations.diseaseIds, viewer?.diseaseIds ?? []);
   return and(isNull(memberships.id), scope === 'related' ? related : not(related));
 }
 
@@ -85,7 +80,7 @@ export async function listAssociations(
   const condition = and(
     await inScope(ctx, viewer, query.scope),
     query.q ? await matches(ctx, query.q) : undefined,
-    query.diseaseId ? await isForDiseases(ctx, [query.diseaseId]) : undefined,
+    query.diseaseId ? await filedUnder(ctx, associations.diseaseIds, [query.diseaseId]) : undefined,
   );
   return pageWhere(ctx, viewer, query, condition);
 }

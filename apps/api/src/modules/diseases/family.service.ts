@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@rare/core/rules/local-time';
+import { arrayOverlaps, sql, type Column, type SQL } from 'drizzle-orm';
 import { perContext, type Context } from '../../context';
 import { withRelatives } from './diseases.service';
 
@@ -15,4 +16,10 @@ export async function familyOf(ctx: Context, diseaseIds: string[]): Promise<stri
   if (families.size >= MAX_REMEMBERED) families.clear();
   families.set(key, { family, until: now + MINUTE_MS });
   return family;
+}
+
+/** Rows whose list of diseases holds one of these, or a relative of one. */
+export async function filedUnder(ctx: Context, column: Column, diseaseIds: string[]): Promise<SQL> {
+  const family = diseaseIds.length > 0 ? await withRelatives(ctx, diseaseIds) : [];
+  return family.length > 0 ? arrayOverlaps(column, family) : sql`false`;
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@rare/core/contract/page';
 import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
-import { RECENT_DAYS, syncErrors } from '@rare/core/contract/records/sync';
+import { FIRST_PULLED_DAYS, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
 import { recordSections, type RecordSections } from '@rare/core/rules/record-export';
@@ -89,7 +89,7 @@ export async function currentRecords(
   query: PageWanted,
 ): Promise<Page<StampedRecord>> {
   const paging = keyset([day, version], query);
-  const since = isoNow(ctx, -RECENT_DAYS * DAY_MS).slice(0, 10);
+  const since = isoNow(ctx, -FIRST_PULLED_DAYS * DAY_MS).slice(0, 10);
   const rows = await paging.rows(
     ctx.db.select({ ...STAMPED, day, version }).from(records),
     eq(records.userId, userId),

@@ -6,12 +6,13 @@ import type {
   TrialPhase,
   TrialSummary,
 } from '@rare/core/contract/trials';
-import { and, arrayContains, arrayOverlaps, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
+import { diseasesByIds } from '../diseases/diseases.service';
+import { filedUnder } from '../diseases/family.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
 import { COUNTRIES } from './countries';
 import { wordsOf } from './store';
@@ -36,18 +37,13 @@ const summary = {
   updatedAt: sql<string | null>`nullif(${updatedAt}, '')`,
 };
 
-async function aboutAny(ctx: Context, ids: string[]): Promise<SQL> {
-  const family = ids.length > 0 ? await withRelatives(ctx, ids) : [];
-  return family.length > 0 ? arrayOverlaps(trials.diseaseIds, family) : sql`false`;
-}
-
 /** Every word begins a word of the trial, or the search is a name of one of its diseases. */
 async function matching(ctx: Context, q: string): Promise<SQL | undefined> {
   const terms = wordsOf(q)
     .map((word) => `'${word}':*`)
     .join(' & ');
   if (terms === '') return undefined;
-  const named = await aboutAny(ctx, (await diseaseMatcher(ctx)).match(q));
+  const named = await filedUnder(ctx, trials.diseaseIds, (await diseaseMatcher(ctx)).match(q));
   return or(sql`array_to_tsvector(${trials.words}) @@ ${terms}::tsquery`, named);
 }
 
@@ -69,7 +65,7 @@ export async function listTrials(
 ): Promise<Page<TrialSummary>> {
   const paging = keyset([updatedAt, id], query);
   const filter = and(
-    query.diseaseId && (await aboutAny(ctx, query.diseaseId)),
+    query.diseaseId && (await filedUnder(ctx, trials.diseaseIds, query.diseaseId)),
     query.status && eq(status, query.status),
     query.phase && inArray(phase, PHASES_WITHIN[query.phase] ?? [query.phase]),
     query.country ? arrayContains(countries, [query.country]) : undefined,

@@ -35,7 +35,7 @@ export function Calendar(props: Props): ReactElement {
   const { span, page, doses, regimens, selected, today, onSelect } = props;
   const days = adherenceByDay(doses ?? [], page.from, page.to);
   const occasions = doses?.filter((dose) => dose.state === 'open' && isOccasional(dose, regimens));
-  const [t, format, language] = [useText(doseText), useFormats(), useLanguage()];
+  const [t, formats, language] = [useText(doseText), useFormats(), useLanguage()];
   const order = WEEK_ORDER[language];
   const weeks = Array.from({ length: Math.ceil((page.offset + days.length) / 7) }, (_, week) =>
     order.map((_, column) => days[week * 7 + column - page.offset]),
@@ -53,7 +53,7 @@ export function Calendar(props: Props): ReactElement {
       <Inline>
         {arrow('earlier')}
         <Text bold center grow>
-          {format.month(selected)}
+          {formats.month(selected)}
         </Text>
         {arrow('later')}
       </Inline>

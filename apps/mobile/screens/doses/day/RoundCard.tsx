@@ -32,11 +32,13 @@ const isMarkable = ({ state, date }: Dose, now: Date): boolean =>
   state === 'open' && date <= dayOf(now);
 
 function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): ReactElement {
-  const [t, format, words] = [useText(doseText), useFormats(), useDoseWords()];
+  const [t, formats, words] = [useText(doseText), useFormats(), useDoseWords()];
   const state = untracked ? 'untracked' : shownState(dose, now);
   const { log } = dose;
   const takenWhen = (at: string): string =>
-    dayOf(new Date(at)) === dose.date ? format.time(at) : `${format.date(at)} ${format.time(at)}`;
+    dayOf(new Date(at)) === dose.date
+      ? formats.time(at)
+      : `${formats.date(at)} ${formats.time(at)}`;
   const caption = dotted(
     dose.doseText,
     dose.asNeeded

@@ -22,7 +22,7 @@ import { DayList } from './DayList';
 
 /** Without a date it follows today, across midnight too. */
 export default function DosesScreen(params: { date?: string }): ReactElement {
-  const [t, common, format] = [useText(doseText), useText(commonText), useFormats()];
+  const [t, common, formats] = [useText(doseText), useText(commonText), useFormats()];
   const [now, language, people] = [useNow(), useLanguage(), usePersonOptions()];
   const [span, setSpan] = useState<Span>('week');
   // It opens on everyone, since a reminder for any of them leads here.
@@ -63,7 +63,10 @@ export default function DosesScreen(params: { date?: string }): ReactElement {
         selected={date}
         onSelect={select}
       />
-      <Section title={date === today ? common('today') : format.longDate(date)} aside={backToToday}>
+      <Section
+        title={date === today ? common('today') : formats.longDate(date)}
+        aside={backToToday}
+      >
         <Loaded query={query}>{(regimens) => <DayList {...{ regimens, date, now }} />}</Loaded>
       </Section>
     </Screen>

@@ -20,7 +20,7 @@ export function History({
   today: string;
 }): ReactElement | null {
   const [t, common] = [useText(medicationText), useText(commonText)];
-  const [format, language] = [useFormats(), useLanguage()];
+  const [formats, language] = [useFormats(), useLanguage()];
   const [shown, setShown] = useState(PAGE);
   const changes = doseChanges([regimen])
     .filter(({ date }) => date <= today)
@@ -33,7 +33,7 @@ export function History({
           <Row
             key={index}
             title={wordChange(change, language)}
-            caption={dotted(format.date(change.date), wordTimingAfter(change, language))}
+            caption={dotted(formats.date(change.date), wordTimingAfter(change, language))}
           />
         ))}
       </Rows>

@@ -32,15 +32,15 @@ export async function setState(regimen: Regimen, state: Plan['state']): Promise<
 
 export function Overview({ regimen, now }: MedicationProps): ReactElement {
   const [t, common] = [useText(medicationText), useText(commonText)];
-  const [format, language, today] = [useFormats(), useLanguage(), dayOf(now)];
+  const [formats, language, today] = [useFormats(), useLanguage(), dayOf(now)];
   const { id: medicationId, name, hospitalName: hospital } = regimen.medication;
   const schedule = currentSchedule(regimen, today);
   const status = statusOf(regimen, today);
   const isRunning = status === 'active' || status === 'upcoming';
   const [next] = openDoses(regimen, now);
   const period = dotted(
-    t('from', { date: format.date(schedule.startDate) }),
-    schedule.endDate && t('until', { date: format.date(schedule.endDate) }),
+    t('from', { date: formats.date(schedule.startDate) }),
+    schedule.endDate && t('until', { date: formats.date(schedule.endDate) }),
     hospital && t('prescribedBy', { hospital }),
   );
   return (
@@ -63,7 +63,7 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
       {next && (
         <Card kind="tile" style={{ gap: 0 }}>
           <Text variant="caption">{t('nextDose')}</Text>
-          <Text bold>{dotted(format.dayAndTime(next.dueAt), next.doseText)}</Text>
+          <Text bold>{dotted(formats.dayAndTime(next.dueAt), next.doseText)}</Text>
         </Card>
       )}
       <Inline wrap>

@@ -77,7 +77,7 @@ function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): R
 }
 
 export function PlannedChanges(props: MedicationProps): ReactElement {
-  const [t, format] = [useText(medicationText), useFormats()];
+  const [t, formats] = [useText(medicationText), useFormats()];
   const [editing, setEditing] = useState<{ step?: Step }>();
   const { steps } = currentSchedule(props.regimen, dayOf(props.now));
   const remove = async (step: Step): Promise<void> => {
@@ -88,7 +88,7 @@ export function PlannedChanges(props: MedicationProps): ReactElement {
     <Section title={t('planned')}>
       <Rows>
         {steps.map((step) => {
-          const [date, { slots }] = [format.date(step.fromDate), step];
+          const [date, { slots }] = [formats.date(step.fromDate), step];
           return (
             <Row
               key={step.fromDate}

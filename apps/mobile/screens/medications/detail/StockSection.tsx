@@ -102,7 +102,7 @@ function StockSheet(props: MedicationProps & { onClose(): void }): ReactElement 
 }
 
 export function StockSection(props: MedicationProps): ReactElement {
-  const [t, format] = [useText(medicationText), useFormats()];
+  const [t, formats] = [useText(medicationText), useFormats()];
   const [editing, setEditing] = useState(false);
   const { stock } = props;
   const edit = (): void => setEditing(true);
@@ -111,13 +111,13 @@ export function StockSection(props: MedicationProps): ReactElement {
       {stock ? (
         <Card>
           <Inline wrap align="stretch">
-            <Stat value={format.number(stock.left)} label={t('unitsLeft')} />
+            <Stat value={formats.number(stock.left)} label={t('unitsLeft')} />
             {stock.runsOutOn && <Stat value={`${stock.daysLeft}`} label={t('lasts')} />}
-            {stock.runsOutOn && <Stat value={format.day(stock.runsOutOn)} label={t('runsOut')} />}
+            {stock.runsOutOn && <Stat value={formats.day(stock.runsOutOn)} label={t('runsOut')} />}
           </Inline>
           {stock.low && <Banner kind="warning" message={t('refillNow')} />}
           {!stock.low && stock.remindOn && (
-            <Text variant="caption">{t('remindOn', { date: format.date(stock.remindOn) })}</Text>
+            <Text variant="caption">{t('remindOn', { date: formats.date(stock.remindOn) })}</Text>
           )}
           <Button kind="outline" icon="plus" label={t('updateStock')} onPress={edit} />
         </Card>

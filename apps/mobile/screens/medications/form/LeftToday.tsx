@@ -12,7 +12,7 @@ import { useDoseWords } from '../../doses/use-dose-words';
 
 /** What saving would leave of today, so that a change holds no surprise. */
 export function LeftToday({ regimen, now }: { regimen: Regimen; now: Date }): ReactElement {
-  const [t, format, words] = [useText(medicationFormText), useFormats(), useDoseWords()];
+  const [t, formats, words] = [useText(medicationFormText), useFormats(), useDoseWords()];
   const left = todaysDoses([regimen], now).filter(({ state }) => state === 'open');
   const next = left.length === 0 && nextDose(regimen, now);
   return (
@@ -25,7 +25,7 @@ export function LeftToday({ regimen, now }: { regimen: Regimen; now: Date }): Re
         {left.length === 0 && <Text>{t('nothingLeft')}</Text>}
         {next && (
           <Text>
-            {dotted(t('nextDose', { when: format.dayAndTime(next.dueAt) }), next.doseText)}
+            {dotted(t('nextDose', { when: formats.dayAndTime(next.dueAt) }), next.doseText)}
           </Text>
         )}
         {regimen.schedules.length > 1 && <Text variant="caption">{t('appliesFromNext')}</Text>}

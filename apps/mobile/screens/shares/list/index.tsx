@@ -25,7 +25,7 @@ function MyShare({ share }: { share: OwnShare }): ReactElement {
   return (
     <Card>
       <Inline spread wrap>
-        <Text bold>{`${formats.date(share.fromDate)} – ${formats.date(share.toDate)}`}</Text>
+        <Text bold>{formats.span(share.fromDate, share.toDate)}</Text>
         <Text variant="caption">{t('madeOn', { date: formats.date(share.createdAt) })}</Text>
       </Inline>
       <ShareCard compact share={share} />

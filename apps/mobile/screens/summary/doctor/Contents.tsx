@@ -19,7 +19,7 @@ export function Contents({ summary }: { summary: Summary }): ReactElement {
   return (
     <>
       <Card kind="hero">
-        <Text bold>{`${formats.fullDate(range.from)} – ${formats.fullDate(range.to)}`}</Text>
+        <Text bold>{formats.fullSpan(range.from, range.to)}</Text>
         <Inline wrap align="stretch">
           <Stat value={String(medicines.length)} label={t('medicines')} />
           <Stat value={formats.percent(adherence.share)} label={t('adherence')} />

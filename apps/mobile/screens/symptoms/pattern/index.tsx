@@ -88,7 +88,7 @@ export default function PatternScreen(): ReactElement {
     value: symptom.id,
     onChange: setChosenId,
   };
-  const caption = dotted(whose, `${formats.fullDate(range.from)} – ${formats.fullDate(range.to)}`);
+  const caption = dotted(whose, formats.fullSpan(range.from, range.to));
 
   return (
     <Screen title={words('pattern')} actions={share}>

@@ -12,7 +12,7 @@ export const MAX_PULL_RECORDS = 1000;
 /** For one account, deletions included: fifty records a day for more than fifty years. */
 export const MAX_RECORDS = 1_000_000;
 /** Doses and symptom entries of this many days reach a new phone before the rest. */
-export const RECENT_DAYS = 35;
+export const FIRST_PULLED_DAYS = 35;
 
 export const RECORD_KINDS = Object.keys(RECORD_BODIES) as RecordKind[];
 
