@@ -76,6 +76,12 @@ export default ts.config(
     },
   },
   {
+    // The compiler does not read tests, so nothing else finds a name that one forgot to import.
+    files: TESTS,
+    languageOptions: { globals: { ...globals.jest, BodyInit: 'readonly' } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: ['apps/mobile/**/*.js', 'e2e/**', 'bench/**', 'scripts/**'],
     languageOptions: { globals: { ...globals.browser, ...globals.jest } },
   },

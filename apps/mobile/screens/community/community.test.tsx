@@ -3,7 +3,7 @@ import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '../../lib/api/connection';
 import { newId } from '../../lib/ids';
 import { useWantedPath } from '../../lib/links';

@@ -27,7 +27,6 @@ beforeEach(async () => {
   setClock('2027-06-15', '13:00');
   shareFile.mockClear();
   await signIn();
-  setActivePerson(null);
   setOnline(false);
 });
 afterEach(() => jest.useRealTimers());
