@@ -8,6 +8,7 @@ export const medicationText = defineText('medications', {
   summary: { en: 'Summary for my doctor', ko: '진료용 요약' },
   summaryCaption: { en: 'A PDF to take to a visit', ko: '진료 때 가져갈 PDF' },
   emergency: { en: 'Emergency card', ko: '응급 카드' },
+  openEmergency: { en: 'Show the emergency card', ko: '응급 카드 열기' },
   emergencyCaption: { en: 'Opens offline too', ko: '오프라인에서도 열려요' },
   none: { en: 'No medications yet', ko: '아직 등록한 약이 없어요' },
   noneInUse: { en: 'No medications in use', ko: '지금 복용 중인 약이 없어요' },

@@ -29,7 +29,7 @@ export const symptomText = defineText('symptoms', {
   'issue.severity': { en: 'Severity must be 1–10', ko: '심한 정도는 1–10 사이여야 해요' },
 
   when: { en: 'When', ko: '발생 일시' },
-  duration: { en: 'Duration in minutes', ko: '지속 시간(분)' },
+  duration: { en: 'Duration in minutes', ko: '몇 분 동안' },
   hours: { en: '{{count}} h', ko: '{{count}}시간' },
   minutes: { en: '{{count}} min', ko: '{{count}}분' },
   note: { en: 'Note', ko: '메모' },

@@ -6,9 +6,12 @@ import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
 import { lazySection } from '../common/lazy-section';
 import { Screen } from '../common/Screen';
+import { Loading } from '../common/states';
 import { Welcome } from './Welcome';
 
-const Sections = lazySection(async () => (await import('./Sections')).Sections);
+const Sections = lazySection(async () => (await import('./Sections')).Sections, {
+  waiting: <Loading />,
+});
 
 function MemberHome(): ReactElement {
   const [t, formats, now] = [useText(commonText), useFormats(), useNow()];

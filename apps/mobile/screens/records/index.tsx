@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
+import { useLargeText } from '../../lib/theme/theme';
 import { commonText } from '../../locales/common';
 import { medicationText } from '../../locales/medications';
 import { go, setParams } from '../../navigation/go';
 import { ActivePerson } from '../common/ActivePerson';
+import { IconButton } from '../common/Button';
 import { Segmented } from '../common/Chips';
 import { lazySection } from '../common/lazy-section';
 import { Row, Rows } from '../common/Row';
 import { Screen } from '../common/Screen';
+import { Loading } from '../common/states';
 import { MedicationsView } from '../medications/MedicationsView';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { SyncBanner } from './SyncBanner';
 
+const WAITING = { waiting: <Loading /> };
 const VIEWS = {
   medications: MedicationsView,
-  visits: lazySection(async () => (await import('../visits/VisitsView')).VisitsView),
-  symptoms: lazySection(async () => (await import('../symptoms/SymptomsView')).SymptomsView),
+  visits: lazySection(async () => (await import('../visits/VisitsView')).VisitsView, WAITING),
+  symptoms: lazySection(
+    async () => (await import('../symptoms/SymptomsView')).SymptomsView,
+    WAITING,
+  ),
 };
 const NAMES = ['medications', 'visits', 'symptoms'] as const;
 
@@ -23,8 +30,16 @@ export default function RecordsScreen(params: { view?: keyof typeof VIEWS }): Re
   const [t, common] = [useText(medicationText), useText(commonText)];
   const view = NAMES.find((name) => name === params.view) ?? 'medications';
   const View = VIEWS[view];
+  // In an emergency there is no time to scroll to its row. Large text needs the header's room.
+  const emergency = !useLargeText() && (
+    <IconButton
+      icon="truck-medical"
+      label={t('openEmergency')}
+      onPress={() => go('EmergencyCard')}
+    />
+  );
   return (
-    <Screen tab title={common('Records')} eyebrow={t('myRecords')}>
+    <Screen tab title={common('Records')} eyebrow={t('myRecords')} actions={emergency}>
       <Segmented
         label={t('myRecords')}
         options={NAMES.map((value) => ({ value, label: t(value) }))}

@@ -28,7 +28,7 @@ export function DayTable({ label, columns }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const headings = [t('day'), ...columns.map((column) => column.label)];
   const rows = (open ? (columns[0]?.values ?? []) : []).map(({ day }, index) => [
-    formats.date(day),
+    formats.monthDay(day),
     ...columns.map(({ values, describe = String }) => {
       const value = values[index]?.value;
       return value == null ? '–' : describe(value);

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { editMedication } from '../../../lib/records/medications';
-import { setActivePerson, useListedPerson } from '../../../lib/records/people';
+import { setActivePerson, useListedPerson, useWhose } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
@@ -22,7 +22,7 @@ import { WithMedication, type MedicationProps } from '../WithMedication';
 
 function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
   const [t, words] = [useText(medicationFormText), useText(medicationText)];
-  const listed = useListedPerson();
+  const [listed, whose] = [useListedPerson(), useWhose()];
   const { rhythm, changedAt, steps } = latestSchedule(regimen);
   const [before] = useState(() => ({ values: valuesOf(regimen, now), rhythm }));
   const stepsAhead = currentSchedule(regimen, dayOf(now)).steps.length;
@@ -56,7 +56,7 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
     <LeftToday regimen={editedRegimen(regimen, input, now)} now={now} />
   );
   return (
-    <FormScreen title={t('editTitle')} form={form}>
+    <FormScreen title={t('editTitle')} eyebrow={whose(form.values.personId)} form={form}>
       <PersonChips {...form.field('personId')} hint={isMoved ? t('movesHistory') : undefined} />
       <MedicationFields
         form={form}
