@@ -13,7 +13,8 @@ const ROUNDS = [
   { locale: 'en-GB', colorScheme: 'dark' },
 ] as const;
 
-const CRASHED = /could not be shown|열지 못했어요|is for editors|편집자만 볼 수/;
+const CRASHED =
+  /could not be shown|열지 못했어요|is for editors|편집자만 볼 수|no longer available|볼 수 없는 내용|Not saved on this|이 기기에 저장되지/;
 
 test.use(onDemo());
 test.describe.configure({ timeout: 900_000 });

@@ -144,7 +144,7 @@ test('an association’s life, from its request to a decided application', async
     await field(manager, 'Deadline: date').fill(`${new Date().getFullYear() + 1}-06-30`);
     await field(manager, 'Places').fill('1');
     await button(manager, 'Publish and notify members').click();
-    await expect(shown(manager, /23:59 \(your time, GMT/)).toBeVisible();
+    await expect(shown(manager, /23:59\s\(your time, GMT/)).toBeVisible();
 
     await family.goto(`/programmes/${idIn(manager)}`);
     await button(family, 'Apply').click();

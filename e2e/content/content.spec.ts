@@ -84,7 +84,7 @@ test('an article stands without its scores, and is kept for reading offline', as
   await page.context().setOffline(true);
   await button(page, /^About GAA/).click();
   await expect(shown(page, 'Plain words.')).toBeVisible();
-  await expect(shown(page, 'Offline')).toBeVisible();
+  await expect(shown(page, /^Offline$/)).toBeVisible();
 });
 
 test('a new alias finds a disease’s facts page, which leads to its subtypes', async ({

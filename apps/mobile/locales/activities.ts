@@ -23,7 +23,7 @@ export const activitiesText = defineText('activities', {
   submitted: { en: 'Submitted', ko: '검토 중' },
   accepted: { en: 'Accepted', ko: '선정' },
   declined: { en: 'Declined', ko: '미선정' },
-  inZone: { en: '{{when}} (your time, {{zone}})', ko: '{{when}} (내 시간대, {{zone}})' },
+  inZone: { en: '{{when}}\n(your time, {{zone}})', ko: '{{when}}\n(내 시간대, {{zone}})' },
   zoneHint: {
     en: 'In your time zone, {{zone}}. Each member sees it in their own.',
     ko: '내 시간대({{zone}}) 기준이에요. 회원에게는 각자의 시간대로 보여요.',

@@ -80,7 +80,7 @@ export const newsDeskText = defineText('news-desk', {
   sourceLink: { en: 'Source link', ko: '원문 링크' },
   credential: { en: 'Reviewer’s credential', ko: '감수자 자격' },
   credentialHint: {
-    en: 'Readers see this line, such as a specialty and hospital.',
+    en: 'Readers see this line, such as a speciality and hospital.',
     ko: '독자에게 보이는 문구예요. 전문 과목과 소속 등을 적어 주세요.',
   },
   newsIsOff: {

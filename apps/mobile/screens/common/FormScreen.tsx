@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { Action } from '../../lib/feedback';
 import type { Form } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { FieldError } from './Field';
-import { Column } from './layout';
+import { Column, Inline } from './layout';
 import { Screen, type ScreenProps } from './Screen';
 
 interface SubmitProps {
@@ -16,11 +17,28 @@ interface SubmitProps {
   danger?: boolean;
   /** Why the form cannot be sent just now. */
   obstacle?: string;
+  /** A second way to submit, which shares the button's row. */
+  otherWay?: Action;
 }
 
 /** A form's button, under the reason that its last submit failed. */
-export function Submit({ form, submitLabel, danger, obstacle }: SubmitProps): ReactElement {
+export function Submit({
+  form,
+  submitLabel,
+  danger,
+  obstacle,
+  otherWay,
+}: SubmitProps): ReactElement {
   const t = useText(commonText);
+  const button = (
+    <Button
+      grow={Boolean(otherWay)}
+      kind={danger ? 'danger' : 'primary'}
+      disabled={Boolean(obstacle)}
+      label={submitLabel ?? t('save')}
+      onPress={form.submit}
+    />
+  );
   return (
     <>
       {obstacle ? (
@@ -28,12 +46,14 @@ export function Submit({ form, submitLabel, danger, obstacle }: SubmitProps): Re
       ) : (
         <FieldError error={form.problem} />
       )}
-      <Button
-        kind={danger ? 'danger' : 'primary'}
-        disabled={Boolean(obstacle)}
-        label={submitLabel ?? t('save')}
-        onPress={form.submit}
-      />
+      {otherWay ? (
+        <Inline wrap>
+          <Button grow kind="outline" {...otherWay} />
+          {button}
+        </Inline>
+      ) : (
+        button
+      )}
     </>
   );
 }
@@ -51,13 +71,14 @@ export function FormScreen({
   submitLabel,
   danger,
   obstacle,
+  otherWay,
   footer,
   children,
   ...screen
 }: SubmitProps & ScreenProps): ReactElement {
   const actions = (
     <>
-      <Submit {...{ form, submitLabel, danger, obstacle }} />
+      <Submit {...{ form, submitLabel, danger, obstacle, otherWay }} />
       {footer}
     </>
   );

@@ -92,6 +92,9 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
   if (query.data !== undefined) return children(query.data);
   const retry = (): unknown => query.refetch();
   if (hasCode(query.error, 'unreachable')) return <NoCopy retry={retry} />;
+  // Trying again would not bring it back.
+  if (hasCode(query.error, 'not_found'))
+    return <Empty icon="eye-slash" title={wordError(query.error)} />;
   return query.error ? <Failure error={query.error} retry={retry} /> : <Loading />;
 }
 

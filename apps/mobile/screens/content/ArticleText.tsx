@@ -23,9 +23,11 @@ export function ArticleText({ article }: { article: Pick<Article, Shown> }): Rea
           <Pill key={disease.id} label={formats.disease(disease)} />
         ))}
       </Inline>
-      <Text variant="title" aria-level={2}>
-        {article.title}
-      </Text>
+      {article.title !== '' && (
+        <Text variant="title" aria-level={2}>
+          {article.title}
+        </Text>
+      )}
       {Boolean(credential) && (
         <Card kind="tile">
           <Inline gap="md">

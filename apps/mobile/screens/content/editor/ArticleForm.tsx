@@ -12,7 +12,7 @@ import { useWide } from '../../../lib/theme/theme';
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
-import { Button, IconButton } from '../../common/Button';
+import { IconButton } from '../../common/Button';
 import { Chips, Segmented } from '../../common/Chips';
 import { DiseasePicker } from '../../common/DiseasePicker';
 import { EditConflict } from '../../common/EditConflict';
@@ -128,8 +128,9 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
       actions={article && <IconButton icon="trash" label={common('delete')} onPress={remove} />}
       form={{ ...form, submit: submitAs('published') }}
       submitLabel={isPublished ? common('save') : t('publish')}
+      otherWay={{ label: t(isPublished ? 'unpublish' : 'saveDraft'), onPress: submitAs('draft') }}
       footer={
-        theirs ? (
+        theirs && (
           <EditConflict
             message={t('conflict', { time: formats.dayAndTime(theirs.updatedAt) })}
             onTakeTheirs={() => goOnWith(valuesOf(theirs))}
@@ -137,12 +138,6 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
           >
             <ArticleText article={theirs} />
           </EditConflict>
-        ) : (
-          <Button
-            kind="outline"
-            label={t(isPublished ? 'unpublish' : 'saveDraft')}
-            onPress={submitAs('draft')}
-          />
         )
       }
     >
