@@ -1,6 +1,7 @@
 import { accountRoutes } from '@rare/core/contract/account';
 import { authErrors, authRoutes } from '@rare/core/contract/auth';
 import { errors } from '@rare/core/contract/errors';
+import { imageRoutes } from '@rare/core/contract/images';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import * as SecureStore from 'expo-secure-store';
 import { answer, signIn } from '../../testing/app';
@@ -9,6 +10,10 @@ import { listRecords, saveRecords } from '../records/store';
 import { call, callAs } from './call';
 import { useConnection } from './connection';
 import { dropTokens } from './tokens';
+import { sendFile } from './transfer';
+import { uploading } from './upload';
+
+jest.mock('./transfer', () => ({ sendFile: jest.fn() }));
 
 const fail = (error) => () => Promise.reject(error);
 const saveOne = () => saveRecords([{ kind: 'person', id: 'p', body: { name: '하늘' } }]);
@@ -97,6 +102,25 @@ test.each(['text', 'blob', 'arrayBuffer'])(
     expect(await outcome).toMatchObject({ code: 'unreachable' });
   },
 );
+
+test('an upload is given up only once it has stopped moving', async () => {
+  jest.useFakeTimers();
+  sendFile.mockImplementation(
+    ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  );
+  const file = { content: { size: 1 } };
+  const outcome = uploading({ file, onProgress: jest.fn() })(imageRoutes.upload, {
+    body: new FormData(),
+  }).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(500_000);
+  const [{ onProgress, signal }] = sendFile.mock.lastCall;
+  onProgress(0.5);
+  await jest.advanceTimersByTimeAsync(500_000);
+  expect(signal.aborted).toBe(false);
+  await jest.advanceTimersByTimeAsync(100_000);
+  jest.useRealTimers();
+  expect(await outcome).toMatchObject({ code: 'unreachable' });
+});
 
 test('a reply that was under way when another request failed is not a reconnect', async () => {
   const profile = await signIn();

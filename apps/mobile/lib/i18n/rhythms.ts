@@ -40,12 +40,13 @@ export function wordTiming(rhythm: Rhythm, times: string[], language: Language):
   return dotted(wordRhythm(rhythm, language), rhythm.type !== 'asNeeded' && times.join(', '));
 }
 
+/** Keeps each number on one line with its unit. */
+export const unbroken = (amount: string): string => amount.replace(/(\d) /g, '$1\u00a0');
+
 /** `5 mg · Daily · 08:00`. Amounts that differ by time name their times themselves. */
 export function wordDosing(schedule: Schedule, language: Language): string {
   const times = amountsOf(schedule).length > 1 ? [] : timesOf(schedule);
-  // A line must not break between a number and its unit.
-  const amounts = doseTextOf(schedule).replace(/(\d) /g, '$1\u00a0');
-  return dotted(amounts, wordTiming(schedule.rhythm, times, language));
+  return dotted(unbroken(doseTextOf(schedule)), wordTiming(schedule.rhythm, times, language));
 }
 
 export function wordChange(change: DoseChange, language: Language): string {

@@ -5,7 +5,7 @@ import type { Stock } from '@rare/core/rules/stock';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { wordStatus } from '../../lib/i18n/medication-status';
-import { wordDosing, wordRhythm, wordTiming } from '../../lib/i18n/rhythms';
+import { unbroken, wordDosing, wordRhythm, wordTiming } from '../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import type { LocalRegimen } from '../../lib/records/regimens';
 import { medicationText } from '../../locales/medications';
@@ -40,7 +40,7 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   const { id: medicationId, name } = regimen.medication;
   const schedule = currentSchedule(regimen, today);
   const { rhythm } = schedule;
-  const [amount, ...otherAmounts] = amountsOf(schedule);
+  const [amount = '', ...otherAmounts] = amountsOf(schedule);
   const varies = otherAmounts.length > 0;
 
   const timing = (): string => {
@@ -64,7 +64,7 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   return (
     <Row
       icon={rhythm.type === 'interval' ? 'calendar-day' : 'pills'}
-      title={varies ? name : `${name} ${amount}`}
+      title={varies ? name : `${name} ${unbroken(amount)}`}
       caption={dotted(timing(), !stock?.low && left)}
       marks={marks}
       spokenMarks={(stock?.low && left) || undefined}

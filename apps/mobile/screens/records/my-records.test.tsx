@@ -7,6 +7,7 @@ import { setSession } from '../../lib/account/session';
 import { pickFile } from '../../lib/files/pick-file';
 import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
+import { queryClient } from '../../lib/queries/client';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { startSync, syncNow, useSyncStatus } from '../../lib/sync/service';
 import { answer, navigated, press, show, signIn, type } from '../../testing/app';
@@ -206,6 +207,27 @@ test('the banner tells of an outdated app, and of an expired session', async () 
   act(() => setSession({ profile, expired: true }));
   await press('Sign in');
   expect(navigated()).toMatchObject([{ name: 'SignIn' }]);
+});
+
+test('a new device ends its first sync only once the screen holds what arrived', async () => {
+  const { id } = await signIn();
+  const stamp = { updatedAt: new Date().toISOString(), writeId: newId() };
+  const items = history().map((write) => ({ ...write, ...stamp }));
+  let reply;
+  const position = { epoch: newId(), version: 1, serverTime: stamp.updatedAt, nextCursor: null };
+  const pull = answer(syncRoutes.pull, () => new Promise((resolve) => (reply = resolve)));
+  const stop = startSync(id);
+  show(<TodayHero />);
+  await waitFor(() => expect(pull).toHaveBeenCalled());
+  const held = [];
+  const leave = useSyncStatus.subscribe(() =>
+    held.push(JSON.stringify(queryClient.getQueriesData({ queryKey: ['records'] }))),
+  );
+  stop();
+  await act(async () => reply({ items, ...position }));
+  await screen.findByText(/doses? taken/);
+  await waitFor(() => expect(held[0]).toContain('Ramipril'));
+  leave();
 });
 
 test('a new device does not say that there are no medications before it has asked', async () => {
