@@ -6,11 +6,12 @@ import type {
   TrialPhase,
   TrialSummary,
 } from '@rare/core/contract/trials';
-import { and, arrayContains, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { throughIndex } from '../../db/text-search';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
@@ -44,7 +45,8 @@ async function matching(ctx: Context, q: string): Promise<SQL | undefined> {
     .join(' & ');
   if (terms === '') return undefined;
   const named = await filedUnder(ctx, trials.diseaseIds, (await diseaseMatcher(ctx)).match(q));
-  return or(sql`array_to_tsvector(${trials.words}) @@ ${terms}::tsquery`, named);
+  const worded = sql`array_to_tsvector(${trials.words}) @@ ${terms}::tsquery`;
+  return throughIndex(ctx, id, sql`(${worded} or ${named})`);
 }
 
 function followedBy(ctx: Context, viewer: Viewer | null): SQL {
