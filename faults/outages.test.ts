@@ -48,6 +48,13 @@ test('a database restart gives 503s, and then requests and sockets work again', 
   expect([await one.exited, await other.exited]).toEqual([0, 0]);
 });
 
+test('a frozen database fails the health check', async () => {
+  const server = await serve({ DATABASE_URL: await postgres.createDatabase() });
+  postgres.freeze();
+  expect(await health(server).finally(postgres.thaw)).toBe(503);
+  await expect.poll(() => health(server)).toBe(200);
+});
+
 /** A server, and a write of its that waits for a lock which the test holds. */
 async function blockedWrite(parameters = '') {
   const url = await postgres.createDatabase();

@@ -59,6 +59,14 @@ export async function startPostgres() {
     if (isRunning() && child.kill(signal)) await once(child, 'exit');
   };
 
+  /** The server is stopped first, so that it starts no process meanwhile. */
+  const signalAll = (signal: NodeJS.Signals) => {
+    child.kill('SIGSTOP');
+    const { stdout } = spawnSync('pgrep', ['-P', `${child.pid}`], { encoding: 'utf8' });
+    for (const pid of stdout.match(/\d+/g) ?? []) process.kill(Number(pid), signal);
+    child.kill(signal);
+  };
+
   await start();
   afterAll(async () => {
     await end('SIGQUIT');
@@ -72,11 +80,12 @@ export async function startPostgres() {
     stop: () => end('SIGINT'),
     /** `kill -9` for the server and each of its own child processes. */
     async kill() {
-      child.kill('SIGSTOP');
-      const { stdout } = spawnSync('pgrep', ['-P', `${child.pid}`], { encoding: 'utf8' });
-      for (const pid of stdout.match(/\d+/g) ?? []) process.kill(Number(pid), 'SIGKILL');
+      signalAll('SIGKILL');
       await end('SIGKILL');
     },
+    /** It keeps its connections open, and answers none. */
+    freeze: () => signalAll('SIGSTOP'),
+    thaw: () => signalAll('SIGCONT'),
     async createDatabase(options = '') {
       const name = `test_${randomUUID().slice(0, 8)}`;
       await query(urlOf('postgres'), `create database ${name} ${options}`);
