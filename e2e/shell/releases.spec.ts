@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { createAccount, signIn } from '../support/accounts';
+import { fillMedication } from '../support/medications';
 import { untilOfflineCopy } from '../support/offline-copy';
 import { serveReleases } from '../support/releases';
 import { button, expect, shown, test as base } from '../support/test';
@@ -50,6 +52,23 @@ test.describe('with an offline copy', () => {
     await button(page, 'Update').click();
     await runs(page, 2);
     await expect(title(page, 'Trials')).toBeVisible();
+  });
+
+  test('an unsent record outlasts a release', async ({ page, context, server }) => {
+    await signIn(page, await createAccount(server));
+    await context.route('**/api/records/push', (route) => route.abort());
+    await page.goto('/records');
+    await fillMedication(page, 'Carbamazepine', '200 mg', ['21:00']);
+    await button(page, 'Save').click();
+    await expect(button(page, /^Carbamazepine/)).toBeVisible();
+    await untilOfflineCopy(page);
+
+    server.deploy();
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(shown(page, 'A new version is ready')).toBeVisible({ timeout: 120_000 });
+    await page.goto('/records');
+    await runs(page, 2);
+    await expect(button(page, /^Carbamazepine/)).toContainText('Pending');
   });
 
   test('a returning browser takes a waiting release, even with another tab open', async ({

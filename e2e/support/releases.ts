@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Server } from './server';
 
@@ -12,6 +12,13 @@ const SCRIPTS = '/_expo/static/js/web/';
 export async function serveReleases(server: Server) {
   let release = 1;
   const front = createServer(async (req, res) => {
+    if (req.url.startsWith('/api/')) {
+      const { method, headers } = req;
+      const relayed = request(server.url + req.url, { method, headers }, (reply) =>
+        reply.pipe(res.writeHead(reply.statusCode, reply.headers)),
+      );
+      return void req.pipe(relayed).on('error', () => res.destroy());
+    }
     const folder = `/_expo/${release}/`;
     if (req.url.startsWith('/_expo/') && !req.url.startsWith(folder))
       return void res.writeHead(404).end();
