@@ -1,8 +1,12 @@
 import type { MedicationInput, StepInput, StockInput } from '../contract/records/medication-forms';
 import { DEFAULT_REFILL_LEAD_DAYS, type Slot, type Step } from '../contract/records/medications';
-import { dayOf } from './local-time';
-import { currentSchedule, firstSchedule, revisedSchedule, slotsFor } from './regimen';
+import { dayOf, shiftDay } from './local-time';
+import { currentSchedule, firstSchedule, minutesOf, revisedSchedule, slotsFor } from './regimen';
 import type { Plan, Regimen } from './regimen';
+import { openDoses } from './schedule';
+
+/** Times this far apart on the clock are at most four hours apart by way of midnight. */
+const ACROSS_MIDNIGHT_MINUTES = 20 * 60;
 
 /** Equal for equal values, in whatever order their keys were written. */
 function canonical(value: unknown): string {
@@ -43,10 +47,32 @@ export function newRegimen(id: string, input: MedicationInput, now: Date): Regim
   };
 }
 
+/**
+ * A daily dose that moves across midnight changes its date too. Left on its own, 23:30 to 00:30
+ * would give two doses an hour apart, and the way back would leave a night out.
+ */
+function onItsNight(moved: Slot, regimen: Regimen, now: Date): Slot {
+  const today = dayOf(now);
+  const was = currentSchedule(regimen, today).slots.find(({ slot }) => slot === moved.slot);
+  const shift = minutesOf(moved.time) - minutesOf((was ?? moved).time);
+  if (Math.abs(shift) < ACROSS_MIDNIGHT_MINUTES) return moved;
+  const coming = [...openDoses(regimen, now, shiftDay(today, 3))];
+  const next = coming.find(({ slot }) => slot === moved.slot);
+  if (!next) return moved;
+  const firstDay = shiftDay(next.date, shift < 0 ? 1 : -1);
+  // One day can hold a dose at the old time and one at the new, so they need different keys.
+  return { ...moved, slot: `${moved.time}@${firstDay}`, firstDay };
+}
+
 /** The regimen as the edit form would leave it. */
 export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Date): Regimen {
   const { personId, catalogueId, name, hospitalName } = input;
-  const change = planOf(input, currentSchedule(regimen, dayOf(now)));
+  const before = currentSchedule(regimen, dayOf(now));
+  const change = planOf(input, before);
+  const isNightly = ({ rhythm, startDate }: typeof change): boolean =>
+    rhythm.type === 'daily' && startDate <= dayOf(now);
+  if (isNightly(before) && isNightly(change))
+    change.slots = change.slots.map((slot) => onItsNight(slot, regimen, now));
   const medication = { ...regimen.medication, personId, catalogueId, name, hospitalName };
   return { ...withChange(regimen, change, now), medication };
 }

@@ -51,7 +51,7 @@ export function scheduleOn(version: Schedule, day: string): Schedule {
             ...current,
             doseText,
             unitsPerDose,
-            slots: slots ?? current.slots.map(({ slot, time }) => ({ slot, time })),
+            slots: slots ?? current.slots.map(({ amount: _replaced, ...slot }) => slot),
             steps: version.steps.slice(index + 1),
           },
     version,
@@ -140,7 +140,8 @@ export function slotsFor(times: string[], previous: Slot[] = []): Slot[] {
       const name = copy === 1 ? time : `${time}-${copy}`;
       if (isFree(name)) names.set(time, (slot = name));
     }
-    return { slot, time };
+    const firstDay = previous.find((one) => one.slot === slot)?.firstDay;
+    return firstDay ? { slot, time, firstDay } : { slot, time };
   });
 }
 

@@ -46,17 +46,19 @@ function plannedOn(regimen: Regimen, day: string): Map<string, Planned> {
         : daysApart(day, version.fromDate) * 1440 + minutesOf(version.fromTime);
     const wasOpen = (time: string): boolean => minutesOf(time) + MISSED_AFTER_MINUTES > changedAt;
     const usual = scheduleOn(version, day);
-    const wanted = isDoseDay(version, day, regimen.logs) ? usual.slots : [];
+    const wanted = isDoseDay(version, day, regimen.logs)
+      ? usual.slots.filter(({ firstDay = day }) => firstDay <= day)
+      : [];
 
     for (const [name, { time }] of planned) {
       if (wasOpen(time) && !wanted.some(({ slot }) => slot === name)) planned.delete(name);
     }
-    for (const { slot, time, amount } of wanted) {
+    for (const { slot, time, amount, firstDay } of wanted) {
       const { doseText, unitsPerDose: units } = amount ?? usual;
       const before = planned.get(slot);
       if (before && !wasOpen(before.time)) {
         if (minutesOf(time) >= changedAt) planned.set(slot, { time, doseText, units });
-      } else if (wasOpen(time)) {
+      } else if (wasOpen(time) || (!before && firstDay === day)) {
         planned.set(slot, { time, doseText, units });
       } else if (before) {
         // Moved to an hour that has passed: today's keeps its time rather than being lost.

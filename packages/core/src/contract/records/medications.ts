@@ -64,7 +64,15 @@ export const amount = z.object({ doseText, unitsPerDose: unitsPerDose.default(1)
 
 /** A slot keeps its name when its time moves, so a logged dose is not offered again. */
 const slots = z
-  .array(z.object({ slot: text(40), time: timeOfDay, amount: amount.optional() }))
+  .array(
+    z.object({
+      slot: text(40),
+      time: timeOfDay,
+      amount: amount.optional(),
+      /** Where a time has moved across midnight, the first day that has a dose at the new one. */
+      firstDay: day.optional(),
+    }),
+  )
   .max(MAX_TIMES_PER_DAY)
   .refine((all) => isDistinct(all.map(({ slot }) => slot)), { error: 'invalid' })
   .refine((all) => isDistinct(all.map(({ time }) => time)), { error: 'repeated_time' });
