@@ -15,6 +15,12 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/queries/when-idle')).tendCopiesWhenIdle,
 ];
 
+/** These run for a guest too. */
+const DEVICE_SERVICES: (() => Promise<() => () => void>)[] = [
+  async () => (await import('../lib/account/sign-out')).finishSignOuts,
+  async () => (await import('../lib/account/leftovers')).watchLeftovers,
+];
+
 const RETRY_MS = 5000;
 
 /** Starts work once its code has come, asking again if the download fails. Returns the way to stop. */
@@ -40,7 +46,8 @@ export function useAccountServices(onScreen: boolean): void {
   const accountId = useRecordsAccount();
   useEffect(() => {
     if (!onScreen) return undefined;
-    return startWhenLoaded(async () => (await import('../lib/account/sign-out')).finishSignOuts);
+    const stops = DEVICE_SERVICES.map(startWhenLoaded);
+    return () => stops.forEach((stop) => stop());
   }, [onScreen]);
   useEffect(() => {
     if (!onScreen || !accountId) return undefined;

@@ -1,14 +1,34 @@
 import { clearCachedFiles } from '../files/cached';
-import { removeAccountValues } from '../storage/stored';
-import { setSession, SIGNED_OUT } from './session';
+import { readStored, removeAccountValues, tryToStore } from '../storage/stored';
+import { setSession, SIGNED_OUT, useSession } from './session';
 
-/** Removes an account from this device. Its services stop, and reminders go, with the session. */
+const UNERASED = 'unerased-accounts';
+
+/** Accounts that have left this device, and whose records may still be in its database. */
+export const unerasedAccounts = (): string[] => readStored<string[]>(UNERASED) ?? [];
+
+export function setUnerased(accountId: string, unerased: boolean): void {
+  const ids = [
+    ...unerasedAccounts().filter((id) => id !== accountId),
+    ...(unerased ? [accountId] : []),
+  ];
+  tryToStore(UNERASED, ids.length > 0 ? ids : undefined);
+}
+
+/**
+ * Removes an account from this device. Its services stop, and reminders go, with the session. If
+ * the database is out of reach or the app is killed, `eraseLeftovers` finishes the work.
+ */
 export async function forgetAccount(accountId: string): Promise<void> {
   const { eraseRecords } = await import('../records/store');
+  setUnerased(accountId, true);
   const erased = eraseRecords(accountId);
   // Queued first and signed out at once, so that no write can come after the erasure.
-  setSession(SIGNED_OUT);
+  if (useSession.getState().profile?.id === accountId) setSession(SIGNED_OUT);
   removeAccountValues(accountId);
   clearCachedFiles();
-  await erased;
+  await erased.then(
+    () => setUnerased(accountId, false),
+    () => undefined,
+  );
 }

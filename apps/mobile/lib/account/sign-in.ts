@@ -5,6 +5,7 @@ import type { Call } from '@rare/core/contract/route';
 import { withBearer } from '../api/call';
 import { transmit } from '../api/connection';
 import { keepTokens } from '../api/tokens';
+import { setUnerased } from './forget';
 import { setSession } from './session';
 
 export function callWith({ accessToken }: Tokens): Call {
@@ -21,6 +22,7 @@ export async function prepareEntry(tokens: Tokens): Promise<Entry> {
   const profile = await callWith(tokens)(accountRoutes.me);
   const open = async (): Promise<void> => {
     await keepTokens(profile.id, tokens);
+    setUnerased(profile.id, false);
     setSession({ profile, expired: false });
   };
   return { profile, open };

@@ -19,6 +19,12 @@ export function accountKey(accountId: string | undefined, name: string): string 
   return `account:${accountId ?? 'guest'}:${name}`;
 }
 
+/** Every account that has a value on this device. */
+export function storedAccounts(): string[] {
+  const owners = keyValue.keys().flatMap((key) => /^account:([^:]+):/.exec(key)?.[1] ?? []);
+  return [...new Set(owners)].filter((owner) => owner !== 'guest');
+}
+
 export function removeAccountValues(accountId: string): void {
   const prefix = accountKey(accountId, '');
   for (const key of keyValue.keys()) if (key.startsWith(prefix)) keyValue.remove(key);
