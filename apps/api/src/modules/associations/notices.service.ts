@@ -10,8 +10,14 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
-import { announceChange, placeIn, requireManager, requireMember } from './access.service';
-import { notices, noticeSupports } from './associations.tables';
+import {
+  announceChange,
+  isCurrent,
+  placeIn,
+  requireManager,
+  requireMember,
+} from './access.service';
+import { memberships, notices, noticeSupports } from './associations.tables';
 import { defineMemberBroadcast } from './broadcast.service';
 
 export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices);
@@ -87,6 +93,14 @@ export async function editNotice(
     .update(notices)
     .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
     .where(eq(notices.id, id));
+  if (input.membersOnly && !before.membersOnly) {
+    // Those who have left since it was published would go on reading its title.
+    const members = ctx.db
+      .select({ userId: memberships.userId })
+      .from(memberships)
+      .where(and(eq(memberships.associationId, before.associationId), isCurrent));
+    await withdrawFromAll(ctx, 'notice', [id], members);
+  }
   await retitleNotifications(ctx, 'notice', [id], input);
   announceChange(ctx, before.associationId);
   return getNotice(ctx, viewer, id);

@@ -36,6 +36,19 @@ test('pinned notices come first, and members-only ones end with the membership',
   expect(await scenes.eventsOf(member)).toHaveLength(1);
 });
 
+test('a notice that becomes members-only leaves the lists of those who have left', async () => {
+  const { id, manager, member, publish } = await setUp();
+  const leaver = await api.member();
+  await leaver.call(membershipRoutes.join, at(id));
+  const notice = await publish('Open day', { membersOnly: false });
+  await api.runTasks();
+  await leaver.call(membershipRoutes.leave, { ...at(id), query: {} });
+  const body = { title: 'Meeting at the Kims’', body: 'Text', membersOnly: true };
+  await manager.call(routes.edit, { ...at(notice.id), body });
+  expect(await scenes.eventsOf(leaver)).toEqual([]);
+  expect(await scenes.eventsOf(member)).toEqual(['noticePublished']);
+});
+
 test('a retried or edited notice notifies once, and never its sender', async () => {
   const { manager, member, publish } = await setUp();
   const { id } = await publish('Meeting', { id: crypto.randomUUID() });

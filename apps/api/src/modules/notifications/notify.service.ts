@@ -1,5 +1,5 @@
 import type { Announcement, NotificationEvent } from '@rare/core/contract/notifications';
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context } from '../../context';
 import type { Replacement } from '../../db/replace-id';
@@ -39,7 +39,7 @@ const EVENTS_ABOUT = {
   trial: ['trialAdded', 'trialStatusChanged'],
 } satisfies Record<string, NotificationEvent[]>;
 
-async function withdraw(ctx: Context, targetIds: string[], among: SQL): Promise<void> {
+async function withdraw(ctx: Context, targetIds: string[], among: SQL | undefined): Promise<void> {
   const removed = await ctx.db
     .delete(notifications)
     .where(and(inArray(notifications.targetId, targetIds), among))
@@ -67,8 +67,10 @@ export function withdrawFromAll(
   ctx: Context,
   kind: keyof typeof EVENTS_ABOUT,
   targetIds: string[],
+  sparedUserIds?: SQLWrapper,
 ): Promise<void> {
-  return withdraw(ctx, targetIds, inArray(notifications.event, EVENTS_ABOUT[kind]));
+  const notSpared = sparedUserIds && notInArray(notifications.userId, sparedUserIds);
+  return withdraw(ctx, targetIds, and(inArray(notifications.event, EVENTS_ABOUT[kind]), notSpared));
 }
 
 export type Titles = Pick<Announcement, 'title' | 'titleEn'>;
