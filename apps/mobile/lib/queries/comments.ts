@@ -3,7 +3,7 @@ import type { OwnComment } from '@rare/core/contract/comments';
 import { postRoutes } from '@rare/core/contract/posts';
 import { call } from '../api/call';
 import { useRoom } from '../realtime/rooms';
-import { reload, useApiList, type ListResult } from './api-query';
+import { cachedItems, reload, useApiList, type ListResult } from './api-query';
 import { reloadFeeds } from './posts';
 
 const PAGE_SIZE = 50;
@@ -17,6 +17,8 @@ export function useLiveComments(postId: string): ListResult<Comment> {
   useRoom(`post:${postId}`, 'post:changed', (change) => change && reloadThread());
   return useApiList(commentRoutes.list, { params: { id: postId }, query: { limit: PAGE_SIZE } });
 }
+
+export const cachedComments = (): Comment[] => cachedItems(commentRoutes.list);
 
 export function useOwnComments(): ListResult<OwnComment> {
   return useApiList(commentRoutes.mine, { query: {} });

@@ -5,8 +5,10 @@ import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '../../lib/api/connection';
+import { draftKeyOf } from '../../lib/forms/drafts';
 import { newId } from '../../lib/ids';
 import { useWantedPath } from '../../lib/links';
+import { writeStored } from '../../lib/storage/stored';
 import {
   answer,
   FABRY,
@@ -92,6 +94,33 @@ test('the asker accepts an answer and replies to it', async () => {
   await screen.findByText('Sent');
   expect(sentTo(accept).body).toEqual({ commentId: comment.id });
   expect(sentTo(create).body).toMatchObject({ body: 'Thank you', parentId: comment.id });
+});
+
+test('a comment whose reply was lost is not overwritten by the next one', async () => {
+  const [post, lost] = [postOf(), commentOf({ authorId: me.id, body: 'First' })];
+  writeStored(draftKeyOf(`reply:${post.id}`), { id: lost.id, body: lost.body });
+  const create = answer(commentRoutes.create, commentOf());
+  openPost(post, lost);
+  await screen.findByText('First');
+  await press('Write an answer');
+  await type('Write an answer', 'Second');
+  await press('Send');
+  await screen.findByText('Sent');
+  expect(sentTo(create).body.id).not.toBe(lost.id);
+});
+
+test('a draft whose comment was since deleted can be sent as a new one', async () => {
+  const [post, id] = [postOf(), newId()];
+  writeStored(draftKeyOf(`reply:${post.id}`), { id, body: 'Again' });
+  const create = answer(commentRoutes.create, ({ body }) =>
+    body.id === id ? Promise.reject(errors.not_found()) : commentOf(),
+  );
+  openPost(post);
+  await press('Write an answer');
+  await press('Send');
+  await waitFor(() => expect(create).toHaveBeenCalled());
+  await press('Send');
+  await screen.findByText('Sent');
 });
 
 test('a deleted post keeps its replies, which can be reported and their authors blocked', async () => {

@@ -3,7 +3,10 @@ import { postRoutes } from '@rare/core/contract/posts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { setOnline } from '../../../lib/api/connection';
+import { draftKeyOf } from '../../../lib/forms/drafts';
 import { newId } from '../../../lib/ids';
+import { keepList } from '../../../lib/queries/api-query';
+import { writeStored } from '../../../lib/storage/stored';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../../testing/app';
 import EditPostScreen from '../edit';
 import { postOf } from '../testing/things';
@@ -55,6 +58,18 @@ test('cases 28 and 29: the form counts characters as the server does', async () 
   await press('Post');
   await screen.findByText('Posted');
   expect(create.mock.calls.map(([{ body }]) => body.body)).toEqual([longest]);
+});
+
+test('a draft that was posted though its reply was lost is not offered again', async () => {
+  const post = postOf({ kind: 'peer', title: null, body: 'A calmer month' });
+  writeStored(draftKeyOf('new-post:'), { id: post.id, kind: 'peer', body: post.body });
+  answer(postRoutes.mine, pageOf(post));
+  await keepList(postRoutes.mine, { query: {} });
+  show(<ComposeScreen kind="peer" />);
+  await type('Your post', 'Another matter');
+  await press('Post');
+  await screen.findByText('Posted');
+  expect(sentTo(create).body.id).not.toBe(post.id);
 });
 
 test('after a failure and a restart, the draft is sent as the same post', async () => {

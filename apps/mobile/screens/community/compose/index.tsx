@@ -8,6 +8,7 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
+import { cachedPosts } from '../../../lib/queries/cached-posts';
 import { createPost, useBoard, useSimilarQuestions } from '../../../lib/queries/posts';
 import { useSettled } from '../../../lib/use-settled';
 import { communityText } from '../../../locales/community';
@@ -18,8 +19,9 @@ import { Chips, Segmented } from '../../common/Chips';
 import { Field } from '../../common/Field';
 import { Rows } from '../../common/Row';
 import { PostRow } from '../PostCard';
+import { sendAs, useDropIfPosted } from '../retries';
 import { PostForm } from './PostForm';
-import { toPostInput, type PostValues } from './values';
+import { isDraftOf, toPostInput, type PostValues } from './values';
 
 const asTitle = (text: string): string => excerpt(text.trim(), POST_LIMITS.title - 1);
 
@@ -53,13 +55,13 @@ export default function ComposeScreen(params: ComposeParams): ReactElement {
     },
     toInput: toPostInput,
     async onSubmit({ id = newId(), ...input }, { badge }) {
-      form.set({ id });
-      await createPost({ ...input, id });
+      await sendAs(form, id, () => createPost({ ...input, id }));
       rememberBadge(badge);
       toast(t('published'));
       replace('Post', { postId: id });
     },
   });
+  useDropIfPosted(form, () => cachedPosts().some((post) => isDraftOf(form.values, post)));
   const { diseaseId, kind } = form.values;
   /** A post cannot move, so in another place it is another post. */
   const place = (change: Partial<PostValues>): void => form.set({ ...change, id: undefined });

@@ -1,4 +1,6 @@
-import type { Badge, PostDetail, PostKind, PostTopic } from '@rare/core/contract/posts';
+import { POST_LIMITS } from '@rare/core/contract/posts';
+import type { Badge, Post, PostDetail, PostKind, PostTopic } from '@rare/core/contract/posts';
+import { tidyText } from '@rare/core/rules/text';
 
 export interface DraftPhoto {
   id: string;
@@ -33,4 +35,15 @@ export function valuesOf(post: PostDetail): PostValues {
   const { diseaseId, kind, topic, body, badge, shareId, newsId } = post;
   const photos = post.images.map(({ id, description }) => ({ id, description: description ?? '' }));
   return { diseaseId, kind, topic, title: post.title ?? '', body, badge, photos, shareId, newsId };
+}
+
+/** Whether the draft holds nothing that this post lacks. A list's copy may be cut short. */
+export function isDraftOf({ id, title, body, photos }: PostValues, post: Post): boolean {
+  const whole = [...post.body].length < POST_LIMITS.preview;
+  return (
+    id === post.id &&
+    (post.title === null || post.title === tidyText(title)) &&
+    (whole ? tidyText(body) === post.body : tidyText(body).startsWith(post.body)) &&
+    photos.every((photo) => post.imageIds.includes(photo.id))
+  );
 }

@@ -1,12 +1,13 @@
 import { commentInput, type Comment } from '@rare/core/contract/comments';
 import type { Post } from '@rare/core/contract/posts';
+import { tidyText } from '@rare/core/rules/text';
 import type { ReactElement } from 'react';
 import { lastBadge, rememberBadge } from '../../../lib/account/badge';
 import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { createComment, editComment } from '../../../lib/queries/comments';
+import { cachedComments, createComment, editComment } from '../../../lib/queries/comments';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
@@ -17,6 +18,7 @@ import { Select } from '../../common/Select';
 import { Text } from '../../common/Text';
 import { TextField } from '../../common/TextField';
 import { useNameOf } from '../Byline';
+import { sendAs, useDropIfPosted } from '../retries';
 import { meantToPublish, useBadgeOptions } from '../writing';
 
 /** With neither, an answer to the post itself. */
@@ -49,14 +51,21 @@ export function CommentForm({ post, parent, editing, obstacle, onClose }: Props)
       badge: lastBadge(),
     },
     async onSubmit({ id = newId(), body, badge = null }) {
-      form.set({ id });
       if (editing) await editComment(editing.id, body);
-      else await createComment(post.id, { id, body, badge, parentId: parent?.id });
+      else
+        await sendAs(form, id, () =>
+          createComment(post.id, { id, body, badge, parentId: parent?.id }),
+        );
       rememberBadge(badge);
       toast(editing ? common('saved') : t('sent'));
       onClose();
     },
   });
+  useDropIfPosted(form, () =>
+    cachedComments().some(
+      ({ id, body }) => id === form.values.id && body === tidyText(form.values.body),
+    ),
+  );
   const newLabel = parent
     ? t('replyTo', { name: nameOf(parent.nickname) })
     : t(`respond.${post.kind}`);
