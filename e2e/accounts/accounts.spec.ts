@@ -60,7 +60,14 @@ test('a sign-out made offline ends the cookie once the server is back', async ({
   await expect.poll(deviceCount).toBe(1);
 });
 
-test('an account is exported and deleted', async ({ page, member }) => {
+test('an account is exported and deleted, in a tab that does not have the records', async ({
+  page: first,
+  context,
+  member,
+}) => {
+  await first.goto('/');
+  await expect(shown(first, 'No medications yet')).toBeVisible();
+  const page = await context.newPage();
   await page.goto('/settings/delete-account');
   const download = page.waitForEvent('download');
   await button(page, 'Export everything in my account').click();
@@ -70,5 +77,8 @@ test('an account is exported and deleted', async ({ page, member }) => {
   await button(page, 'Delete account').click();
   await button(page, 'Delete for good').click();
   await expect(shown(page, 'Your account was deleted')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);
+  // The id stays listed until the records are erased.
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(member.id);
 });
