@@ -18,6 +18,10 @@ export const summaryText = defineText('summary', {
     en: 'The print dialog opens. Choose “Save as PDF” there to keep a file.',
     ko: '인쇄 창이 열려요. 파일로 남기려면 ‘PDF로 저장’을 선택해 주세요.',
   },
+  stillArriving: {
+    en: 'Your older records are still arriving. Wait a moment, or choose the last 30 days.',
+    ko: '예전 기록을 받아 오는 중이에요. 잠시 기다리거나 최근 30일을 선택해 주세요.',
+  },
   madeHere: {
     en: 'It is made on this device and goes only where you send it.',
     ko: '이 기기에서 만들어지고, 직접 보내기 전에는 어디에도 전달되지 않아요.',

@@ -4,7 +4,9 @@ import { printToFileAsync } from 'expo-print';
 import { Linking } from 'react-native';
 import { setOnline } from '../../lib/api/connection';
 import { shareFile } from '../../lib/files/share-file';
-import { listRecords, saveRecords } from '../../lib/records/store';
+import { recordsDatabase } from '../../lib/records/database';
+import { listRecords, requireRecordsAccount, saveRecords } from '../../lib/records/store';
+import { savePosition } from '../../lib/sync/ledger';
 import { pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
 import { dayFromToday, setClock } from '../../testing/care-records';
@@ -40,6 +42,18 @@ async function createPdf() {
 const wordsOf = (html) => html.replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
 
 describe('the summary', () => {
+  test('does not print as missed the doses that have yet to reach a new device', async () => {
+    const position = { epoch: null, version: 0, behind: true, clockOffset: 0 };
+    await recordsDatabase.write((sql) => savePosition(sql, requireRecordsAccount(), position));
+    await addMedicine('Ramipril', [[-100, '5 mg']]);
+    show(<DoctorSummaryScreen />);
+    await press('90 days', 'radio');
+    await screen.findByText(/older records are still arriving/);
+    expect(screen.getByLabelText('Create PDF')).toBeDisabled();
+    await press('30 days', 'radio');
+    expect(await createPdf()).toContain('Ramipril');
+  });
+
   test('covers one person since their last visit to that clinic, in either language', async () => {
     const personId = await add('person', { name: 'Child' });
     await addMedicine('Syrup', [[-3, '5 ml']], personId);

@@ -1,4 +1,5 @@
 import { MAX_SUMMARY_DAYS, summaryRange } from '@rare/core/contract/records/summary';
+import { FIRST_PULLED_DAYS } from '@rare/core/contract/records/sync';
 import { check } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
 import { lastDays, type DayRange } from '@rare/core/rules/pattern';
@@ -14,6 +15,7 @@ import { useRecords } from '../../../lib/records/use-records';
 import { loadSummary, loadVisitsAround, SUMMARY_KINDS } from '../../../lib/summary/load';
 import type { Summary, VisitsAround } from '../../../lib/summary/load';
 import { summaryPage } from '../../../lib/summary/page';
+import { useBehind } from '../../../lib/sync/status';
 import { patternText } from '../../../locales/pattern';
 import { summaryText } from '../../../locales/summary';
 import { ActivePerson } from '../../common/ActivePerson';
@@ -61,6 +63,8 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
   const preview = useRecords(SUMMARY_KINDS, ['summary', personId, range, next], async () =>
     range ? load(range) : null,
   );
+  // Doses that have not arrived yet would be printed as missed.
+  const incomplete = useBehind() && range && range.from < lastDays(FIRST_PULLED_DAYS, today).from;
   const periods: Option<Period>[] = [
     ...(since ? [{ value: 'visit' as const, label: t('sinceVisit') }] : []),
     ...[30, 90].map((count) => ({ value: count, label: words('days', { count }) })),
@@ -69,7 +73,12 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
   const lastVisit = last && dotted(formats.date(last.at), last.hospitalName, last.department);
 
   return (
-    <FormScreen form={form} title={t('title')} submitLabel={t('create')}>
+    <FormScreen
+      form={form}
+      title={t('title')}
+      submitLabel={t('create')}
+      obstacle={incomplete ? t('stillArriving') : undefined}
+    >
       <ActivePerson />
       <Chips
         label={t('period')}
