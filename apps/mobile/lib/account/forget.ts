@@ -2,7 +2,7 @@ import { clearCachedFiles } from '../files/cached';
 import { readStored, removeAccountValues, tryToStore } from '../storage/stored';
 import { setSession, SIGNED_OUT, useSession } from './session';
 
-const UNERASED = 'unerased-accounts';
+export const UNERASED = 'unerased-accounts';
 
 /** Accounts that have left this device, and whose records may still be in its database. */
 export const unerasedAccounts = (): string[] => readStored<string[]>(UNERASED) ?? [];
@@ -21,10 +21,11 @@ export function setUnerased(accountId: string, unerased: boolean): void {
  */
 export async function forgetAccount(accountId: string): Promise<void> {
   const { eraseRecords } = await import('../records/store');
-  setUnerased(accountId, true);
+  const isLeaving = useSession.getState().profile?.id === accountId;
+  if (isLeaving) setUnerased(accountId, true);
   const erased = eraseRecords(accountId);
   // Queued first and signed out at once, so that no write can come after the erasure.
-  if (useSession.getState().profile?.id === accountId) setSession(SIGNED_OUT);
+  if (isLeaving) setSession(SIGNED_OUT);
   removeAccountValues(accountId);
   clearCachedFiles();
   await erased.then(

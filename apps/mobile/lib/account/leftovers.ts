@@ -3,9 +3,10 @@ import { hasCode } from '@rare/core/contract/errors';
 import { onReconnect } from '../api/connection';
 import { callAuth } from '../api/tokens';
 import { onForeground } from '../clock';
+import { keyValue } from '../storage/key-value';
 import { storedAccounts } from '../storage/stored';
 import { sharedRuns } from '../turns';
-import { forgetAccount, unerasedAccounts } from './forget';
+import { forgetAccount, setUnerased, UNERASED, unerasedAccounts } from './forget';
 import { useSession } from './session';
 
 function hasSession(accountId: string): boolean {
@@ -24,8 +25,9 @@ function wasDeleted(accountId: string): Promise<boolean> {
 async function eraseOnce(): Promise<void> {
   for (const accountId of new Set([...unerasedAccounts(), ...storedAccounts()])) {
     if (hasSession(accountId)) continue;
-    if (unerasedAccounts().includes(accountId) || (await wasDeleted(accountId)))
-      await forgetAccount(accountId).catch(() => undefined);
+    const isOwed = (): boolean => unerasedAccounts().includes(accountId);
+    if (!isOwed() && (await wasDeleted(accountId))) setUnerased(accountId, true);
+    if (isOwed()) await forgetAccount(accountId).catch(() => undefined);
   }
 }
 
@@ -35,11 +37,13 @@ async function eraseOnce(): Promise<void> {
  */
 export const eraseLeftovers = sharedRuns(eraseOnce);
 
+// An account deleted in another tab is erased by the one that has the database.
+keyValue.watch(UNERASED, eraseLeftovers);
+
 export function watchLeftovers(): () => void {
   const stops = [
     onForeground(eraseLeftovers),
     onReconnect(eraseLeftovers),
-    // An account deleted in another tab is erased by the one that has the database.
     useSession.subscribe((now, before) => before.profile && !now.profile && eraseLeftovers()),
   ];
   void eraseLeftovers();
