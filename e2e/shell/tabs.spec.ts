@@ -15,7 +15,10 @@ test('each tab opens at its own link, with no error and no other host', async ({
     await page.getByRole('tab', { name, exact: true }).click();
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     await expect(page).toHaveURL(new RegExp(`/${name.toLowerCase()}`));
+    await expect(page).toHaveTitle(name);
   }
+  await page.goBack();
+  await expect(page).not.toHaveTitle('Trials');
   expect(faults).toEqual([]);
   expect(server.output()).not.toContain(member.email);
 });

@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState, type RefObject } from 'react';
+import { NavigationContext, useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useState, type RefObject } from 'react';
 
 /** A new screen takes the focus at its title. One that is come back to has it where it was left. */
 export function useScreenFocus(title: RefObject<HTMLElement | null>): void {
@@ -26,6 +26,11 @@ export function useScreenFocus(title: RefObject<HTMLElement | null>): void {
       stop?.();
     };
   }, [navigation, title]);
+}
+
+/** Names the browser's tab after the screen in front. */
+export function usePageTitle(title: string): void {
+  useFocusEffect(useCallback(() => void (document.title = title), [title]));
 }
 
 /** Gives the focus back to what opened a dialog, even if a field of the dialog took it at once. */

@@ -9,10 +9,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../lib/account/session';
-import { useText } from '../lib/i18n/text';
 import { useWantedPath } from '../lib/links';
 import { useTheme, useWide } from '../lib/theme/theme';
-import { commonText } from '../locales/common';
 import { go, navigator } from './go';
 import { guard } from './guard';
 import { linking } from './linking';
@@ -90,7 +88,6 @@ export function useOutsideRequests(ready: boolean): void {
 }
 
 export function Navigation(): ReactElement {
-  const t = useText(commonText);
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
   return (
@@ -98,7 +95,8 @@ export function Navigation(): ReactElement {
       ref={navigator}
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-      documentTitle={{ formatter: (options) => options?.title || t('appName') }}
+      // The header names the page. Passing its title through options would redraw the navigators.
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

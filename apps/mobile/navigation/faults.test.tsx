@@ -57,7 +57,7 @@ test.each(['crashes', 'does not load'])(
       failIf('does not load');
       return { default: () => failIf('crashes') ?? <Text>Mended</Text> };
     });
-    const navigation = { isFocused: () => true, addListener: () => jest.fn(), setOptions() {} };
+    const navigation = { isFocused: () => true, addListener: () => jest.fn() };
     show(
       <NavigationContext value={navigation}>
         <Sound route={{}} />

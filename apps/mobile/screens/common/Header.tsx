@@ -1,8 +1,7 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import type { Text as NativeText } from 'react-native';
 import { useMember } from '../../lib/account/session';
-import { useScreenFocus } from '../../lib/focus';
+import { usePageTitle, useScreenFocus } from '../../lib/focus';
 import { useText } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
@@ -39,8 +38,7 @@ export function Header({
 }: HeaderProps): ReactElement {
   const t = useText(commonText);
   const member = useMember();
-  const navigation = useContext(NavigationContext);
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  usePageTitle(title || t('appName'));
   const heading = useRef<NativeText>(null);
   useScreenFocus(heading);
   return (
