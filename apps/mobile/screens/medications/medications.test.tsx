@@ -1,5 +1,5 @@
 import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
@@ -106,6 +106,19 @@ describe('editing', () => {
     await screen.findByText('Saved');
     const slots = (await listRecords('schedule')).flatMap((version) => version.slots);
     expect(slots.map(({ slot }) => slot)).toEqual(['16:00', '16:00']);
+  });
+
+  it('does not undo a change that arrives while the form is open', async () => {
+    const regimen = regimenOf('2027-04-01');
+    show(<EditMedicationScreen medicationId={await seed(regimen)} />);
+    await screen.findByDisplayValue('5 mg');
+    const halved = changed(regimen, '2027-04-10 11:00', { doseText: '2.5 mg' });
+    await act(() => saveRecords(writesOf(halved).slice(-1)));
+    await screen.findByDisplayValue('2.5 mg');
+    await type('Medicine', 'Renamed');
+    await press('Save');
+    await screen.findByText('Saved');
+    expect(await listRecords('schedule')).toHaveLength(2);
   });
 
   it('renames a monthly injection without touching its schedule', async () => {

@@ -20,16 +20,25 @@ import { MedicationFields } from '../form/MedicationFields';
 import { toMedicationInput, valuesOf } from '../form/values';
 import { WithMedication, type MedicationProps } from '../WithMedication';
 
-function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
+/**
+ * Changes with the dose, as when another device edits it or a planned step comes round. A form or
+ * draft from before would undo that change on being saved.
+ */
+function editionOf({ regimen, now }: MedicationProps): string {
+  const { changedAt, steps } = latestSchedule(regimen);
+  const stepsReached = steps.length - currentSchedule(regimen, dayOf(now)).steps.length;
+  return `${regimen.medication.id}:${changedAt}:${stepsReached}`;
+}
+
+function EditForm(props: MedicationProps): ReactElement {
+  const { regimen, stock, now } = props;
   const [t, words] = [useText(medicationFormText), useText(medicationText)];
   const [listed, whose] = [useListedPerson(), useWhose()];
-  const { rhythm, changedAt, steps } = latestSchedule(regimen);
+  const { rhythm } = latestSchedule(regimen);
   const [before] = useState(() => ({ values: valuesOf(regimen, now), rhythm }));
-  const stepsAhead = currentSchedule(regimen, dayOf(now)).steps.length;
   const form = useForm({
     schema: medicationInput,
-    // A draft is of one dose: once that has changed, bringing it back would undo the change.
-    draft: `medication:${regimen.medication.id}:${changedAt}:${steps.length - stepsAhead}`,
+    draft: `medication:${editionOf(props)}`,
     initialValues: before.values,
     toInput({ personId: chosen, ...values }) {
       const personId = listed(chosen) === chosen ? chosen : before.values.personId;
@@ -69,5 +78,9 @@ function EditForm({ regimen, stock, now }: MedicationProps): ReactElement {
 }
 
 export default function EditMedicationScreen(params: { medicationId: string }): ReactElement {
-  return <WithMedication {...params}>{(found) => <EditForm {...found} />}</WithMedication>;
+  return (
+    <WithMedication {...params}>
+      {(found) => <EditForm key={editionOf(found)} {...found} />}
+    </WithMedication>
+  );
 }
