@@ -8,6 +8,7 @@ import { makeStyles, pick } from '../../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
 import { Icon } from '../../common/Icon';
+import { Loading } from '../../common/states';
 import { Text } from '../../common/Text';
 
 interface Props {
@@ -25,6 +26,7 @@ export function Photo({ id, label, size = 'thumbnail', style }: Props): ReactEle
   const thumbnail = size === 'thumbnail';
   return (
     <View style={[pick(useStyles(), 'frame', { thumbnail }), style]}>
+      {!thumbnail && !failed && uri === undefined && <Loading />}
       {failed ? (
         <>
           <Icon name="image" tone="soft" />
