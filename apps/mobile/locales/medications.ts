@@ -80,6 +80,10 @@ export const medicationText = defineText('medications', {
     en: 'Choose tomorrow or later. For today, edit the medication',
     ko: '내일 이후 날짜를 골라 주세요. 오늘부터라면 약 정보를 수정해 주세요',
   },
+  'issue.step_across_midnight': {
+    en: 'This moves a dose across midnight, which could double or skip one. Change that time with Edit on the day.',
+    ko: '시간이 자정을 넘어 바뀌면 약이 겹치거나 빠질 수 있어요. 이 시간은 그날 ‘수정’에서 바꿔 주세요.',
+  },
   'issue.step_after_end': {
     en: 'This is after the medication’s end date',
     ko: '복용 종료일 이후의 날짜예요',

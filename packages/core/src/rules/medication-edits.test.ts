@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { medicationInput } from '../contract/records/medication-forms';
 import { schedule } from '../contract/records/medications';
 import { at, logged, regimenOf } from '../testing/regimens';
-import { editedRegimen } from './medication-edits';
+import { editedRegimen, stepsCrossMidnight, stepsWith } from './medication-edits';
 import { latestSchedule } from './regimen';
 import { dosesBetween } from './schedule';
 
@@ -48,6 +48,17 @@ describe('case 8: a time that moves across midnight is still one dose a night', 
     const again = edited(moved, '2027-04-10 23:50', { times, doseText: '4 mg' });
     expect(dueTimes(again)).toBe('09 23:30, 10 23:30, 12 00:30');
     expect(edited(moved, '2027-04-10 23:50', { times }).schedules).toEqual(moved.schedules);
+  });
+
+  it.each([
+    [['23:30'], ['00:30'], true],
+    [['08:00', '00:30'], ['08:00', '23:30'], true],
+    [['23:30'], ['21:00'], false],
+    [['23:30'], ['23:30', '00:30'], false],
+  ])('knows whether a planned step from %s to %s would', (was, times, expected) => {
+    const plan = latestSchedule(dailyAt(...was));
+    const steps = stepsWith(plan, { fromDate: '2027-04-11', doseText: '2 mg', times });
+    expect(stepsCrossMidnight({ ...plan, steps })).toBe(expected);
   });
 
   it('leaves a weekly dose on its weekday', () => {

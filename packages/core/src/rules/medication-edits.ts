@@ -47,14 +47,32 @@ export function newRegimen(id: string, input: MedicationInput, now: Date): Regim
   };
 }
 
+/** How many minutes later on the clock a slot is than it was. */
+function shiftOf(moved: Slot, before: Slot[]): number {
+  const was = before.find(({ slot }) => slot === moved.slot) ?? moved;
+  return minutesOf(moved.time) - minutesOf(was.time);
+}
+
+/** A step's date cannot say which night is the first at a time that moves across midnight. */
+export function stepsCrossMidnight({ rhythm, slots, steps }: Plan): boolean {
+  const timings = [
+    slots,
+    ...[...steps]
+      .sort((a, b) => (a.fromDate < b.fromDate ? -1 : 1))
+      .flatMap((step) => (step.slots ? [step.slots] : [])),
+  ];
+  const crosses = (after: Slot[], at: number): boolean =>
+    after.some((slot) => Math.abs(shiftOf(slot, timings[at - 1] ?? [])) >= ACROSS_MIDNIGHT_MINUTES);
+  return rhythm.type === 'daily' && timings.some(crosses);
+}
+
 /**
  * A daily dose that moves across midnight changes its date too. Left on its own, 23:30 to 00:30
  * would give two doses an hour apart, and the way back would leave a night out.
  */
 function onItsNight(moved: Slot, regimen: Regimen, now: Date): Slot {
   const today = dayOf(now);
-  const was = currentSchedule(regimen, today).slots.find(({ slot }) => slot === moved.slot);
-  const shift = minutesOf(moved.time) - minutesOf((was ?? moved).time);
+  const shift = shiftOf(moved, currentSchedule(regimen, today).slots);
   if (Math.abs(shift) < ACROSS_MIDNIGHT_MINUTES) return moved;
   const coming = [...openDoses(regimen, now, shiftDay(today, 3))];
   const next = coming.find(({ slot }) => slot === moved.slot);

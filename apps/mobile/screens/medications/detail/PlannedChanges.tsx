@@ -1,7 +1,8 @@
+import { errors } from '@rare/core/contract/errors';
 import { stepInput } from '@rare/core/contract/records/medication-forms';
 import { MAX_STEPS, type Step } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
-import { stepsWith } from '@rare/core/rules/medication-edits';
+import { stepsCrossMidnight, stepsWith } from '@rare/core/rules/medication-edits';
 import { currentSchedule, doseTextOf, scheduleOn, timesOf } from '@rare/core/rules/regimen';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
@@ -54,8 +55,11 @@ function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): R
       ...(values.changesTimes ? timesInput(values) : { times: null, amounts: [] }),
     }),
     async onSubmit(input) {
-      const steps = plan.steps.filter(({ fromDate }) => fromDate !== step?.fromDate);
-      await changePlan(regimen, { steps: stepsWith({ ...plan, steps }, input) });
+      const others = plan.steps.filter(({ fromDate }) => fromDate !== step?.fromDate);
+      const steps = stepsWith({ ...plan, steps: others }, input);
+      if (input.times && stepsCrossMidnight({ ...plan, steps }))
+        throw errors.invalid_input({ times: 'step_across_midnight' });
+      await changePlan(regimen, { steps });
       onClose();
       toast(common('saved'));
     },
