@@ -61,6 +61,14 @@ describe('case 8: a time that moves across midnight is still one dose a night', 
     expect(stepsCrossMidnight({ ...plan, steps })).toBe(expected);
   });
 
+  it('does not leave a day out when the move is put right before it has begun', () => {
+    const slip = edited(dailyAt('23:30'), '2027-04-10 12:00', { times: ['00:30'] });
+    const correctedTo = (time) => dueTimes(edited(slip, '2027-04-10 12:05', { times: [time] }));
+    expect(correctedTo('12:30')).toBe('09 23:30, 10 12:30, 11 12:30, 12 12:30');
+    expect(correctedTo('20:00')).toBe('09 23:30, 10 20:00, 11 20:00, 12 20:00');
+    expect(correctedTo('01:00')).toBe('09 23:30, 11 01:00, 12 01:00');
+  });
+
   it('leaves a weekly dose on its weekday', () => {
     const rhythm = { type: 'weekdays', days: [0] };
     const sundays = regimenOf('2027-04-01 12:00', { times: ['23:30'], rhythm });

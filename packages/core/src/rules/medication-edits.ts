@@ -7,6 +7,7 @@ import { openDoses } from './schedule';
 
 /** Times this far apart on the clock are at most four hours apart by way of midnight. */
 const ACROSS_MIDNIGHT_MINUTES = 20 * 60;
+const HALF_DAY_MINUTES = 12 * 60;
 
 /** Equal for equal values, in whatever order their keys were written. */
 function canonical(value: unknown): string {
@@ -73,7 +74,9 @@ export function stepsCrossMidnight({ rhythm, slots, steps }: Plan): boolean {
 function onItsNight(moved: Slot, regimen: Regimen, now: Date): Slot {
   const today = dayOf(now);
   const shift = shiftOf(moved, currentSchedule(regimen, today).slots);
-  if (Math.abs(shift) < ACROSS_MIDNIGHT_MINUTES) return moved;
+  // A move that has yet to begin may be a slip, so its correction goes to whichever day is nearer.
+  const isWaiting = (moved.firstDay ?? today) > today;
+  if (Math.abs(shift) < (isWaiting ? HALF_DAY_MINUTES : ACROSS_MIDNIGHT_MINUTES)) return moved;
   const coming = [...openDoses(regimen, now, shiftDay(today, 3))];
   const next = coming.find(({ slot }) => slot === moved.slot);
   if (!next) return moved;
