@@ -37,3 +37,13 @@ test('a stream is written whole before it is shared, and one that fails is not s
   await expect(shareFile('account.json', 'application/json', broken)).rejects.toThrow('cut');
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
+
+test('a stream that stops halfway is given up', async () => {
+  jest.useFakeTimers();
+  const outcome = shareFile('account.json', 'application/json', new ReadableStream()).catch(
+    (error) => error,
+  );
+  await jest.advanceTimersByTimeAsync(600_000);
+  jest.useRealTimers();
+  expect(await outcome).toMatchObject({ code: 'unreachable' });
+});
