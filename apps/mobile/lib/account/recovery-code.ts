@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { accountKey, readStored, writeStored } from '../storage/stored';
+import { accountKey, readStored, tryToStore } from '../storage/stored';
 
 const keyOf = (accountId: string): string => accountKey(accountId, 'code-unkept');
 const useChanges = create(() => 0);
@@ -9,7 +9,7 @@ const useChanges = create(() => 0);
  * fact is stored: the code would let anyone who reads the device take over the account.
  */
 export function setCodeUnkept(accountId: string, unkept: boolean): void {
-  writeStored(keyOf(accountId), unkept || undefined);
+  tryToStore(keyOf(accountId), unkept || undefined);
   useChanges.setState((changes) => changes + 1);
 }
 

@@ -102,7 +102,11 @@ export function useActivePersonId(): string | null {
 }
 
 export function setActivePerson(personId: string | null): void {
-  choice.set({ personId });
+  try {
+    choice.set({ personId });
+  } catch {
+    // The device is full. The choice holds until the app closes, and no save fails over it.
+  }
 }
 
 /** Adds a person, or renames one. Names differ, so that a reminder leaves no doubt whose it is. */

@@ -92,6 +92,16 @@ test('a code that was left unkept is asked for until one is kept, and is never s
   expect(screen.queryByText('Get a new code')).toBeNull();
 });
 
+test('a full device still shows the recovery code', async () => {
+  const { id } = await signIn();
+  const full = jest.spyOn(keyValue, 'set').mockImplementation(() => {
+    throw new Error('full');
+  });
+  show(<RecoveryCodeStep accountId={id} code="ABCD-EFGH" onLeave={jest.fn()} />);
+  full.mockRestore();
+  expect(screen.getByText('ABCD-EFGH')).toBeOnTheScreen();
+});
+
 test('a guest’s action goes on after signing in', async () => {
   answer(accountRoutes.me, profileOf());
   answer(authRoutes.signIn, ({ body }) => {

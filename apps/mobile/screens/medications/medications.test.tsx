@@ -2,6 +2,7 @@ import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/reg
 import { act, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
 import { listRecords, saveRecords } from '../../lib/records/store';
+import { keyValue } from '../../lib/storage/key-value';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
 import RecordsScreen from '../records';
@@ -57,6 +58,18 @@ describe('adding', () => {
     await screen.findByText('The end must come after the start');
     expect(screen.getByDisplayValue('Ramipril')).toBeTruthy();
     expect(await listRecords('medication')).toEqual([]);
+  });
+
+  it('is saved even if the device is too full to remember whose it was', async () => {
+    await pickWhen('Time 1', '21:00');
+    const { set } = keyValue;
+    const full = jest.spyOn(keyValue, 'set').mockImplementation((key, value) => {
+      if (key.endsWith('active-person')) throw new Error('full');
+      set(key, value);
+    });
+    await press('Save');
+    await screen.findByText('Saved').finally(() => full.mockRestore());
+    expect(await listRecords('medication')).toHaveLength(1);
   });
 
   it('case 14: asks about today’s earlier dose only, however long it has been taken', async () => {
