@@ -36,6 +36,10 @@ function noteOf(ctx: Context, { noteKo, noteEn }: z.output<typeof retractionInpu
   return { at: isoNow(ctx), ko: noteKo, en: noteEn };
 }
 
+function says(note: NewsNote | null | undefined, sent: z.output<typeof retractionInput>): boolean {
+  return note?.ko === sent.noteKo && note.en === sent.noteEn;
+}
+
 export async function saveDraft(
   ctx: Context,
   request: Request<z.output<typeof draftInput>>,
@@ -51,7 +55,13 @@ export async function publish(
 ): Promise<NewsRow> {
   const content = await contentOf(ctx, request);
   const action = publishAt ? 'scheduled' : 'published';
-  const edit: Edit = { ...request, action, from: ['draft', 'scheduled'], content };
+  const edit: Edit = {
+    ...request,
+    action,
+    from: ['draft', 'scheduled'],
+    content,
+    isIn: (row) => !publishAt || row.publishedAt === publishAt,
+  };
   return editing(ctx, edit, async (locked) => {
     if (!publishAt) return goLive(ctx, locked, edit.editorId, content);
     if (publishAt <= isoNow(ctx)) throw errors.invalid_input({ publishAt: 'in_past' });
@@ -75,7 +85,13 @@ export async function correct(
   request: Request<z.output<typeof correctionInput>>,
 ): Promise<NewsRow> {
   const content = await contentOf(ctx, request);
-  const edit: Edit = { ...request, action: 'corrected', from: ['published'], content };
+  const edit: Edit = {
+    ...request,
+    action: 'corrected',
+    from: ['published'],
+    content,
+    isIn: (row) => says(row.corrections.at(-1), request),
+  };
   return editing(ctx, edit, async (locked) => {
     const corrections = [...locked.corrections, noteOf(ctx, request)];
     const row = await writeVersion(ctx, locked, 'corrected', edit.editorId, {
@@ -94,7 +110,12 @@ export function retract(
   ctx: Context,
   request: Request<z.output<typeof retractionInput>>,
 ): Promise<NewsRow> {
-  const edit: Edit = { ...request, action: 'retracted', from: ['published'] };
+  const edit: Edit = {
+    ...request,
+    action: 'retracted',
+    from: ['published'],
+    isIn: (row) => says(row.retraction, request),
+  };
   return editing(ctx, edit, async (locked) => {
     const changes = { status: 'retracted', retraction: noteOf(ctx, request) } as const;
     const row = await writeVersion(ctx, locked, 'retracted', edit.editorId, changes);

@@ -154,3 +154,23 @@ test('a retracted summary says so, without its text, and leaves lists and notifi
   const bookmarks = await member.call(newsRoutes.bookmarks, { query: {} });
   expect(bookmarks.items).toMatchObject([{ retraction: summary.retraction }]);
 });
+
+test('after a lost reply, another time or note is not taken for a retry', async () => {
+  const publishAt = isoNow(api.ctx, HOUR_MS);
+  await publish({ publishAt });
+  expect((await publish({ publishAt })).version).toBe(1);
+  const later = publish({ publishAt: isoNow(api.ctx, 2 * HOUR_MS) });
+  expect((await refusal(later)).code).toBe('news_conflict');
+
+  await publish({ version: 1 });
+  for (const [route, version] of [
+    [desk.correct, 2],
+    [desk.retract, 3],
+  ] as const) {
+    const send = (noteEn) =>
+      editor.call(route, { params, body: finishedNews([FABRY], { version, noteKo: '', noteEn }) });
+    await send('Fifty.');
+    expect((await send('Fifty.')).version).toBe(version + 1);
+    expect((await refusal(send('Forty.'))).code).toBe('news_conflict');
+  }
+});

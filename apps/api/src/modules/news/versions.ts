@@ -59,6 +59,8 @@ export interface Edit {
   action?: Action;
   from: NewsStatus[];
   content?: NewsDraft;
+  /** Whether a summary has the rest of what was sent, such as a time or a note. */
+  isIn?(row: NewsRow): boolean;
 }
 
 /** The same edit was stored a moment ago, and its reply was lost. */
@@ -66,7 +68,9 @@ async function isRetry(ctx: Context, row: NewsRow, edit: Edit): Promise<boolean>
   if (row.version !== edit.version + 1 || row.editorId !== edit.editorId) return false;
   const [last] = await ctx.db.select().from(newsRevisions).where(revisionOf(row));
   const sameContent = isDeepStrictEqual(row.content, edit.content ?? row.content);
-  return last !== undefined && last.action === edit.action && sameContent;
+  return (
+    last !== undefined && last.action === edit.action && sameContent && (edit.isIn?.(row) ?? true)
+  );
 }
 
 /**
