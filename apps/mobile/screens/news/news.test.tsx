@@ -5,7 +5,9 @@ import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { draftKeyOf } from '../../lib/forms/drafts';
 import { setPreferences } from '../../lib/preferences';
+import { readStored } from '../../lib/storage/stored';
 import {
   answer,
   FABRY,
@@ -211,7 +213,9 @@ describe('editors', () => {
     first.unmount();
 
     answer(desk.get, stored({ version: 2, content: { ...CONTENT, titleEn: 'Theirs' } }));
-    const save = answer(desk.saveDraft, echo);
+    const save = answer(desk.saveDraft, (request) =>
+      request.body.version === 2 ? echo(request) : Promise.reject(newsErrors.news_conflict()),
+    );
     show(<NewsEditorScreen newsId={ID} />);
     await screen.findByText(/^colleague changed this summary/);
     screen.getByDisplayValue('Mine');
@@ -219,6 +223,22 @@ describe('editors', () => {
     await press('Keep mine');
     await screen.findByText('Draft saved');
     expect(sentTo(save).body).toMatchObject({ version: 2, titleEn: 'Mine' });
+  });
+
+  test('work that was saved on closing does not come back over a colleague’s later change', async () => {
+    answer(desk.get, stored());
+    const save = answer(desk.saveDraft, async (request) => {
+      await closed;
+      return echo(request);
+    });
+    let close;
+    const closed = new Promise((resolve) => (close = resolve));
+    const first = show(<NewsEditorScreen newsId={ID} />);
+    await type('Title (English)', 'Mine');
+    first.unmount();
+    close();
+    await waitFor(() => expect(readStored(draftKeyOf(`news:${ID}`))).toBeUndefined());
+    expect(sentTo(save).body.titleEn).toBe('Mine');
   });
 
   test('a refused save offers the other editor’s version', async () => {

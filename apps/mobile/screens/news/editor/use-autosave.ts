@@ -69,7 +69,11 @@ export function useAutosave(values: Values, { stored, theirs, send }: Versions):
             })
           : base,
       ).then(
-        () => setFailed(false),
+        (saved) => {
+          // The screen may have closed, and what it kept would later pass for unsaved work.
+          if (!keptWork(saved)) keepWork(id, undefined);
+          setFailed(false);
+        },
         () => setFailed(true),
       );
     };
