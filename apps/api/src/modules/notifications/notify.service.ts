@@ -95,6 +95,25 @@ export async function retitleNotifications(
     );
 }
 
+/** The same for many things at once, each with its own title in one language. */
+export async function retitleEach(
+  ctx: Context,
+  kind: keyof typeof EVENTS_ABOUT,
+  things: { id: string; title: string }[],
+): Promise<void> {
+  if (things.length === 0) return;
+  const titles = Object.fromEntries(things.map(({ id, title }) => [id, title]));
+  await ctx.db
+    .update(notifications)
+    .set({ title: sql`${JSON.stringify(titles)}::text::jsonb ->> ${notifications.targetId}` })
+    .where(
+      and(
+        inArray(notifications.targetId, Object.keys(titles)),
+        inArray(notifications.event, EVENTS_ABOUT[kind]),
+      ),
+    );
+}
+
 interface Progress<Audience> {
   audience: Audience;
   announcement: Announcement;

@@ -1,6 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import type { Importer, Outcome } from '../imports/importer';
+import { retitleEach } from '../notifications/notify.service';
 import { announceTrials } from './alerts.service';
 import { conditionLinker, noteUnlinked, type Linker } from './linking.service';
 import { isSame, mergeFacts } from './merge';
@@ -38,6 +39,10 @@ async function storeStudies(ctx: Context, studies: Study[], link: Linker): Promi
     return stored && !differs(row, stored) ? [] : withDerived({ ...row, importedAt: isoNow(ctx) });
   });
   await putTrials(ctx, writes);
+  const renamed = writes.filter(
+    ({ registryId, title }) => title !== (known.get(registryId)?.title ?? title),
+  );
+  await retitleEach(ctx, 'trial', renamed);
   await noteUnlinked(ctx, writes, link);
   const added = studies.length - rows.length;
   return { added, changed: writes.length - added, unchanged: studies.length - writes.length };

@@ -121,6 +121,15 @@ describe('importing', () => {
     ]);
   });
 
+  test('a renamed trial is renamed in its notifications', async () => {
+    const id = newId();
+    await load(study(id));
+    const member = await follower(id);
+    await load(study(id, { status: 'SUSPENDED', date: '2026-06-01' }));
+    await load(study(id, { status: 'SUSPENDED', date: '2026-07-01', title: 'A new name' }));
+    expect(await alerts(member)).toMatchObject([{ title: 'A new name' }]);
+  });
+
   test('case 39: an older, thinner or undated file rolls nothing back and blanks nothing', async () => {
     const id = newId();
     await load(study(id, { status: 'COMPLETED', sponsor: 'A sponsor' }));
