@@ -37,6 +37,13 @@ export const noticesText = defineText('notices', {
   },
   support: { en: 'Add my support', ko: '지지하기' },
   unsupport: { en: 'Take back my support', ko: '지지 취소' },
+  withdrawAll: { en: 'Take back my campaign support', ko: '캠페인 지지 취소' },
+  withdrawAllBody: {
+    en: 'You will no longer be counted in any of this association’s campaigns.',
+    ko: '이 환우회의 모든 캠페인에서 지지를 취소해요.',
+  },
+  takeBack: { en: 'Take it back', ko: '지지 취소' },
+  takenBack: { en: 'Your support was taken back', ko: '지지를 취소했어요' },
   youSupport: { en: 'You support this', ko: '지지하고 있어요' },
   'error.not_a_campaign': {
     en: 'This notice no longer collects support.',

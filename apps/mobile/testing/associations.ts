@@ -14,6 +14,7 @@ export const associationOf = (myRole, overrides = {}) => ({
   website: null,
   growth: [{ month: '2027-01', memberCount: 412, change: 18 }],
   withEditors: false,
+  campaignsSupported: 0,
   ...overrides,
 });
 

@@ -1,13 +1,23 @@
+import { associationRoutes } from '@rare/core/contract/associations';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import type { newNotice, Notice, noticeInput, NoticeSummary } from '@rare/core/contract/notices';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
-import { patchReplies, reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  cachedItems,
+  patchReplies,
+  reload,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 
 export function useNotices(associationId: string, enabled: boolean): ListResult<NoticeSummary> {
   return useApiList(noticeRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
 }
+
+export const cachedNotices = (): NoticeSummary[] => cachedItems(noticeRoutes.list);
 
 export function useNotice(id: string): UseQueryResult<Notice> {
   return useApiQuery(noticeRoutes.get, { params: { id } });
@@ -29,6 +39,11 @@ export async function editNotice(id: string, body: z.output<typeof noticeInput>)
 
 export async function setSupport(id: string, supported: boolean): Promise<Notice> {
   return keep(await call(noticeRoutes.support, { params: { id }, body: { supported } }));
+}
+
+export async function withdrawSupport(associationId: string): Promise<void> {
+  await call(noticeRoutes.withdrawSupport, { params: { id: associationId } });
+  await reload(associationRoutes.get, noticeRoutes.list, noticeRoutes.get);
 }
 
 export async function removeNotice(id: string): Promise<void> {

@@ -54,6 +54,8 @@ export const association = associationSummary.extend({
   growth: z.array(z.object({ month: z.string(), memberCount: z.number(), change: z.number() })),
   /** It has no manager, so the editors look after it. */
   withEditors: z.boolean(),
+  /** How many of its campaigns have the viewer's support, which outlasts a membership. */
+  campaignsSupported: z.number(),
 });
 export type Association = z.infer<typeof association>;
 

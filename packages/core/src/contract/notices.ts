@@ -93,4 +93,12 @@ export const noticeRoutes = {
     body: z.object({ supported: z.boolean() }),
     response: notice,
   }),
+  withdrawSupport: defineRoute({
+    method: 'DELETE',
+    path: '/associations/:id/support',
+    access: 'member',
+    summary: 'Take back my support for all of an association’s campaigns, also after leaving it',
+    params: idParams,
+    response: done,
+  }),
 };

@@ -52,6 +52,7 @@ const OPEN_TO_ALL: Route[] = [
   membershipRoutes.join,
   membershipRoutes.leave,
   noticeRoutes.list,
+  noticeRoutes.withdrawSupport,
   surveyRoutes.list,
   surveyRoutes.get,
   programmeRoutes.list,

@@ -80,6 +80,9 @@ export const associationsModule: Module = {
     handle(noticeRoutes.support, (ctx, { viewer, params, body }) =>
       notices.setSupport(ctx, viewer, params.id, body.supported),
     ),
+    handle(noticeRoutes.withdrawSupport, (ctx, { viewer, params }) =>
+      notices.withdrawSupport(ctx, viewer, params.id),
+    ),
   ],
   tasks: [notices.noticeBroadcast],
   rooms: { association: associationRoom },

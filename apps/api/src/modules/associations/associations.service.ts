@@ -22,6 +22,7 @@ import {
   membershipMonths,
   memberships,
 } from './associations.tables';
+import { countSupported } from './notices.service';
 
 const GROWTH_MONTHS = 6;
 const DISEASES_SEARCHED = 5;
@@ -132,7 +133,8 @@ export async function getAssociation(
     .where(eq(associations.id, id));
   const row = found(await withDiseases(ctx, rows));
   const withEditors = (await countManagers(ctx, id)) === 0;
-  return { ...row, withEditors, growth: await growthOf(ctx, row) };
+  const campaignsSupported = viewer ? await countSupported(ctx, viewer, id) : 0;
+  return { ...row, withEditors, campaignsSupported, growth: await growthOf(ctx, row) };
 }
 
 export async function editAssociation(

@@ -145,6 +145,29 @@ export function setSupport(
   });
 }
 
+function supportsIn(ctx: Context, viewer: Viewer, associationId: string): SQL | undefined {
+  const its = ctx.db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(eq(notices.associationId, associationId));
+  return and(eq(noticeSupports.userId, viewer.id), inArray(noticeSupports.noticeId, its));
+}
+
+export function countSupported(ctx: Context, viewer: Viewer, id: string): Promise<number> {
+  return ctx.db.$count(noticeSupports, supportsIn(ctx, viewer, id));
+}
+
+/**
+ * For a former member, who cannot open a members-only campaign. The end of a membership does not
+ * do this itself: a manager could then remove someone and learn from the count whom it included.
+ */
+export function withdrawSupport(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+  return ctx.transaction(async () => {
+    const mine = supportsIn(ctx, viewer, id);
+    await countSupport(ctx, await ctx.db.delete(noticeSupports).where(mine).returning(), -1);
+  });
+}
+
 export function exportSupports(ctx: Context, userId: string): Promise<object[]> {
   return ctx.db
     .select({ noticeId: notices.id, title: notices.title, createdAt: noticeSupports.createdAt })

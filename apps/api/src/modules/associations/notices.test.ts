@@ -1,3 +1,4 @@
+import { associationRoutes } from '@rare/core/contract/associations';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes as routes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
@@ -94,4 +95,32 @@ test('a campaign counts each member once, and loses a deleted account’s suppor
   expect((await scenes.exportOf('associations', member)).campaignsSupported).toHaveLength(1);
   await scenes.deleteAccount(member);
   expect((await api.guest.call(routes.get, at(id))).supportCount).toBe(0);
+});
+
+test('a former member takes back their support, in that association only', async () => {
+  const [here, other] = [await setUp(), await setUp()];
+  const { id, manager, member } = here;
+  await member.call(membershipRoutes.join, at(other.id));
+  const [ours, theirs] = [
+    await here.publish('Ours', { campaign: true }),
+    await other.publish('Theirs', { campaign: true }),
+  ];
+  for (const [caller, notice] of [
+    [member, ours],
+    [manager, ours],
+    [member, theirs],
+  ])
+    await caller.call(routes.support, { ...at(notice.id), body: { supported: true } });
+  const count = async () => (await manager.call(routes.get, at(ours.id))).supportCount;
+  const supported = async () =>
+    (await member.call(associationRoutes.get, at(id))).campaignsSupported;
+
+  // A count that fell here would tell the manager whom it had included.
+  const removal = { params: await here.membershipOf(member), body: { role: 'removed' as const } };
+  await manager.call(membershipRoutes.change, removal);
+  expect([await count(), await supported()]).toEqual([2, 1]);
+
+  await Promise.all([1, 2].map(() => member.call(routes.withdrawSupport, at(id))));
+  expect([await count(), await supported()]).toEqual([1, 0]);
+  expect((await member.call(routes.get, at(theirs.id))).supported).toBe(true);
 });

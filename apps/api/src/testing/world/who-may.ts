@@ -185,6 +185,7 @@ function associationRows({ api, things }: World): Row[] {
     ['DELETE /notices/:id', MANAGER, at(notice)],
     ['PUT /notices/:id/support', INSIDERS, to(notice, { supported: true })],
     ['PUT /notices/:id/support', INSIDERS, to(notice, { supported: false })],
+    ['DELETE /associations/:id/support', ['owner'], at(id), { silent: true }],
     ['GET /associations/:id/surveys', EVERYONE, at(id)],
     ['GET /surveys/:id', EVERYONE, at(openSurvey)],
     ['GET /surveys/:id', MANAGER, at(draftSurvey)],

@@ -17,6 +17,7 @@ import { Overview } from '../Overview';
 import { About } from './About';
 import { ActivityRow, useActivities, VIEWS, type View } from './activities';
 import { LeaveButton } from './LeaveButton';
+import { WithdrawSupport } from './WithdrawSupport';
 
 const NAMES = Object.keys(VIEWS) as View[];
 
@@ -83,6 +84,9 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
           </Inline>
         )}
         {!myRole && <Button label={joining('join')} onPress={onJoin} />}
+        {!myRole && association.campaignsSupported > 0 && (
+          <WithdrawSupport associationId={associationId} />
+        )}
         <Inline spread wrap gap="xs">
           <About association={association} />
           {myRole && <LeaveButton association={association} />}
