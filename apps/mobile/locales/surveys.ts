@@ -87,6 +87,10 @@ export const surveysText = defineText('surveys', {
     en: 'You have already answered this survey.',
     ko: '이미 응답한 설문이에요.',
   },
+  'error.questions_changed': {
+    en: 'The managers have changed the questions. Check your answers, then submit again.',
+    ko: '운영자가 질문을 바꿨어요. 답변을 확인한 뒤 다시 제출해 주세요.',
+  },
   'error.survey_not_open': {
     en: 'This survey has not opened yet.',
     ko: '아직 시작하지 않은 설문이에요.',

@@ -1,13 +1,19 @@
-import type { Answers } from '@rare/core/contract/survey-questions';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import type { newSurvey, OwnResponse, Survey, surveyInput } from '@rare/core/contract/surveys';
-import type { SurveyResults, SurveySummary } from '@rare/core/contract/surveys';
+import type { responseInput, SurveyResults, SurveySummary } from '@rare/core/contract/surveys';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
-import { reload, reloadAfter, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  cachedItems,
+  reload,
+  reloadAfter,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 
 /** What a write changes. */
 const OUTDATED = [surveyRoutes.list, surveyRoutes.get, surveyRoutes.results];
@@ -15,6 +21,8 @@ const OUTDATED = [surveyRoutes.list, surveyRoutes.get, surveyRoutes.results];
 export function useSurveys(associationId: string, enabled: boolean): ListResult<SurveySummary> {
   return useApiList(surveyRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
 }
+
+export const cachedSurveys = (): SurveySummary[] => cachedItems(surveyRoutes.list);
 
 export function useSurvey(id: string): UseQueryResult<Survey> {
   return useApiQuery(surveyRoutes.get, { params: { id } });
@@ -51,8 +59,11 @@ export async function removeSurvey(id: string): Promise<void> {
   await reload(surveyRoutes.list);
 }
 
-export async function submitAnswers(id: string, answers: Answers): Promise<void> {
-  await call(surveyRoutes.respond, { params: { id }, body: { answers } });
+export async function submitAnswers(
+  id: string,
+  body: z.output<typeof responseInput>,
+): Promise<void> {
+  await call(surveyRoutes.respond, { params: { id }, body });
 }
 
 export async function exportResults(id: string): Promise<void> {

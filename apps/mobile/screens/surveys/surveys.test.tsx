@@ -37,6 +37,7 @@ const surveyFor = (role, overrides = {}) => ({
   status: 'open',
   round: 1,
   questions: QUESTIONS,
+  questionsVersion: 'first',
   questionCount: 3,
   opensAt: '2027-01-01T00:00:30.000Z',
   closesAt: '2099-01-01T00:00:00.000Z',
@@ -87,7 +88,28 @@ test('answers outlast a restart and a refusal, and a branch that was left is not
   const respond = answer(surveyRoutes.respond, RESPONSE);
   await press('Submit');
   await screen.findByText('Thank you. Your answers are in.');
-  expect(sentTo(respond).body).toEqual({ answers: { pain: 'no', more: null } });
+  expect(sentTo(respond).body).toEqual({
+    answers: { pain: 'no', more: null },
+    questionsVersion: 'first',
+  });
+});
+
+test('questions that were reworded meanwhile are shown before the answers count', async () => {
+  const [first] = QUESTIONS;
+  answer(surveyRoutes.get, surveyFor('member', { questions: [first] }));
+  answer(surveyRoutes.respond, ({ body }) =>
+    body.questionsVersion === 'first' ? Promise.reject(surveyErrors.questions_changed()) : RESPONSE,
+  );
+  show(<AnswerScreen surveyId={surveyId} />);
+  await press('Yes', 'radio');
+  await press('Next');
+  const questions = [{ ...first, title: 'Free of pain?' }];
+  answer(surveyRoutes.get, surveyFor('member', { questions, questionsVersion: 'second' }));
+  await press('Submit');
+  await screen.findByText(/^The managers have changed the questions/);
+  await screen.findByText(/Free of pain\?/);
+  await press('Submit');
+  await screen.findByText('Thank you. Your answers are in.');
 });
 
 test('a member reads their own answers', async () => {

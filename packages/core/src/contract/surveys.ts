@@ -14,6 +14,7 @@ export const surveyErrors = defineErrors({
   survey_closed: [409, 'The survey has closed.'],
   survey_not_closed: [409, 'Close the survey first.'],
   questions_frozen: [409, 'Questions cannot change after the first response.'],
+  questions_changed: [409, 'The questions have changed since they were read.'],
   survey_has_responses: [409, 'A survey with responses cannot be deleted.'],
   reminded_recently: [409, 'A reminder was sent within the last day.'],
   results_not_published: [403, 'The managers have not published these results.'],
@@ -70,10 +71,14 @@ export const survey = surveySummary.extend({
   purpose: z.string(),
   /** Empty for anyone outside the association, and for members until it opens. */
   questions: z.array(storedQuestion),
+  /** Sent back with a response, so that it cannot count towards questions reworded since. */
+  questionsVersion: z.string(),
   /** For managers. `frozen`: there is a response, so the questions cannot change. */
   managing: z.object({ frozen: z.boolean(), remindedAt: z.string().nullable() }).nullable(),
 });
 export type Survey = z.infer<typeof survey>;
+
+export const responseInput = z.object({ answers, questionsVersion: z.string().max(64).optional() });
 
 export const ownResponse = z.object({
   title: z.string(),
@@ -182,7 +187,7 @@ export const surveyRoutes = {
     method: 'POST',
     path: '/surveys/:id/responses',
     summary: 'Answer an open survey, once',
-    body: z.object({ answers }),
+    body: responseInput,
     maxBodyBytes: MAX_SURVEY_BYTES,
     response: ownResponse,
     status: 201,

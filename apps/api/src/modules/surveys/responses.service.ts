@@ -1,12 +1,13 @@
 import { errors } from '@rare/core/contract/errors';
 import type { Answers } from '@rare/core/contract/survey-questions';
-import { surveyErrors, type OwnResponse } from '@rare/core/contract/surveys';
+import { surveyErrors, type OwnResponse, type responseInput } from '@rare/core/contract/surveys';
 import { checkAnswers, chosenIn } from '@rare/core/rules/survey-answers';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { requireMember } from '../associations/access.service';
-import { requireOpen, responseBy, surveyRow, type SurveyRow } from './surveys.service';
+import { requireOpen, responseBy, surveyRow, versionOf, type SurveyRow } from './surveys.service';
 import { surveyAnswers, surveyResponses, surveys } from './surveys.tables';
 import { wordsOf } from './words';
 
@@ -37,7 +38,7 @@ export function respond(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  answers: Answers,
+  { answers, questionsVersion }: z.output<typeof responseInput>,
 ): Promise<OwnResponse> {
   return ctx.transaction(async () => {
     const survey = await surveyRow(ctx, id, 'no key update');
@@ -46,6 +47,9 @@ export function respond(
       throw surveyErrors.already_answered();
     }
     requireOpen(ctx, survey);
+    if (questionsVersion && questionsVersion !== versionOf(survey.questions)) {
+      throw surveyErrors.questions_changed();
+    }
     const checked = checkAnswers(survey.questions, answers);
     if (checked.fields) throw errors.invalid_input(checked.fields);
     await storeResponse(ctx, survey, viewer.id, checked.value);

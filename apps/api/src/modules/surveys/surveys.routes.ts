@@ -36,7 +36,7 @@ export const surveysModule: Module = {
       managing.publishResults(ctx, viewer, params.id),
     ),
     handle(surveyRoutes.respond, (ctx, { viewer, params, body }) =>
-      respond(ctx, viewer, params.id, body.answers),
+      respond(ctx, viewer, params.id, body),
     ),
     handle(surveyRoutes.myResponse, (ctx, { viewer, params }) =>
       myResponse(ctx, viewer, params.id),

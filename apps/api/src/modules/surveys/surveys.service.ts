@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { errors } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { surveyErrors } from '@rare/core/contract/surveys';
@@ -26,6 +27,10 @@ export function requireOpen(ctx: Context, survey: Timing): void {
   const status = statusOf(ctx, survey);
   if (status === 'closed') throw surveyErrors.survey_closed();
   if (status !== 'open') throw surveyErrors.survey_not_open();
+}
+
+export function versionOf(questions: SurveyRow['questions']): string {
+  return hash('sha256', JSON.stringify(questions), 'base64url');
 }
 
 /** Whatever changes a survey or adds a response locks it first, and so they take turns. */
@@ -82,11 +87,13 @@ export async function getSurvey(ctx: Context, viewer: Viewer | null, id: string)
   const [status, manager] = [statusOf(ctx, row), association.myRole === 'manager'];
   if (status === 'draft' && !manager) throw errors.not_found();
   const readsQuestions = manager || (association.myRole && status !== 'scheduled');
+  const questions = readsQuestions ? row.questions : [];
   return {
     ...row,
     association,
     status,
-    questions: readsQuestions ? row.questions : [],
+    questions,
+    questionsVersion: versionOf(questions),
     questionCount: row.questions.length,
     answered: (await ctx.db.$count(surveyResponses, responseBy(viewer?.id ?? NIL, id))) > 0,
     managing: manager ? { frozen: row.responseCount > 0, remindedAt: row.remindedAt } : null,

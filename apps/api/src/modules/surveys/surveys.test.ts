@@ -153,3 +153,27 @@ test('a reminder reaches those who have not answered, once a day, and names nobo
   expect(await scenes.eventsOf(silent)).toEqual(['surveyReminder']);
   expect(await scenes.eventsOf(answered)).toEqual([]);
 });
+
+test('answers to questions that have been reworded since are refused', async () => {
+  const association = await scenes.association();
+  const [member, { id, opensAt }] = [await association.member(), await association.survey()];
+  const versionNow = async () => (await member.call(routes.get, at(id))).questionsVersion;
+  const edit = (change) =>
+    association.manager.call(routes.edit, {
+      ...at(id),
+      body: scenes.surveyInput({ opensAt, ...change }),
+    });
+  const answerTo = (questionsVersion) =>
+    member.call(routes.respond, {
+      ...at(id),
+      body: { answers: { pain: 'yes' }, questionsVersion },
+    });
+
+  const stale = await versionNow();
+  const questions = [yesOrNo('pain', { title: 'Are you free of pain?' })];
+  await edit({ questions });
+  expect((await refusal(answerTo(stale))).code).toBe('questions_changed');
+  const current = await versionNow();
+  await edit({ questions, title: 'Another title' });
+  expect((await answerTo(current)).answers).toEqual({ pain: 'yes' });
+});

@@ -32,7 +32,8 @@ function responseTo(questions: Question[]) {
   });
 }
 
-function Answering({ survey: { id, title, questions } }: { survey: Survey }): ReactElement {
+function Answering({ survey }: { survey: Survey }): ReactElement {
+  const { id, title, questions, questionsVersion } = survey;
   const t = useText(surveysText);
   const form = useForm({
     schema: useMemo(() => responseTo(questions), [questions]),
@@ -41,7 +42,7 @@ function Answering({ survey: { id, title, questions } }: { survey: Survey }): Re
     draft: `survey-answers:${id}`,
     async onSubmit(input) {
       try {
-        await submitAnswers(id, input.answers);
+        await submitAnswers(id, { ...input, questionsVersion });
         savedAndGoBack(t('thanks'));
       } catch (error) {
         // The reload below then shows that refusal, and the draft is of no more use.
