@@ -4,7 +4,14 @@ import type { ArticleStatus, ArticleSummary, GeneAssociations } from '@rare/core
 import type { Page } from '@rare/core/contract/page';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
-import { discard, reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  cachedItems,
+  discard,
+  reload,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 
 export function useArticles(query: {
   diseaseId?: string[];
@@ -24,6 +31,10 @@ export function useArticleGenes(id: string): UseQueryResult<Page<GeneAssociation
 
 export function useDeskArticles(status: ArticleStatus): ListResult<ArticleSummary> {
   return useApiList(articleRoutes.desk, { query: { status } });
+}
+
+export function cachedArticles(): ArticleSummary[] {
+  return [...cachedItems(articleRoutes.desk), ...cachedItems(articleRoutes.list)];
 }
 
 export function useDeskArticle(id: string): UseQueryResult<Article> {

@@ -10,7 +10,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
 import { useRoom } from '../realtime/rooms';
-import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import { cachedItems, reload, useApiList, useApiQuery, type ListResult } from './api-query';
 
 export function useAssociations(
   query: z.input<typeof associationQuery>,
@@ -41,6 +41,11 @@ export function useAssociationsWithEditors(): ListResult<AssociationSummary> {
 
 export function useMyRequests(enabled = true): ListResult<AssociationRequest> {
   return useApiList(requestRoutes.mine, { query: { limit: 100 } }, { enabled });
+}
+
+/** An approved request is listed as the association that has its id. */
+export function cachedRequests(): { id: string }[] {
+  return [...cachedItems(requestRoutes.mine), ...cachedItems(associationRoutes.list)];
 }
 
 export function useWaitingRequests(): ListResult<AssociationRequest> {

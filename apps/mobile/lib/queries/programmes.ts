@@ -8,7 +8,14 @@ import type * as z from 'zod';
 import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
-import { reload, reloadAfter, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  cachedItems,
+  reload,
+  reloadAfter,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 
 /** What a write changes. */
 const OUTDATED = [
@@ -21,6 +28,8 @@ const OUTDATED = [
 export function useProgrammes(id: string, enabled: boolean): ListResult<ProgrammeSummary> {
   return useApiList(programmeRoutes.list, { params: { id }, query: {} }, { enabled });
 }
+
+export const cachedProgrammes = (): ProgrammeSummary[] => cachedItems(programmeRoutes.list);
 
 export function useProgramme(id: string): UseQueryResult<Programme> {
   return useApiQuery(programmeRoutes.get, { params: { id } });

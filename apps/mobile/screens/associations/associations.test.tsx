@@ -4,10 +4,13 @@ import { membershipErrors, membershipRoutes } from '@rare/core/contract/membersh
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
+import { draftKeyOf } from '../../lib/forms/drafts';
 import { newId } from '../../lib/ids';
+import { keepList } from '../../lib/queries/api-query';
 import { queryClient } from '../../lib/queries/client';
 import { watchMemberships } from '../../lib/queries/memberships';
 import { useSubscriptions } from '../../lib/realtime/rooms';
+import { writeStored } from '../../lib/storage/stored';
 import {
   answer,
   FABRY,
@@ -112,6 +115,18 @@ test('a removal that this device missed drops its copies at the next connection'
   await connect();
   expect(cached()).not.toContain(NOTICE.title);
   stop();
+});
+
+test('a former member takes back their support', async () => {
+  let campaignsSupported = 1;
+  answer(associationRoutes.get, () => associationOf(null, { campaignsSupported }));
+  answer(noticeRoutes.list, pageOf());
+  answer(noticeRoutes.withdrawSupport, () => void (campaignsSupported = 0));
+  show(<AssociationScreen associationId={associationId} />);
+  await press('Take back my campaign support');
+  await press('Take it back');
+  await screen.findByText('Your support was taken back');
+  expect(screen.queryByText('Take back my campaign support')).toBeNull();
 });
 
 test('the last manager is led to hand over', async () => {
@@ -237,3 +252,24 @@ test('a new notice is members-only unless its manager says otherwise', async () 
   await screen.findByText('Published');
   expect(sentTo(publish).body).toMatchObject({ title: 'Meeting', membersOnly: true, pinned: true });
 });
+
+test.each([true, false])(
+  'a leftover draft keeps its id until it is listed (%s)',
+  async (listed) => {
+    writeStored(draftKeyOf(`notice:${associationId}`), {
+      id: NOTICE.id,
+      title: 'Old',
+      body: 'Kept',
+    });
+    answerAssociation('manager');
+    answer(noticeRoutes.list, listed ? pageOf(NOTICE) : pageOf());
+    await keepList(noticeRoutes.list, { params: { id: associationId }, query: {} });
+    const publish = answer(noticeRoutes.publish, NOTICE);
+    show(<NewNoticeScreen associationId={associationId} />);
+    await type('Title', 'Another matter');
+    await press('Publish and notify members');
+    await screen.findByText('Published');
+    const { id, body } = sentTo(publish).body;
+    expect([id !== NOTICE.id, body]).toEqual([listed, 'Kept']);
+  },
+);

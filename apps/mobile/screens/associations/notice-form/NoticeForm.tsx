@@ -2,9 +2,10 @@ import { newNotice, type Notice } from '@rare/core/contract/notices';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
+import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { editNotice, publishNotice } from '../../../lib/queries/notices';
+import { cachedNotices, editNotice, publishNotice } from '../../../lib/queries/notices';
 import { noticesText } from '../../../locales/notices';
 import { replace } from '../../../navigation/go';
 import { savedAndGoBack } from '../../common/endings';
@@ -35,6 +36,7 @@ export function NoticeForm({ associationId, notice }: Props): ReactElement {
       replace('Notice', { noticeId: published.id });
     },
   });
+  useUnspentId(form, notice ? undefined : cachedNotices);
   return (
     <FormScreen
       title={t(notice ? 'editNotice' : 'newNotice')}

@@ -2,9 +2,10 @@ import { requestInput, type AssociationRequest } from '@rare/core/contract/assoc
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useForm } from '../../../lib/forms/use-form';
+import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { askToRegister, useMyRequests } from '../../../lib/queries/associations';
+import { cachedRequests, askToRegister, useMyRequests } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
 import { savedAndGoBack } from '../../common/endings';
 import { FormScreen } from '../../common/FormScreen';
@@ -27,6 +28,7 @@ function RequestForm({ declined }: { declined?: AssociationRequest }): ReactElem
       savedAndGoBack(t('sent'));
     },
   });
+  useUnspentId(form, declined ? undefined : cachedRequests);
   return (
     <FormScreen title={t('register')} form={form} submitLabel={t('send')}>
       <Text tone="soft">{t('registerIntro')}</Text>

@@ -2,9 +2,10 @@ import { newProgramme, type Programme } from '@rare/core/contract/programmes';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { editProgramme, publishProgramme } from '../../../lib/queries/programmes';
+import { cachedProgrammes, editProgramme, publishProgramme } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
 import { replace } from '../../../navigation/go';
 import { useZonedTime } from '../../associations/zoned-time';
@@ -45,6 +46,7 @@ export function ProgrammeForm({ associationId, programme }: Props): ReactElement
       replace('Programme', { programmeId: published.id });
     },
   });
+  useUnspentId(form, programme ? undefined : cachedProgrammes);
   return (
     <FormScreen
       title={t(programme ? 'editProgramme' : 'newProgramme')}

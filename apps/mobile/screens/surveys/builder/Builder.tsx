@@ -2,9 +2,10 @@ import { newSurvey, type Survey } from '@rare/core/contract/surveys';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
+import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { createSurvey, editSurvey } from '../../../lib/queries/surveys';
+import { cachedSurveys, createSurvey, editSurvey } from '../../../lib/queries/surveys';
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { replace } from '../../../navigation/go';
 import { useZonedTime } from '../../associations/zoned-time';
@@ -71,6 +72,7 @@ export function Builder(props: Props): ReactElement {
       replace('Survey', { surveyId: (await createSurvey(associationId, input)).id });
     },
   });
+  useUnspentId(form, existing ? undefined : cachedSurveys);
   const { title, purpose, closesAt } = form.values;
   const { questions } = frozen ?? form.values;
 
