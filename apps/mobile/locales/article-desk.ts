@@ -36,6 +36,10 @@ export const articleDeskText = defineText('articleDesk', {
   unpublish: { en: 'Unpublish', ko: '발행 취소' },
   wasPublished: { en: 'The article is published', ko: '발행했어요' },
   savedAsDraft: { en: 'Saved as a draft', ko: '초안으로 저장했어요' },
+  deletedMeanwhile: {
+    en: 'Another editor has deleted this article. Saving again brings it back with your text.',
+    ko: '다른 편집자가 이 글을 삭제했어요. 다시 저장하면 지금 내용으로 되살아나요.',
+  },
   deleteTitle: { en: 'Delete this article?', ko: '이 글을 삭제할까요?' },
   deleteBody: { en: 'This cannot be undone.', ko: '삭제하면 되돌릴 수 없어요.' },
   conflict: {

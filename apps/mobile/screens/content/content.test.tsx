@@ -165,6 +165,21 @@ describe('an editor', () => {
     expect(sentTo(save).body.body).toBe('My text');
   });
 
+  it('is told that an article was deleted meanwhile, and can save it anew', async () => {
+    answer(articleRoutes.open, ARTICLE);
+    const save = answer(articleRoutes.save, ({ body }) =>
+      body.basedOn ? Promise.reject(errors.not_found()) : ARTICLE,
+    );
+    show(<ArticleEditorScreen articleId={ARTICLE.id} />);
+    await screen.findByText('Unpublish');
+    await type('Body', 'My text');
+    await press('Save');
+    await screen.findByText(/^Another editor has deleted this article/);
+    await press('Save');
+    await screen.findByText('The article is published');
+    expect(sentTo(save).body.body).toBe('My text');
+  });
+
   it('opens a published article from the desk, and withdraws or deletes it', async () => {
     answer(articleRoutes.desk, ({ query }) =>
       query.status === 'draft' ? pageOf() : pageOf(ARTICLE),

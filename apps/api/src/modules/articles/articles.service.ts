@@ -79,18 +79,24 @@ export async function saveArticle(
     publishedAt: input.status === 'published' ? isoNow(ctx) : null,
     updatedAt: isoNow(ctx),
   };
-  const publishedAt = sql`coalesce(${articles.publishedAt}, excluded.published_at)`;
-  // It tells versions apart, so it moves on even where two processes' clocks disagree.
-  const updatedAt = sql`greatest(excluded.updated_at, ${articles.updatedAt} + interval '1 ms')`;
-  const rows = await ctx.db
-    .insert(articles)
-    .values({ id, ...values })
-    .onConflictDoUpdate({
-      target: articles.id,
-      set: { ...values, publishedAt, updatedAt },
-      setWhere: basedOn ? eq(articles.updatedAt, basedOn) : undefined,
-    })
-    .returning();
+  const change = {
+    ...values,
+    publishedAt: sql`coalesce(${articles.publishedAt}, ${values.publishedAt})`,
+    // It tells versions apart, so it moves on even where two processes' clocks disagree.
+    updatedAt: sql`greatest(${values.updatedAt}, ${articles.updatedAt} + interval '1 ms')`,
+  };
+  // A change to a copy never inserts, which would bring back what another editor has deleted.
+  const rows = basedOn
+    ? await ctx.db
+        .update(articles)
+        .set(change)
+        .where(and(eq(articles.id, id), eq(articles.updatedAt, basedOn)))
+        .returning()
+    : await ctx.db
+        .insert(articles)
+        .values({ id, ...values })
+        .onConflictDoUpdate({ target: articles.id, set: change })
+        .returning();
   if (rows.length > 0) return found(await withDiseases(ctx, rows));
   const stored = await anyArticle(ctx, id);
   const isRetry = isDeepStrictEqual(stored, { ...stored, ...content });

@@ -77,3 +77,12 @@ it('refuses the later of two saves of one copy, but not a retry', async () => {
   expect(await editor.call(routes.open, { params: { id } })).toEqual(mine);
   expect((await save({ title: 'Theirs', basedOn: mine.updatedAt }, id)).title).toBe('Theirs');
 });
+
+it('does not bring back an article that was deleted while another editor had it open', async () => {
+  const { id, updatedAt: basedOn } = await save(PUBLISHED);
+  await editor.call(routes.remove, { params: { id } });
+  expect(await refusal(save({ ...PUBLISHED, basedOn }, id))).toMatchObject({ status: 404 });
+  expect(await refusal(api.guest.call(routes.get, { params: { id } }))).toMatchObject({
+    status: 404,
+  });
+});

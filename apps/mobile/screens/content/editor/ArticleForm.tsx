@@ -4,14 +4,21 @@ import { hasCode } from '@rare/core/contract/errors';
 import { useRef, useState, type ReactElement } from 'react';
 import { typedWords } from '../../../lib/forms/typed-list';
 import { useForm, type Form } from '../../../lib/forms/use-form';
+import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
-import { fetchDeskArticle, removeArticle, saveArticle } from '../../../lib/queries/articles';
+import {
+  cachedArticles,
+  fetchDeskArticle,
+  removeArticle,
+  saveArticle,
+} from '../../../lib/queries/articles';
 import { useWide } from '../../../lib/theme/theme';
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
+import { Banner } from '../../common/Banner';
 import { IconButton } from '../../common/Button';
 import { Chips, Segmented } from '../../common/Chips';
 import { DiseasePicker } from '../../common/DiseasePicker';
@@ -102,11 +109,13 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
     async onSubmit(input, { id }) {
       await saveArticle(id, input).catch(async (error: unknown) => {
         if (hasCode(error, 'article_conflict')) setTheirs(await fetchDeskArticle(id));
+        if (hasCode(error, 'not_found')) form.set({ basedOn: undefined });
         throw error;
       });
       savedAndGoBack(t(input.status === 'published' ? 'wasPublished' : 'savedAsDraft'));
     },
   });
+  useUnspentId(form, article ? undefined : cachedArticles);
   const submitAs = (wanted: ArticleStatus) => (): Promise<void> => {
     status.current = wanted;
     setView('write');
@@ -141,6 +150,7 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
         )
       }
     >
+      {article && !form.values.basedOn && <Banner kind="warning" message={t('deletedMeanwhile')} />}
       {!sideBySide && (
         <Segmented
           label={t('preview')}
