@@ -35,11 +35,23 @@ export const FABRY = {
 
 let answers = [];
 
+/** Keeps a faked reply from drifting away from what the server can send. */
+function checkReply({ method, path, response }, json) {
+  const issues = response === 'file' ? undefined : response.safeParse(json).error?.issues;
+  if (!issues) return json;
+  const listed = issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ');
+  const error = new Error(`The reply to ${method} ${path} breaks the contract. ${listed}`);
+  // The app takes an error from `fetch` for a lost connection, and would not show it.
+  console.error(error.message);
+  throw error;
+}
+
 /**
  * Answers a contract route with a value, or with a function of `{params, query, body, headers}`
  * that may throw an `ApiError`. Returns the mock, to check what was sent. Other routes get 404.
  */
 export function answer(route, reply) {
+  if (typeof reply !== 'function') checkReply(route, reply ?? {});
   const handler = jest.fn(typeof reply === 'function' ? reply : () => reply);
   const pattern = new RegExp(`^/api${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
   answers.unshift({ route, pattern, handler });
@@ -69,7 +81,7 @@ async function fakeServer(address, { method, body, headers }) {
       body: typeof body === 'string' ? JSON.parse(body) : body,
       headers,
     };
-    return reply(200, (await found.handler(request)) ?? {});
+    return reply(200, checkReply(found.route, (await found.handler(request)) ?? {}));
   } catch (error) {
     if (!(error instanceof ApiError) || error.status === 0) throw error;
     return reply(error.status, { error: { ...error, message: error.message } });
