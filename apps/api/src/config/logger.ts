@@ -1,6 +1,8 @@
 import { destination as fileOutput, pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './env';
 
+const MOST_WAITING_BYTES = 16_000_000;
+
 /**
  * An error without its message. Drivers and parsers quote their input there, and input is health
  * data; the class, code and call stack are enough to find the fault.
@@ -18,7 +20,9 @@ function describeError(error: unknown): object {
  * Here the lines wait, and each new one tries again.
  */
 export function logOutput(dest: number | string = process.stdout.fd): DestinationStream {
-  return fileOutput({ dest, sync: false }).on('error', () => undefined);
+  const output = fileOutput({ dest, sync: false, maxLength: MOST_WAITING_BYTES });
+  // A line that is dropped for want of room would not try again by itself.
+  return output.on('error', () => undefined).on('drop', () => output.write(''));
 }
 
 export function createLogger(config: Config, destination = logOutput()): Logger {
