@@ -26,6 +26,8 @@ it('finds just the names that a scan finds, an exact one first, in one order at 
   const property = fc.property(catalogue, fc.nat(), fc.nat(), fc.nat(8), (names, n, from, more) => {
     const name = names[n % names.length];
     const query = name.slice(from % name.length).slice(0, more + 1);
+    // From five Latin letters, a familiar name that is one typo away may be offered too.
+    fc.pre(!/^[a-z]{5,}$/.test(query));
     const search = searchOver(names);
     const found = search(query);
     expect([...found].sort()).toEqual(names.filter((other) => other.includes(query)).sort());
@@ -44,4 +46,10 @@ it('finds a name through any one inserted, dropped or wrong character', () => {
     expect(searchOver([name, 'other'])(typed)).toEqual([name]);
   });
   fc.assert(property, { seed: 27, numRuns: 200 });
+});
+
+it('sees a typo in a familiar name although other words run together to spell it', () => {
+  const search = searchOver(['Hajdu-Cheney syndrome', 'Duchenne dystrophy']);
+  expect(search('duchene')).toEqual(['Duchenne dystrophy', 'Hajdu-Cheney syndrome']);
+  expect(search('cheney')).toEqual(['Hajdu-Cheney syndrome']);
 });

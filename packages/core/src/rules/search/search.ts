@@ -31,6 +31,8 @@ interface Shelf {
   cost(part: string): number;
 }
 
+type Shelves = [familiar: Shelf, imported: Shelf];
+
 function shelve(names: Name[]): Shelf {
   names.sort((a, b) => a.order - b.order);
   const [ids, keys] = [names.map(({ id }) => id), names.map(({ key }) => key)];
@@ -84,10 +86,18 @@ function* asTyped(shelves: Shelf[], key: string, words: string[]): Generator<str
   }
 }
 
+const holds = (shelf: Shelf, part: string): boolean => !shelf.find(part).next().done;
+
+/** Keys have no spaces, so a typo can match by chance: "duchene" lies within "Hajdu-Cheney". */
+function mayMatchByChance([familiar, imported]: Shelves, key: string): boolean {
+  if (!/^[a-z]+$/.test(key) || holds(familiar, key)) return false;
+  return !holds(imported, EDGE + key) && holds(imported, key);
+}
+
 /** The ids of the best `count` matches, best first. An empty query lists the catalogue. */
 export type Search = (query: string, count: number) => string[];
 
-function searchOver(shelves: Shelf[], listed: string[]): Search {
+function searchOver(shelves: Shelves, listed: string[]): Search {
   return (query, count) => {
     if (query.trim() === '') return listed.slice(0, count);
     const key = searchKey(query).replace(UNFINISHED_SYLLABLE, '$1');
@@ -97,12 +107,12 @@ function searchOver(shelves: Shelf[], listed: string[]): Search {
       for (const id of ids) if (found.size >= count || found.add(id).size >= count) return;
     };
     const words = query.split(/[\s,]+/).map(searchKey);
-    take(asTyped(shelves, key, words.filter(Boolean)));
     const typoFrom = hasSyllable(key) ? TYPO_FROM.syllables : TYPO_FROM.letters;
     // A code with one digit wrong is another code.
-    if (found.size === 0 && key.length >= typoFrom && !/\d\d/.test(key)) {
-      for (const shelf of shelves) if (found.size === 0) take(withOneTypo(shelf, key));
-    }
+    const mayBeTypo = key.length >= typoFrom && !/\d\d/.test(key);
+    if (mayBeTypo && mayMatchByChance(shelves, key)) take(withOneTypo(shelves[0], EDGE + key));
+    take(asTyped(shelves, key, words.filter(Boolean)));
+    for (const shelf of shelves) if (mayBeTypo && found.size === 0) take(withOneTypo(shelf, key));
     return [...found];
   };
 }
