@@ -25,8 +25,8 @@ const WORDING = {
     en: 'The file stops part of the way through. Download it again.',
   },
   missing_columns: {
-    ko: '필요한 열이 없어요: {columns}',
-    en: 'These columns are missing: {columns}.',
+    ko: '필요한 열이 없어요: {columns}. 가져올 종류에 맞는 파일인지 확인해 주세요.',
+    en: 'These columns are missing: {columns}. Check that the file is for this kind of import.',
   },
   no_records: { ko: '파일에 가져올 항목이 없어요.', en: 'The file holds no records.' },
   too_large: {
@@ -46,6 +46,14 @@ const WORDING = {
   invalid_value: {
     ko: '{field} 값을 읽을 수 없어요: {value}',
     en: 'Its {field} cannot be read: {value}',
+  },
+  unclear_date: {
+    ko: '{field} 날짜가 분명하지 않아요: {value}. YYYY-MM-DD 형식으로 쓰거나, 내려받은 파일을 그대로 가져와 주세요.',
+    en: 'Its {field} is not a clear date: {value}. Write it as YYYY-MM-DD, or import the download as it came.',
+  },
+  rounded_number: {
+    ko: '스프레드시트가 {field} 값을 반올림했어요: {value}. 내려받은 파일을 그대로 가져와 주세요.',
+    en: 'A spreadsheet has rounded its {field} to {value}. Import the download as it came.',
   },
   uneven_row: {
     ko: '열은 {columns}개인데 이 행의 칸은 {cells}개예요. 구분자가 든 값에 따옴표가 없거나 행이 끊겼어요.',

@@ -123,6 +123,42 @@ A2,폐업,예시옛병원,서울특별시 중구 예시로 2
   expect(await search(catalogueRoutes.hospitals, '예시')).toEqual([]);
 });
 
+it('finds an imported hospital by its short name, and by its town', async () => {
+  await run(
+    'hospitals',
+    `id,name,address
+B1,제주대학교병원,제주특별자치도 제주시 예시로 1
+B2,한양대학교구리병원,경기도 구리시 예시로 2
+B3,이화여자대학교의과대학부속서울병원,서울특별시 강서구 예시로 3
+B4,창원경상국립대학교병원,경상남도 창원시 예시로 4
+B5,우리병원,경기도 수원시 예시로 5
+B6,우리병원,부산광역시 사상구 예시로 6
+`,
+  );
+  const typed = [
+    '제주대병원',
+    '한양대 구리',
+    '이대서울병원',
+    '창원경상대병원',
+    '수원 우리병원',
+    '부산 우리병원',
+  ];
+  for (const [at, q] of typed.entries()) {
+    expect(await search(catalogueRoutes.hospitals, q), q).toMatchObject([{ id: `B${at + 1}` }]);
+  }
+});
+
+it('lists a faulty row however many closed hospitals come before it', async () => {
+  const closed = Array.from({ length: 600 }, (_, n) => `C${n},폐업,예시옛병원\n`).join('');
+  const report = await run(
+    'hospitals',
+    `관리번호,영업상태명,사업장명\n${closed}1.99664E+17,정상,예시\n`,
+  );
+  expect(report.counts.refused).toBe(601);
+  expect(report.refusals).toHaveLength(100);
+  expect(report.refusals.at(-1)).toMatchObject({ code: 'rounded_number', line: 602 });
+});
+
 it('names the columns that a file of another kind lacks', async () => {
   expect((await run('medicines', DISEASES)).failure).toMatchObject({
     code: 'missing_columns',

@@ -8,6 +8,7 @@ import { creditSources } from '../catalogues/sources.service';
 import { problem, refuseRow } from '../imports/importer';
 import type { Importer, ImportRow, ImportRun, Outcome } from '../imports/importer';
 import { defineLayout, readTable } from '../imports/table.service';
+import { districtOf } from './hospitals.service';
 import { hospitals } from './hospitals.tables';
 
 type HospitalRow = typeof hospitals.$inferSelect;
@@ -35,7 +36,8 @@ function listed(
   if (!id) return refuseRow(line, 'missing_value', { field: idField });
   // A spreadsheet turns an 18-digit number into 1.99664E+17, which many hospitals would share.
   if (!/^[\w:-]{1,60}$/.test(id)) {
-    return refuseRow(line, 'invalid_value', { field: idField, value: id });
+    const code = /^[\d.,]+E\+\d+$/i.test(id) ? 'rounded_number' : 'invalid_value';
+    return refuseRow(line, code, { field: idField, value: id });
   }
   if (!name) return refuseRow(line, 'missing_value', { field: nameField });
   if (name.length > MAX_NAME_LENGTH) {
@@ -68,7 +70,7 @@ const licenceRegister = defineLayout({
 
 /** The register lists many hospitals twice, under the district's number and the province's. */
 function placeKey(name: string, address: string): string {
-  return searchKey(name + address.split(/\s+/, 2).join(''));
+  return searchKey(name + districtOf(address));
 }
 
 function merged(row: HospitalRow | undefined, listed: ListedHospital): HospitalRow {

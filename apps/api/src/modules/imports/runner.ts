@@ -60,7 +60,12 @@ async function checkFiles<Value>(job: Job<Value>): Promise<Set<string>> {
 async function applyFiles<Value>(job: Job<Value>, apply: ApplyChunk<Value>): Promise<void> {
   const { importer, report } = job;
   const refuse = (file: ImportFile, refusal: ImportProblem): void => {
-    if (++report.counts.refused > MAX_LISTED_REFUSALS) return;
+    if (++report.counts.refused > MAX_LISTED_REFUSALS) {
+      // A register has thousands of closed hospitals, which would hide the rows that need mending.
+      const spare = report.refusals.findLastIndex(({ code }) => code === 'closed');
+      if (refusal.code === 'closed' || spare < 0) return;
+      report.refusals.splice(spare, 1);
+    }
     report.refusals.push({ file: printable(file.name), ...refusal });
   };
   let chunk: Value[] = [];

@@ -8,6 +8,7 @@ const GIGABYTE = 1024 ** 3;
 /** The whole registry unpacks to about 15 GB, and its JSON packs less than 20 times. */
 const MAX_UNPACKED_GB = 50;
 const MAX_PACKING_RATIO = 200;
+const EXPECTED = { expected: 'JSON, ZIP (JSON), CSV, XLSX' };
 
 /** macOS adds a hidden twin of each file to a zip. */
 const isStudyFile = (name: string): boolean => /(^|\/)[^./][^/]*\.json$/i.test(name);
@@ -30,6 +31,7 @@ export async function* readZipStudies(path: string): AsyncGenerator<ImportRow<St
         yield row;
       }
     }
+    if (unpacked === 0) throw new FileRefused('wrong_format', EXPECTED);
   } catch (error) {
     throw error instanceof FileRefused ? error : new FileRefused('damaged', { format: 'ZIP' });
   }

@@ -1,3 +1,4 @@
+import type { ImportProblemCode } from '@rare/core/contract/import-problems';
 import type { TrialLocation, TrialPhase, TrialStatus } from '@rare/core/contract/trials';
 import { isStorable, tidyText } from '@rare/core/rules/text';
 import { format, isValid, parse } from 'date-fns';
@@ -72,6 +73,7 @@ class Unreadable extends Error {
   constructor(
     readonly field: string,
     readonly value: string,
+    readonly code: ImportProblemCode = 'invalid_value',
   ) {
     super(field);
   }
@@ -114,7 +116,7 @@ function readDay(raw = ''): string {
     if (isValid(day) && day.getFullYear() >= 1990 && day.getFullYear() < 2200)
       return format(day, 'yyyy-MM-dd');
   }
-  throw new Unreadable('Last Update Posted', raw);
+  throw new Unreadable('Last Update Posted', raw, 'unclear_date');
 }
 
 function readCount(raw = ''): number | undefined {
@@ -166,6 +168,6 @@ export function readStudy(raw: RawStudy, line: number): ImportRow<Study> {
     return { value: { registryId, date: readDay(raw.updated), facts: readFacts(raw) } };
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error;
-    return refuseRow(line, 'invalid_value', { field: error.field, value: error.value });
+    return refuseRow(line, error.code, { field: error.field, value: error.value });
   }
 }
