@@ -8,6 +8,8 @@ import { whenStale } from './stale.js';
 const SERVER = path.join(ROOT, 'dist/server');
 const WEB = path.join(ROOT, 'dist/web');
 const SHARED_INPUTS = ['packages/core/src', 'package-lock.json', 'scripts/lib'];
+/** Expo ends with every file and its size, which would bury the server's address. */
+const FILE_LISTING = /^$|›|\d\s?[KM]?B\b/;
 
 export const CLI = path.join(SERVER, 'cli.js');
 
@@ -60,7 +62,7 @@ export function buildWeb() {
     const cwd = path.join(ROOT, 'apps/mobile');
     const { cutIconFont } = await import('./icon-font.js');
     const env = { ...EXPO_ENV, CUT_ICONS: await cutIconFont() };
-    await run(...bin('expo', ['export', ...options]), { env, cwd });
+    await run(...bin('expo', ['export', ...options]), { env, cwd, hide: FILE_LISTING });
     await preloadIcons();
     await packSharedCode(WEB);
     await compileEntryEarly();

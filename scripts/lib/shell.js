@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -13,16 +14,21 @@ export function bin(name, args) {
   return [process.execPath, [path.join(folder, declared[name] ?? declared), ...args]];
 }
 
-/** Runs a program in the foreground, passing on a request to stop. Rejects if it fails. */
-export function run(command, args, { env, cwd = ROOT, stdio = 'inherit', signal } = {}) {
+/**
+ * Runs a program in the foreground, passing on a request to stop. Rejects if it fails. Lines of its
+ * output that match `hide` are left out.
+ */
+export function run(command, args, { env, cwd = ROOT, stdio = 'inherit', signal, hide } = {}) {
   const shell = process.platform === 'win32' && command === 'npm';
   const child = spawn(command, args, {
     cwd,
-    stdio,
+    stdio: hide ? [stdio, 'pipe', stdio] : stdio,
     shell,
     signal,
     env: { ...process.env, ...env },
   });
+  if (hide)
+    createInterface(child.stdout).on('line', (line) => hide.test(line) || console.log(line));
   const stop = () => child.kill('SIGTERM');
   process.on('SIGINT', stop).on('SIGTERM', stop);
   return new Promise((resolve, reject) => {
