@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createAccount, signIn } from '../support/accounts';
+import { startToday } from '../support/care-records';
 import { fillMedication } from '../support/medications';
 import { untilOfflineCopy } from '../support/offline-copy';
 import { serveReleases } from '../support/releases';
@@ -56,6 +57,7 @@ test.describe('with an offline copy', () => {
 
   test('an unsent record outlasts a release', async ({ page, context, server }) => {
     await signIn(page, await createAccount(server));
+    await startToday(page, '07:55');
     await context.route('**/api/records/push', (route) => route.abort());
     await page.goto('/records');
     await fillMedication(page, 'Carbamazepine', '200 mg', ['21:00']);
