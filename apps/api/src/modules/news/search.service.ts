@@ -20,7 +20,9 @@ export async function matchesSearch(ctx: Context, q?: string): Promise<SQL | und
   if (terms.length === 0) return sql`false`;
   // A half-typed word is also tried as typed, since its stem may begin no word: enzy, enzi.
   const { whole, start } = lastWordOf(q) ?? {};
-  const typed = ` | '${start?.slice(0, -1)}':*`;
-  const wanted = terms.map((term) => `('${term}':*${term === whole ? typed : ''})`).join(' & ');
+  const typed = start?.slice(0, -1) ?? '';
+  const formsOf = (term: string): string =>
+    term === whole && !typed.startsWith(term) ? `('${term}':* | '${typed}':*)` : `'${term}':*`;
+  const wanted = terms.map(formsOf).join(' & ');
   return throughIndex(ctx, news.id, sql`${searchVector} @@ ${wanted}::tsquery`);
 }
