@@ -27,6 +27,12 @@ module.exports = {
       to: { path: '^apps/mobile/(screens|navigation|contexts)/' },
     },
     {
+      name: 'kit-knows-no-navigation-or-feature',
+      severity: 'error',
+      from: { path: '^apps/mobile/screens/common/', pathNot: TESTS },
+      to: { path: '^apps/mobile/(navigation/|screens/(?!common/))|@react-navigation/' },
+    },
+    {
       name: 'modules-meet-through-services',
       comment: 'Only a foreign key may name another module’s table.',
       severity: 'error',

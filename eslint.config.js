@@ -15,6 +15,12 @@ const NOT_ON_PHONES = {
   message: 'Phones lack this. Code for browsers alone goes in a .web.ts file.',
 };
 
+const ONE_VARIABLE_A_LINE = {
+  selector:
+    'VariableDeclarator[id.type="ArrayPattern"][init.type="ArrayExpression"]:not(:has(> ArrayExpression > SpreadElement))',
+  message: 'Declare one variable a line.',
+};
+
 export default ts.config(
   { ignores: ['**/dist/', '**/.expo/', '.cache/', '.data*/', 'test-results/'] },
   js.configs.recommended,
@@ -23,6 +29,8 @@ export default ts.config(
     languageOptions: { globals: globals.node },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'one-var': ['error', 'never'],
+      'no-restricted-syntax': ['error', ONE_VARIABLE_A_LINE],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -49,6 +57,7 @@ export default ts.config(
     rules: {
       'no-restricted-syntax': [
         'error',
+        ONE_VARIABLE_A_LINE,
         ...[
           'JSXAttribute[name.name="icon"] TemplateLiteral',
           'JSXOpeningElement[name.name="Icon"] > JSXAttribute[name.name="name"] TemplateLiteral',

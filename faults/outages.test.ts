@@ -15,8 +15,10 @@ const RESTARTS = size(1, 12);
 
 test('a database restart gives 503s, and then requests and sockets work again', async () => {
   const settings = { DATABASE_URL: await postgres.createDatabase(), DATA_DIR: scratchFolder() };
-  const [one, other] = [await serve(settings), await serve(settings)];
-  const [author, peer] = [await createAccount(one), await createAccount(other)];
+  const one = await serve(settings);
+  const other = await serve(settings);
+  const author = await createAccount(one);
+  const peer = await createAccount(other);
   const postId = await createPost(author);
   let socket = await openSocket(one, author.accessToken);
 

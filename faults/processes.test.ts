@@ -48,7 +48,8 @@ async function crowd({ servers, sql }: Awaited<ReturnType<typeof startPair>>, me
 
 test('a reply on one reaches a client on the other, and sign-out closes sockets on both', async () => {
   const [one, other] = (await startPair()).servers;
-  const [author, peer] = [await createAccount(one), await createAccount(other)];
+  const author = await createAccount(one);
+  const peer = await createAccount(other);
   const postId = await createPost(author);
   const sockets = await Promise.all([one, other].map((at) => openSocket(at, author.accessToken)));
   const bystander = await openSocket(one, peer.accessToken);

@@ -108,7 +108,8 @@ describe.skipIf(skipped)('with S3_URL', () => {
   });
 
   test('processes share images, and only images wait for a silent S3 server', async () => {
-    const [settings, DATA_DIR] = [await shared(), scratchFolder()];
+    const settings = await shared();
+    const DATA_DIR = scratchFolder();
     const [one, other] = await Promise.all([serve({ ...settings, DATA_DIR }), serve(settings)]);
     const { call, accessToken } = await createAccount(one);
     const id = await uploadPicture(call);

@@ -4,7 +4,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { ROOT } from './lib/shell.js';
 
-const [SAGE, PAPER] = ['#27615A', '#F8F2EA'];
+const SAGE = '#27615A';
+const PAPER = '#F8F2EA';
 const FOLDER = path.join(ROOT, 'apps/mobile/assets/images');
 
 /** A four-leaf clover of hearts: something rare, made of care. */

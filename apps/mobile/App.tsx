@@ -8,8 +8,8 @@ import { useAppFonts } from './lib/theme/fonts';
 import { useTheme } from './lib/theme/theme';
 import { useNavigatorReady } from './navigation/go';
 import { Navigation, useOutsideRequests } from './navigation/Navigation';
-import { DialogHost } from './screens/common/DialogHost';
-import { ToastHost } from './screens/common/ToastHost';
+import { DialogHost } from './screens/common/overlays/DialogHost';
+import { ToastHost } from './screens/common/overlays/ToastHost';
 
 /** A component of its own, so that starting them does not draw every screen again. */
 function Services(): null {

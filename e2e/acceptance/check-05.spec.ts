@@ -6,7 +6,8 @@ import { button, expect, shown, test } from '../support/test';
 function drawnValues(chart: Locator, top: number) {
   return chart.evaluate((element, max) => {
     const paths = [...element.querySelectorAll('path')];
-    const [grid, marks] = [paths[0]!.getBBox(), paths.at(-1)!];
+    const grid = paths[0]!.getBBox();
+    const marks = paths.at(-1)!;
     const shapes = marks.getAttribute('d')!.split(/(?=M)/);
     return shapes.map((shape) => {
       const one = marks.parentNode!.appendChild(marks.cloneNode() as SVGPathElement);

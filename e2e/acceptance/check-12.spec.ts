@@ -12,7 +12,8 @@ test('check 12: a disease without newsEnabled says so on Home', async ({
   const editor = await createAccount(server, { editor: true });
   const switchNews = (newsEnabled: boolean) =>
     editor.call(desk.setEnabled, { params: { id: member.diseaseIds[0] }, body: { newsEnabled } });
-  const [params, body] = [{ id: randomUUID() }, finishedNews(member.diseaseIds)];
+  const params = { id: randomUUID() };
+  const body = finishedNews(member.diseaseIds);
   await switchNews(false);
   await editor.call(desk.publish, { params, body });
 

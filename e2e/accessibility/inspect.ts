@@ -24,7 +24,8 @@ function layoutFaults() {
   for (const element of front.querySelectorAll('*')) {
     if (!(element instanceof HTMLElement)) continue;
     if (!element.checkVisibility({ visibilityProperty: true, opacityProperty: true })) continue;
-    const [box, style] = [element.getBoundingClientRect(), getComputedStyle(element)];
+    const box = element.getBoundingClientRect();
+    const style = getComputedStyle(element);
     const text = [...element.childNodes]
       .map((node) => (node.nodeType === Node.TEXT_NODE ? node.textContent : ''))
       .join('')

@@ -44,7 +44,8 @@ const PRESSES: [path: string, button: RegExp][] = [
 
 /** A value from the demo for each path parameter, or for one screen's as `Screen.parameter`. */
 async function sampleParams(server: Server): Promise<Record<string, string>> {
-  const [member, manager] = [await demoApi(server, 'member'), await demoApi(server, 'manager')];
+  const member = await demoApi(server, 'member');
+  const manager = await demoApi(server, 'manager');
   const first = async (path: string, test = (_item) => true) =>
     (await member(path)).items.find(test).id;
   const record = (kind: string, test = (_body) => true) =>
@@ -60,10 +61,20 @@ async function sampleParams(server: Server): Promise<Record<string, string>> {
   const association = `/associations/${associationId}`;
   const surveyId = await first(`${association}/surveys`, ({ round }) => round === 3);
   const { title, purpose, questions, opensAt, closesAt } = await manager(`/surveys/${surveyId}`);
-  const [draft, answered] = [
-    await manager(`${association}/surveys`, { title, purpose, questions, opensAt, closesAt }),
-    await manager(`${association}/surveys`, { title, purpose, questions, opensAt, closesAt }),
-  ];
+  const draft = await manager(`${association}/surveys`, {
+    title,
+    purpose,
+    questions,
+    opensAt,
+    closesAt,
+  });
+  const answered = await manager(`${association}/surveys`, {
+    title,
+    purpose,
+    questions,
+    opensAt,
+    closesAt,
+  });
   await manager(`/surveys/${answered.id}/publish`, {});
   const answers = { travel: 'near', energy: 3 };
   await member(`/surveys/${answered.id}/responses`, { answers });

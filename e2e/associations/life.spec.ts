@@ -35,7 +35,8 @@ test('an association’s life, from its request to a decided application', async
   test.slow();
   const faults = listenForFaults(manager, server.url);
   const family = await device();
-  let [id, surveyId] = ['', ''];
+  let id = '';
+  let surveyId = '';
 
   await test.step('register and approve', async () => {
     await manager.goto('/associations');

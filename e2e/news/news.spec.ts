@@ -151,7 +151,8 @@ test('an editor who saves second is told, and chooses', async ({ server, device 
     await createAccount(server, { editor: true, nickname: 'first_editor' }),
     await createAccount(server, { editor: true }),
   ];
-  const [first, second] = [await device(accounts[0]), await device(accounts[1])];
+  const first = await device(accounts[0]);
+  const second = await device(accounts[1]);
   await first.goto('/console/news');
   await button(first, 'Write a summary').click();
   await field(first, 'Title (English)').fill('Shared');

@@ -72,7 +72,8 @@ test('a visit is added, prepared for, put in the calendar, done and followed up'
   server,
 }) => {
   const faults = listenForFaults(page, server.url);
-  const [today, later] = [seoulDay(), seoulDay(28)];
+  const today = seoulDay();
+  const later = seoulDay(28);
   await startToday(page, '09:00');
   await page.goto('/records?view=visits');
   await button(page, 'Add visit').click();

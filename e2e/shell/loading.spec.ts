@@ -15,7 +15,8 @@ test('a guest’s Home takes under 300 KB, and its sign-in form under 400 KB', a
       const entries = performance.getEntries().filter(({ name }) => !name.includes('Pretendard'));
       return entries.reduce((sum, { transferSize = 0 }) => sum + transferSize, 0) / 1000;
     });
-  const [held, allowed] = [[], new Set()];
+  const held = [];
+  const allowed = new Set();
   const html = await (await page.request.get('/')).text();
   for (const [, script] of html.matchAll(/<script src="([^"]+)"/g)) allowed.add(script);
   await page.route(

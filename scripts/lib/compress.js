@@ -11,7 +11,8 @@ const CACHE = path.join(ROOT, '.cache/brotli');
 /** Puts a `.br` and a `.gz` beside each file of the folder that gains from it. */
 export async function precompress(folder) {
   await mkdir(CACHE, { recursive: true });
-  const [cached, used] = [await readdir(CACHE), new Set()];
+  const cached = await readdir(CACHE);
+  const used = new Set();
   const compress = async (file) => {
     const content = await readFile(file);
     const key = createHash('sha256').update(content).digest('hex');

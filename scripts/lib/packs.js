@@ -90,7 +90,8 @@ export function dealPacks(sharedChunk, otherChunks, most = PACKS) {
 
 /** Replaces an export's shared chunk with packs, and its script tag with a map of them. */
 export async function packSharedCode(web) {
-  const [folder, page] = [path.join(web, SCRIPTS), path.join(web, 'index.html')];
+  const folder = path.join(web, SCRIPTS);
+  const page = path.join(web, 'index.html');
   const read = (name) => readFile(path.join(folder, name), 'utf8');
   const html = await readFile(page, 'utf8');
   const [tag, common] = /<script src="[^"]*\/(__common-\w+\.js)"[^>]*><\/script>/.exec(html) ?? [];

@@ -18,7 +18,8 @@ function addTo(hash, file) {
 export async function whenStale(folder, inputs, make) {
   const hash = createHash('sha256');
   for (const input of inputs) addTo(hash, input);
-  const [stamp, fingerprint] = [path.join(ROOT, folder, '.made-from'), hash.digest('hex')];
+  const stamp = path.join(ROOT, folder, '.made-from');
+  const fingerprint = hash.digest('hex');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
   rmSync(stamp, { force: true });
   await make();

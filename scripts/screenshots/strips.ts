@@ -13,7 +13,9 @@ import { button, test } from '../../e2e/support/test';
 
 const FOLDER = fileURLToPath(new URL('../../docs/images', import.meta.url));
 const SCALE = 1.5;
-const [WIDTH, HEIGHT, GAP] = [390 * SCALE, 800 * SCALE, 24];
+const WIDTH = 390 * SCALE;
+const HEIGHT = 800 * SCALE;
+const GAP = 24;
 
 /** The demo's records and posts are written in Korean, as a member would type them. */
 const IN_ENGLISH = {

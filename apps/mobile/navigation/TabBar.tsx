@@ -8,9 +8,9 @@ import { useFontScale } from '../lib/theme/text-scale';
 import { makeStyles, pick } from '../lib/theme/theme';
 import { RADIUS, SPACE } from '../lib/theme/tokens';
 import { commonText } from '../locales/common';
-import { Icon, type IconName } from '../screens/common/Icon';
-import { Text } from '../screens/common/Text';
-import { Touch, type TouchProps } from '../screens/common/Touch';
+import { Icon, type IconName } from '../screens/common/basics/Icon';
+import { Text } from '../screens/common/basics/Text';
+import { Touch, type TouchProps } from '../screens/common/basics/Touch';
 import { go, goToTab } from './go';
 import { TAB_ICONS, type TabName } from './tabs';
 
@@ -69,7 +69,9 @@ interface Props {
 
 /** Six tabs, each as wide as its label needs. In a wide window they are a rail at the side. */
 export function TabBar({ state, rail = false, inConsole }: Props): ReactElement {
-  const [t, styles, member] = [useText(commonText), useStyles(), useMember()];
+  const t = useText(commonText);
+  const styles = useStyles();
+  const member = useMember();
   const insets = useSafeAreaInsets();
   const { twoRows } = useLabelRoom();
   const shown = state?.routes[state.index ?? 0]?.name ?? 'Home';

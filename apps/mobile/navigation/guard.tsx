@@ -4,10 +4,10 @@ import { Platform, View, type ViewStyle } from 'react-native';
 import { useMember, useRecordsAccount } from '../lib/account/session';
 import { useText } from '../lib/i18n/text';
 import { commonText } from '../locales/common';
-import { Boundary } from '../screens/common/Boundary';
-import { OnDemand } from '../screens/common/OnDemand';
-import { Screen } from '../screens/common/Screen';
-import { Loading } from '../screens/common/states';
+import { Boundary } from '../screens/common/loading/Boundary';
+import { OnDemand } from '../screens/common/loading/OnDemand';
+import { Screen } from '../screens/frames/Screen';
+import { Loading } from '../screens/common/loading/states';
 import NotFoundScreen from '../screens/not-found';
 import type { ScreenDefinition } from './screen';
 import type { TabName } from './tabs';
@@ -28,7 +28,9 @@ export function guard(
 ): FunctionComponent<RouteProps> {
   return function Guarded({ route }): ReactElement {
     const t = useText(commonText);
-    const [member, account, focused] = [useMember(), useRecordsAccount(), useIsFocused()];
+    const member = useMember();
+    const account = useRecordsAccount();
+    const focused = useIsFocused();
     const title = tab ? t(tab) : '';
 
     const frame = (content: ReactNode): ReactNode => (

@@ -1,5 +1,5 @@
-import type { IconName } from '../screens/common/Icon';
-import { atHand } from '../screens/common/OnDemand';
+import type { IconName } from '../screens/common/basics/Icon';
+import { atHand } from '../screens/common/loading/OnDemand';
 import HomeScreen from '../screens/home';
 import { screen } from './screen';
 

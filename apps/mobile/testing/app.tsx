@@ -20,9 +20,9 @@ import { newId } from '../lib/ids';
 import { setPreferences } from '../lib/preferences';
 import { queryClient } from '../lib/queries/client';
 import { navigator } from '../navigation/go';
-import { DialogHost } from '../screens/common/DialogHost';
-import { useOpenSheets } from '../screens/common/open-sheets';
-import { Toast } from '../screens/common/ToastHost';
+import { DialogHost } from '../screens/common/overlays/DialogHost';
+import { useOpenSheets } from '../screens/common/overlays/open-sheets';
+import { Toast } from '../screens/common/overlays/ToastHost';
 
 export const FABRY = {
   id: '0b6f3b4e-1c53-5a0e-9d55-0a4c1f6f2a01',

@@ -107,7 +107,8 @@ async function startsAsGzip(file: string): Promise<boolean> {
 /** The manifest, then every other entry. Only a reading that ends proves the file whole. */
 export async function* readArchive(file: string): AsyncGenerator<Entry> {
   const hash = createHash('sha256');
-  let [begun, checksum] = [false, ''];
+  let begun = false;
+  let checksum = '';
   try {
     for await (const entry of unpack(file)) {
       if (!begun && entry.name !== MANIFEST) throw notABackup(file);

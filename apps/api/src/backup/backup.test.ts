@@ -70,7 +70,8 @@ const share = (owner) =>
   });
 
 test('the command writes a private tar file, and replaces one only when told to', async () => {
-  const [file, lines] = [newFile(), []];
+  const file = newFile();
+  const lines = [];
   const terminal = { context: async () => ctx, print: (l) => lines.push(l), resolve: (f) => f };
   const run = (...args) => createProgram(terminal).parseAsync(args, { from: 'user' });
   const author = await api.member();
@@ -104,7 +105,8 @@ test('writes go on during a backup, which holds the moment at which it began', a
   const author = await api.member();
   const before = await write(author);
   const { textRows } = ctx.driver;
-  let during, photo;
+  let during;
+  let photo;
   vi.spyOn(ctx.driver, 'textRows').mockImplementation(async (connection, statement) => {
     if (!during) {
       photo = await uploadPhoto(author);
@@ -125,7 +127,8 @@ test('writes go on during a backup, which holds the moment at which it began', a
 
 test('phones send back what the backup lacked, though other writes reuse its versions', async () => {
   const [member, newcomer] = await several(api, 2);
-  const [phone, tablet] = [testDevice(api, member), testDevice(api, member)];
+  const phone = testDevice(api, member);
+  const tablet = testDevice(api, member);
   const other = testDevice(api, newcomer);
   await phone.save(entry('edited', 1), entry('deleted', 2));
   await phone.sync();
@@ -153,11 +156,10 @@ test.each(['the replaced database', 'the data folder'])(
   async (survivor) => {
     const [leaver, thorough, owner] = await several(api, 3);
     const photo = await uploadPhoto(thorough);
-    const [kept, taken] = [
-      await write(leaver),
-      await write(thorough, 'Mine.', { imageIds: [photo.id] }),
-    ];
-    const [revoked, standing] = [await share(owner), await share(owner)];
+    const kept = await write(leaver);
+    const taken = await write(thorough, 'Mine.', { imageIds: [photo.id] });
+    const revoked = await share(owner);
+    const standing = await share(owner);
     const { refreshToken } = await startSession(ctx, leaver.id, '');
     const file = await backUp();
     await eraseAccount(ctx, leaver.id, { erasePosts: false });

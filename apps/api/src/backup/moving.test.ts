@@ -28,7 +28,8 @@ const configOf = (name, more = {}) =>
   readConfig({ DATA_DIR: path.join(folder, name), LOG_LEVEL: 'silent', ...more });
 
 async function restore(config, ...args) {
-  const [program, lines] = [new Command().exitOverride(), []];
+  const program = new Command().exitOverride();
+  const lines = [];
   addRestoreCommand(program, { print: (line) => lines.push(line), resolve: (f) => f }, config);
   await program.parseAsync(['restore', ...args], { from: 'user' });
   return lines.join('\n');
@@ -91,7 +92,8 @@ describe.skipIf(!POSTGRES_URL)('into PostgreSQL', () => {
 
   /** An empty database, reached as its owner, who is no superuser. */
   async function ownedDatabase() {
-    const [database, role] = [await createPostgresDatabase(), `r${randomUUID().slice(0, 8)}`];
+    const database = await createPostgresDatabase();
+    const role = `r${randomUUID().slice(0, 8)}`;
     const url = Object.assign(new URL(database.url), { username: role, password: role });
     await execute(POSTGRES_URL, `create role ${role} login password '${role}'`);
     await execute(POSTGRES_URL, `alter database ${url.pathname.slice(1)} owner to ${role}`);

@@ -3,7 +3,7 @@
 import { copyFileSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { readExport } from '@rare/core/rules/record-import';
+import { readExport } from '@rare/core/rules/records/record-import';
 import { describe, expect, test } from 'vitest';
 import { packageFile } from '../config/paths';
 import { storage } from '../services/storage';
@@ -65,10 +65,8 @@ for (const folder of folders) {
       const copy = path.join(scratch, `${name}.db`);
       copyFileSync(path.join(folder, 'phone.db'), copy);
       const member = await signIn(upgraded, expected.credentials);
-      const [phone, fresh] = [
-        testDevice(upgraded, member, { path: copy }),
-        testDevice(upgraded, member),
-      ];
+      const phone = testDevice(upgraded, member, { path: copy });
+      const fresh = testDevice(upgraded, member);
       expect(await phone.dump()).toMatchObject(expected.records);
       expect(await phone.unsent()).toBe(1);
       for (const device of [phone, fresh]) await device.sync();

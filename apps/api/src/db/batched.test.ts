@@ -10,7 +10,8 @@ test('look-ups of one turn share a read, and each gets its own value', async () 
 });
 
 test('a look-up never takes its value from a read that began before it', async () => {
-  let [stored, later] = ['signed in', Promise.resolve<string | undefined>(undefined)];
+  let stored = 'signed in';
+  let later = Promise.resolve<string | undefined>(undefined);
   const lookUp = batched<string, string>(async ([key]) => {
     const seen = stored;
     if (seen === 'signed in') [stored, later] = ['signed out', lookUp(key)];

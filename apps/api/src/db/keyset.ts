@@ -1,7 +1,7 @@
 import { errors } from '@rare/core/contract/errors';
 import { id, instant } from '@rare/core/contract/fields';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { isStorable } from '@rare/core/rules/text';
+import { isStorable } from '@rare/core/rules/text/text';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';

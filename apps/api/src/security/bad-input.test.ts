@@ -74,7 +74,8 @@ test.for(cases.filter(({ route }) => route.upload))(
       `--b\r\nContent-Disposition: form-data; name="${name}"; filename="${file}"\r\n\r\nabc\r\n`;
     const raw = (body: string, type = 'multipart/form-data; boundary=b') =>
       attempt({ query: request.query, raw: body, headers: { 'Content-Type': type } });
-    const [whole, end] = [part('file', 'a'), '--b--\r\n'];
+    const whole = part('file', 'a');
+    const end = '--b--\r\n';
     for (const body of ['', end, whole, whole + whole + end, part('other', 'a') + end]) {
       expect(await raw(body), body).toBe(400);
     }

@@ -51,7 +51,8 @@ test.runIf(POSTGRES_URL)('servers that share only a database count guesses toget
 });
 
 test('an account has an overall limit, which leaves other accounts alone', async () => {
-  const [busy, other] = [await api.member(), await api.member()];
+  const busy = await api.member();
+  const other = await api.member();
   vi.useFakeTimers({ toFake: ['Date'] });
   onTestFinished(() => void vi.useRealTimers());
   await Promise.all(

@@ -61,7 +61,8 @@ test('anything but a room’s name is refused', async () => {
   }
 });
 
-const [association, post] = [`association:${things.association}`, `post:${things.post}`];
+const association = `association:${things.association}`;
+const post = `post:${things.post}`;
 const block = (who, whom) =>
   who.call(moderationRoutes.block, { ...at(whom.id), body: { blocked: true } });
 const target = { targetType: 'post' as const, targetId: things.post };
@@ -104,8 +105,10 @@ test.for([
     () => setRole(api.ctx, editor.nickname, 'member'),
   ],
 ] as const)('a room is no longer heard after %s', async ([, room, loser, keeper, loseAccess]) => {
-  const [lost, kept] = [await loser.socket(), await keeper?.socket()];
-  const [lostId, heard] = [lost.id, vi.fn()];
+  const lost = await loser.socket();
+  const kept = await keeper?.socket();
+  const lostId = lost.id;
+  const heard = vi.fn();
   for (const socket of [lost, kept].filter(Boolean)) {
     expect(await join(socket, room)).toBe(true);
     socket.on('probe', () => heard(socket === lost ? 'loser' : 'keeper'));
@@ -123,15 +126,16 @@ test.for([
 
 test('a right that was lost with no event, as when its process is killed, ends at the next recheck', async () => {
   const hidden = `post:${things.hiddenPost}`;
-  const seats = [
+  const listeners = [
     [stranger, post],
     [owner, association],
     [editor, hidden],
     [peer, association],
     [owner, hidden],
   ] as const;
-  const sockets = await Promise.all(seats.map(([who]) => who.socket()));
-  for (const [at, [, room]] of seats.entries()) expect(await join(sockets[at], room)).toBe(true);
+  const sockets = await Promise.all(listeners.map(([who]) => who.socket()));
+  for (const [at, [, room]] of listeners.entries())
+    expect(await join(sockets[at], room)).toBe(true);
   const ids = sockets.map(({ id }) => id);
   const told = new Promise((resolve) => sockets[1].once('association:changed', resolve));
   const closed = new Promise((resolve) => sockets[0].once('disconnect', resolve));
@@ -148,7 +152,7 @@ test('a right that was lost with no event, as when its process is killed, ends a
   vi.useRealTimers();
   await stopped;
 
-  const kept = seats.map(([, room], at) => io.sockets.adapter.socketRooms(ids[at])?.has(room));
+  const kept = listeners.map(([, room], at) => io.sockets.adapter.socketRooms(ids[at])?.has(room));
   expect(kept).toEqual([undefined, false, false, true, true]);
   expect(await closed).toBe('io server disconnect');
   expect(await told).toEqual({ associationId: things.association });

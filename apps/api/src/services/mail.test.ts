@@ -5,7 +5,8 @@ import { afterAll, expect, test } from 'vitest';
 import { readConfig } from '../config/env';
 import { mailer } from './mail';
 
-const [passwords, letters] = [[], []];
+const passwords = [];
+const letters = [];
 const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS'],
   allowInsecureAuth: true,

@@ -11,7 +11,7 @@ const RECHECK_MS = 30_000;
 /** Who may be in a room, as a condition, so that one statement can ask for many sockets. */
 export type RoomRule = (listener: { id: SQL; role: Viewer['role'] }, roomId: SQL) => SQL;
 
-interface Seat {
+interface RoomListener {
   viewer: Viewer;
   room: string;
 }
@@ -21,21 +21,24 @@ export function ownRooms(viewer: Viewer): string[] {
   return [`user:${viewer.id}`, `session:${viewer.sessionId}`];
 }
 
-/** Those of the seats that their rooms' rules allow, by one statement for each kind and role. */
-async function allowedAmong<Asked extends Seat>(ctx: Context, seats: Asked[]): Promise<Set<Asked>> {
+/** Those of the listeners that their rooms' rules allow, by one statement for each kind and role. */
+async function allowedAmong<Asked extends RoomListener>(
+  ctx: Context,
+  listeners: Asked[],
+): Promise<Set<Asked>> {
   const allowed = new Set<Asked>();
   for (const [kind, rule] of ctx.modules.flatMap(({ rooms = {} }) => Object.entries(rooms))) {
-    const ofKind = seats.filter(({ room }) => room.startsWith(`${kind}:`));
+    const ofKind = listeners.filter(({ room }) => room.startsWith(`${kind}:`));
     for (const role of new Set(ofKind.map(({ viewer }) => viewer.role))) {
       const asked = ofKind.filter(({ viewer }) => viewer.role === role);
       const { rows } = await ctx.db.execute<{ place: number }>(sql`
         select place::int from unnest(
           ${sql.param(asked.map(({ viewer }) => viewer.id))}::uuid[],
           ${sql.param(asked.map(({ room }) => room.slice(kind.length + 1)))}::uuid[]
-        ) with ordinality seat(listener, room, place)
-        where ${rule({ id: sql`seat.listener`, role }, sql`seat.room`)}`);
+        ) with ordinality listener(id, room, place)
+        where ${rule({ id: sql`listener.id`, role }, sql`listener.room`)}`);
       const places = new Set(rows.map(({ place }) => place));
-      for (const [at, seat] of asked.entries()) if (places.has(at + 1)) allowed.add(seat);
+      for (const [at, listener] of asked.entries()) if (places.has(at + 1)) allowed.add(listener);
     }
   }
   return allowed;
@@ -47,7 +50,10 @@ export async function mayJoin(ctx: Context, viewer: Viewer, room: string): Promi
 }
 
 /** Reads a socket's session again, and gives the rooms that it has asked into. */
-async function seatsOf(ctx: Context, socket: Socket): Promise<(Seat & { socket: Socket })[]> {
+async function listenersOf(
+  ctx: Context,
+  socket: Socket,
+): Promise<(RoomListener & { socket: Socket })[]> {
   const viewer = await viewerOfSession(ctx, socket.data.viewer.sessionId);
   if (!viewer) {
     socket.disconnect(true);
@@ -69,9 +75,9 @@ export async function recheckHere(ctx: Context, rooms?: string[]): Promise<void>
     rooms?.flatMap((room) => [...(adapter.rooms.get(room) ?? [])]) ?? sockets.keys(),
   );
   const chosen = [...ids].flatMap((socketId) => sockets.get(socketId) ?? []);
-  const seats = (await Promise.all(chosen.map((socket) => seatsOf(ctx, socket)))).flat();
-  const allowed = await allowedAmong(ctx, seats);
-  for (const { socket, room } of seats.filter((seat) => !allowed.has(seat))) {
+  const listeners = (await Promise.all(chosen.map((socket) => listenersOf(ctx, socket)))).flat();
+  const allowed = await allowedAmong(ctx, listeners);
+  for (const { socket, room } of listeners.filter((listener) => !allowed.has(listener))) {
     void socket.leave(room);
     // The room's own event may come too late, and the page must drop what it shows.
     const [kind, roomId] = room.split(':');

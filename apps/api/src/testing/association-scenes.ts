@@ -51,7 +51,8 @@ export function scenesOn(api: TestApi) {
   });
 
   async function association(page = {}) {
-    const [manager, editor] = [await api.member(), await api.editor()];
+    const manager = await api.member();
+    const editor = await api.editor();
     const { id } = await manager.call(associationRequestRoutes.ask, { body: pageInput(page) });
     await editor.call(associationRequestRoutes.approve, at(id));
     return {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { authRoutes } from '@rare/core/contract/auth';
-import { exportFile, recordSections } from '@rare/core/rules/record-export';
+import { exportFile, recordSections } from '@rare/core/rules/records/record-export';
 import pg from 'pg';
 import { createBackup } from '../backup/create';
 import { loadDatabase } from '../backup/load';
@@ -45,7 +45,8 @@ export async function accountOf({ ctx }, { viewer }) {
 
 /** The database as plain SQL, which needs none of the app's code to load: what a restore runs. */
 async function asSql(driver, backup) {
-  const [manifest, statements] = [await checkBackup(backup), []];
+  const manifest = await checkBackup(backup);
+  const statements = [];
   await driver.transaction(async (connection) => {
     await dropEverything(connection);
     const query = (text, values = []) => {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createClient } from '@rare/core/contract/client';
 import { ApiError } from '@rare/core/contract/errors';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';

@@ -45,7 +45,8 @@ test('a phone whose session had ended still learns that the account was deleted'
 });
 
 test('a deleted account’s records go while another member is signed in, who keeps theirs', async () => {
-  const [gone, staying] = [await memberWithRecords(), await memberWithRecords()];
+  const gone = await memberWithRecords();
+  const staying = await memberWithRecords();
   const asked = serverHasDeleted(gone);
   await eraseLeftovers();
   expect(await recordsOf(gone)).toEqual([]);

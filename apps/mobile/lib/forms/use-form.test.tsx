@@ -2,8 +2,8 @@ import { errors } from '@rare/core/contract/errors';
 import { text } from '@rare/core/contract/fields';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as z from 'zod';
-import { FormScreen } from '../../screens/common/FormScreen';
-import { TextField } from '../../screens/common/TextField';
+import { FormScreen } from '../../screens/frames/FormScreen';
+import { TextField } from '../../screens/common/forms/TextField';
 import { press, show, signIn, type } from '../../testing/app';
 import { useForm } from './use-form';
 

@@ -1,6 +1,6 @@
 import type { Language } from '@rare/core/contract/fields';
-import { currentSchedule, statusOf } from '@rare/core/rules/regimen';
-import type { Regimen } from '@rare/core/rules/regimen';
+import { currentSchedule, statusOf } from '@rare/core/rules/medications/regimen';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { medicationText } from '../../locales/medications';
 import { FORMATS } from './format';
 

@@ -1,8 +1,8 @@
 import type { Language } from '@rare/core/contract/fields';
 import type { Rhythm, Schedule } from '@rare/core/contract/records/medications';
-import type { DoseChange } from '@rare/core/rules/dose-changes';
+import type { DoseChange } from '@rare/core/rules/medications/dose-changes';
 import { shiftDay } from '@rare/core/rules/local-time';
-import { amountsOf, doseTextOf, timesOf } from '@rare/core/rules/regimen';
+import { amountsOf, doseTextOf, timesOf } from '@rare/core/rules/medications/regimen';
 import { rhythmText } from '../../locales/rhythms';
 import { dotted, FORMATS } from './format';
 

@@ -19,7 +19,7 @@ export function onReply(listener: (reply: unknown) => void): () => void {
  * Runs a job now, on coming to the front or online, and up to once a minute while replies arrive.
  * Returns the way to stop.
  */
-export function atEachContact(job: () => Promise<void>): () => void {
+export function runWhenOnline(job: () => Promise<void>): () => void {
   let ranAt = 0;
   const run = (): void => {
     ranAt = Date.now();

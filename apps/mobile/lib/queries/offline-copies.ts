@@ -60,7 +60,7 @@ const TABS: ((member: Profile) => Promise<unknown>)[] = [
 ];
 
 /** Drops the posts that are gone, and fetches each tab's first page for offline reading. */
-export async function tend(accountId: string): Promise<void> {
+export async function refreshOfflineCopies(accountId: string): Promise<void> {
   await dropGonePosts(accountId);
   for (const keepTab of TABS) {
     const member = currentMember();

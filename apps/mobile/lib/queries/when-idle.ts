@@ -1,6 +1,6 @@
 import { useConnection } from '../api/connection';
 import { queryClient } from './client';
-import { atEachContact } from './contact';
+import { runWhenOnline } from './contact';
 
 /** Long enough for the first screens to have had the network to themselves. */
 const IDLE_MS = 8000;
@@ -10,15 +10,17 @@ export function tendCopiesWhenIdle(accountId: string): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const wait = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(tend, IDLE_MS);
+    timer = setTimeout(refreshOfflineCopies, IDLE_MS);
   };
-  const tend = (): void => {
+  const refreshOfflineCopies = (): void => {
     if (queryClient.isFetching() > 0) wait();
     else if (useConnection.getState().online)
       // The next contact tries again.
-      import('./offline-copies').then((copies) => copies.tend(accountId)).catch(() => undefined);
+      import('./offline-copies')
+        .then((copies) => copies.refreshOfflineCopies(accountId))
+        .catch(() => undefined);
   };
-  const stop = atEachContact(async () => wait());
+  const stop = runWhenOnline(async () => wait());
   return () => {
     stop();
     clearTimeout(timer);

@@ -3,7 +3,7 @@ import { MAX_CHECKED_SHARES, shareRoutes, type ShareView } from '@rare/core/cont
 import type { Query } from '@tanstack/react-query';
 import { callAs } from '../api/call';
 import { queryClient } from './client';
-import { atEachContact, isReply, onReply } from './contact';
+import { runWhenOnline, isReply, onReply } from './contact';
 
 const isShare = (value: object): value is ShareView => 'snapshot' in value && 'revokedAt' in value;
 
@@ -55,7 +55,7 @@ export function watchWithdrawnShares(accountId: string): () => void {
       const withdrawn = sharesIn(reply).filter(({ snapshot }) => !snapshot);
       forgetSnapshots(withdrawn.map(({ id }) => id));
     }),
-    atEachContact(() => askServer(accountId)),
+    runWhenOnline(() => askServer(accountId)),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -39,7 +39,9 @@ function fakeSocket({ auth }) {
   return socket;
 }
 
-let profile, socket, stop;
+let profile;
+let socket;
+let stop;
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 
 beforeEach(async () => {
@@ -56,7 +58,8 @@ afterEach(() => {
 });
 
 test('after a server-side disconnect it renews its token, rejoins and has screens refetch', async () => {
-  const [inRoom, own] = [jest.fn(), jest.fn()];
+  const inRoom = jest.fn();
+  const own = jest.fn();
   const stopListening = onServerEvent('notification:new', own);
   const { unmount } = renderHook(() => useRoom('post:1', 'comment:new', inRoom));
   socket.hear('comment:new', { id: 'c' });

@@ -1,9 +1,14 @@
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import { doseId, type DoseKey, type DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf, timeOf } from '@rare/core/rules/local-time';
-import type { Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween, findDose, logOf, unplannedDose } from '@rare/core/rules/schedule';
-import type { Dose, DoseOutcome } from '@rare/core/rules/schedule';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
+import {
+  dosesBetween,
+  findDose,
+  logOf,
+  unplannedDose,
+} from '@rare/core/rules/medications/schedule';
+import type { Dose, DoseOutcome } from '@rare/core/rules/medications/schedule';
 import { newId } from '../ids';
 import { loadRegimens, type RegimenFilter } from './regimens';
 import type { Local } from './rows';

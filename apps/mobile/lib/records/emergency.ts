@@ -1,5 +1,5 @@
 import { emergencyCardId, type EmergencyCard } from '@rare/core/contract/records/emergency';
-import { statusOf } from '@rare/core/rules/regimen';
+import { statusOf } from '@rare/core/rules/medications/regimen';
 import { loadRegimens, type LocalRegimen } from './regimens';
 import type { Local } from './rows';
 import { listRecords, saveRecords } from './store';

@@ -5,8 +5,8 @@ import {
   newRegimen,
   withChange,
   withUnits,
-} from '@rare/core/rules/medication-edits';
-import type { Plan, Regimen } from '@rare/core/rules/regimen';
+} from '@rare/core/rules/medications/medication-edits';
+import type { Plan, Regimen } from '@rare/core/rules/medications/regimen';
 import { newId } from '../ids';
 import type { Undo } from './doses';
 import { listRecords, saveRecords } from './store';

@@ -1,10 +1,10 @@
 import type { Language } from '@rare/core/contract/fields';
-import type { DayMarker } from '@rare/core/rules/day-chart';
-import { doseChanges, type DoseChange } from '@rare/core/rules/dose-changes';
+import type { DayMarker } from '@rare/core/rules/symptoms/day-chart';
+import { doseChanges, type DoseChange } from '@rare/core/rules/medications/dose-changes';
 import { dayOf } from '@rare/core/rules/local-time';
-import { momentsOf, patternOf, rangeBefore } from '@rare/core/rules/pattern';
-import type { DayRange, Pattern } from '@rare/core/rules/pattern';
-import { regimensOf } from '@rare/core/rules/regimen';
+import { momentsOf, patternOf, rangeBefore } from '@rare/core/rules/symptoms/pattern';
+import type { DayRange, Pattern } from '@rare/core/rules/symptoms/pattern';
+import { regimensOf } from '@rare/core/rules/medications/regimen';
 import { patternText } from '../../locales/pattern';
 import { wordChange } from '../i18n/rhythms';
 import { listRecords } from './store';

@@ -1,6 +1,6 @@
 import { errors } from '@rare/core/contract/errors';
 import type { RecordKind } from '@rare/core/contract/records/kinds';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { commonText } from '../../locales/common';
 import { peopleText } from '../../locales/people';
@@ -95,7 +95,8 @@ export function useListedPerson(): (personId: string | null) => string | null {
 
 /** Whose records Records, charts and new entries are about. Null is the member. */
 export function useActivePersonId(): string | null {
-  const [{ personId }, listed] = [choice.useValue(), useListedPerson()];
+  const { personId } = choice.useValue();
+  const listed = useListedPerson();
   const household = useHousehold().data;
   if (!household || personId === null) return personId ?? null;
   return listed(personId ?? null) ?? household.usualId;

@@ -1,5 +1,5 @@
 import { daysBetween } from '@rare/core/rules/local-time';
-import { nextDose } from '@rare/core/rules/schedule';
+import { nextDose } from '@rare/core/rules/medications/schedule';
 import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { signIn } from '../../testing/app';
 import { add } from '../../testing/care-records';

@@ -1,8 +1,13 @@
 import type { RecordBody, RecordKind } from '@rare/core/contract/records/kinds';
 import type { DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
-import { isArchived, latestSchedule, regimensOf, type Regimen } from '@rare/core/rules/regimen';
-import { stockOf, type Stock } from '@rare/core/rules/stock';
+import {
+  isArchived,
+  latestSchedule,
+  regimensOf,
+  type Regimen,
+} from '@rare/core/rules/medications/regimen';
+import { stockOf, type Stock } from '@rare/core/rules/medications/stock';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase } from './database';

@@ -2,7 +2,7 @@ import { RECORD_BODIES, type RecordKind } from '@rare/core/contract/records/kind
 import type { RecordWrite, Saved } from '@rare/core/contract/records/kinds';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { validated } from '@rare/core/contract/validate';
-import { isNewer, nextUpdatedAt, type Stamp } from '@rare/core/rules/stamp';
+import { isNewer, nextUpdatedAt, type Stamp } from '@rare/core/rules/records/stamp';
 import { newId } from '../ids';
 import type { Sql } from './database';
 

@@ -1,6 +1,6 @@
 import type { Snapshot } from '@rare/core/contract/shares';
-import type { DayRange } from '@rare/core/rules/pattern';
-import { sharedAdherence, sharedSymptom } from '@rare/core/rules/share-snapshot';
+import type { DayRange } from '@rare/core/rules/symptoms/pattern';
+import { sharedAdherence, sharedSymptom } from '@rare/core/rules/records/share-snapshot';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { loadDoses } from './doses';
 import { MEDICATION_KINDS } from './regimens';

@@ -1,9 +1,9 @@
 import type { RecordWrite, Saved } from '@rare/core/contract/records/kinds';
 import type { Symptom, SymptomEntryInput } from '@rare/core/contract/records/symptoms';
 import { DAY_MS } from '@rare/core/rules/local-time';
-import { countTriggers, momentsOf, type DayRange } from '@rare/core/rules/pattern';
-import { groupBySymptom, listSymptoms, symptomNamed } from '@rare/core/rules/symptom-list';
-import type { ListedSymptom } from '@rare/core/rules/symptom-list';
+import { countTriggers, momentsOf, type DayRange } from '@rare/core/rules/symptoms/pattern';
+import { groupBySymptom, listSymptoms, symptomNamed } from '@rare/core/rules/symptoms/symptom-list';
+import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { newId } from '../ids';
 import type { Local, RecordFilter } from './rows';

@@ -1,7 +1,11 @@
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
-import { recordSections, type RecordSections } from '@rare/core/rules/record-export';
-import { exportFileErrors, MAX_EXPORT_BYTES, readExport } from '@rare/core/rules/record-import';
+import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
+import {
+  exportFileErrors,
+  MAX_EXPORT_BYTES,
+  readExport,
+} from '@rare/core/rules/records/record-import';
 import { recordsDatabase, type Sql } from './database';
 import { kindsOf, mergeRows, STAMPED_COLUMNS, toStamped, type StampedRow } from './rows';
 import { announceChange, requireRecordsAccount, saveRecords } from './store';

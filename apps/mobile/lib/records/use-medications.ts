@@ -1,6 +1,6 @@
-import { RECENT_DAYS } from '@rare/core/rules/guidance';
+import { RECENT_DAYS } from '@rare/core/rules/medications/guidance';
 import { shiftDay } from '@rare/core/rules/local-time';
-import type { Stock } from '@rare/core/rules/stock';
+import type { Stock } from '@rare/core/rules/medications/stock';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { loadRegimens, loadStocks, MEDICATION_KINDS } from './regimens';
 import type { LocalRegimen, RegimenFilter } from './regimens';
@@ -10,18 +10,18 @@ export function useRegimens(filter: RegimenFilter): UseQueryResult<LocalRegimen[
   return useRecords(MEDICATION_KINDS, ['regimens', filter], () => loadRegimens(filter));
 }
 
-export interface Cabinet {
+export interface MedicationsWithStock {
   /** With the logs of the last seven days. */
   regimens: LocalRegimen[];
   stocks: Stock[];
 }
 
 /** Medications as they stand today, with their stock. */
-export function useCabinet(
+export function useMedicationsWithStock(
   today: string,
   filter: Pick<RegimenFilter, 'personId' | 'medicationId'> = {},
-): UseQueryResult<Cabinet> {
-  return useRecords(MEDICATION_KINDS, ['cabinet', today, filter], async () => {
+): UseQueryResult<MedicationsWithStock> {
+  return useRecords(MEDICATION_KINDS, ['with-stock', today, filter], async () => {
     const regimens = await loadRegimens({ ...filter, from: recentFrom(today) });
     return { regimens, stocks: await loadStocks(regimens, new Date()) };
   });

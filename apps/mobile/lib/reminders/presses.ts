@@ -1,4 +1,4 @@
-import { SNOOZE_MINUTES } from '@rare/core/rules/reminders';
+import { SNOOZE_MINUTES } from '@rare/core/rules/reminders/reminders';
 import { remindersText } from '../../locales/reminders';
 import { currentRecordsAccount } from '../account/session';
 import { toast, toastError } from '../feedback';

@@ -16,7 +16,8 @@ const byId = (notices: Notice[]): Map<string, Notice> => new Map(notices.map((n)
  * makes the result false.
  */
 export async function reconcile(wanted: Wanted, rewrite: boolean): Promise<boolean> {
-  const [upcoming, due] = [byId(wanted.upcoming), byId(wanted.due)];
+  const upcoming = byId(wanted.upcoming);
+  const due = byId(wanted.due);
   const failures: unknown[] = [];
   const attempt = (step: Promise<void>): Promise<unknown> => step.catch((e) => failures.push(e));
   const isOwn = (notice?: Notice): notice is Notice =>

@@ -1,6 +1,6 @@
 import { hasCode } from '@rare/core/contract/errors';
-import { planReminders, type ReminderRecords } from '@rare/core/rules/reminder-plan';
-import type { Reminder } from '@rare/core/rules/reminders';
+import { planReminders, type ReminderRecords } from '@rare/core/rules/reminders/reminder-plan';
+import type { Reminder } from '@rare/core/rules/reminders/reminders';
 import { currentRecordsAccount } from '../account/session';
 import { currentLanguage } from '../i18n/text';
 import { loadCurrentRegimens, loadStocks } from '../records/regimens';
@@ -60,7 +60,8 @@ async function planFor(accountId: string, rewrite: boolean): Promise<void> {
 export const isPlanOwed = (): boolean => rewriteNext;
 
 async function runOnce(): Promise<void> {
-  const [accountId, rewrite] = [currentRecordsAccount(), rewriteNext];
+  const accountId = currentRecordsAccount();
+  const rewrite = rewriteNext;
   rewriteNext = false;
   try {
     if (accountId) return await planFor(accountId, rewrite);

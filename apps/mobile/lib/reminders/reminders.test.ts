@@ -53,7 +53,8 @@ describe('scheduling', () => {
 
   test('an edit plans again by itself, and sets only what changed', async () => {
     await startApp();
-    const [medicine] = [await addMedicine(), await addMedicine({ name: 'Other' })];
+    const medicine = await addMedicine();
+    await addMedicine({ name: 'Other' });
     notifications.scheduleNotificationAsync.mockClear();
     await logDoses([keyOf(medicine)], 'taken');
     await waitFor(() => expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2));

@@ -1,6 +1,6 @@
 import { doseId, type DoseKey } from '@rare/core/contract/records/medications';
 import { DAY_MS, MINUTE_MS } from '@rare/core/rules/local-time';
-import { SNOOZE_MINUTES, type Snooze } from '@rare/core/rules/reminders';
+import { SNOOZE_MINUTES, type Snooze } from '@rare/core/rules/reminders/reminders';
 import { accountValue } from '../storage/account-value';
 
 export const snoozed = accountValue('reminder-snoozes', { snoozes: [] as Snooze[] });

@@ -1,4 +1,4 @@
-import { SNOOZE_MINUTES } from '@rare/core/rules/reminders';
+import { SNOOZE_MINUTES } from '@rare/core/rules/reminders/reminders';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { remindersText } from '../../locales/reminders';

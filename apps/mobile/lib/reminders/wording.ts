@@ -1,6 +1,6 @@
 import type { Language } from '@rare/core/contract/fields';
 import { dayOf } from '@rare/core/rules/local-time';
-import type { DoseReminder, Reminder } from '@rare/core/rules/reminders';
+import type { DoseReminder, Reminder } from '@rare/core/rules/reminders/reminders';
 import { remindersText } from '../../locales/reminders';
 import { dotted, FORMATS } from '../i18n/format';
 import type { PastReminder } from './history';
@@ -47,7 +47,8 @@ function wordDoses(reminder: DoseReminder, { language, showNames }: Reader): Wor
 
 function wordsOf(reminder: Reminder, reader: Reader): Words {
   const { language, showNames } = reader;
-  const [t, formats] = [remindersText.in(language), FORMATS[language]];
+  const t = remindersText.in(language);
+  const formats = FORMATS[language];
   switch (reminder.kind) {
     case 'visit': {
       const { at, hospitalName, department } = reminder.visit;

@@ -1,5 +1,10 @@
-import type { Regimen } from '@rare/core/rules/regimen';
-import { shortGaps, zoneMark, zoneShiftSince, type ZoneMark } from '@rare/core/rules/zone-change';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
+import {
+  shortGaps,
+  zoneMark,
+  zoneShiftSince,
+  type ZoneMark,
+} from '@rare/core/rules/medications/zone-change';
 import { AppState } from 'react-native';
 import { dotted } from '../i18n/format';
 import { accountValue } from '../storage/account-value';

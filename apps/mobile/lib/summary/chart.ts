@@ -1,5 +1,5 @@
-import { layOutDayChart, type DayChartInput } from '@rare/core/rules/day-chart';
-import { html, type Html } from '@rare/core/rules/html';
+import { layOutDayChart, type DayChartInput } from '@rare/core/rules/symptoms/day-chart';
+import { html, type Html } from '@rare/core/rules/text/html';
 import type { Formats } from '../i18n/format';
 
 const SIZE = { width: 340, height: 104 };

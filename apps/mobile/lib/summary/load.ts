@@ -1,11 +1,11 @@
 import type { EmergencyCard } from '@rare/core/contract/records/emergency';
 import type { RecordKind } from '@rare/core/contract/records/kinds';
-import { adherenceOf, type Adherence } from '@rare/core/rules/adherence';
+import { adherenceOf, type Adherence } from '@rare/core/rules/medications/adherence';
 import { tally, type Tally } from '@rare/core/rules/groups';
 import { dayOf, momentOf } from '@rare/core/rules/local-time';
-import { patternOf, type DayRange, type Pattern } from '@rare/core/rules/pattern';
-import { isArchived, type Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween, type Dose } from '@rare/core/rules/schedule';
+import { patternOf, type DayRange, type Pattern } from '@rare/core/rules/symptoms/pattern';
+import { isArchived, type Regimen } from '@rare/core/rules/medications/regimen';
+import { dosesBetween, type Dose } from '@rare/core/rules/medications/schedule';
 import { loadEmergencyCard } from '../records/emergency';
 import { loadCareEvents, type CareEvents } from '../records/pattern';
 import { loadRegimens, MEDICATION_KINDS } from '../records/regimens';

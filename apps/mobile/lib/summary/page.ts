@@ -1,8 +1,8 @@
 import type { Language } from '@rare/core/contract/fields';
 import { MAX_STEPS } from '@rare/core/contract/records/medications';
-import { html, type Html } from '@rare/core/rules/html';
+import { html, type Html } from '@rare/core/rules/text/html';
 import { daysApart } from '@rare/core/rules/local-time';
-import { seriesOf } from '@rare/core/rules/pattern';
+import { seriesOf } from '@rare/core/rules/symptoms/pattern';
 import { emergencyText } from '../../locales/emergency';
 import { patternText } from '../../locales/pattern';
 import { summaryText } from '../../locales/summary';
@@ -20,11 +20,9 @@ const MOST_LISTED = 5;
 type Part = (summary: Summary, language: Language) => Html | false;
 
 const heading: Part = ({ name, card, range }, language) => {
-  const [t, label, formats] = [
-    summaryText.in(language),
-    emergencyText.in(language),
-    FORMATS[language],
-  ];
+  const t = summaryText.in(language);
+  const label = emergencyText.in(language);
+  const formats = FORMATS[language];
   const days = patternText.in(language)('days', { count: daysApart(range.from, range.to) + 1 });
   const facts = (['diagnosis', 'allergies', 'cautions'] as const).map(
     (key) =>
@@ -55,7 +53,8 @@ const questions: Part = ({ visit }, language) => {
 };
 
 const medicines: Part = (summary, language) => {
-  const [t, { percent }] = [summaryText.in(language), FORMATS[language]];
+  const t = summaryText.in(language);
+  const { percent } = FORMATS[language];
   const title = html`<h2>${t('medicines')}</h2>`;
   if (summary.medicines.length === 0)
     return html`${title}
@@ -123,11 +122,9 @@ const changes: Part = ({ events, medicines: listed }, language) => {
 };
 
 const symptoms: Part = (summary, language) => {
-  const [t, words, formats] = [
-    summaryText.in(language),
-    patternText.in(language),
-    FORMATS[language],
-  ];
+  const t = summaryText.in(language);
+  const words = patternText.in(language);
+  const formats = FORMATS[language];
   const markers = markersOf(summary.events, language);
   const articles = summary.symptoms.map(({ name, pattern }) => {
     const { days, daysWithEntries, entries, worst, average, commonestPart, triggers } = pattern;

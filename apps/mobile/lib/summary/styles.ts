@@ -1,4 +1,4 @@
-import { Html } from '@rare/core/rules/html';
+import { Html } from '@rare/core/rules/text/html';
 import { LIGHT } from '../theme/tokens';
 
 /** Dark on white with no filled areas, so that a black-and-white printer loses nothing. */

@@ -1,8 +1,8 @@
 import type { Language } from '@rare/core/contract/fields';
-import type { DoseChange } from '@rare/core/rules/dose-changes';
-import { currentSchedule, doseTextOf, statusOf } from '@rare/core/rules/regimen';
-import type { Regimen } from '@rare/core/rules/regimen';
-import { lastTaken } from '@rare/core/rules/schedule';
+import type { DoseChange } from '@rare/core/rules/medications/dose-changes';
+import { currentSchedule, doseTextOf, statusOf } from '@rare/core/rules/medications/regimen';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
+import { lastTaken } from '@rare/core/rules/medications/schedule';
 import { summaryText } from '../../locales/summary';
 import { dotted, FORMATS } from '../i18n/format';
 import { wordStatus } from '../i18n/medication-status';

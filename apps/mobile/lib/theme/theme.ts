@@ -24,7 +24,8 @@ export function useLargeText(): boolean {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const [light, dark] = [StyleSheet.create(build(LIGHT)), StyleSheet.create(build(DARK))];
+  const light = StyleSheet.create(build(LIGHT));
+  const dark = StyleSheet.create(build(DARK));
   return function useStyles() {
     return useTheme().dark ? dark : light;
   };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { consentText } from '../../locales/consent';
-import { Row, Rows } from '../common/Row';
+import { Row, Rows } from '../common/basics/Row';
 
 const TERMS = [
   ['what', 'notes-medical'],

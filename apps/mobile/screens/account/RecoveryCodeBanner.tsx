@@ -4,7 +4,7 @@ import { useMember } from '../../lib/account/session';
 import { useText } from '../../lib/i18n/text';
 import { recoveryText } from '../../locales/recovery-banner';
 import { go } from '../../navigation/go';
-import { Banner } from '../common/Banner';
+import { Banner } from '../common/basics/Banner';
 
 export function RecoveryCodeBanner(): ReactElement | null {
   const t = useText(recoveryText);

@@ -3,10 +3,10 @@ import { setCodeUnkept } from '../../lib/account/recovery-code';
 import { copyText } from '../../lib/files/copy-text';
 import { useText } from '../../lib/i18n/text';
 import { accountText } from '../../locales/account';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Screen } from '../common/Screen';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card } from '../common/basics/Card';
+import { Screen } from '../frames/Screen';
+import { Text } from '../common/basics/Text';
 
 interface Props {
   accountId: string;

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { accountText } from '../../locales/account';
-import { IconButton } from '../common/Button';
-import { TextField } from '../common/TextField';
+import { IconButton } from '../common/basics/Button';
+import { TextField } from '../common/forms/TextField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 

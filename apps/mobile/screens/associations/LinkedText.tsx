@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { openWebLink } from '../../lib/links';
-import { Text } from '../common/Text';
+import { Text } from '../common/basics/Text';
 
 /** It ends before closing punctuation, and before a Korean particle written straight after it. */
 const WEB_ADDRESS = /(https?:\/\/[\w.~:/?#@!$&*+,;=%-]*[\w/=-])/;

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { associationsText } from '../../locales/associations';
-import { Card, Pill, Stat } from '../common/Card';
-import { Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Card, Pill, Stat } from '../common/basics/Card';
+import { Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 
 interface Props {
   association: Association;
@@ -14,7 +14,8 @@ interface Props {
 
 /** Who an association is and how many stand behind it. */
 export function Overview({ association, children }: Props): ReactElement {
-  const [t, formats] = [useText(associationsText), useFormats()];
+  const t = useText(associationsText);
+  const formats = useFormats();
   const { name, diseases, description, memberCount, growth, myRole } = association;
   const change = growth[growth.length - 1]?.change ?? 0;
   return (

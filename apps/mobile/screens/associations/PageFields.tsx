@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { Form } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { associationAdminText } from '../../locales/association-admin';
-import { DiseasePicker } from '../common/DiseasePicker';
-import { TextField } from '../common/TextField';
+import { DiseasePicker } from '../catalogues/DiseasePicker';
+import { TextField } from '../common/forms/TextField';
 
 export interface PageValues {
   name: string;

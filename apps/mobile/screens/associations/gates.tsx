@@ -8,10 +8,10 @@ import { useAssociation } from '../../lib/queries/associations';
 import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
 import { ensureMember, goToTab } from '../../navigation/go';
-import { Fresh } from '../common/Fresh';
-import { LoadedScreen, type LoadedScreenProps } from '../common/LoadedScreen';
-import { Screen } from '../common/Screen';
-import { Empty } from '../common/states';
+import { Fresh } from '../frames/Fresh';
+import { LoadedScreen, type LoadedScreenProps } from '../frames/LoadedScreen';
+import { Screen } from '../frames/Screen';
+import { Empty } from '../common/loading/states';
 
 interface RefusedProps {
   title: string;
@@ -29,7 +29,8 @@ export function Refused({ title, reason, action }: RefusedProps): ReactElement {
 
 /** For a link to something members-only. Whoever opens it may be a member who is signed out. */
 export function MembersOnly({ title }: { title: string }): ReactElement {
-  const [t, common] = [useText(joiningText), useText(commonText)];
+  const t = useText(joiningText);
+  const common = useText(commonText);
   const action = useMember()
     ? { label: t('toAssociations'), onPress: () => goToTab('Associations') }
     : { label: common('signIn'), onPress: () => ensureMember() };

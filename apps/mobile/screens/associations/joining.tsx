@@ -6,10 +6,10 @@ import { useText } from '../../lib/i18n/text';
 import { currentRoleIn, joinAssociation } from '../../lib/queries/memberships';
 import { joiningText } from '../../locales/joining';
 import { ensureMember } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Row, Rows } from '../common/Row';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Row, Rows } from '../common/basics/Row';
+import { Sheet } from '../common/overlays/Sheet';
+import { Text } from '../common/basics/Text';
 
 export function JoinTerms(): ReactElement {
   const t = useText(joiningText);

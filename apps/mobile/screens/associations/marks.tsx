@@ -5,7 +5,7 @@ import type { SurveySummary } from '@rare/core/contract/surveys';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { activitiesText } from '../../locales/activities';
-import { Pill } from '../common/Card';
+import { Pill } from '../common/basics/Card';
 
 type Bare = { bare?: boolean };
 

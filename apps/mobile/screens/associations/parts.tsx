@@ -5,13 +5,14 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { associationsText } from '../../locales/associations';
 import { go } from '../../navigation/go';
-import { Meter, Pill } from '../common/Card';
-import { Column, Inline } from '../common/layout';
-import { Row, Rows } from '../common/Row';
-import { Text } from '../common/Text';
+import { Meter, Pill } from '../common/basics/Card';
+import { Column, Inline } from '../common/basics/layout';
+import { Row, Rows } from '../common/basics/Row';
+import { Text } from '../common/basics/Text';
 
 export function AssociationRow({ association }: { association: AssociationSummary }): ReactElement {
-  const [t, formats] = [useText(associationsText), useFormats()];
+  const t = useText(associationsText);
+  const formats = useFormats();
   const { id, name, diseases, memberCount: count, myRole } = association;
   const members = t('memberCount', { count, figure: formats.number(count) });
   return (

@@ -11,7 +11,8 @@ export function useZonedTime(): {
   /** For a field, where the moment may not be complete yet. */
   hint(moment: string | null): string;
 } {
-  const [t, formats] = [useText(activitiesText), useFormats()];
+  const t = useText(activitiesText);
+  const formats = useFormats();
   return {
     full(moment) {
       const when = `${formats.fullDate(moment)} ${formats.time(moment)}`;

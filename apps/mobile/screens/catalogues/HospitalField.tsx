@@ -3,7 +3,7 @@ import type { FieldProps } from '../../lib/forms/use-form';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import { useHospitalSuggestions } from '../../lib/queries/catalogues';
 import { suggestionText } from '../../locales/suggestions';
-import type { Labelled } from '../common/Field';
+import type { Labelled } from '../common/forms/Field';
 import { SuggestField } from './SuggestField';
 
 /** A hospital's name, from the catalogue or as typed. */

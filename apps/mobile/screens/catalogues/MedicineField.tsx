@@ -5,7 +5,7 @@ import { dotted } from '../../lib/i18n/format';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import { useMedicineSuggestions } from '../../lib/queries/catalogues';
 import { suggestionText } from '../../locales/suggestions';
-import type { Labelled } from '../common/Field';
+import type { Labelled } from '../common/forms/Field';
 import { SuggestField } from './SuggestField';
 
 export interface MedicineChoice {

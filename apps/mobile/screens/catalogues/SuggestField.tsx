@@ -4,14 +4,14 @@ import type { FieldProps } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { useSettled } from '../../lib/use-settled';
 import { suggestionText } from '../../locales/suggestions';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import type { Labelled } from '../common/Field';
-import { Column } from '../common/layout';
-import type { Loadable } from '../common/states';
-import { Text } from '../common/Text';
-import { TextField } from '../common/TextField';
-import { Touch } from '../common/Touch';
+import { Button } from '../common/basics/Button';
+import { Card } from '../common/basics/Card';
+import type { Labelled } from '../common/forms/Field';
+import { Column } from '../common/basics/layout';
+import type { Loadable } from '../common/loading/states';
+import { Text } from '../common/basics/Text';
+import { TextField } from '../common/forms/TextField';
+import { Touch } from '../common/basics/Touch';
 
 /** The longest `q` that the API takes. */
 const SEARCHABLE_LENGTH = 100;
@@ -30,7 +30,8 @@ interface Props<Item> extends Labelled, FieldProps<string> {
  */
 export function SuggestField<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const { useSuggestions, describe, onPick, onChange, ...field } = props;
-  const [t, online] = [useText(suggestionText), useOnline()];
+  const t = useText(suggestionText);
+  const online = useOnline();
   const [typing, setTyping] = useState(false);
   const typed = typing && field.value.length <= SEARCHABLE_LENGTH ? field.value.trim() : '';
   const { data, error } = useSuggestions(useSettled(online ? typed : ''));

@@ -7,10 +7,10 @@ import { makeStyles } from '../../lib/theme/theme';
 import { RADIUS } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
 import { communityText } from '../../locales/community';
-import { Pill } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Pill } from '../common/basics/Card';
+import { Icon } from '../common/basics/Icon';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 
 interface Props {
   writing: Writing;
@@ -26,7 +26,9 @@ export function useNameOf(): (nickname: string | null) => string {
 }
 
 export function Byline({ writing, note, children }: Props): ReactElement {
-  const [t, formats, nameOf] = [useText(communityText), useFormats(), useNameOf()];
+  const t = useText(communityText);
+  const formats = useFormats();
+  const nameOf = useNameOf();
   const { nickname, badge, createdAt, editedAt } = writing;
   return (
     <Inline gap="md">

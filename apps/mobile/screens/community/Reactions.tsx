@@ -8,11 +8,11 @@ import { toggleBookmark, toggleCheer } from '../../lib/queries/posts';
 import { makeStyles, pick } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { communityText } from '../../locales/community';
-import { IconButton } from '../common/Button';
-import { Icon, type IconName } from '../common/Icon';
-import { Inline } from '../common/layout';
-import { Text } from '../common/Text';
-import { Touch } from '../common/Touch';
+import { IconButton } from '../common/basics/Button';
+import { Icon, type IconName } from '../common/basics/Icon';
+import { Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
+import { Touch } from '../common/basics/Touch';
 
 function Tally({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return (
@@ -25,7 +25,9 @@ function Tally({ icon, label }: { icon: IconName; label: string }): ReactElement
 
 /** Cheer, the number of replies, and Bookmark. The toggles stay free while a request is out. */
 export function Reactions({ post }: { post: Post }): ReactElement {
-  const [t, formats, styles] = [useText(communityText), useFormats(), useStyles()];
+  const t = useText(communityText);
+  const formats = useFormats();
+  const styles = useStyles();
   const own = useMember()?.id === post.authorId;
   const { cheered, cheerCount: count } = post;
   const tone = cheered ? 'onAccent' : 'accent';

@@ -97,7 +97,8 @@ test('the asker accepts an answer and replies to it', async () => {
 });
 
 test('a comment whose reply was lost is not overwritten by the next one', async () => {
-  const [post, lost] = [postOf(), commentOf({ authorId: me.id, body: 'First' })];
+  const post = postOf();
+  const lost = commentOf({ authorId: me.id, body: 'First' });
   writeStored(draftKeyOf(`reply:${post.id}`), { id: lost.id, body: lost.body });
   const create = answer(commentRoutes.create, commentOf());
   openPost(post, lost);
@@ -110,7 +111,8 @@ test('a comment whose reply was lost is not overwritten by the next one', async 
 });
 
 test('a draft whose comment was since deleted can be sent as a new one', async () => {
-  const [post, id] = [postOf(), newId()];
+  const post = postOf();
+  const id = newId();
   writeStored(draftKeyOf(`reply:${post.id}`), { id, body: 'Again' });
   const create = answer(commentRoutes.create, ({ body }) =>
     body.id === id ? Promise.reject(errors.not_found()) : commentOf(),
@@ -151,8 +153,10 @@ test('the feed switches to a disease that is searched for', async () => {
 });
 
 test('an author edits their comment, and deletes their post after a question', async () => {
-  const [post, comment] = [postOf({ authorId: me.id }), commentOf({ authorId: me.id })];
-  const [edit, remove] = [answer(commentRoutes.edit, comment), answer(postRoutes.remove, {})];
+  const post = postOf({ authorId: me.id });
+  const comment = commentOf({ authorId: me.id });
+  const edit = answer(commentRoutes.edit, comment);
+  const remove = answer(postRoutes.remove, {});
   openPost(post, comment);
   for (const label of ['Comment options', 'Edit']) await press(label);
   await type('Edit comment', 'Try a cooling vest');
@@ -215,10 +219,8 @@ test('an editor suspends an author and removes their comment', async () => {
   const history = { reasons: [], earlierRemovals: 0, suspendedUntil: null };
   const item = commentOf({ ...context, ...history, openedAt: '2027-01-01T00:00:00Z' });
   answer(moderationRoutes.queue, pageOf(item));
-  const [suspend, decide] = [
-    answer(moderationRoutes.suspend, {}),
-    answer(moderationRoutes.decide, {}),
-  ];
+  const suspend = answer(moderationRoutes.suspend, {});
+  const decide = answer(moderationRoutes.decide, {});
   show(<ReportQueueScreen />);
   await screen.findByText('Under: Heat');
   await press('Suspend from posting');

@@ -5,7 +5,7 @@ import { postRoutes } from '@rare/core/contract/posts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '../../lib/account/sign-out';
 import { newId } from '../../lib/ids';
-import { tend } from '../../lib/queries/offline-copies';
+import { refreshOfflineCopies } from '../../lib/queries/offline-copies';
 import { answer, FABRY, pageOf, press, sentTo, show, signIn } from '../../testing/app';
 import { disk } from '../../testing/disk';
 import FeedScreen from './feed';
@@ -24,13 +24,14 @@ const post = postOf({
 const thumbnail = `cache/Photos/${image.id}-thumbnail.jpg`;
 const sources = () => screen.getAllByLabelText('A rash').flatMap(({ props }) => props.source ?? []);
 
-let me, photos;
+let me;
+let photos;
 beforeEach(async () => {
   me = await signIn();
   answer(postRoutes.board, { disease: FABRY, mayPost: true, pinned: [], related: [] });
   answer(postRoutes.feed, pageOf(post));
   photos = answer(imageRoutes.read, {});
-  await tend(me.id);
+  await refreshOfflineCopies(me.id);
 });
 
 async function viewFeed() {
@@ -77,11 +78,11 @@ test('a photo is fetched with the token, opens full screen offline, and goes on 
 test('a post that was hidden or deleted leaves the device with its photos', async () => {
   await viewFeed();
   answer(postRoutes.gone, { ids: [] });
-  await tend(me.id);
+  await refreshOfflineCopies(me.id);
   expect([...disk]).toEqual([thumbnail]);
   answer(postRoutes.gone, ({ body }) => body);
   goOffline();
-  await tend(me.id);
+  await refreshOfflineCopies(me.id);
   expect([...disk]).toEqual([]);
   show(<FeedScreen />);
   await screen.findByText('No questions yet');

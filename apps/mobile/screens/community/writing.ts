@@ -1,5 +1,5 @@
 import { badge, type Badge } from '@rare/core/contract/posts';
-import { findPersonalNumber } from '@rare/core/rules/personal-numbers';
+import { findPersonalNumber } from '@rare/core/rules/text/personal-numbers';
 import { useOnline } from '../../lib/api/connection';
 import { confirm } from '../../lib/feedback';
 import { useFormats } from '../../lib/i18n/format';
@@ -7,22 +7,27 @@ import { currentLanguage, useText } from '../../lib/i18n/text';
 import { useOwnSuspension } from '../../lib/queries/moderation';
 import { communityText } from '../../locales/community';
 import { composeText } from '../../locales/compose';
-import type { Option } from '../common/Chips';
+import type { Option } from '../common/forms/Chips';
 
 export function useSuspensionNotice(): string | undefined {
-  const [t, formats, suspension] = [useText(communityText), useFormats(), useOwnSuspension()];
+  const t = useText(communityText);
+  const formats = useFormats();
+  const suspension = useOwnSuspension();
   if (!suspension) return undefined;
   return t('suspended', { until: formats.dayAndTime(suspension.until), reason: suspension.reason });
 }
 
 /** Why this member cannot post just now, in words. */
 export function useObstacle(): string | undefined {
-  const [t, online, suspended] = [useText(communityText), useOnline(), useSuspensionNotice()];
+  const t = useText(communityText);
+  const online = useOnline();
+  const suspended = useSuspensionNotice();
   return online ? suspended : t('offlineWriting');
 }
 
 export function useBadgeOptions(): Option<Badge | null>[] {
-  const [t, compose] = [useText(communityText), useText(composeText)];
+  const t = useText(communityText);
+  const compose = useText(composeText);
   const badges = badge.options.map((value) => ({ value, label: t(value) }));
   return [{ value: null, label: compose('noBadge') }, ...badges];
 }

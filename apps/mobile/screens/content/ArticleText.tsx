@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { contentText } from '../../locales/content';
-import { Card, Pill } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Card, Pill } from '../common/basics/Card';
+import { Icon } from '../common/basics/Icon';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 import { Markdown } from './Markdown';
 
 type Shown = 'title' | 'category' | 'diseases' | 'reviewerCredential' | 'publishedAt' | 'body';
 
 /** An article as its readers see it, and as its editor previews it. */
 export function ArticleText({ article }: { article: Pick<Article, Shown> }): ReactElement {
-  const [t, formats] = [useText(contentText), useFormats()];
+  const t = useText(contentText);
+  const formats = useFormats();
   const { reviewerCredential: credential, publishedAt } = article;
   return (
     <Column>

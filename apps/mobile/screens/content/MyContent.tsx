@@ -5,9 +5,9 @@ import { useText } from '../../lib/i18n/text';
 import { useArticles } from '../../lib/queries/articles';
 import { contentText } from '../../locales/content';
 import { goToTab } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Section } from '../common/layout';
-import { Rows } from '../common/Row';
+import { Button } from '../common/basics/Button';
+import { Section } from '../common/basics/layout';
+import { Rows } from '../common/basics/Row';
 import { ArticleRow, FactsRow } from './rows';
 
 const ARTICLES_SHOWN = 2;

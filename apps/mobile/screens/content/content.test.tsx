@@ -190,7 +190,8 @@ describe('an editor', () => {
     desk.unmount();
 
     answer(articleRoutes.open, ARTICLE);
-    const [save, remove] = [answer(articleRoutes.save, ARTICLE), answer(articleRoutes.remove, {})];
+    const save = answer(articleRoutes.save, ARTICLE);
+    const remove = answer(articleRoutes.remove, {});
     show(<ArticleEditorScreen {...navigated()[0].params} />);
     await press('Unpublish');
     await screen.findByText('Saved as a draft');

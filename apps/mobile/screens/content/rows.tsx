@@ -5,8 +5,8 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { contentText } from '../../locales/content';
 import { go } from '../../navigation/go';
-import type { IconName } from '../common/Icon';
-import { Row } from '../common/Row';
+import type { IconName } from '../common/basics/Icon';
+import { Row } from '../common/basics/Row';
 
 const ICONS: Record<ArticleCategory, IconName> = {
   treatment: 'pills',
@@ -22,7 +22,8 @@ interface Props {
 }
 
 export function ArticleRow({ article, onPress }: Props): ReactElement {
-  const [t, formats] = [useText(contentText), useFormats()];
+  const t = useText(contentText);
+  const formats = useFormats();
   const { id, title, category, diseases, publishedAt, updatedAt } = article;
   const caption = dotted(
     t(category),
@@ -34,7 +35,8 @@ export function ArticleRow({ article, onPress }: Props): ReactElement {
 }
 
 export function FactsRow({ disease }: { disease: DiseaseName }): ReactElement {
-  const [t, formats] = [useText(contentText), useFormats()];
+  const t = useText(contentText);
+  const formats = useFormats();
   return (
     <Row
       icon="book-medical"

@@ -1,6 +1,6 @@
-import { adherenceOf, type Adherence } from '@rare/core/rules/adherence';
+import { adherenceOf, type Adherence } from '@rare/core/rules/medications/adherence';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
-import { dosesBetween, type Dose } from '@rare/core/rules/schedule';
+import { dosesBetween, type Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useNow } from '../../lib/clock';
 import { useFormats } from '../../lib/i18n/format';
@@ -8,16 +8,17 @@ import { useText } from '../../lib/i18n/text';
 import type { RegimenFilter } from '../../lib/records/regimens';
 import { useRegimens } from '../../lib/records/use-medications';
 import { doseText } from '../../locales/doses';
-import { Card, Meter } from '../common/Card';
-import { Segmented } from '../common/Chips';
-import { Column, Inline } from '../common/layout';
-import { Loaded } from '../common/states';
-import { Text } from '../common/Text';
+import { Card, Meter } from '../common/basics/Card';
+import { Segmented } from '../common/forms/Chips';
+import { Column, Inline } from '../common/basics/layout';
+import { Loaded } from '../common/loading/states';
+import { Text } from '../common/basics/Text';
 
 const RANGES = [7, 30, 90];
 
 export function AdherenceBar({ title, of }: { title: string; of: Adherence }): ReactElement {
-  const [t, formats] = [useText(doseText), useFormats()];
+  const t = useText(doseText);
+  const formats = useFormats();
   const { taken, skipped, missed, share } = of;
   return (
     <Column gap="xs">
@@ -43,7 +44,9 @@ interface Props extends Pick<RegimenFilter, 'personId' | 'medicationId'> {
 }
 
 export function AdherenceByRange({ until, children, ...filter }: Props): ReactElement {
-  const [t, formats, now] = [useText(doseText), useFormats(), useNow()];
+  const t = useText(doseText);
+  const formats = useFormats();
+  const now = useNow();
   const [days, setDays] = useState(30);
   const to = until ?? dayOf(now);
   const from = shiftDay(to, 1 - days);

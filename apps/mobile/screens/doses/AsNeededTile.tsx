@@ -1,15 +1,15 @@
 import { dayOf, timeOf, momentOf } from '@rare/core/rules/local-time';
-import { currentSchedule, statusOf, type Regimen } from '@rare/core/rules/regimen';
-import { lastTaken, type Dose } from '@rare/core/rules/schedule';
+import { currentSchedule, statusOf, type Regimen } from '@rare/core/rules/medications/regimen';
+import { lastTaken, type Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { newUnplannedDose } from '../../lib/records/doses';
 import { doseText } from '../../locales/doses';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card } from '../common/basics/Card';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 import { steadily, takeAsNeeded } from './actions';
 import { useDoseWords } from './use-dose-words';
 
@@ -19,7 +19,8 @@ export function isAsNeeded(regimen: Regimen, today: string): boolean {
 }
 
 export function useLastTaken(regimen: Regimen): string {
-  const [t, formats] = [useText(doseText), useFormats()];
+  const t = useText(doseText);
+  const formats = useFormats();
   const last = lastTaken(regimen);
   return last ? t('lastTaken', { when: formats.dayAndTime(last.at) }) : t('neverTaken');
 }
@@ -33,7 +34,9 @@ interface Props {
 }
 
 export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactElement {
-  const [t, words, last] = [useText(doseText), useDoseWords(), useLastTaken(regimen)];
+  const t = useText(doseText);
+  const words = useDoseWords();
+  const last = useLastTaken(regimen);
   const { name, personId } = regimen.medication;
   const now = new Date();
   const label = t(earlier ? 'record' : 'takeNow');

@@ -1,4 +1,4 @@
-import type { DayAdherence } from '@rare/core/rules/adherence';
+import type { DayAdherence } from '@rare/core/rules/medications/adherence';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '../../lib/i18n/format';
@@ -6,9 +6,9 @@ import { useText } from '../../lib/i18n/text';
 import { makeStyles, pick } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-import { Touch } from '../common/Touch';
+import { Icon } from '../common/basics/Icon';
+import { Text } from '../common/basics/Text';
+import { Touch } from '../common/basics/Touch';
 
 const MARKS = {
   complete: { name: 'check', tone: 'onAccent' },
@@ -44,8 +44,11 @@ interface Props {
 /** How a day went, as a shape and a colour, over its label. Seven share a row. */
 export function DayCell(props: Props): ReactElement {
   const { day, label, today, loading, occasion, selected, onPress } = props;
-  const [t, formats, styles] = [useText(doseText), useFormats(), useStyles()];
-  const [isToday, isAhead] = [day.date === today, day.date > today && day.open > 0];
+  const t = useText(doseText);
+  const formats = useFormats();
+  const styles = useStyles();
+  const isToday = day.date === today;
+  const isAhead = day.date > today && day.open > 0;
   const mark = occasion ? 'occasion' : isAhead ? 'ahead' : markOf(day);
   const icon = MARKS[mark];
   const count = day.taken + day.skipped + day.missed + day.open;

@@ -1,6 +1,6 @@
 import { outcomeInput } from '@rare/core/contract/records/medication-forms';
 import type { DoseLog } from '@rare/core/contract/records/medications';
-import type { Dose } from '@rare/core/rules/schedule';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useForm } from '../../lib/forms/use-form';
 import { dotted } from '../../lib/i18n/format';
@@ -8,14 +8,14 @@ import { useText } from '../../lib/i18n/text';
 import { markDoses, retimeUnplannedDose, writeDoses } from '../../lib/records/doses';
 import { toastWithUndo } from '../../lib/undo';
 import { doseText } from '../../locales/doses';
-import { Button } from '../common/Button';
-import { Chip, Chips } from '../common/Chips';
-import { Submit } from '../common/FormScreen';
-import { Inline } from '../common/layout';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
-import { TextField } from '../common/TextField';
-import { MomentField, toDayAndTime, toInstant } from '../common/WhenField';
+import { Button } from '../common/basics/Button';
+import { Chip, Chips } from '../common/forms/Chips';
+import { Submit } from '../common/forms/Submit';
+import { Inline } from '../common/basics/layout';
+import { Sheet } from '../common/overlays/Sheet';
+import { Text } from '../common/basics/Text';
+import { TextField } from '../common/forms/TextField';
+import { MomentField, toDayAndTime, toInstant } from '../common/forms/WhenField';
 import { useDoseWords } from './use-dose-words';
 
 const STATES = ['taken', 'skipped'] as const;
@@ -28,7 +28,8 @@ function likelyTime({ log, state, dueAt }: Dose): Date | string {
 
 /** Records, corrects, back-dates or clears one dose. */
 export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): ReactElement {
-  const [t, words] = [useText(doseText), useDoseWords()];
+  const t = useText(doseText);
+  const words = useDoseWords();
   const form = useForm({
     schema: outcomeInput,
     initialValues: {

@@ -1,8 +1,8 @@
-import type { Dose } from '@rare/core/rules/schedule';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { doseText } from '../../locales/doses';
-import { Pill } from '../common/Card';
+import { Pill } from '../common/basics/Card';
 
 const LOOKS = {
   taken: { icon: 'circle-check', tone: 'accent' },

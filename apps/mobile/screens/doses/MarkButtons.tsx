@@ -1,11 +1,11 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
 import { HOUR_MS } from '@rare/core/rules/local-time';
-import type { Dose } from '@rare/core/rules/schedule';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { doseText } from '../../locales/doses';
-import { Button } from '../common/Button';
-import { Inline } from '../common/layout';
+import { Button } from '../common/basics/Button';
+import { Inline } from '../common/basics/layout';
 import { useDoseWords } from './use-dose-words';
 
 export const isFarOff = ({ dueAt }: Dose, now: Date): boolean =>
@@ -20,7 +20,8 @@ interface Props {
 }
 
 export function MarkButtons({ early, naming, onMark }: Props): ReactElement {
-  const [t, words] = [useText(doseText), useDoseWords()];
+  const t = useText(doseText);
+  const words = useDoseWords();
   const labels = (key: 'taken' | 'skip'): { label: string; spokenLabel?: string } => ({
     label: t(key),
     spokenLabel: naming && `${t(key)}: ${words.spoken(naming)}`,

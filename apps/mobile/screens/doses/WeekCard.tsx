@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SPACE, TARGET } from '../../lib/theme/tokens';
-import { Card } from '../common/Card';
+import { Card } from '../common/basics/Card';
 
 /** Seven targets and the card's border. */
 const NEEDED = 7 * TARGET + 2;

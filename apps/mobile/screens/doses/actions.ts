@@ -1,6 +1,6 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
-import type { Regimen } from '@rare/core/rules/regimen';
-import type { Round } from '@rare/core/rules/today';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
+import type { Round } from '@rare/core/rules/medications/today';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { dotted } from '../../lib/i18n/format';

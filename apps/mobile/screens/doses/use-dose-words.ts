@@ -1,5 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import type { Dose } from '@rare/core/rules/schedule';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useWhose } from '../../lib/records/people';
 
@@ -13,7 +13,8 @@ interface DoseWords {
 }
 
 export function useDoseWords(): DoseWords {
-  const [formats, who] = [useFormats(), useWhose()];
+  const formats = useFormats();
+  const who = useWhose();
   const when: DoseWords['when'] = ({ date, time }) =>
     date === dayOf(new Date()) ? time : `${formats.day(date)} ${time}`;
   return { who, when, spoken: (dose) => dotted(who(dose.personId), when(dose), dose.name) };

@@ -1,4 +1,4 @@
-import type { Round } from '@rare/core/rules/today';
+import type { Round } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dotted } from '../../lib/i18n/format';
@@ -6,9 +6,9 @@ import { useText } from '../../lib/i18n/text';
 import { makeStyles } from '../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
-import { Touch } from '../common/Touch';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
+import { Touch } from '../common/basics/Touch';
 import { DoseState, shownState } from '../doses/DoseState';
 import { useDoseWords } from '../doses/use-dose-words';
 
@@ -34,9 +34,13 @@ interface Props {
 }
 
 export function DoseLine({ doses, now, onPress }: Props): ReactElement {
-  const [t, words, styles] = [useText(doseText), useDoseWords(), useStyles()];
-  const [[dose], count] = [doses, doses.length];
-  const [state, who] = [shownState(dose, now), words.who(dose.personId)];
+  const t = useText(doseText);
+  const words = useDoseWords();
+  const styles = useStyles();
+  const [dose] = doses;
+  const count = doses.length;
+  const state = shownState(dose, now);
+  const who = words.who(dose.personId);
   const name = count > 1 ? t('medicines', { count }) : dose.name;
   const amount = count === 1 && dose.doseText;
   const what = (

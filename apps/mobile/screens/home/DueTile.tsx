@@ -1,14 +1,14 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
-import type { Round } from '@rare/core/rules/today';
+import type { Round } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { doseText } from '../../locales/doses';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card } from '../common/basics/Card';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 import { DoseState, shownState } from '../doses/DoseState';
 import { isFarOff, MarkButtons } from '../doses/MarkButtons';
 import { useDoseWords } from '../doses/use-dose-words';
@@ -26,7 +26,8 @@ interface Props {
 
 /** The dose to deal with next, or all that one person takes at that time. */
 export function DueTile({ round, now, names, answer, onMark }: Props): ReactElement {
-  const [t, words] = [useText(doseText), useDoseWords()];
+  const t = useText(doseText);
+  const words = useDoseWords();
   const [first] = round;
   const count = round.length;
   const early = isFarOff(first, now);

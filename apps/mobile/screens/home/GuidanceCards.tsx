@@ -1,15 +1,19 @@
-import { guidanceOf, PREPARE_VISIT_DAYS, type Guidance } from '@rare/core/rules/guidance';
+import {
+  guidanceOf,
+  PREPARE_VISIT_DAYS,
+  type Guidance,
+} from '@rare/core/rules/medications/guidance';
 import { dayOf, momentOf, shiftDay } from '@rare/core/rules/local-time';
 import type { ReactElement } from 'react';
 import { useNow } from '../../lib/clock';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { listRecords } from '../../lib/records/store';
-import { useCabinet } from '../../lib/records/use-medications';
+import { useMedicationsWithStock } from '../../lib/records/use-medications';
 import { useRecords } from '../../lib/records/use-records';
 import { homeText } from '../../locales/home';
 import { go } from '../../navigation/go';
-import { Row, Rows } from '../common/Row';
+import { Row, Rows } from '../common/basics/Row';
 import { useDoseWords } from '../doses/use-dose-words';
 
 const ICONS = {
@@ -26,16 +30,19 @@ function open({ kind, id, date }: Guidance): void {
 }
 
 export function GuidanceCards(): ReactElement | null {
-  const [t, formats, words, now] = [useText(homeText), useFormats(), useDoseWords(), useNow()];
+  const t = useText(homeText);
+  const formats = useFormats();
+  const words = useDoseWords();
+  const now = useNow();
   const today = dayOf(now);
-  const cabinet = useCabinet(today).data;
+  const medications = useMedicationsWithStock(today).data;
   const visits = useRecords(['visit'], ['visits-to-prepare', today], () =>
     listRecords('visit', {
       from: momentOf(today).toISOString(),
       before: momentOf(shiftDay(today, PREPARE_VISIT_DAYS + 1)).toISOString(),
     }),
   ).data;
-  const cards = cabinet && visits ? guidanceOf({ ...cabinet, visits }, now) : [];
+  const cards = medications && visits ? guidanceOf({ ...medications, visits }, now) : [];
   if (cards.length === 0) return null;
   return (
     <Rows>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RecoveryCodeBanner } from '../account/RecoveryCodeBanner';
-import { Boundary } from '../common/Boundary';
-import { lazySection } from '../common/lazy-section';
+import { Boundary } from '../common/loading/Boundary';
+import { lazySection } from '../common/loading/lazy-section';
 import { SyncBanner } from '../records/SyncBanner';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { QuickSymptoms } from '../symptoms/QuickSymptoms';

@@ -1,28 +1,28 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
-import { adherenceOf } from '@rare/core/rules/adherence';
-import { RECENT_DAYS } from '@rare/core/rules/guidance';
+import { adherenceOf } from '@rare/core/rules/medications/adherence';
+import { RECENT_DAYS } from '@rare/core/rules/medications/guidance';
 import { dayOf } from '@rare/core/rules/local-time';
-import { isArchived, type Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween, nextDose, type Dose } from '@rare/core/rules/schedule';
-import { isPressing, linesOf, nextRound, notableLines } from '@rare/core/rules/today';
-import { todaysDoses, type Round } from '@rare/core/rules/today';
+import { isArchived, type Regimen } from '@rare/core/rules/medications/regimen';
+import { dosesBetween, nextDose, type Dose } from '@rare/core/rules/medications/schedule';
+import { isPressing, linesOf, nextRound, notableLines } from '@rare/core/rules/medications/today';
+import { todaysDoses, type Round } from '@rare/core/rules/medications/today';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../lib/clock';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { useHousehold } from '../../lib/records/people';
-import { recentFrom, useCabinet } from '../../lib/records/use-medications';
+import { recentFrom, useMedicationsWithStock } from '../../lib/records/use-medications';
 import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
 import { homeText } from '../../locales/home';
 import { medicationText } from '../../locales/medications';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Card, Pill } from '../common/Card';
-import { Column, Inline } from '../common/layout';
-import { Loaded, Loading } from '../common/states';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card, Pill } from '../common/basics/Card';
+import { Column, Inline } from '../common/basics/layout';
+import { Loaded, Loading } from '../common/loading/states';
+import { Text } from '../common/basics/Text';
 import { markNow, steadily } from '../doses/actions';
 import { AsNeededTile, isAsNeeded } from '../doses/AsNeededTile';
 import { DoseSheet } from '../doses/DoseSheet';
@@ -42,7 +42,9 @@ interface Props {
 }
 
 function Progress({ regimens, now }: Props): ReactElement {
-  const [t, formats, today] = [useText(doseText), useFormats(), dayOf(now)];
+  const t = useText(doseText);
+  const formats = useFormats();
+  const today = dayOf(now);
   const week = dosesBetween(regimens, recentFrom(today), today, now);
   const { taken, skipped, missed, open } = adherenceOf(week.filter(({ date }) => date === today));
   const count = taken + skipped + missed + open;
@@ -58,7 +60,8 @@ function Progress({ regimens, now }: Props): ReactElement {
 }
 
 function NothingOpen({ regimens, now, doses }: Props & { doses: Dose[] }): ReactElement {
-  const [t, words] = [useText(doseText), useDoseWords()];
+  const t = useText(doseText);
+  const words = useDoseWords();
   const { taken, share } = adherenceOf(doses);
   const [next] = regimens
     .flatMap((regimen) => nextDose(regimen, now) ?? [])
@@ -79,7 +82,9 @@ function NothingOpen({ regimens, now, doses }: Props & { doses: Dose[] }): React
 
 /** Its height is bounded, so that what follows it stays on the first screen. */
 function Today({ regimens, now }: Props): ReactElement {
-  const [t, words, spare] = [useText(doseText), useDoseWords(), useSpareLines()];
+  const t = useText(doseText);
+  const words = useDoseWords();
+  const spare = useSpareLines();
   const [answered, setAnswered] = useState<{ round: Round; state: DoseLog['state'] }>();
   const [opened, setOpened] = useState<Dose>();
   const doses = todaysDoses(regimens, now);
@@ -148,7 +153,8 @@ function Today({ regimens, now }: Props): ReactElement {
 }
 
 function NoMedications({ hadSome }: { hadSome: boolean }): ReactElement {
-  const [t, words] = [useText(medicationText), useText(homeText)];
+  const t = useText(medicationText);
+  const words = useText(homeText);
   const isAlone = useHousehold().data?.people.length === 0;
   if (useFirstSync() === 'running') return <Loading />;
   return (
@@ -173,7 +179,7 @@ export function TodayHero(): ReactElement {
   const now = useNow();
   const today = dayOf(now);
   return (
-    <Loaded query={useCabinet(today)}>
+    <Loaded query={useMedicationsWithStock(today)}>
       {({ regimens }) =>
         regimens.every((regimen) => isArchived(regimen, today)) &&
         todaysDoses(regimens, now).length === 0 ? (

@@ -3,16 +3,17 @@ import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
 import { homeText } from '../../locales/home';
 import { ensureMember, go, goToTab } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Section } from '../common/layout';
-import { Row, Rows } from '../common/Row';
-import { Screen } from '../common/Screen';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card } from '../common/basics/Card';
+import { Section } from '../common/basics/layout';
+import { Row, Rows } from '../common/basics/Row';
+import { Screen } from '../frames/Screen';
+import { Text } from '../common/basics/Text';
 
 /** A guest's Home. It imports nothing that would open the records database. */
 export function Welcome(): ReactElement {
-  const [t, common] = [useText(homeText), useText(commonText)];
+  const t = useText(homeText);
+  const common = useText(commonText);
   // Most guests go on to sign in, so its code is fetched while they read.
   useEffect(() => void import('../account/sign-in').catch(() => undefined), []);
   return (

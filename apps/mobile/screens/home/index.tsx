@@ -4,9 +4,9 @@ import { useNow } from '../../lib/clock';
 import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
-import { lazySection } from '../common/lazy-section';
-import { Screen } from '../common/Screen';
-import { Loading } from '../common/states';
+import { lazySection } from '../common/loading/lazy-section';
+import { Screen } from '../frames/Screen';
+import { Loading } from '../common/loading/states';
 import { Welcome } from './Welcome';
 
 const Sections = lazySection(async () => (await import('./Sections')).Sections, {
@@ -14,7 +14,9 @@ const Sections = lazySection(async () => (await import('./Sections')).Sections, 
 });
 
 function MemberHome(): ReactElement {
-  const [t, formats, now] = [useText(commonText), useFormats(), useNow()];
+  const t = useText(commonText);
+  const formats = useFormats();
+  const now = useNow();
   return (
     <Screen tab title={t('today')} eyebrow={formats.longDate(now)}>
       <Sections />

@@ -1,7 +1,12 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { amountsOf, currentSchedule, statusOf, timesOf } from '@rare/core/rules/regimen';
-import { openDoses } from '@rare/core/rules/schedule';
-import type { Stock } from '@rare/core/rules/stock';
+import {
+  amountsOf,
+  currentSchedule,
+  statusOf,
+  timesOf,
+} from '@rare/core/rules/medications/regimen';
+import { openDoses } from '@rare/core/rules/medications/schedule';
+import type { Stock } from '@rare/core/rules/medications/stock';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { wordStatus } from '../../lib/i18n/medication-status';
@@ -10,9 +15,9 @@ import { useLanguage, useText } from '../../lib/i18n/text';
 import type { LocalRegimen } from '../../lib/records/regimens';
 import { medicationText } from '../../locales/medications';
 import { go } from '../../navigation/go';
-import { Pill } from '../common/Card';
-import { Row } from '../common/Row';
-import { SyncMark } from '../common/SyncMark';
+import { Pill } from '../common/basics/Card';
+import { Row } from '../common/basics/Row';
+import { SyncMark } from '../records/parts/SyncMark';
 import { useLastTaken } from '../doses/AsNeededTile';
 
 /** The mark of a medication and all of its versions together. */
@@ -34,7 +39,9 @@ interface Props {
 }
 
 export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
-  const [t, formats, language] = [useText(medicationText), useFormats(), useLanguage()];
+  const t = useText(medicationText);
+  const formats = useFormats();
+  const language = useLanguage();
   const today = dayOf(now);
   const lastTaken = useLastTaken(regimen);
   const { id: medicationId, name } = regimen.medication;

@@ -1,29 +1,35 @@
-import { adherenceByDay, adherenceOf } from '@rare/core/rules/adherence';
+import { adherenceByDay, adherenceOf } from '@rare/core/rules/medications/adherence';
 import { dayOf } from '@rare/core/rules/local-time';
-import { isArchived, type Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween } from '@rare/core/rules/schedule';
+import { isArchived, type Regimen } from '@rare/core/rules/medications/regimen';
+import { dosesBetween } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useNow } from '../../lib/clock';
 import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { useActivePersonId } from '../../lib/records/people';
-import { recentFrom, useCabinet, type Cabinet } from '../../lib/records/use-medications';
+import {
+  recentFrom,
+  useMedicationsWithStock,
+  type MedicationsWithStock,
+} from '../../lib/records/use-medications';
 import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
 import { medicationText } from '../../locales/medications';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Inline } from '../common/layout';
-import { Row, Rows } from '../common/Row';
-import { Empty, Loaded, Loading } from '../common/states';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Inline } from '../common/basics/layout';
+import { Row, Rows } from '../common/basics/Row';
+import { Empty, Loaded, Loading } from '../common/loading/states';
+import { Text } from '../common/basics/Text';
 import { DayCell } from '../doses/DayCell';
 import { WeekCard } from '../doses/WeekCard';
 import { MedicationRow } from './MedicationRow';
 
 function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): ReactElement {
-  const [t, words, formats] = [useText(medicationText), useText(doseText), useFormats()];
+  const t = useText(medicationText);
+  const words = useText(doseText);
+  const formats = useFormats();
   const today = dayOf(now);
   const doses = dosesBetween(regimens, recentFrom(today), today, now);
   const adherence = words('adherenceIs', { share: formats.percent(adherenceOf(doses).share) });
@@ -48,7 +54,11 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
   );
 }
 
-function Medications({ regimens, stocks, now }: Cabinet & { now: Date }): ReactElement {
+function Medications({
+  regimens,
+  stocks,
+  now,
+}: MedicationsWithStock & { now: Date }): ReactElement {
   const t = useText(medicationText);
   const inUse = regimens.filter((regimen) => !isArchived(regimen, dayOf(now)));
   const archived = regimens.length - inUse.length;
@@ -84,6 +94,8 @@ function Medications({ regimens, stocks, now }: Cabinet & { now: Date }): ReactE
 
 export function MedicationsView(): ReactElement {
   const now = useNow();
-  const query = useCabinet(dayOf(now), { personId: useActivePersonId() });
-  return <Loaded query={query}>{(cabinet) => <Medications {...cabinet} now={now} />}</Loaded>;
+  const query = useMedicationsWithStock(dayOf(now), { personId: useActivePersonId() });
+  return (
+    <Loaded query={query}>{(medications) => <Medications {...medications} now={now} />}</Loaded>
+  );
 }

@@ -5,10 +5,10 @@ import { useText } from '../../lib/i18n/text';
 import { useBookmarks, useLiveNews, useNewsList } from '../../lib/queries/news';
 import { newsText } from '../../locales/news';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Section } from '../common/layout';
-import { Rows } from '../common/Row';
-import { Loaded } from '../common/states';
+import { Button } from '../common/basics/Button';
+import { Section } from '../common/basics/layout';
+import { Rows } from '../common/basics/Row';
+import { Loaded } from '../common/loading/states';
 import { NewsRow } from './NewsRow';
 import { WithoutNews } from './WithoutNews';
 
@@ -16,7 +16,8 @@ const SHOWN = 2;
 
 /** Home's section. It loads a whole page and the bookmarks, which keeps both for offline reading. */
 export function LatestNews(): ReactElement | null {
-  const [t, online] = [useText(newsText), useOnline()];
+  const t = useText(newsText);
+  const online = useOnline();
   const diseaseIds = useSession(({ profile }) =>
     profile?.consentAt ? profile.diseaseIds : undefined,
   );

@@ -4,15 +4,16 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { openWebLink } from '../../lib/links';
 import { newsDeskText } from '../../locales/news-desk';
-import { Button } from '../common/Button';
-import { Card, Pill } from '../common/Card';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card, Pill } from '../common/basics/Card';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 import { formatSourceDate } from './SummaryText';
 
 /** An imported source, with its abstract on request. Its children are what can be done with it. */
 export function LeadCard({ lead, children }: { lead: Lead; children?: ReactNode }): ReactElement {
-  const [t, formats] = [useText(newsDeskText), useFormats()];
+  const t = useText(newsDeskText);
+  const formats = useFormats();
   const [open, setOpen] = useState(false);
   const { link, abstract } = lead;
   return (

@@ -4,8 +4,8 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useLanguage, useText } from '../../lib/i18n/text';
 import { newsText } from '../../locales/news';
 import { go } from '../../navigation/go';
-import { Pill } from '../common/Card';
-import { Row } from '../common/Row';
+import { Pill } from '../common/basics/Card';
+import { Row } from '../common/basics/Row';
 
 interface Props {
   summary: NewsSummary;
@@ -14,7 +14,9 @@ interface Props {
 }
 
 export function NewsRow({ summary, namesDiseases }: Props): ReactElement {
-  const [t, formats, language] = [useText(newsText), useFormats(), useLanguage()];
+  const t = useText(newsText);
+  const formats = useFormats();
+  const language = useLanguage();
   const text = textFor(summary.texts, language);
   const { retraction, unread, corrections } = summary;
   const possible: (ComponentProps<typeof Pill> | false)[] = [

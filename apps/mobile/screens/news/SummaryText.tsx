@@ -4,10 +4,10 @@ import { isSourceDate } from '@rare/core/contract/news-content';
 import type { ReactElement } from 'react';
 import { dotted, FORMATS, type Formats } from '../../lib/i18n/format';
 import { newsText } from '../../locales/news';
-import { Banner } from '../common/Banner';
-import { Card, Pill } from '../common/Card';
-import { Column, Inline, Section } from '../common/layout';
-import { Text } from '../common/Text';
+import { Banner } from '../common/basics/Banner';
+import { Card, Pill } from '../common/basics/Card';
+import { Column, Inline, Section } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 
 /** A source's date, as exactly as the source gives it. */
 export function formatSourceDate(formats: Formats, date: string | null): string | null {
@@ -34,7 +34,8 @@ interface Props {
 
 /** A summary as it is read, for readers and for the editors' preview. */
 export function SummaryText({ summary, language }: Props): ReactElement {
-  const [t, formats] = [newsText.in(language), FORMATS[language]];
+  const t = newsText.in(language);
+  const formats = FORMATS[language];
   const { sourceRegion, evidence, publishedAt, reviewerCredential, retraction } = summary;
   const text = textFor(summary.texts, language);
   const worded = (note: NewsNote) => ({

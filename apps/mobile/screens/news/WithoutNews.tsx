@@ -5,13 +5,14 @@ import { useText } from '../../lib/i18n/text';
 import { setRequested, useCoverage } from '../../lib/queries/news';
 import { newsText } from '../../locales/news';
 import { ensureMember } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Column } from '../common/layout';
-import { Text } from '../common/Text';
+import { Button } from '../common/basics/Button';
+import { Card } from '../common/basics/Card';
+import { Column } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 
 function NoSummaries({ disease, covered, requested }: NewsCoverage): ReactElement {
-  const [t, formats] = [useText(newsText), useFormats()];
+  const t = useText(newsText);
+  const formats = useFormats();
   const name = formats.disease(disease);
   const toggle = async (): Promise<void> => {
     if (await ensureMember()) await setRequested(disease.id, !requested);

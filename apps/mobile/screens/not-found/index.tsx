@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { commonText } from '../../locales/common';
 import { goToTab } from '../../navigation/go';
-import { Screen } from '../common/Screen';
-import { Empty } from '../common/states';
+import { Screen } from '../frames/Screen';
+import { Empty } from '../common/loading/states';
 
 export default function NotFoundScreen({
   reason = 'notFound',

@@ -4,7 +4,7 @@ import { useUnreadCount } from '../../lib/queries/notifications';
 import { reminderHistory } from '../../lib/reminders/history';
 import { bellText } from '../../locales/notification-bell';
 import { go } from '../../navigation/go';
-import { IconButton } from '../common/Button';
+import { IconButton } from '../common/basics/Button';
 
 export function NotificationBell(): ReactElement {
   const t = useText(bellText);

@@ -9,10 +9,10 @@ import { markNotificationRead } from '../../lib/queries/notifications';
 import { getRecord } from '../../lib/records/store';
 import { markRemindersRead, type PastReminder } from '../../lib/reminders/history';
 import { notificationsText } from '../../locales/notifications';
-import { Pill } from '../common/Card';
-import type { IconName } from '../common/Icon';
-import { Row } from '../common/Row';
-import { Text } from '../common/Text';
+import { Pill } from '../common/basics/Card';
+import type { IconName } from '../common/basics/Icon';
+import { Row } from '../common/basics/Row';
+import { Text } from '../common/basics/Text';
 
 const ICONS: Record<NotificationType | 'refill', IconName> = {
   dose: 'pills',

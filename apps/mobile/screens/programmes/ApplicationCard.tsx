@@ -4,10 +4,10 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { programmesText } from '../../locales/programmes';
 import { ApplicationMark } from '../associations/marks';
-import { Card } from '../common/Card';
-import { Fact } from '../common/Fact';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Card } from '../common/basics/Card';
+import { Fact } from '../common/basics/Fact';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 
 interface Props {
   title: string;
@@ -17,7 +17,8 @@ interface Props {
 }
 
 export function ApplicationCard({ title, application, children }: Props): ReactElement {
-  const [t, formats] = [useText(programmesText), useFormats()];
+  const t = useText(programmesText);
+  const formats = useFormats();
   const { status, formText, contact, message, createdAt, editedAt } = application;
   return (
     <Card>

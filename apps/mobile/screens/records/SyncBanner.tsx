@@ -9,18 +9,20 @@ import { reopenRecords, useBehind, useFirstSync, useRefused } from '../../lib/sy
 import { commonText } from '../../locales/common';
 import { syncText } from '../../locales/sync';
 import { go } from '../../navigation/go';
-import { Banner } from '../common/Banner';
+import { Banner } from '../common/basics/Banner';
 
 /** Failures that waiting does not mend. */
 const LASTING = ['app_outdated', 'server_outdated', 'unreadable_reply', 'records_full'];
 
 function MostPressing(): ReactElement | null {
-  const [t, common] = [useText(syncText), useText(commonText)];
+  const t = useText(syncText);
+  const common = useText(commonText);
   const storage = useStorageProblem(({ problem }) => problem);
   const expired = useSession((session) => session.expired);
   const failure = useSyncStatus(({ problem }) => problem);
   const count = useRefused().data?.length ?? 0;
-  const [behind, firstSync] = [useBehind(), useFirstSync()];
+  const behind = useBehind();
+  const firstSync = useFirstSync();
 
   if (hasCode(storage, 'records_elsewhere')) {
     const action = { label: t('useHere'), onPress: reopenRecords };

@@ -4,13 +4,13 @@ import { useLargeText } from '../../lib/theme/theme';
 import { commonText } from '../../locales/common';
 import { medicationText } from '../../locales/medications';
 import { go, setParams } from '../../navigation/go';
-import { ActivePerson } from '../common/ActivePerson';
-import { IconButton } from '../common/Button';
-import { Segmented } from '../common/Chips';
-import { lazySection } from '../common/lazy-section';
-import { Row, Rows } from '../common/Row';
-import { Screen } from '../common/Screen';
-import { Loading } from '../common/states';
+import { ActivePerson } from './parts/ActivePerson';
+import { IconButton } from '../common/basics/Button';
+import { Segmented } from '../common/forms/Chips';
+import { lazySection } from '../common/loading/lazy-section';
+import { Row, Rows } from '../common/basics/Row';
+import { Screen } from '../frames/Screen';
+import { Loading } from '../common/loading/states';
 import { MedicationsView } from '../medications/MedicationsView';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { SyncBanner } from './SyncBanner';
@@ -27,7 +27,8 @@ const VIEWS = {
 const NAMES = ['medications', 'visits', 'symptoms'] as const;
 
 export default function RecordsScreen(params: { view?: keyof typeof VIEWS }): ReactElement {
-  const [t, common] = [useText(medicationText), useText(commonText)];
+  const t = useText(medicationText);
+  const common = useText(commonText);
   const view = NAMES.find((name) => name === params.view) ?? 'medications';
   const View = VIEWS[view];
   // In an emergency there is no time to scroll to its row. Large text needs the header's room.

@@ -27,7 +27,8 @@ const everything = async () =>
 
 function history(personId = null) {
   const start = shiftDay(dayOf(new Date()), -3);
-  const [symptomId, occurredAt] = [newId(), new Date().toISOString()];
+  const symptomId = newId();
+  const occurredAt = new Date().toISOString();
   const entry = { personId, symptomId, symptomName: '두통', severity: 4, occurredAt, note: '=1+1' };
   const visit = { personId, hospitalName: 'Clinic', at: occurredAt, leadTimes: [], done: true };
   return [

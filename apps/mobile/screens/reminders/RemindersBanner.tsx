@@ -8,7 +8,7 @@ import { thingsToTell, useReminderStatus } from '../../lib/reminders/status';
 import { openNotificationSettings } from '../../lib/reminders/system-permission';
 import { commonText } from '../../locales/common';
 import { remindersBannerText } from '../../locales/reminders-banner';
-import { Banner } from '../common/Banner';
+import { Banner } from '../common/basics/Banner';
 
 const ZONE_NOTICE_MS = 2 * DAY_MS;
 

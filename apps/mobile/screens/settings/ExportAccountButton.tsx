@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { exportAccount } from '../../lib/queries/settings';
 import { settingsText } from '../../locales/settings';
-import { Button } from '../common/Button';
+import { Button } from '../common/basics/Button';
 
 /** The server makes the file, so this device's newest records are sent there first. */
 async function syncAndExport(): Promise<void> {

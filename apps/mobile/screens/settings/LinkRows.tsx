@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useText, type KeyOf } from '../../lib/i18n/text';
 import { settingsText } from '../../locales/settings';
 import { go, type PlainScreenName } from '../../navigation/go';
-import type { IconName } from '../common/Icon';
-import { Section } from '../common/layout';
-import { Row, Rows } from '../common/Row';
+import type { IconName } from '../common/basics/Icon';
+import { Section } from '../common/basics/layout';
+import { Row, Rows } from '../common/basics/Row';
 
 type Phrase = KeyOf<typeof settingsText>;
 export type Link = [title: Phrase, icon: IconName, screen: PlainScreenName];

@@ -1,18 +1,18 @@
 import type { ShareView, Snapshot } from '@rare/core/contract/shares';
-import { takenShare } from '@rare/core/rules/adherence';
-import type { DayValue } from '@rare/core/rules/day-chart';
+import { takenShare } from '@rare/core/rules/medications/adherence';
+import type { DayValue } from '@rare/core/rules/symptoms/day-chart';
 import { daysBetween } from '@rare/core/rules/local-time';
-import { totalOf } from '@rare/core/rules/share-snapshot';
+import { totalOf } from '@rare/core/rules/records/share-snapshot';
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { shareText } from '../../locales/shares';
-import { Card, Pill } from '../common/Card';
+import { Card, Pill } from '../common/basics/Card';
 import { DayChart } from '../common/charts/DayChart';
 import { DayTable, type DayColumn } from '../common/charts/DayTable';
-import { Chips } from '../common/Chips';
-import { Column, Inline } from '../common/layout';
-import { Text } from '../common/Text';
+import { Chips } from '../common/forms/Chips';
+import { Column, Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 
 /** In dark mode a bare tile would vanish into the page. */
 const OUTLINED = { borderWidth: 1 };
@@ -56,7 +56,8 @@ interface Props {
 }
 
 function Figures({ share, compact, snapshot }: Props & { snapshot: Snapshot }): ReactElement {
-  const [t, formats] = [useText(shareText), useFormats()];
+  const t = useText(shareText);
+  const formats = useFormats();
   const [chosenName, choose] = useState('');
   const { symptoms = [], adherence = [] } = snapshot;
   const chosen = Math.max(
@@ -65,7 +66,9 @@ function Figures({ share, compact, snapshot }: Props & { snapshot: Snapshot }): 
   );
   const days = daysBetween(share.fromDate, share.toDate);
   const series = useSeries(days, snapshot, chosen);
-  const [symptom, doses, count] = [symptoms[chosen], totalOf(adherence), days.length];
+  const symptom = symptoms[chosen];
+  const doses = totalOf(adherence);
+  const count = days.length;
 
   return (
     <Card kind="tile" style={OUTLINED}>

@@ -4,13 +4,13 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { useMyShare, useMyShares } from '../../lib/queries/shares';
 import { shareText } from '../../locales/shares';
-import { Button } from '../common/Button';
-import { Field } from '../common/Field';
-import { Submit } from '../common/FormScreen';
-import { Section } from '../common/layout';
-import { Row, Rows } from '../common/Row';
-import { Sheet } from '../common/Sheet';
-import { Loaded } from '../common/states';
+import { Button } from '../common/basics/Button';
+import { Field } from '../common/forms/Field';
+import { Submit } from '../common/forms/Submit';
+import { Section } from '../common/basics/layout';
+import { Row, Rows } from '../common/basics/Row';
+import { Sheet } from '../common/overlays/Sheet';
+import { Loaded } from '../common/loading/states';
 import { ShareCard } from './ShareCard';
 import { ShareChoices } from './ShareChoices';
 import { useShareForm } from './use-share-form';
@@ -18,7 +18,8 @@ import { useShareForm } from './use-share-form';
 const EARLIER_OFFERED = 3;
 
 function AttachSheet(props: { attach(id: string): void; onClose(): void }): ReactElement {
-  const [t, formats] = [useText(shareText), useFormats()];
+  const t = useText(shareText);
+  const formats = useFormats();
   const draft = useShareForm(({ id }) => props.attach(id));
   const standing = useMyShares().data?.filter(({ snapshot }) => snapshot) ?? [];
   return (

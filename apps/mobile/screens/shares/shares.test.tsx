@@ -78,7 +78,9 @@ test('a share sends what its preview shows: one person’s chosen daily figures,
 
 test('the composer’s field makes no empty share, and attaches an earlier one', async () => {
   await signIn();
-  const [earlier, onChange, create] = [shareOf(), jest.fn(), answer(shareRoutes.create, made)];
+  const earlier = shareOf();
+  const onChange = jest.fn();
+  const create = answer(shareRoutes.create, made);
   answer(shareRoutes.mine, pageOf(earlier));
   answer(shareRoutes.one, earlier);
   const empty = show(<ShareField value={null} onChange={onChange} />);
@@ -116,7 +118,8 @@ test('My shares revokes one after asking', async () => {
 
 test('a withdrawn share leaves every cached reply at the next contact, with no screen open', async () => {
   const { id } = await signIn();
-  const [gone, standing] = [shareOf(), shareOf()];
+  const gone = shareOf();
+  const standing = shareOf();
   queryClient.setQueryData(['feed'], { pages: [pageOf({ share: gone }, { share: standing })] });
   queryClient.setQueryData(['post'], { share: gone });
   answer(shareRoutes.withdrawn, { ids: [gone.id] });

@@ -4,7 +4,7 @@ import { MAX_SHARED_SYMPTOMS, newShare, shareRangeIssue } from '@rare/core/contr
 import type { NewShare, OwnShare, SharedLog } from '@rare/core/contract/shares';
 import { check, validated } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
-import { lastDays, type DayRange } from '@rare/core/rules/pattern';
+import { lastDays, type DayRange } from '@rare/core/rules/symptoms/pattern';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import * as z from 'zod';
@@ -60,7 +60,9 @@ function shareOf(choices: Choices, range: DayRange, figures: ShareFigures): NewS
 }
 
 export function useShareForm(onCreated: (share: OwnShare) => void): ShareForm {
-  const [today, activePersonId, behind] = [dayOf(useNow()), useActivePersonId(), useBehind()];
+  const today = dayOf(useNow());
+  const activePersonId = useActivePersonId();
+  const behind = useBehind();
   const attempt = useRef({ content: '', id: '' });
   const form = useForm<Choices, z.ZodUnknown>({
     schema: z.unknown(),

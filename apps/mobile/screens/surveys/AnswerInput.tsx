@@ -1,5 +1,5 @@
 import { SCALE_POINTS, type Answer, type Question } from '@rare/core/contract/survey-questions';
-import { chosenIn } from '@rare/core/rules/survey-answers';
+import { chosenIn } from '@rare/core/rules/surveys/survey-answers';
 import type { ReactElement } from 'react';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { dotted } from '../../lib/i18n/format';
@@ -7,14 +7,14 @@ import { useText } from '../../lib/i18n/text';
 import { makeStyles, pick } from '../../lib/theme/theme';
 import { RADIUS } from '../../lib/theme/tokens';
 import { surveysText } from '../../locales/surveys';
-import { toggled } from '../common/Chips';
-import { FieldError } from '../common/Field';
-import { Column, Inline } from '../common/layout';
-import { Rows } from '../common/Row';
-import { Text } from '../common/Text';
-import { TextField } from '../common/TextField';
-import { Toggle } from '../common/Toggle';
-import { Touch } from '../common/Touch';
+import { toggled } from '../common/forms/Chips';
+import { FieldError } from '../common/forms/Field';
+import { Column, Inline } from '../common/basics/layout';
+import { Rows } from '../common/basics/Row';
+import { Text } from '../common/basics/Text';
+import { TextField } from '../common/forms/TextField';
+import { Toggle } from '../common/forms/Toggle';
+import { Touch } from '../common/basics/Touch';
 
 interface Props extends FieldProps<Answer> {
   question: Question;

@@ -1,11 +1,11 @@
 import { choicesOf, SCALE_POINTS } from '@rare/core/contract/survey-questions';
 import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
-import { askedQuestions, chosenIn } from '@rare/core/rules/survey-answers';
+import { askedQuestions, chosenIn } from '@rare/core/rules/surveys/survey-answers';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { surveysText } from '../../locales/surveys';
-import { FieldError } from '../common/Field';
-import { Row, Rows } from '../common/Row';
+import { FieldError } from '../common/forms/Field';
+import { Row, Rows } from '../common/basics/Row';
 
 function inWords(question: Question, answer: Answer | undefined): string {
   const chosen = chosenIn(answer);

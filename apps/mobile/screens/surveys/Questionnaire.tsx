@@ -1,5 +1,5 @@
 import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
-import { askedQuestions, checkAnswer, isAnswered } from '@rare/core/rules/survey-answers';
+import { askedQuestions, checkAnswer, isAnswered } from '@rare/core/rules/surveys/survey-answers';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { dotted } from '../../lib/i18n/format';
 import { wordIssue } from '../../lib/i18n/problems';
@@ -7,13 +7,13 @@ import { useText } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
 import { surveysText } from '../../locales/surveys';
-import { Button } from '../common/Button';
-import { Meter } from '../common/Card';
-import { Column, Inline } from '../common/layout';
-import { columnStyle, ScreenFrame } from '../common/Screen';
-import { Scroll } from '../common/Scroll';
-import { Text } from '../common/Text';
-import { useStepBack } from '../common/use-step-back';
+import { Button } from '../common/basics/Button';
+import { Meter } from '../common/basics/Card';
+import { Column, Inline } from '../common/basics/layout';
+import { columnStyle, ScreenFrame } from '../frames/Screen';
+import { Scroll } from '../common/forms/Scroll';
+import { Text } from '../common/basics/Text';
+import { useStepBack } from '../frames/use-step-back';
 import { AnswerInput } from './AnswerInput';
 import { AnswerList } from './AnswerList';
 
@@ -39,7 +39,8 @@ interface Props {
 /** One question at a time, then a review: for members, and for the builder's preview. */
 export function Questionnaire(props: Props): ReactElement {
   const { title, questions, progress, onProgress, errorOf, finish, onBack, children } = props;
-  const [t, common] = [useText(surveysText), useText(commonText)];
+  const t = useText(surveysText);
+  const common = useText(commonText);
   const [issue, setIssue] = useState<string>();
   const { answers } = progress;
   const asked = askedQuestions(questions, answers);

@@ -195,7 +195,8 @@ test('a show-if follows the question that it depends on', () => {
 test('an answered survey keeps its questions when edited, and passes them to a new round', async () => {
   const survey = surveyFor('manager');
   answer(surveyRoutes.get, survey);
-  const [edit, create] = [answer(surveyRoutes.edit, survey), answer(surveyRoutes.create, survey)];
+  const edit = answer(surveyRoutes.edit, survey);
+  const create = answer(surveyRoutes.create, survey);
   show(<EditSurveyScreen surveyId={surveyId} />);
   await screen.findByText(/questions can no longer change/);
   await press('Save');

@@ -1,13 +1,13 @@
-import { currentName, type ListedSymptom } from '@rare/core/rules/symptom-list';
-import { excerpt } from '@rare/core/rules/text';
+import { currentName, type ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
+import { excerpt } from '@rare/core/rules/text/text';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import type { Local } from '../../lib/records/rows';
 import { symptomText } from '../../locales/symptoms';
 import { go } from '../../navigation/go';
-import { Row } from '../common/Row';
-import { SyncMark } from '../common/SyncMark';
+import { Row } from '../common/basics/Row';
+import { SyncMark } from '../records/parts/SyncMark';
 
 interface Props {
   entry: Local<'symptomEntry'>;
@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function EntryRow({ entry, symptoms }: Props): ReactElement {
-  const [t, formats] = [useText(symptomText), useFormats()];
+  const t = useText(symptomText);
+  const formats = useFormats();
   const { severity, occurredAt, durationMin, triggers, note } = entry;
   const lasting = (minutes: number): string =>
     [

@@ -6,20 +6,19 @@ import { useSymptomChoices } from '../../lib/records/symptoms';
 import { commonText } from '../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../locales/symptoms';
 import { go } from '../../navigation/go';
-import { Chip } from '../common/Chips';
-import { Inline, Section } from '../common/layout';
-import { Select } from '../common/Select';
+import { Chip } from '../common/forms/Chips';
+import { Inline, Section } from '../common/basics/layout';
+import { Select } from '../common/forms/Select';
 
 const SHOWN = 6;
 
 /** Home's shortcuts: a symptom, its severity and Save make three taps. */
 export function QuickSymptoms(): ReactElement | null {
-  const [t, common] = [useText(symptomText), useText(commonText)];
-  const [account, people, personId] = [
-    useRecordsAccount(),
-    usePersonOptions(),
-    useActivePersonId(),
-  ];
+  const t = useText(symptomText);
+  const common = useText(commonText);
+  const account = useRecordsAccount();
+  const people = usePersonOptions();
+  const personId = useActivePersonId();
   const symptoms = useSymptomChoices(personId).data?.symptoms;
   if (!account) return null;
 

@@ -6,10 +6,10 @@ import { loadSymptoms } from '../../lib/records/symptoms';
 import { useRecords } from '../../lib/records/use-records';
 import { symptomText } from '../../locales/symptoms';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Column, Section } from '../common/layout';
-import { Row, Rows } from '../common/Row';
-import { Empty, Loaded } from '../common/states';
+import { Button } from '../common/basics/Button';
+import { Column, Section } from '../common/basics/layout';
+import { Row, Rows } from '../common/basics/Row';
+import { Empty, Loaded } from '../common/loading/states';
 import { EntryRow } from './EntryRow';
 
 const SHOWN = 8;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { useNotifications } from '../../lib/queries/notifications';
 import { trialsText } from '../../locales/trials';
-import { Section } from '../common/layout';
-import { Rows } from '../common/Row';
+import { Section } from '../common/basics/layout';
+import { Rows } from '../common/basics/Row';
 import { NotificationRow } from '../notifications/NotificationRow';
 
 const RECENT_MS = 30 * DAY_MS;

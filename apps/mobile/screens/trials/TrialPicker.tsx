@@ -5,14 +5,14 @@ import { useText } from '../../lib/i18n/text';
 import { useTrials } from '../../lib/queries/trials';
 import { useSettled } from '../../lib/use-settled';
 import { trialsText } from '../../locales/trials';
-import { Chip } from '../common/Chips';
-import { Field, type Labelled } from '../common/Field';
-import { Inline } from '../common/layout';
-import { Rows } from '../common/Row';
-import { Sheet } from '../common/Sheet';
-import { Loaded } from '../common/states';
-import { Text } from '../common/Text';
-import { SearchField } from '../common/TextField';
+import { Chip } from '../common/forms/Chips';
+import { Field, type Labelled } from '../common/forms/Field';
+import { Inline } from '../common/basics/layout';
+import { Rows } from '../common/basics/Row';
+import { Sheet } from '../common/overlays/Sheet';
+import { Loaded } from '../common/loading/states';
+import { Text } from '../common/basics/Text';
+import { SearchField } from '../common/forms/TextField';
 import { TrialRow } from './TrialRow';
 
 function TrialSearch({ onPick }: { onPick(trial: TrialSummary): void }): ReactElement {

@@ -2,8 +2,8 @@ import type { TrialStatus, TrialSummary } from '@rare/core/contract/trials';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { trialStatusText } from '../../locales/trial-status';
-import { Pill } from '../common/Card';
-import { Row } from '../common/Row';
+import { Pill } from '../common/basics/Card';
+import { Row } from '../common/basics/Row';
 import { useTrialWords } from './use-trial-words';
 
 const OPEN: TrialStatus[] = ['recruiting', 'expanded_access'];

@@ -5,7 +5,7 @@ import { useLanguage, useText } from '../../lib/i18n/text';
 import { useCountryList } from '../../lib/queries/trials';
 import { trialStatusText } from '../../locales/trial-status';
 import { trialsText } from '../../locales/trials';
-import type { Option } from '../common/Chips';
+import type { Option } from '../common/forms/Chips';
 
 export const HOME_COUNTRY = 'KR';
 
@@ -20,7 +20,9 @@ interface TrialWords {
 }
 
 export function useTrialWords(): TrialWords {
-  const [t, status, language] = [useText(trialsText), useText(trialStatusText), useLanguage()];
+  const t = useText(trialsText);
+  const status = useText(trialStatusText);
+  const language = useLanguage();
   const list = useCountryList().data?.items;
   return useMemo(() => {
     const countries = (list ?? [])

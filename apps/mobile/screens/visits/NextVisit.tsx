@@ -6,12 +6,14 @@ import { useVisitsInView } from '../../lib/records/visits';
 import { useFirstSync } from '../../lib/sync/status';
 import { visitText } from '../../locales/visits';
 import { go } from '../../navigation/go';
-import { Row, Rows } from '../common/Row';
+import { Row, Rows } from '../common/basics/Row';
 import { VisitRow } from './VisitRow';
 
 /** Home's next hospital visit, of anyone in the member's care. */
 export function NextVisit(): ReactElement | null {
-  const [t, now, whose] = [useText(visitText), useNow(), useWhose()];
+  const t = useText(visitText);
+  const now = useNow();
+  const whose = useWhose();
   const visits = useVisitsInView(now);
   const isAwaited = useFirstSync() !== undefined;
   if (!visits || (isAwaited && visits.length === 0)) return null;

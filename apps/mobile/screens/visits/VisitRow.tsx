@@ -6,10 +6,10 @@ import { SPACE } from '../../lib/theme/tokens';
 import { toastWithUndo } from '../../lib/undo';
 import { visitText } from '../../locales/visits';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Column } from '../common/layout';
-import { Row } from '../common/Row';
-import { SyncMark } from '../common/SyncMark';
+import { Button } from '../common/basics/Button';
+import { Column } from '../common/basics/layout';
+import { Row } from '../common/basics/Row';
+import { SyncMark } from '../records/parts/SyncMark';
 
 export function MarkDone({ visit, small }: { visit: LocalVisit; small?: boolean }): ReactElement {
   const t = useText(visitText);
@@ -30,7 +30,8 @@ interface Props {
 }
 
 export function VisitRow({ visit, now, home }: Props): ReactElement {
-  const [t, formats] = [useText(visitText), useFormats()];
+  const t = useText(visitText);
+  const formats = useFormats();
   const when = formats.dayAndTime(visit.at);
   const count = visit.done ? 0 : openQuestions(visit).length;
   return (

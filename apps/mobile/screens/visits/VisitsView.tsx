@@ -8,17 +8,19 @@ import { useRecords } from '../../lib/records/use-records';
 import { hasPassed, type LocalVisit } from '../../lib/records/visits';
 import { visitText } from '../../locales/visits';
 import { go } from '../../navigation/go';
-import { Button } from '../common/Button';
-import { Column, Section } from '../common/layout';
-import { Rows } from '../common/Row';
-import { Empty, Loaded } from '../common/states';
+import { Button } from '../common/basics/Button';
+import { Column, Section } from '../common/basics/layout';
+import { Rows } from '../common/basics/Row';
+import { Empty, Loaded } from '../common/loading/states';
 import { VisitRow } from './VisitRow';
 
 const PAST_SHOWN = 5;
 
 /** The Visits part of the Records tab, for the active person. */
 export function VisitsView(): ReactElement {
-  const [t, now, personId] = [useText(visitText), useNow(), useActivePersonId()];
+  const t = useText(visitText);
+  const now = useNow();
+  const personId = useActivePersonId();
   const midnight = momentOf(dayOf(now)).toISOString();
   const query = useRecords(['visit'], ['visitsAround', personId, midnight], async () => {
     const latest = { newestFirst: true, limit: PAST_SHOWN + 1 };

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isBlank } from '../rules/text';
+import { isBlank } from '../rules/text/text';
 import { searchQuery } from './catalogues';
 import { id, idParams, optionalText, text } from './fields';
 import { pageOf } from './page';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isBlank, isStorable, textLength, tidyText } from '../rules/text';
+import { isBlank, isStorable, textLength, tidyText } from '../rules/text/text';
 
 /** One character may be built from several code units; past this many on average it is abuse. */
 const UNITS_PER_CHARACTER = 16;

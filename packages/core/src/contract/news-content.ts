@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isBlank } from '../rules/text';
+import { isBlank } from '../rules/text/text';
 import { day, id, instant, text, webLink } from './fields';
 import { evidenceKind, sourceRegion, type NewsSummary } from './news';
 
@@ -7,7 +7,9 @@ export const MAX_NEWS_DISEASES = 20;
 export const MAX_NEWS_TRIALS = 5;
 export const MAX_SOURCE_NAME = 200;
 
-const [title, summary, meaning] = [text(120, 0), text(800, 0), text(2000, 0)];
+const title = text(120, 0);
+const summary = text(800, 0);
+const meaning = text(2000, 0);
 
 /** What an editor writes. A draft may be unfinished in every way but its limits. */
 export const newsDraft = z.object({

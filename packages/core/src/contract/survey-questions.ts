@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { nameKey } from '../rules/text';
+import { nameKey } from '../rules/text/text';
 import { optionalText, text } from './fields';
 
 export const MAX_QUESTIONS = 50;

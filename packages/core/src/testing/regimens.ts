@@ -1,7 +1,12 @@
 import { doseId, medication, schedule } from '../contract/records/medications';
 import { momentOf } from '../rules/local-time';
-import { firstSchedule, latestSchedule, revisedSchedule, slotsFor } from '../rules/regimen';
-import { dosesBetween, logOf } from '../rules/schedule';
+import {
+  firstSchedule,
+  latestSchedule,
+  revisedSchedule,
+  slotsFor,
+} from '../rules/medications/regimen';
+import { dosesBetween, logOf } from '../rules/medications/schedule';
 
 /** A wall-clock moment in the current zone: `at('2027-04-10 08:00')`. */
 export const at = (when) => momentOf(when.slice(0, 10), when.slice(11) || '00:00');

@@ -1,6 +1,6 @@
 import { accountErrors, CONSENT_VERSION } from '@rare/core/contract/account';
 import type { onboardingInput, Profile } from '@rare/core/contract/account';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import { and, arrayOverlaps, asc, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';

@@ -140,7 +140,8 @@ describe('onboarding', () => {
 });
 
 test('the first-editor link makes one editor, and a lost role takes effect at once', async () => {
-  const [first, second] = [await api.member(), await api.member()];
+  const first = await api.member();
+  const second = await api.member();
   const body = { token: tokenOf(await firstEditorLink(api.ctx)) };
   expect((await first.call(accountRoutes.claimEditor, { body })).role).toBe('editor');
   expect((await refusal(second.call(accountRoutes.claimEditor, { body }))).status).toBe(410);

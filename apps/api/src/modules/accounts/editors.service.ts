@@ -1,6 +1,6 @@
 import type { Profile } from '@rare/core/contract/account';
 import { authErrors } from '@rare/core/contract/auth';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import { eq } from 'drizzle-orm';
 import { OperatorError } from '../../config/env';
 import type { Context, Viewer } from '../../context';

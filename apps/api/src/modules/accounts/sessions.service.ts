@@ -26,7 +26,8 @@ export function accessTokenFor(ctx: Context, sessionId: string): string {
 }
 
 export async function startSession(ctx: Context, userId: string, device: string): Promise<Tokens> {
-  const [sessionId, now] = [randomUUID(), isoNow(ctx)];
+  const sessionId = randomUUID();
+  const now = isoNow(ctx);
   const refreshToken = `${userId}.${sessionId}.${randomSecret()}`;
   await ctx.db.insert(sessions).values({
     id: sessionId,

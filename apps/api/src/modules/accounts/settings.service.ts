@@ -8,7 +8,7 @@ import type {
   passwordChange,
   profileChange,
 } from '@rare/core/contract/settings';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import { and, eq, ne } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';

@@ -63,7 +63,8 @@ test('a new password needs the old one, and signs the other devices out', async 
 });
 
 test('only its owner can sign a device out', async () => {
-  const [owner, stranger] = [await member(), await member()];
+  const owner = await member();
+  const stranger = await member();
   const params = { id: owner.viewer.sessionId };
   await stranger.call(settingsRoutes.signOutDevice, { params });
   expect((await owner.call(accountRoutes.me)).id).toBe(owner.id);
@@ -72,7 +73,8 @@ test('only its owner can sign a device out', async () => {
 });
 
 test('a reset link is mailed to a confirmed address, and to no other', async () => {
-  const [confirmed, unconfirmed] = [await member(), await member()];
+  const confirmed = await member();
+  const unconfirmed = await member();
   await confirmed.call(mailRoutes.sendConfirmation);
   await api.guest.call(mailRoutes.confirm, { body: { token: inbox.pop().token } });
   expect(await confirmed.call(mailRoutes.status)).toEqual({ available: true, confirmed: true });

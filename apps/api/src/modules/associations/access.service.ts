@@ -22,12 +22,16 @@ export const hostColumns = {
   myRole: sql<AssociationRole | null>`${memberships.role}`,
 };
 
-export interface Place extends Host {
+export interface AssociationWithRole extends Host {
   membershipId: string | null;
 }
 
 /** An association, and the viewer's place in it. */
-export async function placeIn(ctx: Context, viewer: Viewer | null, id: string): Promise<Place> {
+export async function findAssociationWithRole(
+  ctx: Context,
+  viewer: Viewer | null,
+  id: string,
+): Promise<AssociationWithRole> {
   return found(
     await ctx.db
       .select({ ...hostColumns, membershipId: memberships.id })
@@ -37,14 +41,22 @@ export async function placeIn(ctx: Context, viewer: Viewer | null, id: string): 
   );
 }
 
-export async function requireMember(ctx: Context, viewer: Viewer, id: string): Promise<Place> {
-  const place = await placeIn(ctx, viewer, id);
+export async function requireMember(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<AssociationWithRole> {
+  const place = await findAssociationWithRole(ctx, viewer, id);
   if (!place.myRole) throw associationErrors.join_required();
   return place;
 }
 
-export async function requireManager(ctx: Context, viewer: Viewer, id: string): Promise<Place> {
-  const place = await placeIn(ctx, viewer, id);
+export async function requireManager(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<AssociationWithRole> {
+  const place = await findAssociationWithRole(ctx, viewer, id);
   if (place.myRole !== 'manager') throw associationErrors.managers_only();
   return place;
 }
@@ -61,9 +73,13 @@ export async function countManagers(ctx: Context, id: string): Promise<number> {
  * A manager, or an editor while there is none. That is enough for the page and the member list,
  * from which to appoint one. Results and applications stay closed to editors.
  */
-export async function requireKeeper(ctx: Context, viewer: Viewer, id: string): Promise<Place> {
+export async function requireKeeper(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<AssociationWithRole> {
   const standsIn = viewer.role === 'editor' && (await countManagers(ctx, id)) === 0;
-  return standsIn ? placeIn(ctx, viewer, id) : requireManager(ctx, viewer, id);
+  return standsIn ? findAssociationWithRole(ctx, viewer, id) : requireManager(ctx, viewer, id);
 }
 
 /** For another module's select list. */

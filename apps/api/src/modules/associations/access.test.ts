@@ -14,7 +14,8 @@ const scenes = scenesOn(api);
 const theirs = await scenes.association();
 const outsider = await scenes.association();
 const member = await theirs.member();
-const [survey, programme] = [await theirs.survey(), await theirs.programme()];
+const survey = await theirs.survey();
+const programme = await theirs.programme();
 const noticeBody = { title: 'Meeting', body: 'Text', campaign: true };
 const notice = await theirs.manager.call(noticeRoutes.publish, {
   ...at(theirs.id),

@@ -3,7 +3,7 @@ import type { Association, AssociationInput } from '@rare/core/contract/associat
 import type { associationQuery, AssociationSummary } from '@rare/core/contract/associations';
 import type { ApiError } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import { and, eq, getTableColumns, gte, isNotNull, isNull } from 'drizzle-orm';
 import { not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';

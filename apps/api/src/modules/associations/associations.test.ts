@@ -12,7 +12,8 @@ const leaving = (id: string, toEditors = false) => ({ ...at(id), query: { toEdit
 
 describe('registering', () => {
   test('an association is hidden until approved, and its asker becomes its manager', async () => {
-    const [asker, editor] = [await api.member(), await api.editor()];
+    const asker = await api.member();
+    const editor = await api.editor();
     const body = pageInput({ id: crypto.randomUUID(), website: 'https://example.org' });
     const { id } = await asker.call(requests.ask, { body });
     await asker.call(requests.ask, { body: { ...body, description: 'Swapped after reading' } });
@@ -32,7 +33,9 @@ describe('registering', () => {
   });
 
   test('a declined request gives its reason, and only its asker can ask again', async () => {
-    const [asker, other, editor] = [await api.member(), await api.member(), await api.editor()];
+    const asker = await api.member();
+    const other = await api.member();
+    const editor = await api.editor();
     const { id } = await asker.call(requests.ask, { body: pageInput() });
     await editor.call(requests.decline, { ...at(id), body: { reason: 'No contact.' } });
     expect((await asker.call(requests.mine, { query: {} })).items[0].reason).toBe('No contact.');
@@ -61,11 +64,12 @@ describe('registering', () => {
 });
 
 test('the list divides into joined, related and other, and search covers all', async () => {
-  const [sma, pompe, duchenne] = [
-    await scenes.association({ name: '근육 가족 모임', diseaseIds: [SMA] }),
-    await scenes.association({ name: 'Enzyme Circle', diseaseIds: [POMPE] }),
-    await scenes.association({ diseaseIds: [DUCHENNE], description: '100% volunteers' }),
-  ];
+  const sma = await scenes.association({ name: '근육 가족 모임', diseaseIds: [SMA] });
+  const pompe = await scenes.association({ name: 'Enzyme Circle', diseaseIds: [POMPE] });
+  const duchenne = await scenes.association({
+    diseaseIds: [DUCHENNE],
+    description: '100% volunteers',
+  });
   const member = await api.member({ diseaseIds: [SMA_TYPE_1] });
   await member.call(membershipRoutes.join, at(pompe.id));
   const ids = async (query, caller = member) =>
@@ -110,7 +114,8 @@ describe('membership', () => {
   test('leaving takes the member’s sockets out of the room and tells their devices', async () => {
     const { id, member: addMember } = await scenes.association();
     const member = await addMember();
-    const [socket, room] = [await member.socket(), `association:${id}`];
+    const socket = await member.socket();
+    const room = `association:${id}`;
     expect(await socket.emitWithAck('room:join', room)).toEqual({ joined: true });
     const told = new Promise((resolve) => socket.once('membership:changed', resolve));
     await member.call(membershipRoutes.leave, leaving(id));
@@ -161,7 +166,8 @@ describe('membership', () => {
   test('when its last manager’s account goes, editors appoint the next and no more', async () => {
     const association = await scenes.association();
     const { id, manager, editor } = association;
-    const [heir, programme] = [await association.member(), await association.programme()];
+    const heir = await association.member();
+    const programme = await association.programme();
     const members = () => editor.call(membershipRoutes.list, { ...at(id), query: {} });
     expect((await refusal(members())).status).toBe(403);
     expect((await scenes.exportOf('associations', manager)).memberships).toMatchObject([

@@ -5,7 +5,7 @@ import { NIL } from 'uuid';
 import type { Context } from '../../context';
 import { found } from '../../db/results';
 import { defineBroadcast, type Broadcast, type Titles } from '../notifications/notify.service';
-import { announceChange, isCurrent, type Place } from './access.service';
+import { announceChange, isCurrent, type AssociationWithRole } from './access.service';
 import { memberships } from './associations.tables';
 
 interface Audience {
@@ -17,7 +17,11 @@ interface Audience {
 
 export interface MemberBroadcast extends Broadcast<Audience> {
   /** Notifies an association's members, but for the sender. Returns at once. */
-  tell(ctx: Context, from: Pick<Place, 'id' | 'membershipId'>, about: Announcement): Promise<void>;
+  tell(
+    ctx: Context,
+    from: Pick<AssociationWithRole, 'id' | 'membershipId'>,
+    about: Announcement,
+  ): Promise<void>;
 }
 
 /**

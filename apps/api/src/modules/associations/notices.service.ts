@@ -13,7 +13,7 @@ import { retitleNotifications, withdrawFromAll } from '../notifications/notify.s
 import {
   announceChange,
   isCurrent,
-  placeIn,
+  findAssociationWithRole,
   requireManager,
   requireMember,
 } from './access.service';
@@ -35,7 +35,7 @@ export async function listNotices(
   associationId: string,
   query: PageQuery,
 ): Promise<Page<NoticeSummary>> {
-  const { myRole } = await placeIn(ctx, viewer, associationId);
+  const { myRole } = await findAssociationWithRole(ctx, viewer, associationId);
   const { body, ...summary } = getTableColumns(notices);
   const paging = keyset([notices.pinned, notices.publishedAt, notices.id], query);
   const readable = myRole ? undefined : eq(notices.membersOnly, false);
@@ -49,7 +49,7 @@ export async function listNotices(
 
 export async function getNotice(ctx: Context, viewer: Viewer | null, id: string): Promise<Notice> {
   const row = await noticeRow(ctx, id);
-  const association = await placeIn(ctx, viewer, row.associationId);
+  const association = await findAssociationWithRole(ctx, viewer, row.associationId);
   if (row.membersOnly && !association.myRole) throw associationErrors.join_required();
   const supports = viewer ? await ctx.db.$count(noticeSupports, supportBy(viewer, id)) : 0;
   return { ...row, association, supported: supports > 0 };

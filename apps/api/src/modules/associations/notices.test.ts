@@ -98,13 +98,12 @@ test('a campaign counts each member once, and loses a deleted account’s suppor
 });
 
 test('a former member takes back their support, in that association only', async () => {
-  const [here, other] = [await setUp(), await setUp()];
+  const here = await setUp();
+  const other = await setUp();
   const { id, manager, member } = here;
   await member.call(membershipRoutes.join, at(other.id));
-  const [ours, theirs] = [
-    await here.publish('Ours', { campaign: true }),
-    await other.publish('Theirs', { campaign: true }),
-  ];
+  const ours = await here.publish('Ours', { campaign: true });
+  const theirs = await other.publish('Theirs', { campaign: true });
   for (const [caller, notice] of [
     [member, ours],
     [manager, ours],

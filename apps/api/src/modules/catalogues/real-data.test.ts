@@ -68,7 +68,9 @@ describe.skipIf(!REAL_DATA_DIR)('against the publishers’ lists', { timeout: 30
     ['hospitals', 'hospitals.csv', 4173],
   ])('imports %s from %s as rehearsed, and again without change', async (kind, file, atLeast) => {
     const run = (dryRun: boolean) => importFiles(api.ctx, kind, [real(file)], { dryRun });
-    const [rehearsal, first, second] = [await run(true), await run(false), await run(false)];
+    const rehearsal = await run(true);
+    const first = await run(false);
+    const second = await run(false);
     expect(first.failure).toBeNull();
     const { added, changed, unchanged } = first.counts;
     expect(added + changed + unchanged).toBeGreaterThanOrEqual(atLeast);

@@ -39,7 +39,8 @@ export function catalogueSearch<Table extends CatalogueTable>(
   });
 
   return async (ctx, { q = '', cursor, limit }) => {
-    const [from, to] = [placeOf(cursor), placeOf(cursor) + limit];
+    const from = placeOf(cursor);
+    const to = placeOf(cursor) + limit;
     const matches = (await searchOf(ctx))(q, to + 1);
     const ids = matches.slice(from, to);
     const rows = await rowsById(ctx, table, ids);

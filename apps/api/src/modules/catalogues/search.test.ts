@@ -80,7 +80,8 @@ it('relates a disease to its subtypes at any depth, and no subtype to its siblin
   const idOf = async (q) =>
     (await api.guest.call(diseaseRoutes.search, { query: { q } })).items[0].id;
   expect((await withRelatives(api.ctx, [SMA_TYPE_1])).sort()).toEqual([SMA, SMA_TYPE_1].sort());
-  const [all, major] = [await idOf('Thalassaemia'), await idOf('Thalassaemia major')];
+  const all = await idOf('Thalassaemia');
+  const major = await idOf('Thalassaemia major');
   expect(await withRelatives(api.ctx, [all])).toContain(major);
   expect(await withRelatives(api.ctx, [major])).toContain(all);
   expect(await withRelatives(api.ctx, [])).toEqual([]);

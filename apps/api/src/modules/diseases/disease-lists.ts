@@ -75,7 +75,8 @@ const plainList = defineLayout({
     if (!nameEn && !nameKo) return refuseRow(line, 'missing_value', { field: 'name_en' });
     const orpha = cells.orpha_code || (/^ORPHA/i.test(id) ? id : '');
     const mondo = cells.mondo_id || (/^MONDO/i.test(id) ? id : '');
-    const [orphaCode, mondoId] = [orphaCodeIn(orpha), mondoIdIn(mondo)];
+    const orphaCode = orphaCodeIn(orpha);
+    const mondoId = mondoIdIn(mondo);
     if (orpha && !orphaCode) {
       return refuseRow(line, 'invalid_value', { field: 'orpha_code', value: orpha });
     }

@@ -35,7 +35,8 @@ async function refuseLoop(ctx: Context, id: string, parentId: string): Promise<v
 
 /** Two entries of one name would split a community in two. */
 async function refuseNamesakes(ctx: Context, id: string, input: DiseaseInput): Promise<void> {
-  const [matcher, [before]] = [await diseaseMatcher(ctx), await diseasesByIds(ctx, [id])];
+  const matcher = await diseaseMatcher(ctx);
+  const [before] = await diseasesByIds(ctx, [id]);
   for (const field of ['nameKo', 'nameEn'] as const) {
     const key = searchKey(input[field]);
     if (key === searchKey(before?.[field] ?? '')) continue;

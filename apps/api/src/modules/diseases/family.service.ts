@@ -9,7 +9,9 @@ const remembered = perContext(() => new Map<string, { family: string[]; until: n
 
 /** The diseases whose posts and news these diseases' lists show. Kept a minute, to spare a query. */
 export async function familyOf(ctx: Context, diseaseIds: string[]): Promise<string[]> {
-  const [families, key, now] = [remembered(ctx), diseaseIds.join(), ctx.now().getTime()];
+  const families = remembered(ctx);
+  const key = diseaseIds.join();
+  const now = ctx.now().getTime();
   const known = families.get(key);
   if (known && known.until > now) return known.family;
   const family = await withRelatives(ctx, diseaseIds);

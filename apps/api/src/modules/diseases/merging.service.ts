@@ -72,7 +72,8 @@ export async function mergeDiseases(
   // A running import remembers the catalogue, and would write the duplicate back.
   const unlock = await takeImportLock(ctx);
   return changeCatalogue(ctx, 'diseases', async () => {
-    const [from, into] = [await diseaseCalled(ctx, duplicate), await diseaseCalled(ctx, kept)];
+    const from = await diseaseCalled(ctx, duplicate);
+    const into = await diseaseCalled(ctx, kept);
     await refuseUnfit(ctx, from, into);
     if (dryRun) return { from, into };
     // Holds back new posts under it.

@@ -18,7 +18,7 @@ interface Converted {
 export type Drawn = Converted | { refusal: 'not_an_image' | 'heic_image' | 'too_many_pixels' };
 
 /** A process that has decoded photos keeps much of that memory, so each gets one of its own. */
-async function drawApart(path: string): Promise<Drawn> {
+async function convertInChildProcess(path: string): Promise<Drawn> {
   const child = fork(PROGRAM, [path], {
     execArgv: [],
     serialization: 'advanced',
@@ -33,7 +33,7 @@ async function drawApart(path: string): Promise<Drawn> {
 
 /** Draws an upload again from its pixels alone, which leaves every kind of metadata behind. */
 export async function convertImage(path: string): Promise<Converted> {
-  const drawn = await inTurn(drawApart, path);
+  const drawn = await inTurn(convertInChildProcess, path);
   if ('refusal' in drawn) throw imageErrors[drawn.refusal]({ file: drawn.refusal });
   return drawn;
 }

@@ -99,7 +99,8 @@ test('an image is served to those who may see its post', async () => {
 
 test('a post takes up to four of its author’s own unused images', async () => {
   const member = await api.member();
-  const [used, foreign] = [await upload(jpeg, member), await upload()];
+  const used = await upload(jpeg, member);
+  const foreign = await upload();
   await write(member, 'First', { imageIds: [used.id] });
   for (const id of [used.id, foreign.id, randomUUID()]) {
     const { fields } = await refusal(write(member, 'Second', { imageIds: [id] }));
@@ -131,7 +132,8 @@ test('files go with an edit, a deleted post, a deleted account, or a week unused
 
 test('an upload waits where no other user can read it, and is gone by the reply', async () => {
   const { convertImage } = convert;
-  let folder, mode;
+  let folder;
+  let mode;
   vi.spyOn(convert, 'convertImage').mockImplementationOnce((file) => {
     folder = path.dirname(file);
     mode = statSync(folder).mode & 0o777;

@@ -1,6 +1,6 @@
 import type { ImportProblem, ImportProblemCode } from '@rare/core/contract/import-problems';
 import type { ImportCounts, ImportKind } from '@rare/core/contract/imports';
-import { excerpt } from '@rare/core/rules/text';
+import { excerpt } from '@rare/core/rules/text/text';
 import type { Context } from '../../context';
 
 const MAX_DETAIL_LENGTH = 200;

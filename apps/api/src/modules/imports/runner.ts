@@ -41,7 +41,8 @@ async function eachFile(
 /** Reads every file to its end. For a dry run, gives the keys that occur more than once. */
 async function checkFiles<Value>(job: Job<Value>): Promise<Set<string>> {
   const { importer, report } = job;
-  const [seen, repeated] = [new Set<string>(), new Set<string>()];
+  const seen = new Set<string>();
+  const repeated = new Set<string>();
   await eachFile(job.files, async (file) => {
     await requireContent(file.path);
     const totalBefore = report.total;

@@ -1,5 +1,5 @@
 import { searchKey } from '@rare/core/rules/search/keys';
-import { isStorable, tidyText } from '@rare/core/rules/text';
+import { isStorable, tidyText } from '@rare/core/rules/text/text';
 import { FileRefused, refuseRow, type ImportRow } from './importer';
 import { openSheets, type Sheet, type SheetRow } from './sheets';
 

@@ -39,7 +39,9 @@ async function gridSize(xml: Readable): Promise<number> {
 async function requireBounded(path: string): Promise<void> {
   const zip = await yauzl.openPromise(path);
   const limit = Math.min(MAX_UNPACKED_MB * MEGABYTE, MEGABYTE + zip.fileSize * MAX_PACKING_RATIO);
-  let [unpacked, cells, isWorkbook] = [0, 0, false];
+  let unpacked = 0;
+  let cells = 0;
+  let isWorkbook = false;
   for await (const entry of zip.eachEntry()) {
     isWorkbook ||= entry.fileName === 'xl/workbook.xml';
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;

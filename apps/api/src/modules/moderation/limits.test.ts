@@ -6,7 +6,8 @@ const api = await startTestApi({ RATE_LIMIT_SCALE: '0.2' });
 
 test('posting and reporting are limited for each member', async () => {
   const [author, other] = await several(api, 2);
-  const [post] = [await write(author), await write(author)];
+  const post = await write(author);
+  await write(author);
   expect((await refusal(write(author))).status).toBe(429);
   await write(other);
   for (let sent = 0; sent < 3; sent++) await report(other, post);

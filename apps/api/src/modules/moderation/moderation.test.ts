@@ -82,7 +82,8 @@ test('a hidden comment is its author’s to see, and is counted again once resto
 
 test('removing erases the text, tells the author and is logged once', async () => {
   const author = await api.member();
-  const [post, next] = [await write(author), await write(author)];
+  const post = await write(author);
+  const next = await write(author);
   await Promise.all([report(reader, post), report(reader, next)]);
   await Promise.all([decide(post, 'remove', 'Advert'), decide(post, 'remove', 'Advert')]);
   await decide(post, 'restore');
@@ -95,7 +96,8 @@ test('removing erases the text, tells the author and is logged once', async () =
 });
 
 test('a hidden post stays in the queue when its reporters have left', async () => {
-  const [post, leavers] = [await write(reader), await several(api, 3)];
+  const post = await write(reader);
+  const leavers = await several(api, 3);
   await hide(post, leavers);
   for (const leaver of leavers) await eraseAccount(api, leaver, false);
   expect(await caseOf(post)).toMatchObject({ status: 'hidden', reasons: [] });
@@ -103,7 +105,8 @@ test('a hidden post stays in the queue when its reporters have left', async () =
 
 test('a suspension stops writing until it ends or is lifted', async () => {
   const member = await api.member();
-  const [params, post] = [{ id: member.id }, await write(reader)];
+  const params = { id: member.id };
+  const post = await write(reader);
   const suspend = (id) =>
     editor.call(routes.suspend, { params: { id }, body: { days: 7, reason: 'Adverts' } });
   expect((await refusal(suspend(randomUUID()))).status).toBe(404);

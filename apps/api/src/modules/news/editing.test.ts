@@ -10,7 +10,9 @@ import { finishedNews } from '../../testing/news';
 import { FABRY, POMPE, refusal, startTestApi } from '../../testing/test-api';
 
 const api = await startTestApi();
-const [editor, colleague, member] = [await api.editor(), await api.editor(), await api.member()];
+const editor = await api.editor();
+const colleague = await api.editor();
+const member = await api.member();
 await editor.call(desk.setEnabled, { params: { id: FABRY }, body: { newsEnabled: true } });
 
 let params;

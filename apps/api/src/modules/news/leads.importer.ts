@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { MAX_NEWS_DISEASES } from '@rare/core/contract/news-content';
-import { nameKey } from '@rare/core/rules/text';
+import { nameKey } from '@rare/core/rules/text/text';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import { isoNow, type Context } from '../../context';

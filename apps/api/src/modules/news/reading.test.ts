@@ -85,7 +85,8 @@ test('a search with hundreds of matches pages through each of them once', async 
 
 test('a disabled disease’s summaries reach no reader by any route', async () => {
   const member = await api.member();
-  const [only, shared] = [await publish([FABRY]), await publish([FABRY, POMPE])];
+  const only = await publish([FABRY]);
+  const shared = await publish([FABRY, POMPE]);
   const params = { id: only };
   await api.runTasks();
   await member.call(newsRoutes.bookmark, { params, body: { bookmarked: true } });
@@ -115,7 +116,8 @@ test('a disabled disease’s summaries reach no reader by any route', async () =
 test('a subtype gets its disease’s news, but its own need its own switch', async () => {
   const child = await api.member({ diseaseIds: [SMA_TYPE_1] });
   await switchNews(SMA, true);
-  const [general, specific] = [await publish([SMA]), await publish([SMA_TYPE_1])];
+  const general = await publish([SMA]);
+  const specific = await publish([SMA_TYPE_1]);
   await api.runTasks();
   expect(await listed(child, { diseaseId: SMA_TYPE_1 })).toEqual([general]);
   expect(await notified(child)).toEqual([general]);
@@ -142,7 +144,8 @@ test('a summary names its related trials', async () => {
 });
 
 test('marks are each member’s own, and a correction makes a summary unread again', async () => {
-  const [member, other] = [await api.member(), await api.member()];
+  const member = await api.member();
+  const other = await api.member();
   const params = { id: await publish([FABRY]) };
   const seenBy = (who) => who.call(newsRoutes.get, { params });
   await member.call(newsRoutes.markRead, { params, body: { version: 99 } });
@@ -163,7 +166,8 @@ test('marks are each member’s own, and a correction makes a summary unread aga
 });
 
 test('editors see diseases by requests, and by how long they have gone without news', async () => {
-  const [one, two] = [await api.member(), await api.member()];
+  const one = await api.member();
+  const two = await api.member();
   const ask = (who, id, requested = true) =>
     who.call(newsRoutes.request, { params: { id }, body: { requested } });
   await Promise.all([ask(one, ALS), ask(one, ALS), ask(two, ALS), ask(two, SMA), ask(one, SMA)]);

@@ -1,4 +1,4 @@
-import { indexTerms, lastWordOf, queryTerms } from '@rare/core/rules/post-terms';
+import { indexTerms, lastWordOf, queryTerms } from '@rare/core/rules/search/post-terms';
 import type { NewsDraft } from '@rare/core/contract/news-content';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';

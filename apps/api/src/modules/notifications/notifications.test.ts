@@ -24,7 +24,8 @@ const next = (socket, event) => new Promise((resolve) => socket.once(event, reso
 
 describe('the list', () => {
   test('is the member’s own, newest first, in pages, and by type', async () => {
-    const [member, stranger] = [await api.member(), await api.member()];
+    const member = await api.member();
+    const stranger = await api.member();
     for (const event of ['postReplied', 'trialAdded', 'noticePublished']) {
       api.clock.advance(1000);
       await notify(ctx, [member.id], { ...about(event), titleEn: 'En', details: { count: 2 } });
@@ -42,7 +43,8 @@ describe('the list', () => {
   });
 
   test('marks one or all as read, for its owner only', async () => {
-    const [member, stranger] = [await api.member(), await api.member()];
+    const member = await api.member();
+    const stranger = await api.member();
     await notify(ctx, [member.id, stranger.id], about('postReplied'));
     await notify(ctx, [member.id], about('newsPublished'));
     const [{ id }] = await listOf(member);
@@ -147,7 +149,8 @@ describe('the push gateway', () => {
   });
 
   test('gives a device to whoever registered it last, and keeps ten for a member', async () => {
-    const [first, second] = [await api.member(), await api.member()];
+    const first = await api.member();
+    const second = await api.member();
     await register(first, 'shared-tablet');
     await register(second, 'shared-tablet');
     expect(await devicesOf(ctx, first.id)).toEqual([]);

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { POST_LIMITS, type Post, type PostDetail } from '@rare/core/contract/posts';
-import { excerpt } from '@rare/core/rules/text';
+import { excerpt } from '@rare/core/rules/text/text';
 import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';

@@ -12,7 +12,8 @@ const accept = (member, params, commentId) =>
 
 test('replies sit under their comment, and the accepted answer’s thread comes first', async () => {
   const post = await ask(asker);
-  const [one, two] = [await say(helper, post, '1'), await say(third, post, '2')];
+  const one = await say(helper, post, '1');
+  const two = await say(third, post, '2');
   const reply = await say(asker, post, '1a', { parentId: one.id });
   expect((await say(third, post, '1b', { parentId: reply.id })).parentId).toBe(one.id);
   expect(await bodies(post)).toEqual(['1', '1a', '1b', '2']);
@@ -42,7 +43,8 @@ test('a comment is edited and deleted by its author alone', async () => {
 });
 
 test('a comment of another post cannot be replied to or accepted', async () => {
-  const [post, { id }] = [await ask(asker), await say(helper, await ask(asker))];
+  const post = await ask(asker);
+  const { id } = await say(helper, await ask(asker));
   expect((await refusal(say(third, post, 'x', { parentId: id }))).status).toBe(400);
   expect((await refusal(accept(asker, post, id))).status).toBe(400);
 });
@@ -62,7 +64,8 @@ test('a retried reply is one comment and one notification to each of the others'
 });
 
 test('a post’s room hears of a new comment by its id alone', async () => {
-  const [post, socket] = [await ask(asker), await third.socket()];
+  const post = await ask(asker);
+  const socket = await third.socket();
   expect(await socket.emitWithAck('room:join', `post:${randomUUID()}`)).toEqual({ joined: false });
   expect(await socket.emitWithAck('room:join', `post:${post.id}`)).toEqual({ joined: true });
   const heard = new Promise((resolve) => socket.once('comment:new', resolve));

@@ -27,8 +27,8 @@ const feedRows = preparedVariants('feed', (sort: FeedSort, byTopic: boolean, siz
   const order = sql.raw(sort === 'cheered' ? 'cheer_count desc, seq desc' : 'seq desc');
   const limit = sql.raw(String(size));
   const conditions = [
-    sql`status = 'visible' and disease_id = lane.disease_id`,
-    sort === 'unanswered' ? sql`kind = 'question' and answer_count = 0` : sql`kind = lane.kind`,
+    sql`status = 'visible' and disease_id = feed.disease_id`,
+    sort === 'unanswered' ? sql`kind = 'question' and answer_count = 0` : sql`kind = feed.kind`,
     byTopic && sql`topic = ${given('topic')}`,
     sort === 'cheered'
       ? sql`(cheer_count, seq) < (${unplanned('cheers', 'int')}, ${unplanned('seq', 'bigint')})`
@@ -43,7 +43,7 @@ const feedRows = preparedVariants('feed', (sort: FeedSort, byTopic: boolean, siz
   const page = sql`
     select head.id
     from unnest(${unplanned('diseaseIds', 'uuid[]')}, ${unplanned('kinds', 'text[]')})
-        lane(disease_id, kind),
+        feed(disease_id, kind),
       lateral (select * from (${inIndexOrder}) ordered order by ${order} limit ${limit}) head
     order by ${order} limit ${limit}`;
   return jsonRows<CardRow>(
@@ -63,15 +63,15 @@ export async function readFeed(
   query: FeedQuery,
 ): Promise<Page<Post>> {
   const family = await familyOf(ctx, query.diseaseId ? [query.diseaseId] : viewer.diseaseIds);
-  const lanes = family.flatMap((diseaseId) => kindsOf(query).map((kind) => ({ diseaseId, kind })));
-  if (query.q) return searchPosts(ctx, viewer, lanes, query);
+  const feeds = family.flatMap((diseaseId) => kindsOf(query).map((kind) => ({ diseaseId, kind })));
+  if (query.q) return searchPosts(ctx, viewer, feeds, query);
 
   const paging = keyset(keyColumns(query.sort), query);
   const size = query.limit < READ_SIZES.usual ? READ_SIZES.usual : READ_SIZES.largest;
   const rows = await feedRows(ctx, [query.sort, Boolean(query.topic), size], {
     viewerId: viewer.id,
-    diseaseIds: lanes.map((lane) => lane.diseaseId),
-    kinds: lanes.map((lane) => lane.kind),
+    diseaseIds: feeds.map((feed) => feed.diseaseId),
+    kinds: feeds.map((feed) => feed.kind),
     topic: query.topic,
     cheers: paging.after?.[0] ?? TOP.cheers,
     seq: paging.after?.at(-1) ?? TOP.seq,

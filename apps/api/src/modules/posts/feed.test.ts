@@ -102,7 +102,8 @@ test('similar questions are those that share the most words', async () => {
 });
 
 test('a device learns which of its cached posts are gone', async () => {
-  const [kept, deleted] = [await write(author, 'kept'), await write(author, 'deleted')];
+  const kept = await write(author, 'kept');
+  const deleted = await write(author, 'deleted');
   await author.call(postRoutes.remove, { params: { id: deleted.id } });
   const unknown = { id: crypto.randomUUID() };
   const body = { ids: idsOf(kept, deleted, unknown) };

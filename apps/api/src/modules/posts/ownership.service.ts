@@ -34,7 +34,8 @@ export async function withdrawWritings(
   userId: string,
   choice: { erasePosts: boolean },
 ): Promise<void> {
-  const [ownPosts, ownComments] = [eq(posts.authorId, userId), eq(comments.authorId, userId)];
+  const ownPosts = eq(posts.authorId, userId);
+  const ownComments = eq(comments.authorId, userId);
   const cheered = ctx.db
     .select({ id: cheers.postId })
     .from(cheers)

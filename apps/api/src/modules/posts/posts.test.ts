@@ -48,7 +48,8 @@ test('members post under their own diseases, and read and answer under any', asy
 });
 
 test('a double tap or a retry makes one post, with the last text', async () => {
-  const [member, id] = [await api.member(), randomUUID()];
+  const member = await api.member();
+  const id = randomUUID();
   const twice = await Promise.all([write(member, 'Once', { id }), write(member, 'Once', { id })]);
   expect(twice.map((post) => post.editedAt)).toEqual([null, null]);
   await write(member, 'Once, reworded', { id });
@@ -69,7 +70,8 @@ test('only its author edits a post, which is then marked and found by its new wo
 test('a deleted post is gone, but for an empty place above its replies', async () => {
   const termsBefore = await api.ctx.db.$count(postTerms);
   const [member, other] = await several(api, 2);
-  const [alone, answered] = [await write(member, 'heron'), await ask(member, 'heron')];
+  const alone = await write(member, 'heron');
+  const answered = await ask(member, 'heron');
   await say(other, answered);
   expect((await refusal(other.call(postRoutes.remove, { params: alone }))).status).toBe(404);
   for (const params of [alone, answered]) await member.call(postRoutes.remove, { params });
@@ -96,7 +98,8 @@ test('a cheer toggles, can be set twice safely, and is not the author’s to giv
 });
 
 test('50 simultaneous cheers leave the count exact', async () => {
-  const [post, crowd] = [await write(author), await several(api, 50)];
+  const post = await write(author);
+  const crowd = await several(api, 50);
   await Promise.all([...crowd, ...crowd].map((member) => cheer(member, post, true)));
   expect((await read(author, post)).cheerCount).toBe(50);
   await Promise.all(crowd.slice(0, 20).map((member) => cheer(member, post)));
@@ -104,7 +107,9 @@ test('50 simultaneous cheers leave the count exact', async () => {
 });
 
 test('bookmarks list the last saved first, and lose deleted posts', async () => {
-  const [first, second, third] = [await write(author), await write(author), await write(author)];
+  const first = await write(author);
+  const second = await write(author);
+  const third = await write(author);
   for (const params of [second, third, first]) {
     api.clock.advance(1000);
     await reader.call(postRoutes.bookmark, { params, body: { bookmarked: true } });
@@ -132,10 +137,8 @@ test('a post carries its author’s own health share, until that is revoked', as
 
 test.each([false, true])('deleting an account keeps counts right (erase: %s)', async (erase) => {
   const leaver = await api.member();
-  const [theirs, other] = [
-    await write(leaver, 'Farewell', { badge: 'patient' }),
-    await ask(author),
-  ];
+  const theirs = await write(leaver, 'Farewell', { badge: 'patient' });
+  const other = await ask(author);
   await say(leaver, other);
   await Promise.all([cheer(leaver, other), cheer(reader, other)]);
   await eraseAccount(api, leaver, erase);

@@ -20,7 +20,8 @@ const CALMER_MONTH = [...'567065046503540430032003020020'].map(Number);
 function sampleShare(ctx: Context): NewShare {
   const dayAt = (at: number): string =>
     isoNow(ctx, (at - CALMER_MONTH.length) * DAY_MS).slice(0, 10);
-  const [fromDate, toDate] = [dayAt(0), dayAt(CALMER_MONTH.length - 1)];
+  const fromDate = dayAt(0);
+  const toDate = dayAt(CALMER_MONTH.length - 1);
   const days = CALMER_MONTH.map((maxSeverity, at) => ({ date: dayAt(at), maxSeverity }));
   const pain = days.filter(({ maxSeverity }) => maxSeverity > 0);
   const snapshot = {

@@ -9,7 +9,8 @@ import { several } from './testing/scene';
 const api = await startTestApi();
 
 test('the demo’s posts are marked as samples, and a member’s own are exported', async () => {
-  const [[member, peer, caregiver, manager], editor] = [await several(api, 4), await api.editor()];
+  const [member, peer, caregiver, manager] = await several(api, 4);
+  const editor = await api.editor();
   const parts = Object.entries({ member, peer, caregiver, manager, editor });
   const cast = Object.fromEntries(parts.map(([part, { viewer }]) => [part, viewer]));
   const held = {};

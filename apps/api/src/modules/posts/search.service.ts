@@ -1,6 +1,6 @@
 import type { Page } from '@rare/core/contract/page';
 import type { FeedQuery, Post } from '@rare/core/contract/posts';
-import { lastWordOf, queryTerms } from '@rare/core/rules/post-terms';
+import { lastWordOf, queryTerms } from '@rare/core/rules/search/post-terms';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { cursorOf, keyset } from '../../db/keyset';
@@ -8,7 +8,7 @@ import { familyOf } from '../diseases/family.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { cardColumns, toPage } from './cards.service';
 import { posts } from './posts.tables';
-import { termKey, type Lane } from './terms.service';
+import { termKey, type Feed } from './terms.service';
 
 const MAX_TERMS = 16;
 /** Index probes that one request may spend. Past them it answers with what it has, and a cursor. */
@@ -19,17 +19,17 @@ const SIMILAR = { shown: 3, candidates: 20, newestPerTerm: 100 };
 /** A term's forms, of which a post needs any one. */
 type Forms = string[];
 
-/** The rows `(term, key)`: each term's number, with the key of each of its forms in every lane. */
-function wantedKeys(lanes: Lane[], terms: Forms[]): SQL {
+/** The rows `(term, key)`: each term's number, with the key of each of its forms in every feed. */
+function wantedKeys(feeds: Feed[], terms: Forms[]): SQL {
   const keysOf = (forms: Forms): string[] =>
-    forms.flatMap((form) => lanes.map((lane) => termKey(lane, form)));
+    forms.flatMap((form) => feeds.map((feed) => termKey(feed, form)));
   const numbers = terms.flatMap((forms, term) => keysOf(forms).map(() => term));
   const keys = terms.flatMap(keysOf);
   return sql`unnest(${sql.param(numbers)}::int[], ${sql.param(keys)}::bigint[]) wanted(term, key)`;
 }
 
-async function isInUse(ctx: Context, lanes: Lane[], term: string): Promise<boolean> {
-  const { rows } = await ctx.db.execute(sql`select 1 from ${wantedKeys(lanes, [[term]])},
+async function isInUse(ctx: Context, feeds: Feed[], term: string): Promise<boolean> {
+  const { rows } = await ctx.db.execute(sql`select 1 from ${wantedKeys(feeds, [[term]])},
     lateral (select from post_terms where key = wanted.key order by seq desc limit 1) used limit 1`);
   return rows.length > 0;
 }
@@ -38,12 +38,12 @@ async function isInUse(ctx: Context, lanes: Lane[], term: string): Promise<boole
  * The last word also matches as the start of a longer one, unless it is short and posts use it as
  * it stands: ALS must not find "also".
  */
-async function termsOf(ctx: Context, lanes: Lane[], q: string): Promise<Forms[]> {
+async function termsOf(ctx: Context, feeds: Feed[], q: string): Promise<Forms[]> {
   const terms = queryTerms(q).slice(0, MAX_TERMS);
   const { whole, start } = lastWordOf(q) ?? {};
   if (start && terms.length === 0) return [[start]];
   const finished =
-    !whole || (whole.length <= LONGEST_ACRONYM && (await isInUse(ctx, lanes, whole)));
+    !whole || (whole.length <= LONGEST_ACRONYM && (await isInUse(ctx, feeds, whole)));
   return terms.map((term) => (start && term === whole && !finished ? [term, start] : [term]));
 }
 
@@ -66,13 +66,13 @@ function cardsAt(ctx: Context, viewer: Viewer, seqs: number[]) {
 export async function searchPosts(
   ctx: Context,
   viewer: Viewer,
-  lanes: Lane[],
+  feeds: Feed[],
   query: FeedQuery,
 ): Promise<Page<Post>> {
   const paging = keyset([posts.seq], query);
-  const terms = await termsOf(ctx, lanes, query.q ?? '');
-  if (terms.length === 0 || lanes.length === 0) return { items: [], nextCursor: null };
-  const maxSteps = Math.ceil(PROBE_BUDGET / (terms.flat().length * lanes.length));
+  const terms = await termsOf(ctx, feeds, query.q ?? '');
+  if (terms.length === 0 || feeds.length === 0) return { items: [], nextCursor: null };
+  const maxSteps = Math.ceil(PROBE_BUDGET / (terms.flat().length * feeds.length));
   const start = Number(paging.after?.[0] ?? Number.MAX_SAFE_INTEGER) - 1;
   const filter = and(
     shownTo(viewer),
@@ -93,7 +93,7 @@ export async function searchPosts(
           from (
             select max((select seq from post_terms where key = wanted.key and seq <= walk.bound
               order by seq desc limit 1)) as seq
-            from ${wantedKeys(lanes, terms)} group by term
+            from ${wantedKeys(feeds, terms)} group by term
           ) newest having count(seq) = ${terms.length}
         ) heads offset 0
       ) step
@@ -123,11 +123,11 @@ export async function similarQuestions(
     .slice(0, MAX_TERMS)
     .map((term) => [term]);
   const family = await familyOf(ctx, [diseaseId]);
-  const lanes = family.map((id): Lane => ({ diseaseId: id, kind: 'question' }));
+  const feeds = family.map((id): Feed => ({ diseaseId: id, kind: 'question' }));
   const { rows } = await ctx.db.execute<{ seq: number }>(sql`
     select seq::float8 from (
       select seq, count(*) over (partition by term) as uses
-      from ${wantedKeys(lanes, terms)}, lateral (select seq from post_terms
+      from ${wantedKeys(feeds, terms)}, lateral (select seq from post_terms
         where key = wanted.key order by seq desc limit ${SIMILAR.newestPerTerm}) recent
     ) matches
     group by matches.seq having count(*) >= ${terms.length > 2 ? 2 : 1}

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { indexTerms, startTerms } from '@rare/core/rules/post-terms';
+import { indexTerms, startTerms } from '@rare/core/rules/search/post-terms';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Replacement } from '../../db/replace-id';
@@ -9,11 +9,11 @@ import { posts, postTerms } from './posts.tables';
 const MOVE_CHUNK = 100;
 
 /** One disease's questions, or its peer posts: the unit that feeds and the index are read by. */
-export type Lane = Pick<PostRow, 'diseaseId' | 'kind'>;
-type Indexed = Lane & Pick<PostRow, 'seq' | 'title' | 'body'>;
+export type Feed = Pick<PostRow, 'diseaseId' | 'kind'>;
+type Indexed = Feed & Pick<PostRow, 'seq' | 'title' | 'body'>;
 
 /** 64 bits, as text, since a number cannot hold them. */
-export function termKey({ diseaseId, kind }: Lane, term: string): string {
+export function termKey({ diseaseId, kind }: Feed, term: string): string {
   const digest = createHash('sha256').update(`${diseaseId} ${kind} ${term}`).digest();
   return digest.readBigInt64BE().toString();
 }

@@ -10,7 +10,11 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
-import { announceChange, placeIn, requireManager } from '../associations/access.service';
+import {
+  announceChange,
+  findAssociationWithRole,
+  requireManager,
+} from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
 import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import { applications, programmes } from './programmes.tables';
@@ -41,7 +45,7 @@ export async function listProgrammes(
   associationId: string,
   query: PageQuery,
 ): Promise<Page<ProgrammeSummary>> {
-  await placeIn(ctx, viewer, associationId);
+  await findAssociationWithRole(ctx, viewer, associationId);
   const { id, title, deadline, places, acceptedCount } = programmes;
   const paging = keyset([deadline, id], query);
   const rows = await paging.rows(
@@ -61,7 +65,7 @@ export async function getProgramme(
   id: string,
 ): Promise<Programme> {
   const row = await programmeRow(ctx, id);
-  const association = await placeIn(ctx, viewer, row.associationId);
+  const association = await findAssociationWithRole(ctx, viewer, row.associationId);
   const [mine] = await ctx.db.select().from(applications).where(applicationBy(viewer, id));
   return {
     ...row,

@@ -21,7 +21,8 @@ const decide = (id, status, message) =>
   manager.call(routes.decide, { ...at(id), body: { status, message } });
 
 test('a member applies once, with consent, and a retry is not a second time', async () => {
-  const [member, { id }] = [await association.member(), await association.programme()];
+  const member = await association.member();
+  const { id } = await association.programme();
   expect(await scenes.eventsOf(member)).toEqual(['programmeOpened']);
   expect((await refusal(apply(await api.member(), id))).code).toBe('join_required');
   const unagreed = await refusal(apply(member, id, { consent: false }));
@@ -39,7 +40,8 @@ test('a member applies once, with consent, and a retry is not a second time', as
 });
 
 test('a retry keeps what was corrected after the reply was lost', async () => {
-  const [member, { id }] = [await association.member(), await association.programme()];
+  const member = await association.member();
+  const { id } = await association.programme();
   expect(await association.programme({ id, places: 7 })).toMatchObject({ id, places: 7 });
   const first = await apply(member, id);
   const again = await apply(member, id, { id: first.id, formText: 'By bus' });
@@ -124,8 +126,10 @@ test('the CSV holds every application as text, across its chunks', async () => {
 });
 
 test('a renamed survey or programme is renamed in its notifications, sent or still queued', async () => {
-  const [member, title] = [await association.member(), 'Renamed'];
-  const [programme, survey] = [await association.programme(), await association.survey()];
+  const member = await association.member();
+  const title = 'Renamed';
+  const programme = await association.programme();
+  const survey = await association.survey();
   await decide((await apply(member, programme.id)).id, 'accepted');
   await api.runTasks();
   const queued = await association.programme();

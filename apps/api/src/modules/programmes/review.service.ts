@@ -3,7 +3,7 @@ import type { Language } from '@rare/core/contract/fields';
 import type { Page } from '@rare/core/contract/page';
 import type { Application, applicationQuery } from '@rare/core/contract/programmes';
 import type { decisionInput, ReceivedApplication } from '@rare/core/contract/programmes';
-import { toCsv } from '@rare/core/rules/csv';
+import { toCsv } from '@rare/core/rules/text/csv';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';

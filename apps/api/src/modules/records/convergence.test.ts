@@ -1,7 +1,7 @@
 import { errors, hasCode } from '@rare/core/contract/errors';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
-import { isNewer } from '@rare/core/rules/stamp';
+import { isNewer } from '@rare/core/rules/records/stamp';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

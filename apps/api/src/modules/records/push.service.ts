@@ -2,7 +2,7 @@ import { errors, type FieldIssues } from '@rare/core/contract/errors';
 import { checkRecord, syncErrors } from '@rare/core/contract/records/sync';
 import type { PushReply, PushResult, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS } from '@rare/core/rules/local-time';
-import { isNewer } from '@rare/core/rules/stamp';
+import { isNewer } from '@rare/core/rules/records/stamp';
 import { sql, type SQL } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { found, onViolation } from '../../db/results';

@@ -3,7 +3,7 @@ import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
 import { FIRST_PULLED_DAYS, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
-import { recordSections, type RecordSections } from '@rare/core/rules/record-export';
+import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -27,7 +27,8 @@ export function requireFormat(format: number): void {
 }
 
 const pullQuery = perContext(({ db }) => {
-  const [after, until] = [unplanned('after', 'bigint'), unplanned('until', 'bigint')];
+  const after = unplanned('after', 'bigint');
+  const until = unplanned('until', 'bigint');
   const items = jsonRows<StampedRecord>(
     STAMPED,
     sql`from records where user_id = record_counters.user_id

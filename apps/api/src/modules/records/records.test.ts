@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_RECORDS, syncRoutes } from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
-import { readExport } from '@rare/core/rules/record-import';
+import { readExport } from '@rare/core/rules/records/record-import';
 import { regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -17,7 +17,8 @@ const statuses = ({ results }) => results.map(({ status }) => status);
 
 test('only a greater stamp is stored, and a replay changes nothing', async () => {
   const member = await api.member();
-  const [older, newer] = [stamped(entry('a', 3), '2027-01-06T01:00:00Z'), stamped(entry('a', 8))];
+  const older = stamped(entry('a', 3), '2027-01-06T01:00:00Z');
+  const newer = stamped(entry('a', 8));
   expect(statuses(await push(member, newer))).toEqual(['stored']);
   const before = await pull(member);
   expect(statuses(await push(member, newer, older))).toEqual(['unchanged', 'unchanged']);
@@ -43,7 +44,9 @@ test('a deletion erases the body and keeps the stamp', async () => {
 });
 
 test('records reach their owner only, whatever their ids', async () => {
-  const [owner, other, editor] = [await api.member(), await api.member(), await api.editor()];
+  const owner = await api.member();
+  const other = await api.member();
+  const editor = await api.editor();
   await push(owner, stamped(entry('a', 2), '2027-01-06T01:00:00Z'));
   await push(other, stamped(deletion('a')));
   expect((await pull(owner)).items).toMatchObject([{ body: { severity: 2 } }]);
@@ -128,7 +131,8 @@ test('another record format is refused, in either direction', async () => {
 });
 
 test('the demo’s records are valid, and the account export of them can be imported', async () => {
-  const [member, caregiver] = [await api.member(), await api.member()];
+  const member = await api.member();
+  const caregiver = await api.member();
   await addSampleRecords(api.ctx, { member: member.viewer, caregiver: caregiver.viewer });
   const file = await (await member.call(settingsRoutes.exportAccount)).text();
   const { medications, doseLogs, visits } = JSON.parse(file);

@@ -3,9 +3,9 @@ import { emergencyCardId } from '@rare/core/contract/records/emergency';
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import { medication, type Rhythm } from '@rare/core/contract/records/medications';
 import { dayOf, MINUTE_MS, momentOf, shiftDay } from '@rare/core/rules/local-time';
-import { firstSchedule, revisedSchedule, slotsFor } from '@rare/core/rules/regimen';
-import type { Plan, Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween, logOf, type DoseOutcome } from '@rare/core/rules/schedule';
+import { firstSchedule, revisedSchedule, slotsFor } from '@rare/core/rules/medications/regimen';
+import type { Plan, Regimen } from '@rare/core/rules/medications/regimen';
+import { dosesBetween, logOf, type DoseOutcome } from '@rare/core/rules/medications/schedule';
 import { isoNow, type Context } from '../../context';
 import type { SampleCast } from '../../module';
 import { pushRecords } from './push.service';
@@ -29,7 +29,8 @@ function historyOf(now: Date, personId: string | null) {
   const day = (offset: number): string => shiftDay(dayOf(now), offset);
 
   function medicine({ name, doseText, times, rhythm, changedTo, stock }: SampleMedicine): void {
-    const [id, startDate] = [randomUUID(), day(-DAYS)];
+    const id = randomUUID();
+    const startDate = day(-DAYS);
     const body = medication.parse({ personId, name, hospitalName, enteredOn: startDate });
     const plan: Plan = {
       state: 'active',
@@ -132,8 +133,10 @@ function memberRecords(now: Date): RecordWrite[] {
 }
 
 function caregiverRecords(now: Date): RecordWrite[] {
-  const [elderId, youngerId] = [randomUUID(), randomUUID()];
-  const [elder, younger] = [historyOf(now, elderId), historyOf(now, youngerId)];
+  const elderId = randomUUID();
+  const youngerId = randomUUID();
+  const elder = historyOf(now, elderId);
+  const younger = historyOf(now, youngerId);
   elder.medicine({ name: '리스디플람 (예시)', doseText: '5 mg', times: ['08:30'], stock: 36 });
   elder.visit(5, '소아신경과', ['예시: 보조기를 바꿀 때가 됐나요?']);
   elder.symptom('기침', 17, 6);

@@ -1,8 +1,8 @@
 import { errors } from '@rare/core/contract/errors';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import { DAY_MS, daysBetween, HOUR_MS } from '@rare/core/rules/local-time';
-import { regimensOf } from '@rare/core/rules/regimen';
-import { dosesBetween } from '@rare/core/rules/schedule';
+import { regimensOf } from '@rare/core/rules/medications/regimen';
+import { dosesBetween } from '@rare/core/rules/medications/schedule';
 import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
@@ -12,7 +12,9 @@ import { startNewEpoch } from './records.service';
 import { recordCounters, records } from './records.tables';
 
 const api = await startTestApi();
-let member, phone, tablet;
+let member;
+let phone;
+let tablet;
 
 beforeEach(async () => {
   api.clock.set('2027-01-06T03:00:00Z');

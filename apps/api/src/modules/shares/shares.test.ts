@@ -8,7 +8,8 @@ import { requireOwnShare, shareViewsByIds } from './shares.service';
 import { shares } from './shares.tables';
 
 const api = await startTestApi();
-const [owner, other] = [await api.member(), await api.editor()];
+const owner = await api.member();
+const other = await api.editor();
 
 const day = { date: '2027-01-02', count: 2, maxSeverity: 7 };
 const symptoms = [{ name: 'Hand pain', days: [day] }];
@@ -19,7 +20,8 @@ const create = (change = {}, member = owner) =>
   });
 
 test('a retry makes one share, and another member cannot read it through its id', async () => {
-  const [member, id] = [await api.member(), randomUUID()];
+  const member = await api.member();
+  const id = randomUUID();
   const [first, again] = await Promise.all([create({ id }, member), create({ id }, member)]);
   expect(again).toEqual(first);
   expect((await member.call(shareRoutes.mine, { query: {} })).items).toEqual([first]);
@@ -61,7 +63,9 @@ test.each([
 });
 
 test('revoking erases the snapshot for good, and tells those who cached it', async () => {
-  const [{ id }, standing, unknown] = [await create(), await create(), randomUUID()];
+  const { id } = await create();
+  const standing = await create();
+  const unknown = randomUUID();
   const revoked = await owner.call(shareRoutes.revoke, { params: { id } });
   api.clock.advance(1000);
   expect(await owner.call(shareRoutes.revoke, { params: { id } })).toEqual(revoked);

@@ -8,7 +8,11 @@ import { DAY_MS } from '@rare/core/rules/local-time';
 import { and, eq, isNull, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
-import { announceChange, requireManager, type Place } from '../associations/access.service';
+import {
+  announceChange,
+  requireManager,
+  type AssociationWithRole,
+} from '../associations/access.service';
 import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import { aboutSurvey, scheduleRuns, toAllMembers, toThoseYetToAnswer } from './schedule.service';
 import { getSurvey, requireOpen, statusOf, surveyRow, type SurveyRow } from './surveys.service';
@@ -21,7 +25,7 @@ function manage(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  step: (survey: SurveyRow, place: Place) => Promise<Change>,
+  step: (survey: SurveyRow, place: AssociationWithRole) => Promise<Change>,
 ): Promise<Survey> {
   return ctx.transaction(async () => {
     const survey = await surveyRow(ctx, id, 'no key update');

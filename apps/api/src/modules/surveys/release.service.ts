@@ -7,7 +7,7 @@ import {
   BLOCK,
   responsesCounted,
   responsesShown,
-} from '@rare/core/rules/survey-release';
+} from '@rare/core/rules/surveys/survey-release';
 import { and, asc, count, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../db/results';

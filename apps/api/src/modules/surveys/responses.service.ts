@@ -1,7 +1,7 @@
 import { errors } from '@rare/core/contract/errors';
 import type { Answers } from '@rare/core/contract/survey-questions';
 import { surveyErrors, type OwnResponse, type responseInput } from '@rare/core/contract/surveys';
-import { checkAnswers, chosenIn } from '@rare/core/rules/survey-answers';
+import { checkAnswers, chosenIn } from '@rare/core/rules/surveys/survey-answers';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';

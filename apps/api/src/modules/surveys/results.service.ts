@@ -2,7 +2,7 @@ import type { Language } from '@rare/core/contract/fields';
 import { choicesOf, type Question } from '@rare/core/contract/survey-questions';
 import { surveyErrors } from '@rare/core/contract/surveys';
 import type { QuestionResult, SurveyResults } from '@rare/core/contract/surveys';
-import { toCsv } from '@rare/core/rules/csv';
+import { toCsv } from '@rare/core/rules/text/csv';
 import { and, desc, eq, lte } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { requireManager, requireMember } from '../associations/access.service';

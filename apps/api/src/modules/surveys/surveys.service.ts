@@ -9,7 +9,7 @@ import { NIL } from 'uuid';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { placeIn } from '../associations/access.service';
+import { findAssociationWithRole } from '../associations/access.service';
 import { surveyResponses, surveys } from './surveys.tables';
 
 export type SurveyRow = typeof surveys.$inferSelect;
@@ -62,7 +62,7 @@ export async function listSurveys(
   associationId: string,
   query: PageQuery,
 ): Promise<Page<SurveySummary>> {
-  const { myRole } = await placeIn(ctx, viewer, associationId);
+  const { myRole } = await findAssociationWithRole(ctx, viewer, associationId);
   const { questions, purpose, ...summary } = getTableColumns(surveys);
   const paging = keyset([surveys.closesAt, surveys.id], query);
   const visible = myRole === 'manager' ? undefined : isNotNull(surveys.publishedAt);
@@ -83,8 +83,9 @@ export async function listSurveys(
 
 export async function getSurvey(ctx: Context, viewer: Viewer | null, id: string): Promise<Survey> {
   const row = await surveyRow(ctx, id);
-  const association = await placeIn(ctx, viewer, row.associationId);
-  const [status, manager] = [statusOf(ctx, row), association.myRole === 'manager'];
+  const association = await findAssociationWithRole(ctx, viewer, row.associationId);
+  const status = statusOf(ctx, row);
+  const manager = association.myRole === 'manager';
   if (status === 'draft' && !manager) throw errors.not_found();
   const readsQuestions = manager || (association.myRole && status !== 'scheduled');
   const questions = readsQuestions ? row.questions : [];

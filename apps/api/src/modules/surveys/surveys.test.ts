@@ -42,7 +42,8 @@ describe('building', async () => {
 });
 
 test('a retry keeps what was corrected, in that association’s own draft only', async () => {
-  const [own, other] = [await scenes.association(), await scenes.association()];
+  const own = await scenes.association();
+  const other = await scenes.association();
   const id = crypto.randomUUID();
   const create = (host, title) =>
     host.manager.call(routes.create, { ...at(host.id), body: scenes.surveyInput({ id, title }) });
@@ -74,7 +75,8 @@ test('case 36: a question edited after the first response is refused', async () 
 
 test('a scheduled survey opens and closes by the clock, and is announced once', async () => {
   const association = await scenes.association();
-  const [member, late] = [await association.member(), await association.member()];
+  const member = await association.member();
+  const late = await association.member();
   const { id, status } = await association.survey({ opensAt: scenes.inDays(1) });
   expect(status).toBe('scheduled');
   const edit = () => {
@@ -97,7 +99,8 @@ test('a scheduled survey opens and closes by the clock, and is announced once', 
 
 test('a non-member gets 403, a second submit 409, and leaving keeps the response', async () => {
   const association = await scenes.association();
-  const [{ id }, member] = [await association.survey(), await api.member()];
+  const { id } = await association.survey();
+  const member = await api.member();
   expect(await refusal(respond(member, id))).toMatchObject({ status: 403, code: 'join_required' });
   await member.call(membershipRoutes.join, at(association.id));
   const both = await Promise.allSettled([respond(member, id), respond(member, id)]);
@@ -145,7 +148,8 @@ test('a reminder reaches those who have not answered, once a day, and names nobo
   const association = await scenes.association();
   const { id } = await association.survey();
   await api.runTasks();
-  const [answered, silent] = [await association.member(), await association.member()];
+  const answered = await association.member();
+  const silent = await association.member();
   await respond(answered, id);
   const remind = () => association.manager.http().post(`/api/surveys/${id}/reminders`);
   expect((await remind()).body).toEqual({});
@@ -156,7 +160,8 @@ test('a reminder reaches those who have not answered, once a day, and names nobo
 
 test('answers to questions that have been reworded since are refused', async () => {
   const association = await scenes.association();
-  const [member, { id, opensAt }] = [await association.member(), await association.survey()];
+  const member = await association.member();
+  const { id, opensAt } = await association.survey();
   const versionNow = async () => (await member.call(routes.get, at(id))).questionsVersion;
   const edit = (change) =>
     association.manager.call(routes.edit, {

@@ -1,4 +1,4 @@
-import { splitWords } from '@rare/core/rules/text';
+import { splitWords } from '@rare/core/rules/text/text';
 
 const LONGEST_WORD = 40;
 

@@ -44,7 +44,8 @@ test.each([
 });
 
 test('a post with an image is made, cheered and reported', async () => {
-  const [author, reader] = [api.withToken(tokens.first), api.withToken(tokens.second)];
+  const author = api.withToken(tokens.first);
+  const reader = api.withToken(tokens.second);
   const create = { width: 8, height: 8, channels: 3, background: 'green' } as const;
   const png = await sharp({ create }).png().toBuffer();
   const image = await author.http().post('/api/images').attach('file', png, 'photo.png');

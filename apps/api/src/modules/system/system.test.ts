@@ -38,10 +38,8 @@ test('an unknown route is a JSON 404, and its address is not logged', async () =
 test('only a large reply is compressed, and only for a client that accepts it', async () => {
   const get = (path: string, accepted: string) =>
     api.guest.http().get(path).set('Accept-Encoding', accepted).expect(200);
-  const [packed, plain] = [
-    await get('/api/openapi.json', 'gzip'),
-    await get('/api/openapi.json', 'identity'),
-  ];
+  const packed = await get('/api/openapi.json', 'gzip');
+  const plain = await get('/api/openapi.json', 'identity');
   expect(packed.headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'Accept-Encoding' });
   expect(plain.headers['content-encoding']).toBeUndefined();
   expect(packed.body).toEqual(plain.body);

@@ -42,7 +42,8 @@ export const isSame = (a: unknown, b: unknown): boolean => canonical(a) === cano
  */
 function winsTie(offered: unknown, stored: unknown): boolean {
   if (offered === 'unknown' || stored === 'unknown') return offered === 'unknown';
-  const [a, b] = [canonical(offered), canonical(stored)];
+  const a = canonical(offered);
+  const b = canonical(stored);
   return a.length === b.length ? a > b : a.length > b.length;
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { splitWords } from '@rare/core/rules/text';
+import { splitWords } from '@rare/core/rules/text/text';
 import type { Context } from '../../context';
 import { putRows } from '../catalogues/rows.service';
 import { latestDate, noFacts } from './merge';

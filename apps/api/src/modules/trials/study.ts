@@ -1,6 +1,6 @@
 import type { ImportProblemCode } from '@rare/core/contract/import-problems';
 import type { TrialLocation, TrialPhase, TrialStatus } from '@rare/core/contract/trials';
-import { isStorable, tidyText } from '@rare/core/rules/text';
+import { isStorable, tidyText } from '@rare/core/rules/text/text';
 import { format, isValid, parse } from 'date-fns';
 import { refuseRow, type ImportRow } from '../imports/importer';
 import type { TrialFacts } from './merge';

@@ -163,10 +163,8 @@ describe('importing', () => {
   });
 
   test('a bulk import gives one alert for each of a member’s diseases, subtypes included', async () => {
-    const [broad, narrow] = [
-      await api.member({ diseaseIds: [SMA] }),
-      await api.member({ diseaseIds: [SMA_TYPE_1] }),
-    ];
+    const broad = await api.member({ diseaseIds: [SMA] });
+    const narrow = await api.member({ diseaseIds: [SMA_TYPE_1] });
     const names = ['', ' Type 1', ' Type 2'].map((type) => `Spinal Muscular Atrophy${type}`);
     await load(names.map((name) => study(newId(), { conditions: [name] })));
     expect(await alerts(broad)).toMatchObject([{ event: 'trialsAdded', details: { count: 3 } }]);
@@ -174,7 +172,9 @@ describe('importing', () => {
   });
 
   test('an editor’s link holds for stored trials and later ones', async () => {
-    const [first, second, name] = [newId(), newId(), 'Motor Trouble of a Sort'];
+    const first = newId();
+    const second = newId();
+    const name = 'Motor Trouble of a Sort';
     const unlinked = async () =>
       (await editor.call(trialRoutes.unlinked, { query: { q: 'trouble' } })).items;
     await load(study(first, { conditions: [name] }));

@@ -73,7 +73,9 @@ export async function communityThings(api: TestApi, people: People) {
   const report = (who, targetType, targetId, note = undefined) =>
     who.call(moderationRoutes.report, { body: { targetType, targetId, reason: 'spam', note } });
 
-  const [image, hiddenImage, looseImage] = [await upload(), await upload(), await upload()];
+  const image = await upload();
+  const hiddenImage = await upload();
+  const looseImage = await upload();
   const shown = { imageIds: [image], shareId: await share('Pain'), badge: 'patient' };
   const post = await write(owner, { ...input.question('ownpost'), ...shown });
   const hiddenPost = await write(owner, {

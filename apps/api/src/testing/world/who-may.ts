@@ -29,7 +29,8 @@ const asking = (query: object) => ({ query });
 
 function accountRows({ people: { owner }, things }: World): Row[] {
   const { email, recoveryCode, refreshToken } = owner;
-  const [password, currentPassword] = ['another long phrase', PASSWORD];
+  const password = 'another long phrase';
+  const currentPassword = PASSWORD;
   const profile = { nickname: 'Renamed', diseaseIds: [FABRY] };
   return [
     ['GET /health', EVERYONE],

@@ -4,8 +4,8 @@ import { useText } from '../../../lib/i18n/text';
 import { confirmEmail } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
 import { goToTab } from '../../../navigation/go';
-import { Screen } from '../../common/Screen';
-import { Empty } from '../../common/states';
+import { Screen } from '../../frames/Screen';
+import { Empty } from '../../common/loading/states';
 
 /** It waits for a tap, since mail scanners open links. */
 export default function ConfirmEmailScreen({ token }: { token: string }): ReactElement {

@@ -3,8 +3,8 @@ import { useText } from '../../../lib/i18n/text';
 import { claimEditor } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
 import { ensureMember, replace } from '../../../navigation/go';
-import { Screen } from '../../common/Screen';
-import { Empty } from '../../common/states';
+import { Screen } from '../../frames/Screen';
+import { Empty } from '../../common/loading/states';
 
 export default function FirstEditorScreen({ token }: { token: string }): ReactElement {
   const t = useText(accountText);

@@ -7,11 +7,11 @@ import { useLanguage, useText } from '../../../lib/i18n/text';
 import { accountText } from '../../../locales/account';
 import { commonText } from '../../../locales/common';
 import type { TabName } from '../../../navigation/tabs';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Segmented } from '../../common/Chips';
-import { FormScreen } from '../../common/FormScreen';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Segmented } from '../../common/forms/Chips';
+import { FormScreen } from '../../frames/FormScreen';
+import { Text } from '../../common/basics/Text';
 import { EmailField, PasswordField, PhoneField } from '../fields';
 import type { Enter } from '../use-entry';
 
@@ -25,7 +25,9 @@ interface Props {
 }
 
 export function Credentials({ tab, newcomer, enter, onForgot }: Props): ReactElement {
-  const [t, common, locale] = [useText(accountText), useText(commonText), useLanguage()];
+  const t = useText(accountText);
+  const common = useText(commonText);
+  const locale = useLanguage();
   const { profile, expired } = useSession();
   const [mode, setMode] = useState<(typeof MODES)[number]>(
     newcomer && !expired ? 'signUp' : 'signIn',

@@ -7,12 +7,12 @@ import { useText } from '../../../lib/i18n/text';
 import { onboard } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
 import { commonText } from '../../../locales/common';
-import { Button } from '../../common/Button';
-import { DiseasePicker } from '../../common/DiseasePicker';
-import { FormScreen } from '../../common/FormScreen';
-import { Column } from '../../common/layout';
-import { Text } from '../../common/Text';
-import { Toggle } from '../../common/Toggle';
+import { Button } from '../../common/basics/Button';
+import { DiseasePicker } from '../../catalogues/DiseasePicker';
+import { FormScreen } from '../../frames/FormScreen';
+import { Column } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { Toggle } from '../../common/forms/Toggle';
 import { ConsentTerms } from '../ConsentTerms';
 import { NicknameField } from '../fields';
 
@@ -20,7 +20,8 @@ const { consent } = onboardingInput.shape;
 
 /** Consent, diseases and nickname. Nothing about health is sent before the last step. */
 export function Onboarding({ accountId }: { accountId: string }): ReactElement {
-  const [t, common] = [useText(accountText), useText(commonText)];
+  const t = useText(accountText);
+  const common = useText(commonText);
   const [step, setStep] = useState(1);
   const agreement = useForm({
     schema: onboardingInput.pick({ consent: true }).extend({ ofAge: consent }),

@@ -6,9 +6,9 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { sendResetMail, useMailStatus } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
-import { Button } from '../../common/Button';
-import { FormScreen } from '../../common/FormScreen';
-import { TextField } from '../../common/TextField';
+import { Button } from '../../common/basics/Button';
+import { FormScreen } from '../../frames/FormScreen';
+import { TextField } from '../../common/forms/TextField';
 import { EmailField, PasswordField } from '../fields';
 import type { Enter } from '../use-entry';
 

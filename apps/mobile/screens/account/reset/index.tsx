@@ -5,7 +5,7 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { accountText } from '../../../locales/account';
 import { goToTab } from '../../../navigation/go';
-import { FormScreen } from '../../common/FormScreen';
+import { FormScreen } from '../../frames/FormScreen';
 import { PasswordField } from '../fields';
 import { useEntry } from '../use-entry';
 

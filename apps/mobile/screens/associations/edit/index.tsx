@@ -5,9 +5,9 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { editAssociation, useAssociation } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Fresh } from '../../common/Fresh';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Fresh } from '../../frames/Fresh';
 import { EditGate } from '../gates';
 import { PageFields, pageInput, pageValues } from '../PageFields';
 

@@ -4,11 +4,11 @@ import { useText } from '../../../lib/i18n/text';
 import { shareableLink } from '../../../lib/links';
 import { useAssociation } from '../../../lib/queries/associations';
 import { associationsText } from '../../../locales/associations';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { QrCode } from './QrCode';
 
 export default function InviteScreen({ associationId }: { associationId: string }): ReactElement {

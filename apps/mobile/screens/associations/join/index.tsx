@@ -6,16 +6,17 @@ import { joinAssociation } from '../../../lib/queries/memberships';
 import { associationsText } from '../../../locales/associations';
 import { joiningText } from '../../../locales/joining';
 import { ensureMember, replace } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Screen } from '../../common/Screen';
-import { LoadedScreen } from '../../common/LoadedScreen';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Screen } from '../../frames/Screen';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { JoinTerms } from '../joining';
 import { Overview } from '../Overview';
 
 /** Where an invitation link or QR code leads. */
 export default function JoinScreen({ associationId }: { associationId: string }): ReactElement {
-  const [t, joining] = [useText(associationsText), useText(joiningText)];
+  const t = useText(associationsText);
+  const joining = useText(joiningText);
   const openPage = (): void => replace('Association', { associationId });
   const join = async (): Promise<void> => {
     if (!(await ensureMember({ newcomer: true }))) return;

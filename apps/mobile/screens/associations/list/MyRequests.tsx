@@ -5,9 +5,9 @@ import { useText } from '../../../lib/i18n/text';
 import { withdrawRequest } from '../../../lib/queries/associations';
 import { associationsText } from '../../../locales/associations';
 import { go } from '../../../navigation/go';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Menu } from '../../common/Select';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Menu } from '../../common/forms/Select';
 
 export function MyRequests({ requests }: { requests: AssociationRequest[] }): ReactElement | null {
   const t = useText(associationsText);

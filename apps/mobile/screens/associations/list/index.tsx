@@ -8,12 +8,12 @@ import { useSettled } from '../../../lib/use-settled';
 import { associationsText } from '../../../locales/associations';
 import { commonText } from '../../../locales/common';
 import { go, setParams } from '../../../navigation/go';
-import { Chip } from '../../common/Chips';
-import { Inline, Section } from '../../common/layout';
-import { ListScreen, ShowMore } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Text } from '../../common/Text';
-import { SearchField } from '../../common/TextField';
+import { Chip } from '../../common/forms/Chips';
+import { Inline, Section } from '../../common/basics/layout';
+import { ListScreen, ShowMore } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Text } from '../../common/basics/Text';
+import { SearchField } from '../../common/forms/TextField';
 import { AssociationRow } from '../parts';
 import { MyRequests } from './MyRequests';
 
@@ -32,7 +32,8 @@ function Group({ title, list }: { title: string; list: ListResult<AssociationSum
 }
 
 export default function AssociationsScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
-  const [t, common] = [useText(associationsText), useText(commonText)];
+  const t = useText(associationsText);
+  const common = useText(commonText);
   const signedIn = useMember() !== null;
   const [typed, setTyped] = useState('');
   const q = useSettled(typed.trim()) || undefined;

@@ -10,17 +10,19 @@ import { associationAdminText } from '../../../locales/association-admin';
 import { commonText } from '../../../locales/common';
 import { joiningText } from '../../../locales/joining';
 import { go, goBack } from '../../../navigation/go';
-import { Segmented } from '../../common/Chips';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Menu, type MenuItem } from '../../common/Select';
-import { SearchField } from '../../common/TextField';
+import { Segmented } from '../../common/forms/Chips';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Menu, type MenuItem } from '../../common/forms/Select';
+import { SearchField } from '../../common/forms/TextField';
 import { Refused } from '../gates';
 
 const ICONS = { member: 'user', manager: 'user-shield', removed: 'user-slash' } as const;
 
 function MemberRow({ associationId, member }: { associationId: string; member: Membership }) {
-  const [t, common, formats] = [useText(associationAdminText), useText(commonText), useFormats()];
+  const t = useText(associationAdminText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const nickname = member.nickname ?? common('withdrawnMember');
 
   const changeTo = (role: Standing): MenuItem | false =>
@@ -61,7 +63,8 @@ function MemberRow({ associationId, member }: { associationId: string; member: M
 }
 
 export default function MembersScreen({ associationId }: { associationId: string }): ReactElement {
-  const [t, joining] = [useText(associationAdminText), useText(joiningText)];
+  const t = useText(associationAdminText);
+  const joining = useText(joiningText);
   const [role, setRole] = useState<Standing>('member');
   const [typed, setTyped] = useState('');
   const members = useMembers(associationId, role, useSettled(typed.trim()));

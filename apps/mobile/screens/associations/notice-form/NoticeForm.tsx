@@ -8,11 +8,11 @@ import { newId } from '../../../lib/ids';
 import { cachedNotices, editNotice, publishNotice } from '../../../lib/queries/notices';
 import { noticesText } from '../../../locales/notices';
 import { replace } from '../../../navigation/go';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Rows } from '../../common/Row';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Rows } from '../../common/basics/Row';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 
 const BLANK = { title: '', body: '', membersOnly: true, pinned: false, campaign: false };
 

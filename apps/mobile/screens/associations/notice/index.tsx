@@ -8,14 +8,14 @@ import { removeNotice, setSupport, useNotice } from '../../../lib/queries/notice
 import { commonText } from '../../../locales/common';
 import { noticesText } from '../../../locales/notices';
 import { go } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { deleteAndGoBack } from '../../common/endings';
-import { Inline } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Menu } from '../../common/Select';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { deleteAndGoBack } from '../../frames/endings';
+import { Inline } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Menu } from '../../common/forms/Select';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { MembersOnly } from '../gates';
 import { useJoining } from '../joining';
 import { LinkedText } from '../LinkedText';
@@ -23,7 +23,8 @@ import { NoticeMarks } from '../marks';
 import { HostLink } from '../parts';
 
 function Campaign({ notice, onSupport }: { notice: Notice; onSupport(): unknown }): ReactElement {
-  const [t, formats] = [useText(noticesText), useFormats()];
+  const t = useText(noticesText);
+  const formats = useFormats();
   const count = notice.supportCount;
   return (
     <Card kind="hero">
@@ -46,7 +47,8 @@ function Campaign({ notice, onSupport }: { notice: Notice; onSupport(): unknown 
 }
 
 function Actions({ notice: { id, association } }: { notice: Notice }): ReactElement {
-  const [t, common] = [useText(noticesText), useText(commonText)];
+  const t = useText(noticesText);
+  const common = useText(commonText);
   const question = { title: t('deleteTitle'), body: t('deleteBody') };
   return (
     <>
@@ -78,7 +80,8 @@ function Actions({ notice: { id, association } }: { notice: Notice }): ReactElem
 }
 
 export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactElement {
-  const [t, formats] = [useText(noticesText), useFormats()];
+  const t = useText(noticesText);
+  const formats = useFormats();
   const query = useNotice(noticeId);
   const { asMember, sheet } = useJoining();
   if (hasCode(query.error, 'join_required')) return <MembersOnly title={t('notice')} />;

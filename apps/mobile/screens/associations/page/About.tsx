@@ -5,16 +5,17 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { openWebLink } from '../../../lib/links';
 import { associationsText } from '../../../locales/associations';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Row, Rows } from '../../common/Row';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Row, Rows } from '../../common/basics/Row';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
 import { LinkedText } from '../LinkedText';
 import { Bar } from '../parts';
 
 export function About({ association }: { association: Association }): ReactElement {
-  const [t, formats] = [useText(associationsText), useFormats()];
+  const t = useText(associationsText);
+  const formats = useFormats();
   const [open, setOpen] = useState(false);
   const { description, contact, website, growth } = association;
   const most = Math.max(1, ...growth.map(({ memberCount }) => memberCount));

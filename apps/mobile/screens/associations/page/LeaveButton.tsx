@@ -6,7 +6,7 @@ import { useText } from '../../../lib/i18n/text';
 import { leaveAssociation } from '../../../lib/queries/memberships';
 import { associationsText } from '../../../locales/associations';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/basics/Button';
 
 export function LeaveButton({ association }: { association: Association }): ReactElement {
   const t = useText(associationsText);

@@ -3,7 +3,7 @@ import { confirm, toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { withdrawSupport } from '../../../lib/queries/notices';
 import { noticesText } from '../../../locales/notices';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/basics/Button';
 
 /** For a former member, who can no longer open the members-only campaigns that they support. */
 export function WithdrawSupport({ associationId }: { associationId: string }): ReactElement {

@@ -9,8 +9,8 @@ import { useProgrammes } from '../../../lib/queries/programmes';
 import { useSurveys } from '../../../lib/queries/surveys';
 import { activitiesText } from '../../../locales/activities';
 import { go } from '../../../navigation/go';
-import type { PagedQuery } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
+import type { PagedQuery } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
 import { ApplicationMark, NoticeMarks, SurveyMarks } from '../marks';
 
 export const VIEWS = {
@@ -30,7 +30,8 @@ export function useActivities(associationId: string, view: View): PagedQuery<Act
 }
 
 function NoticeRow({ notice }: { notice: NoticeSummary }): ReactElement {
-  const [t, formats] = [useText(activitiesText), useFormats()];
+  const t = useText(activitiesText);
+  const formats = useFormats();
   const { campaign, supportCount: count } = notice;
   const supporters = t('supporters', { count, figure: formats.number(count) });
   return (
@@ -45,7 +46,8 @@ function NoticeRow({ notice }: { notice: NoticeSummary }): ReactElement {
 }
 
 function SurveyRow({ survey }: { survey: SurveySummary }): ReactElement {
-  const [t, formats] = [useText(activitiesText), useFormats()];
+  const t = useText(activitiesText);
+  const formats = useFormats();
   const timing = {
     draft: null,
     scheduled: t('opens', { when: formats.date(survey.opensAt) }),
@@ -65,7 +67,8 @@ function SurveyRow({ survey }: { survey: SurveySummary }): ReactElement {
 }
 
 function ProgrammeRow({ programme }: { programme: ProgrammeSummary }): ReactElement {
-  const [t, formats] = [useText(activitiesText), useFormats()];
+  const t = useText(activitiesText);
+  const formats = useFormats();
   const { open, places, acceptedCount, myStatus } = programme;
   const left =
     open && places !== null && t('placesLeft', { count: places - acceptedCount, places });

@@ -6,12 +6,12 @@ import { useAssociation, useLiveAssociation } from '../../../lib/queries/associa
 import { associationsText } from '../../../locales/associations';
 import { joiningText } from '../../../locales/joining';
 import { go, setParams } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { Button, IconButton } from '../../common/Button';
-import { Segmented } from '../../common/Chips';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { LoadedScreen } from '../../common/LoadedScreen';
+import { Banner } from '../../common/basics/Banner';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Segmented } from '../../common/forms/Chips';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { useJoining } from '../joining';
 import { Overview } from '../Overview';
 import { About } from './About';
@@ -32,7 +32,8 @@ interface PageProps {
 }
 
 function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactElement {
-  const [t, joining] = [useText(associationsText), useText(joiningText)];
+  const t = useText(associationsText);
+  const joining = useText(joiningText);
   const { id: associationId, myRole, withEditors } = association;
   const [view, setView] = useState<View>(NAMES.find((name) => name === firstView) ?? 'notices');
   const showView = (chosen: View): void => {

@@ -7,11 +7,11 @@ import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { cachedRequests, askToRegister, useMyRequests } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
-import { LoadedScreen } from '../../common/LoadedScreen';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { PageFields, pageInput, pageValues } from '../PageFields';
 
 function RequestForm({ declined }: { declined?: AssociationRequest }): ReactElement {

@@ -7,16 +7,16 @@ import { useText } from '../../../lib/i18n/text';
 import { approveRequest, declineRequest } from '../../../lib/queries/associations';
 import { useAssociationsWithEditors, useWaitingRequests } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Fact } from '../../common/Fact';
-import { Submit } from '../../common/FormScreen';
-import { Column, Inline, Section } from '../../common/layout';
-import { ListScreen, ShowMore } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Fact } from '../../common/basics/Fact';
+import { Submit } from '../../common/forms/Submit';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { ListScreen, ShowMore } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 import { AssociationRow } from '../parts';
 
 function DeclineSheet({ request, onClose }: { request: AssociationRequest; onClose(): void }) {
@@ -40,7 +40,8 @@ function DeclineSheet({ request, onClose }: { request: AssociationRequest; onClo
 }
 
 function RequestCard({ request, onDecline }: { request: AssociationRequest; onDecline(): void }) {
-  const [t, formats] = [useText(associationAdminText), useFormats()];
+  const t = useText(associationAdminText);
+  const formats = useFormats();
   const names = { name: request.name, nickname: request.nickname ?? '' };
   const approve = async (): Promise<void> => {
     const question = { title: t('approveTitle', names), body: t('approveBody', names) };

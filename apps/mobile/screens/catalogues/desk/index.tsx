@@ -6,15 +6,17 @@ import { useSettled } from '../../../lib/use-settled';
 import { diseaseDeskText } from '../../../locales/disease-desk';
 import { diseasePickerText } from '../../../locales/disease-picker';
 import { go } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { SearchField } from '../../common/TextField';
+import { Button, IconButton } from '../../common/basics/Button';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { SearchField } from '../../common/forms/TextField';
 
 const PAGE_SIZE = 20;
 
 export default function DiseaseDeskScreen(): ReactElement {
-  const [t, picker, formats] = [useText(diseaseDeskText), useText(diseasePickerText), useFormats()];
+  const t = useText(diseaseDeskText);
+  const picker = useText(diseasePickerText);
+  const formats = useFormats();
   const [q, setQ] = useState('');
   const results = useDiseaseSearch(useSettled(q.trim()), PAGE_SIZE);
   const importList = (): void => go('Import', { kind: 'diseases' });

@@ -7,13 +7,13 @@ import { newId } from '../../../lib/ids';
 import { saveDisease } from '../../../lib/queries/catalogues';
 import { useDiseaseFacts } from '../../../lib/queries/diseases';
 import { diseaseDeskText } from '../../../locales/disease-desk';
-import { DiseasePicker } from '../../common/DiseasePicker';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Fresh } from '../../common/Fresh';
-import { Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { DiseasePicker } from '../DiseasePicker';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Fresh } from '../../frames/Fresh';
+import { Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, optional: true } as const;
 

@@ -4,11 +4,11 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useCatalogueSources } from '../../../lib/queries/catalogues';
 import { sourcesText } from '../../../locales/sources';
-import { Card } from '../../common/Card';
-import { Column, Section } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Card } from '../../common/basics/Card';
+import { Column, Section } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 
 interface CreditProps {
   source: Publisher | 'starter' | 'openTargets';
@@ -33,7 +33,8 @@ function Credit({ source, note }: CreditProps): ReactElement {
 }
 
 export default function SourcesScreen(): ReactElement {
-  const [t, formats] = [useText(sourcesText), useFormats()];
+  const t = useText(sourcesText);
+  const formats = useFormats();
   const sources = useCatalogueSources();
   return (
     <Screen title={t('title')}>

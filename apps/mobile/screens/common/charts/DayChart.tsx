@@ -1,5 +1,5 @@
-import { dayIndexAt, layOutDayChart } from '@rare/core/rules/day-chart';
-import type { DayChartInput, DayMarker, DayValue } from '@rare/core/rules/day-chart';
+import { dayIndexAt, layOutDayChart } from '@rare/core/rules/symptoms/day-chart';
+import type { DayChartInput, DayMarker, DayValue } from '@rare/core/rules/symptoms/day-chart';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
@@ -9,8 +9,8 @@ import { FONT } from '../../../lib/theme/fonts';
 import { useTheme } from '../../../lib/theme/theme';
 import { TYPE } from '../../../lib/theme/tokens';
 import { chartText } from '../../../locales/charts';
-import { Column } from '../layout';
-import { Text } from '../Text';
+import { Column } from '../basics/layout';
+import { Text } from '../basics/Text';
 
 export interface LabelledMarker extends DayMarker {
   /** Said when its day is tapped. */
@@ -31,7 +31,9 @@ const WIDTH_BEFORE_LAYOUT = 240;
 /** A line or bars over consecutive days. A tap says that day's value under the chart. */
 export function DayChart(props: Props): ReactElement {
   const { label, values, markers = [], height = 150, describe = String } = props;
-  const [t, formats, { colors }] = [useText(chartText), useFormats(), useTheme()];
+  const t = useText(chartText);
+  const formats = useFormats();
+  const { colors } = useTheme();
   const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
   const [tappedDay, setTappedDay] = useState<string>();
   const shape = layOutDayChart({ ...props, width, height });

@@ -1,4 +1,4 @@
-import type { DayValue } from '@rare/core/rules/day-chart';
+import type { DayValue } from '@rare/core/rules/symptoms/day-chart';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '../../../lib/i18n/format';
@@ -6,9 +6,9 @@ import { useText } from '../../../lib/i18n/text';
 import { makeStyles, pick } from '../../../lib/theme/theme';
 import { SPACE } from '../../../lib/theme/tokens';
 import { chartText } from '../../../locales/charts';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Text } from '../Text';
+import { Button } from '../basics/Button';
+import { Card } from '../basics/Card';
+import { Text } from '../basics/Text';
 
 export interface DayColumn {
   label: string;
@@ -24,7 +24,9 @@ interface Props {
 
 /** A button that opens the charts' values as a table, the latest day first. */
 export function DayTable({ label, columns }: Props): ReactElement {
-  const [t, formats, styles] = [useText(chartText), useFormats(), useStyles()];
+  const t = useText(chartText);
+  const formats = useFormats();
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const headings = [t('day'), ...columns.map((column) => column.label)];
   const rows = (open ? (columns[0]?.values ?? []) : []).map(({ day }, index) => [

@@ -3,13 +3,14 @@ import { toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { setBlocked, useBlockedMembers } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
-import { ListScreen } from '../../common/ListScreen';
-import { Text } from '../../common/Text';
+import { ListScreen } from '../../frames/ListScreen';
+import { Text } from '../../common/basics/Text';
 import { useNameOf } from '../Byline';
 import { MemberRow } from '../safety/MemberRow';
 
 export default function BlockedMembersScreen(): ReactElement {
-  const [t, nameOf] = [useText(moderationText), useNameOf()];
+  const t = useText(moderationText);
+  const nameOf = useNameOf();
   const unblock = async (id: string, name: string): Promise<void> => {
     await setBlocked(id, false);
     toast(t('unblocked', { name }));

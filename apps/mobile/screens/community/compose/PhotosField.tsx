@@ -12,19 +12,21 @@ import { RADIUS } from '../../../lib/theme/tokens';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
-import { Button, IconButton } from '../../common/Button';
-import { Meter } from '../../common/Card';
-import { Field, FieldError } from '../../common/Field';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Meter } from '../../common/basics/Card';
+import { Field, FieldError } from '../../common/forms/Field';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 import { Photo } from '../photos/Photo';
 import type { PostValues } from './values';
 
 const THUMBNAIL = { width: 64, height: 64, borderRadius: RADIUS.icon };
 
 function Progress({ upload, onRetry }: { upload: Upload; onRetry(): void }): ReactElement {
-  const [t, common, formats] = [useText(composeText), useText(commonText), useFormats()];
+  const t = useText(composeText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const { error, progress } = upload;
   const label = t('uploading', { percent: formats.percent(progress) });
   if (hasCode(error, 'too_large')) return <FieldError error={t('tooLarge')} />;
@@ -45,7 +47,8 @@ function Progress({ upload, onRetry }: { upload: Upload; onRetry(): void }): Rea
 
 export function PhotosField(props: { form: Form<PostValues>; uploads: Uploads }): ReactElement {
   const { form, uploads } = props;
-  const [t, community] = [useText(composeText), useText(communityText)];
+  const t = useText(composeText);
+  const community = useText(communityText);
   const [problem, setProblem] = useState<'tooMany' | 'pickFailed'>();
   const { photos } = form.values;
   const room = POST_LIMITS.images - photos.length - uploads.unfinished.length;

@@ -1,5 +1,5 @@
 import { POST_LIMITS, postTopic, type PostTopic } from '@rare/core/contract/posts';
-import { textLength } from '@rare/core/rules/text';
+import { textLength } from '@rare/core/rules/text/text';
 import type { ReactElement, ReactNode } from 'react';
 import type { Form } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
@@ -9,10 +9,10 @@ import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { Chips } from '../../common/Chips';
-import { FormScreen } from '../../common/FormScreen';
-import { TextField } from '../../common/TextField';
+import { Banner } from '../../common/basics/Banner';
+import { Chips } from '../../common/forms/Chips';
+import { FormScreen } from '../../frames/FormScreen';
+import { TextField } from '../../common/forms/TextField';
 import { ShareField } from '../../shares/ShareField';
 import { meantToPublish, useBadgeOptions, useObstacle } from '../writing';
 import { PhotosField } from './PhotosField';
@@ -28,9 +28,12 @@ interface Props {
 }
 
 export function PostForm({ form, title, submitLabel, placing, underTitle }: Props): ReactElement {
-  const [t, community] = [useText(composeText), useText(communityText)];
-  const [safety, formats] = [useText(moderationText), useFormats()];
-  const [obstacle, badges] = [useObstacle(), useBadgeOptions()];
+  const t = useText(composeText);
+  const community = useText(communityText);
+  const safety = useText(moderationText);
+  const formats = useFormats();
+  const obstacle = useObstacle();
+  const badges = useBadgeOptions();
   const { kind, body, photos, topic } = form.values;
   const uploads = useUploads((id) => form.set({ photos: [...photos, { id, description: '' }] }));
   const failed = uploads.unfinished.some(({ error }) => error);

@@ -1,5 +1,5 @@
 import { POST_LIMITS, postInput, postKind } from '@rare/core/contract/posts';
-import { excerpt } from '@rare/core/rules/text';
+import { excerpt } from '@rare/core/rules/text/text';
 import { useEffect, type ReactElement } from 'react';
 import { lastBadge, rememberBadge } from '../../../lib/account/badge';
 import { useMember } from '../../../lib/account/session';
@@ -15,9 +15,9 @@ import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
 import { replace } from '../../../navigation/go';
 import type { ComposeParams } from '../../../navigation/screens/community';
-import { Chips, Segmented } from '../../common/Chips';
-import { Field } from '../../common/Field';
-import { Rows } from '../../common/Row';
+import { Chips, Segmented } from '../../common/forms/Chips';
+import { Field } from '../../common/forms/Field';
+import { Rows } from '../../common/basics/Row';
 import { PostRow } from '../PostCard';
 import { sendAs, useDropIfPosted } from '../retries';
 import { PostForm } from './PostForm';
@@ -41,7 +41,9 @@ function Similar({ diseaseId, title }: PostValues): ReactElement | null {
 }
 
 export default function ComposeScreen(params: ComposeParams): ReactElement {
-  const [t, community, formats] = [useText(composeText), useText(communityText), useFormats()];
+  const t = useText(composeText);
+  const community = useText(communityText);
+  const formats = useFormats();
   const own = useMember()?.diseases ?? [];
   const { title = '', newsId = null, shareId = null } = params;
   const form = useForm<PostValues, typeof postInput>({

@@ -1,6 +1,6 @@
 import { POST_LIMITS } from '@rare/core/contract/posts';
 import type { Badge, Post, PostDetail, PostKind, PostTopic } from '@rare/core/contract/posts';
-import { tidyText } from '@rare/core/rules/text';
+import { tidyText } from '@rare/core/rules/text/text';
 
 export interface DraftPhoto {
   id: string;

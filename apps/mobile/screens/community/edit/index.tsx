@@ -6,14 +6,15 @@ import { useText } from '../../../lib/i18n/text';
 import { editPost, usePost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
 import { composeText } from '../../../locales/compose';
-import { savedAndGoBack } from '../../common/endings';
-import { Fresh } from '../../common/Fresh';
+import { savedAndGoBack } from '../../frames/endings';
+import { Fresh } from '../../frames/Fresh';
 import NotFoundScreen from '../../not-found';
 import { PostForm } from '../compose/PostForm';
 import { toPostInput, valuesOf } from '../compose/values';
 
 function Editing({ post }: { post: PostDetail }): ReactElement {
-  const [t, common] = [useText(composeText), useText(commonText)];
+  const t = useText(composeText);
+  const common = useText(commonText);
   const form = useForm({
     schema: postInput,
     draft: `post:${post.id}`,
@@ -28,7 +29,9 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
 }
 
 export default function EditPostScreen({ postId }: { postId: string }): ReactElement {
-  const [t, member, query] = [useText(composeText), useMember(), usePost(postId)];
+  const t = useText(composeText);
+  const member = useMember();
+  const query = usePost(postId);
   return (
     <Fresh title={t('editPost')} query={query}>
       {(post) => (post.authorId === member?.id ? <Editing post={post} /> : <NotFoundScreen />)}

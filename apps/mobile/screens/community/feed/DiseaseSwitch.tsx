@@ -4,10 +4,10 @@ import { useMember } from '../../../lib/account/session';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { communityText } from '../../../locales/community';
-import { Chip } from '../../common/Chips';
-import { DiseaseSearch } from '../../common/DiseasePicker';
-import { Inline, Section } from '../../common/layout';
-import { Sheet } from '../../common/Sheet';
+import { Chip } from '../../common/forms/Chips';
+import { DiseaseSearch } from '../../catalogues/DiseasePicker';
+import { Inline, Section } from '../../common/basics/layout';
+import { Sheet } from '../../common/overlays/Sheet';
 
 interface Props {
   current?: DiseaseName;
@@ -34,7 +34,9 @@ export function DiseaseChips(props: Props & { diseases: DiseaseName[] }): ReactE
 
 /** Names the disease whose feed this is, and opens the member's own and then any other. */
 export function DiseaseSwitch({ current, onChoose }: Props): ReactElement {
-  const [t, formats, member] = [useText(communityText), useFormats(), useMember()];
+  const t = useText(communityText);
+  const formats = useFormats();
+  const member = useMember();
   const [open, setOpen] = useState(false);
   const name = current ? formats.disease(current) : t('disease');
   const choose = (id: string): void => {

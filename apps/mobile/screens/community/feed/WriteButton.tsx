@@ -7,14 +7,15 @@ import { SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
 import { go } from '../../../navigation/go';
 import type { ComposeParams } from '../../../navigation/screens/community';
-import { Button } from '../../common/Button';
-import { columnStyle } from '../../common/Screen';
+import { Button } from '../../common/basics/Button';
+import { columnStyle } from '../../frames/Screen';
 
 /** The room that a list leaves at its end for the button. */
 export const WRITE_BUTTON_ROOM = 64;
 
 export function WriteButton(params: ComposeParams): ReactElement {
-  const [t, online] = [useText(communityText), useOnline()];
+  const t = useText(communityText);
+  const online = useOnline();
   const write = (): void => (online ? go('Compose', params) : toast(t('offlineWriting')));
   return (
     <View style={[columnStyle(), styles.corner]}>

@@ -11,16 +11,16 @@ import { useSettled } from '../../../lib/use-settled';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { go, setParams } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { IconButton } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Segmented } from '../../common/Chips';
-import { Column, Inline, Section } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Select } from '../../common/Select';
-import type { EmptyProps } from '../../common/states';
-import { Text } from '../../common/Text';
-import { SearchField } from '../../common/TextField';
+import { Banner } from '../../common/basics/Banner';
+import { IconButton } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Segmented } from '../../common/forms/Chips';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Select } from '../../common/forms/Select';
+import type { EmptyProps } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
+import { SearchField } from '../../common/forms/TextField';
 import { PostCard, PostRow } from '../PostCard';
 import { DiseaseChips, DiseaseSwitch } from './DiseaseSwitch';
 import { WRITE_BUTTON_ROOM, WriteButton } from './WriteButton';
@@ -36,7 +36,9 @@ interface Filters {
 const NO_FILTERS: Filters = { typed: '', sort: 'newest' };
 
 export default function FeedScreen(params: { diseaseId?: string; kind?: PostKind }): ReactElement {
-  const [t, common, member] = [useText(communityText), useText(commonText), useMember()];
+  const t = useText(communityText);
+  const common = useText(commonText);
+  const member = useMember();
   const diseaseId = params.diseaseId ?? member?.diseaseIds[0] ?? '';
   const kind = params.kind === 'peer' ? 'peer' : 'question';
   const [filters, setFilters] = useState(NO_FILTERS);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { moderationText } from '../../../locales/moderation';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
 
 const RULES = [
   ['experience', 'comments'],

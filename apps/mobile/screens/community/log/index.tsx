@@ -5,9 +5,9 @@ import { useText } from '../../../lib/i18n/text';
 import { useModerationLog } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
-import type { IconName } from '../../common/Icon';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
+import type { IconName } from '../../common/basics/Icon';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
 import { useNameOf } from '../Byline';
 
 const ICONS: Record<LogEntry['action'], IconName> = {
@@ -22,7 +22,9 @@ const ICONS: Record<LogEntry['action'], IconName> = {
 };
 
 function Entry({ entry }: { entry: LogEntry }): ReactElement {
-  const [t, formats, nameOf] = [useText(moderationText), useFormats(), useNameOf()];
+  const t = useText(moderationText);
+  const formats = useFormats();
+  const nameOf = useNameOf();
   const { action, targetType, days, postId, note } = entry;
   const what = targetType ? t(targetType) : days !== null && t('days', { count: days });
   const actor = action === 'hide' ? t('automatic') : t('by', { name: nameOf(entry.editor) });

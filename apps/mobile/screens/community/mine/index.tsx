@@ -1,5 +1,5 @@
 import type { OwnComment } from '@rare/core/contract/comments';
-import { excerpt } from '@rare/core/rules/text';
+import { excerpt } from '@rare/core/rules/text/text';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -8,12 +8,12 @@ import { useBookmarks, useOwnPosts } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
 import { go, goToTab, setParams } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { Pill } from '../../common/Card';
-import { Segmented } from '../../common/Chips';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Menu } from '../../common/Select';
+import { Banner } from '../../common/basics/Banner';
+import { Pill } from '../../common/basics/Card';
+import { Segmented } from '../../common/forms/Chips';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Menu } from '../../common/forms/Select';
 import { PostCard } from '../PostCard';
 import { useSuspensionNotice } from '../writing';
 
@@ -21,7 +21,8 @@ const VIEWS = ['posts', 'answers', 'bookmarks'] as const;
 const ICONS = { posts: 'pen', answers: 'comment', bookmarks: 'bookmark' } as const;
 
 function Answer({ comment }: { comment: OwnComment }): ReactElement {
-  const [t, formats] = [useText(communityText), useFormats()];
+  const t = useText(communityText);
+  const formats = useFormats();
   const marks =
     comment.status === 'hidden' ? (
       <Pill bare icon="eye-slash" tone="warning" label={t('hiddenMark')} />
@@ -41,10 +42,13 @@ function Answer({ comment }: { comment: OwnComment }): ReactElement {
 }
 
 export default function MyActivityScreen(params: { view?: string }): ReactElement {
-  const [t, safety] = [useText(communityText), useText(moderationText)];
+  const t = useText(communityText);
+  const safety = useText(moderationText);
   const view = VIEWS.find((one) => one === params.view) ?? 'posts';
   const suspended = useSuspensionNotice();
-  const [posts, answers, bookmarks] = [useOwnPosts(), useOwnComments(), useBookmarks()];
+  const posts = useOwnPosts();
+  const answers = useOwnComments();
+  const bookmarks = useBookmarks();
   const frame = {
     title: t('mine'),
     actions: (

@@ -7,9 +7,9 @@ import { usePhoto } from '../../../lib/images/use-photo';
 import { makeStyles, pick } from '../../../lib/theme/theme';
 import { RADIUS, SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
-import { Icon } from '../../common/Icon';
-import { Loading } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Icon } from '../../common/basics/Icon';
+import { Loading } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 
 interface Props {
   id: string;

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '../../../lib/i18n/text';
 import { communityText } from '../../../locales/community';
-import { Inline } from '../../common/layout';
-import { Touch } from '../../common/Touch';
+import { Inline } from '../../common/basics/layout';
+import { Touch } from '../../common/basics/Touch';
 import { Photo } from './Photo';
 import { Viewer } from './Viewer';
 

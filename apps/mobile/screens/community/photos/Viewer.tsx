@@ -7,9 +7,9 @@ import { makeStyles } from '../../../lib/theme/theme';
 import { SPACE } from '../../../lib/theme/tokens';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
-import { IconButton } from '../../common/Button';
-import { Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { IconButton } from '../../common/basics/Button';
+import { Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 import { Photo } from './Photo';
 
 const ZOOM = 2.5;
@@ -22,7 +22,9 @@ interface Props {
 
 /** Buttons do everything, since a pinch or a swipe is hard with weak hands. */
 export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
-  const [t, common, styles] = [useText(communityText), useText(commonText), useStyles()];
+  const t = useText(communityText);
+  const common = useText(commonText);
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [at, setAt] = useState(first);
   const [zoomed, setZoomed] = useState(false);

@@ -11,12 +11,12 @@ import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
 import { go, goBack } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Inline } from '../../common/layout';
-import type { MenuItem } from '../../common/Select';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Inline } from '../../common/basics/layout';
+import type { MenuItem } from '../../common/forms/Select';
+import { Text } from '../../common/basics/Text';
 import { ShareCard } from '../../shares/ShareCard';
 import { Byline } from '../Byline';
 import { PhotoGrid } from '../photos/Photos';
@@ -25,12 +25,11 @@ import { Options } from './Options';
 
 /** The post itself, above its comments. Offline, it may be the shorter copy from a list. */
 export function Article({ post }: { post: PostDetail | Post }): ReactElement {
-  const [t, safety, common] = [
-    useText(communityText),
-    useText(moderationText),
-    useText(commonText),
-  ];
-  const [formats, member] = [useFormats(), useMember()];
+  const t = useText(communityText);
+  const safety = useText(moderationText);
+  const common = useText(commonText);
+  const formats = useFormats();
+  const member = useMember();
   if (post.status === 'deleted') return <Banner icon="trash" message={t('postDeleted')} />;
 
   const disease = 'disease' in post ? post.disease : undefined;

@@ -6,11 +6,11 @@ import { useText } from '../../../lib/i18n/text';
 import { acceptAnswer, deleteComment } from '../../../lib/queries/comments';
 import { SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
-import { Button } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Inline } from '../../common/layout';
-import type { MenuItem } from '../../common/Select';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Inline } from '../../common/basics/layout';
+import type { MenuItem } from '../../common/forms/Select';
+import { Text } from '../../common/basics/Text';
 import { Byline, useNameOf } from '../Byline';
 import type { Intent } from './CommentForm';
 import { Options } from './Options';
@@ -22,7 +22,9 @@ interface Props {
 }
 
 export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
-  const [t, member, nameOf] = [useText(communityText), useMember(), useNameOf()];
+  const t = useText(communityText);
+  const member = useMember();
+  const nameOf = useNameOf();
   const { id, status, parentId } = comment;
   if (status !== 'visible' && comment.body === '') {
     return (

@@ -1,6 +1,6 @@
 import { commentInput, type Comment } from '@rare/core/contract/comments';
 import type { Post } from '@rare/core/contract/posts';
-import { tidyText } from '@rare/core/rules/text';
+import { tidyText } from '@rare/core/rules/text/text';
 import type { ReactElement } from 'react';
 import { lastBadge, rememberBadge } from '../../../lib/account/badge';
 import { toast } from '../../../lib/feedback';
@@ -11,12 +11,12 @@ import { cachedComments, createComment, editComment } from '../../../lib/queries
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
-import { Button, IconButton } from '../../common/Button';
-import { FieldError } from '../../common/Field';
-import { Inline } from '../../common/layout';
-import { Select } from '../../common/Select';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Button, IconButton } from '../../common/basics/Button';
+import { FieldError } from '../../common/forms/Field';
+import { Inline } from '../../common/basics/layout';
+import { Select } from '../../common/forms/Select';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 import { useNameOf } from '../Byline';
 import { sendAs, useDropIfPosted } from '../retries';
 import { meantToPublish, useBadgeOptions } from '../writing';
@@ -40,8 +40,11 @@ interface Props extends Intent {
 }
 
 export function CommentForm({ post, parent, editing, obstacle, onClose }: Props): ReactElement {
-  const [t, compose, common] = [useText(communityText), useText(composeText), useText(commonText)];
-  const [nameOf, badges] = [useNameOf(), useBadgeOptions()];
+  const t = useText(communityText);
+  const compose = useText(composeText);
+  const common = useText(commonText);
+  const nameOf = useNameOf();
+  const badges = useBadgeOptions();
   const form = useForm({
     schema: commentInput,
     draft: draftNameOf(post, { parent, editing }),

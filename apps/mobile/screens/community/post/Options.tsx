@@ -8,8 +8,8 @@ import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
-import { askAndDelete } from '../../common/endings';
-import { Menu, type MenuItem } from '../../common/Select';
+import { askAndDelete } from '../../frames/endings';
+import { Menu, type MenuItem } from '../../common/forms/Select';
 import { useNameOf } from '../Byline';
 import { RemoveSheet } from '../safety/RemoveSheet';
 import { ReportSheet } from '../safety/ReportSheet';
@@ -28,12 +28,11 @@ interface Props {
 /** What its author, another member or an editor can do with a post or comment. */
 export function Options(props: Props): ReactElement {
   const { targetType, writing, onEdit, onDelete, onBlocked, extra } = props;
-  const [t, safety, common] = [
-    useText(communityText),
-    useText(moderationText),
-    useText(commonText),
-  ];
-  const [member, name] = [useMember(), useNameOf()(writing.nickname)];
+  const t = useText(communityText);
+  const safety = useText(moderationText);
+  const common = useText(commonText);
+  const member = useMember();
+  const name = useNameOf()(writing.nickname);
   const [sheet, setSheet] = useState<'report' | 'remove' | 'suspend'>();
   const { authorId } = writing;
   const own = authorId === member?.id;

@@ -6,20 +6,22 @@ import { useLiveComments } from '../../../lib/queries/comments';
 import { usePost } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { goToTab } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { ListScreen } from '../../common/ListScreen';
-import { Screen } from '../../common/Screen';
-import { Empty, Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { ListScreen } from '../../frames/ListScreen';
+import { Screen } from '../../frames/Screen';
+import { Empty, Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { useObstacle } from '../writing';
 import { Article } from './Article';
 import { CommentCard } from './CommentCard';
 import { CommentForm, draftNameOf, type Intent } from './CommentForm';
 
 export default function PostScreen({ postId }: { postId: string }): ReactElement {
-  const [t, obstacle] = [useText(communityText), useObstacle()];
-  const [query, comments] = [usePost(postId), useLiveComments(postId)];
+  const t = useText(communityText);
+  const obstacle = useObstacle();
+  const query = usePost(postId);
+  const comments = useLiveComments(postId);
   const [intent, setIntent] = useState<Intent>();
   const listed = hasCode(query.error, 'unreachable')
     ? cachedPosts().find(({ id }) => id === postId)

@@ -1,5 +1,5 @@
 import type { ReportCase } from '@rare/core/contract/moderation';
-import { excerpt } from '@rare/core/rules/text';
+import { excerpt } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { dotted, useFormats } from '../../../lib/i18n/format';
@@ -7,17 +7,19 @@ import { useText } from '../../../lib/i18n/text';
 import { decide } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 import { Byline, useNameOf } from '../Byline';
 import { PhotoGrid } from '../photos/Photos';
 import { RemoveSheet } from '../safety/RemoveSheet';
 import { SuspendSheet } from '../safety/SuspendSheet';
 
 export function CaseCard({ item }: { item: ReportCase }): ReactElement {
-  const [t, formats, nameOf] = [useText(moderationText), useFormats(), useNameOf()];
+  const t = useText(moderationText);
+  const formats = useFormats();
+  const nameOf = useNameOf();
   const [sheet, setSheet] = useState<'remove' | 'suspend'>();
   const { targetType, status, title, parentBody, authorId, earlierRemovals, suspendedUntil } = item;
   const target = { targetType, targetId: item.id };

@@ -9,9 +9,9 @@ import {
 } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
-import { IconButton } from '../../common/Button';
-import { Segmented } from '../../common/Chips';
-import { ListScreen } from '../../common/ListScreen';
+import { IconButton } from '../../common/basics/Button';
+import { Segmented } from '../../common/forms/Chips';
+import { ListScreen } from '../../frames/ListScreen';
 import { useNameOf } from '../Byline';
 import { MemberRow } from '../safety/MemberRow';
 import { CaseCard } from './CaseCard';
@@ -20,9 +20,11 @@ const VIEWS = ['waiting', 'suspendedMembers'] as const;
 
 export default function ReportQueueScreen(): ReactElement {
   const t = useText(moderationText);
-  const [formats, nameOf] = [useFormats(), useNameOf()];
+  const formats = useFormats();
+  const nameOf = useNameOf();
   const [view, setView] = useState<(typeof VIEWS)[number]>('waiting');
-  const [queue, suspended] = [useReportQueue(), useSuspendedMembers()];
+  const queue = useReportQueue();
+  const suspended = useSuspendedMembers();
   const frame = {
     wide: true,
     title: t('queue'),

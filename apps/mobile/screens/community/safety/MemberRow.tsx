@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Action } from '../../../lib/feedback';
-import { Button } from '../../common/Button';
-import { Row, Rows } from '../../common/Row';
+import { Button } from '../../common/basics/Button';
+import { Row, Rows } from '../../common/basics/Row';
 
 interface Props extends Action {
   name: string;

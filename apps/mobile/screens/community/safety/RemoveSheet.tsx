@@ -5,10 +5,10 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { decide } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
-import { Submit } from '../../common/FormScreen';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Submit } from '../../common/forms/Submit';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 
 interface Props {
   target: Target;

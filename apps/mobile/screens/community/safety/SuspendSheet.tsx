@@ -5,10 +5,10 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { suspendMember } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
-import { Chips } from '../../common/Chips';
-import { Submit } from '../../common/FormScreen';
-import { Sheet } from '../../common/Sheet';
-import { TextField } from '../../common/TextField';
+import { Chips } from '../../common/forms/Chips';
+import { Submit } from '../../common/forms/Submit';
+import { Sheet } from '../../common/overlays/Sheet';
+import { TextField } from '../../common/forms/TextField';
 
 const PERIODS = [1, 7, 30, 365];
 

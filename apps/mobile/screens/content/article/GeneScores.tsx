@@ -5,11 +5,11 @@ import { useText } from '../../../lib/i18n/text';
 import { useArticleGenes } from '../../../lib/queries/articles';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
-import { Banner } from '../../common/Banner';
-import { Card, Meter } from '../../common/Card';
-import { Column, Inline, Section } from '../../common/layout';
-import { Loading } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Card, Meter } from '../../common/basics/Card';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { Loading } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 
 function Score({ symbol, name, score }: GeneScore): ReactElement {
   const t = useText(contentText);
@@ -30,7 +30,8 @@ function Score({ symbol, name, score }: GeneScore): ReactElement {
 }
 
 function Associations({ disease, data }: GeneAssociations): ReactElement {
-  const [t, formats] = [useText(contentText), useFormats()];
+  const t = useText(contentText);
+  const formats = useFormats();
   const date = data && formats.fullDate(data.fetchedAt);
   return (
     <Card>
@@ -54,7 +55,8 @@ export function GeneScores({
   articleId: string;
   symbols: string[];
 }): ReactElement {
-  const [t, common] = [useText(contentText), useText(commonText)];
+  const t = useText(contentText);
+  const common = useText(commonText);
   const { data, error, refetch } = useArticleGenes(articleId);
   if (!data?.items.some((item) => item.data)) {
     const retry = { label: common('retry'), onPress: () => refetch() };

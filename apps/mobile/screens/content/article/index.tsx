@@ -7,17 +7,18 @@ import { useArticle } from '../../../lib/queries/articles';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
 import { go } from '../../../navigation/go';
-import { Banner } from '../../common/Banner';
-import { IconButton } from '../../common/Button';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
+import { Banner } from '../../common/basics/Banner';
+import { IconButton } from '../../common/basics/Button';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
 import { ArticleText } from '../ArticleText';
 import { FactsRow } from '../rows';
 import { GeneScores } from './GeneScores';
 
 export default function ArticleScreen({ articleId }: { articleId: string }): ReactElement {
-  const [t, common] = [useText(contentText), useText(commonText)];
+  const t = useText(contentText);
+  const common = useText(commonText);
   const isEditor = useMember()?.role === 'editor';
   const { data, error, refetch } = useArticle(articleId);
   // A withdrawn article may have been wrong, so its cached copy is not shown either.

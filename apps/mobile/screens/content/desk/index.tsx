@@ -4,10 +4,10 @@ import { useText } from '../../../lib/i18n/text';
 import { useDeskArticles } from '../../../lib/queries/articles';
 import { articleDeskText } from '../../../locales/article-desk';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Segmented } from '../../common/Chips';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
+import { Button } from '../../common/basics/Button';
+import { Segmented } from '../../common/forms/Chips';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
 import { ArticleRow } from '../rows';
 
 export default function ArticleDeskScreen(): ReactElement {

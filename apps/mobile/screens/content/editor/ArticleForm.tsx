@@ -18,16 +18,16 @@ import { useWide } from '../../../lib/theme/theme';
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
-import { Banner } from '../../common/Banner';
-import { IconButton } from '../../common/Button';
-import { Chips, Segmented } from '../../common/Chips';
-import { DiseasePicker } from '../../common/DiseasePicker';
-import { EditConflict } from '../../common/EditConflict';
-import { savedAndGoBack, deleteAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Banner } from '../../common/basics/Banner';
+import { IconButton } from '../../common/basics/Button';
+import { Chips, Segmented } from '../../common/forms/Chips';
+import { DiseasePicker } from '../../catalogues/DiseasePicker';
+import { EditConflict } from '../../common/forms/EditConflict';
+import { savedAndGoBack, deleteAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 import { ArticleText } from '../ArticleText';
 
 type Values = Pick<Article, 'id' | 'title' | 'category' | 'diseases' | 'body'> & {
@@ -52,7 +52,8 @@ function valuesOf(article: Article | undefined): Values {
 }
 
 function Fields({ form }: { form: Form<Values> }): ReactElement {
-  const [t, content] = [useText(articleDeskText), useText(contentText)];
+  const t = useText(articleDeskText);
+  const content = useText(contentText);
   const categories = articleCategory.options.map((value) => ({ value, label: content(value) }));
   return (
     <>
@@ -89,7 +90,9 @@ function Fields({ form }: { form: Form<Values> }): ReactElement {
 }
 
 export function ArticleForm({ article }: { article?: Article }): ReactElement {
-  const [t, common, formats] = [useText(articleDeskText), useText(commonText), useFormats()];
+  const t = useText(articleDeskText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const sideBySide = useWide();
   const [theirs, setTheirs] = useState<Article>();
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { useDeskArticle } from '../../../lib/queries/articles';
 import { articleDeskText } from '../../../locales/article-desk';
-import { Fresh } from '../../common/Fresh';
+import { Fresh } from '../../frames/Fresh';
 import { ArticleForm } from './ArticleForm';
 
 function Stored({ id }: { id: string }): ReactElement {

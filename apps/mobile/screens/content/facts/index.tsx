@@ -8,13 +8,13 @@ import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
 import { go, goToTab, push } from '../../../navigation/go';
 import { TAB_ICONS } from '../../../navigation/tabs';
-import { Banner } from '../../common/Banner';
-import { Card } from '../../common/Card';
-import { Column, Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Card } from '../../common/basics/Card';
+import { Column, Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 
 const NAMES_SHOWN = 6;
 const LINKED_TABS = ['Community', 'Associations', 'Trials'] as const;
@@ -32,8 +32,11 @@ function Fact({ label, values }: { label: string; values: string[] }): ReactElem
 }
 
 function Summary({ facts }: { facts: DiseaseFacts }): ReactElement {
-  const [t, formats, korean] = [useText(contentText), useFormats(), useLanguage() === 'ko'];
-  const [name, otherName] = [formats.disease(facts), FORMATS[korean ? 'en' : 'ko'].disease(facts)];
+  const t = useText(contentText);
+  const formats = useFormats();
+  const korean = useLanguage() === 'ko';
+  const name = formats.disease(facts);
+  const otherName = FORMATS[korean ? 'en' : 'ko'].disease(facts);
   const names = [...facts.aliases, ...facts.synonyms];
   const isOwn = (alias: string): boolean => /[가-힣]/.test(alias) === korean;
   const ownFirst = [...names.filter(isOwn), ...names.filter((alias) => !isOwn(alias))];
@@ -85,7 +88,8 @@ function Relatives({
 }
 
 function Links({ facts: { id: diseaseId, orphaCode } }: { facts: DiseaseFacts }): ReactElement {
-  const [t, common] = [useText(contentText), useText(commonText)];
+  const t = useText(contentText);
+  const common = useText(commonText);
   return (
     <Section title={t('explore')}>
       <Rows>

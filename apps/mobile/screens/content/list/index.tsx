@@ -7,13 +7,13 @@ import { useDiseaseFacts } from '../../../lib/queries/diseases';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
 import { go, setParams } from '../../../navigation/go';
-import { ALL_DISEASES, DiseaseFilter, diseaseFilterIds } from '../../common/DiseaseFilter';
-import { DiseaseSearch } from '../../common/DiseasePicker';
-import { Inline, Section } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Select } from '../../common/Select';
-import { Sheet } from '../../common/Sheet';
+import { ALL_DISEASES, DiseaseFilter, diseaseFilterIds } from '../../catalogues/DiseaseFilter';
+import { DiseaseSearch } from '../../catalogues/DiseasePicker';
+import { Inline, Section } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Select } from '../../common/forms/Select';
+import { Sheet } from '../../common/overlays/Sheet';
 import { ArticleRow, FactsRow } from '../rows';
 
 function FindDisease(): ReactElement {
@@ -36,7 +36,9 @@ function FindDisease(): ReactElement {
 }
 
 export default function ContentScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
-  const [t, common, member] = [useText(contentText), useText(commonText), useMember()];
+  const t = useText(contentText);
+  const common = useText(commonText);
+  const member = useMember();
   const [category, setCategory] = useState<ArticleCategory>();
   const diseaseIds = diseaseFilterIds(diseaseId, member);
   const articles = useArticles({ diseaseId: diseaseIds, category });

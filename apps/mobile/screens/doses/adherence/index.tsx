@@ -1,14 +1,14 @@
-import { adherenceByMedication } from '@rare/core/rules/adherence';
-import type { Dose } from '@rare/core/rules/schedule';
+import { adherenceByMedication } from '@rare/core/rules/medications/adherence';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
 import { doseText } from '../../../locales/doses';
-import { ActivePerson } from '../../common/ActivePerson';
-import { Card } from '../../common/Card';
-import { Section } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { Card } from '../../common/basics/Card';
+import { Section } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
 import { AdherenceBar, AdherenceByRange } from '../AdherenceByRange';
 
 function ByMedicine({ doses }: { doses: Dose[] }): ReactElement | null {
@@ -27,7 +27,8 @@ function ByMedicine({ doses }: { doses: Dose[] }): ReactElement | null {
 }
 
 export default function AdherenceScreen(): ReactElement {
-  const [t, personId] = [useText(doseText), useActivePersonId()];
+  const t = useText(doseText);
+  const personId = useActivePersonId();
   return (
     <Screen title={t('adherence')}>
       <ActivePerson />

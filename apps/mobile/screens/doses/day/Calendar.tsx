@@ -1,14 +1,14 @@
-import { adherenceByDay } from '@rare/core/rules/adherence';
-import { currentSchedule, type Regimen } from '@rare/core/rules/regimen';
-import type { Dose } from '@rare/core/rules/schedule';
+import { adherenceByDay } from '@rare/core/rules/medications/adherence';
+import { currentSchedule, type Regimen } from '@rare/core/rules/medications/regimen';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useFormats } from '../../../lib/i18n/format';
 import { WEEK_ORDER, wordWeekday } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { doseText } from '../../../locales/doses';
-import { IconButton } from '../../common/Button';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { IconButton } from '../../common/basics/Button';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 import { DayCell } from '../DayCell';
 import { WeekCard } from '../WeekCard';
 import type { CalendarPage, Span } from './calendar-page';
@@ -35,7 +35,9 @@ export function Calendar(props: Props): ReactElement {
   const { span, page, doses, regimens, selected, today, onSelect } = props;
   const days = adherenceByDay(doses ?? [], page.from, page.to);
   const occasions = doses?.filter((dose) => dose.state === 'open' && isOccasional(dose, regimens));
-  const [t, formats, language] = [useText(doseText), useFormats(), useLanguage()];
+  const t = useText(doseText);
+  const formats = useFormats();
+  const language = useLanguage();
   const order = WEEK_ORDER[language];
   const weeks = Array.from({ length: Math.ceil((page.offset + days.length) / 7) }, (_, week) =>
     order.map((_, column) => days[week * 7 + column - page.offset]),

@@ -1,15 +1,15 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import type { Regimen } from '@rare/core/rules/regimen';
-import { dosesBetween, untrackedDoses, type Dose } from '@rare/core/rules/schedule';
-import { roundsOf, todaysDoses } from '@rare/core/rules/today';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
+import { dosesBetween, untrackedDoses, type Dose } from '@rare/core/rules/medications/schedule';
+import { roundsOf, todaysDoses } from '@rare/core/rules/medications/today';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { doseText } from '../../../locales/doses';
 import { medicationText } from '../../../locales/medications';
 import { go } from '../../../navigation/go';
-import { Section } from '../../common/layout';
-import { Empty } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Section } from '../../common/basics/layout';
+import { Empty } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { AsNeededTile, isAsNeeded } from '../AsNeededTile';
 import { DoseSheet } from '../DoseSheet';
 import { RoundCard } from './RoundCard';
@@ -21,7 +21,8 @@ interface Props {
 }
 
 export function DayList({ regimens, date, now }: Props): ReactElement {
-  const [t, words] = [useText(doseText), useText(medicationText)];
+  const t = useText(doseText);
+  const words = useText(medicationText);
   const [opened, onOpen] = useState<Dose>();
   const today = dayOf(now);
   const doses =

@@ -1,6 +1,6 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import type { Dose } from '@rare/core/rules/schedule';
-import { nextRound, type Round } from '@rare/core/rules/today';
+import type { Dose } from '@rare/core/rules/medications/schedule';
+import { nextRound, type Round } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -8,13 +8,13 @@ import { syncStateOfDose } from '../../../lib/records/doses';
 import { textRoom } from '../../../lib/theme/text-scale';
 import { SPACE } from '../../../lib/theme/tokens';
 import { doseText } from '../../../locales/doses';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Icon } from '../../common/Icon';
-import { Column, Inline } from '../../common/layout';
-import { SyncMark } from '../../common/SyncMark';
-import { Text } from '../../common/Text';
-import { Touch } from '../../common/Touch';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Icon } from '../../common/basics/Icon';
+import { Column, Inline } from '../../common/basics/layout';
+import { SyncMark } from '../../records/parts/SyncMark';
+import { Text } from '../../common/basics/Text';
+import { Touch } from '../../common/basics/Touch';
 import { markNow } from '../actions';
 import { DoseState, shownState } from '../DoseState';
 import { isFarOff, MarkButtons } from '../MarkButtons';
@@ -32,7 +32,9 @@ const isMarkable = ({ state, date }: Dose, now: Date): boolean =>
   state === 'open' && date <= dayOf(now);
 
 function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): ReactElement {
-  const [t, formats, words] = [useText(doseText), useFormats(), useDoseWords()];
+  const t = useText(doseText);
+  const formats = useFormats();
+  const words = useDoseWords();
   const state = untracked ? 'untracked' : shownState(dose, now);
   const { log } = dose;
   const takenWhen = (at: string): string =>
@@ -77,7 +79,8 @@ type Props = Shared & { round: Round; date: string };
 
 /** One person's doses at one time, on the list of `date`. */
 export function RoundCard({ round, date, ...shared }: Props): ReactElement {
-  const [t, words] = [useText(doseText), useDoseWords()];
+  const t = useText(doseText);
+  const words = useDoseWords();
   const [first] = round;
   const open = nextRound(round.filter((dose) => isMarkable(dose, shared.now)));
   const title = dotted(

@@ -19,10 +19,13 @@ export function calendarPage(day: string, span: Span, weekOrder: number[]): Cale
   const column = (of: string): number => weekOrder.indexOf(new Date(of).getUTCDay());
   if (span === 'week') {
     const from = shiftDay(day, -column(day));
-    const [earlier, later] = [shiftDay(day, -7), shiftDay(day, 7)];
+    const earlier = shiftDay(day, -7);
+    const later = shiftDay(day, 7);
     return { from, to: shiftDay(from, 6), offset: 0, earlier, later };
   }
-  const [from, noon] = [`${day.slice(0, 8)}01`, momentOf(day, '12:00')];
-  const [earlier, later] = [dayOf(addMonths(noon, -1)), dayOf(addMonths(noon, 1))];
+  const from = `${day.slice(0, 8)}01`;
+  const noon = momentOf(day, '12:00');
+  const earlier = dayOf(addMonths(noon, -1));
+  const later = dayOf(addMonths(noon, 1));
   return { from, to: dayOf(endOfMonth(noon)), offset: column(from), earlier, later };
 }

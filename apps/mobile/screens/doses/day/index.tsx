@@ -1,6 +1,6 @@
 import { day } from '@rare/core/contract/fields';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
-import { dosesBetween } from '@rare/core/rules/schedule';
+import { dosesBetween } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { useFormats } from '../../../lib/i18n/format';
@@ -11,19 +11,23 @@ import { useRegimens } from '../../../lib/records/use-medications';
 import { commonText } from '../../../locales/common';
 import { doseText } from '../../../locales/doses';
 import { setParams } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { Chips } from '../../common/Chips';
-import { Section } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Chips } from '../../common/forms/Chips';
+import { Section } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
 import { Calendar } from './Calendar';
 import { calendarPage, type Span } from './calendar-page';
 import { DayList } from './DayList';
 
 /** Without a date it follows today, across midnight too. */
 export default function DosesScreen(params: { date?: string }): ReactElement {
-  const [t, common, formats] = [useText(doseText), useText(commonText), useFormats()];
-  const [now, language, people] = [useNow(), useLanguage(), usePersonOptions()];
+  const t = useText(doseText);
+  const common = useText(commonText);
+  const formats = useFormats();
+  const now = useNow();
+  const language = useLanguage();
+  const people = usePersonOptions();
   const [span, setSpan] = useState<Span>('week');
   // It opens on everyone, since a reminder for any of them leads here.
   const [personId, setPersonId] = useState<string | null>();

@@ -5,11 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { importsText } from '../../../locales/imports';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Card, Meter, Stat } from '../../common/Card';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Card, Meter, Stat } from '../../common/basics/Card';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 
 /** In pairs, so that a narrow screen breaks them two and two. */
 const COUNTS = [
@@ -24,7 +24,8 @@ function describe(problem: ImportProblem, report: ImportReport, language: Langua
 }
 
 function Refusals({ report }: { report: ImportReport }): ReactElement {
-  const [t, language] = [useText(importsText), useLanguage()];
+  const t = useText(importsText);
+  const language = useLanguage();
   const [open, setOpen] = useState(false);
   const unlisted = report.counts.refused - report.refusals.length;
   return (
@@ -52,7 +53,9 @@ function Refusals({ report }: { report: ImportReport }): ReactElement {
 
 /** An import's progress while it runs, and then what it did. */
 export function ReportCard({ report }: { report: ImportReport }): ReactElement {
-  const [t, formats, language] = [useText(importsText), useFormats(), useLanguage()];
+  const t = useText(importsText);
+  const formats = useFormats();
+  const language = useLanguage();
   const { status, counts, failure, dryRun } = report;
   const done = rowsDone(counts);
   const total = formats.number(report.total);

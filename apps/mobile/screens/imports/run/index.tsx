@@ -6,18 +6,19 @@ import { wordError } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { startImport, useImports } from '../../../lib/queries/imports';
 import { importsText } from '../../../locales/imports';
-import { Button } from '../../common/Button';
-import { Card, Meter } from '../../common/Card';
-import { FieldError } from '../../common/Field';
-import { Icon } from '../../common/Icon';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card, Meter } from '../../common/basics/Card';
+import { FieldError } from '../../common/forms/Field';
+import { Icon } from '../../common/basics/Icon';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Text } from '../../common/basics/Text';
 import NotFoundScreen from '../../not-found';
 import { ReportCard } from './ReportCard';
 
 function Upload({ kind, waiting }: { kind: ImportKind; waiting: boolean }): ReactElement {
-  const [t, formats] = [useText(importsText), useFormats()];
+  const t = useText(importsText);
+  const formats = useFormats();
   const [file, setFile] = useState<PickedFile>();
   const [sent, setSent] = useState<number>();
   const [failure, setFailure] = useState<unknown>();

@@ -1,18 +1,20 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { isArchived } from '@rare/core/rules/regimen';
+import { isArchived } from '@rare/core/rules/medications/regimen';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
 import { useRegimens } from '../../../lib/records/use-medications';
 import { medicationText } from '../../../locales/medications';
-import { ActivePerson } from '../../common/ActivePerson';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
 import { MedicationRow } from '../MedicationRow';
 
 export default function PastMedicationsScreen(): ReactElement {
-  const [t, now, personId] = [useText(medicationText), useNow(), useActivePersonId()];
+  const t = useText(medicationText);
+  const now = useNow();
+  const personId = useActivePersonId();
   const today = dayOf(now);
   const { data, error, refetch } = useRegimens({ personId, from: today });
   const past = data

@@ -1,14 +1,14 @@
-import { doseChanges } from '@rare/core/rules/dose-changes';
-import type { Regimen } from '@rare/core/rules/regimen';
+import { doseChanges } from '@rare/core/rules/medications/dose-changes';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { wordChange, wordTimingAfter } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
-import { Button } from '../../common/Button';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
+import { Button } from '../../common/basics/Button';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
 
 const PAGE = 5;
 
@@ -19,8 +19,10 @@ export function History({
   regimen: Regimen;
   today: string;
 }): ReactElement | null {
-  const [t, common] = [useText(medicationText), useText(commonText)];
-  const [formats, language] = [useFormats(), useLanguage()];
+  const t = useText(medicationText);
+  const common = useText(commonText);
+  const formats = useFormats();
+  const language = useLanguage();
   const [shown, setShown] = useState(PAGE);
   const changes = doseChanges([regimen])
     .filter(({ date }) => date <= today)

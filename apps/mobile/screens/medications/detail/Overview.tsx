@@ -1,7 +1,7 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, statusOf } from '@rare/core/rules/regimen';
-import type { Plan, Regimen } from '@rare/core/rules/regimen';
-import { openDoses } from '@rare/core/rules/schedule';
+import { currentSchedule, statusOf } from '@rare/core/rules/medications/regimen';
+import type { Plan, Regimen } from '@rare/core/rules/medications/regimen';
+import { openDoses } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { wordStatus } from '../../../lib/i18n/medication-status';
@@ -12,11 +12,11 @@ import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Column, Inline } from '../../common/layout';
-import { SyncMark } from '../../common/SyncMark';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Column, Inline } from '../../common/basics/layout';
+import { SyncMark } from '../../records/parts/SyncMark';
+import { Text } from '../../common/basics/Text';
 import { AsNeededTile, isAsNeeded } from '../../doses/AsNeededTile';
 import { syncStateOf } from '../MedicationRow';
 import type { MedicationProps } from '../WithMedication';
@@ -31,8 +31,11 @@ export async function setState(regimen: Regimen, state: Plan['state']): Promise<
 }
 
 export function Overview({ regimen, now }: MedicationProps): ReactElement {
-  const [t, common] = [useText(medicationText), useText(commonText)];
-  const [formats, language, today] = [useFormats(), useLanguage(), dayOf(now)];
+  const t = useText(medicationText);
+  const common = useText(commonText);
+  const formats = useFormats();
+  const language = useLanguage();
+  const today = dayOf(now);
   const { id: medicationId, name, hospitalName: hospital } = regimen.medication;
   const schedule = currentSchedule(regimen, today);
   const status = statusOf(regimen, today);

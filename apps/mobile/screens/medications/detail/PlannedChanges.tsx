@@ -2,8 +2,13 @@ import { errors } from '@rare/core/contract/errors';
 import { stepInput } from '@rare/core/contract/records/medication-forms';
 import { MAX_STEPS, type Step } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
-import { stepsCrossMidnight, stepsWith } from '@rare/core/rules/medication-edits';
-import { currentSchedule, doseTextOf, scheduleOn, timesOf } from '@rare/core/rules/regimen';
+import { stepsCrossMidnight, stepsWith } from '@rare/core/rules/medications/medication-edits';
+import {
+  currentSchedule,
+  doseTextOf,
+  scheduleOn,
+  timesOf,
+} from '@rare/core/rules/medications/regimen';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
@@ -13,14 +18,14 @@ import { changePlan } from '../../../lib/records/medications';
 import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
-import { IconButton } from '../../common/Button';
-import { Submit } from '../../common/FormScreen';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Sheet } from '../../common/Sheet';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
-import { WhenField } from '../../common/WhenField';
+import { IconButton } from '../../common/basics/Button';
+import { Submit } from '../../common/forms/Submit';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Sheet } from '../../common/overlays/Sheet';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
+import { WhenField } from '../../common/forms/WhenField';
 import { TimesField } from '../form/TimesField';
 import { timesInput, timesValues } from '../form/times-values';
 import type { MedicationProps } from '../WithMedication';
@@ -30,7 +35,9 @@ const USUAL_STEP_DAYS = 7;
 
 function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): ReactElement {
   const { regimen, stock, now, step, onClose } = props;
-  const [t, common, today] = [useText(medicationText), useText(commonText), dayOf(now)];
+  const t = useText(medicationText);
+  const common = useText(commonText);
+  const today = dayOf(now);
   const plan = currentSchedule(regimen, today);
   const lastDate = plan.steps[plan.steps.length - 1]?.fromDate ?? today;
   const last = scheduleOn(plan, step?.fromDate ?? lastDate);
@@ -81,7 +88,8 @@ function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): R
 }
 
 export function PlannedChanges(props: MedicationProps): ReactElement {
-  const [t, formats] = [useText(medicationText), useFormats()];
+  const t = useText(medicationText);
+  const formats = useFormats();
   const [editing, setEditing] = useState<{ step?: Step }>();
   const { steps } = currentSchedule(props.regimen, dayOf(props.now));
   const remove = async (step: Step): Promise<void> => {
@@ -92,7 +100,8 @@ export function PlannedChanges(props: MedicationProps): ReactElement {
     <Section title={t('planned')}>
       <Rows>
         {steps.map((step) => {
-          const [date, { slots }] = [formats.date(step.fromDate), step];
+          const date = formats.date(step.fromDate);
+          const { slots } = step;
           return (
             <Row
               key={step.fromDate}

@@ -1,6 +1,6 @@
 import { stockInput } from '@rare/core/contract/records/medication-forms';
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, slotsInOrder } from '@rare/core/rules/regimen';
+import { currentSchedule, slotsInOrder } from '@rare/core/rules/medications/regimen';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
@@ -9,20 +9,21 @@ import { useText } from '../../../lib/i18n/text';
 import { saveStock, stopTrackingStock } from '../../../lib/records/medications';
 import { commonText } from '../../../locales/common';
 import { medicationText } from '../../../locales/medications';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Card, Stat } from '../../common/Card';
-import { Submit } from '../../common/FormScreen';
-import { Inline, Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Card, Stat } from '../../common/basics/Card';
+import { Submit } from '../../common/forms/Submit';
+import { Inline, Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 import type { MedicationProps } from '../WithMedication';
 
 function StockSheet(props: MedicationProps & { onClose(): void }): ReactElement {
   const { regimen, stock, now, onClose } = props;
-  const [t, common] = [useText(medicationText), useText(commonText)];
+  const t = useText(medicationText);
+  const common = useText(commonText);
   const finish = (): void => {
     onClose();
     toast(common('saved'));
@@ -102,7 +103,8 @@ function StockSheet(props: MedicationProps & { onClose(): void }): ReactElement 
 }
 
 export function StockSection(props: MedicationProps): ReactElement {
-  const [t, formats] = [useText(medicationText), useFormats()];
+  const t = useText(medicationText);
+  const formats = useFormats();
   const [editing, setEditing] = useState(false);
   const { stock } = props;
   const edit = (): void => setEditing(true);

@@ -1,16 +1,16 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, isArchived } from '@rare/core/rules/regimen';
-import type { Dose } from '@rare/core/rules/schedule';
+import { currentSchedule, isArchived } from '@rare/core/rules/medications/regimen';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { newUnplannedDose } from '../../../lib/records/doses';
 import { deleteMedication } from '../../../lib/records/medications';
 import { doseText } from '../../../locales/doses';
 import { medicationText } from '../../../locales/medications';
-import { deleteAndGoBack } from '../../common/endings';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
+import { deleteAndGoBack } from '../../frames/endings';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
 import { AdherenceByRange } from '../../doses/AdherenceByRange';
 import { DoseSheet } from '../../doses/DoseSheet';
 import { useDoseWords } from '../../doses/use-dose-words';
@@ -22,7 +22,8 @@ import { StockSection } from './StockSection';
 
 function Detail(props: MedicationProps): ReactElement {
   const { regimen, now } = props;
-  const [t, words] = [useText(medicationText), useText(doseText)];
+  const t = useText(medicationText);
+  const words = useText(doseText);
   const [extra, setExtra] = useState<Dose>();
   const { id, name, personId } = regimen.medication;
   const today = dayOf(now);

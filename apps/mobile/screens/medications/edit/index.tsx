@@ -1,8 +1,8 @@
 import { medicationInput } from '@rare/core/contract/records/medication-forms';
 import { check } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
-import { editedRegimen } from '@rare/core/rules/medication-edits';
-import { currentSchedule, latestSchedule } from '@rare/core/rules/regimen';
+import { editedRegimen } from '@rare/core/rules/medications/medication-edits';
+import { currentSchedule, latestSchedule } from '@rare/core/rules/medications/regimen';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
@@ -11,10 +11,10 @@ import { setActivePerson, useListedPerson, useWhose } from '../../../lib/records
 import { askForReminders } from '../../../lib/reminders/permission';
 import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { PersonChips } from '../../common/PersonChips';
-import { TextField } from '../../common/TextField';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { PersonChips } from '../../records/parts/PersonChips';
+import { TextField } from '../../common/forms/TextField';
 import { LeftToday } from '../form/LeftToday';
 import { MedicationFields } from '../form/MedicationFields';
 import { toMedicationInput, valuesOf } from '../form/values';
@@ -32,8 +32,10 @@ function editionOf({ regimen, now }: MedicationProps): string {
 
 function EditForm(props: MedicationProps): ReactElement {
   const { regimen, stock, now } = props;
-  const [t, words] = [useText(medicationFormText), useText(medicationText)];
-  const [listed, whose] = [useListedPerson(), useWhose()];
+  const t = useText(medicationFormText);
+  const words = useText(medicationText);
+  const listed = useListedPerson();
+  const whose = useWhose();
   const { rhythm } = latestSchedule(regimen);
   const [before] = useState(() => ({ values: valuesOf(regimen, now), rhythm }));
   const form = useForm({

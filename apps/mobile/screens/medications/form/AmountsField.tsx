@@ -3,9 +3,9 @@ import type { Form } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
-import { Inline } from '../../common/layout';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
+import { Inline } from '../../common/basics/layout';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 import { NO_AMOUNT, type TimesValues, type TypedAmount } from './times-values';
 
 export interface TimesProps {
@@ -16,7 +16,8 @@ export interface TimesProps {
 
 /** Morning 10 mg, evening 5 mg. It opens on request, once there are two times. */
 export function AmountsField({ form, counted }: TimesProps): ReactElement | null {
-  const [t, words] = [useText(medicationFormText), useText(medicationText)];
+  const t = useText(medicationFormText);
+  const words = useText(medicationText);
   const { times, varies, doseText } = form.values;
   if (times.length < 2 && !varies) return null;
   const rows = times.map((time, index) => ({

@@ -1,18 +1,20 @@
-import type { Regimen } from '@rare/core/rules/regimen';
-import { nextDose } from '@rare/core/rules/schedule';
-import { todaysDoses } from '@rare/core/rules/today';
+import type { Regimen } from '@rare/core/rules/medications/regimen';
+import { nextDose } from '@rare/core/rules/medications/schedule';
+import { todaysDoses } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
-import { Card } from '../../common/Card';
-import { Column } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Card } from '../../common/basics/Card';
+import { Column } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 import { useDoseWords } from '../../doses/use-dose-words';
 
 /** What saving would leave of today, so that a change holds no surprise. */
 export function LeftToday({ regimen, now }: { regimen: Regimen; now: Date }): ReactElement {
-  const [t, formats, words] = [useText(medicationFormText), useFormats(), useDoseWords()];
+  const t = useText(medicationFormText);
+  const formats = useFormats();
+  const words = useDoseWords();
   const left = todaysDoses([regimen], now).filter(({ state }) => state === 'open');
   const next = left.length === 0 && nextDose(regimen, now);
   return (

@@ -3,13 +3,13 @@ import type { Form } from '../../../lib/forms/use-form';
 import { WEEK_ORDER, wordWeekday } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
-import { Chips, MultiChips } from '../../common/Chips';
-import { Inline } from '../../common/layout';
-import { Select } from '../../common/Select';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
-import { WhenField } from '../../common/WhenField';
+import { Chips, MultiChips } from '../../common/forms/Chips';
+import { Inline } from '../../common/basics/layout';
+import { Select } from '../../common/forms/Select';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
+import { WhenField } from '../../common/forms/WhenField';
 import { anchorOf, type MedicationValues } from './values';
 
 const TYPES = ['daily', 'weekdays', 'interval', 'cycle', 'asNeeded'] as const;
@@ -17,7 +17,8 @@ const UNITS = ['day', 'week', 'month'] as const;
 
 /** "Every day" in one line. Any other rhythm opens its own fields. */
 export function RhythmFields({ form }: { form: Form<MedicationValues> }): ReactElement {
-  const [t, language] = [useText(medicationFormText), useLanguage()];
+  const t = useText(medicationFormText);
+  const language = useLanguage();
   const { rhythm } = form.values;
   const types = TYPES.map((value) => ({ value, label: t(`rhythm.${value}`) }));
   const units = UNITS.map((value) => ({ value, label: t(`unit.${value}`) }));

@@ -2,10 +2,10 @@ import { MAX_TIMES_PER_DAY } from '@rare/core/contract/records/medications';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
-import { Button, IconButton } from '../../common/Button';
-import { Field } from '../../common/Field';
-import { Column, Inline } from '../../common/layout';
-import { WhenInput } from '../../common/WhenInput';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Field } from '../../common/forms/Field';
+import { Column, Inline } from '../../common/basics/layout';
+import { WhenInput } from '../../common/forms/WhenInput';
 import { AmountsField, type TimesProps } from './AmountsField';
 
 /** Each added time is the likeliest that is still free. */
@@ -13,7 +13,8 @@ const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00', '10:00'];
 
 export function TimesField({ form, counted }: TimesProps): ReactElement {
   const t = useText(medicationFormText);
-  const [{ times: value, amounts }, error] = [form.values, form.errorAt('times')];
+  const { times: value, amounts } = form.values;
+  const error = form.errorAt('times');
   const onChange = (times: string[]): void => form.set({ times });
   const remove = (index: number): void => {
     const isKept = (_: unknown, at: number): boolean => at !== index;

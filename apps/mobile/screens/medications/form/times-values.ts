@@ -1,5 +1,5 @@
 import type { Schedule } from '@rare/core/contract/records/medications';
-import { slotsInOrder } from '@rare/core/rules/regimen';
+import { slotsInOrder } from '@rare/core/rules/medications/regimen';
 import { typedNumber } from '../../../lib/forms/use-form';
 
 export interface TypedAmount {

@@ -1,7 +1,7 @@
 import type { Rhythm } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, type Regimen } from '@rare/core/rules/regimen';
-import { openDoses } from '@rare/core/rules/schedule';
+import { currentSchedule, type Regimen } from '@rare/core/rules/medications/regimen';
+import { openDoses } from '@rare/core/rules/medications/schedule';
 import { typedNumber } from '../../../lib/forms/use-form';
 import type { MedicineChoice } from '../../catalogues/MedicineField';
 import { timesInput, timesValues, type TimesValues } from './times-values';

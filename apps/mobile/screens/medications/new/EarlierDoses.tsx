@@ -1,5 +1,5 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
-import type { Dose } from '@rare/core/rules/schedule';
+import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { dotted } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -7,16 +7,18 @@ import { markDoses } from '../../../lib/records/doses';
 import { commonText } from '../../../locales/common';
 import { doseText } from '../../../locales/doses';
 import { medicationFormText } from '../../../locales/medication-form';
-import { Button } from '../../common/Button';
-import { Chips } from '../../common/Chips';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Chips } from '../../common/forms/Chips';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
 
 const STATES = ['taken', 'skipped'] as const;
 
 /** Asks about a new medication's doses that were due earlier today. */
 export function EarlierDoses({ doses, onDone }: { doses: Dose[]; onDone(): void }): ReactElement {
-  const [t, words, common] = [useText(medicationFormText), useText(doseText), useText(commonText)];
+  const t = useText(medicationFormText);
+  const words = useText(doseText);
+  const common = useText(commonText);
   const [answers, setAnswers] = useState<Record<string, DoseLog['state']>>({});
   const answer = async (dose: Dose, state: DoseLog['state']): Promise<void> => {
     await markDoses([dose], { state, at: dose.dueAt });

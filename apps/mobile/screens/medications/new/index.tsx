@@ -1,7 +1,7 @@
 import { medicationInput } from '@rare/core/contract/records/medication-forms';
 import { dayOf } from '@rare/core/rules/local-time';
-import type { Dose } from '@rare/core/rules/schedule';
-import { dosesBetween } from '@rare/core/rules/schedule';
+import type { Dose } from '@rare/core/rules/medications/schedule';
+import { dosesBetween } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
@@ -9,18 +9,19 @@ import { addMedication } from '../../../lib/records/medications';
 import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { medicationText } from '../../../locales/medications';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Inline } from '../../common/layout';
-import { PersonChips } from '../../common/PersonChips';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Inline } from '../../common/basics/layout';
+import { PersonChips } from '../../records/parts/PersonChips';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 import { MedicationFields } from '../form/MedicationFields';
 import { blankValues, toMedicationInput } from '../form/values';
 import { EarlierDoses } from './EarlierDoses';
 
 export default function NewMedicationScreen(): ReactElement {
-  const [t, personId] = [useText(medicationText), useActivePersonId()];
+  const t = useText(medicationText);
+  const personId = useActivePersonId();
   const listed = useListedPerson();
   const [earlier, setEarlier] = useState<Dose[]>();
   const finish = (): void => {
@@ -36,7 +37,8 @@ export default function NewMedicationScreen(): ReactElement {
     async onSubmit(input) {
       const regimen = await addMedication(input);
       setActivePerson(input.personId);
-      const [now, today] = [new Date(), regimen.medication.enteredOn];
+      const now = new Date();
+      const today = regimen.medication.enteredOn;
       const passed = dosesBetween([regimen], today, today, now).filter(({ dueAt }) => dueAt < now);
       if (passed.length > 0) setEarlier(passed);
       else finish();

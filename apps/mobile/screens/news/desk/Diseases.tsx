@@ -5,18 +5,19 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { switchNews, useDeskCoverage } from '../../../lib/queries/news-desk';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Button } from '../../common/Button';
-import { DiseaseSearch } from '../../common/DiseasePicker';
-import { Section } from '../../common/layout';
-import { Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Sheet } from '../../common/Sheet';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
-import { Toggle } from '../../common/Toggle';
+import { Button } from '../../common/basics/Button';
+import { DiseaseSearch } from '../../catalogues/DiseasePicker';
+import { Section } from '../../common/basics/layout';
+import { Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
+import { Toggle } from '../../common/forms/Toggle';
 
 export function Diseases({ children }: { children: ReactNode }): ReactElement {
-  const [t, formats] = [useText(newsDeskText), useFormats()];
+  const t = useText(newsDeskText);
+  const formats = useFormats();
   const coverage = useDeskCoverage();
   const [searching, setSearching] = useState(false);
 

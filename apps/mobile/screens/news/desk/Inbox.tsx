@@ -5,10 +5,10 @@ import { dismissLead, startFromLead, useLeads } from '../../../lib/queries/news-
 import { toastWithUndo } from '../../../lib/undo';
 import { newsDeskText } from '../../../locales/news-desk';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Chips } from '../../common/Chips';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
+import { Button } from '../../common/basics/Button';
+import { Chips } from '../../common/forms/Chips';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
 import { LeadCard } from '../LeadCard';
 
 function LeadActions({ lead: { id, status } }: { lead: Lead }): ReactElement {

@@ -9,11 +9,11 @@ import { useDeskSummaries } from '../../../lib/queries/news-desk';
 import { useSettled } from '../../../lib/use-settled';
 import { newsDeskText } from '../../../locales/news-desk';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Chips } from '../../common/Chips';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { SearchField } from '../../common/TextField';
+import { Button } from '../../common/basics/Button';
+import { Chips } from '../../common/forms/Chips';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { SearchField } from '../../common/forms/TextField';
 
 const ICONS = {
   draft: 'pen',
@@ -23,7 +23,9 @@ const ICONS = {
 } as const;
 
 function SummaryRow({ summary }: { summary: DeskSummary }): ReactElement {
-  const [t, formats, language] = [useText(newsDeskText), useFormats(), useLanguage()];
+  const t = useText(newsDeskText);
+  const formats = useFormats();
+  const language = useLanguage();
   return (
     <Rows>
       <Row

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Segmented } from '../../common/Chips';
+import { Segmented } from '../../common/forms/Chips';
 import { Diseases } from './Diseases';
 import { Inbox } from './Inbox';
 import { Summaries } from './Summaries';

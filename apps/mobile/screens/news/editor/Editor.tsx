@@ -10,14 +10,14 @@ import { useText } from '../../../lib/i18n/text';
 import { changeSummary } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Segmented } from '../../common/Chips';
-import { savedAndGoBack } from '../../common/endings';
-import { Submit } from '../../common/FormScreen';
-import { Section } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
-import { EditConflict } from '../../common/EditConflict';
-import { toInstant } from '../../common/WhenField';
+import { Segmented } from '../../common/forms/Chips';
+import { savedAndGoBack } from '../../frames/endings';
+import { Submit } from '../../common/forms/Submit';
+import { Section } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
+import { EditConflict } from '../../common/forms/EditConflict';
+import { toInstant } from '../../common/forms/WhenField';
 import { LeadCard } from '../LeadCard';
 import { NoteFields, SourceFields, SubjectFields, TextFields, TimingFields } from './Fields';
 import { MoreActions } from './MoreActions';
@@ -71,7 +71,9 @@ interface Props {
 }
 
 export function Editor({ opened, lead }: Props): ReactElement {
-  const [t, common, formats] = [useText(newsDeskText), useText(commonText), useFormats()];
+  const t = useText(newsDeskText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const [kept] = useState(() => keptWork(opened));
   const versions = useVersions(opened, kept?.version ?? opened.version);
   const plainForm = useSummaryForm(versions, kept?.values ?? valuesOf(opened));

@@ -6,13 +6,13 @@ import { useText } from '../../../lib/i18n/text';
 import { switchNews, useDeskCoverage } from '../../../lib/queries/news-desk';
 import { newsText } from '../../../locales/news';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Banner } from '../../common/Banner';
-import { Chips } from '../../common/Chips';
-import { DiseasePicker } from '../../common/DiseasePicker';
-import { Column, Inline, Section } from '../../common/layout';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
-import { MomentField } from '../../common/WhenField';
+import { Banner } from '../../common/basics/Banner';
+import { Chips } from '../../common/forms/Chips';
+import { DiseasePicker } from '../../catalogues/DiseasePicker';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
+import { MomentField } from '../../common/forms/WhenField';
 import { TrialPicker } from '../../trials/TrialPicker';
 import type { Notes, Values } from './values';
 
@@ -29,7 +29,8 @@ interface Props {
 }
 
 export function TextFields({ form }: Props): ReactElement {
-  const [t, reader] = [useText(newsDeskText), useText(newsText)];
+  const t = useText(newsDeskText);
+  const reader = useText(newsText);
   const labels = { title: t('titleField'), summary: reader('inBrief'), meaning: reader('meaning') };
   return (
     <Column>
@@ -53,7 +54,9 @@ export function TextFields({ form }: Props): ReactElement {
 }
 
 export function SubjectFields({ form }: Props): ReactElement {
-  const [t, reader, formats] = [useText(newsDeskText), useText(newsText), useFormats()];
+  const t = useText(newsDeskText);
+  const reader = useText(newsText);
+  const formats = useFormats();
   const enabled = useDeskCoverage().data?.enabled;
   const { diseases, evidence } = form.values;
   const off = diseases.filter(({ id }) => enabled?.every(({ disease }) => disease.id !== id));

@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { WIDTH } from '../../../lib/theme/tokens';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Chips } from '../../common/Chips';
-import { Column } from '../../common/layout';
+import { Chips } from '../../common/forms/Chips';
+import { Column } from '../../common/basics/layout';
 import { SummaryText } from '../SummaryText';
 
 type Props = Pick<DeskSummary, 'content'> & { diseases: DiseaseName[] } & Partial<

@@ -5,11 +5,11 @@ import { useText } from '../../../lib/i18n/text';
 import { useRevisions } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Button } from '../../common/Button';
-import { ShowMore } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Sheet } from '../../common/Sheet';
-import { Loaded } from '../../common/states';
+import { Button } from '../../common/basics/Button';
+import { ShowMore } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Loaded } from '../../common/loading/states';
 import { Preview } from './Preview';
 
 interface Props {
@@ -20,7 +20,9 @@ interface Props {
 }
 
 export function Revisions({ newsId, onUse, onClose }: Props): ReactElement {
-  const [t, common, formats] = [useText(newsDeskText), useText(commonText), useFormats()];
+  const t = useText(newsDeskText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const revisions = useRevisions(newsId);
   const [shown, setShown] = useState<NewsRevision>();
   if (shown) {

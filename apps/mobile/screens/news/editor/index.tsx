@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { useDeskSummary } from '../../../lib/queries/news-desk';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Fresh } from '../../common/Fresh';
+import { Fresh } from '../../frames/Fresh';
 import { Editor } from './Editor';
 import { blankSummary } from './values';
 

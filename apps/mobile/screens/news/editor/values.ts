@@ -1,7 +1,7 @@
 import { EMPTY_DRAFT, type NewsDraft } from '@rare/core/contract/news-content';
 import type { DiseaseName } from '@rare/core/contract/diseases';
 import type { DeskSummary, NewsEdition } from '@rare/core/contract/news-desk';
-import { toDayAndTime, type DayAndTime } from '../../common/WhenField';
+import { toDayAndTime, type DayAndTime } from '../../common/forms/WhenField';
 
 /** A summary's content as the form holds it: with names in place of ids. */
 export type Written = Omit<NewsDraft, 'diseaseIds' | 'trialIds'> & {

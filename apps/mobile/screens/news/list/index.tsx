@@ -6,22 +6,25 @@ import { useText } from '../../../lib/i18n/text';
 import { useBookmarks, useCoverage, useNewsList } from '../../../lib/queries/news';
 import { useSettled } from '../../../lib/use-settled';
 import { newsText } from '../../../locales/news';
-import { Button } from '../../common/Button';
-import { Segmented, type Option } from '../../common/Chips';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
-import { Select } from '../../common/Select';
-import type { EmptyProps } from '../../common/states';
-import { SearchField } from '../../common/TextField';
+import { Button } from '../../common/basics/Button';
+import { Segmented, type Option } from '../../common/forms/Chips';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
+import { Select } from '../../common/forms/Select';
+import type { EmptyProps } from '../../common/loading/states';
+import { SearchField } from '../../common/forms/TextField';
 import { NewsRow } from '../NewsRow';
 import { WithoutNews } from '../WithoutNews';
 
 /** A choice of diseases is one of these, or one disease's id. */
-const [MINE, ALL] = ['mine', 'all'];
+const MINE = 'mine';
+const ALL = 'all';
 
 function useDiseaseOptions(linkedId?: string): Option<string>[] {
-  const [t, formats, member] = [useText(newsText), useFormats(), useMember()];
+  const t = useText(newsText);
+  const formats = useFormats();
+  const member = useMember();
   const others = [...useCoverage(linkedId ? [linkedId] : undefined), ...useCoverage()];
   const diseases = [...(member?.diseases ?? []), ...others.map(({ disease }) => disease)];
   const names = new Map(diseases.map((disease) => [disease.id, formats.disease(disease)]));
@@ -33,7 +36,8 @@ function useDiseaseOptions(linkedId?: string): Option<string>[] {
 }
 
 function Latest({ diseaseId, views }: { diseaseId?: string; views: ReactNode }): ReactElement {
-  const [t, member] = [useText(newsText), useMember()];
+  const t = useText(newsText);
+  const member = useMember();
   const [choice, setChoice] = useState(diseaseId ?? (member ? MINE : ALL));
   const [region, setRegion] = useState<SourceRegion>();
   const [typed, setTyped] = useState('');
@@ -111,7 +115,8 @@ function Bookmarks({ views }: { views: ReactNode }): ReactElement {
 }
 
 export default function NewsListScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
-  const [t, member] = [useText(newsText), useMember()];
+  const t = useText(newsText);
+  const member = useMember();
   const [view, setView] = useState<'latest' | 'bookmarks'>('latest');
   const options = (['latest', 'bookmarks'] as const).map((value) => ({ value, label: t(value) }));
   const views = member && (

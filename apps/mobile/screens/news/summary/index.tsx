@@ -10,17 +10,18 @@ import { markRead, setBookmark, useBookmarks, useNews } from '../../../lib/queri
 import { commonText } from '../../../locales/common';
 import { newsText } from '../../../locales/news';
 import { ensureMember, go } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { TrialRow } from '../../trials/TrialRow';
 import { SummaryText } from '../SummaryText';
 
 function Actions({ summary: { id, bookmarked } }: { summary: NewsSummary }): ReactElement {
-  const [t, common] = [useText(newsText), useText(commonText)];
+  const t = useText(newsText);
+  const common = useText(commonText);
   const toggle = async (): Promise<void> => {
     if (!(await ensureMember())) return;
     await setBookmark(id, !bookmarked);
@@ -39,7 +40,9 @@ function Actions({ summary: { id, bookmarked } }: { summary: NewsSummary }): Rea
 }
 
 function NextSteps({ summary }: { summary: NewsSummary }): ReactElement {
-  const [t, language, member] = [useText(newsText), useLanguage(), useMember()];
+  const t = useText(newsText);
+  const language = useLanguage();
+  const member = useMember();
   const { diseases } = summary;
   const disease = diseases.find(({ id }) => member?.diseaseIds.includes(id)) ?? diseases[0];
   const { title } = textFor(summary.texts, language);
@@ -80,7 +83,9 @@ function NextSteps({ summary }: { summary: NewsSummary }): ReactElement {
 }
 
 export default function NewsScreen({ newsId }: { newsId: string }): ReactElement {
-  const [t, language, online] = [useText(newsText), useLanguage(), useOnline()];
+  const t = useText(newsText);
+  const language = useLanguage();
+  const online = useOnline();
   const news = useNews(newsId);
   // Kept loaded, so that a new bookmark is on the device at once.
   useBookmarks();

@@ -10,11 +10,11 @@ import {
 import { markRemindersRead, reminderHistory } from '../../../lib/reminders/history';
 import { notificationsText } from '../../../locales/notifications';
 import { go } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
-import { Failure } from '../../common/states';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
+import { Failure } from '../../common/loading/states';
 import { NotificationRow, ReminderRow } from '../NotificationRow';
 import { mergeByTime } from './merge';
 

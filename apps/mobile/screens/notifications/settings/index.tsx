@@ -1,5 +1,5 @@
 import { serverType } from '@rare/core/contract/notifications';
-import { FOLLOW_UP_MINUTES } from '@rare/core/rules/reminders';
+import { FOLLOW_UP_MINUTES } from '@rare/core/rules/reminders/reminders';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useMember } from '../../../lib/account/session';
@@ -15,13 +15,13 @@ import { reminderSettings, type ReminderSettings } from '../../../lib/reminders/
 import { notificationsText } from '../../../locales/notifications';
 import { checkRemindersText } from '../../../locales/reminders-check';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
-import { Toggle } from '../../common/Toggle';
+import { Button } from '../../common/basics/Button';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
+import { Toggle } from '../../common/forms/Toggle';
 import { RemindersBanner } from '../../reminders/RemindersBanner';
 
 function ServerToggles(): ReactElement {

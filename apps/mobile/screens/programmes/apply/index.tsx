@@ -5,19 +5,20 @@ import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { apply, editApplication, useProgramme } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
-import { savedAndGoBack } from '../../common/endings';
-import { Fact } from '../../common/Fact';
-import { LoadedScreen } from '../../common/LoadedScreen';
+import { savedAndGoBack } from '../../frames/endings';
+import { Fact } from '../../common/basics/Fact';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { useZonedTime } from '../../associations/zoned-time';
-import { Banner } from '../../common/Banner';
-import { Card } from '../../common/Card';
-import { FormScreen } from '../../common/FormScreen';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
+import { Banner } from '../../common/basics/Banner';
+import { Card } from '../../common/basics/Card';
+import { FormScreen } from '../../frames/FormScreen';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 
 function ApplicationForm({ programme }: { programme: Programme }): ReactElement {
-  const [t, zoned] = [useText(programmesText), useZonedTime()];
+  const t = useText(programmesText);
+  const zoned = useZonedTime();
   const [id] = useState(newId);
   const mine = programme.myApplication;
   const form = useForm({

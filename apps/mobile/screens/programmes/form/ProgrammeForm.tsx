@@ -9,10 +9,10 @@ import { cachedProgrammes, editProgramme, publishProgramme } from '../../../lib/
 import { programmesText } from '../../../locales/programmes';
 import { replace } from '../../../navigation/go';
 import { useZonedTime } from '../../associations/zoned-time';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { TextField } from '../../common/TextField';
-import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { TextField } from '../../common/forms/TextField';
+import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
 
 interface Props {
   associationId: string;
@@ -20,7 +20,8 @@ interface Props {
 }
 
 export function ProgrammeForm({ associationId, programme }: Props): ReactElement {
-  const [t, zoned] = [useText(programmesText), useZonedTime()];
+  const t = useText(programmesText);
+  const zoned = useZonedTime();
   const [id] = useState(newId);
   const form = useForm({
     schema: newProgramme,

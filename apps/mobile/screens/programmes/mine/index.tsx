@@ -5,11 +5,12 @@ import { useMyApplications } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
 import { go, goToTab } from '../../../navigation/go';
 import { ApplicationMark } from '../../associations/marks';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
 
 export default function MyApplicationsScreen(): ReactElement {
-  const [t, formats] = [useText(programmesText), useFormats()];
+  const t = useText(programmesText);
+  const formats = useFormats();
   return (
     <ListScreen
       title={t('myApplications')}

@@ -6,11 +6,12 @@ import { withdrawApplication } from '../../../lib/queries/programmes';
 import { commonText } from '../../../locales/common';
 import { programmesText } from '../../../locales/programmes';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/basics/Button';
 import { ApplicationCard } from '../ApplicationCard';
 
 export function MyApplication({ programme }: { programme: Programme }): ReactElement | null {
-  const [t, common] = [useText(programmesText), useText(commonText)];
+  const t = useText(programmesText);
+  const common = useText(commonText);
   const { id: programmeId, open, myApplication: mine } = programme;
   if (!mine) return null;
   const withdraw = async (): Promise<void> => {

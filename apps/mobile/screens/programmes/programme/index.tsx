@@ -11,20 +11,22 @@ import { go } from '../../../navigation/go';
 import { useJoining } from '../../associations/joining';
 import { HostLink } from '../../associations/parts';
 import { useZonedTime } from '../../associations/zoned-time';
-import { Banner } from '../../common/Banner';
-import { Button, IconButton } from '../../common/Button';
-import { Card, Pill, Stat } from '../../common/Card';
-import { deleteAndGoBack } from '../../common/endings';
-import { Fact } from '../../common/Fact';
-import { Inline } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Card, Pill, Stat } from '../../common/basics/Card';
+import { deleteAndGoBack } from '../../frames/endings';
+import { Fact } from '../../common/basics/Fact';
+import { Inline } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { MyApplication } from './MyApplication';
 
 function Summary({ programme }: { programme: Programme }): ReactElement {
-  const [t, labels, zoned] = [useText(programmesText), useText(activitiesText), useZonedTime()];
+  const t = useText(programmesText);
+  const labels = useText(activitiesText);
+  const zoned = useZonedTime();
   const formats = useFormats();
   const { open, places, applicationCount, acceptedCount } = programme;
   return (
@@ -58,7 +60,8 @@ function Managing({
   programme: Programme;
   onApply?(): unknown;
 }): ReactElement {
-  const [t, common] = [useText(programmesText), useText(commonText)];
+  const t = useText(programmesText);
+  const common = useText(commonText);
   const { id: programmeId, applicationCount } = programme;
   const remove = (): Promise<void> =>
     deleteAndGoBack({ title: t('deleteTitle') }, () => removeProgramme(programmeId));
@@ -78,7 +81,8 @@ function Managing({
 }
 
 export default function ProgrammeScreen({ programmeId }: { programmeId: string }): ReactElement {
-  const [t, common] = [useText(programmesText), useText(commonText)];
+  const t = useText(programmesText);
+  const common = useText(commonText);
   const query = useProgramme(programmeId);
   const { asMember, sheet } = useJoining();
   const inviting = query.data?.open && !query.data.myApplication ? query.data : undefined;

@@ -12,14 +12,14 @@ import { activitiesText } from '../../../locales/activities';
 import { commonText } from '../../../locales/common';
 import { programmesText } from '../../../locales/programmes';
 import { ManagerGate } from '../../associations/gates';
-import { Button, IconButton } from '../../common/Button';
-import { Segmented } from '../../common/Chips';
-import { Submit } from '../../common/FormScreen';
-import { Column } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Segmented } from '../../common/forms/Chips';
+import { Submit } from '../../common/forms/Submit';
+import { Column } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 import { ApplicationCard } from '../ApplicationCard';
 
 const OUTCOMES = decisionInput.shape.status.options;
@@ -52,11 +52,9 @@ function DecisionSheet({ decision, onClose }: { decision: Decision; onClose(): v
 }
 
 function Review({ programme }: { programme: Programme }): ReactElement {
-  const [t, labels, common] = [
-    useText(programmesText),
-    useText(activitiesText),
-    useText(commonText),
-  ];
+  const t = useText(programmesText);
+  const labels = useText(activitiesText);
+  const common = useText(commonText);
   const [shown, setShown] = useState<ApplicationStatus>();
   const [decision, setDecision] = useState<Decision>();
   const { id, places, applicationCount, acceptedCount: accepted } = programme;

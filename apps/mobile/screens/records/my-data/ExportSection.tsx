@@ -1,5 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { exportFile } from '@rare/core/rules/record-export';
+import { exportFile } from '@rare/core/rules/records/record-export';
 import type { ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { shareFile } from '../../../lib/files/share-file';
@@ -7,13 +7,15 @@ import { useLanguage, useText } from '../../../lib/i18n/text';
 import { loadRecordSections } from '../../../lib/records/transfer';
 import { useBehind } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Text } from '../../common/Text';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Text } from '../../common/basics/Text';
 import { csvOf, TABLES, type Table } from './tables';
 
 export function ExportSection(): ReactElement {
-  const [t, language, behind] = [useText(myDataText), useLanguage(), useBehind()];
+  const t = useText(myDataText);
+  const language = useLanguage();
+  const behind = useBehind();
 
   const exportAs = async (table?: Table): Promise<void> => {
     const question = { title: t('partialTitle'), body: t('partialBody') };

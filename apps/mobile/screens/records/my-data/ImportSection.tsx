@@ -5,10 +5,10 @@ import { wordError, wordIssue } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { bringBack, importRecords, type ImportOutcome } from '../../../lib/records/transfer';
 import { myDataText } from '../../../locales/my-data';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Column, Section } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Column, Section } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 
 function Refusal({ error }: { error: unknown }): ReactElement {
   const t = useText(myDataText);

@@ -6,12 +6,12 @@ import { useText } from '../../../lib/i18n/text';
 import { syncNow, useSyncStatus } from '../../../lib/sync/service';
 import { useBehind, useUnsentCount } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Icon } from '../../common/Icon';
-import { Column, Inline } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Icon } from '../../common/basics/Icon';
+import { Column, Inline } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
 import { SyncBanner } from '../SyncBanner';
 import { ExportSection } from './ExportSection';
 import { ImportSection } from './ImportSection';
@@ -23,9 +23,12 @@ async function syncOrSayWhy(): Promise<void> {
 }
 
 function SyncStatus(): ReactElement | null {
-  const [t, formats, member] = [useText(myDataText), useFormats(), useMember()];
+  const t = useText(myDataText);
+  const formats = useFormats();
+  const member = useMember();
   const { syncedAt, problem } = useSyncStatus();
-  const [count, behind] = [useUnsentCount(), useBehind()];
+  const count = useUnsentCount();
+  const behind = useBehind();
   // Keeps "2 min ago" true.
   useNow();
   if (count === undefined) return null;

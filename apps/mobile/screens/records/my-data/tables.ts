@@ -1,7 +1,7 @@
 import type { Language } from '@rare/core/contract/fields';
-import { toCsv } from '@rare/core/rules/csv';
+import { toCsv } from '@rare/core/rules/text/csv';
 import { dayOf, timeOf } from '@rare/core/rules/local-time';
-import type { RecordSections } from '@rare/core/rules/record-export';
+import type { RecordSections } from '@rare/core/rules/records/record-export';
 import { wordRhythm } from '../../../lib/i18n/rhythms';
 import type { KeyOf } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';

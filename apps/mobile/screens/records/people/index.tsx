@@ -5,13 +5,13 @@ import { useText } from '../../../lib/i18n/text';
 import { removePerson, savePerson, useHousehold } from '../../../lib/records/people';
 import { commonText } from '../../../locales/common';
 import { peopleText } from '../../../locales/people';
-import { Button, IconButton } from '../../common/Button';
-import { NameSheet } from '../../common/NameSheet';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Empty, Loaded } from '../../common/states';
-import { SyncMark } from '../../common/SyncMark';
-import { Text } from '../../common/Text';
+import { Button, IconButton } from '../../common/basics/Button';
+import { NameSheet } from '../../common/forms/NameSheet';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Empty, Loaded } from '../../common/loading/states';
+import { SyncMark } from '../parts/SyncMark';
+import { Text } from '../../common/basics/Text';
 
 /** Someone new has no id yet. */
 interface Named {
@@ -20,7 +20,8 @@ interface Named {
 }
 
 export default function PeopleScreen(): ReactElement {
-  const [t, common] = [useText(peopleText), useText(commonText)];
+  const t = useText(peopleText);
+  const common = useText(commonText);
   const people = useHousehold();
   const [editing, setEditing] = useState<Named>();
 

@@ -5,15 +5,16 @@ import { useText } from '../../../lib/i18n/text';
 import type { RefusedRecord } from '../../../lib/sync/ledger';
 import { resendRefused, useRefused } from '../../../lib/sync/status';
 import { syncText } from '../../../locales/sync';
-import { Button } from '../../common/Button';
-import { FieldError } from '../../common/Field';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { FieldError } from '../../common/forms/Field';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Text } from '../../common/basics/Text';
 import { openRecord } from './open-record';
 
 function RefusedRow({ record }: { record: RefusedRecord }): ReactElement {
-  const [t, formats] = [useText(syncText), useFormats()];
+  const t = useText(syncText);
+  const formats = useFormats();
   const firstOf = (...names: string[]): string | undefined =>
     names.map((name) => record.body?.[name]).find((value) => typeof value === 'string');
   const when = firstOf('date', 'occurredAt', 'at') ?? record.updatedAt;

@@ -5,9 +5,9 @@ import { findObstacles, type Obstacle } from '../../../lib/reminders/obstacles';
 import { askForReminders, usePermission } from '../../../lib/reminders/permission';
 import { openNotificationSettings } from '../../../lib/reminders/system-permission';
 import { checkRemindersText } from '../../../locales/reminders-check';
-import type { IconName } from '../../common/Icon';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
+import type { IconName } from '../../common/basics/Icon';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
 
 const ICONS: Record<Obstacle['name'], IconName> = {
   exactAlarms: 'clock',

@@ -5,13 +5,14 @@ import { commonText } from '../../../locales/common';
 import { settingsText } from '../../../locales/settings';
 import { go } from '../../../navigation/go';
 import { ConsentTerms } from '../../account/ConsentTerms';
-import { Card } from '../../common/Card';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
+import { Card } from '../../common/basics/Card';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
 
 export default function AboutScreen(): ReactElement {
-  const [t, common] = [useText(settingsText), useText(commonText)];
+  const t = useText(settingsText);
+  const common = useText(commonText);
   return (
     <Screen title={t('about')}>
       <Card kind="hero">

@@ -5,12 +5,13 @@ import { useConsents } from '../../../lib/queries/settings';
 import { settingsText } from '../../../locales/settings';
 import { go } from '../../../navigation/go';
 import { ConsentTerms } from '../../account/ConsentTerms';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
 
 export default function ConsentsScreen(): ReactElement {
-  const [t, formats] = [useText(settingsText), useFormats()];
+  const t = useText(settingsText);
+  const formats = useFormats();
   return (
     <Screen title={t('consents')}>
       <Loaded query={useConsents()}>

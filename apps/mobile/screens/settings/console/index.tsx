@@ -8,11 +8,11 @@ import { useLeads } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
 import { consoleText } from '../../../locales/console';
 import { go } from '../../../navigation/go';
-import { Pill } from '../../common/Card';
-import { Chip } from '../../common/Chips';
-import { Column, Inline, Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
+import { Pill } from '../../common/basics/Card';
+import { Chip } from '../../common/forms/Chips';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
 
 const ICONS = {
   NewsDesk: 'newspaper',
@@ -51,8 +51,11 @@ function Desk({
 }
 
 export default function ConsoleScreen(): ReactElement {
-  const [t, common] = [useText(consoleText), useText(commonText)];
-  const [leads, reports, requests] = [useLeads('new'), useReportQueue(), useWaitingRequests()];
+  const t = useText(consoleText);
+  const common = useText(commonText);
+  const leads = useLeads('new');
+  const reports = useReportQueue();
+  const requests = useWaitingRequests();
   return (
     <Screen wide title={common('console')}>
       <Inline wrap gap="md" align="flex-start">

@@ -14,13 +14,14 @@ import { accountText } from '../../../locales/account';
 import { commonText } from '../../../locales/common';
 import { settingsText } from '../../../locales/settings';
 import { EmailField, PasswordField, PhoneField } from '../../account/fields';
-import { Banner } from '../../common/Banner';
-import { Card } from '../../common/Card';
-import { Submit } from '../../common/FormScreen';
-import { Screen } from '../../common/Screen';
+import { Banner } from '../../common/basics/Banner';
+import { Card } from '../../common/basics/Card';
+import { Submit } from '../../common/forms/Submit';
+import { Screen } from '../../frames/Screen';
 
 function Confirmation(): ReactElement | null {
-  const [t, account] = [useText(settingsText), useText(accountText)];
+  const t = useText(settingsText);
+  const account = useText(accountText);
   const mail = useMailStatus().data;
   if (!mail?.available) return null;
   if (mail.confirmed) return <Banner icon="circle-check" message={account('confirmed')} />;
@@ -31,7 +32,8 @@ function Confirmation(): ReactElement | null {
 }
 
 export default function ContactDetailsScreen(): ReactElement {
-  const [t, common] = [useText(settingsText), useText(commonText)];
+  const t = useText(settingsText);
+  const common = useText(commonText);
   const member = useMember();
   const saved = (): void => toast(common('saved'));
   const address = useForm({

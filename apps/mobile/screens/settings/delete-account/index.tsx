@@ -9,10 +9,10 @@ import { settingsText } from '../../../locales/settings';
 import { goToTab } from '../../../navigation/go';
 import { PasswordField } from '../../account/fields';
 import AccountFlow from '../../account/flow';
-import { Submit } from '../../common/FormScreen';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
-import { Toggle } from '../../common/Toggle';
+import { Submit } from '../../common/forms/Submit';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
+import { Toggle } from '../../common/forms/Toggle';
 import { ExportAccountButton } from '../ExportAccountButton';
 
 function DeletionForm({ accountId }: { accountId: string }): ReactElement {

@@ -5,15 +5,16 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { signOutDevice, useDevices } from '../../../lib/queries/settings';
 import { settingsText } from '../../../locales/settings';
-import { IconButton } from '../../common/Button';
-import { Pill } from '../../common/Card';
-import { ShowMore } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
+import { IconButton } from '../../common/basics/Button';
+import { Pill } from '../../common/basics/Card';
+import { ShowMore } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
 
 function DeviceRow({ id, device, current, createdAt, refreshedAt }: Device): ReactElement {
-  const [t, formats] = [useText(settingsText), useFormats()];
+  const t = useText(settingsText);
+  const formats = useFormats();
   const name = device || t('otherDevice');
   const signOut = (): Promise<void> => signOutDevice(id).then(() => toast(t('deviceSignedOut')));
   return (

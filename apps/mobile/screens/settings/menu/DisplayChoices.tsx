@@ -4,9 +4,9 @@ import { useText } from '../../../lib/i18n/text';
 import { setPreferences, usePreferences } from '../../../lib/preferences';
 import { changeLanguage } from '../../../lib/queries/settings';
 import { settingsText } from '../../../locales/settings';
-import { Card } from '../../common/Card';
-import { Chips } from '../../common/Chips';
-import { Section } from '../../common/layout';
+import { Card } from '../../common/basics/Card';
+import { Chips } from '../../common/forms/Chips';
+import { Section } from '../../common/basics/layout';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 

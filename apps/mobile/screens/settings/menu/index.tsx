@@ -5,9 +5,9 @@ import { useText } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
 import { settingsText } from '../../../locales/settings';
 import { ensureMember, go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
+import { Button } from '../../common/basics/Button';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
 import { ExportAccountButton } from '../ExportAccountButton';
 import { LinkRows, type Link } from '../LinkRows';
 import { askToSignOut } from './ask-to-sign-out';
@@ -32,9 +32,12 @@ const ACCOUNT: Link[] = [
 ];
 
 export default function SettingsScreen(): ReactElement {
-  const [t, common, formats] = [useText(settingsText), useText(commonText), useFormats()];
+  const t = useText(settingsText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const session = useSession();
-  const [{ profile }, member] = [session, memberOf(session)];
+  const { profile } = session;
+  const member = memberOf(session);
   return (
     <Screen title={common('settings')}>
       {member ? (

@@ -9,16 +9,17 @@ import { settingsText } from '../../../locales/settings';
 import { goBack } from '../../../navigation/go';
 import { PasswordField } from '../../account/fields';
 import { RecoveryCodeStep } from '../../account/RecoveryCodeStep';
-import { Card } from '../../common/Card';
-import { savedAndGoBack } from '../../common/endings';
-import { Submit } from '../../common/FormScreen';
-import { Section } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
+import { Card } from '../../common/basics/Card';
+import { savedAndGoBack } from '../../frames/endings';
+import { Submit } from '../../common/forms/Submit';
+import { Section } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
 
 export default function PasswordScreen({ only }: { only?: 'code' }): ReactElement {
   const accountId = useMember()?.id;
-  const [t, account] = [useText(settingsText), useText(accountText)];
+  const t = useText(settingsText);
+  const account = useText(accountText);
   const [code, setCode] = useState<string>();
   const change = useForm({
     schema: passwordChange,

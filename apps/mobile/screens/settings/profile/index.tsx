@@ -8,12 +8,13 @@ import { changeProfile } from '../../../lib/queries/settings';
 import { accountText } from '../../../locales/account';
 import { settingsText } from '../../../locales/settings';
 import { NicknameField } from '../../account/fields';
-import { DiseasePicker } from '../../common/DiseasePicker';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
+import { DiseasePicker } from '../../catalogues/DiseasePicker';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
 
 export default function ProfileScreen(): ReactElement {
-  const [t, account] = [useText(settingsText), useText(accountText)];
+  const t = useText(settingsText);
+  const account = useText(accountText);
   const member = useMember();
   const form = useForm({
     schema: profileChange,

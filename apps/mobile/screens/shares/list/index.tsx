@@ -6,15 +6,16 @@ import { useText } from '../../../lib/i18n/text';
 import { revokeShare, useMyShares } from '../../../lib/queries/shares';
 import { shareText } from '../../../locales/shares';
 import { go } from '../../../navigation/go';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Text } from '../../common/basics/Text';
 import { ShareCard } from '../ShareCard';
 
 function MyShare({ share }: { share: OwnShare }): ReactElement {
-  const [t, formats] = [useText(shareText), useFormats()];
+  const t = useText(shareText);
+  const formats = useFormats();
   const revoke = async (): Promise<void> => {
     const question = { title: t('revokeTitle'), body: t('revokeBody'), confirmLabel: t('revoke') };
     if (!(await confirm({ ...question, destructive: true }))) return;

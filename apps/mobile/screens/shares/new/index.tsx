@@ -3,7 +3,7 @@ import { toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { shareText } from '../../../locales/shares';
 import { replace } from '../../../navigation/go';
-import { FormScreen } from '../../common/FormScreen';
+import { FormScreen } from '../../frames/FormScreen';
 import { ShareChoices } from '../ShareChoices';
 import { useShareForm } from '../use-share-form';
 

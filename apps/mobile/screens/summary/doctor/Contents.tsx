@@ -5,14 +5,15 @@ import { openQuestions } from '../../../lib/records/visits';
 import type { Summary } from '../../../lib/summary/load';
 import { summaryText } from '../../../locales/summary';
 import { go } from '../../../navigation/go';
-import { Card, Stat } from '../../common/Card';
-import { Inline } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Text } from '../../common/Text';
+import { Card, Stat } from '../../common/basics/Card';
+import { Inline } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Text } from '../../common/basics/Text';
 
 /** What the PDF will hold, and the way to add what it lacks. */
 export function Contents({ summary }: { summary: Summary }): ReactElement {
-  const [t, formats] = [useText(summaryText), useFormats()];
+  const t = useText(summaryText);
+  const formats = useFormats();
   const { range, medicines, adherence, events, symptoms, visit, name, card } = summary;
   const entries = symptoms.reduce((total, { pattern }) => total + pattern.entries, 0);
   const questions = visit ? openQuestions(visit).length : 0;

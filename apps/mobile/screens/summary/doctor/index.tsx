@@ -2,7 +2,7 @@ import { MAX_SUMMARY_DAYS, summaryRange } from '@rare/core/contract/records/summ
 import { FIRST_PULLED_DAYS } from '@rare/core/contract/records/sync';
 import { check } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
-import { lastDays, type DayRange } from '@rare/core/rules/pattern';
+import { lastDays, type DayRange } from '@rare/core/rules/symptoms/pattern';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { PDF_BY_PRINT_DIALOG, sharePdf } from '../../../lib/files/share-pdf';
@@ -18,14 +18,14 @@ import { summaryPage } from '../../../lib/summary/page';
 import { useBehind } from '../../../lib/sync/status';
 import { patternText } from '../../../locales/pattern';
 import { summaryText } from '../../../locales/summary';
-import { ActivePerson } from '../../common/ActivePerson';
-import { Chips, type Option } from '../../common/Chips';
-import { FormScreen } from '../../common/FormScreen';
-import { Inline } from '../../common/layout';
-import { LoadedScreen } from '../../common/LoadedScreen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
-import { WhenField } from '../../common/WhenField';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { Chips, type Option } from '../../common/forms/Chips';
+import { FormScreen } from '../../frames/FormScreen';
+import { Inline } from '../../common/basics/layout';
+import { LoadedScreen } from '../../frames/LoadedScreen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
+import { WhenField } from '../../common/forms/WhenField';
 import { Contents } from './Contents';
 
 type Period = 'visit' | 'chosen' | number;
@@ -36,7 +36,9 @@ interface FormProps extends VisitsAround {
 }
 
 function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
-  const [t, words, formats] = [useText(summaryText), useText(patternText), useFormats()];
+  const t = useText(summaryText);
+  const words = useText(patternText);
+  const formats = useFormats();
   const schema = summaryRange(today);
   const lastDay = last && dayOf(new Date(last.at));
   const since = lastDay && lastDay >= lastDays(MAX_SUMMARY_DAYS, today).from ? lastDay : null;
@@ -102,7 +104,9 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
 }
 
 export default function DoctorSummaryScreen({ visitId }: { visitId?: string }): ReactElement {
-  const [t, personId, today] = [useText(summaryText), useActivePersonId(), dayOf(useNow())];
+  const t = useText(summaryText);
+  const personId = useActivePersonId();
+  const today = dayOf(useNow());
   const visits = useRecords(['visit'], ['summaryVisits', personId, today, visitId], () =>
     loadVisitsAround(personId, today, visitId),
   );

@@ -9,13 +9,13 @@ import { useActivePersonId, usePersonName } from '../../../lib/records/people';
 import { useRecords } from '../../../lib/records/use-records';
 import { emergencyText } from '../../../locales/emergency';
 import { HospitalField } from '../../catalogues/HospitalField';
-import { Chip } from '../../common/Chips';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Inline } from '../../common/layout';
-import { LoadedScreen } from '../../common/LoadedScreen';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Chip } from '../../common/forms/Chips';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Inline } from '../../common/basics/layout';
+import { LoadedScreen } from '../../frames/LoadedScreen';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 
 type Name = Exclude<keyof EmergencyCard, 'personId'>;
 
@@ -27,7 +27,8 @@ interface FormProps {
 }
 
 function CardForm({ personId, card }: FormProps): ReactElement {
-  const [t, formats] = [useText(emergencyText), useFormats()];
+  const t = useText(emergencyText);
+  const formats = useFormats();
   const whose = usePersonName(personId);
   const diseases = useSession(({ profile }) => profile?.diseases) ?? [];
   const form = useForm({
@@ -77,7 +78,8 @@ function CardForm({ personId, card }: FormProps): ReactElement {
 }
 
 export default function EmergencyFormScreen(): ReactElement {
-  const [t, personId] = [useText(emergencyText), useActivePersonId()];
+  const t = useText(emergencyText);
+  const personId = useActivePersonId();
   const query = useRecords(['emergencyCard'], ['card', personId], () =>
     loadEmergencyCard(personId),
   );

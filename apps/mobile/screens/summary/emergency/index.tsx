@@ -13,15 +13,15 @@ import { wordLastTaken, wordRegimen } from '../../../lib/summary/words';
 import { makeStyles } from '../../../lib/theme/theme';
 import { emergencyText } from '../../../locales/emergency';
 import { go } from '../../../navigation/go';
-import { ActivePerson } from '../../common/ActivePerson';
-import { Button, IconButton } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Column, Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Empty, Loaded } from '../../common/states';
-import { SyncMark } from '../../common/SyncMark';
-import { Text } from '../../common/Text';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Column, Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Empty, Loaded } from '../../common/loading/states';
+import { SyncMark } from '../../records/parts/SyncMark';
+import { Text } from '../../common/basics/Text';
 
 /** An empty field says so: to a paramedic, a missing line could read as "none". */
 function Fact({ label, value }: { label: string; value: string | null }): ReactElement {
@@ -60,7 +60,8 @@ function Contact(props: {
 }
 
 function Facts({ card, whose }: { card: Local<'emergencyCard'>; whose?: string }): ReactElement {
-  const [t, styles] = [useText(emergencyText), useStyles()];
+  const t = useText(emergencyText);
+  const styles = useStyles();
   const name = card.fullName ?? whose;
   return (
     <>
@@ -82,8 +83,11 @@ function Facts({ card, whose }: { card: Local<'emergencyCard'>; whose?: string }
 }
 
 export default function EmergencyCardScreen(): ReactElement {
-  const [t, formats, language] = [useText(emergencyText), useFormats(), useLanguage()];
-  const [personId, today] = [useActivePersonId(), dayOf(useNow())];
+  const t = useText(emergencyText);
+  const formats = useFormats();
+  const language = useLanguage();
+  const personId = useActivePersonId();
+  const today = dayOf(useNow());
   const whose = usePersonName(personId);
   const query = useRecords(
     ['emergencyCard', ...MEDICATION_KINDS],

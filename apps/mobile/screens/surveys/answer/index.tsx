@@ -1,7 +1,7 @@
 import { hasCode } from '@rare/core/contract/errors';
 import { answers, type Question } from '@rare/core/contract/survey-questions';
 import type { Survey } from '@rare/core/contract/surveys';
-import { answersToSend, checkAnswers } from '@rare/core/rules/survey-answers';
+import { answersToSend, checkAnswers } from '@rare/core/rules/surveys/survey-answers';
 import { useMemo, type ReactElement } from 'react';
 import * as z from 'zod';
 import { useForm } from '../../../lib/forms/use-form';
@@ -11,13 +11,13 @@ import { joiningText } from '../../../locales/joining';
 import { surveysText } from '../../../locales/surveys';
 import { replace } from '../../../navigation/go';
 import { Refused } from '../../associations/gates';
-import { savedAndGoBack } from '../../common/endings';
-import { LoadedScreen } from '../../common/LoadedScreen';
+import { savedAndGoBack } from '../../frames/endings';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { useJoining } from '../../associations/joining';
-import { FieldError } from '../../common/Field';
-import { DraftNotice, Submit } from '../../common/FormScreen';
-import { Screen } from '../../common/Screen';
-import { Empty } from '../../common/states';
+import { FieldError } from '../../common/forms/Field';
+import { DraftNotice, Submit } from '../../common/forms/Submit';
+import { Screen } from '../../frames/Screen';
+import { Empty } from '../../common/loading/states';
 import { Questionnaire, type Progress } from '../Questionnaire';
 
 const START: Progress = { answers: {}, step: 0 };
@@ -72,7 +72,8 @@ function Answering({ survey }: { survey: Survey }): ReactElement {
 }
 
 export default function AnswerScreen({ surveyId }: { surveyId: string }): ReactElement {
-  const [t, joining] = [useText(surveysText), useText(joiningText)];
+  const t = useText(surveysText);
+  const joining = useText(joiningText);
   const { asMember, sheet } = useJoining();
 
   const content = (survey: Survey): ReactElement => {

@@ -9,15 +9,15 @@ import { cachedSurveys, createSurvey, editSurvey } from '../../../lib/queries/su
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { replace } from '../../../navigation/go';
 import { useZonedTime } from '../../associations/zoned-time';
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { Chip } from '../../common/Chips';
-import { savedAndGoBack } from '../../common/endings';
-import { Field } from '../../common/Field';
-import { FormScreen } from '../../common/FormScreen';
-import { Inline, Section } from '../../common/layout';
-import { TextField } from '../../common/TextField';
-import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
+import { Banner } from '../../common/basics/Banner';
+import { Button } from '../../common/basics/Button';
+import { Chip } from '../../common/forms/Chips';
+import { savedAndGoBack } from '../../frames/endings';
+import { Field } from '../../common/forms/Field';
+import { FormScreen } from '../../frames/FormScreen';
+import { Inline, Section } from '../../common/basics/layout';
+import { TextField } from '../../common/forms/TextField';
+import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
 import { Questionnaire, type Progress } from '../Questionnaire';
 import { asSent } from './editing';
 import { QuestionList } from './QuestionList';
@@ -51,7 +51,9 @@ function initialValues({ existing, source }: Props) {
 
 export function Builder(props: Props): ReactElement {
   const { heading, associationId, existing, source, asRound } = props;
-  const [t, language, zoned] = [useText(surveyBuilderText), useLanguage(), useZonedTime()];
+  const t = useText(surveyBuilderText);
+  const language = useLanguage();
+  const zoned = useZonedTime();
   const [initial] = useState(() => initialValues(props));
   const [preview, setPreview] = useState<Progress>();
   const opened = existing?.status === 'open' ? existing : undefined;

@@ -1,18 +1,18 @@
 import { choicesOf, hasOptions, MAX_OPTIONS } from '@rare/core/contract/survey-questions';
 import { questionType, type Question } from '@rare/core/contract/survey-questions';
 import type { QuestionType } from '@rare/core/contract/survey-questions';
-import { excerpt } from '@rare/core/rules/text';
+import { excerpt } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { surveyBuilderText } from '../../../locales/survey-builder';
-import { Button, IconButton } from '../../common/Button';
-import { Chips, MultiChips } from '../../common/Chips';
-import { Field, FieldError } from '../../common/Field';
-import { Column, Inline } from '../../common/layout';
-import { Select } from '../../common/Select';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Chips, MultiChips } from '../../common/forms/Chips';
+import { Field, FieldError } from '../../common/forms/Field';
+import { Column, Inline } from '../../common/basics/layout';
+import { Select } from '../../common/forms/Select';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 import { blankOption } from './editing';
 
 interface Props {

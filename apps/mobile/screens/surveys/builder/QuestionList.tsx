@@ -6,11 +6,11 @@ import { newId } from '../../../lib/ids';
 import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { surveyBuilderText } from '../../../locales/survey-builder';
-import { Button, IconButton } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { FieldError } from '../../common/Field';
-import { Inline } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { FieldError } from '../../common/forms/Field';
+import { Inline } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
 import { blankQuestion, withChanged, withInserted, withMoved } from './editing';
 import { without, withRestored } from './editing';
 import { QuestionEditor } from './QuestionEditor';
@@ -23,7 +23,8 @@ interface Props {
 
 /** The questions as rows, of which one at a time is open for editing. */
 export function QuestionList({ questions, onChange, errorAt }: Props): ReactElement {
-  const [t, common] = [useText(surveyBuilderText), useText(commonText)];
+  const t = useText(surveyBuilderText);
+  const common = useText(commonText);
   const [openId, setOpenId] = useState<string>();
   const latest = useRef(questions);
   useEffect(() => void (latest.current = questions));

@@ -60,7 +60,8 @@ export function withRestored(questions: Question[], before: Question[], id: stri
 /** Undefined at either end, and where a question would come before the one that it depends on. */
 export function withMoved(questions: Question[], at: number, by: -1 | 1): Question[] | undefined {
   const top = Math.min(at, at + by);
-  const [upper, lower] = [questions[top], questions[top + 1]];
+  const upper = questions[top];
+  const lower = questions[top + 1];
   if (!upper || !lower || lower.showIf?.questionId === upper.id) return undefined;
   return [...questions.slice(0, top), lower, upper, ...questions.slice(top + 2)];
 }

@@ -3,13 +3,14 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useMyResponse } from '../../../lib/queries/surveys';
 import { surveysText } from '../../../locales/surveys';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { AnswerList } from '../AnswerList';
 
 export default function MyAnswersScreen({ surveyId }: { surveyId: string }): ReactElement {
-  const [t, formats] = [useText(surveysText), useFormats()];
+  const t = useText(surveysText);
+  const formats = useFormats();
   return (
     <Screen title={t('myAnswers')}>
       <Loaded query={useMyResponse(surveyId)}>

@@ -6,15 +6,17 @@ import { useText } from '../../../lib/i18n/text';
 import { activitiesText } from '../../../locales/activities';
 import { surveyResultsText } from '../../../locales/survey-results';
 import { Bar } from '../../associations/parts';
-import { Card } from '../../common/Card';
-import { Inline } from '../../common/layout';
-import { Select } from '../../common/Select';
-import { Text } from '../../common/Text';
+import { Card } from '../../common/basics/Card';
+import { Inline } from '../../common/basics/layout';
+import { Select } from '../../common/forms/Select';
+import { Text } from '../../common/basics/Text';
 import { averageOf, countOf } from './figures';
 
 /** A scale's average, or one option's share, in each closed round. */
 export function Trend({ result: { question, trend } }: { result: QuestionResult }): ReactElement {
-  const [t, labels, formats] = [useText(surveyResultsText), useText(activitiesText), useFormats()];
+  const t = useText(surveyResultsText);
+  const labels = useText(activitiesText);
+  const formats = useFormats();
   const options = question.options.map(({ id, label }) => ({ value: id, label }));
   const [option, setOption] = useState(options[0]?.value ?? '');
   const scale = question.type === 'scale';

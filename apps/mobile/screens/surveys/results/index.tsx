@@ -5,18 +5,19 @@ import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { exportResults, useSurvey, useSurveyResults } from '../../../lib/queries/surveys';
 import { surveyResultsText } from '../../../locales/survey-results';
-import { LoadedScreen } from '../../common/LoadedScreen';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { Bar } from '../../associations/parts';
-import { Button } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Column, Inline } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Column, Inline } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Text } from '../../common/basics/Text';
 import { averageOf, countOf } from './figures';
 import { Trend } from './Trend';
 
 function Counts({ result }: { result: QuestionResult }): ReactElement {
-  const [t, formats] = [useText(surveyResultsText), useFormats()];
+  const t = useText(surveyResultsText);
+  const formats = useFormats();
   if (result.question.type === 'text') {
     return (
       <>
@@ -42,7 +43,8 @@ function Counts({ result }: { result: QuestionResult }): ReactElement {
 }
 
 function QuestionCard({ result, closed }: { result: QuestionResult; closed: boolean }) {
-  const [t, formats] = [useText(surveyResultsText), useFormats()];
+  const t = useText(surveyResultsText);
+  const formats = useFormats();
   const { question, answerCount, trend } = result;
   const caption = dotted(
     t('answers', { figure: formats.number(answerCount) }),
@@ -65,7 +67,8 @@ function QuestionCard({ result, closed }: { result: QuestionResult; closed: bool
 }
 
 function Headline({ results: { title, closed, responseCount } }: { results: SurveyResults }) {
-  const [t, formats] = [useText(surveyResultsText), useFormats()];
+  const t = useText(surveyResultsText);
+  const formats = useFormats();
   const counted = t(closed ? 'responses' : 'atLeast', { figure: formats.number(responseCount) });
   return (
     <Card kind="hero">

@@ -7,9 +7,9 @@ import { removeSurvey, takeSurveyStep, type SurveyStep } from '../../../lib/quer
 import { commonText } from '../../../locales/common';
 import { surveysText } from '../../../locales/surveys';
 import { go } from '../../../navigation/go';
-import { deleteAndGoBack } from '../../common/endings';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
+import { deleteAndGoBack } from '../../frames/endings';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
 
 /** Each step reaches the members or cannot be undone, so each asks first. */
 export async function askAndTake(surveyId: string, step: SurveyStep): Promise<void> {
@@ -21,10 +21,13 @@ export async function askAndTake(surveyId: string, step: SurveyStep): Promise<vo
 }
 
 export function Managing({ survey }: { survey: Survey }): ReactElement | null {
-  const [t, common, formats] = [useText(surveysText), useText(commonText), useFormats()];
+  const t = useText(surveysText);
+  const common = useText(commonText);
+  const formats = useFormats();
   const { id: surveyId, status, managing } = survey;
   if (!managing) return null;
-  const [open, closed] = [status === 'open', status === 'closed'];
+  const open = status === 'open';
+  const closed = status === 'closed';
   const stepOf = (step: SurveyStep) => ({
     title: t(step),
     onPress: () => askAndTake(surveyId, step),

@@ -12,18 +12,20 @@ import { useJoining } from '../../associations/joining';
 import { SurveyMarks } from '../../associations/marks';
 import { HostLink } from '../../associations/parts';
 import { useZonedTime } from '../../associations/zoned-time';
-import { Banner } from '../../common/Banner';
-import { Button, IconButton } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Fact } from '../../common/Fact';
-import { Inline } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Banner } from '../../common/basics/Banner';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { Fact } from '../../common/basics/Fact';
+import { Inline } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { askAndTake, Managing } from './Managing';
 
 function Summary({ survey }: { survey: Survey }): ReactElement {
-  const [t, labels, zoned] = [useText(surveysText), useText(activitiesText), useZonedTime()];
+  const t = useText(surveysText);
+  const labels = useText(activitiesText);
+  const zoned = useZonedTime();
   const { status, round, questionCount } = survey;
   return (
     <Card kind="hero">
@@ -51,7 +53,8 @@ function Summary({ survey }: { survey: Survey }): ReactElement {
 }
 
 export default function SurveyScreen({ surveyId }: { surveyId: string }): ReactElement {
-  const [t, common] = [useText(surveysText), useText(commonText)];
+  const t = useText(surveysText);
+  const common = useText(commonText);
   const query = useSurvey(surveyId);
   const { asMember, sheet } = useJoining();
 

@@ -6,11 +6,11 @@ import { textRoom } from '../../../lib/theme/text-scale';
 import { makeStyles, pick } from '../../../lib/theme/theme';
 import { RADIUS } from '../../../lib/theme/tokens';
 import { symptomText } from '../../../locales/symptoms';
-import { FieldError } from '../../common/Field';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
-import { Touch } from '../../common/Touch';
+import { FieldError } from '../../common/forms/Field';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
+import { Touch } from '../../common/basics/Touch';
 
 const ROWS = [
   [1, 2, 3, 4, 5],
@@ -25,7 +25,8 @@ interface Props extends FieldProps<string> {
 
 /** Severity from 1 to 10, tapped or typed, with its meaning in words. */
 export function SeverityField({ value, onChange, error, last }: Props): ReactElement {
-  const [t, styles] = [useText(symptomText), useStyles()];
+  const t = useText(symptomText);
+  const styles = useStyles();
   const chosen = ROWS.flat().find((level) => level === typedNumber(value));
   const wordFor = (level = 0): string => t(WORDS[Math.ceil(level / 2) - 1] ?? 'scaleHint');
   return (

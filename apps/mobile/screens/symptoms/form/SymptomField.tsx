@@ -1,11 +1,11 @@
-import type { ListedSymptom } from '@rare/core/rules/symptom-list';
+import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { useState, type ReactElement } from 'react';
 import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
-import { Chip, Chips } from '../../common/Chips';
-import { Column } from '../../common/layout';
-import { TextField } from '../../common/TextField';
+import { Chip, Chips } from '../../common/forms/Chips';
+import { Column } from '../../common/basics/layout';
+import { TextField } from '../../common/forms/TextField';
 
 /** With more than this many on show, the severity scale would need a scroll. */
 const FIRST_FEW = 4;

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { symptomText } from '../../../locales/symptoms';
-import { Button } from '../../common/Button';
-import { MultiChips } from '../../common/Chips';
-import { TextField } from '../../common/TextField';
+import { Button } from '../../common/basics/Button';
+import { MultiChips } from '../../common/forms/Chips';
+import { TextField } from '../../common/forms/TextField';
 
 const COMMON = ['stress', 'sleep', 'exercise', 'food', 'heat', 'cold', 'illness'] as const;
 const RECENT_OFFERED = 6;

@@ -1,6 +1,6 @@
 import { symptomEntryInput } from '@rare/core/contract/records/symptoms';
-import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptom-list';
-import { isBlank, tidyText } from '@rare/core/rules/text';
+import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
+import { isBlank, tidyText } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
@@ -13,14 +13,19 @@ import { deleteWithUndo } from '../../../lib/records/undoable';
 import { commonText } from '../../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
 import { goBack } from '../../../navigation/go';
-import { IconButton } from '../../common/Button';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { LoadedScreen } from '../../common/LoadedScreen';
-import { PersonChips } from '../../common/PersonChips';
-import { RecordGate } from '../../common/RecordGate';
-import { TextField } from '../../common/TextField';
-import { MomentField, toDayAndTime, toInstant, type DayAndTime } from '../../common/WhenField';
+import { IconButton } from '../../common/basics/Button';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { LoadedScreen } from '../../frames/LoadedScreen';
+import { PersonChips } from '../../records/parts/PersonChips';
+import { RecordGate } from '../../records/parts/RecordGate';
+import { TextField } from '../../common/forms/TextField';
+import {
+  MomentField,
+  toDayAndTime,
+  toInstant,
+  type DayAndTime,
+} from '../../common/forms/WhenField';
 import { SeverityField } from './SeverityField';
 import { SymptomField } from './SymptomField';
 import { TriggerFields } from './TriggerFields';
@@ -37,7 +42,9 @@ interface FormProps extends StartProps {
 }
 
 function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactElement {
-  const [t, common, now] = [useText(symptomText), useText(commonText), useNow()];
+  const t = useText(symptomText);
+  const common = useText(commonText);
+  const now = useNow();
   const [id] = useState(() => entry?.id ?? newId());
   const listed = useListedPerson();
   const form = useForm({

@@ -5,9 +5,9 @@ import { useSymptomChoices } from '../../../lib/records/symptoms';
 import { useRecordPages } from '../../../lib/records/use-record-pages';
 import { symptomText } from '../../../locales/symptoms';
 import { go } from '../../../navigation/go';
-import { ActivePerson } from '../../common/ActivePerson';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
 import { EntryRow } from '../EntryRow';
 
 export default function SymptomHistoryScreen(): ReactElement {

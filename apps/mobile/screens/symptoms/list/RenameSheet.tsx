@@ -1,10 +1,10 @@
 import { symptom as symptomBody } from '@rare/core/contract/records/symptoms';
-import { symptomNamed, type ListedSymptom } from '@rare/core/rules/symptom-list';
-import { nameKey } from '@rare/core/rules/text';
+import { symptomNamed, type ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
+import { nameKey } from '@rare/core/rules/text/text';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { symptomText } from '../../../locales/symptoms';
-import { NameSheet } from '../../common/NameSheet';
+import { NameSheet } from '../../common/forms/NameSheet';
 
 interface Props {
   symptom: ListedSymptom;

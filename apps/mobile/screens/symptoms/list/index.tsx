@@ -1,6 +1,6 @@
 import type { Saved } from '@rare/core/contract/records/kinds';
 import type { Symptom } from '@rare/core/contract/records/symptoms';
-import type { ListedSymptom } from '@rare/core/rules/symptom-list';
+import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { useState, type ReactElement } from 'react';
 import { dotted } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -10,13 +10,13 @@ import { saveWithUndo } from '../../../lib/records/undoable';
 import { useRecords } from '../../../lib/records/use-records';
 import { symptomText } from '../../../locales/symptoms';
 import { go } from '../../../navigation/go';
-import { ActivePerson } from '../../common/ActivePerson';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Menu } from '../../common/Select';
-import { Sheet } from '../../common/Sheet';
-import { Empty, Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Menu } from '../../common/forms/Select';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Empty, Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { RenameSheet } from './RenameSheet';
 
 function apply(message: string, items: Saved<'symptom'>[], to: Partial<Symptom>): Promise<void> {

@@ -1,10 +1,10 @@
-import { DAY_PARTS, type Pattern } from '@rare/core/rules/pattern';
+import { DAY_PARTS, type Pattern } from '@rare/core/rules/symptoms/pattern';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { patternText } from '../../../locales/pattern';
-import { Card, Meter, Stat } from '../../common/Card';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Card, Meter, Stat } from '../../common/basics/Card';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 
 const HOURS = { night: '00–06', morning: '06–12', afternoon: '12–18', evening: '18–24' };
 const TRIGGERS_SHOWN = 5;

@@ -1,13 +1,13 @@
-import { seriesOf, type Pattern } from '@rare/core/rules/pattern';
+import { seriesOf, type Pattern } from '@rare/core/rules/symptoms/pattern';
 import type { ReactElement } from 'react';
 import { useText, useLanguage } from '../../../lib/i18n/text';
 import { markersOf, type CareEvents } from '../../../lib/records/pattern';
 import { patternText } from '../../../locales/pattern';
 import { symptomText } from '../../../locales/symptoms';
-import { Card, Pill, Stat } from '../../common/Card';
+import { Card, Pill, Stat } from '../../common/basics/Card';
 import { DayChart } from '../../common/charts/DayChart';
-import { Column, Inline } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 
 interface Props {
   name: string;
@@ -19,7 +19,8 @@ interface Props {
 
 /** The finding in words, and the two charts. */
 export function Charts({ name, caption, pattern, events }: Props): ReactElement {
-  const [t, symptom] = [useText(patternText), useText(symptomText)];
+  const t = useText(patternText);
+  const symptom = useText(symptomText);
   const { days, daysWithEntries: count, entries, worst, average, commonestPart } = pattern;
   const markers = markersOf(events, useLanguage());
   return (

@@ -1,7 +1,7 @@
 import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { dayOf } from '@rare/core/rules/local-time';
-import { lastDays, seriesOf } from '@rare/core/rules/pattern';
-import { symptomWithId } from '@rare/core/rules/symptom-list';
+import { lastDays, seriesOf } from '@rare/core/rules/symptoms/pattern';
+import { symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../../lib/clock';
@@ -17,15 +17,15 @@ import { RADIUS, SPACE } from '../../../lib/theme/tokens';
 import { patternText } from '../../../locales/pattern';
 import { symptomText } from '../../../locales/symptoms';
 import { go } from '../../../navigation/go';
-import { ActivePerson } from '../../common/ActivePerson';
-import { IconButton } from '../../common/Button';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { IconButton } from '../../common/basics/Button';
 import { DayTable } from '../../common/charts/DayTable';
-import { Chips, Segmented } from '../../common/Chips';
-import { Inline } from '../../common/layout';
-import { Screen } from '../../common/Screen';
-import { Select } from '../../common/Select';
-import { Empty, Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Chips, Segmented } from '../../common/forms/Chips';
+import { Inline } from '../../common/basics/layout';
+import { Screen } from '../../frames/Screen';
+import { Select } from '../../common/forms/Select';
+import { Empty, Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { Circumstances, Comparison } from './Breakdowns';
 import { Charts } from './Charts';
 
@@ -35,8 +35,12 @@ const KINDS: RecordKind[] = ['symptomEntry', 'medication', 'schedule', 'visit'];
 const MOST_CHIPS = 6;
 
 export default function PatternScreen(): ReactElement {
-  const [t, words, formats] = [useText(patternText), useText(symptomText), useFormats()];
-  const [styles, personId, today] = [useStyles(), useActivePersonId(), dayOf(useNow())];
+  const t = useText(patternText);
+  const words = useText(symptomText);
+  const formats = useFormats();
+  const styles = useStyles();
+  const personId = useActivePersonId();
+  const today = dayOf(useNow());
   const whose = usePersonName(personId);
   const [days, setDays] = useState(30);
   const [chosenId, setChosenId] = useState<string>();

@@ -6,15 +6,16 @@ import { useText } from '../../../lib/i18n/text';
 import { linkCondition, useUnlinkedConditions } from '../../../lib/queries/trials';
 import { useSettled } from '../../../lib/use-settled';
 import { trialDeskText } from '../../../locales/trial-desk';
-import { DiseaseSearch } from '../../common/DiseasePicker';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
-import { SearchField } from '../../common/TextField';
+import { DiseaseSearch } from '../../catalogues/DiseasePicker';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
+import { SearchField } from '../../common/forms/TextField';
 
 export default function UnlinkedConditionsScreen(): ReactElement {
-  const [t, formats] = [useText(trialDeskText), useFormats()];
+  const t = useText(trialDeskText);
+  const formats = useFormats();
   const [q, setQ] = useState('');
   const [linking, setLinking] = useState<string>();
   const link = async (name: string, disease: DiseaseName): Promise<void> => {

@@ -6,14 +6,16 @@ import { commonText } from '../../../locales/common';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
 import { go } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { ListScreen } from '../../common/ListScreen';
-import { Row, Rows } from '../../common/Row';
-import { SearchField } from '../../common/TextField';
+import { Button, IconButton } from '../../common/basics/Button';
+import { ListScreen } from '../../frames/ListScreen';
+import { Row, Rows } from '../../common/basics/Row';
+import { SearchField } from '../../common/forms/TextField';
 import { TrialRow } from '../TrialRow';
 
 export default function TrialDeskScreen(): ReactElement {
-  const [t, desk, common] = [useText(trialsText), useText(trialDeskText), useText(commonText)];
+  const t = useText(trialsText);
+  const desk = useText(trialDeskText);
+  const common = useText(commonText);
   const [q, setQ] = useState('');
   return (
     <ListScreen

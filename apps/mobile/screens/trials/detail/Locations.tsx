@@ -2,10 +2,10 @@ import type { Trial } from '@rare/core/contract/trials';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { trialsText } from '../../../locales/trials';
-import { Button } from '../../common/Button';
-import { Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Text } from '../../common/Text';
+import { Button } from '../../common/basics/Button';
+import { Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Text } from '../../common/basics/Text';
 import { placesIn } from '../places';
 import { HOME_COUNTRY, useTrialWords } from '../use-trial-words';
 
@@ -13,7 +13,8 @@ const AT_FIRST = { countries: 5, places: 5 };
 
 /** The sites by country, Korea's first. */
 export function Locations({ trial }: { trial: Trial }): ReactElement {
-  const [t, words] = [useText(trialsText), useTrialWords()];
+  const t = useText(trialsText);
+  const words = useTrialWords();
   const [whole, setWhole] = useState(false);
   const codes = [...trial.countries].sort(
     (a, b) => Number(b === HOME_COUNTRY) - Number(a === HOME_COUNTRY),

@@ -9,20 +9,21 @@ import { setFollowing, useTrial } from '../../../lib/queries/trials';
 import { commonText } from '../../../locales/common';
 import { trialsText } from '../../../locales/trials';
 import { ensureMember, go } from '../../../navigation/go';
-import { Button, IconButton } from '../../common/Button';
-import { Card, Pill } from '../../common/Card';
-import { Fact } from '../../common/Fact';
-import { Inline, Section } from '../../common/layout';
-import { Row, Rows } from '../../common/Row';
-import { Screen } from '../../common/Screen';
-import { Loaded } from '../../common/states';
-import { Text } from '../../common/Text';
+import { Button, IconButton } from '../../common/basics/Button';
+import { Card, Pill } from '../../common/basics/Card';
+import { Fact } from '../../common/basics/Fact';
+import { Inline, Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
+import { Text } from '../../common/basics/Text';
 import { StatusPill } from '../TrialRow';
 import { useTrialWords } from '../use-trial-words';
 import { Locations } from './Locations';
 
 function Hero({ trial }: { trial: Trial }): ReactElement {
-  const [t, words] = [useText(trialsText), useTrialWords()];
+  const t = useText(trialsText);
+  const words = useTrialWords();
   const toggle = async (): Promise<void> => {
     if (await ensureMember()) await setFollowing(trial.id, !trial.following);
   };
@@ -47,7 +48,8 @@ function Hero({ trial }: { trial: Trial }): ReactElement {
 }
 
 function Facts({ trial }: { trial: Trial }): ReactElement {
-  const [t, formats] = [useText(trialsText), useFormats()];
+  const t = useText(trialsText);
+  const formats = useFormats();
   const { link, importedAt, enrolment, updatedAt } = trial;
   const facts = [
     ['intervention', trial.intervention],
@@ -98,7 +100,8 @@ function Facts({ trial }: { trial: Trial }): ReactElement {
 }
 
 export default function TrialScreen({ trialId }: { trialId: string }): ReactElement {
-  const [t, common] = [useText(trialsText), useText(commonText)];
+  const t = useText(trialsText);
+  const common = useText(commonText);
   const actions = (
     <>
       {useMember()?.role === 'editor' && (

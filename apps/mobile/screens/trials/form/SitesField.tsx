@@ -3,11 +3,11 @@ import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
-import { Chip } from '../../common/Chips';
-import { Field } from '../../common/Field';
-import { Inline } from '../../common/layout';
-import { Select } from '../../common/Select';
-import { TextField } from '../../common/TextField';
+import { Chip } from '../../common/forms/Chips';
+import { Field } from '../../common/forms/Field';
+import { Inline } from '../../common/basics/layout';
+import { Select } from '../../common/forms/Select';
+import { TextField } from '../../common/forms/TextField';
 import { useTrialWords } from '../use-trial-words';
 
 export function SitesField({
@@ -15,7 +15,9 @@ export function SitesField({
   onChange,
   error,
 }: FieldProps<Record<string, string>>): ReactElement {
-  const [t, desk, words] = [useText(trialsText), useText(trialDeskText), useTrialWords()];
+  const t = useText(trialsText);
+  const desk = useText(trialDeskText);
+  const words = useTrialWords();
   const codes = Object.keys(value);
   const remove = (code: string): void =>
     onChange(Object.fromEntries(Object.entries(value).filter(([other]) => other !== code)));

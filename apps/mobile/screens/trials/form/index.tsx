@@ -5,18 +5,20 @@ import { useText } from '../../../lib/i18n/text';
 import { saveTrial, useTrial } from '../../../lib/queries/trials';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
-import { Chips } from '../../common/Chips';
-import { DiseasePicker } from '../../common/DiseasePicker';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { Fresh } from '../../common/Fresh';
-import { TextField } from '../../common/TextField';
+import { Chips } from '../../common/forms/Chips';
+import { DiseasePicker } from '../../catalogues/DiseasePicker';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { Fresh } from '../../frames/Fresh';
+import { TextField } from '../../common/forms/TextField';
 import { useTrialWords } from '../use-trial-words';
 import { SitesField } from './SitesField';
 import { inputOf, valuesOf } from './values';
 
 function TrialForm({ trial }: { trial?: Trial }): ReactElement {
-  const [t, desk, words] = [useText(trialsText), useText(trialDeskText), useTrialWords()];
+  const t = useText(trialsText);
+  const desk = useText(trialDeskText);
+  const words = useTrialWords();
   const initialValues = valuesOf(trial);
   const form = useForm({
     schema: trialInput,

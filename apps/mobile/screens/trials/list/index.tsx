@@ -7,25 +7,23 @@ import { useSettled } from '../../../lib/use-settled';
 import { commonText } from '../../../locales/common';
 import { trialsText } from '../../../locales/trials';
 import { go, setParams } from '../../../navigation/go';
-import { Chip, type Option } from '../../common/Chips';
-import { ALL_DISEASES, DiseaseFilter, diseaseFilterIds } from '../../common/DiseaseFilter';
-import { Inline } from '../../common/layout';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
-import { Select } from '../../common/Select';
-import { SearchField } from '../../common/TextField';
+import { Chip, type Option } from '../../common/forms/Chips';
+import { ALL_DISEASES, DiseaseFilter, diseaseFilterIds } from '../../catalogues/DiseaseFilter';
+import { Inline } from '../../common/basics/layout';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
+import { Select } from '../../common/forms/Select';
+import { SearchField } from '../../common/forms/TextField';
 import { TrialRow } from '../TrialRow';
 import { useTrialWords } from '../use-trial-words';
 
 const PHASES = trialPhase.options.filter((phase) => !/\d\//.test(phase));
 
 export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
-  const [t, common, words, member] = [
-    useText(trialsText),
-    useText(commonText),
-    useTrialWords(),
-    useMember(),
-  ];
+  const t = useText(trialsText);
+  const common = useText(commonText);
+  const words = useTrialWords();
+  const member = useMember();
   const [q, setQ] = useState('');
   const [filter, setFilter] = useState<TrialFilter>({});
   const following = Boolean(member && filter.following);

@@ -5,13 +5,14 @@ import { listRecords } from '../../../lib/records/store';
 import { useRecords } from '../../../lib/records/use-records';
 import { isSameClinic, type LocalVisit } from '../../../lib/records/visits';
 import { visitText } from '../../../locales/visits';
-import { Card } from '../../common/Card';
-import { Section } from '../../common/layout';
-import { Text } from '../../common/Text';
+import { Card } from '../../common/basics/Card';
+import { Section } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
 
 /** The notes of the previous visit to the same clinic, to prepare this one from. */
 export function LastTime({ visit }: { visit: LocalVisit }): ReactElement | null {
-  const [t, formats] = [useText(visitText), useFormats()];
+  const t = useText(visitText);
+  const formats = useFormats();
   const { personId, at } = visit;
   const earlier = useRecords(['visit'], ['visitsBefore', personId, at], () =>
     listRecords('visit', { personId, before: at, newestFirst: true, limit: 30 }),

@@ -6,16 +6,17 @@ import { useText } from '../../../lib/i18n/text';
 import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { DraftNotice, Submit } from '../../common/FormScreen';
-import { Section } from '../../common/layout';
-import { Sheet } from '../../common/Sheet';
-import { Text } from '../../common/Text';
-import { TextField } from '../../common/TextField';
+import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import { DraftNotice, Submit } from '../../common/forms/Submit';
+import { Section } from '../../common/basics/layout';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Text } from '../../common/basics/Text';
+import { TextField } from '../../common/forms/TextField';
 
 function NotesSheet({ visit, onClose }: { visit: LocalVisit; onClose(): void }): ReactElement {
-  const [t, common] = [useText(visitText), useText(commonText)];
+  const t = useText(visitText);
+  const common = useText(commonText);
   const form = useForm({
     schema: visitBody.pick({ notes: true }),
     draft: `visit-notes:${visit.id}`,

@@ -6,15 +6,16 @@ import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
 import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
-import { IconButton } from '../../common/Button';
-import { Column, Inline, Section } from '../../common/layout';
-import { Rows } from '../../common/Row';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
+import { IconButton } from '../../common/basics/Button';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { Rows } from '../../common/basics/Row';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 
 /** A visit's questions, ticked off as they are answered. A question is known by its text. */
 export function Questions({ visit }: { visit: LocalVisit }): ReactElement {
-  const [t, common] = [useText(visitText), useText(commonText)];
+  const t = useText(visitText);
+  const common = useText(commonText);
   const change = (edit: (questions: Question[]) => Question[]): Promise<void> =>
     changeVisit(visit.id, ({ questions }) => ({ questions: edit(questions) }));
 

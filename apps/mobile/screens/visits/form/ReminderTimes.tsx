@@ -1,12 +1,12 @@
 import type { LeadTime } from '@rare/core/contract/records/visits';
-import { visitReminders } from '@rare/core/rules/visit-reminders';
+import { visitReminders } from '@rare/core/rules/reminders/visit-reminders';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { visitText } from '../../../locales/visits';
-import { Banner } from '../../common/Banner';
-import { Column } from '../../common/layout';
+import { Banner } from '../../common/basics/Banner';
+import { Column } from '../../common/basics/layout';
 
 interface Props {
   at: string;
@@ -15,7 +15,9 @@ interface Props {
 
 /** Says when each chosen reminder will come, or that its time has passed. */
 export function ReminderTimes({ at, leadTimes }: Props): ReactElement {
-  const [t, formats, now] = [useText(visitText), useFormats(), useNow()];
+  const t = useText(visitText);
+  const formats = useFormats();
+  const now = useNow();
   const coming = visitReminders({ at, leadTimes, done: false }, now);
   const passed = leadTimes.filter((chosen) => !coming.some(({ lead }) => lead === chosen));
   const warnings =

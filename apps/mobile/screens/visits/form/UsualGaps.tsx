@@ -3,7 +3,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { visitText } from '../../../locales/visits';
-import { Chips } from '../../common/Chips';
+import { Chips } from '../../common/forms/Chips';
 
 /** In whole weeks, since a clinic is held on the same weekday. */
 const GAPS = [2, 4, 12, 26];

@@ -8,14 +8,14 @@ import { hasPassed, saveVisit, type LocalVisit } from '../../../lib/records/visi
 import { askForReminders } from '../../../lib/reminders/permission';
 import { visitText } from '../../../locales/visits';
 import { HospitalField } from '../../catalogues/HospitalField';
-import { MultiChips } from '../../common/Chips';
-import { savedAndGoBack } from '../../common/endings';
-import { FormScreen } from '../../common/FormScreen';
-import { PersonChips } from '../../common/PersonChips';
-import { RecordGate } from '../../common/RecordGate';
-import { TextField } from '../../common/TextField';
-import { Toggle } from '../../common/Toggle';
-import { MomentField, toDayAndTime, toInstant } from '../../common/WhenField';
+import { MultiChips } from '../../common/forms/Chips';
+import { savedAndGoBack } from '../../frames/endings';
+import { FormScreen } from '../../frames/FormScreen';
+import { PersonChips } from '../../records/parts/PersonChips';
+import { RecordGate } from '../../records/parts/RecordGate';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
+import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
 import { ReminderTimes } from './ReminderTimes';
 import { UsualGaps } from './UsualGaps';
 
@@ -28,7 +28,8 @@ interface FormProps {
 }
 
 function VisitForm({ edited, previous }: FormProps): ReactElement {
-  const [t, activePersonId] = [useText(visitText), useActivePersonId()];
+  const t = useText(visitText);
+  const activePersonId = useActivePersonId();
   const [id] = useState(() => edited?.id ?? newId());
   const model = edited ?? previous;
   const unanswered = previous?.questions.filter(({ asked }) => !asked) ?? [];

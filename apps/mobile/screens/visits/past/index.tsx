@@ -4,13 +4,14 @@ import { useActivePersonId } from '../../../lib/records/people';
 import { useRecordPages } from '../../../lib/records/use-record-pages';
 import { visitText } from '../../../locales/visits';
 import { go } from '../../../navigation/go';
-import { ActivePerson } from '../../common/ActivePerson';
-import { ListScreen } from '../../common/ListScreen';
-import { Rows } from '../../common/Row';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { ListScreen } from '../../frames/ListScreen';
+import { Rows } from '../../common/basics/Row';
 import { VisitRow } from '../VisitRow';
 
 export default function PastVisitsScreen(): ReactElement {
-  const [t, personId] = [useText(visitText), useActivePersonId()];
+  const t = useText(visitText);
+  const personId = useActivePersonId();
   const [opened] = useState(() => new Date());
   const action = { label: t('add'), onPress: () => go('NewVisit') };
   return (

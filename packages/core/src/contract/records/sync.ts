@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isStorable } from '../../rules/text';
+import { isStorable } from '../../rules/text/text';
 import { defineErrors, type FieldIssues } from '../errors';
 import { id, instant } from '../fields';
 import { pageOf, pageQuery } from '../page';

@@ -35,7 +35,8 @@ type Shelves = [familiar: Shelf, imported: Shelf];
 
 function shelve(names: Name[]): Shelf {
   names.sort((a, b) => a.order - b.order);
-  const [ids, keys] = [names.map(({ id }) => id), names.map(({ key }) => key)];
+  const ids = names.map(({ id }) => id);
+  const keys = names.map(({ key }) => key);
   const index = indexNames(keys);
   return {
     cost: (part) => index.candidates(part).length,
@@ -70,7 +71,8 @@ function* withOneTypo(shelf: Shelf, key: string): Generator<string> {
   // One edit leaves one side of any cut intact, so cut where both sides are rare.
   const costs = cuts.map((cut) => shelf.cost(key.slice(0, cut)) + shelf.cost(key.slice(cut)));
   const cut = costs.indexOf(Math.min(...costs)) + 1;
-  const [head, tail] = [key.slice(0, cut), key.slice(cut)];
+  const head = key.slice(0, cut);
+  const tail = key.slice(cut);
   yield* shelf.find(head, (name) => holdsNearly(name, key, head, 0));
   yield* shelf.find(tail, (name) => holdsNearly(name, key, tail, cut));
 }

@@ -1,6 +1,6 @@
 import { webLink } from '@rare/core/contract/fields';
 import { MAX_SOURCE_NAME } from '@rare/core/contract/news-content';
-import { excerpt, isBlank, tidyText } from '@rare/core/rules/text';
+import { excerpt, isBlank, tidyText } from '@rare/core/rules/text/text';
 import { refuseRow, type ImportRow } from '../../imports/importer';
 
 const MAX_TITLE = 1000;

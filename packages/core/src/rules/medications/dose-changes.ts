@@ -1,0 +1,76 @@
+import type { Rhythm, Schedule } from '../../contract/records/medications';
+import {
+  amountsOf,
+  doseTextOf,
+  latestSchedule,
+  scheduleOn,
+  timesOf,
+  type Regimen,
+} from './regimen';
+
+export interface DoseChange {
+  medicationId: string;
+  name: string;
+  date: string;
+  /** `dose` is a new amount; `timing` is new times or a new rhythm at the same amount. */
+  kind: 'started' | 'dose' | 'timing' | 'paused' | 'resumed' | 'stopped' | 'ended';
+  doseText: string;
+  previousDoseText: string | null;
+  rhythm: Rhythm;
+  times: string[];
+}
+
+function kindOf(before: Schedule, after: Schedule): DoseChange['kind'] | undefined {
+  if (before.state !== after.state) return after.state === 'active' ? 'resumed' : after.state;
+  if (JSON.stringify(amountsOf(before)) !== JSON.stringify(amountsOf(after))) return 'dose';
+  const timing = (version: Schedule): string =>
+    JSON.stringify([timesOf(version), Object.entries(version.rhythm).sort()]);
+  return timing(before) === timing(after) ? undefined : 'timing';
+}
+
+/** Each version and each planned step that was not replaced before its day came. */
+function timeline({ schedules }: Regimen): { date: string; version: Schedule }[] {
+  return schedules.flatMap((version, index) => {
+    const until = schedules[index + 1]?.fromDate;
+    const from = index === 0 ? version.startDate : version.fromDate;
+    const steps = version.steps
+      .map(({ fromDate }) => fromDate)
+      .filter((date) => date > from && (until === undefined || date <= until))
+      .filter((date) => version.state === 'active' && date <= (version.endDate ?? date));
+    return [from, ...steps].map((date) => ({ date, version: scheduleOn(version, date) }));
+  });
+}
+
+function changesOf(regimen: Regimen): DoseChange[] {
+  const { id: medicationId, name } = regimen.medication;
+  const changes: DoseChange[] = [];
+  let before: Schedule | undefined;
+  const note = (date: string, kind: DoseChange['kind'], version: Schedule): void => {
+    const doseText = doseTextOf(version);
+    const { rhythm } = version;
+    const previousDoseText = before ? doseTextOf(before) : null;
+    const times = timesOf(version);
+    changes.push({ medicationId, name, date, kind, doseText, previousDoseText, rhythm, times });
+  };
+
+  for (const { date, version } of timeline(regimen)) {
+    if (before && date < before.startDate && version.state === 'active') {
+      // It had not begun, so this corrects the start instead of changing a dose.
+      changes.length = 0;
+      before = undefined;
+      note(date > version.startDate ? date : version.startDate, 'started', version);
+    } else {
+      const kind = before ? kindOf(before, version) : 'started';
+      if (kind) note(date, kind, version);
+    }
+    before = version;
+  }
+  const { state, endDate } = latestSchedule(regimen);
+  if (before && state !== 'stopped' && endDate !== null) note(endDate, 'ended', before);
+  return changes;
+}
+
+/** Every start, change, pause and stop, oldest first. Those planned ahead have future dates. */
+export function doseChanges(regimens: Regimen[]): DoseChange[] {
+  return regimens.flatMap(changesOf).sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+}

@@ -1,0 +1,91 @@
+import type { Saved } from '../../contract/records/kinds';
+import { dayOf, DAY_MS, HOUR_MS, MINUTE_MS, momentOf, timeOf } from '../local-time';
+import type { Regimen } from '../medications/regimen';
+import { MISSED_AFTER_MS, type Dose } from '../medications/schedule';
+import type { Stock } from '../medications/stock';
+import { visitReminderTime } from './visit-reminders';
+
+export const FOLLOW_UP_MINUTES = 30;
+export const SNOOZE_MINUTES = 10;
+const REFILL_TIME = '10:00';
+
+interface Timed {
+  /** The same for the same reminder, in every plan and time zone. */
+  id: string;
+  at: number;
+  /** Past this it is too late to raise it. */
+  expiresAt: number;
+  personId: string | null;
+}
+
+export interface DoseReminder extends Timed {
+  kind: 'dose' | 'followUp' | 'snooze';
+  /** One person's unlogged doses of one minute. */
+  doses: [Dose, ...Dose[]];
+}
+
+export type Reminder =
+  | DoseReminder
+  | (Timed & { kind: 'visit'; visit: Saved<'visit'> })
+  | (Timed & { kind: 'refill'; medication: Saved<'medication'>; runsOutOn: string })
+  | (Timed & { kind: 'lastNotice' });
+
+export interface Snooze {
+  doseIds: string[];
+  until: number;
+}
+
+/** One reminder for each person and minute that has an unlogged dose. */
+export function doseReminders(doses: Dose[]): DoseReminder[] {
+  const reminders = new Map<string, DoseReminder>();
+  for (const dose of doses) {
+    if (dose.log) continue;
+    const { personId, dueAt } = dose;
+    const id = `dose:${personId ?? 'me'}:${dayOf(dueAt)}:${timeOf(dueAt)}`;
+    const at = dueAt.getTime();
+    const expiresAt = at + MISSED_AFTER_MS;
+    const shared = reminders.get(id);
+    if (shared) shared.doses.push(dose);
+    else reminders.set(id, { id, kind: 'dose', at, expiresAt, personId, doses: [dose] });
+  }
+  return [...reminders.values()];
+}
+
+export function followUpOf(reminder: DoseReminder): DoseReminder {
+  const at = reminder.at + FOLLOW_UP_MINUTES * MINUTE_MS;
+  return { ...reminder, id: `followUp:${reminder.id}`, kind: 'followUp', at };
+}
+
+/** The reminder again, for those of its doses that are still unlogged. */
+export function snoozeReminders({ doseIds, until }: Snooze, doses: Dose[]): DoseReminder[] {
+  return doseReminders(doses.filter(({ id }) => doseIds.includes(id))).map((reminder) => ({
+    ...reminder,
+    id: `snooze:${until}:${reminder.id}`,
+    kind: 'snooze',
+    at: until,
+    expiresAt: Math.max(reminder.expiresAt, until + HOUR_MS),
+  }));
+}
+
+export function remindersOfVisit(visit: Saved<'visit'>): Reminder[] {
+  if (visit.done) return [];
+  return [...new Set(visit.leadTimes)].map((lead) => ({
+    id: `visit:${visit.id}:${visit.at}:${lead}`,
+    kind: 'visit',
+    at: visitReminderTime(visit.at, lead).getTime(),
+    expiresAt: Date.parse(visit.at),
+    personId: visit.personId,
+    visit,
+  }));
+}
+
+export function refillReminders(stock: Stock, regimens: Regimen[]): Reminder[] {
+  const { medicationId, remindOn, runsOutOn } = stock;
+  const medication = regimens.find((one) => one.medication.id === medicationId)?.medication;
+  if (!medication || !remindOn || !runsOutOn) return [];
+  const at = momentOf(remindOn, REFILL_TIME).getTime();
+  const expiresAt = momentOf(runsOutOn).getTime() + DAY_MS;
+  const { personId } = medication;
+  const id = `refill:${medicationId}:${remindOn}`;
+  return [{ id, kind: 'refill', at, expiresAt, personId, medication, runsOutOn }];
+}
