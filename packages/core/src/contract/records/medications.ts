@@ -5,6 +5,7 @@ import { personId } from './people';
 export const MAX_TIMES_PER_DAY = 6;
 export const MAX_STEPS = 52;
 export const DEFAULT_REFILL_LEAD_DAYS = 7;
+export const MAX_GAP_HOURS = 240;
 
 /** The longest gap between two doses, in each unit. */
 export const MAX_INTERVAL = { day: 365, week: 104, month: 24 } as const;
@@ -20,6 +21,15 @@ export const medication = z.object({
   enteredOn: day,
   /** How long before the stock runs out to remind. Null turns the reminder off. */
   refillLeadDays: z.int().min(1).max(90).nullable().default(DEFAULT_REFILL_LEAD_DAYS),
+  /** The limits of an as-needed medicine, which the member copies from the prescription. */
+  leastGapMinutes: z
+    .int()
+    .min(1)
+    .max(MAX_GAP_HOURS * 60)
+    .nullish(),
+  mostIn24Hours: z.int().min(1).max(99).nullish(),
+  /** Its reminders are more insistent. */
+  mustNotMiss: z.boolean().optional(),
 });
 
 const dayCount = z.int().min(1).max(365);
@@ -138,6 +148,9 @@ export const doseLog = z.object({
   asNeeded: z.boolean().default(false),
   /** The later day on which it was taken. Stored so that every time zone counts on alike. */
   lateOn: day.nullable().default(null),
+  /** The device that recorded it, and what that device was called then. */
+  deviceId: text(60).nullish(),
+  deviceName: text(40).nullish(),
 });
 export type DoseLog = z.infer<typeof doseLog>;
 
