@@ -19,11 +19,11 @@ export const remindersText = defineText('reminders', {
   runsOut: { en: '{{name}} runs out on {{day}}.', ko: '{{name}}: {{day}}에 떨어져요.' },
   aMedicine: { en: 'A medicine', ko: '복용 중인 약' },
   details: { en: 'Open the app for details.', ko: '자세한 내용은 앱에서 확인해 주세요.' },
-  lastNotice: {
+  lastCall: {
     en: 'Open the app to keep your reminders',
     ko: '알림을 계속 받으려면 앱을 열어 주세요',
   },
-  lastNoticeBody: {
+  lastCallBody: {
     en: 'The scheduled ones are running out. Opening the app schedules more.',
     ko: '예약된 알림이 곧 끝나요. 앱을 열면 다음 알림이 예약돼요.',
   },

@@ -9,7 +9,7 @@ import { currentLanguage } from '../i18n/text';
 import { newId } from '../ids';
 import { reloadNotifications } from '../queries/notifications';
 import { onServerEvent } from '../realtime/rooms';
-import type { Notice } from '../reminders/notice';
+import type { DeviceMessage } from '../reminders/message';
 import { reminderSettings } from '../reminders/settings';
 import * as system from '../reminders/system';
 import { accountValue } from '../storage/account-value';
@@ -23,7 +23,7 @@ const DEVICE_KEY = 'device-token';
 
 const known = accountValue('known-notifications', { ids: [] as string[] });
 
-function noticeOf(item: ServerNotification, accountId: string): Notice {
+function messageOf(item: ServerNotification, accountId: string): DeviceMessage {
   const language = currentLanguage();
   const { headline, subject } = wordNotification(item, language);
   const at = Date.now();
@@ -57,11 +57,11 @@ export async function fetchArrivals(): Promise<void> {
   known.set({ ids: [...new Set([...unread, ...before])].slice(0, FETCHED * 10) });
   if (AppState.currentState !== 'active') {
     for (const item of fresh.slice(0, MOST_RAISED).reverse()) {
-      await system.schedule(noticeOf(item, accountId));
+      await system.schedule(messageOf(item, accountId));
     }
   }
-  for (const [id, notice] of await system.shown()) {
-    if (notice?.source === 'server' && !unread.includes(id)) await system.dismiss(id);
+  for (const [id, message] of await system.shown()) {
+    if (message?.source === 'server' && !unread.includes(id)) await system.dismiss(id);
   }
 }
 

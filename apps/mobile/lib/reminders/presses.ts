@@ -9,7 +9,7 @@ import { logDoses } from '../records/doses';
 import { accountValue } from '../storage/account-value';
 import { oneAtATime } from '../turns';
 import { markRemindersRead } from './history';
-import type { Press } from './notice';
+import type { Press } from './message';
 import { raise } from './raise';
 import { refreshReminders } from './refresh';
 import { snooze } from './snoozes';
@@ -20,33 +20,33 @@ const REMEMBERED = 50;
 /** Android reports one press to its task, to the open app, and again at the next start. */
 const pressed = accountValue('reminder-presses', { done: [] as string[] });
 
-async function pressButton({ notice, action, opensApp }: Press): Promise<void> {
-  const key = `${notice.id}@${notice.at}:${action}`;
+async function pressButton({ message, action, opensApp }: Press): Promise<void> {
+  const key = `${message.id}@${message.at}:${action}`;
   if (action === 'open' || pressed.get().done.includes(key)) return;
-  const doses = notice.doses ?? [];
+  const doses = message.doses ?? [];
   if (action === 'snooze') snooze(doses, Date.now());
   else await logDoses(doses, action);
   pressed.set({ done: [key, ...pressed.get().done].slice(0, REMEMBERED) });
-  await system.dismiss(notice.id);
+  await system.dismiss(message.id);
   if (action === 'snooze' && opensApp) {
     toast(remindersText.in(currentLanguage())('snoozed', { count: SNOOZE_MINUTES }));
   }
 }
 
 async function handle(press: Press): Promise<void> {
-  const { notice, opensApp } = press;
-  if (notice.accountId !== currentRecordsAccount()) return refreshReminders();
-  if (opensApp) openPath(notice.link);
-  if (notice.source === 'server') void markNotificationRead(notice.id);
-  if (notice.source !== 'plan') return;
+  const { message, opensApp } = press;
+  if (message.accountId !== currentRecordsAccount()) return refreshReminders();
+  if (opensApp) openPath(message.link);
+  if (message.source === 'server') void markNotificationRead(message.id);
+  if (message.source !== 'plan') return;
   try {
     await pressButton(press);
   } catch (error) {
     if (opensApp) toastError(error);
-    else await raise('notSaved', 'notSavedBody', notice.link);
+    else await raise('notSaved', 'notSavedBody', message.link);
   }
   await refreshReminders();
-  markRemindersRead(notice.id);
+  markRemindersRead(message.id);
 }
 
 const inTurn = oneAtATime();

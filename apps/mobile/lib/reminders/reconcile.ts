@@ -1,14 +1,15 @@
-import { noticeToText, type Notice } from './notice';
+import { messageToText, type DeviceMessage } from './message';
 import * as system from './system';
 
 export interface Wanted {
   /** Undefined when nobody's records are on the device. */
   accountId: string | undefined;
-  upcoming: Notice[];
-  due: Notice[];
+  upcoming: DeviceMessage[];
+  due: DeviceMessage[];
 }
 
-const byId = (notices: Notice[]): Map<string, Notice> => new Map(notices.map((n) => [n.id, n]));
+const byId = (messages: DeviceMessage[]): Map<string, DeviceMessage> =>
+  new Map(messages.map((n) => [n.id, n]));
 
 /**
  * Makes the system's pending list equal the plan, and clears what has been dealt with from the
@@ -20,30 +21,31 @@ export async function reconcile(wanted: Wanted, rewrite: boolean): Promise<boole
   const due = byId(wanted.due);
   const failures: unknown[] = [];
   const attempt = (step: Promise<void>): Promise<unknown> => step.catch((e) => failures.push(e));
-  const isOwn = (notice?: Notice): notice is Notice =>
-    notice !== undefined && notice.accountId === wanted.accountId;
-  const isLeftAlone = (notice?: Notice): boolean => isOwn(notice) && notice.source !== 'plan';
+  const isOwn = (message?: DeviceMessage): message is DeviceMessage =>
+    message !== undefined && message.accountId === wanted.accountId;
+  const isLeftAlone = (message?: DeviceMessage): boolean =>
+    isOwn(message) && message.source !== 'plan';
 
   if (rewrite) await attempt(system.prepare());
   // Removals come first, so that iOS has room for the additions.
   const pending = await system.pending();
-  for (const [id, notice] of pending) {
-    if (isLeftAlone(notice) || upcoming.has(id)) continue;
+  for (const [id, message] of pending) {
+    if (isLeftAlone(message) || upcoming.has(id)) continue;
     await attempt(system.cancel(id));
     // The system is late with it, as Android's inexact alarms can be. Removing it would lose it.
-    const late = isOwn(notice) ? due.get(id) : undefined;
+    const late = isOwn(message) ? due.get(id) : undefined;
     if (late && Date.now() < late.expiresAt) await attempt(system.schedule(late));
   }
-  for (const notice of wanted.upcoming) {
-    const held = pending.get(notice.id);
-    const isRight = held && noticeToText(held) === noticeToText(notice);
-    if (rewrite || !isRight) await attempt(system.schedule(notice));
+  for (const message of wanted.upcoming) {
+    const held = pending.get(message.id);
+    const isRight = held && messageToText(held) === messageToText(message);
+    if (rewrite || !isRight) await attempt(system.schedule(message));
   }
-  for (const [id, notice] of await system.shown()) {
+  for (const [id, message] of await system.shown()) {
     // One that went off while this ran is still among the upcoming.
-    const wentOffJustNow = (upcoming.get(id)?.at ?? Infinity) === notice?.at;
-    const stillWanted = isOwn(notice) && (due.has(id) || wentOffJustNow);
-    if (!isLeftAlone(notice) && !stillWanted) await attempt(system.dismiss(id));
+    const wentOffJustNow = (upcoming.get(id)?.at ?? Infinity) === message?.at;
+    const stillWanted = isOwn(message) && (due.has(id) || wentOffJustNow);
+    if (!isLeftAlone(message) && !stillWanted) await attempt(system.dismiss(id));
   }
   return failures.length === 0;
 }

@@ -91,7 +91,7 @@ describe('scheduling', () => {
     }
     expect(phone.upcoming()).toHaveLength(IS_IOS ? 63 : 250);
     expect(first().at).toBe(ms(`${TODAY} 08:10`));
-    expect([ofKind('visit').length, ofKind('lastNotice').length]).toEqual([1, 1]);
+    expect([ofKind('visit').length, ofKind('lastCall').length]).toEqual([1, 1]);
   });
 
   test('a reminder that the system is late with is shown, not cancelled', async () => {

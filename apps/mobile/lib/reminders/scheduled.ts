@@ -1,18 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Notice } from './notice';
+import type { DeviceMessage } from './message';
 import { refreshReminders } from './refresh';
 import { useReminderStatus } from './status';
 import * as system from './system';
 
-async function readScheduled(): Promise<Notice[]> {
+async function readScheduled(): Promise<DeviceMessage[]> {
   return [...(await system.pending()).values()]
-    .flatMap((notice) => (notice?.source === 'plan' ? notice : []))
+    .flatMap((message) => (message?.source === 'plan' ? message : []))
     .sort((a, b) => a.at - b.at);
 }
 
 /** What the system really holds, soonest first. It is read again after each planning. */
-export function useScheduled(): UseQueryResult<Notice[]> {
+export function useScheduled(): UseQueryResult<DeviceMessage[]> {
   const query = useQuery({
     queryKey: ['scheduled-reminders'],
     queryFn: readScheduled,

@@ -14,13 +14,13 @@ export const NOTHING_PLANNED: ReminderStatus = { wanted: false, runsOutAt: null,
 /** How the last planning went. Each planning gives a new object. */
 export const useReminderStatus = create<ReminderStatus>(() => NOTHING_PLANNED);
 
-export interface ZoneNotice {
+export interface ZoneChange {
   at: number;
   gaps: { name: string; time: string; gapMinutes: number; usualMinutes: number }[];
 }
 
 /** What the banner has to tell until the member has seen it. */
 export const thingsToTell = accountValue('reminder-notices', {
-  zone: null as ZoneNotice | null,
+  zone: null as ZoneChange | null,
   obstacle: true,
 });

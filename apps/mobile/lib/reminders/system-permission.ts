@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { readStored, writeStored } from '../storage/stored';
-import type { Channel } from './notice';
+import type { Channel } from './message';
 
 /** `unsupported`: a browser with no notifications at all. */
 export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';

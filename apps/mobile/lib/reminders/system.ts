@@ -3,13 +3,13 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { remindersText } from '../../locales/reminders';
 import { currentLanguage } from '../i18n/text';
-import { CHANNELS, noticeFromText, noticeToText } from './notice';
-import type { Held, Notice, NoticeAction, Press } from './notice';
+import { CHANNELS, messageFromText, messageToText } from './message';
+import type { Held, DeviceMessage, PressAction, Press } from './message';
 
 const IS_IOS = Platform.OS === 'ios';
 /** iOS refuses a time that has passed by the time it looks. */
 const IMMEDIATE_MS = 1000;
-const BUTTON_ACTIONS: NoticeAction[] = ['taken', 'skipped', 'snooze'];
+const BUTTON_ACTIONS: PressAction[] = ['taken', 'skipped', 'snooze'];
 
 /** iOS keeps 64 and says nothing of the rest; one is left for a test. Android allows 500 alarms. */
 export const CAPACITY: number = IS_IOS ? 63 : 250;
@@ -24,13 +24,16 @@ export async function prepare(): Promise<void> {
     await Notifications.setNotificationChannelAsync(channel, { name, importance });
   }
   // With the app killed, iOS passes a button on only by opening the app. Android runs a task.
-  const button = (identifier: NoticeAction, buttonTitle: string) => ({
+  const button = (identifier: PressAction, buttonTitle: string) => ({
     identifier,
     buttonTitle,
     options: { opensAppToForeground: IS_IOS },
   });
   const snooze = button('snooze', t('snoozeButton', { count: SNOOZE_MINUTES }));
-  const categories: Record<NonNullable<Notice['buttons']>, Notifications.NotificationAction[]> = {
+  const categories: Record<
+    NonNullable<DeviceMessage['buttons']>,
+    Notifications.NotificationAction[]
+  > = {
     oneDose: [button('taken', t('takenButton')), button('skipped', t('skipButton')), snooze],
     allDoses: [button('taken', t('allTakenButton')), button('skipped', t('skipAllButton')), snooze],
     snoozeOnly: [snooze],
@@ -41,8 +44,8 @@ export async function prepare(): Promise<void> {
 }
 
 /** Replaces any with the same id. One whose time has come is shown at once. */
-export async function schedule(notice: Notice): Promise<void> {
-  const { id: identifier, title, body, at, channel: channelId, buttons } = notice;
+export async function schedule(message: DeviceMessage): Promise<void> {
+  const { id: identifier, title, body, at, channel: channelId, buttons } = message;
   const urgent = channelId !== 'updates';
   await Notifications.scheduleNotificationAsync({
     identifier,
@@ -50,7 +53,7 @@ export async function schedule(notice: Notice): Promise<void> {
       title,
       body,
       sound: true,
-      data: { notice: noticeToText(notice) },
+      data: { notice: messageToText(message) },
       ...(buttons && { categoryIdentifier: buttons }),
       ...(urgent && {
         interruptionLevel: 'timeSensitive',
@@ -69,14 +72,14 @@ export const cancel = (id: string): Promise<void> =>
 
 export const dismiss = (id: string): Promise<void> => Notifications.dismissNotificationAsync(id);
 
-function noticeOf({ content }: Notifications.NotificationRequest): Notice | undefined {
+function messageOf({ content }: Notifications.NotificationRequest): DeviceMessage | undefined {
   // An Android task gets the content as the native side has it, with the data still as JSON.
   const data = content.data ?? JSON.parse(Reflect.get(content, 'dataString') ?? '{}');
-  return noticeFromText(data.notice);
+  return messageFromText(data.notice);
 }
 
 const held = (requests: Notifications.NotificationRequest[]): Held =>
-  new Map(requests.map((request) => [request.identifier, noticeOf(request)]));
+  new Map(requests.map((request) => [request.identifier, messageOf(request)]));
 
 export async function pending(): Promise<Held> {
   return held(await Notifications.getAllScheduledNotificationsAsync());
@@ -88,9 +91,9 @@ export async function shown(): Promise<Held> {
 }
 
 export function pressOf(response: Notifications.NotificationResponse): Press | undefined {
-  const notice = noticeOf(response.notification.request);
+  const message = messageOf(response.notification.request);
   const action = BUTTON_ACTIONS.find((name) => name === response.actionIdentifier) ?? 'open';
-  return notice && { notice, action, opensApp: IS_IOS || action === 'open' };
+  return message && { message, action, opensApp: IS_IOS || action === 'open' };
 }
 
 /** Hears each press, beginning with the one that started the app. Returns the way to stop. */

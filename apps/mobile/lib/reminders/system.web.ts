@@ -1,7 +1,7 @@
 import { remindersText } from '../../locales/reminders';
 import { useFeedback } from '../feedback';
 import { currentLanguage } from '../i18n/text';
-import type { Notice, Press } from './notice';
+import type { DeviceMessage, Press } from './message';
 import type * as phone from './system';
 
 // A browser cannot schedule a notification, so the page keeps the list and a timer.
@@ -9,56 +9,56 @@ import type * as phone from './system';
 /** Timers stand still while a computer sleeps, so the clock is read again at least this often. */
 const LONGEST_WAIT_MS = 30_000;
 
-const waiting = new Map<string, Notice>();
-const raised = new Map<string, { notice: Notice; close(): unknown }>();
+const waiting = new Map<string, DeviceMessage>();
+const raised = new Map<string, { message: DeviceMessage; close(): unknown }>();
 const listeners = new Set<(press: Press) => unknown>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function open(notice: Notice): void {
-  for (const listener of listeners) listener({ notice, action: 'open', opensApp: true });
+function open(message: DeviceMessage): void {
+  for (const listener of listeners) listener({ message, action: 'open', opensApp: true });
 }
 
 navigator.serviceWorker?.addEventListener('message', ({ data }) => {
-  if (data?.pressedNotice) open(data.pressedNotice);
+  if (data?.pressedMessage) open(data.pressedNotice);
 });
 
-async function notifySystem(notice: Notice): Promise<void> {
-  const { id: tag, title, body, channel } = notice;
-  const options = { body, tag, data: notice, requireInteraction: channel !== 'updates' };
+async function notifySystem(message: DeviceMessage): Promise<void> {
+  const { id: tag, title, body, channel } = message;
+  const options = { body, tag, data: message, requireInteraction: channel !== 'updates' };
   try {
     const notification = new Notification(title, options);
     notification.onclick = () => {
       window.focus();
       notification.close();
-      open(notice);
+      open(message);
     };
-    raised.set(tag, { notice, close: () => notification.close() });
+    raised.set(tag, { message, close: () => notification.close() });
   } catch {
     // Phones' browsers refuse the constructor, and notify through the service worker only.
     const worker = await navigator.serviceWorker.getRegistration();
     await worker?.showNotification(title, options);
     const close = async (): Promise<void> =>
       (await worker?.getNotifications({ tag }))?.forEach((one) => one.close());
-    raised.set(tag, { notice, close });
+    raised.set(tag, { message, close });
   }
 }
 
-function raise(notice: Notice): void {
+function raise(message: DeviceMessage): void {
   const label = remindersText.in(currentLanguage())('open');
-  const action = { label, onPress: () => open(notice) };
-  useFeedback.setState({ toast: { message: notice.title, reminder: true, action } });
+  const action = { label, onPress: () => open(message) };
+  useFeedback.setState({ toast: { message: message.title, reminder: true, action } });
   if (globalThis.Notification?.permission === 'granted') {
     // The toast and the notification center remain if the browser refuses both ways.
-    notifySystem(notice).catch(() => undefined);
+    notifySystem(message).catch(() => undefined);
   }
 }
 
 function tick(): void {
   clearTimeout(timer);
   const now = Date.now();
-  for (const notice of [...waiting.values()].filter(({ at }) => at <= now)) {
-    waiting.delete(notice.id);
-    if (now < notice.expiresAt) raise(notice);
+  for (const message of [...waiting.values()].filter(({ at }) => at <= now)) {
+    waiting.delete(message.id);
+    if (now < message.expiresAt) raise(message);
   }
   const waits = [...waiting.values()].map(({ at }) => at - now);
   if (waits.length > 0) timer = setTimeout(tick, Math.min(LONGEST_WAIT_MS, ...waits));
@@ -68,8 +68,8 @@ export const CAPACITY: typeof phone.CAPACITY = 250;
 
 export const prepare: typeof phone.prepare = async () => undefined;
 
-export const schedule: typeof phone.schedule = async (notice) => {
-  waiting.set(notice.id, notice);
+export const schedule: typeof phone.schedule = async (message) => {
+  waiting.set(message.id, message);
   tick();
 };
 
@@ -83,7 +83,7 @@ export const dismiss: typeof phone.dismiss = async (id) => {
 export const pending: typeof phone.pending = async () => new Map(waiting);
 
 export const shown: typeof phone.shown = async () =>
-  new Map([...raised].map(([id, { notice }]) => [id, notice]));
+  new Map([...raised].map(([id, { message }]) => [id, message]));
 
 export const onPress: typeof phone.onPress = (listener) => {
   listeners.add(listener);

@@ -4,7 +4,7 @@ import type { DoseReminder, Reminder } from '@rare/core/rules/reminders/reminder
 import { remindersText } from '../../locales/reminders';
 import { dotted, FORMATS } from '../i18n/format';
 import type { PastReminder } from './history';
-import type { Notice } from './notice';
+import type { DeviceMessage } from './message';
 
 /** A longer list of medicines may be cut off, and then Taken would mark unseen ones. */
 const LONGEST_CLEAR_BODY = 80;
@@ -17,12 +17,12 @@ export interface Reader {
   people: Map<string, string>;
 }
 
-type Words = Pick<Notice, 'title' | 'body' | 'channel' | 'buttons' | 'doses'>;
+type Words = Pick<DeviceMessage, 'title' | 'body' | 'channel' | 'buttons' | 'doses'>;
 
 function linkOf(reminder: Reminder): string {
   if (reminder.kind === 'visit') return `/visits/${reminder.visit.id}`;
   if (reminder.kind === 'refill') return `/medications/${reminder.medication.id}`;
-  return reminder.kind === 'lastNotice' ? '/' : `/doses?date=${reminder.doses[0].date}`;
+  return reminder.kind === 'lastCall' ? '/' : `/doses?date=${reminder.doses[0].date}`;
 }
 
 const namesOf = ({ doses }: DoseReminder): string =>
@@ -66,14 +66,14 @@ function wordsOf(reminder: Reminder, reader: Reader): Words {
       const body = t('runsOut', { name, day: formats.date(reminder.runsOutOn) });
       return { channel: 'doses', title: t('refill'), body };
     }
-    case 'lastNotice':
-      return { channel: 'doses', title: t('lastNotice'), body: t('lastNoticeBody') };
+    case 'lastCall':
+      return { channel: 'doses', title: t('lastCall'), body: t('lastCallBody') };
     default:
       return wordDoses(reminder, reader);
   }
 }
 
-export function wordReminder(reminder: Reminder, reader: Reader): Notice {
+export function wordReminder(reminder: Reminder, reader: Reader): DeviceMessage {
   const { id, at, expiresAt } = reminder;
   const words = wordsOf(reminder, reader);
   const title = dotted(personOf(reminder, reader), words.title);

@@ -10,7 +10,7 @@ import { commonText } from '../../locales/common';
 import { remindersBannerText } from '../../locales/reminders-banner';
 import { Banner } from '../common/basics/Banner';
 
-const ZONE_NOTICE_MS = 2 * DAY_MS;
+const ZONE_BANNER_MS = 2 * DAY_MS;
 
 const hours = (minutes: number): number => Math.round(minutes / 6) / 10;
 const retry = async (): Promise<void> =>
@@ -19,7 +19,7 @@ const retry = async (): Promise<void> =>
 function ZoneBanner(): ReactElement | null {
   const t = useText(remindersBannerText);
   const { zone } = thingsToTell.useValue();
-  if (!zone || Date.now() - zone.at > ZONE_NOTICE_MS) return null;
+  if (!zone || Date.now() - zone.at > ZONE_BANNER_MS) return null;
   const gaps = zone.gaps.map(({ name, time, gapMinutes, usualMinutes }) =>
     t('shortGap', { name, time, gap: hours(gapMinutes), usual: hours(usualMinutes) }),
   );

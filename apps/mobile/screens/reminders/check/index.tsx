@@ -4,7 +4,7 @@ import { toast } from '../../../lib/feedback';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { subjectOf } from '../../../lib/reminders/history';
-import type { Notice } from '../../../lib/reminders/notice';
+import type { DeviceMessage } from '../../../lib/reminders/message';
 import { askForReminders, refreshPermission } from '../../../lib/reminders/permission';
 import { sendTestReminder, TEST_DELAY_SECONDS } from '../../../lib/reminders/raise';
 import { useScheduled } from '../../../lib/reminders/scheduled';
@@ -27,15 +27,15 @@ import { Obstacles } from './Obstacles';
 
 const DAYS_AT_FIRST = 3;
 
-const isFollowUp = ({ id }: Notice): boolean => id.startsWith('followUp:');
-const dayOfNotice = ({ at }: Notice): string => dayOf(new Date(at));
+const isFollowUp = ({ id }: DeviceMessage): boolean => id.startsWith('followUp:');
+const dayOfMessage = ({ at }: DeviceMessage): string => dayOf(new Date(at));
 
-function Summary({ notices }: { notices: Notice[] }): ReactElement {
+function Summary({ messages }: { messages: DeviceMessage[] }): ReactElement {
   const t = useText(checkRemindersText);
   const formats = useFormats();
   const { runsOutAt } = useReminderStatus();
-  const followUps = notices.filter(isFollowUp).length;
-  const reminders = notices.filter((notice) => !isFollowUp(notice) && notice.id !== 'lastNotice');
+  const followUps = messages.filter(isFollowUp).length;
+  const reminders = messages.filter((message) => !isFollowUp(message) && message.id !== 'lastCall');
   const last = reminders[reminders.length - 1];
   const end = last && new Date(runsOutAt ?? last.at);
   const sendTest = async (): Promise<void> => {
@@ -65,14 +65,14 @@ function Summary({ notices }: { notices: Notice[] }): ReactElement {
   );
 }
 
-function ByDay({ notices }: { notices: Notice[] }): ReactElement | null {
+function ByDay({ messages }: { messages: DeviceMessage[] }): ReactElement | null {
   const t = useText(checkRemindersText);
   const common = useText(commonText);
   const formats = useFormats();
   const [all, setAll] = useState(false);
-  const days = [...new Set(notices.map(dayOfNotice))];
+  const days = [...new Set(messages.map(dayOfMessage))];
   if (days.length === 0) return null;
-  const row = ({ id, at, title, body }: Notice): ReactElement => (
+  const row = ({ id, at, title, body }: DeviceMessage): ReactElement => (
     <Inline key={id} accessible gap="md" align="flex-start" style={{ paddingVertical: SPACE.md }}>
       <Text bold tone="accent" style={{ flexShrink: 0, minWidth: 48 }}>
         {formats.time(new Date(at))}
@@ -90,7 +90,7 @@ function ByDay({ notices }: { notices: Notice[] }): ReactElement | null {
           <Text variant="caption" bold>
             {formats.day(day)}
           </Text>
-          <Rows>{notices.filter((notice) => dayOfNotice(notice) === day).map(row)}</Rows>
+          <Rows>{messages.filter((message) => dayOfMessage(message) === day).map(row)}</Rows>
         </Column>
       ))}
       {!all && days.length > DAYS_AT_FIRST && (
@@ -116,9 +116,9 @@ export default function CheckRemindersScreen(): ReactElement {
           action={{ label: t('change'), onPress: () => go('NotificationSettings') }}
         />
       )}
-      <Loaded query={scheduled}>{(notices) => <Summary notices={notices} />}</Loaded>
+      <Loaded query={scheduled}>{(messages) => <Summary messages={messages} />}</Loaded>
       <Obstacles />
-      <ByDay notices={scheduled.data?.filter((notice) => !isFollowUp(notice)) ?? []} />
+      <ByDay messages={scheduled.data?.filter((message) => !isFollowUp(message)) ?? []} />
     </Screen>
   );
 }

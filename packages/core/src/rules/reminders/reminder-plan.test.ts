@@ -140,16 +140,16 @@ describe('what is reminded of', () => {
     });
     const alone = plan({ regimens: [injection] }, '2027-01-06 12:00');
     expect(timesOf(alone)).toEqual(['2027-05-05 08:00']);
-    expect(timesOf(alone, 'lastNotice')).toEqual(['2027-09-04 08:00']);
+    expect(timesOf(alone, 'lastCall')).toEqual(['2027-09-04 08:00']);
     const both = plan({ regimens: [injection, regimenOf('2027-01-05')] }, '2027-01-06 12:00');
     expect(ofKind(both, 'dose').at(-1).doses).toHaveLength(2);
     expect(wall(both.runsOutAt)).toBe('2027-01-14 08:00');
   });
 
-  test('a course that ends within the week needs no last notice; a paused one, nothing', () => {
+  test('a course that ends within the week needs no last call; a paused one, nothing', () => {
     const course = regimenOf('2027-07-01', { times: ['08:00', '20:00'], endDate: '2027-07-07' });
     const planned = plan({ regimens: [course] }, '2027-07-01 07:00');
-    expect([timesOf(planned).length, timesOf(planned, 'lastNotice')]).toEqual([14, []]);
+    expect([timesOf(planned).length, timesOf(planned, 'lastCall')]).toEqual([14, []]);
     const paused = changed(course, '2027-07-01 07:00', { state: 'paused' });
     expect(plan({ regimens: [paused] }, '2027-07-01 07:00').upcoming).toEqual([]);
   });
@@ -178,7 +178,7 @@ describe('what is reminded of', () => {
 describe('at the cap', () => {
   const now = '2027-04-10 05:00';
 
-  test('case 12: 72 doses a day keep the soonest, the far visit and a last notice', () => {
+  test('case 12: 72 doses a day keep the soonest, the far visit and a last call', () => {
     const regimens = Array.from({ length: 12 }, (_, n) => {
       const times = [6, 9, 12, 15, 18, 21].map((hour) => timeOf(new Date(2027, 0, 1, hour, n * 5)));
       return regimenOf(now, { times });
@@ -189,7 +189,7 @@ describe('at the cap', () => {
     expect(timesOf(capped)).toEqual(timesOf(plan(records, now)).slice(0, 61));
     expect(timesOf(capped, 'visit')).toEqual(['2027-04-30 10:00', '2027-05-01 09:00']);
     expect(timesOf(capped, 'followUp')).toEqual([]);
-    expect(timesOf(capped, 'lastNotice')).toEqual(['2027-04-10 21:00']);
+    expect(timesOf(capped, 'lastCall')).toEqual(['2027-04-10 21:00']);
     expect(wall(capped.runsOutAt)).toBe('2027-04-10 21:05');
   });
 
@@ -247,7 +247,7 @@ describe.each([
     return { regimens, visits };
   }
 
-  test('every dose has one reminder at its time until the last notice, within the cap', () => {
+  test('every dose has one reminder at its time until the last call, within the cap', () => {
     moveTo(zone);
     const holds = (given) => {
       const now = new Date(at(`2027-${given.week}`).getTime() + given.minutes * MINUTE_MS);
@@ -276,7 +276,7 @@ describe.each([
         (dose) => !dose.log && dose.dueAt > now && !ids.has(dose.id),
       );
       expect(left.filter(({ dueAt }) => dueAt.getTime() < (runsOutAt ?? Infinity))).toEqual([]);
-      expect(ofKind(planned, 'lastNotice').map((one) => one.at < runsOutAt)).toEqual(
+      expect(ofKind(planned, 'lastCall').map((one) => one.at < runsOutAt)).toEqual(
         runsOutAt ? [true] : [],
       );
 

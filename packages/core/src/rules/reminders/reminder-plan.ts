@@ -75,11 +75,11 @@ function inKeepingOrder(coming: Reminder[], next: Dose[], capacity: number): Rem
 }
 
 /** It follows the last reminder before the gap, or comes a day before the gap if that is later. */
-function lastNotice(kept: Reminder[], runsOutAt: number, now: number): Reminder {
+function lastCall(kept: Reminder[], runsOutAt: number, now: number): Reminder {
   const before = kept.filter(({ kind, at }) => kind !== 'followUp' && at < runsOutAt);
   const last = Math.max(now, ...before.map(({ at }) => at));
   const at = Math.min(Math.max(last + MINUTE_MS / 2, runsOutAt - DAY_MS), runsOutAt);
-  return { id: 'lastNotice', kind: 'lastNotice', at, expiresAt: runsOutAt, personId: null };
+  return { id: 'lastCall', kind: 'lastCall', at, expiresAt: runsOutAt, personId: null };
 }
 
 /** Everything that a device should remind of, from its records and the time alone. */
@@ -103,7 +103,7 @@ export function planReminders(
   const due = all.filter(({ at }) => at <= nowMs);
   const coming = all.filter(({ at }) => at > nowMs);
 
-  // One place is always left for the last notice.
+  // One place is always left for the last call.
   const ordered = inKeepingOrder(coming, next, capacity);
   const kept = ordered.slice(0, capacity - 1);
   const dropped = ordered.slice(capacity - 1).filter(({ kind }) => kind !== 'followUp');
@@ -114,5 +114,5 @@ export function planReminders(
   ].reduce((a, b) => Math.min(a, b), Infinity);
 
   if (runsOutAt === Infinity) return { upcoming: kept.sort(byTime), due, runsOutAt: null };
-  return { upcoming: [...kept, lastNotice(kept, runsOutAt, nowMs)].sort(byTime), due, runsOutAt };
+  return { upcoming: [...kept, lastCall(kept, runsOutAt, nowMs)].sort(byTime), due, runsOutAt };
 }

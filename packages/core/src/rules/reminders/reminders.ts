@@ -28,7 +28,7 @@ export type Reminder =
   | DoseReminder
   | (Timed & { kind: 'visit'; visit: Saved<'visit'> })
   | (Timed & { kind: 'refill'; medication: Saved<'medication'>; runsOutOn: string })
-  | (Timed & { kind: 'lastNotice' });
+  | (Timed & { kind: 'lastCall' });
 
 export interface Snooze {
   doseIds: string[];

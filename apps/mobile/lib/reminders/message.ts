@@ -4,10 +4,10 @@ export const CHANNELS = ['doses', 'visits', 'updates'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
 /** The system stores it, so it can come back days later, to another version of the app. */
-const notice = z.object({
+const message = z.object({
   id: z.string(),
   accountId: z.string(),
-  /** Notices of the `plan` are the only ones that planning adds, changes and removes. */
+  /** Messages of the `plan` are the only ones that planning adds, changes and removes. */
   source: z.enum(['plan', 'server', 'app']),
   channel: z.enum(CHANNELS),
   at: z.number(),
@@ -23,28 +23,28 @@ const notice = z.object({
 });
 
 /** A worded notification, with all that a press on it needs. */
-export type Notice = z.infer<typeof notice>;
+export type DeviceMessage = z.infer<typeof message>;
 
-export type NoticeAction = 'open' | 'taken' | 'skipped' | 'snooze';
+export type PressAction = 'open' | 'taken' | 'skipped' | 'snooze';
 
 export interface Press {
-  notice: Notice;
-  action: NoticeAction;
+  message: DeviceMessage;
+  action: PressAction;
   /** The press has brought the app to the front. */
   opensApp: boolean;
 }
 
 /** What the system holds, by id. Undefined is one that this version cannot read. */
-export type Held = Map<string, Notice | undefined>;
+export type Held = Map<string, DeviceMessage | undefined>;
 
-/** Equal notices give equal text. */
-export function noticeToText(value: Notice): string {
-  return JSON.stringify(notice.parse(value));
+/** Equal messages give equal text. */
+export function messageToText(value: DeviceMessage): string {
+  return JSON.stringify(message.parse(value));
 }
 
-export function noticeFromText(text: unknown): Notice | undefined {
+export function messageFromText(text: unknown): DeviceMessage | undefined {
   try {
-    return notice.parse(JSON.parse(String(text)));
+    return message.parse(JSON.parse(String(text)));
   } catch {
     return undefined;
   }
