@@ -1,7 +1,8 @@
+import { normalized } from '@rare/core/rules/text/text';
+
 /** Symbols typed with commas or spaces between them. */
 export function typedWords(text: string): string[] {
-  return text
-    .normalize('NFKC')
+  return normalized(text, 'NFKC')
     .split(/[\s,;]+/)
     .filter(Boolean);
 }

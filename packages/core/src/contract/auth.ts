@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { normalized } from '../rules/text/text';
 import { defineErrors } from './errors';
 import { done, id, language, optionalText } from './fields';
 import { defineRoute } from './route';
@@ -16,9 +17,11 @@ export const authErrors = defineErrors({
   account_deleted: [401, 'This account was deleted.'],
 });
 
+const composed = (password: string): string => normalized(password, 'NFC');
+
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email('email'));
-export const typedPassword = z.string().min(1).max(200).normalize('NFC');
-export const newPassword = z.string().normalize('NFC').min(10).max(200);
+export const typedPassword = z.string().min(1).max(200, { abort: true }).overwrite(composed);
+export const newPassword = z.string().overwrite(composed).min(10).max(200);
 export const phoneNumber = optionalText(30).refine(
   (value) => value === null || /^\+?[\d\s().-]{7,}$/.test(value),
   'phone',

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Publisher } from '@rare/core/contract/catalogues';
 import { searchKey } from '@rare/core/rules/search/keys';
+import { normalized } from '@rare/core/rules/text/text';
 import { MAX_CELL_LENGTH } from '../catalogues/merge.service';
 import { listIn } from '../catalogues/rows.service';
 import { FileRefused, refuseRow, type ImportFile, type ImportRow } from '../imports/importer';
@@ -58,7 +59,7 @@ const codesIn = (system: string, cell = ''): string[] =>
 
 /** OMIM numbers have six digits, which a spreadsheet may have written as 301,500 or 301500.0. */
 const omimCodesIn = (cell = ''): string[] =>
-  [...cell.normalize('NFKC').matchAll(/(\d{3})[,.\s]?(\d{3})(?!\d*E)/gi)].map(
+  [...normalized(cell, 'NFKC').matchAll(/(\d{3})[,.\s]?(\d{3})(?!\d*E)/gi)].map(
     ([, high, low]) => `OMIM ${high}${low}`,
   );
 

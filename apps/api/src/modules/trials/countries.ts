@@ -1,3 +1,4 @@
+import { normalized } from '@rare/core/rules/text/text';
 import english from 'i18n-iso-countries/langs/en.json';
 import korean from 'i18n-iso-countries/langs/ko.json';
 
@@ -22,8 +23,7 @@ const REGISTRY_NAMES = {
 };
 
 const keyOf = (name: string): string =>
-  name
-    .normalize('NFD')
+  normalized(name, 'NFD')
     .toLowerCase()
     .replace(/[^a-z]/g, '');
 const namesOf = (names: string | string[]): string[] => [names].flat();

@@ -1,6 +1,6 @@
 import type { ImportProblemCode } from '@rare/core/contract/import-problems';
 import type { TrialLocation, TrialPhase, TrialStatus } from '@rare/core/contract/trials';
-import { isStorable, tidyText } from '@rare/core/rules/text/text';
+import { isStorable, tidyText, normalized } from '@rare/core/rules/text/text';
 import { format, isValid, parse } from 'date-fns';
 import { refuseRow, type ImportRow } from '../imports/importer';
 import type { TrialFacts } from './merge';
@@ -120,7 +120,7 @@ function readDay(raw = ''): string {
 }
 
 function readCount(raw = ''): number | undefined {
-  const typed = raw.normalize('NFKC').trim();
+  const typed = normalized(raw, 'NFKC').trim();
   if (/^(n\/?a|-)?$/i.test(typed)) return undefined;
   const grouped = /^\d{1,3}([,.\s']\d{3})+$/.test(typed);
   const count = Number(grouped ? typed.replace(/\D/g, '') : typed.replace(',', '.'));

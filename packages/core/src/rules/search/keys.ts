@@ -1,4 +1,5 @@
 import { disassemble, getChoseong } from 'es-hangul';
+import { normalized } from '../text/text';
 
 const SYLLABLE = /[가-힣]/g;
 /** A keyboard joins ㄹ and ㄱ into ㄺ, which the person meant as two initials. */
@@ -6,12 +7,9 @@ const LONE_CONSONANTS = /[ㄱ-ㅎ]+/g;
 
 /** Lower case with no accents, in one Unicode form whichever was typed or pasted. */
 export function folded(text: string): string {
-  return text
-    .replace(LONE_CONSONANTS, (letters) => disassemble(letters))
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u115f\u1160]/g, '')
-    .normalize('NFC')
-    .toLowerCase();
+  const parted = text.replace(LONE_CONSONANTS, (letters) => disassemble(letters));
+  const bare = normalized(parted, 'NFKD').replace(/[\u0300-\u036f\u115f\u1160]/g, '');
+  return normalized(bare, 'NFC').toLowerCase();
 }
 
 /** A text as search sees it: folded, only its letters and digits, and haem- spelt as hem-. */

@@ -1,6 +1,8 @@
 // Korean has no reliable word edges: particles are attached, and spacing varies by writer. So it is
 // indexed by pairs of syllables, and other scripts by word stem.
 
+import { normalized } from '../text/text';
+
 const PAIRED = '가-힣\u3040-\u30ff\u4e00-\u9fff';
 const RUN = new RegExp(`[${PAIRED}]+|(?:(?![${PAIRED}])[\\p{L}\\p{N}])+`, 'gu');
 const STARTS_PAIRED = new RegExp(`^[${PAIRED}]`);
@@ -21,12 +23,8 @@ const COMMON_WORDS = new Set(
 );
 
 function wordsOf(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u00ad\u200b-\u200d]/g, '')
-    .normalize('NFC')
-    .toLowerCase();
-  return plain.match(RUN) ?? [];
+  const bare = normalized(text, 'NFKD').replace(/[\u0300-\u036f\u00ad\u200b-\u200d]/g, '');
+  return normalized(bare, 'NFC').toLowerCase().match(RUN) ?? [];
 }
 
 /** Gives tingle, tingles, tingled and tingling one form. */

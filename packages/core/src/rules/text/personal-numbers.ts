@@ -1,3 +1,5 @@
+import { normalized } from './text';
+
 export type PersonalNumber = 'resident' | 'phone';
 
 const GAP = '[ .\\-\u2010-\u2015]{0,3}';
@@ -12,7 +14,7 @@ const PATTERNS: [PersonalNumber, string][] = [
 
 /** The kind of number in a text that its writer may not mean to publish. */
 export function findPersonalNumber(text: string): PersonalNumber | undefined {
-  const plain = text.normalize('NFKC');
+  const plain = normalized(text, 'NFKC');
   return PATTERNS.find(([, pattern]) =>
     new RegExp(`(?:^|\\D)(?:${pattern})(?!\\d)`).test(plain),
   )?.[0];

@@ -9,9 +9,22 @@ const INVISIBLE =
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
 
+/** Far more marks than any script puts on one letter. The half-width ones become marks in NFKC. */
+const PILE_OF_MARKS = /([\p{M}\uff9e\uff9f]{32})/u;
+const SHORT_TEXT = 256;
+
+/**
+ * `String.normalize` in linear time. That sorts each run of marks at a cost of its length squared,
+ * so a pile of them is given to it in pieces.
+ */
+export function normalized(text: string, form: 'NFC' | 'NFD' | 'NFKC' | 'NFKD'): string {
+  const pieces = text.length > SHORT_TEXT ? text.split(PILE_OF_MARKS) : [text];
+  return pieces.map((piece) => piece.normalize(form)).join('');
+}
+
 /** The form in which every text is stored: NFC, LF line ends, no space around it. */
 export function tidyText(text: string): string {
-  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  return normalized(text, 'NFC').replace(/\r\n?/g, '\n').trim();
 }
 
 /** Length as people count it: a syllable or a whole emoji is one character. */
@@ -29,7 +42,7 @@ export function isStorable(text: string): boolean {
 
 /** Equal for two names that look the same: case, width, spaces and invisible marks are dropped. */
 export function nameKey(text: string): string {
-  return text.normalize('NFKC').replace(INVISIBLE, '').toLowerCase();
+  return normalized(text, 'NFKC').replace(INVISIBLE, '').toLowerCase();
 }
 
 /** The first `max` UTF-16 units of a text on one line, for previews. Never splits a character. */
@@ -41,8 +54,7 @@ export function excerpt(text: string, max: number): string {
 /** A text's words in lower case, without the punctuation between them. */
 export function splitWords(text: string): string[] {
   return (
-    text
-      .normalize('NFKC')
+    normalized(text, 'NFKC')
       .toLowerCase()
       .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
   );
