@@ -1,7 +1,49 @@
 import { useSession } from '../account/session';
-import { accountKey } from '../storage/stored';
+import { accountKey, readStored, tryToStore } from '../storage/stored';
+import type { Edits } from './edits';
+
+const DRAFT_FORMAT = 2;
 
 /** Where the signed-in account's unsent values of this name are kept. */
 export function draftKeyOf(name: string): string {
   return accountKey(useSession.getState().profile?.id, `draft:${name}`);
+}
+
+/** Format 1 kept a form's whole values, some under names that several places shared. */
+export interface EarlierDraft<Values> {
+  name: string;
+  /** Its values as today's form holds them. Undefined leaves it for the place where it belongs. */
+  read?(kept: Values): Partial<Values> | undefined;
+}
+
+/** False when the device is full. */
+export function keepDraft<Values>(key: string, edits: Edits<Values> | undefined): boolean {
+  return tryToStore(key, edits && { ...edits, draftFormat: DRAFT_FORMAT });
+}
+
+function upgrade<Values extends object>(
+  key: string,
+  { name, read = (kept) => kept }: EarlierDraft<Values>,
+  shown: Values,
+): Edits<Values> | undefined {
+  const earlierKey = draftKeyOf(name);
+  const kept = readStored<Values & { id?: string }>(earlierKey);
+  const values = kept && !('draftFormat' in kept) && read(kept);
+  if (!values) return undefined;
+  const fields = Object.entries(values).filter(([field]) => field in shown);
+  // Nothing says which of them were typed, so each that differs from a stored one is asked about.
+  const edits = { typed: Object.fromEntries(fields) as Partial<Values>, over: {}, id: kept.id };
+  if (keepDraft(key, edits) && earlierKey !== key) tryToStore(earlierKey, undefined);
+  return edits;
+}
+
+export function openDraft<Values extends object>(
+  name: string,
+  earlier: EarlierDraft<Values> | undefined,
+  shown: Values,
+): Edits<Values> | undefined {
+  const key = draftKeyOf(name);
+  const kept = readStored<Edits<Values> & { draftFormat?: number }>(key);
+  if (kept?.draftFormat === DRAFT_FORMAT) return kept;
+  return upgrade(key, earlier ?? { name }, shown);
 }

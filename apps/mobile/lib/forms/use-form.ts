@@ -1,4 +1,4 @@
-import { ApiError, type FieldIssues } from '@rare/core/contract/errors';
+import { ApiError, errors, hasCode, type FieldIssues } from '@rare/core/contract/errors';
 import { check } from '@rare/core/contract/validate';
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -6,8 +6,10 @@ import type * as z from 'zod';
 import { commonText } from '../../locales/common';
 import { wordError, wordIssue } from '../i18n/problems';
 import { useText } from '../i18n/text';
-import { readStored, tryToStore } from '../storage/stored';
-import { draftKeyOf } from './drafts';
+import { newId } from '../ids';
+import { draftKeyOf, keepDraft, openDraft } from './drafts';
+import { merge, namesOf, NO_EDITS, pick, rebased, same, withTyped, type Edits } from './edits';
+import type { Clash, Copy, FormOptions, Sending } from './options';
 import { useRefusals } from './refusals';
 
 /** What every input of the kit takes, so that `{...form.field('name')}` binds any of them. */
@@ -25,70 +27,151 @@ export interface Form<Values> {
   errorAt(path: string): string | undefined;
   /** Why the last submit did not go through. */
   problem?: string;
+  /** The fields that were changed both here and elsewhere. Nothing is sent while there are any. */
+  clashes: Clash[];
   submit(): Promise<void>;
+  /** Saves some other way than by submitting, such as automatically, and by the same rules. */
+  save(write: (values: Values, version: number) => Promise<unknown>): Promise<void>;
   submitting: boolean;
+  /** Something was typed since the form opened. */
   dirty: boolean;
   /** The values came from a draft. */
   restored: boolean;
-  /** Goes back to the initial values and drops the draft. */
+  /** Drops what was typed, and the draft. */
   reset(): void;
 }
 
-interface FormOptions<Values, Schema extends z.ZodType> {
-  /** The contract's own schema, so that form and server agree. */
-  schema: Schema;
-  initialValues: Values;
-  /** Turns what was typed into the schema's input, such as text into numbers. */
-  toInput?(values: Values): unknown;
-  /** A thrown `ApiError` lands beside the fields that it names, and what was typed stays. */
-  onSubmit(input: z.output<Schema>, values: Values): Promise<unknown>;
-  /** Keeps unsent values on the device under this name, for this account. */
-  draft?: string;
-}
+/** How often a save is merged and sent again while others keep saving first. */
+const MAX_MERGES = 3;
 
 export function useForm<Values extends object, Schema extends z.ZodType>(
   options: FormOptions<Values, Schema>,
 ): Form<Values> {
   const t = useText(commonText);
-  const [draftKey] = useState(() => options.draft && draftKeyOf(options.draft));
-  const [draft, setDraft] = useState(() => (draftKey ? readStored<Values>(draftKey) : undefined));
-  const keepDraft = (values?: Values): unknown => draftKey && tryToStore(draftKey, values);
+  const { stored, draft, toInput = (values): unknown => values } = options;
+  const [start, setStart] = useState(options.initialValues);
+  const base = (stored ?? start ?? options.initialValues) as Values;
+  const [draftKey] = useState(() => draft && draftKeyOf(draft));
+  const [opened] = useState(() =>
+    draft ? openDraft(draft, options.earlierDraft, base) : undefined,
+  );
+  const [restored, setRestored] = useState(() => opened && merge(base, opened).changed.length > 0);
   const [failure, setFailure] = useState<unknown>();
-  const checked = (values: Values) => check(options.schema, options.toInput?.(values) ?? values);
+  const [saving, setSaving] = useState(0);
+  const checked = (values: Values) => check(options.schema, toInput(values));
+  const valuesOf = (edits: Edits<Values>): Values =>
+    stored ? merge(stored, edits).values : { ...base, ...edits.typed };
 
-  const formik = useFormik<Values>({
-    initialValues: { ...options.initialValues, ...draft },
-    validate: (values) => checked(values).fields,
+  const formik = useFormik<Edits<Values>>({
+    initialValues: opened ?? NO_EDITS,
+    validate: (edits) => checked(valuesOf(edits)).fields as object | undefined,
     validateOnBlur: false,
-    async onSubmit(values, helpers) {
+    async onSubmit(_edits, helpers) {
       setFailure(undefined);
       try {
-        await options.onSubmit(checked(values).value as z.output<Schema>, values);
-        keepDraft(undefined);
-        setDraft(undefined);
+        await (stored ? save(send) : create());
       } catch (error) {
-        if (error instanceof ApiError && error.fields) helpers.setErrors(error.fields as never);
+        if (error instanceof ApiError && error.fields) helpers.setErrors(error.fields);
         else setFailure(error);
       }
     },
   });
 
-  const { values, dirty } = formik;
-  const edited = useRef(false);
-  // An edit that was taken back must not come back as a draft.
-  const keepValues = useEffectEvent(() => {
-    edited.current ||= dirty;
-    if (edited.current) keepDraft(dirty || draft ? values : undefined);
+  // A save outlasts the render that began it, and often the screen.
+  const latest = useRef({ edits: formik.values, base, version: options.version });
+  useEffect(() => void Object.assign(latest.current, { base, version: options.version }));
+  function update(edits: Edits<Values>, keep = true): void {
+    const { base } = latest.current;
+    latest.current.edits = edits;
+    void formik.setValues(edits, formik.submitCount > 0);
+    if (!draftKey) return;
+    const { changed } = merge(base, edits);
+    // All of a new thing is its author's, so a default such as the time is kept with the rest.
+    const kept = stored
+      ? { typed: pick(edits.typed, changed), over: pick(edits.over, changed) }
+      : { typed: { ...base, ...edits.typed }, over: {}, id: edits.id };
+    keepDraft(draftKey, keep && changed.length > 0 ? kept : undefined);
+  }
+
+  function send(values: Values, version: number, under?: Values): Promise<unknown> {
+    const { value, fields } = checked(values);
+    if (fields) throw errors.invalid_input(fields);
+    const input = value as z.output<Schema>;
+    const sending: Sending<Values, z.output<Schema>> = {
+      id: latest.current.edits.id ?? newId(),
+      version,
+      changed: under ? changesIn(input, toInput(values), toInput(under)) : input,
+      typed: under ? changesIn(values, values, under) : values,
+      stored: under,
+    };
+    return options.onSubmit(input, values, sending);
+  }
+
+  async function create(): Promise<void> {
+    const naming = (id?: string): Edits<Values> => ({ ...latest.current.edits, id });
+    update(naming(latest.current.edits.id ?? newId()));
+    try {
+      await send(valuesOf(latest.current.edits), 0);
+    } catch (error) {
+      // An earlier try arrived. The member is told, and sending again makes a second thing.
+      if (hasCode(error, 'id_taken')) update(naming(undefined));
+      throw error;
+    }
+    update(naming(undefined), false);
+    setRestored(false);
+  }
+
+  async function save(
+    write: (values: Values, version: number, under: Values) => Promise<unknown>,
+  ): Promise<void> {
+    let copy: Copy<Values> = { stored: latest.current.base, version: latest.current.version };
+    setSaving((count) => count + 1);
+    try {
+      for (let merges = 0; ; merges++) {
+        const { values, changed, clashing } = merge(copy.stored, latest.current.edits);
+        if (clashing.length > 0) return;
+        try {
+          await write(values, copy.version ?? 0, copy.stored);
+          update(rebased(latest.current.edits, pick(values, changed)));
+          return setRestored(false);
+        } catch (error) {
+          const stale = hasCode(error, 'edit_conflict') && merges < MAX_MERGES;
+          if (!stale || !options.refetch) throw error;
+          copy = await options.refetch();
+        }
+      }
+    } finally {
+      setSaving((count) => count - 1);
+    }
+  }
+
+  const edits = formik.values;
+  const values = valuesOf(edits);
+  const set = (change: Partial<Values>): void =>
+    update(withTyped(base, latest.current.edits, change));
+  // The form's own save changes the stored values before its reply is known.
+  const clashing = stored && saving === 0 ? merge(stored, edits).clashing : [];
+  const clashes = clashing.map((name): Clash => {
+    const settle = (kept: Values): void => {
+      const { edits } = latest.current;
+      const typed = { ...edits.typed, [name]: kept[name] };
+      update(rebased({ ...edits, typed }, pick(base, [name])));
+    };
+    return {
+      name,
+      described: options.describe?.[name] as Clash['described'],
+      mine: values[name],
+      theirs: base[name],
+      keepMine: () => settle(values),
+      takeTheirs: () => settle(base),
+    };
   });
-  useEffect(() => keepValues(), [values, dirty]);
 
   const issues = Object.entries(formik.submitCount > 0 ? (formik.errors as FieldIssues) : {});
   const errorAt = (path: string): string | undefined => {
     const issue = issues.find(([at]) => at === path || at.startsWith(`${path}.`));
     return issue && wordIssue(issue[1]);
   };
-  const set = (change: Partial<Values>): void =>
-    void formik.setValues((current) => ({ ...current, ...change }), formik.submitCount > 0);
   const [ended, setEnded] = useState(0);
   const reportRefusal = useEffectEvent(() => {
     if (issues.length > 0) useRefusals.setState(({ count }) => ({ count: count + 1 }));
@@ -106,21 +189,34 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
       error: errorAt(name),
     }),
     problem: failure === undefined ? fieldProblem : wordError(failure),
+    clashes,
     async submit() {
       if (formik.isSubmitting) return;
       await formik.submitForm();
       setEnded((count) => count + 1);
     },
+    save,
     submitting: formik.isSubmitting,
-    dirty,
-    restored: draft !== undefined,
+    dirty: !same(values, valuesOf(opened ?? NO_EDITS)),
+    restored: Boolean(restored),
     reset() {
-      keepDraft(undefined);
-      setDraft(undefined);
+      update(NO_EDITS, false);
+      setStart(options.initialValues);
+      setRestored(false);
       setFailure(undefined);
-      formik.resetForm({ values: options.initialValues });
+      formik.resetForm({ values: NO_EDITS });
     },
   };
+}
+
+/** Those of `fields` whose names hold something else in `now` than in `before`. */
+function changesIn<Fields>(fields: Fields, now: unknown, before: unknown): Partial<Fields> {
+  const at = (values: unknown, name: string): unknown => Object(values)[name];
+  const names = namesOf(Object(fields) as Fields & object);
+  return pick<Fields>(
+    fields,
+    names.filter((name) => !same(at(now, name), at(before, name))) as (keyof Fields)[],
+  );
 }
 
 /** A typed number for `toInput`: null when empty, NaN (which no schema accepts) when it is none. */

@@ -33,6 +33,8 @@ export const errors = defineErrors({
   onboarding_required: [403, 'Finish setting up the account first.'],
   forbidden: [403, 'This account may not do this.'],
   not_found: [404, 'There is no such thing.'],
+  id_taken: [409, 'Something with other content was already made under this id.'],
+  edit_conflict: [409, 'This has changed since the version that was named.'],
   too_large: [413, 'The request is larger than this route accepts.'],
   rate_limited: [429, 'Too many requests. Try again later.'],
   internal: [500, 'Something went wrong on the server.'],

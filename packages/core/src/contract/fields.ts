@@ -75,6 +75,9 @@ export function queryList<T extends z.ZodType>(
   );
 }
 
+/** The `version` of the copy that was edited or decided on. Left out, any copy will do. */
+export const basedOnVersion = z.int().min(0).optional();
+
 export const idParams = z.object({ id });
 
 /** The reply of a route that has nothing to say. */

@@ -5,11 +5,12 @@ import { useText } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
 import { Banner } from '../basics/Banner';
 import { Button } from '../basics/Button';
+import { EditConflict } from './EditConflict';
 import { FieldError } from './Field';
 import { Inline } from '../basics/layout';
 
 export interface SubmitProps {
-  form: Pick<Form<object>, 'problem' | 'submit' | 'restored' | 'reset'>;
+  form: Pick<Form<object>, 'problem' | 'submit' | 'restored' | 'reset' | 'clashes'>;
   /** "Save" unless given. */
   submitLabel?: string;
   /** Submitting destroys something. */
@@ -20,7 +21,7 @@ export interface SubmitProps {
   otherWay?: Action;
 }
 
-/** A form's button, under the reason that its last submit failed. */
+/** A form's button, under the reason that its last submit failed. A conflict takes its place. */
 export function Submit({
   form,
   submitLabel,
@@ -29,6 +30,7 @@ export function Submit({
   otherWay,
 }: SubmitProps): ReactElement {
   const t = useText(commonText);
+  if (form.clashes.length > 0) return <EditConflict clashes={form.clashes} />;
   const button = (
     <Button
       grow={Boolean(otherWay)}

@@ -22,7 +22,7 @@ import { Banner } from '../../common/basics/Banner';
 import { IconButton } from '../../common/basics/Button';
 import { Chips, Segmented } from '../../common/forms/Chips';
 import { DiseasePicker } from '../../catalogues/DiseasePicker';
-import { EditConflict } from '../../common/forms/EditConflict';
+import { EditConflict } from '../../common/forms/OldConflict';
 import { savedAndGoBack, deleteAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { Column, Inline } from '../../common/basics/layout';

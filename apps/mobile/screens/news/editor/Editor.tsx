@@ -16,7 +16,7 @@ import { Submit } from '../../common/forms/Submit';
 import { Section } from '../../common/basics/layout';
 import { Screen } from '../../frames/Screen';
 import { Text } from '../../common/basics/Text';
-import { EditConflict } from '../../common/forms/EditConflict';
+import { EditConflict } from '../../common/forms/OldConflict';
 import { toInstant } from '../../common/forms/WhenField';
 import { LeadCard } from '../LeadCard';
 import { NoteFields, SourceFields, SubjectFields, TextFields, TimingFields } from './Fields';
