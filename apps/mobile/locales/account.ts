@@ -86,30 +86,4 @@ export const accountText = defineText('account', {
   },
   confirm: { en: 'Confirm', ko: '확인하기' },
   confirmed: { en: 'Your address is confirmed', ko: '이메일 주소를 확인했어요' },
-  'error.email_taken': {
-    en: 'This address already has an account',
-    ko: '이미 가입된 이메일이에요',
-  },
-  'error.wrong_credentials': {
-    en: 'The e-mail address or password is wrong.',
-    ko: '이메일 또는 비밀번호가 맞지 않아요.',
-  },
-  'error.wrong_password': { en: 'This password is wrong', ko: '비밀번호가 맞지 않아요' },
-  'error.wrong_recovery_code': {
-    en: 'This code does not match that address',
-    ko: '이메일과 복구 코드가 맞지 않아요',
-  },
-  'error.link_expired': {
-    en: 'This link was already used or has expired.',
-    ko: '이미 사용했거나 만료된 링크예요.',
-  },
-  'error.nickname_taken': {
-    en: 'Another member has this nickname',
-    ko: '이미 사용 중인 닉네임이에요',
-  },
-  'issue.common_password': {
-    en: 'This password is too easy to guess',
-    ko: '너무 흔한 비밀번호예요',
-  },
-  'issue.consent_required': { en: 'An account needs this', ko: '동의해야 가입할 수 있어요' },
 });

@@ -46,16 +46,4 @@ export const articleDeskText = defineText('articleDesk', {
     en: 'Another editor saved this article on {{time}}. Your changes are not saved yet.',
     ko: '{{time}}에 다른 편집자가 이 글을 저장했어요. 내가 고친 내용은 아직 저장되지 않았어요.',
   },
-  'error.article_conflict': {
-    en: 'Choose which version to go on with, then save again.',
-    ko: '어느 내용으로 계속할지 고른 뒤 다시 저장해 주세요.',
-  },
-  'issue.credential_required': {
-    en: 'Name the reviewer before publishing',
-    ko: '발행하려면 감수자를 입력해 주세요',
-  },
-  'issue.genes_need_disease': {
-    en: 'Gene scores need a disease',
-    ko: '유전자 점수를 보여 주려면 질환을 골라 주세요',
-  },
 });

@@ -74,12 +74,4 @@ export const associationAdminText = defineText('association-admin', {
     ko: '회원 전용 내용을 바로 볼 수 없게 되고, 허용하기 전에는 다시 가입할 수 없어요.',
   },
   allowBack: { en: 'Allow to join again', ko: '재가입 허용' },
-  'error.association_name_taken': {
-    en: 'An association has this name already',
-    ko: '같은 이름의 환우회가 이미 있어요',
-  },
-  'error.request_decided': {
-    en: 'This request has already been decided.',
-    ko: '이미 처리된 신청이에요.',
-  },
 });

@@ -114,22 +114,4 @@ export const communityText = defineText('community', {
   eyebrow: { en: 'Ask and share', ko: '함께 나누는 이야기' },
   more: { en: 'Community options', ko: '커뮤니티 메뉴' },
   myShares: { en: 'My shares', ko: '내 건강 기록 공유' },
-
-  'error.not_your_disease': {
-    en: 'You can post under your own diseases only.',
-    ko: '내 질환에만 글을 쓸 수 있어요.',
-  },
-  'error.own_post': { en: 'You cannot cheer your own post.', ko: '내 글은 응원할 수 없어요.' },
-  'error.under_review': {
-    en: 'This is hidden until an editor has looked at it.',
-    ko: '편집자가 확인할 때까지 숨겨진 글이에요.',
-  },
-  'error.posting_suspended': {
-    en: 'An editor has suspended your posting for now.',
-    ko: '지금은 글쓰기가 제한되어 있어요.',
-  },
-  'issue.comment_gone': {
-    en: 'That comment is no longer there',
-    ko: '삭제되었거나 볼 수 없는 댓글이에요',
-  },
 });

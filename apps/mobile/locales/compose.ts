@@ -58,21 +58,4 @@ export const composeText = defineText('compose', {
     ko: '모든 회원이 볼 수 있어요. 지우려면 취소를 눌러 주세요.',
   },
   postAnyway: { en: 'Post anyway', ko: '그대로 올리기' },
-
-  'error.not_an_image': {
-    en: 'This is not a whole JPEG, PNG, WebP, GIF or AVIF image.',
-    ko: '손상되었거나 지원하지 않는 파일이에요. JPEG, PNG, WebP, GIF, AVIF를 올릴 수 있어요.',
-  },
-  'error.heic_image': {
-    en: 'This photo is HEIC. Save it as JPEG and add it again.',
-    ko: 'HEIC 사진이에요. JPEG로 저장한 뒤 다시 올려 주세요.',
-  },
-  'error.too_many_pixels': {
-    en: 'This photo has too many pixels. Make it smaller and add it again.',
-    ko: '해상도가 너무 높아요. 크기를 줄인 뒤 다시 올려 주세요.',
-  },
-  'issue.image_gone': {
-    en: 'This photo has expired. Remove it and add it again',
-    ko: '보관 기간이 지난 사진이에요. 뺀 뒤 다시 추가해 주세요',
-  },
 });

@@ -27,17 +27,4 @@ export const diseaseDeskText = defineText('diseaseDesk', {
   orphaCode: { en: 'ORPHA code', ko: 'ORPHA 코드' },
   mondoId: { en: 'MONDO id', ko: 'MONDO ID' },
   genes: { en: 'Main genes', ko: '주요 유전자' },
-  'issue.disease_exists': {
-    en: 'Another disease in the catalogue has this',
-    ko: '목록의 다른 질환이 이미 쓰고 있어요',
-  },
-  'issue.own_subtype': {
-    en: 'A disease cannot be a subtype of itself or of its subtypes',
-    ko: '자기 자신이나 세부 유형은 상위 질환이 될 수 없어요',
-  },
-  'issue.orpha_code': { en: 'Enter a number such as 324', ko: '324처럼 숫자로 입력해 주세요' },
-  'issue.mondo_id': {
-    en: 'Enter an id such as MONDO:0010526',
-    ko: 'MONDO:0010526처럼 입력해 주세요',
-  },
 });

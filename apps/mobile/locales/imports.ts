@@ -59,8 +59,4 @@ export const importsText = defineText('imports', {
   showRefused: { en: 'Why rows were refused', ko: '제외한 이유 보기' },
   moreRefused: { en: 'And {{count}} more.', ko: '그 밖에 {{count}}행이 더 있어요.' },
   none: { en: 'No imports yet', ko: '아직 가져온 파일이 없어요' },
-  'error.import_running': {
-    en: 'Another import is running. Try again when it has finished.',
-    ko: '다른 가져오기가 진행 중이에요. 끝난 뒤에 다시 시도해 주세요.',
-  },
 });

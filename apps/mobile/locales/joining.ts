@@ -1,6 +1,6 @@
 import { defineText } from '../lib/i18n/text';
 
-/** Joining, and the refusals that any screen of an association may meet. */
+/** Joining and leaving an association. */
 export const joiningText = defineText('joining', {
   join: { en: 'Join', ko: '가입하기' },
   joinTitle: { en: 'Join {{name}}', ko: '{{name}} 가입' },
@@ -24,21 +24,5 @@ export const joiningText = defineText('joining', {
   othersSee: {
     en: 'Other members cannot see that you joined. You can leave at any time.',
     ko: '다른 회원은 내 가입 사실을 알 수 없어요. 언제든 탈퇴할 수 있어요.',
-  },
-  'error.join_required': {
-    en: 'This is for members of the association.',
-    ko: '환우회 회원만 볼 수 있어요.',
-  },
-  'error.managers_only': {
-    en: 'This is for the association’s managers.',
-    ko: '환우회 운영자만 할 수 있어요.',
-  },
-  'error.last_manager': {
-    en: 'Appoint another manager first.',
-    ko: '먼저 다른 운영자를 지정해 주세요.',
-  },
-  'error.removed_from_association': {
-    en: 'A manager removed you. Contact the association to join again.',
-    ko: '운영자가 내보낸 계정이에요. 다시 가입하려면 환우회에 문의해 주세요.',
   },
 });

@@ -55,5 +55,4 @@ export const medicationFormText = defineText('medication-form', {
     en: '{{name}} is saved. What happened to its earlier doses today? One left unanswered counts as missed.',
     ko: '‘{{name}}’ 약을 저장했어요. 오늘 이미 지난 복약은 어떻게 하셨나요? 고르지 않으면 놓침으로 남아요.',
   },
-  'issue.repeated_time': { en: 'Each time can be used once', ko: '같은 시간이 두 번 들어 있어요' },
 });

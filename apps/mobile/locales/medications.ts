@@ -76,18 +76,6 @@ export const medicationText = defineText('medications', {
   changeTimes: { en: 'The times change too', ko: '복용 시간도 바뀌어요' },
   removeStep: { en: 'Remove the change on {{date}}', ko: '{{date}} 변경 취소' },
   stepRemoved: { en: 'Planned change removed', ko: '예약을 취소했어요' },
-  'issue.step_not_ahead': {
-    en: 'Choose tomorrow or later. For today, edit the medication',
-    ko: '내일 이후 날짜를 골라 주세요. 오늘부터라면 약 정보를 수정해 주세요',
-  },
-  'issue.step_across_midnight': {
-    en: 'This moves a dose across midnight, which could double or skip one. Change that time with Edit on the day.',
-    ko: '시간이 자정을 넘어 바뀌면 약이 겹치거나 빠질 수 있어요. 이 시간은 그날 ‘수정’에서 바꿔 주세요.',
-  },
-  'issue.step_after_end': {
-    en: 'This is after the medication’s end date',
-    ko: '복용 종료일 이후의 날짜예요',
-  },
 
   stock: { en: 'Stock', ko: '남은 약' },
   trackStock: { en: 'Track stock', ko: '남은 약 관리' },

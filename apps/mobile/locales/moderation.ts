@@ -117,13 +117,4 @@ export const moderationText = defineText('moderation', {
   'did.pin': { en: 'Pinned', ko: '고정' },
   'did.unpin': { en: 'Unpinned', ko: '고정 해제' },
   by: { en: 'By: {{name}}', ko: '처리: {{name}}' },
-
-  'error.own_content': {
-    en: 'You cannot report or block yourself.',
-    ko: '나를 신고하거나 차단할 수는 없어요.',
-  },
-  'error.too_many_pinned': {
-    en: 'This disease has five pinned posts. Unpin one first.',
-    ko: '고정 글은 질환마다 5개까지예요. 먼저 하나를 해제해 주세요.',
-  },
 });

@@ -57,26 +57,6 @@ export const myDataText = defineText('myData', {
     en: 'Record {{number}} in the file is damaged, at “{{field}}”: {{issue}}.',
     ko: '파일의 {{number}}번째 기록에서 ‘{{field}}’ 값이 손상됐어요: {{issue}}.',
   },
-  'error.export_too_large': {
-    en: 'This file is over 200 MB or a million records.',
-    ko: '200MB 또는 기록 100만 개를 넘는 파일이에요.',
-  },
-  'error.export_not_utf8': {
-    en: 'This file is not UTF-8 text. Choose the JSON file just as it was exported.',
-    ko: 'UTF-8 텍스트 파일이 아니에요. 내보낸 JSON 파일을 그대로 골라 주세요.',
-  },
-  'error.export_incomplete': {
-    en: 'This file is cut short or damaged. Copy or export it again.',
-    ko: '파일이 잘렸거나 손상됐어요. 다시 복사하거나 내보내 주세요.',
-  },
-  'error.export_foreign': {
-    en: 'This is not a JSON export of this app. CSV files cannot be imported.',
-    ko: '이 앱에서 내보낸 JSON 파일이 아니에요. CSV 파일은 가져올 수 없어요.',
-  },
-  'error.export_too_new': {
-    en: 'A newer version of the app made this file. Update the app first.',
-    ko: '더 새로운 버전의 앱에서 만든 파일이에요. 먼저 앱을 업데이트해 주세요.',
-  },
 });
 
 /** The headings and words of the CSV files. */

@@ -130,21 +130,4 @@ export const newsDeskText = defineText('news-desk', {
     en: '{{editor}} changed this summary while you were working ({{time}}). Your changes are not saved.',
     ko: '작업하는 동안 {{editor}} 님이 이 요약을 바꿨어요({{time}}). 내가 고친 내용은 아직 저장되지 않았어요.',
   },
-
-  'issue.one_language': {
-    en: 'Write this in at least one language',
-    ko: '한 언어 이상으로 써 주세요',
-  },
-  'issue.source_date': {
-    en: 'Write it as 2027-01-06, 2027-01 or 2027',
-    ko: '2027-01-06, 2027-01, 2027 중 한 형식으로 써 주세요',
-  },
-  'error.news_conflict': {
-    en: 'This summary has changed since you opened it. Choose which version to keep.',
-    ko: '연 뒤에 이 요약이 바뀌었어요. 어느 쪽을 쓸지 골라 주세요.',
-  },
-  'error.news_wrong_status': {
-    en: 'This has moved on since you opened it. Open it again.',
-    ko: '그사이 상태가 바뀌었어요. 다시 열어 주세요.',
-  },
 });

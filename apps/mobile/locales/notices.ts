@@ -45,8 +45,4 @@ export const noticesText = defineText('notices', {
   takeBack: { en: 'Take it back', ko: '지지 취소' },
   takenBack: { en: 'Your support was taken back', ko: '지지를 취소했어요' },
   youSupport: { en: 'You support this', ko: '지지하고 있어요' },
-  'error.not_a_campaign': {
-    en: 'This notice no longer collects support.',
-    ko: '지지를 더 받지 않는 공지예요.',
-  },
 });

@@ -23,12 +23,4 @@ export const peopleText = defineText('people', {
   },
   removeConfirm: { en: 'Remove', ko: '삭제' },
   removed: { en: '{{name}} was removed', ko: '{{name}} 님을 삭제했어요' },
-  'issue.same_person_name': {
-    en: 'Someone already has this name. Use one that tells them apart',
-    ko: '같은 이름이 이미 있어요. 구분할 수 있는 이름을 써 주세요',
-  },
-  'issue.too_many_people': {
-    en: 'An account keeps records for at most {{limit}} people',
-    ko: '{{limit}}명까지 추가할 수 있어요',
-  },
 });

@@ -1,7 +1,7 @@
-import { defineText } from '../lib/i18n/text';
+import { defineCodes } from '../lib/i18n/text';
 
-/** The codes that any route or field can give. A feature words its own in its own file. */
-export const problemText = defineText('problems', {
+/** The codes that any route or field can give. A feature's own are in `codes/`. */
+export const problemText = defineCodes({
   'error.unknown': {
     en: 'That did not work. Try again.',
     ko: '처리하지 못했어요. 다시 시도해 주세요.',
@@ -19,6 +19,7 @@ export const problemText = defineText('problems', {
     ko: '입력한 내용이 올바르지 않아요.',
   },
   'error.sign_in_required': { en: 'Sign in to do this.', ko: '로그인이 필요해요.' },
+  'error.token_expired': { en: 'Sign in again to do this.', ko: '다시 로그인해 주세요.' },
   'error.session_ended': { en: 'Sign in again to do this.', ko: '다시 로그인해 주세요.' },
   'error.account_deleted': { en: 'This account was deleted.', ko: '탈퇴한 계정이에요.' },
   'error.onboarding_required': { en: 'Finish signing up first.', ko: '먼저 가입을 마쳐 주세요.' },
@@ -31,6 +32,10 @@ export const problemText = defineText('problems', {
   'error.rate_limited': {
     en: 'That was a lot in a short time. Try again in a few minutes.',
     ko: '요청이 너무 잦아요. 몇 분 뒤에 다시 시도해 주세요.',
+  },
+  'error.internal': {
+    en: 'Something went wrong on the server. Try again later.',
+    ko: '서버에 문제가 생겼어요. 나중에 다시 시도해 주세요.',
   },
   'error.unavailable': {
     en: 'The server is busy. Try again shortly.',
@@ -71,6 +76,7 @@ export const problemText = defineText('problems', {
     en: 'This has a hidden character that cannot be saved. Type it again',
     ko: '저장할 수 없는 숨은 문자가 있어요. 다시 입력해 주세요',
   },
+  'issue.not_json': { en: 'The request could not be read', ko: '요청을 읽을 수 없어요' },
   'issue.link': {
     en: 'Begin with https:// or http://',
     ko: 'https:// 또는 http://로 시작해야 해요',

@@ -71,23 +71,4 @@ export const programmesText = defineText('programmes', {
   message: { en: 'Message to the applicant', ko: '신청자에게 전할 말' },
   sendDecision: { en: 'Send decision', ko: '결과 보내기' },
   decided: { en: 'The applicant has been notified', ko: '신청자에게 알렸어요' },
-  'issue.agree_to_apply': { en: 'Agree to this to apply', ko: '동의해야 신청할 수 있어요' },
-  'issue.fewer_than_accepted': {
-    en: 'More people than this have been accepted',
-    ko: '이미 선정한 인원보다 적을 수 없어요',
-  },
-  'error.deadline_passed': { en: 'The deadline has passed.', ko: '신청 기간이 끝났어요.' },
-  'error.already_applied': { en: 'You have already applied.', ko: '이미 신청했어요.' },
-  'error.application_decided': {
-    en: 'This application has been decided, so it cannot change.',
-    ko: '이미 결과가 나온 신청서는 바꿀 수 없어요.',
-  },
-  'error.no_places_left': {
-    en: 'Every place is taken. Add places, or decline someone first.',
-    ko: '모집 인원이 다 찼어요. 인원을 늘리거나 선정을 먼저 취소해 주세요.',
-  },
-  'error.programme_has_applications': {
-    en: 'A programme with applications cannot be deleted.',
-    ko: '신청서가 있는 지원 사업은 삭제할 수 없어요.',
-  },
 });

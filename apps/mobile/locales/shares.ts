@@ -57,17 +57,4 @@ export const shareText = defineText('shares', {
     ko: '공유한 수치가 완전히 지워지고, 첨부한 글에는 철회됐다고 표시돼요. 내 기록은 그대로 남아요.',
   },
   revoked: { en: 'Share revoked', ko: '공유를 철회했어요' },
-  'issue.share_range': { en: 'Choose 7 to 90 days', ko: '7일에서 90일 사이로 골라 주세요' },
-  'issue.nothing_to_share': {
-    en: 'Choose a log that has entries in these days',
-    ko: '이 기간에 기록이 있는 항목을 골라 주세요',
-  },
-  'issue.share_unavailable': {
-    en: 'This share was revoked. Remove it or attach another',
-    ko: '철회된 공유예요. 빼거나 다른 공유를 첨부해 주세요',
-  },
-  'issue.records_arriving': {
-    en: 'Your older records are still arriving. Try again in a moment',
-    ko: '예전 기록을 받아 오는 중이에요. 잠시 후 다시 시도해 주세요',
-  },
 });

@@ -8,10 +8,6 @@ export const summaryText = defineText('summary', {
   chooseDates: { en: 'Choose dates', ko: '직접 선택' },
   from: { en: 'From', ko: '시작일' },
   to: { en: 'To', ko: '종료일' },
-  'issue.summary_too_long': {
-    en: 'A summary covers at most {{limit}} days',
-    ko: '요약은 {{limit}}일까지 만들 수 있어요',
-  },
   language: { en: 'Language of the PDF', ko: 'PDF 언어' },
   create: { en: 'Create PDF', ko: 'PDF 만들기' },
   printHint: {

@@ -53,30 +53,4 @@ export const surveyBuilderText = defineText('survey-builder', {
   },
   endPreview: { en: 'End preview', ko: '미리 보기 끝내기' },
   saveDraft: { en: 'Save draft', ko: '초안 저장' },
-  'error.questions_frozen': {
-    en: 'Someone has answered, so the questions can no longer change.',
-    ko: '이미 응답이 있어서 질문은 고칠 수 없어요.',
-  },
-  'issue.no_questions': { en: 'Add at least one question', ko: '질문을 하나 이상 추가해 주세요' },
-  'issue.closes_before_opening': {
-    en: 'The survey must close after it opens',
-    ko: '마감은 시작보다 뒤여야 해요',
-  },
-  'issue.already_open': {
-    en: 'The survey has opened, so this cannot change',
-    ko: '이미 시작한 설문이라 바꿀 수 없어요',
-  },
-  'issue.same_question': {
-    en: 'An earlier question has the same wording',
-    ko: '앞에 같은 질문이 있어요',
-  },
-  'issue.same_option': { en: 'This option is there twice', ko: '같은 보기가 이미 있어요' },
-  'issue.choose_answers': {
-    en: 'Choose the answers that show this question',
-    ko: '어떤 답일 때 보여 줄지 골라 주세요',
-  },
-  'issue.show_if_not_earlier': {
-    en: 'It can depend only on an earlier choice or scale question',
-    ko: '앞에 있는 선택형·척도 질문에만 연결할 수 있어요',
-  },
 });

@@ -28,8 +28,4 @@ export const surveyResultsText = defineText('survey-results', {
   trendOf: { en: 'Trend of', ko: '추이를 볼 보기' },
   trendAverage: { en: 'Average across rounds', ko: '회차별 평균' },
   exportCsv: { en: 'Export CSV', ko: 'CSV 내보내기' },
-  'error.results_not_published': {
-    en: 'The managers have not published these results.',
-    ko: '운영자가 아직 결과를 공개하지 않았어요.',
-  },
 });

@@ -73,36 +73,4 @@ export const surveysText = defineText('surveys', {
   },
   'publishResults.done': { en: 'Results published', ko: '결과를 공개했어요' },
   deleteTitle: { en: 'Delete this survey?', ko: '설문을 삭제할까요?' },
-  'issue.answer_required': { en: 'Answer this question to go on', ko: '이 질문에 답해 주세요' },
-  'issue.unknown_option': {
-    en: 'That option is not in the question. Choose again',
-    ko: '질문에 없는 보기예요. 다시 골라 주세요',
-  },
-  'issue.not_asked': {
-    en: 'The questions have changed. Check your answers',
-    ko: '질문이 바뀌었어요. 응답을 다시 확인해 주세요',
-  },
-  'issue.no_answers': { en: 'Answer at least one question', ko: '하나 이상의 질문에 답해 주세요' },
-  'error.already_answered': {
-    en: 'You have already answered this survey.',
-    ko: '이미 응답한 설문이에요.',
-  },
-  'error.questions_changed': {
-    en: 'The managers have changed the questions. Check your answers, then submit again.',
-    ko: '운영자가 질문을 바꿨어요. 답변을 확인한 뒤 다시 제출해 주세요.',
-  },
-  'error.survey_not_open': {
-    en: 'This survey has not opened yet.',
-    ko: '아직 시작하지 않은 설문이에요.',
-  },
-  'error.survey_closed': { en: 'This survey has closed.', ko: '마감된 설문이에요.' },
-  'error.survey_not_closed': { en: 'Close the survey first.', ko: '먼저 설문을 마감해 주세요.' },
-  'error.survey_has_responses': {
-    en: 'A survey with responses cannot be deleted.',
-    ko: '응답이 있는 설문은 삭제할 수 없어요.',
-  },
-  'error.reminded_recently': {
-    en: 'A reminder went out within the last day.',
-    ko: '응답 요청은 하루에 한 번만 보낼 수 있어요.',
-  },
 });

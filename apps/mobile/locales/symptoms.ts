@@ -26,7 +26,6 @@ export const symptomText = defineText('symptoms', {
   moderate: { en: 'Moderate: hard to ignore', ko: '보통: 계속 신경 쓰여요' },
   severe: { en: 'Severe: limits daily life', ko: '심함: 일상생활이 힘들어요' },
   extreme: { en: 'Very severe: can do nothing else', ko: '매우 심함: 아무것도 못 해요' },
-  'issue.severity': { en: 'Severity must be 1–10', ko: '심한 정도는 1–10 사이여야 해요' },
 
   when: { en: 'When', ko: '발생 일시' },
   duration: { en: 'Duration in minutes', ko: '몇 분 동안' },
@@ -63,10 +62,6 @@ export const symptomText = defineText('symptoms', {
   change: { en: 'Change {{name}}', ko: '{{name}} 관리' },
   rename: { en: 'Rename', ko: '이름 바꾸기' },
   renamed: { en: 'Renamed', ko: '이름을 바꿨어요' },
-  'issue.symptom_exists': {
-    en: 'This name is in the list already. Merge the two instead',
-    ko: '이미 목록에 있는 이름이에요. 합치기를 이용해 주세요',
-  },
   merge: { en: 'Merge into another', ko: '다른 증상에 합치기' },
   mergeInto: { en: 'Merge {{name}} into', ko: '{{name}} 기록을 합칠 증상' },
   merged: { en: 'Merged into {{name}}', ko: '{{name}}에 합쳤어요' },

@@ -36,16 +36,4 @@ export const syncText = defineText('sync', {
   symptom: { en: 'Symptom', ko: '증상' },
   symptomEntry: { en: 'Symptom entry', ko: '증상 기록' },
   emergencyCard: { en: 'Emergency card', ko: '응급 카드' },
-  'error.app_outdated': {
-    en: 'Update the app to sync again. Until then your records are kept on this device.',
-    ko: '동기화하려면 앱을 업데이트해 주세요. 그동안 기록은 이 기기에 보관돼요.',
-  },
-  'error.server_outdated': {
-    en: 'The server needs an update before it can sync. Your records are kept on this device.',
-    ko: '서버가 업데이트되면 다시 동기화돼요. 그동안 기록은 이 기기에 보관돼요.',
-  },
-  'error.records_full': {
-    en: 'This account holds as many records as it can. New ones are kept on this device only.',
-    ko: '계정에 저장할 수 있는 기록이 가득 찼어요. 새 기록은 이 기기에만 보관돼요.',
-  },
 });

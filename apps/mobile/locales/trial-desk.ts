@@ -25,5 +25,4 @@ export const trialDeskText = defineText('trialDesk', {
   sitesIn: { en: 'Sites in {{country}}', ko: '{{country}} 실시 기관' },
   oneALine: { en: 'One on each line.', ko: '한 줄에 하나씩 적어 주세요.' },
   sourceLink: { en: 'Link to the source', ko: '원문 링크' },
-  'error.registry_id_taken': { en: 'Another trial has this id', ko: '이미 등록된 번호예요' },
 });

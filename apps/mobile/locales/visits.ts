@@ -55,7 +55,6 @@ export const visitText = defineText('visits', {
   addQuestion: { en: 'Add question', ko: '질문 추가' },
   removeQuestion: { en: 'Remove “{{text}}”', ko: '‘{{text}}’ 삭제' },
   tickAsked: { en: 'Tick each one once it is answered.', ko: '답을 들은 질문은 체크해 주세요.' },
-  'issue.question_exists': { en: 'This is in the list already', ko: '이미 적어 둔 질문이에요' },
   carryOver: {
     en: 'Carry over {{count}} unanswered questions',
     enOne: 'Carry over 1 unanswered question',

@@ -1,6 +1,7 @@
 import type { ApiRequest } from '@rare/core/contract/client';
 import { errors } from '@rare/core/contract/errors';
 import { create } from 'zustand';
+import { loadCodeWords } from '../i18n/problems';
 import { API_ORIGIN } from './address';
 import { watchNetwork } from './network';
 
@@ -77,6 +78,7 @@ export async function transmit({ route, url, headers, body }: Request): Promise<
     if (GATEWAY_FAILURES.includes(reply.status)) setOnline(false);
     // Coming back online reloads everything, so a reply that merely outran a failure would loop.
     else if (failures === failuresBefore) setOnline(true);
+    if (!reply.ok) await loadCodeWords();
     return withBodyDeadline(reply, abort);
   } catch {
     setOnline(false);

@@ -1,5 +1,6 @@
 import { errors } from '@rare/core/contract/errors';
 import type { Call } from '@rare/core/contract/route';
+import { loadCodeWords } from '../i18n/problems';
 import { API_ORIGIN } from './address';
 import { callThrough } from './call';
 import { FILE_TIMEOUT_MS } from './connection';
@@ -33,6 +34,7 @@ export function uploading(transfer: Omit<Transfer, 'url' | 'headers'>): Call {
         throw errors.unreachable();
       },
     );
+    if (sent.status >= 400) await loadCodeWords();
     return new Response(sent.body, { status: sent.status });
   });
 }

@@ -4,7 +4,7 @@ import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type * as z from 'zod';
 import { commonText } from '../../locales/common';
-import { wordError, wordIssue } from '../i18n/problems';
+import { useWordIssue, wordError } from '../i18n/problems';
 import { useText } from '../i18n/text';
 import { newId } from '../ids';
 import { draftKeyOf, keepDraft, openDraft } from './drafts';
@@ -168,6 +168,9 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   });
 
   const issues = Object.entries(formik.submitCount > 0 ? (formik.errors as FieldIssues) : {});
+  const wordIssue = useWordIssue(
+    !same(values, valuesOf(opened ?? NO_EDITS)) || formik.submitCount > 0,
+  );
   const errorAt = (path: string): string | undefined => {
     const issue = issues.find(([at]) => at === path || at.startsWith(`${path}.`));
     return issue && wordIssue(issue[1]);

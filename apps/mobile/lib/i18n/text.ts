@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import { useMemo } from 'react';
 import { usePreferences } from '../preferences';
 
-/** A phrase in both languages, with `{{name}}` for values. `enOne` is used when `count` is 1. */
+/** A phrase in both languages, with `{{name}}` for values. `enOne` is i18next's `one` form. */
 interface Phrase {
   en: string;
   enOne?: string;
@@ -20,8 +20,6 @@ export interface Text<Key extends string> {
 /** The phrase keys of a `Text`, for props and tables that name one. */
 export type KeyOf<T> = T extends Text<infer Key> ? Key : never;
 
-/** Keys that begin so word the API's codes, for every screen that may meet them. */
-const CODE_KEY = /^(error|issue)\./;
 const CODES = 'codes';
 
 const i18n = createInstance();
@@ -35,9 +33,10 @@ void i18n.init({
 });
 
 function translator<Key extends string>(ns: string, lng: Language): Translate<Key> {
-  // The singular is chosen here, since Hermes may lack Intl.PluralRules.
-  return (key, values) =>
-    i18n.t(values?.count === 1 ? [`${key}#one`, key] : [key], { ns, lng, replace: values ?? {} });
+  // Hermes lacks Intl.PluralRules. i18next then uses its own rule of one and other, which is right
+  // for English and Korean, so no polyfill is shipped.
+  return (key, values = {}) =>
+    i18n.t([key], { ns, lng, count: values.count as number | undefined, replace: values });
 }
 
 /** Declares a feature's phrases. They load with the first screen that imports them. */
@@ -46,13 +45,18 @@ export function defineText<Key extends string>(
   phrases: Record<Key, Phrase>,
 ): Text<Key> {
   for (const [key, { en, enOne, ko }] of Object.entries<Phrase>(phrases)) {
-    for (const ns of CODE_KEY.test(key) ? [name, CODES] : [name]) {
-      i18n.addResource('en', ns, key, en);
-      i18n.addResource('ko', ns, key, ko);
-      if (enOne) i18n.addResource('en', ns, `${key}#one`, enOne);
-    }
+    i18n.addResource('en', name, key, en);
+    i18n.addResource('ko', name, key, ko);
+    if (enOne) i18n.addResource('en', name, `${key}_one`, enOne);
   }
   return { in: (language) => translator(name, language) };
+}
+
+/** Declares the words for refusals (`error.<code>`) and for fields' issues (`issue.<code>`). */
+export function defineCodes<Key extends `${'error' | 'issue'}.${string}`>(
+  phrases: Record<Key, Phrase>,
+): Text<Key> {
+  return defineText(CODES, phrases);
 }
 
 export function currentLanguage(): Language {
@@ -68,7 +72,7 @@ export function useText<Key extends string>(text: Text<Key>): Translate<Key> {
   return useMemo(() => text.in(language), [text, language]);
 }
 
-/** The wording of an `error.` or `issue.` key, if a loaded text has one. */
+/** The wording of an `error.` or `issue.` key, if it has one. */
 export function wordCode(key: string, values?: Values): string | undefined {
   const lng = currentLanguage();
   return i18n.exists(key, { ns: CODES, lng }) ? translator(CODES, lng)(key, values) : undefined;

@@ -5,6 +5,7 @@ import { useMember } from '../../lib/account/session';
 import type { Action } from '../../lib/feedback';
 import { useText } from '../../lib/i18n/text';
 import { useAssociation } from '../../lib/queries/associations';
+import { associationCodes } from '../../locales/codes/associations';
 import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
 import { ensureMember, goToTab } from '../../navigation/go';
@@ -30,11 +31,12 @@ export function Refused({ title, reason, action }: RefusedProps): ReactElement {
 /** For a link to something members-only. Whoever opens it may be a member who is signed out. */
 export function MembersOnly({ title }: { title: string }): ReactElement {
   const t = useText(joiningText);
+  const codes = useText(associationCodes);
   const common = useText(commonText);
   const action = useMember()
     ? { label: t('toAssociations'), onPress: () => goToTab('Associations') }
     : { label: common('signIn'), onPress: () => ensureMember() };
-  return <Refused title={title} reason={t('error.join_required')} action={action} />;
+  return <Refused title={title} reason={codes('error.join_required')} action={action} />;
 }
 
 type Hosted = Host | { association: Host };
@@ -44,7 +46,7 @@ export function ManagerGate<Data extends Hosted>({
   children,
   ...gate
 }: LoadedScreenProps<Data>): ReactElement {
-  const t = useText(joiningText);
+  const codes = useText(associationCodes);
   const roleIn = (data: Hosted): Host['myRole'] =>
     ('association' in data ? data.association : data).myRole;
   return (
@@ -53,7 +55,7 @@ export function ManagerGate<Data extends Hosted>({
         roleIn(data) === 'manager' ? (
           children(data)
         ) : (
-          <Refused title={gate.title} reason={t('error.managers_only')} />
+          <Refused title={gate.title} reason={codes('error.managers_only')} />
         )
       }
     </LoadedScreen>

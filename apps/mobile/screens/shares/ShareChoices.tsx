@@ -1,7 +1,8 @@
 import { MAX_SHARE_DAYS, MIN_SHARE_DAYS, sharedLog } from '@rare/core/contract/shares';
 import type { ReactElement } from 'react';
-import { wordIssue } from '../../lib/i18n/problems';
+import { useWordIssue } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
+import { communityCodes } from '../../locales/codes/community';
 import { shareText } from '../../locales/shares';
 import { Banner } from '../common/basics/Banner';
 import { Chips, MultiChips } from '../common/forms/Chips';
@@ -21,8 +22,10 @@ const ENDS = [
 
 /** The fields of a new share, above its preview. */
 export function ShareChoices(props: ShareForm): ReactElement {
+  const wordIssue = useWordIssue();
   const { form, personId, figures, share, rangeIssues } = props;
   const t = useText(shareText);
+  const codes = useText(communityCodes);
   const { span, includes, symptomNames } = form.values;
   const names = figures.data?.symptoms.map(({ name }) => name) ?? [];
   const spans = SPANS.map((count) => ({ value: count, label: t('lastDays', { count }) }));
@@ -71,7 +74,11 @@ export function ShareChoices(props: ShareForm): ReactElement {
           <Text variant="caption">{t('privacy')}</Text>
           <Loaded query={figures}>
             {() =>
-              share ? <ShareCard share={share} /> : <Banner message={t('issue.nothing_to_share')} />
+              share ? (
+                <ShareCard share={share} />
+              ) : (
+                <Banner message={codes('issue.nothing_to_share')} />
+              )
             }
           </Loaded>
         </Section>

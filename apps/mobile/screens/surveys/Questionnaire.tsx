@@ -2,7 +2,7 @@ import type { Answer, Answers, Question } from '@rare/core/contract/survey-quest
 import { askedQuestions, checkAnswer, isAnswered } from '@rare/core/rules/surveys/survey-answers';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { dotted } from '../../lib/i18n/format';
-import { wordIssue } from '../../lib/i18n/problems';
+import { useWordIssue } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
 import { commonText } from '../../locales/common';
@@ -38,6 +38,7 @@ interface Props {
 
 /** One question at a time, then a review: for members, and for the builder's preview. */
 export function Questionnaire(props: Props): ReactElement {
+  const wordIssue = useWordIssue();
   const { title, questions, progress, onProgress, errorOf, finish, onBack, children } = props;
   const t = useText(surveysText);
   const common = useText(commonText);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { chosenDiseases, nickname, profile } from './account';
 import { email, linkToken, newPassword, phoneNumber, typedPassword } from './auth';
+import { defineErrors } from './errors';
 import { done, idParams, language } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
@@ -111,6 +112,11 @@ export const settingsRoutes = {
     rateLimit: guessing,
   }),
 };
+
+export const mailErrors = defineErrors({
+  mail_not_set_up: [404, 'This server has no mail settings.'],
+  mail_unavailable: [503, 'The mail server did not take the mail.'],
+});
 
 export const mailRoutes = {
   status: defineRoute({

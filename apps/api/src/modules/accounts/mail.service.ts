@@ -1,4 +1,4 @@
-import { errors } from '@rare/core/contract/errors';
+import { mailErrors } from '@rare/core/contract/settings';
 import type { Language } from '@rare/core/contract/fields';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -54,11 +54,11 @@ export async function mailStatus(
 }
 
 export async function sendConfirmation(ctx: Context, viewer: Viewer): Promise<void> {
-  if (!mailer(ctx).available) throw errors.not_found();
+  if (!mailer(ctx).available) throw mailErrors.mail_not_set_up();
   const user = found(await ctx.db.select().from(users).where(eq(users.id, viewer.id)));
   await mailLink(ctx, 'confirm-email', user).catch((err: unknown) => {
     ctx.log.warn({ err }, 'mail was not sent');
-    throw errors.unavailable();
+    throw mailErrors.mail_unavailable();
   });
 }
 
@@ -74,7 +74,7 @@ export async function confirmEmail(ctx: Context, token: string): Promise<void> {
 
 /** Answers before it looks, so that neither the reply nor its timing tells who has an account. */
 export function sendResetMail(ctx: Context, email: string): void {
-  if (!mailer(ctx).available) throw errors.not_found();
+  if (!mailer(ctx).available) throw mailErrors.mail_not_set_up();
   ctx.afterCommit(async () => {
     const confirmed = and(eq(users.email, email), isNotNull(users.emailConfirmedAt));
     const [user] = await ctx.db.select().from(users).where(confirmed);

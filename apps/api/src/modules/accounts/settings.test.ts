@@ -5,6 +5,7 @@ import { authRoutes } from '@rare/core/contract/auth';
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test, vi } from 'vitest';
+import { mailer } from '../../services/mail';
 import { POMPE, refusal, startTestApi } from '../../testing/test-api';
 import { hashNewPassword } from './secrets';
 
@@ -88,6 +89,15 @@ test('a reset link is mailed to a confirmed address, and to no other', async () 
     body: { token: inbox.pop().token, password: 'set through mail' },
   });
   expect((await confirmed.signIn('set through mail')).accessToken).toBeTruthy();
+});
+
+test('a mail server that is down is named as the cause', async () => {
+  const { call } = await member();
+  vi.spyOn(mailer(api.ctx), 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+  expect(await refusal(call(mailRoutes.sendConfirmation))).toMatchObject({
+    status: 503,
+    code: 'mail_unavailable',
+  });
 });
 
 test('a link sent to the old address does not confirm a new one', async () => {

@@ -39,7 +39,7 @@ function manage(
 }
 
 function requireFuture(ctx: Context, closesAt: string): void {
-  if (closesAt <= isoNow(ctx)) throw errors.invalid_input({ closesAt: 'in_past' });
+  if (closesAt <= isoNow(ctx)) throw errors.invalid_input({ closesAt: 'closing_passed' });
 }
 
 async function nextRoundOf(

@@ -18,7 +18,7 @@ describe('building', async () => {
     [{ closesAt: '2027-01-01T00:00:00Z' }, { closesAt: 'closes_before_opening' }],
     [
       { opensAt: '2020-01-01T00:00:00Z', closesAt: '2020-02-01T00:00:00Z' },
-      { closesAt: 'in_past' },
+      { closesAt: 'closing_passed' },
     ],
     [{ questions: [yesOrNo('a', { options: [] })] }, { 'questions.0.options': 'too_few:2' }],
     [{ questions: [yesOrNo('constructor')] }, { 'questions.0.id': 'invalid' }],

@@ -7,8 +7,8 @@ import { useText } from '../../../lib/i18n/text';
 import { allowBack, changeRole, useMembers } from '../../../lib/queries/memberships';
 import { useSettled } from '../../../lib/use-settled';
 import { associationAdminText } from '../../../locales/association-admin';
+import { associationCodes } from '../../../locales/codes/associations';
 import { commonText } from '../../../locales/common';
-import { joiningText } from '../../../locales/joining';
 import { go, goBack } from '../../../navigation/go';
 import { Segmented } from '../../common/forms/Chips';
 import { ListScreen } from '../../frames/ListScreen';
@@ -64,7 +64,7 @@ function MemberRow({ associationId, member }: { associationId: string; member: M
 
 export default function MembersScreen({ associationId }: { associationId: string }): ReactElement {
   const t = useText(associationAdminText);
-  const joining = useText(joiningText);
+  const codes = useText(associationCodes);
   const [role, setRole] = useState<Standing>('member');
   const [typed, setTyped] = useState('');
   const members = useMembers(associationId, role, useSettled(typed.trim()));
@@ -73,7 +73,7 @@ export default function MembersScreen({ associationId }: { associationId: string
     onPress: () => go('InviteToAssociation', { associationId }),
   };
   if (hasCode(members.error, 'managers_only')) {
-    return <Refused title={t('title')} reason={joining('error.managers_only')} />;
+    return <Refused title={t('title')} reason={codes('error.managers_only')} />;
   }
   return (
     <ListScreen

@@ -5,7 +5,7 @@ import type * as z from 'zod';
 import { confirm } from '../../../lib/feedback';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
-import { wordIssue } from '../../../lib/i18n/problems';
+import { useWordIssue } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { changeSummary } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
@@ -59,7 +59,8 @@ function useSummaryForm({ stored, send }: Versions, initialValues: Values): Form
 }
 
 /** Shows what stops an automatic save beside its field, without waiting for a submit. */
-function withIssues(form: Form<Values>, { issues }: Autosave): Form<Values> {
+function useWithIssues(form: Form<Values>, { issues }: Autosave): Form<Values> {
+  const wordIssue = useWordIssue();
   const errorAt = (path: string): string | undefined =>
     issues[path] ? wordIssue(issues[path]) : form.errorAt(path);
   return { ...form, errorAt, field: (name) => ({ ...form.field(name), error: errorAt(name) }) };
@@ -78,7 +79,7 @@ export function Editor({ opened, lead }: Props): ReactElement {
   const versions = useVersions(opened, kept?.version ?? opened.version);
   const plainForm = useSummaryForm(versions, kept?.values ?? valuesOf(opened));
   const autosave = useAutosave(plainForm.values, versions);
-  const form = withIssues(plainForm, autosave);
+  const form = useWithIssues(plainForm, autosave);
   const [view, setView] = useState<'writeView' | 'preview'>('writeView');
   const { stored, theirs } = versions;
   const { status, publishedAt } = stored;

@@ -4,6 +4,7 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { apply, editApplication, useProgramme } from '../../../lib/queries/programmes';
+import { associationCodes } from '../../../locales/codes/associations';
 import { programmesText } from '../../../locales/programmes';
 import { savedAndGoBack } from '../../frames/endings';
 import { Fact } from '../../common/basics/Fact';
@@ -18,6 +19,7 @@ import { Toggle } from '../../common/forms/Toggle';
 
 function ApplicationForm({ programme }: { programme: Programme }): ReactElement {
   const t = useText(programmesText);
+  const codes = useText(associationCodes);
   const zoned = useZonedTime();
   const [id] = useState(newId);
   const mine = programme.myApplication;
@@ -42,7 +44,7 @@ function ApplicationForm({ programme }: { programme: Programme }): ReactElement 
         <Fact label={t('deadline')}>{zoned.full(programme.deadline)}</Fact>
         {programme.prompt !== null && <Fact label={t('prompt')}>{programme.prompt}</Fact>}
       </Card>
-      {!programme.open && <Banner kind="warning" message={t('error.deadline_passed')} />}
+      {!programme.open && <Banner kind="warning" message={codes('error.deadline_passed')} />}
       <TextField multiline label={t('formText')} {...form.field('formText')} />
       <TextField
         optional

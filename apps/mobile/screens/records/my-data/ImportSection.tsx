@@ -1,7 +1,7 @@
 import { hasCode } from '@rare/core/contract/errors';
 import { useState, type ReactElement } from 'react';
 import { pickFile } from '../../../lib/files/pick-file';
-import { wordError, wordIssue } from '../../../lib/i18n/problems';
+import { useWordIssue, wordError } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { bringBack, importRecords, type ImportOutcome } from '../../../lib/records/transfer';
 import { myDataText } from '../../../locales/my-data';
@@ -11,6 +11,7 @@ import { Column, Section } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
 
 function Refusal({ error }: { error: unknown }): ReactElement {
+  const wordIssue = useWordIssue();
   const t = useText(myDataText);
   const fields = hasCode(error, 'export_bad_record') ? error.fields : undefined;
   const [path = '', issue] = Object.entries(fields ?? {})[0] ?? [];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
-import { wordIssue } from '../../../lib/i18n/problems';
+import { useWordIssue } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import type { RefusedRecord } from '../../../lib/sync/ledger';
 import { resendRefused, useRefused } from '../../../lib/sync/status';
@@ -13,6 +13,7 @@ import { Text } from '../../common/basics/Text';
 import { openRecord } from './open-record';
 
 function RefusedRow({ record }: { record: RefusedRecord }): ReactElement {
+  const wordIssue = useWordIssue();
   const t = useText(syncText);
   const formats = useFormats();
   const firstOf = (...names: string[]): string | undefined =>

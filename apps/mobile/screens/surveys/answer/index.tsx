@@ -7,6 +7,7 @@ import * as z from 'zod';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { reloadSurveys, submitAnswers, useSurvey } from '../../../lib/queries/surveys';
+import { surveyCodes } from '../../../locales/codes/surveys';
 import { joiningText } from '../../../locales/joining';
 import { surveysText } from '../../../locales/surveys';
 import { replace } from '../../../navigation/go';
@@ -73,6 +74,7 @@ function Answering({ survey }: { survey: Survey }): ReactElement {
 
 export default function AnswerScreen({ surveyId }: { surveyId: string }): ReactElement {
   const t = useText(surveysText);
+  const codes = useText(surveyCodes);
   const joining = useText(joiningText);
   const { asMember, sheet } = useJoining();
 
@@ -82,12 +84,12 @@ export default function AnswerScreen({ surveyId }: { surveyId: string }): ReactE
       const action = { label: t('myAnswers'), onPress: () => replace('MyAnswers', { surveyId }) };
       return (
         <Screen title={title}>
-          <Empty icon="circle-check" title={t('error.already_answered')} action={action} />
+          <Empty icon="circle-check" title={codes('error.already_answered')} action={action} />
         </Screen>
       );
     }
     if (status !== 'open') {
-      const reason = t(status === 'closed' ? 'error.survey_closed' : 'error.survey_not_open');
+      const reason = codes(status === 'closed' ? 'error.survey_closed' : 'error.survey_not_open');
       return <Refused title={title} reason={reason} />;
     }
     if (association.myRole) return <Answering survey={survey} />;

@@ -6,6 +6,7 @@ import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { newId } from '../../../lib/ids';
 import { cachedSurveys, createSurvey, editSurvey } from '../../../lib/queries/surveys';
+import { surveyCodes } from '../../../locales/codes/surveys';
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { replace } from '../../../navigation/go';
 import { useZonedTime } from '../../associations/zoned-time';
@@ -52,6 +53,7 @@ function initialValues({ existing, source }: Props) {
 export function Builder(props: Props): ReactElement {
   const { heading, associationId, existing, source, asRound } = props;
   const t = useText(surveyBuilderText);
+  const codes = useText(surveyCodes);
   const language = useLanguage();
   const zoned = useZonedTime();
   const [initial] = useState(() => initialValues(props));
@@ -139,7 +141,7 @@ export function Builder(props: Props): ReactElement {
         }
       >
         {frozen ? (
-          <Banner icon="lock" message={t('error.questions_frozen')} />
+          <Banner icon="lock" message={codes('error.questions_frozen')} />
         ) : (
           <QuestionList
             questions={questions}

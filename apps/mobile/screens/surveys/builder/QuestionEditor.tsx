@@ -4,6 +4,7 @@ import type { QuestionType } from '@rare/core/contract/survey-questions';
 import { excerpt } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
+import { surveyCodes } from '../../../locales/codes/surveys';
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Chips, MultiChips } from '../../common/forms/Chips';
@@ -66,6 +67,7 @@ function OptionFields({ question: { options }, set, errorAt }: Props): ReactElem
 
 function ShowIfFields({ question: { showIf }, earlier, set, errorAt }: Props): ReactElement | null {
   const t = useText(surveyBuilderText);
+  const codes = useText(surveyCodes);
   const sources = earlier.flatMap(({ id, type, title }, at) =>
     type === 'text'
       ? []
@@ -96,7 +98,9 @@ function ShowIfFields({ question: { showIf }, earlier, set, errorAt }: Props): R
           onChange={(anyOf) => set({ showIf: { ...showIf, anyOf } })}
         />
       )}
-      <FieldError error={showIf && !source ? t('issue.show_if_not_earlier') : errorAt('showIf')} />
+      <FieldError
+        error={showIf && !source ? codes('issue.show_if_not_earlier') : errorAt('showIf')}
+      />
     </Field>
   );
 }

@@ -1,0 +1,7 @@
+// The words for every feature's codes, as one download. `lib/i18n/problems.ts` loads them.
+import './accounts';
+import './associations';
+import './community';
+import './desks';
+import './records';
+import './surveys';

@@ -1,0 +1,71 @@
+import { defineCodes } from '../../lib/i18n/text';
+
+defineCodes({
+  'error.export_too_large': {
+    en: 'This file is over 200 MB or a million records.',
+    ko: '200MB 또는 기록 100만 개를 넘는 파일이에요.',
+  },
+  'error.export_not_utf8': {
+    en: 'This file is not UTF-8 text. Choose the JSON file just as it was exported.',
+    ko: 'UTF-8 텍스트 파일이 아니에요. 내보낸 JSON 파일을 그대로 골라 주세요.',
+  },
+  'error.export_incomplete': {
+    en: 'This file is cut short or damaged. Copy or export it again.',
+    ko: '파일이 잘렸거나 손상됐어요. 다시 복사하거나 내보내 주세요.',
+  },
+  'error.export_foreign': {
+    en: 'This is not a JSON export of this app. CSV files cannot be imported.',
+    ko: '이 앱에서 내보낸 JSON 파일이 아니에요. CSV 파일은 가져올 수 없어요.',
+  },
+  'error.export_too_new': {
+    en: 'A newer version of the app made this file. Update the app first.',
+    ko: '더 새로운 버전의 앱에서 만든 파일이에요. 먼저 앱을 업데이트해 주세요.',
+  },
+  'error.app_outdated': {
+    en: 'Update the app to sync again. Until then your records are kept on this device.',
+    ko: '동기화하려면 앱을 업데이트해 주세요. 그동안 기록은 이 기기에 보관돼요.',
+  },
+  'error.server_outdated': {
+    en: 'The server needs an update before it can sync. Your records are kept on this device.',
+    ko: '서버가 업데이트되면 다시 동기화돼요. 그동안 기록은 이 기기에 보관돼요.',
+  },
+  'error.records_full': {
+    en: 'This account holds as many records as it can. New ones are kept on this device only.',
+    ko: '계정에 저장할 수 있는 기록이 가득 찼어요. 새 기록은 이 기기에만 보관돼요.',
+  },
+  'error.export_bad_record': {
+    en: 'A record in the file is not valid.',
+    ko: '파일에 올바르지 않은 기록이 있어요.',
+  },
+  'issue.repeated_time': { en: 'Each time can be used once', ko: '같은 시간이 두 번 들어 있어요' },
+  'issue.step_not_ahead': {
+    en: 'Choose tomorrow or later. For today, edit the medication',
+    ko: '내일 이후 날짜를 골라 주세요. 오늘부터라면 약 정보를 수정해 주세요',
+  },
+  'issue.step_across_midnight': {
+    en: 'This moves a dose across midnight, which could double or skip one. Change that time with Edit on the day.',
+    ko: '시간이 자정을 넘어 바뀌면 약이 겹치거나 빠질 수 있어요. 이 시간은 그날 ‘수정’에서 바꿔 주세요.',
+  },
+  'issue.step_after_end': {
+    en: 'This is after the medication’s end date',
+    ko: '복용 종료일 이후의 날짜예요',
+  },
+  'issue.same_person_name': {
+    en: 'Someone already has this name. Use one that tells them apart',
+    ko: '같은 이름이 이미 있어요. 구분할 수 있는 이름을 써 주세요',
+  },
+  'issue.too_many_people': {
+    en: 'An account keeps records for at most {{limit}} people',
+    ko: '{{limit}}명까지 추가할 수 있어요',
+  },
+  'issue.summary_too_long': {
+    en: 'A summary covers at most {{limit}} days',
+    ko: '요약은 {{limit}}일까지 만들 수 있어요',
+  },
+  'issue.severity': { en: 'Severity must be 1–10', ko: '심한 정도는 1–10 사이여야 해요' },
+  'issue.symptom_exists': {
+    en: 'This name is in the list already. Merge the two instead',
+    ko: '이미 목록에 있는 이름이에요. 합치기를 이용해 주세요',
+  },
+  'issue.question_exists': { en: 'This is in the list already', ko: '이미 적어 둔 질문이에요' },
+});
