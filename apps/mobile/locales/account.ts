@@ -13,6 +13,10 @@ export const accountText = defineText('account', {
     en: 'Your session has ended. Your records and reminders are still on this device; sign in again to sync them.',
     ko: '로그인이 만료됐어요. 기록과 알림은 이 기기에 그대로 있어요. 다시 로그인하면 동기화돼요.',
   },
+  secondAccount: {
+    en: 'Signed up before? Sign in instead. A different password here makes a second, empty account.',
+    ko: '가입한 적이 있다면 로그인해 주세요. 다른 비밀번호로 다시 가입하면 빈 계정이 하나 더 생겨요.',
+  },
   email: { en: 'E-mail', ko: '이메일' },
   password: { en: 'Password', ko: '비밀번호' },
   newPassword: { en: 'New password', ko: '새 비밀번호' },

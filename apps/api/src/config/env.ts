@@ -28,6 +28,8 @@ const settings = z.object({
   MAIL_FROM: z.string().regex(/\S@\S/, 'Write it as an address, or as Name <address>').optional(),
   /** `https://KEY:SECRET@host/bucket`. Without it, files are kept in DATA_DIR. */
   S3_URL: z.url({ error: S3_HINT, abort: true }).regex(S3_FORM, S3_HINT).optional(),
+  /** What one account may hold in photos, posts, comments and shares. */
+  ACCOUNT_QUOTA_MB: z.coerce.number().positive().default(1024),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

@@ -3,6 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { outageOf } from '../config/outage';
 import { raceLost } from '../db/results';
+import { RateLimited } from '../services/rate-limit';
 
 function refusalOf(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
@@ -19,6 +20,7 @@ export function errorReply(log: Logger): ErrorRequestHandler {
     const outage = refusal ? undefined : outageOf(err);
     if (!refusal) log.error({ err, route: req.route?.path }, outage ?? 'request failed');
     if (res.headersSent || res.destroyed) return void res.destroy();
+    if (err instanceof RateLimited) res.setHeader('Retry-After', err.retryAfterSeconds);
     const { status, code, message, fields } =
       refusal ?? errors[outage ? 'unavailable' : 'internal']();
     res.status(status).json({ error: { code, message, fields } });

@@ -1,11 +1,12 @@
-import { errors } from '@rare/core/contract/errors';
+import { errors, hasCode } from '@rare/core/contract/errors';
 import type { Access, Route } from '@rare/core/contract/route';
 import { validated } from '@rare/core/contract/validate';
 import { Router, type Request } from 'express';
 import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
-import { consume, consumeOverall, networkOf } from '../services/rate-limit';
+import { requireSpace } from '../modules/system/space.service';
+import { consume, consumeOverall, networkOf, refund } from '../services/rate-limit';
 import { bodyReader } from './read-body';
 import { sendJson } from './send-json';
 
@@ -26,11 +27,25 @@ async function admit(ctx: Context, route: Route, req: Request): Promise<Viewer |
   const viewer = token ? await viewerOfToken(ctx, token) : null;
   requireAccess(route.access, viewer);
   await consumeOverall(ctx, viewer?.id ?? networkOf(req.ip));
-  if (route.rateLimit) {
-    const who = viewer && route.access !== 'public' ? viewer.id : networkOf(req.ip);
-    await consume(ctx, `${route.method} ${route.path}`, route.rateLimit, who);
-  }
   return viewer;
+}
+
+/** Runs a request within its route's own rate. A form that comes back to be corrected is free. */
+async function withinRate(
+  ctx: Context,
+  route: Route,
+  who: string,
+  work: () => Promise<unknown>,
+): Promise<unknown> {
+  if (!route.rateLimit) return work();
+  const counter = [ctx, `${route.method} ${route.path}`, route.rateLimit, who] as const;
+  await consume(...counter);
+  try {
+    return await work();
+  } catch (error) {
+    if (!route.upload && hasCode(error, 'invalid_input')) await refund(...counter);
+    throw error;
+  }
 }
 
 const parameterCount = ({ route }: Handler): number => route.path.split(':').length;
@@ -47,11 +62,15 @@ export function mountRoutes(ctx: Context): Router {
       async (req, res) => {
         res.setHeader('Cache-Control', 'no-store');
         const viewer = await admit(ctx, route, req);
-        const params = route.params && validated(route.params, req.params);
-        const query = route.query && validated(route.query, withoutBlanks(req.query));
-        const reply = await readBody(req, res, (received) =>
-          run(ctx, { ...received, params, query, viewer, req, res } as never),
-        );
+        const who = viewer && route.access !== 'public' ? viewer.id : networkOf(req.ip);
+        const reply = await withinRate(ctx, route, who, async () => {
+          const params = route.params && validated(route.params, req.params);
+          const query = route.query && validated(route.query, withoutBlanks(req.query));
+          await requireSpace(ctx, route, viewer);
+          return readBody(req, res, (received) =>
+            run(ctx, { ...received, params, query, viewer, req, res } as never),
+          );
+        });
         if (route.response === 'file') return;
         // Parsing drops every field that the contract does not name, so none can leak.
         await sendJson(req, res.status(route.status ?? 200), route.response.parse(reply ?? {}));

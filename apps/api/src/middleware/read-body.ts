@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { errors } from '@rare/core/contract/errors';
 import type { Route } from '@rare/core/contract/route';
@@ -8,6 +5,7 @@ import { validated } from '@rare/core/contract/validate';
 import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { isWithinBounds } from './json-bounds';
+import { inUploadFolder } from './upload-folders';
 
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
@@ -46,17 +44,12 @@ async function receive(req: Request, res: Response, maxBytes: number, folder: st
 }
 
 function uploadReader(maxBytes: number): BodyReader {
-  return async (req, res, use) => {
-    // Multer's files are open to every user of the machine, and a photo still has its location.
-    const folder = await mkdtemp(join(tmpdir(), 'rare-community-upload-'));
-    try {
+  return (req, res, use) =>
+    inUploadFolder(async (folder) => {
       // Multer would wait for ever on a request that was cut off before it began to listen.
       if (req.destroyed) throw errors.invalid_input({ file: 'required' });
-      return await use({ file: await receive(req, res, maxBytes, folder) });
-    } finally {
-      await rm(folder, { recursive: true, force: true });
-    }
-  };
+      return use({ file: await receive(req, res, maxBytes, folder) });
+    });
 }
 
 /** Reads a route's body, once the caller is known to be allowed. */

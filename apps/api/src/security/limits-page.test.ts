@@ -4,8 +4,8 @@ import { packageFile } from '../config/paths';
 import { BYTES_PER_VALUE, MAX_JSON_DEPTH } from '../middleware/json-bounds';
 import { DEFAULT_MAX_BODY_BYTES } from '../middleware/read-body';
 import { modules } from '../modules';
-import { GUESSES } from '../modules/accounts/auth.service';
-import { OVERALL_LIMIT } from '../services/rate-limit';
+import { GUESSES } from '../modules/accounts/passwords.service';
+import { GUESTS_LIMIT, OVERALL_LIMIT } from '../services/rate-limit';
 
 const PERIODS = { 60: 'a minute', 600: 'in 10 minutes', 3600: 'an hour', 86_400: 'a day' };
 const count = (number: number) => number.toLocaleString('en');
@@ -32,8 +32,9 @@ test('the privacy page gives the sizes and rates that the code has', () => {
     `JSON nesting | ${MAX_JSON_DEPTH} levels | Every body`,
     `JSON values | 1 for each ${BYTES_PER_VALUE} bytes allowed | Every body`,
     ...rowsBy('Upload', ({ upload }) => upload && size(upload.maxBytes)),
-    `Rate | ${rate(OVERALL_LIMIT)} | Overall: every request and room join`,
-    `Rate | ${rate(GUESSES)} | Sign-ins to one e-mail from one address`,
+    `Rate | ${rate(OVERALL_LIMIT)} | Overall: every request and room join of an account`,
+    `Rate | ${rate(GUESTS_LIMIT)} | Overall, for the guests at one address`,
+    `Rate | ${rate(GUESSES)} | Passwords tried for one e-mail from one address`,
     ...rowsBy('Rate', ({ rateLimit }) => rateLimit && rate(rateLimit)),
   ];
   const page = readFileSync(packageFile('docs/privacy-and-security.md'), 'utf8');

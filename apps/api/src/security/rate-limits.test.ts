@@ -2,6 +2,7 @@ import { authRoutes } from '@rare/core/contract/auth';
 import supertest from 'supertest';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApp } from '../app';
+import * as secrets from '../modules/accounts/secrets';
 import { openContext } from '../open-context';
 import { consumeOverall, OVERALL_LIMIT } from '../services/rate-limit';
 import { refusal, startTestApi } from '../testing/test-api';
@@ -41,6 +42,32 @@ test('a guesser shuts out only their own network, and only for ten minutes', asy
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 600_001 });
   onTestFinished(() => void vi.useRealTimers());
   expect((await signIn(email, PASSWORD, '2001:db8:0:1::1')).status).toBe(200);
+});
+
+test('a room of 200 on one network signs up and in, though each first tries a common password', async () => {
+  const quick = vi.spyOn(secrets, 'hashPassword').mockResolvedValue('$argon2id$v$m$c2FsdA$hash');
+  onTestFinished(() => quick.mockRestore());
+  const send = (path, body) =>
+    supertest(api.url).post(`/api/auth/${path}`).set('X-Forwarded-For', '192.0.2.7').send(body);
+  const join = async (_, seat) => {
+    const email = `seat${seat}@test.example`;
+    const statuses = [];
+    for (const password of ['qwertyuiop', 'short', PASSWORD])
+      statuses.push((await send('sign-up', { email, password })).status);
+    return [...statuses, (await send('sign-in', { email, password: PASSWORD })).status].join();
+  };
+  const room = await Promise.all(Array.from({ length: 200 }, join));
+  expect([...new Set(room)]).toEqual(['400,400,201,200']);
+});
+
+test('a sign-up is a guess too, and a refusal says when to come back', async () => {
+  const { email } = await signUp(api, 'probed');
+  await guess(() => signIn(email, 'wrong', '192.0.2.8'));
+  const request = supertest(api.url).post('/api/auth/sign-up').set('X-Forwarded-For', '192.0.2.8');
+  const { status, headers } = await request.send({ email, password: PASSWORD });
+  expect(status).toBe(429);
+  expect(Number(headers['retry-after'])).toBeGreaterThan(500);
+  expect(Number(headers['retry-after'])).toBeLessThanOrEqual(600);
 });
 
 test.runIf(POSTGRES_URL)('servers that share only a database count guesses together', async () => {

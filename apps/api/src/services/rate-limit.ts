@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
-import { errors } from '@rare/core/contract/errors';
+import { ApiError, errors } from '@rare/core/contract/errors';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { validate as isUuid } from 'uuid';
 import { perContext, type Context } from '../context';
 
 export interface RateLimit {
@@ -9,8 +10,18 @@ export interface RateLimit {
   seconds: number;
 }
 
-/** Every request and room join of one account, or of one address's guests. */
+/** Every request and room join of one account. */
 export const OVERALL_LIMIT: RateLimit = { requests: 3000, seconds: 60 };
+
+/** The same for the guests at one address, who may be a whole room on a hospital's network. */
+export const GUESTS_LIMIT: RateLimit = { requests: 10_000, seconds: 60 };
+
+export class RateLimited extends ApiError {
+  constructor(readonly retryAfterSeconds: number) {
+    const { status, code, message } = errors.rate_limited();
+    super(status, code, message);
+  }
+}
 
 /** One subscriber has a whole IPv6 /64, so it counts as one address. */
 export function networkOf(address = ''): string {
@@ -20,17 +31,22 @@ export function networkOf(address = ''): string {
 }
 
 function refuse(reason: unknown): never {
-  throw reason instanceof RateLimiterRes ? errors.rate_limited() : reason;
+  if (!(reason instanceof RateLimiterRes)) throw reason;
+  throw new RateLimited(Math.max(1, Math.ceil(reason.msBeforeNext / 1000)));
 }
 
 const overall = perContext(({ config }) => {
-  const points = Math.ceil(OVERALL_LIMIT.requests * config.RATE_LIMIT_SCALE);
-  return new RateLimiterMemory({ points, duration: OVERALL_LIMIT.seconds });
+  const limiter = ({ requests, seconds }: RateLimit): RateLimiterMemory =>
+    new RateLimiterMemory({
+      points: Math.ceil(requests * config.RATE_LIMIT_SCALE),
+      duration: seconds,
+    });
+  return { accounts: limiter(OVERALL_LIMIT), guests: limiter(GUESTS_LIMIT) };
 });
 
-/** Counts towards `OVERALL_LIMIT`. Each process counts for itself, so it costs no query. */
+/** Counts an account's id or a network. Each process counts for itself, so it costs no query. */
 export async function consumeOverall(ctx: Context, who: string): Promise<void> {
-  await overall(ctx).consume(who).catch(refuse);
+  await overall(ctx)[isUuid(who) ? 'accounts' : 'guests'].consume(who).catch(refuse);
 }
 
 const limiters = perContext(() => new Map<string, RateLimiterMemory | RateLimiterPostgres>());
@@ -47,6 +63,13 @@ function createLimiter(
   return new RateLimiterPostgres({ ...options, ...store, tableCreated: true });
 }
 
+function counterOf(ctx: Context, name: string, limit: RateLimit, who: string) {
+  const limiter = limiters(ctx).get(name) ?? createLimiter(ctx, name, limit);
+  limiters(ctx).set(name, limiter);
+  // The table holds no address or account in the clear.
+  return { limiter, key: createHmac('sha256', ctx.tokenKey).update(who).digest('base64url') };
+}
+
 /** Counts one use by `who`, and refuses past the limit. Call it outside any transaction. */
 export async function consume(
   ctx: Context,
@@ -54,9 +77,17 @@ export async function consume(
   limit: RateLimit,
   who: string,
 ): Promise<void> {
-  const limiter = limiters(ctx).get(name) ?? createLimiter(ctx, name, limit);
-  limiters(ctx).set(name, limiter);
-  // The table holds no address or account in the clear.
-  const key = createHmac('sha256', ctx.tokenKey).update(who).digest('base64url');
+  const { limiter, key } = counterOf(ctx, name, limit, who);
   await limiter.consume(key).catch(refuse);
+}
+
+/** Takes back a use that `consume` counted. */
+export async function refund(
+  ctx: Context,
+  name: string,
+  limit: RateLimit,
+  who: string,
+): Promise<void> {
+  const { limiter, key } = counterOf(ctx, name, limit, who);
+  await limiter.reward(key);
 }

@@ -9,6 +9,8 @@ export const tasks = pgTable(
     name: text().notNull(),
     payload: jsonb().notNull(),
     runAt: instant().notNull(),
+    /** The clock's time when `runAt` was counted from it. Null: `runAt` is a calendar moment. */
+    setAt: instant(),
     failures: integer().notNull().default(0),
   },
   (table) => [index('tasks_due').on(table.runAt)],

@@ -1,8 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { and, asc, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { HOUR_MS } from '@rare/core/rules/local-time';
+import {
+  and,
+  asc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  lte,
+  min,
+  notInArray,
+  or,
+  type SQL,
+} from 'drizzle-orm';
 import { outageOf } from '../config/outage';
 import { isoNow, perContext, type Context } from '../context';
+import { SKEW_MS, watchClock } from './clock-watch';
 import { tasks } from './services.tables';
 
 const POLL_MS = 1000;
@@ -26,17 +40,20 @@ export interface Chore {
 
 const worker = perContext((): { wake?: () => void } => ({}));
 
+const fromNow = (ctx: Context, waitMs = 0) => ({ runAt: isoNow(ctx, waitMs), setAt: isoNow(ctx) });
+
 /** Queues a task as part of the current transaction. Using a `key` again replaces that task. */
 export async function enqueue<Payload extends object>(
   ctx: Context,
   task: Task<Payload>,
   payload: Payload,
-  { runAt = isoNow(ctx), key = randomUUID() }: { runAt?: string; key?: string } = {},
+  { runAt, key = randomUUID() }: { runAt?: string; key?: string } = {},
 ): Promise<void> {
+  const timing = runAt ? { runAt, setAt: null } : fromNow(ctx);
   await ctx.db
     .insert(tasks)
-    .values({ key: `${task.name}:${key}`, name: task.name, payload, runAt })
-    .onConflictDoUpdate({ target: tasks.key, set: { payload, runAt, failures: 0 } });
+    .values({ key: `${task.name}:${key}`, name: task.name, payload, ...timing })
+    .onConflictDoUpdate({ target: tasks.key, set: { payload, ...timing, failures: 0 } });
   ctx.afterCommit(() => worker(ctx).wake?.());
 }
 
@@ -55,26 +72,41 @@ async function runClaimed(ctx: Context, row: typeof tasks.$inferSelect): Promise
   if (work && 'everyMs' in work) {
     await ctx.db
       .update(tasks)
-      .set({ runAt: isoNow(ctx, work.everyMs), failures: 0 })
+      .set({ ...fromNow(ctx, work.everyMs), failures: 0 })
       .where(thisRun);
   } else if (payload) {
     await ctx.db
       .update(tasks)
-      .set({ payload, runAt: isoNow(ctx), failures: 0 })
+      .set({ payload, ...fromNow(ctx), failures: 0 })
       .where(thisRun);
   } else {
     await ctx.db.delete(tasks).where(thisRun);
   }
 }
 
-async function runNext(ctx: Context): Promise<boolean> {
+const choresOf = (ctx: Context): Chore[] => ctx.modules.flatMap(({ chores = [] }) => chores);
+
+/**
+ * A wait that was counted from a time that has not come yet was set by a wrong clock, and is over.
+ * Chores and calendar tasks remove and publish for good, so they wait while the clock is in doubt.
+ */
+function dueWork(ctx: Context, clockBelieved: boolean): SQL | undefined {
+  const choreNames = choresOf(ctx).map(({ name }) => name);
+  return and(
+    or(lte(tasks.runAt, isoNow(ctx)), gt(tasks.setAt, isoNow(ctx, SKEW_MS))),
+    inArray(tasks.name, [...known(ctx).keys()]),
+    clockBelieved ? undefined : and(isNotNull(tasks.setAt), notInArray(tasks.name, choreNames)),
+  );
+}
+
+async function runNext(ctx: Context, believeClock: () => boolean): Promise<boolean> {
   let claimed: typeof tasks.$inferSelect | undefined;
   try {
     await ctx.transaction(async () => {
       [claimed] = await ctx.db
         .select()
         .from(tasks)
-        .where(and(lte(tasks.runAt, isoNow(ctx)), inArray(tasks.name, [...known(ctx).keys()])))
+        .where(dueWork(ctx, believeClock()))
         .orderBy(asc(tasks.runAt))
         .limit(1)
         .for('update', { skipLocked: true });
@@ -86,24 +118,46 @@ async function runNext(ctx: Context): Promise<boolean> {
     const wait = Math.min(POLL_MS * 2 ** claimed.failures, MAX_RETRY_MS);
     await ctx.db
       .update(tasks)
-      .set({ runAt: isoNow(ctx, wait), failures: claimed.failures + 1 })
+      .set({ ...fromNow(ctx, wait), failures: claimed.failures + 1 })
       // Another process may have done it since the lock was given back.
       .where(sameRun(claimed));
   }
   return claimed !== undefined;
 }
 
-/** Puts each chore in the queue, unless an earlier start did. */
+/** Puts each chore in the queue, and no further off than its own period. */
 export async function scheduleChores(ctx: Context): Promise<void> {
-  for (const { name } of ctx.modules.flatMap(({ chores = [] }) => chores)) {
-    const row = { key: name, name, payload: {}, runAt: isoNow(ctx) };
-    await ctx.db.insert(tasks).values(row).onConflictDoNothing();
+  for (const { name, everyMs } of choresOf(ctx)) {
+    const setWhere = gt(tasks.runAt, isoNow(ctx, everyMs + SKEW_MS));
+    await ctx.db
+      .insert(tasks)
+      .values({ key: name, name, payload: {}, ...fromNow(ctx) })
+      .onConflictDoUpdate({ target: tasks.key, set: fromNow(ctx), setWhere });
   }
 }
 
 /** Runs everything that is due by the context's clock. */
-export async function runDueTasks(ctx: Context, signal?: AbortSignal): Promise<void> {
-  while (!signal?.aborted && (await runNext(ctx))) await yieldToRequests();
+export async function runDueTasks(
+  ctx: Context,
+  signal?: AbortSignal,
+  believeClock = (): boolean => true,
+): Promise<void> {
+  while (!signal?.aborted && (await runNext(ctx, believeClock))) await yieldToRequests();
+}
+
+/** The hourly chores' last runs show when the server last worked. */
+async function watchClockSinceLastRun(ctx: Context): Promise<() => boolean> {
+  const hourly = choresOf(ctx).filter(({ everyMs }) => everyMs <= HOUR_MS);
+  const [chores] = await ctx.db
+    .select({ lastRun: min(tasks.setAt) })
+    .from(tasks)
+    .where(
+      inArray(
+        tasks.name,
+        hourly.map(({ name }) => name),
+      ),
+    );
+  return watchClock(ctx.now, chores?.lastRun ?? undefined);
 }
 
 /** Keeps running due tasks. The returned function stops after the current chunk. */
@@ -111,6 +165,7 @@ export function startWorker(ctx: Context): () => Promise<void> {
   const stopping = new AbortController();
   let running: Promise<void> | undefined;
   let failing = false;
+  let believeClock: (() => boolean) | undefined;
   // An outage is logged when it starts, and not at every poll.
   const report = (err: unknown): void => {
     if (!failing) ctx.log.error({ err }, outageOf(err) ?? 'task queue unavailable');
@@ -118,7 +173,10 @@ export function startWorker(ctx: Context): () => Promise<void> {
   };
   const wake = (): void => {
     running ??= yieldToRequests()
-      .then(() => runDueTasks(ctx, stopping.signal))
+      .then(async () => {
+        believeClock ??= await watchClockSinceLastRun(ctx);
+        await runDueTasks(ctx, stopping.signal, believeClock);
+      })
       .then(() => void (failing = false), report)
       .finally(() => (running = undefined));
   };

@@ -2,8 +2,16 @@ import { defineCodes } from '../../lib/i18n/text';
 
 defineCodes({
   'error.email_taken': {
-    en: 'This address already has an account',
-    ko: '이미 가입된 이메일이에요',
+    en: 'Another account has this address and this same password. Choose another password first.',
+    ko: '같은 이메일과 비밀번호를 쓰는 다른 계정이 있어요. 먼저 다른 비밀번호로 바꿔 주세요.',
+  },
+  'error.server_full': {
+    en: 'The server is out of space, so nothing new can be saved there for now. Records stay on this device until it can.',
+    ko: '서버 저장 공간이 부족해 지금은 새로 저장할 수 없어요. 기록은 그때까지 이 기기에 보관돼요.',
+  },
+  'error.account_full': {
+    en: 'Your account has no room for more photos or posts. Delete some that you no longer need.',
+    ko: '계정에 사진과 글을 더 저장할 공간이 없어요. 필요 없는 글이나 사진을 지워 주세요.',
   },
   'error.wrong_credentials': {
     en: 'The e-mail address or password is wrong.',

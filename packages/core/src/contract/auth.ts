@@ -8,7 +8,7 @@ import { defineRoute } from './route';
 export const SESSION_HEADER = 'X-Session';
 
 export const authErrors = defineErrors({
-  email_taken: [409, 'An account with this e-mail address exists.'],
+  email_taken: [409, 'Another account has this address and this same password.'],
   wrong_credentials: [401, 'The e-mail address or password is wrong.'],
   wrong_password: [403, 'The password is wrong.'],
   wrong_recovery_code: [401, 'The e-mail address or recovery code is wrong.'],
@@ -50,7 +50,8 @@ const refreshInput = z.object({
   /** Whose token the caller expects. A browser's cookie may have been replaced in another tab. */
   accountId: id.optional(),
 });
-const guessing = { requests: 30, seconds: 600 };
+// Guests are counted by address, and a room of 200 on one network must get in.
+const guessing = { requests: 60, seconds: 600 };
 
 export const authRoutes = {
   signUp: defineRoute({
@@ -61,7 +62,7 @@ export const authRoutes = {
     body: signUpInput,
     response: tokensWithCode,
     status: 201,
-    rateLimit: { requests: 30, seconds: 3600 },
+    rateLimit: { requests: 500, seconds: 3600 },
   }),
   signIn: defineRoute({
     method: 'POST',
@@ -70,7 +71,7 @@ export const authRoutes = {
     summary: 'Start a session',
     body: signInInput,
     response: tokens,
-    rateLimit: { requests: 100, seconds: 600 },
+    rateLimit: { requests: 600, seconds: 600 },
   }),
   refresh: defineRoute({
     method: 'POST',

@@ -4,10 +4,14 @@ import { isBlank, isStorable, textLength, tidyText } from '../rules/text/text';
 /** One character may be built from several code units; past this many on average it is abuse. */
 const UNITS_PER_CHARACTER = 16;
 
+/** The bound that comes before any other work. It holds a text to 48 bytes for each character. */
+const isOversize = (value: string, max: number): boolean =>
+  value.length > max * UNITS_PER_CHARACTER;
+
 function textIssue(value: string, min: number, max: number): string | undefined {
+  if (isOversize(value, max)) return `too_long:${max}`;
   if (!isStorable(value)) return 'unstorable_text';
   if (min > 0 && isBlank(value)) return 'required';
-  if (value.length > max * UNITS_PER_CHARACTER) return `too_long:${max}`;
   if (value.length > max && textLength(value) > max) return `too_long:${max}`;
   if (min > 1 && textLength(value) < min) return `too_short:${min}`;
   return undefined;
@@ -17,7 +21,7 @@ function textIssue(value: string, min: number, max: number): string | undefined 
 export function text(max: number, min = 1): z.ZodString {
   return z
     .string()
-    .overwrite(tidyText)
+    .overwrite((value) => (isOversize(value, max) ? value : tidyText(value)))
     .check(({ value, issues }) => {
       const message = textIssue(value, min, max);
       if (message) issues.push({ code: 'custom', message, input: value });
@@ -53,7 +57,7 @@ export const day = z.iso.date().refine(isPlausibleYear, 'invalid');
 /** A wall-clock time, HH:mm. */
 export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
-export const webLink = text(2000).refine((value) => /^https?:\/\/[^\s/]+\S*$/i.test(value), 'link');
+export const webLink = text(2000).refine((value) => /^https?:\/\/[^\s/]\S*$/i.test(value), 'link');
 
 export const language = z.enum(['ko', 'en']);
 export type Language = z.infer<typeof language>;

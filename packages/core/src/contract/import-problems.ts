@@ -12,6 +12,10 @@ const WORDING = {
     ko: '글자로 읽을 수 없는 내용이 있어요. 올바른 파일인지 확인하고 UTF-8로 저장해 주세요.',
     en: 'Part of the file cannot be read as text. Check that it is the right file, and save it as UTF-8.',
   },
+  unknown_encoding: {
+    ko: '파일의 문자 인코딩을 확실히 알 수 없어요. UTF-8로 저장해 주세요(엑셀에서는 ‘CSV UTF-8’).',
+    en: 'The file’s text encoding cannot be told for sure. Save it as UTF-8 (in Excel, “CSV UTF-8”).',
+  },
   wrong_format: {
     ko: '가져올 수 없는 형식이에요. 가능한 형식: {expected}',
     en: 'The file is not in a format that this import reads: {expected}.',

@@ -4,6 +4,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
   type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
@@ -13,8 +14,8 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** The spec's `authSubject`. */
-    email: text().notNull().unique('users_one_email'),
+    /** The spec's `authSubject`. Accounts may share one: see passwords.service.ts. */
+    email: text().notNull(),
     emailConfirmedAt: instant(),
     phone: text(),
     passwordHash: text().notNull(),
@@ -30,7 +31,10 @@ export const users = pgTable(
     locale: text({ enum: ['ko', 'en'] }).notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('users_by_disease').using('gin', table.diseaseIds)],
+  (table) => [
+    unique('users_one_sign_in').on(table.email, table.passwordHash),
+    index('users_by_disease').using('gin', table.diseaseIds),
+  ],
 );
 
 /** A column for the user whose row this is. The row goes with their account. */

@@ -4,11 +4,11 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { OperatorError } from '../../config/env';
 import { isoNow, type Context } from '../../context';
-import { found, onViolation } from '../../db/results';
-import { consume } from '../../services/rate-limit';
+import { found } from '../../db/results';
 import { users } from './accounts.tables';
 import { cancelLinks, issueLink, redeemLink } from './links.service';
-import { hashNewPassword, newRecoveryCode, passwordMatches, recoveryDigest } from './secrets';
+import { accountOpenedBy, countGuess, hashAt, signInTaken } from './passwords.service';
+import { newRecoveryCode, recoveryDigest, requireUncommon } from './secrets';
 import { endAllSessions, startSession } from './sessions.service';
 
 /** Where a request came from. */
@@ -19,27 +19,23 @@ export interface Origin {
 
 type TokensWithCode = Tokens & { recoveryCode: string };
 
-/** Counted by e-mail and address together, so that a guesser elsewhere cannot shut the owner out. */
-export const GUESSES = { requests: 10, seconds: 600 };
-
-export const emailTaken = onViolation({
-  users_one_email: () => authErrors.email_taken({ email: 'email_taken' }),
-});
-
+/** With the address and password of an account, as after a lost reply, it signs in to that one. */
 export async function signUp(
   ctx: Context,
   { password, ...contact }: z.output<typeof signUpInput>,
   origin: Origin,
 ): Promise<TokensWithCode> {
-  const passwordHash = await hashNewPassword(password);
+  requireUncommon(password);
+  await countGuess(ctx, contact.email, origin.address);
+  const passwordHash = await hashAt(ctx, contact.email, password);
   const recoveryCode = newRecoveryCode();
   const recoveryHash = recoveryDigest(recoveryCode);
   return ctx.transaction(async () => {
     const created = await ctx.db
       .insert(users)
       .values({ ...contact, passwordHash, recoveryHash, createdAt: isoNow(ctx) })
-      .returning({ id: users.id })
-      .catch(emailTaken);
+      .onConflictDoUpdate({ target: [users.email, users.passwordHash], set: { recoveryHash } })
+      .returning({ id: users.id });
     return { ...(await startSession(ctx, found(created).id, origin.device)), recoveryCode };
   });
 }
@@ -49,11 +45,10 @@ export async function signIn(
   { email, password }: z.output<typeof signInInput>,
   origin: Origin,
 ): Promise<Tokens> {
-  await consume(ctx, 'guesses', GUESSES, `${email} ${origin.address}`);
-  const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
-  const matches = await passwordMatches(user?.passwordHash, password);
-  if (!user || !matches) throw authErrors.wrong_credentials();
-  return startSession(ctx, user.id, origin.device);
+  await countGuess(ctx, email, origin.address);
+  const userId = await accountOpenedBy(ctx, email, password);
+  if (!userId) throw authErrors.wrong_credentials();
+  return startSession(ctx, userId, origin.device);
 }
 
 /** Replaces both secrets of the matching account, and signs it out everywhere else. */
@@ -68,7 +63,8 @@ async function takeBack(
     .update(users)
     .set({ passwordHash, recoveryHash: recoveryDigest(recoveryCode) })
     .where(account)
-    .returning({ id: users.id });
+    .returning({ id: users.id })
+    .catch(signInTaken('password'));
   if (!user) throw authErrors.wrong_recovery_code({ recoveryCode: 'wrong_recovery_code' });
   await cancelLinks(ctx, user.id);
   await endAllSessions(ctx, user.id);
@@ -80,7 +76,8 @@ export async function recover(
   { email, recoveryCode, password }: z.output<typeof recoverInput>,
   origin: Origin,
 ): Promise<TokensWithCode> {
-  const passwordHash = await hashNewPassword(password);
+  requireUncommon(password);
+  const passwordHash = await hashAt(ctx, email, password);
   const account = and(eq(users.email, email), eq(users.recoveryHash, recoveryDigest(recoveryCode)));
   return ctx.transaction(() => takeBack(ctx, account, passwordHash, origin));
 }
@@ -90,17 +87,33 @@ export async function resetPassword(
   { token, password }: { token: string; password: string },
   origin: Origin,
 ): Promise<TokensWithCode> {
-  const passwordHash = await hashNewPassword(password);
+  requireUncommon(password);
   return ctx.transaction(async () => {
-    const userId = await redeemLink(ctx, 'reset', token);
-    return takeBack(ctx, sql`${users.id} = ${userId}`, passwordHash, origin);
+    const account = sql`${users.id} = ${await redeemLink(ctx, 'reset', token)}`;
+    const { email } = found(await ctx.db.select({ email: users.email }).from(users).where(account));
+    return takeBack(ctx, account, await hashAt(ctx, email, password), origin);
   });
 }
 
-/** The operator's way to let someone back in. */
+/** The operator's way to let someone back in. Where accounts share the address, each gets a line. */
 export async function resetLinkFor(ctx: Context, email: string): Promise<string> {
   const address = email.trim().toLowerCase();
-  const [user] = await ctx.db.select({ id: users.id }).from(users).where(eq(users.email, address));
-  if (!user) throw new OperatorError(`No account has the address ${address}.`);
-  return issueLink(ctx, 'reset', user.id);
+  const accounts = await ctx.db
+    .select()
+    .from(users)
+    .where(eq(users.email, address))
+    .orderBy(users.createdAt);
+  if (accounts.length === 0) throw new OperatorError(`No account has the address ${address}.`);
+  const lines = [
+    `${accounts.length} accounts have this address. Ask for the nickname, and send only its link.`,
+  ];
+  for (const { id, nickname, createdAt, emailConfirmedAt } of accounts) {
+    const link = await issueLink(ctx, 'reset', id);
+    if (accounts.length === 1) return link;
+    const standing = emailConfirmedAt ? 'confirmed' : 'not confirmed';
+    lines.push(
+      `${nickname ?? '(no nickname)'}, joined ${createdAt.slice(0, 10)}, ${standing}: ${link}`,
+    );
+  }
+  return lines.join('\n');
 }

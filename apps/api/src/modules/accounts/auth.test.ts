@@ -1,9 +1,12 @@
+import { hash } from '@node-rs/argon2';
 import { accountRoutes } from '@rare/core/contract/account';
 import { authRoutes } from '@rare/core/contract/auth';
-import { describe, expect, test } from 'vitest';
+import { settingsRoutes } from '@rare/core/contract/settings';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { FABRY, refusal, startTestApi } from '../../testing/test-api';
 import { resetLinkFor } from './auth.service';
 import { firstEditorLink, setRole } from './editors.service';
+import * as secrets from './secrets';
 
 const api = await startTestApi();
 const password = 'paper and sage 27';
@@ -18,15 +21,64 @@ const me = (accessToken) => api.withToken(accessToken).call(accountRoutes.me);
 const tokenOf = (link) => link.split('/').at(-1);
 
 describe('signing up and in', () => {
-  test('an address is one account, whatever its case', async () => {
+  test('an address and a password are one account, whatever the case, at a second sign-up too', async () => {
     const { email } = await signUp();
     const body = { email: ` ${email.toUpperCase()} `, password };
     const { accessToken } = await api.guest.call(authRoutes.signIn, { body });
     expect((await me(accessToken)).email).toBe(email);
-    expect(await refusal(api.guest.call(authRoutes.signUp, { body }))).toMatchObject({
-      status: 409,
-      fields: { email: 'email_taken' },
-    });
+    const again = await api.guest.call(authRoutes.signUp, { body });
+    expect((await me(again.accessToken)).id).toBe((await me(accessToken)).id);
+  });
+
+  test('nothing tells whether an address has an account, and the password picks one', async () => {
+    const owner = await signUp();
+    const other = 'ink and linen 41';
+    const hashes = vi.spyOn(secrets, 'hashPassword');
+    onTestFinished(() => hashes.mockRestore());
+    const answersAbout = async (email) => {
+      const mover = api.withToken((await signUp()).accessToken).http();
+      await mover
+        .put('/api/me/password')
+        .send({ currentPassword: password, password: `${other}!` });
+      hashes.mockClear();
+      const post = (path, body) =>
+        api.guest
+          .http()
+          .post(`/api/auth/${path}`)
+          .send({ email, ...body });
+      const replies = [
+        await post('sign-in', { password: other }),
+        await post('recover', { password: other, recoveryCode: 'AAAA' }),
+        await post('sign-up', { password: other }),
+        await mover.put('/api/me/email').send({ email, currentPassword: `${other}!` }),
+        await post('sign-in', { password: other }),
+      ];
+      const shapes = replies.map(({ status, body }) => [status, body.error ?? Object.keys(body)]);
+      return { shapes, hashes: hashes.mock.calls.length };
+    };
+    const known = await answersAbout(owner.email);
+    expect(known).toEqual(await answersAbout('unknown@test.example'));
+    expect(known.shapes.map(([status]) => status)).toEqual([401, 401, 201, 200, 200]);
+    expect(known.hashes).toBe(5);
+
+    const opened = async (typed) => {
+      const body = { email: owner.email, password: typed };
+      return (await me((await api.guest.call(authRoutes.signIn, { body })).accessToken)).id;
+    };
+    const ids = await Promise.all([password, other, `${other}!`].map(opened));
+    expect([ids[0], new Set(ids).size]).toEqual([(await me(owner.accessToken)).id, 3]);
+    const body = { currentPassword: password, password: other };
+    const clash = api.withToken(owner.accessToken).call(settingsRoutes.changePassword, { body });
+    expect((await refusal(clash)).fields).toEqual({ password: 'email_taken' });
+    expect((await resetLinkFor(api.ctx, owner.email)).match(/\/reset\//g)).toHaveLength(3);
+  });
+
+  test('a hash with a random salt, as 0.1.0 stored it, opens its account beside a newer one', async () => {
+    const email = 'early@test.example';
+    const { id } = await api.member({ email, passwordHash: await hash(password) });
+    await api.guest.call(authRoutes.signUp, { body: { email, password: 'ink and linen 41' } });
+    const { accessToken } = await api.guest.call(authRoutes.signIn, { body: { email, password } });
+    expect((await me(accessToken)).id).toBe(id);
   });
 
   test.each([

@@ -37,10 +37,15 @@ async function mailLink(
   ctx: Context,
   purpose: Purpose,
   user: typeof users.$inferSelect,
+  label = '',
 ): Promise<void> {
   const [subject, text] = LETTERS[purpose][user.locale];
   const link = await issueLink(ctx, purpose, user.id);
-  await mailer(ctx).send({ to: user.email, subject, text: `${text}\n\n${link}\n` });
+  await mailer(ctx).send({
+    to: user.email,
+    subject: subject + label,
+    text: `${text}\n\n${link}\n`,
+  });
 }
 
 export async function mailStatus(
@@ -77,7 +82,11 @@ export function sendResetMail(ctx: Context, email: string): void {
   if (!mailer(ctx).available) throw mailErrors.mail_not_set_up();
   ctx.afterCommit(async () => {
     const confirmed = and(eq(users.email, email), isNotNull(users.emailConfirmedAt));
-    const [user] = await ctx.db.select().from(users).where(confirmed);
-    if (user) await mailLink(ctx, 'reset', user);
+    const accounts = await ctx.db.select().from(users).where(confirmed);
+    for (const user of accounts) {
+      // Someone who has signed up twice tells the letters apart by the day of joining.
+      const label = accounts.length > 1 ? ` (${user.createdAt.slice(0, 10)})` : '';
+      await mailLink(ctx, 'reset', user, label);
+    }
   });
 }

@@ -13,8 +13,6 @@ const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 const COMMON_PASSWORDS = new Set(dictionary.passwords);
 
-let decoyHash: Promise<string> | undefined;
-
 function isCommon(password: string): boolean {
   const lower = password.toLowerCase();
   const withoutTail = lower.replace(/(1|12|123|1234|12345|123456)?[!.]*$/, '');
@@ -23,19 +21,21 @@ function isCommon(password: string): boolean {
   );
 }
 
-/** Hashes with argon2id, refusing a password that guessers try first. */
-export async function hashNewPassword(password: string): Promise<string> {
+/** Refuses a password that guessers try first. */
+export function requireUncommon(password: string): void {
   if (isCommon(password)) throw errors.invalid_input({ password: 'common_password' });
-  return hashing(() => hash(password));
 }
 
-/** Takes as long when there is no account, so that timing reveals none. */
-export async function passwordMatches(
-  stored: string | undefined,
-  password: string,
-): Promise<boolean> {
-  const against = stored ?? (await (decoyHash ??= hash(randomSecret())));
-  return hashing(() => verify(against, password));
+/** Sign-in compares whole hashes, so these stay as they are whatever the library's defaults become. */
+const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+/** Hashes with argon2id, under a random salt unless it is given one. */
+export function hashPassword(password: string, salt?: Buffer): Promise<string> {
+  return hashing(() => hash(password, { ...COST, salt }));
+}
+
+export function passwordMatches(stored: string, password: string): Promise<boolean> {
+  return hashing(() => verify(stored, password));
 }
 
 export function randomSecret(): string {

@@ -17,9 +17,9 @@ import { found } from '../../db/results';
 import { requireDiseases } from '../diseases/diseases.service';
 import { nicknameTaken, profileOf } from './accounts.service';
 import { consents, sessions, users } from './accounts.tables';
-import { emailTaken } from './auth.service';
 import { cancelLinks } from './links.service';
-import { hashNewPassword, newRecoveryCode, passwordMatches, recoveryDigest } from './secrets';
+import { countGuess, hashAt, signInTaken } from './passwords.service';
+import { newRecoveryCode, passwordMatches, recoveryDigest, requireUncommon } from './secrets';
 import { endAllSessions } from './sessions.service';
 
 const own = (viewer: Viewer) => eq(users.id, viewer.id);
@@ -55,14 +55,17 @@ export async function changeEmail(
   ctx: Context,
   viewer: Viewer,
   { email, currentPassword }: z.output<typeof emailChange>,
+  network = viewer.id,
 ): Promise<Profile> {
   await requirePassword(ctx, viewer, currentPassword);
+  await countGuess(ctx, email, network);
+  const passwordHash = await hashAt(ctx, email, currentPassword);
   await ctx.transaction(async () => {
     await ctx.db
       .update(users)
-      .set({ email, emailConfirmedAt: null })
+      .set({ email, passwordHash, emailConfirmedAt: null })
       .where(and(own(viewer), ne(users.email, email)))
-      .catch(emailTaken);
+      .catch(signInTaken('email'));
     await cancelLinks(ctx, viewer.id);
   });
   return profileOf(ctx, viewer.id);
@@ -72,11 +75,19 @@ export async function changePassword(
   ctx: Context,
   viewer: Viewer,
   { currentPassword, password }: z.output<typeof passwordChange>,
+  network = viewer.id,
 ): Promise<void> {
   await requirePassword(ctx, viewer, currentPassword);
-  const passwordHash = await hashNewPassword(password);
+  requireUncommon(password);
+  const { email } = found(await ctx.db.select().from(users).where(own(viewer)));
+  await countGuess(ctx, email, network);
+  const passwordHash = await hashAt(ctx, email, password);
   await ctx.transaction(async () => {
-    await ctx.db.update(users).set({ passwordHash }).where(own(viewer));
+    await ctx.db
+      .update(users)
+      .set({ passwordHash })
+      .where(own(viewer))
+      .catch(signInTaken('password'));
     await cancelLinks(ctx, viewer.id);
     await endAllSessions(ctx, viewer.id, viewer.sessionId);
   });

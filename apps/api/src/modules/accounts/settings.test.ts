@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { mailer } from '../../services/mail';
 import { POMPE, refusal, startTestApi } from '../../testing/test-api';
-import { hashNewPassword } from './secrets';
+import { hashPassword } from './secrets';
 
 const inbox: { to: string; token: string }[] = [];
 const smtp = new SMTPServer({
@@ -28,7 +28,7 @@ afterAll(() => smtp.close());
 
 const api = await startTestApi({ SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` });
 const currentPassword = 'paper and sage 27';
-const passwordHash = await hashNewPassword(currentPassword);
+const passwordHash = await hashPassword(currentPassword);
 
 async function member() {
   const account = await api.member({ passwordHash });

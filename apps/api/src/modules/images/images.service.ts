@@ -37,7 +37,8 @@ export async function uploadImage(ctx: Context, viewer: Viewer, path: string): P
   await requireNotSuspended(ctx, viewer.id);
   const { files, ...shape } = await convertImage(path);
   // The row comes first, so that no file is ever without one to remove it by.
-  const row = { ...shape, ownerId: viewer.id, createdAt: isoNow(ctx) };
+  const bytes = Object.values(files).reduce((sum, file) => sum + file.length, 0);
+  const row = { ...shape, bytes, ownerId: viewer.id, createdAt: isoNow(ctx) };
   const image = found(await ctx.db.insert(images).values(row).returning(imageColumns));
   await Promise.all(
     imageSize.options.map((size) => storage(ctx).put(keyOf(image.id, size), files[size])),

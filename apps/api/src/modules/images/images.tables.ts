@@ -12,6 +12,8 @@ export const images = pgTable(
     postId: uuid().references(() => posts.id),
     width: integer().notNull(),
     height: integer().notNull(),
+    /** Of all its files together. */
+    bytes: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -78,6 +78,23 @@ it.each([
   expect(await read(content)).toEqual(ROWS);
 });
 
+it.each(['St Mary’s', 'Sjögren’s syndrome', 'Behçet disease and Sjögren syndrome'])(
+  'reads %s in Windows-1252 and in UTF-8',
+  async (name) => {
+    for (const encoding of ['windows-1252', 'utf-8']) {
+      const file = iconv.encode(`code,full_name\n1,${name}\n2,The other one\n`, encoding);
+      expect((await read(file))[0]).toEqual({ code: '1', full_name: name });
+    }
+  },
+);
+
+it.each([
+  ['a word of CP949', iconv.encode('code,full_name\n1,Fabry disease (파브리)\n', 'cp949')],
+  ['Shift JIS', iconv.encode('code,full_name\n1,ファブリー病はまれなびょうきです\n', 'shift_jis')],
+])('refuses to guess at %s', async (_, content) => {
+  expect(await read(content)).toMatchObject({ code: 'unknown_encoding' });
+});
+
 it.each(['\n', '\r\n'])('refuses a bad row by its line (%j), and reads the rest', async (end) => {
   const lines = ['code,full_name', '1,a,b', `2,${'x'.repeat(51)}`, '3,"two', 'lines"', '4'];
   const rows = await read(lines.join(end));

@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -7,13 +8,38 @@ import { FileRefused } from './importer';
 
 const SAMPLE_BYTES = 64 * 1024;
 
-/** chardet's names for what people here save, most trusted first, and how each is decoded. */
-const ENCODINGS = [
-  ['UTF-16LE', 'utf-16le'],
-  ['UTF-16BE', 'utf-16be'],
-  ['UTF-8', 'utf-8'],
-  ['EUC-KR', 'cp949'],
-] as const;
+/** chardet's names for what people here save, and how each is decoded. */
+const DECODED_AS: Record<string, string> = {
+  'UTF-8': 'utf-8',
+  'UTF-16LE': 'utf-16le',
+  'UTF-16BE': 'utf-16be',
+  'EUC-KR': 'cp949',
+  'windows-1252': 'windows-1252',
+  'ISO-8859-1': 'windows-1252',
+};
+
+/** From here up, chardet has recognised the bytes themselves, and is not guessing at a language. */
+const SURE = 80;
+
+/** A guess stands only if chardet does not also find that the bytes fit one of these. */
+const RIVALS: Record<string, string[]> = {
+  // It names this one for bytes 0x80 to 0x9F, which everyday Korean does not use.
+  'windows-1252': ['UTF-8'],
+  'ISO-8859-1': ['UTF-8', 'EUC-KR'],
+};
+
+function encodingOf(sample: Buffer): string {
+  // It reads the same in each of them, so there is nothing to tell apart.
+  if (isAscii(sample)) return 'utf-8';
+  const matches = chardet.analyse(sample);
+  const recognised = matches.find((match) => match.confidence >= SURE && !RIVALS[match.name]);
+  const name = (recognised ?? matches[0])?.name ?? '';
+  const rivals = RIVALS[name];
+  const sure = rivals ? !matches.some((match) => rivals.includes(match.name)) : recognised;
+  const encoding = DECODED_AS[name];
+  if (!encoding || !sure) throw new FileRefused('unknown_encoding');
+  return encoding;
+}
 
 /** A file's first bytes, by which formats are told apart. */
 export function readHead(path: string, bytes: number): Promise<Buffer> {
@@ -21,9 +47,7 @@ export function readHead(path: string, bytes: number): Promise<Buffer> {
 }
 
 async function* decode(path: string): AsyncGenerator<string> {
-  const matches = chardet.analyse(await readHead(path, SAMPLE_BYTES));
-  const known = ENCODINGS.find(([name]) => matches.some((match) => match.name === name));
-  const decoder = iconv.getDecoder(known?.[1] ?? 'windows-1252', { fatal: true });
+  const decoder = iconv.getDecoder(encodingOf(await readHead(path, SAMPLE_BYTES)), { fatal: true });
   try {
     for await (const bytes of createReadStream(path)) yield decoder.write(bytes);
     yield decoder.end() ?? '';

@@ -58,7 +58,7 @@ async function tallyOf(
   answerCount: number,
   earlier: Tally,
 ): Promise<Tally> {
-  if (answerCount <= earlier.answerCount) return earlier;
+  if (answerCount < earlier.answerCount + BLOCK) return earlier;
   const counted = await countKeys(ctx, surveyId, question, answerCount);
   if (question.type === 'text') {
     return { answerCount, counts: keepingEarlier(counted, earlier.counts) };
@@ -91,7 +91,10 @@ async function talliesOf(
   return tallies;
 }
 
-/** Brings a survey's released figures up to date. Once final they never change. */
+/**
+ * Brings a survey's released figures up to date. A closed survey takes no response, so its figures
+ * never change. One that a wrong clock had closed goes on from them, still a block at a time.
+ */
 export async function releaseOf(ctx: Context, surveyId: string): Promise<Release> {
   // The clock is read first. The lock then waits for any response that was accepted before it.
   const final = statusOf(ctx, await surveyRow(ctx, surveyId)) === 'closed';
@@ -102,7 +105,7 @@ export async function releaseOf(ctx: Context, surveyId: string): Promise<Release
     const thisOne = eq(surveyReleases.surveyId, surveyId);
     await ctx.db.insert(surveyReleases).values({ surveyId }).onConflictDoNothing();
     const earlier = found(await ctx.db.select().from(surveyReleases).where(thisOne).for('update'));
-    if (earlier.final || (!closed && responseCount <= earlier.responseCount)) return earlier;
+    if (earlier.final === closed && responseCount <= earlier.responseCount) return earlier;
     const release = { ...earlier, responseCount, final: closed };
     release.tallies = await talliesOf(ctx, survey, release);
     await ctx.db.update(surveyReleases).set(release).where(thisOne);

@@ -26,6 +26,7 @@ async function closedRounds(ctx: Context, survey: SurveyRow, manager: boolean): 
         eq(surveys.seriesId, survey.seriesId),
         lte(round, survey.round),
         eq(surveyReleases.final, true),
+        eq(surveyReleases.responseCount, surveys.responseCount),
         manager ? undefined : eq(surveys.resultsPublished, true),
       ),
     )

@@ -172,3 +172,22 @@ test('case 37: a question titled =1+1 and an option 두통 export as plain, legi
     ['1', "'=1+1", `'@없음, "전혀"`, '0', '5', '0'],
   ]);
 });
+
+test('a survey that a fast clock closed for a moment goes on, and still hides each answer', async () => {
+  const survey = await setUp({ questions: [yesOrNo('pain')] });
+  const closeForAMoment = async () => {
+    api.clock.advance(60 * 86_400_000);
+    await survey.results();
+    api.clock.advance(-60 * 86_400_000);
+  };
+  const answers = async () => counts((await survey.results()).questions[0]);
+  await survey.results();
+  await closeForAMoment();
+  await survey.add(12, { pain: 'yes' });
+  expect(await answers()).toEqual({ yes: 5, no: 0 });
+  await closeForAMoment();
+  await survey.add(1, { pain: 'no' });
+  await survey.close();
+  expect((await survey.results()).responseCount).toBe(13);
+  expect(await answers()).toEqual({ yes: 12, no: 0 });
+});

@@ -66,7 +66,10 @@ export function Credentials({ tab, newcomer, enter, onForgot }: Props): ReactEle
         {...form.field('password')}
       />
       {joining ? (
-        <PhoneField {...form.field('phone')} />
+        <>
+          <PhoneField {...form.field('phone')} />
+          <Text variant="caption">{t('secondAccount')}</Text>
+        </>
       ) : (
         <Button kind="plain" label={t('forgot')} onPress={() => onForgot(form.values.email)} />
       )}
