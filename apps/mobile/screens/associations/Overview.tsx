@@ -4,6 +4,7 @@ import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { associationsText } from '../../locales/associations';
 import { Card, Pill, Stat } from '../common/basics/Card';
+import { LinkedText } from '../common/basics/LinkedText';
 import { Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 
@@ -29,7 +30,7 @@ export function Overview({ association, children }: Props): ReactElement {
       <Text variant="title" aria-level={2}>
         {name}
       </Text>
-      <Text numberOfLines={6}>{description}</Text>
+      <LinkedText numberOfLines={6}>{description}</LinkedText>
       <Inline wrap align="stretch">
         <Stat value={formats.number(memberCount)} label={t('members')} />
         <Stat value={`${change > 0 ? '+' : ''}${formats.number(change)}`} label={t('thisMonth')} />

@@ -6,6 +6,7 @@ import { dotted, FORMATS, type Formats } from '../../lib/i18n/format';
 import { newsText } from '../../locales/news';
 import { Banner } from '../common/basics/Banner';
 import { Card, Pill } from '../common/basics/Card';
+import { LinkedText } from '../common/basics/LinkedText';
 import { Column, Inline, Section } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 
@@ -79,11 +80,11 @@ export function SummaryText({ summary, language }: Props): ReactElement {
               <Text bold role="heading" aria-level={2}>
                 {t('inBrief')}
               </Text>
-              <Text selectable>{text.summary}</Text>
+              <LinkedText>{text.summary}</LinkedText>
             </Column>
           </Card>
           <Section title={t('meaning')}>
-            <Text selectable>{text.meaning}</Text>
+            <LinkedText>{text.meaning}</LinkedText>
           </Section>
           {evidence && (
             <Card>

@@ -6,6 +6,7 @@ import { programmesText } from '../../locales/programmes';
 import { ApplicationMark } from '../associations/marks';
 import { Card } from '../common/basics/Card';
 import { Fact } from '../common/basics/Fact';
+import { LinkedText } from '../common/basics/LinkedText';
 import { Column, Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 
@@ -34,7 +35,7 @@ export function ApplicationCard({ title, application, children }: Props): ReactE
           )}
         </Text>
       </Column>
-      <Text selectable>{formText}</Text>
+      <LinkedText>{formText}</LinkedText>
       {contact !== null && <Fact label={t('contact')}>{contact}</Fact>}
       {message !== null && (
         <Card kind="tile">

@@ -9,6 +9,7 @@ import { commonText } from '../../locales/common';
 import { surveysText } from '../../locales/surveys';
 import { Button } from '../common/basics/Button';
 import { Meter } from '../common/basics/Card';
+import { LinkedText } from '../common/basics/LinkedText';
 import { Column, Inline } from '../common/basics/layout';
 import { columnStyle, ScreenFrame } from '../frames/Screen';
 import { Scroll } from '../common/forms/Scroll';
@@ -93,7 +94,7 @@ export function Questionnaire(props: Props): ReactElement {
         </Column>
         {question ? (
           <>
-            <Text variant="section">{question.title}</Text>
+            <LinkedText variant="section">{question.title}</LinkedText>
             {question.type === 'multiple' && <Text variant="caption">{t('chooseAll')}</Text>}
             <AnswerInput
               question={question}

@@ -10,6 +10,7 @@ import { noticesText } from '../../../locales/notices';
 import { go } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
+import { LinkedText } from '../../common/basics/LinkedText';
 import { deleteAndGoBack } from '../../frames/endings';
 import { Inline } from '../../common/basics/layout';
 import { Screen } from '../../frames/Screen';
@@ -18,7 +19,6 @@ import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 import { MembersOnly } from '../gates';
 import { useJoining } from '../joining';
-import { LinkedText } from '../LinkedText';
 import { NoticeMarks } from '../marks';
 import { HostLink } from '../parts';
 
@@ -102,7 +102,7 @@ export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactE
             <Text variant="title" aria-level={2}>
               {notice.title}
             </Text>
-            <LinkedText text={notice.body} />
+            <LinkedText>{notice.body}</LinkedText>
             {notice.campaign && (
               <Campaign
                 notice={notice}

@@ -7,10 +7,10 @@ import { openWebLink } from '../../../lib/links';
 import { associationsText } from '../../../locales/associations';
 import { Button } from '../../common/basics/Button';
 import { Card } from '../../common/basics/Card';
+import { LinkedText } from '../../common/basics/LinkedText';
 import { Row, Rows } from '../../common/basics/Row';
 import { Sheet } from '../../common/overlays/Sheet';
 import { Text } from '../../common/basics/Text';
-import { LinkedText } from '../LinkedText';
 import { Bar } from '../parts';
 
 export function About({ association }: { association: Association }): ReactElement {
@@ -30,7 +30,7 @@ export function About({ association }: { association: Association }): ReactEleme
       />
       {open && (
         <Sheet title={t('about')} onClose={() => setOpen(false)}>
-          <LinkedText text={description} />
+          <LinkedText>{description}</LinkedText>
           {Boolean(contact ?? website) && (
             <Rows>
               {contact !== null && (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LinkedText } from './LinkedText';
 import { Column } from './layout';
 import { Text } from './Text';
 
@@ -9,7 +10,7 @@ export function Fact({ label, children }: { label: string; children: string }): 
       <Text variant="caption" bold>
         {label}
       </Text>
-      <Text selectable>{children}</Text>
+      <LinkedText>{children}</LinkedText>
     </Column>
   );
 }

@@ -14,6 +14,7 @@ import { go, goBack } from '../../../navigation/go';
 import { Banner } from '../../common/basics/Banner';
 import { Button } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
+import { LinkedText } from '../../common/basics/LinkedText';
 import { Inline } from '../../common/basics/layout';
 import type { MenuItem } from '../../common/forms/Select';
 import { Text } from '../../common/basics/Text';
@@ -53,12 +54,13 @@ export function Article({ post }: { post: PostDetail | Post }): ReactElement {
             onBlocked={goBack}
           />
         </Byline>
-        {post.title !== null && (
-          <Text selectable variant="section">
-            {post.title}
-          </Text>
+        {post.title !== null && <LinkedText variant="section">{post.title}</LinkedText>}
+        {/* A preview may end halfway through an address. */}
+        {cutShort ? (
+          <Text selectable>{`${post.body}…`}</Text>
+        ) : (
+          <LinkedText>{post.body}</LinkedText>
         )}
-        <Text selectable>{cutShort ? `${post.body}…` : post.body}</Text>
         {cutShort && <Text variant="caption">{t('restWhenOnline')}</Text>}
         <PhotoGrid images={post.images} />
         {post.share && <ShareCard share={post.share} />}

@@ -8,6 +8,7 @@ import { SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
 import { Button } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
+import { LinkedText } from '../../common/basics/LinkedText';
 import { Inline } from '../../common/basics/layout';
 import type { MenuItem } from '../../common/forms/Select';
 import { Text } from '../../common/basics/Text';
@@ -63,7 +64,7 @@ export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
           onDelete={() => deleteComment(id)}
         />
       </Byline>
-      <Text selectable>{comment.body}</Text>
+      <LinkedText>{comment.body}</LinkedText>
       {open && (
         <Inline wrap gap="md">
           <Button

@@ -9,6 +9,7 @@ import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
+import { LinkedText } from '../../common/basics/LinkedText';
 import { Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
 import { Byline, useNameOf } from '../Byline';
@@ -53,7 +54,7 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
         {Boolean(parentBody) && (
           <Text variant="caption">{t('replyingTo', { text: excerpt(parentBody ?? '', 200) })}</Text>
         )}
-        {status !== 'deleted' && <Text selectable>{item.body}</Text>}
+        {status !== 'deleted' && <LinkedText>{item.body}</LinkedText>}
         <PhotoGrid images={item.images} />
       </Card>
       <Inline wrap gap="md">

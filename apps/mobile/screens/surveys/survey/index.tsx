@@ -16,6 +16,7 @@ import { Banner } from '../../common/basics/Banner';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Card } from '../../common/basics/Card';
 import { Fact } from '../../common/basics/Fact';
+import { LinkedText } from '../../common/basics/LinkedText';
 import { Inline } from '../../common/basics/layout';
 import { Screen } from '../../frames/Screen';
 import { Loaded } from '../../common/loading/states';
@@ -41,7 +42,7 @@ function Summary({ survey }: { survey: Survey }): ReactElement {
           labels('questions', { count: questionCount }),
         )}
       </Text>
-      <Text selectable>{survey.purpose}</Text>
+      <LinkedText>{survey.purpose}</LinkedText>
       <Card kind="tile">
         {(status === 'draft' || status === 'scheduled') && (
           <Fact label={t('opens')}>{zoned.full(survey.opensAt)}</Fact>
