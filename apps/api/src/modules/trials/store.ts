@@ -23,6 +23,7 @@ export function emptyTrial(registryId: string): TrialRow {
     updatedAt: '',
     diseaseIds: [],
     words: [],
+    searchText: '',
   };
 }
 

@@ -38,6 +38,7 @@ export const trials = pgTable(
     /** An editor chose the diseases, so imports leave them alone. */
     diseasesFixed: boolean().notNull(),
     words: text().array().notNull(),
+    searchText: text().notNull().default(''),
     importedAt: instant(),
     edited: boolean().notNull(),
     /** The status that members were last told of. Null until they hear of the trial. */
