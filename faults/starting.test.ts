@@ -26,7 +26,8 @@ test('a data folder that is a file, and a secret that is cut short, are named', 
   const file = path.join(DATA_DIR, 'token-secret');
   writeFileSync(file, '');
   expect(await refusalToStart({ DATA_DIR: file })).toContain('Check DATA_DIR');
-  expect(await refusalToStart({ DATA_DIR })).toContain('token-secret is cut short');
+  const DATABASE_URL = await postgres.createDatabase();
+  expect(await refusalToStart({ DATA_DIR, DATABASE_URL })).toContain('token-secret is cut short');
 });
 
 test('a second process on the data folder is refused, and a damaged database is named', async () => {

@@ -1,6 +1,7 @@
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { precompress } from './compress.js';
+import buildEmptyDatabase from './empty-database.js';
 import { packSharedCode } from './packs.js';
 import { bin, EXPO_ENV, ROOT, run } from './shell.js';
 import { whenStale } from './stale.js';
@@ -14,7 +15,8 @@ const FILE_LISTING = /^$|›|\d\s?[KM]?B\b/;
 export const CLI = path.join(SERVER, 'cli.js');
 
 /** Bundles the server. The root's dependencies hold native code or WebAssembly, and stay outside. */
-export function buildServer() {
+export async function buildServer() {
+  await buildEmptyDatabase();
   return whenStale('dist/server', ['apps/api/src', ...SHARED_INPUTS], async () => {
     console.error('Building the server…');
     const { build } = await import('esbuild');
@@ -24,6 +26,7 @@ export function buildServer() {
       entryPoints: {
         cli: path.join(ROOT, 'apps/api/src/cli/main.ts'),
         draw: path.join(ROOT, 'apps/api/src/modules/images/draw.js'),
+        'pglite-thread': path.join(ROOT, 'apps/api/src/db/pglite-thread.js'),
       },
       outdir: SERVER,
       bundle: true,

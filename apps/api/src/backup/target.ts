@@ -1,11 +1,12 @@
 // A restore opens the database itself, without migrating it: what is there may be from a later
 // release, or broken. It also has it alone, so no server is left with what it remembered.
 import { mkdir, rename } from 'node:fs/promises';
-import path from 'node:path';
 import type { PoolClient } from 'pg';
 import { OperatorError, type Config } from '../config/env';
 import { createLogger } from '../config/logger';
+import { embeddedFolder, hasEmbedded, noteLocation, prepareEmbedded } from '../db/data-folder';
 import type { Driver } from '../db/driver';
+import { openEmbedded } from '../db/embedded';
 import { FolderInUse, lockDataFolder } from '../db/lock';
 import { firstConnection, openPostgres, requireUnicode } from '../db/postgres';
 import { requireRoom } from '../db/upkeep';
@@ -46,9 +47,10 @@ async function inspect(config: Config, driver: Driver): Promise<Target> {
 
 async function openFolder(config: Config, overwrite: boolean): Promise<Target> {
   requireRoom(config.DATA_DIR);
-  const { openEmbedded } = await import('../db/embedded');
-  const open = async (): Promise<Target> => inspect(config, await openEmbedded(config.DATA_DIR));
-  const folder = path.join(config.DATA_DIR, 'database');
+  const open = async (): Promise<Target> =>
+    inspect(config, await openEmbedded(await prepareEmbedded(config.DATA_DIR)));
+  const folder = embeddedFolder(config.DATA_DIR);
+  if (!hasEmbedded(config.DATA_DIR)) return open();
   try {
     return await open();
   } catch {
@@ -83,7 +85,10 @@ export async function withTarget<T>(
     const target = DATABASE_URL
       ? await inspect(config, openPostgres(DATABASE_URL, createLogger(config)))
       : await openFolder(config, overwrite);
-    return await use(target).finally(() => target.driver.close());
+    const result = await use(target).finally(() => target.driver.close());
+    // A restore into PostgreSQL may be a trial, so there the first server notes the move.
+    if (!DATABASE_URL) await noteLocation(config);
+    return result;
   } finally {
     unlock();
   }

@@ -20,7 +20,8 @@ async function main(args: string[]): Promise<void> {
   const cwd = process.cwd();
   let ctx: Context | undefined;
   let stopSending: (() => Promise<void>) | undefined;
-  const open = async (): Promise<Context> => (ctx ??= await openContext(config));
+  const open = async (serving = false): Promise<Context> =>
+    (ctx ??= await openContext(config, { serving }));
   const terminal: Terminal = {
     async context() {
       const opened = await open();
@@ -36,7 +37,7 @@ async function main(args: string[]): Promise<void> {
     .command('serve')
     .description('run the API and the web app')
     .option('--demo', 'fill an empty database with sample accounts and content')
-    .action(async (options) => serve(await open(), options, terminal.print));
+    .action(async (options) => serve(await open(true), options, terminal.print));
 
   try {
     await program.parseAsync(args, { from: 'user' });

@@ -45,6 +45,20 @@ export async function requireUnicode(client: pg.PoolClient): Promise<void> {
   );
 }
 
+/** After an error that the transaction's work caught, PostgreSQL answers a commit by rolling back. */
+export function requireCommitted({ command }: pg.QueryResult): void {
+  if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+}
+
+export const NODE_POSTGRES: Pick<Driver, 'drizzle' | 'textRows'> = {
+  drizzle: (connection) =>
+    drizzle({ client: connection as pg.Pool, casing: 'snake_case' }) as unknown as Db,
+  async textRows(connection, text) {
+    const types = { getTypeParser: () => String };
+    return (await (connection as pg.Pool).query({ text, rowMode: 'array', types })).rows;
+  },
+};
+
 export function openPostgres(connectionString: string, log: Logger): Driver {
   const pool = new pg.Pool({ connectionString, ...TIME_OUTS });
   // A connection that the server drops raises an event, which would end the process if unheard.
@@ -52,23 +66,16 @@ export function openPostgres(connectionString: string, log: Logger): Driver {
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   return {
+    ...NODE_POSTGRES,
     pool,
     root: pool as Connection,
-    drizzle: (connection) =>
-      drizzle({ client: connection as pg.Pool, casing: 'snake_case' }) as unknown as Db,
-    async textRows(connection, text) {
-      const types = { getTypeParser: () => String };
-      return (await (connection as pg.Pool).query({ text, rowMode: 'array', types })).rows;
-    },
     async transaction(work) {
       const client = await pool.connect();
       let broken = false;
       try {
         await client.query('begin');
         const result = await work(client as Connection);
-        // After an error that `work` caught, PostgreSQL answers a commit by rolling back.
-        const { command } = await client.query('commit');
-        if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+        requireCommitted(await client.query('commit'));
         return result;
       } catch (error) {
         await client.query('rollback').catch(() => (broken = true));

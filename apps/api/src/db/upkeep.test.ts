@@ -1,8 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
-import { openMemoryDriver } from '../testing/test-database';
+import { openScratchDriver } from '../testing/test-database';
 import { tidy } from './upkeep';
 
-const { root, close } = await openMemoryDriver();
+const { root, close } = await openScratchDriver();
 afterAll(close);
 
 const row = async (statement: string) => (await root.query(statement)).rows[0];

@@ -19,7 +19,7 @@ import { diseaseIdOf } from '../modules/diseases/diseases.service';
 import { openContext } from '../open-context';
 import { listen } from '../server';
 import { runDueTasks } from '../services/tasks';
-import { createPostgresDatabase, openMemoryDriver, POSTGRES_URL } from './test-database';
+import { createPostgresDatabase, openScratchDriver, POSTGRES_URL } from './test-database';
 
 export const FABRY = diseaseIdOf('324');
 export const POMPE = diseaseIdOf('365');
@@ -72,7 +72,7 @@ export async function startTestApi(
     if (JSON.parse(line).level >= 50) process.stderr.write(line);
   };
   const log = createLogger(config, { write });
-  const driver = database ? openPostgres(database.url, log) : await openMemoryDriver();
+  const driver = database ? openPostgres(database.url, log) : await openScratchDriver();
   await beforeStart?.(config, driver);
   const ctx = await openContext(config, { driver, log, now: clock.now });
   const stop = await listen(ctx);

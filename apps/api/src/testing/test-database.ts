@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, readFileSync, renameSync, writeFileSync, existsSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { packageFile } from '../config/paths';
+import { unpackEmptyDatabase } from '../db/data-folder';
+import { openEmbedded } from '../db/embedded';
 
 /** Set TEST_DATABASE_URL to run on PostgreSQL: each test file gets a database of its own there. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -21,20 +23,12 @@ export async function createPostgresDatabase() {
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
-/** PGlite in memory, started from a cached empty cluster because making one takes seconds. */
-export async function openMemoryDriver() {
-  const { PGlite } = await import('@electric-sql/pglite');
-  const { embeddedDriver } = await import('../db/embedded');
-  const { dependencies } = JSON.parse(readFileSync(packageFile('package.json'), 'utf8'));
-  const cached = packageFile(`.cache/pglite-${dependencies['@electric-sql/pglite']}.tar`);
-  if (!existsSync(cached)) {
-    const empty = await PGlite.create();
-    const dump = await empty.dumpDataDir('none');
-    await empty.close();
-    mkdirSync(path.dirname(cached), { recursive: true });
-    const partial = `${cached}.${randomUUID()}`;
-    writeFileSync(partial, Buffer.from(await dump.arrayBuffer()));
-    renameSync(partial, cached);
-  }
-  return embeddedDriver(await PGlite.create({ loadDataDir: new Blob([readFileSync(cached)]) }));
+/** The embedded database in a scratch folder, which closing it removes. */
+export async function openScratchDriver() {
+  const scratch = mkdtempSync(path.join(tmpdir(), 'rare-database-'));
+  const folder = path.join(scratch, 'database');
+  await unpackEmptyDatabase(folder);
+  const driver = await openEmbedded(folder);
+  const remove = () => rmSync(scratch, { recursive: true, force: true });
+  return { ...driver, close: () => driver.close().finally(remove) };
 }
