@@ -55,4 +55,18 @@ export const medicationFormText = defineText('medication-form', {
     en: '{{name}} is saved. What happened to its earlier doses today? One left unanswered counts as missed.',
     ko: '‘{{name}}’ 약을 저장했어요. 오늘 이미 지난 복약은 어떻게 하셨나요? 고르지 않으면 놓침으로 남아요.',
   },
+  whose: { en: 'Whose', ko: '복용하는 사람' },
+  countedFrom: { en: 'Counted from', ko: '기준일' },
+  leastGap: { en: 'Least gap (hours)', ko: '최소 간격(시간)' },
+  mostIn24Hours: { en: 'Most doses in 24 hours', ko: '24시간 최대 횟수' },
+  limitsHint: {
+    en: 'Copy these from the prescription. You are asked before recording a dose past them.',
+    ko: '처방전에 적힌 대로 옮겨 주세요. 이를 넘겨 기록하려 하면 먼저 여쭤봐요.',
+  },
+  gapRange: {
+    en: 'Use more than 0 and at most {{most}} hours',
+    ko: '0보다 크고 {{most}}시간 이하로 입력해 주세요',
+  },
+  mustNotMiss: { en: 'Must not be missed', ko: '놓치면 안 되는 약' },
+  mustNotMissCaption: { en: 'Its reminders are more insistent', ko: '알림을 더 적극적으로 보내요' },
 });

@@ -33,6 +33,7 @@ export const medicationText = defineText('medications', {
   next: { en: 'next {{date}}', ko: '다음 {{date}}' },
   daysLeft: { en: '{{count}} days left', enOne: '1 day left', ko: '{{count}}일분 남음' },
   runsOutToday: { en: 'Not enough for today', ko: '오늘 먹을 약이 부족해요' },
+  runsOutTomorrow: { en: 'Not enough for tomorrow', ko: '내일 먹을 약이 부족해요' },
 
   medication: { en: 'Medication', ko: '약 정보' },
   gone: { en: 'This medication is not on this device', ko: '이 기기에 없는 약이에요' },
@@ -99,4 +100,28 @@ export const medicationText = defineText('medications', {
   uses: { en: 'uses {{units}} per dose', ko: '1회 수량 {{units}}' },
   leadDays: { en: 'Days of warning', ko: '며칠 전에 알릴까요' },
   leadHint: { en: 'Leave it empty for no reminder.', ko: '비워 두면 알리지 않아요.' },
+  warnAt: { en: 'Warn when this many are left', ko: '몇 개 남으면 알릴까요' },
+  warnsAt: {
+    en: 'Refill reminder: when {{units}} or fewer are left',
+    ko: '남은 수량이 {{units}} 이하가 되면 알려 드려요',
+  },
+  fewLeft: { en: '{{units}} left', ko: '남은 수량 {{units}}' },
+  unitsFrom: {
+    en: 'Used per dose from {{date}} ({{dose}})',
+    ko: '{{date}}부터 1회 사용 수량({{dose}})',
+  },
+  usesUnknown: {
+    en: 'The forecast needs to know what each planned change uses.',
+    ko: '소진일을 계산하려면 예약된 용량의 1회 사용 수량이 필요해요.',
+  },
+  enterUses: { en: 'Enter it', ko: '입력하기' },
+  trackingStopped: { en: 'Stock is no longer tracked', ko: '남은 약 관리를 껐어요' },
+  afterEnd: { en: 'after the end date, so it will not apply', ko: '종료일 이후라 적용되지 않아요' },
+  gapHours: { en: 'At least {{hours}} h apart', ko: '최소 {{hours}}시간 간격' },
+  gapMinutes: { en: 'At least {{minutes}} min apart', ko: '최소 {{minutes}}분 간격' },
+  mostIn24Hours: {
+    en: 'At most {{count}} doses in 24 hours',
+    enOne: 'At most 1 dose in 24 hours',
+    ko: '24시간에 최대 {{count}}회',
+  },
 });

@@ -30,6 +30,7 @@ export const syncText = defineText('sync', {
   person: { en: 'Person', ko: '돌보는 사람' },
   medication: { en: 'Medication', ko: '약' },
   schedule: { en: 'Schedule', ko: '복약 일정' },
+  scheduleChange: { en: 'Schedule change', ko: '복약 일정 변경' },
   dose: { en: 'Dose', ko: '복약' },
   refill: { en: 'Stock', ko: '남은 약' },
   visit: { en: 'Visit', ko: '진료' },

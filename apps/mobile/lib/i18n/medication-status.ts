@@ -1,5 +1,5 @@
 import type { Language } from '@rare/core/contract/fields';
-import { currentSchedule, statusOf } from '@rare/core/rules/medications/regimen';
+import { currentSchedule, stateSince, statusOf } from '@rare/core/rules/medications/regimen';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { medicationText } from '../../locales/medications';
 import { FORMATS } from './format';
@@ -7,7 +7,8 @@ import { FORMATS } from './format';
 /** `Paused`, `Starts 8 Feb`, `Stopped 3 Jan`… */
 export function wordStatus(regimen: Regimen, today: string, language: Language): string {
   const status = statusOf(regimen, today);
-  const { startDate, endDate, fromDate } = currentSchedule(regimen, today);
-  const date = status === 'upcoming' ? startDate : (status === 'ended' && endDate) || fromDate;
+  const { startDate, endDate } = currentSchedule(regimen, today);
+  const date =
+    status === 'upcoming' ? startDate : (status === 'ended' && endDate) || stateSince(regimen);
   return medicationText.in(language)(`status.${status}`, { date: FORMATS[language].date(date) });
 }

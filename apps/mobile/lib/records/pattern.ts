@@ -21,12 +21,13 @@ export async function loadCareEvents(
   personId: string | null,
   range: DayRange,
 ): Promise<CareEvents> {
-  const [medications, schedules, visits] = await Promise.all([
+  const [medications, schedules, revisions, visits] = await Promise.all([
     listRecords('medication', { personId }),
     listRecords('schedule'),
+    listRecords('scheduleChange'),
     listRecords('visit', { personId, ...momentsOf(range) }),
   ]);
-  const changes = doseChanges(regimensOf(medications, schedules, []));
+  const changes = doseChanges(regimensOf(medications, schedules, revisions, []));
   return { changes: changes.filter(({ date }) => date >= range.from && date <= range.to), visits };
 }
 

@@ -1,5 +1,5 @@
 import type { RecordBody, RecordKind } from '@rare/core/contract/records/kinds';
-import type { DoseLog } from '@rare/core/contract/records/medications';
+import type { DoseLog, Schedule } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import {
   isArchived,
@@ -7,7 +7,7 @@ import {
   regimensOf,
   type Regimen,
 } from '@rare/core/rules/medications/regimen';
-import { stockOf, type Stock } from '@rare/core/rules/medications/stock';
+import { minuteOf, stockOf, usedSince, type Stock } from '@rare/core/rules/medications/stock';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase } from './database';
@@ -15,9 +15,18 @@ import type { Local } from './rows';
 import { listRecords } from './store';
 
 /** What `useRecords` must watch for regimens, doses and stock. */
-export const MEDICATION_KINDS: RecordKind[] = ['medication', 'schedule', 'dose', 'refill'];
+export const MEDICATION_KINDS: RecordKind[] = [
+  'medication',
+  'schedule',
+  'scheduleChange',
+  'dose',
+  'refill',
+];
 
-export type LocalRegimen = Regimen<Local<'medication'>, Local<'schedule'>>;
+export type LocalRegimen = Regimen<
+  Local<'medication'>,
+  Local<'schedule'> | (Schedule & Local<'scheduleChange'>)
+>;
 
 export interface RegimenFilter {
   /** The first day whose doses are wanted. */
@@ -69,12 +78,13 @@ function lastTakenBefore(regimens: Regimen[], day: string): Promise<Map<Regimen,
 /** Medications, archived ones too, with the logs that the rules need for these days. */
 export async function loadRegimens(filter: RegimenFilter): Promise<LocalRegimen[]> {
   const { from, to, personId, medicationId: subject } = filter;
-  const [medications, schedules, logs] = await Promise.all([
+  const [medications, schedules, changes, logs] = await Promise.all([
     listRecords('medication', { id: subject, personId }),
     listRecords('schedule', { subject }),
+    listRecords('scheduleChange', { subject }),
     listRecords('dose', { subject, from, before: to && shiftDay(to, 1) }),
   ]);
-  const regimens = regimensOf(medications, schedules, logs);
+  const regimens = regimensOf(medications, schedules, changes, logs);
   const earlier = await lastTakenBefore(regimens, from);
   return regimens.map((regimen) => {
     const body = earlier.get(regimen);
@@ -96,21 +106,22 @@ interface Counted {
 }
 
 /** What was taken since each count. It stops reading once the whole count must have been used. */
-function unitsTakenSince(counted: Counted[]): Promise<Map<Counted, number>> {
+function takenSince(counted: Counted[]): Promise<Map<Counted, string>> {
   return askOfEach(
     counted,
-    `select total(units) from (
-       select coalesce(body ->> 'units', 1) as units ${TAKEN} and at >= ? and body ->> 'at' > ?
-       order by at desc limit ?)`,
+    `select json_group_array(json_object('date', at, 'slot', body ->> 'slot', 'at', body ->> 'at',
+       'units', coalesce(body -> 'units', 1)))
+     from (select at, body ${TAKEN} and at >= ? and body ->> 'at' >= ? order by at desc limit ?)`,
     ({ regimen, count }) => {
       const amounts = regimen.schedules
         .flatMap((version) => [version, ...version.steps])
         .flatMap((usual) => [usual, ...(usual.slots ?? []).flatMap(({ amount }) => amount ?? [])]);
       const smallest = Math.min(...amounts.map(({ unitsPerDose }) => unitsPerDose));
       // Logs are filed under the day that the dose was due, which can be before the count.
-      const lateBy = latestSchedule(regimen).rhythm.type === 'interval' ? 180 : 3;
+      const lateBy = latestSchedule(regimen).rhythm.type === 'interval' ? 180 : 31;
       const from = shiftDay(dayOf(new Date(count.at)), -lateBy);
-      return [regimen.medication.id, from, count.at, Math.ceil(count.units / smallest)];
+      const enough = Math.ceil(count.units / smallest) + (count.follows?.length ?? 0);
+      return [regimen.medication.id, from, minuteOf(count.at), enough];
     },
   );
 }
@@ -124,6 +135,9 @@ export async function loadStocks(regimens: Regimen[], now: Date): Promise<Stock[
     ({ medication }) => [medication.id],
   );
   const counted = [...latest].map(([regimen, body]) => ({ regimen, count: JSON.parse(body) }));
-  const taken = await unitsTakenSince(counted);
-  return counted.map((one) => stockOf(one.regimen, one.count.units, taken.get(one) ?? 0, now));
+  const taken = await takenSince(counted);
+  return counted.map((one) => {
+    const used = usedSince(one.count, JSON.parse(taken.get(one) ?? '[]'));
+    return stockOf(one.regimen, one.count.units, used, now);
+  });
 }

@@ -16,7 +16,14 @@ export const useReminderStatus = create<ReminderStatus>(() => NOTHING_PLANNED);
 
 export interface ZoneChange {
   at: number;
-  gaps: { name: string; time: string; gapMinutes: number; usualMinutes: number }[];
+  gaps: {
+    name: string;
+    medicationId?: string;
+    date?: string;
+    time: string;
+    gapMinutes: number;
+    usualMinutes: number;
+  }[];
 }
 
 /** What the banner has to tell until the member has seen it. */

@@ -1,6 +1,6 @@
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import {
-  shortGaps,
+  unusualGaps,
   zoneMark,
   zoneShiftSince,
   type ZoneMark,
@@ -20,13 +20,15 @@ export function minutesMovedSincePlan(): number {
   return mark ? zoneShiftSince(mark) : 0;
 }
 
-/** Tells the member if the device has changed zone, and which doses that has brought closer. */
+/** Tells the member if the device has changed zone, and which doses that has brought closer or put off. */
 export async function noteZone(regimens: Regimen[], { people }: Reader, now: Date): Promise<void> {
   const shift = minutesMovedSincePlan();
   planned.set({ mark: zoneMark(now) });
   if (shift === 0 || regimens.length === 0) return;
-  const gaps = shortGaps(regimens, shift, now).map(({ next, ...minutes }) => ({
+  const gaps = unusualGaps(regimens, shift, now).map(({ next, ...minutes }) => ({
     name: dotted(people.get(next.personId ?? ''), next.name),
+    medicationId: next.medicationId,
+    date: next.date,
     time: next.time,
     ...minutes,
   }));

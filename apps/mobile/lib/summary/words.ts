@@ -1,6 +1,11 @@
 import type { Language } from '@rare/core/contract/fields';
 import type { DoseChange } from '@rare/core/rules/medications/dose-changes';
-import { currentSchedule, doseTextOf, statusOf } from '@rare/core/rules/medications/regimen';
+import {
+  comingSteps,
+  currentSchedule,
+  doseTextOf,
+  statusOf,
+} from '@rare/core/rules/medications/regimen';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { lastTaken } from '@rare/core/rules/medications/schedule';
 import { summaryText } from '../../locales/summary';
@@ -18,7 +23,7 @@ export function wordRegimen(
   const { date } = FORMATS[language];
   const schedule = currentSchedule(regimen, today);
   const status = statusOf(regimen, today);
-  const steps = status === 'active' ? schedule.steps.slice(0, maxSteps) : [];
+  const steps = status === 'active' ? comingSteps(schedule).slice(0, maxSteps) : [];
   return dotted(
     status !== 'active' && wordStatus(regimen, today, language),
     wordDosing(schedule, language),

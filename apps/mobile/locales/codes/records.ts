@@ -68,4 +68,36 @@ defineCodes({
     ko: '이미 목록에 있는 이름이에요. 합치기를 이용해 주세요',
   },
   'issue.question_exists': { en: 'This is in the list already', ko: '이미 적어 둔 질문이에요' },
+  'issue.step_before_start': {
+    en: 'Choose a day after the start date. To change the first dose, edit the medication',
+    ko: '복용 시작일보다 뒤의 날짜를 골라 주세요. 첫 용량은 약 정보 수정에서 바꿀 수 있어요',
+  },
+  'issue.step_day_taken': {
+    en: 'Another change is planned for this day',
+    ko: '이 날짜에는 이미 예약된 변경이 있어요',
+  },
+  'issue.start_after_step': {
+    en: 'A dose change is planned on or before this day. Move or remove it first',
+    ko: '이 날짜나 그 전에 예약된 용량 변경이 있어요. 예약을 먼저 옮기거나 취소해 주세요',
+  },
+  'issue.dose_unused': {
+    en: 'Every time below has its own dose, so this one would not be used. Change the dose at each time, and leave this empty',
+    ko: '아래 모든 시간에 용량이 따로 적혀 있어 이 용량은 쓰이지 않아요. 시간별 용량을 고치고 이 칸은 비워 주세요',
+  },
+  'issue.not_a_number': {
+    en: 'Enter only a number, such as 2, 0.5 or 1/2',
+    ko: '2, 0.5, 1/2처럼 숫자만 입력해 주세요',
+  },
+  'issue.not_whole': {
+    en: 'Enter only a whole number, such as 3',
+    ko: '3처럼 소수점 없는 숫자만 입력해 주세요',
+  },
+  'issue.ambiguous_separator': {
+    en: 'This could be thousands or a decimal. Write it like 1500 or 1.5',
+    ko: '천 단위인지 소수인지 알 수 없어요. 1500이나 1.5처럼 적어 주세요',
+  },
+  'issue.ambiguous_fraction': {
+    en: 'Leave a space before the fraction, as in 1 1/2, or write 1.5',
+    ko: '1 1/2처럼 분수 앞을 띄우거나 1.5처럼 적어 주세요',
+  },
 });

@@ -1,4 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
+import { clashOf } from '@rare/core/rules/medications/clashes';
 import {
   amountsOf,
   currentSchedule,
@@ -14,6 +15,7 @@ import { unbroken, wordDosing, wordRhythm, wordTiming } from '../../lib/i18n/rhy
 import { useLanguage, useText } from '../../lib/i18n/text';
 import type { LocalRegimen } from '../../lib/records/regimens';
 import { medicationText } from '../../locales/medications';
+import { clashText } from '../../locales/schedule-clash';
 import { go } from '../../navigation/go';
 import { Pill } from '../common/basics/Card';
 import { Row } from '../common/basics/Row';
@@ -40,6 +42,7 @@ interface Props {
 
 export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   const t = useText(medicationText);
+  const clash = useText(clashText);
   const formats = useFormats();
   const language = useLanguage();
   const today = dayOf(now);
@@ -59,11 +62,17 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
     if (varies) return dotted(wordDosing(schedule, language), nextOn);
     return dotted(wordTiming(rhythm, next ? [] : timesOf(schedule), language), nextOn);
   };
-  const count = stock?.daysLeft ?? null;
-  const left = count !== null && (count === 0 ? t('runsOutToday') : t('daysLeft', { count }));
+  const wordLeft = ({ daysLeft: count, runsOutOn, left: units, low }: Stock): string | false => {
+    if (count === null) return low && t('fewLeft', { units: formats.number(units) });
+    if (count > 0) return t('daysLeft', { count });
+    return t(runsOutOn === today ? 'runsOutToday' : 'runsOutTomorrow');
+  };
+  const left = stock && wordLeft(stock);
+  const toCheck = clashOf(regimen).length > 0 && clash('mark');
   const sync = syncStateOf(regimen);
-  const marks = (stock?.low || sync.pending || sync.refused) && (
+  const marks = (toCheck || stock?.low || sync.pending || sync.refused) && (
     <>
+      {toCheck && <Pill bare icon="triangle-exclamation" tone="warning" label={toCheck} />}
       {stock?.low && left && <Pill bare icon="hourglass-end" tone="warning" label={left} />}
       <SyncMark record={sync} />
     </>
@@ -74,7 +83,7 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
       title={varies ? name : `${name} ${unbroken(amount)}`}
       caption={dotted(timing(), !stock?.low && left)}
       marks={marks}
-      spokenMarks={(stock?.low && left) || undefined}
+      spokenMarks={dotted(toCheck, stock?.low && left) || undefined}
       onPress={() => go('Medication', { medicationId })}
     />
   );

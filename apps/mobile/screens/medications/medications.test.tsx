@@ -117,8 +117,9 @@ describe('editing', () => {
     expect(screen.queryByText('16:00 · 5 mg')).toBeNull();
     await press('Save');
     await screen.findByText('Saved');
-    const slots = (await listRecords('schedule')).flatMap((version) => version.slots);
-    expect(slots.map(({ slot }) => slot)).toEqual(['16:00', '16:00']);
+    expect((await listRecords('scheduleChange')).map(({ changed }) => changed)).toEqual([
+      { slots: { added: [], edited: [{ slot: '16:00', time: '17:50' }], removed: [] } },
+    ]);
   });
 
   it('does not undo a change that arrives while the form is open', async () => {
@@ -131,7 +132,7 @@ describe('editing', () => {
     await type('Medicine', 'Renamed');
     await press('Save');
     await screen.findByText('Saved');
-    expect(await listRecords('schedule')).toHaveLength(2);
+    expect(await listRecords('scheduleChange')).toHaveLength(1);
   });
 
   it('renames a monthly injection without touching its schedule', async () => {
@@ -148,7 +149,7 @@ describe('editing', () => {
     await press('Save');
     await screen.findByText('Saved');
     expect(await listRecords('medication')).toMatchObject([{ name: 'Renamed' }]);
-    expect(await listRecords('schedule')).toHaveLength(1);
+    expect(await listRecords('scheduleChange')).toEqual([]);
   });
 });
 
@@ -194,6 +195,7 @@ describe('a dose that differs by time', () => {
     await screen.findByText('10');
     await press(/^Plan a dose change/);
     await type('New dose', '4 mg');
+    await type('Used per dose', '0,8');
     await type('Dose at 20:00', '1 mg');
     await press('Save');
     await screen.findByText('4 mg (08:00), 1 mg (20:00)');
@@ -213,7 +215,7 @@ describe('one medication', () => {
     await screen.findByRole('button', { name: 'Resume' });
     await press('Undo');
     await screen.findByText('In use');
-    expect(await listRecords('schedule')).toHaveLength(1);
+    expect(await listRecords('scheduleChange')).toEqual([]);
   });
 
   it('case 7: stops today with its adherence kept, and starts again', async () => {
@@ -258,7 +260,7 @@ describe('one medication', () => {
     await press('Delete');
     await screen.findByText('Deleted');
     const left = await Promise.all(
-      ['medication', 'schedule', 'dose'].map((kind) => listRecords(kind)),
+      ['medication', 'schedule', 'scheduleChange', 'dose'].map((kind) => listRecords(kind)),
     );
     expect(left.flat()).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { UnreadNumber } from '../rules/text/numbers';
 import { errors, type FieldIssues } from './errors';
 
 const MAX_REPORTED_FIELDS = 50;
@@ -6,6 +7,7 @@ const MAX_REPORTED_FIELDS = 50;
 /** The issue code of a built-in zod check. A schema's own message wins, and is a code too. */
 const issueCode: z.core.$ZodErrorMap = (issue) => {
   if (issue.input == null || issue.input === '') return 'required';
+  if (issue.input instanceof UnreadNumber) return issue.input.issue;
   if (issue.code === 'too_big') {
     const kind = { string: 'too_long', array: 'too_many' }[issue.origin as string];
     return `${kind ?? 'too_large'}:${issue.maximum}`;

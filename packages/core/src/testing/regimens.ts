@@ -1,6 +1,8 @@
 import { doseId, medication, schedule } from '../contract/records/medications';
+import { scheduleChange } from '../contract/records/schedule-changes';
 import { momentOf } from '../rules/local-time';
 import {
+  currentSchedule,
   firstSchedule,
   latestSchedule,
   revisedSchedule,
@@ -8,12 +10,14 @@ import {
 } from '../rules/medications/regimen';
 import { dosesBetween, logOf } from '../rules/medications/schedule';
 
+const newId = () => globalThis.crypto.randomUUID();
+
 /** A wall-clock moment in the current zone: `at('2027-04-10 08:00')`. */
 export const at = (when) => momentOf(when.slice(0, 10), when.slice(11) || '00:00');
 
 /** A daily 08:00 medication, entered at `entered`. Any field of it or its schedule can be given. */
 export function regimenOf(entered, { times = ['08:00'], ...given } = {}) {
-  const id = given.id ?? globalThis.crypto.randomUUID();
+  const id = given.id ?? newId();
   const enteredOn = entered.slice(0, 10);
   const plan = {
     state: 'active',
@@ -26,7 +30,7 @@ export function regimenOf(entered, { times = ['08:00'], ...given } = {}) {
   };
   return {
     medication: { id, ...medication.parse({ name: 'Ramipril', enteredOn, ...given }) },
-    schedules: [schedule.parse(firstSchedule(id, plan, at(entered)))],
+    schedules: [{ ...schedule.parse(firstSchedule(id, plan, at(entered))), id: newId() }],
     logs: [],
   };
 }
@@ -34,7 +38,12 @@ export function regimenOf(entered, { times = ['08:00'], ...given } = {}) {
 /** The regimen after a change made at `when`. */
 export function changed(regimen, when, { times, ...change }) {
   const slots = times && { slots: slotsFor(times, latestSchedule(regimen).slots) };
-  const version = schedule.parse(revisedSchedule(regimen, { ...change, ...slots }, at(when)));
+  const plan = schedule.parse({
+    ...currentSchedule(regimen, when.slice(0, 10)),
+    ...change,
+    ...slots,
+  });
+  const version = { ...revisedSchedule(regimen, plan, at(when)), id: newId() };
   return { ...regimen, schedules: [...regimen.schedules, version] };
 }
 
@@ -49,11 +58,11 @@ export function logged(regimen, due, { state = 'taken', when = due } = {}) {
 export function writesOf({ medication: { id, ...body }, schedules, logs }) {
   return [
     { kind: 'medication', id, body },
-    ...schedules.map((one) => ({
-      kind: 'schedule',
-      id: globalThis.crypto.randomUUID(),
-      body: one,
-    })),
+    ...schedules.map(({ id = newId(), ...version }) =>
+      version.changed
+        ? { kind: 'scheduleChange', id, body: scheduleChange.parse(version) }
+        : { kind: 'schedule', id, body: version },
+    ),
     ...logs.map((log) => ({ kind: 'dose', id: doseId(log), body: log })),
   ];
 }

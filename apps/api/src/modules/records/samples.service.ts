@@ -44,11 +44,13 @@ function historyOf(now: Date, personId: string | null) {
     };
     const first = firstSchedule(id, plan, momentOf(startDate));
     const regimen: Regimen = { medication: { ...body, id }, schedules: [first], logs: [] };
-    if (changedTo)
-      regimen.schedules.push(revisedSchedule(regimen, { doseText: changedTo }, momentOf(day(-12))));
     writes.push({ kind: 'medication', id, body });
-    for (const version of regimen.schedules)
-      writes.push({ kind: 'schedule', id: randomUUID(), body: version });
+    writes.push({ kind: 'schedule', id: randomUUID(), body: first });
+    if (changedTo) {
+      const version = revisedSchedule(regimen, { doseText: changedTo }, momentOf(day(-12)));
+      regimen.schedules.push(version);
+      writes.push({ kind: 'scheduleChange', id: randomUUID(), body: version });
+    }
 
     const due = dosesBetween([regimen], startDate, day(0), now);
     for (const [place, dose] of due.filter(({ state }) => state === 'missed').entries()) {

@@ -99,7 +99,7 @@ test('case 20: 60 records with one timestamp all arrive in pages of 25', async (
 });
 
 async function statesOn(device, day, now) {
-  const kinds = ['medication', 'schedule', 'dose'];
+  const kinds = ['medication', 'schedule', 'scheduleChange', 'dose'];
   const regimens = regimensOf(...(await Promise.all(kinds.map((kind) => device.list(kind)))));
   return dosesBetween(regimens, day, day, at(now)).map(({ state }) => state);
 }

@@ -7,9 +7,10 @@ import { dotted, useFormats } from '../../../lib/i18n/format';
 import { wordStatus } from '../../../lib/i18n/medication-status';
 import { wordDosing } from '../../../lib/i18n/rhythms';
 import { currentLanguage, useLanguage, useText } from '../../../lib/i18n/text';
-import { changePlan } from '../../../lib/records/medications';
+import { setMedicationState } from '../../../lib/records/medications';
 import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
+import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
 import { go } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
@@ -21,17 +22,14 @@ import { AsNeededTile, isAsNeeded } from '../../doses/AsNeededTile';
 import { syncStateOf } from '../MedicationRow';
 import type { MedicationProps } from '../WithMedication';
 
-/** Pauses, stops or resumes. Starting again drops an end date that has passed. */
-export async function setState(regimen: Regimen, state: Plan['state']): Promise<void> {
-  const today = dayOf(new Date());
-  const { endDate } = currentSchedule(regimen, today);
-  const isOver = state === 'active' && endDate !== null && endDate < today;
-  const undo = await changePlan(regimen, { state, endDate: isOver ? null : endDate });
+export async function setState({ medication }: Regimen, state: Plan['state']): Promise<void> {
+  const undo = await setMedicationState(medication.id, state);
   toastWithUndo(medicationText.in(currentLanguage())(`did.${state}`), undo);
 }
 
 export function Overview({ regimen, now }: MedicationProps): ReactElement {
   const t = useText(medicationText);
+  const fields = useText(medicationFormText);
   const common = useText(commonText);
   const formats = useFormats();
   const language = useLanguage();
@@ -46,6 +44,15 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
     schedule.endDate && t('until', { date: formats.date(schedule.endDate) }),
     hospital && t('prescribedBy', { hospital }),
   );
+  const { leastGapMinutes: gap, mostIn24Hours: most, mustNotMiss } = regimen.medication;
+  const limits = dotted(
+    gap
+      ? gap % 30 === 0 && gap >= 60
+        ? t('gapHours', { hours: gap / 60 })
+        : t('gapMinutes', { minutes: gap })
+      : null,
+    most ? t('mostIn24Hours', { count: most }) : null,
+  );
   return (
     <Card kind="hero">
       <Inline spread wrap>
@@ -53,6 +60,7 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
           label={wordStatus(regimen, today, language)}
           tone={isRunning ? 'accent' : 'warning'}
         />
+        {mustNotMiss && <Pill icon="bell" tone="warning" label={fields('mustNotMiss')} />}
         <SyncMark record={syncStateOf(regimen)} />
       </Inline>
       <Column gap="xs">
@@ -60,6 +68,7 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
           {name}
         </Text>
         <Text>{wordDosing(schedule, language)}</Text>
+        {limits !== '' && <Text>{limits}</Text>}
         <Text variant="caption">{period}</Text>
       </Column>
       {isAsNeeded(regimen, today) && <AsNeededTile regimen={regimen} />}

@@ -1,5 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
-import { currentSchedule, isArchived } from '@rare/core/rules/medications/regimen';
+import { currentSchedule, isArchived, stateSince } from '@rare/core/rules/medications/regimen';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
@@ -14,6 +14,7 @@ import { Screen } from '../../frames/Screen';
 import { AdherenceByRange } from '../../doses/AdherenceByRange';
 import { DoseSheet } from '../../doses/DoseSheet';
 import { useDoseWords } from '../../doses/use-dose-words';
+import { ScheduleClash } from '../ScheduleClash';
 import { WithMedication, type MedicationProps } from '../WithMedication';
 import { History } from './History';
 import { Overview, setState } from './Overview';
@@ -28,14 +29,15 @@ function Detail(props: MedicationProps): ReactElement {
   const { id, name, personId } = regimen.medication;
   const today = dayOf(now);
   const inUse = !isArchived(regimen, today);
-  const { rhythm, state, fromDate, endDate } = currentSchedule(regimen, today);
-  const lastDay = state === 'stopped' ? fromDate : (endDate ?? today);
+  const { rhythm, state, endDate } = currentSchedule(regimen, today);
+  const lastDay = state === 'stopped' ? stateSince(regimen) : (endDate ?? today);
   const isScheduled = rhythm.type !== 'asNeeded';
 
   const warning = { title: t('removeTitle', { name }), body: t('removeBody') };
   const remove = (): Promise<void> => deleteAndGoBack(warning, () => deleteMedication(id));
   return (
     <Screen title={t('medication')} eyebrow={useDoseWords().who(personId)}>
+      <ScheduleClash regimen={regimen} today={today} correctOn="EditMedication" />
       <Overview {...props} />
       {inUse && <StockSection {...props} />}
       {isScheduled && (

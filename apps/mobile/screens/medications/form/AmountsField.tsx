@@ -6,7 +6,7 @@ import { medicationText } from '../../../locales/medications';
 import { Inline } from '../../common/basics/layout';
 import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
-import { NO_AMOUNT, type TimesValues, type TypedAmount } from './times-values';
+import { NO_AMOUNT, type TimesValues } from './times-values';
 
 export interface TimesProps {
   form: Pick<Form<TimesValues & { doseText: string }>, 'values' | 'set' | 'errorAt'>;
@@ -24,7 +24,7 @@ export function AmountsField({ form, counted }: TimesProps): ReactElement | null
     time,
     amount: form.values.amounts[index] ?? NO_AMOUNT,
   }));
-  const bind = (index: number, part: keyof TypedAmount) => ({
+  const bind = (index: number, part: 'doseText' | 'unitsPerDose') => ({
     error: form.errorAt(`amounts.${index}.${part}`),
     onChange: (typed: string) =>
       form.set({

@@ -6,7 +6,9 @@ import { HospitalField } from '../../catalogues/HospitalField';
 import { MedicineField } from '../../catalogues/MedicineField';
 import { Inline } from '../../common/basics/layout';
 import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 import { WhenField } from '../../common/forms/WhenField';
+import { LimitFields } from './LimitFields';
 import { RhythmFields } from './RhythmFields';
 import { TimesField } from './TimesField';
 import type { MedicationValues } from './values';
@@ -15,12 +17,15 @@ interface Props {
   form: Form<MedicationValues>;
   /** Its stock is tracked. */
   counted: boolean;
+  nextOn?: string;
   underDose?: ReactNode;
   underTimes?: ReactNode;
 }
 
 /** The fields that adding and editing share. */
-export function MedicationFields({ form, counted, underDose, underTimes }: Props): ReactElement {
+export function MedicationFields(props: Props): ReactElement {
+  const { form, counted, nextOn, underDose, underTimes } = props;
+  const asNeeded = form.values.rhythm === 'asNeeded';
   const t = useText(medicationFormText);
   return (
     <>
@@ -31,14 +36,22 @@ export function MedicationFields({ form, counted, underDose, underTimes }: Props
       />
       <TextField label={t('dose')} placeholder={t('doseExample')} {...form.field('doseText')} />
       {underDose}
-      <RhythmFields form={form} />
-      {form.values.rhythm !== 'asNeeded' && <TimesField form={form} counted={counted} />}
+      <RhythmFields form={form} nextOn={nextOn} />
+      {asNeeded ? <LimitFields form={form} /> : <TimesField form={form} counted={counted} />}
       {underTimes}
       <Inline wrap align="flex-start">
         <WhenField grow mode="date" label={t('startDate')} {...form.field('startDate')} />
         <WhenField grow optional mode="date" label={t('endDate')} {...form.field('endDate')} />
       </Inline>
       <HospitalField optional label={t('hospital')} {...form.field('hospitalName')} />
+      {!asNeeded && (
+        <Toggle
+          kind="checkbox"
+          label={t('mustNotMiss')}
+          caption={form.values.mustNotMiss ? t('mustNotMissCaption') : undefined}
+          {...form.field('mustNotMiss')}
+        />
+      )}
     </>
   );
 }

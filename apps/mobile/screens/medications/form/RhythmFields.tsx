@@ -15,8 +15,14 @@ import { anchorOf, type MedicationValues } from './values';
 const TYPES = ['daily', 'weekdays', 'interval', 'cycle', 'asNeeded'] as const;
 const UNITS = ['day', 'week', 'month'] as const;
 
+interface Props {
+  form: Form<MedicationValues>;
+  /** The next dose of a series that is under way. */
+  nextOn?: string;
+}
+
 /** "Every day" in one line. Any other rhythm opens its own fields. */
-export function RhythmFields({ form }: { form: Form<MedicationValues> }): ReactElement {
+export function RhythmFields({ form, nextOn }: Props): ReactElement {
   const t = useText(medicationFormText);
   const language = useLanguage();
   const { rhythm } = form.values;
@@ -40,7 +46,7 @@ export function RhythmFields({ form }: { form: Form<MedicationValues> }): ReactE
       mode="date"
       label={label}
       {...form.field('anchor')}
-      value={anchorOf(form.values)}
+      value={form.values.anchor || (nextOn ?? anchorOf(form.values))}
       error={form.errorAt('rhythm.anchor')}
     />
   );

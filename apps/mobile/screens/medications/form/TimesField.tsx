@@ -1,5 +1,5 @@
 import { MAX_TIMES_PER_DAY } from '@rare/core/contract/records/medications';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
 import { Button, IconButton } from '../../common/basics/Button';
@@ -14,9 +14,12 @@ const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00', '10:00'];
 export function TimesField({ form, counted }: TimesProps): ReactElement {
   const t = useText(medicationFormText);
   const { times: value, amounts } = form.values;
+  // Rows are made anew after a removal, so that a double tap does not remove the one that moved up.
+  const [removals, setRemovals] = useState(0);
   const error = form.errorAt('times');
   const onChange = (times: string[]): void => form.set({ times });
   const remove = (index: number): void => {
+    setRemovals(removals + 1);
     const isKept = (_: unknown, at: number): boolean => at !== index;
     form.set({ times: value.filter(isKept), amounts: amounts.filter(isKept) });
   };
@@ -30,7 +33,7 @@ export function TimesField({ form, counted }: TimesProps): ReactElement {
         <Inline wrap>
           {value.map((time, index) => (
             <Inline
-              key={index}
+              key={`${removals} ${index}`}
               gap="none"
               style={{ flexGrow: 1, flexBasis: value.length > 1 ? '100%' : 140 }}
             >

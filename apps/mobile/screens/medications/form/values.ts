@@ -1,12 +1,10 @@
-import type { Rhythm } from '@rare/core/contract/records/medications';
+import type { Interval, Rhythm } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
+import { keptAnchor } from '@rare/core/rules/medications/medication-edits';
 import { currentSchedule, type Regimen } from '@rare/core/rules/medications/regimen';
-import { openDoses } from '@rare/core/rules/medications/schedule';
-import { typedNumber } from '../../../lib/forms/use-form';
+import { readNumber } from '@rare/core/rules/text/numbers';
 import type { MedicineChoice } from '../../catalogues/MedicineField';
-import { timesInput, timesValues, type TimesValues } from './times-values';
-
-type Interval = Extract<Rhythm, { type: 'interval' }>;
+import { timesInput, timesValues, usualAmount, type TimesValues } from './times-values';
 
 /** The form as typed. Each rhythm keeps its fields while another is looked at. */
 export interface MedicationValues extends TimesValues {
@@ -21,13 +19,16 @@ export interface MedicationValues extends TimesValues {
   lateMovesNext: boolean;
   daysOn: string;
   daysOff: string;
-  /** Empty until chosen. It then follows the start date, or today once that has passed. */
+  /** Empty until chosen. A series then goes on as it was, and a new one begins at the start date or today. */
   anchor: string;
   startDate: string;
   endDate: string;
   tracksStock: boolean;
   stock: string;
   unitsPerDose: string;
+  leastGapHours: string;
+  mostIn24Hours: string;
+  mustNotMiss: boolean;
 }
 
 export function blankValues(personId: string | null, today: string): MedicationValues {
@@ -52,18 +53,18 @@ export function blankValues(personId: string | null, today: string): MedicationV
     tracksStock: false,
     stock: '',
     unitsPerDose: '1',
+    leastGapHours: '',
+    mostIn24Hours: '',
+    mustNotMiss: false,
   };
 }
 
-function rhythmValues(regimen: Regimen, rhythm: Rhythm, now: Date): Partial<MedicationValues> {
+function rhythmValues(rhythm: Rhythm): Partial<MedicationValues> {
   switch (rhythm.type) {
     case 'weekdays':
       return { days: rhythm.days };
-    case 'interval': {
-      const [next] = openDoses(regimen, now);
-      const { unit, lateMovesNext } = rhythm;
-      return { every: `${rhythm.every}`, unit, lateMovesNext, anchor: next?.date ?? rhythm.anchor };
-    }
+    case 'interval':
+      return { every: `${rhythm.every}`, unit: rhythm.unit, lateMovesNext: rhythm.lateMovesNext };
     case 'cycle':
       return { daysOn: `${rhythm.daysOn}`, daysOff: `${rhythm.daysOff}`, anchor: rhythm.anchor };
     default:
@@ -72,7 +73,7 @@ function rhythmValues(regimen: Regimen, rhythm: Rhythm, now: Date): Partial<Medi
 }
 
 export function valuesOf(regimen: Regimen, now: Date): MedicationValues {
-  const { personId, name, catalogueId, hospitalName } = regimen.medication;
+  const { personId, name, catalogueId, hospitalName, leastGapMinutes } = regimen.medication;
   const schedule = currentSchedule(regimen, dayOf(now));
   return {
     ...blankValues(personId, schedule.startDate),
@@ -80,10 +81,13 @@ export function valuesOf(regimen: Regimen, now: Date): MedicationValues {
     hospitalName: hospitalName ?? '',
     doseText: schedule.doseText,
     rhythm: schedule.rhythm.type,
-    ...rhythmValues(regimen, schedule.rhythm, now),
+    ...rhythmValues(schedule.rhythm),
     ...(schedule.slots.length > 0 && timesValues(schedule)),
     endDate: schedule.endDate ?? '',
     unitsPerDose: `${schedule.unitsPerDose}`,
+    leastGapHours: leastGapMinutes ? `${Number((leastGapMinutes / 60).toFixed(2))}` : '',
+    mostIn24Hours: `${regimen.medication.mostIn24Hours ?? ''}`,
+    mustNotMiss: regimen.medication.mustNotMiss ?? false,
   };
 }
 
@@ -92,42 +96,55 @@ export function anchorOf({ anchor, startDate }: MedicationValues): string {
   return anchor || (startDate > today ? startDate : today);
 }
 
-function rhythmInput(values: MedicationValues): object {
+/** The medication that a form edits. */
+interface Edited {
+  regimen: Regimen;
+  now: Date;
+}
+
+function rhythmInput(values: MedicationValues, edited?: Edited): object {
   const { rhythm: type, unit, lateMovesNext } = values;
+  const every = readNumber(values.every, 'whole');
+  const goesOn = edited && type === 'interval' && values.anchor === '' && typeof every === 'number';
+  const kept = goesOn && keptAnchor(edited.regimen, { every, unit, lateMovesNext }, edited.now);
   return {
     type,
     days: [...values.days].sort(),
-    every: typedNumber(values.every),
+    every,
     unit,
     lateMovesNext,
-    daysOn: typedNumber(values.daysOn),
-    daysOff: typedNumber(values.daysOff),
-    anchor: anchorOf(values),
+    daysOn: readNumber(values.daysOn, 'whole'),
+    daysOff: readNumber(values.daysOff, 'whole'),
+    anchor: kept || anchorOf(values),
   };
 }
 
-/** What an edit started from. */
-export interface Before {
-  values: MedicationValues;
-  rhythm: Rhythm;
+function optionsInput(values: MedicationValues): object {
+  if (values.rhythm !== 'asNeeded')
+    return { leastGapMinutes: null, mostIn24Hours: null, mustNotMiss: values.mustNotMiss };
+  const hours = readNumber(values.leastGapHours);
+  return {
+    leastGapMinutes: typeof hours === 'number' ? Math.round(hours * 60) : hours,
+    mostIn24Hours: readNumber(values.mostIn24Hours, 'whole'),
+    mustNotMiss: false,
+  };
 }
 
-export function toMedicationInput(values: MedicationValues, before?: Before): object {
-  const rhythm = rhythmInput(values);
-  // The form shows a series by its next dose. Left alone, it keeps counting from its first.
-  const isUntouched =
-    before && JSON.stringify(rhythm) === JSON.stringify(rhythmInput(before.values));
+export function toMedicationInput(values: MedicationValues, edited?: Edited): object {
+  const hasTimes = values.rhythm !== 'asNeeded';
+  const { doseText, unitsPerDose } = usualAmount(values, hasTimes);
   return {
     personId: values.personId,
     ...values.medicine,
     hospitalName: values.hospitalName,
-    doseText: values.doseText,
-    unitsPerDose: before || values.tracksStock ? typedNumber(values.unitsPerDose) : 1,
-    rhythm: isUntouched ? before.rhythm : rhythm,
-    ...(values.rhythm === 'asNeeded' ? { times: [] } : timesInput(values)),
+    doseText,
+    unitsPerDose: edited || values.tracksStock ? unitsPerDose : 1,
+    rhythm: rhythmInput(values, edited),
+    ...(hasTimes ? timesInput(values) : { times: [] }),
+    ...optionsInput(values),
     startDate: values.startDate,
     endDate: values.endDate || null,
     // An empty count is asked for, not taken as no count.
-    stock: values.tracksStock ? (typedNumber(values.stock) ?? undefined) : null,
+    stock: values.tracksStock ? (readNumber(values.stock) ?? undefined) : null,
   };
 }

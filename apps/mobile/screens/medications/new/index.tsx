@@ -1,16 +1,25 @@
+import { errors } from '@rare/core/contract/errors';
 import { medicationInput } from '@rare/core/contract/records/medication-forms';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isDoseUnused } from '@rare/core/rules/medications/medication-edits';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { dosesBetween } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { addMedication } from '../../../lib/records/medications';
-import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
+import {
+  setActivePerson,
+  useActivePersonId,
+  useHousehold,
+  useListedPerson,
+} from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
 import { medicationText } from '../../../locales/medications';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
+import { Screen } from '../../frames/Screen';
+import { Loaded } from '../../common/loading/states';
 import { Inline } from '../../common/basics/layout';
 import { PersonChips } from '../../records/parts/PersonChips';
 import { TextField } from '../../common/forms/TextField';
@@ -19,7 +28,7 @@ import { MedicationFields } from '../form/MedicationFields';
 import { blankValues, toMedicationInput } from '../form/values';
 import { EarlierDoses } from './EarlierDoses';
 
-export default function NewMedicationScreen(): ReactElement {
+function NewMedicationForm(): ReactElement {
   const t = useText(medicationText);
   const personId = useActivePersonId();
   const listed = useListedPerson();
@@ -31,10 +40,16 @@ export default function NewMedicationScreen(): ReactElement {
   };
   const form = useForm({
     schema: medicationInput,
-    draft: 'medication',
+    draft: `new-medication:${personId ?? 'me'}`,
+    earlierDraft: {
+      name: 'medication',
+      read: (kept) => (listed(kept.personId) === personId ? kept : undefined),
+    },
     initialValues: blankValues(personId, dayOf(new Date())),
     toInput: (values) => toMedicationInput({ ...values, personId: listed(values.personId) }),
-    async onSubmit(input) {
+    async onSubmit(input, { doseText }) {
+      if (doseText.trim() !== '' && isDoseUnused(input))
+        throw errors.invalid_input({ doseText: 'dose_unused' });
       const regimen = await addMedication(input);
       setActivePerson(input.personId);
       const now = new Date();
@@ -73,5 +88,17 @@ export default function NewMedicationScreen(): ReactElement {
       )}
       {earlier && <EarlierDoses doses={earlier} onDone={finish} />}
     </FormScreen>
+  );
+}
+
+/** The form waits to know whose it is, since its draft belongs to that person. */
+export default function NewMedicationScreen(): ReactElement {
+  const t = useText(medicationText);
+  const household = useHousehold();
+  if (household.data) return <NewMedicationForm />;
+  return (
+    <Screen title={t('add')}>
+      <Loaded query={household}>{() => null}</Loaded>
+    </Screen>
   );
 }

@@ -10,6 +10,7 @@ export function openRecord({ id, kind, body }: StampedRecord): void {
     person: () => go('People'),
     medication: () => go('EditMedication', { medicationId }),
     schedule: () => go('EditMedication', { medicationId }),
+    scheduleChange: () => go('Medication', { medicationId }),
     refill: () => go('Medication', { medicationId }),
     dose: () => go('Doses', { date: String(body?.date) }),
     visit: () => go('EditVisit', { visitId: id }),

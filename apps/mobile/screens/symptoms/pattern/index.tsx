@@ -30,7 +30,7 @@ import { Circumstances, Comparison } from './Breakdowns';
 import { Charts } from './Charts';
 
 const PERIODS = [30, 90];
-const KINDS: RecordKind[] = ['symptomEntry', 'medication', 'schedule', 'visit'];
+const KINDS: RecordKind[] = ['symptomEntry', 'medication', 'schedule', 'scheduleChange', 'visit'];
 /** With more symptoms than this, their chips would push the charts off the screen. */
 const MOST_CHIPS = 6;
 

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import { emergencyCard } from './emergency';
 import { doseLog, medication, refill, schedule } from './medications';
 import { person } from './people';
+import { scheduleChange } from './schedule-changes';
 import { symptom, symptomEntry } from './symptoms';
 import { visit } from './visits';
 
@@ -12,6 +13,7 @@ export const RECORD_BODIES = {
   person,
   medication,
   schedule,
+  scheduleChange,
   dose: doseLog,
   refill,
   visit,

@@ -8,7 +8,15 @@ import { amount, MAX_TIMES_PER_DAY, stockUnits, times, unitsPerDose } from './me
 const amounts = z.array(amount.nullable()).max(MAX_TIMES_PER_DAY).optional();
 
 export const medicationInput = medication
-  .pick({ personId: true, catalogueId: true, name: true, hospitalName: true })
+  .pick({
+    personId: true,
+    catalogueId: true,
+    name: true,
+    hospitalName: true,
+    leastGapMinutes: true,
+    mostIn24Hours: true,
+    mustNotMiss: true,
+  })
   .extend({
     doseText,
     unitsPerDose,
@@ -33,7 +41,8 @@ export const outcomeInput = doseLog.pick({ state: true, reason: true }).extend({
 export const stepInput = z.object({
   fromDate: day,
   doseText,
-  unitsPerDose,
+  /** Null where stock is not tracked. */
+  unitsPerDose: unitsPerDose.nullable(),
   /** Null keeps the times. */
   times: times.min(1).nullable(),
   amounts,
@@ -41,13 +50,15 @@ export const stepInput = z.object({
 export type StepInput = z.infer<typeof stepInput>;
 
 export const stockInput = medication
-  .pick({ refillLeadDays: true })
+  .pick({ refillLeadDays: true, warnAtUnits: true })
   .extend({
     left: stockUnits,
     added: stockUnits,
     unitsPerDose,
     /** For the times that have an amount of their own. */
     unitsByTime: z.record(z.string(), unitsPerDose).optional(),
+    /** For the amounts of planned steps, by the keys that `plannedUses` gives them. */
+    unitsByStep: z.record(z.string(), unitsPerDose).optional(),
   })
   .refine(({ left, added }) => stockUnits.safeParse(left + added).success, {
     path: ['added'],

@@ -12,6 +12,8 @@ export const MAX_INTERVAL = { day: 365, week: 104, month: 24 } as const;
 
 const isDistinct = (values: unknown[]): boolean => new Set(values).size === values.length;
 
+export const stockUnits = z.number().min(0).max(100_000);
+
 export const medication = z.object({
   personId,
   catalogueId: optionalText(60),
@@ -21,6 +23,8 @@ export const medication = z.object({
   enteredOn: day,
   /** How long before the stock runs out to remind. Null turns the reminder off. */
   refillLeadDays: z.int().min(1).max(90).nullable().default(DEFAULT_REFILL_LEAD_DAYS),
+  /** An as-needed medicine warns when this much is left. Unset, it warns at two doses. */
+  warnAtUnits: stockUnits.nullish(),
   /** The limits of an as-needed medicine, which the member copies from the prescription. */
   leastGapMinutes: z
     .int()
@@ -58,6 +62,7 @@ export const rhythm = z.discriminatedUnion('type', [
   z.object({ type: z.literal('asNeeded') }),
 ]);
 export type Rhythm = z.infer<typeof rhythm>;
+export type Interval = Extract<Rhythm, { type: 'interval' }>;
 
 export const doseText = text(100);
 
@@ -73,26 +78,31 @@ export const times = z
 export const amount = z.object({ doseText, unitsPerDose: unitsPerDose.default(1) });
 
 /** A slot keeps its name when its time moves, so a logged dose is not offered again. */
-const slots = z
-  .array(
-    z.object({
-      slot: text(40),
-      time: timeOfDay,
-      amount: amount.optional(),
-      /** Where a time has moved across midnight, the first day that has a dose at the new one. */
-      firstDay: day.optional(),
-    }),
-  )
+export const slot = z.object({
+  slot: text(40),
+  time: timeOfDay,
+  amount: amount.optional(),
+  /** Where a time has moved across midnight, the first day that has a dose at the new one. */
+  firstDay: day.optional(),
+});
+
+export const slots = z
+  .array(slot)
   .max(MAX_TIMES_PER_DAY)
   .refine((all) => isDistinct(all.map(({ slot }) => slot)), { error: 'invalid' })
   .refine((all) => isDistinct(all.map(({ time }) => time)), { error: 'repeated_time' });
-export type Slot = z.infer<typeof slots>[number];
+export type Slot = z.infer<typeof slot>;
+
+export const stepId = text(40);
 
 /** A change planned ahead, as in a taper. Without slots its dose is for every time before it. */
 export const step = z.object({
+  id: stepId.optional(),
   fromDate: day,
   doseText,
   unitsPerDose: unitsPerDose.default(1),
+  /** It was planned while no stock was tracked, so nobody has said what it uses. */
+  unitsGuessed: z.boolean().nullish(),
   slots: slots.min(1).nullable().default(null),
 });
 export type Step = z.infer<typeof step>;
@@ -101,7 +111,9 @@ export function endsAfterStart(dates: { startDate: string; endDate: string | nul
   return dates.endDate === null || dates.endDate >= dates.startDate;
 }
 
-/** One version of how a medication is taken. A change adds a version and leaves the old ones. */
+export const scheduleState = z.enum(['active', 'paused', 'stopped']);
+
+/** The whole of how a medication is taken: as first entered, or with changes applied to it. */
 export const schedule = z
   .object({
     medicationId: id,
@@ -110,7 +122,7 @@ export const schedule = z
     /** The wall clock at the change. It applies to every dose that was still open then. */
     fromDate: day,
     fromTime: timeOfDay,
-    state: z.enum(['active', 'paused', 'stopped']),
+    state: scheduleState,
     doseText,
     unitsPerDose: unitsPerDose.default(1),
     rhythm,
@@ -161,8 +173,6 @@ export function doseId(dose: DoseKey): string {
   return `${dose.medicationId}:${dose.date}:${dose.slot}`;
 }
 
-export const stockUnits = z.number().min(0).max(100_000);
-
 /**
  * A count or a refill. Each states the whole stock, so that only the doses since the latest one are
  * read, and a refill that two caregivers both record is not added twice.
@@ -173,4 +183,7 @@ export const refill = z.object({
   /** Everything in stock at that moment, `added` included. */
   units: stockUnits,
   added: stockUnits.default(0),
+  /** The doses of its own minute that were already taken. A typed time has no seconds to tell by. */
+  follows: z.array(z.string().max(200)).max(100).optional(),
 });
+export type Refill = z.infer<typeof refill>;

@@ -1,4 +1,5 @@
 import type { Rhythm, Schedule } from '../../contract/records/medications';
+import { isSame } from './plan-diff';
 import {
   amountsOf,
   doseTextOf,
@@ -20,12 +21,20 @@ export interface DoseChange {
   times: string[];
 }
 
+/** In an order that moving one time past another leaves alone. */
+function amountsBySlot(version: Schedule): string[] {
+  const amounts = amountsOf(version);
+  if (amounts.length === 1) return amounts;
+  return [...version.slots]
+    .sort((a, b) => (a.slot < b.slot ? -1 : 1))
+    .map(({ amount }) => (amount ?? version).doseText);
+}
+
 function kindOf(before: Schedule, after: Schedule): DoseChange['kind'] | undefined {
   if (before.state !== after.state) return after.state === 'active' ? 'resumed' : after.state;
-  if (JSON.stringify(amountsOf(before)) !== JSON.stringify(amountsOf(after))) return 'dose';
-  const timing = (version: Schedule): string =>
-    JSON.stringify([timesOf(version), Object.entries(version.rhythm).sort()]);
-  return timing(before) === timing(after) ? undefined : 'timing';
+  if (!isSame(amountsBySlot(before), amountsBySlot(after))) return 'dose';
+  const timing = (version: Schedule): unknown => [timesOf(version), version.rhythm];
+  return isSame(timing(before), timing(after)) ? undefined : 'timing';
 }
 
 /** Each version and each planned step that was not replaced before its day came. */
@@ -60,6 +69,8 @@ function changesOf(regimen: Regimen): DoseChange[] {
       before = undefined;
       note(date > version.startDate ? date : version.startDate, 'started', version);
     } else {
+      // A step whose day passed while the medicine was not taken is not this edit's doing.
+      if (before && before.state !== 'active') before = scheduleOn(before, date);
       const kind = before ? kindOf(before, version) : 'started';
       if (kind) note(date, kind, version);
     }

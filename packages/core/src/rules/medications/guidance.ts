@@ -1,6 +1,6 @@
 import type { Saved } from '../../contract/records/kinds';
 import { dayOf, shiftDay } from '../local-time';
-import { currentSchedule, doseTextOf, statusOf, type Regimen } from './regimen';
+import { comingSteps, currentSchedule, doseTextOf, statusOf, type Regimen } from './regimen';
 import { dosesBetween } from './schedule';
 import type { Stock } from './stock';
 
@@ -32,18 +32,18 @@ function medicationCards(regimen: Regimen, stocks: Stock[], now: Date): Guidance
   if (!['active', 'upcoming'].includes(statusOf(regimen, today))) return [];
   const { id, personId, name } = regimen.medication;
   const about = { id, personId, name };
-  const { rhythm, steps } = currentSchedule(regimen, today);
+  const schedule = currentSchedule(regimen, today);
   const cards: Guidance[] = [];
 
   // An infusion missed on Monday would otherwise leave Home on Tuesday without a word.
-  if (rhythm.type === 'interval') {
+  if (schedule.rhythm.type === 'interval') {
     const last = dosesBetween([regimen], shiftDay(today, 1 - RECENT_DAYS), today, now).pop();
     if (last?.state === 'missed' && last.date < today)
       cards.push({ ...about, kind: 'overdue', date: last.date });
   }
   const stock = stocks.find(({ medicationId }) => medicationId === id);
   if (stock?.low && stock.runsOutOn) cards.push({ ...about, kind: 'stock', date: stock.runsOutOn });
-  const [step] = steps;
+  const [step] = comingSteps(schedule);
   if (step && step.fromDate <= shiftDay(today, STEP_NOTICE_DAYS))
     cards.push({ ...about, kind: 'step', date: step.fromDate, doseText: doseTextOf(step) });
   return cards;

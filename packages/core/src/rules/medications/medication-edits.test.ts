@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { medicationInput } from '../../contract/records/medication-forms';
 import { schedule } from '../../contract/records/medications';
 import { at, logged, regimenOf } from '../../testing/regimens';
-import { editedRegimen, stepsCrossMidnight, stepsWith } from './medication-edits';
+import { editedRegimen } from './medication-edits';
+import { stepsCrossMidnight, stepsWith } from './steps';
 import { latestSchedule } from './regimen';
 import { dosesBetween } from './schedule';
 

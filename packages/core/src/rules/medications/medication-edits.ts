@@ -1,33 +1,55 @@
-import type {
-  MedicationInput,
-  StepInput,
-  StockInput,
-} from '../../contract/records/medication-forms';
-import { DEFAULT_REFILL_LEAD_DAYS, type Slot, type Step } from '../../contract/records/medications';
+import type { MedicationInput, StepInput } from '../../contract/records/medication-forms';
+import type { Saved } from '../../contract/records/kinds';
+import { DEFAULT_REFILL_LEAD_DAYS } from '../../contract/records/medications';
+import type { Interval, Slot } from '../../contract/records/medications';
 import { dayOf, shiftDay } from '../local-time';
+import { settledBy } from './clashes';
+import { isSame } from './plan-diff';
 import { currentSchedule, firstSchedule, minutesOf, revisedSchedule, slotsFor } from './regimen';
-import type { Plan, Regimen } from './regimen';
+import type { Plan, Regimen, Version } from './regimen';
+import { isInSeries } from './rhythm';
 import { openDoses } from './schedule';
 
 /** Times this far apart on the clock are at most four hours apart by way of midnight. */
-const ACROSS_MIDNIGHT_MINUTES = 20 * 60;
+export const ACROSS_MIDNIGHT_MINUTES = 20 * 60;
 const HALF_DAY_MINUTES = 12 * 60;
 
-/** Equal for equal values, in whatever order their keys were written. */
-function canonical(value: unknown): string {
-  return JSON.stringify(value, (_, part: unknown) =>
-    part && typeof part === 'object' && !Array.isArray(part) ? Object.entries(part).sort() : part,
-  );
+function withVersion(regimen: Regimen, version: Version): Regimen {
+  return { ...regimen, schedules: [...regimen.schedules, version] };
 }
 
 /** The regimen after a change made now. A change that alters nothing adds no version. */
-export function withChange(regimen: Regimen, change: Partial<Plan>, now: Date): Regimen {
-  const current = currentSchedule(regimen, dayOf(now));
-  if (canonical({ ...current, ...change }) === canonical(current)) return regimen;
-  return { ...regimen, schedules: [...regimen.schedules, revisedSchedule(regimen, change, now)] };
+export function withChange(
+  regimen: Regimen,
+  change: Partial<Plan>,
+  now: Date,
+  { corrects = true } = {},
+): Regimen {
+  const version = revisedSchedule(regimen, change, now);
+  if (isSame(version.changed, {})) return regimen;
+  const settles = corrects ? settledBy(regimen, version.changed) : [];
+  return withVersion(regimen, { ...version, settles });
 }
 
-function dosedSlots(times: string[], amounts: StepInput['amounts'], previous: Slot[]): Slot[] {
+/** The regimen after the member has said that the result of clashing changes is right. */
+export function confirmed(regimen: Regimen, now: Date): Regimen {
+  const settles = settledBy(regimen, 'confirmation');
+  if (settles.length === 0) return regimen;
+  return withVersion(regimen, { ...revisedSchedule(regimen, {}, now), settles });
+}
+
+/** Pauses, stops or resumes. Starting again drops an end date that has passed. */
+export function withState(regimen: Regimen, state: Plan['state'], now: Date): Regimen {
+  const { endDate } = currentSchedule(regimen, dayOf(now));
+  const isOver = state === 'active' && endDate !== null && endDate < dayOf(now);
+  return withChange(regimen, { state, endDate: isOver ? null : endDate }, now);
+}
+
+export function dosedSlots(
+  times: string[],
+  amounts: StepInput['amounts'],
+  previous: Slot[],
+): Slot[] {
   return slotsFor(times, previous).map((slot) => {
     const amount = amounts?.[times.indexOf(slot.time)];
     return amount ? { ...slot, amount } : slot;
@@ -42,33 +64,30 @@ function planOf(input: MedicationInput, before?: Plan): Omit<Plan, 'state' | 'st
   return { doseText, unitsPerDose, rhythm, slots, startDate, endDate };
 }
 
-export function newRegimen(id: string, input: MedicationInput, now: Date): Regimen {
+type Details = Omit<Saved<'medication'>, 'id' | 'enteredOn' | 'refillLeadDays'>;
+
+/** What the form says of the medication itself. An option that was never set stays unset. */
+function detailsOf(input: MedicationInput, before: Partial<Details> = {}): Details {
   const { personId, catalogueId, name, hospitalName } = input;
+  const options = (['leastGapMinutes', 'mostIn24Hours', 'mustNotMiss'] as const)
+    .filter((option) => input[option] !== undefined && (input[option] || before[option]))
+    .map((option) => [option, input[option]]);
+  return { personId, catalogueId, name, hospitalName, ...Object.fromEntries(options) };
+}
+
+export function newRegimen(id: string, input: MedicationInput, now: Date): Regimen {
   const entered = { enteredOn: dayOf(now), refillLeadDays: DEFAULT_REFILL_LEAD_DAYS };
   return {
-    medication: { id, personId, catalogueId, name, hospitalName, ...entered },
+    medication: { id, ...detailsOf(input), ...entered },
     schedules: [firstSchedule(id, { ...planOf(input), state: 'active', steps: [] }, now)],
     logs: [],
   };
 }
 
 /** How many minutes later on the clock a slot is than it was. */
-function shiftOf(moved: Slot, before: Slot[]): number {
+export function shiftOf(moved: Slot, before: Slot[]): number {
   const was = before.find(({ slot }) => slot === moved.slot) ?? moved;
   return minutesOf(moved.time) - minutesOf(was.time);
-}
-
-/** A step's date cannot say which night is the first at a time that moves across midnight. */
-export function stepsCrossMidnight({ rhythm, slots, steps }: Plan): boolean {
-  const timings = [
-    slots,
-    ...[...steps]
-      .sort((a, b) => (a.fromDate < b.fromDate ? -1 : 1))
-      .flatMap((step) => (step.slots ? [step.slots] : [])),
-  ];
-  const crosses = (after: Slot[], at: number): boolean =>
-    after.some((slot) => Math.abs(shiftOf(slot, timings[at - 1] ?? [])) >= ACROSS_MIDNIGHT_MINUTES);
-  return rhythm.type === 'daily' && timings.some(crosses);
 }
 
 /**
@@ -91,30 +110,46 @@ function onItsNight(moved: Slot, regimen: Regimen, now: Date): Slot {
 
 /** The regimen as the edit form would leave it. */
 export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Date): Regimen {
-  const { personId, catalogueId, name, hospitalName } = input;
   const before = currentSchedule(regimen, dayOf(now));
   const change = planOf(input, before);
   const isNightly = ({ rhythm, startDate }: typeof change): boolean =>
     rhythm.type === 'daily' && startDate <= dayOf(now);
   if (isNightly(before) && isNightly(change))
     change.slots = change.slots.map((slot) => onItsNight(slot, regimen, now));
-  const medication = { ...regimen.medication, personId, catalogueId, name, hospitalName };
+  const medication = { ...regimen.medication, ...detailsOf(input, regimen.medication) };
   return { ...withChange(regimen, change, now), medication };
 }
 
-/** The planned steps with one more, which replaces any on the same day. */
-export function stepsWith(plan: Plan, { times, amounts, ...step }: StepInput): Step[] {
-  const others = plan.steps.filter(({ fromDate }) => fromDate !== step.fromDate);
-  return [...others, { ...step, slots: times && dosedSlots(times, amounts, plan.slots) }];
+/**
+ * Where an edited series counts from, if the member chose no day for its next dose. It keeps its
+ * first day where it can, since the next dose's day has lost the 31st and any dose taken late.
+ */
+export function keptAnchor(
+  regimen: Regimen,
+  edited: Omit<Interval, 'type' | 'anchor'>,
+  now: Date,
+): string | undefined {
+  const { rhythm } = currentSchedule(regimen, dayOf(now));
+  if (rhythm.type !== 'interval') return undefined;
+  const [next] = openDoses(regimen, now);
+  if (!next) return rhythm.anchor;
+  const isSameGap = edited.every === rhythm.every && edited.unit === rhythm.unit;
+  const leadsThere = edited.lateMovesNext || isInSeries(rhythm, rhythm.anchor, next.date);
+  return isSameGap && (leadsThere || !rhythm.lateMovesNext) ? rhythm.anchor : next.date;
 }
 
-/** The regimen after the stock form has said how much each dose uses. */
-export function withUnits(regimen: Regimen, input: StockInput, now: Date): Regimen {
-  const slots = currentSchedule(regimen, dayOf(now)).slots.map((slot) => {
-    const unitsPerDose = input.unitsByTime?.[slot.time];
-    return slot.amount && unitsPerDose
-      ? { ...slot, amount: { ...slot.amount, unitsPerDose } }
-      : slot;
+interface Dosed {
+  doseText: string;
+  times: string[] | null;
+  amounts?: StepInput['amounts'];
+}
+
+/** Whether a newly typed dose would reach no time of day, since each has an amount of its own. */
+export function isDoseUnused(input: Dosed, before?: Pick<Plan, 'doseText' | 'slots'>): boolean {
+  const { doseText, times, amounts = [] } = input;
+  if (!times?.length || doseText === before?.doseText) return false;
+  return dosedSlots(times, amounts, before?.slots ?? []).every(({ slot, amount }) => {
+    const was = before?.slots.find((one) => one.slot === slot)?.amount;
+    return amount && (amount.doseText !== doseText || was?.doseText === doseText);
   });
-  return withChange(regimen, { unitsPerDose: input.unitsPerDose, slots }, now);
 }

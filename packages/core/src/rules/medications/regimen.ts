@@ -1,13 +1,20 @@
 import type { Saved } from '../../contract/records/kinds';
-import type { DoseLog, Rhythm, Schedule, Slot } from '../../contract/records/medications';
+import type { DoseLog, Rhythm, Schedule, Slot, Step } from '../../contract/records/medications';
+import { MAX_SEEN, type ScheduleChange } from '../../contract/records/schedule-changes';
 import { groupBy } from '../groups';
 import { dayOf, timeOf } from '../local-time';
+import { diffOf, patched, type Plan } from './plan-diff';
+
+export type { Plan };
+
+/** The whole schedule from a moment on, with the change that led to it if one did. */
+export type Version = Schedule & Partial<ScheduleChange> & { id?: string };
 
 /** A medication with all that its doses are derived from. */
-export interface Regimen<Medication = Saved<'medication'>, Version = Schedule> {
+export interface Regimen<Medication = Saved<'medication'>, Resolved = Version> {
   medication: Medication;
   /** Every version, oldest first. */
-  schedules: [Version, ...Version[]];
+  schedules: [Resolved, ...Resolved[]];
   /** The logs of the days in question, and the last taken dose before them. */
   logs: DoseLog[];
 }
@@ -18,47 +25,65 @@ function byMedication<Row extends { medicationId: string }>(rows: Row[]): Map<st
   return groupBy(rows, ({ medicationId }) => medicationId);
 }
 
-/** Joins records into regimens, by name. A medication waits until a schedule of it has arrived. */
+/** What a change makes of the version before it. */
+function applied<Change extends ScheduleChange>(
+  before: Schedule,
+  change: Change,
+): Schedule & Change {
+  return { ...patched(scheduleOn(before, change.fromDate), change.changed), ...change };
+}
+
+/**
+ * Joins records into regimens, by name, applying each medication's changes in order. A medication
+ * waits until a whole schedule of it has arrived.
+ */
 export function regimensOf<
   Medication extends Saved<'medication'>,
-  Version extends Saved<'schedule'>,
+  Whole extends Saved<'schedule'>,
+  Change extends Saved<'scheduleChange'>,
 >(
   medications: Medication[],
-  schedules: Version[],
+  schedules: Whole[],
+  changes: Change[],
   logs: DoseLog[],
-): Regimen<Medication, Version>[] {
-  const versions = byMedication(
-    [...schedules].sort((a, b) => (a.changedAt + a.id < b.changedAt + b.id ? -1 : 1)),
+): Regimen<Medication, Whole | (Schedule & Change)>[] {
+  const records = byMedication(
+    [...schedules, ...changes].sort((a, b) => (a.changedAt + a.id < b.changedAt + b.id ? -1 : 1)),
   );
   const logged = byMedication(logs);
+  const isChange = (record: Whole | Change): record is Change => 'changed' in record;
   return [...medications]
     .sort((a, b) => (a.name.toLowerCase() + a.id < b.name.toLowerCase() + b.id ? -1 : 1))
     .flatMap((medication) => {
-      const [first, ...later] = versions.get(medication.id) ?? [];
+      const versions: (Whole | (Schedule & Change))[] = [];
+      for (const record of records.get(medication.id) ?? []) {
+        const before = versions[versions.length - 1];
+        if (!isChange(record)) versions.push(record);
+        else if (before) versions.push(applied(before, record));
+      }
+      const [first, ...later] = versions;
       if (!first) return [];
-      const all: [Version, ...Version[]] = [first, ...later];
-      return [{ medication, schedules: all, logs: logged.get(medication.id) ?? [] }];
+      return [{ medication, schedules: [first, ...later], logs: logged.get(medication.id) ?? [] }];
     });
 }
 
 /** A version as it stands on a day: the planned steps reached by then are folded into it. */
 export function scheduleOn(version: Schedule, day: string): Schedule {
-  return version.steps.reduce<Schedule>(
-    (current, { fromDate, doseText, unitsPerDose, slots }, index) =>
-      fromDate > day
-        ? current
-        : {
-            ...current,
-            doseText,
-            unitsPerDose,
-            slots: slots ?? current.slots.map(({ amount: _replaced, ...slot }) => slot),
-            steps: version.steps.slice(index + 1),
-          },
-    version,
-  );
+  return version.steps.reduce<Schedule>((current, step, index) => {
+    if (step.fromDate > day) return current;
+    const steps = version.steps.slice(index + 1);
+    if (step.fromDate > (version.endDate ?? day)) return { ...current, steps };
+    const slots = step.slots ?? current.slots.map(({ amount: _replaced, ...slot }) => slot);
+    return { ...current, doseText: step.doseText, unitsPerDose: step.unitsPerDose, slots, steps };
+  }, version);
 }
 
-export function latestSchedule({ schedules }: Regimen): Schedule {
+/** The planned steps that will come: none after the end date does. */
+export function comingSteps({ steps, endDate }: Plan): Step[] {
+  return steps.filter(({ fromDate }) => fromDate <= (endDate ?? fromDate));
+}
+
+export function latestSchedule({ schedules }: Regimen): Version {
   return schedules[schedules.length - 1] ?? schedules[0];
 }
 
@@ -78,6 +103,11 @@ export function statusOf(regimen: Regimen, today: string): RegimenStatus {
   if (state === 'stopped') return state;
   if (endDate !== null && endDate < today) return 'ended';
   return state === 'active' && startDate > today ? 'upcoming' : state;
+}
+
+/** The day on which it was last stopped, paused or started. Later edits do not move it. */
+export function stateSince({ schedules }: Regimen): string {
+  return schedules.reduce((since, next) => (next.state === since.state ? since : next)).fromDate;
 }
 
 export function isArchived(regimen: Regimen, today: string): boolean {
@@ -146,20 +176,26 @@ export function slotsFor(times: string[], previous: Slot[] = []): Slot[] {
   });
 }
 
-/** What a member decides about a schedule: a version without the moment of the decision. */
-export type Plan = Omit<Schedule, 'medicationId' | 'changedAt' | 'fromDate' | 'fromTime'>;
-
 export function firstSchedule(medicationId: string, plan: Plan, now: Date): Schedule {
   const changedAt = now.toISOString();
   return { ...plan, medicationId, changedAt, fromDate: dayOf(now), fromTime: timeOf(now) };
 }
 
 /** The version that a change made now adds. It sorts last even on a phone with a slow clock. */
-export function revisedSchedule(regimen: Regimen, change: Partial<Plan>, now: Date): Schedule {
-  const current = currentSchedule(regimen, dayOf(now));
-  const changedAt = new Date(Math.max(now.getTime(), Date.parse(current.changedAt) + 1));
-  return {
-    ...firstSchedule(regimen.medication.id, { ...current, ...change }, now),
-    changedAt: changedAt.toISOString(),
-  };
+export function revisedSchedule(
+  regimen: Regimen,
+  change: Partial<Plan>,
+  now: Date,
+): Schedule & ScheduleChange {
+  const latest = latestSchedule(regimen);
+  const current = scheduleOn(latest, dayOf(now));
+  return applied(latest, {
+    medicationId: regimen.medication.id,
+    changedAt: new Date(Math.max(now.getTime(), Date.parse(latest.changedAt) + 1)).toISOString(),
+    fromDate: dayOf(now),
+    fromTime: timeOf(now),
+    changed: diffOf(current, { ...current, ...change }),
+    seen: regimen.schedules.flatMap(({ id }) => id ?? []).slice(-MAX_SEEN),
+    settles: [],
+  });
 }

@@ -1,7 +1,5 @@
-import type { DoseLog, Rhythm, Schedule } from '../../contract/records/medications';
+import type { DoseLog, Interval, Schedule } from '../../contract/records/medications';
 import { daysApart } from '../local-time';
-
-type Interval = Extract<Rhythm, { type: 'interval' }>;
 
 /** A series from the 31st falls on the last day of a shorter month, then returns to the 31st. */
 function isMonthsAfter(start: string, day: string, every: number): boolean {
@@ -13,7 +11,7 @@ function isMonthsAfter(start: string, day: string, every: number): boolean {
   return months % every === 0 && to.getUTCDate() === Math.min(from.getUTCDate(), monthEnd);
 }
 
-function isInSeries({ every, unit }: Interval, start: string, day: string): boolean {
+export function isInSeries({ every, unit }: Interval, start: string, day: string): boolean {
   if (day < start) return false;
   if (unit === 'month') return isMonthsAfter(start, day, every);
   return daysApart(start, day) % (unit === 'week' ? every * 7 : every) === 0;

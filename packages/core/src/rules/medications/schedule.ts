@@ -49,14 +49,15 @@ function versionsAround({ schedules }: Regimen, day: string): Schedule[] {
   return schedules.slice(first).filter(({ fromDate }, index) => index === 0 || fromDate <= nextDay);
 }
 
+/** A version's wall clock in minutes from the start of a day. */
+const minutesInto = (day: string, { fromDate, fromTime }: Schedule): number =>
+  daysApart(day, fromDate) * 1440 + minutesOf(fromTime);
+
 /** A day's doses by slot, replaying each change against the doses that were still open then. */
 function plannedOn(regimen: Regimen, day: string): Map<string, Planned> {
   const planned = new Map<string, Planned>();
   for (const [index, version] of versionsAround(regimen, day).entries()) {
-    const changedAt =
-      index === 0
-        ? -Infinity
-        : daysApart(day, version.fromDate) * 1440 + minutesOf(version.fromTime);
+    const changedAt = index === 0 ? -Infinity : minutesInto(day, version);
     const wasOpen = (time: string): boolean => minutesOf(time) + MISSED_AFTER_MINUTES > changedAt;
     const usual = scheduleOn(version, day);
     const wanted = isDoseDay(version, day, regimen.logs)
@@ -108,6 +109,41 @@ function doseOf(
   };
 }
 
+/**
+ * What an earlier dose uses of the stock. The member says that of an amount, often only when they
+ * first count, so the last word on that amount holds for doses from before it too.
+ */
+function unitsOf({ schedules }: Regimen, dose: Dose): number {
+  for (let index = schedules.length - 1; index > 0; index--) {
+    const version = schedules[index];
+    if (!version || version.fromDate < dose.date) break;
+    const own = version.slots.find(({ slot }) => slot === dose.slot)?.amount;
+    const { doseText, unitsPerDose } = own ?? version;
+    if (doseText === dose.doseText) return unitsPerDose;
+  }
+  return dose.units;
+}
+
+/**
+ * Flying west turns the clock back, so a dose that was over when the schedule last changed can come
+ * round again. It follows that change: a stopped medicine is not due, and an old amount is not shown.
+ */
+function sinceLastChange(regimen: Regimen, dose: Dose, now: Date): Dose {
+  const latest = latestSchedule(regimen);
+  const wasOver = minutesOf(dose.time) + MISSED_AFTER_MINUTES <= minutesInto(dose.date, latest);
+  if (dose.state !== 'open' || !wasOver || new Date(latest.changedAt) > now) return dose;
+  const slot = latest.slots.find((one) => one.slot === dose.slot);
+  if (!slot || !isDoseDay(latest, dose.date, regimen.logs)) return { ...dose, state: 'missed' };
+  const { doseText, unitsPerDose: units } = slot.amount ?? latest;
+  return { ...dose, doseText, units };
+}
+
+function unloggedDose(regimen: Regimen, date: string, slot: string, due: Planned, now: Date): Dose {
+  const dose = doseOf(regimen, { date, slot }, due, null, now);
+  if (regimen.schedules.length === 1 || date > latestSchedule(regimen).fromDate) return dose;
+  return sinceLastChange(regimen, { ...dose, units: unitsOf(regimen, dose) }, now);
+}
+
 function dosesOfDay(regimen: Regimen, date: string, logs: DoseLog[], now: Date): Dose[] {
   const planned = plannedOn(regimen, date);
   const doses = logs.map((log) => {
@@ -117,7 +153,7 @@ function dosesOfDay(regimen: Regimen, date: string, logs: DoseLog[], now: Date):
     const doseText = log.doseText ?? due?.doseText ?? scheduleAt(regimen, date).doseText;
     return doseOf(regimen, log, { time, doseText, units: log.units }, log, now);
   });
-  for (const [slot, due] of planned) doses.push(doseOf(regimen, { date, slot }, due, null, now));
+  for (const [slot, due] of planned) doses.push(unloggedDose(regimen, date, slot, due, now));
   return doses;
 }
 
@@ -220,5 +256,5 @@ export function unplannedDose(regimen: Regimen, slot: string, at: Date): Dose {
   const date = dayOf(at);
   const { doseText, unitsPerDose: units } = scheduleAt(regimen, date);
   const dose = doseOf(regimen, { date, slot }, { time: timeOf(at), doseText, units }, null, at);
-  return { ...dose, asNeeded: true };
+  return { ...dose, units: unitsOf(regimen, dose), asNeeded: true };
 }

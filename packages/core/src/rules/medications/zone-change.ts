@@ -20,35 +20,46 @@ export function zoneShiftSince({ at, offset }: ZoneMark): number {
   return offset - new Date(at).getTimezoneOffset();
 }
 
-export interface ShortGap {
+export interface UnusualGap {
   next: Dose;
   gapMinutes: number;
   usualMinutes: number;
 }
 
-/** The medicines whose next dose the shift has brought to half the usual gap, or less. */
-export function shortGaps(regimens: Regimen[], shiftMinutes: number, now: Date): ShortGap[] {
-  if (shiftMinutes <= 0) return [];
+/** A daily medicine is half a day late long before its gap has doubled. */
+const LONG_DELAY_MINUTES = 12 * 60;
+
+/** The medicines whose gap to the next dose the shift has halved, doubled or made half a day longer. */
+export function unusualGaps(regimens: Regimen[], shiftMinutes: number, now: Date): UnusualGap[] {
+  if (shiftMinutes === 0) return [];
   const today = dayOf(now);
   // An unlogged dose is taken to have happened when the old zone had it.
   const happenedAt = ({ log, dueAt }: Dose): number =>
     log ? Date.parse(log.at) : dueAt.getTime() + shiftMinutes * MINUTE_MS;
+  const isPast = (dose: Dose): boolean => happenedAt(dose) <= now.getTime();
 
   return regimens.flatMap((regimen) => {
-    const doses = dosesBetween([regimen], shiftDay(today, -1), shiftDay(today, 2), now).filter(
+    const doses = dosesBetween([regimen], shiftDay(today, -1), shiftDay(today, 3), now).filter(
       ({ asNeeded }) => !asNeeded,
     );
+    // Going west, a dose whose hour passed in the air is still to come, unless a later one is logged.
+    const lastLogged = doses.map(({ log }) => log !== null).lastIndexOf(true);
     const index = doses.findIndex(
-      (dose) => dose.state === 'open' && happenedAt(dose) > now.getTime(),
+      (dose, at) => dose.state === 'open' && (shiftMinutes > 0 ? !isPast(dose) : at > lastLogged),
     );
     const before = doses[index - 1];
     const next = doses[index];
-    if (!before || !next) return [];
-    const earlier = doses.slice(0, index).filter(({ state }) => state !== 'skipped');
-    const last = Math.max(...earlier.map(happenedAt).filter((at) => at <= now.getTime()));
+    const earlier = doses
+      .slice(0, index)
+      .filter((dose) => dose.state !== 'skipped' && isPast(dose));
+    if (!before || !next || earlier.length === 0) return [];
     const minutesSince = (at: number): number => (next.dueAt.getTime() - at) / MINUTE_MS;
-    const gapMinutes = Math.max(0, Math.round(minutesSince(last)));
+    const gapMinutes = Math.max(0, Math.round(minutesSince(Math.max(...earlier.map(happenedAt)))));
     const usualMinutes = minutesSince(before.dueAt.getTime());
-    return gapMinutes <= usualMinutes / 2 ? [{ next, gapMinutes, usualMinutes }] : [];
+    const isUnusual =
+      shiftMinutes > 0
+        ? gapMinutes <= usualMinutes / 2
+        : gapMinutes - usualMinutes >= Math.min(usualMinutes, LONG_DELAY_MINUTES);
+    return isUnusual ? [{ next, gapMinutes, usualMinutes }] : [];
   });
 }

@@ -101,7 +101,12 @@ export function recordSections(all: StampedRecord[], userId: string, now: Date):
   const today = dayOf(now);
   const logs = saved('dose');
   const people = saved('person');
-  const regimens = regimensOf(saved('medication'), saved('schedule'), logs);
+  const regimens = regimensOf(
+    saved('medication'),
+    saved('schedule'),
+    saved('scheduleChange'),
+    logs,
+  );
   const reach = shiftDay(today, -Math.floor(MAX_MEDICATION_DAYS / (regimens.length || 1)));
   const [firstEntered = today] = regimens.map(({ medication }) => medication.enteredOn).sort();
   const missedFrom = firstEntered > reach ? firstEntered : reach;

@@ -5,7 +5,7 @@ import { dayOf, DAY_MS, HOUR_MS, MINUTE_MS, shiftDay, timeOf } from '../local-ti
 import { planReminders } from './reminder-plan';
 import { dosesBetween, nextDose } from '../medications/schedule';
 import { stockOf } from '../medications/stock';
-import { shortGaps, zoneMark, zoneShiftSince } from '../medications/zone-change';
+import { unusualGaps, zoneMark, zoneShiftSince } from '../medications/zone-change';
 
 const moveTo = (zone) => void vi.stubEnv('TZ', zone);
 beforeEach(() => moveTo('Asia/Seoul'));
@@ -63,7 +63,7 @@ describe('clocks and zones', () => {
     expect(zoneShiftSince(mark)).toBe(-8 * 60);
     expect(timesOn(planned, '2027-05-10')).toEqual(['2027-05-10 20:00']);
     expect(new Date(planned.upcoming[0].at).toISOString()).toBe('2027-05-10T19:00:00.000Z');
-    expect(shortGaps(regimens, -8 * 60, at('2027-05-10 07:00'))).toEqual([]);
+    expect(unusualGaps(regimens, -8 * 60, at('2027-05-10 07:00'))).toEqual([]);
   });
 
   test('flying east names the medicine whose gap is halved, and no other', () => {
@@ -72,7 +72,7 @@ describe('clocks and zones', () => {
     const regimens = [twice, regimenOf('2027-05-01')].map((one) => logged(one, '2027-05-10 08:00'));
     const mark = zoneMark(at('2027-05-10 08:05'));
     moveTo('Asia/Seoul');
-    expect(shortGaps(regimens, zoneShiftSince(mark), at('2027-05-10 18:00'))).toMatchObject([
+    expect(unusualGaps(regimens, zoneShiftSince(mark), at('2027-05-10 18:00'))).toMatchObject([
       { next: { name: 'Twice', time: '20:00' }, gapMinutes: 4 * 60, usualMinutes: 12 * 60 },
     ]);
   });

@@ -1,0 +1,32 @@
+import { defineText } from '../lib/i18n/text';
+
+export const clashText = defineText('schedule-clash', {
+  title: { en: 'Check the schedule: {{name}}', ko: '복약 일정 확인: {{name}}' },
+  body: {
+    en: 'These changes were made on different devices, without seeing each other.',
+    ko: '서로 다른 기기에서, 서로의 변경을 모르는 채로 바꿨어요.',
+  },
+  result: { en: 'The result, which reminders now follow', ko: '합친 결과 (알림도 이대로 와요)' },
+  confirm: { en: 'This is right', ko: '이대로 맞아요' },
+  correct: { en: 'Correct it', ko: '고치기' },
+  confirmed: { en: 'Schedule confirmed', ko: '복약 일정을 확인했어요' },
+  mark: { en: 'Check the schedule', ko: '일정 확인 필요' },
+  until: { en: 'until {{date}}', ko: '{{date}}까지' },
+
+  'state.active': { en: 'Resumed', ko: '다시 시작' },
+  'state.paused': { en: 'Paused', ko: '일시 중지' },
+  'state.stopped': { en: 'Stopped', ko: '복용 중단' },
+  dose: { en: 'Dose: {{dose}}', ko: '용량: {{dose}}' },
+  units: { en: 'Used per dose: {{units}}', ko: '1회 사용 수량: {{units}}' },
+  rhythm: { en: 'How often: {{rhythm}}', ko: '복용 주기: {{rhythm}}' },
+  countedFrom: { en: 'counted from {{date}}', ko: '{{date}} 기준' },
+  startDate: { en: 'Start date: {{date}}', ko: '시작일: {{date}}' },
+  endDate: { en: 'End date: {{date}}', ko: '종료일: {{date}}' },
+  noEndDate: { en: 'No end date', ko: '종료일 없음' },
+  timeAdded: { en: 'Time added: {{time}}', ko: '시간 추가: {{time}}' },
+  timeMoved: { en: 'Time moved to {{time}}', ko: '시간 변경: {{time}}' },
+  timeRemoved: { en: 'Time removed: {{time}}', ko: '시간 삭제: {{time}}' },
+  doseAt: { en: 'Dose at {{time}}: {{dose}}', ko: '{{time}} 용량: {{dose}}' },
+  step: { en: 'From {{date}}: {{dose}}', ko: '{{date}}부터: {{dose}}' },
+  stepRemoved: { en: 'Planned change on {{date}} removed', ko: '{{date}} 변경 예약 취소' },
+});
