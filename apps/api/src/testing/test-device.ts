@@ -3,12 +3,8 @@ import { createRequire } from 'node:module';
 import { errors } from '@rare/core/contract/errors';
 import { vi } from 'vitest';
 import { createRecordsDatabase } from '../../../mobile/lib/records/database';
-import {
-  selectRows,
-  STAMPED_COLUMNS,
-  toStamped,
-  writeRows,
-} from '../../../mobile/lib/records/rows';
+import { selectRows, STAMPED_COLUMNS, toStamped } from '../../../mobile/lib/records/rows';
+import { applyWrites, writeWith } from '../../../mobile/lib/records/writes';
 import { syncDevice } from '../../../mobile/lib/sync/engine';
 import { countUnsent, readPosition } from '../../../mobile/lib/sync/ledger';
 import { openTestSqlite } from '../../../mobile/testing/sqlite';
@@ -60,7 +56,10 @@ export function testDevice(
     present: true,
     database,
     now: () => api.clock.now().getTime() + device.skewMs,
-    save: (...writes) => database.write((sql) => writeRows(sql, account, writes, device.now())),
+    save: (...writes) =>
+      database.write((sql) =>
+        writeWith(sql, account, device.now(), (writer) => applyWrites(writer, writes)),
+      ),
     list: (kind = 'symptomEntry', filter = {}) => read(selectRows, kind, filter),
     unsent: () => read(countUnsent),
     position: () => read(readPosition),

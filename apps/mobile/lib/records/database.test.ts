@@ -3,15 +3,18 @@ import { openTestSqlite } from '../../testing/sqlite';
 import { countUnsent, markAnswered, nextBatch, selectRefused } from '../sync/ledger';
 import { createRecordsDatabase, useStorageProblem } from './database';
 import { MIGRATIONS } from './migrations';
-import { selectRows, writeRows } from './rows';
+import { selectRows } from './rows';
+import { applyWrites, writeWith } from './writes';
 
 const writes = writesOf(regimenOf('2027-01-05'));
 const names = (database) =>
   database.read(async (sql) => (await selectRows(sql, 'a', 'medication', {})).map((m) => m.name));
 
+const save = (sql) => writeWith(sql, 'a', 0, (writer) => applyWrites(writer, writes));
+
 async function fileWithRecords() {
   const file = openTestSqlite();
-  await createRecordsDatabase(async () => file).write((sql) => writeRows(sql, 'a', writes, 0));
+  await createRecordsDatabase(async () => file).write((sql) => save(sql));
   return file;
 }
 
@@ -52,7 +55,7 @@ test.each([
     'subject=? AND at>? AND at<?',
     (sql) => selectRows(sql, 'a', 'dose', { subject: 'x', from: '1', before: '2', limit: 1 }),
   ],
-  ['a save', 'account=? AND id=?', (sql) => writeRows(sql, 'a', writes, 0)],
+  ['a save', 'account=? AND id=?', (sql) => save(sql)],
   ['the next push', 'records_pending', (sql) => nextBatch(sql, 'a')],
   ['its answer', 'account=? AND id=?', (sql) => markAnswered(sql, 'a', batch, [])],
   ['the unsent count', 'records_pending', (sql) => countUnsent(sql, 'a')],

@@ -1,4 +1,5 @@
 import { ApiError } from '@rare/core/contract/errors';
+import { declarationOf, RECORD_KINDS } from '@rare/core/contract/records/kinds';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { create } from 'zustand';
 import { oneAtATime } from '../turns';
@@ -27,6 +28,18 @@ async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promi
   }
 }
 
+/** Files the records that arrived before this version of the app knew their kind. */
+const FILE_NEW_KINDS = RECORD_KINDS.flatMap((kind) => {
+  const { time, parent } = declarationOf(kind);
+  return Object.entries({ at: time, subject: parent?.field }).flatMap(([column, field]) =>
+    field
+      ? `update records set ${column} = body ->> '${field}'
+         where account in (select account from sync_state) and kind = '${kind}'
+           and body is not null and ${column} is null`
+      : [],
+  );
+}).join(';');
+
 /** Each step commits with its version or not at all, so a failed one leaves the data as it was. */
 async function migrate(sql: Sql): Promise<Sql> {
   await sql.execAsync('pragma secure_delete = on');
@@ -37,6 +50,7 @@ async function migrate(sql: Sql): Promise<Sql> {
     if (index < version) continue;
     await inTransaction(sql, () => sql.execAsync(`${step}; pragma user_version = ${index + 1}`));
   }
+  await sql.execAsync(FILE_NEW_KINDS);
   return sql;
 }
 

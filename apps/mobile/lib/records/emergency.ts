@@ -10,9 +10,10 @@ export async function loadEmergencyCard(
   return (await listRecords('emergencyCard', { personId }))[0] ?? null;
 }
 
-export async function saveEmergencyCard(body: EmergencyCard): Promise<void> {
-  const id = (await loadEmergencyCard(body.personId))?.id ?? emergencyCardId(body.personId);
-  await saveRecords([{ kind: 'emergencyCard', id, body }]);
+/** `from` is the card that the form showed, blank if there was none. */
+export async function saveEmergencyCard(from: EmergencyCard, to: EmergencyCard): Promise<void> {
+  const id = (await loadEmergencyCard(to.personId))?.id ?? emergencyCardId(to.personId);
+  await saveRecords([{ kind: 'emergencyCard', id, from, to }]);
 }
 
 /** What a person takes now. A paused medicine is among them, since it may still be in the body. */

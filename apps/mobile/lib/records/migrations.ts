@@ -25,4 +25,17 @@ export const MIGRATIONS: string[] = [
      behind integer not null default 0,
      clock_offset integer not null default 0
    );`,
+  // A released row has no trace, which makes it a write of every field under its one stamp.
+  `alter table records add column trace text;
+   alter table records add column unsettled integer not null default 0;
+   alter table sync_state add column device text;
+   create index records_unsettled on records (account) where unsettled = 1;
+   create index records_deleted on records (account, kind) where body is null;
+   create table set_aside (
+     account text not null,
+     id text not null,
+     root text not null,
+     record text not null,
+     primary key (account, id)
+   );`,
 ];

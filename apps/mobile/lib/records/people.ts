@@ -1,5 +1,5 @@
 import { errors } from '@rare/core/contract/errors';
-import type { RecordKind } from '@rare/core/contract/records/kinds';
+import type { Saved } from '@rare/core/contract/records/kinds';
 import { nameKey } from '@rare/core/rules/text/text';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { commonText } from '../../locales/common';
@@ -9,8 +9,8 @@ import { useText } from '../i18n/text';
 import { newId } from '../ids';
 import { accountValue } from '../storage/account-value';
 import { recordsDatabase } from './database';
-import { kindsOf, writeRows, type Local } from './rows';
-import { announceChange, listRecords, requireRecordsAccount, saveRecords } from './store';
+import type { Local } from './rows';
+import { listRecords, saveRecords } from './store';
 import { useRecords } from './use-records';
 
 const MAX_PEOPLE = 20;
@@ -20,22 +20,23 @@ const choice = accountValue<{ personId?: string | null }>('active-person', {});
 
 /**
  * People removed on one device while another, offline, added a medicine or visit for them. They are
- * listed again, or its reminders would go on with no way to reach it.
+ * listed until the member decides, so that its reminders and doses still say whose they are.
  */
-async function removedWithRecordsLeft(name: string): Promise<Local<'person'>[]> {
+async function removedWithRecordsLeft(unnamed: string): Promise<Local<'person'>[]> {
   const account = currentRecordsAccount() ?? '';
   const rows = await recordsDatabase.read((sql) =>
-    sql.getAllAsync<{ id: string; updatedAt: string }>(
-      `select id, updated_at as updatedAt from records
+    sql.getAllAsync<{ id: string; updatedAt: string; name: string }>(
+      `select id, updated_at as updatedAt, coalesce(trace ->> '$.kept.name', ?3) as name
+       from records
        where account = ?1 and body is null and id in (
          select body ->> 'personId' from records
          where account = ?1 and body is not null and kind = 'medication'
          union select body ->> 'personId' from records
          where account = ?1 and body is not null and kind = 'visit' and at > ?2)`,
-      [account, new Date().toISOString()],
+      [account, new Date().toISOString(), unnamed],
     ),
   );
-  return rows.map((row) => ({ ...row, name, pending: false, refused: null }));
+  return rows.map((row) => ({ ...row, pending: false, refused: null }));
 }
 
 interface Household {
@@ -111,29 +112,21 @@ export function setActivePerson(personId: string | null): void {
 }
 
 /** Adds a person, or renames one. Names differ, so that a reminder leaves no doubt whose it is. */
-export async function savePerson(name: string, id = newId()): Promise<void> {
-  const others = (await listRecords('person')).filter((person) => person.id !== id);
+export async function savePerson(name: string, seen?: Saved<'person'>): Promise<void> {
+  const id = seen?.id ?? newId();
+  const people = await listRecords('person');
+  const others = people.filter((person) => person.id !== id);
   if (others.some((person) => nameKey(person.name) === nameKey(name)))
     throw errors.invalid_input({ name: 'same_person_name' });
   if (others.length >= MAX_PEOPLE)
     throw errors.invalid_input({ name: `too_many_people:${MAX_PEOPLE}` });
-  await saveRecords([{ kind: 'person', id, body: { name } }]);
+  const kind = 'person';
+  // Naming someone who was removed with records left brings them back.
+  const from = others.length < people.length && seen;
+  await saveRecords([from ? { kind, id, from, to: { name } } : { kind, id, body: { name } }]);
 }
 
 /** Deletes a person with every record of theirs, and those under their medications, or nothing. */
 export async function removePerson(personId: string): Promise<void> {
-  const account = requireRecordsAccount();
-  const removed = await recordsDatabase.write(async (sql) => {
-    const rows = await sql.getAllAsync<{ id: string; kind: RecordKind }>(
-      `with theirs as (
-         select id from records where account = ?1 and (id = ?2 or body ->> 'personId' = ?2))
-       select id, kind from records
-       where account = ?1 and body is not null and (id in theirs or subject in theirs)`,
-      [account, personId],
-    );
-    const deletions = rows.map(({ id, kind }) => ({ id, kind, body: null }));
-    await writeRows(sql, account, deletions, Date.now());
-    return rows;
-  });
-  announceChange({ source: 'local', kinds: kindsOf(removed) });
+  await saveRecords([{ kind: 'person', id: personId, body: null }]);
 }

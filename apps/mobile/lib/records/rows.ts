@@ -1,9 +1,7 @@
-import { RECORD_BODIES, type RecordKind } from '@rare/core/contract/records/kinds';
-import type { RecordWrite, Saved } from '@rare/core/contract/records/kinds';
+import { filingOf, isKnownKind } from '@rare/core/contract/records/kinds';
+import type { RecordKind, Saved } from '@rare/core/contract/records/kinds';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
-import { validated } from '@rare/core/contract/validate';
-import { isNewer, nextUpdatedAt, type Stamp } from '@rare/core/rules/records/stamp';
-import { newId } from '../ids';
+import { rivalsOf } from '@rare/core/rules/records/rivals';
 import type { Sql } from './database';
 
 /** A record on this device. `pending` until the server has it; `refused` if it would not take it. */
@@ -26,91 +24,65 @@ export interface RecordFilter {
   limit?: number;
 }
 
+const ROWS_AT_ONCE = 2000;
+
+function toRow(record: StampedRecord): unknown[] {
+  const { id, kind, body, updatedAt, writeId, trace } = record;
+  const { parentId, time } = filingOf(record);
+  const isUnsettled = trace?.kept !== undefined || rivalsOf(record).length > 0;
+  return [id, kind, parentId, time, body, updatedAt, writeId, trace, Number(isUnsettled)];
+}
+
 /** Stores records as they are, replacing any with the same id. */
-async function putRows(
+export async function putRows(
   sql: Sql,
   account: string,
   records: StampedRecord[],
   pending: boolean,
 ): Promise<void> {
-  await sql.runAsync(
-    `insert or replace into records
-       (account, id, kind, subject, at, body, updated_at, write_id, pending)
-     select ?, value ->> 'id', value ->> 'kind',
-       coalesce(value ->> '$.body.medicationId', value ->> '$.body.symptomId'),
-       coalesce(value ->> '$.body.date', value ->> '$.body.occurredAt', value ->> '$.body.at'),
-       value ->> 'body', value ->> 'updatedAt', value ->> 'writeId', ?
-     from json_each(?)`,
-    [account, Number(pending), JSON.stringify(records)],
-  );
+  for (let start = 0; start < records.length; start += ROWS_AT_ONCE) {
+    const rows = records.slice(start, start + ROWS_AT_ONCE).map(toRow);
+    await sql.runAsync(
+      `insert or replace into records
+         (account, pending, id, kind, subject, at, body, updated_at, write_id, trace, unsettled)
+       select ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+         value ->> 6, value ->> 7, value ->> 8
+       from json_each(?)`,
+      [account, Number(pending), JSON.stringify(rows)],
+    );
+  }
 }
 
-async function stampsOf(sql: Sql, account: string, ids: string[]): Promise<Map<string, Stamp>> {
-  const rows = await sql.getAllAsync<Stamp & { id: string }>(
-    `select id, updated_at as updatedAt, write_id as writeId from records
+export const STAMPED_COLUMNS =
+  'id, kind, body, trace, updated_at as updatedAt, write_id as writeId';
+export type StampedRow = Omit<StampedRecord, 'body' | 'trace'> & {
+  body: string | null;
+  trace: string | null;
+};
+
+export function toStamped(row: StampedRow): StampedRecord {
+  const { id, kind, updatedAt, writeId, body, trace } = row;
+  const record = { id, kind, updatedAt, writeId, body: body === null ? null : JSON.parse(body) };
+  return trace === null ? record : { ...record, trace: JSON.parse(trace) };
+}
+
+/** The records with these ids, deleted ones too. */
+export async function heldRecords(
+  sql: Sql,
+  account: string,
+  ids: string[],
+): Promise<StampedRecord[]> {
+  const rows = await sql.getAllAsync<StampedRow>(
+    `select ${STAMPED_COLUMNS} from records
      where account = ? and id in (select value from json_each(?))`,
     [account, JSON.stringify(ids)],
   );
-  return new Map(rows.map((row) => [row.id, row]));
+  return rows.map(toStamped);
 }
 
-/** Stores those records whose stamps are greater than the ones here, and returns them. */
-export async function mergeRows(
-  sql: Sql,
-  account: string,
-  records: StampedRecord[],
-  pending: boolean,
-): Promise<StampedRecord[]> {
-  const stamps = await stampsOf(
-    sql,
-    account,
-    records.map(({ id }) => id),
-  );
-  const newer = records.filter((record) => {
-    const held = stamps.get(record.id);
-    if (held && !isNewer(record, held)) return false;
-    stamps.set(record.id, record);
-    return true;
-  });
-  if (newer.length > 0) await putRows(sql, account, newer, pending);
-  return newer;
-}
-
-export const STAMPED_COLUMNS = 'id, kind, body, updated_at as updatedAt, write_id as writeId';
-export type StampedRow = Omit<StampedRecord, 'body'> & { body: string | null };
-
-export function toStamped({ id, kind, body, updatedAt, writeId }: StampedRow): StampedRecord {
-  return { id, kind, updatedAt, writeId, body: body === null ? null : JSON.parse(body) };
-}
-
-export function kindsOf(records: { kind: RecordKind }[]): RecordKind[] {
-  return [...new Set(records.map(({ kind }) => kind))];
-}
-
-/** Validates, stamps and stores the member's own writes. */
-export async function writeRows(
-  sql: Sql,
-  account: string,
-  writes: RecordWrite[],
-  nowMs: number,
-): Promise<void> {
-  const state = await sql.getFirstAsync<{ clock_offset: number }>(
-    'select clock_offset from sync_state where account = ?',
-    [account],
-  );
-  const stamps = await stampsOf(
-    sql,
-    account,
-    writes.map(({ id }) => id),
-  );
-  const records = writes.map(({ id, kind, body }) => ({
-    id,
-    kind,
-    body: body && validated(RECORD_BODIES[kind], body),
-    updatedAt: nextUpdatedAt(nowMs + (state?.clock_offset ?? 0), stamps.get(id)?.updatedAt),
-    writeId: newId(),
-  }));
-  await putRows(sql, account, records, true);
+/** The kinds among these records that this app can show. */
+export function kindsOf(records: { kind: string }[]): RecordKind[] {
+  return [...new Set(records.map(({ kind }) => kind))].filter(isKnownKind);
 }
 
 const CONDITIONS = {

@@ -1,10 +1,11 @@
 import { ApiError, errors } from '@rare/core/contract/errors';
-import type { RecordKind, RecordWrite } from '@rare/core/contract/records/kinds';
-import { RECORD_KINDS } from '@rare/core/contract/records/sync';
+import { RECORD_KINDS, type RecordKind } from '@rare/core/contract/records/kinds';
+import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
 import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase, useStorageProblem } from './database';
-import { kindsOf, selectRows, writeRows, type Local, type RecordFilter } from './rows';
+import { kindsOf, selectRows, type Local, type RecordFilter } from './rows';
 import { storageErrors } from './storage-errors';
+import { applyWrites, undoRevisions, writeWith, type Writer } from './writes';
 
 /** `local`: the member wrote something here. `sync`: records arrived, or marks cleared. */
 export interface RecordsChange {
@@ -52,21 +53,30 @@ export async function getRecord<Kind extends RecordKind>(
   return (await listRecords(kind, { id }))[0] ?? null;
 }
 
-/** Saves all of the writes or none. They are on disk when it resolves, and sync later. */
-export async function saveRecords(writes: RecordWrite[]): Promise<void> {
+/** Reverts what one save wrote, except where someone has written since. */
+export type Undo = () => Promise<void>;
+
+/** Saves all that `work` writes or none. It is on disk when this resolves, and syncs later. */
+export async function saveWith(work: (writer: Writer) => Promise<void>): Promise<Undo> {
   const account = requireRecordsAccount();
-  await recordsDatabase
-    .write((sql) => writeRows(sql, account, writes, Date.now()))
+  const revisions = await recordsDatabase
+    .write((sql) => writeWith(sql, account, Date.now(), work))
     .catch((error: unknown) => {
       throw error instanceof ApiError ? error : storageErrors.records_not_saved();
     });
-  announceChange({ source: 'local', kinds: kindsOf(writes) });
+  if (revisions.length > 0) announceChange({ source: 'local', kinds: kindsOf(revisions) });
+  return async () => void (await saveWith((writer) => undoRevisions(writer, revisions)));
+}
+
+/** Creates, edits and deletes records, all or none. An edit writes only what the person changed. */
+export function saveRecords(writes: (RecordWrite | RecordEdit)[]): Promise<Undo> {
+  return saveWith((writer) => applyWrites(writer, writes));
 }
 
 export async function eraseRecords(account: string): Promise<void> {
   await recordsDatabase.write(async (sql) => {
-    await sql.runAsync('delete from records where account = ?', [account]);
-    await sql.runAsync('delete from sync_state where account = ?', [account]);
+    for (const table of ['records', 'set_aside', 'sync_state'])
+      await sql.runAsync(`delete from ${table} where account = ?`, [account]);
   });
   // The write-ahead log would otherwise keep the erased pages.
   await recordsDatabase.read((sql) => sql.execAsync('pragma wal_checkpoint(truncate)'));

@@ -1,4 +1,4 @@
-import type { RecordWrite, Saved } from '@rare/core/contract/records/kinds';
+import type { RecordEdit, RecordWrite, Saved } from '@rare/core/contract/records/kinds';
 import type { Symptom, SymptomEntryInput } from '@rare/core/contract/records/symptoms';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { countTriggers, momentsOf, type DayRange } from '@rare/core/rules/symptoms/pattern';
@@ -70,9 +70,9 @@ export async function loadEntriesBySymptom(
   return groupBySymptom(await loadSymptoms(personId), entries);
 }
 
-/** The writes that change list items. Entries are never rewritten. */
-export function changeItems(items: Saved<'symptom'>[], change: Partial<Symptom>): RecordWrite[] {
-  return items.map((item) => ({ kind: 'symptom', id: item.id, body: { ...item, ...change } }));
+/** The edits that change list items. Entries are never rewritten. */
+export function changeItems(items: Saved<'symptom'>[], to: Partial<Symptom>): RecordEdit[] {
+  return items.map((item) => ({ kind: 'symptom', id: item.id, from: item, to }));
 }
 
 /** Saves an entry. A new name joins the person's list, and logging a hidden one shows it again. */
@@ -87,7 +87,11 @@ export async function saveEntry(
   const link = unmoved
     ? { symptomId: stored.symptomId, symptomName: stored.symptomName }
     : { symptomId: known?.id ?? newId(), symptomName: known?.name ?? symptomName };
-  const writes: RecordWrite[] = [{ kind: 'symptomEntry', id, body: { ...input, ...link } }];
+  const kind = 'symptomEntry';
+  const body = { ...input, ...link };
+  const writes: (RecordWrite | RecordEdit)[] = [
+    stored ? { kind, id, from: stored, to: body } : { kind, id, body },
+  ];
   if (!known) {
     writes.push({ kind: 'symptom', id: link.symptomId, body: { personId, name: symptomName } });
   } else if (known.hidden && !unmoved) {

@@ -1,16 +1,15 @@
-import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
+import { created } from '@rare/core/rules/records/edit';
+import { importedOver, withPeopleMatched } from '@rare/core/rules/records/import-merge';
 import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
 import {
   exportFileErrors,
   MAX_EXPORT_BYTES,
   readExport,
 } from '@rare/core/rules/records/record-import';
-import { recordsDatabase, type Sql } from './database';
-import { kindsOf, mergeRows, STAMPED_COLUMNS, toStamped, type StampedRow } from './rows';
-import { announceChange, requireRecordsAccount, saveRecords } from './store';
-
-const CHUNK = 2000;
+import { recordsDatabase } from './database';
+import { selectRows, STAMPED_COLUMNS, toStamped, type StampedRow } from './rows';
+import { requireRecordsAccount, saveWith } from './store';
 
 /** Everything on this device, unsent records too. It needs neither the network nor a session. */
 export async function loadRecordSections(now: Date): Promise<RecordSections> {
@@ -34,32 +33,36 @@ export interface ImportOutcome {
   deleted: StampedRecord[];
 }
 
-async function deletedIds(sql: Sql, account: string): Promise<Set<string>> {
-  const rows = await sql.getAllAsync<{ id: string }>(
-    'select id from records where account = ? and body is null',
-    [account],
-  );
-  return new Set(rows.map(({ id }) => id));
-}
-
-/** Merges an export by its stamps, as sync would. All of it goes in, or none. */
+/** Merges an export into what is here. All of it goes in, or none. */
 export async function importRecords(file: Blob): Promise<ImportOutcome> {
-  const account = requireRecordsAccount();
   if (file.size > MAX_EXPORT_BYTES) throw exportFileErrors.export_too_large();
-  const records = readExport(await file.arrayBuffer());
-  const outcome = await recordsDatabase.write(async (sql) => {
-    let restored = 0;
-    for (let start = 0; start < records.length; start += CHUNK)
-      restored += (await mergeRows(sql, account, records.slice(start, start + CHUNK), true)).length;
-    const gone = await deletedIds(sql, account);
-    const deleted = records.filter(({ id }) => gone.has(id));
-    return { restored, deleted, kept: records.length - restored - deleted.length };
+  const inFile = readExport(await file.arrayBuffer());
+  const deleted: StampedRecord[] = [];
+  let restored = 0;
+  await saveWith(async (writer) => {
+    const people = await selectRows(writer.sql, writer.account, 'person', {});
+    const records = withPeopleMatched(inFile, people);
+    await writer.load(records.map(({ id }) => id));
+    for (const record of records) {
+      const held = writer.get(record.id);
+      const merged = held ? importedOver(held, record, writer.author) : record;
+      if (!merged.body) deleted.push(record);
+      else {
+        if (merged !== held) restored++;
+        writer.put(merged);
+      }
+    }
   });
-  if (outcome.restored > 0) announceChange({ source: 'local', kinds: kindsOf(records) });
-  return outcome;
+  return { restored, deleted, kept: inFile.length - restored - deleted.length };
 }
 
-/** Writes deleted records again as new edits, which outrank their deletion on every device. */
-export function bringBack(records: StampedRecord[]): Promise<void> {
-  return saveRecords(records.map(({ id, kind, body }) => ({ id, kind, body }) as RecordWrite));
+/** Writes records that are still deleted anew, which outranks their deletion on every device. */
+export async function bringBack(records: StampedRecord[]): Promise<void> {
+  await saveWith(async (writer) => {
+    await writer.load(records.map(({ id }) => id));
+    for (const { id, body } of records) {
+      const held = writer.get(id);
+      if (held && !held.body && body) writer.put(created(held, body, writer.author));
+    }
+  });
 }

@@ -1,10 +1,10 @@
-import { errors } from '@rare/core/contract/errors';
 import type { Saved } from '@rare/core/contract/records/kinds';
 import type { Visit } from '@rare/core/contract/records/visits';
 import { dayOf, momentOf, shiftDay } from '@rare/core/rules/local-time';
-import { oneAtATime } from '../turns';
+import { listItems, newItemId } from '@rare/core/rules/records/list-items';
+import { newId } from '../ids';
 import type { Local } from './rows';
-import { getRecord, listRecords, saveRecords } from './store';
+import { listRecords, saveRecords, type Undo } from './store';
 import { useRecords } from './use-records';
 
 export type LocalVisit = Local<'visit'>;
@@ -20,22 +20,29 @@ export const isSameClinic = (a: Visit, b: Visit): boolean =>
 export const openQuestions = (visit: Visit): string[] =>
   visit.questions.filter(({ asked }) => !asked).map(({ text }) => text);
 
-export function saveVisit(id: string, body: Visit): Promise<void> {
-  return saveRecords([{ kind: 'visit', id, body }]);
+export async function addVisit(id: string, body: Visit): Promise<void> {
+  await saveRecords([{ kind: 'visit', id, body }]);
 }
 
-const inTurn = oneAtATime();
+/** Writes the fields of `to` that differ from the visit as the member saw it. */
+export function editVisit(seen: Saved<'visit'>, to: Partial<Visit>): Promise<Undo> {
+  return saveRecords([{ kind: 'visit', id: seen.id, from: seen, to }]);
+}
 
-/** Changes a visit as it is stored now. Changes take turns, so that two quick taps both count. */
-export function changeVisit(
-  id: string,
-  change: (visit: Saved<'visit'>) => Partial<Visit>,
-): Promise<void> {
-  return inTurn(async () => {
-    const visit = await getRecord('visit', id);
-    if (!visit) throw errors.not_found();
-    await saveVisit(id, { ...visit, ...change(visit) });
+export function addQuestion(seen: Saved<'visit'>, text: string): Promise<Undo> {
+  const added = { id: newItemId(Date.now(), newId()), text, asked: false };
+  return editVisit(seen, { questions: [...listItems(seen.questions), added] });
+}
+
+export function tickQuestion(seen: Saved<'visit'>, id: string, asked: boolean): Promise<Undo> {
+  const all = listItems(seen.questions);
+  return editVisit(seen, {
+    questions: all.map((one) => (one.id === id ? { ...one, asked } : one)),
   });
+}
+
+export function removeQuestion(seen: Saved<'visit'>, id: string): Promise<Undo> {
+  return editVisit(seen, { questions: listItems(seen.questions).filter((one) => one.id !== id) });
 }
 
 /** Everyone's next visit, and the latest that has just passed without being marked done. */

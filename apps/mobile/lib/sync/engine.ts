@@ -1,11 +1,16 @@
 import { authErrors } from '@rare/core/contract/auth';
 import { hasCode, type FieldIssues } from '@rare/core/contract/errors';
-import { RECORD_FORMAT as format, type RecordKind } from '@rare/core/contract/records/kinds';
-import { MAX_PULL_RECORDS, RECORD_KINDS, syncRoutes } from '@rare/core/contract/records/sync';
+import {
+  RECORD_FORMAT as format,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@rare/core/contract/records/kinds';
+import { MAX_PULL_RECORDS, syncRoutes } from '@rare/core/contract/records/sync';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
 import type { Call } from '@rare/core/contract/route';
 import type { RecordsDatabase, Sql } from '../records/database';
-import { kindsOf, mergeRows } from '../records/rows';
+import { kindsOf } from '../records/rows';
+import { keepWhatSurvivorsNeed, takeIn } from './arrivals';
 import { markAllUnsent, markAnswered, nextBatch, readPosition, savePosition } from './ledger';
 import type { Position } from './ledger';
 
@@ -130,7 +135,7 @@ async function fetchCurrent({ call, pageSize }: Device): Promise<StampedRecord[]
   return records;
 }
 
-/** False if it found the server restored, so that everything must be pushed first. */
+/** False if it left something to push: everything after a restore, or what a deletion left kept. */
 async function pull(device: Device): Promise<boolean> {
   const { account, database, call, pageSize: limit = MAX_PULL_RECORDS } = device;
   const changed = new Set<RecordKind>();
@@ -158,13 +163,14 @@ async function pull(device: Device): Promise<boolean> {
       if (JSON.stringify(position) === JSON.stringify({ ...position, ...known })) return true;
       // Schedules and their recent doses commit together, so a taken dose never shows as open.
       const current = pages === 0 && behind ? await fetchCurrent(device) : [];
-      const stored = await commit(device, known, async (sql) => {
+      const [stored, kept] = await commit(device, known, async (sql) => {
         await savePosition(sql, account, position);
-        return mergeRows(sql, account, [...page.items, ...current], false);
+        const arrived = await takeIn(sql, account, [...page.items, ...current]);
+        return [arrived, behind ? [] : await keepWhatSurvivorsNeed(sql, account, device.now())];
       });
       for (const kind of behind === known.behind ? kindsOf(stored) : RECORD_KINDS)
         changed.add(kind);
-      if (!behind) return true;
+      if (!behind) return kept.length === 0;
       if (pages % PAGES_PER_NOTICE === 0) announce();
     }
   } finally {

@@ -1,5 +1,6 @@
 // What the phone's database remembers about sync: where it stands, and what it has yet to send.
 import type { FieldIssues } from '@rare/core/contract/errors';
+import { isKnownKind, type RecordKind } from '@rare/core/contract/records/kinds';
 import { MAX_PUSH_RECORDS, type StampedRecord } from '@rare/core/contract/records/sync';
 import type { Sql } from '../records/database';
 import { STAMPED_COLUMNS, toStamped, type StampedRow } from '../records/rows';
@@ -28,8 +29,9 @@ export async function readPosition(sql: Sql, account: string): Promise<Position>
 
 export async function savePosition(sql: Sql, account: string, position: Position): Promise<void> {
   await sql.runAsync(
-    `insert or replace into sync_state (account, epoch, version, behind, clock_offset)
-     values (?, ?, ?, ?, ?)`,
+    `insert into sync_state (account, epoch, version, behind, clock_offset)
+     values (?1, ?2, ?3, ?4, ?5)
+     on conflict (account) do update set epoch = ?2, version = ?3, behind = ?4, clock_offset = ?5`,
     [account, position.epoch, position.version, Number(position.behind), position.clockOffset],
   );
 }
@@ -42,7 +44,8 @@ export async function nextBatch(sql: Sql, account: string): Promise<StampedRecor
   );
   let characters = 0;
   const fits = (row: StampedRow, place: number): boolean =>
-    (characters += row.body?.length ?? 0) <= MAX_BATCH_CHARACTERS || place === 0;
+    (characters += (row.body?.length ?? 0) + (row.trace?.length ?? 0)) <= MAX_BATCH_CHARACTERS ||
+    place === 0;
   return rows.filter(fits).map(toStamped);
 }
 
@@ -53,13 +56,19 @@ export async function markAnswered(
   batch: StampedRecord[],
   refusals: (FieldIssues | undefined)[],
 ): Promise<void> {
-  const answers = batch.map(({ id, writeId }, place) => [id, writeId, refusals[place] ?? null]);
+  const answers = batch.map(({ id, writeId, trace }, place) => [
+    id,
+    writeId,
+    refusals[place] ?? null,
+    trace?.seen,
+  ]);
   // The cross join makes SQLite walk the answers and look each record up, not the reverse.
   await sql.runAsync(
     `update records set pending = answer.refused is not null, refused = answer.refused
      from (select sent.rowid as place, value ->> 2 as refused
            from json_each(?) cross join records as sent
            where sent.account = ? and sent.id = value ->> 0 and sent.write_id = value ->> 1
+             and sent.trace ->> 'seen' is value ->> 3
            limit -1) as answer
      where records.rowid = answer.place`,
     [JSON.stringify(answers), account],
@@ -79,7 +88,7 @@ export async function countUnsent(sql: Sql, account: string): Promise<number> {
   return row?.count ?? 0;
 }
 
-export type RefusedRecord = StampedRecord & { fields: FieldIssues };
+export type RefusedRecord = StampedRecord & { kind: RecordKind; fields: FieldIssues };
 
 export async function selectRefused(
   sql: Sql,
@@ -90,7 +99,11 @@ export async function selectRefused(
     `select ${STAMPED_COLUMNS}, refused from ${UNSENT} and refused is not null limit ?`,
     [account, limit],
   );
-  return rows.map((row) => ({ ...toStamped(row), fields: JSON.parse(row.refused) }));
+  return rows.flatMap(({ kind, ...row }) =>
+    isKnownKind(kind)
+      ? { ...toStamped({ ...row, kind }), kind, fields: JSON.parse(row.refused) }
+      : [],
+  );
 }
 
 export async function clearRefusals(sql: Sql, account: string): Promise<void> {

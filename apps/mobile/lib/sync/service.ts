@@ -1,3 +1,4 @@
+import { RECORDS_CHANGED } from '@rare/core/contract/records/sync';
 import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -5,13 +6,14 @@ import { currentMember, currentRecordsAccount, useSession } from '../account/ses
 import { callAs } from '../api/call';
 import { onReconnect } from '../api/connection';
 import { onForeground } from '../clock';
+import { onServerEvent } from '../realtime/rooms';
 import { recordsDatabase } from '../records/database';
 import { announceChange, onRecordsChanged } from '../records/store';
 import { untilShown } from '../records/use-records';
 import { accountKey, readStored, writeStored } from '../storage/stored';
 import { sharedRuns } from '../turns';
 import { syncDevice } from './engine';
-import { countUnsent } from './ledger';
+import { countUnsent, readPosition } from './ledger';
 
 /** Lets a run of taps share one request. */
 const AFTER_EDIT_MS = 300;
@@ -78,6 +80,7 @@ function nextWaitMs(): number {
 export function startSync(accountId: string): () => void {
   let active = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = Promise.resolve();
   const syncIn = (ms: number): void => {
     clearTimeout(timer);
     if (active) timer = setTimeout(sync, ms);
@@ -85,15 +88,25 @@ export function startSync(accountId: string): () => void {
   const sync = async (): Promise<void> => {
     clearTimeout(timer);
     timer = undefined;
-    await syncNow();
+    await (running = syncNow());
     // An edit made meanwhile has set an earlier time already.
     if (timer === undefined) syncIn(nextWaitMs());
+  };
+  /** With no event, the socket has just connected and may have missed some. */
+  const catchUp = async (event?: { version: number }): Promise<void> => {
+    // This device's own push is announced too, often before its reply is here.
+    await running;
+    const known = await recordsDatabase
+      .read((sql) => readPosition(sql, accountId))
+      .catch(() => undefined);
+    if (active && (!event || event.version !== known?.version)) await sync();
   };
   const syncedAt = readStored<string>(syncedAtKey(accountId));
   useSyncStatus.setState({ syncedAt, isNewDevice: !syncedAt, failures: 0 }, true);
   const stops = [
     onForeground(sync),
     onReconnect(sync),
+    onServerEvent(RECORDS_CHANGED, catchUp),
     onRecordsChanged(({ source }) => source === 'local' && syncIn(AFTER_EDIT_MS)),
     useSession.subscribe((now, before) => before.expired && !now.expired && sync()),
   ];

@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from '@rare/core/contract/records/sync';
+import { RECORD_KINDS } from '@rare/core/contract/records/kinds';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { recordsDatabase, type Sql } from '../records/database';
 import { reclaimRecordsFile } from '../records/open';

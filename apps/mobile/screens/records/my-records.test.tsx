@@ -1,5 +1,6 @@
 import { errors } from '@rare/core/contract/errors';
-import { RECORD_KINDS, syncErrors, syncRoutes } from '@rare/core/contract/records/sync';
+import { RECORD_KINDS } from '@rare/core/contract/records/kinds';
+import { syncErrors, syncRoutes } from '@rare/core/contract/records/sync';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -86,6 +87,7 @@ test('a person is added, renamed, and removed with only their records, after ask
 test('someone removed while another phone added their medicine is listed until that goes too', async () => {
   await signIn();
   const id = newId();
+  await saveRecords([{ kind: 'person', id, body: { name: 'Elder' } }]);
   await saveRecords([{ kind: 'person', id, body: null }, ...history(id)]);
   show(<PeopleScreen />);
   await press('Remove Removed person');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
-import { changeVisit, hasPassed, openQuestions, type LocalVisit } from '../../lib/records/visits';
+import { editVisit, hasPassed, openQuestions, type LocalVisit } from '../../lib/records/visits';
 import { SPACE } from '../../lib/theme/tokens';
 import { toastWithUndo } from '../../lib/undo';
 import { visitText } from '../../locales/visits';
@@ -13,11 +13,8 @@ import { SyncMark } from '../records/parts/SyncMark';
 
 export function MarkDone({ visit, small }: { visit: LocalVisit; small?: boolean }): ReactElement {
   const t = useText(visitText);
-  const mark = (done: boolean): Promise<void> => changeVisit(visit.id, () => ({ done }));
-  const finish = async (): Promise<void> => {
-    await mark(true);
-    toastWithUndo(t('markedDone'), () => mark(false));
-  };
+  const finish = async (): Promise<void> =>
+    toastWithUndo(t('markedDone'), await editVisit(visit, { done: true }));
   const kind = small ? 'outline' : 'primary';
   return <Button {...{ small, kind }} icon="check" label={t('markDone')} onPress={finish} />;
 }

@@ -1,30 +1,42 @@
 import { errors, type FieldIssues } from '@rare/core/contract/errors';
-import { checkRecord, syncErrors } from '@rare/core/contract/records/sync';
+import { declarationOf, filingOf } from '@rare/core/contract/records/kinds';
+import { checkRecord, RECORDS_CHANGED, syncErrors } from '@rare/core/contract/records/sync';
 import type { PushReply, PushResult, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS } from '@rare/core/rules/local-time';
-import { isNewer } from '@rare/core/rules/records/stamp';
-import { sql, type SQL } from 'drizzle-orm';
+import { covers, mergeRecords } from '@rare/core/rules/records/merge';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { found, onViolation } from '../../db/results';
+import { STAMPED } from './records.service';
+import { recordCounters, records } from './records.tables';
+
+interface Stored {
+  epoch: string;
+  version: number;
+  previousVersion: number;
+  storedIds: string[];
+}
 
 /**
- * One statement, and so one transaction. `fresh` reads before the lock is held, which is safe
- * because stamps only grow: it may let a loser through, and the upsert compares again.
+ * Stores what needs no merging in one statement: new ids, and whole records that are later than all
+ * that is held. `fresh` reads before the lock is held, which is safe because stamps only grow: it
+ * may let a loser through, and the upsert compares again. `merged` records replace what is held.
  */
 const storeQuery = perContext(({ db }) => {
   const userId = sql`${sql.placeholder('userId')}::uuid`;
+  const merged = sql`${sql.placeholder('merged')}::boolean`;
   const step = (name: string, query: SQL) => db.$with(name, {}).as(query);
   const fresh = step(
     'fresh',
     sql`select sent.*, held.id is null as is_new, row_number() over () as place
-        from jsonb_to_recordset(${sql.placeholder('records')}::text::jsonb)
-          as sent(id text, kind text, body jsonb, "updatedAt" timestamptz, "writeId" uuid)
+        from jsonb_to_recordset(${sql.placeholder('records')}::text::jsonb) as sent(
+          id text, kind text, body jsonb, "updatedAt" timestamptz, "writeId" uuid, trace jsonb,
+          day date)
         left join lateral (
-          select id, updated_at, write_id from records
-          where user_id = ${userId} and id = sent.id limit 1
+          select id, updated_at from records where user_id = ${userId} and id = sent.id limit 1
         ) held on true
-        where held.id is null
-          or (sent."updatedAt", sent."writeId") > (held.updated_at, held.write_id)`,
+        where held.id is null or ${merged}
+          or (sent.trace is null and sent."updatedAt" > held.updated_at)`,
   );
   const counter = step(
     'counter',
@@ -37,17 +49,15 @@ const storeQuery = perContext(({ db }) => {
   );
   const stored = step(
     'stored',
-    sql`insert into records as held (user_id, id, kind, body, updated_at, write_id, version, day)
-        select ${userId}, id, kind, body, "updatedAt", "writeId", previous + place,
-          case when body is null then null
-               when kind = 'dose' then (body ->> 'date')::date
-               when kind = 'symptomEntry' then left(body ->> 'occurredAt', 10)::date
-               else date '9999-12-31' end
+    sql`insert into records as held
+          (user_id, id, kind, body, updated_at, write_id, trace, version, day)
+        select ${userId}, id, kind, body, "updatedAt", "writeId", trace, previous + place, day
         from fresh, counter
         on conflict (user_id, id) do update set
           kind = excluded.kind, body = excluded.body, updated_at = excluded.updated_at,
-          write_id = excluded.write_id, version = excluded.version, day = excluded.day
-        where (excluded.updated_at, excluded.write_id) > (held.updated_at, held.write_id)
+          write_id = excluded.write_id, trace = excluded.trace, version = excluded.version,
+          day = excluded.day
+        where ${merged} or (excluded.trace is null and excluded.updated_at > held.updated_at)
         returning id`,
   );
   return db
@@ -62,13 +72,64 @@ const storeQuery = perContext(({ db }) => {
     .prepare('store_records');
 });
 
-function latestOfEach(records: StampedRecord[]): Map<string, StampedRecord> {
-  const latest = new Map<string, StampedRecord>();
-  for (const record of records) {
-    const rival = latest.get(record.id);
-    if (!rival || isNewer(record, rival)) latest.set(record.id, record);
+function dayOf(record: StampedRecord): string | undefined {
+  if (!record.body) return undefined;
+  const byAge = declarationOf(record.kind)?.arrives === 'byAge';
+  return byAge ? filingOf(record).time?.slice(0, 10) : '9999-12-31';
+}
+
+async function store(
+  ctx: Context,
+  userId: string,
+  all: StampedRecord[],
+  merged: boolean,
+): Promise<Stored> {
+  const dated = all.map((record) => ({ ...record, day: dayOf(record) }));
+  const rows = await storeQuery(ctx)
+    .execute({ userId, merged, records: JSON.stringify(dated) })
+    .catch(
+      onViolation({
+        record_counters_within_limit: syncErrors.records_full,
+        // The account was deleted while this request waited.
+        record_counters_user_id_users_id_fk: errors.sign_in_required,
+        records_user_id_users_id_fk: errors.sign_in_required,
+      }),
+    );
+  return found(rows);
+}
+
+/** Merges with what is held, under the account's lock. A merge past a limit goes to `refusals`. */
+function mergeAndStore(
+  ctx: Context,
+  userId: string,
+  sent: Map<string, StampedRecord>,
+  refusals: Map<string, FieldIssues>,
+): Promise<Stored> {
+  return ctx.transaction(async () => {
+    const { db } = ctx;
+    await db.select().from(recordCounters).where(eq(recordCounters.userId, userId)).for('update');
+    const rows = await db
+      .select(STAMPED)
+      .from(records)
+      .where(and(eq(records.userId, userId), inArray(records.id, [...sent.keys()])));
+    const changed = rows.flatMap((held) => {
+      const record = sent.get(held.id);
+      if (!record || covers(held, record)) return [];
+      const { value, fields } = checkRecord(mergeRecords(held, record));
+      if (fields) refusals.set(held.id, fields);
+      return value ?? [];
+    });
+    return store(ctx, userId, changed, true);
+  });
+}
+
+function oneOfEach(all: StampedRecord[]): Map<string, StampedRecord> {
+  const byId = new Map<string, StampedRecord>();
+  for (const record of all) {
+    const earlier = byId.get(record.id);
+    byId.set(record.id, earlier ? mergeRecords(record, earlier) : record);
   }
-  return latest;
+  return byId;
 }
 
 function checkSent(input: unknown, latestMoment: string): ReturnType<typeof checkRecord> {
@@ -86,7 +147,7 @@ function nameByPlace(refusals: (FieldIssues | undefined)[]): FieldIssues {
   );
 }
 
-/** Stores each valid record whose stamp is greater than the one held, and answers for each. */
+/** Takes in each valid record's new writes, answers for each, and tells the account's devices. */
 export async function pushRecords(
   ctx: Context,
   userId: string,
@@ -95,26 +156,27 @@ export async function pushRecords(
   // A phone's clock may run fast, and what it logs as "now" is still true.
   const latestMoment = isoNow(ctx, DAY_MS);
   const checked = sent.map((input) => checkSent(input, latestMoment));
-  const latest = latestOfEach(checked.flatMap(({ value }) => value ?? []));
-  if (latest.size === 0)
+  const valid = oneOfEach(checked.flatMap(({ value }) => value ?? []));
+  if (valid.size === 0)
     throw errors.invalid_input(nameByPlace(checked.map(({ fields }) => fields)));
 
-  const rows = await storeQuery(ctx)
-    .execute({ userId, records: JSON.stringify([...latest.values()]) })
-    .catch(
-      onViolation({
-        record_counters_within_limit: syncErrors.records_full,
-        // The account was deleted while this request waited.
-        record_counters_user_id_users_id_fk: errors.sign_in_required,
-        records_user_id_users_id_fk: errors.sign_in_required,
-      }),
-    );
-  const { storedIds, ...position } = found(rows);
-  const stored = new Set(storedIds);
+  const first = await store(ctx, userId, [...valid.values()], false);
+  const left = new Map(valid);
+  for (const id of first.storedIds) left.delete(id);
+  const refusals = new Map<string, FieldIssues>();
+  const last = left.size > 0 ? await mergeAndStore(ctx, userId, left, refusals) : first;
+  const { epoch, version } = last;
+  // Another push may have come between the two steps, and its versions are not this one's.
+  const { previousVersion } = last.previousVersion === first.version ? first : last;
+  const stored = new Set([...first.storedIds, ...last.storedIds]);
+  if (stored.size > 0) ctx.realtime.emit([`user:${userId}`], RECORDS_CHANGED, { version });
+
   const results = checked.map(({ value, fields }): PushResult => {
-    if (!value) return { status: 'refused', fields };
-    const won = stored.has(value.id) && latest.get(value.id) === value;
-    return { status: won ? 'stored' : 'unchanged' };
+    if (!value || refusals.has(value.id))
+      return { status: 'refused', fields: value ? refusals.get(value.id) : fields };
+    const together = valid.get(value.id) ?? value;
+    const isOutdone = together !== value && !together.trace;
+    return { status: stored.has(value.id) && !isOutdone ? 'stored' : 'unchanged' };
   });
-  return { ...position, results, serverTime: isoNow(ctx) };
+  return { epoch, version, previousVersion, results, serverTime: isoNow(ctx) };
 }

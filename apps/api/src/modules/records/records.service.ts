@@ -1,5 +1,5 @@
 import type { Page } from '@rare/core/contract/page';
-import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
+import { OLDEST_RECORD_FORMAT, RECORD_FORMAT } from '@rare/core/contract/records/kinds';
 import { FIRST_PULLED_DAYS, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
@@ -10,8 +10,8 @@ import { keyset } from '../../db/keyset';
 import { jsonRows, unplanned } from '../../db/prepared';
 import { recordCounters, records } from './records.tables';
 
-const { id, kind, body, updatedAt, writeId, version, day } = records;
-const STAMPED = { id, kind, body, updatedAt, writeId };
+const { id, kind, body, updatedAt, writeId, trace, version, day } = records;
+export const STAMPED = { id, kind, body, updatedAt, writeId, trace };
 
 const WIDEST_ZONE_GAP_MS = 26 * HOUR_MS;
 
@@ -20,9 +20,9 @@ interface PageWanted {
   limit: number;
 }
 
-/** Neither side may handle a format that it does not know: it would strip fields. */
+/** A newer app's kinds and fields would be dropped here, so it keeps them until the server is updated. */
 export function requireFormat(format: number): void {
-  if (format < RECORD_FORMAT) throw syncErrors.app_outdated();
+  if (format < OLDEST_RECORD_FORMAT) throw syncErrors.app_outdated();
   if (format > RECORD_FORMAT) throw syncErrors.server_outdated();
 }
 
@@ -58,6 +58,7 @@ export async function pullRecords(
     until,
   });
   const nextCursor = until < head.version ? String(until) : null;
+  for (const record of head.items) record.trace ??= undefined;
   return { ...head, nextCursor, serverTime: isoNow(ctx) };
 }
 

@@ -1,5 +1,5 @@
-import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { MAX_RECORDS } from '@rare/core/contract/records/sync';
+import type { Trace } from '@rare/core/contract/records/trace';
 import { sql } from 'drizzle-orm';
 import { bigint, check, date, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -26,13 +26,15 @@ export const records = pgTable(
   {
     userId: ofUser(),
     id: text().notNull(),
-    kind: text().$type<RecordKind>().notNull(),
+    kind: text().notNull(),
     /** Null once deleted. */
     body: jsonb().$type<Record<string, unknown>>(),
     updatedAt: instant().notNull(),
     writeId: uuid().notNull(),
+    /** Null for a record written whole, under its one stamp. */
+    trace: jsonb().$type<Trace>(),
     version: bigint({ mode: 'number' }).notNull(),
-    /** The day of a dose or symptom entry. Everything else, being always current, has the last day. */
+    /** The day of a kind that arrives by age. Everything else, being always current, has the last day. */
     day: date(),
   },
   (table) => [

@@ -75,7 +75,11 @@ export default function PeopleScreen(): ReactElement {
           label={t('name')}
           name={editing.name}
           schema={personSchema}
-          onSave={(name) => savePerson(name, editing.id).then(() => toast(common('saved')))}
+          onSave={(name) =>
+            savePerson(name, editing.id ? { ...editing, id: editing.id } : undefined).then(() =>
+              toast(common('saved')),
+            )
+          }
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -1,10 +1,10 @@
 import type { RecordKind } from '@rare/core/contract/records/kinds';
-import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { setActivePerson } from '../../../lib/records/people';
+import type { RefusedRecord } from '../../../lib/sync/ledger';
 import { go } from '../../../navigation/go';
 
 /** Opens the screen on which a record is corrected or deleted. */
-export function openRecord({ id, kind, body }: StampedRecord): void {
+export function openRecord({ id, kind, body }: RefusedRecord): void {
   const medicationId = String(body?.medicationId ?? id);
   const screens: Record<RecordKind, () => void> = {
     person: () => go('People'),

@@ -21,6 +21,10 @@ type Name = Exclude<keyof EmergencyCard, 'personId'>;
 
 const NAMES = Object.keys(emergencyCard.omit({ personId: true }).shape) as Name[];
 
+function byField(valueOf: (name: Name) => string): Record<Name, string> {
+  return Object.fromEntries(NAMES.map((name) => [name, valueOf(name)])) as Record<Name, string>;
+}
+
 interface FormProps {
   personId: string | null;
   card: EmergencyCard | null;
@@ -34,13 +38,11 @@ function CardForm({ personId, card }: FormProps): ReactElement {
   const form = useForm({
     schema: emergencyCard,
     draft: `emergency:${personId}`,
-    initialValues: Object.fromEntries(NAMES.map((name) => [name, card?.[name] ?? ''])) as Record<
-      Name,
-      string
-    >,
+    stored: byField((name) => card?.[name] ?? ''),
+    describe: byField((name) => t(name)),
     toInput: (values) => ({ ...values, personId }),
     async onSubmit(body) {
-      await saveEmergencyCard(body);
+      await saveEmergencyCard(card ?? emergencyCard.parse({ personId }), body);
       savedAndGoBack();
     },
   });

@@ -1,12 +1,19 @@
 import { symptomEntryInput } from '@rare/core/contract/records/symptoms';
 import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
+import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { isBlank, tidyText } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
+import { same } from '../../../lib/forms/edits';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
+import {
+  setActivePerson,
+  useActivePersonId,
+  useListedPerson,
+  useWhose,
+} from '../../../lib/records/people';
 import type { Local } from '../../../lib/records/rows';
 import { saveEntry, useLastEntry, useSymptomChoices } from '../../../lib/records/symptoms';
 import { deleteWithUndo } from '../../../lib/records/undoable';
@@ -26,6 +33,7 @@ import {
   toInstant,
   type DayAndTime,
 } from '../../common/forms/WhenField';
+import { draftOf, passOnStrayDraft } from './drafts';
 import { SeverityField } from './SeverityField';
 import { SymptomField } from './SymptomField';
 import { TriggerFields } from './TriggerFields';
@@ -39,40 +47,56 @@ interface FormProps extends StartProps {
   title: string;
   personId: string | null;
   name: string;
+  list: ListedSymptom[];
 }
 
-function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactElement {
+function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): ReactElement {
   const t = useText(symptomText);
   const common = useText(commonText);
   const now = useNow();
-  const [id] = useState(() => entry?.id ?? newId());
+  const formats = useFormats();
+  const whose = useWhose();
   const listed = useListedPerson();
+  // Once, before the form reads its draft.
+  useState(() => !entry && passOnStrayDraft(personId, symptom, name, list));
+  const start = {
+    personId,
+    symptomName: name,
+    severity: String(entry?.severity ?? ''),
+    // Null is the moment of saving.
+    occurredAt: entry ? toDayAndTime(entry.occurredAt) : null,
+    durationMin: String(entry?.durationMin ?? ''),
+    note: entry?.note ?? '',
+    triggers: entry?.triggers ?? [],
+    otherTrigger: '',
+  };
+  const momentOf = (chosen: DayAndTime | null): string | null => {
+    if (!chosen) return new Date().toISOString();
+    // The field shows minutes, and the entry keeps its seconds.
+    return entry && same(chosen, start.occurredAt) ? entry.occurredAt : toInstant(chosen);
+  };
   const form = useForm({
     schema: symptomEntryInput(() => new Date(), entry?.occurredAt),
-    draft: entry ? undefined : `symptom:${personId}:${symptom}`,
-    initialValues: {
-      personId,
-      symptomName: name,
-      severity: String(entry?.severity ?? ''),
-      // Null until it is changed: the moment of saving, or an edited entry's own.
-      occurredAt: null as DayAndTime | null,
-      durationMin: String(entry?.durationMin ?? ''),
-      note: entry?.note ?? '',
-      triggers: entry?.triggers ?? [],
-      otherTrigger: '',
+    ...(entry ? { stored: start } : { initialValues: start, draft: draftOf(personId, symptom) }),
+    describe: {
+      personId: [common('whose'), (id) => whose(id) ?? ''],
+      symptomName: t('symptom'),
+      severity: t('severity'),
+      occurredAt: [t('when'), (at) => dotted(at?.day && formats.date(at.day), at?.time)],
+      durationMin: t('duration'),
+      note: t('note'),
+      triggers: [t('triggers'), (all) => all.join(', ')],
     },
     toInput: ({ occurredAt, triggers, otherTrigger, ...values }) => ({
       ...values,
       personId: entry ? values.personId : listed(values.personId),
       severity: typedNumber(values.severity),
       durationMin: typedNumber(values.durationMin),
-      occurredAt: occurredAt
-        ? toInstant(occurredAt)
-        : (entry?.occurredAt ?? new Date().toISOString()),
+      occurredAt: momentOf(occurredAt),
       triggers: [...new Set([...triggers, tidyText(otherTrigger)])].filter((one) => !isBlank(one)),
     }),
-    async onSubmit(input) {
-      await saveEntry(id, input, entry);
+    async onSubmit(input, _values, { id }) {
+      await saveEntry(entry?.id ?? id, input, entry);
       savedAndGoBack(entry ? common('saved') : t('logged', { name: input.symptomName }));
       setActivePerson(input.personId);
     },
@@ -94,7 +118,7 @@ function EntryForm({ entry, symptom, title, personId, name }: FormProps): ReactE
       <MomentField
         label={t('when')}
         {...field('occurredAt')}
-        value={values.occurredAt ?? toDayAndTime(entry?.occurredAt ?? now)}
+        value={values.occurredAt ?? toDayAndTime(now)}
       />
       <TextField optional label={t('duration')} inputMode="numeric" {...field('durationMin')} />
       <TextField optional multiline label={t('note')} {...field('note')} />
@@ -116,7 +140,7 @@ function Start({ entry, symptom }: StartProps): ReactElement {
       {({ symptoms }) => {
         const asked = starter ? t(starter) : symptomWithId(symptoms, symptom)?.name;
         const name = entry ? currentName(symptoms, entry) : (asked ?? '');
-        return <EntryForm {...{ entry, symptom, title, name }} personId={owner} />;
+        return <EntryForm {...{ entry, symptom, title, name }} personId={owner} list={symptoms} />;
       }}
     </LoadedScreen>
   );

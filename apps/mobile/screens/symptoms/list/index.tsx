@@ -5,9 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { dotted } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
+import { saveRecords } from '../../../lib/records/store';
 import { changeItems, loadSymptoms } from '../../../lib/records/symptoms';
-import { saveWithUndo } from '../../../lib/records/undoable';
 import { useRecords } from '../../../lib/records/use-records';
+import { toastWithUndo } from '../../../lib/undo';
 import { symptomText } from '../../../locales/symptoms';
 import { go } from '../../../navigation/go';
 import { ActivePerson } from '../../records/parts/ActivePerson';
@@ -19,8 +20,12 @@ import { Empty, Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 import { RenameSheet } from './RenameSheet';
 
-function apply(message: string, items: Saved<'symptom'>[], to: Partial<Symptom>): Promise<void> {
-  return saveWithUndo(message, changeItems(items, to), changeItems(items, {}));
+async function apply(
+  message: string,
+  items: Saved<'symptom'>[],
+  to: Partial<Symptom>,
+): Promise<void> {
+  toastWithUndo(message, await saveRecords(changeItems(items, to)));
 }
 
 interface ItemProps {
@@ -40,15 +45,14 @@ function ListItem({ symptom, list }: ItemProps): ReactElement {
     const items = merged.filter((item) => item.name === from);
     return apply(t('separated'), items, { mergedInto: null });
   };
-  const mergeInto = (target: ListedSymptom): Promise<void> => {
+  const mergeInto = async (target: ListedSymptom): Promise<void> => {
     close();
     // A merge that two phones made in a circle has left its mark on the target.
     const writes = [
       ...changeItems(own, { mergedInto: target.id }),
       ...changeItems(target.own, { mergedInto: null }),
     ];
-    const undo = changeItems([...own, ...target.own], {});
-    return saveWithUndo(t('merged', { name: target.name }), writes, undo);
+    toastWithUndo(t('merged', { name: target.name }), await saveRecords(writes));
   };
   const menu = (
     <Menu

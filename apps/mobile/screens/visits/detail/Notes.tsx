@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
+import { editVisit, type LocalVisit } from '../../../lib/records/visits';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
 import { Button } from '../../common/basics/Button';
@@ -20,9 +20,10 @@ function NotesSheet({ visit, onClose }: { visit: LocalVisit; onClose(): void }):
   const form = useForm({
     schema: visitBody.pick({ notes: true }),
     draft: `visit-notes:${visit.id}`,
-    initialValues: { notes: visit.notes ?? '' },
+    stored: { notes: visit.notes ?? '' },
+    describe: { notes: t('notes') },
     async onSubmit(change) {
-      await changeVisit(visit.id, () => change);
+      await editVisit(visit, change);
       onClose();
       toast(common('saved'));
     },

@@ -1,8 +1,10 @@
-import { MAX_QUESTIONS, question, type Question } from '@rare/core/contract/records/visits';
+import { MAX_QUESTIONS, question } from '@rare/core/contract/records/visits';
+import { listItems } from '@rare/core/rules/records/list-items';
 import type { ReactElement } from 'react';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { changeVisit, type LocalVisit } from '../../../lib/records/visits';
+import { addQuestion, removeQuestion, tickQuestion } from '../../../lib/records/visits';
+import type { LocalVisit } from '../../../lib/records/visits';
 import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
@@ -12,12 +14,10 @@ import { Rows } from '../../common/basics/Row';
 import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
 
-/** A visit's questions, ticked off as they are answered. A question is known by its text. */
+/** A visit's questions, ticked off as they are answered. */
 export function Questions({ visit }: { visit: LocalVisit }): ReactElement {
   const t = useText(visitText);
   const common = useText(commonText);
-  const change = (edit: (questions: Question[]) => Question[]): Promise<void> =>
-    changeVisit(visit.id, ({ questions }) => ({ questions: edit(questions) }));
 
   const form: Form<{ text: string }> = useForm({
     schema: question
@@ -33,39 +33,33 @@ export function Questions({ visit }: { visit: LocalVisit }): ReactElement {
     draft: `question:${visit.id}`,
     initialValues: { text: '' },
     async onSubmit({ text }) {
-      await change((all) => [...all, { text, asked: false }]);
+      await addQuestion(visit, text);
       form.reset();
     },
   });
 
-  const tick = (text: string, asked: boolean): Promise<void> =>
-    change((all) => all.map((one) => (one.text === text ? { text, asked } : one)));
-  const remove = async (removed: Question, index: number): Promise<void> => {
-    await change((all) => all.filter(({ text }) => text !== removed.text));
-    toastWithUndo(common('deleted'), () =>
-      change((all) => [...all.slice(0, index), removed, ...all.slice(index)]),
-    );
-  };
+  const remove = async (id: string): Promise<void> =>
+    toastWithUndo(common('deleted'), await removeQuestion(visit, id));
 
   return (
     <Section title={t('questions')}>
       {visit.questions.length > 0 && (
         <Rows>
-          {visit.questions.map((one, index) => (
-            <Inline key={one.text}>
+          {listItems(visit.questions).map((one) => (
+            <Inline key={one.id}>
               <Column grow>
                 <Toggle
                   kind="checkbox"
                   label={one.text}
                   value={one.asked}
-                  onChange={(asked) => tick(one.text, asked)}
+                  onChange={(asked) => tickQuestion(visit, one.id, asked)}
                 />
               </Column>
               <IconButton
                 bare
                 icon="xmark"
                 label={t('removeQuestion', { text: one.text })}
-                onPress={() => remove(one, index)}
+                onPress={() => remove(one.id)}
               />
             </Inline>
           ))}

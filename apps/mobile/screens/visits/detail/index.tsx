@@ -7,7 +7,7 @@ import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { setActivePerson, usePersonName } from '../../../lib/records/people';
 import { deleteWithUndo } from '../../../lib/records/undoable';
-import { changeVisit, hasPassed, type LocalVisit } from '../../../lib/records/visits';
+import { editVisit, hasPassed, type LocalVisit } from '../../../lib/records/visits';
 import { visitText } from '../../../locales/visits';
 import { go, goBack } from '../../../navigation/go';
 import { IconButton } from '../../common/basics/Button';
@@ -98,7 +98,7 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
           <Row
             icon="rotate-left"
             title={t('markNotDone')}
-            onPress={() => changeVisit(visitId, () => ({ done: false }))}
+            onPress={() => editVisit(visit, { done: false })}
           />
         )}
         <Row

@@ -1,11 +1,17 @@
 import { visit as visitBody, type LeadTime } from '@rare/core/contract/records/visits';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
+import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { setActivePerson, useActivePersonId, useListedPerson } from '../../../lib/records/people';
-import { hasPassed, saveVisit, type LocalVisit } from '../../../lib/records/visits';
+import {
+  setActivePerson,
+  useActivePersonId,
+  useListedPerson,
+  useWhose,
+} from '../../../lib/records/people';
+import { addVisit, editVisit, hasPassed, type LocalVisit } from '../../../lib/records/visits';
 import { askForReminders } from '../../../lib/reminders/permission';
+import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
 import { HospitalField } from '../../catalogues/HospitalField';
 import { MultiChips } from '../../common/forms/Chips';
@@ -30,34 +36,49 @@ interface FormProps {
 function VisitForm({ edited, previous }: FormProps): ReactElement {
   const t = useText(visitText);
   const activePersonId = useActivePersonId();
-  const [id] = useState(() => edited?.id ?? newId());
+  const common = useText(commonText);
+  const formats = useFormats();
+  const whose = useWhose();
   const model = edited ?? previous;
-  const unanswered = previous?.questions.filter(({ asked }) => !asked) ?? [];
+  const unanswered = (previous?.questions ?? []).flatMap(({ text, asked }) =>
+    asked ? [] : { text, asked },
+  );
   const listed = useListedPerson();
+  const start = {
+    personId: model ? model.personId : activePersonId,
+    hospitalName: model?.hospitalName ?? '',
+    department: model?.department ?? '',
+    at: {
+      day: edited ? toDayAndTime(edited.at).day : '',
+      time: model ? toDayAndTime(model.at).time : '',
+    },
+    leadTimes: model?.leadTimes ?? (['1d'] as LeadTime[]),
+    carryOver: true,
+  };
   const form = useForm({
     schema: visitBody,
-    draft: edited ? undefined : `visit:${previous?.id ?? activePersonId}`,
-    initialValues: {
-      personId: model ? model.personId : activePersonId,
-      hospitalName: model?.hospitalName ?? '',
-      department: model?.department ?? '',
-      at: {
-        day: edited ? toDayAndTime(edited.at).day : '',
-        time: model ? toDayAndTime(model.at).time : '',
-      },
-      leadTimes: model?.leadTimes ?? (['1d'] as LeadTime[]),
-      carryOver: true,
+    ...(edited
+      ? { stored: start }
+      : { initialValues: start, draft: `visit:${previous?.id ?? activePersonId}` }),
+    describe: {
+      personId: [common('whose'), (id) => whose(id) ?? ''],
+      hospitalName: t('hospital'),
+      department: t('department'),
+      at: [t('when'), ({ day, time }) => dotted(day && formats.date(day), time)],
+      leadTimes: [t('remind'), (all) => dotted(...all.map((one) => t(one))) || t('noReminder')],
     },
     toInput: ({ carryOver, at, ...values }) => ({
-      ...(edited ?? { done: false, questions: carryOver ? unanswered : [] }),
       ...values,
+      done: false,
+      questions: carryOver ? unanswered : [],
       personId: edited ? values.personId : listed(values.personId),
       at: toInstant(at),
     }),
-    async onSubmit(visit) {
+    async onSubmit(visit, _values, { id, changed }) {
       const passed = hasPassed(visit, new Date());
       // A visit moved into the future is one to be reminded of again.
-      await saveVisit(id, { ...visit, done: visit.done && passed });
+      if (edited) await editVisit(edited, passed ? changed : { ...changed, done: false });
+      else await addVisit(id, visit);
       if (!passed && visit.leadTimes.length > 0) void askForReminders();
       savedAndGoBack();
       setActivePerson(visit.personId);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { phoneNumber } from '../auth';
 import { optionalText } from '../fields';
+import { defineKind } from './define-kind';
 import { personId } from './people';
 
 export const emergencyCard = z.object({
@@ -20,3 +21,14 @@ export type EmergencyCard = z.infer<typeof emergencyCard>;
 export function emergencyCardId(owner: string | null): string {
   return `emergency:${owner ?? 'me'}`;
 }
+
+export const emergencyCardKind = defineKind({
+  body: emergencyCard,
+  time: null,
+  arrives: 'first',
+  parent: null,
+  person: 'own',
+  merge: { startsBlank: true },
+  exportAs: null,
+  summary: 'person',
+});

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant, optionalText, text } from '../fields';
+import { defineKind } from './define-kind';
 import { personId } from './people';
 
 /** An item of one person's symptom list. */
@@ -36,3 +37,25 @@ export function symptomEntryInput(now: () => Date, keptAt?: string): z.ZodType<S
   });
 }
 export type SymptomEntryInput = Omit<SymptomEntry, 'symptomId'>;
+
+export const symptomKind = defineKind({
+  body: symptom,
+  time: null,
+  arrives: 'first',
+  parent: null,
+  person: 'own',
+  merge: {},
+  exportAs: null,
+  summary: 'symptoms',
+});
+
+export const symptomEntryKind = defineKind({
+  body: symptomEntry,
+  time: 'occurredAt',
+  arrives: 'byAge',
+  parent: { kind: 'symptom', field: 'symptomId' },
+  person: 'own',
+  merge: { together: [['personId', 'symptomId', 'symptomName']] },
+  exportAs: 'symptomEntries',
+  summary: 'symptoms',
+});

@@ -5,7 +5,8 @@ import { id, instant } from '../fields';
 import { pageOf, pageQuery } from '../page';
 import { defineRoute } from '../route';
 import { check, type Checked } from '../validate';
-import { RECORD_BODIES, RECORD_FORMAT, type RecordKind } from './kinds';
+import { declarationOf, RECORD_FORMAT, RECORD_KINDS } from './kinds';
+import { timeOfMark, trace } from './trace';
 
 export const MAX_PUSH_RECORDS = 500;
 export const MAX_PULL_RECORDS = 1000;
@@ -14,33 +15,60 @@ export const MAX_RECORDS = 1_000_000;
 /** Doses and symptom entries of this many days reach a new phone before the rest. */
 export const FIRST_PULLED_DAYS = 35;
 
-export const RECORD_KINDS = Object.keys(RECORD_BODIES) as RecordKind[];
-
 export const syncErrors = defineErrors({
   app_outdated: [426, 'This app is too old to sync records. Update it.'],
   server_outdated: [409, 'This server is older than the app, and cannot store its records.'],
   records_full: [413, 'This account holds as many records as it may.'],
 });
 
-/** A record as it travels. Its body is null once deleted, and otherwise of its kind's schema. */
-export const stampedRecord = z.object({
+/**
+ * A record as it travels, under the stamp of its latest write. Its body is null once deleted, and
+ * otherwise of its kind's schema. With no trace it is a write of every field.
+ */
+const stampedRecord = z.object({
   id: z.string().min(1).max(200).refine(isStorable, 'unstorable_text'),
-  kind: z.enum(RECORD_KINDS),
+  kind: z
+    .string()
+    .regex(/^[a-zA-Z]{1,40}$/)
+    .meta({ examples: RECORD_KINDS }),
   updatedAt: instant,
   writeId: id,
   body: z.record(z.string(), z.unknown()).nullable(),
+  trace: trace.nullish(),
 });
 export type StampedRecord = z.infer<typeof stampedRecord>;
 
-/** Validates a record with its body. Issues are named as `updatedAt` or `body.severity`. */
-export function checkRecord(input: unknown): Checked<StampedRecord> {
-  const record = check(stampedRecord, input);
-  if (!record.value?.body) return record;
-  const body = check(RECORD_BODIES[record.value.kind], record.value.body);
-  if (!body.fields) return { value: { ...record.value, body: body.value } };
-  const named = Object.entries(body.fields).map(([path, issue]) => [`body.${path}`, issue]);
-  return { fields: Object.fromEntries(named) as FieldIssues };
+/** A pulled record that was changed and stamped anew still carries the trace of the old one. */
+function withOwnTrace({ trace: given, ...record }: StampedRecord): StampedRecord {
+  const latest = [given?.floor ?? '', ...(given?.seen ?? [])].sort().at(-1) ?? '';
+  return given && timeOfMark(latest) === record.updatedAt ? { ...record, trace: given } : record;
 }
+
+/**
+ * Validates a record with its body. Issues are named as `updatedAt` or `body.severity`. The server
+ * stores only the kinds and fields that it knows; a device keeps the others too.
+ */
+export function checkRecord(
+  input: unknown,
+  unknown: 'drop' | 'keep' = 'drop',
+): Checked<StampedRecord> {
+  const checked = check(stampedRecord, input);
+  if (checked.fields) return checked;
+  const record = withOwnTrace(checked.value);
+  const schema = declarationOf(record.kind)?.body;
+  if (!schema && unknown === 'drop') return { fields: { kind: 'invalid' } };
+  if (!schema || !record.body) return { value: record };
+  const body = check(schema, record.body);
+  if (body.fields) {
+    const named = Object.entries(body.fields).map(([path, issue]) => [`body.${path}`, issue]);
+    return { fields: Object.fromEntries(named) as FieldIssues };
+  }
+  const others = unknown === 'keep' ? record.body : {};
+  return { value: { ...record, body: { ...others, ...(body.value as object) } } };
+}
+
+/** The socket event that tells an account's devices of a new version to pull. */
+export const RECORDS_CHANGED = 'records:changed';
 
 const format = z.coerce.number<number>().int().min(0).max(1_000_000).default(RECORD_FORMAT);
 const limit = z.coerce.number<number>().int().min(1).max(MAX_PULL_RECORDS).default(500);
@@ -48,7 +76,7 @@ const limit = z.coerce.number<number>().int().min(1).max(MAX_PULL_RECORDS).defau
 /** Where the account stands on the server. It has no epoch before its first push. */
 const position = { epoch: id.nullable(), version: z.int(), serverTime: instant };
 
-/** `unchanged`: the server already has this write, or a later one. */
+/** `unchanged`: the server already has these writes, or later ones. */
 const pushResult = z.object({
   status: z.enum(['stored', 'unchanged', 'refused']),
   fields: z.record(z.string(), z.string()).optional(),

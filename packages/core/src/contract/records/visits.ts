@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { listItems } from '../../rules/records/list-items';
 import { instant, optionalText, text } from '../fields';
+import { defineKind } from './define-kind';
 import { personId } from './people';
 
 export const leadTime = z.enum(['1h', '1d']);
@@ -7,7 +9,17 @@ export type LeadTime = z.infer<typeof leadTime>;
 
 export const MAX_QUESTIONS = 30;
 
-export const question = z.object({ text: text(300), asked: z.boolean() });
+/** Devices that are apart can each fill the list, and none of their questions may be dropped. */
+const MAX_MERGED_QUESTIONS = 4 * MAX_QUESTIONS;
+
+export const question = z.object({
+  id: z
+    .string()
+    .regex(/^[\w-]{1,40}$/)
+    .optional(),
+  text: text(300),
+  asked: z.boolean(),
+});
 export type Question = z.infer<typeof question>;
 
 export const visit = z.object({
@@ -17,7 +29,22 @@ export const visit = z.object({
   at: instant,
   leadTimes: z.array(leadTime).max(2),
   done: z.boolean(),
-  questions: z.array(question).max(MAX_QUESTIONS).default([]),
+  questions: z
+    .array(question)
+    .max(MAX_MERGED_QUESTIONS)
+    .refine((all) => new Set(listItems(all).map(({ id }) => id)).size === all.length, 'invalid')
+    .default([]),
   notes: optionalText(5000),
 });
 export type Visit = z.infer<typeof visit>;
+
+export const visitKind = defineKind({
+  body: visit,
+  time: 'at',
+  arrives: 'first',
+  parent: null,
+  person: 'own',
+  merge: { lists: ['questions'] },
+  exportAs: 'visits',
+  summary: 'visits',
+});

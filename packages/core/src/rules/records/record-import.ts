@@ -54,7 +54,7 @@ export function readExport(bytes: ArrayBuffer | Uint8Array): StampedRecord[] {
   if (!Array.isArray(records)) throw exportFileErrors.export_incomplete();
   if (records.length > MAX_RECORDS) throw exportFileErrors.export_too_large();
   return records.map((input, place) => {
-    const { value, fields } = checkRecord(input);
+    const { value, fields } = checkRecord(input, 'keep');
     if (value?.body) return value;
     const [path, issue] = Object.entries(fields ?? {})[0] ?? ['body', 'required'];
     throw exportFileErrors.export_bad_record({ [`records.${place}.${path}`]: issue });

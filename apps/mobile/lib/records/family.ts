@@ -1,0 +1,79 @@
+// Records under a person, a medicine or a symptom, and what becomes of them when that is deleted.
+import { declarationOf, filingOf, RECORD_KINDS } from '@rare/core/contract/records/kinds';
+import type { StampedRecord } from '@rare/core/contract/records/sync';
+import type { Sql } from './database';
+import { STAMPED_COLUMNS, toStamped, type StampedRow } from './rows';
+
+export const PARENT_KINDS: string[] = [
+  ...new Set(['person', ...RECORD_KINDS.flatMap((kind) => declarationOf(kind).parent?.kind ?? [])]),
+];
+
+/** Everything under a record, the deepest first. It reads every row, to find unknown kinds too. */
+export async function idsUnder(sql: Sql, account: string, id: string): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ id: string }>(
+    `with theirs as (select id from records where account = ?1 and body ->> 'personId' = ?2)
+     select id from records
+     where account = ?1 and body is not null and (subject = ?2 or id in theirs or subject in theirs)
+     order by subject is null, at is null, at`,
+    [account, id],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** The ids of a record's parent and person, whether it is deleted and kept or not. */
+export function idsAbove({ kind, body, trace }: StampedRecord): string[] {
+  const { parentId, personId } = filingOf({ kind, body: body ?? trace?.kept ?? null });
+  return [parentId, personId].filter((id) => id !== null);
+}
+
+/** The person or medicine that a record was deleted with. */
+export function rootOf({ trace }: StampedRecord): string | undefined {
+  return trace?.deletions?.find((deletion) => deletion.with)?.with;
+}
+
+const underDeleted = (link: string): string => `select child.rowid
+  from records as gone indexed by records_deleted cross join json_each(?2) as known
+    cross join records as child
+  where gone.account = ?1 and gone.body is null
+    and gone.kind in (select value from json_each(?3))
+    and child.account = ?1 and child.kind = known.value and child.body is not null
+    and ${link} = +gone.id`;
+
+/** What the member has to look at: losing values, kept bodies, and records under a deleted one. */
+export async function selectUnsettled(sql: Sql, account: string): Promise<StampedRecord[]> {
+  const rows = await sql.getAllAsync<StampedRow>(
+    `select ${STAMPED_COLUMNS} from records where rowid in (
+       select rowid from records indexed by records_unsettled where account = ?1 and unsettled = 1
+       union ${underDeleted('child.subject')}
+       union ${underDeleted(`child.body ->> 'personId'`)})
+     order by updated_at desc`,
+    [account, JSON.stringify(RECORD_KINDS), JSON.stringify(PARENT_KINDS)],
+  );
+  return rows.map(toStamped);
+}
+
+/** Remembers what a pull has erased as part of a larger deletion, until the whole of that is here. */
+export async function setAside(
+  sql: Sql,
+  account: string,
+  erased: { root: string; record: StampedRecord }[],
+): Promise<void> {
+  if (erased.length === 0) return;
+  await sql.runAsync(
+    `insert or replace into set_aside (account, id, root, record)
+     select ?, value ->> '$.record.id', value ->> 'root', value ->> 'record' from json_each(?)`,
+    [account, JSON.stringify(erased)],
+  );
+}
+
+/** Removes and returns what was set aside, where its deletion has fully arrived or been undone. */
+export async function takeSetAside(sql: Sql, account: string): Promise<StampedRecord[]> {
+  const rows = await sql.getAllAsync<{ record: string }>(
+    `delete from set_aside where account = ?1 and (
+       exists (select 1 from records where account = ?1 and id = root and body is null) or
+       exists (select 1 from records where account = ?1 and id = set_aside.id and body is not null))
+     returning record`,
+    [account],
+  );
+  return rows.map(({ record }) => JSON.parse(record) as StampedRecord);
+}
