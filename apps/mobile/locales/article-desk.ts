@@ -42,8 +42,4 @@ export const articleDeskText = defineText('articleDesk', {
   },
   deleteTitle: { en: 'Delete this article?', ko: '이 글을 삭제할까요?' },
   deleteBody: { en: 'This cannot be undone.', ko: '삭제하면 되돌릴 수 없어요.' },
-  conflict: {
-    en: 'Another editor saved this article on {{time}}. Your changes are not saved yet.',
-    ko: '{{time}}에 다른 편집자가 이 글을 저장했어요. 내가 고친 내용은 아직 저장되지 않았어요.',
-  },
 });

@@ -22,6 +22,12 @@ export const associationAdminText = defineText('association-admin', {
     ko: '환우회에서 맡은 역할과 확인할 방법을 적어 주세요. 편집자만 읽어요.',
   },
   send: { en: 'Send request', ko: '등록 신청' },
+  arrivedTitle: { en: 'Your earlier request did arrive', ko: '앞서 보낸 신청이 이미 접수됐어요' },
+  arrivedBody: {
+    en: 'The editors have “{{name}}” as you first wrote it. Replace it with this text?',
+    ko: '‘{{name}}’ 신청이 처음 쓴 내용으로 접수되어 있어요. 지금 내용으로 바꿀까요?',
+  },
+  replaceRequest: { en: 'Replace it', ko: '지금 내용으로 바꾸기' },
   sent: {
     en: 'Request sent. You are notified of the decision.',
     ko: '신청했어요. 결과는 알림으로 알려 드려요.',

@@ -99,6 +99,10 @@ export const moderationText = defineText('moderation', {
     ko: '회원에게 보이는 내용이에요. 기록과 알림은 계속 쓸 수 있어요.',
   },
   suspendMember: { en: 'Suspend {{name}}', ko: '{{name}} 님 제한하기' },
+  replacesSuspension: {
+    en: 'Already suspended until {{until}} ({{reason}}). This replaces that suspension.',
+    ko: '이미 {{until}}까지 글쓰기가 정지되어 있어요({{reason}}). 새로 정하면 기존 정지를 대신해요.',
+  },
   suspendedOne: { en: 'Suspended from posting', ko: '글쓰기를 제한했어요' },
   lift: { en: 'Lift', ko: '해제' },
   lifted: { en: 'Suspension lifted', ko: '제한을 해제했어요' },

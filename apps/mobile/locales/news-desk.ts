@@ -126,6 +126,10 @@ export const newsDeskText = defineText('news-desk', {
     en: 'Not saved yet. Your changes are kept on this device.',
     ko: '아직 저장되지 않았어요. 고친 내용은 이 기기에 보관 중이에요.',
   },
+  broughtBack: {
+    en: 'Another editor had deleted this draft. Your changes have brought it back.',
+    ko: '다른 편집자가 삭제한 초안을 지금 내용으로 되살렸어요.',
+  },
   conflict: {
     en: '{{editor}} changed this summary while you were working ({{time}}). Your changes are not saved.',
     ko: '작업하는 동안 {{editor}} 님이 이 요약을 바꿨어요({{time}}). 내가 고친 내용은 아직 저장되지 않았어요.',

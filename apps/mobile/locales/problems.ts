@@ -28,6 +28,14 @@ export const problemText = defineCodes({
     en: 'This is no longer available.',
     ko: '삭제되었거나 볼 수 없는 내용이에요.',
   },
+  'error.id_taken': {
+    en: 'Your earlier try did arrive, as it was written then. Send again to add this as a second one.',
+    ko: '앞서 보낸 내용은 그때 쓴 그대로 등록됐어요. 한 번 더 보내면 지금 내용이 새로 등록돼요.',
+  },
+  'error.edit_conflict': {
+    en: 'This has changed since you opened it. Check it and try again.',
+    ko: '그사이 내용이 바뀌었어요. 확인한 뒤 다시 시도해 주세요.',
+  },
   'error.too_large': { en: 'This is too large to send.', ko: '용량이 너무 커서 보낼 수 없어요.' },
   'error.rate_limited': {
     en: 'That was a lot in a short time. Try again in a few minutes.',

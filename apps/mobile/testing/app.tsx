@@ -94,6 +94,7 @@ export function profileOf(overrides = {}) {
     email: 'member@test.example',
     phone: null,
     nickname: 'bluehour',
+    version: 1,
     consentAt: '2027-01-01T00:00:00.000Z',
     role: 'member',
     locale: 'en',

@@ -15,6 +15,7 @@ export const associationOf = (myRole, overrides = {}) => ({
   growth: [{ month: '2027-01', memberCount: 412, change: 18 }],
   withEditors: false,
   campaignsSupported: 0,
+  version: 1,
   ...overrides,
 });
 

@@ -9,11 +9,15 @@ export function draftKeyOf(name: string): string {
   return accountKey(useSession.getState().profile?.id, `draft:${name}`);
 }
 
+export const hasDraft = (name: string): boolean => readStored(draftKeyOf(name)) !== undefined;
+
 /** Format 1 kept a form's whole values, some under names that several places shared. */
 export interface EarlierDraft<Values> {
   name: string;
   /** Its values as today's form holds them. Undefined leaves it for the place where it belongs. */
   read?(kept: Values): Partial<Values> | undefined;
+  /** Whether it is known to have been typed over what is stored now. */
+  isCurrent?(kept: Values): boolean;
 }
 
 /** False when the device is full. */
@@ -23,7 +27,7 @@ export function keepDraft<Values>(key: string, edits: Edits<Values> | undefined)
 
 function upgrade<Values extends object>(
   key: string,
-  { name, read = (kept) => kept }: EarlierDraft<Values>,
+  { name, read = (kept) => kept, isCurrent }: EarlierDraft<Values>,
   shown: Values,
 ): Edits<Values> | undefined {
   const earlierKey = draftKeyOf(name);
@@ -31,8 +35,9 @@ function upgrade<Values extends object>(
   const values = kept && !('draftFormat' in kept) && read(kept);
   if (!values) return undefined;
   const fields = Object.entries(values).filter(([field]) => field in shown);
-  // Nothing says which of them were typed, so each that differs from a stored one is asked about.
-  const edits = { typed: Object.fromEntries(fields) as Partial<Values>, over: {}, id: kept.id };
+  // Otherwise nothing says who changed a field, so each that differs is asked about.
+  const over = isCurrent?.(kept) ? shown : {};
+  const edits = { typed: Object.fromEntries(fields) as Partial<Values>, over, id: kept.id };
   if (keepDraft(key, edits) && earlierKey !== key) tryToStore(earlierKey, undefined);
   return edits;
 }

@@ -34,22 +34,23 @@ export interface Copy<Values> {
   version?: number;
 }
 
-type Subject<Values> =
-  | (Copy<Values> & { initialValues?: never; refetch?(): Promise<Copy<Values>> })
-  | {
-      /** Where a new thing starts. Read once. */
-      initialValues: Values;
-      stored?: never;
-      version?: never;
-      refetch?: never;
-    };
+/** A form has either `stored` or `initialValues`. */
+interface Subject<Values> extends Partial<Copy<Values>> {
+  /** Where a new thing starts. Read once. */
+  initialValues?: Values;
+  /** Gets the server's copy after it has refused a save as stale. */
+  refetch?(): Promise<Copy<Values>>;
+}
 
 export type FormOptions<Values, Schema extends z.ZodType> = Subject<Values> & {
   /** The contract's own schema, so that form and server agree. */
   schema: Schema;
   /** Turns what was typed into the schema's input, such as text into numbers. */
   toInput?(values: Values): unknown;
-  /** A thrown `ApiError` lands beside the fields that it names, and what was typed stays. */
+  /**
+   * A thrown `ApiError` lands beside the fields that it names, and what was typed stays. So it
+   * does on a result of `false`, which says that nothing was saved after all.
+   */
   onSubmit(
     input: z.output<Schema>,
     values: Values,
@@ -57,9 +58,9 @@ export type FormOptions<Values, Schema extends z.ZodType> = Subject<Values> & {
   ): Promise<unknown>;
   /** Keeps unsent changes on the device, for this account. The name says whose and where. */
   draft?: string;
-  earlierDraft?: EarlierDraft<Values>;
+  earlierDraft?: NoInfer<EarlierDraft<Values>>;
   /** How fields are named when two versions are compared. */
-  describe?: Descriptions<Values>;
+  describe?: NoInfer<Descriptions<Values>>;
 };
 
 /**
@@ -72,7 +73,7 @@ export function editing<Thing extends { version: number }, Values>(
   load: (thing: Thing) => Promise<Thing>,
   blank?: Values,
 ): Subject<Values> {
-  if (!copy) return { initialValues: blank as Values };
+  if (!copy) return { initialValues: blank };
   const copyOf = (thing: Thing): Copy<Values> => ({
     stored: valuesOf(thing),
     version: thing.version,

@@ -1,12 +1,13 @@
-import { ApiError, errors, hasCode, type FieldIssues } from '@rare/core/contract/errors';
+import { isStale, ApiError, errors, hasCode, type FieldIssues } from '@rare/core/contract/errors';
 import { check } from '@rare/core/contract/validate';
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type * as z from 'zod';
 import { commonText } from '../../locales/common';
 import { useWordIssue, wordError } from '../i18n/problems';
 import { useText } from '../i18n/text';
 import { newId } from '../ids';
+import { oneAtATime } from '../turns';
 import { draftKeyOf, keepDraft, openDraft } from './drafts';
 import { merge, namesOf, NO_EDITS, pick, rebased, same, withTyped, type Edits } from './edits';
 import type { Clash, Copy, FormOptions, Sending } from './options';
@@ -31,7 +32,7 @@ export interface Form<Values> {
   clashes: Clash[];
   submit(): Promise<void>;
   /** Saves some other way than by submitting, such as automatically, and by the same rules. */
-  save(write: (values: Values, version: number) => Promise<unknown>): Promise<void>;
+  save(write: (values: Values, version: number) => Promise<Copy<Values>>): Promise<void>;
   submitting: boolean;
   /** Something was typed since the form opened. */
   dirty: boolean;
@@ -40,6 +41,13 @@ export interface Form<Values> {
   /** Drops what was typed, and the draft. */
   reset(): void;
 }
+
+/** Gives the copy that is stored afterwards, or only whether it saved. */
+type Write<Values> = (
+  values: Values,
+  version: number,
+  under: Values,
+) => Promise<Copy<Values> | boolean>;
 
 /** How often a save is merged and sent again while others keep saving first. */
 const MAX_MERGES = 3;
@@ -57,6 +65,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   );
   const [restored, setRestored] = useState(() => opened && merge(base, opened).changed.length > 0);
   const [failure, setFailure] = useState<unknown>();
+  const [inTurn] = useState(oneAtATime);
   const [saving, setSaving] = useState(0);
   const checked = (values: Values) => check(options.schema, toInput(values));
   const valuesOf = (edits: Edits<Values>): Values =>
@@ -64,12 +73,12 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
 
   const formik = useFormik<Edits<Values>>({
     initialValues: opened ?? NO_EDITS,
-    validate: (edits) => checked(valuesOf(edits)).fields as object | undefined,
+    validate: (): object | undefined => checked(valuesOf(latest.current.edits)).fields,
     validateOnBlur: false,
     async onSubmit(_edits, helpers) {
       setFailure(undefined);
       try {
-        await (stored ? save(send) : create());
+        await (stored ? save(async (...sent) => (await send(...sent)) !== false) : create());
       } catch (error) {
         if (error instanceof ApiError && error.fields) helpers.setErrors(error.fields);
         else setFailure(error);
@@ -78,12 +87,18 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   });
 
   // A save outlasts the render that began it, and often the screen.
-  const latest = useRef({ edits: formik.values, base, version: options.version });
+  const latest: RefObject<{ edits: Edits<Values>; base: Values; version?: number }> = useRef({
+    edits: formik.values,
+    base,
+    version: options.version,
+  });
   useEffect(() => void Object.assign(latest.current, { base, version: options.version }));
   function update(edits: Edits<Values>, keep = true): void {
     const { base } = latest.current;
+    // Checking again for anything but typing would wipe the issues that a refusal has named.
+    const typed = edits.typed !== latest.current.edits.typed;
     latest.current.edits = edits;
-    void formik.setValues(edits, formik.submitCount > 0);
+    void formik.setValues(edits, typed && formik.submitCount > 0);
     if (!draftKey) return;
     const { changed } = merge(base, edits);
     // All of a new thing is its author's, so a default such as the time is kept with the rest.
@@ -111,7 +126,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     const naming = (id?: string): Edits<Values> => ({ ...latest.current.edits, id });
     update(naming(latest.current.edits.id ?? newId()));
     try {
-      await send(valuesOf(latest.current.edits), 0);
+      if ((await send(valuesOf(latest.current.edits), 0)) === false) return;
     } catch (error) {
       // An earlier try arrived. The member is told, and sending again makes a second thing.
       if (hasCode(error, 'id_taken')) update(naming(undefined));
@@ -121,28 +136,30 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     setRestored(false);
   }
 
-  async function save(
-    write: (values: Values, version: number, under: Values) => Promise<unknown>,
-  ): Promise<void> {
+  async function mergeAndWrite(write: Write<Values>): Promise<void> {
     let copy: Copy<Values> = { stored: latest.current.base, version: latest.current.version };
-    setSaving((count) => count + 1);
-    try {
-      for (let merges = 0; ; merges++) {
-        const { values, changed, clashing } = merge(copy.stored, latest.current.edits);
-        if (clashing.length > 0) return;
-        try {
-          await write(values, copy.version ?? 0, copy.stored);
-          update(rebased(latest.current.edits, pick(values, changed)));
-          return setRestored(false);
-        } catch (error) {
-          const stale = hasCode(error, 'edit_conflict') && merges < MAX_MERGES;
-          if (!stale || !options.refetch) throw error;
-          copy = await options.refetch();
-        }
+    for (let merges = 0; ; merges++) {
+      const { values, changed, clashing } = merge(copy.stored, latest.current.edits);
+      if (clashing.length > 0) return;
+      try {
+        const saved = await write(values, copy.version ?? 0, copy.stored);
+        if (saved === false) return;
+        if (saved !== true)
+          Object.assign(latest.current, { base: saved.stored, version: saved.version });
+        update(
+          rebased(latest.current.edits, pick(saved === true ? values : saved.stored, changed)),
+        );
+        return setRestored(false);
+      } catch (error) {
+        if (!isStale(error) || !options.refetch || merges === MAX_MERGES) throw error;
+        copy = await options.refetch();
       }
-    } finally {
-      setSaving((count) => count - 1);
     }
+  }
+
+  function save(write: Write<Values>): Promise<void> {
+    setSaving((count) => count + 1);
+    return inTurn(() => mergeAndWrite(write)).finally(() => setSaving((count) => count - 1));
   }
 
   const edits = formik.values;
@@ -154,6 +171,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
   const clashes = clashing.map((name): Clash => {
     const settle = (kept: Values): void => {
       const { edits } = latest.current;
+      setFailure(undefined);
       const typed = { ...edits.typed, [name]: kept[name] };
       update(rebased({ ...edits, typed }, pick(base, [name])));
     };

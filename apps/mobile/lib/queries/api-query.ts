@@ -1,3 +1,4 @@
+import { isStale } from '@rare/core/contract/errors';
 import type { Page } from '@rare/core/contract/page';
 import type { Route, RouteInput, RouteReply } from '@rare/core/contract/route';
 import { MINUTE_MS } from '@rare/core/rules/local-time';
@@ -78,7 +79,18 @@ export function keepReply<R extends Route>(route: R, input: RouteInput<R>): Prom
   return queryClient.prefetchQuery({ ...oneQuery(route, input), ...AHEAD });
 }
 
-/** The same for a list's first page. Gives the items that the device then has. */
+/** The server's copy as it is now, which the screens that show it then follow. */
+export async function refetchReply<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+): Promise<RouteReply<R>> {
+  const { queryKey, queryFn } = oneQuery(route, input);
+  const reply = await queryFn();
+  queryClient.setQueryData(queryKey, reply);
+  return reply;
+}
+
+/** As `keepReply`, for a list's first page. Gives the items that the device then has. */
 export async function keepList<R extends Route>(
   route: R,
   input: RouteInput<R>,
@@ -110,9 +122,12 @@ export async function reload(...routes: Route[]): Promise<void> {
   await Promise.all(routes.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
 }
 
-/** A write's reply, once the routes that it outdates have been reloaded. */
+/** A write's reply, once the routes that it outdates have been reloaded. A stale one reloads too. */
 export async function reloadAfter<Reply>(write: Promise<Reply>, routes: Route[]): Promise<Reply> {
-  const reply = await write;
+  const reply = await write.catch(async (error: unknown) => {
+    if (isStale(error)) await reload(...routes);
+    throw error;
+  });
   await reload(...routes);
   return reply;
 }

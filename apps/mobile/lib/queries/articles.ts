@@ -5,7 +5,8 @@ import type { Page } from '@rare/core/contract/page';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
 import {
-  cachedItems,
+  patchReplies,
+  refetchReply,
   discard,
   reload,
   useApiList,
@@ -33,12 +34,12 @@ export function useDeskArticles(status: ArticleStatus): ListResult<ArticleSummar
   return useApiList(articleRoutes.desk, { query: { status } });
 }
 
-export function cachedArticles(): ArticleSummary[] {
-  return [...cachedItems(articleRoutes.desk), ...cachedItems(articleRoutes.list)];
-}
-
 export function useDeskArticle(id: string): UseQueryResult<Article> {
   return useApiQuery(articleRoutes.open, { params: { id } });
+}
+
+export function refetchDeskArticle({ id }: { id: string }): Promise<Article> {
+  return refetchReply(articleRoutes.open, { params: { id } });
 }
 
 async function outdateArticles(): Promise<void> {
@@ -49,15 +50,12 @@ async function outdateArticles(): Promise<void> {
 }
 
 export async function saveArticle(id: string, body: ArticleInput): Promise<void> {
-  await call(articleRoutes.save, { params: { id }, body });
+  const saved = await call(articleRoutes.save, { params: { id }, body });
+  patchReplies(articleRoutes.open, (cached) => (cached.id === id ? saved : cached));
   await outdateArticles();
 }
 
 export async function removeArticle(id: string): Promise<void> {
   await call(articleRoutes.remove, { params: { id } });
   await outdateArticles();
-}
-
-export function fetchDeskArticle(id: string): Promise<Article> {
-  return call(articleRoutes.open, { params: { id } });
 }

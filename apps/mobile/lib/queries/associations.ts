@@ -3,6 +3,7 @@ import { associationRequestRoutes as requestRoutes } from '@rare/core/contract/a
 import type { Association, AssociationInput, Host } from '@rare/core/contract/associations';
 import type { associationQuery, AssociationRequest } from '@rare/core/contract/associations';
 import type { AssociationSummary, requestInput } from '@rare/core/contract/associations';
+import { errors } from '@rare/core/contract/errors';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { programmeRoutes } from '@rare/core/contract/programmes';
 import { surveyRoutes } from '@rare/core/contract/surveys';
@@ -10,7 +11,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
 import { useRoom } from '../realtime/rooms';
-import { cachedItems, reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  reloadAfter,
+  refetchReply,
+  reload,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 
 export function useAssociations(
   query: z.input<typeof associationQuery>,
@@ -21,6 +29,10 @@ export function useAssociations(
 
 export function useAssociation(id: string): UseQueryResult<Association> {
   return useApiQuery(associationRoutes.get, { params: { id } });
+}
+
+export function refetchAssociation({ id }: { id: string }): Promise<Association> {
+  return refetchReply(associationRoutes.get, { params: { id } });
 }
 
 /** Keeps an association's page and its lists current while a member has them open. */
@@ -43,9 +55,13 @@ export function useMyRequests(enabled = true): ListResult<AssociationRequest> {
   return useApiList(requestRoutes.mine, { query: { limit: 100 } }, { enabled });
 }
 
-/** An approved request is listed as the association that has its id. */
-export function cachedRequests(): { id: string }[] {
-  return [...cachedItems(requestRoutes.mine), ...cachedItems(associationRoutes.list)];
+export async function refetchRequest({ id }: { id: string }): Promise<AssociationRequest> {
+  const { items } = await reloadAfter(call(requestRoutes.mine, { query: { limit: 100 } }), [
+    requestRoutes.mine,
+  ]);
+  const request = items.find((one) => one.id === id);
+  if (!request) throw errors.not_found();
+  return request;
 }
 
 export function useWaitingRequests(): ListResult<AssociationRequest> {
@@ -62,12 +78,18 @@ export async function withdrawRequest(id: string): Promise<void> {
   await reload(requestRoutes.mine);
 }
 
-export async function approveRequest(id: string): Promise<void> {
-  await call(requestRoutes.approve, { params: { id } });
-  await reload(requestRoutes.waiting, requestRoutes.mine, associationRoutes.list);
+const DECIDED = [requestRoutes.waiting, requestRoutes.mine, associationRoutes.list];
+
+export function approveRequest({ id, version }: AssociationRequest): Promise<unknown> {
+  return reloadAfter(call(requestRoutes.approve, { params: { id }, body: { version } }), DECIDED);
 }
 
-export async function declineRequest(id: string, reason: string): Promise<void> {
-  await call(requestRoutes.decline, { params: { id }, body: { reason } });
-  await reload(requestRoutes.waiting, requestRoutes.mine);
+export function declineRequest(
+  { id, version }: AssociationRequest,
+  reason: string,
+): Promise<unknown> {
+  return reloadAfter(
+    call(requestRoutes.decline, { params: { id }, body: { reason, version } }),
+    DECIDED,
+  );
 }

@@ -9,7 +9,7 @@ import { onForeground } from '../clock';
 import { accountKey, readStored, tryToStore, writeStored } from '../storage/stored';
 
 /** Raise it when a reply's shape changes, so that no screen meets an old copy. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const MAX_CACHE_CHARACTERS = 1_500_000;
 const SAVE_DELAY_MS = 300;
 const NO_LONGER_YOURS = [403, 404, 410];

@@ -1,5 +1,6 @@
 import { commentRoutes, type Comment, type CommentInput } from '@rare/core/contract/comments';
-import type { OwnComment } from '@rare/core/contract/comments';
+import type { CommentEdit, OwnComment } from '@rare/core/contract/comments';
+import { errors } from '@rare/core/contract/errors';
 import { postRoutes } from '@rare/core/contract/posts';
 import { call } from '../api/call';
 import { useRoom } from '../realtime/rooms';
@@ -18,7 +19,13 @@ export function useLiveComments(postId: string): ListResult<Comment> {
   return useApiList(commentRoutes.list, { params: { id: postId }, query: { limit: PAGE_SIZE } });
 }
 
-export const cachedComments = (): Comment[] => cachedItems(commentRoutes.list);
+/** A comment of the open thread, as it is now. */
+export async function refetchComment({ id }: Comment): Promise<Comment> {
+  await reload(commentRoutes.list);
+  const comment = cachedItems(commentRoutes.list).find((one) => one.id === id);
+  if (!comment) throw errors.not_found();
+  return comment;
+}
 
 export function useOwnComments(): ListResult<OwnComment> {
   return useApiList(commentRoutes.mine, { query: {} });
@@ -33,8 +40,8 @@ export function createComment(postId: string, body: CommentInput): Promise<void>
   return afterWrite(call(commentRoutes.create, { params: { id: postId }, body }));
 }
 
-export function editComment(id: string, body: string): Promise<void> {
-  return afterWrite(call(commentRoutes.edit, { params: { id }, body: { body } }));
+export function editComment(id: string, body: CommentEdit): Promise<void> {
+  return afterWrite(call(commentRoutes.edit, { params: { id }, body }));
 }
 
 export function deleteComment(id: string): Promise<void> {

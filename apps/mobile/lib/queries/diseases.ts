@@ -1,6 +1,6 @@
 import { diseaseRoutes, type Disease, type DiseaseFacts } from '@rare/core/contract/diseases';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useApiList, useApiQuery, type ListResult } from './api-query';
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
 
 export function useDiseaseSearch(q: string, limit = 8): ListResult<Disease> {
   return useApiList(diseaseRoutes.search, { query: { q, limit } }, { keepPrevious: true });
@@ -12,4 +12,8 @@ export function useDiseaseFacts(id: string | undefined): UseQueryResult<DiseaseF
     { params: { id: id ?? '' } },
     { enabled: id !== undefined },
   );
+}
+
+export function refetchDiseaseFacts({ id }: { id: string }): Promise<DiseaseFacts> {
+  return refetchReply(diseaseRoutes.facts, { params: { id } });
 }

@@ -16,6 +16,10 @@ export function useOwnSuspension(): Suspension | undefined {
   return useApiQuery(routes.standing, {}, { persist: false }).data?.suspension ?? undefined;
 }
 
+export function useSuspensionOf(id: string): Suspension | undefined {
+  return useApiQuery(routes.suspensionOf, { params: { id } }).data?.suspension ?? undefined;
+}
+
 export function useReportQueue(): ListResult<ReportCase> {
   return useApiList(routes.queue, FIRST_PAGE);
 }
@@ -39,9 +43,15 @@ export async function setBlocked(id: string, blocked: boolean): Promise<void> {
   await reload(routes.blocked);
 }
 
+const ACTED_ON = [routes.queue, routes.log, routes.suspended, routes.suspensionOf];
+
 async function afterAct(act: Promise<unknown>): Promise<void> {
-  await act;
-  void reload(routes.queue, routes.log, routes.suspended, ...WRITING_ROUTES);
+  try {
+    await act;
+  } finally {
+    // After a refusal too, so that the editor sees what has changed.
+    void reload(...ACTED_ON, ...WRITING_ROUTES);
+  }
 }
 
 export async function decide(body: DecisionInput): Promise<void> {

@@ -4,7 +4,14 @@ import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import type { RouteInput, RouteReply } from '@rare/core/contract/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
-import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  patchReplies,
+  refetchReply,
+  reload,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 import { reloadNews } from './news';
 
 type Change = 'saveDraft' | 'publish' | 'unschedule' | 'correct' | 'retract';
@@ -17,8 +24,8 @@ export function useDeskSummary(id: string): UseQueryResult<RouteReply<typeof des
   return useApiQuery(desk.get, { params: { id } });
 }
 
-export function loadDeskSummary(id: string): Promise<DeskSummary> {
-  return call(desk.get, { params: { id } });
+export function refetchDeskSummary(id: string): Promise<DeskSummary> {
+  return refetchReply(desk.get, { params: { id } });
 }
 
 export function useRevisions(id: string): ListResult<NewsRevision> {
@@ -31,6 +38,9 @@ export async function changeSummary<Name extends Change>(
 ): Promise<DeskSummary> {
   // Every change replies alike, and the signature has tied the input to its route.
   const summary = await call(desk[name] as typeof desk.unschedule, input as never);
+  patchReplies(desk.get, (cached) =>
+    cached.id === summary.id ? { ...cached, ...summary } : cached,
+  );
   void reload(desk.list, desk.revisions);
   if (name !== 'saveDraft') void Promise.all([reload(desk.coverage), reloadNews()]);
   return summary;

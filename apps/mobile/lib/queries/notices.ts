@@ -5,7 +5,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
 import {
-  cachedItems,
+  refetchReply,
   patchReplies,
   reload,
   useApiList,
@@ -17,10 +17,12 @@ export function useNotices(associationId: string, enabled: boolean): ListResult<
   return useApiList(noticeRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
 }
 
-export const cachedNotices = (): NoticeSummary[] => cachedItems(noticeRoutes.list);
-
 export function useNotice(id: string): UseQueryResult<Notice> {
   return useApiQuery(noticeRoutes.get, { params: { id } });
+}
+
+export function refetchNotice({ id }: { id: string }): Promise<Notice> {
+  return refetchReply(noticeRoutes.get, { params: { id } });
 }
 
 async function keep(notice: Notice): Promise<Notice> {

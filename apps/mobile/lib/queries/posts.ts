@@ -4,7 +4,14 @@ import type { PostEdit, PostInput } from '@rare/core/contract/posts';
 import type { RouteInput, RouteReply } from '@rare/core/contract/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
-import { patchItems, patchReplies, reload, useApiList, useApiQuery } from './api-query';
+import {
+  refetchReply,
+  patchItems,
+  patchReplies,
+  reload,
+  useApiList,
+  useApiQuery,
+} from './api-query';
 import type { ListResult } from './api-query';
 import { dropPosts, POST_LISTS } from './cached-posts';
 import { converge } from './converge';
@@ -46,6 +53,10 @@ export function useBookmarks(): ListResult<Post> {
 
 export function usePost(id: string): UseQueryResult<PostDetail> {
   return useApiQuery(postRoutes.read, { params: { id } });
+}
+
+export function refetchPost({ id }: { id: string }): Promise<PostDetail> {
+  return refetchReply(postRoutes.read, { params: { id } });
 }
 
 export function reloadFeeds(): Promise<void> {

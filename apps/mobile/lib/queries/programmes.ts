@@ -9,7 +9,7 @@ import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
 import {
-  cachedItems,
+  refetchReply,
   reload,
   reloadAfter,
   useApiList,
@@ -29,10 +29,12 @@ export function useProgrammes(id: string, enabled: boolean): ListResult<Programm
   return useApiList(programmeRoutes.list, { params: { id }, query: {} }, { enabled });
 }
 
-export const cachedProgrammes = (): ProgrammeSummary[] => cachedItems(programmeRoutes.list);
-
 export function useProgramme(id: string): UseQueryResult<Programme> {
   return useApiQuery(programmeRoutes.get, { params: { id } });
+}
+
+export function refetchProgramme({ id }: { id: string }): Promise<Programme> {
+  return refetchReply(programmeRoutes.get, { params: { id } });
 }
 
 export function useMyApplications(): ListResult<SentApplication> {

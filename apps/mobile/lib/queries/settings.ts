@@ -1,4 +1,4 @@
-import { accountRoutes, type onboardingInput } from '@rare/core/contract/account';
+import { type Profile, accountRoutes, type onboardingInput } from '@rare/core/contract/account';
 import type { Language } from '@rare/core/contract/fields';
 import {
   mailRoutes,
@@ -29,6 +29,12 @@ export async function onboard(body: z.input<typeof onboardingInput>): Promise<vo
 
 export async function claimEditor(token: string): Promise<void> {
   setProfile(await call(accountRoutes.claimEditor, { body: { token } }));
+}
+
+export async function refetchProfile(): Promise<Profile> {
+  const profile = await call(accountRoutes.me);
+  setProfile(profile);
+  return profile;
 }
 
 export async function changeProfile(body: z.input<typeof profileChange>): Promise<void> {

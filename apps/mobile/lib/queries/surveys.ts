@@ -7,7 +7,7 @@ import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
 import {
-  cachedItems,
+  refetchReply,
   reload,
   reloadAfter,
   useApiList,
@@ -22,10 +22,12 @@ export function useSurveys(associationId: string, enabled: boolean): ListResult<
   return useApiList(surveyRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
 }
 
-export const cachedSurveys = (): SurveySummary[] => cachedItems(surveyRoutes.list);
-
 export function useSurvey(id: string): UseQueryResult<Survey> {
   return useApiQuery(surveyRoutes.get, { params: { id } });
+}
+
+export function refetchSurvey({ id }: { id: string }): Promise<Survey> {
+  return refetchReply(surveyRoutes.get, { params: { id } });
 }
 
 export function useMyResponse(id: string): UseQueryResult<OwnResponse> {
@@ -50,8 +52,13 @@ export function editSurvey(id: string, body: z.output<typeof surveyInput>): Prom
 
 export type SurveyStep = 'publish' | 'close' | 'remind' | 'publishResults';
 
-export async function takeSurveyStep(id: string, step: SurveyStep): Promise<void> {
-  await reloadAfter(call(surveyRoutes[step], { params: { id } }), OUTDATED);
+export async function takeSurveyStep({ id, version }: Survey, step: SurveyStep): Promise<void> {
+  const params = { id };
+  const taken: Promise<unknown> =
+    step === 'publish'
+      ? call(surveyRoutes.publish, { params, body: { version } })
+      : call(surveyRoutes[step], { params });
+  await reloadAfter(taken, OUTDATED);
 }
 
 export async function removeSurvey(id: string): Promise<void> {

@@ -10,7 +10,14 @@ import type { trialFilter, UnlinkedCondition } from '@rare/core/contract/trials'
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
-import { patchReplies, reload, useApiList, useApiQuery, type ListResult } from './api-query';
+import {
+  refetchReply,
+  patchReplies,
+  reload,
+  useApiList,
+  useApiQuery,
+  type ListResult,
+} from './api-query';
 
 export type TrialFilter = z.input<typeof trialFilter>;
 
@@ -20,6 +27,10 @@ export function useTrials(filter: TrialFilter): ListResult<TrialSummary> {
 
 export function useTrial(id: string): UseQueryResult<Trial> {
   return useApiQuery(trialRoutes.get, { params: { id } });
+}
+
+export function refetchTrial({ id }: { id: string }): Promise<Trial> {
+  return refetchReply(trialRoutes.get, { params: { id } });
 }
 
 export function useCountryList(): UseQueryResult<Page<Country>> {
@@ -32,10 +43,11 @@ export async function setFollowing(id: string, following: boolean): Promise<void
   void reload(trialRoutes.get, trialRoutes.list);
 }
 
-export async function saveTrial(id: string | undefined, body: TrialInput): Promise<Trial> {
-  const saved = await (id
-    ? call(trialRoutes.update, { params: { id }, body })
-    : call(trialRoutes.create, { body }));
+/** Version 0 adds it. */
+export async function saveTrial(id: string, version: number, input: TrialInput): Promise<Trial> {
+  const saved = await (version > 0
+    ? call(trialRoutes.update, { params: { id }, body: { ...input, version } })
+    : call(trialRoutes.create, { body: { ...input, id } }));
   patchReplies(trialRoutes.get, (trial) => (trial.id === id ? saved : trial));
   void reload(trialRoutes.list, trialRoutes.countries);
   return saved;

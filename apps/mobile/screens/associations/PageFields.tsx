@@ -1,6 +1,7 @@
 import type { Association } from '@rare/core/contract/associations';
 import type { DiseaseName } from '@rare/core/contract/diseases';
 import type { ReactElement } from 'react';
+import { type Descriptions } from '../../lib/forms/options';
 import type { Form } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { associationAdminText } from '../../locales/association-admin';
@@ -22,6 +23,17 @@ export function pageValues(page: Partial<Pick<Association, keyof PageValues>>): 
 
 export function pageInput({ diseases, ...values }: PageValues): object {
   return { ...values, diseaseIds: diseases.map(({ id }) => id) };
+}
+
+export function usePageLabels(): Descriptions<PageValues> {
+  const t = useText(associationAdminText);
+  return {
+    name: t('name'),
+    diseases: t('diseases'),
+    description: t('description'),
+    contact: t('contact'),
+    website: t('website'),
+  };
 }
 
 /** An association's public page, as it is registered and later edited. */

@@ -1,12 +1,12 @@
 import { associationRequestRoutes as requests } from '@rare/core/contract/associations';
 import { associationErrors, associationRoutes } from '@rare/core/contract/associations';
+import { errors } from '@rare/core/contract/errors';
 import { membershipErrors, membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { draftKeyOf } from '../../lib/forms/drafts';
 import { newId } from '../../lib/ids';
-import { keepList } from '../../lib/queries/api-query';
 import { queryClient } from '../../lib/queries/client';
 import { watchMemberships } from '../../lib/queries/memberships';
 import { useSubscriptions } from '../../lib/realtime/rooms';
@@ -45,6 +45,7 @@ const NOTICE = {
   campaign: true,
   supportCount: 2,
   supported: false,
+  version: 1,
   publishedAt: '2027-01-02T00:00:00.000Z',
   editedAt: null,
   association: hostFor('member'),
@@ -54,6 +55,7 @@ const REQUEST = {
   note: 'I chair it.',
   nickname: 'maple',
   status: 'pending',
+  version: 1,
   reason: null,
   createdAt: NOTICE.publishedAt,
 };
@@ -179,7 +181,7 @@ test('an editor declines a request with a reason', async () => {
   await type('Reason', 'No contact');
   await press('Decline request');
   await screen.findByText('Declined');
-  expect(sentTo(decline).body).toEqual({ reason: 'No contact' });
+  expect(sentTo(decline).body).toEqual({ reason: 'No contact', version: 1 });
 });
 
 test('a manager edits the page and appoints another manager', async () => {
@@ -253,23 +255,26 @@ test('a new notice is members-only unless its manager says otherwise', async () 
   expect(sentTo(publish).body).toMatchObject({ title: 'Meeting', membersOnly: true, pinned: true });
 });
 
-test.each([true, false])(
-  'a leftover draft keeps its id until it is listed (%s)',
-  async (listed) => {
-    writeStored(draftKeyOf(`notice:${associationId}`), {
-      id: NOTICE.id,
-      title: 'Old',
-      body: 'Kept',
-    });
-    answerAssociation('manager');
-    answer(noticeRoutes.list, listed ? pageOf(NOTICE) : pageOf());
-    await keepList(noticeRoutes.list, { params: { id: associationId }, query: {} });
-    const publish = answer(noticeRoutes.publish, NOTICE);
-    show(<NewNoticeScreen associationId={associationId} />);
-    await type('Title', 'Another matter');
-    await press('Publish and notify members');
-    await screen.findByText('Published');
-    const { id, body } = sentTo(publish).body;
-    expect([id !== NOTICE.id, body]).toEqual([listed, 'Kept']);
-  },
-);
+test('a stale save is merged, so a notice that became members-only stays so', async () => {
+  const opened = { ...NOTICE, association: hostFor('manager'), membersOnly: false };
+  answer(noticeRoutes.get, opened);
+  const edit = answer(noticeRoutes.edit, ({ body }) =>
+    body.version === 2 ? opened : Promise.reject(errors.edit_conflict()),
+  );
+  show(<EditNoticeScreen noticeId={NOTICE.id} />);
+  await type('Title', 'My title');
+  answer(noticeRoutes.get, { ...opened, membersOnly: true, version: 2 });
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(sentTo(edit).body).toMatchObject({ title: 'My title', membersOnly: true });
+});
+
+test('a notice’s draft of format 1 opens, and is sent under its id', async () => {
+  writeStored(draftKeyOf(`notice:${associationId}`), { id: NOTICE.id, title: 'Old', body: 'Kept' });
+  answerAssociation('manager');
+  const publish = answer(noticeRoutes.publish, NOTICE);
+  show(<NewNoticeScreen associationId={associationId} />);
+  await press('Publish and notify members');
+  await screen.findByText('Published');
+  expect(sentTo(publish).body).toMatchObject({ id: NOTICE.id, title: 'Old', body: 'Kept' });
+});

@@ -1,5 +1,4 @@
 import type { Host } from '@rare/core/contract/associations';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useMember } from '../../lib/account/session';
 import type { Action } from '../../lib/feedback';
@@ -9,7 +8,6 @@ import { associationCodes } from '../../locales/codes/associations';
 import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
 import { ensureMember, goToTab } from '../../navigation/go';
-import { Fresh } from '../frames/Fresh';
 import { LoadedScreen, type LoadedScreenProps } from '../frames/LoadedScreen';
 import { Screen } from '../frames/Screen';
 import { Empty } from '../common/loading/states';
@@ -59,17 +57,6 @@ export function ManagerGate<Data extends Hosted>({
         )
       }
     </LoadedScreen>
-  );
-}
-
-/** The same for a change to something that another manager may have changed since it was cached. */
-export function EditGate<Data extends Hosted>(
-  gate: LoadedScreenProps<Data> & { query: UseQueryResult<Data> },
-): ReactElement {
-  return (
-    <Fresh title={gate.title} query={gate.query}>
-      {() => <ManagerGate {...gate} />}
-    </Fresh>
   );
 }
 

@@ -82,7 +82,14 @@ it('lets an editor find a disease and change its aliases', async () => {
   await press(/^Fabry disease/);
   desk.unmount();
 
-  const lists = { aliases: ['Fabry'], synonyms: [], codes: [], genes: ['GLA'], subtypes: [] };
+  const lists = {
+    aliases: ['Fabry'],
+    synonyms: [],
+    codes: [],
+    genes: ['GLA'],
+    subtypes: [],
+    version: 1,
+  };
   const facts = { ...FABRY, ...lists, orphaCode: '324', parent: null };
   answer(diseaseRoutes.facts, facts);
   answer(diseaseRoutes.save, () =>

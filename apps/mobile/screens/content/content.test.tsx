@@ -1,4 +1,4 @@
-import { articleErrors, articleRoutes } from '@rare/core/contract/articles';
+import { articleRoutes } from '@rare/core/contract/articles';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -35,6 +35,7 @@ const ARTICLE = {
   updatedAt: '2026-03-04T12:00:00.000Z',
   body: 'The **first** step',
   geneSymbols: ['GLA'],
+  version: 1,
 };
 
 it('lists the member’s diseases’ articles, by category', async () => {
@@ -115,7 +116,14 @@ it('runs no HTML, loads no image, and opens web links only', async () => {
 it('shows a disease’s facts, with the ways to its trials and subtypes', async () => {
   const subtypes = [{ id: 'subtype', nameKo: '', nameEn: 'Classic form' }];
   const lists = { aliases: ['Anderson-Fabry'], synonyms: [], codes: ['KCD E75.2'], genes: ['GLA'] };
-  answer(diseaseRoutes.facts, { ...FABRY, ...lists, orphaCode: '324', parent: null, subtypes });
+  answer(diseaseRoutes.facts, {
+    ...FABRY,
+    ...lists,
+    orphaCode: '324',
+    parent: null,
+    subtypes,
+    version: 1,
+  });
   show(<DiseaseFactsScreen diseaseId={FABRY.id} />);
   await screen.findByText('ORPHA:324 MONDO:0010526 KCD E75.2');
   await press('Trials');
@@ -145,10 +153,10 @@ describe('an editor', () => {
   });
 
   it('is shown another editor’s save, and replaces it only by choosing to', async () => {
-    const theirs = { ...ARTICLE, body: 'Their text', updatedAt: '2026-03-05T12:00:00.000Z' };
+    const theirs = { ...ARTICLE, body: 'Their text', version: 2 };
     answer(articleRoutes.open, ARTICLE);
     const save = answer(articleRoutes.save, ({ body }) => {
-      if (body.basedOn !== theirs.updatedAt) throw articleErrors.article_conflict();
+      if (body.version !== theirs.version) throw errors.edit_conflict();
       return theirs;
     });
     show(<ArticleEditorScreen articleId={ARTICLE.id} />);
@@ -168,7 +176,7 @@ describe('an editor', () => {
   it('is told that an article was deleted meanwhile, and can save it anew', async () => {
     answer(articleRoutes.open, ARTICLE);
     const save = answer(articleRoutes.save, ({ body }) =>
-      body.basedOn ? Promise.reject(errors.not_found()) : ARTICLE,
+      body.version ? Promise.reject(errors.not_found()) : ARTICLE,
     );
     show(<ArticleEditorScreen articleId={ARTICLE.id} />);
     await screen.findByText('Unpublish');

@@ -7,7 +7,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { draftKeyOf } from '../../lib/forms/drafts';
 import { setPreferences } from '../../lib/preferences';
-import { readStored } from '../../lib/storage/stored';
+import { writeStored, readStored } from '../../lib/storage/stored';
 import {
   answer,
   FABRY,
@@ -239,6 +239,30 @@ describe('editors', () => {
     close();
     await waitFor(() => expect(readStored(draftKeyOf(`news:${ID}`))).toBeUndefined());
     expect(sentTo(save).body.titleEn).toBe('Mine');
+  });
+
+  test('a draft that a colleague deleted is saved anew', async () => {
+    answer(desk.get, stored());
+    const save = answer(desk.saveDraft, (request) =>
+      request.body.version === 0 ? echo(request) : Promise.reject(errors.not_found()),
+    );
+    show(<NewsEditorScreen newsId={ID} />);
+    await type('Title (English)', 'Mine');
+    await screen.findByText(/^Another editor had deleted this draft/);
+    expect(sentTo(save).body).toEqual({ ...CONTENT, titleEn: 'Mine', version: 0 });
+  });
+
+  test('unsaved work of format 1 is saved, and an automatic save keeps the choice to schedule', async () => {
+    writeStored(draftKeyOf(`news:${ID}`), {
+      values: { titleEn: 'Mine', when: 'later' },
+      version: 1,
+    });
+    answer(desk.get, stored());
+    const save = answer(desk.saveDraft, echo);
+    show(<NewsEditorScreen newsId={ID} />);
+    await screen.findByText('Draft saved');
+    expect(sentTo(save).body).toMatchObject({ titleEn: 'Mine', version: 1 });
+    screen.getByRole('button', { name: /^Schedule/ });
   });
 
   test('a refused save offers the other editor’s version', async () => {

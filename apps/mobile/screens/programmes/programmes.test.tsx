@@ -19,6 +19,7 @@ const programmeId = newId();
 const APPLICATION = {
   id: newId(),
   formText: 'Three hours each way.',
+  version: 1,
   contact: null,
   status: 'submitted',
   message: null,
@@ -38,6 +39,7 @@ const programmeFor = (role, myApplication = null) => ({
   acceptedCount: 2,
   applicationCount: role === 'manager' ? 3 : null,
   myApplication,
+  version: 1,
   myStatus: myApplication?.status ?? null,
 });
 
@@ -112,7 +114,7 @@ test('a manager who accepts past the last place is told what to do', async () =>
   await type('Message to the applicant', 'Welcome.');
   await press('Send decision');
   await screen.findByText(/^Every place is taken\. Add places/);
-  expect(sentTo(decide).body).toEqual({ status: 'accepted', message: 'Welcome.' });
+  expect(sentTo(decide).body).toEqual({ status: 'accepted', message: 'Welcome.', version: 1 });
 });
 
 test('a new programme needs its text and deadline, and an edit can lift the limit', async () => {

@@ -83,14 +83,14 @@ test('a profile keeps at least one disease', async () => {
   expect(await screen.findByText('Add at least 1')).toBeOnTheScreen();
 });
 
-test('a new nickname is saved with the diseases', async () => {
+test('a new nickname is saved without the diseases, which were not touched', async () => {
   const profile = await signIn();
   const change = answer(settingsRoutes.changeProfile, ({ body }) => ({ ...profile, ...body }));
   show(<ProfileScreen />);
   await type('Nickname', 'maple');
   await press('Save');
   await screen.findByText('Saved');
-  expect(sentTo(change).body).toEqual({ nickname: 'maple', diseaseIds: profile.diseaseIds });
+  expect(sentTo(change).body).toEqual({ nickname: 'maple', version: 1 });
   expect(useSession.getState().profile.nickname).toBe('maple');
 });
 

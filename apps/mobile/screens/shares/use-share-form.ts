@@ -6,11 +6,9 @@ import { check, validated } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
 import { lastDays, type DayRange } from '@rare/core/rules/symptoms/pattern';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 import * as z from 'zod';
 import { useNow } from '../../lib/clock';
 import { useForm, type Form } from '../../lib/forms/use-form';
-import { newId } from '../../lib/ids';
 import { createShare } from '../../lib/queries/shares';
 import { useActivePersonId } from '../../lib/records/people';
 import { useShareFigures, type ShareFigures } from '../../lib/records/share-figures';
@@ -63,7 +61,6 @@ export function useShareForm(onCreated: (share: OwnShare) => void): ShareForm {
   const today = dayOf(useNow());
   const activePersonId = useActivePersonId();
   const behind = useBehind();
-  const attempt = useRef({ content: '', id: '' });
   const form = useForm<Choices, z.ZodUnknown>({
     schema: z.unknown(),
     initialValues: {
@@ -72,7 +69,7 @@ export function useShareForm(onCreated: (share: OwnShare) => void): ShareForm {
       toDate: today,
       includes: ['symptoms', 'adherence'],
     },
-    onSubmit: (): Promise<void> => submit(),
+    onSubmit: (_input, _values, { id }): Promise<void> => submit(id),
   });
 
   const { personId = activePersonId, span, fromDate, toDate } = form.values;
@@ -81,15 +78,12 @@ export function useShareForm(onCreated: (share: OwnShare) => void): ShareForm {
   const figures = useShareFigures(personId, rangeIssues ? null : range);
   const share = figures.data ? shareOf(form.values, range, figures.data) : null;
 
-  async function submit(): Promise<void> {
+  async function submit(id: string): Promise<void> {
     if (rangeIssues) throw errors.invalid_input(rangeIssues);
     // Doses that have not arrived yet would be published as missed.
     if (behind) throw errors.invalid_input({ includes: 'records_arriving' });
     if (!share) throw errors.invalid_input({ includes: 'nothing_to_share' });
-    // The same figures keep their id, so a retry after a lost reply makes one share.
-    const content = JSON.stringify(share);
-    if (content !== attempt.current.content) attempt.current = { content, id: newId() };
-    onCreated(await createShare(validated(newShare, { ...share, id: attempt.current.id })));
+    onCreated(await createShare(validated(newShare, { ...share, id })));
   }
 
   return { form, personId, figures, share, rangeIssues };

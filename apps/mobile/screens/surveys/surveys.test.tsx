@@ -38,6 +38,7 @@ const surveyFor = (role, overrides = {}) => ({
   round: 1,
   questions: QUESTIONS,
   questionsVersion: 'first',
+  version: 1,
   questionCount: 3,
   opensAt: '2027-01-01T00:00:30.000Z',
   closesAt: '2099-01-01T00:00:00.000Z',

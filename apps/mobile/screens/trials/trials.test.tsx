@@ -39,6 +39,7 @@ const trial = {
   importedAt: '2026-06-01T12:00:00.000Z',
   edited: false,
   following: false,
+  version: 1,
 };
 
 beforeEach(() => {

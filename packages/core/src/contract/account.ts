@@ -28,6 +28,7 @@ export const profile = z.object({
   diseaseIds: z.array(z.string()),
   diseases: z.array(disease),
   createdAt: z.string(),
+  version: z.number(),
 });
 export type Profile = z.infer<typeof profile>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { diseaseName, geneSymbol } from './diseases';
 import { defineErrors } from './errors';
-import { done, id, idParams, optionalText, queryList, text } from './fields';
+import { basedOnVersion, done, id, idParams, optionalText, queryList, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -30,6 +30,7 @@ export const article = articleSummary.extend({
   /** Markdown. */
   body: z.string(),
   geneSymbols: z.array(z.string()),
+  version: z.number(),
 });
 export type Article = z.infer<typeof article>;
 
@@ -42,7 +43,8 @@ export const articleInput = z
     reviewerCredential: optionalText(200),
     geneSymbols: z.array(geneSymbol).max(20).default([]),
     status: articleStatus.default('draft'),
-    /** The `updatedAt` of the copy that was edited. Without it, whatever is stored is replaced. */
+    version: basedOnVersion,
+    /** The `updatedAt` of the copy that was edited, which serves as `version` does. */
     basedOn: z.iso.datetime().optional(),
   })
   .refine((input) => input.status === 'draft' || input.reviewerCredential !== null, {

@@ -2,7 +2,16 @@ import * as z from 'zod';
 import { chosenDiseases } from './account';
 import { diseaseName } from './diseases';
 import { defineErrors } from './errors';
-import { done, id, idParams, optionalText, searchTerm, text, webLink } from './fields';
+import {
+  basedOnVersion,
+  done,
+  id,
+  idParams,
+  optionalText,
+  searchTerm,
+  text,
+  webLink,
+} from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -22,6 +31,7 @@ export const associationInput = z.object({
   description: text(3000),
   contact: optionalText(200),
   website: optionalText(2000).pipe(webLink.nullable()),
+  version: basedOnVersion,
 });
 export type AssociationInput = z.output<typeof associationInput>;
 
@@ -56,6 +66,7 @@ export const association = associationSummary.extend({
   withEditors: z.boolean(),
   /** How many of its campaigns have the viewer's support, which outlasts a membership. */
   campaignsSupported: z.number(),
+  version: z.number(),
 });
 export type Association = z.infer<typeof association>;
 
@@ -67,7 +78,7 @@ export const associationQuery = pageQuery.extend({
 });
 
 export const requestInput = associationInput.extend({
-  /** Makes a retry safe. With the id of a declined request, it is asked again. */
+  /** Makes a retry safe. A declined request is asked again, and with its `version` a waiting one is corrected. */
   id: id.optional(),
   /** For editors only: the asker's part in the association, and how to check it. */
   note: text(1000),
@@ -83,10 +94,11 @@ export const associationRequest = z.object({
   status: z.enum(['pending', 'approved', 'declined']),
   reason: z.string().nullable(),
   createdAt: z.string(),
+  version: z.number(),
 });
 export type AssociationRequest = z.infer<typeof associationRequest>;
 
-export const declineInput = z.object({ reason: text(1000) });
+export const declineInput = z.object({ reason: text(1000), version: basedOnVersion });
 
 export const associationRoutes = {
   list: defineRoute({
@@ -165,6 +177,7 @@ export const associationRequestRoutes = {
     access: 'editor',
     summary: 'Register the association under the request’s id, with the asker as its manager',
     params: idParams,
+    body: z.object({ version: basedOnVersion }),
     response: done,
   }),
   decline: defineRoute({

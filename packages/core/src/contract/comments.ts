@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { done, id, idParams, text } from './fields';
+import { basedOnVersion, done, id, idParams, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { badge, writing } from './posts';
 import { defineRoute } from './route';
@@ -12,6 +12,7 @@ export const comment = writing.extend({
   parentId: z.string().nullable(),
   /** Written by the post's author. */
   byAuthor: z.boolean(),
+  version: z.number(),
 });
 export type Comment = z.infer<typeof comment>;
 
@@ -22,9 +23,10 @@ export const ownComment = comment.extend({
 });
 export type OwnComment = z.infer<typeof ownComment>;
 
-export const commentEdit = z.object({ body: text(MAX_COMMENT_LENGTH) });
+export const commentEdit = z.object({ body: text(MAX_COMMENT_LENGTH), version: basedOnVersion });
+export type CommentEdit = z.output<typeof commentEdit>;
 
-export const commentInput = commentEdit.extend({
+export const commentInput = commentEdit.omit({ version: true }).extend({
   /** Chosen by the sender, so that a retry makes no second comment. */
   id: id.optional(),
   /** The comment that this one replies to. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { isBlank } from '../rules/text/text';
 import { searchQuery } from './catalogues';
-import { id, idParams, optionalText, text } from './fields';
+import { basedOnVersion, id, idParams, optionalText, text } from './fields';
 import { pageOf } from './page';
 import { defineRoute } from './route';
 
@@ -27,6 +27,7 @@ export const diseaseFacts = disease.extend({
   genes: z.array(z.string()),
   parent: diseaseName.nullable(),
   subtypes: z.array(diseaseName),
+  version: z.number(),
 });
 export type DiseaseFacts = z.infer<typeof diseaseFacts>;
 
@@ -49,6 +50,7 @@ export const diseaseInput = z
     ),
     genes: z.array(geneSymbol).max(300),
     parentId: id.nullable(),
+    version: basedOnVersion,
   })
   .refine(({ nameKo, nameEn }) => !isBlank(nameKo + nameEn), {
     path: ['nameKo'],

@@ -44,3 +44,7 @@ export const errors = defineErrors({
 export function hasCode(error: unknown, ...codes: string[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** A save or decision was refused because the thing has changed since it was read. */
+export const isStale = (error: unknown): boolean =>
+  hasCode(error, 'edit_conflict', 'news_conflict');

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineErrors } from './errors';
-import { done, id, idParams, optionalText, text } from './fields';
+import { basedOnVersion, done, id, idParams, optionalText, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { postImage, writing } from './posts';
 import { defineRoute } from './route';
@@ -41,6 +41,7 @@ export const reviewed = writing.extend({
   /** The comment that a reply is under. */
   parentBody: z.string().nullable(),
   images: z.array(postImage),
+  version: z.number(),
 });
 export type Reviewed = z.infer<typeof reviewed>;
 
@@ -58,6 +59,7 @@ export type ReportCase = z.infer<typeof reportCase>;
 export const decisionInput = target.extend({
   action: z.enum(['restore', 'remove']),
   note: optionalText(MAX_NOTE_LENGTH),
+  version: basedOnVersion,
 });
 export type DecisionInput = z.output<typeof decisionInput>;
 
@@ -65,10 +67,12 @@ export const suspensionInput = z.object({
   days: z.int().min(1).max(365),
   /** The member is shown this. */
   reason: text(MAX_NOTE_LENGTH),
+  /** Of the suspension that this one replaces, or 0 where there is none. */
+  version: basedOnVersion,
 });
 export type SuspensionInput = z.output<typeof suspensionInput>;
 
-export const suspension = z.object({ until: z.string(), reason: z.string() });
+export const suspension = z.object({ until: z.string(), reason: z.string(), version: z.number() });
 export type Suspension = z.infer<typeof suspension>;
 
 export const logAction = z.enum([
@@ -167,6 +171,14 @@ export const moderationRoutes = {
     summary: 'The members who are suspended from posting',
     query: pageQuery,
     response: pageOf(namedMember.extend(suspension.shape)),
+  }),
+  suspensionOf: defineRoute({
+    method: 'GET',
+    path: '/moderation/suspensions/:id',
+    access: 'editor',
+    summary: 'Whether a member is suspended from posting',
+    params: idParams,
+    response: z.object({ suspension: suspension.nullable() }),
   }),
   suspend: defineRoute({
     method: 'PUT',

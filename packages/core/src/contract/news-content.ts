@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { isBlank } from '../rules/text/text';
-import { day, id, instant, text, webLink } from './fields';
+import { basedOnVersion, day, id, instant, text, webLink } from './fields';
 import { evidenceKind, sourceRegion, type NewsSummary } from './news';
 
 export const MAX_NEWS_DISEASES = 20;
@@ -90,7 +90,7 @@ const finished = newsDraft.extend({
 export type FinishedNews = z.infer<typeof finished>;
 
 /** The version that the editor was looking at; 0 for a new summary. */
-export const versioned = z.object({ version: z.int32().min(0) });
+export const versioned = z.object({ version: basedOnVersion });
 const note = { noteKo: text(500, 0), noteEn: text(500, 0) };
 
 export const draftInput = newsDraft.extend(versioned.shape);

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { host } from './associations';
 import { defineErrors } from './errors';
-import { done, id, idParams, text } from './fields';
+import { basedOnVersion, done, id, idParams, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -9,7 +9,7 @@ export const noticeErrors = defineErrors({
   not_a_campaign: [409, 'This notice does not collect support.'],
 });
 
-export const noticeInput = z.object({
+const noticeContent = z.object({
   title: text(120),
   body: text(10_000),
   membersOnly: z.boolean().default(true),
@@ -17,7 +17,8 @@ export const noticeInput = z.object({
   /** Members can add their support to it. */
   campaign: z.boolean().default(false),
 });
-export const newNotice = noticeInput.extend({ id: id.optional() });
+export const noticeInput = noticeContent.extend({ version: basedOnVersion });
+export const newNotice = noticeContent.extend({ id: id.optional() });
 
 export const noticeSummary = z.object({
   id: z.string(),
@@ -35,6 +36,7 @@ export const notice = noticeSummary.extend({
   body: z.string(),
   editedAt: z.string().nullable(),
   supported: z.boolean(),
+  version: z.number(),
 });
 export type Notice = z.infer<typeof notice>;
 

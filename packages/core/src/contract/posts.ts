@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { diseaseName } from './diseases';
 import { defineErrors } from './errors';
-import { done, id, idParams, optionalText, searchTerm, text } from './fields';
+import { basedOnVersion, done, id, idParams, optionalText, searchTerm, text } from './fields';
 import { image } from './images';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
@@ -71,10 +71,10 @@ export const post = writing.extend({
 });
 export type Post = z.infer<typeof post>;
 
-export const postDetail = post.extend({ disease: diseaseName });
+export const postDetail = post.extend({ disease: diseaseName, version: z.number() });
 export type PostDetail = z.infer<typeof postDetail>;
 
-export const postEdit = z.object({
+const postContent = z.object({
   topic: postTopic.nullish(),
   title: optionalText(POST_LIMITS.title),
   body: text(POST_LIMITS.body),
@@ -87,9 +87,10 @@ export const postEdit = z.object({
     .default([]),
   shareId: id.nullish(),
 });
+export const postEdit = postContent.extend({ version: basedOnVersion });
 export type PostEdit = z.output<typeof postEdit>;
 
-export const postInput = postEdit
+export const postInput = postContent
   .extend({
     /** Chosen by the sender, so that a retry makes no second post. */
     id: id.optional(),

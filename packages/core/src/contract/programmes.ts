@@ -1,7 +1,16 @@
 import * as z from 'zod';
 import { host } from './associations';
 import { defineErrors } from './errors';
-import { done, id, idParams, instant, language, optionalText, text } from './fields';
+import {
+  basedOnVersion,
+  done,
+  id,
+  idParams,
+  instant,
+  language,
+  optionalText,
+  text,
+} from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -13,7 +22,7 @@ export const programmeErrors = defineErrors({
   programme_has_applications: [409, 'A programme with applications cannot be deleted.'],
 });
 
-export const programmeInput = z.object({
+const programmeContent = z.object({
   title: text(120),
   eligibility: text(3000),
   benefit: text(3000),
@@ -22,15 +31,17 @@ export const programmeInput = z.object({
   deadline: instant,
   places: z.int().min(1).max(1_000_000).nullable().default(null),
 });
-export const newProgramme = programmeInput.extend({ id: id.optional() });
+export const programmeInput = programmeContent.extend({ version: basedOnVersion });
+export const newProgramme = programmeContent.extend({ id: id.optional() });
 
-export const applicationInput = z.object({
+const applicationContent = z.object({
   formText: text(2000),
   contact: optionalText(200),
   /** To passing the nickname, the text and the contact to the association's managers. */
   consent: z.literal(true, 'agree_to_apply'),
 });
-export const newApplication = applicationInput.extend({ id: id.optional() });
+export const applicationInput = applicationContent.extend({ version: basedOnVersion });
+export const newApplication = applicationContent.extend({ id: id.optional() });
 
 export const applicationStatus = z.enum(['submitted', 'accepted', 'declined']);
 export type ApplicationStatus = z.infer<typeof applicationStatus>;
@@ -38,6 +49,7 @@ export type ApplicationStatus = z.infer<typeof applicationStatus>;
 export const decisionInput = z.object({
   status: applicationStatus.exclude(['submitted']),
   message: optionalText(1000),
+  version: basedOnVersion,
 });
 
 export const application = z.object({
@@ -49,6 +61,7 @@ export const application = z.object({
   message: z.string().nullable(),
   createdAt: z.string(),
   editedAt: z.string().nullable(),
+  version: z.number(),
 });
 export type Application = z.infer<typeof application>;
 
@@ -82,6 +95,7 @@ export const programme = programmeSummary.extend({
   myApplication: application.nullable(),
   /** For managers. */
   applicationCount: z.number().nullable(),
+  version: z.number(),
 });
 export type Programme = z.infer<typeof programme>;
 

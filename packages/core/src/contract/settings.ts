@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { chosenDiseases, nickname, profile } from './account';
 import { email, linkToken, newPassword, phoneNumber, typedPassword } from './auth';
 import { defineErrors } from './errors';
-import { done, idParams, language } from './fields';
+import { basedOnVersion, done, idParams, language } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -11,6 +11,7 @@ export const profileChange = z.object({
   diseaseIds: chosenDiseases.optional(),
   phone: phoneNumber.optional(),
   locale: language.optional(),
+  version: basedOnVersion,
 });
 export const passwordProof = z.object({ currentPassword: typedPassword });
 export const emailChange = passwordProof.extend({ email });

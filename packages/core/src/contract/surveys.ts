@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { host } from './associations';
 import { defineErrors } from './errors';
-import { done, id, idParams, instant, language, text } from './fields';
+import { basedOnVersion, done, id, idParams, instant, language, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 import { answers, questions, questionType } from './survey-questions';
@@ -20,7 +20,7 @@ export const surveyErrors = defineErrors({
   results_not_published: [403, 'The managers have not published these results.'],
 });
 
-export const surveyInput = z
+const surveyContent = z
   .object({
     title: text(120),
     purpose: text(2000),
@@ -33,7 +33,9 @@ export const surveyInput = z
     error: 'closes_before_opening',
   });
 
-export const newSurvey = surveyInput.safeExtend({
+export const surveyInput = surveyContent.safeExtend({ version: basedOnVersion });
+
+export const newSurvey = surveyContent.safeExtend({
   id: id.optional(),
   /** Makes it the next round of that survey, with a trend across the rounds. */
   repeats: id.optional(),
@@ -73,6 +75,7 @@ export const survey = surveySummary.extend({
   questions: z.array(storedQuestion),
   /** Sent back with a response, so that it cannot count towards questions reworded since. */
   questionsVersion: z.string(),
+  version: z.number(),
   /** For managers. `frozen`: there is a response, so the questions cannot change. */
   managing: z.object({ frozen: z.boolean(), remindedAt: z.string().nullable() }).nullable(),
 });
@@ -165,6 +168,7 @@ export const surveyRoutes = {
     method: 'POST',
     path: '/surveys/:id/publish',
     summary: 'Let a draft open at its time, as a manager. Members are notified when it opens',
+    body: z.object({ version: basedOnVersion }),
     response: survey,
   }),
   close: defineRoute({

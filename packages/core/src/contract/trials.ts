@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { diseaseName } from './diseases';
 import { defineErrors } from './errors';
 import {
+  basedOnVersion,
   done,
   id,
   idParams,
@@ -71,6 +72,7 @@ export const trial = trialSummary.extend({
   importedAt: z.string().nullable(),
   edited: z.boolean(),
   following: z.boolean(),
+  version: z.number(),
 });
 export type Trial = z.infer<typeof trial>;
 
@@ -159,7 +161,7 @@ export const trialRoutes = {
     path: '/trials',
     access: 'editor',
     summary: 'Add a trial, and alert the members with its diseases',
-    body: trialInput,
+    body: trialInput.extend({ id: id.optional() }),
     maxBodyBytes,
     response: trial,
     status: 201,
@@ -170,7 +172,7 @@ export const trialRoutes = {
     access: 'editor',
     summary: 'Change a trial. A new status alerts its followers',
     params: idParams,
-    body: trialInput,
+    body: trialInput.extend({ version: basedOnVersion }),
     maxBodyBytes,
     response: trial,
   }),

@@ -6,14 +6,17 @@ import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';
 import { replaceId, type Replacement } from '../../db/replace-id';
 import { found, onViolation } from '../../db/results';
+import { versionsOver } from '../../db/versions';
 import { diseasesByIds, requireDiseases, withRelatives } from '../diseases/diseases.service';
 import { consents, users } from './accounts.tables';
+
+export const profileVersions = versionsOver('nickname', 'diseaseIds', 'phone');
 
 export async function profileOf(ctx: Context, userId: string): Promise<Profile> {
   const { passwordHash, recoveryHash, nicknameKey, ...user } = found(
     await ctx.db.select().from(users).where(eq(users.id, userId)),
   );
-  return { ...user, diseases: await diseasesByIds(ctx, user.diseaseIds) };
+  return { ...profileVersions.stamp(user), diseases: await diseasesByIds(ctx, user.diseaseIds) };
 }
 
 export const nicknameTaken = onViolation({

@@ -15,7 +15,7 @@ import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { requireDiseases } from '../diseases/diseases.service';
-import { nicknameTaken, profileOf } from './accounts.service';
+import { profileVersions, nicknameTaken, profileOf } from './accounts.service';
 import { consents, sessions, users } from './accounts.tables';
 import { cancelLinks } from './links.service';
 import { countGuess, hashAt, signInTaken } from './passwords.service';
@@ -38,16 +38,18 @@ export async function requirePassword(
 export async function changeProfile(
   ctx: Context,
   viewer: Viewer,
-  change: z.output<typeof profileChange>,
+  { version, ...change }: z.output<typeof profileChange>,
 ): Promise<Profile> {
   const values = {
     ...change,
     diseaseIds: change.diseaseIds && (await requireDiseases(ctx, change.diseaseIds)),
     nicknameKey: change.nickname && nameKey(change.nickname),
   };
-  if (Object.values(values).some((value) => value !== undefined)) {
+  await ctx.transaction(async () => {
+    const stored = found(await ctx.db.select().from(users).where(own(viewer)).for('no key update'));
+    if (!profileVersions.isChange(stored, values, version)) return;
     await ctx.db.update(users).set(values).where(own(viewer)).catch(nicknameTaken);
-  }
+  });
   return profileOf(ctx, viewer.id);
 }
 

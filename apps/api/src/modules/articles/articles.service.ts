@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { articleErrors } from '@rare/core/contract/articles';
 import type { Article, ArticleInput, ArticleQuery } from '@rare/core/contract/articles';
 import type { ArticleStatus, ArticleSummary } from '@rare/core/contract/articles';
@@ -8,10 +7,20 @@ import { isoNow, type Context } from '../../context';
 import { replaceId, type Replacement } from '../../db/replace-id';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { requireRetry, versionsOver } from '../../db/versions';
 import { requireDiseases, withRelatives, withDiseases } from '../diseases/diseases.service';
 import { articles } from './articles.tables';
 
 const { body: _, ...SUMMARY } = getTableColumns(articles);
+const versions = versionsOver(
+  'title',
+  'category',
+  'diseaseIds',
+  'body',
+  'reviewerCredential',
+  'geneSymbols',
+  'status',
+);
 const isPublished = eq(articles.status, 'published');
 
 async function pageBy(
@@ -51,7 +60,8 @@ export function listForEditors(
 }
 
 async function articleWhere(ctx: Context, filter: SQL | undefined): Promise<Article> {
-  return found(await withDiseases(ctx, await ctx.db.select().from(articles).where(filter)));
+  const rows = await ctx.db.select().from(articles).where(filter);
+  return versions.stamp(found(await withDiseases(ctx, rows)));
 }
 
 export function publishedArticle(ctx: Context, id: string): Promise<Article> {
@@ -66,7 +76,7 @@ export function anyArticle(ctx: Context, id: string): Promise<Article> {
 export async function saveArticle(
   ctx: Context,
   id: string,
-  { basedOn, ...input }: ArticleInput,
+  { basedOn, version, ...input }: ArticleInput,
 ): Promise<Article> {
   const bySpelling = new Map(input.geneSymbols.map((symbol) => [symbol.toUpperCase(), symbol]));
   const content = {
@@ -85,23 +95,25 @@ export async function saveArticle(
     // It tells versions apart, so it moves on even where two processes' clocks disagree.
     updatedAt: sql`greatest(${values.updatedAt}, ${articles.updatedAt} + interval '1 ms')`,
   };
-  // A change to a copy never inserts, which would bring back what another editor has deleted.
-  const rows = basedOn
-    ? await ctx.db
-        .update(articles)
-        .set(change)
-        .where(and(eq(articles.id, id), eq(articles.updatedAt, basedOn)))
-        .returning()
-    : await ctx.db
+  await ctx.transaction(async () => {
+    // A change to a copy never inserts, which would bring back what another editor has deleted.
+    if (!version && !basedOn) {
+      const added = await ctx.db
         .insert(articles)
         .values({ id, ...values })
-        .onConflictDoUpdate({ target: articles.id, set: change })
-        .returning();
-  if (rows.length > 0) return found(await withDiseases(ctx, rows));
-  const stored = await anyArticle(ctx, id);
-  const isRetry = isDeepStrictEqual(stored, { ...stored, ...content });
-  if (!isRetry) throw articleErrors.article_conflict();
-  return stored;
+        .onConflictDoNothing()
+        .returning({ id: articles.id });
+      if (added.length > 0) return;
+    }
+    const it = eq(articles.id, id);
+    const stored = found(await ctx.db.select().from(articles).where(it).for('no key update'));
+    if (version === 0) return requireRetry(stored, content);
+    if (!versions.isChange(stored, content, version)) return;
+    if (basedOn && Date.parse(basedOn) !== Date.parse(stored.updatedAt))
+      throw articleErrors.article_conflict();
+    await ctx.db.update(articles).set(change).where(it);
+  });
+  return anyArticle(ctx, id);
 }
 
 export async function removeArticle(ctx: Context, id: string): Promise<void> {

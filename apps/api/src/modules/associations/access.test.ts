@@ -110,10 +110,10 @@ test('a manager cannot reach another association’s things through their own', 
   const own = (change) => ({ params: { id: outsider.id, memberId }, body: { ...body, ...change } });
   for (const [route, change, status] of [
     [membershipRoutes.change, { role: 'removed' }, 404],
-    [noticeRoutes.publish, { id: notice.id }, 400],
-    [surveyRoutes.create, { id: survey.id }, 400],
+    [noticeRoutes.publish, { id: notice.id }, 409],
+    [surveyRoutes.create, { id: survey.id }, 409],
     [surveyRoutes.create, { repeats: survey.id }, 400],
-    [programmeRoutes.publish, { id: programme.id }, 400],
+    [programmeRoutes.publish, { id: programme.id }, 409],
   ] as const) {
     expect((await refusal(call(route, own(change)))).status).toBe(status);
   }

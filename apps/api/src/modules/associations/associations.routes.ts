@@ -37,11 +37,11 @@ export const associationsModule: Module = {
     handle(associationRequestRoutes.waiting, (ctx, { query }) =>
       requests.waitingRequests(ctx, query),
     ),
-    handle(associationRequestRoutes.approve, (ctx, { params }) =>
-      requests.approveRequest(ctx, params.id),
+    handle(associationRequestRoutes.approve, (ctx, { params, body }) =>
+      requests.approveRequest(ctx, params.id, body.version),
     ),
     handle(associationRequestRoutes.decline, (ctx, { params, body }) =>
-      requests.declineRequest(ctx, params.id, body.reason),
+      requests.declineRequest(ctx, params.id, body),
     ),
 
     handle(membershipRoutes.join, async (ctx, { viewer, params }) => {

@@ -11,6 +11,7 @@ import type { Context, Viewer } from '../../context';
 import { replaceId, type Replacement } from '../../db/replace-id';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
+import { versionsOver } from '../../db/versions';
 import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
 import { retitleNotifications } from '../notifications/notify.service';
@@ -23,6 +24,9 @@ import {
   memberships,
 } from './associations.tables';
 import { countSupported } from './notices.service';
+
+export const PAGE_FIELDS = ['name', 'diseaseIds', 'description', 'contact', 'website'] as const;
+const versions = versionsOver(...PAGE_FIELDS);
 
 const GROWTH_MONTHS = 6;
 const DISEASES_SEARCHED = 5;
@@ -131,7 +135,7 @@ export async function getAssociation(
     .from(associations)
     .leftJoin(memberships, viewerMembership(viewer))
     .where(eq(associations.id, id));
-  const row = found(await withDiseases(ctx, rows));
+  const row = versions.stamp(found(await withDiseases(ctx, rows)));
   const withEditors = (await countManagers(ctx, id)) === 0;
   const campaignsSupported = viewer ? await countSupported(ctx, viewer, id) : 0;
   return { ...row, withEditors, campaignsSupported, growth: await growthOf(ctx, row) };
@@ -141,17 +145,22 @@ export async function editAssociation(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  input: AssociationInput,
+  { version, ...input }: AssociationInput,
 ): Promise<Association> {
   await requireKeeper(ctx, viewer, id);
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
-  await ctx.db
-    .update(associations)
-    .set({ ...input, diseaseIds, nameKey: associationKey(input.name) })
-    .where(eq(associations.id, id))
-    .catch(nameTaken);
-  await retitleNotifications(ctx, 'association', [id], { title: input.name });
-  announceChange(ctx, id);
+  await ctx.transaction(async () => {
+    const page = ctx.db.select().from(associations).where(eq(associations.id, id));
+    const stored = found(await page.for('no key update'));
+    if (!versions.isChange(stored, { ...input, diseaseIds }, version)) return;
+    await ctx.db
+      .update(associations)
+      .set({ ...input, diseaseIds, nameKey: associationKey(input.name) })
+      .where(eq(associations.id, id))
+      .catch(nameTaken);
+    await retitleNotifications(ctx, 'association', [id], { title: input.name });
+    announceChange(ctx, id);
+  });
   return getAssociation(ctx, viewer, id);
 }
 

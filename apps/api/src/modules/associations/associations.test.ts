@@ -16,7 +16,8 @@ describe('registering', () => {
     const editor = await api.editor();
     const body = pageInput({ id: crypto.randomUUID(), website: 'https://example.org' });
     const { id } = await asker.call(requests.ask, { body });
-    await asker.call(requests.ask, { body: { ...body, description: 'Swapped after reading' } });
+    const swapped = asker.call(requests.ask, { body: { ...body, description: 'Swapped' } });
+    expect((await refusal(swapped)).code).toBe('id_taken');
     expect((await asker.call(requests.mine, { query: {} })).items).toHaveLength(1);
     expect((await refusal(api.guest.call(routes.get, at(id)))).status).toBe(404);
     expect((await refusal(asker.call(requests.approve, at(id)))).status).toBe(403);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { associationErrors } from '@rare/core/contract/associations';
-import { errors } from '@rare/core/contract/errors';
 import { noticeErrors } from '@rare/core/contract/notices';
 import type { newNotice, Notice, noticeInput, NoticeSummary } from '@rare/core/contract/notices';
 import type { Page, PageQuery } from '@rare/core/contract/page';
@@ -9,6 +8,7 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { requireRetry, versionsOver } from '../../db/versions';
 import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import {
   announceChange,
@@ -22,8 +22,15 @@ import { defineMemberBroadcast } from './broadcast.service';
 
 export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices);
 
-async function noticeRow(ctx: Context, id: string): Promise<typeof notices.$inferSelect> {
-  return found(await ctx.db.select().from(notices).where(eq(notices.id, id)));
+const versions = versionsOver('title', 'body', 'membersOnly', 'pinned', 'campaign');
+
+async function noticeRow(
+  ctx: Context,
+  id: string,
+  lock = false,
+): Promise<typeof notices.$inferSelect> {
+  const query = ctx.db.select().from(notices).where(eq(notices.id, id));
+  return found(await (lock ? query.for('no key update') : query));
 }
 
 const supportBy = (viewer: Viewer, noticeId: string): SQL | undefined =>
@@ -52,7 +59,7 @@ export async function getNotice(ctx: Context, viewer: Viewer | null, id: string)
   const association = await findAssociationWithRole(ctx, viewer, row.associationId);
   if (row.membersOnly && !association.myRole) throw associationErrors.join_required();
   const supports = viewer ? await ctx.db.$count(noticeSupports, supportBy(viewer, id)) : 0;
-  return { ...row, association, supported: supports > 0 };
+  return { ...versions.stamp(row), association, supported: supports > 0 };
 }
 
 export function publishNotice(
@@ -69,10 +76,8 @@ export function publishNotice(
       .onConflictDoNothing()
       .returning({ id: notices.id });
     if (!created) {
-      if ((await noticeRow(ctx, id)).associationId !== associationId)
-        throw errors.invalid_input({ id: 'invalid' });
-      // A retry after a lost reply. What was changed in between is kept, as an edit.
-      return editNotice(ctx, viewer, id, input);
+      requireRetry(await noticeRow(ctx, id), { ...input, associationId });
+      return getNotice(ctx, viewer, id);
     }
     const about = { targetId: id, link: `/notices/${id}`, title: input.title };
     await noticeBroadcast.tell(ctx, sender, { ...about, event: 'noticePublished' });
@@ -80,30 +85,33 @@ export function publishNotice(
   });
 }
 
-export async function editNotice(
+export function editNotice(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  input: z.output<typeof noticeInput>,
+  { version, ...input }: z.output<typeof noticeInput>,
 ): Promise<Notice> {
-  const before = await noticeRow(ctx, id);
-  await requireManager(ctx, viewer, before.associationId);
-  const reworded = input.title !== before.title || input.body !== before.body;
-  await ctx.db
-    .update(notices)
-    .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
-    .where(eq(notices.id, id));
-  if (input.membersOnly && !before.membersOnly) {
-    // Those who have left since it was published would go on reading its title.
-    const members = ctx.db
-      .select({ userId: memberships.userId })
-      .from(memberships)
-      .where(and(eq(memberships.associationId, before.associationId), isCurrent));
-    await withdrawFromAll(ctx, 'notice', [id], members);
-  }
-  await retitleNotifications(ctx, 'notice', [id], input);
-  announceChange(ctx, before.associationId);
-  return getNotice(ctx, viewer, id);
+  return ctx.transaction(async () => {
+    const before = await noticeRow(ctx, id, true);
+    await requireManager(ctx, viewer, before.associationId);
+    if (!versions.isChange(before, input, version)) return getNotice(ctx, viewer, id);
+    const reworded = input.title !== before.title || input.body !== before.body;
+    await ctx.db
+      .update(notices)
+      .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
+      .where(eq(notices.id, id));
+    if (input.membersOnly && !before.membersOnly) {
+      // Those who have left since it was published would go on reading its title.
+      const members = ctx.db
+        .select({ userId: memberships.userId })
+        .from(memberships)
+        .where(and(eq(memberships.associationId, before.associationId), isCurrent));
+      await withdrawFromAll(ctx, 'notice', [id], members);
+    }
+    await retitleNotifications(ctx, 'notice', [id], input);
+    announceChange(ctx, before.associationId);
+    return getNotice(ctx, viewer, id);
+  });
 }
 
 export function removeNotice(ctx: Context, viewer: Viewer, id: string): Promise<void> {

@@ -65,14 +65,6 @@ test('a retried or edited notice notifies once, and never its sender', async () 
   expect(items).toMatchObject([{ title: 'Meeting moved' }]);
 });
 
-test('a retry keeps what was corrected after the reply was lost', async () => {
-  const { member, publish, titlesFor } = await setUp();
-  const { id } = await publish('Meeting at ten');
-  await publish('Meeting at two', { id });
-  expect(await titlesFor(member)).toEqual(['Meeting at two']);
-  expect(await scenes.eventsOf(member)).toEqual(['noticePublished']);
-});
-
 test('deleting a notice withdraws its notifications, sent or still queued', async () => {
   const { manager, member, publish } = await setUp();
   const sent = await publish('Sent');

@@ -1,18 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { associationErrors } from '@rare/core/contract/associations';
-import type { AssociationRequest, requestInput } from '@rare/core/contract/associations';
+import type {
+  AssociationRequest,
+  declineInput,
+  requestInput,
+} from '@rare/core/contract/associations';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { requireRetry, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { requireDiseases, withDiseases } from '../diseases/diseases.service';
 import { notify, withdrawNotifications } from '../notifications/notify.service';
-import { associationKey, nameTaken, nameTakenError } from './associations.service';
+import { PAGE_FIELDS, associationKey, nameTaken, nameTakenError } from './associations.service';
 import { associationRequests as requests, associations } from './associations.tables';
 import { addMember } from './memberships.service';
+
+const versions = versionsOver(...PAGE_FIELDS, 'note', 'status');
 
 async function pageWhere(
   ctx: Context,
@@ -26,7 +33,10 @@ async function pageWhere(
       .from(requests),
     condition,
   );
-  return paging.page(await withDiseases(ctx, rows), (row) => [row.createdAt, row.id]);
+  return paging.page(await withDiseases(ctx, rows.map(versions.stamp)), (row) => [
+    row.createdAt,
+    row.id,
+  ]);
 }
 
 const unsettledOf = (viewer: Viewer): SQL | undefined =>
@@ -47,7 +57,7 @@ export function waitingRequests(ctx: Context, query: PageQuery): Promise<Page<As
 export async function askToRegister(
   ctx: Context,
   viewer: Viewer,
-  { id = randomUUID(), ...input }: z.output<typeof requestInput>,
+  { id = randomUUID(), version, ...input }: z.output<typeof requestInput>,
 ): Promise<AssociationRequest> {
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
   const taken = await ctx.db.$count(
@@ -60,16 +70,26 @@ export async function askToRegister(
     throw associationErrors.request_decided();
   }
   const mine = and(eq(requests.id, id), eq(requests.userId, viewer.id));
-  const asked = { ...input, diseaseIds, createdAt: isoNow(ctx) };
-  // A waiting request cannot change, so an editor approves exactly what they have read.
-  await ctx.db
-    .insert(requests)
-    .values({ ...asked, id, userId: viewer.id })
-    .onConflictDoUpdate({
-      target: requests.id,
-      set: { ...asked, status: 'pending', reason: null },
-      setWhere: and(mine, eq(requests.status, 'declined')),
-    });
+  const content = { ...input, diseaseIds };
+  const asked = { ...content, createdAt: isoNow(ctx) };
+  await ctx.transaction(async () => {
+    const [added] = await ctx.db
+      .insert(requests)
+      .values({ ...asked, id, userId: viewer.id })
+      .onConflictDoNothing()
+      .returning({ id: requests.id });
+    if (added) return;
+    const stored = found(await ctx.db.select().from(requests).where(mine).for('update'));
+    if (stored.status === 'approved') throw associationErrors.request_decided();
+    const asNew = version === 0 || (version === undefined && stored.status === 'pending');
+    if (asNew) return requireRetry(stored, content);
+    const waiting = { status: 'pending', reason: null } as const;
+    if (!versions.isChange(stored, { ...content, ...waiting }, version)) return;
+    await ctx.db
+      .update(requests)
+      .set({ ...asked, ...waiting })
+      .where(mine);
+  });
   return found((await pageWhere(ctx, { limit: 1 }, mine)).items);
 }
 
@@ -82,19 +102,23 @@ export async function withdrawRequest(ctx: Context, viewer: Viewer, id: string):
 async function settle(
   ctx: Context,
   id: string,
-  decision: { status: 'approved' | 'declined'; reason?: string },
+  { version, ...decision }: { status: 'approved' | 'declined'; reason?: string; version?: number },
 ): Promise<typeof requests.$inferSelect> {
   const request = found(
     await ctx.db.select().from(requests).where(eq(requests.id, id)).for('update'),
   );
   if (request.status !== 'pending') throw associationErrors.request_decided();
+  versions.requireCurrent(request, version);
   await ctx.db.update(requests).set(decision).where(eq(requests.id, id));
   return request;
 }
 
-export function approveRequest(ctx: Context, id: string): Promise<void> {
+export function approveRequest(ctx: Context, id: string, version?: number): Promise<void> {
   return ctx.transaction(async () => {
-    const { userId, note, status, reason, ...page } = await settle(ctx, id, { status: 'approved' });
+    const { userId, note, status, reason, ...page } = await settle(ctx, id, {
+      status: 'approved',
+      version,
+    });
     await ctx.db
       .insert(associations)
       .values({ ...page, nameKey: associationKey(page.name), createdAt: isoNow(ctx) })
@@ -105,9 +129,13 @@ export function approveRequest(ctx: Context, id: string): Promise<void> {
   });
 }
 
-export function declineRequest(ctx: Context, id: string, reason: string): Promise<void> {
+export function declineRequest(
+  ctx: Context,
+  id: string,
+  body: z.output<typeof declineInput>,
+): Promise<void> {
   return ctx.transaction(async () => {
-    const { userId, name } = await settle(ctx, id, { status: 'declined', reason });
+    const { userId, name } = await settle(ctx, id, { status: 'declined', ...body });
     const about = { targetId: id, link: '/associations', title: name };
     await notify(ctx, [userId], { ...about, event: 'associationDeclined' });
   });

@@ -4,6 +4,7 @@ import { searchKey } from '@rare/core/rules/search/keys';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, onViolation } from '../../db/results';
+import { requireRetry, versionsOver } from '../../db/versions';
 import { changeCatalogue } from '../catalogues/editions.service';
 import { diseasesByIds, requireDiseases } from './diseases.service';
 import { diseases } from './diseases.tables';
@@ -14,6 +15,16 @@ const MAX_SUBTYPES = 200;
 /** A disease that an editor has saved is familiar, after those of the starter list. */
 const EDITED_RANK = 100_000;
 
+const versions = versionsOver(
+  'nameKo',
+  'nameEn',
+  'aliases',
+  'orphaCode',
+  'efoId',
+  'genes',
+  'parentId',
+);
+
 export async function diseaseFacts(ctx: Context, id: string): Promise<DiseaseFacts> {
   const row = found(await diseasesByIds(ctx, [id]));
   const [parent = null] = row.parentId ? await diseasesByIds(ctx, [row.parentId]) : [];
@@ -23,7 +34,7 @@ export async function diseaseFacts(ctx: Context, id: string): Promise<DiseaseFac
     .where(eq(diseases.parentId, id))
     .orderBy(diseases.rank, diseases.nameEn)
     .limit(MAX_SUBTYPES);
-  return { ...row, parent, subtypes };
+  return { ...versions.stamp(row), parent, subtypes };
 }
 
 async function refuseLoop(ctx: Context, id: string, parentId: string): Promise<void> {
@@ -50,7 +61,7 @@ async function refuseNamesakes(ctx: Context, id: string, input: DiseaseInput): P
 export async function saveDisease(
   ctx: Context,
   id: string,
-  input: DiseaseInput,
+  { version, ...input }: DiseaseInput,
 ): Promise<DiseaseFacts> {
   await refuseNamesakes(ctx, id, input);
   return changeCatalogue(ctx, 'diseases', async () => {
@@ -59,13 +70,17 @@ export async function saveDisease(
       await refuseLoop(ctx, id, input.parentId);
     }
     const [before] = await diseasesByIds(ctx, [id]);
-    const set = {
+    const content = {
       ...input,
       aliases: [...new Set(input.aliases)],
       genes: [...new Set(input.genes)],
-      rank: before?.rank ?? EDITED_RANK,
-      edited: true,
     };
+    if (!before && version) throw errors.not_found();
+    if (before && version === 0) requireRetry(before, content);
+    // Saving an imported disease as it is still makes it familiar.
+    if (before && !versions.isChange(before, content, version) && before.edited)
+      return diseaseFacts(ctx, id);
+    const set = { ...content, rank: before?.rank ?? EDITED_RANK, edited: true };
     await ctx.db
       .insert(diseases)
       .values({ id, ...set })

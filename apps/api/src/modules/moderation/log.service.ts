@@ -1,6 +1,6 @@
 import type { LogEntry } from '@rare/core/contract/moderation';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { nicknameOf } from '../accounts/accounts.service';
@@ -10,6 +10,19 @@ type Act = Omit<typeof moderationLog.$inferInsert, 'createdAt'>;
 
 export async function record(ctx: Context, act: Act): Promise<void> {
   await ctx.db.insert(moderationLog).values({ ...act, createdAt: isoNow(ctx) });
+}
+
+export async function lastSuspending(
+  ctx: Context,
+  memberId: string,
+): Promise<typeof moderationLog.$inferSelect | undefined> {
+  const [act] = await ctx.db
+    .select()
+    .from(moderationLog)
+    .where(and(eq(moderationLog.memberId, memberId), eq(moderationLog.action, 'suspend')))
+    .orderBy(desc(moderationLog.seq))
+    .limit(1);
+  return act;
 }
 
 export async function readLog(ctx: Context, query: PageQuery): Promise<Page<LogEntry>> {

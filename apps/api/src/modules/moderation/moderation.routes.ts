@@ -22,6 +22,9 @@ export const moderationModule: Module = {
     handle(routes.decide, (ctx, { viewer, body }) => decide(ctx, viewer, body)),
     handle(routes.pin, (ctx, { viewer, params, body }) => pin(ctx, viewer, params.id, body.pinned)),
     handle(routes.suspended, (ctx, { query }) => suspendedMembers(ctx, query)),
+    handle(routes.suspensionOf, async (ctx, { params }) => ({
+      suspension: await suspensionOf(ctx, params.id),
+    })),
     handle(routes.suspend, (ctx, { viewer, params, body }) =>
       suspend(ctx, viewer, params.id, body),
     ),

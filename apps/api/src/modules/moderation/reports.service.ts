@@ -4,6 +4,7 @@ import type { DecisionInput, ReportInput, Target } from '@rare/core/contract/mod
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
+import { requireVersion } from '../../db/versions';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { notify } from '../notifications/notify.service';
 import { setPinned } from '../posts/boards.service';
@@ -82,8 +83,9 @@ export function decide(ctx: Context, editor: Viewer, input: DecisionInput): Prom
     await ctx.db.update(reports).set({ resolved: true }).where(about(reports, input));
     const closed = await ctx.db.delete(reportCases).where(about(reportCases, input)).returning();
     const changes = held.status !== 'deleted' && held.status !== OUTCOMES[input.action].status;
+    if (!changes && closed.length === 0) return;
+    requireVersion(held, input.version);
     if (changes) await carryOut(ctx, held, input.action);
-    else if (closed.length === 0) return;
     const action = changes ? input.action : 'dismiss';
     await record(ctx, { ...subjectOf(held), action, editorId: editor.id, note: input.note });
   });

@@ -2,17 +2,23 @@ import { errors } from '@rare/core/contract/errors';
 import { moderationErrors, type NamedMember } from '@rare/core/contract/moderation';
 import type { Suspension, SuspensionInput } from '@rare/core/contract/moderation';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { DAY_MS } from '@rare/core/rules/local-time';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { MINUTE_MS, DAY_MS } from '@rare/core/rules/local-time';
+import { sql, and, eq, gt, type SQL } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { onViolation } from '../../db/results';
+import { holds, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { notify, withdrawNotifications } from '../notifications/notify.service';
-import { record } from './log.service';
+import { lastSuspending, record } from './log.service';
 import { suspensions } from './moderation.tables';
 
 const NOTIFICATION_TARGET = 'suspension';
+
+/** The same order within this time is a retry. Later it is meant, and starts the term anew. */
+const RETRY_MS = 60 * MINUTE_MS;
+
+const versions = versionsOver('until', 'reason');
 
 const columns = { until: suspensions.until, reason: suspensions.reason };
 
@@ -21,7 +27,7 @@ export const inForce = (ctx: Context): SQL => gt(suspensions.until, isoNow(ctx))
 export async function suspensionOf(ctx: Context, userId: string): Promise<Suspension | null> {
   const current = and(eq(suspensions.userId, userId), inForce(ctx));
   const [suspension] = await ctx.db.select(columns).from(suspensions).where(current);
-  return suspension ?? null;
+  return suspension ? versions.stamp(suspension) : null;
 }
 
 /** A suspension stops writing in the community, and nothing else. */
@@ -33,17 +39,25 @@ export async function suspend(
   ctx: Context,
   editor: Viewer,
   userId: string,
-  { days, reason }: SuspensionInput,
+  { days, reason, version }: SuspensionInput,
 ): Promise<void> {
   const term = { until: isoNow(ctx, days * DAY_MS), reason };
+  const act = { editorId: editor.id, memberId: userId, days, note: reason };
   await ctx.transaction(async () => {
+    // There may be no row to lock yet.
+    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
+    const current = await suspensionOf(ctx, userId);
+    if (current) {
+      const last = await lastSuspending(ctx, userId);
+      if (last && holds(last, act) && last.createdAt > isoNow(ctx, -RETRY_MS)) return;
+      versions.requireCurrent(current, version);
+    } else if (version) throw errors.edit_conflict();
     await ctx.db
       .insert(suspensions)
       .values({ userId, ...term })
       .onConflictDoUpdate({ target: suspensions.userId, set: term })
       .catch(onViolation({ suspensions_a_member: errors.not_found }));
-    const who = { editorId: editor.id, memberId: userId };
-    await record(ctx, { ...who, action: 'suspend', days, note: reason });
+    await record(ctx, { ...act, action: 'suspend' });
     await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
     await notify(ctx, [userId], {
       event: 'postingSuspended',
@@ -76,5 +90,5 @@ export async function suspendedMembers(
       .from(suspensions),
     inForce(ctx),
   );
-  return paging.page(rows, ({ until, id }) => [until, id]);
+  return paging.page(rows.map(versions.stamp), ({ until, id }) => [until, id]);
 }

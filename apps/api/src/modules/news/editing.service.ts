@@ -22,7 +22,7 @@ import { editing, writeVersion, type Edit, type NewsRow } from './versions';
 
 /** Which summary, who changes it, and what they sent. */
 type Request<Body> = { id: string; editorId: string } & Body;
-type Versioned = Request<{ version: number }>;
+type Versioned = Request<{ version?: number }>;
 
 async function contentOf(ctx: Context, input: NewsDraft): Promise<NewsDraft> {
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);

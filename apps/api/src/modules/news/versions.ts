@@ -54,7 +54,7 @@ export interface Edit {
   id: string;
   editorId: string;
   /** The version that the editor was looking at; 0 creates the summary. */
-  version: number;
+  version?: number;
   /** The revision that it leaves, by which a retry is known. */
   action?: Action;
   from: NewsStatus[];
@@ -65,7 +65,8 @@ export interface Edit {
 
 /** The same edit was stored a moment ago, and its reply was lost. */
 async function isRetry(ctx: Context, row: NewsRow, edit: Edit): Promise<boolean> {
-  if (row.version !== edit.version + 1 || row.editorId !== edit.editorId) return false;
+  const follows = edit.version === undefined || row.version === edit.version + 1;
+  if (!follows || row.editorId !== edit.editorId) return false;
   const [last] = await ctx.db.select().from(newsRevisions).where(revisionOf(row));
   const sameContent = isDeepStrictEqual(row.content, edit.content ?? row.content);
   return (
@@ -83,7 +84,7 @@ export function editing(
   work: (row: NewsRow) => Promise<NewsRow>,
 ): Promise<NewsRow> {
   return ctx.transaction(async () => {
-    if (edit.version === 0) {
+    if (!edit.version && edit.content && edit.from.includes('draft')) {
       const blank = { version: 0, content: EMPTY_DRAFT, searchText: '', savedAt: isoNow(ctx) };
       await ctx.db
         .insert(news)
@@ -93,7 +94,7 @@ export function editing(
     const locked = await lockSummary(ctx, edit.id);
     const row = found(locked ? [locked] : []);
     if (await isRetry(ctx, row, edit)) return row;
-    if (row.version !== edit.version) throw newsErrors.news_conflict();
+    if (row.version !== (edit.version ?? row.version)) throw newsErrors.news_conflict();
     if (!edit.from.includes(row.status)) throw newsErrors.news_wrong_status();
     return work(row);
   });

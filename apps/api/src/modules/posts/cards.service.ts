@@ -5,6 +5,7 @@ import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'dr
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { shareViewsByIds } from '../shares/shares.service';
@@ -12,6 +13,8 @@ import { openable, readable, type PostRow } from './access.service';
 import { bookmarks, cheers, posts } from './posts.tables';
 
 const HEADLINE_LENGTH = 60;
+
+export const postVersions = versionsOver('title', 'topic', 'body', 'badge', 'shareId', 'images');
 
 export type CardRow = PostRow & Pick<Post, 'nickname' | 'cheered' | 'bookmarked'>;
 
@@ -65,7 +68,7 @@ export async function readPost(ctx: Context, viewer: Viewer, id: string): Promis
   );
   const disease = found(await diseasesByIds(ctx, [row.diseaseId]));
   const withheld = row.status === 'deleted' && { authorId: null, nickname: null };
-  return { ...found(await toPosts(ctx, [row])), ...withheld, disease };
+  return postVersions.stamp({ ...found(await toPosts(ctx, [row])), ...withheld, disease });
 }
 
 export async function ownPosts(

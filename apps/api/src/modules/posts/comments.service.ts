@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import type { Comment, CommentInput } from '@rare/core/contract/comments';
+import type { Comment, CommentEdit, CommentInput } from '@rare/core/contract/comments';
 import { errors } from '@rare/core/contract/errors';
 import type { NotificationEvent } from '@rare/core/contract/notifications';
 import type { ContentStatus } from '@rare/core/contract/posts';
 import { and, eq, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
+import { requireRetry } from '../../db/versions';
 import { notBlocked } from '../moderation/blocks.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
 import { notify } from '../notifications/notify.service';
 import { announceChange, lockComment, lockPost, readable, requireVisible } from './access.service';
-import type { CommentRow, PostRow } from './access.service';
+import type { PostRow } from './access.service';
 import { headlineOf } from './cards.service';
 import { comments, posts } from './posts.tables';
-import { commentById } from './threads.service';
+import { commentVersions, commentById } from './threads.service';
 
 /** Adds the visible ones among these comments to their posts' counts, or takes them off. */
 async function count(ctx: Context, which: SQL, sign: 1 | -1): Promise<void> {
@@ -81,16 +82,6 @@ async function visibleComment(ctx: Context, viewer: Viewer, where: SQL | undefin
   return comment;
 }
 
-async function rewrite(ctx: Context, comment: CommentRow, body: string): Promise<void> {
-  requireVisible(comment);
-  if (body === comment.body) return;
-  await ctx.db
-    .update(comments)
-    .set({ body, editedAt: isoNow(ctx) })
-    .where(eq(comments.id, comment.id));
-  announceChange(ctx, [comment.postId]);
-}
-
 export async function createComment(
   ctx: Context,
   viewer: Viewer,
@@ -106,11 +97,11 @@ export async function createComment(
     const parent = parentId
       ? await visibleComment(ctx, viewer, and(inPost, eq(comments.id, parentId)), 'parentId')
       : undefined;
+    const content = { body, badge, parentId: parent ? (parent.parentId ?? parent.id) : null };
     const [added] = await ctx.db
       .insert(comments)
       .values({
-        ...{ id, postId, body, badge, authorId: viewer.id, createdAt: isoNow(ctx) },
-        parentId: parent && (parent.parentId ?? parent.id),
+        ...{ ...content, id, postId, authorId: viewer.id, createdAt: isoNow(ctx) },
         thread: parent?.thread ?? 0,
         byAuthor: post.authorId === viewer.id,
       })
@@ -119,7 +110,7 @@ export async function createComment(
     const it = eq(comments.id, id);
     if (!added) {
       const own = and(it, inPost, eq(comments.authorId, viewer.id));
-      return rewrite(ctx, found(await ctx.db.select().from(comments).where(own)), body);
+      return requireRetry(found(await ctx.db.select().from(comments).where(own)), content);
     }
     if (!parent) await ctx.db.update(comments).set({ thread: added.seq }).where(it);
     await count(ctx, it, 1);
@@ -135,12 +126,19 @@ export async function editComment(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  body: string,
+  { body, version }: CommentEdit,
 ): Promise<Comment> {
   await requireNotSuspended(ctx, viewer.id);
-  await ctx.transaction(async () =>
-    rewrite(ctx, await lockComment(ctx, id, eq(comments.authorId, viewer.id)), body),
-  );
+  await ctx.transaction(async () => {
+    const comment = await lockComment(ctx, id, eq(comments.authorId, viewer.id));
+    requireVisible(comment);
+    if (!commentVersions.isChange(comment, { body }, version)) return;
+    await ctx.db
+      .update(comments)
+      .set({ body, editedAt: isoNow(ctx) })
+      .where(eq(comments.id, id));
+    announceChange(ctx, [comment.postId]);
+  });
   return commentById(ctx, id);
 }
 

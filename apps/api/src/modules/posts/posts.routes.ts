@@ -45,7 +45,7 @@ export const postsModule: Module = {
       createComment(ctx, viewer, params.id, body),
     ),
     handle(commentRoutes.edit, (ctx, { viewer, params, body }) =>
-      editComment(ctx, viewer, params.id, body.body),
+      editComment(ctx, viewer, params.id, body),
     ),
     handle(commentRoutes.remove, (ctx, { viewer, params }) =>
       deleteComment(ctx, viewer, params.id),

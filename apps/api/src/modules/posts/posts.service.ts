@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { errors } from '@rare/core/contract/errors';
 import { postErrors, type PostDetail, type PostEdit } from '@rare/core/contract/posts';
 import type { PostInput, PostKind } from '@rare/core/contract/posts';
 import { eq, inArray } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
+import { requireRetry } from '../../db/versions';
 import { recheckListeners } from '../../services/rooms';
 import { requireDiseases } from '../diseases/diseases.service';
 import { attachImages, removeImagesOfPosts } from '../images/images.service';
@@ -13,7 +13,7 @@ import { withdrawFromAll } from '../notifications/notify.service';
 import { requireOwnShare } from '../shares/shares.service';
 import { announceChange, lockPost, requireVisible, type PostRow } from './access.service';
 import { mayPostUnder } from './boards.service';
-import { headlineOf, readPost } from './cards.service';
+import { postVersions, headlineOf, readPost } from './cards.service';
 import { posts } from './posts.tables';
 import { addTerms, removeTerms } from './terms.service';
 
@@ -33,14 +33,29 @@ async function imagesOf(ctx: Context, viewer: Viewer, postId: string, input: Pos
   }));
 }
 
+/** A post with its photos in the form in which they are sent. */
+const withPhotos = (post: PostRow) => ({
+  ...post,
+  photos: post.images.map(({ id, description }) => [id, description]),
+});
+
+const sentContent = (kind: PostKind, input: PostEdit) => ({
+  ...textOf(kind, input),
+  photos: [...new Set(input.imageIds)].map((id) => [
+    id,
+    input.imageDescriptions[input.imageIds.indexOf(id)] ?? null,
+  ]),
+});
+
 async function rewrite(ctx: Context, viewer: Viewer, id: string, input: PostEdit): Promise<void> {
   const post = await lockPost(ctx, id, eq(posts.authorId, viewer.id));
   requireVisible(post);
+  if (!postVersions.isChange(withPhotos(post), sentContent(post.kind, input), input.version))
+    return;
   if (input.shareId && input.shareId !== post.shareId)
     await requireOwnShare(ctx, viewer.id, input.shareId);
   const content = { ...textOf(post.kind, input), images: await imagesOf(ctx, viewer, id, input) };
   const edited = { ...post, ...content };
-  if (isDeepStrictEqual(edited, post)) return;
   await ctx.db
     .update(posts)
     .set({ ...content, editedAt: isoNow(ctx) })
@@ -70,8 +85,15 @@ export async function createPost(
       .values({ ...row, ...textOf(kind, input) })
       .onConflictDoNothing()
       .returning();
-    // A retry after a lost reply. What the author changed in between is kept, as an edit.
-    if (!post) return rewrite(ctx, viewer, id, input);
+    if (!post) {
+      const stored = await lockPost(ctx, id, eq(posts.authorId, viewer.id));
+      return requireRetry(withPhotos(stored), {
+        ...sentContent(kind, input),
+        diseaseId,
+        kind,
+        newsId,
+      });
+    }
     if (input.shareId) await requireOwnShare(ctx, viewer.id, input.shareId);
     await addTerms(ctx, post);
     if (input.imageIds.length === 0) return;

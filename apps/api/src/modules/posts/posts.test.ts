@@ -47,14 +47,14 @@ test('members post under their own diseases, and read and answer under any', asy
   expect((await say(stranger, post)).postId).toBe(post.id);
 });
 
-test('a double tap or a retry makes one post, with the last text', async () => {
+test('a double tap or a retry makes one post, which other text never replaces', async () => {
   const member = await api.member();
   const id = randomUUID();
   const twice = await Promise.all([write(member, 'Once', { id }), write(member, 'Once', { id })]);
   expect(twice.map((post) => post.editedAt)).toEqual([null, null]);
-  await write(member, 'Once, reworded', { id });
+  expect((await refusal(write(member, 'Another matter', { id }))).code).toBe('id_taken');
   const { items } = await member.call(postRoutes.mine, { query: {} });
-  expect(items.map(({ body }) => body)).toEqual(['Once, reworded']);
+  expect(items.map(({ body }) => body)).toEqual(['Once']);
   expect((await refusal(write(reader, 'Mine now', { id }))).status).toBe(404);
 });
 

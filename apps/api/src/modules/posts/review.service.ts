@@ -7,15 +7,17 @@ import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
 import { withdrawFromAll } from '../notifications/notify.service';
 import { announceChange, lockComment, lockPost, type PostRow } from './access.service';
-import { headlineOf } from './cards.service';
+import { postVersions, headlineOf } from './cards.service';
 import { setCommentStatus } from './comments.service';
 import { erasePosts } from './posts.service';
 import { comments, posts } from './posts.tables';
+import { commentVersions } from './threads.service';
 
 /** A locked post or comment, as moderation handles either. */
 export interface Held extends Target {
   authorId: string | null;
   status: ContentStatus;
+  version: number;
   /** Itself, or the post that it is under. */
   post: PostRow;
 }
@@ -23,8 +25,10 @@ export interface Held extends Target {
 export async function holdTarget(ctx: Context, { targetType, targetId }: Target): Promise<Held> {
   const comment = targetType === 'comment' ? await lockComment(ctx, targetId) : undefined;
   const post = await lockPost(ctx, comment?.postId ?? targetId);
-  const { authorId, status } = comment ?? post;
-  return { targetType, targetId, authorId, status, post };
+  const { authorId, status, version } = comment
+    ? commentVersions.stamp(comment)
+    : postVersions.stamp(post);
+  return { targetType, targetId, authorId, status, version, post };
 }
 
 export async function setStatus(ctx: Context, held: Held, status: ContentStatus): Promise<void> {
@@ -57,13 +61,13 @@ export async function forReview(ctx: Context, ids: string[]): Promise<Reviewed[]
     .where(inArray(comments.id, ids));
   return [
     ...postRows.map((post): Reviewed => ({
-      ...post,
+      ...postVersions.stamp(post),
       targetType: 'post',
       postId: post.id,
       parentBody: null,
     })),
     ...commentRows.map((row): Reviewed => ({
-      ...row,
+      ...commentVersions.stamp(row),
       targetType: 'comment',
       title: headlineOf(row.post) || null,
       images: [],

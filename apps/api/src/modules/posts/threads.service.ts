@@ -5,6 +5,7 @@ import { eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { mayOpenPost, readable } from './access.service';
@@ -13,12 +14,15 @@ import { comments, posts } from './posts.tables';
 
 const commentColumns = { ...getTableColumns(comments), nickname: nicknameOf(comments.authorId) };
 
+export const commentVersions = versionsOver('body');
+
 export async function commentById(ctx: Context, id: string): Promise<Comment> {
-  return found(await ctx.db.select(commentColumns).from(comments).where(eq(comments.id, id)));
+  const rows = await ctx.db.select(commentColumns).from(comments).where(eq(comments.id, id));
+  return commentVersions.stamp(found(rows));
 }
 
 /** What stands in for a comment that the reader may not see, above its replies. */
-function placeholderOf(comment: Comment): Comment {
+function placeholderOf(comment: Omit<Comment, 'version'>): Omit<Comment, 'version'> {
   const status = comment.status === 'deleted' ? 'deleted' : 'hidden';
   const nobody = { authorId: null, nickname: null, badge: null, byAuthor: false };
   return { ...comment, ...nobody, body: '', editedAt: null, status };
@@ -44,7 +48,8 @@ export async function commentsOf(
     or(readable(viewer, comments), hasReplies),
   );
   const { items, nextCursor } = paging.page(rows, ({ thread, seq }) => [thread, seq]);
-  return { items: items.map((row) => (row.shown ? row : placeholderOf(row))), nextCursor };
+  const shown = items.map((row) => (row.shown ? row : placeholderOf(row)));
+  return { items: shown.map(commentVersions.stamp), nextCursor };
 }
 
 export async function ownComments(
@@ -69,7 +74,7 @@ export async function ownComments(
   const { items, nextCursor } = paging.page(rows, ({ seq }) => [seq]);
   return {
     items: items.map(({ post, postShown, ...comment }) => ({
-      ...comment,
+      ...commentVersions.stamp(comment),
       postTitle: postShown ? headlineOf(post) : null,
       accepted: post.acceptedCommentId === comment.id,
     })),

@@ -10,9 +10,16 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
+import { requireRetry } from '../../db/versions';
 import { associationNameOf, requireMember } from '../associations/access.service';
 import { withdrawNotifications } from '../notifications/notify.service';
-import { applicationBy, isOpen, programmeRow, type ProgrammeRow } from './programmes.service';
+import {
+  applicationVersions as versions,
+  applicationBy,
+  isOpen,
+  programmeRow,
+  type ProgrammeRow,
+} from './programmes.service';
 import { applications, programmes } from './programmes.tables';
 
 export type ApplicationRow = typeof applications.$inferSelect;
@@ -58,9 +65,8 @@ export function apply(
       .from(applications)
       .where(applicationBy(viewer, programmeId));
     if (mine?.id === id) {
-      // A retry after a lost reply. What was changed in between is kept, as an edit.
-      const same = mine.formText === form.formText && mine.contact === form.contact;
-      return same ? mine : editApplication(ctx, viewer, id, { ...form, consent });
+      requireRetry(mine, form);
+      return versions.stamp(mine);
     }
     if (mine) throw programmeErrors.already_applied();
     if (!isOpen(ctx, programme)) throw programmeErrors.deadline_passed();
@@ -70,8 +76,8 @@ export function apply(
       .values({ ...form, id, programmeId, userId: viewer.id, createdAt: isoNow(ctx) })
       .onConflictDoNothing()
       .returning();
-    if (!created) throw errors.invalid_input({ id: 'invalid' });
-    return created;
+    if (!created) throw errors.id_taken();
+    return versions.stamp(created);
   });
 }
 
@@ -90,14 +96,15 @@ export function editApplication(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  { consent, ...form }: z.output<typeof applicationInput>,
+  { consent, version, ...form }: z.output<typeof applicationInput>,
 ): Promise<Application> {
   return ctx.transaction(async () => {
     const application = await requireChangeable(ctx, viewer, id);
     if (application.status !== 'submitted') throw programmeErrors.application_decided();
+    if (!versions.isChange(application, form, version)) return versions.stamp(application);
     const change = { ...form, editedAt: isoNow(ctx) };
     await ctx.db.update(applications).set(change).where(eq(applications.id, id));
-    return { ...application, ...change };
+    return versions.stamp({ ...application, ...change });
   });
 }
 
@@ -133,10 +140,10 @@ export async function myApplications(
     ctx.db.select(sentColumns).from(applications).innerJoin(programmes, itsProgramme),
     eq(applications.userId, viewer.id),
   );
-  return paging.page(rows, (row) => [row.createdAt, row.id]);
+  return paging.page(rows.map(versions.stamp), (row) => [row.createdAt, row.id]);
 }
 
-export function exportApplications(ctx: Context, userId: string): Promise<SentApplication[]> {
+export function exportApplications(ctx: Context, userId: string): Promise<object[]> {
   return ctx.db
     .select(sentColumns)
     .from(applications)

@@ -10,6 +10,7 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
+import { requireRetry, versionsOver } from '../../db/versions';
 import {
   announceChange,
   findAssociationWithRole,
@@ -20,6 +21,9 @@ import { retitleNotifications, withdrawFromAll } from '../notifications/notify.s
 import { applications, programmes } from './programmes.tables';
 
 export type ProgrammeRow = typeof programmes.$inferSelect;
+
+const versions = versionsOver('title', 'eligibility', 'benefit', 'prompt', 'deadline', 'places');
+export const applicationVersions = versionsOver('formText', 'contact', 'status', 'message');
 
 export const programmeBroadcast = defineMemberBroadcast('notify-of-programme', programmes);
 
@@ -68,10 +72,10 @@ export async function getProgramme(
   const association = await findAssociationWithRole(ctx, viewer, row.associationId);
   const [mine] = await ctx.db.select().from(applications).where(applicationBy(viewer, id));
   return {
-    ...row,
+    ...versions.stamp(row),
     association,
     open: isOpen(ctx, row),
-    myApplication: mine ?? null,
+    myApplication: mine ? applicationVersions.stamp(mine) : null,
     myStatus: mine?.status ?? null,
     applicationCount: association.myRole === 'manager' ? row.applicationCount : null,
   };
@@ -92,10 +96,8 @@ export function publishProgramme(
       .onConflictDoNothing()
       .returning({ id: programmes.id });
     if (!created) {
-      if ((await programmeRow(ctx, id)).associationId !== associationId)
-        throw errors.invalid_input({ id: 'invalid' });
-      // A retry after a lost reply. What was changed in between is kept, as an edit.
-      return editProgramme(ctx, viewer, id, input);
+      requireRetry(await programmeRow(ctx, id), { ...input, associationId });
+      return getProgramme(ctx, viewer, id);
     }
     const about = { targetId: id, link: `/programmes/${id}`, title: input.title };
     await programmeBroadcast.tell(ctx, sender, { ...about, event: 'programmeOpened' });
@@ -103,26 +105,30 @@ export function publishProgramme(
   });
 }
 
-export async function editProgramme(
+export function editProgramme(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  input: z.output<typeof programmeInput>,
+  { version, ...input }: z.output<typeof programmeInput>,
 ): Promise<Programme> {
-  const { associationId } = await programmeRow(ctx, id);
-  await requireManager(ctx, viewer, associationId);
-  const tooFew = onViolation({
-    programmes_within_places: () => errors.invalid_input({ places: 'fewer_than_accepted' }),
+  return ctx.transaction(async () => {
+    const stored = await programmeRow(ctx, id, true);
+    const { associationId } = stored;
+    await requireManager(ctx, viewer, associationId);
+    if (!versions.isChange(stored, input, version)) return getProgramme(ctx, viewer, id);
+    const tooFew = onViolation({
+      programmes_within_places: () => errors.invalid_input({ places: 'fewer_than_accepted' }),
+    });
+    await ctx.db.update(programmes).set(input).where(eq(programmes.id, id)).catch(tooFew);
+    const itsApplications = ctx.db
+      .select({ id: sql`${applications.id}::text` })
+      .from(applications)
+      .where(eq(applications.programmeId, id));
+    await retitleNotifications(ctx, 'programme', [id], input);
+    await retitleNotifications(ctx, 'application', itsApplications, input);
+    announceChange(ctx, associationId);
+    return getProgramme(ctx, viewer, id);
   });
-  await ctx.db.update(programmes).set(input).where(eq(programmes.id, id)).catch(tooFew);
-  const itsApplications = ctx.db
-    .select({ id: sql`${applications.id}::text` })
-    .from(applications)
-    .where(eq(applications.programmeId, id));
-  await retitleNotifications(ctx, 'programme', [id], input);
-  await retitleNotifications(ctx, 'application', itsApplications, input);
-  announceChange(ctx, associationId);
-  return getProgramme(ctx, viewer, id);
 }
 
 export function removeProgramme(ctx: Context, viewer: Viewer, id: string): Promise<void> {

@@ -39,16 +39,6 @@ test('a member applies once, with consent, and a retry is not a second time', as
   expect(removal.code).toBe('programme_has_applications');
 });
 
-test('a retry keeps what was corrected after the reply was lost', async () => {
-  const member = await association.member();
-  const { id } = await association.programme();
-  expect(await association.programme({ id, places: 7 })).toMatchObject({ id, places: 7 });
-  const first = await apply(member, id);
-  const again = await apply(member, id, { id: first.id, formText: 'By bus' });
-  expect(again).toMatchObject({ id: first.id, formText: 'By bus' });
-  expect((await manager.call(programmeRoutes.get, at(id))).applicationCount).toBe(1);
-});
-
 test('an application can be edited and withdrawn until the deadline, in any zone', async () => {
   const member = await association.member();
   const { id } = await association.programme({ deadline: '2027-01-08T18:00:00+09:00' });

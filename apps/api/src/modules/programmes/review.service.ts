@@ -12,7 +12,7 @@ import { nicknameOf } from '../accounts/accounts.service';
 import { requireManager } from '../associations/access.service';
 import { notify, withdrawNotifications } from '../notifications/notify.service';
 import { lockApplication, recount } from './applications.service';
-import { programmeRow } from './programmes.service';
+import { applicationVersions as versions, programmeRow } from './programmes.service';
 import { applications } from './programmes.tables';
 
 const CSV_CHUNK = 500;
@@ -33,7 +33,7 @@ export async function receivedApplications(
     eq(applications.programmeId, programmeId),
     inStatus,
   );
-  return paging.page(rows, (row) => [row.createdAt, row.id]);
+  return paging.page(rows.map(versions.stamp), (row) => [row.createdAt, row.id]);
 }
 
 /** A decision can be changed. The applicant keeps a notification of the latest one only. */
@@ -41,14 +41,12 @@ export function decide(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  decision: z.output<typeof decisionInput>,
+  { version, ...decision }: z.output<typeof decisionInput>,
 ): Promise<Application> {
   return ctx.transaction(async () => {
     const { application, programme } = await lockApplication(ctx, id);
     await requireManager(ctx, viewer, programme.associationId);
-    if (application.status === decision.status && application.message === decision.message) {
-      return application;
-    }
+    if (!versions.isChange(application, decision, version)) return versions.stamp(application);
     const accepted = decision.status === 'accepted';
     const change = Number(accepted) - Number(application.status === 'accepted');
     await recount(ctx, programme.id, { accepted: change });
@@ -60,7 +58,7 @@ export function decide(
       link: `/programmes/${programme.id}`,
       title: programme.title,
     });
-    return { ...application, ...decision };
+    return versions.stamp({ ...application, ...decision });
   });
 }
 

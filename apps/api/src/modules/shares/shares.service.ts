@@ -7,6 +7,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { requireRetry } from '../../db/versions';
 import { isErased, recordErasure } from '../erasures/erasures.service';
 import { shares } from './shares.tables';
 
@@ -34,7 +35,11 @@ export async function createShare(
   if (share.toDate > isoNow(ctx, DAY_MS)) throw errors.invalid_input({ toDate: 'in_future' });
   const row = { ...share, id: share.id ?? randomUUID(), ownerId, createdAt: isoNow(ctx) };
   const [made] = await ctx.db.insert(shares).values(row).onConflictDoNothing().returning(OWN);
-  return made ?? getOwnShare(ctx, ownerId, row.id);
+  if (made) return made;
+  const stored = await getOwnShare(ctx, ownerId, row.id);
+  // A revoked share has nothing left to compare, and stays revoked.
+  if (stored.revokedAt === null) requireRetry(stored, share);
+  return stored;
 }
 
 export async function listOwnShares(

@@ -5,9 +5,10 @@ import { errors } from '@rare/core/contract/errors';
 import { surveyErrors } from '@rare/core/contract/surveys';
 import type { newSurvey, Survey, surveyInput } from '@rare/core/contract/surveys';
 import { DAY_MS } from '@rare/core/rules/local-time';
-import { and, eq, isNull, max } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
+import { requireRetry } from '../../db/versions';
 import {
   announceChange,
   requireManager,
@@ -15,7 +16,14 @@ import {
 } from '../associations/access.service';
 import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
 import { aboutSurvey, scheduleRuns, toAllMembers, toThoseYetToAnswer } from './schedule.service';
-import { getSurvey, requireOpen, statusOf, surveyRow, type SurveyRow } from './surveys.service';
+import {
+  surveyVersions,
+  getSurvey,
+  requireOpen,
+  statusOf,
+  surveyRow,
+  type SurveyRow,
+} from './surveys.service';
 import { surveys } from './surveys.tables';
 
 type Change = Partial<SurveyRow> | undefined;
@@ -74,15 +82,13 @@ export function createSurvey(
     const series = repeats
       ? await nextRoundOf(ctx, associationId, repeats)
       : { seriesId: randomUUID(), round: 1 };
-    const sameDraft = and(eq(surveys.associationId, associationId), isNull(surveys.publishedAt));
-    // A retry after a lost reply keeps what was changed in between.
-    await ctx.db
+    const [created] = await ctx.db
       .insert(surveys)
       .values({ ...input, ...series, id, associationId })
-      .onConflictDoUpdate({ target: surveys.id, set: input, setWhere: sameDraft });
-    if ((await surveyRow(ctx, id)).associationId !== associationId) {
-      throw errors.invalid_input({ id: 'invalid' });
-    }
+      .onConflictDoNothing({ target: surveys.id })
+      .returning({ id: surveys.id });
+    const place = { associationId, seriesId: repeats && series.seriesId };
+    if (!created) requireRetry(await surveyRow(ctx, id), { ...input, ...place });
     return getSurvey(ctx, viewer, id);
   });
 }
@@ -91,11 +97,12 @@ export function editSurvey(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  input: z.output<typeof surveyInput>,
+  { version, ...input }: z.output<typeof surveyInput>,
 ): Promise<Survey> {
   return manage(ctx, viewer, id, async (survey) => {
     const status = statusOf(ctx, survey);
     if (status === 'closed') throw surveyErrors.survey_closed();
+    if (!surveyVersions.isChange(survey, input, version)) return undefined;
     if (survey.responseCount > 0 && !isDeepStrictEqual(input.questions, survey.questions)) {
       throw surveyErrors.questions_frozen({ questions: 'questions_frozen' });
     }
@@ -126,9 +133,16 @@ export function removeSurvey(ctx: Context, viewer: Viewer, id: string): Promise<
   });
 }
 
-export function publishSurvey(ctx: Context, viewer: Viewer, id: string): Promise<Survey> {
-  return manage(ctx, viewer, id, async ({ publishedAt, opensAt, closesAt }) => {
+export function publishSurvey(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  version?: number,
+): Promise<Survey> {
+  return manage(ctx, viewer, id, async (survey) => {
+    const { publishedAt, opensAt, closesAt } = survey;
     if (publishedAt) return undefined;
+    surveyVersions.requireCurrent(survey, version);
     requireFuture(ctx, closesAt);
     await scheduleRuns(ctx, id, [opensAt, closesAt]);
     return { publishedAt: isoNow(ctx) };

@@ -23,8 +23,8 @@ export const surveysModule: Module = {
     handle(surveyRoutes.remove, (ctx, { viewer, params }) =>
       managing.removeSurvey(ctx, viewer, params.id),
     ),
-    handle(surveyRoutes.publish, (ctx, { viewer, params }) =>
-      managing.publishSurvey(ctx, viewer, params.id),
+    handle(surveyRoutes.publish, (ctx, { viewer, params, body }) =>
+      managing.publishSurvey(ctx, viewer, params.id, body.version),
     ),
     handle(surveyRoutes.close, (ctx, { viewer, params }) =>
       managing.closeSurvey(ctx, viewer, params.id),

@@ -9,11 +9,14 @@ import { NIL } from 'uuid';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { versionsOver } from '../../db/versions';
 import { findAssociationWithRole } from '../associations/access.service';
 import { surveyResponses, surveys } from './surveys.tables';
 
 export type SurveyRow = typeof surveys.$inferSelect;
 type Timing = Pick<SurveyRow, 'publishedAt' | 'opensAt' | 'closesAt'>;
+
+export const surveyVersions = versionsOver('title', 'purpose', 'questions', 'opensAt', 'closesAt');
 
 /** Read from the clock, so that a late task never holds a survey open or shut. */
 export function statusOf(ctx: Context, { publishedAt, opensAt, closesAt }: Timing): SurveyStatus {
@@ -90,10 +93,9 @@ export async function getSurvey(ctx: Context, viewer: Viewer | null, id: string)
   const readsQuestions = manager || (association.myRole && status !== 'scheduled');
   const questions = readsQuestions ? row.questions : [];
   return {
-    ...row,
+    ...surveyVersions.stamp({ ...row, questions }),
     association,
     status,
-    questions,
     questionsVersion: versionOf(questions),
     questionCount: row.questions.length,
     answered: (await ctx.db.$count(surveyResponses, responseBy(viewer?.id ?? NIL, id))) > 0,

@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { errors } from '@rare/core/contract/errors';
 import { trialErrors, type Trial, type TrialInput } from '@rare/core/contract/trials';
 import { eq } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found, onViolation } from '../../db/results';
+import { requireRetry } from '../../db/versions';
 import { requireDiseases } from '../diseases/diseases.service';
 import { retitleNotifications } from '../notifications/notify.service';
 import { announceTrials } from './alerts.service';
 import { COUNTRIES } from './countries';
 import { isSame } from './merge';
 import { emptyTrial, putTrials, withDerived, type TrialRow } from './store';
-import { getTrial } from './trials.service';
+import { EDITED_FIELDS, trialVersions, getTrial } from './trials.service';
 import { trials } from './trials.tables';
 
 const registryIdTaken = onViolation({
@@ -46,17 +48,21 @@ function edit(
 export async function saveTrial(
   ctx: Context,
   viewer: Viewer,
-  input: TrialInput,
+  { id: newId, version, ...input }: TrialInput & { id?: string; version?: number },
   trialId?: string,
 ): Promise<Trial> {
   await requireDiseases(ctx, input.diseaseIds);
   if (!input.countries.every((code) => COUNTRIES.some((known) => known.code === code)))
     throw errors.invalid_input({ countries: 'invalid' });
   return ctx.transaction(async () => {
-    const stored = trialId
-      ? found(await ctx.db.select().from(trials).where(eq(trials.id, trialId)).for('update'))
-      : emptyTrial('');
-    await putTrials(ctx, [edit(stored, input, isoNow(ctx))]).catch(registryIdTaken);
+    const id = trialId ?? newId ?? randomUUID();
+    const rows = await ctx.db.select().from(trials).where(eq(trials.id, id)).for('update');
+    const stored = trialId ? found(rows) : (rows[0] ?? { ...emptyTrial(''), id });
+    const edited = edit(stored, input, isoNow(ctx));
+    const content = Object.fromEntries(EDITED_FIELDS.map((field) => [field, edited[field]]));
+    if (!trialId && rows.length > 0) requireRetry(stored, content);
+    if (!trialVersions.isChange(stored, content, version)) return getTrial(ctx, viewer, id);
+    await putTrials(ctx, [edited]).catch(registryIdTaken);
     await retitleNotifications(ctx, 'trial', [stored.id], input);
     await announceTrials(ctx, stored.id);
     return getTrial(ctx, viewer, stored.id);

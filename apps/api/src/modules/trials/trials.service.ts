@@ -12,6 +12,7 @@ import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { throughIndex } from '../../db/text-search';
+import { versionsOver } from '../../db/versions';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
@@ -85,6 +86,22 @@ export async function trialsByIds(ctx: Context, ids: string[]): Promise<TrialSum
   return [...new Set(ids)].flatMap((wanted) => rows.filter((row) => row.id === wanted));
 }
 
+export const EDITED_FIELDS = [
+  'registryId',
+  'title',
+  'diseaseIds',
+  'summary',
+  'intervention',
+  'sponsor',
+  'phase',
+  'status',
+  'countries',
+  'locations',
+  'enrolment',
+  'link',
+] as const;
+export const trialVersions = versionsOver(...EDITED_FIELDS);
+
 export async function getTrial(
   ctx: Context,
   viewer: Viewer | null,
@@ -93,7 +110,7 @@ export async function getTrial(
   const row = found(await ctx.db.select().from(trials).where(eq(id, trialId)));
   const follows = await ctx.db.$count(trials, and(eq(id, trialId), followedBy(ctx, viewer)));
   return {
-    ...row,
+    ...trialVersions.stamp(row),
     updatedAt: row.updatedAt || null,
     diseases: await diseasesByIds(ctx, row.diseaseIds),
     following: follows > 0,

@@ -18,6 +18,18 @@ export function tablesOf(ctx: Context) {
   );
 }
 
+async function readMarks(ctx: Context) {
+  const rows = await rowsOf(ctx, 'select * from saved.marks()');
+  return new Map(rows.map((row) => [row.name, row.mark]));
+}
+
+/** After `saveState`. The function returned names the tables that were written since this call. */
+export async function watchWrites(ctx: Context) {
+  const before = await readMarks(ctx);
+  return async () =>
+    [...(await readMarks(ctx))].flatMap(([name, mark]) => (mark === before.get(name) ? [] : name));
+}
+
 /** Copies the database. The function returned puts it back, and names the tables that had changed. */
 export async function saveState(ctx: Context) {
   const tables = (await tablesOf(ctx)).filter(({ name }) => !UNWATCHED.includes(name));
@@ -36,12 +48,10 @@ export async function saveState(ctx: Context) {
          begin return query ${marks.join(' union all ')}; end $f$;
      end $$`,
   );
-  const readMarks = async () =>
-    new Map((await rowsOf(ctx, 'select * from saved.marks()')).map((row) => [row.name, row.mark]));
-  let known = await readMarks();
+  let known = await readMarks(ctx);
 
   return async function restore(): Promise<string[]> {
-    const now = await readMarks();
+    const now = await readMarks(ctx);
     const changed = tables.filter(({ name }) => now.get(name) !== known.get(name));
     if (changed.length === 0) return [];
     const refills = changed.map(
@@ -52,7 +62,7 @@ export async function saveState(ctx: Context) {
       ctx,
       `do $$ begin set local session_replication_role = replica; ${refills.join('')} end $$`,
     );
-    known = await readMarks();
+    known = await readMarks(ctx);
     return changed.map(({ name }) => name);
   };
 }

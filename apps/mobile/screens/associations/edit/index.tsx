@@ -1,25 +1,31 @@
 import { associationInput, type Association } from '@rare/core/contract/associations';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { editAssociation, useAssociation } from '../../../lib/queries/associations';
+import {
+  refetchAssociation,
+  editAssociation,
+  useAssociation,
+} from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
-import { Fresh } from '../../frames/Fresh';
-import { EditGate } from '../gates';
-import { PageFields, pageInput, pageValues } from '../PageFields';
+import { ManagerGate } from '../gates';
+import { usePageLabels, PageFields, pageInput, pageValues } from '../PageFields';
 
 function EditForm({ association }: { association: Association }): ReactElement {
   const t = useText(associationAdminText);
   const form = useForm({
     schema: associationInput,
-    initialValues: pageValues(association),
+    ...editing(association, pageValues, refetchAssociation),
+    describe: usePageLabels(),
     toInput: pageInput,
     draft: `association:${association.id}`,
-    async onSubmit(input) {
-      await editAssociation(association.id, input);
+    async onSubmit(input, _values, { version }) {
+      await editAssociation(association.id, { ...input, version });
       savedAndGoBack();
     },
   });
@@ -34,7 +40,7 @@ export default function EditScreen({ associationId }: { associationId: string })
   const t = useText(associationAdminText);
   const query = useAssociation(associationId);
   const standsIn = useMember()?.role === 'editor' && query.data?.withEditors;
-  const Guard = standsIn ? Fresh<Association> : EditGate<Association>;
+  const Guard = standsIn ? LoadedScreen<Association> : ManagerGate<Association>;
   return (
     <Guard title={t('editPage')} query={query}>
       {(association) => <EditForm association={association} />}

@@ -1,11 +1,10 @@
 import { newNotice, type Notice } from '@rare/core/contract/notices';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
-import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { cachedNotices, editNotice, publishNotice } from '../../../lib/queries/notices';
+import { refetchNotice, editNotice, publishNotice } from '../../../lib/queries/notices';
 import { noticesText } from '../../../locales/notices';
 import { replace } from '../../../navigation/go';
 import { savedAndGoBack } from '../../frames/endings';
@@ -16,6 +15,14 @@ import { Toggle } from '../../common/forms/Toggle';
 
 const BLANK = { title: '', body: '', membersOnly: true, pinned: false, campaign: false };
 
+const valuesOf = ({ title, body, membersOnly, pinned, campaign }: Notice) => ({
+  title,
+  body,
+  membersOnly,
+  pinned,
+  campaign,
+});
+
 interface Props {
   associationId: string;
   notice?: Notice;
@@ -23,20 +30,24 @@ interface Props {
 
 export function NoticeForm({ associationId, notice }: Props): ReactElement {
   const t = useText(noticesText);
-  const [id] = useState(newId);
-  const { title, body, membersOnly, pinned, campaign } = notice ?? BLANK;
   const form = useForm({
     schema: newNotice,
-    initialValues: { id, title, body, membersOnly, pinned, campaign },
+    ...editing(notice, valuesOf, refetchNotice, BLANK),
+    describe: {
+      title: t('title'),
+      body: t('body'),
+      membersOnly: t('membersOnly'),
+      pinned: t('pinned'),
+      campaign: t('campaign'),
+    },
     draft: `notice:${notice?.id ?? associationId}`,
-    async onSubmit(input) {
-      if (notice) return editNotice(notice.id, input).then(() => savedAndGoBack());
-      const published = await publishNotice(associationId, input);
+    async onSubmit(input, _values, { id, version }) {
+      if (notice) return editNotice(notice.id, { ...input, version }).then(() => savedAndGoBack());
+      const published = await publishNotice(associationId, { ...input, id });
       toast(t('published'));
       replace('Notice', { noticeId: published.id });
     },
   });
-  useUnspentId(form, notice ? undefined : cachedNotices);
   return (
     <FormScreen
       title={t(notice ? 'editNotice' : 'newNotice')}

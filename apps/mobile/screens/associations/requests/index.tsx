@@ -17,6 +17,7 @@ import { Rows } from '../../common/basics/Row';
 import { Sheet } from '../../common/overlays/Sheet';
 import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
+import { closeIfStale } from '../../frames/endings';
 import { AssociationRow } from '../parts';
 
 function DeclineSheet({ request, onClose }: { request: AssociationRequest; onClose(): void }) {
@@ -26,7 +27,7 @@ function DeclineSheet({ request, onClose }: { request: AssociationRequest; onClo
     initialValues: { reason: '' },
     draft: `decline-association:${request.id}`,
     async onSubmit({ reason }) {
-      await declineRequest(request.id, reason);
+      await declineRequest(request, reason).catch(closeIfStale(onClose));
       onClose();
       toast(t('declined'));
     },
@@ -46,7 +47,7 @@ function RequestCard({ request, onDecline }: { request: AssociationRequest; onDe
   const approve = async (): Promise<void> => {
     const question = { title: t('approveTitle', names), body: t('approveBody', names) };
     if (!(await confirm({ ...question, confirmLabel: t('approve') }))) return;
-    await approveRequest(request.id);
+    await approveRequest(request);
     toast(t('approved'));
   };
   return (

@@ -1,37 +1,46 @@
 import { diseaseInput, type DiseaseFacts } from '@rare/core/contract/diseases';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { editing } from '../../../lib/forms/options';
 import { typedLines, typedWords } from '../../../lib/forms/typed-list';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
 import { saveDisease } from '../../../lib/queries/catalogues';
-import { useDiseaseFacts } from '../../../lib/queries/diseases';
+import { refetchDiseaseFacts, useDiseaseFacts } from '../../../lib/queries/diseases';
 import { diseaseDeskText } from '../../../locales/disease-desk';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { DiseasePicker } from '../DiseasePicker';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
-import { Fresh } from '../../frames/Fresh';
 import { Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, optional: true } as const;
 
+const valuesOf = (facts?: DiseaseFacts) => ({
+  nameKo: facts?.nameKo ?? '',
+  nameEn: facts?.nameEn ?? '',
+  aliases: facts?.aliases.join('\n') ?? '',
+  parent: facts?.parent ? [facts.parent] : [],
+  orphaCode: facts?.orphaCode ?? '',
+  efoId: facts?.efoId?.replace('_', ':') ?? '',
+  genes: facts?.genes.join(', ') ?? '',
+});
+
 function DiseaseForm({ facts }: { facts?: DiseaseFacts }): ReactElement {
   const t = useText(diseaseDeskText);
-  const [initialValues] = useState(() => ({
-    id: facts?.id ?? newId(),
-    nameKo: facts?.nameKo ?? '',
-    nameEn: facts?.nameEn ?? '',
-    aliases: facts?.aliases.join('\n') ?? '',
-    parent: facts?.parent ? [facts.parent] : [],
-    orphaCode: facts?.orphaCode ?? '',
-    efoId: facts?.efoId?.replace('_', ':') ?? '',
-    genes: facts?.genes.join(', ') ?? '',
-  }));
   const form = useForm({
     schema: diseaseInput,
-    initialValues,
+    ...editing(facts, valuesOf, refetchDiseaseFacts, valuesOf()),
+    describe: {
+      nameKo: t('nameKo'),
+      nameEn: t('nameEn'),
+      aliases: t('aliases'),
+      parent: t('parent'),
+      orphaCode: t('orphaCode'),
+      efoId: t('mondoId'),
+      genes: t('genes'),
+    },
     draft: `disease:${facts?.id ?? 'new'}`,
     toInput: (values) => ({
       ...values,
@@ -39,8 +48,8 @@ function DiseaseForm({ facts }: { facts?: DiseaseFacts }): ReactElement {
       genes: typedWords(values.genes),
       parentId: values.parent[0]?.id ?? null,
     }),
-    async onSubmit(input, { id }) {
-      await saveDisease(id, input);
+    async onSubmit(input, _values, { id, version }) {
+      await saveDisease(facts?.id ?? id, { ...input, version });
       savedAndGoBack();
     },
   });
@@ -84,9 +93,9 @@ function DiseaseForm({ facts }: { facts?: DiseaseFacts }): ReactElement {
 function Stored({ id }: { id: string }): ReactElement {
   const t = useText(diseaseDeskText);
   return (
-    <Fresh title={t('editDisease')} query={useDiseaseFacts(id)}>
+    <LoadedScreen title={t('editDisease')} query={useDiseaseFacts(id)}>
       {(facts) => <DiseaseForm facts={facts} />}
-    </Fresh>
+    </LoadedScreen>
   );
 }
 

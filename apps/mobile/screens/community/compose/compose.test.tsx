@@ -5,7 +5,6 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { setOnline } from '../../../lib/api/connection';
 import { draftKeyOf } from '../../../lib/forms/drafts';
 import { newId } from '../../../lib/ids';
-import { keepList } from '../../../lib/queries/api-query';
 import { writeStored } from '../../../lib/storage/stored';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../../testing/app';
 import EditPostScreen from '../edit';
@@ -27,7 +26,8 @@ jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
 }));
 
-let me, create;
+let me;
+let create;
 beforeEach(async () => {
   me = await signIn();
   create = answer(postRoutes.create, postOf());
@@ -60,16 +60,33 @@ test('cases 28 and 29: the form counts characters as the server does', async () 
   expect(create.mock.calls.map(([{ body }]) => body.body)).toEqual([longest]);
 });
 
-test('a draft that was posted though its reply was lost is not offered again', async () => {
-  const post = postOf({ kind: 'peer', title: null, body: 'A calmer month' });
-  writeStored(draftKeyOf('new-post:'), { id: post.id, kind: 'peer', body: post.body });
-  answer(postRoutes.mine, pageOf(post));
-  await keepList(postRoutes.mine, { query: {} });
+test('after a lost reply, other text becomes a second post once the member has been told', async () => {
+  create.mockImplementationOnce(() => Promise.reject(errors.unavailable()));
+  create.mockImplementationOnce(() => Promise.reject(errors.id_taken()));
   show(<ComposeScreen kind="peer" />);
+  await type('Your post', 'A calmer month');
+  await press('Post');
+  await screen.findByText(/The server is busy/);
   await type('Your post', 'Another matter');
   await press('Post');
+  await screen.findByText(/^Your earlier try did arrive/);
+  await press('Post');
   await screen.findByText('Posted');
-  expect(sentTo(create).body.id).not.toBe(post.id);
+  const [first, , second] = create.mock.calls.map(([{ body }]) => body);
+  expect([second.id === first.id, second.body]).toEqual([false, 'Another matter']);
+});
+
+test('a draft opens under its own disease’s feed only, also one of format 1', async () => {
+  const diseaseId = newId();
+  const shownUnder = (feed) => {
+    const view = show(<ComposeScreen kind="peer" diseaseId={feed} />);
+    const { value } = screen.getByLabelText('Your post').props;
+    view.unmount();
+    return value;
+  };
+  writeStored(draftKeyOf('new-post:'), { diseaseId, kind: 'peer', body: 'Half written' });
+  const feeds = [newId(), diseaseId, newId(), diseaseId];
+  expect(feeds.map(shownUnder)).toEqual(['', 'Half written', '', 'Half written']);
 });
 
 test('after a failure and a restart, the draft is sent as the same post', async () => {

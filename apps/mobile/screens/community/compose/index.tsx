@@ -7,8 +7,6 @@ import { toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { cachedPosts } from '../../../lib/queries/cached-posts';
 import { createPost, useBoard, useSimilarQuestions } from '../../../lib/queries/posts';
 import { useSettled } from '../../../lib/use-settled';
 import { communityText } from '../../../locales/community';
@@ -19,9 +17,8 @@ import { Chips, Segmented } from '../../common/forms/Chips';
 import { Field } from '../../common/forms/Field';
 import { Rows } from '../../common/basics/Row';
 import { PostRow } from '../PostCard';
-import { sendAs, useDropIfPosted } from '../retries';
 import { PostForm } from './PostForm';
-import { isDraftOf, toPostInput, type PostValues } from './values';
+import { toPostInput, type PostValues } from './values';
 
 const asTitle = (text: string): string => excerpt(text.trim(), POST_LIMITS.title - 1);
 
@@ -46,34 +43,37 @@ export default function ComposeScreen(params: ComposeParams): ReactElement {
   const formats = useFormats();
   const own = useMember()?.diseases ?? [];
   const { title = '', newsId = null, shareId = null } = params;
+  const feedId = params.diseaseId ?? own[0]?.id ?? '';
+  const subject = newsId ?? shareId ?? title;
   const form = useForm<PostValues, typeof postInput>({
     schema: postInput,
-    draft: `new-post:${newsId ?? shareId ?? title}`,
+    draft: `new-post:${feedId}:${subject}`,
+    earlierDraft: {
+      name: `new-post:${subject}`,
+      read: (kept) => (!params.diseaseId || kept.diseaseId === feedId ? kept : undefined),
+    },
     initialValues: {
-      diseaseId: params.diseaseId ?? own[0]?.id ?? '',
+      diseaseId: feedId,
       kind: params.kind === 'peer' && !title ? 'peer' : 'question',
       title: asTitle(title),
       ...{ topic: null, body: '', badge: lastBadge(), photos: [], shareId, newsId },
     },
     toInput: toPostInput,
-    async onSubmit({ id = newId(), ...input }, { badge }) {
-      await sendAs(form, id, () => createPost({ ...input, id }));
+    async onSubmit(input, { badge }, { id }) {
+      await createPost({ ...input, id });
       rememberBadge(badge);
       toast(t('published'));
       replace('Post', { postId: id });
     },
   });
-  useDropIfPosted(form, () => cachedPosts().some((post) => isDraftOf(form.values, post)));
   const { diseaseId, kind } = form.values;
-  /** A post cannot move, so in another place it is another post. */
-  const place = (change: Partial<PostValues>): void => form.set({ ...change, id: undefined });
 
   // A link or a draft may name a relative of the member's disease, or one that is not theirs.
   const board = useBoard(diseaseId).data;
   const relative = board?.mayPost && !own.some(({ id }) => id === diseaseId) ? [board.disease] : [];
   const fallback = board?.mayPost === false ? own[0]?.id : undefined;
   useEffect(() => {
-    if (fallback && fallback !== diseaseId) place({ diseaseId: fallback });
+    if (fallback && fallback !== diseaseId) form.set({ diseaseId: fallback });
   });
 
   const diseases = [...relative, ...own];
@@ -82,15 +82,13 @@ export default function ComposeScreen(params: ComposeParams): ReactElement {
       <Segmented
         label={community('kind')}
         options={postKind.options.map((value) => ({ value, label: community(value) }))}
-        value={kind}
-        onChange={(chosen) => place({ kind: chosen })}
+        {...form.field('kind')}
       />
       {(diseases.length > 1 || form.errorAt('diseaseId') !== undefined) && (
         <Chips
           label={community('disease')}
           options={diseases.map((one) => ({ value: one.id, label: formats.disease(one) }))}
           {...form.field('diseaseId')}
-          onChange={(chosen) => place({ diseaseId: chosen })}
         />
       )}
     </>

@@ -1,6 +1,4 @@
-import { POST_LIMITS } from '@rare/core/contract/posts';
-import type { Badge, Post, PostDetail, PostKind, PostTopic } from '@rare/core/contract/posts';
-import { tidyText } from '@rare/core/rules/text/text';
+import type { Badge, PostDetail, PostKind, PostTopic } from '@rare/core/contract/posts';
 
 export interface DraftPhoto {
   id: string;
@@ -9,8 +7,6 @@ export interface DraftPhoto {
 
 /** A post as it is typed, and as its draft is kept. */
 export interface PostValues {
-  /** Given at the first try to post, so that every later try names the same post. */
-  id?: string;
   diseaseId: string;
   kind: PostKind;
   topic: PostTopic | null;
@@ -35,15 +31,4 @@ export function valuesOf(post: PostDetail): PostValues {
   const { diseaseId, kind, topic, body, badge, shareId, newsId } = post;
   const photos = post.images.map(({ id, description }) => ({ id, description: description ?? '' }));
   return { diseaseId, kind, topic, title: post.title ?? '', body, badge, photos, shareId, newsId };
-}
-
-/** Whether the draft holds nothing that this post lacks. A list's copy may be cut short. */
-export function isDraftOf({ id, title, body, photos }: PostValues, post: Post): boolean {
-  const whole = [...post.body].length < POST_LIMITS.preview;
-  return (
-    id === post.id &&
-    (post.title === null || post.title === tidyText(title)) &&
-    (whole ? tidyText(body) === post.body : tidyText(body).startsWith(post.body)) &&
-    photos.every((photo) => post.imageIds.includes(photo.id))
-  );
 }

@@ -1,27 +1,48 @@
 import { postInput, type PostDetail } from '@rare/core/contract/posts';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { editPost, usePost } from '../../../lib/queries/posts';
+import { refetchPost, editPost, usePost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
+import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { savedAndGoBack } from '../../frames/endings';
-import { Fresh } from '../../frames/Fresh';
 import NotFoundScreen from '../../not-found';
 import { PostForm } from '../compose/PostForm';
 import { toPostInput, valuesOf } from '../compose/values';
+import { useBadgeOptions } from '../writing';
 
 function Editing({ post }: { post: PostDetail }): ReactElement {
   const t = useText(composeText);
   const common = useText(commonText);
+  const community = useText(communityText);
+  const badges = useBadgeOptions();
   const form = useForm({
     schema: postInput,
     draft: `post:${post.id}`,
-    initialValues: valuesOf(post),
+    ...editing(post, valuesOf, refetchPost),
+    describe: {
+      title: t('title'),
+      body: t(`body.${post.kind}`),
+      topic: [community('topic'), (topic) => (topic ? community(topic) : '')],
+      badge: [t('badge'), (badge) => badges.find(({ value }) => value === badge)?.label ?? ''],
+      photos: [
+        t('photos'),
+        (photos) =>
+          photos
+            .map(
+              ({ description }, at) =>
+                `${community('photo', { number: at + 1, count: photos.length })} ${description}`,
+            )
+            .join('\n'),
+      ],
+    },
     toInput: toPostInput,
-    async onSubmit(input) {
-      await editPost(post.id, input);
+    async onSubmit(input, _values, { version }) {
+      await editPost(post.id, { ...input, version });
       savedAndGoBack();
     },
   });
@@ -33,8 +54,8 @@ export default function EditPostScreen({ postId }: { postId: string }): ReactEle
   const member = useMember();
   const query = usePost(postId);
   return (
-    <Fresh title={t('editPost')} query={query}>
+    <LoadedScreen title={t('editPost')} query={query}>
       {(post) => (post.authorId === member?.id ? <Editing post={post} /> : <NotFoundScreen />)}
-    </Fresh>
+    </LoadedScreen>
   );
 }

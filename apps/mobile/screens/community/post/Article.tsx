@@ -47,7 +47,7 @@ export function Article({ post }: { post: PostDetail | Post }): ReactElement {
         <Byline writing={post}>
           <Options
             targetType="post"
-            writing={post}
+            writing={{ version: 0, ...post }}
             extra={pin}
             onEdit={() => go('EditPost', { postId: post.id })}
             onDelete={() => deletePost(post.id).then(goBack)}

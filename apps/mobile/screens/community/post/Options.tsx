@@ -17,7 +17,7 @@ import { SuspendSheet } from '../safety/SuspendSheet';
 
 interface Props {
   targetType: TargetType;
-  writing: Writing;
+  writing: Writing & { version: number };
   onEdit(): void;
   onDelete(): Promise<void>;
   onBlocked?(): void;
@@ -78,7 +78,9 @@ export function Options(props: Props): ReactElement {
     <>
       <Menu label={t(`${targetType}Actions`)} items={items} />
       {sheet === 'report' && <ReportSheet {...sheetProps} />}
-      {sheet === 'remove' && <RemoveSheet {...sheetProps} />}
+      {sheet === 'remove' && (
+        <RemoveSheet {...sheetProps} target={{ ...sheetProps.target, version: writing.version }} />
+      )}
       {sheet === 'suspend' && authorId && (
         <SuspendSheet memberId={authorId} name={name} onClose={sheetProps.onClose} />
       )}

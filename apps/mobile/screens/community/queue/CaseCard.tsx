@@ -23,7 +23,7 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
   const nameOf = useNameOf();
   const [sheet, setSheet] = useState<'remove' | 'suspend'>();
   const { targetType, status, title, parentBody, authorId, earlierRemovals, suspendedUntil } = item;
-  const target = { targetType, targetId: item.id };
+  const target = { targetType, targetId: item.id, version: item.version };
   const close = (): void => setSheet(undefined);
   const keep = async (): Promise<void> => {
     await decide({ ...target, action: 'restore', note: null });

@@ -9,9 +9,10 @@ import { Submit } from '../../common/forms/Submit';
 import { Sheet } from '../../common/overlays/Sheet';
 import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
+import { closeIfStale } from '../../frames/endings';
 
 interface Props {
-  target: Target;
+  target: Target & { version: number };
   onClose(): void;
 }
 
@@ -21,7 +22,7 @@ export function RemoveSheet({ target, onClose }: Props): ReactElement {
     schema: decisionInput,
     initialValues: { ...target, action: 'remove', note: '' },
     async onSubmit(input) {
-      await decide(input);
+      await decide(input).catch(closeIfStale(onClose));
       onClose();
       toast(t('removed'));
     },

@@ -15,13 +15,13 @@ export const postOf = (overrides = {}) => ({
   ...writing(),
   ...{ diseaseId: FABRY.id, disease: FABRY, kind: 'question', topic: 'other' },
   ...{ title: 'Heat', body: 'How do you cope?', imageIds: [], images: [] },
-  ...{ shareId: null, share: null, newsId: null, acceptedCommentId: null },
+  ...{ shareId: null, share: null, newsId: null, acceptedCommentId: null, version: 1 },
   ...{ cheerCount: 0, commentCount: 0, pinned: false, cheered: false, bookmarked: false },
   ...overrides,
 });
 
 export const commentOf = (overrides = {}) => ({
   ...writing(),
-  ...{ postId: newId(), parentId: null, byAuthor: false, body: 'Try a vest' },
+  ...{ postId: newId(), parentId: null, byAuthor: false, version: 1, body: 'Try a vest' },
   ...overrides,
 });

@@ -1,19 +1,12 @@
 import { articleCategory, articleInput } from '@rare/core/contract/articles';
 import type { Article, ArticleStatus } from '@rare/core/contract/articles';
 import { hasCode } from '@rare/core/contract/errors';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { editing } from '../../../lib/forms/options';
 import { typedWords } from '../../../lib/forms/typed-list';
 import { useForm, type Form } from '../../../lib/forms/use-form';
-import { useUnspentId } from '../../../lib/forms/use-unspent-id';
-import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import {
-  cachedArticles,
-  fetchDeskArticle,
-  removeArticle,
-  saveArticle,
-} from '../../../lib/queries/articles';
+import { refetchDeskArticle, removeArticle, saveArticle } from '../../../lib/queries/articles';
 import { useWide } from '../../../lib/theme/theme';
 import { articleDeskText } from '../../../locales/article-desk';
 import { commonText } from '../../../locales/common';
@@ -22,7 +15,6 @@ import { Banner } from '../../common/basics/Banner';
 import { IconButton } from '../../common/basics/Button';
 import { Chips, Segmented } from '../../common/forms/Chips';
 import { DiseasePicker } from '../../catalogues/DiseasePicker';
-import { EditConflict } from '../../common/forms/OldConflict';
 import { savedAndGoBack, deleteAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { Column, Inline } from '../../common/basics/layout';
@@ -30,24 +22,22 @@ import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
 import { ArticleText } from '../ArticleText';
 
-type Values = Pick<Article, 'id' | 'title' | 'category' | 'diseases' | 'body'> & {
+type Values = Pick<Article, 'status' | 'title' | 'category' | 'diseases' | 'body'> & {
   reviewerCredential: string;
   geneSymbols: string;
-  basedOn?: string;
 };
 
 const VIEWS = ['write', 'preview'] as const;
 
-function valuesOf(article: Article | undefined): Values {
+function valuesOf(article?: Article): Values {
   return {
-    id: article?.id ?? newId(),
+    status: article?.status ?? 'draft',
     title: article?.title ?? '',
     category: article?.category ?? 'general',
     diseases: article?.diseases ?? [],
     body: article?.body ?? '',
     reviewerCredential: article?.reviewerCredential ?? '',
     geneSymbols: article?.geneSymbols.join(', ') ?? '',
-    basedOn: article?.updatedAt,
   };
 }
 
@@ -92,68 +82,68 @@ function Fields({ form }: { form: Form<Values> }): ReactElement {
 export function ArticleForm({ article }: { article?: Article }): ReactElement {
   const t = useText(articleDeskText);
   const common = useText(commonText);
-  const formats = useFormats();
+  const content = useText(contentText);
   const sideBySide = useWide();
-  const [theirs, setTheirs] = useState<Article>();
+  const [deleted, setDeleted] = useState(false);
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');
-  const [initialValues] = useState(() => valuesOf(article));
-  // The two buttons submit the same values, and the pressed one says as what.
-  const status = useRef<ArticleStatus>('draft');
+  const draft = `article:${article?.id ?? 'new'}`;
   const form = useForm({
     schema: articleInput,
-    initialValues,
-    draft: `article:${article?.id ?? 'new'}`,
+    ...editing(article, valuesOf, refetchDeskArticle, valuesOf()),
+    describe: {
+      title: t('title'),
+      reviewerCredential: t('credential'),
+      category: [content('category'), (category) => content(category)],
+      diseases: t('diseases'),
+      body: t('body'),
+      geneSymbols: t('genes'),
+    },
+    draft,
+    earlierDraft: {
+      name: draft,
+      isCurrent: (kept) => 'basedOn' in kept && kept.basedOn === article?.updatedAt,
+    },
     toInput: (values) => ({
       ...values,
       diseaseIds: values.diseases.map(({ id }) => id),
       geneSymbols: typedWords(values.geneSymbols),
-      status: status.current,
     }),
-    async onSubmit(input, { id }) {
-      await saveArticle(id, input).catch(async (error: unknown) => {
-        if (hasCode(error, 'article_conflict')) setTheirs(await fetchDeskArticle(id));
-        if (hasCode(error, 'not_found')) form.set({ basedOn: undefined });
-        throw error;
-      });
+    async onSubmit(input, _values, { id, version }) {
+      await saveArticle(article?.id ?? id, { ...input, version: deleted ? 0 : version }).catch(
+        (error: unknown) => {
+          // A taken id means that someone else has brought it back.
+          if (hasCode(error, 'not_found', 'id_taken')) setDeleted(error.code === 'not_found');
+          throw error;
+        },
+      );
       savedAndGoBack(t(input.status === 'published' ? 'wasPublished' : 'savedAsDraft'));
     },
   });
-  useUnspentId(form, article ? undefined : cachedArticles);
+  // The pressed button sets the status, so a plain save does not undo a colleague's withdrawal.
   const submitAs = (wanted: ArticleStatus) => (): Promise<void> => {
-    status.current = wanted;
+    form.set({ status: wanted });
     setView('write');
     return form.submit();
   };
-  const remove = (): Promise<void> =>
+  const remove = ({ id }: Article): Promise<void> =>
     deleteAndGoBack({ title: t('deleteTitle'), body: t('deleteBody') }, () =>
-      removeArticle(initialValues.id).then(form.reset),
+      removeArticle(id).then(form.reset),
     );
-  const goOnWith = (change: Partial<Values>): void => {
-    form.set(change);
-    setTheirs(undefined);
-  };
   const isPublished = article?.status === 'published';
   return (
     <FormScreen
       wide
       title={t(article ? 'editArticle' : 'newArticle')}
-      actions={article && <IconButton icon="trash" label={common('delete')} onPress={remove} />}
+      actions={
+        article && (
+          <IconButton icon="trash" label={common('delete')} onPress={() => remove(article)} />
+        )
+      }
       form={{ ...form, submit: submitAs('published') }}
       submitLabel={isPublished ? common('save') : t('publish')}
       otherWay={{ label: t(isPublished ? 'unpublish' : 'saveDraft'), onPress: submitAs('draft') }}
-      footer={
-        theirs && (
-          <EditConflict
-            message={t('conflict', { time: formats.dayAndTime(theirs.updatedAt) })}
-            onTakeTheirs={() => goOnWith(valuesOf(theirs))}
-            onKeepMine={() => goOnWith({ basedOn: theirs.updatedAt })}
-          >
-            <ArticleText article={theirs} />
-          </EditConflict>
-        )
-      }
     >
-      {article && !form.values.basedOn && <Banner kind="warning" message={t('deletedMeanwhile')} />}
+      {deleted && <Banner kind="warning" message={t('deletedMeanwhile')} />}
       {!sideBySide && (
         <Segmented
           label={t('preview')}

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
+import { useLastCopy } from '../../../lib/forms/use-last-copy';
 import { useText } from '../../../lib/i18n/text';
 import { useDeskArticle } from '../../../lib/queries/articles';
 import { articleDeskText } from '../../../locales/article-desk';
-import { Fresh } from '../../frames/Fresh';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { ArticleForm } from './ArticleForm';
 
 function Stored({ id }: { id: string }): ReactElement {
   const t = useText(articleDeskText);
   return (
-    <Fresh title={t('editArticle')} query={useDeskArticle(id)}>
+    <LoadedScreen title={t('editArticle')} query={useLastCopy(useDeskArticle(id))}>
       {(article) => <ArticleForm article={article} />}
-    </Fresh>
+    </LoadedScreen>
   );
 }
 

@@ -3,6 +3,7 @@ import type { DeskSummary, Lead } from '@rare/core/contract/news-desk';
 import { useState, type ReactElement } from 'react';
 import type * as z from 'zod';
 import { confirm } from '../../../lib/feedback';
+import { editing } from '../../../lib/forms/options';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useWordIssue } from '../../../lib/i18n/problems';
@@ -16,44 +17,58 @@ import { Submit } from '../../common/forms/Submit';
 import { Section } from '../../common/basics/layout';
 import { Screen } from '../../frames/Screen';
 import { Text } from '../../common/basics/Text';
-import { EditConflict } from '../../common/forms/OldConflict';
+import { EditConflict } from '../../common/forms/EditConflict';
 import { toInstant } from '../../common/forms/WhenField';
 import { LeadCard } from '../LeadCard';
-import { NoteFields, SourceFields, SubjectFields, TextFields, TimingFields } from './Fields';
+import {
+  useFieldLabels,
+  NoteFields,
+  SourceFields,
+  SubjectFields,
+  TextFields,
+  TimingFields,
+} from './Fields';
 import { MoreActions } from './MoreActions';
 import { Preview } from './Preview';
-import { keepWork, keptWork, useAutosave, type Autosave } from './use-autosave';
-import { useVersions, type Versions } from './use-versions';
-import { contentOf, valuesOf, type Values } from './values';
+import { useAutosave, type Autosave } from './use-autosave';
+import { useSummary, type OpenSummary } from './use-summary';
+import { draftNameOf, contentOf, valuesOf, type Values } from './values';
 
 type Input = z.output<typeof publishInput> | z.output<typeof correctionInput>;
 
 /** The form whose button publishes, schedules or corrects, as the summary's state allows. */
-function useSummaryForm({ stored, send }: Versions, initialValues: Values): Form<Values> {
+function useSummaryForm({ stored, refetch, write }: OpenSummary): Form<Values> {
   const t = useText(newsDeskText);
   const params = { id: stored.id };
+  const draft = draftNameOf(stored.id);
+  const earlier = (kept: unknown) => kept as { values: Values; version: number };
   return useForm({
     schema: stored.status === 'published' ? correctionInput : publishInput,
-    initialValues,
+    ...editing(stored, valuesOf, refetch),
+    describe: useFieldLabels(),
+    draft,
+    earlierDraft: {
+      name: draft,
+      read: (kept) => earlier(kept).values,
+      isCurrent: (kept) => earlier(kept).version === stored.version,
+    },
     toInput: (values) => ({
       ...contentOf(values),
-      version: stored.version,
       noteKo: values.noteKo,
       noteEn: values.noteEn,
       publishAt: values.when === 'later' ? toInstant(values.publishAt) : undefined,
     }),
-    async onSubmit(input: Input) {
+    async onSubmit(input: Input, _values, sending) {
       const correcting = 'noteKo' in input;
       const question = { title: t('publishTitle'), body: t('publishBody') };
       const atOnce = !correcting && !input.publishAt;
-      if (atOnce && !(await confirm({ ...question, confirmLabel: t('publishNow') }))) return;
-      const { status } = await send(({ version }) =>
+      if (atOnce && !(await confirm({ ...question, confirmLabel: t('publishNow') }))) return false;
+      const { status } = await write(sending.version, (version) =>
         correcting
           ? changeSummary('correct', { params, body: { ...input, version } })
           : changeSummary('publish', { params, body: { ...input, version } }),
       );
-      keepWork(stored.id, undefined);
-      savedAndGoBack(t(correcting ? 'corrected' : status));
+      return savedAndGoBack(t(correcting ? 'corrected' : status));
     },
   });
 }
@@ -67,29 +82,24 @@ function useWithIssues(form: Form<Values>, { issues }: Autosave): Form<Values> {
 }
 
 interface Props {
-  opened: DeskSummary;
+  loaded: DeskSummary;
   lead?: Lead | null;
 }
 
-export function Editor({ opened, lead }: Props): ReactElement {
+export function Editor({ loaded, lead }: Props): ReactElement {
   const t = useText(newsDeskText);
   const common = useText(commonText);
   const formats = useFormats();
-  const [kept] = useState(() => keptWork(opened));
-  const versions = useVersions(opened, kept?.version ?? opened.version);
-  const plainForm = useSummaryForm(versions, kept?.values ?? valuesOf(opened));
-  const autosave = useAutosave(plainForm.values, versions);
+  const summary = useSummary(loaded);
+  const plainForm = useSummaryForm(summary);
+  const autosave = useAutosave(plainForm, summary);
   const form = useWithIssues(plainForm, autosave);
   const [view, setView] = useState<'writeView' | 'preview'>('writeView');
-  const { stored, theirs } = versions;
+  const { stored } = summary;
   const { status, publishedAt } = stored;
 
-  const takeTheirs = (summary: DeskSummary): void => {
-    versions.adopt(summary);
-    form.set(valuesOf(summary));
-  };
   const actions = stored.version > 0 && (
-    <MoreActions versions={versions} onRestore={form.set} onDeleted={() => takeTheirs(stored)} />
+    <MoreActions summary={summary} onRestore={form.set} onDeleted={form.reset} />
   );
   const eyebrow = dotted(t(status), publishedAt && formats.dayAndTime(publishedAt));
   const frame = { title: t('editorTitle'), eyebrow, actions, wide: true };
@@ -109,27 +119,26 @@ export function Editor({ opened, lead }: Props): ReactElement {
   const action =
     status === 'published' ? 'correct' : form.values.when === 'now' ? 'publish' : 'schedule';
   const untouched = autosave.state === 'saved' && stored.version === 0;
-  const footer = theirs ? (
-    <EditConflict
-      message={t('conflict', {
-        editor: theirs.editor ?? common('withdrawnMember'),
-        time: formats.dayAndTime(theirs.savedAt),
-      })}
-      onTakeTheirs={() => takeTheirs(theirs)}
-      onKeepMine={() => versions.adopt(theirs)}
-    >
-      <Preview {...theirs} />
-    </EditConflict>
-  ) : (
-    <>
-      {(status === 'draft' || autosave.state !== 'saved') && (
-        <Text variant="caption" tone={autosave.state === 'notSaved' ? 'warning' : 'soft'}>
-          {t(untouched ? 'savesItself' : autosave.state)}
-        </Text>
-      )}
-      <Submit form={{ ...form, submit }} submitLabel={t(action)} />
-    </>
-  );
+  const conflict =
+    stored.version > 0
+      ? t('conflict', {
+          editor: stored.editor ?? common('withdrawnMember'),
+          time: formats.dayAndTime(stored.savedAt),
+        })
+      : undefined;
+  const footer =
+    form.clashes.length > 0 ? (
+      <EditConflict clashes={form.clashes} message={conflict} />
+    ) : (
+      <>
+        {(status === 'draft' || autosave.state !== 'saved') && (
+          <Text variant="caption" tone={autosave.state === 'notSaved' ? 'warning' : 'soft'}>
+            {t(untouched ? 'savesItself' : autosave.state)}
+          </Text>
+        )}
+        <Submit form={{ ...form, submit }} submitLabel={t(action)} />
+      </>
+    );
   const views = (['writeView', 'preview'] as const).map((value) => ({ value, label: t(value) }));
 
   return (

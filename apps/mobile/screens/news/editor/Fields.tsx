@@ -1,5 +1,6 @@
 import { evidenceKind, sourceRegion } from '@rare/core/contract/news';
 import type { ReactElement } from 'react';
+import { type Descriptions } from '../../../lib/forms/options';
 import type { Form } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -28,10 +29,34 @@ interface Props {
   form: Form<Values>;
 }
 
-export function TextFields({ form }: Props): ReactElement {
+export function useFieldLabels(): Descriptions<Values> {
   const t = useText(newsDeskText);
   const reader = useText(newsText);
   const labels = { title: t('titleField'), summary: reader('inBrief'), meaning: reader('meaning') };
+  const texts = LANGUAGES.flatMap(([language, suffix]) =>
+    Object.entries(labels).map(([part, label]) => [
+      part + suffix,
+      t('inLanguage', { label, language: t(language) }),
+    ]),
+  );
+  return {
+    ...(Object.fromEntries(texts) as Descriptions<Values>),
+    diseases: t('diseases'),
+    sourceRegion: [reader('region'), (region) => (region ? reader(region) : '')],
+    evidence: [reader('evidence'), (kind) => (kind ? reader(kind) : '')],
+    trials: [reader('relatedTrials'), (trials) => trials.map(({ title }) => title).join('\n')],
+    sourceName: t('sourceName'),
+    sourceDate: t('sourceDate'),
+    sourceLink: t('sourceLink'),
+    reviewerCredential: t('credential'),
+    when: [t('when'), (when) => t(when)],
+    publishAt: t('publishAt'),
+  };
+}
+
+export function TextFields({ form }: Props): ReactElement {
+  const t = useText(newsDeskText);
+  const labels = useFieldLabels();
   return (
     <Column>
       <Text variant="caption">{t('languagesHint')}</Text>
@@ -41,7 +66,7 @@ export function TextFields({ form }: Props): ReactElement {
             {(['title', 'summary', 'meaning'] as const).map((part) => (
               <TextField
                 key={part}
-                label={t('inLanguage', { label: labels[part], language: t(language) })}
+                label={labels[`${part}${suffix}`] as string}
                 multiline={part !== 'title'}
                 {...form.field(`${part}${suffix}`)}
               />

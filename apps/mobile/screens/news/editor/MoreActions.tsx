@@ -13,17 +13,19 @@ import { Sheet } from '../../common/overlays/Sheet';
 import { Text } from '../../common/basics/Text';
 import { NoteFields } from './Fields';
 import { Revisions } from './Revisions';
-import type { Versions } from './use-versions';
+import type { OpenSummary } from './use-summary';
 import { writtenOf, type Written } from './values';
 
-function Retract({ versions, onClose }: { versions: Versions; onClose(): void }): ReactElement {
+function Retract({ summary, onClose }: { summary: OpenSummary; onClose(): void }): ReactElement {
   const t = useText(newsDeskText);
   const form = useForm({
     schema: retractionInput,
     initialValues: { noteKo: '', noteEn: '' },
-    toInput: (notes) => ({ ...notes, version: versions.stored.version }),
-    async onSubmit(body) {
-      await versions.send(({ id }) => changeSummary('retract', { params: { id }, body }));
+    async onSubmit(notes) {
+      const params = { id: summary.stored.id };
+      await summary.decide((version) =>
+        changeSummary('retract', { params, body: { ...notes, version } }),
+      );
       onClose();
       toast(t('retracted'));
     },
@@ -38,27 +40,27 @@ function Retract({ versions, onClose }: { versions: Versions; onClose(): void })
 }
 
 interface Props {
-  versions: Versions;
+  summary: OpenSummary;
   onRestore(written: Written): void;
   /** The summary is gone, so its unsaved work must not be saved or kept. */
   onDeleted(): void;
 }
 
-export function MoreActions({ versions, onRestore, onDeleted }: Props): ReactElement {
+export function MoreActions({ summary, onRestore, onDeleted }: Props): ReactElement {
   const t = useText(newsDeskText);
   const [sheet, setSheet] = useState<'revisions' | 'retract'>();
-  const { id, status } = versions.stored;
+  const { id, status } = summary.stored;
   const close = (): void => setSheet(undefined);
 
   const unschedule = async (): Promise<void> => {
-    await versions.send(({ version }) =>
+    await summary.decide((version) =>
       changeSummary('unschedule', { params: { id }, body: { version } }),
     );
     toast(t('unscheduled'));
   };
   const remove = (): Promise<void> =>
     deleteAndGoBack({ title: t('deleteTitle'), body: t('deleteBody') }, async () => {
-      await versions.send((base) => deleteDraft(id, base.version).then(() => base));
+      await summary.decide((version) => deleteDraft(id, version).then(() => summary.stored));
       onDeleted();
     });
 
@@ -96,7 +98,7 @@ export function MoreActions({ versions, onRestore, onDeleted }: Props): ReactEle
           },
         ]}
       />
-      {sheet === 'retract' && <Retract versions={versions} onClose={close} />}
+      {sheet === 'retract' && <Retract summary={summary} onClose={close} />}
       {sheet === 'revisions' && (
         <Revisions
           newsId={id}

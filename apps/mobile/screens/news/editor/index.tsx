@@ -1,11 +1,12 @@
-import type { DeskSummary } from '@rare/core/contract/news-desk';
 import type { ReactElement } from 'react';
+import { hasDraft } from '../../../lib/forms/drafts';
+import { useLastCopy } from '../../../lib/forms/use-last-copy';
 import { useText } from '../../../lib/i18n/text';
 import { useDeskSummary } from '../../../lib/queries/news-desk';
 import { newsDeskText } from '../../../locales/news-desk';
-import { Fresh } from '../../frames/Fresh';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { Editor } from './Editor';
-import { blankSummary } from './values';
+import { draftNameOf, blankSummary } from './values';
 
 interface Props {
   newsId: string;
@@ -13,17 +14,18 @@ interface Props {
   blank?: string;
 }
 
-export default function NewsEditorScreen({ newsId, blank }: Props): ReactElement {
+function Opened({ newsId, blank }: Props): ReactElement {
   const t = useText(newsDeskText);
-  const query = useDeskSummary(newsId);
+  // Work that is kept on the device opens even where its summary has been deleted.
+  const mayBeNew = blank ?? hasDraft(draftNameOf(newsId));
+  const fallback = mayBeNew ? { ...blankSummary(newsId), lead: null } : undefined;
   return (
-    <Fresh<DeskSummary>
-      key={newsId}
-      title={t('editorTitle')}
-      query={query}
-      blank={blank ? blankSummary(newsId) : undefined}
-    >
-      {(opened) => <Editor opened={opened} lead={query.data?.lead} />}
-    </Fresh>
+    <LoadedScreen title={t('editorTitle')} query={useLastCopy(useDeskSummary(newsId), fallback)}>
+      {(loaded) => <Editor loaded={loaded} lead={loaded.lead} />}
+    </LoadedScreen>
   );
+}
+
+export default function NewsEditorScreen(props: Props): ReactElement {
+  return <Opened key={props.newsId} {...props} />;
 }

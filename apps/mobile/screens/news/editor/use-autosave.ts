@@ -1,38 +1,18 @@
 import type { FieldIssues } from '@rare/core/contract/errors';
 import { newsDraft, type NewsDraft } from '@rare/core/contract/news-content';
 import type { DeskSummary } from '@rare/core/contract/news-desk';
-import { check } from '@rare/core/contract/validate';
-import { useEffect, useState } from 'react';
+import { validated, check } from '@rare/core/contract/validate';
+import { useEffectEvent, useEffect, useState } from 'react';
 import { useOnline } from '../../../lib/api/connection';
-import { draftKeyOf } from '../../../lib/forms/drafts';
+import { type Form } from '../../../lib/forms/use-form';
 import { changeSummary } from '../../../lib/queries/news-desk';
-import { readStored, tryToStore } from '../../../lib/storage/stored';
-import type { Versions } from './use-versions';
-import { contentOf, type Values } from './values';
+import type { OpenSummary } from './use-summary';
+import { valuesOf, contentOf, type Values } from './values';
 
 const PAUSE_MS = 1000;
 
-/** Unsaved work, with the version that it was based on. */
-interface Kept {
-  values: Values;
-  version: number;
-}
-
-const keyOf = (id: string): string => draftKeyOf(`news:${id}`);
-
 function sameContent(content: NewsDraft | undefined, { content: stored }: DeskSummary): boolean {
   return JSON.stringify(content) === JSON.stringify(check(newsDraft, stored).value);
-}
-
-/** Work on this summary that never reached the server. */
-export function keptWork(summary: DeskSummary): Kept | undefined {
-  const kept = readStored<Kept>(keyOf(summary.id));
-  const content = kept && check(newsDraft, contentOf(kept.values)).value;
-  return summary.status === 'retracted' || sameContent(content, summary) ? undefined : kept;
-}
-
-export function keepWork(id: string, work: Kept | undefined): void {
-  tryToStore(keyOf(id), work);
 }
 
 export interface Autosave {
@@ -42,49 +22,34 @@ export interface Autosave {
 }
 
 /** Saves a draft once typing pauses or its screen closes. Until then the device keeps the work. */
-export function useAutosave(values: Values, { stored, theirs, send }: Versions): Autosave {
+export function useAutosave(form: Form<Values>, { stored, write }: OpenSummary): Autosave {
   const online = useOnline();
   const [failed, setFailed] = useState(false);
-  const { value: content, fields: issues = {} } = check(newsDraft, contentOf(values));
+  const { value: content, fields: issues = {} } = check(newsDraft, contentOf(form.values));
   const unsaved = !sameContent(content, stored);
-  const due = unsaved && content && stored.status === 'draft' && !theirs && JSON.stringify(content);
-  const { id, version } = stored;
+  const free = stored.status === 'draft' && form.clashes.length === 0;
+  const due = unsaved && content && free && JSON.stringify(content);
 
-  useEffect(() => {
-    keepWork(id, unsaved ? { values, version } : undefined);
-  }, [id, version, values, unsaved]);
-
-  const [pending] = useState<{ save?(): void }>({});
-  useEffect(() => () => pending.save?.(), [pending]);
-  useEffect(() => {
-    if (!due) return undefined;
-    const draft: NewsDraft = JSON.parse(due);
-    const save = (): void => {
-      pending.save = undefined;
-      send(async (base) =>
-        base.status === 'draft'
-          ? changeSummary('saveDraft', {
-              params: { id },
-              body: { ...draft, version: base.version },
-            })
-          : base,
-      ).then(
-        (saved) => {
-          // The screen may have closed, and what it kept would later pass for unsaved work.
-          if (!keptWork(saved)) keepWork(id, undefined);
-          setFailed(false);
-        },
-        () => setFailed(true),
+  const saveIfDue = useEffectEvent(() => {
+    if (!due) return;
+    const saving = form.save(async (values, base) => {
+      const draft = validated(newsDraft, contentOf(values));
+      const saved = await write(base, (version) =>
+        changeSummary('saveDraft', { params: { id: stored.id }, body: { ...draft, version } }),
       );
-    };
-    pending.save = save;
-    const timer = setTimeout(save, PAUSE_MS);
-    return () => {
-      clearTimeout(timer);
-      pending.save = undefined;
-    };
+      return { stored: valuesOf(saved), version: saved.version };
+    });
+    saving.then(
+      () => setFailed(false),
+      () => setFailed(true),
+    );
+  });
+  useEffect(() => () => saveIfDue(), []);
+  useEffect(() => {
+    const timer = setTimeout(saveIfDue, PAUSE_MS);
+    return () => clearTimeout(timer);
     // Coming back online tries again.
-  }, [due, id, send, pending, online]);
+  }, [due, online]);
 
   return { issues, state: !unsaved ? 'saved' : due && !failed ? 'saving' : 'notSaved' };
 }

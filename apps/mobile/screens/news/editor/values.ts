@@ -12,6 +12,8 @@ export type Written = Omit<NewsDraft, 'diseaseIds' | 'trialIds'> & {
 export type Notes = { noteKo: string; noteEn: string };
 export type Values = Written & Notes & { when: 'now' | 'later'; publishAt: DayAndTime };
 
+export const draftNameOf = (id: string): string => `news:${id}`;
+
 export function writtenOf({ content, diseases, trials }: NewsEdition): Written {
   const { diseaseIds, trialIds, ...typed } = content;
   return { ...typed, diseases, trials };

@@ -1,9 +1,15 @@
-import { newApplication, type Programme } from '@rare/core/contract/programmes';
-import { useState, type ReactElement } from 'react';
+import { hasCode } from '@rare/core/contract/errors';
+import { type Application, newApplication, type Programme } from '@rare/core/contract/programmes';
+import { type ReactElement } from 'react';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { apply, editApplication, useProgramme } from '../../../lib/queries/programmes';
+import {
+  refetchProgramme,
+  apply,
+  editApplication,
+  useProgramme,
+} from '../../../lib/queries/programmes';
 import { associationCodes } from '../../../locales/codes/associations';
 import { programmesText } from '../../../locales/programmes';
 import { savedAndGoBack } from '../../frames/endings';
@@ -17,24 +23,32 @@ import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
 
+const valuesOf = (mine?: Application) => ({
+  formText: mine?.formText ?? '',
+  contact: mine?.contact ?? '',
+  consent: mine !== undefined,
+});
+
 function ApplicationForm({ programme }: { programme: Programme }): ReactElement {
   const t = useText(programmesText);
   const codes = useText(associationCodes);
   const zoned = useZonedTime();
-  const [id] = useState(newId);
-  const mine = programme.myApplication;
+  const mine = programme.myApplication ?? undefined;
+  const refetch = async (copy: Application): Promise<Application> =>
+    (await refetchProgramme(programme)).myApplication ?? copy;
   const form = useForm({
     schema: newApplication,
-    initialValues: {
-      id,
-      formText: mine?.formText ?? '',
-      contact: mine?.contact ?? '',
-      consent: mine !== null,
-    },
+    ...editing(mine, valuesOf, refetch, valuesOf()),
+    describe: { formText: t('formText'), contact: t('contact'), consent: t('consent') },
     draft: `application:${programme.id}`,
-    async onSubmit(input) {
-      await (mine ? editApplication(mine.id, input) : apply(programme.id, input));
-      savedAndGoBack(mine ? undefined : t('sent'));
+    async onSubmit(input, _values, { id, version }) {
+      if (mine) return editApplication(mine.id, { ...input, version }).then(() => savedAndGoBack());
+      await apply(programme.id, { ...input, id }).catch(async (error: unknown) => {
+        // There can be only one, so the form goes on as an edit of the one that arrived.
+        if (hasCode(error, 'id_taken', 'already_applied')) await refetchProgramme(programme);
+        throw error;
+      });
+      savedAndGoBack(t('sent'));
     },
   });
   return (

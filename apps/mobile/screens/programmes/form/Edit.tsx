@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { useProgramme } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
-import { EditGate } from '../../associations/gates';
+import { ManagerGate } from '../../associations/gates';
 import { ProgrammeForm } from './ProgrammeForm';
 
 export default function EditProgrammeScreen({
@@ -11,10 +11,10 @@ export default function EditProgrammeScreen({
   programmeId: string;
 }): ReactElement {
   return (
-    <EditGate title={useText(programmesText)('editProgramme')} query={useProgramme(programmeId)}>
+    <ManagerGate title={useText(programmesText)('editProgramme')} query={useProgramme(programmeId)}>
       {(programme) => (
         <ProgrammeForm associationId={programme.association.id} programme={programme} />
       )}
-    </EditGate>
+    </ManagerGate>
   );
 }

@@ -1,11 +1,10 @@
 import { newProgramme, type Programme } from '@rare/core/contract/programmes';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
+import { editing } from '../../../lib/forms/options';
 import { typedNumber, useForm } from '../../../lib/forms/use-form';
-import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { cachedProgrammes, editProgramme, publishProgramme } from '../../../lib/queries/programmes';
+import { refetchProgramme, editProgramme, publishProgramme } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
 import { replace } from '../../../navigation/go';
 import { useZonedTime } from '../../associations/zoned-time';
@@ -13,6 +12,15 @@ import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { TextField } from '../../common/forms/TextField';
 import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
+
+const valuesOf = (programme?: Programme) => ({
+  title: programme?.title ?? '',
+  eligibility: programme?.eligibility ?? '',
+  benefit: programme?.benefit ?? '',
+  prompt: programme?.prompt ?? '',
+  places: String(programme?.places ?? ''),
+  deadline: programme ? toDayAndTime(programme.deadline) : { day: '', time: '23:59' },
+});
 
 interface Props {
   associationId: string;
@@ -22,17 +30,16 @@ interface Props {
 export function ProgrammeForm({ associationId, programme }: Props): ReactElement {
   const t = useText(programmesText);
   const zoned = useZonedTime();
-  const [id] = useState(newId);
   const form = useForm({
     schema: newProgramme,
-    initialValues: {
-      id,
-      title: programme?.title ?? '',
-      eligibility: programme?.eligibility ?? '',
-      benefit: programme?.benefit ?? '',
-      prompt: programme?.prompt ?? '',
-      places: String(programme?.places ?? ''),
-      deadline: programme ? toDayAndTime(programme.deadline) : { day: '', time: '23:59' },
+    ...editing(programme, valuesOf, refetchProgramme, valuesOf()),
+    describe: {
+      title: t('title'),
+      eligibility: t('eligibility'),
+      benefit: t('benefit'),
+      prompt: t('prompt'),
+      places: t('places'),
+      deadline: t('deadline'),
     },
     toInput: (values) => ({
       ...values,
@@ -40,14 +47,14 @@ export function ProgrammeForm({ associationId, programme }: Props): ReactElement
       deadline: toInstant(values.deadline),
     }),
     draft: `programme:${programme?.id ?? associationId}`,
-    async onSubmit(input) {
-      if (programme) return editProgramme(programme.id, input).then(() => savedAndGoBack());
-      const published = await publishProgramme(associationId, input);
+    async onSubmit(input, _values, { id, version }) {
+      if (programme)
+        return editProgramme(programme.id, { ...input, version }).then(() => savedAndGoBack());
+      const published = await publishProgramme(associationId, { ...input, id });
       toast(t('published'));
       replace('Programme', { programmeId: published.id });
     },
   });
-  useUnspentId(form, programme ? undefined : cachedProgrammes);
   return (
     <FormScreen
       title={t(programme ? 'editProgramme' : 'newProgramme')}

@@ -20,25 +20,28 @@ import { ListScreen } from '../../frames/ListScreen';
 import { Sheet } from '../../common/overlays/Sheet';
 import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
+import { closeIfStale } from '../../frames/endings';
 import { ApplicationCard } from '../ApplicationCard';
 
 const OUTCOMES = decisionInput.shape.status.options;
 
 interface Decision {
   applicationId: string;
+  /** Of the application as the manager read it. */
+  version: number;
   status: (typeof OUTCOMES)[number];
   title: string;
 }
 
 function DecisionSheet({ decision, onClose }: { decision: Decision; onClose(): void }) {
   const t = useText(programmesText);
-  const { applicationId, status, title } = decision;
+  const { applicationId, version, status, title } = decision;
   const form = useForm({
     schema: decisionInput,
     initialValues: { status, message: '' },
     draft: `decision:${applicationId}:${status}`,
     async onSubmit(input) {
-      await decide(applicationId, input);
+      await decide(applicationId, { ...input, version }).catch(closeIfStale(onClose));
       onClose();
       toast(t('decided'));
     },
@@ -74,7 +77,14 @@ function Review({ programme }: { programme: Programme }): ReactElement {
               }
               label={t(`to.${status}`)}
               spokenLabel={title}
-              onPress={() => setDecision({ applicationId: application.id, status, title })}
+              onPress={() =>
+                setDecision({
+                  applicationId: application.id,
+                  version: application.version,
+                  status,
+                  title,
+                })
+              }
             />
           );
         })}

@@ -1,10 +1,13 @@
+import { type Profile } from '@rare/core/contract/account';
 import { emailChange, profileChange } from '@rare/core/contract/settings';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { toast } from '../../../lib/feedback';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import {
+  refetchProfile,
   changeEmail,
   changeProfile,
   sendConfirmation,
@@ -18,6 +21,8 @@ import { Banner } from '../../common/basics/Banner';
 import { Card } from '../../common/basics/Card';
 import { Submit } from '../../common/forms/Submit';
 import { Screen } from '../../frames/Screen';
+
+const phoneOf = (member?: Profile) => ({ phone: member?.phone ?? '' });
 
 function Confirmation(): ReactElement | null {
   const t = useText(settingsText);
@@ -43,8 +48,8 @@ export default function ContactDetailsScreen(): ReactElement {
   });
   const phone = useForm({
     schema: profileChange,
-    initialValues: { phone: member?.phone ?? '' },
-    onSubmit: (change) => changeProfile(change).then(saved),
+    ...editing(member ?? undefined, phoneOf, refetchProfile, phoneOf()),
+    onSubmit: (change, _values, { version }) => changeProfile({ ...change, version }).then(saved),
   });
   return (
     <Screen title={t('contact')}>

@@ -1,11 +1,10 @@
 import { newSurvey, type Survey } from '@rare/core/contract/surveys';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { useState, type ReactElement } from 'react';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
-import { useUnspentId } from '../../../lib/forms/use-unspent-id';
 import { useLanguage, useText } from '../../../lib/i18n/text';
-import { newId } from '../../../lib/ids';
-import { cachedSurveys, createSurvey, editSurvey } from '../../../lib/queries/surveys';
+import { refetchSurvey, createSurvey, editSurvey } from '../../../lib/queries/surveys';
 import { surveyCodes } from '../../../locales/codes/surveys';
 import { surveyBuilderText } from '../../../locales/survey-builder';
 import { replace } from '../../../navigation/go';
@@ -37,18 +36,30 @@ interface Props {
   asRound?: boolean;
 }
 
-function initialValues({ existing, source }: Props) {
-  const { title, purpose, questions } = existing ?? source ?? BLANK;
-  const usualClose = { day: shiftDay(dayOf(new Date()), USUAL_DAYS_OPEN), time: '23:59' };
-  return {
-    id: newId(),
-    title,
-    purpose,
-    questions,
-    opensAt: toDayAndTime(existing?.opensAt ?? new Date()),
-    closesAt: existing ? toDayAndTime(existing.closesAt) : usualClose,
-  };
+const valuesOf = ({ title, purpose, questions, opensAt, closesAt }: Survey) => ({
+  title,
+  purpose,
+  questions,
+  opensAt: toDayAndTime(opensAt),
+  closesAt: toDayAndTime(closesAt),
+});
+
+function startingFrom({ title, purpose, questions }: Template) {
+  const closesAt = { day: shiftDay(dayOf(new Date()), USUAL_DAYS_OPEN), time: '23:59' };
+  return { title, purpose, questions, opensAt: toDayAndTime(new Date()), closesAt };
 }
+
+function draftNameOf({ associationId, existing, source, asRound }: Props): string {
+  if (source) return `${asRound ? 'survey-round' : 'survey-copy'}:${source.id}`;
+  return `survey:${existing?.id ?? associationId}`;
+}
+
+const inWords = (questions: Survey['questions']): string =>
+  questions
+    .map(({ title, options }, at) =>
+      [`${at + 1}. ${title}`, ...options.map(({ label }) => label)].join('\n· '),
+    )
+    .join('\n');
 
 export function Builder(props: Props): ReactElement {
   const { heading, associationId, existing, source, asRound } = props;
@@ -56,13 +67,19 @@ export function Builder(props: Props): ReactElement {
   const codes = useText(surveyCodes);
   const language = useLanguage();
   const zoned = useZonedTime();
-  const [initial] = useState(() => initialValues(props));
   const [preview, setPreview] = useState<Progress>();
   const opened = existing?.status === 'open' ? existing : undefined;
   const frozen = existing?.managing?.frozen ? existing : undefined;
   const form = useForm({
     schema: newSurvey,
-    initialValues: initial,
+    ...editing(existing, valuesOf, refetchSurvey, startingFrom(source ?? BLANK)),
+    describe: {
+      title: t('title'),
+      purpose: t('purpose'),
+      opensAt: t('opensAt'),
+      closesAt: t('closesAt'),
+      questions: [t('questions'), inWords],
+    },
     toInput: (values) => ({
       ...values,
       questions: frozen?.questions ?? values.questions.map(asSent),
@@ -70,13 +87,13 @@ export function Builder(props: Props): ReactElement {
       closesAt: toInstant(values.closesAt),
       repeats: asRound ? source?.id : undefined,
     }),
-    draft: source ? `survey-copy:${source.id}` : `survey:${existing?.id ?? associationId}`,
-    async onSubmit(input) {
-      if (existing) return editSurvey(existing.id, input).then(() => savedAndGoBack());
-      replace('Survey', { surveyId: (await createSurvey(associationId, input)).id });
+    draft: draftNameOf(props),
+    async onSubmit(input, _values, { id, version }) {
+      if (existing)
+        return editSurvey(existing.id, { ...input, version }).then(() => savedAndGoBack());
+      replace('Survey', { surveyId: (await createSurvey(associationId, { ...input, id })).id });
     },
   });
-  useUnspentId(form, existing ? undefined : cachedSurveys);
   const { title, purpose, closesAt } = form.values;
   const { questions } = frozen ?? form.values;
 

@@ -12,11 +12,11 @@ import { Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
 
 /** Each step reaches the members or cannot be undone, so each asks first. */
-export async function askAndTake(surveyId: string, step: SurveyStep): Promise<void> {
+export async function askAndTake(survey: Survey, step: SurveyStep): Promise<void> {
   const t = surveysText.in(currentLanguage());
   const question = { title: t(step), body: t(`${step}.body`), confirmLabel: t(step) };
   if (!(await confirm({ ...question, destructive: step === 'close' }))) return;
-  await takeSurveyStep(surveyId, step);
+  await takeSurveyStep(survey, step);
   toast(t(`${step}.done`));
 }
 
@@ -30,7 +30,7 @@ export function Managing({ survey }: { survey: Survey }): ReactElement | null {
   const closed = status === 'closed';
   const stepOf = (step: SurveyStep) => ({
     title: t(step),
-    onPress: () => askAndTake(surveyId, step),
+    onPress: () => askAndTake(survey, step),
   });
   const reminded =
     managing.remindedAt && t('lastReminded', { when: formats.dayAndTime(managing.remindedAt) });

@@ -59,7 +59,8 @@ export default function SurveyScreen({ surveyId }: { surveyId: string }): ReactE
   const query = useSurvey(surveyId);
   const { asMember, sheet } = useJoining();
 
-  const actionsOf = ({ association, status, answered, resultsPublished, managing }: Survey) => {
+  const actionsOf = (survey: Survey) => {
+    const { association, status, answered, resultsPublished, managing } = survey;
     const open = (screen: 'AnswerSurvey' | 'SurveyResults') => () =>
       asMember(association, () => go(screen, { surveyId }));
     const myAnswers = (): void => go('MyAnswers', { surveyId });
@@ -69,7 +70,7 @@ export default function SurveyScreen({ surveyId }: { surveyId: string }): ReactE
     return (
       <Inline wrap>
         {status === 'draft' && (
-          <Button grow label={t('publish')} onPress={() => askAndTake(surveyId, 'publish')} />
+          <Button grow label={t('publish')} onPress={() => askAndTake(survey, 'publish')} />
         )}
         {answering && (
           <Button

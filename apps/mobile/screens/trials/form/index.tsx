@@ -1,15 +1,16 @@
 import { trialInput, trialPhase, trialStatus, type Trial } from '@rare/core/contract/trials';
 import type { ReactElement } from 'react';
+import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { saveTrial, useTrial } from '../../../lib/queries/trials';
+import { refetchTrial, saveTrial, useTrial } from '../../../lib/queries/trials';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
 import { Chips } from '../../common/forms/Chips';
 import { DiseasePicker } from '../../catalogues/DiseasePicker';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
-import { Fresh } from '../../frames/Fresh';
 import { TextField } from '../../common/forms/TextField';
 import { useTrialWords } from '../use-trial-words';
 import { SitesField } from './SitesField';
@@ -19,14 +20,27 @@ function TrialForm({ trial }: { trial?: Trial }): ReactElement {
   const t = useText(trialsText);
   const desk = useText(trialDeskText);
   const words = useTrialWords();
-  const initialValues = valuesOf(trial);
   const form = useForm({
     schema: trialInput,
-    initialValues,
-    toInput: (values) => inputOf(values, initialValues),
-    draft: `trial:${trial?.id}:${trial?.updatedAt}`,
-    async onSubmit(input) {
-      await saveTrial(trial?.id, input);
+    ...editing(trial, valuesOf, refetchTrial, valuesOf()),
+    describe: {
+      registryId: desk('registryId'),
+      title: desk('title'),
+      link: desk('sourceLink'),
+      diseases: t('diseases'),
+      intervention: t('intervention'),
+      sponsor: t('sponsor'),
+      enrolment: t('enrolment'),
+      summary: t('summary'),
+      status: [t('status'), words.status],
+      phase: [t('phase'), (phase) => (phase ? words.phase(phase) : '')],
+    },
+    toInput: (values) => inputOf(values, valuesOf(trial)),
+    draft: `trial:${trial?.id ?? 'new'}`,
+    earlierDraft: { name: `trial:${trial?.id}:${trial?.updatedAt}`, isCurrent: () => true },
+    async onSubmit(input, _values, { id, version, typed }) {
+      const locations = typed.sites && input.locations;
+      await saveTrial(trial?.id ?? id, version, { ...input, locations });
       savedAndGoBack();
     },
   });
@@ -73,9 +87,9 @@ function TrialForm({ trial }: { trial?: Trial }): ReactElement {
 function StoredTrialForm({ trialId }: { trialId: string }): ReactElement {
   const t = useText(trialDeskText);
   return (
-    <Fresh title={t('edit')} query={useTrial(trialId)}>
+    <LoadedScreen title={t('edit')} query={useTrial(trialId)}>
       {(trial) => <TrialForm trial={trial} />}
-    </Fresh>
+    </LoadedScreen>
   );
 }
 
