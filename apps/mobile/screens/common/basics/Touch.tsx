@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { useAction } from '../../../lib/feedback';
+import { acceptTap } from '../../../lib/second-tap';
 import { TARGET } from '../../../lib/theme/tokens';
 
 export interface TouchProps {
@@ -17,10 +18,12 @@ export interface TouchProps {
   children: ReactNode | ((busy: boolean) => ReactNode);
 }
 
-/** The base of everything that can be tapped. */
+/** The base of everything that can be tapped. A double tap never presses two different things. */
 export function Touch(props: TouchProps): ReactElement {
   const { label, role = 'button', checked, expanded, disabled, style, children } = props;
   const { run, busy } = useAction(props.onPress);
+  // A toggle stays the same control when its label counts the change.
+  const action = checked === undefined ? label : undefined;
   // In a browser, Pressable answers the space bar for buttons only.
   const onKeyDown = (event: { key: string; preventDefault(): void }): void => {
     if (event.key !== ' ' || disabled) return;
@@ -36,7 +39,7 @@ export function Touch(props: TouchProps): ReactElement {
       {...(role === 'tab' ? { 'aria-selected': checked } : { 'aria-checked': checked })}
       {...(checked !== undefined && { onKeyDown })}
       disabled={disabled}
-      onPress={run}
+      onPress={(event) => acceptTap(event, action) && run()}
       style={({ pressed }) => [
         { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
         style,
