@@ -86,6 +86,7 @@ test('cases 6 and 7: a change and a stop leave the history as it was', async ({ 
   await seedRegimens(member, [regimenOf('2027-04-09 07:00')]);
   await openAt(page, '2027-04-10 08:10');
   await button(page, 'Taken').click();
+  await button(page, /^08:00 · Ramipril, /).click();
   await page.getByRole('tab', { name: 'Records' }).click();
   await button(page, /^Ramipril 5 mg/).click();
   await button(page, 'Edit').click();
@@ -144,6 +145,74 @@ test('with 72 doses for two people, a symptom is still logged without scrolling'
   await expect(shown(page, 'Child · 7 medicines')).toBeVisible();
   await expect(button(page, /new symptom/i)).toBeInViewport({ ratio: 1 });
   await button(page, 'Take all 7').click();
-  await expect(shown(page, '7 of 72 doses taken')).toBeVisible();
+  await button(page, /^09:00 · A medicine/).click();
+  await expect(shown(page, 'Child: 7 of 42')).toBeVisible();
   await expect(shown(page, 'Me · 5 medicines')).toBeVisible();
+});
+
+test('a double tap on one child’s Skip marks nothing else, and quick separate taps all count', async ({
+  page,
+  member,
+}) => {
+  const children = ['Ari', 'Bo'].map((name) => ({
+    kind: 'person',
+    id: randomUUID(),
+    body: { name },
+  }));
+  const of = (child, name) => regimenOf('2027-06-01 05:00', { name, personId: child.id });
+  const [ari, bo] = children;
+  await seedRegimens(member, [of(ari, 'A'), of(bo, 'B'), of(bo, 'C')], children);
+  await openAt(page, '2027-06-01 08:05', '/doses');
+  const skip = await button(page, 'Skip: Ari · 08:00 · A').boundingBox();
+  const x = skip.x + skip.width - 30;
+  const y = skip.y + skip.height - 4;
+  // Timed in the page, since a slow machine could put a second between two of the test's clicks.
+  await page.evaluate(
+    (spot) =>
+      new MutationObserver((_, changes) => {
+        if (document.querySelector('[aria-label^="Skip: Ari"]')) return;
+        changes.disconnect();
+        queueMicrotask(() => {
+          const beneath = document.elementsFromPoint(spot.x, spot.y);
+          window.slidUnder = beneath.map((element) => element.ariaLabel).find(Boolean);
+          beneath[0].click();
+        });
+      }).observe(document.body, { subtree: true, childList: true }),
+    { x, y },
+  );
+  await page.mouse.click(x, y);
+  await expect(button(page, /A · Skipped/)).toBeVisible();
+  expect(await page.evaluate(() => window.slidUnder)).toMatch(/^Take all 2/);
+
+  await button(page, 'Skip: Bo · 08:00 · C').click();
+  await button(page, 'Taken: Bo · 08:00 · B').click();
+  await expect(button(page, /C · Skipped/)).toBeVisible();
+  await expect(button(page, /B · Taken/)).toBeVisible();
+});
+
+test('two devices that each record a dose offline keep both logs, and both say so', async ({
+  page,
+  member,
+  device,
+}) => {
+  await seedRegimens(member, [regimenOf('2027-06-01 05:00')]);
+  const phones = [page, await device(member)];
+  for (const phone of phones) {
+    await openAt(phone, '2027-06-01 08:05');
+    await expect(button(phone, 'Taken')).toBeVisible();
+    await phone.route('**/api/records/**', (route) => route.abort());
+  }
+  for (const phone of phones) {
+    await button(phone, 'Taken').click();
+    await expect(shown(phone, '1 of 1 dose taken')).toBeVisible();
+  }
+  for (const phone of phones) await phone.unroute('**/api/records/**');
+  for (const phone of phones) {
+    await phone.reload();
+    await expect(shown(phone, '1 of 1 dose taken')).toBeVisible();
+  }
+  await expect(shown(phones[1], 'Recorded on two devices')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'Recorded on two devices')).toBeVisible();
+  await expect(shown(page, /Another device: Taken/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import type { RecordWrite } from '@rare/core/contract/records/kinds';
+import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
 import { doseId, type DoseKey, type DoseLog } from '@rare/core/contract/records/medications';
-import { dayOf, timeOf } from '@rare/core/rules/local-time';
+import { dayOf, shiftDay, timeOf } from '@rare/core/rules/local-time';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import {
   dosesBetween,
@@ -9,13 +9,17 @@ import {
   unplannedDose,
 } from '@rare/core/rules/medications/schedule';
 import type { Dose, DoseOutcome } from '@rare/core/rules/medications/schedule';
+import { previousDose } from '@rare/core/rules/medications/which-dose';
+import { thisDevice } from '../account/this-device';
 import { newId } from '../ids';
 import { loadRegimens, type RegimenFilter } from './regimens';
 import type { Local } from './rows';
-import { saveRecords } from './store';
+import { saveRecords, type Undo } from './store';
 
-/** Puts back what a write replaced. */
-export type Undo = () => Promise<void>;
+export type { Undo };
+
+/** How many days back to look for a medicine's previous dose, until one is found. */
+const LOOK_BACK_DAYS = [2, 40, 740];
 
 export async function loadDoses(
   filter: RegimenFilter & { to: string },
@@ -24,53 +28,94 @@ export async function loadDoses(
   return dosesBetween(await loadRegimens(filter), filter.from, filter.to, now);
 }
 
+/**
+ * The doses of these doses' medicines, from each one's previous dose until the day after `at`. The
+ * doses share a day.
+ */
+export async function loadDosesAround(doses: [Dose, ...Dose[]], at: Date): Promise<Dose[]> {
+  const [{ date }] = doses;
+  const to = shiftDay(dayOf(at) > date ? dayOf(at) : date, 1);
+  const found: Dose[] = [];
+  let sought: Dose[] = doses;
+  for (const days of LOOK_BACK_DAYS) {
+    const from = shiftDay(date, -days);
+    const medicationId = sought.length === 1 ? sought[0]?.medicationId : undefined;
+    const regimens = await loadRegimens({ medicationId, from, to });
+    sought = sought.filter((dose) => {
+      const own = regimens.filter(({ medication }) => medication.id === dose.medicationId);
+      const series = dosesBetween(own, from, to, new Date());
+      const mayHaveEarlier = own.some(({ medication }) => medication.enteredOn < from);
+      const looksFurther = mayHaveEarlier && days !== LOOK_BACK_DAYS.at(-1);
+      if (looksFurther && !dose.asNeeded && !previousDose(dose, series)) return true;
+      found.push(...series);
+      return false;
+    });
+    if (sought.length === 0) break;
+  }
+  return found;
+}
+
 /** Whether a dose's log is on this device only. The rules pass a log on with its marks. */
 export function syncStateOfDose({ log }: Dose): Pick<Local<'dose'>, 'pending' | 'refused'> {
   const { pending = false, refused = null }: Partial<Local<'dose'>> = log ?? {};
   return { pending, refused };
 }
 
-const writeOf = (dose: DoseKey, body: DoseLog | null): RecordWrite => ({
-  kind: 'dose',
-  id: doseId(dose),
-  body,
-});
-
-/** Writes the log that `logFor` gives each dose, or removes it for null. All or none are saved. */
-export async function writeDoses(
-  doses: Dose[],
-  logFor: (dose: Dose) => DoseLog | null,
-): Promise<Undo> {
-  const write = async (body: typeof logFor): Promise<void> => {
-    if (doses.length > 0) await saveRecords(doses.map((dose) => writeOf(dose, body(dose))));
-  };
-  await write(logFor);
-  return () => write(({ log }) => log);
+/**
+ * Each device logs a dose in a record of its own. Two that mark one dose therefore both keep their
+ * log, and neither's Undo can reach the other's.
+ */
+function recordIdOf(log: DoseLog & { id?: string }): string {
+  return log.id ?? [doseId(log), log.deviceId].filter(Boolean).join(':');
 }
 
-/**
- * Marks doses by their keys, as a notification names them. A dose that is already logged, or that
- * the schedule no longer has, is left alone, so a repeated or stale action changes nothing.
- */
+/** A new log under this device's name, or a correction, which stays under its first device's. */
+function writeOf(log: DoseLog, seen: DoseLog | null): RecordWrite | RecordEdit {
+  if (seen) return { kind: 'dose', id: recordIdOf(seen), from: seen, to: signedAs(log, seen) };
+  const { id: deviceId, name: deviceName } = thisDevice();
+  const body = { ...log, deviceId, deviceName };
+  return { kind: 'dose', id: recordIdOf(body), body };
+}
+
+function signedAs(log: DoseLog, { deviceId, deviceName }: DoseLog): DoseLog {
+  return { ...log, deviceId, deviceName };
+}
+
+const removalOf = (log: DoseLog): RecordWrite => ({
+  kind: 'dose',
+  id: recordIdOf(log),
+  body: null,
+});
+
+/** Those of these doses that the schedule still has, and that nobody has logged meanwhile. */
+export async function stillUnlogged(keys: DoseKey[], now: Date): Promise<Dose[]> {
+  const days = keys.map(({ date }) => date).sort();
+  const [from] = days;
+  if (!from) return [];
+  const regimens = await loadRegimens({ from, to: days.at(-1) });
+  return keys.flatMap((key) => {
+    const regimen = regimens.find(({ medication }) => medication.id === key.medicationId);
+    const dose = regimen && findDose(regimen, key, now);
+    return dose && !dose.log ? [dose] : [];
+  });
+}
+
+/** Marks doses by their keys, as a notification names them. A stale action changes nothing. */
 export async function logDoses(
   keys: DoseKey[],
   state: DoseLog['state'],
   at = new Date(),
 ): Promise<Undo> {
-  const found = await Promise.all(
-    keys.map(async (key) => {
-      const { medicationId, date } = key;
-      const [regimen] = await loadRegimens({ medicationId, from: date, to: date });
-      const dose = regimen && findDose(regimen, key, at);
-      return dose && !dose.log ? [dose] : [];
-    }),
-  );
-  return markDoses(found.flat(), { state, at });
+  return markDoses(await stillUnlogged(keys, at), { state, at });
 }
 
 /** Logs or corrects doses that a screen is showing. */
 export function markDoses(doses: Dose[], outcome: DoseOutcome): Promise<Undo> {
-  return writeDoses(doses, (dose) => logOf(dose, outcome));
+  return saveRecords(doses.map((dose) => writeOf(logOf(dose, outcome), dose.log)));
+}
+
+export function removeLog(log: DoseLog): Promise<Undo> {
+  return saveRecords([removalOf(log)]);
 }
 
 /** A dose that no schedule asks for, under a slot that no other has. */
@@ -78,15 +123,11 @@ export function newUnplannedDose(regimen: Regimen, at: Date): Dose {
   return unplannedDose(regimen, newId().slice(0, 8), at);
 }
 
-/** Logs an as-needed dose, or one on top of the schedule. */
-export function logUnplannedDose(regimen: Regimen, at: Date): Promise<Undo> {
-  return markDoses([newUnplannedDose(regimen, at)], { state: 'taken', at });
-}
-
 /** An unplanned dose belongs to the day it was taken, so another day gives it another key. */
 export function retimeUnplannedDose(dose: Dose, at: Date): Promise<Undo> {
   const moved = { ...dose, date: dayOf(at), time: timeOf(at), dueAt: at };
   const log = logOf(moved, { state: 'taken', at });
-  if (moved.date === dose.date || !dose.log) return writeDoses([moved], () => log);
-  return writeDoses([dose, { ...moved, log: null }], (one) => (one === dose ? null : log));
+  if (moved.date === dose.date || !dose.log) return saveRecords([writeOf(log, dose.log)]);
+  const body = signedAs(log, dose.log);
+  return saveRecords([removalOf(dose.log), { kind: 'dose', id: recordIdOf(body), body }]);
 }

@@ -1,7 +1,7 @@
 import { screen } from '../screen';
 
 export const medicationsScreens = {
-  Doses: screen<{ date?: string }>({
+  Doses: screen<{ date?: string; person?: string }>({
     path: 'doses',
     access: 'records',
     load: () => import('../../screens/doses/day'),

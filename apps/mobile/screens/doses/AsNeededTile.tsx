@@ -1,8 +1,10 @@
-import { dayOf, timeOf, momentOf } from '@rare/core/rules/local-time';
+import { dayOf, MINUTE_MS, momentOf, timeOf } from '@rare/core/rules/local-time';
+import { countIn24Hours } from '@rare/core/rules/medications/limits';
 import { currentSchedule, statusOf, type Regimen } from '@rare/core/rules/medications/regimen';
 import { lastTaken, type Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
-import { dotted, useFormats } from '../../lib/i18n/format';
+import { useNow } from '../../lib/clock';
+import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { newUnplannedDose } from '../../lib/records/doses';
 import { doseText } from '../../locales/doses';
@@ -10,8 +12,9 @@ import { Button } from '../common/basics/Button';
 import { Card } from '../common/basics/Card';
 import { Column, Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
-import { steadily, takeAsNeeded } from './actions';
+import { takeAsNeeded } from './actions';
 import { useDoseWords } from './use-dose-words';
+import { wordLogTime, wordSpan } from './wording';
 
 export function isAsNeeded(regimen: Regimen, today: string): boolean {
   const { rhythm } = currentSchedule(regimen, today);
@@ -20,9 +23,8 @@ export function isAsNeeded(regimen: Regimen, today: string): boolean {
 
 export function useLastTaken(regimen: Regimen): string {
   const t = useText(doseText);
-  const formats = useFormats();
   const last = lastTaken(regimen);
-  return last ? t('lastTaken', { when: formats.dayAndTime(last.at) }) : t('neverTaken');
+  return last ? t('lastTaken', { when: wordLogTime(last) }) : t('neverTaken');
 }
 
 interface Props {
@@ -37,13 +39,19 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
   const t = useText(doseText);
   const words = useDoseWords();
   const last = useLastTaken(regimen);
-  const { name, personId } = regimen.medication;
-  const now = new Date();
+  const now = useNow();
+  const { id, name, personId, leastGapMinutes, mostIn24Hours: most } = regimen.medication;
+  const count = countIn24Hours(regimen, now);
+  const usage = dotted(
+    most ? t('countOfMost', { count, most }) : t('countIn24Hours', { count }),
+    leastGapMinutes ? t('leastGap', { gap: wordSpan(leastGapMinutes * MINUTE_MS) }) : null,
+  );
+  const isAtMost = count >= (most ?? Infinity);
   const label = t(earlier ? 'record' : 'takeNow');
   const press = (): unknown =>
     earlier
       ? earlier.onOpen(newUnplannedDose(regimen, momentOf(earlier.date, timeOf(now))))
-      : steadily(takeAsNeeded(regimen, words.who(personId)));
+      : takeAsNeeded(id, { whose: words.who(personId) });
   return (
     <Card kind={kind}>
       <Inline wrap>
@@ -54,13 +62,20 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
               `${name} ${currentSchedule(regimen, dayOf(now)).doseText}`,
             )}
           </Text>
-          {!earlier && <Text variant="caption">{last}</Text>}
+          {!earlier && (
+            <>
+              <Text variant="caption">{last}</Text>
+              <Text variant="caption" bold={isAtMost} tone={isAtMost ? 'warning' : 'soft'}>
+                {usage}
+              </Text>
+            </>
+          )}
         </Column>
         <Button
           small
           kind="outline"
           label={label}
-          spokenLabel={`${label}: ${name}`}
+          spokenLabel={`${label}: ${dotted(words.who(personId), name)}`}
           onPress={press}
         />
       </Inline>

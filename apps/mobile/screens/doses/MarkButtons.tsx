@@ -1,5 +1,4 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
-import { HOUR_MS } from '@rare/core/rules/local-time';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
@@ -7,9 +6,6 @@ import { doseText } from '../../locales/doses';
 import { Button } from '../common/basics/Button';
 import { Inline } from '../common/basics/layout';
 import { useDoseWords } from './use-dose-words';
-
-export const isFarOff = ({ dueAt }: Dose, now: Date): boolean =>
-  dueAt.getTime() - now.getTime() > HOUR_MS;
 
 interface Props {
   /** Its time is far off, so Taken is offered but does not call to be pressed. */

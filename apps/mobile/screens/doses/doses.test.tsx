@@ -1,12 +1,16 @@
+import { doseId } from '@rare/core/contract/records/medications';
 import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
+import { storedDevice } from '../../lib/account/this-device';
 import { recordsDatabase } from '../../lib/records/database';
+import { logDoses } from '../../lib/records/doses';
 import { announceChange, listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, pickWhen, press, show, signIn } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
 import HomeScreen from '../home';
+import { MedicationsView } from '../medications/MedicationsView';
 import AdherenceScreen from './adherence';
 import DosesScreen from './day';
 
@@ -81,9 +85,10 @@ describe('Home', () => {
     show(<HomeScreen />);
     await screen.findByText('Child · 2 medicines');
     await press('Take all 2');
-    await screen.findByText('Child · 2 medicines: taken');
+    await screen.findByText('Child · A, B: taken');
     await screen.findByText('Me · C');
-    await screen.findByText('2 of 3 doses taken');
+    await screen.findByText('Child: 2 of 2');
+    screen.getByText('Me: 0 of 1');
     expect(screen.queryByText(/Last 7 days/)).toBeNull();
   });
 
@@ -96,7 +101,7 @@ describe('Home', () => {
     await seed(...morning, regimenOf('2027-04-10', { name: 'D' }));
     show(<HomeScreen />);
     await screen.findByRole('button', { name: '08:00 · D · Missed · 5 mg' });
-    screen.getByRole('button', { name: '08:00 · 3 medicines · Taken' });
+    screen.getByRole('button', { name: '08:00 · A, B, C · Taken · 3 medicines' });
     await act(() => seed(painkiller));
     await screen.findByRole('button', { name: 'Take now: P' });
     screen.getByText('Missed');
@@ -110,6 +115,180 @@ describe('Home', () => {
     show(<HomeScreen />);
     await press(/^Ramipril is running out, Runs out: Tomorrow/);
     expect(navigated()).toMatchObject([{ name: 'Medication', params: { medicationId } }]);
+  });
+});
+
+describe('which dose it was', () => {
+  beforeEach(() => signIn());
+
+  it('asks about a late dose, and leaves the next one due', async () => {
+    setClock('2027-04-10', '11:19');
+    await seed(regimenOf('2027-04-10', { times: ['08:30', '12:30'] }));
+    show(<HomeScreen />);
+    await press('Taken');
+    await screen.findByText('Which dose was this?');
+    await logs([]);
+    const choices = screen.getAllByRole('button', { name: /· Ramipril, 5 mg/ });
+    expect(choices.map(({ props }) => props.accessibilityLabel)).toEqual([
+      '08:30 · Ramipril, 5 mg · due 2 h 49 min ago, not recorded',
+      '12:30 · Ramipril, 5 mg · due in 1 h 11 min',
+    ]);
+    await press(/^08:30 · Ramipril, /);
+    await logs([{ slot: '08:30', at: at('2027-04-10 11:19').toISOString() }]);
+    await screen.findByText('12:30 · 5 mg · Later');
+  });
+
+  it.each([
+    ['Taken', /^Yesterday 22:00 · Ramipril, /],
+    [/^Yesterday 22:00 · Ramipril · Missed/, 'Taken just now'],
+  ])('records last night’s dose at 00:20 in two taps, from %s', async (first, second) => {
+    setClock('2027-04-10', '00:20');
+    await seed(regimenOf('2027-04-09', { times: ['22:00'] }));
+    show(<HomeScreen />);
+    await press(first);
+    await press(second);
+    await logs([{ date: '2027-04-09', state: 'taken' }]);
+    await screen.findByRole('button', { name: /^Yesterday 22:00 · Ramipril · Taken/ });
+    screen.getByText('0 of 1 dose taken');
+  });
+
+  it('asks on Take all too, about a previous dose of weeks ago', async () => {
+    const rhythm = { type: 'interval', every: 4, unit: 'week', anchor: '2027-03-13' };
+    const infusion = { name: 'A', rhythm: { ...rhythm, lateMovesNext: false } };
+    await seed(regimenOf('2027-03-13', infusion), regimenOf('2027-04-10', { name: 'B' }));
+    show(<DosesScreen />);
+    await press('Take all 2: 08:00');
+    await screen.findByText('13 Mar 08:00 · A');
+    await press(/^08:00 · A, B/);
+    await logs([{ date: '2027-04-10' }, { date: '2027-04-10' }]);
+  });
+
+  it('can take an early dose as an extra one', async () => {
+    await seed(regimenOf('2027-04-10', { times: ['20:00'] }));
+    show(<HomeScreen />);
+    await press('Taken');
+    await press('It was an extra dose');
+    await logs([{ asNeeded: true }]);
+    await screen.findByText('0 of 1 dose taken');
+  });
+
+  it('adds nothing if the dose was recorded while it asked', async () => {
+    const regimen = regimenOf('2027-04-10', { times: ['20:00'] });
+    await seed(regimen);
+    show(<HomeScreen />);
+    await press('Taken');
+    await screen.findByText('Which dose was this?');
+    const key = { medicationId: regimen.medication.id, date: '2027-04-10', slot: '20:00' };
+    await act(() => logDoses([key], 'skipped'));
+    await press(/^20:00 · Ramipril, /);
+    await screen.findByText(/^That dose was already recorded/);
+    await logs([{ state: 'skipped' }]);
+  });
+
+  it('questions a typed time that is far from its dose, and each new one again', async () => {
+    await seed(regimenOf('2027-04-08'));
+    show(<DosesScreen date="2027-04-08" />);
+    await press(/Ramipril · Missed/);
+    await pickWhen('When it was taken: date', '2026-04-08');
+    await press('Save');
+    await screen.findByText(/^That is 365 days before this dose/);
+    await pickWhen('When it was taken: date', '2027-04-09');
+    await press('Save');
+    await screen.findByText(/^That is 24 h after this dose/);
+    await logs([]);
+    await press('Save as the Yesterday 08:00 dose');
+    await logs([{ date: '2027-04-09' }]);
+  });
+});
+
+describe('an as-needed medicine', () => {
+  const rescue = (limits) =>
+    regimenOf('2027-04-01', { name: 'Midazolam', rhythm: { type: 'asNeeded' }, ...limits });
+  beforeEach(() => signIn());
+
+  it('asks before a second dose within minutes, though no limit is set', async () => {
+    await seed(rescue());
+    show(<HomeScreen />);
+    await press('Take now: Midazolam');
+    await press('Take now: Midazolam');
+    await screen.findByText('A dose is already recorded: Today, 08:05.');
+    await press('Cancel');
+    await logs([{ asNeeded: true }]);
+  });
+
+  it('stays on a full Home with its count, and can be recorded past its limits', async () => {
+    const times = ['01:00', '02:00', '03:00', '04:00', '07:00', '08:00'];
+    await seed(
+      regimenOf('2027-04-10', { times }),
+      rescue({ leastGapMinutes: 240, mostIn24Hours: 1 }),
+    );
+    show(<HomeScreen />);
+    await press('Take now: Midazolam');
+    await screen.findByText('1 in the last 24 h (limit 1) · least gap 4 h');
+    await press('Take now: Midazolam');
+    await screen.findByText(
+      /least gap that you entered is 4 h.\sThis would make 2 doses in 24 hours/,
+    );
+    await press('Record it');
+    await screen.findByText(/^2 in the last 24 h/);
+    expect(screen.queryByText(/2 medicines/)).toBeNull();
+  });
+});
+
+describe('a household', () => {
+  beforeEach(() => signIn());
+
+  async function markOnTwoDevices() {
+    const regimen = regimenOf('2027-04-10');
+    storedDevice.set({ name: 'Mum' });
+    await seed(regimen);
+    show(<HomeScreen />);
+    await press('Taken');
+    await screen.findByRole('button', { name: '08:00 · Ramipril · Taken · 5 mg · Mum' });
+    const [log] = logged(regimen, '2027-04-10 08:00').logs;
+    const body = { ...log, deviceId: 'other', deviceName: 'Grandma' };
+    await act(() => saveRecords([{ kind: 'dose', id: `${doseId(log)}:other`, body }]));
+    await screen.findByText('Recorded on two devices');
+  }
+
+  it('says that two devices recorded a dose, and Undo removes only this one’s log', async () => {
+    await markOnTwoDevices();
+    screen.getByText('Grandma: Taken · Today, 08:00\nMum: Taken · Today, 08:05');
+    screen.getByText('1 of 1 dose taken');
+    await press('Undo');
+    await logs([{ deviceName: 'Grandma' }]);
+    await waitFor(() => expect(screen.queryByText('Recorded on two devices')).toBeNull());
+  });
+
+  it('keeps both logs, or removes the chosen one', async () => {
+    await markOnTwoDevices();
+    await press('Keep both');
+    expect(screen.queryByText('Recorded on two devices')).toBeNull();
+    await press(/^08:00 · Ramipril · Taken/);
+    await press(/^Remove this record: Grandma/);
+    await logs([{ deviceName: 'Mum' }]);
+  });
+
+  it('opens one child’s doses from a link, and everyone’s once that child is gone', async () => {
+    const personId = await add('person', { name: 'Child' });
+    await seed(regimenOf('2027-04-10', { name: 'A', personId }), regimenOf('2027-04-10'));
+    const { unmount } = show(<DosesScreen person={personId} />);
+    await screen.findByText('08:00 · Child');
+    expect(screen.queryByText('Ramipril')).toBeNull();
+    unmount();
+    show(<MedicationsView />);
+    await press(/^Friday, 9 April/);
+    expect(navigated()).toMatchObject([{ params: { person: 'me', date: '2027-04-09' } }]);
+    screen.unmount();
+    show(<DosesScreen person="gone" />);
+    await screen.findByText('08:00 · Child');
+    screen.getByText('08:00 · Me');
+  });
+
+  it('names every medicine that is next', async () => {
+    await seed(...['A', 'B', 'C', 'D'].map((name) => regimenOf('2027-04-11', { name })));
+    show(<HomeScreen />);
+    await screen.findByText('Next: Tomorrow 08:00 · A, B, C, D');
   });
 });
 
@@ -136,7 +315,7 @@ describe('the dose list', () => {
   });
 
   it('opens on today for a link with no such date, and moves by week and month', async () => {
-    await seed(regimenOf('2027-04-01'), regimenOf('2027-04-01', { name: 'Other' }));
+    await seed(regimenOf('2027-04-10'), regimenOf('2027-04-10', { name: 'Other' }));
     show(<DosesScreen date="2027-02-30" />);
     await press('Take all 2: 08:00');
     await screen.findByRole('radio', { name: 'Saturday, 10 April, 2 of 2 doses taken' });
@@ -163,6 +342,8 @@ describe('the dose list', () => {
     await press(/Ramipril · Taken/);
     await pickWhen('When it was taken: date', '2027-03-02');
     await press('Save');
+    await screen.findByText(/That is before this medicine’s start date \(1 Apr\)/);
+    await press('Save anyway');
     await screen.findByText('Last taken: 2 Mar, 08:05');
     await logs([{ date: '2027-03-02', asNeeded: true }]);
   });

@@ -1,6 +1,5 @@
 import type { Round } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { makeStyles } from '../../lib/theme/theme';
@@ -11,6 +10,7 @@ import { Text } from '../common/basics/Text';
 import { Touch } from '../common/basics/Touch';
 import { DoseState, shownState } from '../doses/DoseState';
 import { useDoseWords } from '../doses/use-dose-words';
+import { namesOf } from '../doses/wording';
 
 /** The name beside it gives way first: half an amount would read as another amount. */
 export function Amount({ text, small }: { text: string; small?: boolean }): ReactElement {
@@ -41,20 +41,21 @@ export function DoseLine({ doses, now, onPress }: Props): ReactElement {
   const count = doses.length;
   const state = shownState(dose, now);
   const who = words.who(dose.personId);
-  const name = count > 1 ? t('medicines', { count }) : dose.name;
-  const amount = count === 1 && dose.doseText;
+  const name = namesOf(doses);
+  const amount = count === 1 ? dose.doseText : t('medicines', { count });
+  const by = count === 1 && dose.log?.deviceName;
   const what = (
     <Inline gap="xs">
-      <Text numberOfLines={1} variant={who ? 'caption' : 'body'} tone="text">
+      <Text numberOfLines={count > 1 ? 2 : 1} variant={who ? 'caption' : 'body'} tone="text">
         {!who && <Text bold>{words.when(dose)} </Text>}
         {name}
       </Text>
-      {amount && <Amount text={amount} small={Boolean(who)} />}
+      {count === 1 && <Amount text={amount} small={Boolean(who)} />}
     </Inline>
   );
   return (
     <Touch
-      label={dotted(words.spoken({ ...dose, name }), t(state), amount)}
+      label={dotted(words.spoken({ ...dose, name }), t(state), amount, by)}
       onPress={onPress}
       style={styles.line}
     >
@@ -66,14 +67,20 @@ export function DoseLine({ doses, now, onPress }: Props): ReactElement {
         )}
         {what}
       </Column>
-      <View>
+      <Column gap="none" style={styles.state}>
         <DoseState state={state} />
-      </View>
+        {by ? (
+          <Text variant="small" numberOfLines={1}>
+            {by}
+          </Text>
+        ) : null}
+      </Column>
     </Touch>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  state: { alignItems: 'flex-end', maxWidth: '45%' },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
 import type { Round } from '@rare/core/rules/medications/today';
+import { isFarOff } from '@rare/core/rules/medications/which-dose';
 import type { ReactElement } from 'react';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
@@ -9,8 +10,8 @@ import { Button } from '../common/basics/Button';
 import { Card } from '../common/basics/Card';
 import { Column, Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
-import { DoseState, shownState } from '../doses/DoseState';
-import { isFarOff, MarkButtons } from '../doses/MarkButtons';
+import { shownState } from '../doses/DoseState';
+import { MarkButtons } from '../doses/MarkButtons';
 import { useDoseWords } from '../doses/use-dose-words';
 import { Amount } from './DoseLine';
 
@@ -19,13 +20,11 @@ interface Props {
   now: Date;
   /** How many lines there are for its medicines' names. */
   names: number;
-  /** What was just tapped. It shows in place of the buttons. */
-  answer?: DoseLog['state'];
   onMark(state: DoseLog['state']): unknown;
 }
 
 /** The dose to deal with next, or all that one person takes at that time. */
-export function DueTile({ round, now, names, answer, onMark }: Props): ReactElement {
+export function DueTile({ round, now, names, onMark }: Props): ReactElement {
   const t = useText(doseText);
   const words = useDoseWords();
   const [first] = round;
@@ -34,13 +33,6 @@ export function DueTile({ round, now, names, answer, onMark }: Props): ReactElem
   const named = count > names ? round.slice(0, names - 1) : round;
 
   const actions = (): ReactElement => {
-    if (answer) {
-      return (
-        <Inline style={{ minHeight: 50, justifyContent: 'center' }}>
-          <DoseState state={answer} />
-        </Inline>
-      );
-    }
     if (count === 1) return <MarkButtons early={early} onMark={onMark} />;
     return (
       <Inline wrap align="stretch">
@@ -57,7 +49,7 @@ export function DueTile({ round, now, names, answer, onMark }: Props): ReactElem
   return (
     <Card kind="tile">
       <Column gap="none">
-        <Text bold numberOfLines={2}>
+        <Text bold variant="figure" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {dotted(words.who(first.personId), count > 1 ? t('medicines', { count }) : first.name)}
         </Text>
         <Text variant="caption" numberOfLines={2}>

@@ -6,12 +6,14 @@ import { SyncBanner } from '../records/SyncBanner';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { QuickSymptoms } from '../symptoms/QuickSymptoms';
 import { NextVisit } from '../visits/NextVisit';
+import { DoubleLogs } from './DoubleLogs';
 import { GuidanceCards } from './GuidanceCards';
 import { TodayHero } from './TodayHero';
 
 /** What is done many times a day comes first, within reach without scrolling. */
 const OWN = [
   SyncBanner,
+  DoubleLogs,
   TodayHero,
   QuickSymptoms,
   RemindersBanner,

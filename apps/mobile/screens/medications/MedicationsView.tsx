@@ -30,6 +30,7 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
   const t = useText(medicationText);
   const words = useText(doseText);
   const formats = useFormats();
+  const person = useActivePersonId() ?? 'me';
   const today = dayOf(now);
   const doses = dosesBetween(regimens, recentFrom(today), today, now);
   const adherence = words('adherenceIs', { share: formats.percent(adherenceOf(doses).share) });
@@ -46,7 +47,7 @@ function WeekStrip({ regimens, now }: { regimens: Regimen[]; now: Date }): React
             day={day}
             label={formats.weekday(day.date)}
             today={today}
-            onPress={() => go('Doses', day.date === today ? undefined : { date: day.date })}
+            onPress={() => go('Doses', { person, date: day.date === today ? undefined : day.date })}
           />
         ))}
       </Inline>

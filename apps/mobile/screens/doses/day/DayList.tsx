@@ -1,7 +1,7 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { dosesBetween, untrackedDoses, type Dose } from '@rare/core/rules/medications/schedule';
-import { roundsOf, todaysDoses } from '@rare/core/rules/medications/today';
+import { dosesInView, roundsOf } from '@rare/core/rules/medications/today';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { doseText } from '../../../locales/doses';
@@ -12,6 +12,7 @@ import { Empty } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 import { AsNeededTile, isAsNeeded } from '../AsNeededTile';
 import { DoseSheet } from '../DoseSheet';
+import { useMarking } from '../use-marking';
 import { RoundCard } from './RoundCard';
 
 interface Props {
@@ -24,14 +25,19 @@ export function DayList({ regimens, date, now }: Props): ReactElement {
   const t = useText(doseText);
   const words = useText(medicationText);
   const [opened, onOpen] = useState<Dose>();
+  const { mark: onMark, question } = useMarking();
   const today = dayOf(now);
   const doses =
-    date === today ? todaysDoses(regimens, now) : dosesBetween(regimens, date, date, now);
+    date === today ? dosesInView(regimens, now) : dosesBetween(regimens, date, date, now);
   const untracked = untrackedDoses(regimens, date, now);
   const asNeeded = date > today ? [] : regimens.filter((regimen) => isAsNeeded(regimen, today));
   const cards = (of: Dose[]): ReactElement[] =>
     roundsOf(of).map((round) => (
-      <RoundCard key={round[0].id} {...{ round, date, now, onOpen }} untracked={of === untracked} />
+      <RoundCard
+        key={round[0].id}
+        {...{ round, date, now, onOpen, onMark }}
+        untracked={of === untracked}
+      />
     ));
 
   if (regimens.length === 0) {
@@ -56,6 +62,7 @@ export function DayList({ regimens, date, now }: Props): ReactElement {
           ))}
         </Section>
       )}
+      {question}
       {opened && <DoseSheet dose={opened} onClose={() => onOpen(undefined)} />}
     </>
   );

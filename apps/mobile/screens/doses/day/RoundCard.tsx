@@ -1,6 +1,8 @@
+import type { DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { nextRound, type Round } from '@rare/core/rules/medications/today';
+import { isFarOff } from '@rare/core/rules/medications/which-dose';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -15,9 +17,8 @@ import { Column, Inline } from '../../common/basics/layout';
 import { SyncMark } from '../../records/parts/SyncMark';
 import { Text } from '../../common/basics/Text';
 import { Touch } from '../../common/basics/Touch';
-import { markNow } from '../actions';
 import { DoseState, shownState } from '../DoseState';
-import { isFarOff, MarkButtons } from '../MarkButtons';
+import { MarkButtons } from '../MarkButtons';
 import { useDoseWords } from '../use-dose-words';
 
 interface Shared {
@@ -25,13 +26,15 @@ interface Shared {
   /** From before the medication was entered, so not missed. */
   untracked?: boolean;
   onOpen(dose: Dose): void;
+  onMark(round: Round, state: DoseLog['state']): unknown;
 }
 
 /** One tap marks a dose only on its own day, or while it is still open after midnight. */
 const isMarkable = ({ state, date }: Dose, now: Date): boolean =>
   state === 'open' && date <= dayOf(now);
 
-function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): ReactElement {
+function DoseTile(props: Shared & { dose: Dose }): ReactElement {
+  const { dose, now, untracked, onOpen, onMark } = props;
   const t = useText(doseText);
   const formats = useFormats();
   const words = useDoseWords();
@@ -47,14 +50,24 @@ function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): Re
       ? t('asNeeded')
       : log?.state === 'taken' && t('takenAt', { when: takenWhen(log.at) }),
     log?.reason,
+    log?.deviceName,
   );
+  const others = dose.otherLogs.map((other) => t('alsoRecorded', { log: words.account(other) }));
   return (
     <Card style={{ paddingVertical: SPACE.md, gap: SPACE.sm }}>
-      <Touch label={dotted(words.spoken(dose), t(state), caption)} onPress={() => onOpen(dose)}>
+      <Touch
+        label={dotted(words.spoken(dose), t(state), caption, ...others)}
+        onPress={() => onOpen(dose)}
+      >
         <Inline wrap>
           <Column gap="none" grow style={{ minWidth: textRoom(100) }}>
             <Text bold>{dose.name}</Text>
             <Text variant="caption">{caption}</Text>
+            {others.length > 0 && (
+              <Text variant="caption" bold tone="warning">
+                {others.join('\n')}
+              </Text>
+            )}
           </Column>
           {/* Under the state, so that the tiles below stay put when the mark clears. */}
           <Column gap="none" style={{ alignItems: 'flex-end' }}>
@@ -68,7 +81,7 @@ function DoseTile({ dose, now, untracked, onOpen }: Shared & { dose: Dose }): Re
         <MarkButtons
           early={isFarOff(dose, now)}
           naming={dose}
-          onMark={(marked) => markNow([dose], marked, words.who(dose.personId))}
+          onMark={(marked) => onMark([dose], marked)}
         />
       )}
     </Card>
@@ -99,7 +112,7 @@ export function RoundCard({ round, date, ...shared }: Props): ReactElement {
             icon="check-double"
             label={takeAll}
             spokenLabel={`${takeAll}: ${title}`}
-            onPress={() => markNow(open, 'taken', words.who(first.personId))}
+            onPress={() => shared.onMark(open, 'taken')}
           />
         )}
       </Inline>

@@ -6,7 +6,7 @@ import { useNow } from '../../../lib/clock';
 import { useFormats } from '../../../lib/i18n/format';
 import { WEEK_ORDER } from '../../../lib/i18n/rhythms';
 import { useLanguage, useText } from '../../../lib/i18n/text';
-import { usePersonOptions } from '../../../lib/records/people';
+import { useListedPerson, usePersonOptions } from '../../../lib/records/people';
 import { useRegimens } from '../../../lib/records/use-medications';
 import { commonText } from '../../../locales/common';
 import { doseText } from '../../../locales/doses';
@@ -20,8 +20,14 @@ import { Calendar } from './Calendar';
 import { calendarPage, type Span } from './calendar-page';
 import { DayList } from './DayList';
 
-/** Without a date it follows today, across midnight too. */
-export default function DosesScreen(params: { date?: string }): ReactElement {
+/** The member, in a link. */
+const ME = 'me';
+
+/**
+ * Without a date it follows today, across midnight too. Without a person it shows everyone, since
+ * a reminder for any of them leads here.
+ */
+export default function DosesScreen(params: { date?: string; person?: string }): ReactElement {
   const t = useText(doseText);
   const common = useText(commonText);
   const formats = useFormats();
@@ -29,8 +35,11 @@ export default function DosesScreen(params: { date?: string }): ReactElement {
   const language = useLanguage();
   const people = usePersonOptions();
   const [span, setSpan] = useState<Span>('week');
-  // It opens on everyone, since a reminder for any of them leads here.
-  const [personId, setPersonId] = useState<string | null>();
+  const listed = useListedPerson();
+  // A link can outlast its person.
+  const personId = params.person === ME ? null : (listed(params.person ?? null) ?? undefined);
+  const choosePerson = (chosen?: string | null): void =>
+    setParams({ person: chosen === null ? ME : chosen });
   const today = dayOf(now);
   const date = day.safeParse(params.date).data ?? today;
   const page = calendarPage(date, span, WEEK_ORDER[language]);
@@ -58,7 +67,7 @@ export default function DosesScreen(params: { date?: string }): ReactElement {
           label={common('whose')}
           options={persons}
           value={personId}
-          onChange={setPersonId}
+          onChange={choosePerson}
         />
       )}
       <Calendar

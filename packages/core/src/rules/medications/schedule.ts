@@ -4,6 +4,7 @@ import {
   type DoseLog,
   type Schedule,
 } from '../../contract/records/medications';
+import { groupBy } from '../groups';
 import {
   dayOf,
   daysApart,
@@ -37,6 +38,8 @@ export interface Dose extends DoseKey {
   state: DoseState;
   asNeeded: boolean;
   log: DoseLog | null;
+  /** What other devices recorded for it before hearing of `log`. */
+  otherLogs: DoseLog[];
 }
 
 type Planned = Pick<Dose, 'time' | 'doseText' | 'units'>;
@@ -106,6 +109,7 @@ function doseOf(
     state: log?.state ?? unlogged,
     asNeeded: log?.asNeeded ?? false,
     log,
+    otherLogs: [],
   };
 }
 
@@ -144,14 +148,19 @@ function unloggedDose(regimen: Regimen, date: string, slot: string, due: Planned
   return sinceLastChange(regimen, { ...dose, units: unitsOf(regimen, dose) }, now);
 }
 
+/** Of two logs of one dose, a taken one leads on every device, and then the earlier. */
+const leadOf = ({ state, at, deviceId }: DoseLog): string =>
+  `${state === 'taken' ? 0 : 1} ${at} ${deviceId}`;
+
 function dosesOfDay(regimen: Regimen, date: string, logs: DoseLog[], now: Date): Dose[] {
   const planned = plannedOn(regimen, date);
-  const doses = logs.map((log) => {
+  const doses = [...groupBy(logs, ({ slot }) => slot).values()].map((ofSlot) => {
+    const [log, ...otherLogs] = ofSlot.sort((a, b) => (leadOf(a) < leadOf(b) ? -1 : 1));
     const due = planned.get(log.slot);
     planned.delete(log.slot);
     const time = log.time ?? due?.time ?? timeOf(new Date(log.at));
     const doseText = log.doseText ?? due?.doseText ?? scheduleAt(regimen, date).doseText;
-    return doseOf(regimen, log, { time, doseText, units: log.units }, log, now);
+    return { ...doseOf(regimen, log, { time, doseText, units: log.units }, log, now), otherLogs };
   });
   for (const [slot, due] of planned) doses.push(unloggedDose(regimen, date, slot, due, now));
   return doses;

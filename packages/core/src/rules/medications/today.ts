@@ -1,7 +1,7 @@
 import { groupBy, type Group } from '../groups';
-import { dayOf, shiftDay } from '../local-time';
+import { dayOf, HOUR_MS, shiftDay } from '../local-time';
 import type { Regimen } from './regimen';
-import { dosesBetween, MISSED_AFTER_MS, type Dose } from './schedule';
+import { dosesBetween, MISSED_AFTER_MS, nextDose, type Dose } from './schedule';
 
 /** Today's doses, after any of last night's that are still within their two hours. */
 export function todaysDoses(regimens: Regimen[], now: Date): Dose[] {
@@ -9,6 +9,22 @@ export function todaysDoses(regimens: Regimen[], now: Date): Dose[] {
   return dosesBetween(regimens, shiftDay(today, -1), today, now).filter(
     ({ date, dueAt, asNeeded }) =>
       date === today || (!asNeeded && now.getTime() - dueAt.getTime() < MISSED_AFTER_MS),
+  );
+}
+
+/** How long after its time last night's dose can still be recorded from Home. */
+const LAST_NIGHT_MS = 12 * HOUR_MS;
+
+/** Today's doses, after those of last night that are unrecorded or were recorded today. */
+export function dosesInView(regimens: Regimen[], now: Date): Dose[] {
+  const today = dayOf(now);
+  return dosesBetween(regimens, shiftDay(today, -1), today, now).filter(
+    ({ date, dueAt, asNeeded, log }) => {
+      if (date === today) return true;
+      const age = now.getTime() - dueAt.getTime();
+      const isUnsettled = !log || dayOf(new Date(log.at)) === today;
+      return !asNeeded && age < (isUnsettled ? LAST_NIGHT_MS : MISSED_AFTER_MS);
+    },
   );
 }
 
@@ -22,6 +38,13 @@ export function roundsOf(doses: Dose[]): Round[] {
 /** The round to deal with next: the earliest that is still open. */
 export function nextRound(doses: Dose[]): Round | undefined {
   return roundsOf(doses.filter(({ state }) => state === 'open'))[0];
+}
+
+/** Every dose of the next minute that has any, however far away, for each person. */
+export function comingRounds(regimens: Regimen[], now: Date): Round[] {
+  const coming = regimens.flatMap((regimen) => nextDose(regimen, now) ?? []);
+  const soonest = Math.min(...coming.map(({ dueAt }) => dueAt.getTime()));
+  return roundsOf(coming.filter(({ dueAt }) => dueAt.getTime() === soonest));
 }
 
 /** Due or missed, and so worth Home's room before anything else. */
