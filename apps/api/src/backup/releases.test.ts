@@ -50,6 +50,16 @@ for (const folder of folders) {
       if (!PASSING.includes(table)) expect(rows[table], table).toBeGreaterThanOrEqual(count);
     const member = await signIn(api, expected.credentials);
     expect(await accountOf(api, member)).toMatchObject(expected.account);
+    // Each of these needs today's terms, so the indexes must have been rebuilt.
+    for (const [path, q] of [
+      ['posts', 'hospitalization'],
+      ['news', 'insured'],
+      ['trials', 'therapies'],
+      ['associations', '진단을'],
+    ]) {
+      const { body } = await member.http().get(`/api/${path}`).query({ q });
+      expect(body.items?.length, path).toBeGreaterThan(0);
+    }
     return member;
   }
 

@@ -84,7 +84,8 @@ export const associationsModule: Module = {
       notices.withdrawSupport(ctx, viewer, params.id),
     ),
   ],
-  tasks: [notices.noticeBroadcast],
+  prepare: associations.associationSearch.prepare,
+  tasks: [associations.associationSearch, notices.noticeBroadcast],
   rooms: { association: associationRoom },
   addSamples: addSampleAssociations,
   exportAccount: async (ctx, userId) => ({

@@ -5,16 +5,17 @@ import type { ApiError } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { nameKey } from '@rare/core/rules/text/text';
 import { and, eq, getTableColumns, gte, isNotNull, isNull } from 'drizzle-orm';
-import { not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { not, notExists, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { replaceId, type Replacement } from '../../db/replace-id';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { versionsOver } from '../../db/versions';
+import { defineSearch } from '../../services/search';
 import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
-import { retitleNotifications } from '../notifications/notify.service';
+import { retitleNotifications } from '../notifications/revising.service';
 import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
 import { requireKeeper, viewerMembership } from './access.service';
 import {
@@ -34,16 +35,30 @@ const DISEASES_SEARCHED = 5;
 /** Cut to a length that fits an index entry and a cursor, whatever marks the name piles up. */
 export const associationKey = (name: string): string => [...nameKey(name)].slice(0, 80).join('');
 
+type Named = Pick<AssociationInput, 'name' | 'description'>;
+
+/** The name is also indexed without its spaces, since people remember it either way. */
+export const associationSearch = defineSearch(
+  'associations',
+  associations,
+  ({ name, description }: Named) => [name, nameKey(name), description],
+);
+
+/** The columns that follow from an association's page. */
+export function keysOf(page: Named): { nameKey: string; searchText: string } {
+  return { nameKey: associationKey(page.name), searchText: associationSearch.textOf(page) };
+}
+
 export const nameTakenError = (): ApiError =>
   associationErrors.association_name_taken({ name: 'association_name_taken' });
 export const nameTaken = onViolation({ associations_one_name: nameTakenError });
 
-async function matches(ctx: Context, q: string): Promise<SQL | undefined> {
+async function matches(ctx: Context, q: string): Promise<SQL> {
   const diseases = await searchDiseases(ctx, { q, limit: DISEASES_SEARCHED });
   const diseaseIds = diseases.items.map(({ id }) => id);
-  return or(
-    sql`strpos(${associations.nameKey}, ${nameKey(q)}) > 0`,
-    sql`strpos(lower(${associations.description}), lower(${q})) > 0`,
+  return associationSearch.matches(
+    ctx,
+    q,
     await filedUnder(ctx, associations.diseaseIds, diseaseIds),
   );
 }
@@ -137,7 +152,8 @@ export async function getAssociation(
     .where(eq(associations.id, id));
   const row = versions.stamp(found(await withDiseases(ctx, rows)));
   const withEditors = (await countManagers(ctx, id)) === 0;
-  const campaignsSupported = viewer ? await countSupported(ctx, viewer, id) : 0;
+  // A member sees their support on each campaign. Only a former member needs the count.
+  const campaignsSupported = viewer && !row.myRole ? await countSupported(ctx, viewer, id) : 0;
   return { ...row, withEditors, campaignsSupported, growth: await growthOf(ctx, row) };
 }
 
@@ -155,10 +171,10 @@ export async function editAssociation(
     if (!versions.isChange(stored, { ...input, diseaseIds }, version)) return;
     await ctx.db
       .update(associations)
-      .set({ ...input, diseaseIds, nameKey: associationKey(input.name) })
+      .set({ ...input, diseaseIds, ...keysOf(input) })
       .where(eq(associations.id, id))
       .catch(nameTaken);
-    await retitleNotifications(ctx, 'association', [id], { title: input.name });
+    await retitleNotifications(ctx, 'association', [{ id, title: input.name }]);
     announceChange(ctx, id);
   });
   return getAssociation(ctx, viewer, id);

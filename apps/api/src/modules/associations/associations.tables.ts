@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
+import { searchIndex, searchText } from '../../db/search-column';
 import { ofUser } from '../accounts/accounts.tables';
 
 const page = () => ({
@@ -30,9 +31,13 @@ export const associations = pgTable(
     ...page(),
     /** Equal for names that look the same. Lists are in its order. */
     nameKey: text().notNull().unique('associations_one_name'),
+    searchText: searchText(),
     memberCount: integer().notNull().default(0),
   },
-  (table) => [index('associations_by_disease').using('gin', table.diseaseIds)],
+  (table) => [
+    index('associations_by_disease').using('gin', table.diseaseIds),
+    searchIndex('associations_by_term'),
+  ],
 );
 
 export const ofAssociation = (): NotNull<PgUUIDBuilderInitial<''>> =>

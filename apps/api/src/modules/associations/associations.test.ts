@@ -82,6 +82,7 @@ test('the list divides into joined, related and other, and search covers all', a
   expect(await ids({ scope: 'other' })).not.toContain(sma.id);
   expect(await ids({ q: '가족모임'.normalize('NFD') }, api.guest)).toEqual([sma.id]);
   expect(await ids({ q: '폼페' })).toEqual([pompe.id]);
+  expect(await ids({ q: 'volunteering' })).toEqual([duchenne.id]);
   expect(await ids({ q: '% Volunteers' })).toEqual([duchenne.id]);
 
   const { nextCursor } = await member.call(routes.list, { query: { limit: 2 } });

@@ -9,7 +9,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { requireRetry, versionsOver } from '../../db/versions';
-import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import {
   announceChange,
   isCurrent,
@@ -80,7 +80,7 @@ export function publishNotice(
       return getNotice(ctx, viewer, id);
     }
     const about = { targetId: id, link: `/notices/${id}`, title: input.title };
-    await noticeBroadcast.tell(ctx, sender, { ...about, event: 'noticePublished' });
+    await noticeBroadcast.notify(ctx, sender, { ...about, event: 'noticePublished' });
     return getNotice(ctx, viewer, id);
   });
 }
@@ -108,7 +108,7 @@ export function editNotice(
         .where(and(eq(memberships.associationId, before.associationId), isCurrent));
       await withdrawFromAll(ctx, 'notice', [id], members);
     }
-    await retitleNotifications(ctx, 'notice', [id], input);
+    await retitleNotifications(ctx, 'notice', [{ id, title: input.title }]);
     announceChange(ctx, before.associationId);
     return getNotice(ctx, viewer, id);
   });

@@ -106,6 +106,8 @@ test('a former member takes back their support, in that association only', async
   const supported = async () =>
     (await member.call(associationRoutes.get, at(id))).campaignsSupported;
 
+  expect(await supported()).toBe(0);
+
   // A count that fell here would tell the manager whom it had included.
   const removal = { params: await here.membershipOf(member), body: { role: 'removed' as const } };
   await manager.call(membershipRoutes.change, removal);

@@ -14,8 +14,15 @@ import { found } from '../../db/results';
 import { requireRetry, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { requireDiseases, withDiseases } from '../diseases/diseases.service';
-import { notify, withdrawNotifications } from '../notifications/notify.service';
-import { PAGE_FIELDS, associationKey, nameTaken, nameTakenError } from './associations.service';
+import { notify } from '../notifications/notify.service';
+import { withdrawNotifications } from '../notifications/revising.service';
+import {
+  PAGE_FIELDS,
+  associationKey,
+  keysOf,
+  nameTaken,
+  nameTakenError,
+} from './associations.service';
 import { associationRequests as requests, associations } from './associations.tables';
 import { addMember } from './memberships.service';
 
@@ -121,7 +128,7 @@ export function approveRequest(ctx: Context, id: string, version?: number): Prom
     });
     await ctx.db
       .insert(associations)
-      .values({ ...page, nameKey: associationKey(page.name), createdAt: isoNow(ctx) })
+      .values({ ...page, ...keysOf(page), createdAt: isoNow(ctx) })
       .catch(nameTaken);
     await addMember(ctx, id, userId, 'manager');
     const about = { targetId: id, link: `/associations/${id}`, title: page.name };

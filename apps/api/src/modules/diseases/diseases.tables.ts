@@ -37,3 +37,11 @@ export const diseases = pgTable(
       .where(sql`news_enabled`),
   ],
 );
+
+/** What each merged duplicate became, for work that was queued under its id. */
+export const mergedDiseases = pgTable('merged_diseases', {
+  id: uuid().primaryKey(),
+  intoId: uuid()
+    .notNull()
+    .references(() => diseases.id, { onDelete: 'cascade' }),
+});

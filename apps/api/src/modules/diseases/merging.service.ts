@@ -7,7 +7,7 @@ import { changeCatalogue, eachRow } from '../catalogues/editions.service';
 import { takeImportLock } from '../imports/lock.service';
 import { adding } from './diseases.importer';
 import { diseasesByIds, type DiseaseRow } from './diseases.service';
-import { diseases } from './diseases.tables';
+import { diseases, mergedDiseases } from './diseases.tables';
 import { isStarter } from './starters.service';
 
 export const labelOf = ({ id, nameKo, nameEn }: DiseaseRow): string =>
@@ -80,8 +80,31 @@ export async function mergeDiseases(
     await ctx.db.select().from(diseases).where(eq(diseases.id, from.id)).for('update');
     for (const module of ctx.modules)
       await module.moveDisease?.(ctx, { from: from.id, into: into.id });
+    await ctx.db
+      .update(mergedDiseases)
+      .set({ intoId: into.id })
+      .where(eq(mergedDiseases.intoId, from.id));
+    await ctx.db
+      .insert(mergedDiseases)
+      .values({ id: from.id, intoId: into.id })
+      .onConflictDoUpdate({ target: mergedDiseases.id, set: { intoId: into.id } });
     await ctx.db.delete(diseases).where(eq(diseases.id, from.id));
     await ctx.db.update(diseases).set(combined(from, into)).where(eq(diseases.id, into.id));
     return { from, into };
   }).finally(unlock);
+}
+
+/** The disease with this id, or the one that it was merged into. A merge waits for the lock. */
+export async function lockCurrentDisease(
+  ctx: Context,
+  id: string,
+): Promise<DiseaseRow | undefined> {
+  const [disease] = await ctx.db
+    .select()
+    .from(diseases)
+    .where(eq(diseases.id, id))
+    .for('key share');
+  if (disease) return disease;
+  const [merged] = await ctx.db.select().from(mergedDiseases).where(eq(mergedDiseases.id, id));
+  return merged && lockCurrentDisease(ctx, merged.intoId);
 }

@@ -1,5 +1,6 @@
 import { accountRoutes } from '@rare/core/contract/account';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { notificationRoutes } from '@rare/core/contract/notifications';
 import { postRoutes } from '@rare/core/contract/posts';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -11,6 +12,7 @@ import { FABRY, POMPE, startTestApi } from '../../testing/test-api';
 import { importFiles } from '../imports/imports.service';
 import { notify } from '../notifications/notify.service';
 import { write } from '../posts/testing/scene';
+import { notifyOfTrials } from '../trials/alerts.service';
 
 const api = await startTestApi();
 const { ctx } = api;
@@ -59,7 +61,7 @@ test('all that is under a duplicate moves, and importing again does not bring it
   expect(await merge('글로보축적증', 'Fabry disease', '--dry-run')).toContain('Would merge');
   expect(await tablesNaming(twin)).toEqual(before);
   expect(await merge('글로보축적증', FABRY)).toMatch(/^Merged 글로보 축적증 .* into 파브리병/);
-  expect(await tablesNaming(twin)).toEqual([]);
+  expect(await tablesNaming(twin)).toEqual(['merged_diseases']);
   expect((await member.call(accountRoutes.me)).diseaseIds).toEqual([FABRY, POMPE]);
   const query = { diseaseId: FABRY, kind: 'peer', q: 'fingertips' };
   expect((await member.call(postRoutes.feed, { query })).items).toMatchObject([{ id: post.id }]);
@@ -68,6 +70,22 @@ test('all that is under a duplicate moves, and importing again does not bring it
   ).toMatchObject({ rows: [{ disease_id: FABRY }] });
   expect((await load()).counts).toMatchObject({ added: 0, unchanged: 1 });
   expect(await search()).toBe(FABRY);
+});
+
+test('an alert that was queued under a duplicate goes to the disease that it became', async () => {
+  const other = 'id,name_en,name_ko,orpha_code\nKDCA:2,Acid storage,산 축적증,\n';
+  await importFiles(ctx, 'diseases', [saveFile(ctx, 'other.csv', other)]);
+  const [twin] = (await api.guest.call(diseaseRoutes.search, { query: { q: '산 축적증' } })).items;
+  const member = await api.member({ diseaseIds: [twin.id] });
+  await ctx.db.execute(
+    sql`update trials set announced_status = null, disease_ids = array[${twin.id}::uuid]`,
+  );
+  await notifyOfTrials(ctx);
+  await merge(twin.id, POMPE);
+  await api.runTasks();
+  expect((await member.call(notificationRoutes.list, { query: {} })).items).toMatchObject([
+    { event: 'trialsAdded', link: `/trials?diseaseId=${POMPE}`, titleEn: 'Pompe disease' },
+  ]);
 });
 
 test('every column that can name a disease is one that a merge moves', async () => {

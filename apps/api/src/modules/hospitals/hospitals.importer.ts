@@ -100,7 +100,10 @@ async function startRun(ctx: Context): Promise<ImportRun<ListedHospital>> {
       const before = stored.get(value.id);
       const twin = idByPlace.get(placeKey(value.name, value.address)) ?? value.id;
       if (value.closed && (before?.closed ?? true)) {
-        changes.outcome.refusals.push(problem('closed', undefined, value.line));
+        changes.outcome.refusals.push({
+          ...problem('closed', undefined, value.line),
+          routine: true,
+        });
       } else if (!before && twin !== value.id) {
         changes.outcome.unchanged += 1;
       } else {

@@ -11,12 +11,17 @@ export interface ImportFile {
   name: string;
 }
 
-export type ImportRow<Value> = { value: Value } | { refusal: ImportProblem };
+export interface Refusal extends ImportProblem {
+  /** Nothing needs mending, so a full report may leave it unlisted. It is still counted. */
+  routine?: boolean;
+}
+
+export type ImportRow<Value> = { value: Value } | { refusal: Refusal };
 
 /** What became of a chunk's values. A count that is left out is 0. */
 export interface Outcome extends Partial<Omit<ImportCounts, 'refused'>> {
   /** Values that only the stored data shows to be unusable. Make each with `problem`. */
-  refusals?: ImportProblem[];
+  refusals?: Refusal[];
 }
 
 /** One run over all of an import's files. Whatever it must remember lives in its closure. */

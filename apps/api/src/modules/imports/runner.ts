@@ -4,7 +4,8 @@ import type { ImportProblem } from '@rare/core/contract/import-problems';
 import type { ImportReport } from '@rare/core/contract/imports';
 import type { Context } from '../../context';
 import { rehearsing, storing, type ApplyChunk } from './chunks';
-import { FileRefused, printable, problem, type Importer, type ImportFile } from './importer';
+import { FileRefused, printable, problem } from './importer';
+import type { Importer, ImportFile, Refusal } from './importer';
 
 const DEFAULT_CHUNK_SIZE = 500;
 const MAX_LISTED_REFUSALS = 100;
@@ -60,14 +61,17 @@ async function checkFiles<Value>(job: Job<Value>): Promise<Set<string>> {
 
 async function applyFiles<Value>(job: Job<Value>, apply: ApplyChunk<Value>): Promise<void> {
   const { importer, report } = job;
-  const refuse = (file: ImportFile, refusal: ImportProblem): void => {
+  const listedRoutine: ImportProblem[] = [];
+  const refuse = (file: ImportFile, { routine, ...refusal }: Refusal): void => {
     if (++report.counts.refused > MAX_LISTED_REFUSALS) {
-      // A register has thousands of closed hospitals, which would hide the rows that need mending.
-      const spare = report.refusals.findLastIndex(({ code }) => code === 'closed');
-      if (refusal.code === 'closed' || spare < 0) return;
-      report.refusals.splice(spare, 1);
+      // Thousands of routine refusals must not hide the rows that need mending.
+      const spare = !routine && listedRoutine.pop();
+      if (!spare) return;
+      report.refusals.splice(report.refusals.indexOf(spare), 1);
     }
-    report.refusals.push({ file: printable(file.name), ...refusal });
+    const listed = { file: printable(file.name), ...refusal };
+    report.refusals.push(listed);
+    if (routine) listedRoutine.push(listed);
   };
   let chunk: Value[] = [];
   let rowsWaiting = 0;

@@ -9,7 +9,8 @@ import { keyset } from '../../db/keyset';
 import { onViolation } from '../../db/results';
 import { holds, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
-import { notify, withdrawNotifications } from '../notifications/notify.service';
+import { notify } from '../notifications/notify.service';
+import { withdrawNotifications } from '../notifications/revising.service';
 import { lastSuspending, record } from './log.service';
 import { suspensions } from './moderation.tables';
 

@@ -6,7 +6,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { diseasesByIds, newsEnabledDiseases } from '../diseases/diseases.service';
 import { setNewsEnabled, withRelatives } from '../diseases/diseases.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/revising.service';
 import { news, newsFeed, newsRequests } from './news.tables';
 import { enabledDiseaseIds, uuidArray } from './reading.service';
 

@@ -7,8 +7,7 @@ import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
 import { namesFor } from './names';
 import { news, newsRevisions } from './news.tables';
-import { matchesSearch } from './search.service';
-import type { NewsRow } from './versions';
+import { newsSearch, type NewsRow } from './versions';
 
 async function withNames<Row extends Pick<NewsRow, 'content'>>(ctx: Context, rows: Row[]) {
   const contents = rows.map(({ content }) => content);
@@ -47,7 +46,7 @@ export async function listDeskSummaries(
   query: PageQuery & { status: NewsStatus; q?: string },
 ): Promise<Page<DeskSummary>> {
   const paging = keyset([news.savedAt, news.id], query);
-  const search = await matchesSearch(ctx, query.q);
+  const search = query.q ? await newsSearch.matches(ctx, query.q) : undefined;
   const where = and(eq(news.status, query.status), search, paging.where);
   return paging.page(await summariesWhere(ctx, where, paging), (row) => [row.savedAt, row.id]);
 }

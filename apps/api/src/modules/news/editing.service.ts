@@ -8,7 +8,7 @@ import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';
 import { enqueue } from '../../services/tasks';
 import { requireDiseases } from '../diseases/diseases.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/revising.service';
 import { namesFor } from './names';
 import { leads, news } from './news.tables';
 import {

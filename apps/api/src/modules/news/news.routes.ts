@@ -13,6 +13,7 @@ import { listBookmarks, markRead, setBookmark } from './marks.service';
 import { getNews, listNews } from './reading.service';
 import { addSampleNews } from './samples.service';
 import { moveNews } from './moving.service';
+import { newsSearch } from './versions';
 
 /** The handler of a route that changes one summary and replies with it. */
 function changing<Body>(
@@ -72,7 +73,8 @@ export const newsModule: Module = {
       switchNews(ctx, params.id, body.newsEnabled),
     ),
   ],
-  tasks: [scheduledPublication, newsBroadcast],
+  prepare: newsSearch.prepare,
+  tasks: [newsSearch, scheduledPublication, newsBroadcast],
   importers: [leadsImporter],
   addSamples: addSampleNews,
   exportAccount: exportNews,

@@ -1,9 +1,9 @@
 import type { NewsNote, SourceRegion } from '@rare/core/contract/news';
 import type { NewsDraft } from '@rare/core/contract/news-content';
 import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
-import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
+import { searchIndex, searchText } from '../../db/search-column';
 import { ofUser, users } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
@@ -19,8 +19,6 @@ const newsId = () =>
     .notNull()
     .references(() => news.id, CASCADE);
 
-export const searchVector = sql`array_to_tsvector(string_to_array(search_text, ' '))`;
-
 export const news = pgTable(
   'news',
   {
@@ -28,8 +26,7 @@ export const news = pgTable(
     status: text().$type<NewsStatus>().notNull(),
     version: integer().notNull(),
     content: jsonb().$type<NewsDraft>().notNull(),
-    /** The terms that find it, with spaces between them. */
-    searchText: text().notNull(),
+    searchText: searchText(),
     publishedAt: instant(),
     corrections: jsonb().$type<NewsNote[]>().notNull().default([]),
     retraction: jsonb().$type<NewsNote>(),
@@ -39,7 +36,7 @@ export const news = pgTable(
   (table) => [
     index('news_by_status').on(table.status, table.savedAt, table.id),
     index('news_by_publication').on(table.status, table.publishedAt, table.id),
-    index('news_by_term').using('gin', searchVector).with({ fastupdate: 'off' }),
+    searchIndex('news_by_term'),
     index('news_by_editor').on(table.editorId),
   ],
 );

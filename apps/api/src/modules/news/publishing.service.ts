@@ -2,15 +2,11 @@ import { textFor } from '@rare/core/contract/news';
 import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
-import { found } from '../../db/results';
 import type { Task } from '../../services/tasks';
 import { membersWithDiseases } from '../accounts/accounts.service';
 import { diseasesByIds } from '../diseases/diseases.service';
-import {
-  defineBroadcast,
-  retitleNotifications,
-  type Titles,
-} from '../notifications/notify.service';
+import { defineBroadcast } from '../notifications/broadcast.service';
+import { retitleNotifications, type Titles } from '../notifications/revising.service';
 import { news, newsFeed } from './news.tables';
 import { lockSummary, writeVersion, type NewsRow } from './versions';
 
@@ -40,21 +36,25 @@ function titlesOf({ content }: Pick<NewsRow, 'content'>): Titles {
 }
 
 export function retitle(ctx: Context, row: NewsRow): Promise<void> {
-  return retitleNotifications(ctx, 'news', [row.id], titlesOf(row));
+  return retitleNotifications(ctx, 'news', [{ id: row.id, ...titlesOf(row) }]);
 }
 
 /** Each chunk looks again, under a lock, so a retraction or a disabled disease stops the rest. */
-export const newsBroadcast = defineBroadcast<{ id: string }>(
+export const newsBroadcast = defineBroadcast(
   'news.notify',
-  async (ctx, { id }, afterId, limit) => {
+  async (ctx, { targetId, afterId, limit }) => {
     const [row] = await ctx.db
       .select({ content: news.content })
       .from(news)
-      .where(and(eq(news.id, id), eq(news.status, 'published')))
+      .where(and(eq(news.id, targetId), eq(news.status, 'published')))
       .for('share');
-    return row ? membersWithDiseases(ctx, await enabledDiseasesOf(ctx, row), afterId, limit) : [];
+    if (!row) return undefined;
+    const diseaseIds = await enabledDiseasesOf(ctx, row);
+    return {
+      ...titlesOf(row),
+      userIds: await membersWithDiseases(ctx, diseaseIds, afterId, limit),
+    };
   },
-  async (ctx, { id }) => titlesOf(found(await ctx.db.select().from(news).where(eq(news.id, id)))),
 );
 
 /** Publishes a locked summary, and queues its readers' notifications in the same transaction. */
@@ -67,16 +67,11 @@ export async function goLive(
   const changes = { status: 'published', content, publishedAt: isoNow(ctx) } as const;
   const row = await writeVersion(ctx, locked, 'published', editorId, changes);
   await refile(ctx, row);
-  await newsBroadcast.send(
-    ctx,
-    { id: row.id },
-    {
-      event: 'newsPublished',
-      targetId: row.id,
-      link: `/news/${row.id}`,
-      ...titlesOf(row),
-    },
-  );
+  await newsBroadcast.notify(ctx, {
+    event: 'newsPublished',
+    targetId: row.id,
+    link: `/news/${row.id}`,
+  });
   return row;
 }
 

@@ -12,7 +12,7 @@ import { familyOf } from '../diseases/family.service';
 import { trialsByIds } from '../trials/trials.service';
 import { pickFrom } from './names';
 import { news, newsBookmarks, newsFeed, newsReads } from './news.tables';
-import { matchesSearch } from './search.service';
+import { newsSearch } from './versions';
 
 export async function enabledDiseaseIds(ctx: Context): Promise<string[]> {
   return (await newsEnabledDiseases(ctx)).map(({ id }) => id);
@@ -132,7 +132,7 @@ async function searchNews(
     .where(
       and(
         eq(news.status, 'published'),
-        await matchesSearch(ctx, query.q),
+        query.q ? await newsSearch.matches(ctx, query.q) : undefined,
         sql`exists (select from ${newsFeed} where ${filed})`,
         where,
       ),

@@ -6,8 +6,8 @@ import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { found } from '../../db/results';
+import { defineSearch } from '../../services/search';
 import { news, newsRevisions } from './news.tables';
-import { searchTextOf } from './search.service';
 
 /** One editor's automatic saves within such a span of the clock are kept as one revision. */
 const SITTING_MS = 10 * MINUTE_MS;
@@ -17,6 +17,11 @@ type Action = NewsRevision['action'];
 type Changes = Partial<
   Pick<NewsRow, 'status' | 'content' | 'publishedAt' | 'corrections' | 'retraction'>
 >;
+
+export const newsSearch = defineSearch('news', news, ({ content }: Pick<NewsRow, 'content'>) => {
+  const { titleKo, summaryKo, meaningKo, titleEn, summaryEn, meaningEn, sourceName } = content;
+  return [titleKo, summaryKo, meaningKo, titleEn, summaryEn, meaningEn, sourceName];
+});
 
 export async function lockSummary(ctx: Context, id: string): Promise<NewsRow | undefined> {
   const [row] = await ctx.db.select().from(news).where(eq(news.id, id)).for('no key update');
@@ -46,7 +51,7 @@ export async function writeVersion(
       .where(and(revisionOf(row), eq(newsRevisions.action, action)));
   }
   await ctx.db.insert(newsRevisions).values({ ...edition, newsId: row.id, action });
-  const next = { ...changes, ...edition, searchText: searchTextOf(content) };
+  const next = { ...changes, ...edition, searchText: newsSearch.textOf({ content }) };
   return found(await ctx.db.update(news).set(next).where(eq(news.id, row.id)).returning());
 }
 
@@ -85,7 +90,7 @@ export function editing(
 ): Promise<NewsRow> {
   return ctx.transaction(async () => {
     if (!edit.version && edit.content && edit.from.includes('draft')) {
-      const blank = { version: 0, content: EMPTY_DRAFT, searchText: '', savedAt: isoNow(ctx) };
+      const blank = { version: 0, content: EMPTY_DRAFT, savedAt: isoNow(ctx) };
       await ctx.db
         .insert(news)
         .values({ ...blank, id: edit.id, status: 'draft' })

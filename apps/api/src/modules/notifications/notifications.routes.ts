@@ -1,8 +1,8 @@
 import { notificationRoutes as routes } from '@rare/core/contract/notifications';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { handle, type Module } from '../../module';
-import { pushGateway } from '../../services/push';
 import { enqueue } from '../../services/tasks';
+import { eraseFromBroadcasts } from './broadcast.service';
 import { devicesOf } from './devices.service';
 import {
   allNotificationsOf,
@@ -12,7 +12,8 @@ import {
   markRead,
   pruneNotifications,
 } from './notifications.service';
-import { eraseFromBroadcasts, retarget } from './notify.service';
+import { pushGateway } from './notify.service';
+import { retarget } from './revising.service';
 import { setToggle, togglesOf } from './toggles.service';
 
 const TEST = {

@@ -1,9 +1,6 @@
 import {
   MAX_UNREAD_COUNT,
-  NOTIFICATION_EVENTS,
   NOTIFICATIONS_KEPT_DAYS,
-  type Announcement,
-  type NotificationEvent,
   type NotificationsQuery,
   type ServerNotification,
 } from '@rare/core/contract/notifications';
@@ -14,49 +11,17 @@ import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import type { Task } from '../../services/tasks';
-import { notificationMutes, notifications } from './notifications.tables';
+import { notifications } from './notifications.tables';
 
 const PRUNE_CHUNK = 2000;
 
-/** No toggle hides what was done to a member's own writing, or a test that they asked for. */
-const ALWAYS_TOLD: NotificationEvent[] = [
-  'contentHidden',
-  'contentRestored',
-  'contentRemoved',
-  'postingSuspended',
-  'message',
-];
-
 const { userId: _owner, ...SHOWN } = getTableColumns(notifications);
-const roomsOf = (userIds: string[]): string[] => userIds.map((userId) => `user:${userId}`);
+export const roomsOf = (userIds: string[]): string[] => userIds.map((userId) => `user:${userId}`);
 const unreadOf = (userId: string) =>
   and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
-/** One statement for all recipients. It passes over those who turned the type off, or have left. */
-export async function addToLists(
-  ctx: Context,
-  userIds: string[],
-  { event, targetId, link, title, titleEn, details }: Announcement,
-): Promise<void> {
-  const type = NOTIFICATION_EVENTS[event];
-  const { rows } = await ctx.db.execute<{ user_id: string }>(sql`
-    insert into ${notifications}
-      (user_id, type, event, target_id, link, title, title_en, details, created_at)
-    select id, ${type}::text, ${event}::text, ${targetId}::text, ${link}::text, ${title}::text,
-      ${titleEn ?? null}::text, ${details ? JSON.stringify(details) : null}::text::jsonb,
-      ${isoNow(ctx)}::timestamptz
-    from users
-    where id = any(${sql.param(userIds)}::uuid[])
-      and (${ALWAYS_TOLD.includes(event)}::boolean or not exists (
-        select from ${notificationMutes} where user_id = users.id and type = ${type}))
-    for key share of users
-    returning user_id`);
-  const told = rows.map((row) => row.user_id);
-  ctx.realtime.emit(roomsOf(told), 'notification:new', { type, targetId });
-}
-
 /** Has these members' open apps fetch their list again. */
-export function tellListsChanged(ctx: Context, userIds: string[]): void {
+export function emitListsChanged(ctx: Context, userIds: string[]): void {
   ctx.realtime.emit(roomsOf(userIds), 'notification:changed', {});
 }
 
@@ -94,7 +59,7 @@ export async function markRead(ctx: Context, userId: string, id: string): Promis
       .where(and(eq(notifications.id, id), eq(notifications.userId, userId)))
       .returning({ id: notifications.id }),
   );
-  tellListsChanged(ctx, [userId]);
+  emitListsChanged(ctx, [userId]);
 }
 
 export async function markAllRead(ctx: Context, userId: string): Promise<void> {
@@ -102,7 +67,7 @@ export async function markAllRead(ctx: Context, userId: string): Promise<void> {
     .update(notifications)
     .set({ readAt: isoNow(ctx) })
     .where(unreadOf(userId));
-  tellListsChanged(ctx, [userId]);
+  emitListsChanged(ctx, [userId]);
 }
 
 export function allNotificationsOf(ctx: Context, userId: string): Promise<object[]> {

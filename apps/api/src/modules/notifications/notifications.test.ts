@@ -7,7 +7,9 @@ import { refusal, startTestApi } from '../../testing/test-api';
 import { users } from '../accounts/accounts.tables';
 import { devicesOf } from './devices.service';
 import { notificationsModule } from './notifications.routes';
-import { defineBroadcast, notify, withdrawFromAll } from './notify.service';
+import { defineBroadcast } from './broadcast.service';
+import { notify } from './notify.service';
+import { withdrawFromAll } from './revising.service';
 
 const api = await startTestApi();
 const { ctx } = api;
@@ -121,17 +123,17 @@ describe('notifying', () => {
     await ctx.db.execute(sql`
       insert into users (email, password_hash, recovery_hash, locale, created_at)
       select 'crowd' || n || '@test.example', '', '', 'ko', now() from generate_series(1, 1200) n`);
-    const broadcast = defineBroadcast('crowd', async (_ctx, _audience, afterId, limit) => {
+    const broadcast = defineBroadcast('crowd', async (_ctx, { afterId, limit }) => {
       const { rows } = await ctx.db.execute(sql`
         select id from users where email like 'crowd%' and id > ${afterId} order by id limit ${limit}`);
-      return rows.map(({ id }) => id);
+      return { title: 'As it reads now', userIds: rows.map(({ id }) => id) };
     });
     const announcement = about('noticePublished');
     let progress = { audience: {}, announcement, afterId: '00000000-0000-0000-0000-000000000000' };
     while (progress) progress = await broadcast.run(ctx, progress);
     const { rows } = await ctx.db.execute(sql`
       select count(*)::int as sent, count(distinct user_id)::int as members
-      from notifications where target_id = ${announcement.targetId}`);
+      from notifications where target_id = ${announcement.targetId} and title = 'As it reads now'`);
     expect(rows).toEqual([{ sent: 1200, members: 1200 }]);
   });
 });

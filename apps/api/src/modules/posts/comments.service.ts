@@ -63,7 +63,7 @@ export async function setCommentStatus(
 }
 
 /** The notification quotes the post and never the comment, which may be hidden later. */
-async function tell(
+async function notifyAuthor(
   ctx: Context,
   viewer: Viewer,
   userId: string | null,
@@ -114,9 +114,9 @@ export async function createComment(
     }
     if (!parent) await ctx.db.update(comments).set({ thread: added.seq }).where(it);
     await count(ctx, it, 1);
-    if (parent) await tell(ctx, viewer, parent.authorId, 'commentReplied', post);
+    if (parent) await notifyAuthor(ctx, viewer, parent.authorId, 'commentReplied', post);
     if (parent?.authorId !== post.authorId)
-      await tell(ctx, viewer, post.authorId, 'postReplied', post);
+      await notifyAuthor(ctx, viewer, post.authorId, 'postReplied', post);
     ctx.realtime.emit([`post:${postId}`], 'comment:new', { postId, commentId: id });
   });
   return commentById(ctx, id);
@@ -171,6 +171,6 @@ export async function acceptAnswer(
       .update(comments)
       .set({ thread: -thread })
       .where(and(inPost, eq(comments.thread, thread)));
-    await tell(ctx, viewer, authorId, 'answerAccepted', post);
+    await notifyAuthor(ctx, viewer, authorId, 'answerAccepted', post);
   });
 }

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ALS, DUCHENNE, FABRY, POMPE, SMA, SMA_TYPE_1 } from '../../testing/test-api';
 import { refusal, startTestApi } from '../../testing/test-api';
-import { termKey } from './terms.service';
+import { postIndex, termKey } from './terms.service';
 import { ask, cheer, feed, say, several, write } from './testing/scene';
 
 const api = await startTestApi();
@@ -59,22 +59,45 @@ test('search finds Korean and English as people write them', async () => {
   expect(await find('두통', { kind: 'peer' })).toEqual(idsOf(headache));
   expect(await find('두통', { topic: 'treatment' })).toEqual(idsOf(pills));
   expect(await find('효소치료 두통')).toEqual(idsOf(headache));
-  expect(await find('약')).toEqual(idsOf(pills));
+  for (const q of ['약', '약이']) expect(await find(q)).toEqual(idsOf(pills));
   expect(await find('INFUSION, tingle')).toEqual(idsOf(english));
   for (const q of ['두통 infusion', '복통', "%_\\'", 'the']) expect(await find(q)).toEqual([]);
   expect(await find('두통', { diseaseId: ALS })).toEqual([]);
 });
 
-test('a half-typed last word finds its posts, and an acronym in use stays whole', async () => {
+test('a half-typed word finds its posts, and an acronym in use stays whole', async () => {
   const diseaseId = SMA;
   const therapy = await write(author, 'Gene therapy is a small infusion', { diseaseId });
   const find = (q) => feed(reader, { diseaseId, q });
-  for (const q of ['th', 'the', 'thera', 'gene infu', 'infusio', 'sma', 'therapy in the']) {
+  for (const q of [
+    'th',
+    'the',
+    'thera',
+    'gene infu',
+    'infu gene',
+    'infusio',
+    'sma',
+    'therapy in the',
+  ]) {
     expect(await find(q), q).toEqual(idsOf(therapy));
   }
-  for (const q of ['herapy', 'infu gene']) expect(await find(q)).toEqual([]);
+  expect(await find('herapy')).toEqual([]);
   const named = await write(author, 'Living with SMA', { diseaseId });
   expect(await find('sma')).toEqual(idsOf(named));
+});
+
+test('a rebuild of the index goes on in the background, and leaves no older entry', async () => {
+  const old = await write(author, 'Wheelchair ramps', { diseaseId: SMA });
+  await api.ctx.db.execute(sql`select setval(pg_get_serial_sequence('posts', 'seq'), 1500)`);
+  const recent = await write(author, 'Wheelchair tyres', { diseaseId: SMA });
+  await api.ctx.db.execute(sql`insert into post_terms values (1, 1)`);
+  await api.ctx.db.execute(sql`update search_indexes set version = 0`);
+  const find = () => feed(reader, { diseaseId: SMA, q: 'wheelchairs' });
+  await postIndex.prepare(api.ctx);
+  expect(await find()).toEqual(idsOf(recent));
+  await api.runTasks();
+  expect(await find()).toEqual(idsOf(recent, old));
+  expect((await api.ctx.db.execute(sql`select from post_terms where key = 1`)).rows).toEqual([]);
 });
 
 test('a search that runs out of its budget goes on from its cursor', async () => {

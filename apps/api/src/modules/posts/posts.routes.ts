@@ -12,10 +12,12 @@ import { createPost, deletePost, editPost } from './posts.service';
 import { addSamplePosts } from './samples.service';
 import { similarQuestions } from './search.service';
 import { commentsOf, ownComments } from './threads.service';
-import { movePosts } from './terms.service';
+import { movePosts, postIndex } from './terms.service';
 
 export const postsModule: Module = {
   name: 'posts',
+  prepare: postIndex.prepare,
+  tasks: [postIndex],
   handlers: [
     handle(postRoutes.feed, (ctx, { viewer, query }) => readFeed(ctx, viewer, query)),
     handle(postRoutes.board, (ctx, { viewer, query }) => readBoard(ctx, viewer, query.diseaseId)),

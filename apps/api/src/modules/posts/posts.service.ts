@@ -9,7 +9,7 @@ import { recheckListeners } from '../../services/rooms';
 import { requireDiseases } from '../diseases/diseases.service';
 import { attachImages, removeImagesOfPosts } from '../images/images.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/revising.service';
 import { requireOwnShare } from '../shares/shares.service';
 import { announceChange, lockPost, requireVisible, type PostRow } from './access.service';
 import { mayPostUnder } from './boards.service';

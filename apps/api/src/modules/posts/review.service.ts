@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
-import { withdrawFromAll } from '../notifications/notify.service';
+import { withdrawFromAll } from '../notifications/revising.service';
 import { announceChange, lockComment, lockPost, type PostRow } from './access.service';
 import { postVersions, headlineOf } from './cards.service';
 import { setCommentStatus } from './comments.service';

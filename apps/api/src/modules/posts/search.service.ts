@@ -1,20 +1,19 @@
 import type { Page } from '@rare/core/contract/page';
 import type { FeedQuery, Post } from '@rare/core/contract/posts';
-import { lastWordOf, queryTerms } from '@rare/core/rules/search/post-terms';
+import { queryTerms } from '@rare/core/rules/search/terms';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { cursorOf, keyset } from '../../db/keyset';
+import { wantedBy } from '../../services/search';
 import { familyOf } from '../diseases/family.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { cardColumns, toPage } from './cards.service';
 import { posts } from './posts.tables';
-import { termKey, type Feed } from './terms.service';
+import { startTerm, termKey, type Feed } from './terms.service';
 
-const MAX_TERMS = 16;
 /** Index probes that one request may spend. Past them it answers with what it has, and a cursor. */
 const PROBE_BUDGET = 8000;
-const LONGEST_ACRONYM = 3;
-const SIMILAR = { shown: 3, candidates: 20, newestPerTerm: 100 };
+const SIMILAR = { terms: 16, shown: 3, candidates: 20, newestPerTerm: 100 };
 
 /** A term's forms, of which a post needs any one. */
 type Forms = string[];
@@ -28,23 +27,10 @@ function wantedKeys(feeds: Feed[], terms: Forms[]): SQL {
   return sql`unnest(${sql.param(numbers)}::int[], ${sql.param(keys)}::bigint[]) wanted(term, key)`;
 }
 
-async function isInUse(ctx: Context, feeds: Feed[], term: string): Promise<boolean> {
-  const { rows } = await ctx.db.execute(sql`select 1 from ${wantedKeys(feeds, [[term]])},
+async function isInUse(ctx: Context, feeds: Feed[], forms: Forms): Promise<boolean> {
+  const { rows } = await ctx.db.execute(sql`select 1 from ${wantedKeys(feeds, [forms])},
     lateral (select from post_terms where key = wanted.key order by seq desc limit 1) used limit 1`);
   return rows.length > 0;
-}
-
-/**
- * The last word also matches as the start of a longer one, unless it is short and posts use it as
- * it stands: ALS must not find "also".
- */
-async function termsOf(ctx: Context, feeds: Feed[], q: string): Promise<Forms[]> {
-  const terms = queryTerms(q).slice(0, MAX_TERMS);
-  const { whole, start } = lastWordOf(q) ?? {};
-  if (start && terms.length === 0) return [[start]];
-  const finished =
-    !whole || (whole.length <= LONGEST_ACRONYM && (await isInUse(ctx, feeds, whole)));
-  return terms.map((term) => (start && term === whole && !finished ? [term, start] : [term]));
 }
 
 const shownTo = (viewer: Viewer): SQL | undefined =>
@@ -70,7 +56,10 @@ export async function searchPosts(
   query: FeedQuery,
 ): Promise<Page<Post>> {
   const paging = keyset([posts.seq], query);
-  const terms = await termsOf(ctx, feeds, query.q ?? '');
+  const wanted = await wantedBy(query.q ?? '', (word) => isInUse(ctx, feeds, word.terms));
+  const terms = wanted.map((word) =>
+    word.start ? [...word.terms, startTerm(word.start)] : word.terms,
+  );
   if (terms.length === 0 || feeds.length === 0) return { items: [], nextCursor: null };
   const maxSteps = Math.ceil(PROBE_BUDGET / (terms.flat().length * feeds.length));
   const start = Number(paging.after?.[0] ?? Number.MAX_SAFE_INTEGER) - 1;
@@ -120,8 +109,8 @@ export async function similarQuestions(
   { diseaseId, q }: { diseaseId: string; q: string },
 ): Promise<Page<Post>> {
   const terms = queryTerms(q)
-    .slice(0, MAX_TERMS)
-    .map((term) => [term]);
+    .slice(0, SIMILAR.terms)
+    .map((wanted) => wanted.terms);
   const family = await familyOf(ctx, [diseaseId]);
   const feeds = family.map((id): Feed => ({ diseaseId: id, kind: 'question' }));
   const { rows } = await ctx.db.execute<{ seq: number }>(sql`
@@ -129,6 +118,7 @@ export async function similarQuestions(
       select seq, count(*) over (partition by term) as uses
       from ${wantedKeys(feeds, terms)}, lateral (select seq from post_terms
         where key = wanted.key order by seq desc limit ${SIMILAR.newestPerTerm}) recent
+      group by term, seq
     ) matches
     group by matches.seq having count(*) >= ${terms.length > 2 ? 2 : 1}
     order by sum(1 / ln(4.0 + uses)) desc, matches.seq desc limit ${SIMILAR.candidates}`);

@@ -12,7 +12,7 @@ import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { requireRetry } from '../../db/versions';
 import { associationNameOf, requireMember } from '../associations/access.service';
-import { withdrawNotifications } from '../notifications/notify.service';
+import { withdrawNotifications } from '../notifications/revising.service';
 import {
   applicationVersions as versions,
   applicationBy,

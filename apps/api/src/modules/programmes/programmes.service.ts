@@ -4,7 +4,7 @@ import type { Page, PageQuery } from '@rare/core/contract/page';
 import { programmeErrors } from '@rare/core/contract/programmes';
 import type { newProgramme, Programme, programmeInput } from '@rare/core/contract/programmes';
 import type { ProgrammeSummary } from '@rare/core/contract/programmes';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -17,7 +17,7 @@ import {
   requireManager,
 } from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
-import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { applications, programmes } from './programmes.tables';
 
 export type ProgrammeRow = typeof programmes.$inferSelect;
@@ -100,7 +100,7 @@ export function publishProgramme(
       return getProgramme(ctx, viewer, id);
     }
     const about = { targetId: id, link: `/programmes/${id}`, title: input.title };
-    await programmeBroadcast.tell(ctx, sender, { ...about, event: 'programmeOpened' });
+    await programmeBroadcast.notify(ctx, sender, { ...about, event: 'programmeOpened' });
     return getProgramme(ctx, viewer, id);
   });
 }
@@ -120,12 +120,16 @@ export function editProgramme(
       programmes_within_places: () => errors.invalid_input({ places: 'fewer_than_accepted' }),
     });
     await ctx.db.update(programmes).set(input).where(eq(programmes.id, id)).catch(tooFew);
-    const itsApplications = ctx.db
-      .select({ id: sql`${applications.id}::text` })
+    const itsApplications = await ctx.db
+      .select({ id: applications.id })
       .from(applications)
       .where(eq(applications.programmeId, id));
-    await retitleNotifications(ctx, 'programme', [id], input);
-    await retitleNotifications(ctx, 'application', itsApplications, input);
+    await retitleNotifications(ctx, 'programme', [{ id, title: input.title }]);
+    await retitleNotifications(
+      ctx,
+      'application',
+      itsApplications.map(({ id }) => ({ id, title: input.title })),
+    );
     announceChange(ctx, associationId);
     return getProgramme(ctx, viewer, id);
   });

@@ -14,7 +14,7 @@ import {
   requireManager,
   type AssociationWithRole,
 } from '../associations/access.service';
-import { retitleNotifications, withdrawFromAll } from '../notifications/notify.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { aboutSurvey, scheduleRuns, toAllMembers, toThoseYetToAnswer } from './schedule.service';
 import {
   surveyVersions,
@@ -117,7 +117,7 @@ export function editSurvey(
         id,
         moved.map((at) => input[at]),
       );
-    await retitleNotifications(ctx, 'survey', [id], input);
+    await retitleNotifications(ctx, 'survey', [{ id, title: input.title }]);
     return input;
   });
 }
@@ -165,7 +165,7 @@ export async function remindMembers(ctx: Context, viewer: Viewer, id: string): P
     if (survey.remindedAt && survey.remindedAt > isoNow(ctx, -DAY_MS)) {
       throw surveyErrors.reminded_recently();
     }
-    await toThoseYetToAnswer.tell(ctx, place, aboutSurvey(survey, 'surveyReminder'));
+    await toThoseYetToAnswer.notify(ctx, place, aboutSurvey(survey, 'surveyReminder'));
     return { remindedAt: isoNow(ctx) };
   });
 }
@@ -174,7 +174,7 @@ export function publishResults(ctx: Context, viewer: Viewer, id: string): Promis
   return manage(ctx, viewer, id, async (survey, place) => {
     if (statusOf(ctx, survey) !== 'closed') throw surveyErrors.survey_not_closed();
     if (survey.resultsPublished) return undefined;
-    await toAllMembers.tell(ctx, place, aboutSurvey(survey, 'surveyResults'));
+    await toAllMembers.notify(ctx, place, aboutSurvey(survey, 'surveyResults'));
     return { resultsPublished: true };
   });
 }

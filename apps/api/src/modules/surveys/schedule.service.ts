@@ -38,7 +38,7 @@ export const followSchedule: Task<{ surveyId: string }> = {
     } else if (status === 'open' && !survey.announced) {
       await ctx.db.update(surveys).set({ announced: true }).where(thisOne);
       const from = { id: survey.associationId, membershipId: null };
-      await toThoseYetToAnswer.tell(ctx, from, aboutSurvey(survey, 'surveyOpened'));
+      await toThoseYetToAnswer.notify(ctx, from, aboutSurvey(survey, 'surveyOpened'));
     }
   },
 };

@@ -16,59 +16,61 @@ import {
   membersWhoChose,
   membersWithDiseases,
 } from '../accounts/accounts.service';
-import { diseasesByIds, withRelatives } from '../diseases/diseases.service';
-import { defineBroadcast } from '../notifications/notify.service';
+import { withRelatives } from '../diseases/diseases.service';
+import { lockCurrentDisease } from '../diseases/merging.service';
+import { defineBroadcast } from '../notifications/broadcast.service';
 import { trialFollows, trials } from './trials.tables';
 
-const toPatients = defineBroadcast('trial-added', membersWithDiseases);
-const toChoosers = defineBroadcast('trials-added', membersWhoChose);
-const toFollowers = defineBroadcast<string>(
-  'trial-status',
-  async (ctx, trialId, afterId, limit) => {
-    const rows = await ctx.db
-      .select({ userId: trialFollows.userId })
-      .from(trialFollows)
-      .where(and(eq(trialFollows.trialId, trialId), gt(trialFollows.userId, afterId)))
-      .orderBy(asc(trialFollows.userId))
-      .limit(limit);
-    return rows.map(({ userId }) => userId);
-  },
-);
+const lockTrial = (ctx: Context, id: string) =>
+  ctx.db
+    .select({ title: trials.title, diseaseIds: trials.diseaseIds })
+    .from(trials)
+    .where(eq(trials.id, id))
+    .for('key share');
+const aboutTrial = (id: string) => ({ targetId: id, link: `/trials/${id}` });
+const aboutDisease = (id: string) => ({ targetId: id, link: `/trials?diseaseId=${id}` });
+
+const toPatients = defineBroadcast('trial-added', async (ctx, { targetId, afterId, limit }) => {
+  const [trial] = await lockTrial(ctx, targetId);
+  if (!trial) return undefined;
+  const userIds = await membersWithDiseases(ctx, trial.diseaseIds, afterId, limit);
+  return { title: trial.title, userIds };
+});
+
+const toChoosers = defineBroadcast('trials-added', async (ctx, { targetId, afterId, limit }) => {
+  const disease = await lockCurrentDisease(ctx, targetId);
+  if (!disease) return undefined;
+  const { id, nameKo, nameEn } = disease;
+  const userIds = await membersWhoChose(ctx, [id], afterId, limit);
+  return { ...aboutDisease(id), title: nameKo || nameEn, titleEn: nameEn, userIds };
+});
+
+const toFollowers = defineBroadcast('trial-status', async (ctx, { targetId, afterId, limit }) => {
+  const [trial] = await lockTrial(ctx, targetId);
+  if (!trial) return undefined;
+  const rows = await ctx.db
+    .select({ userId: trialFollows.userId })
+    .from(trialFollows)
+    .where(and(eq(trialFollows.trialId, targetId), gt(trialFollows.userId, afterId)))
+    .orderBy(asc(trialFollows.userId))
+    .limit(limit);
+  return { title: trial.title, userIds: rows.map(({ userId }) => userId) };
+});
 
 export const trialBroadcasts = [toPatients, toChoosers, toFollowers];
 
-const heading = {
-  id: trials.id,
-  title: trials.title,
-  status: trials.status,
-  diseaseIds: trials.diseaseIds,
-};
-const about = ({ id, title }: { id: string; title: string }) => ({
-  targetId: id,
-  link: `/trials/${id}`,
-  title,
-});
-
-async function announceNew(ctx: Context, isNew: SQL | undefined): Promise<void> {
-  const [only, another] = await ctx.db.select(heading).from(trials).where(isNew).limit(2);
+async function notifyOfNew(ctx: Context, isNew: SQL | undefined): Promise<void> {
+  const [only, another] = await ctx.db.select({ id: trials.id }).from(trials).where(isNew).limit(2);
   if (!only) return;
-  if (!another)
-    return toPatients.send(ctx, only.diseaseIds, { event: 'trialAdded', ...about(only) });
+  if (!another) return toPatients.notify(ctx, { event: 'trialAdded', ...aboutTrial(only.id) });
 
-  for (const { id, nameKo, nameEn } of await diseasesByIds(ctx, await chosenDiseaseIds(ctx))) {
+  for (const id of await chosenDiseaseIds(ctx)) {
     const count = await ctx.db.$count(
       trials,
       and(isNew, arrayOverlaps(trials.diseaseIds, await withRelatives(ctx, [id]))),
     );
     if (count === 0) continue;
-    const titles = { title: nameKo || nameEn, titleEn: nameEn };
-    await toChoosers.send(ctx, [id], {
-      event: 'trialsAdded',
-      targetId: id,
-      link: `/trials?diseaseId=${id}`,
-      ...titles,
-      details: { count },
-    });
+    await toChoosers.notify(ctx, { event: 'trialsAdded', ...aboutDisease(id), details: { count } });
   }
 }
 
@@ -76,24 +78,24 @@ async function announceNew(ctx: Context, isNew: SQL | undefined): Promise<void> 
  * Tells members what they have not heard yet, of one trial or of all. What is owed is kept on the
  * rows, so an import that was interrupted loses no alert and repeats none.
  */
-export async function announceTrials(ctx: Context, trialId?: string): Promise<void> {
+export async function notifyOfTrials(ctx: Context, trialId?: string): Promise<void> {
   const unheard = and(
     sql`${trials.announcedStatus} is distinct from ${trials.status}`,
     trialId ? eq(trials.id, trialId) : undefined,
   );
-  await announceNew(ctx, and(unheard, isNull(trials.announcedStatus)));
+  await notifyOfNew(ctx, and(unheard, isNull(trials.announcedStatus)));
 
   const followed = exists(
     ctx.db.select().from(trialFollows).where(eq(trialFollows.trialId, trials.id)),
   );
   const changed = await ctx.db
-    .select(heading)
+    .select({ id: trials.id, status: trials.status })
     .from(trials)
     .where(and(unheard, isNotNull(trials.announcedStatus), followed));
   for (const trial of changed) {
-    await toFollowers.send(ctx, trial.id, {
+    await toFollowers.notify(ctx, {
       event: 'trialStatusChanged',
-      ...about(trial),
+      ...aboutTrial(trial.id),
       details: { status: trial.status },
     });
   }

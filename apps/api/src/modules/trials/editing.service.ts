@@ -6,8 +6,8 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found, onViolation } from '../../db/results';
 import { requireRetry } from '../../db/versions';
 import { requireDiseases } from '../diseases/diseases.service';
-import { retitleNotifications } from '../notifications/notify.service';
-import { announceTrials } from './alerts.service';
+import { retitleNotifications } from '../notifications/revising.service';
+import { notifyOfTrials } from './alerts.service';
 import { COUNTRIES } from './countries';
 import { isSame } from './merge';
 import { emptyTrial, putTrials, withDerived, type TrialRow } from './store';
@@ -63,8 +63,8 @@ export async function saveTrial(
     if (!trialId && rows.length > 0) requireRetry(stored, content);
     if (!trialVersions.isChange(stored, content, version)) return getTrial(ctx, viewer, id);
     await putTrials(ctx, [edited]).catch(registryIdTaken);
-    await retitleNotifications(ctx, 'trial', [stored.id], input);
-    await announceTrials(ctx, stored.id);
+    await retitleNotifications(ctx, 'trial', [{ id, title: input.title }]);
+    await notifyOfTrials(ctx, stored.id);
     return getTrial(ctx, viewer, stored.id);
   });
 }

@@ -1,8 +1,8 @@
 import { inArray } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import type { Importer, Outcome } from '../imports/importer';
-import { retitleEach } from '../notifications/notify.service';
-import { announceTrials } from './alerts.service';
+import { retitleNotifications } from '../notifications/revising.service';
+import { notifyOfTrials } from './alerts.service';
 import { conditionLinker, noteUnlinked, type Linker } from './linking.service';
 import { isSame, mergeFacts } from './merge';
 import { readStudies } from './read-file';
@@ -42,7 +42,7 @@ async function storeStudies(ctx: Context, studies: Study[], link: Linker): Promi
   const renamed = writes.filter(
     ({ registryId, title }) => title !== (known.get(registryId)?.title ?? title),
   );
-  await retitleEach(ctx, 'trial', renamed);
+  await retitleNotifications(ctx, 'trial', renamed);
   await noteUnlinked(ctx, writes, link);
   const added = studies.length - rows.length;
   return { added, changed: writes.length - added, unchanged: studies.length - writes.length };
@@ -57,7 +57,7 @@ export const trialImporter: Importer<Study> = {
     const link = await conditionLinker(ctx);
     return {
       apply: (studies) => storeStudies(ctx, studies, link),
-      finish: () => announceTrials(ctx),
+      finish: () => notifyOfTrials(ctx),
     };
   },
 };

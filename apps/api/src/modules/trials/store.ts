@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { splitWords } from '@rare/core/rules/text/text';
 import type { Context } from '../../context';
+import { defineSearch } from '../../services/search';
 import { putRows } from '../catalogues/rows.service';
 import { latestDate, noFacts } from './merge';
 import { trialCountries, trials } from './trials.tables';
 
 export type TrialRow = typeof trials.$inferSelect;
 
-const LONGEST_WORD = 60;
-
-export function wordsOf(text: string): string[] {
-  return [...new Set(splitWords(text).map((word) => [...word].slice(0, LONGEST_WORD).join('')))];
-}
+export const trialSearch = defineSearch('trials', trials, (row: TrialRow) => [
+  row.registryId,
+  row.title,
+  row.intervention,
+  row.sponsor,
+  ...row.conditions,
+]);
 
 export function emptyTrial(registryId: string): TrialRow {
   const state = { diseasesFixed: false, edited: false, importedAt: null, announcedStatus: null };
@@ -22,15 +24,13 @@ export function emptyTrial(registryId: string): TrialRow {
     registryId,
     updatedAt: '',
     diseaseIds: [],
-    words: [],
     searchText: '',
   };
 }
 
 /** Fills in the columns that follow from a trial's facts. */
 export function withDerived(row: TrialRow): TrialRow {
-  const searched = [row.registryId, row.title, row.intervention, row.sponsor, ...row.conditions];
-  return { ...row, updatedAt: latestDate(row), words: wordsOf(searched.join(' ')) };
+  return { ...row, updatedAt: latestDate(row), searchText: trialSearch.textOf(row) };
 }
 
 /** Adds or replaces trials. */

@@ -11,6 +11,7 @@ import {
   moveTrials,
 } from './linking.service';
 import { addSampleTrials } from './samples.service';
+import { trialSearch } from './store';
 import { exportFollows, getTrial, listCountries, listTrials, setFollowing } from './trials.service';
 
 export const trialsModule: Module = {
@@ -30,7 +31,8 @@ export const trialsModule: Module = {
     handle(trialRoutes.link, (ctx, { body }) => linkCondition(ctx, body.name, body.diseaseId)),
   ],
   importers: [trialImporter],
-  tasks: [...trialBroadcasts, recheckTask],
+  prepare: trialSearch.prepare,
+  tasks: [trialSearch, ...trialBroadcasts, recheckTask],
   chores: [recheckChore],
   addSamples: addSampleTrials,
   exportAccount: exportFollows,

@@ -11,13 +11,12 @@ import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { throughIndex } from '../../db/text-search';
 import { versionsOver } from '../../db/versions';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
 import { COUNTRIES } from './countries';
-import { wordsOf } from './store';
+import { trialSearch } from './store';
 import { trialCountries, trialFollows, trials } from './trials.tables';
 
 const PHASES_WITHIN: Partial<Record<TrialPhase, TrialPhase[]>> = {
@@ -39,15 +38,10 @@ const summary = {
   updatedAt: sql<string | null>`nullif(${updatedAt}, '')`,
 };
 
-/** Every word begins a word of the trial, or the search is a name of one of its diseases. */
-async function matching(ctx: Context, q: string): Promise<SQL | undefined> {
-  const terms = wordsOf(q)
-    .map((word) => `'${word}':*`)
-    .join(' & ');
-  if (terms === '') return undefined;
+/** The trial has every word, or the search is a name of one of its diseases. */
+async function matching(ctx: Context, q: string): Promise<SQL> {
   const named = await filedUnder(ctx, trials.diseaseIds, (await diseaseMatcher(ctx)).match(q));
-  const worded = sql`array_to_tsvector(${trials.words}) @@ ${terms}::tsquery`;
-  return throughIndex(ctx, id, sql`(${worded} or ${named})`);
+  return trialSearch.matches(ctx, q, named);
 }
 
 function followedBy(ctx: Context, viewer: Viewer | null): SQL {
@@ -73,7 +67,7 @@ export async function listTrials(
     query.phase && inArray(phase, PHASES_WITHIN[query.phase] ?? [query.phase]),
     query.country ? arrayContains(countries, [query.country]) : undefined,
     query.following ? followedBy(ctx, viewer) : undefined,
-    await matching(ctx, query.q ?? ''),
+    query.q ? await matching(ctx, query.q) : undefined,
   );
   const rows = await paging.rows(ctx.db.select(summary).from(trials), filter);
   return paging.page(rows, (row) => [row.updatedAt ?? '', row.id]);

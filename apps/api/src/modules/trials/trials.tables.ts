@@ -11,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
+import { searchIndex, searchText } from '../../db/search-column';
 import { ofUser } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
@@ -37,8 +38,7 @@ export const trials = pgTable(
     diseaseIds: uuid().array().notNull(),
     /** An editor chose the diseases, so imports leave them alone. */
     diseasesFixed: boolean().notNull(),
-    words: text().array().notNull(),
-    searchText: text().notNull().default(''),
+    searchText: searchText(),
     importedAt: instant(),
     edited: boolean().notNull(),
     /** The status that members were last told of. Null until they hear of the trial. */
@@ -49,7 +49,7 @@ export const trials = pgTable(
     index('trials_by_status').on(table.status, table.updatedAt, table.id),
     index('trials_by_disease').using('gin', table.diseaseIds),
     index('trials_by_country').using('gin', table.countries),
-    index('trials_by_word').using('gin', sql`array_to_tsvector(${table.words})`),
+    searchIndex('trials_by_term'),
     index('trials_unannounced')
       .on(table.id)
       .where(sql`${table.announcedStatus} is distinct from ${table.status}`),

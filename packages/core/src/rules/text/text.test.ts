@@ -3,7 +3,7 @@ import { newPassword, typedPassword } from '../../contract/auth';
 import { text } from '../../contract/fields';
 import { check } from '../../contract/validate';
 import { searchKey } from '../search/keys';
-import { indexTerms } from '../search/post-terms';
+import { indexTerms } from '../search/terms';
 import { findPersonalNumber } from './personal-numbers';
 import { nameKey, normalized, splitWords } from './text';
 

@@ -1,0 +1,88 @@
+// Keeps notifications that were already sent true to the things that they are about.
+import type { Announcement, NotificationEvent } from '@rare/core/contract/notifications';
+import { and, eq, inArray, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Replacement } from '../../db/replace-id';
+import { emitListsChanged } from './notifications.service';
+import { notifications } from './notifications.tables';
+
+const ROOMS_PER_EVENT = 500;
+
+const EVENTS_ABOUT = {
+  writing: [
+    'postReplied',
+    'commentReplied',
+    'answerAccepted',
+    'contentHidden',
+    'contentRestored',
+    'contentRemoved',
+  ],
+  notice: ['noticePublished'],
+  survey: ['surveyOpened', 'surveyReminder', 'surveyResults'],
+  programme: ['programmeOpened'],
+  application: ['applicationAccepted', 'applicationDeclined'],
+  association: ['associationApproved', 'managerAppointed'],
+  news: ['newsPublished'],
+  trial: ['trialAdded', 'trialStatusChanged'],
+} satisfies Record<string, NotificationEvent[]>;
+
+async function withdraw(ctx: Context, targetIds: string[], among: SQL | undefined): Promise<void> {
+  const removed = await ctx.db
+    .delete(notifications)
+    .where(and(inArray(notifications.targetId, targetIds), among))
+    .returning({ userId: notifications.userId });
+  const affected = [...new Set(removed.map(({ userId }) => userId))];
+  for (let from = 0; from < affected.length; from += ROOMS_PER_EVENT) {
+    emitListsChanged(ctx, affected.slice(from, from + ROOMS_PER_EVENT));
+  }
+}
+
+/** Removes these members' notifications about these things. */
+export function withdrawNotifications(
+  ctx: Context,
+  targetIds: string[],
+  userIds: string[],
+): Promise<void> {
+  return withdraw(ctx, targetIds, inArray(notifications.userId, userIds));
+}
+
+/**
+ * Removes everyone's notifications about these things. Senders choose their ids, so a post can
+ * have a notice's, and only the kind tells the two apart.
+ */
+export function withdrawFromAll(
+  ctx: Context,
+  kind: keyof typeof EVENTS_ABOUT,
+  targetIds: string[],
+  sparedUserIds?: SQLWrapper,
+): Promise<void> {
+  const notSpared = sparedUserIds && notInArray(notifications.userId, sparedUserIds);
+  return withdraw(ctx, targetIds, and(inArray(notifications.event, EVENTS_ABOUT[kind]), notSpared));
+}
+
+export type Titles = Pick<Announcement, 'title' | 'titleEn'>;
+
+/** Gives the notifications about these things their corrected titles, and alerts no one. */
+export async function retitleNotifications(
+  ctx: Context,
+  kind: keyof typeof EVENTS_ABOUT,
+  things: (Titles & { id: string })[],
+): Promise<void> {
+  if (things.length === 0) return;
+  const column = (name: 'id' | 'title' | 'titleEn'): SQL =>
+    sql`${sql.param(things.map((thing) => thing[name] ?? null))}::text[]`;
+  await ctx.db.execute(sql`
+    update ${notifications} set title = thing.title, title_en = thing.title_en
+    from unnest(${column('id')}, ${column('title')}, ${column('titleEn')}) thing(id, title, title_en)
+    where target_id = thing.id and ${inArray(notifications.event, EVENTS_ABOUT[kind])}
+      and (notifications.title, notifications.title_en)
+        is distinct from (thing.title, thing.title_en)`);
+}
+
+/** Points the notifications about a merged disease at the one that it became. */
+export async function retarget(ctx: Context, { from, into }: Replacement): Promise<void> {
+  await ctx.db
+    .update(notifications)
+    .set({ targetId: into, link: sql`replace(${notifications.link}, ${from}, ${into})` })
+    .where(eq(notifications.targetId, from));
+}
