@@ -1,4 +1,5 @@
-// Draws the app's icon, splash mark, notification icon and favicon: `node scripts/draw-icons.js`.
+// Draws the app's icon, splash mark, and the icons of notifications and the web app:
+// `node scripts/draw-icons.js`.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -6,7 +7,7 @@ import { ROOT } from './lib/shell.js';
 
 const SAGE = '#27615A';
 const PAPER = '#F8F2EA';
-const FOLDER = path.join(ROOT, 'apps/mobile/assets/images');
+const APP = path.join(ROOT, 'apps/mobile');
 
 /** A four-leaf clover of hearts: something rare, made of care. */
 function clover(color, scale, ground = 'none') {
@@ -24,17 +25,19 @@ function clover(color, scale, ground = 'none') {
 }
 
 const IMAGES = {
-  icon: [clover(PAPER, 0.92, SAGE), 1024],
-  favicon: [clover(PAPER, 1.1, SAGE), 64],
-  mark: [clover(SAGE, 0.7), 1024],
-  'mark-light': [clover(PAPER, 0.7), 1024],
-  notification: [clover('#FFFFFF', 1.3), 96],
+  'assets/images/icon': [clover(PAPER, 0.92, SAGE), 1024],
+  'assets/images/favicon': [clover(PAPER, 1.1, SAGE), 64],
+  'assets/images/mark': [clover(SAGE, 0.7), 1024],
+  'assets/images/mark-light': [clover(PAPER, 0.7), 1024],
+  'assets/images/notification': [clover('#FFFFFF', 1.3), 96],
+  'public/icons/touch': [clover(PAPER, 0.92, SAGE), 180],
+  // The clover stays inside the circle that a launcher may cut from these.
+  'public/icons/192': [clover(PAPER, 0.92, SAGE), 192],
+  'public/icons/512': [clover(PAPER, 0.92, SAGE), 512],
 };
 
-await mkdir(FOLDER, { recursive: true });
 for (const [name, [drawing, size]] of Object.entries(IMAGES)) {
-  await sharp(drawing)
-    .resize(size)
-    .png({ palette: true })
-    .toFile(path.join(FOLDER, `${name}.png`));
+  const file = path.join(APP, `${name}.png`);
+  await mkdir(path.dirname(file), { recursive: true });
+  await sharp(drawing).resize(size).png({ palette: true }).toFile(file);
 }

@@ -1,5 +1,7 @@
+import { devices } from '@playwright/test';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { regimenOf } from '@rare/core/testing/regimens';
+import { download } from '../support/download';
 import { listenForFaults } from '../support/faults';
 import { inSeoul, seedRegimens } from '../support/medications';
 import { watchNotifications } from '../support/notifications';
@@ -146,4 +148,49 @@ test.describe('in a phone’s browser', () => {
     }, data);
     await expect(page).toHaveURL('/doses?date=2027-03-01');
   });
+});
+
+test.describe('on an Android phone', () => {
+  test.use({ userAgent: devices['Pixel 7'].userAgent });
+
+  test('it says that the page freezes, and offers the calendar and the Home Screen', async ({
+    page,
+    member,
+  }) => {
+    await page.addInitScript(() => (navigator.storage.persist = async () => (window.kept = true)));
+    await openAtSeven(page, member);
+    await expect(shown(page, 'A phone pauses this page')).toBeVisible();
+    await expect.poll(() => page.evaluate(() => window.kept)).toBe(true);
+    await button(page, 'See how').click();
+    const { content } = await download(page, /^Put dose times in my calendar/);
+    expect(String(content).match(/^DTSTART.*/gm)).toEqual([
+      'DTSTART:20270301T080000',
+      'DTSTART:20270301T200000',
+    ]);
+
+    await seedRegimens(member, [regimenOf('2027-03-01', { times: ['12:00'] })]);
+    await page.goto('/records');
+    await expect(shown(page, /Add to Home screen|Add this app/)).toBeVisible();
+    await expect(shown(page, 'Your calendar no longer has the right dose times')).toBeVisible();
+    await download(page, 'Get the new times');
+    await expect(shown(page, 'Your calendar no longer')).toBeHidden();
+  });
+});
+
+test('Chromium finds the web app installable', async ({ playwright, server, launchOptions }) => {
+  // Playwright's usual contexts are private, and nothing can be installed from one.
+  const browser = await playwright.chromium.launchPersistentContext('', launchOptions);
+  try {
+    const page = await browser.newPage();
+    await page.goto(server.url);
+    const session = await browser.newCDPSession(page);
+    const { url, errors } = await session.send('Page.getAppManifest');
+    expect([url, errors]).toEqual([`${server.url}/manifest.webmanifest`, []]);
+    expect(await session.send('Page.getInstallabilityErrors')).toEqual({
+      installabilityErrors: [],
+    });
+    expect((await page.request.get(`${server.url}/icons/touch.png`)).ok()).toBe(true);
+  } finally {
+    await browser.close();
+  }
 });

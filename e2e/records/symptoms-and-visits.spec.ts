@@ -1,14 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { history, seoulDay, startToday } from '../support/care-records';
 import { listenForFaults } from '../support/faults';
 import { untilOfflineCopy } from '../support/offline-copy';
+import { download } from '../support/download';
 import { button, expect, field, shown, test } from '../support/test';
-
-async function download(page: Page, name: string | RegExp) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-  return { name: file.suggestedFilename(), content: await readFile(await file.path()) };
-}
 
 test('a known symptom is logged from Home in three taps, with no scrolling', async ({
   page,

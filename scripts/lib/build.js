@@ -73,13 +73,13 @@ export function buildWeb() {
     const { generateSW } = await import('workbox-build');
     await generateSW({
       globDirectory: WEB,
-      globPatterns: ['**/*.{html,js,wasm,woff2,ttf,ico}'],
+      globPatterns: ['**/*.{html,js,wasm,woff2,ttf,ico,webmanifest}'],
       globIgnores: [],
       dontCacheBustURLsMatching: /^(_expo|assets)\//,
       maximumFileSizeToCacheInBytes: 10_000_000,
       swDest: path.join(WEB, 'sw.js'),
       navigateFallback: '/index.html',
-      navigateFallbackDenylist: [/^\/api\//],
+      navigateFallbackDenylist: [/^\/(api|\.well-known)\//],
       importScripts: ['/notification-click.js'],
       clientsClaim: true,
       inlineWorkboxRuntime: true,

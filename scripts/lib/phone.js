@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { CLI } from './build.js';
-import { bin, EXPO_ENV, ROOT, run } from './shell.js';
+import { bin, ROOT, run } from './shell.js';
 
 function localAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -22,7 +22,8 @@ export async function servePhone(serverEnv, expoArgs) {
       signal,
     }),
     run(...bin('expo', ['start', ...expoArgs]), {
-      env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: url },
+      // Not offline, as builds are: Expo Go on an iPhone wants the CLI to be signed in.
+      env: { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: url },
       cwd: path.join(ROOT, 'apps/mobile'),
       signal,
     }),

@@ -3,6 +3,7 @@ import { errors } from '@rare/core/contract/errors';
 import express, { type Express } from 'express';
 import helmet, { type HelmetOptions } from 'helmet';
 import type { Context } from './context';
+import { appLinks } from './middleware/app-links';
 import { errorReply } from './middleware/error-reply';
 import { mountRoutes } from './middleware/mount';
 import { requestLog } from './middleware/request-log';
@@ -48,6 +49,7 @@ export function createApp(ctx: Context): Express {
     .set('x-powered-by', false)
     .use('/api', helmet(API_HEADERS), requestLog(ctx.log), mountRoutes(ctx), notFound)
     .use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } }))
+    .use(appLinks(ctx.config))
     .use(webApp(), notFound)
     .use(errorReply(ctx.log));
 }

@@ -47,7 +47,7 @@ test('a background task goes on planning when the restart is refused', async () 
   ringAt('2027-04-15 12:00');
   await phone.wakeInBackground();
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
-  expect(phone.upcoming().filter(({ identifier }) => /^dose/.test(identifier))).toHaveLength(7);
+  expect(phone.upcoming().filter(({ identifier }) => /^followUp/.test(identifier))).toHaveLength(7);
 });
 
 onAndroid('a dose that the sync after a press finds taken elsewhere does not ring', async () => {

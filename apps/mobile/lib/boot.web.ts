@@ -1,5 +1,7 @@
 // Expo sets up the loading of chunks.
 import 'expo';
+// It must be listening when the browser offers to install the app.
+import './home-screen';
 import { currentRecordsAccount } from './account/session';
 import { keepOfflineCopy, startedFromCopy, takeWaitingRelease } from './loading/offline-copy';
 import { untilQuiet } from './loading/quiet';

@@ -18,9 +18,40 @@ export const remindersBannerText = defineText('reminders-banner', {
     en: 'In a browser, reminders arrive only while this tab is open.',
     ko: '브라우저에서는 이 탭이 열려 있을 때만 알림이 와요.',
   },
+  frozenPage: {
+    en: 'A phone pauses this page soon after you leave it, and reminders stop. Your calendar can ring instead.',
+    ko: '휴대폰에서는 이 화면을 벗어나면 곧 알림이 멈춰요. 대신 캘린더로 알림을 받을 수 있어요.',
+  },
+  seeHow: { en: 'See how', ko: '방법 보기' },
+  calendarOutdated: {
+    en: 'Your calendar no longer has the right dose times. Delete the old dose events there, then add the new ones.',
+    ko: '캘린더의 복약 시간이 지금 일정과 달라요. 예전 복약 일정을 지우고 새로 추가해 주세요.',
+  },
+  renew: { en: 'Get the new times', ko: '새 시간 받기' },
+  noDoseTimes: {
+    en: 'There are no dose times to add.',
+    ko: '추가할 복약 시간이 없어요.',
+  },
+  openTheFile: {
+    en: 'Open the file with your calendar, and check that the events have an alert.',
+    ko: '받은 파일을 캘린더로 열고, 일정에 알림이 켜져 있는지 확인해 주세요.',
+  },
+  installAsk: {
+    en: 'Add this app to your Home Screen. It opens faster, and the browser is less likely to clear your records.',
+    ko: '홈 화면에 추가하면 바로 열 수 있고, 브라우저가 기록을 지울 위험도 줄어요.',
+  },
+  installFromMenu: {
+    en: 'Choose “Add to Home screen” in the browser’s menu. The browser is then less likely to clear your records.',
+    ko: '브라우저 메뉴에서 ‘홈 화면에 추가’를 선택해 주세요. 브라우저가 기록을 지울 위험이 줄어요.',
+  },
+  installOnIos: {
+    en: 'Safari can clear unsent records after a week without a visit. Tap Share, then “Add to Home Screen”, and sign in there once your records have synced.',
+    ko: 'Safari는 일주일 동안 열지 않으면 보내지 못한 기록을 지울 수 있어요. 공유 › ‘홈 화면에 추가’를 누르고, 기록이 동기화된 뒤 그 앱에서 로그인해 주세요.',
+  },
+  install: { en: 'Add to Home Screen', ko: '홈 화면에 추가' },
   exactAlarms: {
-    en: 'Allow “Alarms & reminders”, or Android may remind you up to an hour late.',
-    ko: '‘알람 및 리마인더’를 허용해 주세요. 그렇지 않으면 알림이 최대 1시간 늦을 수 있어요.',
+    en: 'Allow “Alarms & reminders”. Without it reminders can be an hour late, and drop to one a day if you leave the app unused.',
+    ko: '‘알람 및 리마인더’를 허용해 주세요. 그렇지 않으면 알림이 1시간까지 늦고, 앱을 한동안 쓰지 않으면 하루 한 번만 올 수도 있어요.',
   },
   zone: {
     en: 'Your time zone changed. Reminders now follow local time.',

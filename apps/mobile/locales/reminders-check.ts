@@ -21,6 +21,14 @@ export const checkRemindersText = defineText('reminders-check', {
     en: 'They run out at {{time}} on {{day}}. Each time you open the app, it schedules more.',
     ko: '{{day}} {{time}} 전까지 예약되어 있어요. 앱을 열 때마다 이어서 예약해요.',
   },
+  someUntil: {
+    en: 'Some repeat with no end date. The rest run out at {{time}} on {{day}}, unless you open the app before then.',
+    ko: '일부는 계속 반복돼요. 나머지는 {{day}} {{time}} 전까지 예약되어 있고, 앱을 열면 이어서 예약해요.',
+  },
+  forEver: {
+    en: 'Doses repeat with no end date, even if you never open the app. The coming week is listed below.',
+    ko: '앱을 열지 않아도 복약 알림이 계속 반복돼요. 아래는 앞으로 일주일의 알림이에요.',
+  },
   complete: {
     en: 'That is all of them. The last is at {{time}} on {{day}}.',
     ko: '모든 알림이 예약되었어요. 마지막 알림은 {{day}} {{time}}에 와요.',
@@ -52,8 +60,8 @@ export const checkRemindersText = defineText('reminders-check', {
   },
   exactAlarms: { en: 'Alarms & reminders', ko: '알람 및 리마인더' },
   exactAlarmsBody: {
-    en: 'Unless this is allowed, a reminder can be up to an hour late.',
-    ko: '허용하지 않으면 알림이 최대 1시간 늦을 수 있어요.',
+    en: 'Unless this is allowed, a reminder can be an hour late, and an unused app may get only one a day.',
+    ko: '허용하지 않으면 알림이 1시간까지 늦고, 앱을 한동안 쓰지 않으면 하루 한 번만 올 수도 있어요.',
   },
   battery: { en: 'Battery saving', ko: '배터리 최적화' },
   batteryBody: {
@@ -67,8 +75,19 @@ export const checkRemindersText = defineText('reminders-check', {
   },
   backgroundRefresh: { en: 'Background App Refresh', ko: '백그라운드 앱 새로 고침' },
   backgroundRefreshBody: {
-    en: 'It is off, so more reminders are scheduled only when you open the app.',
-    ko: '꺼져 있어서 앱을 열 때만 다음 알림이 예약돼요.',
+    en: 'Reminders ring without it. With it, iOS may let the app sync and fetch replies in the background.',
+    ko: '꺼져 있어도 복약·진료 알림은 와요. 켜 두면 백그라운드에서 동기화하고 새 댓글을 가져올 수 있어요.',
+  },
+  frozenPage: { en: 'Only while this page is on screen', ko: '이 화면을 보고 있을 때만 울려요' },
+  frozenPageBody: {
+    en: 'A phone pauses the page soon after you leave it or lock the screen, even from the Home Screen.',
+    ko: '다른 앱으로 가거나 화면을 잠그면 곧 멈춰요. 홈 화면에 추가해도 마찬가지예요.',
+  },
+  whenClosed: { en: 'When this page is closed', ko: '이 화면을 닫아도' },
+  calendar: { en: 'Put dose times in my calendar', ko: '복약 시간을 캘린더에 넣기' },
+  calendarBody: {
+    en: 'Repeating alarms that name no medicine or amount. They ring even for a dose you have recorded.',
+    ko: '약 이름과 용량 없이 시간만 반복해서 알려요. 이미 기록한 복약도 울려요.',
   },
   openTab: { en: 'Keep this tab open', ko: '이 탭을 열어 두세요' },
   openTabBody: {

@@ -17,6 +17,7 @@ export const remindersText = defineText('reminders', {
   visitOn: { en: 'Visit on {{day}} at {{time}}', ko: '{{day}} {{time}} 진료가 있어요' },
   refill: { en: 'Time to get a refill', ko: '약을 더 받을 때예요' },
   runsOut: { en: '{{name}} runs out on {{day}}.', ko: '{{name}}: {{day}}에 떨어져요.' },
+  littleLeft: { en: '{{name}}: {{left}} left.', ko: '{{name}}: {{left}} 남았어요.' },
   aMedicine: { en: 'A medicine', ko: '복용 중인 약' },
   details: { en: 'Open the app for details.', ko: '자세한 내용은 앱에서 확인해 주세요.' },
   lastCall: {
@@ -24,8 +25,8 @@ export const remindersText = defineText('reminders', {
     ko: '알림을 계속 받으려면 앱을 열어 주세요',
   },
   lastCallBody: {
-    en: 'The scheduled ones are running out. Opening the app schedules more.',
-    ko: '예약된 알림이 곧 끝나요. 앱을 열면 다음 알림이 예약돼요.',
+    en: 'Some of the scheduled ones are running out. Opening the app schedules more.',
+    ko: '예약된 알림 중 일부가 곧 끝나요. 앱을 열면 다음 알림이 예약돼요.',
   },
   zone: { en: 'Your time zone changed', ko: '시간대가 바뀌었어요' },
   zoneBody: { en: 'Reminders now follow local time.', ko: '이제 현지 시각에 맞춰 알려 드려요.' },
@@ -37,6 +38,11 @@ export const remindersText = defineText('reminders', {
   testBody: { en: 'Reminders can reach you here.', ko: '이 기기에서 알림을 받을 수 있어요.' },
   notSaved: { en: 'That was not saved', ko: '기록하지 못했어요' },
   notSavedBody: { en: 'Open the app to record the dose.', ko: '앱을 열어 복약을 기록해 주세요.' },
+
+  calendarRefused: {
+    en: 'Allow Calendars for this app in Settings, then try again.',
+    ko: '설정에서 이 앱의 캘린더 접근을 허용한 뒤 다시 시도해 주세요.',
+  },
 
   takenButton: { en: 'Taken', ko: '복용함' },
   allTakenButton: { en: 'All taken', ko: '모두 복용함' },

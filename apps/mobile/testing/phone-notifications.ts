@@ -1,11 +1,11 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-// expo-notifications and the task modules, with the habits of their native halves: iOS drops what
-// is past its 64 and refuses a past date; Android keeps an acted-on notification on screen, and
-// hands tasks the data as a string.
+// expo-notifications, the task modules, the settings pages and the calendar form. Each behaviour
+// names the file of the library that it mirrors, or the system rule where it is not the library's.
 
-const IOS_LIMIT = 64;
+const IS_IOS = Platform.OS === 'ios';
 const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
+const IMPORTANCE = { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 };
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
 const listeners = new Set();
@@ -15,33 +15,73 @@ const fresh = () => ({
   permission: 'granted',
   /** What the member will answer when asked. */
   answer: 'granted',
+  /** Android's "Alarms & reminders". */
+  exactAlarms: true,
+  online: true,
   pending: new Map(),
   shown: new Map(),
+  /** Everything that has alerted, in order. */
+  rung: [],
   channels: new Map(),
   categories: new Map(),
   responseTasks: new Set(),
   periodicTasks: new Map(),
-  backgroundAllowed: true,
   lastResponse: null,
 });
 
 const runTask = (name, data) => definedTasks.get(name)({ data, error: null });
 
-function present(request, date) {
-  if (phone.permission === 'granted') phone.shown.set(request.identifier, { date, request });
+/**
+ * NotificationTriggers.kt and TriggerRecords.swift: a repeating trigger is only a time, and perhaps
+ * a weekday from Sunday as 1. It next rings at the first match. Not mirrored: what either system
+ * does at a time that a clock change skips.
+ */
+function nextTime({ type, date, weekday, hour, minute }, after) {
+  if (type === 'date') return Number(date) > after ? Number(date) : null;
+  const from = new Date(after);
+  for (let days = 0; ; days++) {
+    const next = new Date(from.getFullYear(), from.getMonth(), from.getDate() + days, hour, minute);
+    if (next > after && (type === 'daily' || next.getDay() + 1 === weekday)) return +next;
+  }
+}
+
+/**
+ * ExpoSchedulingDelegate.kt sets an inexact alarm without the permission. Android's
+ * AlarmManagerService may delay that by three quarters of the wait, from 10 seconds to an hour.
+ * Not mirrored: its quotas for an unused app.
+ */
+function delayOf(wait) {
+  return IS_IOS || phone.exactAlarms || wait < 10_000 ? 0 : Math.min(0.75 * wait, 3_600_000);
+}
+
+/** ExpoSchedulingDelegate.kt: one with no next time is removed. */
+function arm(request, after) {
+  const at = nextTime(request.trigger, after);
+  if (at === null) phone.pending.delete(request.identifier);
+  else phone.pending.set(request.identifier, { ...request, at: at + delayOf(at - after) });
+}
+
+function present(request, at) {
+  // BaseNotificationBuilder.kt: a channel that does not exist is replaced by a fallback.
+  const channel = phone.channels.get(request.trigger?.channelId) ?? { id: 'fallback' };
+  if (phone.permission !== 'granted' || channel.importance === IMPORTANCE.NONE) return;
+  // NotificationRecords.swift gives the date in seconds, NotificationSerializer.java in milliseconds.
+  phone.shown.set(request.identifier, { date: IS_IOS ? at / 1000 : at, request });
+  phone.rung.push({ ...request, at, channel });
 }
 
 export const phone = {
   ...fresh(),
   handler: null,
   reset: () => Object.assign(phone, fresh()),
-  /** The pending requests, soonest first, each with its time as `at`. */
+  /** The pending requests, soonest first, each with its next time as `at`. */
   upcoming: () => [...phone.pending.values()].sort((a, b) => a.at - b.at),
-  /** Shows whatever is due by now. */
+  /** Rings whatever has been due by now. No JavaScript runs for that on either system. */
   deliver() {
-    for (const { at, ...request } of phone.upcoming().filter((one) => one.at <= Date.now())) {
-      phone.pending.delete(request.identifier);
+    for (let [next] = phone.upcoming(); next?.at <= Date.now(); [next] = phone.upcoming()) {
+      const { at, ...request } = next;
       present(request, at);
+      arm(request, at);
     }
     return [...phone.shown.values()].map(({ request }) => request);
   },
@@ -53,75 +93,91 @@ export const phone = {
     const actions = phone.categories.get(content.categoryIdentifier) ?? [];
     const button = actions.find((action) => action.identifier === actionIdentifier);
     if (!tapped && !button) throw new Error(`It has no ${actionIdentifier} button.`);
-    if (tapped || Platform.OS === 'ios') phone.shown.delete(identifier);
+    // ExpoNotificationBuilder.kt: auto-cancel covers a tap, and not a button.
+    if (tapped || IS_IOS) phone.shown.delete(identifier);
     const opensApp = tapped || (button.options?.opensAppToForeground ?? true);
-    if (Platform.OS === 'android' && !tapped) {
+    // ExpoHandlingDelegate.kt runs the tasks unless the app is in front, and
+    // NotificationSerializer.java leaves the data as text.
+    if (!IS_IOS && !tapped && AppState.currentState !== 'active') {
       const raw = { ...content, dataString: JSON.stringify(data) };
       const request = { ...notification.request, content: raw };
       const payload = { actionIdentifier, notification: { ...notification, request } };
       for (const name of phone.responseTasks) await runTask(name, payload);
     }
-    if (opensApp || Platform.OS === 'android') {
-      phone.lastResponse = { actionIdentifier, notification };
-    }
+    // NotificationsEmitter.kt and EmitterModule.swift keep the last response.
+    if (opensApp || !IS_IOS) phone.lastResponse = { actionIdentifier, notification };
     for (const listener of listeners) listener({ actionIdentifier, notification });
   },
+  /** BackgroundTaskScheduler.kt and BackgroundTaskScheduler.swift both require a network. */
   async wakeInBackground() {
-    for (const name of phone.periodicTasks.keys()) await runTask(name);
+    for (const name of phone.online ? phone.periodicTasks.keys() : []) await runTask(name);
   },
 };
 
+/** NotificationPermissionsModule.kt reports "denied" before the first question too. */
 async function getPermissionsAsync() {
   const { permission } = phone;
-  const unasked = permission === 'undetermined';
   return {
-    status: unasked && Platform.OS === 'android' ? 'denied' : permission,
+    status: permission === 'undetermined' && !IS_IOS ? 'denied' : permission,
     granted: permission === 'granted',
-    canAskAgain: permission !== 'denied' || Platform.OS === 'android',
+    canAskAgain: permission !== 'denied' || !IS_IOS,
     expires: 'never',
   };
 }
 
+async function scheduleNotificationAsync({ identifier, content, trigger }) {
+  // scheduleNotificationAsync.ts
+  if (trigger === undefined) throw new TypeError('Encountered an `undefined` trigger.');
+  const { hour = 0, minute = 0, weekday = 1 } = trigger ?? {};
+  if (hour > 23 || minute > 59 || weekday < 1 || weekday > 7) throw new RangeError('Bad trigger');
+  const request = copy({ identifier, content, trigger });
+  // TriggerRecords.swift turns a date into an interval, which iOS refuses unless it is positive.
+  if (IS_IOS && trigger?.date <= Date.now())
+    throw new Error('time interval must be greater than 0');
+  if (trigger?.type) arm(request, Date.now());
+  else present(request, Date.now());
+  // The systems' own limits, which the library does not guard. iOS says nothing.
+  if (IS_IOS)
+    phone
+      .upcoming()
+      .slice(64)
+      .forEach((one) => phone.pending.delete(one.identifier));
+  if (phone.pending.size > 500) throw new Error('Maximum limit of concurrent alarms 500 reached');
+  return identifier;
+}
+
 export const notifications = {
   DEFAULT_ACTION_IDENTIFIER,
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  AndroidImportance: { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily', WEEKLY: 'weekly' },
+  AndroidImportance: IMPORTANCE,
   AndroidNotificationPriority: { DEFAULT: 'default', HIGH: 'high', MAX: 'max' },
   getPermissionsAsync,
   requestPermissionsAsync: jest.fn(async () => {
     if (phone.permission === 'undetermined') phone.permission = phone.answer;
     return getPermissionsAsync();
   }),
-  scheduleNotificationAsync: jest.fn(async ({ identifier, content, trigger }) => {
-    if (trigger === undefined) throw new TypeError('Encountered an `undefined` trigger.');
-    if (Platform.OS === 'android' && !phone.channels.has(trigger?.channelId)) {
-      throw new Error('It would land in the fallback channel.');
-    }
-    const request = copy({ identifier, content, trigger });
-    const at = Number(trigger?.date);
-    if (trigger?.type !== 'date') present(request, Date.now());
-    else if (at > Date.now()) phone.pending.set(identifier, { ...request, at });
-    else if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');
-    if (Platform.OS === 'ios') {
-      for (const dropped of phone.upcoming().slice(IOS_LIMIT)) {
-        phone.pending.delete(dropped.identifier);
-      }
-    }
-    return identifier;
-  }),
-  // The systems do not give back a date trigger's date in any common form.
+  scheduleNotificationAsync: jest.fn(scheduleNotificationAsync),
+  // NotificationRecords.swift and NotificationTriggers.kt give a trigger back in no common form.
   getAllScheduledNotificationsAsync: async () =>
     phone.upcoming().map(({ identifier, content }) => copy({ identifier, content, trigger: {} })),
   cancelScheduledNotificationAsync: async (identifier) => void phone.pending.delete(identifier),
   getPresentedNotificationsAsync: async () => copy([...phone.shown.values()]),
   dismissNotificationAsync: async (identifier) => void phone.shown.delete(identifier),
-  setNotificationChannelAsync: async (id, channel) => {
-    // Once a channel exists, its importance is the member's.
-    const importance = phone.channels.get(id)?.importance ?? channel.importance;
-    if (Platform.OS === 'android') phone.channels.set(id, { ...channel, id, importance });
+  // AndroidXNotificationsChannelManager.java. Of a channel that exists, Android changes the name.
+  async setNotificationChannelAsync(id, channel) {
+    const kept = phone.channels.get(id) ?? { enableVibrate: false, ...channel, id };
+    if (!IS_IOS) phone.channels.set(id, { ...kept, name: channel.name });
+  },
+  // The same file. Android takes a deleted channel's notifications off the screen.
+  async deleteNotificationChannelAsync(id) {
+    phone.channels.delete(id);
+    for (const [identifier, { request }] of phone.shown) {
+      if (request.trigger?.channelId === id) phone.shown.delete(identifier);
+    }
   },
   getNotificationChannelsAsync: async () => [...phone.channels.values()],
-  setNotificationCategoryAsync: async (id, actions) => {
+  // setNotificationCategoryAsync.ts rules these characters out.
+  async setNotificationCategoryAsync(id, actions) {
     if (/[:-]/.test(id) || actions.length === 0) throw new Error(`Bad category ${id}`);
     phone.categories.set(id, actions);
   },
@@ -139,18 +195,35 @@ export const taskManager = { defineTask: (name, task) => void definedTasks.set(n
 
 export const backgroundTask = {
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
-  getStatusAsync: async () => (phone.backgroundAllowed ? 2 : 1),
+  // BackgroundTask.ts. A real phone never refuses: BackgroundTaskModule.swift does on a simulator.
   async registerTaskAsync(name, options) {
     if (!definedTasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
-    if (phone.backgroundAllowed) phone.periodicTasks.set(name, options);
+    phone.periodicTasks.set(name, options);
   },
 };
 
+const EXACT_ALARM_PAGE = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
+
 export const intentLauncher = {
   ActivityAction: {
-    REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    REQUEST_SCHEDULE_EXACT_ALARM: EXACT_ALARM_PAGE,
     IGNORE_BATTERY_OPTIMIZATION_SETTINGS: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
   },
-  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+  ResultCode: { Success: -1, Canceled: 0 },
+  // IntentLauncherModule.kt passes the result on. Android's Settings.java defines this page's.
+  startActivityAsync: jest.fn(async (action, { data } = {}) => ({
+    resultCode: action === EXACT_ALARM_PAGE && data && phone.exactAlarms ? -1 : 0,
+  })),
+};
+
+let hasCalendarAccess = false;
+
+export const calendar = {
+  requestCalendarPermissionsAsync: async () => ({ granted: (hasCalendarAccess = true) }),
+  // CalendarModule.swift wants access before iOS 17. CreateEventContract.kt never does.
+  createEventInCalendarAsync: jest.fn(async () => {
+    const isOldIos = IS_IOS && parseInt(Platform.Version, 10) < 17;
+    if (isOldIos && !hasCalendarAccess) throw new Error('Calendar permission is required');
+    return { action: IS_IOS ? 'saved' : 'done' };
+  }),
 };

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { newId } from '../lib/ids';
 import { useWantedPath } from '../lib/links';
 import { saveRecords } from '../lib/records/store';
+import { exactAlarms } from '../lib/reminders/exact-alarms';
 import { usePermission } from '../lib/reminders/permission';
 import { refreshReminders } from '../lib/reminders/refresh';
 import { startReminders } from '../lib/reminders/service';
@@ -76,6 +77,7 @@ beforeEach(() => {
   });
   setClock('07:00');
   phone.reset();
+  exactAlarms.setState({ known: false });
   usePermission.setState({ permission: undefined });
   useWantedPath.setState({ path: undefined });
   writeStored('asked-for-notifications', undefined);

@@ -32,6 +32,7 @@ jest.mock('expo-notifications', () => require('./phone-notifications').notificat
 jest.mock('expo-task-manager', () => require('./phone-notifications').taskManager);
 jest.mock('expo-background-task', () => require('./phone-notifications').backgroundTask);
 jest.mock('expo-intent-launcher', () => require('./phone-notifications').intentLauncher);
+jest.mock('expo-calendar/legacy', () => require('./phone-notifications').calendar);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],

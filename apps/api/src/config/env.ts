@@ -30,6 +30,28 @@ const settings = z.object({
   S3_URL: z.url({ error: S3_HINT, abort: true }).regex(S3_FORM, S3_HINT).optional(),
   /** What one account may hold in photos, posts, comments and shares. */
   ACCOUNT_QUOTA_MB: z.coerce.number().positive().default(1024),
+  /** The phone app that this site's links may open, and who signs it. */
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'Write it as org.example.community')
+    .default('org.rarecommunity.app'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'It is 10 capital letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .split(',')
+        .map((one) => one.trim()),
+    )
+    .refine(
+      (all) => all.every((one) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one)),
+      'Write each as 32 pairs such as 14:6D:…, with commas between several',
+    )
+    .optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

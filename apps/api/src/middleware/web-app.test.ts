@@ -4,7 +4,9 @@ import { brotliCompressSync } from 'node:zlib';
 import express from 'express';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
+import { readConfig } from '../config/env';
 import { scratchFolder } from '../testing/backups';
+import { appLinks } from './app-links';
 import { webApp } from './web-app';
 
 const root = scratchFolder();
@@ -20,4 +22,34 @@ test.for([
   const reply = await supertest(app)[method]('/posts').set('Accept-Encoding', 'br').set(headers);
   expect([reply.status, reply.headers['content-encoding']]).toEqual([status, undefined]);
   expect(reply.type).not.toBe('text/html');
+});
+
+test('the app-link files come from the settings, and are absent without them', async () => {
+  const print = Array(32).fill('ab').join(':');
+  const get = (env, name) =>
+    supertest(
+      express()
+        .use(appLinks(readConfig(env)), webApp(root))
+        .use((error, _req, res, _next) => res.json(error.code)),
+    ).get(`/.well-known/${name}`);
+  const env = {
+    APP_ID: 'org.example.app',
+    APPLE_TEAM_ID: 'ABCDE12345',
+    ANDROID_CERT_SHA256: `${print}, ${print}`,
+  };
+
+  const apple = await get(env, 'apple-app-site-association').expect('Content-Type', /json/);
+  expect(apple.body.applinks.details).toEqual([
+    {
+      appIDs: ['ABCDE12345.org.example.app'],
+      components: expect.arrayContaining([{ '/': '/associations/*' }]),
+    },
+  ]);
+  expect((await get(env, 'assetlinks.json')).body[0].target).toEqual({
+    namespace: 'android_app',
+    package_name: 'org.example.app',
+    sha256_cert_fingerprints: Array(2).fill(print.toUpperCase()),
+  });
+  expect((await get({}, 'apple-app-site-association')).body).toBe('not_found');
+  expect(() => readConfig({ ANDROID_CERT_SHA256: 'ab:cd' })).toThrow('ANDROID_CERT_SHA256');
 });

@@ -35,7 +35,7 @@ export function advanceHistory(coming: PastReminder[], stillDue: Set<string>, no
     .sort((a, b) => b.at - a.at)
     .slice(0, MAX_KEPT);
   reminderHistory.set({ past });
-  lastPlan.set({ coming });
+  lastPlan.set({ coming: coming.slice(0, MAX_KEPT) });
 }
 
 /** The medicines or hospital of a coming reminder, which its notification may not name. */

@@ -1,5 +1,6 @@
+import { PHONE_BROWSER } from '../home-screen';
 import type * as phone from './obstacles';
 
-export const standingObstacle: typeof phone.standingObstacle = () => ({ name: 'openTab' });
-
-export const findObstacles: typeof phone.findObstacles = async () => [{ name: 'openTab' }];
+export const findObstacles: typeof phone.findObstacles = () => [
+  { name: PHONE_BROWSER ? 'frozenPage' : 'openTab' },
+];

@@ -8,6 +8,7 @@ import { markNotificationRead } from '../queries/notifications';
 import { logDoses } from '../records/doses';
 import { accountValue } from '../storage/account-value';
 import { oneAtATime } from '../turns';
+import { noteTestRing } from './exact-alarms';
 import { markRemindersRead } from './history';
 import type { Press } from './message';
 import { raise } from './raise';
@@ -38,6 +39,7 @@ async function handle(press: Press): Promise<void> {
   if (message.accountId !== currentRecordsAccount()) return refreshReminders();
   if (opensApp) openPath(message.link);
   if (message.source === 'server') void markNotificationRead(message.id);
+  noteTestRing(message);
   if (message.source !== 'plan') return;
   try {
     await pressButton(press);
@@ -46,7 +48,7 @@ async function handle(press: Press): Promise<void> {
     else await raise('notSaved', 'notSavedBody', message.link);
   }
   await refreshReminders();
-  markRemindersRead(message.id);
+  markRemindersRead(message.reminderId);
 }
 
 const inTurn = oneAtATime();

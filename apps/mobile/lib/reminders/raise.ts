@@ -3,10 +3,11 @@ import { remindersText } from '../../locales/reminders';
 import { currentRecordsAccount } from '../account/session';
 import { currentLanguage, type KeyOf } from '../i18n/text';
 import { newId } from '../ids';
+import { mayRingLate, TELLING_TEST_SECONDS } from './exact-alarms';
 import * as system from './system';
 
 /** Long enough to lock the phone and see the test as a real reminder would look. */
-export const TEST_DELAY_SECONDS = 5;
+const TEST_DELAY_SECONDS = 5;
 
 type Phrase = KeyOf<typeof remindersText>;
 
@@ -18,7 +19,7 @@ export async function raise(title: Phrase, body: Phrase, link: string, delayMs =
   const at = Date.now() + delayMs;
   await system.prepare();
   await system.schedule({
-    id: `${title}:${newId()}`,
+    id: `${title}:${delayMs}:${newId()}`,
     accountId,
     source: 'app',
     channel: 'doses',
@@ -30,10 +31,13 @@ export async function raise(title: Phrase, body: Phrase, link: string, delayMs =
   });
 }
 
-export async function sendTestReminder(): Promise<void> {
+/** Gives the seconds until it rings. */
+export async function sendTestReminder(): Promise<number> {
   // iOS has room for one test only.
   for (const id of (await system.pending()).keys()) {
     if (id.startsWith('test:')) await system.cancel(id);
   }
-  await raise('test', 'testBody', '/reminders', TEST_DELAY_SECONDS * 1000);
+  const seconds = mayRingLate() ? TELLING_TEST_SECONDS : TEST_DELAY_SECONDS;
+  await raise('test', 'testBody', '/reminders', seconds * 1000);
+  return seconds;
 }

@@ -1,4 +1,6 @@
-import { messageToText, type DeviceMessage } from './message';
+import { DAY_MS } from '@rare/core/rules/local-time';
+import { AppState } from 'react-native';
+import { messageToText, ringOf, type DeviceMessage } from './message';
 import * as system from './system';
 
 export interface Wanted {
@@ -11,6 +13,13 @@ export interface Wanted {
 const byId = (messages: DeviceMessage[]): Map<string, DeviceMessage> =>
   new Map(messages.map((n) => [n.id, n]));
 
+/** Equal for two messages that ring alike. A repeating one's first day makes no difference. */
+function essenceOf(message: DeviceMessage): string {
+  if (!message.repeat) return messageToText(message);
+  const doses = message.doses?.map((dose) => ({ ...dose, date: '' }));
+  return messageToText({ ...message, at: message.at % DAY_MS, expiresAt: 0, link: '', doses });
+}
+
 /**
  * Makes the system's pending list equal the plan, and clears what has been dealt with from the
  * screen. `rewrite` also sets again what looks right already. One failure stops nothing else, but
@@ -21,7 +30,7 @@ export async function reconcile(wanted: Wanted, rewrite: boolean): Promise<boole
   const due = byId(wanted.due);
   const failures: unknown[] = [];
   const attempt = (step: Promise<void>): Promise<unknown> => step.catch((e) => failures.push(e));
-  const isOwn = (message?: DeviceMessage): message is DeviceMessage =>
+  const isOwn = <Message extends DeviceMessage>(message?: Message): message is Message =>
     message !== undefined && message.accountId === wanted.accountId;
   const isLeftAlone = (message?: DeviceMessage): boolean =>
     isOwn(message) && message.source !== 'plan';
@@ -38,14 +47,18 @@ export async function reconcile(wanted: Wanted, rewrite: boolean): Promise<boole
   }
   for (const message of wanted.upcoming) {
     const held = pending.get(message.id);
-    const isRight = held && messageToText(held) === messageToText(message);
-    if (rewrite || !isRight) await attempt(system.schedule(message));
+    const isRight = held && essenceOf(held) === essenceOf(message);
+    // Set again, a repeating one moves on to its next day, and a ring that is late would be lost.
+    const mayBeLate =
+      AppState.currentState !== 'active' && held && due.has(ringOf(held, Date.now()).reminderId);
+    if (!isRight || (rewrite && !mayBeLate)) await attempt(system.schedule(message));
   }
   for (const [id, message] of await system.shown()) {
     // One that went off while this ran is still among the upcoming.
     const wentOffJustNow = (upcoming.get(id)?.at ?? Infinity) === message?.at;
-    const stillWanted = isOwn(message) && (due.has(id) || wentOffJustNow);
+    const stillWanted = isOwn(message) && (due.has(message.reminderId) || wentOffJustNow);
     if (!isLeftAlone(message) && !stillWanted) await attempt(system.dismiss(id));
   }
+  if (rewrite && failures.length === 0) await attempt(system.removeOldChannels());
   return failures.length === 0;
 }

@@ -6,6 +6,7 @@ import { currentLanguage } from '../i18n/text';
 import { loadCurrentRegimens, loadStocks } from '../records/regimens';
 import { listRecords } from '../records/store';
 import { sharedRuns } from '../turns';
+import { checkDoseCalendar } from './dose-calendar';
 import { advanceHistory } from './history';
 import { reconcile } from './reconcile';
 import { reminderSettings } from './settings';
@@ -37,7 +38,7 @@ async function planFor(accountId: string, rewrite: boolean): Promise<void> {
 
   const now = new Date();
   const { showNames, followUps } = reminderSettings.get();
-  const plan = planReminders(records, now, { capacity: system.CAPACITY, followUps });
+  const plan = planReminders(records, now, { ...system.LIMITS, followUps });
   const reader: Reader = { accountId, language: currentLanguage(), showNames, people };
   const word = (reminder: Reminder) => wordReminder(reminder, reader);
   const wanted = { accountId, upcoming: plan.upcoming.map(word), due: plan.due.map(word) };
@@ -46,8 +47,9 @@ async function planFor(accountId: string, rewrite: boolean): Promise<void> {
   rewriteNext ||= failed;
   if (currentRecordsAccount() !== accountId) return;
 
-  const entries = plan.upcoming.flatMap((reminder) => centerEntries(reminder, reader));
+  const entries = plan.rings.flatMap((reminder) => centerEntries(reminder, reader));
   advanceHistory(entries, new Set(plan.due.map(({ id }) => id)), now.getTime());
+  await checkDoseCalendar(now);
   await noteZone(records.regimens, reader, now);
   useReminderStatus.setState({
     wanted: plan.upcoming.length > 0,

@@ -19,6 +19,8 @@ import { reminderSettings } from './settings';
 import { useReminderStatus } from './status';
 
 const IS_IOS = Platform.OS === 'ios';
+/** A course with an end has dated reminders. */
+const WEEK = { endDate: '2027-04-16' };
 const first = () => phone.upcoming()[0];
 const ofKind = (kind) => phone.upcoming().filter(({ identifier }) => identifier.startsWith(kind));
 const buttonsOf = ({ content }) =>
@@ -33,14 +35,14 @@ async function change(settings) {
 }
 
 describe('scheduling', () => {
-  test('08:00 and 20:00 fill seven days with date triggers that name no medicine', async () => {
+  test('08:00 and 20:00 are two daily triggers that name no medicine', async () => {
     await startApp();
     await addMedicine({ times: ['08:00', '20:00'] });
     await addVisit('2027-04-11 10:00');
-    expect(ofKind('dose')).toHaveLength(14);
+    expect([ofKind('repeat').length, ofKind('dose').length]).toEqual([2, 0]);
     expect(first()).toMatchObject({
       content: { title: 'Time for the 08:00 dose', sound: true },
-      trigger: { type: 'date', date: ms(`${TODAY} 08:00`), channelId: 'doses' },
+      trigger: { type: 'daily', hour: 8, minute: 0, channelId: 'doses.2' },
     });
     expect(buttonsOf(first())).toEqual(['Taken', 'Skip', 'Snooze 10 min']);
     expect(ofKind('followUp')[0].content.title).toBe(
@@ -53,8 +55,8 @@ describe('scheduling', () => {
 
   test('an edit plans again by itself, and sets only what changed', async () => {
     await startApp();
-    const medicine = await addMedicine();
-    await addMedicine({ name: 'Other' });
+    const medicine = await addMedicine(WEEK);
+    await addMedicine({ name: 'Other', ...WEEK });
     notifications.scheduleNotificationAsync.mockClear();
     await logDoses([keyOf(medicine)], 'taken');
     await waitFor(() => expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2));
@@ -89,17 +91,50 @@ describe('scheduling', () => {
     for (let n = 10; n < 22; n++) {
       await addMedicine({ times: ['08', '10', '12', '14', '16', '18'].map((h) => `${h}:${n}`) });
     }
-    expect(phone.upcoming()).toHaveLength(IS_IOS ? 63 : 250);
+    expect(phone.upcoming()).toHaveLength(IS_IOS ? 63 : 449);
     expect(first().at).toBe(ms(`${TODAY} 08:10`));
-    expect([ofKind('visit').length, ofKind('lastCall').length]).toEqual([1, 1]);
+    expect([ofKind('visit').length, ofKind('lastCall').length]).toEqual([1, IS_IOS ? 1 : 0]);
   });
 
   test('a reminder that the system is late with is shown, not cancelled', async () => {
     await startApp();
-    await addMedicine();
+    await addMedicine(WEEK);
     setClock('08:20');
     await refreshReminders();
     expect(phone.deliver()).toMatchObject([{ content: { title: 'Time for the 08:00 dose' } }]);
+  });
+
+  test('a repeating one that the system is late with survives a planning in the background', async () => {
+    await startApp();
+    await addMedicine();
+    await closeApp();
+    setClock('08:20');
+    await refreshReminders({ rewrite: true });
+    expect(phone.deliver()).toMatchObject([{ content: { title: 'Time for the 08:00 dose' } }]);
+  });
+
+  test('a repeating one names no amount that will change, and no medicines that differ', async () => {
+    await startApp();
+    await change({ showNames: true });
+    await addMedicine({ steps: [{ fromDate: '2027-05-01', doseText: '2.5 mg' }] });
+    expect([first().content.body, buttonsOf(first())[0]]).toEqual(['Ramipril', 'Taken']);
+    await addMedicine({ name: 'Amoxicillin', ...WEEK });
+    expect([first().content.body, buttonsOf(first())]).toEqual([
+      'Open the app for details.',
+      ['Snooze 10 min'],
+    ]);
+  });
+
+  test('a medicine that must not be missed rings every 10 minutes until it is recorded', async () => {
+    await startApp();
+    await addMedicine({ mustNotMiss: true });
+    const shown = ringAt('08:35');
+    expect(phone.rung.map(({ at: when }) => when)).toEqual(
+      ['00', '10', '20', '30'].map((minute) => ms(`${TODAY} 08:${minute}`)),
+    );
+    await phone.press(shown.at(-1).identifier, 'taken');
+    await waitFor(() => expect(phone.shown.size).toBe(0));
+    expect(ringAt('23:00')).toEqual([]);
   });
 
   test('logging in the app takes the reminder off the screen, and its follow-up away', async () => {
@@ -116,7 +151,7 @@ describe('scheduling', () => {
   test('one refusal by the system costs no other reminder, is told, and is made up', async () => {
     await startApp();
     await change({ doses: false });
-    await addMedicine();
+    await addMedicine(WEEK);
     notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('busy'));
     await change({ doses: true });
     expect([ofKind('dose').length, useReminderStatus.getState().failed]).toEqual([6, true]);
@@ -141,7 +176,7 @@ describe('scheduling', () => {
     await closeApp();
     setClock('2027-04-15 12:00');
     await wake(account);
-    await waitFor(() => expect(ofKind('dose').at(-1).at).toBe(ms('2027-04-22 08:00')));
+    await waitFor(() => expect(ofKind('followUp').at(-1).at).toBe(ms('2027-04-22 08:30')));
   });
 });
 
@@ -165,14 +200,14 @@ describe('accounts', () => {
     await closeApp();
     setSession({ profile: owner, expired: false });
     await openApp(owner);
-    expect([ofKind('dose').length, await logs()]).toEqual([7, []]);
+    expect([ofKind('repeat').length, await logs()]).toEqual([1, []]);
   });
 
   test('signing out clears them; closing the app does not', async () => {
     const account = await startApp();
     await addMedicine();
     await closeApp();
-    expect(ofKind('dose')).toHaveLength(7);
+    expect(ofKind('repeat')).toHaveLength(1);
     await openApp(account);
     await forgetAccount(account.id);
     await closeApp();

@@ -1,20 +1,12 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { readStored, writeStored } from '../storage/stored';
-import type { Channel } from './message';
+import { isDoseChannelOff } from './channels';
 
 /** `unsupported`: a browser with no notifications at all. */
 export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 
 const ASKED = 'asked-for-notifications';
-
-/** Android lets the member turn off one kind of notification alone. */
-async function isDoseChannelOff(): Promise<boolean> {
-  if (Platform.OS !== 'android') return false;
-  const channels = await Notifications.getNotificationChannelsAsync();
-  const doses = channels.find(({ id }) => id === ('doses' satisfies Channel));
-  return doses?.importance === Notifications.AndroidImportance.NONE;
-}
 
 export async function readPermission(): Promise<Permission> {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();

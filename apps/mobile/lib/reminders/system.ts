@@ -1,10 +1,12 @@
+import type { PlatformLimits } from '@rare/core/rules/reminders/reminder-plan';
 import { SNOOZE_MINUTES } from '@rare/core/rules/reminders/reminders';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { remindersText } from '../../locales/reminders';
 import { currentLanguage } from '../i18n/text';
-import { CHANNELS, messageFromText, messageToText } from './message';
-import type { Held, DeviceMessage, PressAction, Press } from './message';
+import { CHANNEL_IDS, deleteOldChannels, setUpChannels } from './channels';
+import { messageFromText, messageToText, ringOf } from './message';
+import type { Held, DeviceMessage, PressAction, Press, Ring } from './message';
 
 const IS_IOS = Platform.OS === 'ios';
 /** iOS refuses a time that has passed by the time it looks. */
@@ -12,17 +14,12 @@ const IMMEDIATE_MS = 1000;
 const BUTTON_ACTIONS: PressAction[] = ['taken', 'skipped', 'snooze'];
 
 /** iOS keeps 64 and says nothing of the rest; one is left for a test. Android allows 500 alarms. */
-export const CAPACITY: number = IS_IOS ? 63 : 250;
+export const LIMITS: PlatformLimits = { capacity: IS_IOS ? 63 : 450, days: 366, canRepeat: true };
 
 /** Names the channels and buttons in the current language. */
 export async function prepare(): Promise<void> {
   const t = remindersText.in(currentLanguage());
-  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-  for (const channel of IS_IOS ? [] : CHANNELS) {
-    const importance = channel === 'updates' ? DEFAULT : HIGH;
-    const name = t(`${channel}Channel`);
-    await Notifications.setNotificationChannelAsync(channel, { name, importance });
-  }
+  if (!IS_IOS) await setUpChannels((channel) => t(`${channel}Channel`));
   // With the app killed, iOS passes a button on only by opening the app. Android runs a task.
   const button = (identifier: PressAction, buttonTitle: string) => ({
     identifier,
@@ -43,10 +40,28 @@ export async function prepare(): Promise<void> {
   }
 }
 
+/** Deleting a channel takes its notifications off the screen, so it waits until none is there. */
+export async function removeOldChannels(): Promise<void> {
+  if (!IS_IOS && (await shown()).size === 0) await deleteOldChannels();
+}
+
+function triggerOf({ at, repeat, channel }: DeviceMessage): Notifications.NotificationTriggerInput {
+  const { DAILY, WEEKLY, DATE } = Notifications.SchedulableTriggerInputTypes;
+  const channelId = CHANNEL_IDS[channel];
+  if (!repeat) {
+    return at > Date.now() + IMMEDIATE_MS ? { type: DATE, date: at, channelId } : { channelId };
+  }
+  const clock = { hour: Number(repeat.time.slice(0, 2)), minute: Number(repeat.time.slice(3)) };
+  // Both systems count Sunday as 1.
+  return repeat.weekday === null
+    ? { type: DAILY, ...clock, channelId }
+    : { type: WEEKLY, weekday: repeat.weekday + 1, ...clock, channelId };
+}
+
 /** Replaces any with the same id. One whose time has come is shown at once. */
 export async function schedule(message: DeviceMessage): Promise<void> {
-  const { id: identifier, title, body, at, channel: channelId, buttons } = message;
-  const urgent = channelId !== 'updates';
+  const { id: identifier, title, body, channel, buttons } = message;
+  const urgent = channel !== 'updates';
   await Notifications.scheduleNotificationAsync({
     identifier,
     content: {
@@ -60,10 +75,7 @@ export async function schedule(message: DeviceMessage): Promise<void> {
         priority: Notifications.AndroidNotificationPriority.HIGH,
       }),
     },
-    trigger:
-      at > Date.now() + IMMEDIATE_MS
-        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
-        : { channelId },
+    trigger: triggerOf(message),
   });
 }
 
@@ -78,20 +90,24 @@ function messageOf({ content }: Notifications.NotificationRequest): DeviceMessag
   return messageFromText(data.notice);
 }
 
-const held = (requests: Notifications.NotificationRequest[]): Held =>
-  new Map(requests.map((request) => [request.identifier, messageOf(request)]));
-
-export async function pending(): Promise<Held> {
-  return held(await Notifications.getAllScheduledNotificationsAsync());
+function ringFrom({ request, date }: Notifications.Notification): Ring | undefined {
+  const message = messageOf(request);
+  // iOS gives the time in seconds, and Android in milliseconds.
+  return message && ringOf(message, IS_IOS ? date * 1000 : date);
 }
 
-export async function shown(): Promise<Held> {
+export async function pending(): Promise<Held> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return new Map(requests.map((request) => [request.identifier, messageOf(request)]));
+}
+
+export async function shown(): Promise<Held<Ring>> {
   const presented = await Notifications.getPresentedNotificationsAsync();
-  return held(presented.map(({ request }) => request));
+  return new Map(presented.map((one) => [one.request.identifier, ringFrom(one)]));
 }
 
 export function pressOf(response: Notifications.NotificationResponse): Press | undefined {
-  const message = messageOf(response.notification.request);
+  const message = ringFrom(response.notification);
   const action = BUTTON_ACTIONS.find((name) => name === response.actionIdentifier) ?? 'open';
   return message && { message, action, opensApp: IS_IOS || action === 'open' };
 }

@@ -1,7 +1,7 @@
 import { remindersText } from '../../locales/reminders';
 import { useFeedback } from '../feedback';
 import { currentLanguage } from '../i18n/text';
-import type { DeviceMessage, Press } from './message';
+import { ringOf, type DeviceMessage, type Press } from './message';
 import type * as phone from './system';
 
 // A browser cannot schedule a notification, so the page keeps the list and a timer.
@@ -15,7 +15,8 @@ const listeners = new Set<(press: Press) => unknown>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function open(message: DeviceMessage): void {
-  for (const listener of listeners) listener({ message, action: 'open', opensApp: true });
+  const ring = ringOf(message, message.at);
+  for (const listener of listeners) listener({ message: ring, action: 'open', opensApp: true });
 }
 
 navigator.serviceWorker?.addEventListener('message', ({ data }) => {
@@ -64,7 +65,10 @@ function tick(): void {
   if (waits.length > 0) timer = setTimeout(tick, Math.min(LONGEST_WAIT_MS, ...waits));
 }
 
-export const CAPACITY: typeof phone.CAPACITY = 250;
+/** An open page plans again every hour, so the first week is enough. */
+export const LIMITS: typeof phone.LIMITS = { capacity: 250 };
+
+export const removeOldChannels: typeof phone.removeOldChannels = async () => undefined;
 
 export const prepare: typeof phone.prepare = async () => undefined;
 
@@ -83,7 +87,7 @@ export const dismiss: typeof phone.dismiss = async (id) => {
 export const pending: typeof phone.pending = async () => new Map(waiting);
 
 export const shown: typeof phone.shown = async () =>
-  new Map([...raised].map(([id, { message }]) => [id, message]));
+  new Map([...raised].map(([id, { message }]) => [id, ringOf(message, message.at)]));
 
 export const onPress: typeof phone.onPress = (listener) => {
   listeners.add(listener);

@@ -4,7 +4,7 @@ import type { DoseReminder, Reminder } from '@rare/core/rules/reminders/reminder
 import { remindersText } from '../../locales/reminders';
 import { dotted, FORMATS } from '../i18n/format';
 import type { PastReminder } from './history';
-import type { DeviceMessage } from './message';
+import { dosesLink, type DeviceMessage } from './message';
 
 /** A longer list of medicines may be cut off, and then Taken would mark unseen ones. */
 const LONGEST_CLEAR_BODY = 80;
@@ -17,31 +17,43 @@ export interface Reader {
   people: Map<string, string>;
 }
 
-type Words = Pick<DeviceMessage, 'title' | 'body' | 'channel' | 'buttons' | 'doses'>;
+type Words = Pick<DeviceMessage, 'title' | 'body' | 'channel' | 'buttons' | 'doses' | 'repeat'>;
+
+/** A repeating reminder can hold doses of several days. */
+const dayOfDoses = ({ doses, repeat, at }: DoseReminder): string =>
+  repeat ? dayOf(new Date(at)) : doses[0].date;
 
 function linkOf(reminder: Reminder): string {
   if (reminder.kind === 'visit') return `/visits/${reminder.visit.id}`;
   if (reminder.kind === 'refill') return `/medications/${reminder.medication.id}`;
-  return reminder.kind === 'lastCall' ? '/' : `/doses?date=${reminder.doses[0].date}`;
+  return reminder.kind === 'lastCall' ? '/' : dosesLink(dayOfDoses(reminder));
 }
 
-const namesOf = ({ doses }: DoseReminder): string =>
-  doses.map(({ name, doseText }) => `${name} ${doseText}`).join(', ');
+/** An amount that will change is left out of a reminder that outlasts the change. */
+const namesOf = ({ doses, repeat }: DoseReminder): string =>
+  doses
+    .map(({ name, doseText }) => (repeat?.same === 'medicines' ? name : `${name} ${doseText}`))
+    .join(', ');
 
 const personOf = ({ personId }: Reminder, { people }: Reader): string | null =>
   (personId && people.get(personId)) || null;
 
 function wordDoses(reminder: DoseReminder, { language, showNames }: Reader): Words {
   const t = remindersText.in(language);
-  const { kind, doses } = reminder;
+  const { kind, doses, repeat, personId } = reminder;
+  const date = dayOfDoses(reminder);
   const body = showNames ? namesOf(reminder) : t('medicines', { count: doses.length });
   const allNamed = showNames && body.length <= LONGEST_CLEAR_BODY;
+  const buttons = doses.length === 1 ? 'oneDose' : allNamed ? 'allDoses' : 'snoozeOnly';
   return {
     channel: 'doses',
     title: t(kind, { time: FORMATS[language].time(doses[0].dueAt) }),
-    body,
-    buttons: doses.length === 1 ? 'oneDose' : allNamed ? 'allDoses' : 'snoozeOnly',
-    doses: doses.map(({ medicationId, date, slot }) => ({ medicationId, date, slot })),
+    // Where the medicines differ from ring to ring, it cannot say what Taken would mark.
+    ...(repeat?.same === 'time'
+      ? { body: t('details'), buttons: 'snoozeOnly' }
+      : { body, buttons }),
+    doses: doses.map(({ medicationId, slot }) => ({ medicationId, date, slot })),
+    repeat: repeat && { personId, time: repeat.time, weekday: repeat.weekday },
   };
 }
 
@@ -63,7 +75,10 @@ function wordsOf(reminder: Reminder, reader: Reader): Words {
     }
     case 'refill': {
       const name = showNames ? reminder.medication.name : t('aMedicine');
-      const body = t('runsOut', { name, day: formats.date(reminder.runsOutOn) });
+      const { runsOutOn, left } = reminder.stock;
+      const body = runsOutOn
+        ? t('runsOut', { name, day: formats.date(runsOutOn) })
+        : t('littleLeft', { name, left: formats.number(left) });
       return { channel: 'doses', title: t('refill'), body };
     }
     case 'lastCall':
@@ -96,7 +111,8 @@ export function centerEntries(reminder: Reminder, reader: Reader): PastReminder[
     const subject = dotted(visit.hospitalName, visit.department);
     return [{ ...entry, kind: 'visit', subject, when: visit.at, recordIds: [visit.id] }];
   }
-  if (reminder.kind !== 'refill') return [];
-  const { medication, runsOutOn: when } = reminder;
+  if (reminder.kind !== 'refill' || !reminder.stock.runsOutOn) return [];
+  const { medication } = reminder;
+  const when = reminder.stock.runsOutOn;
   return [{ ...entry, kind: 'refill', subject: medication.name, when, recordIds: [medication.id] }];
 }

@@ -166,7 +166,7 @@ test('each toggle takes effect: the device’s on the plan, the others on the se
     await act(refreshReminders);
     return [...new Set(phone.upcoming().map(({ identifier }) => identifier.split(':')[0]))];
   };
-  expect(await kindsAfter('Follow-ups')).toEqual(['dose', 'visit', 'lastNotice']);
+  expect(await kindsAfter('Follow-ups')).toEqual(['repeat', 'visit']);
   expect(await kindsAfter('Dose reminders')).toEqual(['visit']);
   await kindsAfter('Show names on the lock screen');
   expect(phone.upcoming()[0].content.body).toBe('Sample Hospital');

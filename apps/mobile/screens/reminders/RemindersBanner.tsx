@@ -1,45 +1,32 @@
-import { DAY_MS } from '@rare/core/rules/local-time';
 import { useEffect, type ReactElement } from 'react';
 import { useRecordsAccount } from '../../lib/account/session';
 import { useText } from '../../lib/i18n/text';
-import { standingObstacle } from '../../lib/reminders/obstacles';
+import { exactAlarms } from '../../lib/reminders/exact-alarms';
+import { findObstacles } from '../../lib/reminders/obstacles';
 import { askForReminders, refreshPermission, usePermission } from '../../lib/reminders/permission';
-import { thingsToTell, useReminderStatus } from '../../lib/reminders/status';
+import { useReminderStatus } from '../../lib/reminders/status';
 import { openNotificationSettings } from '../../lib/reminders/system-permission';
 import { commonText } from '../../locales/common';
 import { remindersBannerText } from '../../locales/reminders-banner';
 import { Banner } from '../common/basics/Banner';
+import { BrowserBanner, CalendarBanner } from './BrowserBanners';
+import { ZoneBanner } from './ZoneBanner';
 
-const ZONE_BANNER_MS = 2 * DAY_MS;
+interface Props {
+  /** Leaves out what is only good to know. */
+  only?: 'problems';
+}
 
-const hours = (minutes: number): number => Math.round(minutes / 6) / 10;
 const retry = async (): Promise<void> =>
   (await import('../../lib/reminders/refresh')).refreshReminders();
 
-function ZoneBanner(): ReactElement | null {
-  const t = useText(remindersBannerText);
-  const { zone } = thingsToTell.useValue();
-  if (!zone || Date.now() - zone.at > ZONE_BANNER_MS) return null;
-  const gaps = zone.gaps.map(({ name, time, gapMinutes, usualMinutes }) =>
-    t('shortGap', { name, time, gap: hours(gapMinutes), usual: hours(usualMinutes) }),
-  );
-  return (
-    <Banner
-      kind={gaps.length > 0 ? 'warning' : 'info'}
-      icon="earth-asia"
-      message={[t('zone'), ...gaps, ...(gaps.length > 0 ? [t('askPharmacist')] : [])].join('\n')}
-      action={{ label: t('gotIt'), onPress: () => thingsToTell.set({ zone: null }) }}
-    />
-  );
-}
-
 /** The first thing that stands between the member and their reminders. */
-function ObstacleBanner(): ReactElement | null {
+function ObstacleBanner({ only }: Props): ReactElement | null {
   const t = useText(remindersBannerText);
   const common = useText(commonText);
   const { permission } = usePermission();
   const { wanted, failed } = useReminderStatus();
-  const obstacle = thingsToTell.useValue().obstacle && standingObstacle();
+  const { known } = exactAlarms();
 
   if (permission === 'denied') {
     const action = openNotificationSettings && {
@@ -56,29 +43,24 @@ function ObstacleBanner(): ReactElement | null {
     const action = { label: common('retry'), onPress: retry };
     return <Banner kind="danger" message={t('failed')} action={action} />;
   }
-  if (!permission || !wanted || !obstacle) return null;
-  const acknowledge = async (): Promise<void> => {
-    await obstacle.open?.();
-    thingsToTell.set({ obstacle: false });
-  };
-  return (
-    <Banner
-      kind={obstacle.open ? 'warning' : 'info'}
-      icon="bell"
-      message={t(permission === 'unsupported' ? permission : obstacle.name)}
-      action={{ label: t(obstacle.open ? 'openSetting' : 'gotIt'), onPress: acknowledge }}
-    />
-  );
+  if (!permission) return null;
+  const openSetting = findObstacles().find(({ name }) => name === 'exactAlarms')?.open;
+  if (wanted && openSetting && !known) {
+    const action = { label: t('openSetting'), onPress: openSetting };
+    return <Banner kind="warning" icon="bell" message={t('exactAlarms')} action={action} />;
+  }
+  return <BrowserBanner onlyProblems={only === 'problems'} />;
 }
 
 /** What the member needs to know about their reminders, if anything. For Home and Records. */
-export function RemindersBanner(): ReactElement | null {
+export function RemindersBanner({ only }: Props): ReactElement | null {
   const account = useRecordsAccount();
   useEffect(() => void refreshPermission().catch(() => undefined), []);
   if (!account) return null;
   return (
     <>
-      <ObstacleBanner />
+      <ObstacleBanner only={only} />
+      <CalendarBanner />
       <ZoneBanner />
     </>
   );

@@ -2,18 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
 import { setSession, SIGNED_OUT } from '../../lib/account/session';
+import { pressesHandled } from '../../lib/reminders/presses';
+import { sendTestReminder } from '../../lib/reminders/raise';
 import { refreshReminders } from '../../lib/reminders/refresh';
 import { accountKey, writeStored } from '../../lib/storage/stored';
 import { press, show } from '../../testing/app';
 import { phone } from '../../testing/phone-notifications';
-import {
-  addMedicine,
-  addVisit,
-  closeApp,
-  ringAt,
-  setClock,
-  startApp,
-} from '../../testing/reminders';
+import { addMedicine, addVisit, closeApp, ringAt, startApp } from '../../testing/reminders';
 import CheckRemindersScreen from './check';
 import { RemindersBanner } from './RemindersBanner';
 
@@ -46,22 +41,43 @@ describe('the banner', () => {
     expect(await screen.findByText(DENIED)).toBeTruthy();
   });
 
-  (IS_ANDROID ? test : test.skip)('leads to the exact-alarm setting once', async () => {
+  (IS_ANDROID ? test : test.skip)('stays until the exact-alarm setting is on', async () => {
+    phone.exactAlarms = false;
     await startApp();
     await addMedicine();
     show(<RemindersBanner />);
     await press('Open setting');
-    await waitFor(() => expect(screen.queryByText(/up to an hour late/)).toBeNull());
-    expect(startActivityAsync.mock.lastCall[0]).toBe(
-      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
-    );
+    await waitFor(() => expect(startActivityAsync).toHaveBeenCalled());
+    expect(screen.getByText(/drop to one a day/)).toBeTruthy();
+    phone.exactAlarms = true;
+    await press('Open setting');
+    await waitFor(() => expect(screen.queryByText(/drop to one a day/)).toBeNull());
+    // The alarms that were set without it are set again.
+    await act(refreshReminders);
+    expect(ringAt('08:00')).toHaveLength(1);
   });
+
+  (IS_ANDROID ? test : test.skip).each([true, false])(
+    'a test reminder takes it away only by coming on time: %s',
+    async (exactAlarms) => {
+      phone.exactAlarms = exactAlarms;
+      await startApp();
+      await addMedicine();
+      show(<RemindersBanner />);
+      await sendTestReminder();
+      const [{ identifier }] = ringAt('07:05');
+      await act(() => phone.press(identifier));
+      await act(pressesHandled);
+      expect(screen.queryAllByText(/drop to one a day/)).toHaveLength(exactAlarms ? 0 : 1);
+    },
+  );
 
   test('case 3: tells of a new time zone, and of a halved gap', async () => {
     const profile = await startApp();
     await addMedicine({ times: ['08:00', '20:00'] });
     await closeApp();
-    setClock('18:00');
+    ringAt('18:00');
+    phone.shown.clear();
     // The last plan was made eight hours to the west.
     setSession(SIGNED_OUT);
     const mark = { at: Date.now(), offset: new Date().getTimezoneOffset() + 8 * 60 };
@@ -85,20 +101,20 @@ describe('Check my reminders', () => {
     await act(addMedicine);
     await act(() => addVisit('2027-04-11 10:00'));
     await screen.findByText('8 reminders scheduled');
-    expect(screen.getByText(/They run out at 08:00 on 17 Apr/)).toBeTruthy();
+    expect(screen.getByText(/repeat with no end date, even if you never open/)).toBeTruthy();
     expect(screen.getByText('Visit on Sunday, 11 April at 10:00')).toBeTruthy();
     expect(screen.getAllByText('Ramipril 5 mg')).toHaveLength(3);
     await press('Show more');
-    expect(screen.getByText('Open the app to keep your reminders')).toBeTruthy();
+    expect(screen.getAllByText('Ramipril 5 mg')).toHaveLength(7);
 
     await press('Send a test reminder');
-    await screen.findByText('It arrives in 5 seconds.');
+    await screen.findByText(`It arrives in ${IS_ANDROID ? 60 : 5} seconds.`);
     await act(refreshReminders);
     expect(ringAt('07:30')).toMatchObject([{ content: { title: 'Test reminder' } }]);
   });
 
   test('leads to each setting that can be in the way', async () => {
-    Object.assign(phone, { permission: 'denied', backgroundAllowed: false });
+    Object.assign(phone, { permission: 'denied' });
     writeStored('asked-for-notifications', true);
     await startApp();
     show(<CheckRemindersScreen />);

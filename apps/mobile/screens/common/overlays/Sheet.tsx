@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusReturn } from '../../../lib/focus';
 import { useText } from '../../../lib/i18n/text';
@@ -13,6 +13,13 @@ import { useOpenSheets } from './open-sheets';
 import { Scroll } from '../forms/Scroll';
 import { Text } from '../basics/Text';
 import { Toast } from './ToastHost';
+
+/** Without it, iOS turns an iPhone's screen upright for a modal. */
+export const EVERY_ORIENTATION: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
 
 interface Props {
   title: string;
@@ -29,7 +36,7 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const t = useText(commonText);
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useWide();
   useFocusReturn();
   useEffect(() => {
@@ -41,12 +48,16 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={EVERY_ORIENTATION}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[pick(styles, 'scrim', { centred: wide }), { paddingTop: top + SPACE.xl }]}
+        style={[
+          pick(styles, 'scrim', { centred: wide }),
+          { paddingTop: top + SPACE.xl, paddingLeft: left, paddingRight: right },
+        ]}
       >
         <View
           aria-hidden

@@ -10,6 +10,7 @@ import { communityText } from '../../../locales/community';
 import { IconButton } from '../../common/basics/Button';
 import { Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+import { EVERY_ORIENTATION } from '../../common/overlays/Sheet';
 import { Photo } from './Photo';
 
 const ZOOM = 2.5;
@@ -25,7 +26,7 @@ export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
   const t = useText(communityText);
   const common = useText(commonText);
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [at, setAt] = useState(first);
   const [zoomed, setZoomed] = useState(false);
   const [room, setRoom] = useState({ width: 0, height: 0 });
@@ -54,10 +55,16 @@ export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={EVERY_ORIENTATION}
       aria-label={position}
       onRequestClose={onClose}
     >
-      <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+      <View
+        style={[
+          styles.page,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         <Inline style={styles.bar}>
           <Text variant="section" grow aria-live="polite">
             {position}

@@ -1,12 +1,13 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { toast } from '../../../lib/feedback';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { subjectOf } from '../../../lib/reminders/history';
-import type { DeviceMessage } from '../../../lib/reminders/message';
+import type { Ring } from '../../../lib/reminders/message';
 import { askForReminders, refreshPermission } from '../../../lib/reminders/permission';
-import { sendTestReminder, TEST_DELAY_SECONDS } from '../../../lib/reminders/raise';
+import { sendTestReminder } from '../../../lib/reminders/raise';
 import { useScheduled } from '../../../lib/reminders/scheduled';
 import { reminderSettings } from '../../../lib/reminders/settings';
 import { useReminderStatus } from '../../../lib/reminders/status';
@@ -23,14 +24,14 @@ import { Screen } from '../../frames/Screen';
 import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 import { RemindersBanner } from '../RemindersBanner';
-import { Obstacles } from './Obstacles';
+import { BrowserRemedies, Obstacles } from './Obstacles';
 
 const DAYS_AT_FIRST = 3;
 
-const isFollowUp = ({ id }: DeviceMessage): boolean => id.startsWith('followUp:');
-const dayOfMessage = ({ at }: DeviceMessage): string => dayOf(new Date(at));
+const isFollowUp = ({ id }: Ring): boolean => id.startsWith('followUp:');
+const dayOfMessage = ({ at }: Ring): string => dayOf(new Date(at));
 
-function Summary({ messages }: { messages: DeviceMessage[] }): ReactElement {
+function Summary({ messages }: { messages: Ring[] }): ReactElement {
   const t = useText(checkRemindersText);
   const formats = useFormats();
   const { runsOutAt } = useReminderStatus();
@@ -38,11 +39,12 @@ function Summary({ messages }: { messages: DeviceMessage[] }): ReactElement {
   const reminders = messages.filter((message) => !isFollowUp(message) && message.id !== 'lastCall');
   const last = reminders[reminders.length - 1];
   const end = last && new Date(runsOutAt ?? last.at);
+  const repeats = reminders.some(({ repeat }) => repeat);
+  const phrases = repeats ? (['someUntil', 'forEver'] as const) : (['until', 'complete'] as const);
   const sendTest = async (): Promise<void> => {
     await askForReminders();
     if ((await refreshPermission()) === 'denied') return toast(t('testBlocked'));
-    await sendTestReminder();
-    toast(t('testSent', { count: TEST_DELAY_SECONDS }));
+    toast(t('testSent', { count: await sendTestReminder() }));
   };
   return (
     <Card kind="hero">
@@ -52,7 +54,7 @@ function Summary({ messages }: { messages: DeviceMessage[] }): ReactElement {
         </Text>
         <Text>
           {end
-            ? t(runsOutAt ? 'until' : 'complete', {
+            ? t(phrases[runsOutAt ? 0 : 1], {
                 day: formats.date(end),
                 time: formats.time(end),
               })
@@ -65,14 +67,14 @@ function Summary({ messages }: { messages: DeviceMessage[] }): ReactElement {
   );
 }
 
-function ByDay({ messages }: { messages: DeviceMessage[] }): ReactElement | null {
+function ByDay({ messages }: { messages: Ring[] }): ReactElement | null {
   const t = useText(checkRemindersText);
   const common = useText(commonText);
   const formats = useFormats();
   const [all, setAll] = useState(false);
   const days = [...new Set(messages.map(dayOfMessage))];
   if (days.length === 0) return null;
-  const row = ({ id, at, title, body }: DeviceMessage): ReactElement => (
+  const row = ({ reminderId: id, at, title, body }: Ring): ReactElement => (
     <Inline key={id} accessible gap="md" align="flex-start" style={{ paddingVertical: SPACE.md }}>
       <Text bold tone="accent" style={{ flexShrink: 0, minWidth: 48 }}>
         {formats.time(new Date(at))}
@@ -117,6 +119,7 @@ export default function CheckRemindersScreen(): ReactElement {
         />
       )}
       <Loaded query={scheduled}>{(messages) => <Summary messages={messages} />}</Loaded>
+      {Platform.OS === 'web' && <BrowserRemedies />}
       <Obstacles />
       <ByDay messages={scheduled.data?.filter((message) => !isFollowUp(message)) ?? []} />
     </Screen>

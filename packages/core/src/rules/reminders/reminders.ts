@@ -7,6 +7,8 @@ import { visitReminderTime } from './visit-reminders';
 
 export const FOLLOW_UP_MINUTES = 30;
 export const SNOOZE_MINUTES = 10;
+/** How often a medicine that must not be missed is reminded of, until it is recorded or missed. */
+const INSIST_MINUTES = 10;
 const REFILL_TIME = '10:00';
 
 interface Timed {
@@ -18,16 +20,26 @@ interface Timed {
   personId: string | null;
 }
 
+/** How a reminder comes back after its first time, with no end. */
+export interface Repeat {
+  time: string;
+  /** Sunday is 0. Null is every day. */
+  weekday: number | null;
+  /** What holds for every ring: the medicines with their amounts, the medicines, or just the time. */
+  same: 'doses' | 'medicines' | 'time';
+}
+
 export interface DoseReminder extends Timed {
   kind: 'dose' | 'followUp' | 'snooze';
-  /** One person's unlogged doses of one minute. */
+  /** One person's unlogged doses of one minute. With `repeat`, the next of each that it rings for. */
   doses: [Dose, ...Dose[]];
+  repeat?: Repeat;
 }
 
 export type Reminder =
   | DoseReminder
   | (Timed & { kind: 'visit'; visit: Saved<'visit'> })
-  | (Timed & { kind: 'refill'; medication: Saved<'medication'>; runsOutOn: string })
+  | (Timed & { kind: 'refill'; medication: Saved<'medication'>; stock: Stock })
   | (Timed & { kind: 'lastCall' });
 
 export interface Snooze {
@@ -35,13 +47,16 @@ export interface Snooze {
   until: number;
 }
 
+export const doseReminderId = (personId: string | null, dueAt: Date): string =>
+  `dose:${personId ?? 'me'}:${dayOf(dueAt)}:${timeOf(dueAt)}`;
+
 /** One reminder for each person and minute that has an unlogged dose. */
 export function doseReminders(doses: Dose[]): DoseReminder[] {
   const reminders = new Map<string, DoseReminder>();
   for (const dose of doses) {
     if (dose.log) continue;
     const { personId, dueAt } = dose;
-    const id = `dose:${personId ?? 'me'}:${dayOf(dueAt)}:${timeOf(dueAt)}`;
+    const id = doseReminderId(personId, dueAt);
     const at = dueAt.getTime();
     const expiresAt = at + MISSED_AFTER_MS;
     const shared = reminders.get(id);
@@ -51,9 +66,21 @@ export function doseReminders(doses: Dose[]): DoseReminder[] {
   return [...reminders.values()];
 }
 
-export function followUpOf(reminder: DoseReminder): DoseReminder {
-  const at = reminder.at + FOLLOW_UP_MINUTES * MINUTE_MS;
-  return { ...reminder, id: `followUp:${reminder.id}`, kind: 'followUp', at };
+export function followUpOf(reminder: DoseReminder, minutes = FOLLOW_UP_MINUTES): DoseReminder {
+  const at = reminder.at + minutes * MINUTE_MS;
+  return { ...reminder, id: `followUp:${minutes}:${reminder.id}`, kind: 'followUp', at };
+}
+
+/** The follow-ups of a dose that must not be missed. A snooze takes the place of those it spans. */
+export function insistOn(reminder: DoseReminder, snoozes: Snooze[]): DoseReminder[] {
+  const count = MISSED_AFTER_MS / MINUTE_MS / INSIST_MINUTES - 1;
+  const ownSnoozes = snoozes.filter(({ doseIds }) =>
+    reminder.doses.some(({ id }) => doseIds.includes(id)),
+  );
+  const quietUntil = Math.max(...ownSnoozes.map(({ until }) => until + MINUTE_MS));
+  return Array.from({ length: count }, (_, index) =>
+    followUpOf(reminder, (index + 1) * INSIST_MINUTES),
+  ).filter(({ at }) => at > quietUntil);
 }
 
 /** The reminder again, for those of its doses that are still unlogged. */
@@ -82,10 +109,11 @@ export function remindersOfVisit(visit: Saved<'visit'>): Reminder[] {
 export function refillReminders(stock: Stock, regimens: Regimen[]): Reminder[] {
   const { medicationId, remindOn, runsOutOn } = stock;
   const medication = regimens.find((one) => one.medication.id === medicationId)?.medication;
-  if (!medication || !remindOn || !runsOutOn) return [];
+  if (!medication || !remindOn) return [];
   const at = momentOf(remindOn, REFILL_TIME).getTime();
-  const expiresAt = momentOf(runsOutOn).getTime() + DAY_MS;
+  // An as-needed medicine has no day on which it runs out.
+  const expiresAt = runsOutOn ? momentOf(runsOutOn).getTime() + DAY_MS : at + 7 * DAY_MS;
   const { personId } = medication;
   const id = `refill:${medicationId}:${remindOn}`;
-  return [{ id, kind: 'refill', at, expiresAt, personId, medication, runsOutOn }];
+  return [{ id, kind: 'refill', at, expiresAt, personId, medication, stock }];
 }
