@@ -7,6 +7,7 @@ type Service = (accountId: string) => () => void;
 /** None is loaded for a guest. */
 const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/account/profile')).keepProfileFresh,
+  async () => (await import('../lib/account/device-name')).keepDeviceNamed,
   async () => (await import('../lib/sync/service')).startSync,
   async () => (await import('../lib/reminders/service')).startReminders,
   async () => (await import('../lib/queries/withdrawn-shares')).watchWithdrawnShares,

@@ -53,6 +53,14 @@ export const settingsText = defineText('settings', {
   yourPassword: { en: 'Your password', ko: '비밀번호 확인' },
   thisDevice: { en: 'This device', ko: '이 기기' },
   otherDevice: { en: 'Unknown device', ko: '알 수 없는 기기' },
+  nameDevice: { en: 'Name this device', ko: '이 기기 이름 정하기' },
+  renameDevice: { en: 'Rename this device', ko: '이 기기 이름 바꾸기' },
+  deviceName: { en: 'Device name', ko: '기기 이름' },
+  deviceNameHint: {
+    en: 'Doses recorded here carry the name, such as “Mum” or “Grandma”, so that everyone on this account sees who gave them.',
+    ko: '‘엄마’, ‘할머니’처럼 이름을 정하면 이 기기에서 남긴 복약 기록에 함께 표시돼 누가 챙겼는지 알 수 있어요.',
+  },
+  deviceNamed: { en: 'Device name saved', ko: '기기 이름을 저장했어요' },
   deviceTimes: {
     en: 'Signed in {{since}} · last used {{used}}',
     ko: '{{since}} 로그인 · 마지막 사용 {{used}}',

@@ -56,13 +56,17 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
         state === 'taken' && (dose.state !== 'taken' || input.at !== toInstant(shown));
       if (isNewTime && !isAsking) {
         const found = await doubtsAbout(dose, at);
-        if (found.sentences.length > 0) return setAsked({ ...found, at });
+        if (found.sentences.length > 0) {
+          setAsked({ ...found, at });
+          return false;
+        }
       }
       const undo = dose.asNeeded
         ? await retimeUnplannedDose(dose, at)
         : await markDoses([dose], { state, at, reason });
       onClose();
       toastWithUndo(t(`did.${state}`, { name: dotted(whose, dose.name) }), undo);
+      return true;
     },
   });
   // A question is about one time, and is asked again of another.

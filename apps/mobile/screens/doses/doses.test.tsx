@@ -310,6 +310,8 @@ describe('the dose list', () => {
     await press('Ran out');
     await press('Save');
     await press(/Ramipril · Skipped · 5 mg · Ran out/);
+    // A correction of what was seen is no conflict.
+    expect((await listRecords('dose'))[0].rivals).toBeUndefined();
     await press('Remove this record');
     await screen.findByText('Missed');
   });

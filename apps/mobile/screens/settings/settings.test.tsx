@@ -1,7 +1,10 @@
 import { authErrors } from '@rare/core/contract/auth';
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../lib/account/session';
+import { keepDeviceNamed } from '../../lib/account/device-name';
+import { thisDevice } from '../../lib/account/this-device';
+import { setOnline } from '../../lib/api/connection';
 import { shareFile } from '../../lib/files/share-file';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
@@ -114,11 +117,32 @@ test('a new recovery code is shown', async () => {
   expect(await screen.findByText('ABCD-EFGH')).toBeOnTheScreen();
 });
 
+test('a device named offline signs logs at once, and tells the server once it can', async () => {
+  await signIn();
+  answer(settingsRoutes.devices, pageOf());
+  const stop = keepDeviceNamed();
+  const lost = answer(settingsRoutes.nameDevice, () => Promise.reject(new TypeError('offline')));
+  show(<DevicesScreen />);
+  await press(/^Name this device/);
+  await type('Device name', ' 엄마 ');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Rename this device, 엄마' });
+  expect(thisDevice().name).toBe('엄마');
+  await waitFor(() => expect(lost).toHaveBeenCalled());
+
+  const sent = answer(settingsRoutes.nameDevice, {});
+  await act(async () => setOnline(false));
+  await act(async () => setOnline(true));
+  await waitFor(() => expect(sentTo(sent)?.body).toEqual({ name: '엄마' }));
+  stop();
+});
+
 test('another device can be signed out', async () => {
   await signIn();
   const device = (id, name, current) => ({
     id,
     device: name,
+    name: current ? null : 'Grandma',
     current,
     createdAt: at,
     refreshedAt: at,
@@ -126,7 +150,7 @@ test('another device can be signed out', async () => {
   answer(settingsRoutes.devices, pageOf(device('a', 'iOS', true), device('b', 'Android', false)));
   const signOut = answer(settingsRoutes.signOutDevice, {});
   show(<DevicesScreen />);
-  await press('Sign out Android');
+  await press('Sign out Grandma · Android');
   await screen.findByText('That device is signed out');
   expect(sentTo(signOut).params).toEqual({ id: 'b' });
 });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { chosenDiseases, nickname, profile } from './account';
 import { email, linkToken, newPassword, phoneNumber, typedPassword } from './auth';
 import { defineErrors } from './errors';
-import { basedOnVersion, done, idParams, language } from './fields';
+import { basedOnVersion, done, idParams, language, optionalText } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -22,11 +22,15 @@ export const device = z.object({
   id: z.string(),
   /** The operating system's name, or empty. */
   device: z.string(),
+  /** What the member calls it. */
+  name: z.string().nullable(),
   current: z.boolean(),
   createdAt: z.string(),
   refreshedAt: z.string(),
 });
 export type Device = z.infer<typeof device>;
+
+export const deviceNaming = z.object({ name: optionalText(40) });
 
 export const consent = z.object({ version: z.string(), givenAt: z.string() });
 export type Consent = z.infer<typeof consent>;
@@ -78,6 +82,14 @@ export const settingsRoutes = {
     summary: 'The signed-in devices',
     query: pageQuery,
     response: pageOf(device),
+  }),
+  nameDevice: defineRoute({
+    method: 'PUT',
+    path: '/me/sessions/current',
+    access: 'account',
+    summary: 'Name the calling device, or take its name away',
+    body: deviceNaming,
+    response: done,
   }),
   signOutDevice: defineRoute({
     method: 'DELETE',

@@ -62,6 +62,8 @@ export const sessions = pgTable(
     /** The token before it, which a phone still holds if the last reply was lost. */
     previousHash: text(),
     device: text().notNull(),
+    /** What the member calls the device. */
+    name: text(),
     createdAt: instant().notNull(),
     refreshedAt: instant().notNull(),
   },

@@ -83,6 +83,14 @@ export async function viewerOfToken(ctx: Context, accessToken: string): Promise<
   return viewer;
 }
 
+export async function nameSession(
+  ctx: Context,
+  viewer: Viewer,
+  name: string | null,
+): Promise<void> {
+  await ctx.db.update(sessions).set({ name }).where(eq(sessions.id, viewer.sessionId));
+}
+
 async function endSessionsWhere(ctx: Context, condition: SQL | undefined): Promise<void> {
   const ended = await ctx.db.delete(sessions).where(condition).returning({ id: sessions.id });
   ctx.realtime.disconnect(ended.map((session) => `session:${session.id}`));

@@ -4,7 +4,7 @@ import { handle, type Handler } from '../../module';
 import { deleteAccount, exportAccount } from './leaving.service';
 import { confirmEmail, mailStatus, sendConfirmation, sendResetMail } from './mail.service';
 import { dropCookie } from './session-cookie';
-import { endSession } from './sessions.service';
+import { endSession, nameSession } from './sessions.service';
 import * as settings from './settings.service';
 
 export const settingsHandlers: Handler[] = [
@@ -23,6 +23,7 @@ export const settingsHandlers: Handler[] = [
   handle(settingsRoutes.devices, (ctx, { viewer, query }) =>
     settings.listDevices(ctx, viewer, query),
   ),
+  handle(settingsRoutes.nameDevice, (ctx, { viewer, body }) => nameSession(ctx, viewer, body.name)),
   handle(settingsRoutes.signOutDevice, (ctx, { viewer, params }) =>
     endSession(ctx, viewer.id, params.id),
   ),

@@ -115,12 +115,13 @@ export async function listDevices(
   query: PageQuery,
 ): Promise<Page<Device>> {
   const paging = keyset([sessions.createdAt, sessions.id], query);
-  const { id, device, createdAt, refreshedAt } = sessions;
+  const { id, device, name, createdAt, refreshedAt } = sessions;
   const rows = await paging.rows(
     ctx.db
       .select({
         id,
         device,
+        name,
         createdAt,
         refreshedAt,
         current: eq(id, viewer.sessionId).mapWith(Boolean),

@@ -63,6 +63,22 @@ test('a new password needs the old one, and signs the other devices out', async 
   expect((await signIn('a new long phrase')).accessToken).toBeTruthy();
 });
 
+test('a device names itself alone, and the others see the name', async () => {
+  const { call, signIn } = await member();
+  const other = api.withToken((await signIn()).accessToken);
+  const name = (typed) => other.call(settingsRoutes.nameDevice, { body: { name: typed } });
+  const namesOf = async (current) =>
+    (await call(settingsRoutes.devices, { query: {} })).items
+      .filter((device) => device.current === current)
+      .map((device) => device.name);
+  await name(' 할머니 ');
+  expect(await namesOf(false)).toEqual(['할머니']);
+  expect(await namesOf(true)).toEqual([null]);
+  expect((await refusal(name('x'.repeat(41)))).fields).toHaveProperty('name');
+  await name('');
+  expect(await namesOf(false)).toEqual([null]);
+});
+
 test('only its owner can sign a device out', async () => {
   const owner = await member();
   const stranger = await member();

@@ -57,6 +57,7 @@ function accountRows({ people: { owner }, things }: World): Row[] {
     ['PUT /me/password', ACCOUNTS, { body: { currentPassword, password } }],
     ['POST /me/recovery-code', ACCOUNTS, { body: { currentPassword } }],
     ['GET /me/sessions', ACCOUNTS],
+    ['PUT /me/sessions/current', ACCOUNTS, { body: { name: '할머니' } }],
     ['DELETE /me/sessions/:id', OWNER, at(things.session), { silent: true }],
     ['GET /me/consents', ACCOUNTS],
     ['GET /me/export', ACCOUNTS],

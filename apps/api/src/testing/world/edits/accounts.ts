@@ -30,6 +30,7 @@ export default () => [
   ...exempt(
     SETS_A_STATE,
     'PUT /me/onboarding',
+    'PUT /me/sessions/current',
     'POST /notifications/:id/read',
     'POST /notifications/read-all',
     'PUT /notifications/settings/:type',
