@@ -171,6 +171,22 @@ test('a taken name is marked beside its field, and what was typed stays', async 
   expect(screen.getByDisplayValue('Together.')).toBeTruthy();
 });
 
+test('a corrected retry of a request replaces the first, once its asker agrees', async () => {
+  const ask = answer(requests.ask, ({ body }) => {
+    answer(requests.mine, pageOf({ ...REQUEST, id: body.id }));
+    return body.version === REQUEST.version ? REQUEST : Promise.reject(errors.id_taken());
+  });
+  show(<RegisterScreen />);
+  await type('Name', 'Fabry Families');
+  await type('Description', 'Corrected.');
+  await type('Note to the editors', 'I chair it.');
+  await press('Send request');
+  await press('Replace it');
+  await waitFor(() => expect(ask).toHaveBeenCalledTimes(2));
+  const [first, second] = ask.mock.calls.map(([{ body }]) => body);
+  expect(second).toEqual({ ...first, version: REQUEST.version });
+});
+
 test('an editor declines a request with a reason', async () => {
   answer(requests.waiting, pageOf(REQUEST));
   answer(associationRoutes.withEditors, pageOf(associationOf(null)));

@@ -67,7 +67,12 @@ const stored = (overrides = {}) => ({
   lead: null,
   ...overrides,
 });
-const echo = ({ body: { version, ...content } }) => stored({ content, version: version + 1 });
+const echo = ({ body: { version, ...content } }) =>
+  stored({
+    content,
+    version: version + 1,
+    ...(content.diseaseIds.length === 0 && { diseases: [] }),
+  });
 
 const unreachable = () => {
   throw errors.unreachable();

@@ -1,3 +1,4 @@
+import { errors } from '@rare/core/contract/errors';
 import {
   applicationRoutes,
   programmeErrors,
@@ -115,6 +116,27 @@ test('a manager who accepts past the last place is told what to do', async () =>
   await press('Send decision');
   await screen.findByText(/^Every place is taken\. Add places/);
   expect(sentTo(decide).body).toEqual({ status: 'accepted', message: 'Welcome.', version: 1 });
+});
+
+test('an application that changed after it was read is shown again before it is accepted', async () => {
+  answer(programmeRoutes.get, programmeFor('manager'));
+  const read = { ...APPLICATION, nickname: 'maple' };
+  answer(applicationRoutes.received, pageOf(read));
+  const decide = answer(applicationRoutes.decide, ({ body }) =>
+    body.version === 2 ? read : Promise.reject(errors.edit_conflict()),
+  );
+  show(<ReviewScreen programmeId={programmeId} />);
+  await press('Accept maple');
+  await type('Message to the applicant', 'Welcome.');
+  answer(applicationRoutes.received, pageOf({ ...read, formText: 'Next door.', version: 2 }));
+  await press('Send decision');
+  await screen.findByText(/^This has changed since you opened it/);
+  await screen.findByText('Next door.');
+  await press('Accept maple');
+  await press('Send decision');
+  await waitFor(() =>
+    expect(sentTo(decide).body).toEqual({ status: 'accepted', message: 'Welcome.', version: 2 }),
+  );
 });
 
 test('a new programme needs its text and deadline, and an edit can lift the limit', async () => {

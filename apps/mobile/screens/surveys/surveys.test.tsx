@@ -244,3 +244,15 @@ test('results explain their rule, show a trend, and export with the byte order m
     expect(shareFile).toHaveBeenCalledWith('survey-results.csv', 'text/csv', bytes),
   );
 });
+
+test('the draft of a duplicate does not open under a new round', async () => {
+  answer(surveyRoutes.get, surveyFor('manager', { status: 'closed' }));
+  const copy = show(<CopySurveyScreen surveyId={surveyId} />);
+  await type('Title', 'A copy');
+  copy.unmount();
+  const round = show(<CopySurveyScreen surveyId={surveyId} as="round" />);
+  await screen.findByDisplayValue('Daily life');
+  round.unmount();
+  show(<CopySurveyScreen surveyId={surveyId} />);
+  await screen.findByDisplayValue('A copy');
+});

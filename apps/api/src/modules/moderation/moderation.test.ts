@@ -111,6 +111,9 @@ test('a suspension stops writing until it ends or is lifted', async () => {
     editor.call(routes.suspend, { params: { id }, body: { days: 7, reason: 'Adverts' } });
   expect((await refusal(suspend(randomUUID()))).status).toBe(404);
   await suspend(member.id);
+  const logged = await log();
+  await suspend(member.id);
+  expect(await log(), 'after a retry').toEqual(logged);
   expect((await refusal(write(member))).code).toBe('posting_suspended');
   expect((await refusal(say(member, post))).code).toBe('posting_suspended');
   expect((await cheer(member, post)).cheered).toBe(true);
