@@ -1,10 +1,11 @@
-import { doseId, medication, schedule } from '../contract/records/medications';
+import { doseId, doseLog, medication, schedule } from '../contract/records/medications';
 import { scheduleChange } from '../contract/records/schedule-changes';
 import { momentOf } from '../rules/local-time';
 import {
   currentSchedule,
   firstSchedule,
   latestSchedule,
+  regimensOf,
   revisedSchedule,
   slotsFor,
 } from '../rules/medications/regimen';
@@ -65,4 +66,20 @@ export function writesOf({ medication: { id, ...body }, schedules, logs }) {
     ),
     ...logs.map((log) => ({ kind: 'dose', id: doseId(log), body: log })),
   ];
+}
+
+/** What a device reads back once it holds the records of all these copies of one regimen. */
+export function stored(...copies) {
+  const writes = new Map(copies.flatMap(writesOf).map((write) => [write.id, write]));
+  const saved = (wanted, schema) =>
+    [...writes.values()]
+      .filter(({ kind }) => kind === wanted)
+      .map(({ id, body }) => ({ ...schema.parse(body), id }));
+  const [regimen] = regimensOf(
+    saved('medication', medication),
+    saved('schedule', schedule),
+    saved('scheduleChange', scheduleChange),
+    saved('dose', doseLog),
+  );
+  return regimen;
 }

@@ -1,11 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { medicationInput } from '../../contract/records/medication-forms';
 import { schedule } from '../../contract/records/medications';
-import { at, logged, regimenOf } from '../../testing/regimens';
-import { editedRegimen } from './medication-edits';
-import { stepsCrossMidnight, stepsWith } from './steps';
-import { latestSchedule } from './regimen';
-import { dosesBetween } from './schedule';
+import { at, changed, logged, regimenOf } from '../../testing/regimens';
+import { editedRegimen, isDoseUnused, keptAnchor } from './medication-edits';
+import {
+  likelyStepDate,
+  startPassesStep,
+  stepIssues,
+  stepsCrossMidnight,
+  stepsWith,
+} from './steps';
+import { guidanceOf } from './guidance';
+import { currentSchedule, latestSchedule, stateSince } from './regimen';
+import { dosesBetween, nextDose } from './schedule';
 
 function edited(regimen, when, change) {
   const form = { ...regimen.medication, ...latestSchedule(regimen), stock: null, ...change };
@@ -75,4 +82,77 @@ describe('case 8: a time that moves across midnight is still one dose a night', 
     const sundays = regimenOf('2027-04-01 12:00', { times: ['23:30'], rhythm });
     expect(dueTimes(edited(sundays, '2027-04-10 12:00', { times: ['00:30'] }))).toBe('11 00:30');
   });
+});
+
+describe('a planned step', () => {
+  const course = regimenOf('2027-04-01', { startDate: '2027-04-20', endDate: '2027-04-30' });
+  const plan = latestSchedule(course);
+  const issueOn = (fromDate) =>
+    stepIssues(plan, { fromDate, doseText: '2 mg', times: null }, '2027-04-01')?.fromDate;
+
+  it('is offered and accepted only between the start and the end', () => {
+    expect(likelyStepDate(plan, '2027-04-01')).toBe('2027-04-27');
+    expect(likelyStepDate(plan, '2027-04-27')).toBe('2027-04-30');
+    expect(['2027-04-08', '2027-04-20', '2027-04-21', '2027-05-01'].map(issueOn)).toEqual([
+      'step_before_start',
+      'step_before_start',
+      undefined,
+      'step_after_end',
+    ]);
+    const steps = [{ fromDate: '2027-04-25' }];
+    expect(startPassesStep({ ...plan, steps }, '2027-04-25')).toBe(true);
+    expect(startPassesStep({ ...plan, steps }, '2027-04-24')).toBe(false);
+  });
+
+  it('is neither announced nor reached once the end has moved before it', () => {
+    const steps = [{ fromDate: '2027-04-25', doseText: '2 mg' }];
+    const cut = changed(course, '2027-04-02', { steps, endDate: '2027-04-24' });
+    expect(guidanceOf({ regimens: [cut], stocks: [], visits: [] }, at('2027-04-24'))).toEqual([]);
+    expect(currentSchedule(cut, '2027-04-26').doseText).toBe('5 mg');
+  });
+});
+
+it('knows a typed dose that no time would take', () => {
+  const times = ['08:00', '20:00'];
+  const amounts = [{ doseText: '10 mg' }, { doseText: '5 mg' }];
+  const slots = times.map((time, index) => ({ slot: time, time, amount: amounts[index] }));
+  const before = { doseText: '10 mg', slots };
+  const unused = (doseText, given = amounts) =>
+    isDoseUnused({ doseText, times, amounts: given }, before);
+  expect([unused('8 mg'), unused('5 mg'), unused('10 mg')]).toEqual([true, true, false]);
+  expect(unused('8 mg', [null, amounts[1]])).toBe(false);
+  expect(unused('8 mg', [{ doseText: '8 mg' }, amounts[1]])).toBe(false);
+});
+
+describe('“A late dose moves the next”', () => {
+  const series = (every, unit, anchor) =>
+    regimenOf('2027-01-01', {
+      rhythm: { type: 'interval', every, unit, anchor, lateMovesNext: false },
+    });
+  const set = (regimen, when, lateMovesNext) => {
+    const rhythm = { ...latestSchedule(regimen).rhythm, lateMovesNext };
+    return changed(regimen, when, {
+      rhythm: { ...rhythm, anchor: keptAnchor(regimen, rhythm, at(when)) },
+    });
+  };
+  const late = (regimen) => logged(regimen, '2027-01-12 08:00', { when: '2027-01-15 10:00' });
+  const nextOn = (regimen, when) => nextDose(regimen, at(when)).date;
+
+  it('counts from a missed infusion, whether it is ticked before or after recording it', () => {
+    const infusion = series(2, 'week', '2027-01-12');
+    expect(nextOn(late(set(infusion, '2027-01-14', true)), '2027-01-16')).toBe('2027-01-29');
+    const ticked = set(late(infusion), '2027-01-16', true);
+    expect(nextOn(ticked, '2027-01-16')).toBe('2027-01-29');
+    expect(nextOn(set(ticked, '2027-01-17', false), '2027-01-17')).toBe('2027-01-29');
+  });
+
+  it('leaves a monthly series on the 31st', () => {
+    const ticked = set(series(1, 'month', '2027-01-31'), '2027-02-10', true);
+    expect(nextOn(ticked, '2027-03-01')).toBe('2027-03-31');
+  });
+});
+
+it('keeps the day of a stop through later edits', () => {
+  const stopped = changed(dailyAt('08:00'), '2027-04-05', { state: 'stopped' });
+  expect(stateSince(edited(stopped, '2027-04-10', { times: ['09:00'] }))).toBe('2027-04-05');
 });

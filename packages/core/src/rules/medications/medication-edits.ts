@@ -12,6 +12,7 @@ import { openDoses } from './schedule';
 
 /** Times this far apart on the clock are at most four hours apart by way of midnight. */
 export const ACROSS_MIDNIGHT_MINUTES = 20 * 60;
+const SAME_DOSE_MINUTES = 4 * 60;
 const HALF_DAY_MINUTES = 12 * 60;
 
 function withVersion(regimen: Regimen, version: Version): Regimen {
@@ -108,10 +109,27 @@ function onItsNight(moved: Slot, regimen: Regimen, now: Date): Slot {
   return { ...moved, slot: `${moved.time}@${firstDay}`, firstDay };
 }
 
+/** A time that is removed and added again near the same hour is one dose, and is not offered twice. */
+function underFormerNames(slots: Slot[], before: Slot[], { schedules }: Regimen): Slot[] {
+  const former = schedules.flatMap((version) => version.slots).reverse();
+  const inUse = new Set([...before, ...slots].map(({ slot }) => slot));
+  return slots.map((added) => {
+    if (before.some(({ slot }) => slot === added.slot)) return added;
+    const was = former.find(
+      ({ slot, time }) =>
+        (slot === added.slot || !inUse.has(slot)) &&
+        Math.abs(minutesOf(time) - minutesOf(added.time)) <= SAME_DOSE_MINUTES,
+    );
+    if (was) inUse.add(was.slot);
+    return { ...added, slot: was?.slot ?? added.slot };
+  });
+}
+
 /** The regimen as the edit form would leave it. */
 export function editedRegimen(regimen: Regimen, input: MedicationInput, now: Date): Regimen {
   const before = currentSchedule(regimen, dayOf(now));
   const change = planOf(input, before);
+  change.slots = underFormerNames(change.slots, before.slots, regimen);
   const isNightly = ({ rhythm, startDate }: typeof change): boolean =>
     rhythm.type === 'daily' && startDate <= dayOf(now);
   if (isNightly(before) && isNightly(change))

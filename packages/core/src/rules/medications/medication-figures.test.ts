@@ -3,9 +3,9 @@ import { at, changed, logged, regimenOf } from '../../testing/regimens';
 import { adherenceByDay, adherenceByMedication, adherenceOf } from './adherence';
 import { doseChanges } from './dose-changes';
 import { guidanceOf } from './guidance';
-import { slotsFor } from './regimen';
+import { latestSchedule, slotsFor } from './regimen';
 import { dosesBetween } from './schedule';
-import { stockOf } from './stock';
+import { countOf, plannedUses, stockOf, usedSince, withUnits } from './stock';
 
 describe('adherence', () => {
   const doses = (counts) =>
@@ -84,6 +84,52 @@ describe('stock', () => {
       low: false,
     });
     expect(stockOf(regimen, 1, 3, now)).toMatchObject({ left: 0, daysLeft: 0, low: true });
+  });
+
+  it('asks what each planned step uses, and then foresees the end of 80 tablets', () => {
+    const steps = [
+      { fromDate: '2027-01-06', doseText: '6 tablets' },
+      { fromDate: '2027-01-11', doseText: '4 tablets' },
+    ];
+    const taper = regimenOf('2027-01-01', { doseText: '8 tablets', steps, endDate: '2027-01-20' });
+    const uses = plannedUses(latestSchedule(taper));
+    const unitsByStep = Object.fromEntries(uses.map((use) => [use.key, parseInt(use.doseText)]));
+    const told = withUnits(taper, { unitsPerDose: 8, unitsByStep }, now);
+    expect(stockOf(told, 80, 0, now).runsOutOn).toBe('2027-01-13');
+  });
+
+  it('takes two for a two-tablet dose that was missed before the first count', () => {
+    const counted = withUnits(regimenOf('2027-01-01'), { unitsPerDose: 2 }, at('2027-01-02 12:00'));
+    expect(logged(counted, '2027-01-02 08:00', { when: '2027-01-02 13:00' }).logs[0].units).toBe(2);
+  });
+
+  it('takes a dose of the count’s own minute only if it was recorded after it', () => {
+    const before = regimenOf('2027-01-01');
+    const after = logged(before, '2027-01-01 08:00');
+    const halfPast = new Date(at('2027-01-01 08:00').getTime() + 30_000);
+    const used = (known) => usedSince(countOf(known, 10, 0, halfPast), after.logs);
+    expect([used(before), used(after)]).toEqual([1, 0]);
+  });
+
+  it('does not count today among the days left once its doses are taken', () => {
+    const twice = regimenOf('2027-01-01', { times: ['08:00', '20:00'] });
+    const taken = logged(logged(twice, '2027-01-01 08:00'), '2027-01-01 20:00');
+    expect(stockOf(taken, 2, 0, at('2027-01-01 21:00')).daysLeft).toBe(1);
+  });
+
+  it('adds thirds up to a whole', () => {
+    expect(stockOf(regimenOf('2027-01-01', { unitsPerDose: 2 / 3 }), 2, 0, now).daysLeft).toBe(3);
+  });
+
+  it('warns of an as-needed medicine by what is left', () => {
+    const isLow = (left, given) =>
+      stockOf(regimenOf('2027-01-01', { rhythm: { type: 'asNeeded' }, ...given }), left, 0, now)
+        .low;
+    expect([isLow(3), isLow(2), isLow(5, { warnAtUnits: 5 })]).toEqual([false, true, true]);
+    expect([isLow(0, { warnAtUnits: null }), isLow(0, { refillLeadDays: null })]).toEqual([
+      false,
+      false,
+    ]);
   });
 
   it('follows a taper, and needs no refill for a course that it covers', () => {
