@@ -45,6 +45,8 @@ export const homeText = defineText('home', {
     en: 'Runs out: {{day}} · Record a refill',
     ko: '{{day}} 소진 예정',
   },
+  'fewLeft.title': { en: '{{name}} is running out', ko: '{{name}}, 얼마 남지 않았어요' },
+  'fewLeft.caption': { en: '{{left}} left · Record a refill', ko: '남은 수량 {{left}}' },
   'step.title': { en: '{{name}} changes to {{dose}}', ko: '{{name}} 용량 변경: {{dose}}' },
   'step.caption': { en: '{{day}}, as you planned', ko: '{{day}}부터 바뀌어요' },
   'visit.title': { en: 'Prepare for your visit', ko: '진료를 준비해 볼까요' },

@@ -1,5 +1,5 @@
 import { errors } from '@rare/core/contract/errors';
-import type { RecordWrite } from '@rare/core/contract/records/kinds';
+import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
 import type {
   MedicationInput,
   StepInput,
@@ -19,38 +19,35 @@ import { currentSchedule, type Plan, type Regimen } from '@rare/core/rules/medic
 import { startPassesStep, stepIssues, stepsWith } from '@rare/core/rules/medications/steps';
 import { countOf, warningLevel, withUnits } from '@rare/core/rules/medications/stock';
 import { newId } from '../ids';
-import type { Undo } from './doses';
+import { oneAtATime } from '../turns';
 import { loadCurrentRegimens } from './regimens';
-import { listRecords, saveRecords } from './store';
+import { listRecords, saveRecords, type Undo } from './store';
+
+type Write = RecordWrite | RecordEdit;
 
 /** The writes that turn the regimen that the member saw into what they made of it. */
-function writesBetween(before: Regimen | undefined, after: Regimen): RecordWrite[] {
-  const writes = after.schedules
-    .slice(before?.schedules.length ?? 0)
-    .map(
-      (body) =>
-        ({ kind: body.changed ? 'scheduleChange' : 'schedule', id: newId(), body }) as RecordWrite,
-    );
-  const { medication } = after;
-  if (!isSame(medication, before?.medication))
-    writes.push({ kind: 'medication', id: medication.id, body: medication });
-  return writes;
+function writesBetween(before: Regimen, after: Regimen): Write[] {
+  const { medication: from } = before;
+  const changes = after.schedules
+    .slice(before.schedules.length)
+    .map((body) => ({ kind: 'scheduleChange', id: newId(), body }) as Write);
+  if (isSame(from, after.medication)) return changes;
+  return [...changes, { kind: 'medication', id: from.id, from, to: after.medication }];
 }
 
 function countWrite(regimen: Regimen, units: number, added: number): RecordWrite {
   return { kind: 'refill', id: newId(), body: countOf(regimen, units, added, new Date()) };
 }
 
-async function save(writes: RecordWrite[]): Promise<Undo> {
-  if (writes.length === 0) return async () => undefined;
-  await saveRecords(writes);
-  return async () => void (await save(writes.map((write) => ({ ...write, body: null }))));
-}
-
 export async function addMedication(input: MedicationInput): Promise<Regimen> {
   const regimen = newRegimen(newId(), input, new Date());
   const count = input.stock === null ? [] : [countWrite(regimen, input.stock, 0)];
-  await save([...writesBetween(undefined, regimen), ...count]);
+  const { medication, schedules } = regimen;
+  await saveRecords([
+    { kind: 'medication', id: medication.id, body: medication },
+    { kind: 'schedule', id: newId(), body: schedules[0] },
+    ...count,
+  ]);
   return regimen;
 }
 
@@ -59,18 +56,22 @@ export async function editMedication(seen: Regimen, input: MedicationInput): Pro
   const now = new Date();
   if (startPassesStep(currentSchedule(seen, dayOf(now)), input.startDate))
     throw errors.invalid_input({ startDate: 'start_after_step' });
-  await save(writesBetween(seen, editedRegimen(seen, input, now)));
+  await saveRecords(writesBetween(seen, editedRegimen(seen, input, now)));
 }
 
+const inTurn = oneAtATime();
+
 /** Changes the medication as it is stored now, since a screen may be a save behind. */
-async function change(
+function change(
   medicationId: string,
   edit: (regimen: Regimen, now: Date) => Regimen,
 ): Promise<Undo> {
-  const now = new Date();
-  const [regimen] = await loadCurrentRegimens(now, { medicationId });
-  if (!regimen) throw errors.not_found();
-  return save(writesBetween(regimen, edit(regimen, now)));
+  return inTurn(async () => {
+    const now = new Date();
+    const [regimen] = await loadCurrentRegimens(now, { medicationId });
+    if (!regimen) throw errors.not_found();
+    return saveRecords(writesBetween(regimen, edit(regimen, now)));
+  });
 }
 
 /** Pauses, resumes or stops from the next unlogged dose. Undoing it leaves no trace. */
@@ -98,7 +99,7 @@ export function removeStep(medicationId: string, removed: Step): Promise<Undo> {
 
 /** Confirms the result of the clashing changes in `seen`, and of none that has arrived since. */
 export function confirmSchedule(seen: Regimen): Promise<Undo> {
-  return save(writesBetween(seen, confirmed(seen, new Date())));
+  return saveRecords(writesBetween(seen, confirmed(seen, new Date())));
 }
 
 /** Saves the stock form. `known` is what the app had worked out, which needs no new count. */
@@ -110,26 +111,15 @@ export async function saveStock(seen: Regimen, input: StockInput, known?: number
   const medication = { ...seen.medication, refillLeadDays, ...(isNewLevel && { warnAtUnits }) };
   const after = { ...dosed, medication };
   const count = added > 0 || left !== known ? [countWrite(seen, left + added, added)] : [];
-  await save([...writesBetween(seen, after), ...count]);
-}
-
-async function erasures(
-  kind: 'schedule' | 'scheduleChange' | 'dose' | 'refill',
-  subject: string,
-): Promise<RecordWrite[]> {
-  return (await listRecords(kind, { subject })).map(({ id }) => ({ kind, id, body: null }));
+  await saveRecords([...writesBetween(seen, after), ...count]);
 }
 
 export async function stopTrackingStock(medicationId: string): Promise<Undo> {
   const counts = await listRecords('refill', { subject: medicationId });
-  await save(counts.map(({ id }) => ({ kind: 'refill', id, body: null })));
-  return async () =>
-    void (await save(counts.map((body) => ({ kind: 'refill', id: body.id, body }))));
+  return saveRecords(counts.map(({ id }) => ({ kind: 'refill', id, body: null })));
 }
 
 /** Erases a medication with its whole history, here and on every device. */
 export async function deleteMedication(id: string): Promise<void> {
-  const kinds = ['schedule', 'scheduleChange', 'dose', 'refill'] as const;
-  const history = await Promise.all(kinds.map((kind) => erasures(kind, id)));
-  await save([{ kind: 'medication', id, body: null }, ...history.flat()]);
+  await saveRecords([{ kind: 'medication', id, body: null }]);
 }

@@ -2,8 +2,9 @@ import { daysBetween } from '@rare/core/rules/local-time';
 import { nextDose } from '@rare/core/rules/medications/schedule';
 import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { signIn } from '../../testing/app';
-import { add } from '../../testing/care-records';
+import { add, setClock } from '../../testing/care-records';
 import { loadDoses, logDoses } from './doses';
+import { saveStock } from './medications';
 import { loadCurrentRegimens, loadStocks } from './regimens';
 import { listRecords, saveRecords } from './store';
 
@@ -11,6 +12,7 @@ const NOW = at('2027-04-10 12:00');
 const takenOn = (regimen, days) => days.reduce((all, day) => logged(all, `${day} 08:00`), regimen);
 
 beforeEach(() => signIn());
+afterEach(() => jest.useRealTimers());
 
 it('places a moved infusion from one earlier log', async () => {
   const rhythm = {
@@ -37,6 +39,17 @@ it('takes from the latest count only what was taken after it', async () => {
   };
   expect(await count('2027-03-01 07:00', 9)).toBe(0);
   expect(await count('2027-04-05 09:00', 20)).toBe(14);
+});
+
+it('takes a dose that is recorded in the minute of a recount, but not one from before it', async () => {
+  setClock('2027-04-10', '08:00');
+  const regimen = logged(regimenOf('2027-04-09', { unitsPerDose: 0.5 }), '2027-04-10 08:00');
+  await saveRecords(writesOf(regimen));
+  await saveStock(regimen, { left: 10, added: 0, unitsPerDose: 0.5, refillLeadDays: 7 });
+  await saveRecords(
+    writesOf(logged(regimen, '2027-04-09 08:00', { when: '2027-04-10 08:00' })).slice(-1),
+  );
+  expect((await loadStocks(await loadCurrentRegimens(NOW), NOW))[0].left).toBe(9.5);
 });
 
 it('logs a dose by its key once, and leaves a logged or withdrawn one alone', async () => {

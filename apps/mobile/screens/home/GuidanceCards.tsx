@@ -19,6 +19,7 @@ import { useDoseWords } from '../doses/use-dose-words';
 const ICONS = {
   overdue: 'calendar-xmark',
   stock: 'prescription-bottle',
+  fewLeft: 'prescription-bottle',
   step: 'stairs',
   visit: 'clipboard-question',
 } as const;
@@ -48,7 +49,8 @@ export function GuidanceCards(): ReactElement | null {
     <Rows>
       {cards.map((card) => {
         const dose = card.kind === 'step' ? card.doseText : '';
-        const values = { name: card.name, day: formats.day(card.date), dose };
+        const left = card.kind === 'fewLeft' ? formats.number(card.left) : '';
+        const values = { name: card.name, day: formats.day(card.date), dose, left };
         return (
           <Row
             key={card.kind + card.id}

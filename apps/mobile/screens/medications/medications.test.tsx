@@ -1,20 +1,32 @@
+import { clashOf } from '@rare/core/rules/medications/clashes';
 import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { draftKeyOf } from '../../lib/forms/drafts';
 import { setPreferences } from '../../lib/preferences';
+import { planStep, setMedicationState } from '../../lib/records/medications';
+import { setActivePerson } from '../../lib/records/people';
+import { loadCurrentRegimens } from '../../lib/records/regimens';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { keyValue } from '../../lib/storage/key-value';
+import { tryToStore } from '../../lib/storage/stored';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
+import { GuidanceCards } from '../home/GuidanceCards';
 import RecordsScreen from '../records';
 import PastMedicationsScreen from './archive';
 import MedicationScreen from './detail';
 import EditMedicationScreen from './edit';
+import { blankValues } from './form/values';
 import NewMedicationScreen from './new';
+import { ScheduleClashes } from './ScheduleClash';
 
 async function seed(regimen) {
   await saveRecords(writesOf(regimen));
   return regimen.medication.id;
 }
+
+const scheduleNow = async () => (await loadCurrentRegimens(new Date()))[0].schedules.at(-1);
+const arrives = (regimen) => act(() => saveRecords(writesOf(regimen).slice(-1)));
 
 beforeEach(async () => {
   setClock('2027-04-10', '12:00');
@@ -83,6 +95,22 @@ describe('adding', () => {
     ]);
   });
 
+  it('saves an as-needed medicine’s limits, and shows them on its page', async () => {
+    await press('How often: Every day');
+    await press('As needed', 'radio');
+    await type(/^Least gap/, '11/2');
+    await type(/^Most doses in 24 hours/, '3');
+    await press('Save');
+    await screen.findByText(/Leave a space before the fraction/);
+    await type(/^Least gap/, '1 1/2');
+    await press('Save');
+    await screen.findByText('Saved');
+    const [saved] = await listRecords('medication');
+    expect(saved).toMatchObject({ leastGapMinutes: 90, mostIn24Hours: 3 });
+    show(<MedicationScreen medicationId={saved.id} />);
+    await screen.findByText('At least 1.5 h apart · At most 3 doses in 24 hours');
+  });
+
   it('saves an infusion every two weeks, with its stock', async () => {
     await press('How often: Every day');
     await press('Every few days, weeks or months', 'radio');
@@ -107,6 +135,41 @@ describe('adding', () => {
   });
 });
 
+describe('a draft', () => {
+  /** As the first release kept it: every value, and none of the later fields. */
+  function keepEarlierDraft(name, typed) {
+    const later = { leastGapHours: undefined, mostIn24Hours: undefined, mustNotMiss: undefined };
+    tryToStore(draftKeyOf(name), { ...blankValues(null, '2027-04-01'), ...later, ...typed });
+  }
+
+  it('stays under the child that it was begun for, whichever release kept it', async () => {
+    const elder = await add('person', { name: 'Elder' });
+    const younger = await add('person', { name: 'Younger' });
+    keepEarlierDraft('medication', { personId: elder, doseText: '7 mg' });
+    const doseUnder = async (personId) => {
+      await act(async () => setActivePerson(personId));
+      show(<NewMedicationScreen />);
+      return (await screen.findByLabelText('Dose')).props.value;
+    };
+    expect(await doseUnder(younger)).toBe('');
+    await type('Dose', '3 mg');
+    expect(await doseUnder(elder)).toBe('7 mg');
+    expect(await doseUnder(younger)).toBe('3 mg');
+  });
+
+  it('of an edit from the first release still opens', async () => {
+    const regimen = regimenOf('2027-04-01');
+    const id = await seed(regimen);
+    keepEarlierDraft(`medication:${id}:${regimen.schedules[0].changedAt}:0`, {
+      medicine: { name: 'Ramipril', catalogueId: null },
+      amounts: [{ doseText: '', unitsPerDose: '1' }],
+      doseText: '7 mg',
+    });
+    show(<EditMedicationScreen medicationId={id} />);
+    await screen.findByDisplayValue('7 mg');
+  });
+});
+
 describe('editing', () => {
   it('case 8: shows what is left of today, and adds one version', async () => {
     const id = await seed(regimenOf('2027-04-01', { times: ['16:00'] }));
@@ -122,17 +185,63 @@ describe('editing', () => {
     ]);
   });
 
-  it('does not undo a change that arrives while the form is open', async () => {
+  it.each(['open form', 'old draft'])(
+    'does not undo a change that arrives under an %s',
+    async (where) => {
+      const regimen = regimenOf('2027-04-01');
+      const form = <EditMedicationScreen medicationId={await seed(regimen)} />;
+      show(form);
+      await pickWhen('Time 1', '09:00');
+      if (where === 'old draft') screen.unmount();
+      await arrives(changed(regimen, '2027-04-10 11:00', { doseText: '2.5 mg' }));
+      if (where === 'old draft') show(form);
+      await screen.findByDisplayValue('2.5 mg');
+      await press('Save');
+      await screen.findByText('Saved');
+      expect(await scheduleNow()).toMatchObject({ doseText: '2.5 mg', slots: [{ time: '09:00' }] });
+    },
+  );
+
+  it('keeps a step that was planned just before Pause', async () => {
+    const id = await seed(regimenOf('2027-04-01'));
+    const step = { fromDate: '2027-04-20', doseText: '2 mg', unitsPerDose: null, times: null };
+    await Promise.all([planStep(id, step), setMedicationState(id, 'paused')]);
+    expect(await scheduleNow()).toMatchObject({ state: 'paused', steps: [{ doseText: '2 mg' }] });
+    expect(clashOf((await loadCurrentRegimens(new Date()))[0])).toEqual([]);
+  });
+
+  it('shows two changes that did not see each other, with their result, until confirmed', async () => {
     const regimen = regimenOf('2027-04-01');
-    show(<EditMedicationScreen medicationId={await seed(regimen)} />);
-    await screen.findByDisplayValue('5 mg');
-    const halved = changed(regimen, '2027-04-10 11:00', { doseText: '2.5 mg' });
-    await act(() => saveRecords(writesOf(halved).slice(-1)));
-    await screen.findByDisplayValue('2.5 mg');
-    await type('Medicine', 'Renamed');
+    await seed(changed(regimen, '2027-04-10 10:00', { doseText: '2 mg' }));
+    show(<ScheduleClashes />);
+    await arrives(changed(regimen, '2027-04-10 11:00', { times: ['09:00'] }));
+    await screen.findByText('Dose: 2 mg');
+    await screen.findByText('Time moved to 09:00');
+    await screen.findByText('2 mg · Daily · 09:00');
+    await press('This is right: Ramipril');
+    await waitFor(() => expect(screen.queryByText('Dose: 2 mg')).toBeNull());
+    await press('Undo');
+    await screen.findByText('Dose: 2 mg');
+  });
+
+  it('moves the next infusion as soon as “A late dose moves the next” is ticked', async () => {
+    const rhythm = {
+      type: 'interval',
+      every: 2,
+      unit: 'week',
+      anchor: '2027-04-05',
+      lateMovesNext: false,
+    };
+    const late = logged(regimenOf('2027-04-01', { rhythm }), '2027-04-05 08:00', {
+      when: '2027-04-08 10:00',
+    });
+    show(<EditMedicationScreen medicationId={await seed(late)} />);
+    await screen.findByText(/Next dose: .*19 Apr/);
+    await press('A late dose moves the next', 'checkbox');
+    await screen.findByText(/Next dose: .*22 Apr/);
     await press('Save');
     await screen.findByText('Saved');
-    expect(await listRecords('scheduleChange')).toHaveLength(1);
+    expect((await scheduleNow()).rhythm).toEqual({ ...rhythm, lateMovesNext: true });
   });
 
   it('renames a monthly injection without touching its schedule', async () => {
@@ -202,6 +311,48 @@ describe('a dose that differs by time', () => {
   });
 });
 
+it('refuses a new dose that every time would ignore', async () => {
+  const slots = ['08:00', '20:00'].map((time, at) => ({
+    slot: time,
+    time,
+    amount: { doseText: `${at + 1} mg` },
+  }));
+  show(<MedicationScreen medicationId={await seed(regimenOf('2027-04-09', { slots }))} />);
+  await press(/^Plan a dose change/);
+  await type('New dose', '4 mg');
+  await press('Save');
+  await screen.findByText(/Every time below has its own dose/);
+  await type('New dose', '');
+  await type('Dose at 08:00', '4 mg');
+  await press('Save');
+  await screen.findByText('4 mg (08:00), 2 mg (20:00)');
+});
+
+it('asks what a planned step uses when stock is first counted, and can undo stopping', async () => {
+  const steps = [{ fromDate: '2027-04-13', doseText: '6 tablets' }];
+  show(<MedicationScreen medicationId={await seed(regimenOf('2027-04-09', { steps }))} />);
+  await press(/^Track stock/);
+  await type('In stock now', '80');
+  await type('Used per dose', '8');
+  await press('Save');
+  await screen.findByText('This is required');
+  await type('Used per dose from 13 Apr (6 tablets)', '6');
+  await press('Save');
+  await screen.findByText('12');
+  await press('Refill or recount');
+  await press('Stop tracking stock');
+  await screen.findByText('Track stock');
+  await press('Undo');
+  await screen.findByText('80');
+});
+
+it('warns on Home when little is left of an as-needed medicine', async () => {
+  const medicationId = await seed(regimenOf('2027-04-09', { rhythm: { type: 'asNeeded' } }));
+  await add('refill', { medicationId, at: at('2027-04-09').toISOString(), units: 2 });
+  show(<GuidanceCards />);
+  await screen.findByText('2 left · Record a refill');
+});
+
 describe('one medication', () => {
   let id;
   beforeEach(async () => {
@@ -251,7 +402,8 @@ describe('one medication', () => {
     await press('Refill or recount');
     await type('Refill to add', '30');
     await press('Save');
-    await screen.findByText('33');
+    // As many days as tablets, since today's is taken.
+    await waitFor(() => expect(screen.getAllByText('33')).toHaveLength(2));
     await screen.findByText('Refill reminder: 7 May');
   });
 

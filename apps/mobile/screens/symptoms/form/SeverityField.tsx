@@ -1,6 +1,7 @@
+import { readNumber } from '@rare/core/rules/text/numbers';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { typedNumber, type FieldProps } from '../../../lib/forms/use-form';
+import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { textRoom } from '../../../lib/theme/text-scale';
 import { makeStyles, pick } from '../../../lib/theme/theme';
@@ -27,7 +28,7 @@ interface Props extends FieldProps<string> {
 export function SeverityField({ value, onChange, error, last }: Props): ReactElement {
   const t = useText(symptomText);
   const styles = useStyles();
-  const chosen = ROWS.flat().find((level) => level === typedNumber(value));
+  const chosen = ROWS.flat().find((level) => level === readNumber(value, 'whole'));
   const wordFor = (level = 0): string => t(WORDS[Math.ceil(level / 2) - 1] ?? 'scaleHint');
   return (
     <Column gap="sm">

@@ -2,10 +2,11 @@ import { symptomEntryInput } from '@rare/core/contract/records/symptoms';
 import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
 import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { isBlank, tidyText } from '@rare/core/rules/text/text';
+import { readNumber } from '@rare/core/rules/text/numbers';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { same } from '../../../lib/forms/edits';
-import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { useForm } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import {
@@ -90,8 +91,8 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
     toInput: ({ occurredAt, triggers, otherTrigger, ...values }) => ({
       ...values,
       personId: entry ? values.personId : listed(values.personId),
-      severity: typedNumber(values.severity),
-      durationMin: typedNumber(values.durationMin),
+      severity: readNumber(values.severity, 'whole'),
+      durationMin: readNumber(values.durationMin, 'whole'),
       occurredAt: momentOf(occurredAt),
       triggers: [...new Set([...triggers, tidyText(otherTrigger)])].filter((one) => !isBlank(one)),
     }),

@@ -1,6 +1,6 @@
 import type { DiseaseName } from '@rare/core/contract/diseases';
 import type { Trial, TrialLocation, TrialPhase, TrialStatus } from '@rare/core/contract/trials';
-import { typedNumber } from '../../../lib/forms/use-form';
+import { readNumber } from '@rare/core/rules/text/numbers';
 import { placesIn } from '../places';
 
 type Typed = 'registryId' | 'title' | 'summary' | 'intervention' | 'sponsor' | 'enrolment' | 'link';
@@ -53,7 +53,7 @@ export function inputOf(
     diseaseIds: diseases.map(({ id }) => id),
     countries: Object.keys(sites),
     locations: touched ? locationsOf(sites) : undefined,
-    enrolment: typedNumber(enrolment),
+    enrolment: readNumber(enrolment, 'whole'),
     link: link.trim() || null,
   };
 }

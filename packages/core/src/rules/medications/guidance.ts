@@ -19,7 +19,11 @@ interface About {
 }
 
 export type Guidance = About &
-  ({ kind: 'overdue' | 'stock' | 'visit' } | { kind: 'step'; doseText: string });
+  (
+    | { kind: 'overdue' | 'stock' | 'visit' }
+    | { kind: 'step'; doseText: string }
+    | { kind: 'fewLeft'; left: number }
+  );
 
 interface Facts {
   regimens: Regimen[];
@@ -43,6 +47,7 @@ function medicationCards(regimen: Regimen, stocks: Stock[], now: Date): Guidance
   }
   const stock = stocks.find(({ medicationId }) => medicationId === id);
   if (stock?.low && stock.runsOutOn) cards.push({ ...about, kind: 'stock', date: stock.runsOutOn });
+  else if (stock?.low) cards.push({ ...about, kind: 'fewLeft', date: today, left: stock.left });
   const [step] = comingSteps(schedule);
   if (step && step.fromDate <= shiftDay(today, STEP_NOTICE_DAYS))
     cards.push({ ...about, kind: 'step', date: step.fromDate, doseText: doseTextOf(step) });
@@ -58,7 +63,7 @@ export function guidanceOf({ regimens, stocks, visits }: Facts, now: Date): Guid
       return { kind: 'visit', id, personId, name, date: dayOf(new Date(at)) };
     })
     .filter(({ date }) => date <= horizon);
-  const order = ['overdue', 'stock', 'step', 'visit'];
+  const order = ['overdue', 'stock', 'fewLeft', 'step', 'visit'];
   return [...regimens.flatMap((regimen) => medicationCards(regimen, stocks, now)), ...visitCards]
     .sort(
       (a, b) =>

@@ -134,5 +134,5 @@ it('agrees with a plain model of doses and stock, whatever is done in whatever o
       for (const one of medicines) expectAgreement(one, now);
     }
   });
-  fc.assert(property, { seed: 20270106, numRuns: Number(process.env.RUNS ?? 150) });
-}, 300000);
+  fc.assert(property, { seed: 20270106, numRuns: 150 });
+});
