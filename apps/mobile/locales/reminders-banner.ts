@@ -61,6 +61,10 @@ export const remindersBannerText = defineText('reminders-banner', {
     en: '{{name}} at {{time}} comes {{gap}} h after the dose before, instead of {{usual}} h.',
     ko: '{{name}} {{time}} 복약은 이전 복약 후 {{gap}}시간 만이에요(평소 {{usual}}시간).',
   },
+  longGap: {
+    en: '{{name}}: the next dose ({{when}}) comes {{gap}} h after the dose before, instead of {{usual}} h.',
+    ko: '{{name}}: 다음 복약({{when}})은 이전 복약 후 {{gap}}시간 만이에요(평소 {{usual}}시간).',
+  },
   askPharmacist: {
     en: 'If unsure, ask your doctor or pharmacist.',
     ko: '걱정되면 의사나 약사에게 물어보세요.',

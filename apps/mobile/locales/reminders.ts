@@ -31,8 +31,8 @@ export const remindersText = defineText('reminders', {
   zone: { en: 'Your time zone changed', ko: '시간대가 바뀌었어요' },
   zoneBody: { en: 'Reminders now follow local time.', ko: '이제 현지 시각에 맞춰 알려 드려요.' },
   zoneGapBody: {
-    en: 'Two doses are now closer together than usual. Open the app for details.',
-    ko: '복약 간격이 평소보다 짧아졌어요. 앱에서 확인해 주세요.',
+    en: 'The gap between two doses is now far from the usual one. Open the app for details.',
+    ko: '복약 간격이 평소와 많이 달라졌어요. 앱에서 확인해 주세요.',
   },
   test: { en: 'Test reminder', ko: '테스트 알림' },
   testBody: { en: 'Reminders can reach you here.', ko: '이 기기에서 알림을 받을 수 있어요.' },

@@ -239,10 +239,3 @@ function changesIn<Fields>(fields: Fields, now: unknown, before: unknown): Parti
     names.filter((name) => !same(at(now, name), at(before, name))) as (keyof Fields)[],
   );
 }
-
-/** A typed number for `toInput`: null when empty, NaN (which no schema accepts) when it is none. */
-export function typedNumber(text: string): number | null {
-  const plain = text.normalize('NFKC').trim();
-  if (plain === '') return null;
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
-}

@@ -18,7 +18,6 @@ export interface ZoneChange {
   at: number;
   gaps: {
     name: string;
-    medicationId?: string;
     date?: string;
     time: string;
     gapMinutes: number;

@@ -27,7 +27,6 @@ export async function noteZone(regimens: Regimen[], { people }: Reader, now: Dat
   if (shift === 0 || regimens.length === 0) return;
   const gaps = unusualGaps(regimens, shift, now).map(({ next, ...minutes }) => ({
     name: dotted(people.get(next.personId ?? ''), next.name),
-    medicationId: next.medicationId,
     date: next.date,
     time: next.time,
     ...minutes,

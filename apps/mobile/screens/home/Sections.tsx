@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { RecoveryCodeBanner } from '../account/RecoveryCodeBanner';
 import { Boundary } from '../common/loading/Boundary';
 import { lazySection } from '../common/loading/lazy-section';
+import { ScheduleClashes } from '../medications/ScheduleClash';
 import { SyncBanner } from '../records/SyncBanner';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { QuickSymptoms } from '../symptoms/QuickSymptoms';
@@ -14,6 +15,7 @@ import { TodayHero } from './TodayHero';
 const OWN = [
   SyncBanner,
   DoubleLogs,
+  ScheduleClashes,
   TodayHero,
   QuickSymptoms,
   RemindersBanner,

@@ -1,5 +1,6 @@
-import { DAY_MS } from '@rare/core/rules/local-time';
+import { DAY_MS, momentOf } from '@rare/core/rules/local-time';
 import type { ReactElement } from 'react';
+import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { thingsToTell } from '../../lib/reminders/status';
 import { remindersBannerText } from '../../locales/reminders-banner';
@@ -11,11 +12,15 @@ const hours = (minutes: number): number => Math.round(minutes / 6) / 10;
 
 export function ZoneBanner(): ReactElement | null {
   const t = useText(remindersBannerText);
+  const formats = useFormats();
   const { zone } = thingsToTell.useValue();
   if (!zone || Date.now() - zone.at > ZONE_BANNER_MS) return null;
-  const gaps = zone.gaps.map(({ name, time, gapMinutes, usualMinutes }) =>
-    t('shortGap', { name, time, gap: hours(gapMinutes), usual: hours(usualMinutes) }),
-  );
+  const gaps = zone.gaps.map(({ name, date, time, gapMinutes, usualMinutes }) => {
+    const values = { name, gap: hours(gapMinutes), usual: hours(usualMinutes) };
+    return date && gapMinutes > usualMinutes
+      ? t('longGap', { ...values, when: formats.dayAndTime(momentOf(date, time)) })
+      : t('shortGap', { ...values, time });
+  });
   return (
     <Banner
       kind={gaps.length > 0 ? 'warning' : 'info'}

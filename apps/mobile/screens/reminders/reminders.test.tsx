@@ -1,3 +1,4 @@
+import { dayOf } from '@rare/core/rules/local-time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
@@ -5,6 +6,7 @@ import { setSession, SIGNED_OUT } from '../../lib/account/session';
 import { pressesHandled } from '../../lib/reminders/presses';
 import { sendTestReminder } from '../../lib/reminders/raise';
 import { refreshReminders } from '../../lib/reminders/refresh';
+import { thingsToTell } from '../../lib/reminders/status';
 import { accountKey, writeStored } from '../../lib/storage/stored';
 import { press, show } from '../../testing/app';
 import { phone } from '../../testing/phone-notifications';
@@ -90,6 +92,15 @@ describe('the banner', () => {
     await screen.findByText(/Ramipril at 20:00 comes 4 h after the dose before, instead of 12 h/);
     await press('Got it');
     expect(screen.queryByText(/time zone changed/)).toBeNull();
+  });
+
+  test('words a long gap with the day of the next dose', async () => {
+    await startApp();
+    const next = { name: 'Ramipril', date: dayOf(new Date()), time: '20:00' };
+    const gaps = [{ ...next, gapMinutes: 31 * 60, usualMinutes: 12 * 60 }];
+    thingsToTell.set({ zone: { at: Date.now(), gaps } });
+    show(<RemindersBanner />);
+    await screen.findByText(/next dose \(Today, 20:00\) comes 31 h after the dose before/);
   });
 });
 

@@ -1,8 +1,9 @@
 import { newProgramme, type Programme } from '@rare/core/contract/programmes';
+import { readNumber } from '@rare/core/rules/text/numbers';
 import { type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { editing } from '../../../lib/forms/options';
-import { typedNumber, useForm } from '../../../lib/forms/use-form';
+import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { refetchProgramme, editProgramme, publishProgramme } from '../../../lib/queries/programmes';
 import { programmesText } from '../../../locales/programmes';
@@ -43,7 +44,7 @@ export function ProgrammeForm({ associationId, programme }: Props): ReactElement
     },
     toInput: (values) => ({
       ...values,
-      places: typedNumber(values.places),
+      places: readNumber(values.places, 'whole'),
       deadline: toInstant(values.deadline),
     }),
     draft: `programme:${programme?.id ?? associationId}`,

@@ -112,7 +112,8 @@ describe('a clash', () => {
       ...rest,
       schedules: [first, schedule.parse(next)],
     });
-    const [a, b] = [onA({ doseText: '2 mg' }), whole(onB({ times: ['09:00'] }))];
+    const a = onA({ doseText: '2 mg' });
+    const b = whole(onB({ times: ['09:00'] }));
     expect(clashOf(stored(a, b))).toHaveLength(2);
     const released = stored(whole(a), b);
     expect(clashOf(released)).toEqual([]);

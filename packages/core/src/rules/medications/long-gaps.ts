@@ -8,6 +8,10 @@ const LONG_DELAY_MS = 12 * HOUR_MS;
 /** Less than this is a dose taken a little early, even where it doubles a short gap. */
 const LEAST_DELAY_MS = 3 * HOUR_MS;
 
+export function isLongGap(gapMs: number, usualMs: number): boolean {
+  return gapMs - usualMs >= Math.max(LEAST_DELAY_MS, Math.min(usualMs, LONG_DELAY_MS));
+}
+
 export interface LongGap {
   regimen: Regimen;
   last: DoseLog;
@@ -34,7 +38,6 @@ export function longGaps(regimens: Regimen[], now: Date): LongGap[] {
     if (before?.state !== 'taken' || !next || next.dueAt <= now) return [];
     const gapMs = next.dueAt.getTime() - Date.parse(last.at);
     const usualMs = next.dueAt.getTime() - before.dueAt.getTime();
-    const isLong = gapMs - usualMs >= Math.max(LEAST_DELAY_MS, Math.min(usualMs, LONG_DELAY_MS));
-    return isLong ? [{ regimen, last, next, gapMs, usualMs }] : [];
+    return isLongGap(gapMs, usualMs) ? [{ regimen, last, next, gapMs, usualMs }] : [];
   });
 }

@@ -1,4 +1,5 @@
 import { dayOf, MINUTE_MS, shiftDay } from '../local-time';
+import { isLongGap } from './long-gaps';
 import type { Regimen } from './regimen';
 import { dosesBetween, type Dose } from './schedule';
 
@@ -25,9 +26,6 @@ export interface UnusualGap {
   gapMinutes: number;
   usualMinutes: number;
 }
-
-/** A daily medicine is half a day late long before its gap has doubled. */
-const LONG_DELAY_MINUTES = 12 * 60;
 
 /** The medicines whose gap to the next dose the shift has halved, doubled or made half a day longer. */
 export function unusualGaps(regimens: Regimen[], shiftMinutes: number, now: Date): UnusualGap[] {
@@ -59,7 +57,7 @@ export function unusualGaps(regimens: Regimen[], shiftMinutes: number, now: Date
     const isUnusual =
       shiftMinutes > 0
         ? gapMinutes <= usualMinutes / 2
-        : gapMinutes - usualMinutes >= Math.min(usualMinutes, LONG_DELAY_MINUTES);
+        : isLongGap(gapMinutes * MINUTE_MS, usualMinutes * MINUTE_MS);
     return isUnusual ? [{ next, gapMinutes, usualMinutes }] : [];
   });
 }
