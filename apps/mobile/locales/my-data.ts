@@ -32,6 +32,14 @@ export const myDataText = defineText('myData', {
   preparing: { en: 'Preparing the file…', ko: '파일을 만들고 있어요…' },
   exported: { en: 'The file is ready', ko: '파일을 만들었어요' },
   partialTitle: { en: 'Export what is here so far?', ko: '지금까지 받은 기록만 내보낼까요?' },
+  notArrivedBody: {
+    en: 'Your records are still on their way to this device. The file would hold only what was entered here.',
+    ko: '기록을 아직 이 기기로 받아 오는 중이에요. 파일에는 이 기기에서 입력한 내용만 담겨요.',
+  },
+  exportedPart: {
+    en: 'The file holds only part of your records',
+    ko: '기록의 일부만 파일에 담았어요',
+  },
   partialBody: {
     en: 'Some older records have not reached this device. They would be left out, and their doses listed as missed.',
     ko: '아직 이 기기에 오지 않은 예전 기록이 있어요. 그 기록은 빠지고, 해당 복약은 놓친 것으로 표시돼요.',

@@ -20,6 +20,20 @@ export const syncText = defineText('sync', {
     en: 'Your older records are still arriving. Today’s doses are up to date.',
     ko: '예전 기록을 받아 오는 중이에요. 오늘 복약은 모두 받았어요.',
   },
+  onTheirWay: { en: 'Your records are on their way', ko: '기록을 받아 오는 중이에요' },
+  notReached: {
+    en: 'This device has not been able to fetch them yet. It keeps trying.',
+    ko: '아직 이 기기로 받아 오지 못했어요. 계속 다시 시도하고 있어요.',
+  },
+  unsettled: {
+    en: 'Some records were changed in two places. Choose what to keep.',
+    ko: '두 곳에서 다르게 바뀐 기록이 있어요. 어느 쪽을 남길지 골라 주세요.',
+  },
+  unsettledHere: {
+    en: 'This was changed in two places, so there is another version of it.',
+    ko: '두 곳에서 다르게 바뀌어서, 이 기록에는 다른 내용도 있어요.',
+  },
+  compare: { en: 'Compare', ko: '비교하기' },
   refusedTitle: { en: 'Records not synced', ko: '동기화 안 된 기록' },
   refusedHelp: {
     en: 'The server would not take these as they are. Open one, correct it and save.',

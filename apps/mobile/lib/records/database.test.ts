@@ -2,6 +2,7 @@ import { regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { openTestSqlite } from '../../testing/sqlite';
 import { countUnsent, markAnswered, nextBatch, selectRefused } from '../sync/ledger';
 import { createRecordsDatabase, useStorageProblem } from './database';
+import { selectUnsettled } from './family';
 import { MIGRATIONS } from './migrations';
 import { selectRows } from './rows';
 import { applyWrites, writeWith } from './writes';
@@ -56,6 +57,7 @@ test.each([
     (sql) => selectRows(sql, 'a', 'dose', { subject: 'x', from: '1', before: '2', limit: 1 }),
   ],
   ['a save', 'account=? AND id=?', (sql) => save(sql)],
+  ['what is unsettled', 'records_unsettled', (sql) => selectUnsettled(sql, 'a')],
   ['the next push', 'records_pending', (sql) => nextBatch(sql, 'a')],
   ['its answer', 'account=? AND id=?', (sql) => markAnswered(sql, 'a', batch, [])],
   ['the unsent count', 'records_pending', (sql) => countUnsent(sql, 'a')],

@@ -44,12 +44,13 @@ export async function selectUnsettled(sql: Sql, account: string): Promise<Stampe
   const rows = await sql.getAllAsync<StampedRow>(
     `select ${STAMPED_COLUMNS} from records where rowid in (
        select rowid from records indexed by records_unsettled where account = ?1 and unsettled = 1
-       union ${underDeleted('child.subject')}
-       union ${underDeleted(`child.body ->> 'personId'`)})
-     order by updated_at desc`,
+       union all ${underDeleted('child.subject')}
+       union all ${underDeleted(`child.body ->> 'personId'`)})`,
     [account, JSON.stringify(RECORD_KINDS), JSON.stringify(PARENT_KINDS)],
   );
-  return rows.map(toStamped);
+  // The latest first, in the same order on every device.
+  const keyOf = ({ updatedAt, id }: StampedRow): string => updatedAt + id;
+  return rows.sort((a, b) => (keyOf(a) < keyOf(b) ? 1 : -1)).map(toStamped);
 }
 
 /** Remembers what a pull has erased as part of a larger deletion, until the whole of that is here. */

@@ -6,10 +6,11 @@ import type { Body } from '@rare/core/rules/records/cells';
 import { created, deleted } from '@rare/core/rules/records/edit';
 import { rivalsOf, undeleted, withRivalDropped } from '@rare/core/rules/records/rivals';
 import { withValuesTaken, type Rival } from '@rare/core/rules/records/rivals';
-import type { Sql } from './database';
+import { recordsDatabase, type Sql } from './database';
 import { idsAbove, PARENT_KINDS, rootOf, selectUnsettled } from './family';
 import { heldRecords } from './rows';
-import { deleteWithAllUnder, type Writer } from './writes';
+import { requireRecordsAccount, saveWith, type Undo } from './store';
+import { deleteWithAllUnder } from './writes';
 
 /** A record with the body that it has, or had when it was deleted. Null if that is erased. */
 export interface Subject {
@@ -63,7 +64,7 @@ async function withAncestors(
   return all;
 }
 
-export async function selectReviews(sql: Sql, account: string): Promise<Review[]> {
+async function selectReviews(sql: Sql, account: string): Promise<Review[]> {
   const unsettled = await selectUnsettled(sql, account);
   const all = await withAncestors(sql, account, unsettled);
   const chainOf = (record: StampedRecord): StampedRecord[] => {
@@ -106,17 +107,24 @@ export async function selectReviews(sql: Sql, account: string): Promise<Review[]
   return [...leftovers.values(), ...disagreements];
 }
 
-export async function settleDisagreement(
-  writer: Writer,
+export function loadReviews(): Promise<Review[]> {
+  const account = requireRecordsAccount();
+  return recordsDatabase.read((sql) => selectReviews(sql, account));
+}
+
+/** Takes the losing value back, or lets it go. */
+export function settleDisagreement(
   { subject, rival }: Disagreement,
   choice: 'take' | 'drop',
-): Promise<void> {
-  await writer.load([subject.id]);
-  const held = writer.get(subject.id);
-  if (!held?.body) throw errors.not_found();
-  if (choice === 'drop') writer.put(withRivalDropped(held, rival, writer.author));
-  else if (rival.values) writer.put(withValuesTaken(held, rival.values, writer.author));
-  else await deleteWithAllUnder(writer, held.id);
+): Promise<Undo> {
+  return saveWith(async (writer) => {
+    await writer.load([subject.id]);
+    const held = writer.get(subject.id);
+    if (!held?.body) throw errors.not_found();
+    if (choice === 'drop') writer.put(withRivalDropped(held, rival, writer.author));
+    else if (rival.values) writer.put(withValuesTaken(held, rival.values, writer.author));
+    else await deleteWithAllUnder(writer, held.id);
+  });
 }
 
 /** A body for a person or symptom that no device could supply, from what was written under it. */
@@ -128,28 +136,27 @@ function standIn(gone: StampedRecord, written: Subject[], unnamed: string): Body
 }
 
 /** Brings back what was deleted, parents first. `unnamed` names a person whose name is erased. */
-export async function keepLeftover(
-  writer: Writer,
-  { goneIds, written }: Leftover,
-  unnamed: string,
-): Promise<void> {
-  await writer.load(goneIds);
-  const gone = goneIds.flatMap((id) => writer.get(id) ?? []).filter(({ body }) => !body);
+export async function keepLeftover({ goneIds, written }: Leftover, unnamed: string): Promise<void> {
   const depth = ({ kind }: StampedRecord): number => [...PARENT_KINDS, kind].indexOf(kind);
-  for (const record of gone.sort((a, b) => depth(a) - depth(b))) {
-    const body = standIn(record, written, unnamed);
-    if (record.trace?.kept) writer.put(undeleted(record, writer.author));
-    else if (body) writer.put(created(record, body, writer.author));
-  }
+  await saveWith(async (writer) => {
+    await writer.load(goneIds);
+    const gone = goneIds.flatMap((id) => writer.get(id) ?? []).filter(({ body }) => !body);
+    for (const record of gone.sort((a, b) => depth(a) - depth(b))) {
+      const body = standIn(record, written, unnamed);
+      if (record.trace?.kept) writer.put(undeleted(record, writer.author));
+      else if (body) writer.put(created(record, body, writer.author));
+    }
+  });
 }
 
 /** Finishes the deletion: what was written under it goes too, and the kept bodies are erased. */
-export async function dropLeftover(writer: Writer, { goneIds, written }: Leftover): Promise<void> {
-  await writer.load([...goneIds, ...written.map(({ id }) => id)]);
-  const gone = goneIds.flatMap((id) => writer.get(id) ?? []);
-  // Another device has chosen to keep it since this was shown.
-  if (gone.some(({ body }) => body)) return;
-  for (const { id } of written) await deleteWithAllUnder(writer, id);
-  for (const record of gone)
-    if (record.trace?.kept) writer.put(deleted(record, writer.author, rootOf(record)));
+export async function dropLeftover({ id, goneIds, written }: Leftover): Promise<void> {
+  await saveWith(async (writer) => {
+    await writer.load([...goneIds, ...written.map((one) => one.id)]);
+    // Another device has chosen to keep it since this was shown.
+    if (writer.get(id)?.body) return;
+    for (const one of written) await deleteWithAllUnder(writer, one.id);
+    for (const record of goneIds.map(writer.get))
+      if (record?.trace?.kept) writer.put(deleted(record, writer.author, rootOf(record)));
+  });
 }

@@ -30,7 +30,7 @@ export function editVisit(seen: Saved<'visit'>, to: Partial<Visit>): Promise<Und
 }
 
 export function addQuestion(seen: Saved<'visit'>, text: string): Promise<Undo> {
-  const added = { id: newItemId(Date.now(), newId()), text, asked: false };
+  const added = { id: newItemId(seen.questions, Date.now(), newId()), text, asked: false };
   return editVisit(seen, { questions: [...listItems(seen.questions), added] });
 }
 

@@ -1,5 +1,5 @@
 import type { EmergencyCard } from '@rare/core/contract/records/emergency';
-import type { RecordKind } from '@rare/core/contract/records/kinds';
+import { declarationOf, RECORD_KINDS } from '@rare/core/contract/records/kinds';
 import { adherenceOf, type Adherence } from '@rare/core/rules/medications/adherence';
 import { tally, type Tally } from '@rare/core/rules/groups';
 import { dayOf, momentOf } from '@rare/core/rules/local-time';
@@ -8,19 +8,12 @@ import { isArchived, type Regimen } from '@rare/core/rules/medications/regimen';
 import { dosesBetween, type Dose } from '@rare/core/rules/medications/schedule';
 import { loadEmergencyCard } from '../records/emergency';
 import { loadCareEvents, type CareEvents } from '../records/pattern';
-import { loadRegimens, MEDICATION_KINDS } from '../records/regimens';
+import { loadRegimens } from '../records/regimens';
 import { getRecord, listRecords } from '../records/store';
 import { loadEntriesBySymptom } from '../records/symptoms';
 import { isSameClinic, type LocalVisit } from '../records/visits';
 
-export const SUMMARY_KINDS: RecordKind[] = [
-  ...MEDICATION_KINDS,
-  'person',
-  'visit',
-  'symptom',
-  'symptomEntry',
-  'emergencyCard',
-];
+export const SUMMARY_KINDS = RECORD_KINDS.filter((kind) => declarationOf(kind).summary !== null);
 
 export interface SummaryMedicine {
   regimen: Regimen;

@@ -1,11 +1,12 @@
 import { errors } from '@rare/core/contract/errors';
-import { syncRoutes } from '@rare/core/contract/records/sync';
+import { RECORDS_CHANGED, syncRoutes } from '@rare/core/contract/records/sync';
 import { AppState } from 'react-native';
 import { answer, signIn } from '../../testing/app';
 import { answerSync } from '../../testing/sync-server';
 import { setSession } from '../account/session';
 import { setOnline } from '../api/connection';
 import { newId } from '../ids';
+import { useSubscriptions } from '../realtime/rooms';
 import { listRecords, saveRecords } from '../records/store';
 import { accountKey, readStored, writeStored } from '../storage/stored';
 import { startSync, syncNow, unsentCount } from './service';
@@ -44,6 +45,21 @@ test('it syncs on start, on foreground, on reconnect, after edits and by a gentl
   stop();
   await pass(600);
   expect(pull).toHaveBeenCalledTimes(4);
+});
+
+test('it pulls at once when the socket tells of another device’s change, and not for its own', async () => {
+  const { pull } = answerSync();
+  stop = startSync((await signIn()).id);
+  await save('A');
+  await pass(1);
+  pull.mockClear();
+  const { listener } = useSubscriptions
+    .getState()
+    .all.find(({ event }) => event === RECORDS_CHANGED);
+  await listener({ version: 1 });
+  expect(pull).not.toHaveBeenCalled();
+  await listener({ version: 2 });
+  expect(pull).toHaveBeenCalledTimes(1);
 });
 
 test('a failing server is tried less and less often, and the queue is kept', async () => {

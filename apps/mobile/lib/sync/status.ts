@@ -1,6 +1,7 @@
-import { RECORD_KINDS } from '@rare/core/contract/records/kinds';
+import { isKnownKind, RECORD_KINDS } from '@rare/core/contract/records/kinds';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { recordsDatabase, type Sql } from '../records/database';
+import { selectUnsettled } from '../records/family';
 import { reclaimRecordsFile } from '../records/open';
 import { announceChange, requireRecordsAccount } from '../records/store';
 import { useRecords } from '../records/use-records';
@@ -50,4 +51,12 @@ export async function reopenRecords(): Promise<void> {
   await reclaimRecordsFile();
   await recordsDatabase.read(async () => undefined);
   void syncNow();
+}
+
+/** The records that the member has yet to look at, because devices wrote them unseen by each other. */
+export function useUnsettledIds(): string[] {
+  const { data } = useRecords(RECORD_KINDS, ['unsettled'], async () =>
+    (await read(selectUnsettled)).filter(({ kind }) => isKnownKind(kind)).map(({ id }) => id),
+  );
+  return data ?? [];
 }

@@ -21,6 +21,11 @@ export const recordsScreens = {
     access: 'member',
     load: () => import('../../screens/shares/new'),
   }),
+  RecordReview: screen({
+    path: 'my-data/changes',
+    access: 'records',
+    load: () => import('../../screens/records/review'),
+  }),
   RefusedRecords: screen({
     path: 'my-data/not-synced',
     access: 'records',

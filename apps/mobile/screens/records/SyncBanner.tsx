@@ -10,6 +10,7 @@ import { commonText } from '../../locales/common';
 import { syncText } from '../../locales/sync';
 import { go } from '../../navigation/go';
 import { Banner } from '../common/basics/Banner';
+import { ReviewBanner } from './parts/ReviewBanner';
 
 /** Failures that waiting does not mend. */
 const LASTING = ['app_outdated', 'server_outdated', 'unreadable_reply', 'records_full'];
@@ -51,5 +52,10 @@ function MostPressing(): ReactElement | null {
 
 /** Says what stands between the member and their records. Nothing, when all is well. */
 export function SyncBanner(): ReactElement | null {
-  return useRecordsAccount() ? <MostPressing /> : null;
+  return useRecordsAccount() ? (
+    <>
+      <MostPressing />
+      <ReviewBanner />
+    </>
+  ) : null;
 }

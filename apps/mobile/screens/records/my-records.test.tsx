@@ -14,10 +14,15 @@ import { startSync, syncNow, useSyncStatus } from '../../lib/sync/service';
 import { answer, navigated, press, show, signIn, type } from '../../testing/app';
 import { answerSync } from '../../testing/sync-server';
 import { TodayHero } from '../home/TodayHero';
+import DoctorSummaryScreen from '../summary/doctor';
+import EmergencyCardScreen from '../summary/emergency';
+import EmergencyFormScreen from '../summary/emergency-form';
+import { VisitsView } from '../visits/VisitsView';
 import MyDataScreen from './my-data';
 import PeopleScreen from './people';
 import RefusedRecordsScreen from './refused';
-import { openRecord } from './refused/open-record';
+import { openRecord } from './kinds';
+import RecordReviewScreen from './review';
 import { SyncBanner } from './SyncBanner';
 
 jest.mock('../../lib/files/pick-file', () => ({ pickFile: jest.fn() }));
@@ -254,4 +259,45 @@ test('a new device does not say that there are no medications before it has aske
   answerSync();
   await press('Retry');
   await waitFor(() => expect(screen.queryByText(/have not arrived/)).toBeNull());
+});
+
+test('a new device offers no empty card, summary or export before its first sync', async () => {
+  await signIn();
+  useSyncStatus.setState({ isNewDevice: true, failures: 1 });
+  for (const Shown of [EmergencyCardScreen, EmergencyFormScreen, DoctorSummaryScreen, VisitsView]) {
+    const shown = show(<Shown />);
+    await screen.findAllByText('Your records are on their way');
+    expect(screen.queryByText(/^No |Fill in/)).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Save|Create)/ })).toBeNull();
+    shown.unmount();
+  }
+  shareFile.mockClear();
+  show(<MyDataScreen />);
+  await press(/^Export my records/);
+  await screen.findByText(/^Your records are still on their way/);
+  expect(shareFile).not.toHaveBeenCalled();
+});
+
+test('a losing value is shown and taken back with one tap, and so is a removed person', async () => {
+  await signIn();
+  const personId = newId();
+  const card = (allergies) => ({
+    kind: 'emergencyCard',
+    id: 'emergency:me',
+    from: { allergies: null },
+    to: { allergies },
+  });
+  await saveRecords([{ kind: 'person', id: personId, body: { name: 'Elder' } }]);
+  await saveRecords([{ kind: 'person', id: personId, body: null }, ...history(personId).slice(-2)]);
+  await saveRecords([card('Penicillin')]);
+  await saveRecords([card('Latex')]);
+  show([<SyncBanner key="banner" />, <RecordReviewScreen key="list" />]);
+  await screen.findByText('Penicillin');
+  await screen.findByText(/^Some records were changed in two places/);
+  await press('Use the other one');
+  await press('Keep');
+  await screen.findByText('Nothing to check');
+  expect(await listRecords('emergencyCard')).toMatchObject([{ allergies: 'Penicillin' }]);
+  expect(await listRecords('person')).toMatchObject([{ id: personId }]);
+  await waitFor(() => expect(screen.queryByText(/changed in two places/)).toBeNull());
 });

@@ -1,3 +1,4 @@
+import { emergencyCard } from '@rare/core/contract/records/emergency';
 import { doseId } from '@rare/core/contract/records/medications';
 import { screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
@@ -5,7 +6,9 @@ import { Linking } from 'react-native';
 import { setOnline } from '../../lib/api/connection';
 import { shareFile } from '../../lib/files/share-file';
 import { recordsDatabase } from '../../lib/records/database';
+import { saveEmergencyCard } from '../../lib/records/emergency';
 import { listRecords, requireRecordsAccount, saveRecords } from '../../lib/records/store';
+import { accountKey, writeStored } from '../../lib/storage/stored';
 import { savePosition } from '../../lib/sync/ledger';
 import { pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
@@ -175,4 +178,16 @@ test('the emergency card is written, shown offline with current medicines, and d
   await press('Child', 'radio');
   await screen.findByText('Fill in the card');
   expect(screen.queryByText(/Penicillin|Ramipril/)).toBeNull();
+});
+
+test('a card’s draft from the first release asks before it blanks what was saved since', async () => {
+  const { id } = await signIn();
+  const empty = emergencyCard.parse({});
+  await saveEmergencyCard(empty, { ...empty, allergies: 'Penicillin' });
+  const released = { allergies: '', cautions: '', contactPhone: '010-1234-5678' };
+  writeStored(accountKey(id, 'draft:emergency:null'), released);
+  show(<EmergencyFormScreen />);
+  await screen.findByDisplayValue('010-1234-5678');
+  await screen.findByText('Penicillin');
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

@@ -9,7 +9,8 @@ import { go } from '../../navigation/go';
 import { Button } from '../common/basics/Button';
 import { Column, Section } from '../common/basics/layout';
 import { Row, Rows } from '../common/basics/Row';
-import { Empty, Loaded } from '../common/loading/states';
+import { Loaded } from '../common/loading/states';
+import { NoRecords } from '../records/parts/NoRecords';
 import { EntryRow } from './EntryRow';
 
 const SHOWN = 8;
@@ -25,7 +26,7 @@ export function SymptomsView(): ReactElement {
   return (
     <Column>
       {query.data?.entries.length === 0 && (
-        <Empty icon="wave-square" title={t('none')} body={t('noneBody')} />
+        <NoRecords icon="wave-square" title={t('none')} body={t('noneBody')} />
       )}
       <Button icon="plus" label={t('log')} onPress={() => go('LogSymptom')} />
       <Loaded query={query}>

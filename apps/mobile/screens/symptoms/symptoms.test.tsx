@@ -102,6 +102,22 @@ describe('the form', () => {
     expect(await entries()).toMatchObject([{ personId: null }]);
   });
 
+  test('a draft that became another symptom opens under that one’s shortcut only', async () => {
+    const hand = await addSymptom('Hand pain');
+    const head = await addSymptom('Headache');
+    const abandoned = show(<SymptomFormScreen symptom={hand} />);
+    await press('Headache', 'radio');
+    await press('7', 'radio');
+    abandoned.unmount();
+
+    const again = show(<SymptomFormScreen symptom={hand} />);
+    expect(await screen.findByRole('radio', { name: 'Hand pain' })).toBeChecked();
+    expect(screen.queryByText('Your unsaved draft is back.')).toBeNull();
+    again.unmount();
+    show(<SymptomFormScreen symptom={head} />);
+    expect(await screen.findByRole('radio', { name: '7' })).toBeChecked();
+  });
+
   test('a form that is opened first is for the person who was last chosen', async () => {
     const personId = await add('person', { name: 'Child' });
     setActivePerson(personId);

@@ -11,7 +11,8 @@ import { go } from '../../navigation/go';
 import { Button } from '../common/basics/Button';
 import { Column, Section } from '../common/basics/layout';
 import { Rows } from '../common/basics/Row';
-import { Empty, Loaded } from '../common/loading/states';
+import { Loaded } from '../common/loading/states';
+import { NoRecords } from '../records/parts/NoRecords';
 import { VisitRow } from './VisitRow';
 
 const PAST_SHOWN = 5;
@@ -45,7 +46,7 @@ export function VisitsView(): ReactElement {
           return (
             <>
               {section(t('upcoming'), visits.slice(past.length)) || (
-                <Empty icon="hospital" title={t('none')} body={t('noneBody')} />
+                <NoRecords icon="hospital" title={t('none')} body={t('noneBody')} />
               )}
               <Button icon="plus" label={t('add')} onPress={() => go('NewVisit')} />
               {section(t('past'), past.slice(0, PAST_SHOWN))}

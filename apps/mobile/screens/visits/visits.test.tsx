@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { removePerson, setActivePerson } from '../../lib/records/people';
 import { getRecord, listRecords } from '../../lib/records/store';
@@ -192,4 +192,16 @@ test('Add to calendar opens the phone’s form for the visit', async () => {
   await press(/^Add to calendar/);
   await waitFor(() => expect(createEventInCalendarAsync).toHaveBeenCalled());
   expect(createEventInCalendarAsync.mock.lastCall[0].title).toContain('예시병원');
+});
+
+test('a form that is open while another device’s change arrives saves only what was typed', async () => {
+  const visitId = await addVisit(at(3));
+  const seen = await getRecord('visit', visitId);
+  show(<VisitFormScreen visitId={visitId} />);
+  await type(/^Department/, 'Nephrology');
+  await act(() => editVisit(seen, { at: at(5), notes: 'Bring the scan' }));
+  await press('Save');
+  await screen.findByText('Saved');
+  const saved = { department: 'Nephrology', at: at(5), notes: 'Bring the scan' };
+  expect(await getRecord('visit', visitId)).toMatchObject(saved);
 });

@@ -5,7 +5,7 @@ import { confirm, toast } from '../../../lib/feedback';
 import { shareFile } from '../../../lib/files/share-file';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { loadRecordSections } from '../../../lib/records/transfer';
-import { useBehind } from '../../../lib/sync/status';
+import { useBehind, useFirstSync } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
 import { Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
@@ -16,17 +16,21 @@ export function ExportSection(): ReactElement {
   const t = useText(myDataText);
   const language = useLanguage();
   const behind = useBehind();
+  const isPartial = useFirstSync() !== undefined || behind;
 
   const exportAs = async (table?: Table): Promise<void> => {
-    const question = { title: t('partialTitle'), body: t('partialBody') };
-    if (behind && !(await confirm({ ...question, confirmLabel: t('exportTitle') }))) return;
+    const question = {
+      title: t('partialTitle'),
+      body: t(behind ? 'partialBody' : 'notArrivedBody'),
+    };
+    if (isPartial && !(await confirm({ ...question, confirmLabel: t('exportTitle') }))) return;
     toast(t('preparing'));
     const now = new Date();
     const sections = await loadRecordSections(now);
     const name = `${table ?? 'records'}-${dayOf(now)}`;
     if (table) await shareFile(`${name}.csv`, 'text/csv', csvOf(table, sections, language));
     else await shareFile(`${name}.json`, 'application/json', exportFile(sections, now));
-    toast(t('exported'));
+    toast(t(isPartial ? 'exportedPart' : 'exported'));
   };
 
   return (

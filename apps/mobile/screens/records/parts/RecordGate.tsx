@@ -8,7 +8,8 @@ import { commonText } from '../../../locales/common';
 import { problemText } from '../../../locales/problems';
 import { goBack } from '../../../navigation/go';
 import { Screen } from '../../frames/Screen';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Loaded } from '../../common/loading/states';
+import { NoRecords } from './NoRecords';
 
 interface Props<Kind extends RecordKind> {
   kind: Kind;
@@ -29,7 +30,9 @@ export function RecordGate<Kind extends RecordKind>(props: Props<Kind>): ReactEl
   return (
     <Screen title={title}>
       <Loaded query={query}>
-        {() => <Empty icon="circle-question" title={problem('error.not_found')} action={back} />}
+        {() => (
+          <NoRecords icon="circle-question" title={problem('error.not_found')} action={back} />
+        )}
       </Loaded>
     </Screen>
   );

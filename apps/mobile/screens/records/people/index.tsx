@@ -9,7 +9,8 @@ import { Button, IconButton } from '../../common/basics/Button';
 import { NameSheet } from '../../common/forms/NameSheet';
 import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Loaded } from '../../common/loading/states';
+import { NoRecords } from '../parts/NoRecords';
 import { SyncMark } from '../parts/SyncMark';
 import { Text } from '../../common/basics/Text';
 
@@ -41,7 +42,7 @@ export default function PeopleScreen(): ReactElement {
       <Loaded query={people}>
         {({ people: all }) =>
           all.length === 0 ? (
-            <Empty icon="people-roof" title={t('empty')} body={t('emptyBody')} />
+            <NoRecords icon="people-roof" title={t('empty')} body={t('emptyBody')} />
           ) : (
             <>
               <Text variant="caption">{t('intro')}</Text>

@@ -1,3 +1,4 @@
+import { filingOf } from '@rare/core/contract/records/kinds';
 import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useWordIssue } from '../../../lib/i18n/problems';
@@ -10,20 +11,18 @@ import { FieldError } from '../../common/forms/Field';
 import { ListScreen } from '../../frames/ListScreen';
 import { Row, Rows } from '../../common/basics/Row';
 import { Text } from '../../common/basics/Text';
-import { openRecord } from './open-record';
+import { openRecord, titleOf } from '../kinds';
 
 function RefusedRow({ record }: { record: RefusedRecord }): ReactElement {
   const wordIssue = useWordIssue();
   const t = useText(syncText);
   const formats = useFormats();
-  const firstOf = (...names: string[]): string | undefined =>
-    names.map((name) => record.body?.[name]).find((value) => typeof value === 'string');
-  const when = firstOf('date', 'occurredAt', 'at') ?? record.updatedAt;
+  const when = filingOf(record).time ?? record.updatedAt;
   const reasons = new Set(Object.values(record.fields).map(wordIssue));
   return (
     <Rows>
       <Row
-        title={firstOf('name', 'symptomName', 'hospitalName', 'doseText') ?? t(record.kind)}
+        title={titleOf(record) ?? t(record.kind)}
         caption={dotted(t(record.kind), !Number.isNaN(Date.parse(when)) && formats.date(when))}
         marks={<FieldError error={dotted(...reasons)} />}
         onPress={() => openRecord(record)}

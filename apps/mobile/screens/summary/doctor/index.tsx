@@ -23,7 +23,9 @@ import { Chips, type Option } from '../../common/forms/Chips';
 import { FormScreen } from '../../frames/FormScreen';
 import { Inline } from '../../common/basics/layout';
 import { LoadedScreen } from '../../frames/LoadedScreen';
-import { Loaded } from '../../common/loading/states';
+import { Screen } from '../../frames/Screen';
+import { useOnTheirWay } from '../../records/parts/NoRecords';
+import { Empty, Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 import { WhenField } from '../../common/forms/WhenField';
 import { Contents } from './Contents';
@@ -110,6 +112,15 @@ export default function DoctorSummaryScreen({ visitId }: { visitId?: string }): 
   const visits = useRecords(['visit'], ['summaryVisits', personId, today, visitId], () =>
     loadVisitsAround(personId, today, visitId),
   );
+  const onTheirWay = useOnTheirWay();
+  // Once a device is only behind, it has every medicine and the last weeks.
+  const behind = useBehind();
+  if (onTheirWay && !behind)
+    return (
+      <Screen title={t('title')}>
+        <Empty {...onTheirWay} />
+      </Screen>
+    );
   return (
     <LoadedScreen query={visits} title={t('title')}>
       {(around) => <SummaryForm key={personId} {...{ personId, today }} {...around} />}

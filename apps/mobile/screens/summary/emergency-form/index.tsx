@@ -14,6 +14,9 @@ import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { Inline } from '../../common/basics/layout';
 import { LoadedScreen } from '../../frames/LoadedScreen';
+import { Screen } from '../../frames/Screen';
+import { Empty } from '../../common/loading/states';
+import { useOnTheirWay } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
 
@@ -85,6 +88,13 @@ export default function EmergencyFormScreen(): ReactElement {
   const query = useRecords(['emergencyCard'], ['card', personId], () =>
     loadEmergencyCard(personId),
   );
+  const onTheirWay = useOnTheirWay();
+  if (onTheirWay && !query.data)
+    return (
+      <Screen title={t('edit')}>
+        <Empty {...onTheirWay} />
+      </Screen>
+    );
   return (
     <LoadedScreen query={query} title={t('edit')}>
       {(card) => <CardForm key={personId} personId={personId} card={card} />}

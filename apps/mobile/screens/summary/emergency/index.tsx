@@ -19,7 +19,9 @@ import { Card } from '../../common/basics/Card';
 import { Column, Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Loaded } from '../../common/loading/states';
+import { NoRecords, useOnTheirWay } from '../../records/parts/NoRecords';
+import { ReviewBanner } from '../../records/parts/ReviewBanner';
 import { SyncMark } from '../../records/parts/SyncMark';
 import { Text } from '../../common/basics/Text';
 
@@ -97,6 +99,7 @@ export default function EmergencyCardScreen(): ReactElement {
       medicines: await loadMedicinesInUse(personId, today),
     }),
   );
+  const onTheirWay = useOnTheirWay();
   const edit = (): void => go('EditEmergencyCard');
 
   return (
@@ -105,10 +108,11 @@ export default function EmergencyCardScreen(): ReactElement {
       <Loaded query={query}>
         {({ card, medicines }) => (
           <>
+            {card && <ReviewBanner id={card.id} />}
             {card ? (
               <Facts card={card} whose={whose} />
             ) : (
-              <Empty
+              <NoRecords
                 icon="kit-medical"
                 title={t('none')}
                 body={t('noneBody')}
@@ -128,7 +132,7 @@ export default function EmergencyCardScreen(): ReactElement {
                     )}
                   />
                 ))}
-                {medicines.length === 0 && <Row title={t('noMedicines')} />}
+                {medicines.length === 0 && <Row title={onTheirWay?.title ?? t('noMedicines')} />}
               </Rows>
             </Section>
             {card && (

@@ -16,7 +16,8 @@ import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
 import { Menu } from '../../common/forms/Select';
 import { Sheet } from '../../common/overlays/Sheet';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Loaded } from '../../common/loading/states';
+import { NoRecords } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
 import { RenameSheet } from './RenameSheet';
 
@@ -120,7 +121,7 @@ export default function SymptomListScreen(): ReactElement {
       <Loaded query={query}>
         {(list) =>
           list.length === 0 ? (
-            <Empty icon="wave-square" title={t('none')} action={action} />
+            <NoRecords icon="wave-square" title={t('none')} action={action} />
           ) : (
             <>
               <Rows>

@@ -24,7 +24,8 @@ import { Chips, Segmented } from '../../common/forms/Chips';
 import { Inline } from '../../common/basics/layout';
 import { Screen } from '../../frames/Screen';
 import { Select } from '../../common/forms/Select';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Loaded } from '../../common/loading/states';
+import { NoRecords } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
 import { Circumstances, Comparison } from './Breakdowns';
 import { Charts } from './Charts';
@@ -66,7 +67,7 @@ export default function PatternScreen(): ReactElement {
         <ActivePerson />
         <Loaded query={choices}>
           {() => (
-            <Empty
+            <NoRecords
               icon="chart-line"
               title={words('none')}
               body={words('noneBody')}

@@ -14,6 +14,7 @@ import { IconButton } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
 import { Column, Inline } from '../../common/basics/layout';
 import { RecordGate } from '../../records/parts/RecordGate';
+import { ReviewBanner } from '../../records/parts/ReviewBanner';
 import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
 import { SyncMark } from '../../records/parts/SyncMark';
@@ -48,6 +49,7 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
 
   return (
     <Screen title={t('visit')} actions={edit}>
+      <ReviewBanner id={visitId} />
       <Card kind="hero">
         <Column gap="xs">
           <Text variant="caption">{dotted(whose, day)}</Text>

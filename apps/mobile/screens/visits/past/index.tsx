@@ -6,6 +6,7 @@ import { visitText } from '../../../locales/visits';
 import { go } from '../../../navigation/go';
 import { ActivePerson } from '../../records/parts/ActivePerson';
 import { ListScreen } from '../../frames/ListScreen';
+import { useOnTheirWay } from '../../records/parts/NoRecords';
 import { Rows } from '../../common/basics/Row';
 import { VisitRow } from '../VisitRow';
 
@@ -13,12 +14,13 @@ export default function PastVisitsScreen(): ReactElement {
   const t = useText(visitText);
   const personId = useActivePersonId();
   const [opened] = useState(() => new Date());
+  const onTheirWay = useOnTheirWay();
   const action = { label: t('add'), onPress: () => go('NewVisit') };
   return (
     <ListScreen
       title={t('past')}
       query={useRecordPages('visit', { personId, before: opened.toISOString() })}
-      empty={{ icon: 'hospital', title: t('nonePast'), action }}
+      empty={onTheirWay ?? { icon: 'hospital', title: t('nonePast'), action }}
       renderItem={(visit) => (
         <Rows>
           <VisitRow visit={visit} now={opened} />

@@ -8,7 +8,9 @@ export function listItems<Item extends { id?: string }>(list: Item[]): Identifie
   return list.map((item, place) => ({ ...item, id: item.id ?? idOfPlace(place) }));
 }
 
-/** Lists are in the order of their ids, so a new id begins with the time. */
-export function newItemId(nowMs: number, randomId: string): string {
-  return `t${nowMs.toString(36).padStart(9, '0')}${randomId.slice(0, 6)}`;
+/** Lists are in the order of their ids, so a new id begins with a time after every item's. */
+export function newItemId(list: { id?: string }[], nowMs: number, randomId: string): string {
+  const times = list.map(({ id = '' }) => parseInt(/^t(\w{9})/.exec(id)?.[1] ?? '0', 36) + 1);
+  const time = Math.max(nowMs, ...times).toString(36);
+  return `t${time.padStart(9, '0')}${randomId.slice(0, 6)}`;
 }

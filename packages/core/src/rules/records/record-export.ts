@@ -1,4 +1,5 @@
-import { RECORD_FORMAT, type RecordKind, type Saved } from '../../contract/records/kinds';
+import { declarationOf, RECORD_FORMAT, RECORD_KINDS } from '../../contract/records/kinds';
+import type { RecordKind, Saved } from '../../contract/records/kinds';
 import type { Rhythm } from '../../contract/records/medications';
 import type { StampedRecord } from '../../contract/records/sync';
 import { dayOf, shiftDay, timeOf } from '../local-time';
@@ -125,16 +126,19 @@ export function recordSections(all: StampedRecord[], userId: string, now: Date):
     symptomName: currentName(symptomLists.get(entry.personId) ?? [], entry),
   }));
 
-  return {
-    recordFormat: RECORD_FORMAT,
-    people,
+  const worded = {
     medications: regimens.map((regimen) => medicationOf(regimen, userId, today)),
     missedFrom,
     doseLogs: sortedBy([...logs.map(loggedDose), ...missed], (dose) => dose.scheduledAt),
     visits: sortedBy(saved('visit'), ({ at }) => at).map((visit) => ({ ...visit, userId })),
     symptomEntries: sortedBy(entries, ({ occurredAt }) => occurredAt),
-    records,
   };
+  // A kind's list is its records as they are, unless it is put in plainer words above.
+  const plain = RECORD_KINDS.flatMap((kind) => {
+    const name = declarationOf(kind).exportAs;
+    return name === null || name in worded ? [] : [[name, saved(kind)] as const];
+  });
+  return { recordFormat: RECORD_FORMAT, ...Object.fromEntries(plain), people, ...worded, records };
 }
 
 /** The export file: JSON with a line for each item, so that years of records stay legible. */

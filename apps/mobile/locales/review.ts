@@ -1,0 +1,72 @@
+import { defineText } from '../lib/i18n/text';
+
+export const reviewText = defineText('review', {
+  title: { en: 'Changes to check', ko: '확인할 변경' },
+  intro: {
+    en: 'These were changed in two places, and neither had seen the other. Nothing has been thrown away.',
+    ko: '서로 모르는 사이에 두 곳에서 바뀐 기록이에요. 어느 쪽도 지우지 않았어요.',
+  },
+  none: { en: 'Nothing to check', ko: '확인할 변경이 없어요' },
+  noneBody: {
+    en: 'If two devices change the same thing, both versions appear here.',
+    ko: '두 기기에서 같은 내용을 다르게 고치면 여기에 둘 다 보여 드려요.',
+  },
+  current: { en: 'In use now', ko: '지금 적용된 내용' },
+  other: { en: 'Other version, {when}', ko: '다른 내용 ({when})' },
+  keepCurrent: { en: 'Keep the current one', ko: '지금 내용 유지' },
+  useOther: { en: 'Use the other one', ko: '다른 내용으로 바꾸기' },
+  changed: { en: 'Changed to the other version', ko: '다른 내용으로 바꿨어요' },
+  deletedElsewhere: {
+    en: 'This was deleted on one device and later changed on another, so it is still here.',
+    ko: '한 기기에서 삭제한 뒤 다른 기기에서 고쳐서, 아직 남아 있어요.',
+  },
+  changedElsewhere: {
+    en: 'This was deleted on one device while another changed it.',
+    ko: '한 기기에서 삭제하는 사이에 다른 기기에서 고친 기록이에요.',
+  },
+  writtenUnder: {
+    en: 'This was deleted on one device while another recorded the following for it.',
+    ko: '한 기기에서 삭제하는 사이에 다른 기기에서 아래 내용을 기록했어요.',
+  },
+  andMore: { en: 'And {count} more', ko: '외 {count}건' },
+  keepsPerson: {
+    en: 'Keep brings back the person with these records. Their other deleted records stay deleted.',
+    ko: '남겨 두면 이 사람과 위 기록이 돌아와요. 함께 삭제한 다른 기록은 돌아오지 않아요.',
+  },
+  keepsMedicine: {
+    en: 'Keep brings back the medicine with its history and reminders.',
+    ko: '남겨 두면 이 약이 복약 기록, 알림과 함께 돌아와요.',
+  },
+  cannotKeep: {
+    en: 'The medicine itself is erased. It can be kept only if a device that still has it syncs.',
+    ko: '약 정보는 이미 지워졌어요. 이 약이 남아 있는 기기가 동기화해야 되살릴 수 있어요.',
+  },
+  keep: { en: 'Keep', ko: '남겨 두기' },
+  kept: { en: 'Kept', ko: '남겨 뒀어요' },
+  remove: { en: 'Delete', ko: '삭제' },
+  removeTitle: { en: 'Delete this for good?', ko: '완전히 삭제할까요?' },
+  removeBody: {
+    en: 'What was recorded meanwhile is deleted too, on every device.',
+    ko: '그사이 기록한 내용도 모든 기기에서 함께 삭제돼요.',
+  },
+  empty: { en: '(empty)', ko: '(비어 있음)' },
+  removedItem: { en: '(deleted)', ko: '(삭제됨)' },
+  yes: { en: 'Yes', ko: '예' },
+  no: { en: 'No', ko: '아니요' },
+  asked: { en: '{text} (asked)', ko: '{text} (물어봄)' },
+  taken: { en: 'Taken', ko: '복용함' },
+  skipped: { en: 'Skipped', ko: '건너뜀' },
+  details: { en: 'Details', ko: '내용' },
+  name: { en: 'Name', ko: '이름' },
+  state: { en: 'State', ko: '상태' },
+  time: { en: 'Time', ko: '시각' },
+  reason: { en: 'Reason', ko: '이유' },
+  dose: { en: 'Dose', ko: '용량' },
+  units: { en: 'In stock', ko: '남은 수량' },
+  mergedInto: { en: 'Merged with another symptom', ko: '다른 증상과 합침' },
+  refillLeadDays: { en: 'Days of notice before it runs out', ko: '약이 떨어지기 며칠 전에 알림' },
+  warnAtUnits: { en: 'Warn when this many are left', ko: '이만큼 남으면 알림' },
+  leastGapMinutes: { en: 'Least minutes between doses', ko: '최소 복용 간격(분)' },
+  mostIn24Hours: { en: 'Most doses in 24 hours', ko: '24시간 최대 복용 횟수' },
+  mustNotMiss: { en: 'Must not be missed', ko: '놓치면 안 되는 약' },
+});
