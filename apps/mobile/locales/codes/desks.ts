@@ -39,6 +39,14 @@ defineCodes({
     en: 'Enter an id such as MONDO:0010526',
     ko: 'MONDO:0010526처럼 입력해 주세요',
   },
+  'issue.unknown_country': {
+    en: 'Choose countries from the list',
+    ko: '목록에서 국가를 골라 주세요',
+  },
+  'issue.trial_gone': {
+    en: 'A linked trial no longer exists. Remove it',
+    ko: '연결한 임상시험 중 없어진 것이 있어요. 빼 주세요',
+  },
   'issue.one_language': {
     en: 'Write this in at least one language',
     ko: '한 언어 이상으로 써 주세요',

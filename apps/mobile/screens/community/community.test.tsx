@@ -4,6 +4,7 @@ import { errors } from '@rare/core/contract/errors';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { setOnline } from '../../lib/api/connection';
 import { draftKeyOf } from '../../lib/forms/drafts';
 import { newId } from '../../lib/ids';
@@ -39,6 +40,18 @@ function openPost(post, ...comments) {
   answer(commentRoutes.list, pageOf(...comments));
   show(<PostScreen postId={post.id} />);
 }
+
+test('addresses in a post and in its answers can be tapped', async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const post = postOf({ body: 'https://example.org/wiki/파브리병 참고' });
+  openPost(post, commentOf({ body: 'https://example.org/guide를 보세요' }));
+  await press(/wiki/, 'link');
+  await press(/guide/, 'link');
+  expect(open.mock.calls.flat()).toEqual([
+    'https://example.org/wiki/파브리병',
+    'https://example.org/guide',
+  ]);
+});
 
 test('the feed filters, searches, and offers pinned posts and related diseases', async () => {
   const pompe = { id: newId(), nameKo: '폼페병', nameEn: 'Pompe disease' };

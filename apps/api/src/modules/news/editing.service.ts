@@ -28,7 +28,8 @@ async function contentOf(ctx: Context, input: NewsDraft): Promise<NewsDraft> {
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
   const content = { ...newsDraft.parse(input), diseaseIds, trialIds: [...new Set(input.trialIds)] };
   const { trials } = (await namesFor(ctx, [content]))(content);
-  if (trials.length < content.trialIds.length) throw errors.invalid_input({ trialIds: 'invalid' });
+  if (trials.length < content.trialIds.length)
+    throw errors.invalid_input({ trialIds: 'trial_gone' });
   return content;
 }
 

@@ -53,7 +53,7 @@ export async function saveTrial(
 ): Promise<Trial> {
   await requireDiseases(ctx, input.diseaseIds);
   if (!input.countries.every((code) => COUNTRIES.some((known) => known.code === code)))
-    throw errors.invalid_input({ countries: 'invalid' });
+    throw errors.invalid_input({ countries: 'unknown_country' });
   return ctx.transaction(async () => {
     const id = trialId ?? newId ?? randomUUID();
     const rows = await ctx.db.select().from(trials).where(eq(trials.id, id)).for('update');

@@ -63,7 +63,7 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
         ))}
       </Inline>
       {item.notes.map((note, at) => (
-        <Text key={at} variant="caption">{`“${note}”`}</Text>
+        <LinkedText key={at} variant="caption">{`“${note}”`}</LinkedText>
       ))}
       <Inline wrap>
         <Button
