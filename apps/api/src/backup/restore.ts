@@ -1,12 +1,12 @@
 import { OperatorError } from '../config/env';
 import type { Context } from '../context';
 import type { Connection, Driver } from '../db/driver';
-import { eraseAccountsAgain, signEveryoneOut } from '../modules/accounts/restoring.service';
+import { signEveryoneOut } from '../modules/accounts/restoring.service';
 import { countAccounts } from '../modules/accounts/samples.service';
-import { mergeErasures, type Erasure } from '../modules/erasures/erasures.service';
+import { readMemory, replayErasures } from '../modules/erasures/replay.service';
+import type { Memory, Replayed } from '../modules/erasures/replay.service';
 import { removeStrayFiles } from '../modules/images/images.service';
 import { startNewEpoch } from '../modules/records/records.service';
-import { revokeSharesAgain } from '../modules/shares/shares.service';
 import { openContext } from '../open-context';
 import { openStorage, storage } from '../services/storage';
 import { readArchive } from './archive';
@@ -20,27 +20,26 @@ export interface RestoreOptions {
   keepSessions?: boolean;
 }
 
-export interface Restored extends Contents {
-  erasedAccounts: number;
-  revokedShares: number;
+export interface Restored extends Contents, Replayed {
+  replacedAccounts: boolean;
   skippedTables: string[];
 }
 
 /** What the database to be replaced holds, whichever release made it. */
-export interface Present {
+export interface Present extends Memory {
   hasAccounts: boolean;
-  erasures: Erasure[];
 }
 
 export async function readPresent(connection: Connection): Promise<Present> {
-  if ((await listTables(connection)).size === 0) return { hasAccounts: false, erasures: [] };
+  if ((await listTables(connection)).size === 0)
+    return { hasAccounts: false, erasures: [], entries: [] };
   const ours = `select where to_regclass('${MIGRATION_LOG}') is not null
     and to_regclass('record_counters') is not null`;
   if ((await select(connection, ours)).length === 0)
     throw new OperatorError('This database holds another program’s tables. Use an empty one.');
   return {
     hasAccounts: (await select(connection, 'select 1 from users limit 1')).length > 0,
-    erasures: await select(connection, 'select kind, digest from erasures'),
+    ...(await readMemory(connection)),
   };
 }
 
@@ -117,14 +116,12 @@ export async function restoreBackup(
     // A trial restore into a spare database may share its store with the real one.
     const ownsStore = options.overwrite || (await storeIsEmpty(ctx));
     const files = await loadFiles(ctx, file);
-    await mergeErasures(ctx, present.erasures);
-    const erasedAccounts = await eraseAccountsAgain(ctx);
-    const revokedShares = await revokeSharesAgain(ctx);
+    const replayed = await replayErasures(ctx, present);
     if (!options.keepSessions) await signEveryoneOut(ctx);
     await startNewEpoch(ctx);
     const accounts = await countAccounts(ctx);
-    return { accounts, files, erasedAccounts, revokedShares, skippedTables, ownsStore };
+    return { accounts, files, ...replayed, skippedTables, ownsStore };
   });
   if (ownsStore) await removeStrayFiles(await openWithin(destination, driver.root));
-  return restored;
+  return { ...restored, replacedAccounts: present.hasAccounts };
 }

@@ -1,12 +1,35 @@
 import type { Command } from 'commander';
-import { checkBackup } from '../backup/manifest';
-import { restoreBackup, type RestoreOptions } from '../backup/restore';
+import { checkBackup, type Manifest } from '../backup/manifest';
+import { restoreBackup, type Restored, type RestoreOptions } from '../backup/restore';
 import { withTarget } from '../backup/target';
 import type { Config } from '../config/env';
-import { counted, explainAs, summary } from './backup';
+import { explainAs, summary } from './backup';
 import type { Terminal } from './terminal';
 
 type Options = RestoreOptions & { dryRun?: boolean };
+
+function listed(heading: string, counts: Record<string, number>): string[] {
+  const lines = Object.entries(counts).map(([name, count]) => `  ${name}: ${count}`);
+  return lines.length > 0 ? [heading, ...lines] : [];
+}
+
+/** What the restore did again, and what is back as it was. */
+export function replayLines(restored: Restored, { tables }: Manifest): string[] {
+  const warnings = [
+    !restored.logFound &&
+      !restored.replacedAccounts &&
+      'Neither erasures.log nor an earlier database was here, so whatever was deleted, withdrawn ' +
+        'or revoked after the backup is back. If the log survives, put it in the data folder and restore again.',
+    !('sealed_changes' in tables) &&
+      'The backup is from release 0.1.0. Of what happened while that release ran, only account ' +
+        'deletions and share revocations are known: check the editors, and tell the members.',
+  ];
+  return [
+    ...listed('Repeated from after the backup:', restored.repeated),
+    ...listed('Could not be repeated, and back as in the backup:', restored.notRepeated),
+    ...warnings.filter((warning) => warning !== false),
+  ];
+}
 
 async function restore(
   config: Config,
@@ -23,13 +46,9 @@ async function restore(
     return restoreBackup(target, { file, manifest }, options);
   }).catch(explainAs('The restore stopped'));
 
-  const { erasedAccounts, revokedShares, skippedTables } = restored;
+  const { skippedTables } = restored;
   print(`Restored ${summary(restored)}.`);
-  if (erasedAccounts + revokedShares > 0)
-    print(
-      `Repeated ${counted(erasedAccounts, 'account deletion')} and ` +
-        `${counted(revokedShares, 'share revocation')} from after the backup.`,
-    );
+  replayLines(restored, manifest).forEach((line) => print(line));
   if (skippedTables.length > 0)
     print(`Left out tables that are not the app’s: ${skippedTables.join(', ')}.`);
   if (!options.keepSessions)

@@ -1,10 +1,12 @@
 import { errors, hasCode } from '@rare/core/contract/errors';
+import { syncRoutes } from '@rare/core/contract/records/sync';
 import type { Access, Route } from '@rare/core/contract/route';
 import { validated } from '@rare/core/contract/validate';
 import { Router, type Request } from 'express';
 import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
+import { journalChanges } from '../modules/erasures/journal.service';
 import { requireSpace } from '../modules/system/space.service';
 import { consume, consumeOverall, networkOf, refund } from '../services/rate-limit';
 import { bodyReader } from './read-body';
@@ -71,6 +73,8 @@ export function mountRoutes(ctx: Context): Router {
             run(ctx, { ...received, params, query, viewer, req, res } as never),
           );
         });
+        // A push journals its own deletions, so that the busiest route pays nothing for this.
+        if (route.method !== 'GET' && route !== syncRoutes.push) await journalChanges(ctx);
         if (route.response === 'file') return;
         // Parsing drops every field that the contract does not name, so none can leak.
         await sendJson(req, res.status(route.status ?? 200), route.response.parse(reply ?? {}));

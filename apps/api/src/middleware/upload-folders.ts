@@ -4,6 +4,7 @@ import { closeSync, openSync } from 'node:fs';
 import { lstat, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { HOUR_MS } from '@rare/core/rules/local-time';
 import { tryLock } from 'fs-native-extensions';
 
 const PREFIX = 'rare-community-upload-';
@@ -27,9 +28,12 @@ export async function inUploadFolder<T>(use: (folder: string) => Promise<T>): Pr
 }
 
 async function removeIfAbandoned(folder: string): Promise<void> {
-  if (!(await lstat(folder)).isDirectory()) return;
-  // With no upload in it, it may be a moment old and not locked yet.
-  if ((await readdir(folder)).every((name) => name === LOCK)) return;
+  const stats = await lstat(folder);
+  if (!stats.isDirectory()) return;
+  // One that is not yet locked is a moment old, or is release 0.1.0's, which took no lock.
+  const names = await readdir(folder);
+  const wasLocked = names.includes(LOCK) && names.length > 1;
+  if (!wasLocked && Date.now() - stats.mtimeMs < HOUR_MS) return;
   await removeAfter(folder, async () => undefined);
 }
 

@@ -4,6 +4,7 @@ import { articlesModule } from './articles/articles.routes';
 import { associationsModule } from './associations/associations.routes';
 import { cataloguesModule } from './catalogues/catalogues.routes';
 import { diseasesModule } from './diseases/diseases.routes';
+import { erasuresModule } from './erasures/erasures.routes';
 import { genesModule } from './genes/genes.routes';
 import { hospitalsModule } from './hospitals/hospitals.routes';
 import { imagesModule } from './images/images.routes';
@@ -42,4 +43,5 @@ export const modules: readonly Module[] = [
   newsModule,
   genesModule,
   articlesModule,
+  erasuresModule,
 ];

@@ -62,7 +62,7 @@ test('on a disk that is down to its reserve, members read, sign in and delete, a
 
 test('a killed upload’s photo is removed, and one that is under way is not', async () => {
   const killed = fs.mkdtempSync(path.join(tmpdir(), 'rare-community-upload-'));
-  fs.writeFileSync(path.join(killed, 'photo'), 'where it was taken');
+  for (const name of ['lock', 'photo']) fs.writeFileSync(path.join(killed, name), '');
   await inUploadFolder(async (folder) => {
     fs.writeFileSync(path.join(folder, 'photo'), 'where it was taken');
     await removeKilledUploads();

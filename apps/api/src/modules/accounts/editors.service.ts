@@ -4,6 +4,7 @@ import { nameKey } from '@rare/core/rules/text/text';
 import { eq } from 'drizzle-orm';
 import { OperatorError } from '../../config/env';
 import type { Context, Viewer } from '../../context';
+import { journalChanges } from '../erasures/journal.service';
 import { profileOf } from './accounts.service';
 import { users } from './accounts.tables';
 import { issueLink, redeemLink } from './links.service';
@@ -19,6 +20,7 @@ export async function setRole(ctx: Context, nickname: string, role: Viewer['role
     .where(eq(users.nicknameKey, nameKey(nickname)))
     .returning({ id: users.id });
   if (!user) throw new OperatorError(`No member has the nickname "${nickname}".`);
+  await journalChanges(ctx);
   // Sockets reconnect by themselves, and are admitted again under the new role.
   ctx.realtime.disconnect([`user:${user.id}`]);
 }

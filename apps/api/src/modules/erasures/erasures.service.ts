@@ -13,7 +13,18 @@ export type Erasure = typeof erasures.$inferSelect;
 /** A second copy of the list, since a restore often follows the loss of the database. */
 const copyOf = (ctx: Context): string => path.join(ctx.config.DATA_DIR, 'erasures.log');
 
-const digestOf = (id: string): string => createHash('sha256').update(id).digest('hex');
+export const digestOf = (id: string): string => createHash('sha256').update(id).digest('hex');
+
+export function appendToLog(ctx: Context, lines: string): Promise<void> {
+  return appendFile(copyOf(ctx), lines, { mode: 0o600, flush: true });
+}
+
+export function readLog(ctx: Context): Promise<string | undefined> {
+  return readFile(copyOf(ctx), 'utf8').catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return undefined;
+    throw error;
+  });
+}
 
 /** Notes that a thing is gone for good, so that phones can be told and a restore can repeat it. */
 export async function recordErasure(ctx: Context, kind: ErasureKind, id: string): Promise<void> {
@@ -24,8 +35,7 @@ export async function recordErasure(ctx: Context, kind: ErasureKind, id: string)
     .onConflictDoNothing()
     .returning();
   if (added.length === 0) return;
-  const line = `${kind} ${digest}\n`;
-  ctx.afterCommit(() => appendFile(copyOf(ctx), line, { mode: 0o600, flush: true }));
+  ctx.afterCommit(() => appendToLog(ctx, `${kind} ${digest}\n`));
 }
 
 export async function wasErased(ctx: Context, kind: ErasureKind, id: string): Promise<boolean> {
@@ -40,12 +50,8 @@ export function isErased(kind: ErasureKind, id: SQLWrapper): SQL<boolean> {
 }
 
 /** Adds to a restored list what the replaced database and the second copy knew. */
-export async function mergeErasures(ctx: Context, known: Erasure[]): Promise<void> {
-  const copy = await readFile(copyOf(ctx), 'utf8').catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return '';
-    throw error;
-  });
-  const lines = [...copy.matchAll(/(account-and-posts|account|share) ([\da-f]{64})/g)];
+export async function mergeErasures(ctx: Context, known: Erasure[], log: string): Promise<void> {
+  const lines = [...log.matchAll(/(account-and-posts|account|share) ([\da-f]{64})/g)];
   const all = [...known, ...lines.map(([, kind, digest]) => ({ kind, digest }))];
   await ctx.db.execute(sql`
     insert into ${erasures} (kind, digest)

@@ -125,6 +125,10 @@ export async function attachImages(
   });
 }
 
+export function removeImage(ctx: Context, id: string): Promise<void> {
+  return release(ctx, eq(images.id, id));
+}
+
 export function removeImagesOfPosts(ctx: Context, postIds: string[]): Promise<void> {
   return release(ctx, inArray(images.postId, postIds));
 }

@@ -37,7 +37,8 @@ function encodingOf(sample: Buffer): string {
   const rivals = RIVALS[name];
   const sure = rivals ? !matches.some((match) => rivals.includes(match.name)) : recognised;
   const encoding = DECODED_AS[name];
-  if (!encoding || !sure) throw new FileRefused('unknown_encoding');
+  if (!encoding || !sure)
+    throw new FileRefused(sample.includes(0) ? 'not_text' : 'unknown_encoding');
   return encoding;
 }
 

@@ -96,7 +96,7 @@ test('feeds are read in CP949 and as Atom, and keep only http(s) links', async (
 test.each([
   ['wrong_format', 'title,link\nA,https://a.example'],
   ['wrong_format', '<!doctype html><html><body>Sign in</body></html>'],
-  ['wrong_format', Buffer.from('%PDF-1.7\n%\xe2\xe3\xcf\xd3\n\0\x01', 'latin1')],
+  ['not_text', Buffer.from('%PDF-1.7\n%\xe2\xe3\xcf\xd3\n\0\x01', 'latin1')],
   ['cut_short', NBIB.slice(0, -30)],
   ['cut_short', `${ris('TI  - Whole')}TY  - JOUR\nTI  - Hal`],
   ['cut_short', rss('<title>One</title>', '<title>Two</title>').slice(0, -30)],

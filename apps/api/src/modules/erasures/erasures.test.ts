@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { appendFileSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { authRoutes } from '@rare/core/contract/auth';
+import { commentRoutes } from '@rare/core/contract/comments';
+import { membershipRoutes } from '@rare/core/contract/memberships';
+import { moderationRoutes } from '@rare/core/contract/moderation';
+import { noticeRoutes } from '@rare/core/contract/notices';
+import { postRoutes } from '@rare/core/contract/posts';
+import { applicationRoutes } from '@rare/core/contract/programmes';
+import { settingsRoutes } from '@rare/core/contract/settings';
+import { expect, test } from 'vitest';
+import { createBackup } from '../../backup/create';
+import { checkBackup } from '../../backup/manifest';
+import { dropEverything, listTables } from '../../backup/schema';
+import { replayLines } from '../../cli/restore';
+import { at, scenesOn } from '../../testing/association-scenes';
+import { everyRow, restoreInto, scratchFolder, uploadPhoto } from '../../testing/backups';
+import { refusal, startTestApi } from '../../testing/test-api';
+import { deletion, entry, testDevice } from '../../testing/test-device';
+import { setRole } from '../accounts/editors.service';
+import { hashPassword } from '../accounts/secrets';
+import { cheer, say, several, write } from '../posts/testing/scene';
+import { RESTORE_RULES } from './restore-rules';
+
+const api = await startTestApi();
+const { ctx } = api;
+const folder = scratchFolder();
+const log = path.join(ctx.config.DATA_DIR, 'erasures.log');
+const currentPassword = 'paper and sage 27';
+const passwordHash = await hashPassword(currentPassword);
+
+async function backUp() {
+  const file = path.join(folder, randomUUID());
+  await createBackup(ctx, file);
+  return file;
+}
+
+test('every table has a rule for what a restore repeats in it', async () => {
+  const tables = [...(await listTables(ctx.driver.root)).keys()];
+  expect(Object.keys(RESTORE_RULES).sort()).toEqual(tables.sort());
+});
+
+const COMPARED = [
+  ...['users', 'posts', 'post_terms', 'comments', 'images', 'cheers', 'blocks', 'suspensions'],
+  ...['memberships', 'associations', 'notices', 'programmes', 'applications'],
+];
+
+/** Less `version`, which counts edits. */
+async function compared() {
+  await api.runTasks();
+  const rows = {};
+  for (const table of COMPARED) {
+    const all = `select (to_jsonb(t) - 'version')::text as row from ${table} t order by 1`;
+    rows[table] = (await ctx.driver.root.query(all)).rows;
+  }
+  return rows;
+}
+
+test.each(['the replaced database', 'erasures.log'])(
+  'nothing deleted, withdrawn or revoked comes back while %s survives',
+  async (survivor) => {
+    const association = await scenesOn(api).association();
+    const { manager, editor } = association;
+    const email = `${randomUUID()}@test.example`;
+    const owner = await api.member({ email, passwordHash, phone: '010-1234-5678' });
+    const [friend, pest] = await several(api, 2);
+    const applicant = await association.member();
+    const regretted = await write(owner, 'My address', {
+      imageIds: [(await uploadPhoto(owner)).id],
+    });
+    const post = await write(owner);
+    const comment = await say(friend, post, 'Too frank');
+    for (const member of [friend, pest]) await cheer(member, post);
+    const form = { formText: 'Please', contact: '010-9999-0000', consent: true };
+    const programme = await association.programme();
+    const application = await applicant.call(applicationRoutes.apply, {
+      ...at(programme.id),
+      body: form,
+    });
+    const notice = await manager.call(noticeRoutes.publish, {
+      ...at(association.id),
+      body: { title: 'Sent in error', body: 'Names' },
+    });
+    const phone = testDevice(api, owner);
+    await phone.save(entry('kept', 1), entry('deleted', 2));
+    await phone.sync();
+    const file = await backUp();
+
+    const body = { currentPassword, password: 'a new long phrase' };
+    await owner.call(settingsRoutes.renewRecoveryCode, { body });
+    await owner.call(settingsRoutes.changePassword, { body });
+    await owner.call(settingsRoutes.changeProfile, { body: { phone: null } });
+    await owner.call(postRoutes.remove, at(regretted.id));
+    await friend.call(commentRoutes.remove, at(comment.id));
+    for (const member of [friend, friend, pest]) await cheer(member, post);
+    await owner.call(moderationRoutes.block, { ...at(pest.id), body: { blocked: true } });
+    await applicant.call(applicationRoutes.withdraw, at(application.id));
+    await applicant.call(membershipRoutes.leave, { ...at(association.id), query: {} });
+    await manager.call(noticeRoutes.remove, at(notice.id));
+    await editor.call(moderationRoutes.suspend, {
+      ...at(pest.id),
+      body: { days: 7, reason: 'Spam' },
+    });
+    await setRole(ctx, editor.nickname, 'member');
+    await phone.save(deletion('deleted'));
+    await phone.sync();
+    const before = await compared();
+    const written = readFileSync(log, 'utf8');
+    for (const secret of [owner.id, email, 'argon2', 'Spam']) expect(written).not.toContain(secret);
+
+    if (survivor === 'erasures.log') await dropEverything(ctx.driver.root);
+    else rmSync(log);
+    const restored = await restoreInto(ctx, file, { overwrite: true });
+    expect(await compared()).toEqual(before);
+    expect(restored.notRepeated).toEqual({});
+    expect(restored.repeated).toMatchObject({
+      blocks: 1,
+      'cheers taken back': 1,
+      'records deleted': 1,
+    });
+    const everything = JSON.stringify(await everyRow(ctx.driver));
+    for (const gone of [form.contact, 'Sent in error', 'Too frank', 'My address', '010-1234-5678'])
+      expect(everything).not.toContain(gone);
+    const signIn = (password) => api.guest.call(authRoutes.signIn, { body: { email, password } });
+    expect((await refusal(signIn(currentPassword))).code).toBe('wrong_credentials');
+    const tablet = testDevice(api, {
+      ...owner,
+      ...api.withToken((await signIn(body.password)).accessToken),
+    });
+    await tablet.sync();
+    expect((await tablet.list()).map(({ severity }) => severity)).toEqual([1]);
+
+    // The journal came through, so restoring the same backup again changes nothing.
+    await restoreInto(ctx, file, { overwrite: true });
+    expect(await compared()).toEqual(before);
+  },
+);
+
+test('the command says what it repeated, what it could not, and when it knew nothing', async () => {
+  const author = await api.member();
+  const [edited, deleted] = await Promise.all([write(author), write(author)]);
+  const file = await backUp();
+  appendFileSync(log, `change ${randomUUID()} 9 posts:torn`);
+  await author.call(postRoutes.edit, { ...at(edited.id), body: { body: 'Less said.' } });
+  await author.call(postRoutes.remove, at(deleted.id));
+  const linesOfRestore = async () => {
+    await dropEverything(ctx.driver.root);
+    return replayLines(await restoreInto(ctx, file, { overwrite: true }), await checkBackup(file));
+  };
+  expect(await linesOfRestore()).toEqual([
+    'Repeated from after the backup:',
+    '  posts deleted, hidden or shown again: 1',
+    'Could not be repeated, and back as in the backup:',
+    '  edits of posts: 1',
+  ]);
+  rmSync(log);
+  expect(await linesOfRestore()).toEqual([expect.stringContaining('after the backup is back')]);
+});

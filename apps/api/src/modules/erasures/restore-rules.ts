@@ -1,0 +1,261 @@
+// What a restore repeats in each table. A new table needs a line here, most often just
+// `{ deleted: 'name for the report' }`: nothing else has to call the journal.
+import type { TargetType } from '@rare/core/contract/moderation';
+import type { ContentStatus } from '@rare/core/contract/posts';
+import { removeImage } from '../images/images.service';
+import { holdTarget, setStatus } from '../posts/review.service';
+import { pushRecords } from '../records/push.service';
+import { AS_BACKED_UP, type Aspect, type Rule } from './rule';
+
+const consented: Aspect['applies'] = (user) => user.consent_at !== null;
+
+const statusOf = (targetType: TargetType): Aspect => ({
+  says: `${targetType}s deleted, hidden or shown again`,
+  columns: ['status'],
+  applies: (row, { status }) => row.status !== status,
+  redo: async (ctx, { id }, { status }) =>
+    setStatus(
+      ctx,
+      await holdTarget(ctx, { targetType, targetId: String(id) }),
+      status as ContentStatus,
+    ),
+});
+
+const editsOf = (things: string, columns: string[]): Aspect => ({
+  says: `edits of ${things}`,
+  columns,
+  withheld: true,
+  applies: (row) => row.status !== 'deleted',
+});
+
+const WITHDRAW_CLOSED_NOTICES = `
+  delete from notifications using notices
+  where event = 'noticePublished' and target_id = notices.id::text and members_only and not exists (
+    select from memberships where association_id = notices.association_id
+      and memberships.user_id = notifications.user_id and role <> 'removed')`;
+
+export const RESTORE_RULES: Record<string, Rule> = {
+  // Deleted accounts and revoked shares are in `erasures`, which phones also ask about.
+  users: {
+    deleted: null,
+    aspects: {
+      signIn: {
+        says: 'passwords and e-mail addresses changed',
+        columns: ['email', 'email_confirmed_at', 'password_hash'],
+      },
+      recovery: { says: 'recovery codes replaced', columns: ['recovery_hash'] },
+      role: { says: 'editor roles given or revoked', columns: ['role'] },
+      phone: { says: 'phone numbers changed or removed', columns: ['phone'] },
+      nickname: {
+        says: 'nicknames changed',
+        columns: ['nickname', 'nickname_key'],
+        applies: consented,
+      },
+      diseases: { says: 'disease lists changed', columns: ['disease_ids'], applies: consented },
+    },
+  },
+  shares: AS_BACKED_UP,
+  consents: AS_BACKED_UP,
+  // A restore empties these two.
+  sessions: AS_BACKED_UP,
+  one_time_links: AS_BACKED_UP,
+
+  records: {
+    deleted: null,
+    aspects: {
+      deletion: {
+        says: 'records deleted',
+        columns: ['body is null', 'updated_at', 'write_id'],
+        when: '(old.body is null) <> (new.body is null)',
+        applies: (record, values) => record.body !== null && values['body is null'] === true,
+        redo: (ctx, { user_id, id, kind }, stamp) =>
+          pushRecords(ctx, String(user_id), [
+            { id, kind, body: null, updatedAt: stamp.updated_at, writeId: stamp.write_id },
+          ]),
+      },
+    },
+  },
+  record_counters: AS_BACKED_UP,
+
+  posts: {
+    deleted: null,
+    aspects: {
+      status: statusOf('post'),
+      extras: {
+        says: 'badges, shares and pins changed on posts',
+        columns: ['badge', 'share_id', 'pinned_at'],
+        when: `new.status <> 'deleted' and (old.badge, old.share_id, old.pinned_at) is distinct from (new.badge, new.share_id, new.pinned_at)`,
+        applies: (post) => post.status !== 'deleted',
+      },
+      text: editsOf('posts', ['title', 'body']),
+    },
+  },
+  comments: {
+    deleted: null,
+    aspects: { status: statusOf('comment'), text: editsOf('comments', ['body']) },
+  },
+  images: {
+    deleted: null,
+    aspects: {
+      removal: {
+        says: 'photos removed',
+        columns: ['owner_id is null'],
+        applies: (image) => image.owner_id !== null,
+        redo: (ctx, { id }) => removeImage(ctx, String(id)),
+      },
+    },
+    afterwards: [
+      `update posts set images = (
+         select coalesce(jsonb_agg(image), '[]') from jsonb_array_elements(posts.images) image
+         where exists (select from images where id = (image ->> 'id')::uuid and post_id = posts.id))
+       where images <> '[]'`,
+    ],
+  },
+  cheers: {
+    deleted: 'cheers taken back',
+    afterwards: [
+      `update posts set cheer_count = (select count(*) from cheers where post_id = posts.id)
+       where cheer_count > 0`,
+    ],
+  },
+  bookmarks: { deleted: 'bookmarks removed' },
+  post_terms: AS_BACKED_UP,
+
+  blocks: { deleted: 'blocks lifted', added: { says: 'blocks', owner: 'blocker_id' } },
+  suspensions: { deleted: 'suspensions lifted', added: { says: 'suspensions', owner: 'user_id' } },
+  reports: {
+    deleted: null,
+    aspects: { resolved: { says: 'reports resolved', columns: ['resolved'] } },
+  },
+  report_cases: {
+    deleted: 'report cases closed',
+  },
+  moderation_log: AS_BACKED_UP,
+
+  associations: {
+    deleted: 'associations deleted',
+    aspects: { text: editsOf('associations', ['name', 'description', 'contact', 'website']) },
+  },
+  association_requests: { deleted: 'association requests withdrawn' },
+  memberships: {
+    deleted: 'memberships ended',
+    aspects: { role: { says: 'members removed, appointed or demoted', columns: ['role'] } },
+    afterwards: [
+      `update associations set member_count = (select count(*) from memberships
+         where association_id = associations.id and role <> 'removed')`,
+      WITHDRAW_CLOSED_NOTICES,
+    ],
+  },
+  membership_months: AS_BACKED_UP,
+  notices: {
+    deleted: 'notices deleted',
+    aspects: {
+      audience: { says: 'notices closed or opened to non-members', columns: ['members_only'] },
+      text: editsOf('notices', ['title', 'body']),
+    },
+    afterwards: [WITHDRAW_CLOSED_NOTICES],
+  },
+  notice_supports: {
+    deleted: 'campaign supports withdrawn',
+    afterwards: [
+      `update notices set support_count =
+         (select count(*) from notice_supports where notice_id = notices.id)`,
+    ],
+  },
+  surveys: {
+    deleted: 'surveys deleted',
+    aspects: { closing: { says: 'surveys closed or extended', columns: ['closes_at'] } },
+  },
+  survey_responses: AS_BACKED_UP,
+  survey_answers: AS_BACKED_UP,
+  survey_releases: AS_BACKED_UP,
+  programmes: { deleted: 'programmes deleted' },
+  applications: {
+    deleted: 'applications withdrawn',
+    aspects: {
+      // Its id goes with it, so a withdrawn application's entries cannot be opened.
+      form: { says: 'applications edited', columns: ['form_text', 'contact', 'edited_at'] },
+      decision: {
+        says: 'decisions on applications',
+        columns: ['status', 'message'],
+        withheld: true,
+      },
+    },
+    afterwards: [
+      `update programmes set (application_count, accepted_count) = (
+         select count(*), count(*) filter (where status = 'accepted')
+         from applications where programme_id = programmes.id)`,
+    ],
+  },
+
+  articles: {
+    deleted: 'articles deleted',
+    aspects: {
+      status: {
+        says: 'articles taken back to draft',
+        columns: ['status'],
+        applies: (_, { status }) => status === 'draft',
+      },
+      text: editsOf('articles', ['title', 'body']),
+    },
+  },
+  news: {
+    deleted: 'news drafts deleted',
+    aspects: {
+      status: {
+        says: 'news summaries retracted or unscheduled',
+        columns: ['status', 'retraction', 'published_at'],
+        applies: (row, { status }) =>
+          row.status !== 'draft' && (status === 'retracted' || status === 'draft'),
+      },
+      corrections: {
+        says: 'corrections of news summaries',
+        columns: ['corrections'],
+        withheld: true,
+      },
+    },
+    afterwards: [
+      `delete from news_feed using news where news.id = news_id and status <> 'published'`,
+      `delete from notifications using news
+       where event = 'newsPublished' and target_id = news.id::text and status <> 'published'`,
+    ],
+  },
+  news_bookmarks: { deleted: 'news bookmarks removed' },
+  news_requests: { deleted: 'news requests withdrawn' },
+  news_reads: AS_BACKED_UP,
+  news_feed: AS_BACKED_UP,
+  news_revisions: AS_BACKED_UP,
+  news_leads: AS_BACKED_UP,
+  news_lead_keys: AS_BACKED_UP,
+
+  trial_follows: { deleted: 'trials unfollowed' },
+  trials: AS_BACKED_UP,
+  trial_countries: AS_BACKED_UP,
+  condition_links: AS_BACKED_UP,
+  unlinked_conditions: AS_BACKED_UP,
+
+  device_tokens: {
+    deleted: 'devices unregistered',
+    aspects: { owner: { says: 'devices that changed hands', columns: ['user_id'] } },
+  },
+  notification_mutes: {
+    deleted: 'notifications turned on',
+    added: { says: 'notifications turned off', owner: 'user_id' },
+  },
+  // Those about a deleted row are removed with it.
+  notifications: AS_BACKED_UP,
+
+  diseases: AS_BACKED_UP,
+  medicines: AS_BACKED_UP,
+  hospitals: AS_BACKED_UP,
+  catalogues: AS_BACKED_UP,
+  catalogue_sources: AS_BACKED_UP,
+  gene_scores: AS_BACKED_UP,
+  imports: AS_BACKED_UP,
+  tasks: AS_BACKED_UP,
+  rate_limits: AS_BACKED_UP,
+  socket_io_attachments: AS_BACKED_UP,
+  erasures: AS_BACKED_UP,
+  change_queue: AS_BACKED_UP,
+  sealed_changes: AS_BACKED_UP,
+};
