@@ -5,6 +5,7 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { authRoutes } from '@rare/core/contract/auth';
 import { postRoutes } from '@rare/core/contract/posts';
+import { syncRoutes } from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { systemRoutes } from '@rare/core/contract/system';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
@@ -17,6 +18,7 @@ import { SETTLE_MS, watchClock } from '../services/clock-watch';
 import { enqueue, runDueTasks, scheduleChores } from '../services/tasks';
 import { uploadPhoto } from '../testing/backups';
 import { refusal, startTestApi } from '../testing/test-api';
+import { deletion, entry, stamped } from '../testing/test-device';
 import { PASSWORD } from '../testing/world/people';
 
 vi.mock('node:fs', async (original) => {
@@ -51,6 +53,9 @@ test('on a disk that is down to its reserve, members read, sign in and delete, a
   for (const add of [uploadPhoto, write, signUp, () => api.guest.call(systemRoutes.health)])
     expect(await refusal(add(member))).toMatchObject({ status: 503, code: 'server_full' });
 
+  const push = (write) => member.call(syncRoutes.push, { body: { records: [stamped(write)] } });
+  expect((await refusal(push(entry('new')))).code).toBe('server_full');
+  await push(deletion('old'));
   expect((await read(member, post)).id).toBe(post.id);
   await api.guest.call(authRoutes.signIn, { body: { email, password: PASSWORD } });
   await member.call(postRoutes.remove, { params: post });

@@ -182,7 +182,7 @@ async function pull(device: Device): Promise<boolean> {
 export async function syncDevice(device: Device): Promise<void> {
   for (let done = false; !done;) {
     const level = await push(device).catch(async (error: unknown) => {
-      if (hasCode(error, 'records_full')) await pull(device);
+      if (hasCode(error, 'records_full', 'server_full')) await pull(device);
       throw error;
     });
     done = level || (await pull(device));

@@ -246,6 +246,8 @@ export const RESTORE_RULES: Record<string, Rule> = {
   notifications: AS_BACKED_UP,
 
   diseases: AS_BACKED_UP,
+  merged_diseases: AS_BACKED_UP,
+  search_indexes: AS_BACKED_UP,
   medicines: AS_BACKED_UP,
   hospitals: AS_BACKED_UP,
   catalogues: AS_BACKED_UP,

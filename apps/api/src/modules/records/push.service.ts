@@ -1,12 +1,16 @@
-import { errors, type FieldIssues } from '@rare/core/contract/errors';
+import { errors, hasCode, type FieldIssues } from '@rare/core/contract/errors';
 import { declarationOf, filingOf } from '@rare/core/contract/records/kinds';
 import { checkRecord, RECORDS_CHANGED, syncErrors } from '@rare/core/contract/records/sync';
 import type { PushReply, PushResult, StampedRecord } from '@rare/core/contract/records/sync';
+import { spaceErrors } from '@rare/core/contract/system';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { covers, mergeRecords } from '@rare/core/rules/records/merge';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { found, onViolation } from '../../db/results';
+import { journalChanges } from '../erasures/journal.service';
+import { isDiskFull } from '../system/space.service';
+import { bytesOf, recountBytes } from './quota';
 import { STAMPED } from './records.service';
 import { recordCounters, records } from './records.tables';
 
@@ -40,11 +44,13 @@ const storeQuery = perContext(({ db }) => {
   );
   const counter = step(
     'counter',
-    sql`insert into record_counters as mine (user_id, version, record_count)
-        select ${userId}, count(*), count(*) filter (where is_new) from fresh
+    sql`insert into record_counters as mine (user_id, version, record_count, bytes_pushed)
+        select ${userId}, count(*), count(*) filter (where is_new), ${sql.placeholder('bytes')}::int
+        from fresh
         on conflict (user_id) do update set
           version = mine.version + excluded.version,
-          record_count = mine.record_count + excluded.record_count
+          record_count = mine.record_count + excluded.record_count,
+          bytes_pushed = mine.bytes_pushed + excluded.bytes_pushed
         returning epoch, version, version - (select count(*) from fresh) as previous`,
   );
   const stored = step(
@@ -86,16 +92,35 @@ async function store(
 ): Promise<Stored> {
   const dated = all.map((record) => ({ ...record, day: dayOf(record) }));
   const rows = await storeQuery(ctx)
-    .execute({ userId, merged, records: JSON.stringify(dated) })
+    .execute({ userId, merged, bytes: merged ? 0 : bytesOf(all), records: JSON.stringify(dated) })
     .catch(
       onViolation({
         record_counters_within_limit: syncErrors.records_full,
+        record_counters_within_bytes: errors.too_large,
         // The account was deleted while this request waited.
         record_counters_user_id_users_id_fk: errors.sign_in_required,
         records_user_id_users_id_fk: errors.sign_in_required,
       }),
     );
   return found(rows);
+}
+
+/** The first step of a push. Where there is no room, its deletions go in all the same, to make some. */
+async function storeIfRoom(ctx: Context, userId: string, all: StampedRecord[]): Promise<Stored> {
+  const deletions = all.filter(({ body }) => !body);
+  if (deletions.length === all.length) return store(ctx, userId, all, false);
+  try {
+    if (isDiskFull(ctx)) throw spaceErrors.server_full();
+    return await store(ctx, userId, all, false).catch(async (error: unknown) => {
+      if (!hasCode(error, 'too_large')) throw error;
+      await recountBytes(ctx, userId, all);
+      return store(ctx, userId, all, false);
+    });
+  } catch (error) {
+    const full = hasCode(error, 'server_full', 'records_full');
+    if (full && deletions.length > 0) await pushRecords(ctx, userId, deletions);
+    throw error;
+  }
 }
 
 /** Merges with what is held, under the account's lock. A merge past a limit goes to `refusals`. */
@@ -160,7 +185,7 @@ export async function pushRecords(
   if (valid.size === 0)
     throw errors.invalid_input(nameByPlace(checked.map(({ fields }) => fields)));
 
-  const first = await store(ctx, userId, [...valid.values()], false);
+  const first = await storeIfRoom(ctx, userId, [...valid.values()]);
   const left = new Map(valid);
   for (const id of first.storedIds) left.delete(id);
   const refusals = new Map<string, FieldIssues>();
@@ -169,6 +194,7 @@ export async function pushRecords(
   // Another push may have come between the two steps, and its versions are not this one's.
   const { previousVersion } = last.previousVersion === first.version ? first : last;
   const stored = new Set([...first.storedIds, ...last.storedIds]);
+  if ([...stored].some((id) => !valid.get(id)?.body)) await journalChanges(ctx);
   if (stored.size > 0) ctx.realtime.emit([`user:${userId}`], RECORDS_CHANGED, { version });
 
   const results = checked.map(({ value, fields }): PushResult => {

@@ -1,6 +1,6 @@
 import type { Page } from '@rare/core/contract/page';
 import { OLDEST_RECORD_FORMAT, RECORD_FORMAT } from '@rare/core/contract/records/kinds';
-import { FIRST_PULLED_DAYS, syncErrors } from '@rare/core/contract/records/sync';
+import { FIRST_PULLED_DAYS, MAX_PAGE_BYTES, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
 import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
@@ -28,22 +28,35 @@ export function requireFormat(format: number): void {
 
 const pullQuery = perContext(({ db }) => {
   const after = unplanned('after', 'bigint');
-  const until = unplanned('until', 'bigint');
+  const spanEnd = unplanned('spanEnd', 'bigint');
+  const page = sql`lateral (
+    select coalesce(min(version) filter (where total >= ${sql.raw(String(MAX_PAGE_BYTES))}), ${spanEnd}) as until
+    from (select version, sum(bytes) over (order by version) as total from records
+          where user_id = record_counters.user_id and version > ${after} and version <= ${spanEnd}) sizes
+  ) page`;
+  const until = sql`page.until`;
   const items = jsonRows<StampedRecord>(
     STAMPED,
     sql`from records where user_id = record_counters.user_id
         and records.version > ${after} and records.version <= ${until} order by records.version`,
   );
   return db
-    .select({ epoch: recordCounters.epoch, version: recordCounters.version, items })
+    .select({
+      epoch: recordCounters.epoch,
+      version: recordCounters.version,
+      items,
+      until: sql`${until}`.mapWith(Number),
+    })
     .from(recordCounters)
+    .innerJoin(page, sql`true`)
     .where(eq(recordCounters.userId, sql.placeholder('userId')))
     .prepare('pull_records');
 });
 
 /**
  * The records stored after a version. A page is a span of `limit` versions, so its cost has a
- * bound whatever the planner believes of the table. Rewritten records leave gaps in it.
+ * bound whatever the planner believes of the table. Rewritten records leave gaps in it, and large
+ * ones end it early.
  */
 export async function pullRecords(
   ctx: Context,
@@ -51,12 +64,9 @@ export async function pullRecords(
   { cursor = '0', limit }: PageWanted,
 ): Promise<PullReply> {
   const after = Number(cursor);
-  const until = after + limit;
-  const [head = { epoch: null, version: 0, items: [] }] = await pullQuery(ctx).execute({
-    userId,
-    after,
-    until,
-  });
+  const [{ until, ...head } = { epoch: null, version: 0, items: [], until: 0 }] = await pullQuery(
+    ctx,
+  ).execute({ userId, after, spanEnd: after + limit });
   const nextCursor = until < head.version ? String(until) : null;
   for (const record of head.items) record.trace ??= undefined;
   return { ...head, nextCursor, serverTime: isoNow(ctx) };
@@ -90,12 +100,19 @@ export async function currentRecords(
   userId: string,
   query: PageWanted,
 ): Promise<Page<StampedRecord>> {
-  const paging = keyset([day, version], query);
   const since = isoNow(ctx, -FIRST_PULLED_DAYS * DAY_MS).slice(0, 10);
+  const current = and(eq(records.userId, userId), gte(day, since));
+  const sizes = await keyset([day, version], query).rows(
+    ctx.db.select({ bytes: records.bytes }).from(records),
+    current,
+  );
+  let total = 0;
+  const fitting = sizes.findIndex(({ bytes }) => (total += bytes) >= MAX_PAGE_BYTES) + 1;
+  const limit = Math.min(query.limit, fitting || Infinity);
+  const paging = keyset([day, version], { ...query, limit });
   const rows = await paging.rows(
     ctx.db.select({ ...STAMPED, day, version }).from(records),
-    eq(records.userId, userId),
-    gte(day, since),
+    current,
   );
   const { items, nextCursor } = paging.page(rows, (row) => [row.day ?? since, row.version]);
   const medicationIds = items.filter((row) => row.kind === 'medication').map((row) => row.id);

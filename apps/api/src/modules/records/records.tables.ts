@@ -1,4 +1,4 @@
-import { MAX_RECORDS } from '@rare/core/contract/records/sync';
+import { MAX_RECORDS, MAX_RECORDS_BYTES } from '@rare/core/contract/records/sync';
 import type { Trace } from '@rare/core/contract/records/trace';
 import { sql } from 'drizzle-orm';
 import { bigint, check, date, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
@@ -17,8 +17,13 @@ export const recordCounters = pgTable(
     /** Changes when versions that phones have seen may no longer hold. */
     epoch: uuid().notNull().defaultRandom(),
     recordCount: integer().notNull(),
+    /** Each push adds its size. At the limit it is set back to what the account really holds. */
+    bytesPushed: integer().notNull().default(0),
   },
-  () => [check('record_counters_within_limit', sql.raw(`record_count <= ${MAX_RECORDS}`))],
+  () => [
+    check('record_counters_within_limit', sql.raw(`record_count <= ${MAX_RECORDS}`)),
+    check('record_counters_within_bytes', sql.raw(`bytes_pushed <= ${MAX_RECORDS_BYTES}`)),
+  ],
 );
 
 export const records = pgTable(
@@ -36,6 +41,11 @@ export const records = pgTable(
     version: bigint({ mode: 'number' }).notNull(),
     /** The day of a kind that arrives by age. Everything else, being always current, has the last day. */
     day: date(),
+    bytes: integer()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`coalesce(octet_length(body::text), 0) + coalesce(octet_length(trace::text), 0)`,
+      ),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

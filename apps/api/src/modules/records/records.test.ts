@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_RECORDS, syncRoutes } from '@rare/core/contract/records/sync';
+import {
+  MAX_PAGE_BYTES,
+  MAX_RECORDS,
+  MAX_RECORDS_BYTES,
+  syncRoutes,
+} from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { readExport } from '@rare/core/rules/records/record-import';
 import { regimenOf, writesOf } from '@rare/core/testing/regimens';
-import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { eq, sql } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
 import { refusal, startTestApi } from '../../testing/test-api';
 import { deletion, entry, stamped } from '../../testing/test-device';
 import { recordCounters, records } from './records.tables';
@@ -121,6 +126,59 @@ test('a push has a limit, and so has an account, which can still edit when full'
     .where(eq(recordCounters.userId, member.id));
   expect((await refusal(push(member, stamped(entry('b'))))).code).toBe('records_full');
   expect(statuses(await push(member, stamped(entry('a', 9))))).toEqual(['stored']);
+});
+
+test('texts that are heavy with marks come back whole, in pages of bounded bytes', async () => {
+  const member = await api.member();
+  const heavy = (n) => {
+    const write = entry(`heavy${n}`);
+    return stamped({
+      ...write,
+      body: { ...write.body, note: `가${'\u20d7'.repeat(15)}`.repeat(1000) },
+    });
+  };
+  const sent = Array.from({ length: 60 }, (_, n) => heavy(n));
+  expect(new Set(statuses(await push(member, ...sent)))).toEqual(new Set(['stored']));
+  for (const route of [syncRoutes.pull, syncRoutes.current]) {
+    const first = await member.call(route, { query: {} });
+    const second = await member.call(route, { query: { cursor: first.nextCursor } });
+    expect(Buffer.byteLength(JSON.stringify(first))).toBeLessThan(MAX_PAGE_BYTES + 70_000);
+    expect(second.nextCursor).toBeNull();
+    const notes = [...first.items, ...second.items].map(({ id, body }) => [id, body.note]);
+    expect(notes.sort()).toEqual(sent.map(({ id, body }) => [id, body.note]).sort());
+  }
+});
+
+test('an account’s bytes have a limit: what it holds counts, and deleting makes room', async () => {
+  const member = await api.member();
+  const early = (write) => stamped(write, '2027-01-06T01:00:00Z');
+  await push(member, early(entry('large')), early(entry('small')));
+  const atLimit = () =>
+    api.ctx.db
+      .update(recordCounters)
+      .set({ bytesPushed: MAX_RECORDS_BYTES })
+      .where(eq(recordCounters.userId, member.id));
+  await atLimit();
+  expect(statuses(await push(member, stamped(entry('a'))))).toEqual(['stored']);
+
+  const { db } = api.ctx;
+  // One row that claims the whole quota stands for 200 MB of them.
+  const resize = (from) =>
+    db.execute(
+      sql.raw(
+        `alter table records drop bytes, add bytes integer not null generated always as (${from}) stored`,
+      ),
+    );
+  const measured = 'coalesce(octet_length(body::text), 0)';
+  await resize(
+    `case when id = 'large' and body is not null then ${MAX_RECORDS_BYTES} else ${measured} end`,
+  );
+  onTestFinished(() => resize(measured));
+  await atLimit();
+  expect(statuses(await push(member, stamped(entry('small', 9))))).toEqual(['stored']);
+  const mixed = [stamped(entry('b')), stamped(deletion('large'))];
+  expect((await refusal(push(member, mixed[0]))).code).toBe('records_full');
+  expect(statuses(await push(member, ...mixed))).toEqual(['stored', 'stored']);
 });
 
 test('another record format is refused, in either direction', async () => {

@@ -12,6 +12,10 @@ export const MAX_PUSH_RECORDS = 500;
 export const MAX_PULL_RECORDS = 1000;
 /** For one account, deletions included: fifty records a day for more than fifty years. */
 export const MAX_RECORDS = 1_000_000;
+/** For one account. Ten years of thirty records a day take about an eighth of it. */
+export const MAX_RECORDS_BYTES = 200 * 2 ** 20;
+/** A page of records ends with the one that takes it past this. */
+export const MAX_PAGE_BYTES = 2 * 2 ** 20;
 /** Doses and symptom entries of this many days reach a new phone before the rest. */
 export const FIRST_PULLED_DAYS = 35;
 
