@@ -20,7 +20,7 @@ function open(message: DeviceMessage): void {
 }
 
 navigator.serviceWorker?.addEventListener('message', ({ data }) => {
-  if (data?.pressedMessage) open(data.pressedNotice);
+  if (data?.pressedMessage) open(data.pressedMessage);
 });
 
 async function notifySystem(message: DeviceMessage): Promise<void> {
