@@ -12,6 +12,9 @@ const SCRIPTS = '/_expo/static/js/web/';
 const PACKS = 24;
 /** What Metro makes of `import()`: a call with a place in the dependency map, and the map's paths. */
 const LAZY_IMPORT = /\(\w+\[(\d+)\],\w+\.paths\b/g;
+/** The sign-in screen's lazy import. It is a newcomer's first, so its waste counts many times over. */
+const SIGN_IN = /path:['"]sign-in['"][^}]*?\(\w+\[(\d+)\],\w+\.paths\b/;
+const SIGN_IN_WEIGHT = 100;
 const CHANGED = 'Expo’s output is not what scripts/lib/packs.js expects';
 
 const hashOf = (text) => createHash('sha256').update(text).digest('hex').slice(0, 32);
@@ -28,7 +31,8 @@ function modulesOf(chunk) {
       `${CHANGED}: a lazy import was not recognised`,
     );
     const imports = Object.keys(ids).flatMap((at) => (places.includes(at) ? [] : ids[at]));
-    modules.push({ id, imports, lazy, code: `__d(${factory},${id},${JSON.stringify(map)});\n` });
+    const signIn = ids[SIGN_IN.exec(String(factory))?.[1]];
+    modules.push({ id, imports, lazy, signIn, code: `__d(${factory},${id},${JSON.stringify(map)});\n` });
   };
   runInNewContext(chunk, { __d: define, __r: () => undefined });
   return modules;
@@ -52,19 +56,19 @@ function groupByUsers(shared, modules, targets) {
 }
 
 /** The bytes that the users of `group` who have no need of `other` would load for nothing. */
-function waste(group, other) {
+function waste(group, other, weightOf) {
   let count = 0;
-  for (const user of group.users) if (!other.users.has(user)) count++;
+  for (const user of group.users) if (!other.users.has(user)) count += weightOf(user);
   return count * other.code.length;
 }
 
 /** Joins the two groups that waste least together, until there are few enough. */
-function joinGroups(groups, most) {
+function joinGroups(groups, most, weightOf) {
   while (groups.length > most) {
     let best = { cost: Infinity };
     for (const [at, a] of groups.entries()) {
       for (const b of groups.slice(at + 1)) {
-        const cost = waste(a, b) + waste(b, a);
+        const cost = waste(a, b, weightOf) + waste(b, a, weightOf);
         if (cost < best.cost) best = { cost, a, b };
       }
     }
@@ -80,7 +84,9 @@ export function dealPacks(sharedChunk, otherChunks, most = PACKS) {
   const shared = modulesOf(sharedChunk);
   const modules = [...shared, ...otherChunks.flatMap(modulesOf)];
   const targets = [...new Set(modules.flatMap(({ lazy }) => lazy))];
-  const packs = joinGroups(groupByUsers(shared, modules, targets), most);
+  const first = modules.find(({ signIn }) => signIn !== undefined)?.signIn;
+  const weightOf = (target) => (target === first ? SIGN_IN_WEIGHT : 1);
+  const packs = joinGroups(groupByUsers(shared, modules, targets), most, weightOf);
   const packsOf = (target) => packs.flatMap(({ users }, at) => (users.has(target) ? at : []));
   return {
     packs: packs.map(({ code }) => code),
