@@ -32,7 +32,13 @@ function modulesOf(chunk) {
     );
     const imports = Object.keys(ids).flatMap((at) => (places.includes(at) ? [] : ids[at]));
     const signIn = ids[SIGN_IN.exec(String(factory))?.[1]];
-    modules.push({ id, imports, lazy, signIn, code: `__d(${factory},${id},${JSON.stringify(map)});\n` });
+    modules.push({
+      id,
+      imports,
+      lazy,
+      signIn,
+      code: `__d(${factory},${id},${JSON.stringify(map)});\n`,
+    });
   };
   runInNewContext(chunk, { __d: define, __r: () => undefined });
   return modules;
