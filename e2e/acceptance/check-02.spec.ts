@@ -12,6 +12,8 @@ test('check 2: a medicine at 08:00 and 20:00 is reminded of, and the reminder op
   await expect(shown(page, 'No medications yet')).toBeVisible();
   await fillMedication(page, 'Ramipril', '5 mg', ['08:00', '20:00']);
   await button(page, 'Save').click();
+  await expect(shown(page, '0 of 2 doses taken')).toBeVisible();
+  await page.getByRole('tab', { name: 'Records' }).click();
   await expect(shown(page, 'reminders arrive only while this tab is open')).toBeVisible();
 
   await button(page, 'Settings').click();

@@ -38,7 +38,7 @@ export const doseText = defineText('doses', {
     en: '{{gap}} between doses, usually {{usual}}',
     ko: '이번 간격 {{gap}}, 평소 {{usual}}',
   },
-  recordBetween: { en: 'Record a dose in between', ko: '사이에 복용한 약 기록' },
+  recordBetween: { en: 'Record a dose in between', ko: '그사이 복용 기록하기' },
   nextIs: { en: 'Next: {{what}}', ko: '다음 복약: {{what}}' },
   noneThatDay: { en: 'No doses on this day', ko: '이 날은 예정된 복약이 없어요' },
   beforeEntered: {
@@ -99,7 +99,7 @@ export const doseText = defineText('doses', {
     en: '{{count}} in the last 24 h (limit {{most}})',
     ko: '최근 24시간 {{count}}회 (최대 {{most}}회)',
   },
-  leastGap: { en: 'least gap {{gap}}', ko: '최소 간격 {{gap}}' },
+  leastGap: { en: 'Least gap {{gap}}', ko: '최소 간격 {{gap}}' },
   anotherDose: { en: '{{name}}: record another dose?', ko: '{{name}}, 한 번 더 기록할까요?' },
   alreadyRecordedAt: {
     en: 'A dose is already recorded: {{when}}.',

@@ -16,8 +16,6 @@ import { loadRegimens, type RegimenFilter } from './regimens';
 import type { Local } from './rows';
 import { saveRecords, type Undo } from './store';
 
-export type { Undo };
-
 /** How many days back to look for a medicine's previous dose, until one is found. */
 const LOOK_BACK_DAYS = [2, 40, 740];
 

@@ -7,6 +7,7 @@ import { useNow } from '../../lib/clock';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { newUnplannedDose } from '../../lib/records/doses';
+import { textRoom } from '../../lib/theme/text-scale';
 import { doseText } from '../../locales/doses';
 import { Button } from '../common/basics/Button';
 import { Card } from '../common/basics/Card';
@@ -42,10 +43,8 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
   const now = useNow();
   const { id, name, personId, leastGapMinutes, mostIn24Hours: most } = regimen.medication;
   const count = countIn24Hours(regimen, now);
-  const usage = dotted(
-    most ? t('countOfMost', { count, most }) : t('countIn24Hours', { count }),
-    leastGapMinutes ? t('leastGap', { gap: wordSpan(leastGapMinutes * MINUTE_MS) }) : null,
-  );
+  const usage = most ? t('countOfMost', { count, most }) : t('countIn24Hours', { count });
+  const gap = leastGapMinutes ? wordSpan(leastGapMinutes * MINUTE_MS) : undefined;
   const isAtMost = count >= (most ?? Infinity);
   const label = t(earlier ? 'record' : 'takeNow');
   const press = (): unknown =>
@@ -55,7 +54,7 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
   return (
     <Card kind={kind}>
       <Inline wrap>
-        <Column gap="none" grow style={{ minWidth: 120 }}>
+        <Column gap="none" grow style={{ minWidth: textRoom(150) }}>
           <Text bold numberOfLines={2}>
             {dotted(
               words.who(personId),
@@ -68,6 +67,7 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
               <Text variant="caption" bold={isAtMost} tone={isAtMost ? 'warning' : 'soft'}>
                 {usage}
               </Text>
+              {gap !== undefined && <Text variant="caption">{t('leastGap', { gap })}</Text>}
             </>
           )}
         </Column>

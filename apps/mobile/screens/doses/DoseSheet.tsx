@@ -11,6 +11,7 @@ import { doseText } from '../../locales/doses';
 import { Banner } from '../common/basics/Banner';
 import { Button } from '../common/basics/Button';
 import { Chip, Chips } from '../common/forms/Chips';
+import { FieldError } from '../common/forms/Field';
 import { Submit } from '../common/forms/Submit';
 import { Column, Inline } from '../common/basics/layout';
 import { Sheet } from '../common/overlays/Sheet';
@@ -112,16 +113,20 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
           <Banner kind="warning" message={doubts.sentences.join('\n')} />
         </Column>
       )}
-      {doubts && likelier && (
-        <Button
-          kind="outline"
-          label={t('saveOnOther', { when: words.when(likelier) })}
-          onPress={() =>
-            recordDoses([likelier], { state: 'taken', at: doubts.at }, whose).then(onClose)
-          }
-        />
+      {doubts && likelier ? (
+        <>
+          <Button
+            label={t('saveOnOther', { when: words.when(likelier) })}
+            onPress={() =>
+              recordDoses([likelier], { state: 'taken', at: doubts.at }, whose).then(onClose)
+            }
+          />
+          <FieldError error={form.problem} />
+          <Button kind="outline" label={t('saveAnyway')} onPress={form.submit} />
+        </>
+      ) : (
+        <Submit form={form} submitLabel={doubts && t('saveAnyway')} />
       )}
-      <Submit form={form} submitLabel={doubts && t('saveAnyway')} />
       {log && (
         <Button kind="plain" label={t('clearLog')} onPress={() => clearLog(log).then(onClose)} />
       )}

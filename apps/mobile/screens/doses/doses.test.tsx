@@ -3,9 +3,11 @@ import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
+import { currentRecordsAccount } from '../../lib/account/session';
 import { storedDevice } from '../../lib/account/this-device';
 import { recordsDatabase } from '../../lib/records/database';
 import { logDoses } from '../../lib/records/doses';
+import { selectReviews } from '../../lib/records/review';
 import { announceChange, listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, pickWhen, press, show, signIn } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
@@ -224,7 +226,8 @@ describe('an as-needed medicine', () => {
     );
     show(<HomeScreen />);
     await press('Take now: Midazolam');
-    await screen.findByText('1 in the last 24 h (limit 1) · least gap 4 h');
+    await screen.findByText('1 in the last 24 h (limit 1)');
+    screen.getByText('Least gap 4 h');
     await press('Take now: Midazolam');
     await screen.findByText(
       /least gap that you entered is 4 h.\sThis would make 2 doses in 24 hours/,
@@ -311,7 +314,9 @@ describe('the dose list', () => {
     await press('Save');
     await press(/Ramipril · Skipped · 5 mg · Ran out/);
     // A correction of what was seen is no conflict.
-    expect((await listRecords('dose'))[0].rivals).toBeUndefined();
+    expect(
+      await recordsDatabase.read((sql) => selectReviews(sql, currentRecordsAccount())),
+    ).toEqual([]);
     await press('Remove this record');
     await screen.findByText('Missed');
   });

@@ -11,6 +11,9 @@ import { DoubleLogs } from './DoubleLogs';
 import { GuidanceCards } from './GuidanceCards';
 import { TodayHero } from './TodayHero';
 
+/** How reminders work in a browser is told on Records. Home says only what stops them. */
+const ReminderProblems = (): ReactElement => <RemindersBanner only="problems" />;
+
 /** What is done many times a day comes first, within reach without scrolling. */
 const OWN = [
   SyncBanner,
@@ -18,7 +21,7 @@ const OWN = [
   ScheduleClashes,
   TodayHero,
   QuickSymptoms,
-  RemindersBanner,
+  ReminderProblems,
   RecoveryCodeBanner,
   NextVisit,
   GuidanceCards,
