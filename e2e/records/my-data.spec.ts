@@ -41,6 +41,39 @@ test('an export made offline restores another account, and a damaged copy change
   await expect(button(other, /^손발 통증/)).toHaveCount(2);
 });
 
+test('a change reaches another open device by the socket, and a losing value can be taken back', async ({
+  page,
+  context,
+  member,
+  device,
+}) => {
+  const other = await device(member);
+  const saveAllergy = async (on: typeof page, allergy: string) => {
+    await button(on, 'Edit emergency card').click();
+    await field(on, 'Allergies').fill(allergy);
+    await button(on, 'Save').click();
+    await expect(shown(on, 'Saved')).toBeVisible();
+  };
+  for (const one of [page, other]) {
+    await one.goto('/emergency');
+    await expect(button(one, /^Fill in/)).toBeVisible();
+  }
+  // Long before the next poll.
+  await saveAllergy(page, 'Nuts');
+  await expect(shown(other, 'Nuts')).toBeVisible();
+
+  await context.route('**/api/records/**', (route) => route.abort());
+  await saveAllergy(page, 'Penicillin');
+  await saveAllergy(other, 'Latex');
+  await context.unroute('**/api/records/**');
+  await page.reload();
+  await button(other, 'Compare').click();
+  await button(other, 'Use the other one').click();
+  await expect(shown(other, 'Nothing to check')).toBeVisible();
+  await expect(shown(page, 'Penicillin')).toBeVisible();
+  await expect(button(page, 'Compare')).toBeHidden();
+});
+
 test('a second tab says where the records are, and takes them over with what is unsent', async ({
   page,
   context,

@@ -3,8 +3,8 @@ import { defineText } from '../lib/i18n/text';
 export const reviewText = defineText('review', {
   title: { en: 'Changes to check', ko: '확인할 변경' },
   intro: {
-    en: 'These were changed in two places, and neither had seen the other. Nothing has been thrown away.',
-    ko: '서로 모르는 사이에 두 곳에서 바뀐 기록이에요. 어느 쪽도 지우지 않았어요.',
+    en: 'These were changed in two places, and neither had seen the other. Choose what to keep.',
+    ko: '서로 모르는 사이에 두 곳에서 바뀐 기록이에요. 어느 쪽을 남길지 골라 주세요.',
   },
   none: { en: 'Nothing to check', ko: '확인할 변경이 없어요' },
   noneBody: {
@@ -12,7 +12,7 @@ export const reviewText = defineText('review', {
     ko: '두 기기에서 같은 내용을 다르게 고치면 여기에 둘 다 보여 드려요.',
   },
   current: { en: 'In use now', ko: '지금 적용된 내용' },
-  other: { en: 'Other version, {when}', ko: '다른 내용 ({when})' },
+  other: { en: 'Other version, {{when}}', ko: '다른 내용 ({{when}})' },
   keepCurrent: { en: 'Keep the current one', ko: '지금 내용 유지' },
   useOther: { en: 'Use the other one', ko: '다른 내용으로 바꾸기' },
   changed: { en: 'Changed to the other version', ko: '다른 내용으로 바꿨어요' },
@@ -28,7 +28,7 @@ export const reviewText = defineText('review', {
     en: 'This was deleted on one device while another recorded the following for it.',
     ko: '한 기기에서 삭제하는 사이에 다른 기기에서 아래 내용을 기록했어요.',
   },
-  andMore: { en: 'And {count} more', ko: '외 {count}건' },
+  andMore: { en: 'And {{count}} more', ko: '외 {{count}}건' },
   keepsPerson: {
     en: 'Keep brings back the person with these records. Their other deleted records stay deleted.',
     ko: '남겨 두면 이 사람과 위 기록이 돌아와요. 함께 삭제한 다른 기록은 돌아오지 않아요.',
@@ -53,7 +53,7 @@ export const reviewText = defineText('review', {
   removedItem: { en: '(deleted)', ko: '(삭제됨)' },
   yes: { en: 'Yes', ko: '예' },
   no: { en: 'No', ko: '아니요' },
-  asked: { en: '{text} (asked)', ko: '{text} (물어봄)' },
+  asked: { en: '{{text}} (asked)', ko: '{{text}} (물어봄)' },
   taken: { en: 'Taken', ko: '복용함' },
   skipped: { en: 'Skipped', ko: '건너뜀' },
   details: { en: 'Details', ko: '내용' },

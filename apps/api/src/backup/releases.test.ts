@@ -3,6 +3,7 @@
 import { copyFileSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { RECORD_FORMAT } from '@rare/core/contract/records/kinds';
 import { readExport } from '@rare/core/rules/records/record-import';
 import { describe, expect, test } from 'vitest';
 import { packageFile } from '../config/paths';
@@ -49,7 +50,10 @@ for (const folder of folders) {
     for (const [table, count] of Object.entries(expected.rows))
       if (!PASSING.includes(table)) expect(rows[table], table).toBeGreaterThanOrEqual(count);
     const member = await signIn(api, expected.credentials);
-    expect(await accountOf(api, member)).toMatchObject(expected.account);
+    expect(await accountOf(api, member)).toMatchObject({
+      ...expected.account,
+      recordFormat: RECORD_FORMAT,
+    });
     // Each of these needs today's terms, so the indexes must have been rebuilt.
     for (const [path, q] of [
       ['posts', 'hospitalization'],
@@ -81,6 +85,20 @@ for (const folder of folders) {
       expect(await phone.unsent()).toBe(1);
       for (const device of [phone, fresh]) await device.sync();
       expect(await fresh.dump()).toMatchObject(expected.records);
+
+      // Its records then merge field by field, like any others.
+      const [visit] = await phone.list('visit');
+      const edit = (to) => ({ kind: 'visit', id: visit.id, from: visit, to });
+      await phone.save(edit({ notes: 'From the upgraded phone' }));
+      await fresh.save(edit({ department: 'From the new one' }));
+      for (const device of [phone, fresh, phone]) await device.sync();
+      expect(await phone.list('visit', { id: visit.id })).toMatchObject([
+        {
+          questions: visit.questions,
+          notes: 'From the upgraded phone',
+          department: 'From the new one',
+        },
+      ]);
       await phone.close();
     });
 

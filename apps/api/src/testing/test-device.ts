@@ -10,7 +10,13 @@ import { countUnsent, readPosition } from '../../../mobile/lib/sync/ledger';
 import { openTestSqlite } from '../../../mobile/testing/sqlite';
 
 // The app's own store and sync code run here as they are, less the two native modules they import.
-vi.mock('../../../mobile/lib/records/open', () => ({ openRecordsFile: () => undefined }));
+vi.mock('../../../mobile/lib/records/open', () => ({
+  openRecordsFile: () => {
+    const methods = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
+    const ofDeviceInHand = (name) => [name, (...given) => inHand.device.file[name](...given)];
+    return Object.fromEntries(methods.map(ofDeviceInHand));
+  },
+}));
 vi.mock('../../../mobile/lib/ids', async () => {
   const { createHash } = await import('node:crypto');
   let count = 0;
@@ -20,6 +26,11 @@ vi.mock('../../../mobile/lib/ids', async () => {
 });
 vi.mock('node-sqlite3-wasm', () => createRequire(import.meta.url)('node-sqlite3-wasm'));
 
+/** The device whose file the app's own database stands for, in `test-screens.ts`. */
+export const inHand = { device: undefined };
+
+let devicesMade = 0;
+
 const SYMPTOM_ID = randomUUID();
 
 /** A symptom entry, as a write. */
@@ -28,6 +39,14 @@ export function entry(id, severity = 4, more = {}) {
   const body = { symptomId: SYMPTOM_ID, symptomName: 'Pain', severity, occurredAt, ...more };
   return { kind: 'symptomEntry', id, body };
 }
+
+/** A correction of an entry's severity. */
+export const severityEdit = (id, from, to) => ({
+  kind: 'symptomEntry',
+  id,
+  from: { severity: from },
+  to: { severity: to },
+});
 
 export const deletion = (id) => ({ kind: 'symptomEntry', id, body: null });
 
@@ -54,6 +73,9 @@ export function testDevice(
   const device = {
     skewMs,
     present: true,
+    name: `device${devicesMade++}`,
+    account,
+    file,
     database,
     now: () => api.clock.now().getTime() + device.skewMs,
     save: (...writes) =>

@@ -4,7 +4,7 @@ import { declarationOf } from '@rare/core/contract/records/kinds';
 import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { validated } from '@rare/core/contract/validate';
-import type { Body } from '@rare/core/rules/records/cells';
+import { isSame, type Body } from '@rare/core/rules/records/cells';
 import { created, deleted, edited, undone, type Author } from '@rare/core/rules/records/edit';
 import { newId } from '../ids';
 import type { Sql } from './database';
@@ -95,7 +95,9 @@ function create(writer: Writer, { id, kind, body }: RecordWrite): StampedRecord 
   const held = writer.get(id);
   const valid = validated(declarationOf(kind).body, body) as Body;
   if (!held?.body) return created(held ?? { id, kind }, valid, writer.author);
-  return edited(held, held.body, valid, writer.author);
+  // A repeat changes nothing. Anything else would be a save of the whole record, and may be stale.
+  if (isSame({ ...held.body, ...valid }, held.body)) return held;
+  throw errors.id_taken();
 }
 
 function edit(writer: Writer, { id, kind, from, to }: RecordEdit): StampedRecord {

@@ -133,7 +133,7 @@ test('an import keeps later edits, and brings deleted records back only when ask
   show(<MyDataScreen />);
   const file = await exported(/^Export my records/);
   const [visit, , entry] = writes.slice(-3);
-  const edited = { ...entry, body: { ...entry.body, severity: 9 } };
+  const edited = { kind: entry.kind, id: entry.id, from: entry.body, to: { severity: 9 } };
   await act(() => saveRecords([edited, { ...visit, body: null }]));
 
   await importFile(file);

@@ -188,6 +188,7 @@ test('a card’s draft from the first release asks before it blanks what was sav
   writeStored(accountKey(id, 'draft:emergency:null'), released);
   show(<EmergencyFormScreen />);
   await screen.findByDisplayValue('010-1234-5678');
-  await screen.findByText('Penicillin');
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  await press('Use theirs');
+  expect(screen.getByDisplayValue('Penicillin')).toBeTruthy();
 });

@@ -52,7 +52,7 @@ describe('the form', () => {
     await press('Save');
     await screen.findByText('Severity must be 1–10');
     screen.getByText('This cannot be in the future');
-    screen.getByText('This is not valid');
+    screen.getByText('Enter only a whole number, such as 3');
     expect(screen.getByLabelText('Severity').props.value).toBe('11');
     expect(await entries()).toEqual([]);
   });
@@ -81,7 +81,7 @@ describe('the form', () => {
     await press('Save');
     await screen.findByText('Saved');
     await press('Delete entry');
-    await screen.findByText('This is no longer available.');
+    await screen.findByText('Deleted');
     expect(await entries()).toEqual([]);
     await press('Undo');
     expect(await entries()).toMatchObject([{ id, severity: 7, occurredAt: at(0, '13:50') }]);

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { removePerson, setActivePerson } from '../../lib/records/people';
-import { getRecord, listRecords } from '../../lib/records/store';
+import { getRecord, listRecords, saveRecords } from '../../lib/records/store';
 import { editVisit } from '../../lib/records/visits';
 import { askForReminders } from '../../lib/reminders/permission';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
@@ -192,6 +192,16 @@ test('Add to calendar opens the phone’s form for the visit', async () => {
   await press(/^Add to calendar/);
   await waitFor(() => expect(createEventInCalendarAsync).toHaveBeenCalled());
   expect(createEventInCalendarAsync.mock.lastCall[0].title).toContain('예시병원');
+});
+
+test('a form keeps what was typed when another device deletes its visit', async () => {
+  const id = await addVisit(at(3));
+  show(<VisitFormScreen visitId={id} />);
+  await type(/^Department/, 'Nephrology');
+  await act(() => saveRecords([{ kind: 'visit', id, body: null }]));
+  await press('Save');
+  await screen.findByText('This is no longer available.');
+  expect(screen.getByDisplayValue('Nephrology')).toBeTruthy();
 });
 
 test('a form that is open while another device’s change arrives saves only what was typed', async () => {

@@ -90,7 +90,11 @@ async function store(
   all: StampedRecord[],
   merged: boolean,
 ): Promise<Stored> {
-  const dated = all.map((record) => ({ ...record, day: dayOf(record) }));
+  // Field by field, which is several times faster than spreading each of 500 records.
+  const dated = all.map((record) => {
+    const { id, kind, body, updatedAt, writeId, trace } = record;
+    return { id, kind, body, updatedAt, writeId, trace, day: dayOf(record) };
+  });
   const rows = await storeQuery(ctx)
     .execute({ userId, merged, bytes: merged ? 0 : bytesOf(all), records: JSON.stringify(dated) })
     .catch(

@@ -7,7 +7,7 @@ import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { refusal, startTestApi } from '../../testing/test-api';
-import { deletion, entry, loseReply, testDevice } from '../../testing/test-device';
+import { deletion, entry, loseReply, severityEdit, testDevice } from '../../testing/test-device';
 import { startNewEpoch } from './records.service';
 import { recordCounters, records } from './records.tables';
 
@@ -32,7 +32,7 @@ test('case 16: an edit on a phone an hour slow wins', async () => {
   await phone.save(entry('a', 4));
   await syncInTurn(phone, tablet);
   tablet.skewMs = -HOUR_MS;
-  await tablet.save(entry('a', 7));
+  await tablet.save(severityEdit('a', 4, 7));
   await syncInTurn(tablet, phone);
   expect([await severities(phone), await severities(tablet)]).toEqual([[7], [7]]);
 });
@@ -50,7 +50,7 @@ test('a fast clock is corrected, so its earlier edit loses to a later one', asyn
 test('case 17: a deletion holds when a tablet returns after seven weeks', async () => {
   await phone.save(entry('a'));
   await syncInTurn(phone, tablet);
-  await tablet.save(entry('a', 5));
+  await tablet.save(severityEdit('a', 4, 5));
   api.clock.advance(HOUR_MS);
   await phone.save(deletion('a'));
   await phone.sync();
@@ -65,7 +65,7 @@ test('case 18: an edit made while its push is in flight stays pending, and ends 
   const editInFlight = async (send) => {
     if (requests++ > 0) throw errors.unreachable();
     const reply = await send();
-    await phone.save(entry('a', 8));
+    await phone.save(severityEdit('a', 3, 8));
     return reply;
   };
   await refusal(phone.sync(editInFlight));
@@ -128,7 +128,12 @@ test('case 24: one record of 500 holds a NUL; 499 are stored and that one is fla
   expect((await phone.list()).filter(({ pending }) => pending)).toMatchObject([
     { id: 'e250', note: 'a\u0000b', refused: '{"body.note":"unstorable_text"}' },
   ]);
-  await phone.save(entry('e250', 4, { note: 'ab' }));
+  await phone.save({
+    kind: 'symptomEntry',
+    id: 'e250',
+    from: { note: 'a\u0000b' },
+    to: { note: 'ab' },
+  });
   await syncInTurn(phone, tablet);
   expect([await phone.unsent(), (await tablet.list()).length]).toEqual([0, 500]);
 });

@@ -154,7 +154,7 @@ export default function SymptomFormScreen(props: {
   const t = useText(symptomText);
   if (!props.entryId) return <Start symptom={props.symptom} />;
   return (
-    <RecordGate kind="symptomEntry" id={props.entryId} title={t('editEntry')}>
+    <RecordGate staysOpen kind="symptomEntry" id={props.entryId} title={t('editEntry')}>
       {(entry) => <Start entry={entry} />}
     </RecordGate>
   );

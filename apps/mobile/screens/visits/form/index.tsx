@@ -119,7 +119,7 @@ export default function VisitFormScreen(props: { visitId?: string; after?: strin
   const id = props.visitId ?? props.after;
   if (!id) return <VisitForm />;
   return (
-    <RecordGate kind="visit" id={id} title={t(props.visitId ? 'edit' : 'add')}>
+    <RecordGate staysOpen kind="visit" id={id} title={t(props.visitId ? 'edit' : 'add')}>
       {(visit) => (props.visitId ? <VisitForm edited={visit} /> : <VisitForm previous={visit} />)}
     </RecordGate>
   );

@@ -58,7 +58,7 @@ export function checkRecord(
 ): Checked<StampedRecord> {
   const checked = check(stampedRecord, input);
   if (checked.fields) return checked;
-  const record = withOwnTrace(checked.value);
+  const record = 'trace' in checked.value ? withOwnTrace(checked.value) : checked.value;
   const schema = declarationOf(record.kind)?.body;
   if (!schema && unknown === 'drop') return { fields: { kind: 'invalid' } };
   if (!schema || !record.body) return { value: record };
@@ -67,8 +67,9 @@ export function checkRecord(
     const named = Object.entries(body.fields).map(([path, issue]) => [`body.${path}`, issue]);
     return { fields: Object.fromEntries(named) as FieldIssues };
   }
-  const others = unknown === 'keep' ? record.body : {};
-  return { value: { ...record, body: { ...others, ...(body.value as object) } } };
+  const known = body.value as Record<string, unknown>;
+  record.body = unknown === 'keep' ? { ...record.body, ...known } : known;
+  return { value: record };
 }
 
 /** The socket event that tells an account's devices of a new version to pull. */

@@ -57,6 +57,9 @@ export function created(
   author: Author,
 ): StampedRecord {
   const startsBlank = declarationOf(record.kind)?.merge.startsBlank;
+  // No other device has the id, so there is nothing to merge with. Most records stay like this.
+  if (!startsBlank && !('updatedAt' in record))
+    return { ...record, updatedAt: nextUpdatedAt(author.nowMs), writeId: author.writeId, body };
   const values = valuesOf(record.kind, body);
   const filled = [...values].filter(([, value]) => !startsBlank || value !== null);
   const fields = Object.keys(body).filter((field) => body[field] !== undefined);
