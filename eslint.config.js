@@ -21,6 +21,11 @@ const ONE_VARIABLE_A_LINE = {
   message: 'Declare one variable a line.',
 };
 
+const BARE_NORMALIZE = {
+  selector: 'CallExpression[callee.property.name="normalize"][arguments.0.value=/^NF/]',
+  message: 'Use `normalized` from rules/text/text: this takes quadratic time on a pile of marks.',
+};
+
 export default ts.config(
   { ignores: ['**/dist/', '**/.expo/', '.cache/', '.data*/', 'test-results/'] },
   js.configs.recommended,
@@ -45,6 +50,7 @@ export default ts.config(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-console': 'error',
+      'no-restricted-syntax': ['error', ONE_VARIABLE_A_LINE, BARE_NORMALIZE],
     },
   },
   {
@@ -54,10 +60,12 @@ export default ts.config(
   },
   {
     files: ['apps/mobile/{screens,navigation,lib}/**/*.{ts,tsx}'],
+    ignores: TESTS,
     rules: {
       'no-restricted-syntax': [
         'error',
         ONE_VARIABLE_A_LINE,
+        BARE_NORMALIZE,
         ...[
           'JSXAttribute[name.name="icon"] TemplateLiteral',
           'JSXOpeningElement[name.name="Icon"] > JSXAttribute[name.name="name"] TemplateLiteral',

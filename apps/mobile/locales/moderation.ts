@@ -80,6 +80,23 @@ export const moderationText = defineText('moderation', {
   until: { en: 'Suspended until {{until}}', ko: '{{until}}까지 글쓰기 제한' },
   openThread: { en: 'Open the post', ko: '원글 보기' },
   restore: { en: 'Restore', ko: '복구' },
+  undoBurst: {
+    en: 'Undo this burst of reports ({{count}} cases)',
+    ko: '몰린 신고 한 번에 되돌리기 ({{count}}건)',
+  },
+  undoBurstTitle: {
+    en: 'Undo the reports in {{count}} cases?',
+    ko: '{{count}}건의 신고를 되돌릴까요?',
+  },
+  undoBurstBody: {
+    en: 'This dismisses every waiting report by these reporters, and by new accounts made with them. What they hid is shown again. Other members’ reports stay.',
+    ko: '이 신고자들과, 함께 만들어진 새 계정들이 낸 대기 중인 신고를 모두 기각해요. 이들이 가린 글은 다시 보이고, 다른 회원의 신고는 그대로 남아요.',
+  },
+  undoBurstConfirm: { en: 'Undo reports', ko: '신고 되돌리기' },
+  burstUndone: {
+    en: 'Reports dismissed. Shown again: {{count}}',
+    ko: '신고를 기각하고 {{count}}건을 복구했어요',
+  },
   dismiss: { en: 'Dismiss reports', ko: '신고 기각' },
   resolved: { en: 'Reports resolved', ko: '신고를 처리했어요' },
   remove: { en: 'Remove', ko: '삭제' },

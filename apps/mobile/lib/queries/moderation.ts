@@ -1,5 +1,5 @@
 import { moderationRoutes as routes, type DecisionInput } from '@rare/core/contract/moderation';
-import type { LogEntry, NamedMember, ReportCase } from '@rare/core/contract/moderation';
+import type { LogEntry, NamedMember, ReportCase, Target } from '@rare/core/contract/moderation';
 import type { ReportInput, Suspension, SuspensionInput } from '@rare/core/contract/moderation';
 import { call } from '../api/call';
 import { discard, reload, useApiList, useApiQuery, type ListResult } from './api-query';
@@ -57,6 +57,13 @@ async function afterAct(act: Promise<unknown>): Promise<void> {
 export async function decide(body: DecisionInput): Promise<void> {
   await afterAct(call(routes.decide, { body }));
   if (body.action === 'remove' && body.targetType === 'post') await dropPosts([body.targetId]);
+}
+
+/** Gives how many posts and comments are visible again. */
+export async function undoBurst(body: Target): Promise<number> {
+  const undone = call(routes.undoBurst, { body });
+  await afterAct(undone);
+  return (await undone).restored;
 }
 
 export function setPinned(id: string, pinned: boolean): Promise<void> {

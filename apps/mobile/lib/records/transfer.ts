@@ -2,11 +2,8 @@ import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { created } from '@rare/core/rules/records/edit';
 import { importedOver, withPeopleMatched } from '@rare/core/rules/records/import-merge';
 import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
-import {
-  exportFileErrors,
-  MAX_EXPORT_BYTES,
-  readExport,
-} from '@rare/core/rules/records/record-import';
+import { exportReader } from '@rare/core/rules/records/record-import';
+import { readInChunks } from '../files/blob';
 import { recordsDatabase } from './database';
 import { selectRows, STAMPED_COLUMNS, toStamped, type StampedRow } from './rows';
 import { requireRecordsAccount, saveWith } from './store';
@@ -35,8 +32,9 @@ export interface ImportOutcome {
 
 /** Merges an export into what is here. All of it goes in, or none. */
 export async function importRecords(file: Blob): Promise<ImportOutcome> {
-  if (file.size > MAX_EXPORT_BYTES) throw exportFileErrors.export_too_large();
-  const inFile = readExport(await file.arrayBuffer());
+  const reader = exportReader();
+  await readInChunks(file, reader.write);
+  const inFile = reader.end();
   const deleted: StampedRecord[] = [];
   let restored = 0;
   await saveWith(async (writer) => {

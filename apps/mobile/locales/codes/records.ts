@@ -2,8 +2,8 @@ import { defineCodes } from '../../lib/i18n/text';
 
 defineCodes({
   'error.export_too_large': {
-    en: 'This file is over 200 MB or a million records.',
-    ko: '200MB 또는 기록 100만 개를 넘는 파일이에요.',
+    en: 'This file has over a million records, or one that is too large.',
+    ko: '기록이 100만 개를 넘거나 너무 큰 기록이 들어 있는 파일이에요.',
   },
   'error.export_not_utf8': {
     en: 'This file is not UTF-8 text. Choose the JSON file just as it was exported.',

@@ -13,7 +13,13 @@ import { Banner } from '../common/basics/Banner';
 import { ReviewBanner } from './parts/ReviewBanner';
 
 /** Failures that waiting does not mend. */
-const LASTING = ['app_outdated', 'server_outdated', 'unreadable_reply', 'records_full'];
+const LASTING = [
+  'app_outdated',
+  'server_outdated',
+  'unreadable_reply',
+  'records_full',
+  'server_full',
+];
 
 function MostPressing(): ReactElement | null {
   const t = useText(syncText);

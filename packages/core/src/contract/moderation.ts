@@ -50,6 +50,8 @@ export const reportCase = reviewed.extend({
   openedAt: z.string(),
   reasons: z.array(z.object({ reason: reportReason, count: z.number() })),
   notes: z.array(z.string()),
+  /** How many waiting cases, this one included, undoing its burst of reports would touch. */
+  burstSize: z.number().default(1),
   /** How many of this author's posts and comments editors have removed. */
   earlierRemovals: z.number(),
   suspendedUntil: z.string().nullable(),
@@ -154,6 +156,14 @@ export const moderationRoutes = {
     summary: 'Restore or remove a post or comment, which resolves its reports',
     body: decisionInput,
     response: done,
+  }),
+  undoBurst: defineRoute({
+    method: 'POST',
+    path: '/moderation/bursts/undo',
+    access: 'editor',
+    summary: 'Dismiss every waiting report by a case’s reporters, and restore what they hid',
+    body: target,
+    response: z.object({ cases: z.number(), restored: z.number() }),
   }),
   pin: defineRoute({
     method: 'PUT',

@@ -36,7 +36,9 @@ export const consent = z.object({ version: z.string(), givenAt: z.string() });
 export type Consent = z.infer<typeof consent>;
 
 const guessing = { requests: 10, seconds: 600 };
-const mailing = { requests: 5, seconds: 3600 };
+export const mailing = { requests: 5, seconds: 3600 };
+/** For guests, who are counted by address and may be 200 on one network. */
+const oneRoom = { requests: 500, seconds: 3600 };
 
 export const settingsRoutes = {
   changeProfile: defineRoute({
@@ -154,7 +156,7 @@ export const mailRoutes = {
     summary: 'Confirm an address with its link',
     body: z.object({ token: linkToken }),
     response: done,
-    rateLimit: guessing,
+    rateLimit: oneRoom,
   }),
   sendReset: defineRoute({
     method: 'POST',
@@ -164,6 +166,6 @@ export const mailRoutes = {
     body: z.object({ email }),
     response: done,
     status: 202,
-    rateLimit: mailing,
+    rateLimit: oneRoom,
   }),
 };

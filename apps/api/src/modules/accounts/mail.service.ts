@@ -1,9 +1,11 @@
 import { mailErrors } from '@rare/core/contract/settings';
 import type { Language } from '@rare/core/contract/fields';
+import { mailing } from '@rare/core/contract/settings';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { mailer } from '../../services/mail';
+import { consume } from '../../services/rate-limit';
 import { users } from './accounts.tables';
 import { issueLink, redeemLink } from './links.service';
 
@@ -83,6 +85,12 @@ export function sendResetMail(ctx: Context, email: string): void {
   ctx.afterCommit(async () => {
     const confirmed = and(eq(users.email, email), isNotNull(users.emailConfirmedAt));
     const accounts = await ctx.db.select().from(users).where(confirmed);
+    // The route's rate is a whole network's, so each mailbox has one of its own.
+    const flooded = await consume(ctx, 'reset mails', mailing, email).then(
+      () => false,
+      () => true,
+    );
+    if (flooded) return;
     for (const user of accounts) {
       // Someone who has signed up twice tells the letters apart by the day of joining.
       const label = accounts.length > 1 ? ` (${user.createdAt.slice(0, 10)})` : '';

@@ -3,7 +3,7 @@ import { sendStream } from '../../middleware/send-stream';
 import { handle, type Handler } from '../../module';
 import { deleteAccount, exportAccount } from './leaving.service';
 import { confirmEmail, mailStatus, sendConfirmation, sendResetMail } from './mail.service';
-import { dropCookie } from './session-cookie';
+import { dropCookie, originOf } from './session-cookie';
 import { endSession, nameSession } from './sessions.service';
 import * as settings from './settings.service';
 
@@ -11,11 +11,11 @@ export const settingsHandlers: Handler[] = [
   handle(settingsRoutes.changeProfile, (ctx, { viewer, body }) =>
     settings.changeProfile(ctx, viewer, body),
   ),
-  handle(settingsRoutes.changeEmail, (ctx, { viewer, body }) =>
-    settings.changeEmail(ctx, viewer, body),
+  handle(settingsRoutes.changeEmail, (ctx, { viewer, body, req }) =>
+    settings.changeEmail(ctx, viewer, body, originOf(req).address),
   ),
-  handle(settingsRoutes.changePassword, (ctx, { viewer, body }) =>
-    settings.changePassword(ctx, viewer, body),
+  handle(settingsRoutes.changePassword, (ctx, { viewer, body, req }) =>
+    settings.changePassword(ctx, viewer, body, originOf(req).address),
   ),
   handle(settingsRoutes.renewRecoveryCode, (ctx, { viewer, body }) =>
     settings.renewRecoveryCode(ctx, viewer, body.currentPassword),

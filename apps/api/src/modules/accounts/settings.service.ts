@@ -57,7 +57,7 @@ export async function changeEmail(
   ctx: Context,
   viewer: Viewer,
   { email, currentPassword }: z.output<typeof emailChange>,
-  network = viewer.id,
+  network: string,
 ): Promise<Profile> {
   await requirePassword(ctx, viewer, currentPassword);
   await countGuess(ctx, email, network);
@@ -77,7 +77,7 @@ export async function changePassword(
   ctx: Context,
   viewer: Viewer,
   { currentPassword, password }: z.output<typeof passwordChange>,
-  network = viewer.id,
+  network: string,
 ): Promise<void> {
   await requirePassword(ctx, viewer, currentPassword);
   requireUncommon(password);

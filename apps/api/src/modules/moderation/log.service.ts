@@ -6,7 +6,7 @@ import { keyset } from '../../db/keyset';
 import { nicknameOf } from '../accounts/accounts.service';
 import { moderationLog } from './moderation.tables';
 
-type Act = Omit<typeof moderationLog.$inferInsert, 'createdAt'>;
+export type Act = Omit<typeof moderationLog.$inferInsert, 'createdAt'>;
 
 export async function record(ctx: Context, act: Act): Promise<void> {
   await ctx.db.insert(moderationLog).values({ ...act, createdAt: isoNow(ctx) });

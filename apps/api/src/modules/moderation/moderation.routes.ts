@@ -1,6 +1,7 @@
 import { moderationRoutes as routes } from '@rare/core/contract/moderation';
 import { handle, type Module } from '../../module';
 import { blockedMembers, setBlocked } from './blocks.service';
+import { undoBurst } from './bursts.service';
 import { eraseNotesAbout, readLog } from './log.service';
 import { readQueue } from './queue.service';
 import { decide, exportSafety, pin, report } from './reports.service';
@@ -20,6 +21,7 @@ export const moderationModule: Module = {
     })),
     handle(routes.queue, (ctx, { query }) => readQueue(ctx, query)),
     handle(routes.decide, (ctx, { viewer, body }) => decide(ctx, viewer, body)),
+    handle(routes.undoBurst, (ctx, { viewer, body }) => undoBurst(ctx, viewer, body)),
     handle(routes.pin, (ctx, { viewer, params, body }) => pin(ctx, viewer, params.id, body.pinned)),
     handle(routes.suspended, (ctx, { query }) => suspendedMembers(ctx, query)),
     handle(routes.suspensionOf, async (ctx, { params }) => ({

@@ -167,3 +167,26 @@ test('the queue, decisions and log are for editors', async () => {
   for (const route of [routes.queue, routes.log, routes.suspended])
     expect((await refusal(reader.call(route, { query: {} }))).status).toBe(403);
 });
+
+test('one action undoes a burst of reports by new accounts, and leaves other members’ reports', async () => {
+  api.clock.advance(3 * DAY_MS);
+  const author = await api.member();
+  const posts = await Promise.all(Array.from({ length: 4 }, () => write(author)));
+  const [first, second, alsoReported, reallyBad] = posts;
+  const puppets = await several(api, 6);
+  for (const post of [first, alsoReported, reallyBad]) await hide(post, puppets.slice(0, 3));
+  await hide(second, puppets.slice(3));
+  await hide(alsoReported, [reader]);
+  await hide(reallyBad);
+  expect((await caseOf(alsoReported)).burstSize).toBe(4);
+
+  const undo = (post) => editor.call(routes.undoBurst, { body: targetOf(post) });
+  expect(await undo(alsoReported)).toEqual({ cases: 4, restored: 3 });
+  const shown = await feed(reader);
+  expect(posts.map(({ id }) => shown.includes(id))).toEqual([true, true, true, false]);
+  const cases = await Promise.all(posts.map(caseOf));
+  expect(cases.map((one) => one?.reasons[0].count)).toEqual([undefined, undefined, 1, 3]);
+  await hide(first, puppets.slice(0, 3));
+  expect(await undo(first)).toEqual({ cases: 0, restored: 0 });
+  expect(await feed(reader)).toContain(first.id);
+});

@@ -4,6 +4,7 @@ import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { forReview } from '../posts/review.service';
+import { burstSizes } from './bursts.service';
 import { moderationLog, reportCases, reports, suspensions } from './moderation.tables';
 import { inForce } from './suspensions.service';
 
@@ -43,12 +44,14 @@ export async function readQueue(ctx: Context, query: PageQuery): Promise<Page<Re
     ctx,
     targets.flatMap(({ authorId }) => authorId ?? []),
   );
+  const bursts = await burstSizes(ctx, ids);
   const items = cases.flatMap(({ targetId, targetType, openedAt }) => {
     const target = targets.find((one) => one.id === targetId && one.targetType === targetType);
     if (!target) return [];
     const given = reasons.filter((reason) => reason.targetId === targetId);
     const notes = given.flatMap((reason) => reason.notes);
-    return [{ ...target, ...history(target.authorId), openedAt, reasons: given, notes }];
+    const burstSize = bursts.get(targetId) ?? 1;
+    return [{ ...target, ...history(target.authorId), openedAt, reasons: given, notes, burstSize }];
   });
   return { items, nextCursor };
 }

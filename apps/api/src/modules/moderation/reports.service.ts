@@ -1,7 +1,7 @@
 import { errors } from '@rare/core/contract/errors';
 import { moderationErrors, REPORTS_TO_HIDE } from '@rare/core/contract/moderation';
 import type { DecisionInput, ReportInput, Target } from '@rare/core/contract/moderation';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { requireVersion } from '../../db/versions';
@@ -9,7 +9,7 @@ import { diseasesByIds } from '../diseases/diseases.service';
 import { notify } from '../notifications/notify.service';
 import { setPinned } from '../posts/boards.service';
 import { holdTarget, setStatus, type Held } from '../posts/review.service';
-import { actsAbout, record } from './log.service';
+import { actsAbout, record, type Act } from './log.service';
 import { blocks, reportCases, reports } from './moderation.tables';
 import { suspensionOf } from './suspensions.service';
 
@@ -19,17 +19,23 @@ const OUTCOMES = {
   remove: { status: 'deleted', event: 'contentRemoved' },
 } as const;
 
-const about = (table: typeof reports | typeof reportCases, { targetType, targetId }: Target) =>
-  and(eq(table.targetId, targetId), eq(table.targetType, targetType));
+export const about = (
+  table: typeof reports | typeof reportCases,
+  { targetType, targetId }: Target,
+): SQL | undefined => and(eq(table.targetId, targetId), eq(table.targetType, targetType));
 
-const subjectOf = ({ authorId, targetType, post }: Held) => ({
+export const subjectOf = ({ authorId, targetType, post }: Held): Omit<Act, 'action'> => ({
   memberId: authorId,
   targetType,
   postId: post.id,
 });
 
 /** The author is told where it was, and neither what it said nor who reported it. */
-async function carryOut(ctx: Context, held: Held, action: keyof typeof OUTCOMES): Promise<void> {
+export async function carryOut(
+  ctx: Context,
+  held: Held,
+  action: keyof typeof OUTCOMES,
+): Promise<void> {
   const { status, event } = OUTCOMES[action];
   await setStatus(ctx, held, status);
   if (held.authorId === null) return;

@@ -162,7 +162,9 @@ export function closeSurvey(ctx: Context, viewer: Viewer, id: string): Promise<S
 export async function remindMembers(ctx: Context, viewer: Viewer, id: string): Promise<void> {
   await manage(ctx, viewer, id, async (survey, place) => {
     requireOpen(ctx, survey);
-    if (survey.remindedAt && survey.remindedAt > isoNow(ctx, -DAY_MS)) {
+    // One that is dated in the future was sent by a wrong clock.
+    const { remindedAt } = survey;
+    if (remindedAt && remindedAt > isoNow(ctx, -DAY_MS) && remindedAt < isoNow(ctx, DAY_MS)) {
       throw surveyErrors.reminded_recently();
     }
     await toThoseYetToAnswer.notify(ctx, place, aboutSurvey(survey, 'surveyReminder'));

@@ -136,6 +136,7 @@ function communityRows({ things }: World): Row[] {
     ['GET /me/suspension', MEMBERS],
     ['GET /moderation/queue', EDITOR],
     ['POST /moderation/decisions', EDITOR, { body: { ...target, action: 'remove' } }],
+    ['POST /moderation/bursts/undo', EDITOR, { body: target }],
     ['PUT /posts/:id/pin', EDITOR, to(post, { pinned: true })],
     ['GET /moderation/suspensions', EDITOR],
     ['GET /moderation/suspensions/:id', EDITOR, at(troll)],

@@ -1,10 +1,10 @@
 import type { ReportCase } from '@rare/core/contract/moderation';
 import { excerpt } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
-import { toast } from '../../../lib/feedback';
+import { confirm, toast } from '../../../lib/feedback';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { decide } from '../../../lib/queries/moderation';
+import { decide, undoBurst } from '../../../lib/queries/moderation';
 import { moderationText } from '../../../locales/moderation';
 import { go } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
@@ -28,6 +28,12 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
   const keep = async (): Promise<void> => {
     await decide({ ...target, action: 'restore', note: null });
     toast(t('resolved'));
+  };
+  const burst = { count: item.burstSize };
+  const undoAll = async (): Promise<void> => {
+    const question = { title: t('undoBurstTitle', burst), body: t('undoBurstBody') };
+    if (!(await confirm({ ...question, confirmLabel: t('undoBurstConfirm') }))) return;
+    toast(t('burstUndone', { count: await undoBurst(target) }));
   };
   const history = dotted(
     earlierRemovals > 0 && t('earlierRemovals', { count: earlierRemovals }),
@@ -76,6 +82,7 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
           <Button grow kind="danger" label={t('remove')} onPress={() => setSheet('remove')} />
         )}
       </Inline>
+      {burst.count > 1 && <Button kind="outline" label={t('undoBurst', burst)} onPress={undoAll} />}
       <Inline wrap spread>
         <Button
           small

@@ -1,8 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { checkRecord } from '../../contract/records/sync';
 import { at, changed, logged, regimenOf, writesOf } from '../../testing/regimens';
 import { exportFile, recordSections } from './record-export';
-import { readExport } from './record-import';
+import { exportReader, readExport } from './record-import';
 
 const NOW = at('2027-01-06 09:00');
 const stamp = { updatedAt: '2027-01-06T00:00:00.000Z', writeId: crypto.randomUUID() };
@@ -66,6 +67,36 @@ describe('reading an export', () => {
     ['export_too_new', bytes(file.replace(/"recordFormat": \d+/, '"recordFormat": 999'))],
   ])('refuses with %s', (code, content) => {
     expect(() => readExport(content)).toThrow(expect.objectContaining({ code }));
+  });
+
+  test('any JSON around the records, cut into any chunks, gives the same', () => {
+    const awkward = fc.string({ unit: fc.constantFrom(...'"\\,:[]{}가 ') });
+    const sizes = fc.array(fc.integer({ min: 1, max: 9 }), { minLength: 1 });
+    fc.assert(
+      fc.property(fc.jsonValue(), awkward, sizes, (other, text, steps) => {
+        const all = [...records, { ...records[0], id: `x${text}x` }];
+        const whole = bytes(
+          JSON.stringify({ other, [text]: [text], ...JSON.parse(file), records: all, text }),
+        );
+        const reader = exportReader();
+        for (let from = 0, turn = 0; from < whole.length; turn++)
+          reader.write(whole.subarray(from, (from += steps[turn % steps.length])));
+        expect(reader.end()).toEqual(all);
+      }),
+    );
+  });
+
+  test('an account’s export with 300 MB of photos gives its records, unless it is cut short', () => {
+    const photo = bytes(`{"jpegBase64":"${'A'.repeat(10 * 2 ** 20)}"},`);
+    const readUntil = (ending) => {
+      const reader = exportReader();
+      reader.write(bytes(`${file.trim().slice(0, -1)},"images":[`));
+      for (let count = 0; count < 30; count++) reader.write(photo);
+      reader.write(bytes(ending));
+      return reader.end();
+    };
+    expect(readUntil('{}]}')).toEqual(records);
+    expect(() => readUntil('{')).toThrow(expect.objectContaining({ code: 'export_incomplete' }));
   });
 
   test('names the record and field that are damaged', () => {

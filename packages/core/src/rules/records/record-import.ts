@@ -2,10 +2,14 @@ import * as z from 'zod';
 import { defineErrors } from '../../contract/errors';
 import { RECORD_FORMAT } from '../../contract/records/kinds';
 import { checkRecord, MAX_RECORDS, type StampedRecord } from '../../contract/records/sync';
+import { cutJson } from './json-pieces';
 import { EXPORT_NAME, EXPORT_VERSION } from './record-export';
 
-/** Five years of thirty records a day take about a fifth of this. */
-export const MAX_EXPORT_BYTES = 200 * 1024 * 1024;
+/** Of one record in a file. A push takes 4 MB, and an editor may have indented or decomposed it. */
+const MAX_PIECE_BYTES = 16 * 1024 * 1024;
+
+/** The rest of a file, such as its photos, is passed over, so the file may have any size. */
+const MEMBERS_READ = ['format', 'version', 'recordFormat', 'records'];
 
 export const exportFileErrors = defineErrors({
   export_too_large: [413, 'The file is larger than an export can be.'],
@@ -25,7 +29,7 @@ const header = z.object({
   records: z.unknown().optional(),
 });
 
-function decode(bytes: ArrayBuffer | Uint8Array): string {
+function decode(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -33,18 +37,8 @@ function decode(bytes: ArrayBuffer | Uint8Array): string {
   }
 }
 
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    const isOurs = text.trim() === '' || text.includes('"rare-community-');
-    throw isOurs ? exportFileErrors.export_incomplete() : exportFileErrors.export_foreign();
-  }
-}
-
-/** Every record of an export, validated, or a refusal that says what is wrong with the file. */
-export function readExport(bytes: ArrayBuffer | Uint8Array): StampedRecord[] {
-  const file = named.safeParse(parse(decode(bytes)));
+function recordsOf(members: object): StampedRecord[] {
+  const file = named.safeParse(members);
   if (!file.success) throw exportFileErrors.export_foreign();
   const { data } = header.safeParse(file.data);
   if (!data) throw exportFileErrors.export_incomplete();
@@ -52,11 +46,66 @@ export function readExport(bytes: ArrayBuffer | Uint8Array): StampedRecord[] {
   if (version > EXPORT_VERSION || recordFormat > RECORD_FORMAT)
     throw exportFileErrors.export_too_new();
   if (!Array.isArray(records)) throw exportFileErrors.export_incomplete();
-  if (records.length > MAX_RECORDS) throw exportFileErrors.export_too_large();
   return records.map((input, place) => {
     const { value, fields } = checkRecord(input, 'keep');
     if (value?.body) return value;
     const [path, issue] = Object.entries(fields ?? {})[0] ?? ['body', 'required'];
     throw exportFileErrors.export_bad_record({ [`records.${place}.${path}`]: issue });
   });
+}
+
+export interface ExportReader {
+  /** Takes the file's next bytes, which must not be changed afterwards. */
+  write(chunk: Uint8Array): void;
+  /** Every record, validated. Either call may throw a refusal that says what is wrong. */
+  end(): StampedRecord[];
+}
+
+export function exportReader(): ExportReader {
+  const members: Record<string, unknown> = {};
+  let name = '';
+  let empty = true;
+  const unreadable = (): Error =>
+    empty || named.safeParse(members).success
+      ? exportFileErrors.export_incomplete()
+      : exportFileErrors.export_foreign();
+  const parse = (text: string): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      throw unreadable();
+    }
+  };
+  const cutter = cutJson({
+    wants: (part) => part === 'name' || MEMBERS_READ.includes(name),
+    piece(part, bytes) {
+      const text = decode(bytes).trim();
+      if (part === 'item' && !Array.isArray(members[name])) members[name] = [];
+      if (text === '') return;
+      if (part === 'name') name = String(parse(text));
+      else if (part === 'value') members[name] = parse(text);
+      else if ((members[name] as unknown[]).push(parse(text)) > MAX_RECORDS)
+        throw exportFileErrors.export_too_large();
+    },
+  });
+  return {
+    write(chunk) {
+      // No UTF-8 has these bytes, and UTF-16 begins with them.
+      if (empty && (chunk[0] ?? 0) >= 0xfe) throw exportFileErrors.export_not_utf8();
+      empty &&= chunk.length === 0;
+      cutter.write(chunk);
+      if (cutter.keptBytes() > MAX_PIECE_BYTES) throw exportFileErrors.export_too_large();
+    },
+    end() {
+      if (!cutter.isWhole()) throw unreadable();
+      return recordsOf(members);
+    },
+  };
+}
+
+/** The same for a file that is in memory. */
+export function readExport(bytes: Uint8Array): StampedRecord[] {
+  const reader = exportReader();
+  reader.write(bytes);
+  return reader.end();
 }

@@ -1,3 +1,5 @@
+import { normalized } from './text';
+
 /** Typed text that is no number. Validation reports its issue beside the field. */
 export class UnreadNumber {
   readonly issue: string;
@@ -33,10 +35,12 @@ export function readNumber(
   typed: string,
   kind: NumberKind = 'decimal',
 ): number | UnreadNumber | null {
-  const text = typed
-    // Normalising 1½ as it stands would give 11/2.
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .normalize('NFKC')
+  const text = normalized(
+    typed
+      // Normalising 1½ as it stands would give 11/2.
+      .replace(/[¼-¾⅐-⅞]/g, ' $&'),
+    'NFKC',
+  )
     .replace(/[⁄∕]/g, '/')
     .replace(/\s+/g, ' ')
     .trim();

@@ -33,6 +33,7 @@ export default ({ things: { post, peerPost, comment, troll, looseImage } }: Worl
       'PUT /posts/:id/bookmark',
       'PUT /posts/:id/accepted-answer',
       'PUT /posts/:id/pin',
+      'POST /moderation/bursts/undo',
       'PUT /me/blocks/:id',
     ),
     ...exempt(ONLY_READS, 'POST /posts/gone'),
