@@ -12,7 +12,7 @@ export type NumberKind = 'decimal' | 'whole';
 
 const FRACTION = /^(?:(\d+)(?: ?[+과와] ?|[ -]))?(\d+) ?\/ ?(\d+)$/;
 const GROUPED = /^[1-9]\d{0,2}(?:([, '])\d{3})(?:\1\d{3})*(?:\.\d+)?$/;
-const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL = /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 
 function unsigned(text: string, kind: NumberKind): number | UnreadNumber {
   const [, whole, above, below] = FRACTION.exec(text) ?? [];
@@ -35,12 +35,8 @@ export function readNumber(
   typed: string,
   kind: NumberKind = 'decimal',
 ): number | UnreadNumber | null {
-  const text = normalized(
-    typed
-      // Normalising 1½ as it stands would give 11/2.
-      .replace(/[¼-¾⅐-⅞]/g, ' $&'),
-    'NFKC',
-  )
+  // Normalising 1½ as it stands would give 11/2.
+  const text = normalized(typed.replace(/[¼-¾⅐-⅞]/g, ' $&'), 'NFKC')
     .replace(/[⁄∕]/g, '/')
     .replace(/\s+/g, ' ')
     .trim();
