@@ -1,6 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import type { Logger } from 'pino';
 import { knownMigrations, listTables, MIGRATION_LOG, select } from './backup/schema';
+import { dropKilledSnapshots } from './backup/snapshot';
+import { removeKilledBackups } from './backup/unfinished';
 import { OperatorError, type Config } from './config/env';
 import { createLogger } from './config/logger';
 import { outageOf } from './config/outage';
@@ -60,6 +62,8 @@ async function openDriver(config: Config, log: Logger, serving: boolean): Promis
   try {
     if (url && driver.pool) (await firstConnection(driver.pool, url)).release();
     if (refusal && !(await listTables(driver.root)).has('record_counters')) throw refusal;
+    if (!url) await dropKilledSnapshots(driver);
+    await removeKilledBackups(config.DATA_DIR);
     return driver;
   } catch (error) {
     await driver.close();

@@ -1,14 +1,12 @@
 // A backup is a gzipped tar file. It opens with manifest.json, and closes with the SHA-256 of the
 // names, sizes and contents of all that came before.
-import { createHash, randomUUID, type Hash } from 'node:crypto';
+import { createHash, type Hash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { open, rename, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { open, writeFile } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { Header, Parser, type ReadEntry } from 'tar';
-import { syncFolder } from '../config/disk';
 import { OperatorError } from '../config/env';
 
 export interface Entry {
@@ -19,7 +17,7 @@ export interface Entry {
 export const MANIFEST = 'manifest.json';
 const CHECKSUM = 'sha256';
 const BLOCK = 512;
-/** An entry is held in memory. It is one image or a few hundred rows, so far below this. */
+/** An entry is held in memory. It is one image or a chunk of rows, so far below this. */
 const MAX_ENTRY_BYTES = 256 * 1024 * 1024;
 
 export const notABackup = (file: string): OperatorError =>
@@ -51,24 +49,17 @@ async function* pack(entries: AsyncIterable<Entry>, mtime: Date): AsyncGenerator
   yield Buffer.alloc(2 * BLOCK);
 }
 
-/** `file` appears whole or not at all, and only its owner can read it. */
+/** Writes a new file that only its owner can read. */
 export async function writeArchive(
   file: string,
   entries: AsyncIterable<Entry>,
   mtime: Date,
 ): Promise<void> {
-  const partial = `${file}.${randomUUID().slice(0, 8)}.partial`;
-  // Made first, so that a failure cannot come before the file that it must remove.
-  await writeFile(partial, '', { flag: 'wx', mode: 0o600 });
-  try {
-    const output = createWriteStream(partial, { flush: true });
-    // Most of the bytes are photos, which no higher level shrinks.
-    await pipeline(pack(entries, mtime), createGzip({ level: 3 }), output);
-    await rename(partial, file);
-    await syncFolder(path.dirname(file));
-  } finally {
-    await rm(partial, { force: true });
-  }
+  // Made first, so that a failure cannot come before the file that the caller must remove.
+  await writeFile(file, '', { flag: 'wx', mode: 0o600 });
+  const output = createWriteStream(file, { flags: 'r+', flush: true });
+  // Most of the bytes are photos, which no higher level shrinks.
+  await pipeline(pack(entries, mtime), createGzip({ level: 3 }), output);
 }
 
 async function* unpack(file: string): AsyncGenerator<Entry> {

@@ -1,24 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { accountRoutes } from '@rare/core/contract/account';
 import { authRoutes } from '@rare/core/contract/auth';
 import { shareRoutes } from '@rare/core/contract/shares';
+import { DAY_MS } from '@rare/core/rules/local-time';
 import { list } from 'tar';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createProgram } from '../cli/program';
 import { eraseAccount } from '../modules/accounts/leaving.service';
 import { accessTokenFor, startSession, viewerOfToken } from '../modules/accounts/sessions.service';
+import { removeFiles } from '../modules/images/images.service';
 import { read, several, write } from '../modules/posts/testing/scene';
+import * as space from '../modules/system/space.service';
+import { serverStatus } from '../modules/system/status.service';
 import { storage } from '../services/storage';
+import { enqueue } from '../services/tasks';
 import { everyRow, readPhoto, restoreInto, scratchFolder, uploadPhoto } from '../testing/backups';
 import { refusal, startTestApi } from '../testing/test-api';
 import { deletion, entry, testDevice } from '../testing/test-device';
 import { readArchive, writeArchive } from './archive';
 import { createBackup } from './create';
 import { checkBackup } from './manifest';
+import * as reading from './read-table';
 import * as schema from './schema';
+import { withSnapshot } from './snapshot';
 
 const api = await startTestApi();
 const { ctx } = api;
@@ -96,23 +104,104 @@ test('the command writes a private tar file, and replaces one only when told to'
   await run('backup', file, '--overwrite');
 
   // As when the command is not given the server's S3_URL.
-  vi.spyOn(storage(ctx), 'keys').mockReturnValueOnce([]);
-  await run('backup', file, '--overwrite');
-  expect(lines.at(-1)).toContain('2 stored files that the database names');
+  const good = readFileSync(file);
+  const [oneKey] = await Readable.from(storage(ctx).keys()).toArray();
+  const keys = vi.spyOn(storage(ctx), 'keys').mockReturnValue([]);
+  await expect(run('backup', file, '--overwrite')).rejects.toThrow('none of the images');
+  expect(readFileSync(file).equals(good)).toBe(true);
+  keys.mockReturnValue([oneKey]);
+  await run('backup', newFile());
+  expect(lines.at(-1)).toContain('1 stored file that the database names');
+  expect((await serverStatus(ctx)).lastBackup).toMatchObject({ file, accounts: 1, files: 2 });
+});
+
+test('status tells the last good backup, the free disk and each failing task', async () => {
+  const lines = [];
+  const terminal = { context: async () => ctx, print: (l) => lines.push(l), resolve: (f) => f };
+  const run = (...args) => createProgram(terminal).parseAsync(args, { from: 'user' });
+  await ctx.driver.root.query('delete from last_backup');
+  await run('status');
+  expect(lines.join('\n')).toMatch(/backup: none.*\nFree disk: [\d,]+ MB.*\nFailing tasks: none/);
+
+  const file = newFile();
+  await run('backup', file);
+  await run('backup', newFile(), '--allow-incomplete');
+  api.clock.advance(3 * DAY_MS);
+  vi.spyOn(removeFiles, 'run').mockRejectedValue(new Error('The store is away.'));
+  await enqueue(ctx, removeFiles, {});
+  await api.runTasks();
+  await run('status');
+  expect(lines.at(-4)).toContain(`(3 days ago), 1 account and 2 stored files, to ${file}.`);
+  expect(lines.at(-1)).toContain('remove-image-files: 1 waiting, after 1 failure.');
+});
+
+test('rows that are large, however well they compress, go in chunks of a bounded size', async () => {
+  const { id } = await api.member();
+  await ctx.driver.root.query(
+    `create table large as select n, repeat('한' || repeat(U&'\\0301', 15), 3000) as words,
+       (select string_agg(md5(n || '${id}' || m), '') from generate_series(1, 1000 * (n % 2)) m) as noise
+     from generate_series(1, 100) n`,
+  );
+  const sizes = [];
+  let rows = 0;
+  for await (const { name, content } of readArchive(await backUp())) {
+    if (!name.startsWith('tables/large/')) continue;
+    sizes.push(content.length);
+    rows += JSON.parse(content).length;
+  }
+  await ctx.driver.root.query('drop table large');
+  expect(rows).toBe(100);
+  expect(Math.max(...sizes)).toBeLessThan(reading.CHUNK_BYTES + 140_000);
+});
+
+test('a backup stops before it fills the server’s disk, and leaves nothing behind', async () => {
+  const before = readdirSync(folder);
+  vi.spyOn(space, 'isDiskFull').mockReturnValueOnce(false).mockReturnValue(true);
+  await expect(backUp()).rejects.toThrow('would fill the disk');
+  expect(readdirSync(folder)).toEqual(before);
+  const left = `select tgname from pg_trigger where tgname like 'rare_backup%'`;
+  expect(await schema.select(ctx.driver.root, left)).toEqual([]);
+});
+
+test('a snapshot holds its moment, whenever its rows are changed, deleted or vacuumed', async () => {
+  const { root } = ctx.driver;
+  await root.query(`create table busy (n int primary key, words text, at timestamptz);
+    insert into busy select n, repeat('가"\\', 60), now() from generate_series(1, 3000) n`);
+  const all = async (snapshot, meanwhile) => {
+    const rows = [];
+    for await (const chunk of reading.readTable(snapshot, 'busy')) {
+      rows.push(...chunk);
+      await meanwhile?.(rows.length);
+    }
+    await reading.requireWhole(snapshot, 'busy', rows.length);
+    return rows.sort(([a], [b]) => a - b);
+  };
+  const change = async (salt) => {
+    await root.query(`update busy set words = 'changed' where (n + ${salt}) % 7 = 0`);
+    await root.query(`delete from busy where (n + ${salt}) % 11 = 0 or n > 2500`);
+    await root.query('update busy set words = null, n = 1').catch(() => undefined);
+    await root.query('vacuum busy');
+    await root.query(`insert into busy values (-${salt}, 'new')`);
+  };
+  const quiet = await withSnapshot(ctx.driver, all);
+  const busy = await withSnapshot(ctx.driver, (snapshot) => change(1).then(() => all(snapshot, change)));
+  await root.query('drop table busy');
+  expect(quiet).toHaveLength(3000);
+  expect(busy).toEqual(quiet);
 });
 
 test('writes go on during a backup, which holds the moment at which it began', async () => {
   const author = await api.member();
   const before = await write(author);
-  const { textRows } = ctx.driver;
+  const { readTable } = reading;
   let during;
   let photo;
-  vi.spyOn(ctx.driver, 'textRows').mockImplementation(async (connection, statement) => {
+  vi.spyOn(reading, 'readTable').mockImplementation(async function* (snapshot, table) {
     if (!during) {
       photo = await uploadPhoto(author);
       during = await write(author, 'Meanwhile.', { imageIds: [photo.id] });
     }
-    return textRows(connection, statement);
+    yield* readTable(snapshot, table);
   });
   const file = await backUp();
   vi.restoreAllMocks();

@@ -63,13 +63,11 @@ function requireLeave({ hasAccounts }: Present, { overwrite, keepSessions }: Res
 
 /** A context whose every statement belongs to the restore's one transaction. */
 function openWithin(
-  { config, driver, now }: Destination,
+  { config, now }: Destination,
   connection: Connection,
 ): Promise<Context> {
   const within: Driver = {
     root: connection,
-    drizzle: driver.drizzle,
-    textRows: driver.textRows,
     transaction: (work) => work(connection),
     migrate: async () => undefined,
     close: async () => undefined,

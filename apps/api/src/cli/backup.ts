@@ -1,9 +1,9 @@
 import { stat } from 'node:fs/promises';
-import { createBackup } from '../backup/create';
+import { createBackup, type BackupOptions } from '../backup/create';
 import type { Contents } from '../backup/manifest';
 import { OperatorError } from '../config/env';
 import { outageOf } from '../config/outage';
-import { countImageFiles } from '../modules/images/images.service';
+import { noteGoodBackup } from '../modules/system/status.service';
 import type { AddCommand } from './terminal';
 
 const CAUSES: Record<string, string> = {
@@ -34,24 +34,26 @@ export const addBackupCommand: AddCommand = (program, terminal) => {
     .command('backup <file>')
     .description('write the database and stored files to one file')
     .option('--overwrite', 'replace the file if it exists')
-    .action(async (name: string, { overwrite }: { overwrite?: boolean }) => {
+    .option('--allow-incomplete', 'save what can be read of a damaged database or store')
+    .action(async (name: string, options: BackupOptions & { overwrite?: boolean }) => {
       const file = terminal.resolve(name);
       const existing = await stat(file).catch(() => undefined);
       if (existing && !existing.isFile())
         throw new OperatorError(`${file} is not a file. Give the backup a file name.`);
       // `backup` typed for `restore`, on a new machine, would wipe the only copy.
-      if (existing?.size && !overwrite)
+      if (existing?.size && !options.overwrite)
         throw new OperatorError(`${file} exists. Choose another name, or add --overwrite.`);
       const ctx = await terminal.context();
-      const expectedBefore = await countImageFiles(ctx);
-      const contents = await createBackup(ctx, file).catch(explainAs(`Cannot back up to ${file}`));
-      terminal.print(`Backed up ${summary(contents)} to ${file}.`);
-      // Members may add and delete images meanwhile.
-      const missing = Math.min(expectedBefore, await countImageFiles(ctx)) - contents.files;
-      if (missing > 0)
+      const { missingFiles, ...backup } = await createBackup(ctx, file, options).catch(
+        explainAs(`Cannot back up to ${file}`),
+      );
+      terminal.print(`Backed up ${summary(backup)} to ${file}.`);
+      if (missingFiles > 0)
         terminal.print(
-          `Warning: it lacks ${counted(missing, 'stored file')} that the database names. ` +
+          `Warning: it lacks ${counted(missingFiles, 'stored file')} that the database names. ` +
             'Check that this command has the server’s S3_URL and DATA_DIR.',
         );
+      else if (options.allowIncomplete) terminal.print('Warning: it may be incomplete.');
+      else await noteGoodBackup(ctx, { ...backup, file });
     });
 };

@@ -4,6 +4,7 @@ import { addDiseaseCommand } from './disease';
 import { addEditorCommand } from './editor';
 import { addImportCommand } from './import';
 import { addResetLinkCommand } from './reset-link';
+import { addStatusCommand } from './status';
 import type { AddCommand, Terminal } from './terminal';
 
 const COMMANDS: AddCommand[] = [
@@ -12,6 +13,7 @@ const COMMANDS: AddCommand[] = [
   addEditorCommand,
   addResetLinkCommand,
   addBackupCommand,
+  addStatusCommand,
 ];
 
 /** The commands that also work while the server runs. */

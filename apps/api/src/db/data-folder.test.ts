@@ -1,7 +1,8 @@
 import { cpSync, existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { createBackup } from '../backup/create';
 import { withTarget } from '../backup/target';
 import { readConfig } from '../config/env';
 import { openContext } from '../open-context';
@@ -83,6 +84,29 @@ test('rows that a killed process left in temporary files are removed', async () 
   writeFileSync(leftover, 'A diagnosis');
   await command(used);
   expect(existsSync(leftover)).toBe(false);
+});
+
+test('a table file that is cut in half fails the backup, also once it has grown again', async () => {
+  const config = copyOfUsed('cut');
+  const file = path.join(scratch, 'backup');
+  const add = (from, to) =>
+    `insert into cut select n, repeat('x', 500) from generate_series(${from}, ${to}) n`;
+  let ctx = await openContext(config);
+  await ctx.driver.root.query(`create table cut (n int primary key, words text); ${add(1, 300)}`);
+  const { rows } = await ctx.driver.root.query(`select pg_relation_filepath('cut') as name`);
+  await createBackup(ctx, file);
+  const good = readFileSync(file);
+  await ctx.driver.close();
+  const table = within(config, `database/${rows[0].name}`);
+  truncateSync(table, statSync(table).size / 2);
+
+  ctx = await openContext(config);
+  onTestFinished(() => ctx.driver.close());
+  await expect(createBackup(ctx, file)).rejects.toThrow('The table cut is damaged');
+  await ctx.driver.root.query(add(301, 600));
+  await expect(createBackup(ctx, file)).rejects.toThrow('The table cut is damaged');
+  expect(readFileSync(file).equals(good)).toBe(true);
+  await createBackup(ctx, `${file}-rest`, { allowIncomplete: true });
 });
 
 test.skipIf(!POSTGRES_URL)('only a server in a new folder fills an empty PostgreSQL', async () => {

@@ -1,4 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Connection, Db, Driver } from './driver';
 
@@ -26,10 +28,12 @@ export function createDatabase(driver: Driver, log: Logger): Database {
     }
   };
 
+  const client: Connection = {
+    query: (...args) => (current.getStore()?.connection ?? driver.root).query(...args),
+  };
+
   return {
-    db: driver.drizzle({
-      query: (...args) => (current.getStore()?.connection ?? driver.root).query(...args),
-    }),
+    db: drizzle({ client: client as Pool, casing: 'snake_case' }) as unknown as Db,
     async transaction(work) {
       if (current.getStore()) return work();
       const effects: OpenTransaction['effects'] = [];

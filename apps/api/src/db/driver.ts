@@ -20,9 +20,6 @@ export interface Driver {
   pool?: Pool;
   /** Runs statements outside any transaction. */
   root: Connection;
-  drizzle(connection: Connection): Db;
-  /** A statement's rows with every value as PostgreSQL prints it. */
-  textRows(connection: Connection, statement: string): Promise<(string | null)[][]>;
   transaction<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
   migrate(migrationsFolder: string): Promise<void>;
   close(): Promise<void>;

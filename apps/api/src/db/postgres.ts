@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../config/env';
-import type { Connection, Db, Driver } from './driver';
+import type { Connection, Driver } from './driver';
 
 const MIGRATION_LOCK = 7_402_701;
 
@@ -50,15 +50,6 @@ export function requireCommitted({ command }: pg.QueryResult): void {
   if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
 }
 
-export const NODE_POSTGRES: Pick<Driver, 'drizzle' | 'textRows'> = {
-  drizzle: (connection) =>
-    drizzle({ client: connection as pg.Pool, casing: 'snake_case' }) as unknown as Db,
-  async textRows(connection, text) {
-    const types = { getTypeParser: () => String };
-    return (await (connection as pg.Pool).query({ text, rowMode: 'array', types })).rows;
-  },
-};
-
 export function openPostgres(connectionString: string, log: Logger): Driver {
   const pool = new pg.Pool({ connectionString, ...TIME_OUTS });
   // A connection that the server drops raises an event, which would end the process if unheard.
@@ -66,7 +57,6 @@ export function openPostgres(connectionString: string, log: Logger): Driver {
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   return {
-    ...NODE_POSTGRES,
     pool,
     root: pool as Connection,
     async transaction(work) {
