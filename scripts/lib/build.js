@@ -26,6 +26,7 @@ export async function buildServer() {
       entryPoints: {
         cli: path.join(ROOT, 'apps/api/src/cli/main.ts'),
         draw: path.join(ROOT, 'apps/api/src/modules/images/draw.js'),
+        'export-sections': path.join(ROOT, 'apps/api/src/modules/records/export-sections.ts'),
         'pglite-thread': path.join(ROOT, 'apps/api/src/db/pglite-thread.js'),
       },
       outdir: SERVER,

@@ -184,7 +184,9 @@ test('a snapshot holds its moment, whenever its rows are changed, deleted or vac
     await root.query(`insert into busy values (-${salt}, 'new')`);
   };
   const quiet = await withSnapshot(ctx.driver, all);
-  const busy = await withSnapshot(ctx.driver, (snapshot) => change(1).then(() => all(snapshot, change)));
+  const busy = await withSnapshot(ctx.driver, (snapshot) =>
+    change(1).then(() => all(snapshot, change)),
+  );
   await root.query('drop table busy');
   expect(quiet).toHaveLength(3000);
   expect(busy).toEqual(quiet);

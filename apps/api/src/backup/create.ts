@@ -33,12 +33,12 @@ async function* rowEntries(snapshot: Snapshot, options: BackupOptions): AsyncGen
   for (const table of snapshot.tables.keys()) {
     let part = 0;
     let read = 0;
-      for await (const rows of readTable(snapshot, table)) {
-        read += rows.length;
-        const content = Buffer.from(`[${rows.map((row) => JSON.stringify(row)).join(',\n')}]`);
-        yield { name: rowsEntry(table, ++part), content };
-      }
-      if (!options.allowIncomplete) await requireWhole(snapshot, table, read);
+    for await (const rows of readTable(snapshot, table)) {
+      read += rows.length;
+      const content = Buffer.from(`[${rows.map((row) => JSON.stringify(row)).join(',\n')}]`);
+      yield { name: rowsEntry(table, ++part), content };
+    }
+    if (!options.allowIncomplete) await requireWhole(snapshot, table, read);
   }
 }
 

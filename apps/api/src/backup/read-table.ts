@@ -55,7 +55,9 @@ async function primaryKeyOf(snapshot: Snapshot, table: string): Promise<string[]
     from pg_index, unnest(indkey) with ordinality listed(number, place), pg_attribute
     where indrelid = quote_ident($1)::regclass and indisprimary
       and attrelid = indrelid and attnum = number order by place`;
-  const key = await snapshot.step((connection) => select<{ name: string }>(connection, statement, [table]));
+  const key = await snapshot.step((connection) =>
+    select<{ name: string }>(connection, statement, [table]),
+  );
   return key.map(({ name }) => name);
 }
 
@@ -107,7 +109,9 @@ export async function requireWhole(snapshot: Snapshot, table: string, read: numb
   if (key.length === 0) return;
   const indexed = await countByKey(snapshot, table, key).catch(explainDamage(table, SALVAGE));
   const statement = `select count(*)::int as count from (${snapshot.changed(table)}) changed`;
-  const [changed] = await snapshot.step((connection) => select<{ count: number }>(connection, statement));
+  const [changed] = await snapshot.step((connection) =>
+    select<{ count: number }>(connection, statement),
+  );
   // A row that changed meanwhile may have been counted first, or not.
   if (indexed > read || indexed < read - (changed?.count ?? 0))
     throw damagedTable(table, `it has ${read} rows, and its index lists ${indexed}`, SALVAGE);

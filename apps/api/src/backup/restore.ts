@@ -62,10 +62,7 @@ function requireLeave({ hasAccounts }: Present, { overwrite, keepSessions }: Res
 }
 
 /** A context whose every statement belongs to the restore's one transaction. */
-function openWithin(
-  { config, now }: Destination,
-  connection: Connection,
-): Promise<Context> {
+function openWithin({ config, now }: Destination, connection: Connection): Promise<Context> {
   const within: Driver = {
     root: connection,
     transaction: (work) => work(connection),

@@ -92,10 +92,14 @@ async function byKeepingOldRows<T>(driver: Driver, use: Use<T>): Promise<T> {
     await keepOldRows(driver, schema, tables);
     const { id, moment } = await writing(driver, async (connection) => {
       await connection.query(`delete from ${schema}.old_rows`);
-      const [now] = await select<{ id: string }>(connection, 'select pg_current_xact_id()::xid as id');
+      const [now] = await select<{ id: string }>(
+        connection,
+        'select pg_current_xact_id()::xid as id',
+      );
       return { id: now?.id, moment: await describeMoment(connection) };
     });
-    const isEarlier = (column: string): string => `age(${column}) not between 0 and age(xid '${id}')`;
+    const isEarlier = (column: string): string =>
+      `age(${column}) not between 0 and age(xid '${id}')`;
     return await use({
       ...moment,
       tables,

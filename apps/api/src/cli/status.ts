@@ -22,7 +22,9 @@ export const addStatusCommand: AddCommand = (program, terminal) => {
       const lines = [
         backupLine(lastBackup, ctx.now()),
         `Free disk: ${freeMegabytes.toLocaleString('en')} MB, for ${ctx.config.DATA_DIR}.`,
-        failingTasks.length > 0 ? 'Failing tasks (the server’s log says why):' : 'Failing tasks: none.',
+        failingTasks.length > 0
+          ? 'Failing tasks (the server’s log says why):'
+          : 'Failing tasks: none.',
         ...failingTasks.map(taskLine),
       ];
       for (const line of lines) terminal.print(line);

@@ -51,7 +51,11 @@ function exitAfterCrash(folder: string): never {
 }
 
 async function connect(folder: string): Promise<{ client: pg.Client; stop(): Promise<void> }> {
-  const thread = new Worker(THREAD, { workerData: folder, execArgv: [] });
+  const thread = new Worker(THREAD, {
+    workerData: folder,
+    execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
+  });
   // Its exit follows, and the error may quote data.
   thread.on('error', () => undefined);
   const exited = new Promise<number>((resolve) => thread.once('exit', resolve));

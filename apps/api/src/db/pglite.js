@@ -12,7 +12,10 @@ const SETTINGS = {
   // The driver flushes the log itself, once for a group of commits and before it answers any.
   synchronous_commit: 'off',
   // The system's file cache stands behind these, and gives its memory back when asked.
-  shared_buffers: '64MB',
+  shared_buffers: '32MB',
+  // Everyone waits while a text index takes in its list of new rows, or a table is sampled.
+  gin_pending_list_limit: '256kB',
+  default_statistics_target: '10',
 };
 
 /**

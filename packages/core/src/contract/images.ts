@@ -8,7 +8,10 @@ export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 export const imageErrors = defineErrors({
   not_an_image: [400, 'The file is not a whole JPEG, PNG, WebP, GIF or AVIF image.'],
   heic_image: [400, 'HEIC is not read here. Save the photo as JPEG.'],
-  too_many_pixels: [400, 'The image has more than 120 million pixels.'],
+  too_many_pixels: [
+    400,
+    'The image has more than 120 million pixels, or more than its format can have here.',
+  ],
 });
 
 export const image = z.object({ id: z.string(), width: z.number(), height: z.number() });

@@ -5,11 +5,16 @@ const PIECE_LENGTH = 64 * 1024;
 const isList = (value: unknown): value is unknown[] | AsyncIterable<unknown> =>
   Array.isArray(value) || Symbol.asyncIterator in Object(value);
 
-async function* pieces(sections: object): AsyncGenerator<string> {
+async function* pieces(sections: object): AsyncGenerator<string | Buffer> {
   let text = '{';
   const given = Object.entries(sections).filter(([, value]) => value !== undefined);
   for (const [at, [name, value]] of given.entries()) {
     text += `${at > 0 ? ',' : ''}${JSON.stringify(name)}:`;
+    if (Buffer.isBuffer(value)) {
+      yield* [text, value];
+      text = '';
+      continue;
+    }
     if (!isList(value)) {
       text += JSON.stringify(value);
       continue;
@@ -28,7 +33,10 @@ async function* pieces(sections: object): AsyncGenerator<string> {
   yield `${text}}`;
 }
 
-/** An object as JSON, with its lists written an item at a time: no string has to hold all of it. */
+/**
+ * An object as JSON, with its lists written an item at a time: no string has to hold all of it.
+ * A value that is a Buffer is JSON text already.
+ */
 export function jsonStream(sections: object): Readable {
   return Readable.from(pieces(sections), { objectMode: false });
 }

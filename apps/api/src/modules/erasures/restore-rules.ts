@@ -56,6 +56,7 @@ export const RESTORE_RULES: Record<string, Rule> = {
   },
   shares: AS_BACKED_UP,
   consents: AS_BACKED_UP,
+  last_backup: AS_BACKED_UP,
   // A restore empties these two.
   sessions: AS_BACKED_UP,
   one_time_links: AS_BACKED_UP,

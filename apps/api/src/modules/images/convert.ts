@@ -7,7 +7,7 @@ const PROGRAM = new URL('./draw.js', import.meta.url);
 const TIME_OUT_MS = 120_000;
 
 /** Decoding a large photo takes hundreds of megabytes. */
-const inTurn = pLimit(2);
+const inTurn = pLimit(1);
 
 interface Converted {
   width: number;

@@ -4,10 +4,25 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 const MAX_PIXELS = 120_000_000;
+/** Room for a progressive JPEG of that many pixels, and little enough for a small server. */
+const MAX_DECODED_BYTES = 360_000_000;
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 /** The boxes are tall, so that a long screenshot stays legible. */
 const BOXES = { full: [2048, 6144], thumbnail: [640, 1280] };
 const UNREADABLE = { refusal: 'not_an_image' };
+
+/**
+ * The memory that a pixel takes in a file that can only be decoded whole. Other files are shrunk a
+ * few lines at a time.
+ * @param {import('sharp').Metadata} header
+ */
+function bytesPerPixel({ format, isProgressive, chromaSubsampling, channels, depth }) {
+  if (format === 'heif') return 15;
+  if (format === 'gif') return 4;
+  if (!isProgressive) return 0;
+  if (format === 'jpeg') return chromaSubsampling === '4:2:0' ? channels : 2 * channels;
+  return depth === 'ushort' ? 2 * channels : channels;
+}
 
 /**
  * @param {Buffer} source
@@ -30,9 +45,11 @@ function fitted(source, size) {
 async function draw(upload) {
   // The brand in the file's first box. sharp cannot always read as far as HEIC's own header.
   if (/^ftyphe[iv][cxms]$/.test(upload.toString('latin1', 4, 12))) return { refusal: 'heic_image' };
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
-  if (!FORMATS.includes(format)) return UNREADABLE;
-  if (width * height > MAX_PIXELS) return { refusal: 'too_many_pixels' };
+  const header = await sharp(upload, { limitInputPixels: false }).metadata();
+  if (!FORMATS.includes(header.format)) return UNREADABLE;
+  const pixels = header.width * header.height;
+  if (pixels > MAX_PIXELS || pixels * bytesPerPixel(header) > MAX_DECODED_BYTES)
+    return { refusal: 'too_many_pixels' };
   const { data: full, info } = await fitted(upload, 'full');
   const { data: thumbnail } = await fitted(full, 'thumbnail');
   return { width: info.width, height: info.height, files: { full, thumbnail } };

@@ -81,6 +81,13 @@ test('what is not a whole image is refused with its cause', async () => {
   expect((await refusal(upload(huge))).code).toBe('too_many_pixels');
 });
 
+test('a file that would be decoded whole is refused if that takes too much memory', async () => {
+  const whole = await canvas().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer();
+  expect((await upload(whole)).width).toBe(40);
+  whole.writeUInt32BE(10_000 * 0x10001, whole.indexOf(Buffer.from([0xff, 0xc2])) + 5);
+  expect((await refusal(upload(whole))).code).toBe('too_many_pixels');
+});
+
 test('10 MB is accepted, and one byte more is not', async () => {
   expect((await upload(Buffer.concat([jpeg], MAX_IMAGE_BYTES))).width).toBe(40);
   expect((await refusal(upload(Buffer.concat([jpeg], MAX_IMAGE_BYTES + 1)))).status).toBe(413);

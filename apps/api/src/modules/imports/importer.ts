@@ -38,7 +38,7 @@ export interface ImportRun<Value> {
 /** One kind of import. List it in its module's `importers`. */
 export interface Importer<Value> {
   kind: ImportKind;
-  /** Values in one transaction, 500 unless given. */
+  /** The most values in one transaction, 500 unless given. */
   chunkSize?: number;
   /**
    * Streams a file's rows, and throws `FileRefused` if the file as a whole is wrong. It is called

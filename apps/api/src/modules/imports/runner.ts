@@ -8,6 +8,9 @@ import { FileRefused, printable, problem } from './importer';
 import type { Importer, ImportFile, Refusal } from './importer';
 
 const DEFAULT_CHUNK_SIZE = 500;
+const SMALLEST_CHUNK = 20;
+/** A chunk has the embedded database to itself, and a request may wait for several. */
+const CHUNK_MS = 30;
 const MAX_LISTED_REFUSALS = 100;
 
 /** An import at work. The runner writes its progress into `report`, and then calls `announce`. */
@@ -50,7 +53,7 @@ async function checkFiles<Value>(job: Job<Value>): Promise<Set<string>> {
     for await (const row of importer.read(file)) {
       const keys = report.dryRun && 'value' in row ? importer.keysOf(row.value) : [];
       for (const key of keys) (seen.has(key) ? repeated : seen).add(key);
-      if (++report.total % DEFAULT_CHUNK_SIZE > 0) continue;
+      if (++report.total % SMALLEST_CHUNK > 0) continue;
       await job.announce();
       await yieldToRequests();
     }
@@ -75,8 +78,14 @@ async function applyFiles<Value>(job: Job<Value>, apply: ApplyChunk<Value>): Pro
   };
   let chunk: Value[] = [];
   let rowsWaiting = 0;
+  const largest = importer.chunkSize ?? DEFAULT_CHUNK_SIZE;
+  let size = Math.min(SMALLEST_CHUNK, largest);
   const flush = async (file: ImportFile): Promise<void> => {
-    for (const { added = 0, changed = 0, unchanged = 0, refusals = [] } of await apply(chunk)) {
+    const started = performance.now();
+    const outcomes = await apply(chunk);
+    const fitting = size * Math.min(CHUNK_MS / (performance.now() - started), 1.5);
+    size = Math.min(Math.max(fitting, SMALLEST_CHUNK), largest);
+    for (const { added = 0, changed = 0, unchanged = 0, refusals = [] } of outcomes) {
       report.counts.added += added;
       report.counts.changed += changed;
       report.counts.unchanged += unchanged;
@@ -90,7 +99,7 @@ async function applyFiles<Value>(job: Job<Value>, apply: ApplyChunk<Value>): Pro
     for await (const row of importer.read(file)) {
       if ('value' in row) chunk.push(row.value);
       else refuse(file, row.refusal);
-      if (++rowsWaiting >= (importer.chunkSize ?? DEFAULT_CHUNK_SIZE)) await flush(file);
+      if (++rowsWaiting >= size) await flush(file);
     }
     await flush(file);
   });

@@ -1,7 +1,8 @@
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import { handle, type Module } from '../../module';
+import { exportRecords } from './export.service';
 import { pushRecords } from './push.service';
-import { currentRecords, exportRecords, pullRecords, requireFormat } from './records.service';
+import { currentRecords, pullRecords, requireFormat } from './records.service';
 import { addSampleRecords } from './samples.service';
 
 export const recordsModule: Module = {

@@ -2,8 +2,7 @@ import type { Page } from '@rare/core/contract/page';
 import { OLDEST_RECORD_FORMAT, RECORD_FORMAT } from '@rare/core/contract/records/kinds';
 import { FIRST_PULLED_DAYS, MAX_PAGE_BYTES, syncErrors } from '@rare/core/contract/records/sync';
 import type { PullReply, StampedRecord } from '@rare/core/contract/records/sync';
-import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
-import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
+import { DAY_MS } from '@rare/core/rules/local-time';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -12,8 +11,6 @@ import { recordCounters, records } from './records.tables';
 
 const { id, kind, body, updatedAt, writeId, trace, version, day } = records;
 export const STAMPED = { id, kind, body, updatedAt, writeId, trace };
-
-const WIDEST_ZONE_GAP_MS = 26 * HOUR_MS;
 
 interface PageWanted {
   cursor?: string;
@@ -117,19 +114,6 @@ export async function currentRecords(
   const { items, nextCursor } = paging.page(rows, (row) => [row.day ?? since, row.version]);
   const medicationIds = items.filter((row) => row.kind === 'medication').map((row) => row.id);
   return { items: [...items, ...(await lastTakenDoses(ctx, userId, medicationIds))], nextCursor };
-}
-
-/** An account's records as the app exports them, read a page at a time. */
-export async function exportRecords(ctx: Context, userId: string): Promise<RecordSections> {
-  const latest = new Map<string, StampedRecord>();
-  for (let cursor: string | null = '0'; cursor !== null;) {
-    const page: PullReply = await pullRecords(ctx, userId, { cursor, limit: 2000 });
-    for (const record of page.items) latest.set(record.id, record);
-    cursor = page.nextCursor;
-  }
-  // The member's time zone is not known here. A dose this old is missed in every zone.
-  const missedBy = new Date(isoNow(ctx, -WIDEST_ZONE_GAP_MS));
-  return recordSections([...latest.values()], userId, missedBy);
 }
 
 /** Call it after restoring a backup. Every phone then pushes all it has and pulls from the start. */
