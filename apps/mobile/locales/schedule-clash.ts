@@ -7,7 +7,7 @@ export const clashText = defineText('schedule-clash', {
     ko: '서로 다른 기기에서, 서로의 변경을 모르는 채로 바꿨어요.',
   },
   result: { en: 'The result, which reminders now follow', ko: '합친 결과 (알림도 이대로 와요)' },
-  confirm: { en: 'This is right', ko: '이대로 맞아요' },
+  confirm: { en: 'This is right', ko: '맞아요' },
   correct: { en: 'Correct it', ko: '고치기' },
   confirmed: { en: 'Schedule confirmed', ko: '복약 일정을 확인했어요' },
   mark: { en: 'Check the schedule', ko: '일정 확인 필요' },

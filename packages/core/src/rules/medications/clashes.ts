@@ -6,26 +6,33 @@ import type { Regimen, Version } from './regimen';
 
 const altersNothing = ({ changed }: Version): boolean => isSame(changed, {});
 
-/** The earlier versions that the author of the one at `index` did not have. */
-function missedBy(versions: Version[], index: number): Version[] {
-  const { seen } = versions[index] ?? {};
-  const earlier = versions.slice(1, index);
-  // An app that writes whole versions cannot read changes.
-  if (!seen) return earlier.filter(({ changed }) => changed);
-  const isSeen = ({ id }: Version): boolean => id === undefined || seen.includes(id);
-  const from = seen.length < MAX_SEEN ? 0 : Math.max(0, earlier.findIndex(isSeen));
-  return earlier.slice(from).filter((version) => !isSeen(version));
+/** For each version, the earlier ones that its author did not have. Everyone had the first. */
+function missedByEach(versions: Version[]): Version[][] {
+  const places = new Map(versions.map(({ id }, place) => [id, place]));
+  const changes: Version[] = [];
+  return versions.map((version, place) => {
+    const { seen } = version;
+    // An app that writes whole versions cannot read changes.
+    if (!seen) return [...changes];
+    changes.push(version);
+    const oldest =
+      seen.length < MAX_SEEN ? 1 : Math.min(...seen.map((id) => places.get(id) ?? place));
+    return versions
+      .slice(Math.max(1, oldest), place)
+      .filter(({ id }) => id !== undefined && !seen.includes(id));
+  });
 }
 
 /** The changes whose joint result nobody has confirmed or corrected, oldest first. */
 export function clashOf({ schedules }: Regimen): Version[] {
   const settlements = schedules.flatMap(({ settles }) => (settles?.length ? [settles] : []));
   const clashing = new Set<Version>();
+  const missed = missedByEach(schedules);
   for (const [index, later] of schedules.entries()) {
-    for (const earlier of altersNothing(later) ? [] : missedBy(schedules, index)) {
+    for (const earlier of missed[index] ?? []) {
       const pair = [earlier, later];
       const isSettled = settlements.some((ids) => pair.every(({ id = '' }) => ids.includes(id)));
-      if (isSettled || altersNothing(earlier) || isSame(earlier.changed, later.changed)) continue;
+      if (isSettled || pair.some(altersNothing) || isSame(earlier.changed, later.changed)) continue;
       clashing.add(earlier).add(later);
     }
   }
