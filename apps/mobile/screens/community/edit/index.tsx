@@ -8,6 +8,7 @@ import { refetchPost, editPost, usePost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
+import { shareText } from '../../../locales/shares';
 import { LoadedScreen } from '../../frames/LoadedScreen';
 import { savedAndGoBack } from '../../frames/endings';
 import NotFoundScreen from '../../not-found';
@@ -19,6 +20,7 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
   const t = useText(composeText);
   const common = useText(commonText);
   const community = useText(communityText);
+  const shares = useText(shareText);
   const badges = useBadgeOptions();
   const form = useForm({
     schema: postInput,
@@ -29,6 +31,7 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
       body: t(`body.${post.kind}`),
       topic: [community('topic'), (topic) => (topic ? community(topic) : '')],
       badge: [t('badge'), (badge) => badges.find(({ value }) => value === badge)?.label ?? ''],
+      shareId: [shares('healthShare'), (id) => (id ? shares('healthShare') : '')],
       photos: [
         t('photos'),
         (photos) =>
