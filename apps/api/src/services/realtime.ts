@@ -1,10 +1,20 @@
 import { PostgresAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
+const GATHERED_EVENT = 'gathered';
+const GATHER_MS = 200;
+
+type Told = [room: string, event: string, payload: object];
+
 /** Rooms are `user:<id>`, `session:<id>`, and those that modules declare. */
 export interface Realtime {
   io: Server;
   emit(rooms: string[], event: string, payload: object): void;
+  /**
+   * For an event of a busy write, of which only the latest matters. Sockets here get it at once. The
+   * other processes get one message for many, since each costs a commit in the database.
+   */
+  emitOften(room: string, event: string, payload: object): void;
   /** Takes a member's sockets out of a room that they may no longer hear. */
   evict(userId: string, room: string): void;
   /** Closes every socket in these rooms. */
@@ -26,8 +36,25 @@ export function createRealtime(afterCommit: (effect: () => unknown) => void): Re
   const inRooms = (rooms: string[], effect: () => unknown): void => {
     if (rooms.length > 0) afterCommit(effect);
   };
+  const emitHere = ([room, event, payload]: Told): unknown =>
+    io.local.to(room).emit(event, payload);
+  const gathered = new Map<string, Told>();
+  const sendGathered = (): void => {
+    // After a stop there is no connection to send on. Devices poll as well.
+    if (io.httpServer?.listening !== false)
+      io.serverSideEmit(GATHERED_EVENT, [...gathered.values()]);
+    gathered.clear();
+  };
+  io.on(GATHERED_EVENT, (all: Told[]) => all.forEach(emitHere));
   return {
     io,
+    emitOften: (room, event, payload) =>
+      afterCommit(() => {
+        emitHere([room, event, payload]);
+        if (!(io.sockets.adapter instanceof PostgresAdapter)) return;
+        if (gathered.size === 0) setTimeout(sendGathered, GATHER_MS).unref();
+        gathered.set(`${room} ${event}`, [room, event, payload]);
+      }),
     emit: (rooms, event, payload) => inRooms(rooms, () => io.to(rooms).emit(event, payload)),
     evict: (userId, room) => afterCommit(() => io.in(`user:${userId}`).socketsLeave(room)),
     disconnect: (rooms) => inRooms(rooms, () => io.in(rooms).disconnectSockets(true)),

@@ -35,3 +35,13 @@ test.skipIf(!api)('events of every size around NOTIFY’s limit arrive', async (
   });
   await vi.waitFor(() => expect(heard.toSorted()).toEqual(sizes), 60_000);
 });
+
+test.skipIf(!api)('of a frequent event, another process passes on the latest', async () => {
+  const member = await api.member();
+  const heard = [];
+  (await member.socket()).on('probe', ({ version }) => heard.push(version));
+  await asCommand(async ({ realtime }) => {
+    for (const version of [1, 2, 3]) realtime.emitOften(`user:${member.id}`, 'probe', { version });
+    await vi.waitFor(() => expect(heard).toEqual([3]), 60_000);
+  });
+});

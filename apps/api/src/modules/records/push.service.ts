@@ -199,7 +199,7 @@ export async function pushRecords(
   const { previousVersion } = last.previousVersion === first.version ? first : last;
   const stored = new Set([...first.storedIds, ...last.storedIds]);
   if ([...stored].some((id) => !valid.get(id)?.body)) await journalChanges(ctx);
-  if (stored.size > 0) ctx.realtime.emit([`user:${userId}`], RECORDS_CHANGED, { version });
+  if (stored.size > 0) ctx.realtime.emitOften(`user:${userId}`, RECORDS_CHANGED, { version });
 
   const results = checked.map(({ value, fields }): PushResult => {
     if (!value || refusals.has(value.id))

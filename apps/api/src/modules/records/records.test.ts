@@ -5,6 +5,7 @@ import {
   MAX_RECORDS_BYTES,
   syncRoutes,
 } from '@rare/core/contract/records/sync';
+import { RECORDS_CHANGED } from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { readExport } from '@rare/core/rules/records/record-import';
 import { regimenOf, writesOf } from '@rare/core/testing/regimens';
@@ -38,6 +39,14 @@ test('of one record sent twice in a batch, the greater write id wins a tie', asy
   const low = { ...stamped(entry('a', 1)), writeId: writeId('9') };
   expect(statuses(await push(member, high, low))).toEqual(['stored', 'unchanged']);
   expect(statuses(await push(member, low))).toEqual(['unchanged']);
+});
+
+test('the account’s sockets are told of each new version', async () => {
+  const member = await api.member();
+  const socket = await member.socket();
+  const heard = new Promise((resolve) => socket.once(RECORDS_CHANGED, resolve));
+  await push(member, stamped(entry('a')));
+  expect(await heard).toEqual({ version: 1 });
 });
 
 test('a deletion erases the body and keeps the stamp', async () => {

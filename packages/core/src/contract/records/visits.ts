@@ -20,7 +20,6 @@ export const question = z.object({
   text: text(300),
   asked: z.boolean(),
 });
-export type Question = z.infer<typeof question>;
 
 export const visit = z.object({
   personId,
