@@ -3,11 +3,10 @@ import { at, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
-import { currentRecordsAccount } from '../../lib/account/session';
 import { storedDevice } from '../../lib/account/this-device';
 import { recordsDatabase } from '../../lib/records/database';
 import { logDoses } from '../../lib/records/doses';
-import { selectReviews } from '../../lib/records/review';
+import { loadReviews } from '../../lib/records/review';
 import { announceChange, listRecords, saveRecords } from '../../lib/records/store';
 import { navigated, pickWhen, press, show, signIn } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
@@ -314,9 +313,7 @@ describe('the dose list', () => {
     await press('Save');
     await press(/Ramipril · Skipped · 5 mg · Ran out/);
     // A correction of what was seen is no conflict.
-    expect(
-      await recordsDatabase.read((sql) => selectReviews(sql, currentRecordsAccount())),
-    ).toEqual([]);
+    expect(await loadReviews()).toEqual([]);
     await press('Remove this record');
     await screen.findByText('Missed');
   });

@@ -6,7 +6,6 @@ import { useNow } from '../../lib/clock';
 import { useText } from '../../lib/i18n/text';
 import { useHousehold } from '../../lib/records/people';
 import { useMedicationsWithStock } from '../../lib/records/use-medications';
-import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { homeText } from '../../locales/home';
 import { medicationText } from '../../locales/medications';
@@ -15,14 +14,17 @@ import { Button } from '../common/basics/Button';
 import { Card } from '../common/basics/Card';
 import { Column } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
-import { Loaded, Loading } from '../common/loading/states';
+import { Empty, Loaded } from '../common/loading/states';
+import { useOnTheirWay } from '../records/parts/NoRecords';
 import { TodaysDoses } from './TodaysDoses';
 
 function NoMedications({ hadSome }: { hadSome: boolean }): ReactElement {
   const t = useText(medicationText);
   const words = useText(homeText);
   const isAlone = useHousehold().data?.people.length === 0;
-  if (useFirstSync() === 'running') return <Loading />;
+  const onTheirWay = useOnTheirWay();
+  // The banner above offers Retry.
+  if (onTheirWay) return <Empty {...onTheirWay} action={undefined} />;
   return (
     <Card kind="hero">
       <Column gap="xs">

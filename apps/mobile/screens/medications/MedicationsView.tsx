@@ -12,7 +12,6 @@ import {
   useMedicationsWithStock,
   type MedicationsWithStock,
 } from '../../lib/records/use-medications';
-import { useFirstSync } from '../../lib/sync/status';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
 import { medicationText } from '../../locales/medications';
@@ -20,7 +19,8 @@ import { go } from '../../navigation/go';
 import { Button } from '../common/basics/Button';
 import { Inline } from '../common/basics/layout';
 import { Row, Rows } from '../common/basics/Row';
-import { Empty, Loaded, Loading } from '../common/loading/states';
+import { Loaded } from '../common/loading/states';
+import { NoRecords } from '../records/parts/NoRecords';
 import { Text } from '../common/basics/Text';
 import { DayCell } from '../doses/DayCell';
 import { WeekCard } from '../doses/WeekCard';
@@ -63,12 +63,11 @@ function Medications({
   const t = useText(medicationText);
   const inUse = regimens.filter((regimen) => !isArchived(regimen, dayOf(now)));
   const archived = regimens.length - inUse.length;
-  if (useFirstSync() === 'running' && regimens.length === 0) return <Loading />;
   return (
     <>
       {regimens.length > 0 && <WeekStrip regimens={regimens} now={now} />}
       {inUse.length === 0 ? (
-        <Empty icon="pills" title={t(archived ? 'noneInUse' : 'none')} body={t('noneBody')} />
+        <NoRecords icon="pills" title={t(archived ? 'noneInUse' : 'none')} body={t('noneBody')} />
       ) : (
         <Rows>
           {inUse.map((regimen) => {

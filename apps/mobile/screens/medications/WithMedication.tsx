@@ -8,7 +8,8 @@ import { useMedicationsWithStock } from '../../lib/records/use-medications';
 import { medicationText } from '../../locales/medications';
 import { goToTab } from '../../navigation/go';
 import { Screen } from '../frames/Screen';
-import { Empty, Loaded } from '../common/loading/states';
+import { Loaded } from '../common/loading/states';
+import { NoRecords } from '../records/parts/NoRecords';
 
 export interface MedicationProps {
   regimen: LocalRegimen;
@@ -34,7 +35,7 @@ export function WithMedication({ medicationId, children }: Props): ReactElement 
   return (
     <Screen title={t('medication')}>
       <Loaded query={query}>
-        {() => <Empty icon="pills" title={t('gone')} body={t('goneBody')} action={action} />}
+        {() => <NoRecords icon="pills" title={t('gone')} body={t('goneBody')} action={action} />}
       </Loaded>
     </Screen>
   );

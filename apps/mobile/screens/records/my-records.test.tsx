@@ -255,9 +255,11 @@ test('a new device does not say that there are no medications before it has aske
   stop();
   await act(async () => fail(errors.unavailable()));
   await screen.findByText(/^Records from your other devices have not arrived/);
-  await screen.findByText('No medications yet');
+  screen.getByText('Your records are on their way');
+  expect(screen.queryByText('No medications yet')).toBeNull();
   answerSync();
   await press('Retry');
+  await screen.findByText('No medications yet');
   await waitFor(() => expect(screen.queryByText(/have not arrived/)).toBeNull());
 });
 

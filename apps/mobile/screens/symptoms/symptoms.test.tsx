@@ -205,7 +205,7 @@ describe('Pattern', () => {
     await add('symptom', { name: 'Ache' });
     const twin = await addSymptom('Sore hands', [[at(-2, '20:00'), 2]]);
     await saveRecords([
-      { kind: 'symptom', id: twin, body: { name: 'Sore hands', mergedInto: symptom } },
+      { kind: 'symptom', id: twin, from: { mergedInto: null }, to: { mergedInto: symptom } },
     ]);
     const child = await add('person', { name: 'Child' });
     await addSymptom('Hand pain', [[at(-5), 10]], child);

@@ -3,9 +3,9 @@ import {
   MAX_PAGE_BYTES,
   MAX_RECORDS,
   MAX_RECORDS_BYTES,
+  RECORDS_CHANGED,
   syncRoutes,
 } from '@rare/core/contract/records/sync';
-import { RECORDS_CHANGED } from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { readExport } from '@rare/core/rules/records/record-import';
 import { regimenOf, writesOf } from '@rare/core/testing/regimens';

@@ -8,7 +8,7 @@ import { doseText } from '../../../locales/doses';
 import { medicationText } from '../../../locales/medications';
 import { go } from '../../../navigation/go';
 import { Section } from '../../common/basics/layout';
-import { Empty } from '../../common/loading/states';
+import { NoRecords } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
 import { AsNeededTile, isAsNeeded } from '../AsNeededTile';
 import { DoseSheet } from '../DoseSheet';
@@ -42,7 +42,9 @@ export function DayList({ regimens, date, now }: Props): ReactElement {
 
   if (regimens.length === 0) {
     const action = { label: words('add'), onPress: () => go('NewMedication') };
-    return <Empty icon="pills" title={words('none')} body={words('noneBody')} action={action} />;
+    return (
+      <NoRecords icon="pills" title={words('none')} body={words('noneBody')} action={action} />
+    );
   }
   return (
     <>
