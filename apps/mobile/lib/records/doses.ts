@@ -14,7 +14,8 @@ import { thisDevice } from '../account/this-device';
 import { newId } from '../ids';
 import { loadRegimens, type RegimenFilter } from './regimens';
 import type { Local } from './rows';
-import { saveRecords, type Undo } from './store';
+import { saveRecords, saveWith, type Undo } from './store';
+import { applyWrites } from './writes';
 
 /** How many days back to look for a medicine's previous dose, until one is found. */
 const LOOK_BACK_DAYS = [2, 40, 740];
@@ -107,9 +108,18 @@ export async function logDoses(
   return markDoses(await stillUnlogged(keys, at), { state, at });
 }
 
-/** Logs or corrects doses that a screen is showing. */
+/** Logs or corrects doses that a screen is showing. A second answer here corrects the first. */
 export function markDoses(doses: Dose[], outcome: DoseOutcome): Promise<Undo> {
-  return saveRecords(doses.map((dose) => writeOf(logOf(dose, outcome), dose.log)));
+  const ownId = (dose: Dose): string =>
+    recordIdOf({ ...logOf(dose, outcome), deviceId: thisDevice().id });
+  return saveWith(async (writer) => {
+    await writer.load(doses.map(ownId));
+    const writes = doses.map((dose) => {
+      const own = (writer.get(ownId(dose))?.body ?? null) as DoseLog | null;
+      return writeOf(logOf(dose, outcome), dose.log ?? own);
+    });
+    await applyWrites(writer, writes);
+  });
 }
 
 export function removeLog(log: DoseLog): Promise<Undo> {
