@@ -1,7 +1,9 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { openEmbedded } from '../apps/api/src/db/embedded';
 import { createAccount } from '../e2e/support/accounts';
 import { freePort } from '../e2e/support/ports';
 import { startLoad, withLastingToken } from './support/load';
@@ -47,6 +49,26 @@ test('killing PostgreSQL itself loses no acknowledged write, and gives only 503s
   await load.progress();
   await load.expectNothingLost(`${KILLS} kills of PostgreSQL`);
   expect(Object.keys(load.failures)).toEqual(['503']);
+});
+
+test('a backup that is killed leaves no copy of the data, once the server is back', async () => {
+  const DATA_DIR = scratchFolder();
+  const backups = scratchFolder();
+  const server = await serve({ DATA_DIR });
+  await createAccount(server);
+  // A stored file that never opens holds the backup at its last step.
+  execFileSync('mkfifo', [path.join(DATA_DIR, 'files/endless')]);
+  const backup = server.cli('backup', path.join(backups, 'monday')).catch((error) => error.stderr);
+  const written = () => readdirSync(backups).map((name) => statSync(path.join(backups, name)).size);
+  await expect.poll(() => written()[0]).toBeGreaterThan(10);
+  await server.stop('SIGKILL');
+  expect(await backup).toContain('The server stopped before');
+
+  await (await serve({ DATA_DIR })).stop();
+  expect(readdirSync(backups)).toEqual([]);
+  const { root, close } = await openEmbedded(path.join(DATA_DIR, 'database'));
+  const left = root.query(`select nspname from pg_namespace where nspname like 'rare_backup%'`);
+  expect(await left.finally(close)).toMatchObject({ rows: [] });
 });
 
 test('a first start that was cut short is made again', async () => {

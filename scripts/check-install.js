@@ -107,12 +107,14 @@ async function check(way, scratch) {
     writeFileSync(path.join(home, 'feed.xml'), FEED);
     assert.match((await cli(first, 'import', 'news', 'feed.xml')).stdout, /1 added/);
     await cli(first, 'backup', 'community.backup');
+    assert.match((await cli(first, 'status')).stdout, /community\.backup/);
     return id;
   });
   await cli(second, 'restore', 'community.backup');
   await whileServing(command, [], second, async (url) => {
     const request = await signIn(url);
     await request(`/images/${imageId}`);
+    await request('/me/export');
   });
 
   assert(existsSync(path.join(home, '.rare-community/database')), 'The data is not in HOME.');

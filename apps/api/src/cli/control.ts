@@ -45,7 +45,10 @@ export async function acceptCommands(ctx: Context): Promise<() => Promise<void>>
   const key = randomUUID();
   const server = createServer(async (req, res) => {
     if (req.headers.authorization !== key) res.statusCode = 403;
-    else await runInServer(ctx, req, (message) => res.write(`${JSON.stringify(message)}\n`));
+    else {
+      res.flushHeaders();
+      await runInServer(ctx, req, (message) => res.write(`${JSON.stringify(message)}\n`));
+    }
     res.end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -74,10 +77,16 @@ export async function sendCommand(
     return false;
   }
   if (reply.statusCode !== 200) return false;
-  for await (const text of createInterface({ input: reply })) {
-    const { line, failure } = JSON.parse(text);
-    if (failure) throw new OperatorError(failure);
-    print(line);
+  try {
+    for await (const text of createInterface({ input: reply })) {
+      const { line, failure } = JSON.parse(text);
+      if (failure) throw new OperatorError(failure);
+      print(line);
+    }
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ECONNRESET') throw error;
   }
+  if (!reply.complete)
+    throw new OperatorError('The server stopped before the command had finished.');
   return true;
 }

@@ -1,5 +1,5 @@
 // The embedded database has no background processes. This does their work.
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { freeMegabytes } from '../config/disk';
 import { OperatorError } from '../config/env';
 import { outageOf } from '../config/outage';
@@ -7,6 +7,8 @@ import type { Context } from '../context';
 import type { Connection } from './driver';
 
 const TIDY_MS = 60_000;
+/** Between two steps, so that a request of several statements waits for only one of them. */
+const PAUSE_MS = 50;
 const DISK_CHECK_MS = 1000;
 /** Room for a few 16 MB log segments. Failing to write one stops the database. */
 const RESERVE_MB = 64;
@@ -30,9 +32,11 @@ export async function tidy(connection: Connection, signal?: AbortSignal): Promis
   await connection.query('select pg_stat_force_next_flush()');
   const due = (await connection.query(DUE_TABLES)) as { rows: { name: string; vacuum: boolean }[] };
   for (const { name, vacuum } of due.rows) {
-    if (signal?.aborted) return;
-    await connection.query(`${vacuum ? 'vacuum analyze' : 'analyze'} ${name}`);
-    await yieldToRequests();
+    for (const step of vacuum ? ['vacuum', 'analyze'] : ['analyze']) {
+      if (signal?.aborted) return;
+      await connection.query(`${step} ${name}`);
+      await pause(PAUSE_MS);
+    }
   }
   await connection.query('checkpoint');
 }

@@ -77,9 +77,8 @@ test('an alert that was queued under a duplicate goes to the disease that it bec
   await importFiles(ctx, 'diseases', [saveFile(ctx, 'other.csv', other)]);
   const [twin] = (await api.guest.call(diseaseRoutes.search, { query: { q: '산 축적증' } })).items;
   const member = await api.member({ diseaseIds: [twin.id] });
-  await ctx.db.execute(
-    sql`update trials set announced_status = null, disease_ids = array[${twin.id}::uuid]`,
-  );
+  await ctx.db.execute(sql`update trials set disease_ids = array[${twin.id}::uuid]`);
+  await ctx.db.execute(sql`insert into new_trials select id from trials on conflict do nothing`);
   await notifyOfTrials(ctx);
   await merge(twin.id, POMPE);
   await api.runTasks();

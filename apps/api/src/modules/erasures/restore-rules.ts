@@ -231,6 +231,7 @@ export const RESTORE_RULES: Record<string, Rule> = {
 
   trial_follows: { deleted: 'trials unfollowed' },
   trials: AS_BACKED_UP,
+  new_trials: AS_BACKED_UP,
   trial_countries: AS_BACKED_UP,
   condition_links: AS_BACKED_UP,
   unlinked_conditions: AS_BACKED_UP,

@@ -1,15 +1,4 @@
-import {
-  and,
-  arrayOverlaps,
-  asc,
-  eq,
-  exists,
-  gt,
-  isNotNull,
-  isNull,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, arrayOverlaps, asc, eq, exists, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import {
   chosenDiseaseIds,
@@ -19,7 +8,7 @@ import {
 import { withRelatives } from '../diseases/diseases.service';
 import { lockCurrentDisease } from '../diseases/merging.service';
 import { defineBroadcast } from '../notifications/broadcast.service';
-import { trialFollows, trials } from './trials.tables';
+import { newTrials, trialFollows, trials } from './trials.tables';
 
 const lockTrial = (ctx: Context, id: string) =>
   ctx.db
@@ -75,15 +64,17 @@ async function notifyOfNew(ctx: Context, isNew: SQL | undefined): Promise<void> 
 }
 
 /**
- * Tells members what they have not heard yet, of one trial or of all. What is owed is kept on the
- * rows, so an import that was interrupted loses no alert and repeats none.
+ * Tells members what they have not heard yet, of one trial or of all. What is owed is kept in the
+ * database, so an import that was interrupted loses no alert and repeats none.
  */
 export async function notifyOfTrials(ctx: Context, trialId?: string): Promise<void> {
   const unheard = and(
     sql`${trials.announcedStatus} is distinct from ${trials.status}`,
     trialId ? eq(trials.id, trialId) : undefined,
   );
-  await notifyOfNew(ctx, and(unheard, isNull(trials.announcedStatus)));
+  const wanted = trialId ? eq(newTrials.trialId, trialId) : undefined;
+  await notifyOfNew(ctx, inArray(trials.id, ctx.db.select().from(newTrials).where(wanted)));
+  await ctx.db.delete(newTrials).where(wanted);
 
   const followed = exists(
     ctx.db.select().from(trialFollows).where(eq(trialFollows.trialId, trials.id)),
@@ -91,7 +82,7 @@ export async function notifyOfTrials(ctx: Context, trialId?: string): Promise<vo
   const changed = await ctx.db
     .select({ id: trials.id, status: trials.status })
     .from(trials)
-    .where(and(unheard, isNotNull(trials.announcedStatus), followed));
+    .where(and(unheard, followed));
   for (const trial of changed) {
     await toFollowers.notify(ctx, {
       event: 'trialStatusChanged',

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { defineSearch } from '../../services/search';
 import { putRows } from '../catalogues/rows.service';
 import { latestDate, noFacts } from './merge';
-import { trialCountries, trials } from './trials.tables';
+import { newTrials, trialCountries, trials } from './trials.tables';
 
 export type TrialRow = typeof trials.$inferSelect;
 
@@ -33,9 +33,15 @@ export function withDerived(row: TrialRow): TrialRow {
   return { ...row, updatedAt: latestDate(row), searchText: trialSearch.textOf(row) };
 }
 
-/** Adds or replaces trials. */
+/** Adds or replaces trials. One with no `announcedStatus` is new, and members are owed word of it. */
 export async function putTrials(ctx: Context, rows: TrialRow[]): Promise<void> {
-  await putRows(ctx, trials, rows);
+  const stored = rows.map((row) => ({
+    ...row,
+    announcedStatus: row.announcedStatus ?? row.status,
+  }));
+  await putRows(ctx, trials, stored);
+  const added = rows.filter((row) => !row.announcedStatus).map(({ id }) => ({ trialId: id }));
+  if (added.length > 0) await ctx.db.insert(newTrials).values(added).onConflictDoNothing();
   const codes = [...new Set(rows.flatMap(({ countries }) => countries))]
     .sort()
     .map((code) => ({ code }));

@@ -41,7 +41,7 @@ export const trials = pgTable(
     searchText: searchText(),
     importedAt: instant(),
     edited: boolean().notNull(),
-    /** The status that members were last told of. Null until they hear of the trial. */
+    /** The status that members were last told of, or that it was first stored with. */
     announcedStatus: text().$type<TrialStatus>(),
   },
   (table) => [
@@ -60,6 +60,9 @@ const trialId = () =>
   uuid()
     .notNull()
     .references(() => trials.id, { onDelete: 'cascade' });
+
+/** Trials that members have not heard of. A mark on each trial would take seconds to clear. */
+export const newTrials = pgTable('new_trials', { trialId: trialId().primaryKey() });
 
 export const trialFollows = pgTable(
   'trial_follows',
