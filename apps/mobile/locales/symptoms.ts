@@ -31,6 +31,8 @@ export const symptomText = defineText('symptoms', {
   duration: { en: 'Duration in minutes', ko: '몇 분 동안' },
   hours: { en: '{{count}} h', ko: '{{count}}시간' },
   minutes: { en: '{{count}} min', ko: '{{count}}분' },
+  seconds: { en: '{{count}} s', ko: '{{count}}초' },
+  times: { en: '{{count}} times', enOne: 'Once', ko: '{{count}}회' },
   note: { en: 'Note', ko: '메모' },
   triggers: { en: 'Possible triggers', ko: '짐작되는 계기' },
   addTriggers: { en: 'Add triggers', ko: '짐작되는 계기 추가' },

@@ -2,6 +2,7 @@ import type { Language } from '@rare/core/contract/fields';
 import type { Rhythm, Schedule } from '@rare/core/contract/records/medications';
 import type { DoseChange } from '@rare/core/rules/medications/dose-changes';
 import { shiftDay } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { amountsOf, doseTextOf, timesOf } from '@rare/core/rules/medications/regimen';
 import { rhythmText } from '../../locales/rhythms';
 import { dotted, FORMATS } from './format';
@@ -18,8 +19,8 @@ export function wordWeekday(weekday: number, language: Language): string {
   return FORMATS[language].weekday(shiftDay(A_SUNDAY, weekday));
 }
 
-export function wordRhythm(rhythm: Rhythm, language: Language): string {
-  const t = rhythmText.in(language);
+export function wordRhythm(rhythm: Rhythm, language: Language, given?: boolean): string {
+  const t = rhythmText.in(language, given);
   switch (rhythm.type) {
     case 'weekdays':
       return WEEK_ORDER[language]
@@ -36,22 +37,33 @@ export function wordRhythm(rhythm: Rhythm, language: Language): string {
 }
 
 /** `Daily · 08:00, 20:00` */
-export function wordTiming(rhythm: Rhythm, times: string[], language: Language): string {
-  return dotted(wordRhythm(rhythm, language), rhythm.type !== 'asNeeded' && times.join(', '));
+export function wordTiming(
+  rhythm: Rhythm,
+  times: string[],
+  language: Language,
+  given?: boolean,
+): string {
+  return dotted(
+    wordRhythm(rhythm, language, given),
+    rhythm.type !== 'asNeeded' && times.join(', '),
+  );
 }
 
 /** Keeps each number on one line with its unit. */
 export const unbroken = (amount: string): string => amount.replace(/(\d) /g, '$1\u00a0');
 
 /** `5 mg · Daily · 08:00`. Amounts that differ by time name their times themselves. */
-export function wordDosing(schedule: Schedule, language: Language): string {
+export function wordDosing(schedule: Schedule, language: Language, given?: boolean): string {
   const times = amountsOf(schedule).length > 1 ? [] : timesOf(schedule);
-  return dotted(unbroken(doseTextOf(schedule)), wordTiming(schedule.rhythm, times, language));
+  return dotted(
+    unbroken(doseTextOf(schedule)),
+    wordTiming(schedule.rhythm, times, language, given),
+  );
 }
 
 export function wordChange(change: DoseChange, language: Language): string {
   const values = { dose: change.doseText, before: change.previousDoseText ?? '' };
-  return rhythmText.in(language)(`change.${change.kind}`, values);
+  return rhythmText.in(language, isGiven(change))(`change.${change.kind}`, values);
 }
 
 /** The timing that a change led to, where the medicine goes on. */
@@ -59,5 +71,5 @@ export function wordTimingAfter(change: DoseChange, language: Language): string 
   const goesOn = !['paused', 'stopped', 'ended'].includes(change.kind);
   // Amounts that differ by time have already named them.
   const times = change.times.filter((time) => !change.doseText.includes(`(${time})`));
-  return goesOn && wordTiming(change.rhythm, times, language);
+  return goesOn && wordTiming(change.rhythm, times, language, isGiven(change));
 }

@@ -1,8 +1,10 @@
+import { secondsOf } from '@rare/core/rules/symptoms/episodes';
 import { currentName, type ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { excerpt } from '@rare/core/rules/text/text';
 import type { ReactElement } from 'react';
+import { wordDuration } from '../../lib/i18n/durations';
 import { dotted, useFormats } from '../../lib/i18n/format';
-import { useText } from '../../lib/i18n/text';
+import { useLanguage, useText } from '../../lib/i18n/text';
 import type { Local } from '../../lib/records/rows';
 import { symptomText } from '../../locales/symptoms';
 import { go } from '../../navigation/go';
@@ -17,15 +19,9 @@ interface Props {
 export function EntryRow({ entry, symptoms }: Props): ReactElement {
   const t = useText(symptomText);
   const formats = useFormats();
-  const { severity, occurredAt, durationMin, triggers, note } = entry;
-  const lasting = (minutes: number): string =>
-    [
-      minutes >= 60 && t('hours', { count: Math.floor(minutes / 60) }),
-      minutes % 60 > 0 && t('minutes', { count: minutes % 60 }),
-    ]
-      .filter(Boolean)
-      .join(' ')
-      .replace(/ /g, '\u00a0');
+  const language = useLanguage();
+  const { severity, occurredAt, count, sites, triggers, note } = entry;
+  const seconds = secondsOf(entry);
   return (
     <Row
       figure={severity}
@@ -33,7 +29,9 @@ export function EntryRow({ entry, symptoms }: Props): ReactElement {
       caption={dotted(
         t('severityOf', { severity }),
         formats.dayAndTime(occurredAt),
-        durationMin !== null && lasting(durationMin),
+        seconds !== null && wordDuration(seconds, language),
+        (count ?? 1) > 1 && t('times', { count: count ?? 1 }),
+        sites?.join(', '),
         triggers.join(', '),
         note && excerpt(note, 60),
       )}

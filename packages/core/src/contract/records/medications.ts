@@ -14,6 +14,10 @@ const isDistinct = (values: unknown[]): boolean => new Set(values).size === valu
 
 export const stockUnits = z.number().min(0).max(100_000);
 
+/** `other` is anything else that is not swallowed, such as a nasal spray. */
+export const ROUTES = ['oral', 'injection', 'infusion', 'other'] as const;
+export type Route = (typeof ROUTES)[number];
+
 export const medication = z.object({
   personId,
   catalogueId: optionalText(60),
@@ -34,6 +38,10 @@ export const medication = z.object({
   mostIn24Hours: z.int().min(1).max(99).nullish(),
   /** Its reminders are more insistent. */
   mustNotMiss: z.boolean().optional(),
+  /** Unset, it is taken by mouth. */
+  route: z.enum(ROUTES).nullish(),
+  /** Copied from the prescription, and shown when a dose is due. */
+  instructions: text(100).nullish(),
 });
 
 const dayCount = z.int().min(1).max(365);
@@ -156,6 +164,14 @@ export const doseLog = z.object({
   time: timeOfDay.nullable().default(null),
   doseText: optionalText(100),
   units: unitsPerDose.default(1),
+  /** What was due, where `doseText` and `units` hold another amount that was really given. */
+  planned: amount.nullish(),
+  note: text(500).nullish(),
+  lot: text(40).nullish(),
+  /** Where it was injected. */
+  site: text(40).nullish(),
+  /** The symptom entry that it was given for. */
+  entryId: id.nullish(),
   /** Taken as needed, or on top of the schedule. */
   asNeeded: z.boolean().default(false),
   /** The later day on which it was taken. Stored so that every time zone counts on alike. */

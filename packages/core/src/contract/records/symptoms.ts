@@ -9,10 +9,14 @@ export const symptom = z.object({
   name: text(60),
   hidden: z.boolean().default(false),
   mergedInto: id.nullable().default(null),
+  /** Home has a timer for it. */
+  timed: z.boolean().optional(),
 });
 export type Symptom = z.infer<typeof symptom>;
 
 export const severity = z.int('severity').min(1, 'severity').max(10, 'severity');
+
+export const MAX_DURATION_MINUTES = 43_200;
 
 export const symptomEntry = z.object({
   personId,
@@ -21,7 +25,18 @@ export const symptomEntry = z.object({
   symptomName: text(60),
   severity,
   occurredAt: instant,
-  durationMin: z.int().min(1).max(43_200).nullable().default(null),
+  /** To the nearest minute, and at least 1. */
+  durationMin: z.int().min(1).max(MAX_DURATION_MINUTES).nullable().default(null),
+  /** The exact duration, where that is not whole minutes. `secondsOf` reads the two together. */
+  durationSec: z
+    .int()
+    .min(1)
+    .max(MAX_DURATION_MINUTES * 60)
+    .nullish(),
+  /** How many times it happened, where one entry stands for a cluster. */
+  count: z.int().min(1).max(999).nullish(),
+  /** Where on the body. */
+  sites: z.array(text(40)).max(10).nullish(),
   note: optionalText(2000),
   triggers: z.array(text(40)).max(10).default([]),
 });
@@ -55,7 +70,12 @@ export const symptomEntryKind = defineKind({
   arrives: 'byAge',
   parent: { kind: 'symptom', field: 'symptomId' },
   person: 'own',
-  merge: { together: [['personId', 'symptomId', 'symptomName']] },
+  merge: {
+    together: [
+      ['personId', 'symptomId', 'symptomName'],
+      ['durationMin', 'durationSec'],
+    ],
+  },
   exportAs: 'symptomEntries',
   summary: 'symptoms',
 });

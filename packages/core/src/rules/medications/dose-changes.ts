@@ -1,4 +1,4 @@
-import type { Rhythm, Schedule } from '../../contract/records/medications';
+import type { Rhythm, Route, Schedule } from '../../contract/records/medications';
 import { isSame } from './plan-diff';
 import {
   amountsOf,
@@ -12,6 +12,7 @@ import {
 export interface DoseChange {
   medicationId: string;
   name: string;
+  route?: Route | null;
   date: string;
   /** `dose` is a new amount; `timing` is new times or a new rhythm at the same amount. */
   kind: 'started' | 'dose' | 'timing' | 'paused' | 'resumed' | 'stopped' | 'ended';
@@ -51,7 +52,7 @@ function timeline({ schedules }: Regimen): { date: string; version: Schedule }[]
 }
 
 function changesOf(regimen: Regimen): DoseChange[] {
-  const { id: medicationId, name } = regimen.medication;
+  const { id: medicationId, name, route } = regimen.medication;
   const changes: DoseChange[] = [];
   let before: Schedule | undefined;
   const note = (date: string, kind: DoseChange['kind'], version: Schedule): void => {
@@ -59,7 +60,17 @@ function changesOf(regimen: Regimen): DoseChange[] {
     const { rhythm } = version;
     const previousDoseText = before ? doseTextOf(before) : null;
     const times = timesOf(version);
-    changes.push({ medicationId, name, date, kind, doseText, previousDoseText, rhythm, times });
+    changes.push({
+      medicationId,
+      name,
+      route,
+      date,
+      kind,
+      doseText,
+      previousDoseText,
+      rhythm,
+      times,
+    });
   };
 
   for (const { date, version } of timeline(regimen)) {

@@ -2,6 +2,7 @@ import {
   doseId,
   type DoseKey,
   type DoseLog,
+  type Route,
   type Schedule,
 } from '../../contract/records/medications';
 import { groupBy } from '../groups';
@@ -30,6 +31,9 @@ export interface Dose extends DoseKey {
   id: string;
   personId: string | null;
   name: string;
+  route?: Route | null;
+  instructions?: string | null;
+  /** Once it is logged, the amount that was really given. */
   doseText: string;
   units: number;
   /** The wall-clock time that it is due, and that moment where the device is. */
@@ -93,7 +97,7 @@ function doseOf(
   log: DoseLog | null,
   now: Date,
 ): Dose {
-  const { id: medicationId, personId, name } = medication;
+  const { id: medicationId, personId, name, route, instructions } = medication;
   const { date, slot } = key;
   const dueAt = momentOf(date, planned.time);
   const unlogged = now.getTime() - dueAt.getTime() >= MISSED_AFTER_MS ? 'missed' : 'open';
@@ -104,6 +108,8 @@ function doseOf(
     slot,
     personId,
     name,
+    route,
+    instructions,
     ...planned,
     dueAt,
     state: log?.state ?? unlogged,

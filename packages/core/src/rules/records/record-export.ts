@@ -31,12 +31,14 @@ export type ExportedMedication = Owned<Saved<'medication'>> & {
   active: boolean;
 };
 
-export interface ExportedDose {
+export interface ExportedDose extends Pick<Saved<'dose'>, 'note' | 'lot' | 'site' | 'entryId'> {
   medicationId: string;
   /** A wall-clock time, with no offset: a dose is due wherever its member is. */
   scheduledAt: string;
   state: 'taken' | 'skipped' | 'missed';
+  /** The amount really given. `plannedDoseText` is there where that was not the one due. */
   doseText: string | null;
+  plannedDoseText?: string;
   actedAt: string | null;
   reason: string | null;
   asNeeded: boolean;
@@ -71,7 +73,9 @@ function medicationOf(regimen: Regimen, userId: string, today: string): Exported
 function loggedDose(log: Saved<'dose'>): ExportedDose {
   const { medicationId, date, time, state, doseText, at, reason, asNeeded } = log;
   const scheduledAt = `${date}T${time ?? timeOf(new Date(at))}:00`;
-  return { medicationId, scheduledAt, state, doseText, actedAt: at, reason, asNeeded };
+  const { planned, note, lot, site, entryId } = log;
+  const details = { plannedDoseText: planned?.doseText, note, lot, site, entryId };
+  return { medicationId, scheduledAt, state, doseText, actedAt: at, reason, asNeeded, ...details };
 }
 
 function missedDoses(regimen: Regimen, earliest: string, now: Date): ExportedDose[] {
