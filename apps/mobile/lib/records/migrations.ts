@@ -38,4 +38,7 @@ export const MIGRATIONS: string[] = [
      record text not null,
      primary key (account, id)
    );`,
+  `create index records_measured on records
+     (account, body ->> 'personId', body ->> 'name', body ->> 'unit', at, body ->> 'value')
+     where kind = 'measurement' and body is not null;`,
 ];

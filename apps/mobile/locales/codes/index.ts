@@ -3,5 +3,6 @@ import './accounts';
 import './associations';
 import './community';
 import './desks';
+import './measurements';
 import './records';
 import './surveys';

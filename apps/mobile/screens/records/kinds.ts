@@ -6,6 +6,8 @@ import type { KeyOf } from '../../lib/i18n/text';
 import { setActivePerson } from '../../lib/records/people';
 import type { Subject } from '../../lib/records/review';
 import { emergencyText } from '../../locales/emergency';
+import { measurementText } from '../../locales/measurements';
+import { renewalText } from '../../locales/renewals';
 import { reviewText } from '../../locales/review';
 import { symptomText } from '../../locales/symptoms';
 import { visitText } from '../../locales/visits';
@@ -38,6 +40,14 @@ const card =
   (key: KeyOf<typeof emergencyText>): Label =>
   (language) =>
     emergencyText.in(language)(key);
+const measured =
+  (key: KeyOf<typeof measurementText>): Label =>
+  (language) =>
+    measurementText.in(language)(key);
+const renewal =
+  (key: KeyOf<typeof renewalText>): Label =>
+  (language) =>
+    renewalText.in(language)(key);
 
 const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
   person: { title: 'name', labels: { name: review('name') }, open: () => go('People') },
@@ -103,6 +113,23 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
       triggers: symptom('triggers'),
     },
     open: ({ id }) => go('SymptomEntry', { entryId: id }),
+  },
+  measurement: {
+    title: 'name',
+    labels: {
+      name: measured('name'),
+      value: measured('value'),
+      unit: measured('unit'),
+      at: measured('when'),
+      referenceRange: measured('range'),
+      note: measured('note'),
+    },
+    open: () => go('MyData'),
+  },
+  renewal: {
+    title: 'name',
+    labels: { name: renewal('name'), endDate: renewal('endDate'), note: renewal('note') },
+    open: () => go('MyData'),
   },
   emergencyCard: {
     title: null,

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 /** The parts of the doctor's summary. */
-export type SummaryPart = 'person' | 'medicines' | 'symptoms' | 'visits';
+export type SummaryPart = 'person' | 'medicines' | 'symptoms' | 'measurements' | 'visits';
 
 /** How two devices' changes combine. A field that is not named here merges alone. */
 export interface MergeRules<Field extends string = string> {

@@ -1,8 +1,10 @@
 import type * as z from 'zod';
 import type { KindDeclaration } from './define-kind';
 import { emergencyCardKind } from './emergency';
+import { measurementKind } from './measurements';
 import { medicationKinds } from './medication-kinds';
 import { personKind } from './people';
+import { renewalKind } from './renewals';
 import { symptomEntryKind, symptomKind } from './symptoms';
 import { visitKind } from './visits';
 
@@ -18,6 +20,8 @@ const KINDS = {
   symptom: symptomKind,
   symptomEntry: symptomEntryKind,
   emergencyCard: emergencyCardKind,
+  measurement: measurementKind,
+  renewal: renewalKind,
 };
 
 export type RecordKind = keyof typeof KINDS;

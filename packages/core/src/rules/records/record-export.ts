@@ -54,6 +54,8 @@ export type RecordSections = {
   doseLogs: ExportedDose[];
   visits: Owned<Saved<'visit'>>[];
   symptomEntries: Owned<Saved<'symptomEntry'>>[];
+  measurements: Saved<'measurement'>[];
+  renewals: Saved<'renewal'>[];
   records: StampedRecord[];
 };
 
@@ -136,6 +138,8 @@ export function recordSections(all: StampedRecord[], userId: string, now: Date):
     doseLogs: sortedBy([...logs.map(loggedDose), ...missed], (dose) => dose.scheduledAt),
     visits: sortedBy(saved('visit'), ({ at }) => at).map((visit) => ({ ...visit, userId })),
     symptomEntries: sortedBy(entries, ({ occurredAt }) => occurredAt),
+    measurements: sortedBy(saved('measurement'), ({ at }) => at),
+    renewals: sortedBy(saved('renewal'), ({ endDate }) => endDate),
   };
   // A kind's list is its records as they are, unless it is put in plainer words above.
   const plain = RECORD_KINDS.flatMap((kind) => {

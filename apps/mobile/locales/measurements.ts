@@ -1,0 +1,63 @@
+import { defineText } from '../lib/i18n/text';
+
+export const measurementText = defineText('measurements', {
+  title: { en: 'Measurements', ko: '측정·검사 수치' },
+  add: { en: 'Add a measurement', ko: '측정값 추가' },
+  edit: { en: 'Edit measurement', ko: '측정값 수정' },
+  delete: { en: 'Delete measurement', ko: '측정값 삭제' },
+  name: { en: 'Measurement', ko: '측정 항목' },
+  nameHint: { en: 'Choose below, or type any name', ko: '아래에서 고르거나 직접 입력' },
+  value: { en: 'Value', ko: '값' },
+  valueHint: { en: '62.5, <0.5, 120/80', ko: '62.5, <0.5, 120/80' },
+  unit: { en: 'Unit', ko: '단위' },
+  when: { en: 'When', ko: '측정 일시' },
+  range: { en: 'Reference range', ko: '참고 범위' },
+  rangeHint: {
+    en: 'As printed on your own report, such as 3.5-5.0 or <1.8',
+    ko: '검사 결과지에 적힌 그대로 적어 주세요. 예: 3.5-5.0, <1.8',
+  },
+  note: { en: 'Note', ko: '메모' },
+  numbered: { en: '{{label}} {{number}}', ko: '{{label}} {{number}}' },
+  more: { en: 'Add a reference range or note', ko: '참고 범위·메모 적기' },
+  another: { en: 'Add another from the same day', ko: '같은 날 수치 더 추가' },
+  remove: { en: 'Remove measurement {{number}}', ko: '{{number}}번째 항목 빼기' },
+  lastTime: { en: 'Last time: {{value}}, {{date}}', ko: '지난번: {{value}}, {{date}}' },
+  savedCount: {
+    en: '{{count}} measurements saved',
+    enOne: 'Measurement saved',
+    ko: '측정값 {{count}}개를 저장했어요',
+  },
+  none: { en: 'No measurements yet', ko: '아직 기록한 수치가 없어요' },
+  noneBody: {
+    en: 'Keep weight, temperature or test results, and see them over the years.',
+    ko: '체중, 체온, 검사 결과를 적어 두면 몇 년의 흐름을 한눈에 볼 수 있어요.',
+  },
+  count: { en: '{{count}} values', enOne: '1 value', ko: '기록 {{count}}개' },
+
+  period: { en: 'Period', ko: '기간' },
+  threeMonths: { en: '3 months', ko: '3개월' },
+  year: { en: '1 year', ko: '1년' },
+  allTime: { en: 'All', ko: '전체' },
+  noUnit: { en: 'No unit', ko: '단위 없음' },
+  unitsApart: {
+    en: 'Each unit has its own chart. Values are never converted.',
+    ko: '단위가 다르면 그래프를 따로 그려요. 값은 환산하지 않아요.',
+  },
+  latest: { en: 'Latest, {{date}}', ko: '최근 값 · {{date}}' },
+  before: { en: 'Before, {{date}}', ko: '이전 값 · {{date}}' },
+  lowest: { en: 'Lowest', ko: '최저' },
+  highest: { en: 'Highest', ko: '최고' },
+  nothingToChart: {
+    en: 'There is no number to chart in this period.',
+    ko: '이 기간에는 그래프로 그릴 수치가 없어요.',
+  },
+  keyChange: { en: '▼ Medicine changed', ko: '▼ 약 변경' },
+  keyBound: { en: '○ Below or above this value', ko: '○ 이 값 미만 또는 초과' },
+  keyRange: {
+    en: 'Shaded: the range on your latest report, {{range}}',
+    ko: '음영: 최근 결과지의 참고 범위 {{range}}',
+  },
+  rangeOf: { en: 'Reference range {{range}}', ko: '참고 범위 {{range}}' },
+  values: { en: 'Values', ko: '기록한 값' },
+  changes: { en: 'Medicine changes', ko: '약 변경' },
+});
