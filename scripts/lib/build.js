@@ -25,7 +25,7 @@ export async function buildServer() {
     await build({
       entryPoints: {
         cli: path.join(ROOT, 'apps/api/src/cli/main.ts'),
-        draw: path.join(ROOT, 'apps/api/src/modules/images/draw.js'),
+        draw: path.join(ROOT, 'apps/api/src/modules/uploads/draw.js'),
         'export-sections': path.join(ROOT, 'apps/api/src/modules/records/export-sections.ts'),
         'pglite-thread': path.join(ROOT, 'apps/api/src/db/pglite-thread.js'),
       },

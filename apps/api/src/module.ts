@@ -3,6 +3,7 @@ import type { Request, Response } from 'express';
 import type { Context, Viewer } from './context';
 import type { Replacement } from './db/replace-id';
 import type { Importer } from './modules/imports/importer';
+import type { Holder } from './modules/uploads/holder';
 import type { RoomRule } from './services/rooms';
 import type { Chore, Task } from './services/tasks';
 
@@ -45,6 +46,8 @@ export interface Module {
   tasks?: Task<never>[];
   chores?: Chore[];
   importers?: Importer<unknown>[];
+  /** Its things that photos or PDFs are attached to. */
+  holders?: Holder[];
   /** Who may join the socket room `<kind>:<id>`, by kind. */
   rooms?: Record<string, RoomRule>;
   /** Runs at every start, after migrations. */

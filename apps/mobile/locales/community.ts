@@ -98,12 +98,6 @@ export const communityText = defineText('community', {
   send: { en: 'Send', ko: '등록' },
   sent: { en: 'Sent', ko: '등록했어요' },
 
-  photo: { en: 'Photo {{number}} of {{count}}', ko: '사진 {{number}}/{{count}}' },
-  photoFailed: { en: 'Photo not loaded', ko: '사진을 못 불러왔어요' },
-  previousPhoto: { en: 'Previous photo', ko: '이전 사진' },
-  nextPhoto: { en: 'Next photo', ko: '다음 사진' },
-  zoom: { en: 'Zoom in', ko: '확대' },
-
   mine: { en: 'My activity', ko: '내 활동' },
   'mine.posts': { en: 'Posts', ko: '내 글' },
   'mine.answers': { en: 'Answers', ko: '내 답변' },

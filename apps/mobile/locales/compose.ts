@@ -26,28 +26,6 @@ export const composeText = defineText('compose', {
     ko: '로그인한 모든 회원이 볼 수 있고, 개인의 경험으로 표시돼요.',
   },
 
-  photos: { en: 'Photos', ko: '사진' },
-  addPhotos: { en: 'Add photos', ko: '사진 추가' },
-  photoRules: {
-    en: 'Up to 4, of 10 MB each. Location data is removed. Cover any names and hospital numbers.',
-    ko: '10MB 이하로 4장까지 올릴 수 있어요. 위치 정보는 지워져요. 이름과 환자 번호는 가려 주세요.',
-  },
-  describe: { en: 'Description of photo {{number}}', ko: '사진 {{number}} 설명' },
-  describeExample: { en: 'Describe it (optional)', ko: '사진 설명 (선택)' },
-  removePhoto: { en: 'Remove photo {{number}}', ko: '사진 {{number}} 빼기' },
-  uploading: { en: 'Uploading, {{percent}}', ko: '올리는 중 {{percent}}' },
-  tooLarge: { en: 'This photo is over 10 MB.', ko: '10MB가 넘는 사진이에요.' },
-  tooMany: { en: 'A post can have 4 photos', ko: '사진은 4장까지 올릴 수 있어요' },
-  pickFailed: {
-    en: 'That could not be opened as a photo. Choose a JPEG or PNG.',
-    ko: '사진으로 열 수 없는 파일이에요. JPEG나 PNG를 골라 주세요.',
-  },
-  waitForPhotos: { en: 'Photos are still uploading.', ko: '사진을 올리고 있어요.' },
-  mendPhotos: {
-    en: 'A photo was not uploaded. Retry or remove it to post.',
-    ko: '올리지 못한 사진이 있어요. 다시 시도하거나 뺀 뒤에 올려 주세요.',
-  },
-
   'found.phone': { en: 'This looks like a phone number', ko: '전화번호가 있는 것 같아요' },
   'found.resident': {
     en: 'This looks like a resident registration number',

@@ -12,7 +12,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createProgram } from '../cli/program';
 import { eraseAccount } from '../modules/accounts/leaving.service';
 import { accessTokenFor, startSession, viewerOfToken } from '../modules/accounts/sessions.service';
-import { removeFiles } from '../modules/images/images.service';
+import { removeFiles } from '../modules/uploads/removal.service';
 import { read, several, write } from '../modules/posts/testing/scene';
 import * as space from '../modules/system/space.service';
 import { serverStatus } from '../modules/system/status.service';

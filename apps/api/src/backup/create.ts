@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { syncFolder } from '../config/disk';
 import { OperatorError } from '../config/env';
 import { isoNow, type Context } from '../context';
-import { countImageFiles } from '../modules/images/images.service';
+import { countAttachedFiles } from '../modules/uploads/removal.service';
 import { isDiskFull } from '../modules/system/space.service';
 import { storage } from '../services/storage';
 import { MANIFEST, writeArchive, type Entry } from './archive';
@@ -80,7 +80,7 @@ export async function createBackup(
   options: BackupOptions = {},
 ): Promise<BackedUp> {
   const createdAt = isoNow(ctx);
-  const expectedBefore = await countImageFiles(ctx);
+  const expectedBefore = await countAttachedFiles(ctx);
   let files = 0;
   async function* entries(snapshot: Snapshot): AsyncGenerator<Entry> {
     yield { name: MANIFEST, content: Buffer.from(JSON.stringify(manifestOf(snapshot, createdAt))) };
@@ -97,7 +97,7 @@ export async function createBackup(
       return snapshot.accounts;
     });
     // Members may add and delete images meanwhile.
-    const expected = Math.min(expectedBefore, await countImageFiles(ctx));
+    const expected = Math.min(expectedBefore, await countAttachedFiles(ctx));
     if (expected > 0 && files === 0 && !options.allowIncomplete)
       throw new OperatorError(
         'The store has none of the images that the database names, so no backup was made. Give ' +

@@ -19,6 +19,7 @@ import { select } from './schema';
 const FIXTURES = packageFile('fixtures');
 /** Tables that a start or a restore rightly changes. */
 const PASSING = ['sessions', 'one_time_links', 'tasks', 'rate_limits', 'socket_io_attachments'];
+const RENAMED = { images: 'uploads' };
 
 const scratch = scratchFolder();
 const { version } = JSON.parse(readFileSync(packageFile('package.json'), 'utf8'));
@@ -48,7 +49,8 @@ for (const folder of folders) {
   async function expectWhole(api) {
     const rows = await countRows(api.ctx.driver);
     for (const [table, count] of Object.entries(expected.rows))
-      if (!PASSING.includes(table)) expect(rows[table], table).toBeGreaterThanOrEqual(count);
+      if (!PASSING.includes(table))
+        expect(rows[RENAMED[table] ?? table], table).toBeGreaterThanOrEqual(count);
     const member = await signIn(api, expected.credentials);
     expect(await accountOf(api, member)).toMatchObject({
       ...expected.account,

@@ -5,7 +5,7 @@ import { signEveryoneOut } from '../modules/accounts/restoring.service';
 import { countAccounts } from '../modules/accounts/samples.service';
 import { readMemory, replayErasures } from '../modules/erasures/replay.service';
 import type { Memory, Replayed } from '../modules/erasures/replay.service';
-import { removeStrayFiles } from '../modules/images/images.service';
+import { releaseOrphans, removeStrayFiles } from '../modules/uploads/removal.service';
 import { startNewEpoch } from '../modules/records/records.service';
 import { openContext } from '../open-context';
 import { openStorage, storage } from '../services/storage';
@@ -112,6 +112,7 @@ export async function restoreBackup(
     const ownsStore = options.overwrite || (await storeIsEmpty(ctx));
     const files = await loadFiles(ctx, file);
     const replayed = await replayErasures(ctx, present);
+    await releaseOrphans(ctx);
     if (!options.keepSessions) await signEveryoneOut(ctx);
     await startNewEpoch(ctx);
     const accounts = await countAccounts(ctx);

@@ -7,7 +7,6 @@ import { diseasesModule } from './diseases/diseases.routes';
 import { erasuresModule } from './erasures/erasures.routes';
 import { genesModule } from './genes/genes.routes';
 import { hospitalsModule } from './hospitals/hospitals.routes';
-import { imagesModule } from './images/images.routes';
 import { importsModule } from './imports/imports.routes';
 import { medicinesModule } from './medicines/medicines.routes';
 import { moderationModule } from './moderation/moderation.routes';
@@ -20,6 +19,7 @@ import { sharesModule } from './shares/shares.routes';
 import { surveysModule } from './surveys/surveys.routes';
 import { systemModule } from './system/system.routes';
 import { trialsModule } from './trials/trials.routes';
+import { uploadsModule } from './uploads/uploads.routes';
 
 /** A new module takes one line here, after those that it depends on. */
 export const modules: readonly Module[] = [
@@ -29,9 +29,9 @@ export const modules: readonly Module[] = [
   accountsModule,
   medicinesModule,
   hospitalsModule,
+  uploadsModule,
   recordsModule,
   notificationsModule,
-  imagesModule,
   sharesModule,
   postsModule,
   moderationModule,

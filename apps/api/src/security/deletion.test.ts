@@ -36,7 +36,6 @@ const SECTIONS = {
   'comments.author_id': 'comments',
   'consents.user_id': 'consents',
   'device_tokens.user_id': 'devices',
-  'images.owner_id': 'images',
   'memberships.user_id': 'memberships',
   'moderation_log.editor_id': null, // An editor's work is the service's.
   'moderation_log.member_id': 'moderation',
@@ -58,6 +57,7 @@ const SECTIONS = {
   'survey_responses.user_id': 'surveyResponses',
   'suspensions.user_id': 'suspension',
   'trial_follows.user_id': 'followedTrials',
+  'uploads.owner_id': 'images',
 };
 
 const WRITINGS = ['ownpost', 'owncomment', 'hiddenpost', 'hiddencomment'];
@@ -147,7 +147,8 @@ test.runIf(POSTGRES_URL).for(writes)(
   '%s is no 500 while its account is being deleted',
   async ([name, , request]) => {
     const route = world.routes.find((served) => nameOf(served) === name);
-    let commit, reply;
+    let commit;
+    let reply;
     const committing = new Promise((resolve) => (commit = resolve));
     const erased = vi.fn();
     const deletion = ctx.transaction(async () => {

@@ -11,8 +11,8 @@ export interface PickedFile extends LocalFile {
 }
 
 /** Lets the member choose a file. Undefined when they cancel. */
-export async function pickFile(): Promise<PickedFile | undefined> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+export async function pickFile(type = '*/*'): Promise<PickedFile | undefined> {
+  const asset = (await getDocumentAsync({ base64: false, type })).assets?.[0];
   if (!asset) return undefined;
   const { name, uri, file } = asset;
   return { name, uri, content: file ?? (await blobAt(uri)) };

@@ -18,6 +18,14 @@ export const communityCodes = defineCodes({
     en: 'This is not a whole JPEG, PNG, WebP, GIF or AVIF image.',
     ko: '손상되었거나 지원하지 않는 파일이에요. JPEG, PNG, WebP, GIF, AVIF를 올릴 수 있어요.',
   },
+  'error.not_a_pdf': {
+    en: 'This is not a whole PDF. If it is protected, save a plain copy and add that.',
+    ko: '온전한 PDF 파일이 아니에요. 보안 문서라면 일반 PDF로 저장해서 올려 주세요.',
+  },
+  'issue.photos_only': {
+    en: 'Only photos can be added here',
+    ko: '여기에는 사진만 올릴 수 있어요',
+  },
   'error.heic_image': {
     en: 'This photo is HEIC. Save it as JPEG and add it again.',
     ko: 'HEIC 사진이에요. JPEG로 저장한 뒤 다시 올려 주세요.',
@@ -39,8 +47,8 @@ export const communityCodes = defineCodes({
     ko: '삭제되었거나 볼 수 없는 댓글이에요',
   },
   'issue.image_gone': {
-    en: 'This photo has expired. Remove it and add it again',
-    ko: '보관 기간이 지난 사진이에요. 뺀 뒤 다시 추가해 주세요',
+    en: 'This file has expired. Remove it and add it again',
+    ko: '보관 기간이 지난 파일이에요. 뺀 뒤 다시 추가해 주세요',
   },
   'issue.share_range': { en: 'Choose 7 to 90 days', ko: '7일에서 90일 사이로 골라 주세요' },
   'issue.nothing_to_share': {

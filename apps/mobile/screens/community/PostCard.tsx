@@ -12,7 +12,7 @@ import { Text } from '../common/basics/Text';
 import { Touch } from '../common/basics/Touch';
 import { ShareCard } from '../shares/ShareCard';
 import { Byline } from './Byline';
-import { PhotoStrip } from './photos/Photos';
+import { PhotoStrip } from '../attachments/Attachments';
 import { Reactions } from './Reactions';
 
 const open = ({ id }: Post): void => go('Post', { postId: id });

@@ -42,7 +42,7 @@ test('every table has a rule for what a restore repeats in it', async () => {
 });
 
 const COMPARED = [
-  ...['users', 'posts', 'post_terms', 'comments', 'images', 'cheers', 'blocks', 'suspensions'],
+  ...['users', 'posts', 'post_terms', 'comments', 'uploads', 'cheers', 'blocks', 'suspensions'],
   ...['memberships', 'associations', 'notices', 'programmes', 'applications'],
 ];
 

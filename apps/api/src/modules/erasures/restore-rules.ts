@@ -2,9 +2,9 @@
 // `{ deleted: 'name for the report' }`: nothing else has to call the journal.
 import type { TargetType } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
-import { removeImage } from '../images/images.service';
 import { holdTarget, setStatus } from '../posts/review.service';
 import { pushRecords } from '../records/push.service';
+import { releaseUpload } from '../uploads/removal.service';
 import { AS_BACKED_UP, type Aspect, type Rule } from './rule';
 
 const consented: Aspect['applies'] = (user) => user.consent_at !== null;
@@ -95,20 +95,22 @@ export const RESTORE_RULES: Record<string, Rule> = {
     deleted: null,
     aspects: { status: statusOf('comment'), text: editsOf('comments', ['body']) },
   },
-  images: {
+  images: AS_BACKED_UP,
+  uploads: {
     deleted: null,
     aspects: {
       removal: {
-        says: 'photos removed',
-        columns: ['owner_id is null'],
-        applies: (image) => image.owner_id !== null,
-        redo: (ctx, { id }) => removeImage(ctx, String(id)),
+        says: 'photos and PDFs removed',
+        columns: ['owner_id is null', 'holder is null'],
+        when: 'new.owner_id is null and new.holder is null',
+        applies: (upload) => upload.owner_id !== null || upload.holder !== null,
+        redo: (ctx, { id }) => releaseUpload(ctx, String(id)),
       },
     },
     afterwards: [
       `update posts set images = (
          select coalesce(jsonb_agg(image), '[]') from jsonb_array_elements(posts.images) image
-         where exists (select from images where id = (image ->> 'id')::uuid and post_id = posts.id))
+         where exists (select from uploads where id = (image ->> 'id')::uuid and holder_id = posts.id))
        where images <> '[]'`,
     ],
   },

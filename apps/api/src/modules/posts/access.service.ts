@@ -5,6 +5,7 @@ import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
 import type { RoomRule } from '../../services/rooms';
 import { notBlocked } from '../moderation/blocks.service';
+import { rowOf, type Holder } from '../uploads/holders.service';
 import { comments, posts } from './posts.tables';
 
 export type PostRow = typeof posts.$inferSelect;
@@ -39,6 +40,8 @@ export function mayOpenPost(ctx: Context, viewer: Viewer, id: string): Promise<b
 export function mayReadPost(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
   return anyPost(ctx, and(eq(posts.id, id), readable(viewer, posts)));
 }
+
+export const postPhotos: Holder = { name: 'post', mayOpen: mayReadPost, exists: rowOf(posts) };
 
 export async function goneAmong(ctx: Context, viewer: Viewer, ids: string[]): Promise<string[]> {
   const rows = await ctx.db

@@ -1,7 +1,7 @@
 import { commentRoutes } from '@rare/core/contract/comments';
 import { postRoutes } from '@rare/core/contract/posts';
 import { handle, type Module } from '../../module';
-import { goneAmong, postRoom } from './access.service';
+import { goneAmong, postPhotos, postRoom } from './access.service';
 import { readBoard } from './boards.service';
 import { bookmarkedPosts, ownPosts, readPost } from './cards.service';
 import { acceptAnswer, createComment, deleteComment, editComment } from './comments.service';
@@ -56,6 +56,7 @@ export const postsModule: Module = {
       acceptAnswer(ctx, viewer, params.id, body.commentId),
     ),
   ],
+  holders: [postPhotos],
   rooms: { post: postRoom },
   addSamples: addSamplePosts,
   exportAccount: exportWritings,

@@ -7,11 +7,17 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { requireRetry } from '../../db/versions';
 import { recheckListeners } from '../../services/rooms';
 import { requireDiseases } from '../diseases/diseases.service';
-import { attachImages, removeImagesOfPosts } from '../images/images.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
 import { withdrawFromAll } from '../notifications/revising.service';
 import { requireOwnShare } from '../shares/shares.service';
-import { announceChange, lockPost, requireVisible, type PostRow } from './access.service';
+import { attach, releaseAttachments } from '../uploads/holders.service';
+import {
+  announceChange,
+  lockPost,
+  postPhotos,
+  requireVisible,
+  type PostRow,
+} from './access.service';
 import { mayPostUnder } from './boards.service';
 import { postVersions, headlineOf, readPost } from './cards.service';
 import { posts } from './posts.tables';
@@ -25,12 +31,14 @@ function textOf(kind: PostKind, input: PostEdit) {
   return { title, topic: topic ?? 'other', body, badge, shareId };
 }
 
-async function imagesOf(ctx: Context, viewer: Viewer, postId: string, input: PostEdit) {
-  const attached = await attachImages(ctx, viewer.id, postId, input.imageIds);
-  return attached.map((image) => ({
-    ...image,
-    description: input.imageDescriptions[input.imageIds.indexOf(image.id)] ?? null,
+/** The post keeps its own list of them, so that a feed reads one table. */
+async function imagesOf(ctx: Context, viewer: Viewer, to: string, input: PostEdit) {
+  const files = input.imageIds.map((id, at) => ({
+    id,
+    description: input.imageDescriptions[at] ?? null,
   }));
+  const attached = await attach(ctx, postPhotos, { to, by: viewer.id, files, field: 'imageIds' });
+  return attached.map(({ id, width, height, description }) => ({ id, width, height, description }));
 }
 
 /** A post with its photos in the form in which they are sent. */
@@ -123,7 +131,7 @@ export async function erasePosts(ctx: Context, locked: PostRow[]): Promise<void>
     .set({ ...nothing, status: 'deleted', pinnedAt: null })
     .where(inArray(posts.id, ids));
   await removeTerms(ctx, locked);
-  await removeImagesOfPosts(ctx, ids);
+  await releaseAttachments(ctx, postPhotos, ids);
   await withdrawFromAll(ctx, 'writing', ids);
   announceChange(ctx, ids);
   recheckListeners(

@@ -17,7 +17,7 @@ const DISK_CHECK_MS = 100;
 
 /** What counts towards `ACCOUNT_QUOTA_MB`. Records have their own, so photos never block a dose. */
 const HOLDINGS = [
-  { table: 'images', owner: 'owner_id', bytes: 'bytes' },
+  { table: 'uploads', owner: 'owner_id', bytes: 'bytes' },
   { table: 'posts', owner: 'author_id', bytes: 'octet_length(body)' },
   { table: 'comments', owner: 'author_id', bytes: 'octet_length(body)' },
   { table: 'shares', owner: 'owner_id', bytes: 'pg_column_size(snapshot)' },

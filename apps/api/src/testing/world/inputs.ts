@@ -26,6 +26,8 @@ export const AUDIENCES = {
   leadabstract: ['editor'],
 } satisfies Record<string, Role[]>;
 
+export const PDF = new Blob(['%PDF-1.4\n%%EOF\n']);
+
 export const PHOTO = new Blob([
   await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
     .jpeg()

@@ -3,6 +3,7 @@ import { articleRoutes } from '@rare/core/contract/articles';
 import { associationRequestRoutes as requests } from '@rare/core/contract/associations';
 import { commentRoutes } from '@rare/core/contract/comments';
 import { imageRoutes } from '@rare/core/contract/images';
+import { documentRoutes } from '@rare/core/contract/uploads';
 import { importRoutes } from '@rare/core/contract/imports';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
@@ -76,6 +77,7 @@ export async function communityThings(api: TestApi, people: People) {
   const image = await upload();
   const hiddenImage = await upload();
   const looseImage = await upload();
+  const loosePdf = await idOf(owner.call(documentRoutes.upload, { file: input.PDF, query: {} }));
   const shown = { imageIds: [image], shareId: await share('Pain'), badge: 'patient' };
   const post = await write(owner, { ...input.question('ownpost'), ...shown });
   const hiddenPost = await write(owner, {
@@ -102,7 +104,7 @@ export async function communityThings(api: TestApi, people: People) {
     body: { days: 3, reason: 'Spam' },
   });
   return {
-    ...{ image, hiddenImage, looseImage, post, hiddenPost, peerPost, answer, comment },
+    ...{ image, hiddenImage, looseImage, loosePdf, post, hiddenPost, peerPost, answer, comment },
     share: await share('unpostedshare'),
     troll: troll.id,
   };

@@ -100,6 +100,8 @@ function communityRows({ things }: World): Row[] {
     ['GET /images/:id', MEMBERS, at(things.image)],
     ['GET /images/:id', reviewers, at(things.hiddenImage)],
     ['GET /images/:id', OWNER, at(things.looseImage)],
+    ['POST /documents', MEMBERS, { file: input.PDF }],
+    ['GET /documents/:id', OWNER, at(things.loosePdf)],
     ['GET /posts', MEMBERS],
     ['GET /posts', MEMBERS, asking({ diseaseId: FABRY, q: 'about' })],
     ['GET /posts/board', MEMBERS, asking({ diseaseId: FABRY })],

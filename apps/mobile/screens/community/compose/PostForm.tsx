@@ -15,7 +15,7 @@ import { FormScreen } from '../../frames/FormScreen';
 import { TextField } from '../../common/forms/TextField';
 import { ShareField } from '../../shares/ShareField';
 import { meantToPublish, useBadgeOptions, useObstacle } from '../writing';
-import { PhotosField } from './PhotosField';
+import { AttachmentsField } from '../../attachments/AttachmentsField';
 import type { PostValues } from './values';
 
 interface Props {
@@ -35,10 +35,7 @@ export function PostForm({ form, title, submitLabel, placing, underTitle }: Prop
   const obstacle = useObstacle();
   const badges = useBadgeOptions();
   const { kind, body, photos, topic } = form.values;
-  const uploads = useUploads((id) => form.set({ photos: [...photos, { id, description: '' }] }));
-  const failed = uploads.unfinished.some(({ error }) => error);
-  const waiting =
-    uploads.unfinished.length > 0 ? t(failed ? 'mendPhotos' : 'waitForPhotos') : undefined;
+  const uploads = useUploads(photos, (files) => form.set({ photos: files }));
 
   const submit = async (): Promise<void> => {
     const descriptions = photos.map(({ description }) => description);
@@ -50,7 +47,7 @@ export function PostForm({ form, title, submitLabel, placing, underTitle }: Prop
       title={title}
       form={{ ...form, submit }}
       submitLabel={submitLabel}
-      obstacle={obstacle ?? waiting}
+      obstacle={obstacle ?? uploads.obstacle}
     >
       {placing}
       {kind === 'question' && (
@@ -72,7 +69,11 @@ export function PostForm({ form, title, submitLabel, placing, underTitle }: Prop
         value={topic}
         onChange={(chosen) => form.set({ topic: chosen === topic ? null : chosen })}
       />
-      <PhotosField form={form} uploads={uploads} />
+      <AttachmentsField
+        uploads={uploads}
+        most={POST_LIMITS.images}
+        errorAt={(at) => form.errorAt(`imageIds.${at}`) ?? form.errorAt(`imageDescriptions.${at}`)}
+      />
       <ShareField {...form.field('shareId')} />
       <Chips label={t('badge')} options={badges} {...form.field('badge')} />
       <Banner

@@ -1,9 +1,5 @@
 import type { Badge, PostDetail, PostKind, PostTopic } from '@rare/core/contract/posts';
-
-export interface DraftPhoto {
-  id: string;
-  description: string;
-}
+import { draftsOf, type DraftFile } from '../../../lib/images/use-uploads';
 
 /** A post as it is typed, and as its draft is kept. */
 export interface PostValues {
@@ -13,7 +9,7 @@ export interface PostValues {
   title: string;
   body: string;
   badge: Badge | null;
-  photos: DraftPhoto[];
+  photos: DraftFile[];
   shareId: string | null;
   newsId: string | null;
 }
@@ -29,6 +25,6 @@ export function toPostInput({ photos, title, ...values }: PostValues): unknown {
 
 export function valuesOf(post: PostDetail): PostValues {
   const { diseaseId, kind, topic, body, badge, shareId, newsId } = post;
-  const photos = post.images.map(({ id, description }) => ({ id, description: description ?? '' }));
+  const photos = draftsOf(post.images);
   return { diseaseId, kind, topic, title: post.title ?? '', body, badge, photos, shareId, newsId };
 }

@@ -6,6 +6,7 @@ import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { refetchPost, editPost, usePost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
+import { attachmentsText } from '../../../locales/attachments';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
 import { shareText } from '../../../locales/shares';
@@ -20,6 +21,7 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
   const t = useText(composeText);
   const common = useText(commonText);
   const community = useText(communityText);
+  const attachments = useText(attachmentsText);
   const shares = useText(shareText);
   const badges = useBadgeOptions();
   const form = useForm({
@@ -33,12 +35,12 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
       badge: [t('badge'), (badge) => badges.find(({ value }) => value === badge)?.label ?? ''],
       shareId: [shares('healthShare'), (id) => (id ? shares('healthShare') : '')],
       photos: [
-        t('photos'),
+        attachments('photos'),
         (photos) =>
           photos
             .map(
               ({ description }, at) =>
-                `${community('photo', { number: at + 1, count: photos.length })} ${description}`,
+                `${attachments('photo', { number: at + 1, count: photos.length })} ${description}`,
             )
             .join('\n'),
       ],

@@ -20,7 +20,7 @@ import type { MenuItem } from '../../common/forms/Select';
 import { Text } from '../../common/basics/Text';
 import { ShareCard } from '../../shares/ShareCard';
 import { Byline } from '../Byline';
-import { PhotoGrid } from '../photos/Photos';
+import { PhotoGrid } from '../../attachments/Attachments';
 import { Reactions } from '../Reactions';
 import { Options } from './Options';
 

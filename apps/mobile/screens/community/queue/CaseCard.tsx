@@ -13,7 +13,7 @@ import { LinkedText } from '../../common/basics/LinkedText';
 import { Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
 import { Byline, useNameOf } from '../Byline';
-import { PhotoGrid } from '../photos/Photos';
+import { PhotoGrid } from '../../attachments/Attachments';
 import { RemoveSheet } from '../safety/RemoveSheet';
 import { SuspendSheet } from '../safety/SuspendSheet';
 

@@ -38,6 +38,6 @@ export default ({ things: { post, peerPost, comment, troll, looseImage } }: Worl
     ),
     ...exempt(ONLY_READS, 'POST /posts/gone'),
     ...exempt('A member has one report on each thing, and the first stands.', 'POST /reports'),
-    ...exempt('An image that no post takes is swept away.', 'POST /images'),
+    ...exempt('A file that nothing takes is swept away.', 'POST /images', 'POST /documents'),
   ];
 };

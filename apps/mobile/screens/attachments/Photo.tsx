@@ -2,14 +2,14 @@ import type { ImageSize } from '@rare/core/contract/images';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useText } from '../../../lib/i18n/text';
-import { usePhoto } from '../../../lib/images/use-photo';
-import { makeStyles, pick } from '../../../lib/theme/theme';
-import { RADIUS, SPACE } from '../../../lib/theme/tokens';
-import { communityText } from '../../../locales/community';
-import { Icon } from '../../common/basics/Icon';
-import { Loading } from '../../common/loading/states';
-import { Text } from '../../common/basics/Text';
+import { useText } from '../../lib/i18n/text';
+import { usePhoto } from '../../lib/images/use-photo';
+import { makeStyles, pick } from '../../lib/theme/theme';
+import { RADIUS, SPACE } from '../../lib/theme/tokens';
+import { attachmentsText } from '../../locales/attachments';
+import { Icon } from '../common/basics/Icon';
+import { Loading } from '../common/loading/states';
+import { Text } from '../common/basics/Text';
 
 interface Props {
   id: string;
@@ -21,7 +21,7 @@ interface Props {
 
 /** A member's photo. The image view keeps no copy on disk, where it would outlast its post. */
 export function Photo({ id, label, size = 'thumbnail', style }: Props): ReactElement {
-  const t = useText(communityText);
+  const t = useText(attachmentsText);
   const { uri, failed } = usePhoto(id, size);
   const thumbnail = size === 'thumbnail';
   return (

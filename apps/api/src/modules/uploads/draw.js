@@ -40,7 +40,7 @@ function fitted(source, size) {
 
 /**
  * @param {Buffer} upload
- * @returns {Promise<import('./convert').Drawn>}
+ * @returns {Promise<import('../uploads/convert').Drawn>}
  */
 async function draw(upload) {
   // The brand in the file's first box. sharp cannot always read as far as HEIC's own header.

@@ -1,29 +1,33 @@
-import type { PostImage } from '@rare/core/contract/posts';
+import type { Image } from '@rare/core/contract/images';
 import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useText } from '../../../lib/i18n/text';
-import { makeStyles } from '../../../lib/theme/theme';
-import { SPACE } from '../../../lib/theme/tokens';
-import { commonText } from '../../../locales/common';
-import { communityText } from '../../../locales/community';
-import { IconButton } from '../../common/basics/Button';
-import { Inline } from '../../common/basics/layout';
-import { Text } from '../../common/basics/Text';
-import { EVERY_ORIENTATION } from '../../common/overlays/Sheet';
+import { useText } from '../../lib/i18n/text';
+import { makeStyles } from '../../lib/theme/theme';
+import { SPACE } from '../../lib/theme/tokens';
+import { commonText } from '../../locales/common';
+import { attachmentsText } from '../../locales/attachments';
+import { IconButton } from '../common/basics/Button';
+import { Inline } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
+import { EVERY_ORIENTATION } from '../common/overlays/Sheet';
 import { Photo } from './Photo';
 
 const ZOOM = 2.5;
 
+export interface DescribedPhoto extends Image {
+  description: string | null;
+}
+
 interface Props {
-  photos: (PostImage & { label: string })[];
+  photos: (DescribedPhoto & { label: string })[];
   first: number;
   onClose(): void;
 }
 
 /** Buttons do everything, since a pinch or a swipe is hard with weak hands. */
 export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
-  const t = useText(communityText);
+  const t = useText(attachmentsText);
   const common = useText(commonText);
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();

@@ -6,15 +6,21 @@ import { text } from 'node:stream/consumers';
 import { imageRoutes, MAX_IMAGE_BYTES } from '@rare/core/contract/images';
 import { postRoutes } from '@rare/core/contract/posts';
 import { settingsRoutes } from '@rare/core/contract/settings';
+import { documentRoutes } from '@rare/core/contract/uploads';
 import { DAY_MS } from '@rare/core/rules/local-time';
+import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { storage } from '../../services/storage';
 import { scheduleChores } from '../../services/tasks';
 import { saveFile } from '../../testing/imports';
 import { refusal, startTestApi } from '../../testing/test-api';
+import { users } from '../accounts/accounts.tables';
 import { eraseAccount, read, report, several, write } from '../posts/testing/scene';
 import * as convert from './convert';
+import { attach, attachmentsOf } from './holders.service';
+import { sweepUploads } from './removal.service';
+import { uploadsModule } from './uploads.routes';
 
 const api = await startTestApi();
 const [author, reader] = await several(api, 2);
@@ -175,4 +181,62 @@ test('the export holds every image whatever their size, or else fails', async ()
   const { get } = storage(api.ctx);
   vi.spyOn(storage(api.ctx), 'get').mockImplementationOnce(get).mockRejectedValueOnce(new Error());
   await expect(exported()).rejects.toThrow();
+});
+
+const PDF = '%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\r\n';
+const uploadPdf = (by, content = PDF, name = '진단서.pdf') =>
+  by.call(documentRoutes.upload, { file: new Blob([content]), query: { name } });
+const fetchPdf = (by, { id }) => by.call(documentRoutes.read, { params: { id } });
+
+test('a PDF is known by its content, and is served as a download under a safe name', async () => {
+  for (const content of [jpeg, '', '<html>', PDF.slice(0, 20)])
+    expect((await refusal(uploadPdf(author, content))).code).toBe('not_a_pdf');
+  const pdf = await uploadPdf(author, PDF, '../진단서.html');
+  expect(pdf.pdfName).toBe('_진단서.html.pdf');
+  const reply = await fetchPdf(author, pdf);
+  expect(reply.headers.get('content-type')).toBe('application/pdf');
+  expect(reply.headers.get('content-disposition')).toMatch(/^attachment;/);
+  expect(await reply.text()).toBe(PDF);
+  expect((await refusal(fetchPdf(reader, pdf))).status).toBe(404);
+  expect((await refusal(fetchImage(author, pdf))).status).toBe(404);
+  const { fields } = await refusal(write(author, 'x', { imageIds: [pdf.id] }));
+  expect(fields).toEqual({ 'imageIds.0': 'photos_only' });
+  const { documents } = await (await author.call(settingsRoutes.exportAccount)).json();
+  expect(documents.map(({ pdfBase64 }) => atob(pdfBase64))).toEqual([PDF]);
+});
+
+test('a holder says who opens its files, which may outlive their uploader but not it', async () => {
+  let isThere = true;
+  const board = {
+    name: 'board',
+    takesPdfs: true,
+    outlivesUploader: true,
+    mayOpen: async (_, viewer) => viewer.id === reader.id,
+    exists: () => sql.raw(`(${isThere})`),
+  };
+  uploadsModule.holders = [board];
+  onTestFinished(() => void delete uploadsModule.holders);
+  const member = await api.member();
+  const pdf = await uploadPdf(member);
+  const photo = await upload(jpeg, member);
+  const files = [photo, pdf].map(({ id }) => ({ id, description: null }));
+  await attach(api.ctx, board, { to: reader.id, by: member.id, files });
+  expect((await refusal(fetchPdf(member, pdf))).status).toBe(404);
+
+  await eraseAccount(api, member, true);
+  const kept = await attach(api.ctx, board, {
+    to: reader.id,
+    by: author.id,
+    files: files.toReversed(),
+  });
+  const listed = await api.ctx.db
+    .select({ files: attachmentsOf(board, users.id) })
+    .from(users)
+    .where(eq(users.id, reader.id));
+  expect([listed, kept[0]]).toEqual([[{ files: kept }], pdf]);
+  await sweepUploads(api.ctx);
+  expect([await filesOf(pdf), await (await fetchPdf(reader, pdf)).text()]).toEqual([1, PDF]);
+  isThere = false;
+  await sweepUploads(api.ctx);
+  expect([await filesOf(pdf), await filesOf(photo)]).toEqual([0, 0]);
 });
