@@ -95,7 +95,6 @@ export const RESTORE_RULES: Record<string, Rule> = {
     deleted: null,
     aspects: { status: statusOf('comment'), text: editsOf('comments', ['body']) },
   },
-  images: AS_BACKED_UP,
   uploads: {
     deleted: null,
     aspects: {

@@ -28,14 +28,3 @@ export const uploads = pgTable(
     check('uploads_holder_is_whole', sql`(holder is null) = (holder_id is null)`),
   ],
 );
-
-/** Emptied into `uploads`, and dropped by the next migration. */
-export const images = pgTable('images', {
-  id: uuid().primaryKey().defaultRandom(),
-  ownerId: uuid(),
-  postId: uuid(),
-  width: integer().notNull(),
-  height: integer().notNull(),
-  bytes: integer().notNull().default(0),
-  createdAt: instant().notNull(),
-});
