@@ -35,6 +35,7 @@ async function checkIos(app) {
     [
       'NSCalendarsUsageDescription',
       'NSCalendarsWriteOnlyAccessUsageDescription',
+      'NSCameraUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ],
   );

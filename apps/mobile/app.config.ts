@@ -17,12 +17,14 @@ const LINK_HOST = /^https:\/\/([^/:]+)\/?$/.exec(SERVER)?.[1];
 const SYSTEM_TEXT = {
   en: {
     name: 'Rare Community',
-    photos: 'Choose photos to add to your post.',
+    photos: 'Choose photos to add to a post or to your own records.',
+    camera: 'Photograph a prescription, a result sheet or a symptom for your own records.',
     calendar: 'Add a visit to your calendar.',
   },
   ko: {
     name: '희귀질환 커뮤니티',
-    photos: '글에 넣을 사진을 고를 때 사용해요.',
+    photos: '글이나 내 기록에 넣을 사진을 고를 때 사용해요.',
+    camera: '처방전, 검사 결과지, 증상을 찍어 내 기록에 보관할 때 사용해요.',
     calendar: '진료 일정을 캘린더에 추가할 때 사용해요.',
   },
 };
@@ -46,12 +48,13 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    Object.entries(SYSTEM_TEXT).map(([language, { name, photos, calendar }]) => [
+    Object.entries(SYSTEM_TEXT).map(([language, { name, photos, camera, calendar }]) => [
       language,
       {
         ios: {
           CFBundleDisplayName: name,
           NSPhotoLibraryUsageDescription: photos,
+          NSCameraUsageDescription: camera,
           NSCalendarsUsageDescription: calendar,
           NSCalendarsWriteOnlyAccessUsageDescription: calendar,
         },
@@ -130,7 +133,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: SYSTEM_TEXT.en.photos,
-        cameraPermission: false,
+        cameraPermission: SYSTEM_TEXT.en.camera,
         microphonePermission: false,
       },
     ],
