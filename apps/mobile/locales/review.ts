@@ -54,7 +54,7 @@ export const reviewText = defineText('review', {
   yes: { en: 'Yes', ko: '예' },
   no: { en: 'No', ko: '아니요' },
   asked: { en: '{{text}} (asked)', ko: '{{text}} (물어봄)' },
-  taken: { en: 'Taken', ko: '복용함' },
+  taken: { en: 'Taken', ko: '투약함' },
   skipped: { en: 'Skipped', ko: '건너뜀' },
   details: { en: 'Details', ko: '내용' },
   name: { en: 'Name', ko: '이름' },
@@ -66,7 +66,7 @@ export const reviewText = defineText('review', {
   mergedInto: { en: 'Merged with another symptom', ko: '다른 증상과 합침' },
   refillLeadDays: { en: 'Days of notice before it runs out', ko: '약이 떨어지기 며칠 전에 알림' },
   warnAtUnits: { en: 'Warn when this many are left', ko: '이만큼 남으면 알림' },
-  leastGapMinutes: { en: 'Least minutes between doses', ko: '최소 복용 간격(분)' },
-  mostIn24Hours: { en: 'Most doses in 24 hours', ko: '24시간 최대 복용 횟수' },
+  leastGapMinutes: { en: 'Least minutes between doses', ko: '최소 투약 간격(분)' },
+  mostIn24Hours: { en: 'Most doses in 24 hours', ko: '24시간 최대 투약 횟수' },
   mustNotMiss: { en: 'Must not be missed', ko: '놓치면 안 되는 약' },
 });

@@ -15,10 +15,14 @@ export const clashText = defineText('schedule-clash', {
 
   'state.active': { en: 'Resumed', ko: '다시 시작' },
   'state.paused': { en: 'Paused', ko: '일시 중지' },
-  'state.stopped': { en: 'Stopped', ko: '복용 중단' },
+  'state.stopped': { en: 'Stopped', ko: '복용 중단', koGiven: '투여 중단' },
   dose: { en: 'Dose: {{dose}}', ko: '용량: {{dose}}' },
   units: { en: 'Used per dose: {{units}}', ko: '1회 사용 수량: {{units}}' },
-  rhythm: { en: 'How often: {{rhythm}}', ko: '복용 주기: {{rhythm}}' },
+  rhythm: {
+    en: 'How often: {{rhythm}}',
+    ko: '복용 주기: {{rhythm}}',
+    koGiven: '투여 주기: {{rhythm}}',
+  },
   countedFrom: { en: 'counted from {{date}}', ko: '{{date}} 기준' },
   startDate: { en: 'Start date: {{date}}', ko: '시작일: {{date}}' },
   endDate: { en: 'End date: {{date}}', ko: '종료일: {{date}}' },

@@ -16,7 +16,7 @@ export const shareText = defineText('shares', {
   dosesTaken: { en: 'Doses taken (%)', ko: '하루 복약률 (%)' },
   doseTotals: {
     en: '{{taken}} taken, {{skipped}} skipped, {{missed}} missed',
-    ko: '복용 {{taken}}회, 건너뜀 {{skipped}}회, 놓침 {{missed}}회',
+    ko: '완료 {{taken}}회, 건너뜀 {{skipped}}회, 놓침 {{missed}}회',
   },
   newTitle: { en: 'New health share', ko: '새 건강 기록 공유' },
   range: { en: 'Days to share', ko: '공유할 기간' },

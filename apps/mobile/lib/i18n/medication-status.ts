@@ -1,4 +1,5 @@
 import type { Language } from '@rare/core/contract/fields';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { currentSchedule, stateSince, statusOf } from '@rare/core/rules/medications/regimen';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { medicationText } from '../../locales/medications';
@@ -10,5 +11,7 @@ export function wordStatus(regimen: Regimen, today: string, language: Language):
   const { startDate, endDate } = currentSchedule(regimen, today);
   const date =
     status === 'upcoming' ? startDate : (status === 'ended' && endDate) || stateSince(regimen);
-  return medicationText.in(language)(`status.${status}`, { date: FORMATS[language].date(date) });
+  return medicationText.in(language, isGiven(regimen.medication))(`status.${status}`, {
+    date: FORMATS[language].date(date),
+  });
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@rare/core/contract/fields';
 import type { Step } from '@rare/core/contract/records/medications';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { idOfStep } from '@rare/core/rules/medications/plan-diff';
 import { amountsOf, doseTextOf, timesOf } from '@rare/core/rules/medications/regimen';
 import type { Regimen, Version } from '@rare/core/rules/medications/regimen';
@@ -15,14 +16,19 @@ export function wordStep(step: Step, language: Language): string {
 }
 
 /** What the author of one version changed, a line for each part. */
-export function wordEdits({ schedules }: Regimen, version: Version, language: Language): string[] {
-  const t = clashText.in(language);
+export function wordEdits(
+  { medication, schedules }: Regimen,
+  version: Version,
+  language: Language,
+): string[] {
+  const given = isGiven(medication);
+  const t = clashText.in(language, given);
   const { date, number } = FORMATS[language];
   if (!version.changed)
     return [
       dotted(
         version.state !== 'active' && t(`state.${version.state}`),
-        wordDosing(version, language),
+        wordDosing(version, language, given),
       ),
     ];
 
@@ -40,7 +46,7 @@ export function wordEdits({ schedules }: Regimen, version: Version, language: La
     state && t(`state.${state}`),
     doseText && t('dose', { dose: doseText }),
     unitsPerDose && t('units', { units: number(unitsPerDose) }),
-    rhythm && t('rhythm', { rhythm: dotted(wordRhythm(rhythm, language), counted) }),
+    rhythm && t('rhythm', { rhythm: dotted(wordRhythm(rhythm, language, given), counted) }),
     startDate && t('startDate', { date: date(startDate) }),
     endDate === null ? t('noEndDate') : endDate && t('endDate', { date: date(endDate) }),
     ...(slots?.removed ?? []).map((slot) => t('timeRemoved', { time: timeOfSlot(slot) })),

@@ -1,4 +1,5 @@
 import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
+import type { DoseDetails } from '@rare/core/contract/records/medication-forms';
 import { doseId, type DoseKey, type DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay, timeOf } from '@rare/core/rules/local-time';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
@@ -14,8 +15,11 @@ import { thisDevice } from '../account/this-device';
 import { newId } from '../ids';
 import { loadRegimens, type RegimenFilter } from './regimens';
 import type { Local } from './rows';
-import { saveRecords, saveWith, type Undo } from './store';
+import { listRecords, saveRecords, saveWith, type Undo } from './store';
 import { applyWrites } from './writes';
+
+/** How many of a medicine's latest logs its last amounts, lots, sites and notes are sought in. */
+const RECENT_LOGS = 60;
 
 /** How many days back to look for a medicine's previous dose, until one is found. */
 const LOOK_BACK_DAYS = [2, 40, 740];
@@ -68,9 +72,17 @@ function recordIdOf(log: DoseLog & { id?: string }): string {
   return log.id ?? [doseId(log), log.deviceId].filter(Boolean).join(':');
 }
 
+const NO_DETAILS = { planned: null, note: null, lot: null, site: null };
+
 /** A new log under this device's name, or a correction, which stays under its first device's. */
 function writeOf(log: DoseLog, seen: DoseLog | null): RecordWrite | RecordEdit {
-  if (seen) return { kind: 'dose', id: recordIdOf(seen), from: seen, to: signedAs(log, seen) };
+  if (seen)
+    return {
+      kind: 'dose',
+      id: recordIdOf(seen),
+      from: seen,
+      to: { ...NO_DETAILS, ...signedAs(log, seen) },
+    };
   const { id: deviceId, name: deviceName } = thisDevice();
   const body = { ...log, deviceId, deviceName };
   return { kind: 'dose', id: recordIdOf(body), body };
@@ -108,8 +120,15 @@ export async function logDoses(
   return markDoses(await stillUnlogged(keys, at), { state, at });
 }
 
-/** Logs or corrects doses that a screen is showing. A second answer here corrects the first. */
-export function markDoses(doses: Dose[], outcome: DoseOutcome): Promise<Undo> {
+/**
+ * Logs or corrects doses that a screen is showing. A second answer here corrects the first.
+ * `alongWith` is saved, and undone, together with them.
+ */
+export function markDoses(
+  doses: Dose[],
+  outcome: DoseOutcome,
+  alongWith: (RecordWrite | RecordEdit)[] = [],
+): Promise<Undo> {
   const ownId = (dose: Dose): string =>
     recordIdOf({ ...logOf(dose, outcome), deviceId: thisDevice().id });
   return saveWith(async (writer) => {
@@ -118,7 +137,7 @@ export function markDoses(doses: Dose[], outcome: DoseOutcome): Promise<Undo> {
       const own = (writer.get(ownId(dose))?.body ?? null) as DoseLog | null;
       return writeOf(logOf(dose, outcome), dose.log ?? own);
     });
-    await applyWrites(writer, writes);
+    await applyWrites(writer, [...alongWith, ...writes]);
   });
 }
 
@@ -132,10 +151,43 @@ export function newUnplannedDose(regimen: Regimen, at: Date): Dose {
 }
 
 /** An unplanned dose belongs to the day it was taken, so another day gives it another key. */
-export function retimeUnplannedDose(dose: Dose, at: Date): Promise<Undo> {
+export function retimeUnplannedDose(dose: Dose, at: Date, details?: DoseDetails): Promise<Undo> {
   const moved = { ...dose, date: dayOf(at), time: timeOf(at), dueAt: at };
-  const log = logOf(moved, { state: 'taken', at });
+  const log = logOf(moved, { state: 'taken', at, details });
   if (moved.date === dose.date || !dose.log) return saveRecords([writeOf(log, dose.log)]);
   const body = signedAs(log, dose.log);
   return saveRecords([removalOf(dose.log), { kind: 'dose', id: recordIdOf(body), body }]);
+}
+
+interface LastDetails extends Record<'amounts' | 'lots' | 'sites' | 'notes', string[]> {
+  /** The medicine's stock is tracked. */
+  counted: boolean;
+}
+
+/** What a medicine's latest logs said, the latest first. */
+export async function loadLastDetails(subject: string): Promise<LastDetails> {
+  const [logs, counts] = await Promise.all([
+    listRecords('dose', { subject, newestFirst: true, limit: RECENT_LOGS }),
+    listRecords('refill', { subject, limit: 1 }),
+  ]);
+  logs.sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+  const said = (read: (log: DoseLog) => string | null | undefined): string[] => [
+    ...new Set(logs.flatMap((log) => read(log) ?? [])),
+  ];
+  return {
+    amounts: said(({ planned, doseText }) => planned && doseText),
+    lots: said(({ lot }) => lot),
+    sites: said(({ site }) => site),
+    notes: said(({ note }) => note),
+    counted: counts.length > 0,
+  };
+}
+
+/** The doses that were given for a symptom entry, while their medicines are that person's. */
+export async function loadTreatments(entryId: string, personId: string | null): Promise<Dose[]> {
+  const days = new Set((await listRecords('dose', { entryId })).map(({ date }) => date));
+  const doses = await Promise.all(
+    [...days].map((day) => loadDoses({ personId, from: day, to: day }, new Date())),
+  );
+  return doses.flat().filter(({ log }) => log?.entryId === entryId);
 }

@@ -39,16 +39,18 @@ function countWrite(regimen: Regimen, units: number, added: number): RecordWrite
   return { kind: 'refill', id: newId(), body: countOf(regimen, units, added, new Date()) };
 }
 
-export async function addMedication(input: MedicationInput): Promise<Regimen> {
-  const regimen = newRegimen(newId(), input, new Date());
-  const count = input.stock === null ? [] : [countWrite(regimen, input.stock, 0)];
-  const { medication, schedules } = regimen;
-  await saveRecords([
-    { kind: 'medication', id: medication.id, body: medication },
-    { kind: 'schedule', id: newId(), body: schedules[0] },
-    ...count,
-  ]);
-  return regimen;
+/** Adds the medicines of one prescription, all or none. */
+export async function addMedications(inputs: MedicationInput[]): Promise<Regimen[]> {
+  const now = new Date();
+  const added = inputs.map((input) => ({ ...input, regimen: newRegimen(newId(), input, now) }));
+  await saveRecords(
+    added.flatMap(({ regimen, stock }): Write[] => [
+      { kind: 'medication', id: regimen.medication.id, body: regimen.medication },
+      { kind: 'schedule', id: newId(), body: regimen.schedules[0] },
+      ...(stock === null ? [] : [countWrite(regimen, stock, 0)]),
+    ]),
+  );
+  return added.map(({ regimen }) => regimen);
 }
 
 /** Saves the edit form. Only what differs from `seen`, the regimen that it showed, is written. */

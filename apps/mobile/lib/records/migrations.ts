@@ -41,4 +41,9 @@ export const MIGRATIONS: string[] = [
   `create index records_measured on records
      (account, body ->> 'personId', body ->> 'name', body ->> 'unit', at, body ->> 'value')
      where kind = 'measurement' and body is not null;`,
+  // Doses are filed under the day that they were due. Stock asks when they were taken.
+  `create index doses_by_moment on records (account, subject, body ->> 'at')
+     where kind = 'dose' and body is not null;
+   create index records_by_entry on records (account, kind, body ->> 'entryId', at)
+     where body ->> 'entryId' is not null;`,
 ];

@@ -3,7 +3,8 @@ import { nextDose } from '@rare/core/rules/medications/schedule';
 import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { signIn } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
-import { loadDoses, logDoses } from './doses';
+import { recordsDatabase } from './database';
+import { loadDoses, logDoses, markDoses } from './doses';
 import { saveStock } from './medications';
 import { loadCurrentRegimens, loadStocks } from './regimens';
 import { listRecords, saveRecords } from './store';
@@ -66,4 +67,66 @@ it('logs a dose by its key once, and leaves a logged or withdrawn one alone', as
   await undo();
   const doses = await loadDoses({ from: '2027-04-10', to: '2027-04-10' }, NOW);
   expect(doses).toMatchObject([{ state: 'open' }]);
+});
+
+describe('stock', () => {
+  const left = async () => (await loadStocks(await loadCurrentRegimens(NOW), NOW))[0].left;
+  const count = ({ medication }, when, units) =>
+    add('refill', { medicationId: medication.id, at: at(when).toISOString(), units });
+  const take = async (day, when, details) =>
+    markDoses(await loadDoses({ from: day, to: day }, NOW), {
+      state: 'taken',
+      at: at(when),
+      details,
+    });
+
+  it('takes a dose that was due months before the count and taken after it', async () => {
+    const regimen = regimenOf('2027-01-01');
+    await saveRecords(writesOf(regimen));
+    await count(regimen, '2027-04-09 09:00', 10);
+    await take('2027-01-05', '2027-04-10 09:00');
+    expect(await left()).toBe(9);
+  });
+
+  it('takes an amount that was given up before the first count in proportion', async () => {
+    const start = regimenOf('2027-04-01', { doseText: '10 mg' });
+    await saveRecords(writesOf(changed(start, '2027-04-08 12:00', { doseText: '5 mg' })));
+    await count(start, '2027-04-09 12:00', 10);
+    await take('2027-04-08', '2027-04-10 09:00');
+    expect(await left()).toBe(8);
+  });
+
+  it('takes what an amount was said to use, if it was in use at the first count', async () => {
+    const start = regimenOf('2027-04-01', { doseText: '10 mg' });
+    await saveRecords(writesOf(changed(start, '2027-04-08 12:00', { doseText: '5 mg' })));
+    await count(start, '2027-04-08 11:00', 10);
+    await take('2027-04-07', '2027-04-10 09:00');
+    expect(await left()).toBe(9);
+  });
+
+  it('takes what was really given, however much smaller than the dose', async () => {
+    const regimen = regimenOf('2027-04-01');
+    await saveRecords(writesOf(regimen));
+    await count(regimen, '2027-04-01 07:00', 2);
+    for (const day of daysBetween('2027-04-01', '2027-04-08'))
+      await take(day, `${day} 08:00`, { doseText: '1 mg', units: null });
+    expect(await left()).toBe(0.4);
+  });
+
+  it('finds doses by their moment and by their entry without reading the history', async () => {
+    const planOf = (where) =>
+      recordsDatabase.read(async (sql) =>
+        JSON.stringify(
+          await sql.getAllAsync(
+            `explain query plan select body from records
+          where account = 'a' and kind = 'dose' and body is not null and ${where}`,
+            [],
+          ),
+        ),
+      );
+    expect(
+      await planOf(`subject = 'm' and body ->> 'at' >= '2027' order by body ->> 'at'`),
+    ).toContain('doses_by_moment');
+    expect(await planOf(`body ->> 'entryId' = 'e' order by at`)).toContain('records_by_entry');
+  });
 });

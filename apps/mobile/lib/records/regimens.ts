@@ -1,5 +1,5 @@
 import type { RecordBody, RecordKind } from '@rare/core/contract/records/kinds';
-import type { DoseLog, Schedule } from '@rare/core/contract/records/medications';
+import type { Amount, DoseLog, Schedule } from '@rare/core/contract/records/medications';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import {
   isArchived,
@@ -7,7 +7,8 @@ import {
   regimensOf,
   type Regimen,
 } from '@rare/core/rules/medications/regimen';
-import { minuteOf, stockOf, usedSince, type Stock } from '@rare/core/rules/medications/stock';
+import { minuteOf, stockOf, usedSince } from '@rare/core/rules/medications/stock';
+import type { Stock, TakenDose } from '@rare/core/rules/medications/stock';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase } from './database';
@@ -40,6 +41,9 @@ export interface RegimenFilter {
 
 const TAKEN = `from records where account = ? and kind = 'dose' and body is not null
   and subject = ? and body ->> 'state' = 'taken'`;
+
+const COUNTS = `from records where account = ? and kind = 'refill' and body is not null
+  and subject = ?`;
 
 /** Asks a query of one value about each item, in one statement: trips to SQLite are costly. */
 async function askOfEach<Item, Value>(
@@ -75,6 +79,22 @@ function lastTakenBefore(regimens: Regimen[], day: string): Promise<Map<Regimen,
   );
 }
 
+function amountsIn({ schedules }: Regimen): Amount[] {
+  return schedules
+    .flatMap((version) => [version, ...version.steps])
+    .flatMap((usual) => [usual, ...(usual.slots ?? []).flatMap(({ amount }) => amount ?? [])]);
+}
+
+function firstCounts(regimens: Regimen[]): Promise<Map<Regimen, string>> {
+  return askOfEach(
+    regimens.filter((regimen) =>
+      amountsIn(regimen).some(({ doseText }) => doseText !== regimen.schedules[0].doseText),
+    ),
+    `select at ${COUNTS} order by at limit 1`,
+    ({ medication }) => [medication.id],
+  );
+}
+
 /** Medications, archived ones too, with the logs that the rules need for these days. */
 export async function loadRegimens(filter: RegimenFilter): Promise<LocalRegimen[]> {
   const { from, to, personId, medicationId: subject } = filter;
@@ -85,10 +105,14 @@ export async function loadRegimens(filter: RegimenFilter): Promise<LocalRegimen[
     listRecords('dose', { subject, from, before: to && shiftDay(to, 1) }),
   ]);
   const regimens = regimensOf(medications, schedules, changes, logs);
-  const earlier = await lastTakenBefore(regimens, from);
+  const [earlier, counts] = await Promise.all([
+    lastTakenBefore(regimens, from),
+    firstCounts(regimens),
+  ]);
   return regimens.map((regimen) => {
     const body = earlier.get(regimen);
-    return body ? { ...regimen, logs: [JSON.parse(body) as DoseLog, ...regimen.logs] } : regimen;
+    const logs = body ? [JSON.parse(body) as DoseLog, ...regimen.logs] : regimen.logs;
+    return { ...regimen, logs, firstCountAt: counts.get(regimen) };
   });
 }
 
@@ -105,39 +129,49 @@ interface Counted {
   count: RecordBody<'refill'>;
 }
 
-/** What was taken since each count. It stops reading once the whole count must have been used. */
-function takenSince(counted: Counted[]): Promise<Map<Counted, string>> {
-  return askOfEach(
+type TakenSince = Map<Counted, TakenDose[]>;
+
+/** The first doses taken since each count. A limit of -1 is none. */
+async function takenSince(
+  counted: Counted[],
+  limitOf: (one: Counted) => number,
+): Promise<TakenSince> {
+  const found = await askOfEach<Counted, string>(
     counted,
     `select json_group_array(json_object('date', at, 'slot', body ->> 'slot', 'at', body ->> 'at',
        'units', coalesce(body -> 'units', 1)))
-     from (select at, body ${TAKEN} and at >= ? and body ->> 'at' >= ? order by at desc limit ?)`,
-    ({ regimen, count }) => {
-      const amounts = regimen.schedules
-        .flatMap((version) => [version, ...version.steps])
-        .flatMap((usual) => [usual, ...(usual.slots ?? []).flatMap(({ amount }) => amount ?? [])]);
-      const smallest = Math.min(...amounts.map(({ unitsPerDose }) => unitsPerDose));
-      // Logs are filed under the day that the dose was due, which can be before the count.
-      const lateBy = latestSchedule(regimen).rhythm.type === 'interval' ? 180 : 31;
-      const from = shiftDay(dayOf(new Date(count.at)), -lateBy);
-      const enough = Math.ceil(count.units / smallest) + (count.follows?.length ?? 0);
-      return [regimen.medication.id, from, minuteOf(count.at), enough];
-    },
+     from (select at, body ${TAKEN} and body ->> 'at' >= ? order by body ->> 'at' limit ?)`,
+    (one) => [one.regimen.medication.id, minuteOf(one.count.at), limitOf(one)],
   );
+  return new Map([...found].map(([one, doses]) => [one, JSON.parse(doses)]));
+}
+
+/** How many of the smallest scheduled doses use a whole count up. */
+function enoughFor({ regimen, count }: Counted): number {
+  const smallest = Math.min(...amountsIn(regimen).map(({ unitsPerDose }) => unitsPerDose));
+  return Math.ceil(count.units / smallest) + (count.follows?.length ?? 0) + 1;
+}
+
+/** What was used of each count. Reading stops once all of it is, however old the count. */
+async function usedOf(counted: Counted[]): Promise<(one: Counted) => number> {
+  const taken = await takenSince(counted, enoughFor);
+  const used = (one: Counted): number => usedSince(one.count, taken.get(one) ?? []);
+  // Doses that were given smaller than any scheduled one make a count last longer.
+  const cutShort = counted.filter(
+    (one) => taken.get(one)?.length === enoughFor(one) && used(one) < one.count.units,
+  );
+  for (const [one, doses] of await takenSince(cutShort, () => -1)) taken.set(one, doses);
+  return used;
 }
 
 /** The stock of each medication in use whose stock has been counted. */
 export async function loadStocks(regimens: Regimen[], now: Date): Promise<Stock[]> {
   const latest = await askOfEach<Regimen, string>(
     regimens.filter((regimen) => !isArchived(regimen, dayOf(now))),
-    `select body from records where account = ? and kind = 'refill' and body is not null
-       and subject = ? order by at desc limit 1`,
+    `select body ${COUNTS} order by at desc limit 1`,
     ({ medication }) => [medication.id],
   );
   const counted = [...latest].map(([regimen, body]) => ({ regimen, count: JSON.parse(body) }));
-  const taken = await takenSince(counted);
-  return counted.map((one) => {
-    const used = usedSince(one.count, JSON.parse(taken.get(one) ?? '[]'));
-    return stockOf(one.regimen, one.count.units, used, now);
-  });
+  const used = await usedOf(counted);
+  return counted.map((one) => stockOf(one.regimen, one.count.units, used(one), now));
 }

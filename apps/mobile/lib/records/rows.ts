@@ -17,6 +17,8 @@ export interface RecordFilter {
   subject?: string;
   /** Null for the member's own. Doses, schedules and refills have their medication's person. */
   personId?: string | null;
+  /** The symptom entry that a dose was given for. */
+  entryId?: string;
   /** From this on, and before that: days for doses, ISO moments for visits, entries and refills. */
   from?: string;
   before?: string;
@@ -89,6 +91,7 @@ const CONDITIONS = {
   id: 'id = ?',
   subject: 'subject = ?',
   personId: `body ->> 'personId' is ?`,
+  entryId: `body ->> 'entryId' = ?`,
   from: 'at >= ?',
   before: 'at < ?',
 } as const;

@@ -48,7 +48,7 @@ defineCodes({
   },
   'issue.step_after_end': {
     en: 'This is after the medication’s end date',
-    ko: '복용 종료일 이후의 날짜예요',
+    ko: '약의 종료일 이후의 날짜예요',
   },
   'issue.same_person_name': {
     en: 'Someone already has this name. Use one that tells them apart',
@@ -70,7 +70,7 @@ defineCodes({
   'issue.question_exists': { en: 'This is in the list already', ko: '이미 적어 둔 질문이에요' },
   'issue.step_before_start': {
     en: 'Choose a day after the start date. To change the first dose, edit the medication',
-    ko: '복용 시작일보다 뒤의 날짜를 골라 주세요. 첫 용량은 약 정보 수정에서 바꿀 수 있어요',
+    ko: '약의 시작일보다 뒤의 날짜를 골라 주세요. 첫 용량은 약 정보 수정에서 바꿀 수 있어요',
   },
   'issue.step_day_taken': {
     en: 'Another change is planned for this day',

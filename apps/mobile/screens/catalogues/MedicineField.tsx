@@ -15,7 +15,9 @@ export interface MedicineChoice {
 }
 
 /** A medicine from the catalogue, or any name. Changing a picked name makes it free text. */
-export function MedicineField(props: Labelled & FieldProps<MedicineChoice>): ReactElement {
+export function MedicineField(
+  props: Labelled & FieldProps<MedicineChoice> & { autoFocus?: boolean },
+): ReactElement {
   const { value, onChange, ...field } = props;
   const t = useText(suggestionText);
   const korean = useLanguage() === 'ko';

@@ -18,6 +18,7 @@ const SEARCHABLE_LENGTH = 100;
 
 interface Props<Item> extends Labelled, FieldProps<string> {
   placeholder: string;
+  autoFocus?: boolean;
   /** Searches nothing while `q` is empty. */
   useSuggestions(q: string): Loadable<Item[]>;
   describe(item: Item): { name: string; caption: string };

@@ -1,5 +1,6 @@
 import { adherenceOf, type Adherence } from '@rare/core/rules/medications/adherence';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { dosesBetween, type Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useNow } from '../../lib/clock';
@@ -16,8 +17,19 @@ import { Text } from '../common/basics/Text';
 
 const RANGES = [7, 30, 90];
 
-export function AdherenceBar({ title, of }: { title: string; of: Adherence }): ReactElement {
-  const t = useText(doseText);
+export function AdherenceBar({
+  title,
+  of,
+  doses,
+}: {
+  title: string;
+  of: Adherence;
+  doses: Dose[];
+}): ReactElement {
+  const t = useText(
+    doseText,
+    doses.some((dose) => isGiven(dose)),
+  );
   const formats = useFormats();
   const { taken, skipped, missed, share } = of;
   return (
@@ -62,7 +74,7 @@ export function AdherenceByRange({ until, children, ...filter }: Props): ReactEl
           return (
             <>
               <Card kind={children ? 'hero' : 'card'}>
-                <AdherenceBar title={title} of={adherenceOf(doses)} />
+                <AdherenceBar title={title} of={adherenceOf(doses)} doses={doses} />
               </Card>
               {children?.(doses)}
             </>

@@ -1,8 +1,9 @@
 import { dayOf, MINUTE_MS, momentOf, timeOf } from '@rare/core/rules/local-time';
+import { isGiven, isInjected } from '@rare/core/rules/medications/given';
 import { countIn24Hours } from '@rare/core/rules/medications/limits';
 import { currentSchedule, statusOf, type Regimen } from '@rare/core/rules/medications/regimen';
 import { lastTaken, type Dose } from '@rare/core/rules/medications/schedule';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useNow } from '../../lib/clock';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
@@ -14,6 +15,7 @@ import { Card } from '../common/basics/Card';
 import { Column, Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 import { takeAsNeeded } from './actions';
+import { DoseSheet } from './DoseSheet';
 import { useDoseWords } from './use-dose-words';
 import { wordLogTime, wordSpan } from './wording';
 
@@ -23,7 +25,7 @@ export function isAsNeeded(regimen: Regimen, today: string): boolean {
 }
 
 export function useLastTaken(regimen: Regimen): string {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(regimen.medication));
   const last = lastTaken(regimen);
   return last ? t('lastTaken', { when: wordLogTime(last) }) : t('neverTaken');
 }
@@ -37,11 +39,13 @@ interface Props {
 }
 
 export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactElement {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(regimen.medication));
   const words = useDoseWords();
   const last = useLastTaken(regimen);
   const now = useNow();
+  const [opened, setOpened] = useState<Dose>();
   const { id, name, personId, leastGapMinutes, mostIn24Hours: most } = regimen.medication;
+  const { instructions } = regimen.medication;
   const count = countIn24Hours(regimen, now);
   const usage = most ? t('countOfMost', { count, most }) : t('countIn24Hours', { count });
   const gap = leastGapMinutes ? wordSpan(leastGapMinutes * MINUTE_MS) : undefined;
@@ -63,6 +67,7 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
           </Text>
           {!earlier && (
             <>
+              {instructions ? <Text>{instructions}</Text> : null}
               <Text variant="caption">{last}</Text>
               <Text variant="caption" bold={isAtMost} tone={isAtMost ? 'warning' : 'soft'}>
                 {usage}
@@ -79,6 +84,16 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
           onPress={press}
         />
       </Inline>
+      {!earlier && isInjected(regimen.medication) && (
+        <Button
+          small
+          kind="plain"
+          label={t('withDetails')}
+          spokenLabel={`${t('withDetails')}: ${dotted(words.who(personId), name)}`}
+          onPress={() => setOpened(newUnplannedDose(regimen, new Date()))}
+        />
+      )}
+      {opened && <DoseSheet dose={opened} onClose={() => setOpened(undefined)} />}
     </Card>
   );
 }

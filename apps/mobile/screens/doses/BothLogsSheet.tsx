@@ -9,6 +9,7 @@ import { Text } from '../common/basics/Text';
 import { Sheet } from '../common/overlays/Sheet';
 import { clearLog } from './actions';
 import { useDoseWords } from './use-dose-words';
+import { wordGiven } from './wording';
 
 /** What each device recorded for one dose. Either log can be removed. */
 export function BothLogsSheet(props: DoubleLog & { onClose(): void }): ReactElement {
@@ -22,12 +23,14 @@ export function BothLogsSheet(props: DoubleLog & { onClose(): void }): ReactElem
         {logs.map((log) => (
           <Row
             key={`${log.slot} ${log.deviceId}`}
-            title={words.account(log)}
-            caption={log.reason}
+            title={words.account(log, dose)}
+            caption={
+              log.reason ?? wordGiven({ ...dose, doseText: log.doseText ?? dose.doseText, log })
+            }
             trailing={
               <IconButton
                 icon="trash-can"
-                label={`${t('clearLog')}: ${words.account(log)}`}
+                label={`${t('clearLog')}: ${words.account(log, dose)}`}
                 onPress={() => clearLog(log).then(onClose)}
               />
             }

@@ -1,7 +1,10 @@
-import { outcomeInput } from '@rare/core/contract/records/medication-forms';
+import { doseDetails, outcomeInput } from '@rare/core/contract/records/medication-forms';
 import type { DoseLog } from '@rare/core/contract/records/medications';
+import { check } from '@rare/core/contract/validate';
+import { amountDue, isGiven } from '@rare/core/rules/medications/given';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
+import { same } from '../../lib/forms/edits';
 import { useForm } from '../../lib/forms/use-form';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
@@ -20,6 +23,7 @@ import { TextField } from '../common/forms/TextField';
 import { MomentField, toDayAndTime, toInstant } from '../common/forms/WhenField';
 import { clearLog, recordDoses } from './actions';
 import { BothLogsSheet } from './BothLogsSheet';
+import { DetailFields, detailsInput, detailValues, NO_DETAILS } from './DetailFields';
 import { doubtsAbout, type Doubts } from './doubts';
 import { useDoseWords } from './use-dose-words';
 
@@ -37,24 +41,34 @@ interface Props {
 }
 
 function DoseForm({ dose, onClose }: Props): ReactElement {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(dose));
   const words = useDoseWords();
   const whose = words.who(dose.personId);
   const [shown] = useState(() => toDayAndTime(likelyTime(dose)));
   const [asked, setAsked] = useState<Doubts & { at: Date }>();
+  const [leaving, setLeaving] = useState(false);
   const form = useForm({
     schema: outcomeInput,
     initialValues: {
       state: dose.log?.state ?? ('taken' as DoseLog['state']),
       at: shown,
       reason: dose.log?.reason ?? '',
+      details: detailValues(dose),
     },
-    toInput: ({ state, at, reason }) =>
-      state === 'taken' ? { state, at: toInstant(at) } : { state, reason, at: new Date().toJSON() },
-    async onSubmit({ state, reason, ...input }) {
-      const at = new Date(input.at);
+    toInput: ({ state, at, reason, details }) =>
+      state === 'taken'
+        ? { state, at: toInstant(at), details: detailsInput(details) }
+        : {
+            state,
+            reason,
+            at: new Date().toJSON(),
+            details: detailsInput({ ...NO_DETAILS, note: details.note }),
+          },
+    async onSubmit({ state, reason, details, ...input }) {
       const isNewTime =
         state === 'taken' && (dose.state !== 'taken' || input.at !== toInstant(shown));
+      // The field shows minutes, and a log that only gains a lot or a note keeps its seconds.
+      const at = new Date(state === 'taken' && !isNewTime && dose.log ? dose.log.at : input.at);
       if (isNewTime && !isAsking) {
         const found = await doubtsAbout(dose, at);
         if (found.sentences.length > 0) {
@@ -63,8 +77,8 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
         }
       }
       const undo = dose.asNeeded
-        ? await retimeUnplannedDose(dose, at)
-        : await markDoses([dose], { state, at, reason });
+        ? await retimeUnplannedDose(dose, at, details)
+        : await markDoses([dose], { state, at, reason, details });
       onClose();
       toastWithUndo(t(`did.${state}`, { name: dotted(whose, dose.name) }), undo);
       return true;
@@ -78,10 +92,29 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
   const { log } = dose;
   const setTime = (moment: Date): void => form.set({ at: toDayAndTime(moment) });
   const states = STATES.map((value) => ({ value, label: t(value) }));
+  const due = amountDue(dose);
+  const { details } = form.values;
+  const isTyped = !same(details, detailValues(dose));
+  const saveOn = async (other: Dose, at: Date): Promise<void> => {
+    const { value } = check(doseDetails, detailsInput(details));
+    // A detail that is wrong is named beside its field.
+    if (!value) return form.submit();
+    await recordDoses([other], { state: 'taken', at, details: value }, whose);
+    onClose();
+  };
+  const unsaved = leaving && isTyped && (
+    <Banner
+      kind="warning"
+      message={t('notSavedYet')}
+      action={{ label: t('discard'), onPress: onClose }}
+    />
+  );
 
   return (
-    <Sheet title={dose.name} onClose={onClose}>
-      <Text tone="soft">{dotted(whose, !dose.asNeeded && words.when(dose), dose.doseText)}</Text>
+    <Sheet title={dose.name} onClose={isTyped ? () => setLeaving(true) : onClose} footer={unsaved}>
+      <Text tone="soft">
+        {dotted(whose, !dose.asNeeded && words.when(dose), due.doseText, dose.instructions)}
+      </Text>
       {log?.deviceName ? (
         <Text variant="caption">{t('recordedBy', { device: log.deviceName })}</Text>
       ) : null}
@@ -108,6 +141,13 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
           </Inline>
         </>
       )}
+      <DetailFields
+        medicine={dose}
+        due={due}
+        skipped={form.values.state === 'skipped'}
+        errorAt={(name) => form.errorAt(`details.${name}`)}
+        {...form.field('details')}
+      />
       {doubts && (
         <Column role="alert">
           <Banner kind="warning" message={doubts.sentences.join('\n')} />
@@ -117,9 +157,7 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
         <>
           <Button
             label={t('saveOnOther', { when: words.when(likelier) })}
-            onPress={() =>
-              recordDoses([likelier], { state: 'taken', at: doubts.at }, whose).then(onClose)
-            }
+            onPress={() => saveOn(likelier, doubts.at)}
           />
           <FieldError error={form.problem} />
           <Button kind="outline" label={t('saveAnyway')} onPress={form.submit} />

@@ -20,6 +20,6 @@ export function shownState({ state, dueAt }: Dose, now: Date): ShownState {
   return dueAt <= now ? 'due' : 'later';
 }
 
-export function DoseState({ state }: { state: ShownState }): ReactElement {
-  return <Pill bare {...LOOKS[state]} label={useText(doseText)(state)} />;
+export function DoseState({ state, given }: { state: ShownState; given: boolean }): ReactElement {
+  return <Pill bare {...LOOKS[state]} label={useText(doseText, given)(state)} />;
 }

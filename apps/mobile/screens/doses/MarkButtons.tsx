@@ -10,13 +10,14 @@ import { useDoseWords } from './use-dose-words';
 interface Props {
   /** Its time is far off, so Taken is offered but does not call to be pressed. */
   early: boolean;
+  given: boolean;
   /** Names the dose to a screen reader, where a list has several pairs of these. */
   naming?: Dose;
   onMark(state: DoseLog['state']): unknown;
 }
 
-export function MarkButtons({ early, naming, onMark }: Props): ReactElement {
-  const t = useText(doseText);
+export function MarkButtons({ early, given, naming, onMark }: Props): ReactElement {
+  const t = useText(doseText, given);
   const words = useDoseWords();
   const labels = (key: 'taken' | 'skip'): { label: string; spokenLabel?: string } => ({
     label: t(key),

@@ -1,6 +1,8 @@
 import { MAX_GAP_HOURS, type DoseLog } from '@rare/core/contract/records/medications';
 import { errors } from '@rare/core/contract/errors';
+import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import type { Dose, DoseOutcome } from '@rare/core/rules/medications/schedule';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
@@ -15,12 +17,24 @@ import { toastWithUndo } from '../../lib/undo';
 import { doseText } from '../../locales/doses';
 import { namesOf, wordPassedLimits } from './wording';
 
-async function save(doses: Dose[], outcome: DoseOutcome, whose?: string): Promise<void> {
-  const t = doseText.in(currentLanguage());
-  const undo = await markDoses(doses, outcome);
+/** What is saved with a dose, all or none, and what the toast says of it. */
+interface AlongWith {
+  writes: (RecordWrite | RecordEdit)[];
+  message: string;
+}
+
+async function save(
+  doses: Dose[],
+  outcome: DoseOutcome,
+  whose?: string,
+  alongWith?: AlongWith,
+): Promise<void> {
+  const t = doseText.in(currentLanguage(), isGiven(...doses));
+  const undo = await markDoses(doses, outcome, alongWith?.writes);
   if (Platform.OS !== 'web')
     notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-  toastWithUndo(t(`did.${outcome.state}`, { name: dotted(whose, namesOf(doses)) }), undo);
+  const done = t(`did.${outcome.state}`, { name: dotted(whose, namesOf(doses)) });
+  toastWithUndo(dotted(alongWith?.message, done), undo);
   await untilShown();
 }
 
@@ -48,13 +62,18 @@ export async function loadForLimits(medicationId: string, at: Date): Promise<Reg
   return regimen;
 }
 
+interface Taking extends Partial<Pick<DoseOutcome, 'at' | 'details' | 'entryId'>> {
+  whose?: string;
+  alongWith?: AlongWith;
+}
+
 /**
  * Records an as-needed or extra dose, with Undo. It asks first if that passes a limit, or follows
  * another within minutes, so close any sheet before calling it. Null if the member said no.
  */
 export async function takeAsNeeded(
   medicationId: string,
-  { at = new Date(), whose }: { at?: Date; whose?: string } = {},
+  { at = new Date(), whose, alongWith, ...given }: Taking = {},
 ): Promise<Dose | null> {
   const t = doseText.in(currentLanguage());
   const regimen = await loadForLimits(medicationId, at);
@@ -66,6 +85,6 @@ export async function takeAsNeeded(
   };
   if (passed.length > 0 && !(await confirm(question))) return null;
   const dose = newUnplannedDose(regimen, at);
-  await save([dose], { state: 'taken', at }, whose);
+  await save([dose], { state: 'taken', at, ...given }, whose, alongWith);
   return dose;
 }

@@ -8,7 +8,7 @@ import { recordsDatabase } from '../../lib/records/database';
 import { logDoses } from '../../lib/records/doses';
 import { loadReviews } from '../../lib/records/review';
 import { announceChange, listRecords, saveRecords } from '../../lib/records/store';
-import { navigated, pickWhen, press, show, signIn } from '../../testing/app';
+import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
 import HomeScreen from '../home';
 import { MedicationsView } from '../medications/MedicationsView';
@@ -358,5 +358,50 @@ describe('the dose list', () => {
     expect(await screen.findAllByText('1 taken · 0 skipped · 8 missed')).toHaveLength(2);
     await press('7 days', 'tab');
     expect(await screen.findAllByText('0 taken · 0 skipped · 6 missed')).toHaveLength(2);
+  });
+});
+
+describe('what was really given', () => {
+  const factor = { name: 'Factor VIII', doseText: '2000 IU', unitsPerDose: 2, route: 'infusion' };
+  beforeEach(() => signIn());
+
+  it('Home shows a due medicine’s instructions', async () => {
+    await seed(regimenOf('2027-04-10', { instructions: '30 min after a meal' }));
+    show(<HomeScreen />);
+    await screen.findByText('30 min after a meal');
+  });
+
+  it('is logged with the last lot offered, listed, and can be taken back', async () => {
+    const regimen = logged(regimenOf('2027-04-09', factor), '2027-04-09 08:00');
+    Object.assign(regimen.logs[0], { lot: 'A123', site: 'Left arm' });
+    await seed(regimen);
+    await add('refill', {
+      medicationId: regimen.medication.id,
+      at: at('2027-04-10').toJSON(),
+      units: 9,
+    });
+    const home = show(<HomeScreen />);
+    await press('Record with lot and site');
+    await press('Last: A123');
+    await press('Right arm');
+    await type('Amount really given', 'one small vial');
+    await press('Close');
+    await screen.findByText('What you typed is not saved.');
+    await press('Save');
+    await screen.findByText('This is required');
+    await type('Amount really given', '3000 IU');
+    await press('Save');
+    await logs([{}, { doseText: '3000 IU', units: 3, lot: 'A123', site: 'Right arm' }]);
+    home.unmount();
+
+    show(<DosesScreen />);
+    await press(/3000 IU instead of 2000 IU · Lot A123 · Right arm/);
+    await type('Amount really given', '');
+    await type('Lot number', '');
+    await press('Save');
+    await logs([
+      {},
+      { doseText: '2000 IU', units: 2, planned: null, lot: null, site: 'Right arm' },
+    ]);
   });
 });

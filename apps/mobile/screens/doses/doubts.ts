@@ -1,4 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { latestSchedule } from '@rare/core/rules/medications/regimen';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { timeDoubt } from '@rare/core/rules/medications/which-dose';
@@ -32,7 +33,7 @@ async function aboutUnplanned(dose: Dose, at: Date): Promise<string[]> {
 /** What to ask before saving that a dose was taken at a typed time. */
 export async function doubtsAbout(dose: Dose, at: Date): Promise<Doubts> {
   const language = currentLanguage();
-  const t = doseText.in(language);
+  const t = doseText.in(language, isGiven(dose));
   const { dayAndTime } = FORMATS[language];
   // An unplanned dose has no time of its own, so its neighbours are those of the typed one.
   const placed = dose.asNeeded ? { ...dose, date: dayOf(at) } : dose;

@@ -1,9 +1,10 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useThisDevice } from '../../lib/account/this-device';
 import { dotted, useFormats } from '../../lib/i18n/format';
-import { useText } from '../../lib/i18n/text';
+import { useLanguage, useText } from '../../lib/i18n/text';
 import { useWhose } from '../../lib/records/people';
 import { doseText } from '../../locales/doses';
 
@@ -15,12 +16,13 @@ interface DoseWords {
   /** All that tells it from any other dose, for a screen reader. */
   spoken(dose: Dose): string;
   /** Which device recorded what, and when: `Mum: Taken · Today, 08:02`. */
-  account(log: DoseLog): string;
+  account(log: DoseLog, dose: Dose): string;
 }
 
 export function useDoseWords(): DoseWords {
   const t = useText(doseText);
   const formats = useFormats();
+  const language = useLanguage();
   const who = useWhose();
   const device = useThisDevice();
   const when: DoseWords['when'] = ({ date, time }) =>
@@ -34,6 +36,9 @@ export function useDoseWords(): DoseWords {
     who,
     when,
     spoken: (dose) => dotted(who(dose.personId), when(dose), dose.name),
-    account: (log) => `${deviceOf(log)}: ${dotted(t(log.state), formats.dayAndTime(log.at))}`,
+    account(log, dose) {
+      const state = doseText.in(language, isGiven(dose))(log.state);
+      return `${deviceOf(log)}: ${dotted(state, formats.dayAndTime(log.at))}`;
+    },
   };
 }

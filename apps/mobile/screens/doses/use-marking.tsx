@@ -1,4 +1,5 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { Round } from '@rare/core/rules/medications/today';
 import { dosesMeant, isFarOff } from '@rare/core/rules/medications/which-dose';
@@ -26,7 +27,7 @@ interface Question {
 
 function WhichDose({ onClose, ...question }: Question & { onClose(): void }): ReactElement {
   const { state, choices, tapped, around, at } = question;
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(...tapped));
   const words = useDoseWords();
   const [first] = tapped;
   const whose = words.who(first.personId);

@@ -1,3 +1,4 @@
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Round } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
 import { dotted } from '../../lib/i18n/format';
@@ -34,7 +35,7 @@ interface Props {
 }
 
 export function DoseLine({ doses, now, onPress }: Props): ReactElement {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(...doses));
   const words = useDoseWords();
   const styles = useStyles();
   const [dose] = doses;
@@ -68,7 +69,7 @@ export function DoseLine({ doses, now, onPress }: Props): ReactElement {
         {what}
       </Column>
       <Column gap="none" style={styles.state}>
-        <DoseState state={state} />
+        <DoseState state={state} given={isGiven(...doses)} />
         {by ? (
           <Text variant="small" numberOfLines={1}>
             {by}

@@ -38,7 +38,9 @@ export function DoubleLogs(): ReactElement | null {
         <Inline key={keyOf(double)} wrap spread>
           <Column gap="none" style={{ flexShrink: 1 }}>
             <Text bold>{words.spoken(double.dose)}</Text>
-            <Text variant="caption">{double.logs.map(words.account).join('\n')}</Text>
+            <Text variant="caption">
+              {double.logs.map((log) => words.account(log, double.dose)).join('\n')}
+            </Text>
           </Column>
           <Button
             small

@@ -1,4 +1,5 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
+import { isGiven, isInjected } from '@rare/core/rules/medications/given';
 import type { Round } from '@rare/core/rules/medications/today';
 import { isFarOff } from '@rare/core/rules/medications/which-dose';
 import type { ReactElement } from 'react';
@@ -21,19 +22,24 @@ interface Props {
   /** How many lines there are for its medicines' names. */
   names: number;
   onMark(state: DoseLog['state']): unknown;
+  /** Opens a single dose in full. */
+  onOpen(): void;
 }
 
 /** The dose to deal with next, or all that one person takes at that time. */
-export function DueTile({ round, now, names, onMark }: Props): ReactElement {
-  const t = useText(doseText);
+export function DueTile({ round, now, names, onMark, onOpen }: Props): ReactElement {
+  const given = isGiven(...round);
+  const t = useText(doseText, given);
   const words = useDoseWords();
   const [first] = round;
   const count = round.length;
   const early = isFarOff(first, now);
   const named = count > names ? round.slice(0, names - 1) : round;
+  const shared =
+    round.every((dose) => dose.instructions === first.instructions) && first.instructions;
 
   const actions = (): ReactElement => {
-    if (count === 1) return <MarkButtons early={early} onMark={onMark} />;
+    if (count === 1) return <MarkButtons early={early} given={given} onMark={onMark} />;
     return (
       <Inline wrap align="stretch">
         <Button
@@ -55,16 +61,23 @@ export function DueTile({ round, now, names, onMark }: Props): ReactElement {
         <Text variant="caption" numberOfLines={2}>
           {dotted(words.when(first), count === 1 && first.doseText, t(shownState(first, now)))}
         </Text>
+        {shared ? <Text bold>{shared}</Text> : null}
         {count > 1 &&
-          named.map(({ id, name, doseText: amount }) => (
+          named.map(({ id, name, doseText: amount, instructions }) => (
             <Inline key={id} spread>
-              <Text numberOfLines={1}>{name}</Text>
+              <Column gap="none" grow>
+                <Text numberOfLines={1}>{name}</Text>
+                {instructions && !shared ? <Text variant="caption">{instructions}</Text> : null}
+              </Column>
               <Amount text={amount} />
             </Inline>
           ))}
         {count > named.length && <Text>{t('andMore', { count: count - named.length })}</Text>}
       </Column>
       {actions()}
+      {count === 1 && isInjected(first) && (
+        <Button small kind="plain" label={t('withDetails')} onPress={onOpen} />
+      )}
     </Card>
   );
 }

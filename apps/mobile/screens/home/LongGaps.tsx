@@ -1,3 +1,4 @@
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { LongGap } from '@rare/core/rules/medications/long-gaps';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import type { ReactElement } from 'react';
@@ -19,7 +20,7 @@ interface Props {
 
 /** The medicines that are in a far longer gap than usual, as after flying west. */
 export function LongGaps({ gaps, onOpen }: Props): ReactElement {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(...gaps.map(({ next }) => next)));
   const formats = useFormats();
   const words = useDoseWords();
   return (

@@ -1,3 +1,4 @@
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { DoseOutcome } from '@rare/core/rules/medications/schedule';
 import type { Round } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
@@ -20,7 +21,7 @@ interface Props {
 
 /** Records missed doses in one more tap. It presumes no time, since a wrong one would look right. */
 export function MissedSheet({ round, onMore, onClose }: Props): ReactElement {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(...round));
   const words = useDoseWords();
   const [first] = round;
   const whose = words.who(first.personId);
@@ -29,7 +30,12 @@ export function MissedSheet({ round, onMore, onClose }: Props): ReactElement {
   return (
     <Sheet title={namesOf(round)} onClose={onClose}>
       <Text tone="soft">
-        {dotted(whose, words.when(first), round.length === 1 && first.doseText, t('missed'))}
+        {dotted(
+          whose,
+          words.when(first),
+          round.length === 1 && dotted(first.doseText, first.instructions),
+          t('missed'),
+        )}
       </Text>
       <Rows>
         <Row icon="check" title={t('takenJustNow')} onPress={() => record('taken')} />

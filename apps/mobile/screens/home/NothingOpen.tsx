@@ -1,10 +1,11 @@
 import { adherenceOf } from '@rare/core/rules/medications/adherence';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { comingRounds } from '@rare/core/rules/medications/today';
 import type { ReactElement } from 'react';
 import { dotted } from '../../lib/i18n/format';
-import { useText, type KeyOf } from '../../lib/i18n/text';
+import { useLanguage, useText, type KeyOf } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
 import { doseText } from '../../locales/doses';
 import { Column } from '../common/basics/layout';
@@ -28,6 +29,7 @@ interface Props {
 /** How the day stands when no dose is left to come, and everything that is due next. */
 export function NothingOpen({ regimens, doses, now }: Props): ReactElement {
   const t = useText(doseText);
+  const language = useLanguage();
   const words = useDoseWords();
   return (
     <Column gap="none" style={{ padding: SPACE.xs }}>
@@ -42,7 +44,7 @@ export function NothingOpen({ regimens, doses, now }: Props): ReactElement {
         );
         return (
           <Text key={first.id} variant="caption">
-            {t('nextIs', { what })}
+            {doseText.in(language, isGiven(...round))('nextIs', { what })}
           </Text>
         );
       })}

@@ -47,6 +47,7 @@ export function TodaysDoses({ regimens, now }: { regimens: Regimen[]; now: Date 
           key={round[0].id}
           {...{ round, now, names }}
           onMark={(state) => mark(round, state)}
+          onOpen={() => setOpened(round[0])}
         />
       )}
       {gaps.length > 0 && <LongGaps gaps={gaps} onOpen={setOpened} />}

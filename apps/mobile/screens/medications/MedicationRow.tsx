@@ -1,5 +1,6 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import { clashOf } from '@rare/core/rules/medications/clashes';
+import { isGiven, isInjected } from '@rare/core/rules/medications/given';
 import {
   amountsOf,
   currentSchedule,
@@ -41,7 +42,8 @@ interface Props {
 }
 
 export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
-  const t = useText(medicationText);
+  const given = isGiven(regimen.medication);
+  const t = useText(medicationText, given);
   const clash = useText(clashText);
   const formats = useFormats();
   const language = useLanguage();
@@ -55,12 +57,12 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
 
   const timing = (): string => {
     if (statusOf(regimen, today) !== 'active')
-      return dotted(wordStatus(regimen, today, language), wordRhythm(rhythm, language));
+      return dotted(wordStatus(regimen, today, language), wordRhythm(rhythm, language, given));
     if (rhythm.type === 'asNeeded') return dotted(wordRhythm(rhythm, language), lastTaken);
     const [next] = rhythm.type === 'interval' ? openDoses(regimen, now) : [];
     const nextOn = next && t('next', { date: formats.date(next.date) });
-    if (varies) return dotted(wordDosing(schedule, language), nextOn);
-    return dotted(wordTiming(rhythm, next ? [] : timesOf(schedule), language), nextOn);
+    if (varies) return dotted(wordDosing(schedule, language, given), nextOn);
+    return dotted(wordTiming(rhythm, next ? [] : timesOf(schedule), language, given), nextOn);
   };
   const wordLeft = ({ daysLeft: count, runsOutOn, left: units, low }: Stock): string | false => {
     if (count === null) return low && t('fewLeft', { units: formats.number(units) });
@@ -79,7 +81,13 @@ export function MedicationRow({ regimen, stock, now }: Props): ReactElement {
   );
   return (
     <Row
-      icon={rhythm.type === 'interval' ? 'calendar-day' : 'pills'}
+      icon={
+        isInjected(regimen.medication)
+          ? 'syringe'
+          : rhythm.type === 'interval'
+            ? 'calendar-day'
+            : 'pills'
+      }
       title={varies ? name : `${name} ${unbroken(amount)}`}
       caption={dotted(timing(), !stock?.low && left)}
       marks={marks}

@@ -1,5 +1,6 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import { clashOf } from '@rare/core/rules/medications/clashes';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { comingSteps, currentSchedule, statusOf } from '@rare/core/rules/medications/regimen';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import type { ReactElement } from 'react';
@@ -64,7 +65,7 @@ export function ScheduleClash({ regimen, today, correctOn }: Props): ReactElemen
         <Text bold>
           {dotted(
             status !== 'active' && wordStatus(regimen, today, language),
-            wordDosing(schedule, language),
+            wordDosing(schedule, language, isGiven(regimen.medication)),
             status !== 'ended' &&
               schedule.endDate &&
               t('until', { date: formats.date(schedule.endDate) }),

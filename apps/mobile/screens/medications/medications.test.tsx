@@ -1,6 +1,7 @@
 import { clashOf } from '@rare/core/rules/medications/clashes';
+import { timesOf } from '@rare/core/rules/medications/regimen';
 import { at, changed, logged, regimenOf, writesOf } from '@rare/core/testing/regimens';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { draftKeyOf } from '../../lib/forms/drafts';
 import { setPreferences } from '../../lib/preferences';
 import { planStep, setMedicationState } from '../../lib/records/medications';
@@ -12,6 +13,7 @@ import { tryToStore } from '../../lib/storage/stored';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
 import { GuidanceCards } from '../home/GuidanceCards';
+import { TodayHero } from '../home/TodayHero';
 import RecordsScreen from '../records';
 import PastMedicationsScreen from './archive';
 import MedicationScreen from './detail';
@@ -444,4 +446,97 @@ describe('the lists', () => {
     await screen.findByText('4월 7일 종료 · 매일');
     expect(screen.queryByText(/Current/)).toBeNull();
   });
+});
+
+describe('one prescription', () => {
+  const NAMES = ['Clobazam', 'Valproate', 'Stiripentol', 'Carnitine'];
+
+  it('takes 13 taps for four medicines, from Add medication to the last question', async () => {
+    let taps = 1;
+    const tap = (...control) => (taps++, press(...control));
+    const fill = async (label, text) => {
+      await type(label, text);
+      if (!screen.getByLabelText(label).props.autoFocus) taps++;
+    };
+    show(<NewMedicationScreen />);
+    for (const [index, name] of NAMES.entries()) {
+      if (index > 0) await tap('Add another medicine');
+      await fill(index > 0 ? `Medicine ${index + 1}` : 'Medicine', name);
+      await fill(index > 0 ? `Dose of medicine ${index + 1}` : 'Dose', `${index + 1} mg`);
+    }
+    await tap('3 meals', 'radio');
+    await fill('Prescribing hospital', 'Sample Hospital');
+    await tap('Save');
+    await screen.findByText(`08:00 · ${NAMES.join(', ')}`);
+    await tap('Done');
+    expect(taps).toBe(13);
+    const saved = await loadCurrentRegimens(new Date());
+    expect(
+      saved.map(({ medication, schedules: [plan] }) => [
+        medication.name,
+        plan.doseText,
+        medication.hospitalName,
+        timesOf(plan).join(),
+      ]),
+    ).toEqual(
+      NAMES.map((name, at) => [
+        name,
+        `${at + 1} mg`,
+        'Sample Hospital',
+        '08:00,13:00,19:00',
+      ]).sort(),
+    );
+  });
+
+  it('saves all or none, and gives each medicine only its own times, instructions and stock', async () => {
+    show(<NewMedicationScreen />);
+    await type('Medicine', 'Clobazam');
+    await type('Dose', '5 mg');
+    await press('Injection or instructions');
+    await press('30 min after a meal');
+    await press('Track stock', 'checkbox');
+    await type('In stock now', '30');
+    await press('Add another medicine');
+    await type('Medicine 2', 'Melatonin');
+    await press('Add another medicine');
+    await press('3 meals', 'radio');
+    await press('Not every medicine at every time');
+    fireEvent.press(within(screen.getByLabelText('Melatonin')).getByLabelText('13:00'));
+    await press('Remove time 1');
+    await press('Save');
+    await screen.findByText('This is required');
+    expect(await listRecords('medication')).toEqual([]);
+
+    await type('Dose of medicine 2', '2 mg');
+    await press('Save');
+    await screen.findByText('Saved');
+    const saved = await loadCurrentRegimens(new Date());
+    expect(
+      saved.map(({ medication, schedules }) => [medication.instructions, timesOf(schedules[0])]),
+    ).toEqual([
+      ['30 min after a meal', ['13:00', '19:00']],
+      [undefined, ['19:00']],
+    ]);
+    expect(await listRecords('refill')).toMatchObject([{ medicationId: saved[0].medication.id }]);
+  });
+});
+
+it.each([
+  ['page', MedicationScreen],
+  ['form', EditMedicationScreen],
+  ['row', RecordsScreen],
+  ['tile on Home', TodayHero],
+])('an infusion’s %s says 투여 and never 복용', async (_part, Part) => {
+  const rhythm = { type: 'cycle', daysOn: 20, daysOff: 5, anchor: '2027-04-01' };
+  const medicationId = await seed(
+    regimenOf('2027-04-01', { route: 'infusion', rhythm, times: ['08:00', '12:00'] }),
+  );
+  act(() => setPreferences({ language: 'ko' }));
+  show(<Part medicationId={medicationId} />);
+  await screen.findAllByText(/투여/);
+  expect(
+    [...screen.queryAllByText(/복용/), ...screen.queryAllByLabelText(/복용/)].map(
+      ({ props }) => props.children,
+    ),
+  ).toEqual([]);
 });

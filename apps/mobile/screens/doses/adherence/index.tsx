@@ -19,7 +19,11 @@ function ByMedicine({ doses }: { doses: Dose[] }): ReactElement | null {
     <Section title={t('byMedicine')}>
       {medicines.map((medicine) => (
         <Card key={medicine.medicationId}>
-          <AdherenceBar title={medicine.name} of={medicine} />
+          <AdherenceBar
+            title={medicine.name}
+            of={medicine}
+            doses={doses.filter(({ medicationId }) => medicationId === medicine.medicationId)}
+          />
         </Card>
       ))}
     </Section>

@@ -1,5 +1,6 @@
 import type { DoseLog } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { nextRound, type Round } from '@rare/core/rules/medications/today';
 import { isFarOff } from '@rare/core/rules/medications/which-dose';
@@ -20,6 +21,7 @@ import { Touch } from '../../common/basics/Touch';
 import { DoseState, shownState } from '../DoseState';
 import { MarkButtons } from '../MarkButtons';
 import { useDoseWords } from '../use-dose-words';
+import { wordGiven } from '../wording';
 
 interface Shared {
   now: Date;
@@ -35,7 +37,8 @@ const isMarkable = ({ state, date }: Dose, now: Date): boolean =>
 
 function DoseTile(props: Shared & { dose: Dose }): ReactElement {
   const { dose, now, untracked, onOpen, onMark } = props;
-  const t = useText(doseText);
+  const given = isGiven(dose);
+  const t = useText(doseText, given);
   const formats = useFormats();
   const words = useDoseWords();
   const state = untracked ? 'untracked' : shownState(dose, now);
@@ -45,14 +48,17 @@ function DoseTile(props: Shared & { dose: Dose }): ReactElement {
       ? formats.time(at)
       : `${formats.date(at)} ${formats.time(at)}`;
   const caption = dotted(
-    dose.doseText,
+    wordGiven(dose),
+    !log && dose.instructions,
     dose.asNeeded
       ? t('asNeeded')
       : log?.state === 'taken' && t('takenAt', { when: takenWhen(log.at) }),
     log?.reason,
     log?.deviceName,
   );
-  const others = dose.otherLogs.map((other) => t('alsoRecorded', { log: words.account(other) }));
+  const others = dose.otherLogs.map((other) =>
+    t('alsoRecorded', { log: words.account(other, dose) }),
+  );
   return (
     <Card style={{ paddingVertical: SPACE.md, gap: SPACE.sm }}>
       <Touch
@@ -71,7 +77,7 @@ function DoseTile(props: Shared & { dose: Dose }): ReactElement {
           </Column>
           {/* Under the state, so that the tiles below stay put when the mark clears. */}
           <Column gap="none" style={{ alignItems: 'flex-end' }}>
-            <DoseState state={state} />
+            <DoseState state={state} given={given} />
             <SyncMark record={syncStateOfDose(dose)} />
           </Column>
           <Icon name="chevron-right" size={13} tone="soft" />
@@ -80,6 +86,7 @@ function DoseTile(props: Shared & { dose: Dose }): ReactElement {
       {isMarkable(dose, now) && (
         <MarkButtons
           early={isFarOff(dose, now)}
+          given={given}
           naming={dose}
           onMark={(marked) => onMark([dose], marked)}
         />
@@ -92,7 +99,7 @@ type Props = Shared & { round: Round; date: string };
 
 /** One person's doses at one time, on the list of `date`. */
 export function RoundCard({ round, date, ...shared }: Props): ReactElement {
-  const t = useText(doseText);
+  const t = useText(doseText, isGiven(...round));
   const words = useDoseWords();
   const [first] = round;
   const open = nextRound(round.filter((dose) => isMarkable(dose, shared.now)));

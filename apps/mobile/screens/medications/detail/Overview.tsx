@@ -1,4 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { currentSchedule, statusOf } from '@rare/core/rules/medications/regimen';
 import type { Plan, Regimen } from '@rare/core/rules/medications/regimen';
 import { openDoses } from '@rare/core/rules/medications/schedule';
@@ -24,11 +25,11 @@ import type { MedicationProps } from '../WithMedication';
 
 export async function setState({ medication }: Regimen, state: Plan['state']): Promise<void> {
   const undo = await setMedicationState(medication.id, state);
-  toastWithUndo(medicationText.in(currentLanguage())(`did.${state}`), undo);
+  toastWithUndo(medicationText.in(currentLanguage(), isGiven(medication))(`did.${state}`), undo);
 }
 
 export function Overview({ regimen, now }: MedicationProps): ReactElement {
-  const t = useText(medicationText);
+  const t = useText(medicationText, isGiven(regimen.medication));
   const fields = useText(medicationFormText);
   const common = useText(commonText);
   const formats = useFormats();
@@ -45,6 +46,8 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
     hospital && t('prescribedBy', { hospital }),
   );
   const { leastGapMinutes: gap, mostIn24Hours: most, mustNotMiss } = regimen.medication;
+  const { route, instructions } = regimen.medication;
+  const directions = dotted(route && fields(`route.${route}`), instructions);
   const limits = dotted(
     gap
       ? gap % 30 === 0 && gap >= 60
@@ -67,7 +70,8 @@ export function Overview({ regimen, now }: MedicationProps): ReactElement {
         <Text variant="title" aria-level={2}>
           {name}
         </Text>
-        <Text>{wordDosing(schedule, language)}</Text>
+        <Text>{wordDosing(schedule, language, isGiven(regimen.medication))}</Text>
+        {directions !== '' && <Text bold>{directions}</Text>}
         {limits !== '' && <Text>{limits}</Text>}
         <Text variant="caption">{period}</Text>
       </Column>

@@ -2,6 +2,7 @@ import { errors } from '@rare/core/contract/errors';
 import { stepInput } from '@rare/core/contract/records/medication-forms';
 import type { Step } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { isDoseUnused } from '@rare/core/rules/medications/medication-edits';
 import { idOfStep } from '@rare/core/rules/medications/plan-diff';
 import { currentSchedule, scheduleOn } from '@rare/core/rules/medications/regimen';
@@ -27,8 +28,8 @@ import type { MedicationProps } from '../WithMedication';
 /** Plans a step, or changes one. */
 export function StepSheet(props: MedicationProps & { step?: Step; onClose(): void }): ReactElement {
   const { regimen, stock, now, step: opened, onClose } = props;
-  const t = useText(medicationText);
-  const fields = useText(medicationFormText);
+  const t = useText(medicationText, isGiven(regimen.medication));
+  const fields = useText(medicationFormText, isGiven(regimen.medication));
   const common = useText(commonText);
   const formats = useFormats();
   const today = dayOf(now);
@@ -87,7 +88,9 @@ export function StepSheet(props: MedicationProps & { step?: Step; onClose(): voi
       {plan.rhythm.type !== 'asNeeded' && (
         <Toggle kind="checkbox" label={t('changeTimes')} {...form.field('changesTimes')} />
       )}
-      {form.values.changesTimes && <TimesField form={form} counted={Boolean(stock)} />}
+      {form.values.changesTimes && (
+        <TimesField given={isGiven(regimen.medication)} form={form} counted={Boolean(stock)} />
+      )}
       <Submit form={form} />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { stockInput } from '@rare/core/contract/records/medication-forms';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { currentSchedule, slotsInOrder } from '@rare/core/rules/medications/regimen';
 import { plannedUses, warningLevel } from '@rare/core/rules/medications/stock';
 import { readNumber } from '@rare/core/rules/text/numbers';
@@ -31,7 +32,7 @@ function readEach(shown: Typed, typed: Typed): object {
 /** Counts or refills the stock, and asks what each amount uses of it. */
 export function StockSheet(props: MedicationProps & { onClose(): void }): ReactElement {
   const { regimen, stock, now, onClose } = props;
-  const t = useText(medicationText);
+  const t = useText(medicationText, isGiven(regimen.medication));
   const common = useText(commonText);
   const formats = useFormats();
   const today = dayOf(now);

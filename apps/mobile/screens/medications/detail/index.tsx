@@ -1,4 +1,5 @@
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { currentSchedule, isArchived, stateSince } from '@rare/core/rules/medications/regimen';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
@@ -23,7 +24,7 @@ import { StockSection } from './StockSection';
 
 function Detail(props: MedicationProps): ReactElement {
   const { regimen, now } = props;
-  const t = useText(medicationText);
+  const t = useText(medicationText, isGiven(regimen.medication));
   const words = useText(doseText);
   const [extra, setExtra] = useState<Dose>();
   const { id, name, personId } = regimen.medication;

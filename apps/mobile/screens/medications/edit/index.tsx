@@ -2,6 +2,7 @@ import { errors } from '@rare/core/contract/errors';
 import { medicationInput } from '@rare/core/contract/records/medication-forms';
 import { check } from '@rare/core/contract/validate';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { editedRegimen, isDoseUnused } from '@rare/core/rules/medications/medication-edits';
 import { currentSchedule, latestSchedule } from '@rare/core/rules/medications/regimen';
 import { openDoses } from '@rare/core/rules/medications/schedule';
@@ -41,7 +42,7 @@ function earlierDraftOf({ regimen, now }: MedicationProps): EarlierDraft<Medicat
 function EditForm(props: MedicationProps): ReactElement {
   const { regimen, stock, now } = props;
   const t = useText(medicationFormText);
-  const words = useText(medicationText);
+  const words = useText(medicationText, isGiven(regimen.medication));
   const listed = useListedPerson();
   const whose = useWhose();
   const stored = valuesOf(regimen, now);
@@ -54,7 +55,7 @@ function EditForm(props: MedicationProps): ReactElement {
     draft: `medication:${regimen.medication.id}`,
     earlierDraft: earlierDraftOf(props),
     stored,
-    describe: useDescriptions(),
+    describe: useDescriptions(isGiven(regimen.medication)),
     toInput,
     async onSubmit(input, { doseText }) {
       if (doseText.trim() !== '' && isDoseUnused(input, currentSchedule(regimen, dayOf(now))))

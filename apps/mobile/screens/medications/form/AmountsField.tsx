@@ -12,12 +12,13 @@ export interface TimesProps {
   form: Pick<Form<TimesValues & { doseText: string }>, 'values' | 'set' | 'errorAt'>;
   /** The medicine's stock is tracked, so an amount also says how much of it is used. */
   counted: boolean;
+  given: boolean;
 }
 
 /** Morning 10 mg, evening 5 mg. It opens on request, once there are two times. */
-export function AmountsField({ form, counted }: TimesProps): ReactElement | null {
+export function AmountsField({ form, counted, given }: TimesProps): ReactElement | null {
   const t = useText(medicationFormText);
-  const words = useText(medicationText);
+  const words = useText(medicationText, given);
   const { times, varies, doseText } = form.values;
   if (times.length < 2 && !varies) return null;
   const rows = times.map((time, index) => ({

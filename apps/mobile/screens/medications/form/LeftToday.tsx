@@ -1,3 +1,4 @@
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import { nextDose } from '@rare/core/rules/medications/schedule';
 import { todaysDoses } from '@rare/core/rules/medications/today';
@@ -12,7 +13,7 @@ import { useDoseWords } from '../../doses/use-dose-words';
 
 /** What saving would leave of today, so that a change holds no surprise. */
 export function LeftToday({ regimen, now }: { regimen: Regimen; now: Date }): ReactElement {
-  const t = useText(medicationFormText);
+  const t = useText(medicationFormText, isGiven(regimen.medication));
   const formats = useFormats();
   const words = useDoseWords();
   const left = todaysDoses([regimen], now).filter(({ state }) => state === 'open');

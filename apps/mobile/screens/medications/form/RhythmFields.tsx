@@ -1,3 +1,4 @@
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { ReactElement } from 'react';
 import type { Form } from '../../../lib/forms/use-form';
 import { WEEK_ORDER, wordWeekday } from '../../../lib/i18n/rhythms';
@@ -23,7 +24,7 @@ interface Props {
 
 /** "Every day" in one line. Any other rhythm opens its own fields. */
 export function RhythmFields({ form, nextOn }: Props): ReactElement {
-  const t = useText(medicationFormText);
+  const t = useText(medicationFormText, isGiven(form.values));
   const language = useLanguage();
   const { rhythm } = form.values;
   const types = TYPES.map((value) => ({ value, label: t(`rhythm.${value}`) }));

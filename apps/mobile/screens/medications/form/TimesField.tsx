@@ -1,18 +1,52 @@
 import { MAX_TIMES_PER_DAY } from '@rare/core/contract/records/medications';
+import { HOURLY_GAPS, MEAL_TIMES, timesEvery } from '@rare/core/rules/medications/usual-times';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { medicationFormText } from '../../../locales/medication-form';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Field } from '../../common/forms/Field';
 import { Column, Inline } from '../../common/basics/layout';
+import { Chips } from '../../common/forms/Chips';
 import { WhenInput } from '../../common/forms/WhenInput';
 import { AmountsField, type TimesProps } from './AmountsField';
+import { NO_AMOUNT } from './times-values';
 
 /** Each added time is the likeliest that is still free. */
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00', '10:00'];
 
-export function TimesField({ form, counted }: TimesProps): ReactElement {
+/** The usual sets of times, one tap each. A gap is counted from the first time. */
+function QuickTimes({ form }: Pick<TimesProps, 'form'>): ReactElement {
   const t = useText(medicationFormText);
+  const { times, amounts } = form.values;
+  const meals = Object.keys(MEAL_TIMES) as (keyof typeof MEAL_TIMES)[];
+  const options = [
+    ...meals.map((name) => ({ label: t(`quick.${name}`), value: MEAL_TIMES[name].join() })),
+    ...HOURLY_GAPS.map((count) => ({
+      label: t('everyHours', { count }),
+      value: timesEvery(count, times[0] || '08:00').join(),
+    })),
+  ];
+  const fill = (chosen: string): void => {
+    const filled = chosen.split(',');
+    form.set({
+      times: filled,
+      amounts: filled.map((time) => amounts[times.indexOf(time)] ?? NO_AMOUNT),
+    });
+  };
+  return (
+    <Chips
+      hideLabel
+      label={t('quickTimes')}
+      options={options}
+      value={times.join()}
+      onChange={fill}
+    />
+  );
+}
+
+export function TimesField({ quick, ...props }: TimesProps & { quick?: boolean }): ReactElement {
+  const { form, given } = props;
+  const t = useText(medicationFormText, given);
   const { times: value, amounts } = form.values;
   // Rows are made anew after a removal, so that a double tap does not remove the one that moved up.
   const [removals, setRemovals] = useState(0);
@@ -30,6 +64,7 @@ export function TimesField({ form, counted }: TimesProps): ReactElement {
   return (
     <>
       <Field label={t('times')} error={error}>
+        {quick && <QuickTimes form={form} />}
         <Inline wrap>
           {value.map((time, index) => (
             <Inline
@@ -63,7 +98,7 @@ export function TimesField({ form, counted }: TimesProps): ReactElement {
           )}
         </Inline>
       </Field>
-      <AmountsField form={form} counted={counted} />
+      <AmountsField {...props} />
     </>
   );
 }

@@ -9,8 +9,8 @@ import { describeTimes } from './times-values';
 import type { MedicationValues } from './values';
 
 /** How the form's fields read where another device has changed one that was typed in. */
-export function useDescriptions(): Descriptions<MedicationValues> {
-  const t = useText(medicationFormText);
+export function useDescriptions(given: boolean): Descriptions<MedicationValues> {
+  const t = useText(medicationFormText, given);
   const words = useText(medicationText);
   const formats = useFormats();
   const language = useLanguage();
@@ -21,6 +21,8 @@ export function useDescriptions(): Descriptions<MedicationValues> {
     medicine: [t('medicine'), ({ name }) => name],
     doseText: t('dose'),
     unitsPerDose: words('unitsPerDose'),
+    route: [t('route'), (route) => t(`route.${route}`)],
+    instructions: t('instructions'),
     hospitalName: t('hospital'),
     rhythm: [t('howOften'), (type) => t(`rhythm.${type}`)],
     days: [t('weekdays'), (days) => wordRhythm({ type: 'weekdays', days }, language)],

@@ -1,13 +1,19 @@
-import type { Interval, Rhythm } from '@rare/core/contract/records/medications';
+import type { Interval, Rhythm, Route } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
 import { keptAnchor } from '@rare/core/rules/medications/medication-edits';
 import { currentSchedule, type Regimen } from '@rare/core/rules/medications/regimen';
 import { readNumber } from '@rare/core/rules/text/numbers';
+import { isBlank } from '@rare/core/rules/text/text';
 import type { MedicineChoice } from '../../catalogues/MedicineField';
 import { timesInput, timesValues, usualAmount, type TimesValues } from './times-values';
 
+export interface Directions {
+  route: Route;
+  instructions: string;
+}
+
 /** The form as typed. Each rhythm keeps its fields while another is looked at. */
-export interface MedicationValues extends TimesValues {
+export interface MedicationValues extends TimesValues, Directions {
   personId: string | null;
   medicine: MedicineChoice;
   doseText: string;
@@ -36,6 +42,8 @@ export function blankValues(personId: string | null, today: string): MedicationV
     personId,
     medicine: { name: '', catalogueId: null },
     doseText: '',
+    route: 'oral',
+    instructions: '',
     hospitalName: '',
     rhythm: 'daily',
     days: [],
@@ -78,6 +86,8 @@ export function valuesOf(regimen: Regimen, now: Date): MedicationValues {
   return {
     ...blankValues(personId, schedule.startDate),
     medicine: { name, catalogueId },
+    route: regimen.medication.route ?? 'oral',
+    instructions: regimen.medication.instructions ?? '',
     hospitalName: hospitalName ?? '',
     doseText: schedule.doseText,
     rhythm: schedule.rhythm.type,
@@ -136,6 +146,8 @@ export function toMedicationInput(values: MedicationValues, edited?: Edited): ob
   return {
     personId: values.personId,
     ...values.medicine,
+    route: values.route === 'oral' ? null : values.route,
+    instructions: isBlank(values.instructions) ? null : values.instructions,
     hospitalName: values.hospitalName,
     doseText,
     unitsPerDose: edited || values.tracksStock ? unitsPerDose : 1,

@@ -1,13 +1,14 @@
 import { errors } from '@rare/core/contract/errors';
-import { medicationInput } from '@rare/core/contract/records/medication-forms';
+import { prescriptionInput } from '@rare/core/contract/records/medication-forms';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import { isDoseUnused } from '@rare/core/rules/medications/medication-edits';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { dosesBetween } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { addMedication } from '../../../lib/records/medications';
+import { addMedications } from '../../../lib/records/medications';
 import {
   setActivePerson,
   useActivePersonId,
@@ -25,8 +26,9 @@ import { PersonChips } from '../../records/parts/PersonChips';
 import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
 import { MedicationFields } from '../form/MedicationFields';
-import { blankValues, toMedicationInput } from '../form/values';
 import { EarlierDoses } from './EarlierDoses';
+import { MoreMedicines, TimesByMedicine } from './MoreMedicines';
+import { blankPrescription, toPrescriptionInput, withSkipsKept } from './prescription';
 
 function NewMedicationForm(): ReactElement {
   const t = useText(medicationText);
@@ -38,32 +40,43 @@ function NewMedicationForm(): ReactElement {
     void askForReminders();
     savedAndGoBack();
   };
-  const form = useForm({
-    schema: medicationInput,
+  const typed = useForm({
+    schema: prescriptionInput,
     draft: `new-medication:${personId ?? 'me'}`,
     earlierDraft: {
       name: 'medication',
       read: (kept) => (listed(kept.personId) === personId ? kept : undefined),
     },
-    initialValues: blankValues(personId, dayOf(new Date())),
-    toInput: (values) => toMedicationInput({ ...values, personId: listed(values.personId) }),
-    async onSubmit(input, { doseText }) {
+    initialValues: blankPrescription(personId, dayOf(new Date())),
+    toInput: (values) => toPrescriptionInput({ ...values, personId: listed(values.personId) }),
+    async onSubmit({ more, ...input }, { doseText }) {
       if (doseText.trim() !== '' && isDoseUnused(input))
         throw errors.invalid_input({ doseText: 'dose_unused' });
-      const regimen = await addMedication(input);
+      const regimens = await addMedications([input, ...more.flatMap((one) => one ?? [])]);
       setActivePerson(input.personId);
       const now = new Date();
-      const today = regimen.medication.enteredOn;
-      const passed = dosesBetween([regimen], today, today, now).filter(({ dueAt }) => dueAt < now);
+      const today = dayOf(now);
+      const passed = dosesBetween(regimens, today, today, now).filter(({ dueAt }) => dueAt < now);
       if (passed.length > 0) setEarlier(passed);
       else finish();
     },
   });
+  const form: typeof typed = {
+    ...typed,
+    set: (change) => typed.set(withSkipsKept(typed.values, change)),
+  };
+  const words = useText(medicationText, isGiven(form.values));
   const amount = { grow: true, inputMode: 'decimal' } as const;
   return (
     <FormScreen title={t('add')} form={form}>
       <PersonChips {...form.field('personId')} />
-      <MedicationFields form={form} counted={form.values.tracksStock} />
+      <MedicationFields
+        quick
+        form={form}
+        counted={form.values.tracksStock}
+        underDose={<MoreMedicines form={form} />}
+        underTimes={<TimesByMedicine form={form} />}
+      />
       <Toggle
         kind="checkbox"
         label={t('trackStock')}
@@ -81,7 +94,7 @@ function NewMedicationForm(): ReactElement {
           <TextField
             {...amount}
             label={t('unitsPerDose')}
-            hint={t('unitsHint')}
+            hint={words('unitsHint')}
             {...form.field('unitsPerDose')}
           />
         </Inline>

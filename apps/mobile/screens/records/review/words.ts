@@ -1,11 +1,13 @@
 import { day, instant } from '@rare/core/contract/fields';
 import { filingOf, type RecordKind } from '@rare/core/contract/records/kinds';
+import { ROUTES } from '@rare/core/contract/records/medications';
 import { fieldOfCell, type Body } from '@rare/core/rules/records/cells';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { useWhose } from '../../../lib/records/people';
 import type { Subject } from '../../../lib/records/review';
 import { commonText } from '../../../locales/common';
+import { medicationFormText } from '../../../locales/medication-form';
 import { peopleText } from '../../../locales/people';
 import { reviewText } from '../../../locales/review';
 import { syncText } from '../../../locales/sync';
@@ -50,6 +52,8 @@ export function useRecordWords(): RecordWords {
     }
     if (cell === 'leadTimes' && (value === '1h' || value === '1d')) return visits(value);
     if (cell === 'state' && (value === 'taken' || value === 'skipped')) return t(value);
+    const route = cell === 'route' && ROUTES.find((known) => known === value);
+    if (route) return medicationFormText.in(language)(`route.${route}`);
     return wordTime(value) ?? String(value);
   };
 

@@ -1,6 +1,6 @@
 // What the medication screens ask for, built from the same fields as the records they become.
 import * as z from 'zod';
-import { day, instant } from '../fields';
+import { day, instant, optionalText } from '../fields';
 import { doseLog, doseText, endsAfterStart, medication, rhythm } from './medications';
 import { amount, MAX_TIMES_PER_DAY, stockUnits, times, unitsPerDose } from './medications';
 
@@ -16,6 +16,8 @@ export const medicationInput = medication
     leastGapMinutes: true,
     mostIn24Hours: true,
     mustNotMiss: true,
+    route: true,
+    instructions: true,
   })
   .extend({
     doseText,
@@ -34,8 +36,23 @@ export const medicationInput = medication
   });
 export type MedicationInput = z.infer<typeof medicationInput>;
 
+export const MAX_MORE_MEDICINES = 11;
+
+/** A medicine, and the others of its prescription. Null is a row that was left empty. */
+export const prescriptionInput = medicationInput.safeExtend({
+  more: z.array(medicationInput.nullable()).max(MAX_MORE_MEDICINES),
+});
+
+/** What was really given. A null amount is the one that was due. */
+export const doseDetails = doseLog.pick({ note: true, lot: true, site: true }).extend({
+  doseText: optionalText(100),
+  units: unitsPerDose.nullable(),
+});
+export type DoseDetails = z.infer<typeof doseDetails>;
+
 export const outcomeInput = doseLog.pick({ state: true, reason: true }).extend({
   at: instant.refine((at) => Date.parse(at) <= Date.now(), 'in_future'),
+  details: doseDetails.optional(),
 });
 
 export const stepInput = z.object({

@@ -84,6 +84,7 @@ export const times = z
 
 /** What one time of day takes in place of the medicine's usual dose. */
 export const amount = z.object({ doseText, unitsPerDose: unitsPerDose.default(1) });
+export type Amount = z.infer<typeof amount>;
 
 /** A slot keeps its name when its time moves, so a logged dose is not offered again. */
 export const slot = z.object({

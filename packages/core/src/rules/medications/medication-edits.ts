@@ -67,12 +67,20 @@ function planOf(input: MedicationInput, before?: Plan): Omit<Plan, 'state' | 'st
 
 type Details = Omit<Saved<'medication'>, 'id' | 'enteredOn' | 'refillLeadDays'>;
 
+const OPTIONS = [
+  'leastGapMinutes',
+  'mostIn24Hours',
+  'mustNotMiss',
+  'route',
+  'instructions',
+] as const;
+
 /** What the form says of the medication itself. An option that was never set stays unset. */
 function detailsOf(input: MedicationInput, before: Partial<Details> = {}): Details {
   const { personId, catalogueId, name, hospitalName } = input;
-  const options = (['leastGapMinutes', 'mostIn24Hours', 'mustNotMiss'] as const)
-    .filter((option) => input[option] !== undefined && (input[option] || before[option]))
-    .map((option) => [option, input[option]]);
+  const options = OPTIONS.filter(
+    (option) => input[option] !== undefined && (input[option] || before[option]),
+  ).map((option) => [option, input[option]]);
   return { personId, catalogueId, name, hospitalName, ...Object.fromEntries(options) };
 }
 

@@ -17,6 +17,8 @@ export interface Regimen<Medication = Saved<'medication'>, Resolved = Version> {
   schedules: [Resolved, ...Resolved[]];
   /** The logs of the days in question, and the last taken dose before them. */
   logs: DoseLog[];
+  /** When its stock was first counted. Only a medication whose amount has changed needs it. */
+  firstCountAt?: string;
 }
 
 export type RegimenStatus = Schedule['state'] | 'upcoming' | 'ended';

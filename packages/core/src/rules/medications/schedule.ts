@@ -1,5 +1,7 @@
+import type { DoseDetails } from '../../contract/records/medication-forms';
 import {
   doseId,
+  type Amount,
   type DoseKey,
   type DoseLog,
   type Route,
@@ -15,6 +17,7 @@ import {
   shiftDay,
   timeOf,
 } from '../local-time';
+import { unitsFor, whatWasGiven } from './given';
 import { latestSchedule, minutesOf, scheduleAt, scheduleOn, type Regimen } from './regimen';
 import { isDoseDay } from './rhythm';
 
@@ -119,16 +122,31 @@ function doseOf(
   };
 }
 
+const amountIn = (version: Schedule, { slot }: Dose): Amount =>
+  version.slots.find((one) => one.slot === slot)?.amount ?? version;
+
+/** Nobody was asked what an amount uses that was given up before the first count. */
+function unitsBeforeCount({ schedules, firstCountAt }: Regimen, dose: Dose): number | undefined {
+  if (!firstCountAt || dose.dueAt >= new Date(firstCountAt)) return undefined;
+  const first = schedules.reduce((found, next) => (next.changedAt <= firstCountAt ? next : found));
+  const counted = amountIn(scheduleOn(first, dayOf(new Date(firstCountAt))), dose);
+  const since = schedules.slice(schedules.indexOf(first) + 1).map((one) => amountIn(one, dose));
+  const wasAsked = [counted, ...since].some(({ doseText }) => doseText === dose.doseText);
+  return wasAsked ? undefined : unitsFor(dose.doseText, counted);
+}
+
 /**
  * What an earlier dose uses of the stock. The member says that of an amount, often only when they
  * first count, so the last word on that amount holds for doses from before it too.
  */
-function unitsOf({ schedules }: Regimen, dose: Dose): number {
+function unitsOf(regimen: Regimen, dose: Dose): number {
+  const { schedules } = regimen;
+  const inProportion = unitsBeforeCount(regimen, dose);
+  if (inProportion) return inProportion;
   for (let index = schedules.length - 1; index > 0; index--) {
     const version = schedules[index];
     if (!version || version.fromDate < dose.date) break;
-    const own = version.slots.find(({ slot }) => slot === dose.slot)?.amount;
-    const { doseText, unitsPerDose } = own ?? version;
+    const { doseText, unitsPerDose } = amountIn(version, dose);
     if (doseText === dose.doseText) return unitsPerDose;
   }
   return dose.units;
@@ -150,8 +168,9 @@ function sinceLastChange(regimen: Regimen, dose: Dose, now: Date): Dose {
 
 function unloggedDose(regimen: Regimen, date: string, slot: string, due: Planned, now: Date): Dose {
   const dose = doseOf(regimen, { date, slot }, due, null, now);
+  dose.units = unitsOf(regimen, dose);
   if (regimen.schedules.length === 1 || date > latestSchedule(regimen).fromDate) return dose;
-  return sinceLastChange(regimen, { ...dose, units: unitsOf(regimen, dose) }, now);
+  return sinceLastChange(regimen, dose, now);
 }
 
 /** Of two logs of one dose, a taken one leads on every device, and then the earlier. */
@@ -245,11 +264,16 @@ export interface DoseOutcome {
   state: DoseLog['state'];
   at: Date;
   reason?: string | null;
+  /** Without them, a corrected log keeps its own. */
+  details?: DoseDetails;
+  /** The symptom entry that it is given for. */
+  entryId?: string;
 }
 
 /** The log of a dose. Taking the 23:30 dose at 00:20 does not make it a day late. */
-export function logOf(dose: Dose, { state, at, reason }: DoseOutcome): DoseLog {
-  const { medicationId, date, slot, time, doseText, units, asNeeded } = dose;
+export function logOf(dose: Dose, outcome: DoseOutcome): DoseLog {
+  const { state, at, reason, details, entryId = dose.log?.entryId } = outcome;
+  const { medicationId, date, slot, time, asNeeded } = dose;
   const isLate = dayOf(at) > date && at.getTime() - dose.dueAt.getTime() >= MISSED_AFTER_MS;
   return {
     medicationId,
@@ -259,10 +283,10 @@ export function logOf(dose: Dose, { state, at, reason }: DoseOutcome): DoseLog {
     at: at.toISOString(),
     reason: state === 'skipped' ? (reason ?? null) : null,
     time,
-    doseText,
-    units,
+    ...whatWasGiven(dose, state, details),
     asNeeded,
     lateOn: state === 'taken' && isLate ? dayOf(at) : null,
+    ...(entryId && { entryId }),
   };
 }
 
