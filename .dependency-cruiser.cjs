@@ -40,6 +40,12 @@ module.exports = {
       to: { path: '^apps/api/src/modules/.+\\.(tables|routes)\\.ts$', pathNot: '/modules/$1/' },
     },
     {
+      name: 'services-know-no-feature',
+      severity: 'error',
+      from: { path: '^apps/api/src/services/', pathNot: TESTS },
+      to: { path: '^apps/api/src/modules/' },
+    },
+    {
       name: 'routes-call-services',
       severity: 'error',
       from: { path: '\\.routes\\.ts$' },

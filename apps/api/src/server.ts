@@ -5,6 +5,7 @@ import type { Duplex } from 'node:stream';
 import { createApp, messageClasses } from './app';
 import { OperatorError, type Config } from './config/env';
 import type { Context } from './context';
+import { sendChanges } from './modules/changes/changes.service';
 import { startRelay } from './services/relay';
 import { storage } from './services/storage';
 import { attachSockets } from './sockets';
@@ -58,6 +59,7 @@ export async function listen(ctx: Context): Promise<() => Promise<void>> {
     ];
     // A client that keeps its connection busy would otherwise be served until the deadline.
     server.prependListener('request', (_request, reply) => reply.setHeader('Connection', 'close'));
+    sendChanges(ctx);
     relay?.stopReconnecting();
     await ctx.realtime.io.close();
     await relay?.flush();

@@ -10,13 +10,15 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/account/device-name')).keepDeviceNamed,
   async () => (await import('../lib/sync/service')).startSync,
   async () => (await import('../lib/reminders/service')).startReminders,
-  async () => (await import('../lib/queries/withdrawn-shares')).watchWithdrawnShares,
-  async () => (await import('../lib/realtime/service')).startRealtime,
-  async () => (await import('../lib/queries/memberships')).watchMemberships,
-  async () => (await import('../lib/queries/when-idle')).tendCopiesWhenIdle,
 ];
 
-/** These run for a guest too. */
+/** These run for a guest too, and start again for each account. */
+const VIEWER_SERVICES: (() => Promise<() => () => void>)[] = [
+  async () => (await import('../lib/queries/service')).followChanges,
+  async () => (await import('../lib/realtime/service')).startRealtime,
+];
+
+/** These run once, whoever is signed in. */
 const DEVICE_SERVICES: (() => Promise<() => () => void>)[] = [
   async () => (await import('../lib/account/sign-out')).finishSignOuts,
   async () => (await import('../lib/account/leftovers')).watchLeftovers,
@@ -50,6 +52,11 @@ export function useAccountServices(onScreen: boolean): void {
     const stops = DEVICE_SERVICES.map(startWhenLoaded);
     return () => stops.forEach((stop) => stop());
   }, [onScreen]);
+  useEffect(() => {
+    if (!onScreen) return undefined;
+    const stops = VIEWER_SERVICES.map(startWhenLoaded);
+    return () => stops.forEach((stop) => stop());
+  }, [onScreen, accountId]);
   useEffect(() => {
     if (!onScreen || !accountId) return undefined;
     const stops = SERVICES.map((load) =>

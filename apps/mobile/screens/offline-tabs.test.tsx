@@ -9,7 +9,7 @@ import ContentScreen from './content/list';
 import NotificationsScreen from './notifications/center';
 import TrialsScreen from './trials/list';
 import { answer, pageOf, show, signIn } from '../testing/app';
-import { refreshOfflineCopies } from '../lib/queries/offline-copies';
+import { keepTabsOffline } from '../lib/queries/offline-copies';
 
 test.each([
   ['Content', ContentScreen, articleRoutes.list, /^No articles/],
@@ -19,7 +19,7 @@ test.each([
 ])('%s finds the copy that was fetched ahead of it', async (_, Screen, route, emptyList) => {
   const { id } = await signIn();
   answer(route, pageOf());
-  await refreshOfflineCopies(id);
+  await keepTabsOffline(id);
   answer(route, () => Promise.reject(errors.unreachable()));
   show(<Screen />);
   await screen.findByText('Offline');

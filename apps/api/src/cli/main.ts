@@ -7,6 +7,7 @@ import { OperatorError, readConfig } from '../config/env';
 import { outageOf } from '../config/outage';
 import type { Context } from '../context';
 import { FolderInUse } from '../db/lock';
+import { sendChanges } from '../modules/changes/changes.service';
 import { openContext } from '../open-context';
 import { startSending } from '../services/relay';
 import { sendCommand } from './control';
@@ -47,6 +48,7 @@ async function main(args: string[]): Promise<void> {
       serverMayRunIt && (await sendCommand(config.DATA_DIR, { args, cwd }, terminal.print));
     if (!ran) throw error;
   } finally {
+    if (ctx) sendChanges(ctx);
     await stopSending?.();
     await ctx?.driver.close();
   }

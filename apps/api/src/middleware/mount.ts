@@ -1,11 +1,13 @@
 import { errors, hasCode } from '@rare/core/contract/errors';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import type { Access, Route } from '@rare/core/contract/route';
+import { changesOf } from '@rare/core/contract/subjects';
 import { validated } from '@rare/core/contract/validate';
 import { Router, type Request } from 'express';
 import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
+import { outdate } from '../modules/changes/changes.service';
 import { journalChanges } from '../modules/erasures/journal.service';
 import { requireSpace } from '../modules/system/space.service';
 import { consume, consumeOverall, networkOf, refund } from '../services/rate-limit';
@@ -69,9 +71,12 @@ export function mountRoutes(ctx: Context): Router {
           const params = route.params && validated(route.params, req.params);
           const query = route.query && validated(route.query, withoutBlanks(req.query));
           await requireSpace(ctx, route, viewer);
-          return readBody(req, res, (received) =>
-            run(ctx, { ...received, params, query, viewer, req, res } as never),
-          );
+          return readBody(req, res, async (received) => {
+            const input = { ...received, params, query, viewer, req, res };
+            const result = await run(ctx, input as never);
+            if (route.method !== 'GET') await outdate(ctx, ...changesOf(route, input, viewer?.id));
+            return result;
+          });
         });
         // A push journals its own deletions, so that the busiest route pays nothing for this.
         if (route.method !== 'GET' && route !== syncRoutes.push) await journalChanges(ctx);

@@ -3,6 +3,7 @@ import { accountsModule } from './accounts/accounts.routes';
 import { articlesModule } from './articles/articles.routes';
 import { associationsModule } from './associations/associations.routes';
 import { cataloguesModule } from './catalogues/catalogues.routes';
+import { changesModule } from './changes/changes.routes';
 import { diseasesModule } from './diseases/diseases.routes';
 import { erasuresModule } from './erasures/erasures.routes';
 import { genesModule } from './genes/genes.routes';
@@ -27,6 +28,7 @@ export const modules: readonly Module[] = [
   cataloguesModule,
   diseasesModule,
   accountsModule,
+  changesModule,
   medicinesModule,
   hospitalsModule,
   uploadsModule,

@@ -6,7 +6,7 @@ const GATHER_MS = 200;
 
 type Told = [room: string, event: string, payload: object];
 
-/** Rooms are `user:<id>`, `session:<id>`, and those that modules declare. */
+/** Rooms are `user:<id>`, `session:<id>`, the audiences of changes, and those that modules declare. */
 export interface Realtime {
   io: Server;
   emit(rooms: string[], event: string, payload: object): void;
@@ -15,6 +15,8 @@ export interface Realtime {
    * other processes get one message for many, since each costs a commit in the database.
    */
   emitOften(room: string, event: string, payload: object): void;
+  /** Many events as one message to the other processes. It does not wait for a commit. */
+  emitTogether(all: Told[]): void;
   /** Takes a member's sockets out of a room that they may no longer hear. */
   evict(userId: string, room: string): void;
   /** Closes every socket in these rooms. */
@@ -39,10 +41,13 @@ export function createRealtime(afterCommit: (effect: () => unknown) => void): Re
   const emitHere = ([room, event, payload]: Told): unknown =>
     io.local.to(room).emit(event, payload);
   const gathered = new Map<string, Told>();
+  const sendToPeers = (all: Told[]): void => {
+    // After a stop there is no connection to send on.
+    if (io.sockets.adapter instanceof PostgresAdapter && io.httpServer?.listening !== false)
+      io.serverSideEmit(GATHERED_EVENT, all);
+  };
   const sendGathered = (): void => {
-    // After a stop there is no connection to send on. Devices poll as well.
-    if (io.httpServer?.listening !== false)
-      io.serverSideEmit(GATHERED_EVENT, [...gathered.values()]);
+    sendToPeers([...gathered.values()]);
     gathered.clear();
   };
   io.on(GATHERED_EVENT, (all: Told[]) => all.forEach(emitHere));
@@ -55,6 +60,10 @@ export function createRealtime(afterCommit: (effect: () => unknown) => void): Re
         if (gathered.size === 0) setTimeout(sendGathered, GATHER_MS).unref();
         gathered.set(`${room} ${event}`, [room, event, payload]);
       }),
+    emitTogether(all) {
+      all.forEach(emitHere);
+      sendToPeers(all);
+    },
     emit: (rooms, event, payload) => inRooms(rooms, () => io.to(rooms).emit(event, payload)),
     evict: (userId, room) => afterCommit(() => io.in(`user:${userId}`).socketsLeave(room)),
     disconnect: (rooms) => inRooms(rooms, () => io.in(rooms).disconnectSockets(true)),

@@ -1,8 +1,8 @@
 import { id } from '@rare/core/contract/fields';
+import type { Audience } from '@rare/core/contract/subjects';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Socket } from 'socket.io';
 import type { Context, Viewer } from '../context';
-import { viewerOfSession } from '../modules/accounts/sessions.service';
 
 /** Passes between processes, and never to a client. */
 export const RECHECK_EVENT = 'rooms:recheck';
@@ -16,9 +16,16 @@ interface RoomListener {
   room: string;
 }
 
-/** The rooms that each of a member's sockets is in from the start. */
-export function ownRooms(viewer: Viewer): string[] {
-  return [`user:${viewer.id}`, `session:${viewer.sessionId}`];
+/** Whose changes a viewer is told of. Each is a room. */
+export function audiencesOf(viewer: Viewer | null): Audience[] {
+  if (!viewer?.onboarded) return ['everyone'];
+  return viewer.role === 'editor' ? ['everyone', 'members', 'editors'] : ['everyone', 'members'];
+}
+
+/** The rooms that a socket is in from the start. */
+export function ownRooms(viewer: Viewer | null): string[] {
+  const personal = viewer ? [`user:${viewer.id}`, `session:${viewer.sessionId}`] : [];
+  return [...personal, ...audiencesOf(viewer)];
 }
 
 /** Those of the listeners that their rooms' rules allow, by one statement for each kind and role. */
@@ -50,11 +57,9 @@ export async function mayJoin(ctx: Context, viewer: Viewer, room: string): Promi
 }
 
 /** Reads a socket's session again, and gives the rooms that it has asked into. */
-async function listenersOf(
-  ctx: Context,
-  socket: Socket,
-): Promise<(RoomListener & { socket: Socket })[]> {
-  const viewer = await viewerOfSession(ctx, socket.data.viewer.sessionId);
+async function listenersOf(socket: Socket): Promise<(RoomListener & { socket: Socket })[]> {
+  if (!socket.data.viewer) return [];
+  const viewer: Viewer | null = await socket.data.readViewer();
   if (!viewer) {
     socket.disconnect(true);
     return [];
@@ -75,13 +80,13 @@ export async function recheckHere(ctx: Context, rooms?: string[]): Promise<void>
     rooms?.flatMap((room) => [...(adapter.rooms.get(room) ?? [])]) ?? sockets.keys(),
   );
   const chosen = [...ids].flatMap((socketId) => sockets.get(socketId) ?? []);
-  const listeners = (await Promise.all(chosen.map((socket) => listenersOf(ctx, socket)))).flat();
+  const listeners = (await Promise.all(chosen.map((socket) => listenersOf(socket)))).flat();
   const allowed = await allowedAmong(ctx, listeners);
   for (const { socket, room } of listeners.filter((listener) => !allowed.has(listener))) {
     void socket.leave(room);
     // The room's own event may come too late, and the page must drop what it shows.
     const [kind, roomId] = room.split(':');
-    socket.emit(`${kind}:changed`, { [`${kind}Id`]: roomId });
+    if (roomId) socket.emit(`${kind}:changed`, { [`${kind}Id`]: roomId });
   }
 }
 

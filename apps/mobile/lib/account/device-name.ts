@@ -1,7 +1,6 @@
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { callAs } from '../api/call';
 import { onReconnect } from '../api/connection';
-import { reload } from '../queries/api-query';
 import { sharedRuns } from '../turns';
 import { currentMember, useSession } from './session';
 import { storedDevice } from './this-device';
@@ -11,10 +10,7 @@ const sendName = sharedRuns(async () => {
   const { name } = storedDevice.get();
   const member = currentMember();
   if (name === undefined || !member) return;
-  await callAs(member.id)(settingsRoutes.nameDevice, { body: { name } }).then(
-    () => reload(settingsRoutes.devices),
-    () => undefined,
-  );
+  await callAs(member.id)(settingsRoutes.nameDevice, { body: { name } }).catch(() => undefined);
 });
 
 /** Logs carry the name at once, offline too. */

@@ -1,7 +1,9 @@
 import { accountRoutes, type Profile } from '@rare/core/contract/account';
+import { CHANGES_EVENT, type Change } from '@rare/core/contract/subjects';
 import { callAs } from '../api/call';
 import { onReconnect } from '../api/connection';
 import { onForeground } from '../clock';
+import { onServerEvent } from '../realtime/rooms';
 import { setSession, useSession } from './session';
 
 /** Keeps a newer copy of the signed-in account's profile. */
@@ -17,6 +19,9 @@ export function keepProfileFresh(accountId: string): () => void {
     callAs(accountId)(accountRoutes.me).then(setProfile, () => undefined);
   };
   reload();
-  const stops = [onForeground(reload), onReconnect(reload)];
+  const hear = (changes?: Change[]): void => {
+    if (!changes || changes.some(({ subject }) => subject === 'account')) reload();
+  };
+  const stops = [onForeground(reload), onReconnect(reload), onServerEvent(CHANGES_EVENT, hear)];
   return () => stops.forEach((stop) => stop());
 }

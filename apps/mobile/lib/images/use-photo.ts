@@ -39,12 +39,12 @@ export function usePhoto(id: string, size: ImageSize): { uri?: string; failed: b
   return { uri: useAddressOf(data), failed: isError };
 }
 
-/** Keeps the thumbnails of `kept`, and photos on screen unless they are `gone`. Removes the rest. */
-export async function sweepPhotos(kept: string[], gone: string[]): Promise<void> {
-  const thumbnails = new Set(kept.map((id) => nameOf(id, 'thumbnail')));
-  const stillShown = (name: string): boolean =>
-    !gone.some((id) => name.startsWith(id)) &&
+/** Removes every photo but those on screen, and the thumbnails of those whose ids are in `held`. */
+export async function sweepPhotos(held: string): Promise<void> {
+  const idOf = (name: string): string => name.slice(0, name.lastIndexOf('-'));
+  const isWanted = (name: string): boolean =>
+    (name === nameOf(idOf(name), 'thumbnail') && held.includes(idOf(name))) ||
     queryClient.getQueryCache().find({ queryKey: [KEY, name], type: 'active' }) !== undefined;
   // What could not be removed now is tried again at the next contact.
-  await removePhotos((name) => !thumbnails.has(name) && !stillShown(name)).catch(() => undefined);
+  await removePhotos((name) => !isWanted(name)).catch(() => undefined);
 }

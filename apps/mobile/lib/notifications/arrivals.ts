@@ -7,7 +7,7 @@ import { currentMember } from '../account/session';
 import { callAs } from '../api/call';
 import { currentLanguage } from '../i18n/text';
 import { newId } from '../ids';
-import { reloadNotifications } from '../queries/notifications';
+import { outdate } from '../queries/outdate';
 import { onServerEvent } from '../realtime/rooms';
 import type { DeviceMessage } from '../reminders/message';
 import { reminderSettings } from '../reminders/settings';
@@ -78,7 +78,7 @@ export function followServerNotifications(accountId: string): () => void {
   // What fails offline is made up for when the socket reconnects, or at the next start.
   const ignore = (): void => undefined;
   const update = (): void => {
-    void reloadNotifications();
+    void outdate({ subject: 'notifications' });
     fetchArrivals().catch(ignore);
   };
   registerDevice(accountId).catch(ignore);

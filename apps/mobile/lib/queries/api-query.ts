@@ -1,14 +1,14 @@
-import { isStale } from '@rare/core/contract/errors';
 import type { Page } from '@rare/core/contract/page';
 import type { Route, RouteInput, RouteReply } from '@rare/core/contract/route';
 import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
+import { useConnection } from '../api/connection';
 import { queryClient } from './client';
 
 // Screens do not use these directly. Each resource has a module beside this one that names its
-// queries and its writes, and knows which replies a write outdates.
+// queries and its writes. What a write outdates is declared beside its route.
 
 interface Options {
   enabled?: boolean;
@@ -16,23 +16,24 @@ interface Options {
   persist?: boolean;
   /** Keeps showing the last result while the next input's is on its way. */
   keepPrevious?: boolean;
-  refetchInterval?: number | false;
   staleTime?: number;
 }
 
 export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;
 export type ListResult<Item> = UseInfiniteQueryResult<Item[]>;
 
-const AHEAD = { staleTime: 30 * MINUTE_MS, meta: { persist: true } };
-
 type Input = { query?: { q?: string } };
 const callLoosely = call as (route: Route, input: unknown) => Promise<never>;
 
 function optionsOf(route: Route, input: unknown, { persist, keepPrevious, ...rest }: Options) {
   const keptByDefault = route.access !== 'editor' && !(input as Input).query?.q;
-  const meta = { persist: persist ?? keptByDefault };
+  const shows = route.method === 'GET' ? route.shows : [];
+  const meta = { persist: persist ?? keptByDefault, shows };
   return { ...rest, meta, placeholderData: keepPrevious ? keepPreviousData : undefined };
 }
+
+const ahead = (route: Route): object =>
+  optionsOf(route, {}, { persist: true, staleTime: 30 * MINUTE_MS });
 
 const oneQuery = (route: Route, input: unknown) => ({
   queryKey: [route.path, 'one', input],
@@ -76,7 +77,7 @@ export function useApiList<R extends Route>(
 
 /** Fetches a reply ahead of its screen, unless the copy is recent. */
 export function keepReply<R extends Route>(route: R, input: RouteInput<R>): Promise<void> {
-  return queryClient.prefetchQuery({ ...oneQuery(route, input), ...AHEAD });
+  return queryClient.prefetchQuery({ ...oneQuery(route, input), ...ahead(route) });
 }
 
 /** The server's copy as it is now, which the screens that show it then follow. */
@@ -86,7 +87,8 @@ export async function refetchReply<R extends Route>(
 ): Promise<RouteReply<R>> {
   const { queryKey, queryFn } = oneQuery(route, input);
   const reply = await queryFn();
-  queryClient.setQueryData(queryKey, reply);
+  // A copy that no screen has asked for would have no subjects, and follow no change.
+  queryClient.setQueriesData({ queryKey, exact: true }, reply);
   return reply;
 }
 
@@ -98,67 +100,17 @@ export async function keepList<R extends Route>(
   const list = listQuery(route, input);
   // A list that is open keeps its own pages fresh, and its reader's place in them.
   if (!queryClient.getQueryCache().find({ queryKey: list.queryKey })?.isActive())
-    await queryClient.prefetchInfiniteQuery({ ...list, ...AHEAD, pages: 1 });
+    await queryClient.prefetchInfiniteQuery({ ...list, ...ahead(route), pages: 1 });
   const copy = queryClient.getQueryData<InfiniteData<Page<ItemOf<R>>>>(list.queryKey);
   return copy ? allItems(copy) : [];
 }
 
-/** The items of a paged route's cached replies, whatever their input. */
+/** The items of a paged route's cached replies, whatever their input, unless known to be outdated. */
 export function cachedItems<R extends Route>({ path }: R): ItemOf<R>[] {
   return queryClient
-    .getQueriesData<InfiniteData<Page<ItemOf<R>>>>({ queryKey: [path, 'list'] })
+    .getQueriesData<InfiniteData<Page<ItemOf<R>>>>({
+      queryKey: [path, 'list'],
+      predicate: ({ state }) => !state.isInvalidated || !useConnection.getState().online,
+    })
     .flatMap(([, list]) => (list ? allItems(list) : []));
-}
-
-/** The cached replies of any other route. */
-export function cachedReplies<R extends Route>({ path }: R): RouteReply<R>[] {
-  return queryClient
-    .getQueriesData<RouteReply<R>>({ queryKey: [path, 'one'] })
-    .flatMap(([, reply]) => (reply ? [reply] : []));
-}
-
-/** Marks every cached reply of these routes as outdated, and reloads those on screen. */
-export async function reload(...routes: Route[]): Promise<void> {
-  await Promise.all(routes.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
-}
-
-/** A write's reply, once the routes that it outdates have been reloaded. A stale one reloads too. */
-export async function reloadAfter<Reply>(write: Promise<Reply>, routes: Route[]): Promise<Reply> {
-  const reply = await write.catch(async (error: unknown) => {
-    if (isStale(error)) await reload(...routes);
-    throw error;
-  });
-  await reload(...routes);
-  return reply;
-}
-
-/** As `reload`, but the old copies are dropped at once, from the device too. */
-export async function discard(...routes: Route[]): Promise<void> {
-  await Promise.all(routes.map(({ path }) => queryClient.resetQueries({ queryKey: [path] })));
-}
-
-/** Changes every cached reply of a route in place, for an answer on screen before the server's. */
-export function patchReplies<R extends Route>(
-  route: R,
-  change: (reply: RouteReply<R>) => RouteReply<R>,
-): void {
-  queryClient.setQueriesData<RouteReply<R>>(
-    { queryKey: [route.path, 'one'] },
-    (reply) => reply && change(reply),
-  );
-}
-
-/** The same for each item of a paged route. Null removes the item. */
-export function patchItems<R extends Route>(
-  route: R,
-  change: (item: ItemOf<R>) => ItemOf<R> | null,
-): void {
-  const changePage = (page: Page<ItemOf<R>>): Page<ItemOf<R>> => ({
-    ...page,
-    items: page.items.map(change).filter((item) => item !== null),
-  });
-  queryClient.setQueriesData<InfiniteData<Page<ItemOf<R>>>>(
-    { queryKey: [route.path, 'list'] },
-    (list) => list && { ...list, pages: list.pages.map(changePage) },
-  );
 }

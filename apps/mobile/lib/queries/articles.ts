@@ -4,15 +4,7 @@ import type { ArticleStatus, ArticleSummary, GeneAssociations } from '@rare/core
 import type { Page } from '@rare/core/contract/page';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
-import {
-  patchReplies,
-  refetchReply,
-  discard,
-  reload,
-  useApiList,
-  useApiQuery,
-  type ListResult,
-} from './api-query';
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
 
 export function useArticles(query: {
   diseaseId?: string[];
@@ -42,20 +34,10 @@ export function refetchDeskArticle({ id }: { id: string }): Promise<Article> {
   return refetchReply(articleRoutes.open, { params: { id } });
 }
 
-async function outdateArticles(): Promise<void> {
-  await Promise.all([
-    discard(articleRoutes.get, articleRoutes.genes),
-    reload(articleRoutes.list, articleRoutes.desk),
-  ]);
-}
-
 export async function saveArticle(id: string, body: ArticleInput): Promise<void> {
-  const saved = await call(articleRoutes.save, { params: { id }, body });
-  patchReplies(articleRoutes.open, (cached) => (cached.id === id ? saved : cached));
-  await outdateArticles();
+  await call(articleRoutes.save, { params: { id }, body });
 }
 
 export async function removeArticle(id: string): Promise<void> {
   await call(articleRoutes.remove, { params: { id } });
-  await outdateArticles();
 }

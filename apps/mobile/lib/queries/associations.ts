@@ -1,24 +1,14 @@
-import { ASSOCIATION_CHANGED, associationRoutes } from '@rare/core/contract/associations';
+import { associationRoutes } from '@rare/core/contract/associations';
 import { associationRequestRoutes as requestRoutes } from '@rare/core/contract/associations';
-import type { Association, AssociationInput, Host } from '@rare/core/contract/associations';
+import type { Association, AssociationInput } from '@rare/core/contract/associations';
 import type { associationQuery, AssociationRequest } from '@rare/core/contract/associations';
 import type { AssociationSummary, requestInput } from '@rare/core/contract/associations';
 import { errors } from '@rare/core/contract/errors';
-import { noticeRoutes } from '@rare/core/contract/notices';
-import { programmeRoutes } from '@rare/core/contract/programmes';
-import { surveyRoutes } from '@rare/core/contract/surveys';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
-import { useRoom } from '../realtime/rooms';
-import {
-  reloadAfter,
-  refetchReply,
-  reload,
-  useApiList,
-  useApiQuery,
-  type ListResult,
-} from './api-query';
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
+import { outdate } from './outdate';
 
 export function useAssociations(
   query: z.input<typeof associationQuery>,
@@ -35,16 +25,8 @@ export function refetchAssociation({ id }: { id: string }): Promise<Association>
   return refetchReply(associationRoutes.get, { params: { id } });
 }
 
-/** Keeps an association's page and its lists current while a member has them open. */
-export function useLiveAssociation(host: Host | undefined): void {
-  useRoom(host?.myRole ? `association:${host.id}` : undefined, ASSOCIATION_CHANGED, () =>
-    reload(associationRoutes.get, noticeRoutes.list, surveyRoutes.list, programmeRoutes.list),
-  );
-}
-
 export async function editAssociation(id: string, body: AssociationInput): Promise<void> {
   await call(associationRoutes.edit, { params: { id }, body });
-  await reload(associationRoutes.get, associationRoutes.list);
 }
 
 export function useAssociationsWithEditors(): ListResult<AssociationSummary> {
@@ -56,9 +38,8 @@ export function useMyRequests(enabled = true): ListResult<AssociationRequest> {
 }
 
 export async function refetchRequest({ id }: { id: string }): Promise<AssociationRequest> {
-  const { items } = await reloadAfter(call(requestRoutes.mine, { query: { limit: 100 } }), [
-    requestRoutes.mine,
-  ]);
+  const { items } = await call(requestRoutes.mine, { query: { limit: 100 } });
+  await outdate({ subject: 'requests' });
   const request = items.find((one) => one.id === id);
   if (!request) throw errors.not_found();
   return request;
@@ -70,26 +51,19 @@ export function useWaitingRequests(): ListResult<AssociationRequest> {
 
 export async function askToRegister(body: z.output<typeof requestInput>): Promise<void> {
   await call(requestRoutes.ask, { body });
-  await reload(requestRoutes.mine);
 }
 
 export async function withdrawRequest(id: string): Promise<void> {
   await call(requestRoutes.withdraw, { params: { id } });
-  await reload(requestRoutes.mine);
 }
 
-const DECIDED = [requestRoutes.waiting, requestRoutes.mine, associationRoutes.list];
-
 export function approveRequest({ id, version }: AssociationRequest): Promise<unknown> {
-  return reloadAfter(call(requestRoutes.approve, { params: { id }, body: { version } }), DECIDED);
+  return call(requestRoutes.approve, { params: { id }, body: { version } });
 }
 
 export function declineRequest(
   { id, version }: AssociationRequest,
   reason: string,
 ): Promise<unknown> {
-  return reloadAfter(
-    call(requestRoutes.decline, { params: { id }, body: { reason, version } }),
-    DECIDED,
-  );
+  return call(requestRoutes.decline, { params: { id }, body: { reason, version } });
 }

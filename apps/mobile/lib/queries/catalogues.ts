@@ -2,7 +2,7 @@ import { catalogueRoutes } from '@rare/core/contract/catalogues';
 import type { CatalogueSource, Hospital, Medicine } from '@rare/core/contract/catalogues';
 import { diseaseRoutes, type DiseaseInput } from '@rare/core/contract/diseases';
 import { call } from '../api/call';
-import { reload, useApiList, type ListResult } from './api-query';
+import { useApiList, type ListResult } from './api-query';
 
 const SUGGESTIONS = 5;
 
@@ -23,5 +23,4 @@ export function useCatalogueSources(): ListResult<CatalogueSource> {
 
 export async function saveDisease(id: string, body: DiseaseInput): Promise<void> {
   await call(diseaseRoutes.save, { params: { id }, body });
-  await reload(diseaseRoutes.search, diseaseRoutes.facts);
 }

@@ -9,7 +9,7 @@ import { onForeground } from '../clock';
 import { accountKey, readStored, tryToStore, writeStored } from '../storage/stored';
 
 /** Raise it when a reply's shape changes, so that no screen meets an old copy. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 const MAX_CACHE_CHARACTERS = 1_500_000;
 const SAVE_DELAY_MS = 300;
 const NO_LONGER_YOURS = [403, 404, 410];
@@ -39,6 +39,14 @@ function saveWithinLimit(key: string, client: PersistedClient): void {
   if (!tryToStore(key, kept)) writeStored(key, undefined);
 }
 
+let pendingSave: (() => void) | undefined;
+
+/** Writes what is waiting to be written. */
+export function saveCopiesNow(): void {
+  pendingSave?.();
+  pendingSave = undefined;
+}
+
 /** Keeps one account's replies on the device for offline reading. Returns the way to stop. */
 function persistFor(accountId: string | undefined): () => void {
   const key = accountKey(accountId, 'replies');
@@ -46,7 +54,8 @@ function persistFor(accountId: string | undefined): () => void {
   const persister: Persister = {
     persistClient(client) {
       clearTimeout(timer);
-      timer = setTimeout(() => saveWithinLimit(key, client), SAVE_DELAY_MS);
+      pendingSave = () => saveWithinLimit(key, client);
+      timer = setTimeout(saveCopiesNow, SAVE_DELAY_MS);
     },
     restoreClient: () => readStored<PersistedClient>(key),
     removeClient: () => writeStored(key, undefined),
@@ -59,11 +68,11 @@ function persistFor(accountId: string | undefined): () => void {
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
     },
-    hydrateOptions: { defaultOptions: { queries: { meta: { persist: true } } } },
   });
   return () => {
     unsubscribe();
     clearTimeout(timer);
+    pendingSave = undefined;
   };
 }
 

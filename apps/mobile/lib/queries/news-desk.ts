@@ -4,15 +4,7 @@ import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
 import type { RouteInput, RouteReply } from '@rare/core/contract/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
-import {
-  patchReplies,
-  refetchReply,
-  reload,
-  useApiList,
-  useApiQuery,
-  type ListResult,
-} from './api-query';
-import { reloadNews } from './news';
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
 
 type Change = 'saveDraft' | 'publish' | 'unschedule' | 'correct' | 'retract';
 
@@ -32,23 +24,16 @@ export function useRevisions(id: string): ListResult<NewsRevision> {
   return useApiList(desk.revisions, { params: { id }, query: {} });
 }
 
-export async function changeSummary<Name extends Change>(
+export function changeSummary<Name extends Change>(
   name: Name,
   input: RouteInput<(typeof desk)[Name]>,
 ): Promise<DeskSummary> {
   // Every change replies alike, and the signature has tied the input to its route.
-  const summary = await call(desk[name] as typeof desk.unschedule, input as never);
-  patchReplies(desk.get, (cached) =>
-    cached.id === summary.id ? { ...cached, ...summary } : cached,
-  );
-  void reload(desk.list, desk.revisions);
-  if (name !== 'saveDraft') void Promise.all([reload(desk.coverage), reloadNews()]);
-  return summary;
+  return call(desk[name] as typeof desk.unschedule, input as never);
 }
 
 export async function deleteDraft(id: string, version: number): Promise<void> {
   await call(desk.deleteDraft, { params: { id }, body: { version } });
-  await reload(desk.list, desk.leads);
 }
 
 export function useLeads(status: LeadStatus): ListResult<Lead> {
@@ -57,13 +42,10 @@ export function useLeads(status: LeadStatus): ListResult<Lead> {
 
 export async function dismissLead(id: string, dismissed: boolean): Promise<void> {
   await call(desk.dismissLead, { params: { id }, body: { dismissed } });
-  await reload(desk.leads);
 }
 
-export async function startFromLead(id: string): Promise<DeskSummary> {
-  const draft = await call(desk.startFromLead, { params: { id } });
-  void reload(desk.leads, desk.list);
-  return draft;
+export function startFromLead(id: string): Promise<DeskSummary> {
+  return call(desk.startFromLead, { params: { id } });
 }
 
 export function useDeskCoverage(): UseQueryResult<DeskCoverage> {
@@ -72,5 +54,4 @@ export function useDeskCoverage(): UseQueryResult<DeskCoverage> {
 
 export async function switchNews(id: string, newsEnabled: boolean): Promise<void> {
   await call(desk.setEnabled, { params: { id }, body: { newsEnabled } });
-  await Promise.all([reload(desk.coverage), reloadNews()]);
 }

@@ -9,7 +9,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMember } from '../account/session';
 import { call } from '../api/call';
 import { currentLanguage } from '../i18n/text';
-import { patchItems, patchReplies, reload, useApiList, useApiQuery } from './api-query';
+import { useApiList, useApiQuery } from './api-query';
 import type { ListResult } from './api-query';
 
 /** The server's notifications, newest first. `{type: 'trial', limit: 3}` narrows them. */
@@ -23,28 +23,13 @@ export function useUnreadCount(): number {
   return useApiQuery(routes.unreadCount, {}, { enabled: useMember() !== null }).data?.count ?? 0;
 }
 
-export function reloadNotifications(): Promise<void> {
-  return reload(routes.list, routes.unreadCount);
-}
-
-function showAsRead(id?: string): void {
-  const now = new Date().toISOString();
-  patchItems(routes.list, (item) =>
-    id === undefined || item.id === id ? { ...item, readAt: item.readAt ?? now } : item,
-  );
-  patchReplies(routes.unreadCount, ({ count }) => ({ count: id ? Math.max(0, count - 1) : 0 }));
-}
-
-/** Never fails: if the server does not hear of it, the notification comes back as unread. */
+/** Never fails: if the server does not hear of it, the notification stays unread. */
 export async function markNotificationRead(id: string): Promise<void> {
-  showAsRead(id);
   await call(routes.markRead, { params: { id } }).catch(() => undefined);
-  await reloadNotifications();
 }
 
 export async function markAllNotificationsRead(): Promise<void> {
   await call(routes.markAllRead);
-  showAsRead();
 }
 
 export function useNotificationToggles(): UseQueryResult<NotificationToggles> {
@@ -53,7 +38,6 @@ export function useNotificationToggles(): UseQueryResult<NotificationToggles> {
 
 export async function setNotificationToggle(type: ServerType, enabled: boolean): Promise<void> {
   await call(routes.setToggle, { params: { type }, body: { enabled } });
-  patchReplies(routes.toggles, (toggles) => ({ ...toggles, [type]: enabled }));
 }
 
 export async function sendServerTest(): Promise<void> {

@@ -3,26 +3,13 @@ import { articleRoutes } from '@rare/core/contract/articles';
 import { associationRoutes } from '@rare/core/contract/associations';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
-import { MAX_CHECKED_POSTS, postKind, postRoutes } from '@rare/core/contract/posts';
+import { postKind, postRoutes } from '@rare/core/contract/posts';
 import { trialRoutes } from '@rare/core/contract/trials';
 import { currentMember } from '../account/session';
-import { callAs } from '../api/call';
 import { keepList, keepReply } from './api-query';
-import { cachedPosts, dropPosts } from './cached-posts';
 
 /** So many of a tab's first items are kept whole. */
 const OPENED = 5;
-
-async function dropGonePosts(accountId: string): Promise<void> {
-  const withText = cachedPosts().filter(({ status }) => status !== 'deleted');
-  const held = [...new Set(withText.map(({ id }) => id))];
-  const gone: string[] = [];
-  while (held.length > 0) {
-    const body = { ids: held.splice(0, MAX_CHECKED_POSTS) };
-    gone.push(...(await callAs(accountId)(postRoutes.gone, { body })).ids);
-  }
-  await dropPosts(gone);
-}
 
 // Each input is the one that its tab opens with, or the tab would not find the copy.
 const TABS: ((member: Profile) => Promise<unknown>)[] = [
@@ -59,9 +46,8 @@ const TABS: ((member: Profile) => Promise<unknown>)[] = [
   () => keepList(notificationRoutes.list, { query: {} }),
 ];
 
-/** Drops the posts that are gone, and fetches each tab's first page for offline reading. */
-export async function refreshOfflineCopies(accountId: string): Promise<void> {
-  await dropGonePosts(accountId);
+/** Fetches each tab's first page for offline reading. */
+export async function keepTabsOffline(accountId: string): Promise<void> {
   for (const keepTab of TABS) {
     const member = currentMember();
     if (member?.id === accountId) await keepTab(member);

@@ -8,22 +8,7 @@ import type * as z from 'zod';
 import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
-import {
-  refetchReply,
-  reload,
-  reloadAfter,
-  useApiList,
-  useApiQuery,
-  type ListResult,
-} from './api-query';
-
-/** What a write changes. */
-const OUTDATED = [
-  programmeRoutes.get,
-  programmeRoutes.list,
-  applicationRoutes.mine,
-  applicationRoutes.received,
-];
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
 
 export function useProgrammes(id: string, enabled: boolean): ListResult<ProgrammeSummary> {
   return useApiList(programmeRoutes.list, { params: { id }, query: {} }, { enabled });
@@ -54,35 +39,34 @@ export function publishProgramme(
   id: string,
   body: z.output<typeof newProgramme>,
 ): Promise<Programme> {
-  return reloadAfter(call(programmeRoutes.publish, { params: { id }, body }), OUTDATED);
+  return call(programmeRoutes.publish, { params: { id }, body });
 }
 
 export function editProgramme(id: string, body: z.output<typeof programmeInput>): Promise<unknown> {
-  return reloadAfter(call(programmeRoutes.edit, { params: { id }, body }), OUTDATED);
+  return call(programmeRoutes.edit, { params: { id }, body });
 }
 
 export async function removeProgramme(id: string): Promise<void> {
   await call(programmeRoutes.remove, { params: { id } });
-  await reload(programmeRoutes.list);
 }
 
 export function apply(id: string, body: z.output<typeof newApplication>): Promise<unknown> {
-  return reloadAfter(call(applicationRoutes.apply, { params: { id }, body }), OUTDATED);
+  return call(applicationRoutes.apply, { params: { id }, body });
 }
 
 export function editApplication(
   id: string,
   body: z.output<typeof applicationInput>,
 ): Promise<unknown> {
-  return reloadAfter(call(applicationRoutes.edit, { params: { id }, body }), OUTDATED);
+  return call(applicationRoutes.edit, { params: { id }, body });
 }
 
 export function withdrawApplication(id: string): Promise<unknown> {
-  return reloadAfter(call(applicationRoutes.withdraw, { params: { id } }), OUTDATED);
+  return call(applicationRoutes.withdraw, { params: { id } });
 }
 
 export function decide(id: string, body: z.output<typeof decisionInput>): Promise<unknown> {
-  return reloadAfter(call(applicationRoutes.decide, { params: { id }, body }), OUTDATED);
+  return call(applicationRoutes.decide, { params: { id }, body });
 }
 
 export async function exportApplications(id: string): Promise<void> {

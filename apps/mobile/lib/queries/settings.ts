@@ -20,8 +20,7 @@ import { removeFromDevice } from '../account/sign-out';
 import { call } from '../api/call';
 import { shareFile } from '../files/share-file';
 import { setPreferences } from '../preferences';
-import { reload, useApiList, useApiQuery, type ListResult } from './api-query';
-import { queryClient } from './client';
+import { useApiList, useApiQuery, type ListResult } from './api-query';
 
 export async function onboard(body: z.input<typeof onboardingInput>): Promise<void> {
   setProfile(await call(accountRoutes.onboard, { body }));
@@ -39,8 +38,6 @@ export async function refetchProfile(): Promise<Profile> {
 
 export async function changeProfile(body: z.input<typeof profileChange>): Promise<void> {
   setProfile(await call(settingsRoutes.changeProfile, { body }));
-  // Nearly every list depends on the member's diseases or shows their nickname.
-  void queryClient.invalidateQueries();
 }
 
 /** The server's copy chooses the language of mail only, so a failure to send it is let go. */
@@ -55,7 +52,6 @@ export function changeLanguage(language: Language): void {
 
 export async function changeEmail(body: z.input<typeof emailChange>): Promise<void> {
   setProfile(await call(settingsRoutes.changeEmail, { body }));
-  await reload(mailRoutes.status);
 }
 
 export async function changePassword(body: z.input<typeof passwordChange>): Promise<void> {
@@ -88,7 +84,6 @@ export function useDevices(): ListResult<Device> {
 
 export async function signOutDevice(id: string): Promise<void> {
   await call(settingsRoutes.signOutDevice, { params: { id } });
-  await reload(settingsRoutes.devices);
 }
 
 export function useConsents(): ListResult<Consent> {

@@ -6,17 +6,7 @@ import type * as z from 'zod';
 import { call } from '../api/call';
 import { shareCsv } from '../files/share-csv';
 import { currentLanguage } from '../i18n/text';
-import {
-  refetchReply,
-  reload,
-  reloadAfter,
-  useApiList,
-  useApiQuery,
-  type ListResult,
-} from './api-query';
-
-/** What a write changes. */
-const OUTDATED = [surveyRoutes.list, surveyRoutes.get, surveyRoutes.results];
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
 
 export function useSurveys(associationId: string, enabled: boolean): ListResult<SurveySummary> {
   return useApiList(surveyRoutes.list, { params: { id: associationId }, query: {} }, { enabled });
@@ -38,32 +28,24 @@ export function useSurveyResults(id: string): UseQueryResult<SurveyResults> {
   return useApiQuery(surveyRoutes.results, { params: { id } });
 }
 
-export function reloadSurveys(): Promise<void> {
-  return reload(...OUTDATED);
-}
-
 export function createSurvey(id: string, body: z.output<typeof newSurvey>): Promise<Survey> {
-  return reloadAfter(call(surveyRoutes.create, { params: { id }, body }), OUTDATED);
+  return call(surveyRoutes.create, { params: { id }, body });
 }
 
 export function editSurvey(id: string, body: z.output<typeof surveyInput>): Promise<Survey> {
-  return reloadAfter(call(surveyRoutes.edit, { params: { id }, body }), OUTDATED);
+  return call(surveyRoutes.edit, { params: { id }, body });
 }
 
 export type SurveyStep = 'publish' | 'close' | 'remind' | 'publishResults';
 
 export async function takeSurveyStep({ id, version }: Survey, step: SurveyStep): Promise<void> {
   const params = { id };
-  const taken: Promise<unknown> =
-    step === 'publish'
-      ? call(surveyRoutes.publish, { params, body: { version } })
-      : call(surveyRoutes[step], { params });
-  await reloadAfter(taken, OUTDATED);
+  if (step === 'publish') await call(surveyRoutes.publish, { params, body: { version } });
+  else await call(surveyRoutes[step], { params });
 }
 
 export async function removeSurvey(id: string): Promise<void> {
   await call(surveyRoutes.remove, { params: { id } });
-  await reload(surveyRoutes.list);
 }
 
 export async function submitAnswers(

@@ -10,14 +10,7 @@ import type { trialFilter, UnlinkedCondition } from '@rare/core/contract/trials'
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
-import {
-  refetchReply,
-  patchReplies,
-  reload,
-  useApiList,
-  useApiQuery,
-  type ListResult,
-} from './api-query';
+import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-query';
 
 export type TrialFilter = z.input<typeof trialFilter>;
 
@@ -39,18 +32,13 @@ export function useCountryList(): UseQueryResult<Page<Country>> {
 
 export async function setFollowing(id: string, following: boolean): Promise<void> {
   await call(trialRoutes.follow, { params: { id }, body: { following } });
-  patchReplies(trialRoutes.get, (trial) => (trial.id === id ? { ...trial, following } : trial));
-  void reload(trialRoutes.get, trialRoutes.list);
 }
 
 /** Version 0 adds it. */
-export async function saveTrial(id: string, version: number, input: TrialInput): Promise<Trial> {
-  const saved = await (version > 0
+export function saveTrial(id: string, version: number, input: TrialInput): Promise<Trial> {
+  return version > 0
     ? call(trialRoutes.update, { params: { id }, body: { ...input, version } })
-    : call(trialRoutes.create, { body: { ...input, id } }));
-  patchReplies(trialRoutes.get, (trial) => (trial.id === id ? saved : trial));
-  void reload(trialRoutes.list, trialRoutes.countries);
-  return saved;
+    : call(trialRoutes.create, { body: { ...input, id } });
 }
 
 export function useUnlinkedConditions(q: string): ListResult<UnlinkedCondition> {
@@ -59,5 +47,4 @@ export function useUnlinkedConditions(q: string): ListResult<UnlinkedCondition> 
 
 export async function linkCondition(name: string, diseaseId: string): Promise<void> {
   await call(trialRoutes.link, { body: { name, diseaseId } });
-  await reload(trialRoutes.unlinked, trialRoutes.list, trialRoutes.get);
 }

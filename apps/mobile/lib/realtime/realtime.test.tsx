@@ -26,7 +26,7 @@ function fakeSocket({ auth }) {
       socket.active = true;
       auth(({ token }) => {
         socket.tried.push(token);
-        socket.active = socket.connected = socket.valid.includes(token);
+        socket.active = socket.connected = !token || socket.valid.includes(token);
         events.emit(socket.connected ? 'connect' : 'connect_error', new Error('token_expired'));
       });
     },
@@ -48,7 +48,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   io.mockImplementation((_url, options) => (socket = fakeSocket(options)));
   profile = await signIn();
-  stop = startRealtime(profile.id);
+  stop = startRealtime();
   await wait(0);
 });
 
@@ -61,9 +61,9 @@ test('after a server-side disconnect it renews its token, rejoins and has screen
   const inRoom = jest.fn();
   const own = jest.fn();
   const stopListening = onServerEvent('notification:new', own);
-  const { unmount } = renderHook(() => useRoom('post:1', 'comment:new', inRoom));
+  const { unmount } = renderHook(() => useRoom('post:1', ['comment:new'], inRoom));
   socket.hear('comment:new', { id: 'c' });
-  expect(inRoom.mock.calls).toEqual([[undefined], [{ id: 'c' }]]);
+  expect(inRoom).toHaveBeenCalledTimes(1);
   expect(own).not.toHaveBeenCalled();
 
   answer(authRoutes.refresh, { accessToken: 'renewed', refreshToken: 'next' });
@@ -73,7 +73,7 @@ test('after a server-side disconnect it renews its token, rejoins and has screen
   expect(socket.tried).toEqual(['access', 'access', 'renewed']);
   expect([[...socket.rooms], inRoom.mock.calls.length, own.mock.calls]).toEqual([
     ['post:1'],
-    3,
+    1,
     [[]],
   ]);
   unmount();
@@ -81,7 +81,7 @@ test('after a server-side disconnect it renews its token, rejoins and has screen
   expect([...socket.rooms]).toEqual([]);
 });
 
-test('it waits longer after each failure, and rests while the session is expired', async () => {
+test('it waits longer after each failure, and is a guest’s while the session is expired', async () => {
   answer(authRoutes.refresh, { accessToken: 'refused too', refreshToken: 'next' });
   socket.valid = [];
   socket.disconnect('transport close');
@@ -90,12 +90,12 @@ test('it waits longer after each failure, and rests while the session is expired
   expect(socket.tried.length - 1).toBeGreaterThanOrEqual(5);
   expect(socket.tried.length - 1).toBeLessThanOrEqual(7);
 
-  setSession({ profile, expired: true });
   socket.tried = [];
+  setSession({ profile, expired: true });
   await wait(120_000);
-  expect(socket.tried).toEqual([]);
+  expect(socket.tried).toEqual([undefined]);
   socket.valid = ['refused too'];
   setSession({ profile, expired: false });
   await wait(0);
-  expect(socket.connected).toBe(true);
+  expect([socket.connected, socket.tried.at(-1)]).toEqual([true, 'refused too']);
 });

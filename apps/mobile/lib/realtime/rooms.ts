@@ -5,13 +5,13 @@ import { create } from 'zustand';
 export type ServerListener<Payload = unknown> = (payload?: Payload) => unknown;
 
 interface Subscription {
-  event: string;
+  events: string[];
   /** The member's own room, which the server joins for them, has no name here. */
   room?: string;
   listener: ServerListener<never>;
 }
 
-/** What the app listens for. The socket, which loads later and only for members, follows it. */
+/** What the app listens for. The socket, which loads later, follows it. */
 export const useSubscriptions = create<{ all: Subscription[] }>(() => ({ all: [] }));
 
 function subscribe(subscription: Subscription): () => void {
@@ -20,23 +20,20 @@ function subscribe(subscription: Subscription): () => void {
     useSubscriptions.setState(({ all }) => ({ all: all.filter((one) => one !== subscription) }));
 }
 
-/** Hears an event sent to the member, and each new connection. Returns the way to stop. */
+/** Hears an event sent to this member or guest, and each new connection. Returns the way to stop. */
 export function onServerEvent<Payload>(
   event: string,
   listener: ServerListener<Payload>,
 ): () => void {
-  return subscribe({ event, listener });
+  return subscribe({ events: [event], listener });
 }
 
-/** Stays in a room such as `post:<id>` while mounted. Hears the event, and each (re)joining. */
-export function useRoom<Payload>(
-  room: string | undefined,
-  event: string,
-  listener: ServerListener<Payload>,
-): void {
+/** Stays in a room such as `post:<id>` while mounted, and hears these events. */
+export function useRoom(room: string, events: string[], listener: () => unknown): void {
   const hear = useEffectEvent(listener);
-  useEffect(() => {
-    if (!room) return undefined;
-    return subscribe({ room, event, listener: (payload?: Payload) => hear(payload) });
-  }, [room, event]);
+  const names = events.join();
+  useEffect(
+    () => subscribe({ room, events: names.split(','), listener: () => hear() }),
+    [room, names],
+  );
 }

@@ -1,5 +1,5 @@
 import { io, type Socket } from 'socket.io-client';
-import { useSession } from '../account/session';
+import { currentMember, useSession } from '../account/session';
 import { API_ORIGIN } from '../api/address';
 import { onReconnect } from '../api/connection';
 import { accessToken } from '../api/tokens';
@@ -15,31 +15,27 @@ const subscriptions = () => useSubscriptions.getState().all;
 /** Keeps the socket in the rooms that screens want, and hands them its events. */
 function serveSubscriptions(socket: Socket): () => void {
   let joined = new Set<string>();
-  const catchUp = (room?: string): void => {
-    for (const one of subscriptions()) if (one.room === room) one.listener();
-  };
   const followRooms = (): void => {
     if (!socket.connected) return;
     const wanted = new Set(subscriptions().flatMap(({ room }) => room ?? []));
     for (const room of joined) if (!wanted.has(room)) socket.emit('room:leave', room);
-    for (const room of wanted) {
-      if (!joined.has(room)) socket.emit('room:join', room, () => catchUp(room));
-    }
+    for (const room of wanted) if (!joined.has(room)) socket.emit('room:join', room);
     joined = wanted;
   };
   socket.on('connect', () => {
     joined = new Set();
     followRooms();
-    catchUp();
+    for (const one of subscriptions()) if (!one.room) one.listener();
   });
   socket.onAny((event: string, payload: unknown) => {
-    for (const one of subscriptions()) if (one.event === event) one.listener(payload as never);
+    for (const one of subscriptions())
+      if (one.events.includes(event)) one.listener(payload as never);
   });
   return useSubscriptions.subscribe(followRooms);
 }
 
-/** Holds one account's socket open for as long as its session lasts. */
-export function startRealtime(accountId: string): () => void {
+/** Holds a socket open: the account's while its session lasts, and otherwise a guest's. */
+export function startRealtime(): () => void {
   let sent: string | undefined;
   let refused: string | undefined;
   let failures = 0;
@@ -53,17 +49,19 @@ export function startRealtime(accountId: string): () => void {
     autoConnect: false,
     // Socket.IO's own retries stop at a refusal or a server-side disconnect. These cover every case.
     reconnection: false,
-    auth: (send) =>
-      void accessToken(accountId, refused).then(
+    auth(send) {
+      const member = currentMember();
+      if (!member) return send({});
+      accessToken(member.id, refused).then(
         (token) => send({ token: (sent = token) }),
         connectLater,
-      ),
+      );
+    },
   });
 
   function connect(): void {
     clearTimeout(timer);
-    if (useSession.getState().expired) socket.disconnect();
-    else if (!socket.active) socket.connect();
+    if (!socket.active) socket.connect();
   }
   function connectLater(): void {
     socket.disconnect();
@@ -85,7 +83,11 @@ export function startRealtime(accountId: string): () => void {
     serveSubscriptions(socket),
     onReconnect(connect),
     onForeground(connect),
-    useSession.subscribe((now, before) => now.expired !== before.expired && connect()),
+    useSession.subscribe((now, before) => {
+      if (now.expired === before.expired) return;
+      socket.disconnect();
+      connect();
+    }),
   ];
   connect();
   return () => {

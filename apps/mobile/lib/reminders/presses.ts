@@ -5,6 +5,7 @@ import { toast, toastError } from '../feedback';
 import { currentLanguage } from '../i18n/text';
 import { openPath } from '../links';
 import { markNotificationRead } from '../queries/notifications';
+import { dropCopiesOlderThan } from '../queries/outdate';
 import { logDoses } from '../records/doses';
 import { accountValue } from '../storage/account-value';
 import { oneAtATime } from '../turns';
@@ -37,6 +38,7 @@ async function pressButton({ message, action, opensApp }: Press): Promise<void> 
 async function handle(press: Press): Promise<void> {
   const { message, opensApp } = press;
   if (message.accountId !== currentRecordsAccount()) return refreshReminders();
+  if (opensApp && message.source === 'server') dropCopiesOlderThan(message.at, message.link);
   if (opensApp) openPath(message.link);
   if (message.source === 'server') void markNotificationRead(message.id);
   noteTestRing(message);

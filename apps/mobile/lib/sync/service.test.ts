@@ -55,7 +55,7 @@ test('it pulls at once when the socket tells of another device’s change, and n
   pull.mockClear();
   const { listener } = useSubscriptions
     .getState()
-    .all.find(({ event }) => event === RECORDS_CHANGED);
+    .all.find(({ events }) => events.includes(RECORDS_CHANGED));
   await listener({ version: 1 });
   expect(pull).not.toHaveBeenCalled();
   await listener({ version: 2 });

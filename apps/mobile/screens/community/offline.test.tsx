@@ -1,3 +1,4 @@
+import { changeRoutes } from '@rare/core/contract/changes';
 import { commentRoutes } from '@rare/core/contract/comments';
 import { errors } from '@rare/core/contract/errors';
 import { imageRoutes } from '@rare/core/contract/images';
@@ -5,7 +6,8 @@ import { postRoutes } from '@rare/core/contract/posts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '../../lib/account/sign-out';
 import { newId } from '../../lib/ids';
-import { refreshOfflineCopies } from '../../lib/queries/offline-copies';
+import { keepTabsOffline } from '../../lib/queries/offline-copies';
+import { followChanges } from '../../lib/queries/service';
 import { answer, FABRY, pageOf, press, sentTo, show, signIn } from '../../testing/app';
 import { disk } from '../../testing/disk';
 import FeedScreen from './feed';
@@ -31,7 +33,7 @@ beforeEach(async () => {
   answer(postRoutes.board, { disease: FABRY, mayPost: true, pinned: [], related: [] });
   answer(postRoutes.feed, pageOf(post));
   photos = answer(imageRoutes.read, {});
-  await refreshOfflineCopies(me.id);
+  await keepTabsOffline(me.id);
 });
 
 async function viewFeed() {
@@ -75,15 +77,22 @@ test('a photo is fetched with the token, opens full screen offline, and goes on 
   expect([...disk]).toEqual([]);
 });
 
-test('a post that was hidden or deleted leaves the device with its photos', async () => {
+test('a post that was hidden or deleted while the app was closed leaves it with its photos', async () => {
   await viewFeed();
-  answer(postRoutes.gone, { ids: [] });
-  await refreshOfflineCopies(me.id);
+  const at = new Date().toISOString();
+  const start = async (...changes) => {
+    const asked = answer(changeRoutes.withdrawals, { changes, nextSince: at });
+    const stop = followChanges();
+    await waitFor(() => expect(asked).toHaveBeenCalled());
+    await act(() => new Promise((resolve) => setImmediate(resolve)));
+    return stop;
+  };
+  (await start({ subject: 'posts', id: newId(), withdrawn: true, at }))();
   expect([...disk]).toEqual([thumbnail]);
-  answer(postRoutes.gone, ({ body }) => body);
+  const stop = await start({ subject: 'posts', id: post.id.slice(-12), withdrawn: true, at });
+  await waitFor(() => expect([...disk]).toEqual([]));
+  stop();
   goOffline();
-  await refreshOfflineCopies(me.id);
-  expect([...disk]).toEqual([]);
   show(<FeedScreen />);
-  await screen.findByText('No questions yet');
+  await screen.findByText('Not saved on this device yet');
 });

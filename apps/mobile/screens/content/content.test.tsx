@@ -3,7 +3,7 @@ import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { reload } from '../../lib/queries/api-query';
+import { outdate } from '../../lib/queries/outdate';
 import {
   answer,
   FABRY,
@@ -95,7 +95,7 @@ it('shows an article before its scores, and says when they are missing or old', 
   expect(screen.getByText(/not your personal risk/)).toBeTruthy();
 
   answer(articleRoutes.get, () => Promise.reject(errors.not_found()));
-  await act(() => reload(articleRoutes.get));
+  await act(() => outdate({ subject: 'articles', id: ARTICLE.id, withdrawn: true }));
   await screen.findByText('This is no longer available.');
   expect(screen.queryByText(ARTICLE.title)).toBeNull();
 });

@@ -2,6 +2,7 @@ import { importRoutes } from '@rare/core/contract/imports';
 import { act, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../lib/preferences';
 import { sendFile } from '../../lib/api/transfer';
+import { outdate } from '../../lib/queries/outdate';
 import { answer, pageOf, press, show, signIn } from '../../testing/app';
 import ImportScreen from './run';
 
@@ -47,6 +48,7 @@ test('a dry run shows its upload and its progress, then its counts and reasons',
   const counts = { added: 1197, changed: 0, unchanged: 0, refused: 3 };
   const refusals = [{ code: 'missing_value', details: { field: 'title' }, line: 7 }];
   reports = [report({ status: 'done', counts, refusals })];
+  await act(() => outdate({ subject: 'imports' }));
   await screen.findByText('Dry run: nothing was changed');
   await press('Why rows were refused');
   screen.getByText('line 7: It has no title.');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '../../lib/account/session';
 import { useOnline } from '../../lib/api/connection';
 import { useText } from '../../lib/i18n/text';
-import { useBookmarks, useLiveNews, useNewsList } from '../../lib/queries/news';
+import { useBookmarks, useNewsList } from '../../lib/queries/news';
 import { newsText } from '../../locales/news';
 import { go } from '../../navigation/go';
 import { Button } from '../common/basics/Button';
@@ -23,7 +23,6 @@ export function LatestNews(): ReactElement | null {
   );
   const news = useNewsList({ diseaseId: diseaseIds });
   useBookmarks();
-  useLiveNews();
   const hasNothingToSay = diseaseIds ? !news.data && !online : !news.data?.length;
   if (hasNothingToSay) return null;
   return (

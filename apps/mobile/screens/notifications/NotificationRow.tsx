@@ -6,6 +6,7 @@ import { useLanguage, useText } from '../../lib/i18n/text';
 import { openPath } from '../../lib/links';
 import { wordNotification } from '../../lib/notifications/wording';
 import { markNotificationRead } from '../../lib/queries/notifications';
+import { dropCopiesOlderThan } from '../../lib/queries/outdate';
 import { getRecord } from '../../lib/records/store';
 import { markRemindersRead, type PastReminder } from '../../lib/reminders/history';
 import { notificationsText } from '../../locales/notifications';
@@ -58,6 +59,7 @@ function Entry({ type, headline, subject, at, read, onPress }: EntryProps): Reac
 export function NotificationRow({ item }: { item: ServerNotification }): ReactElement {
   const open = (): void => {
     if (!item.readAt) void markNotificationRead(item.id);
+    dropCopiesOlderThan(Date.parse(item.createdAt), item.link);
     openPath(item.link);
   };
   return (

@@ -45,6 +45,7 @@ export const accountRoutes = {
     access: 'account',
     summary: 'The signed-in account',
     response: profile,
+    shows: ['account'],
   }),
   onboard: defineRoute({
     method: 'PUT',
@@ -54,6 +55,7 @@ export const accountRoutes = {
     body: onboardingInput,
     response: profile,
     rateLimit: { requests: 60, seconds: 600 },
+    outdates: ['my account'],
   }),
   claimEditor: defineRoute({
     method: 'POST',
@@ -63,5 +65,6 @@ export const accountRoutes = {
     body: z.object({ token: linkToken }),
     response: profile,
     rateLimit: { requests: 10, seconds: 600 },
+    outdates: ['my account'],
   }),
 };

@@ -93,6 +93,7 @@ export const articleRoutes = {
     summary: 'Published articles, newest first',
     query: articleQuery,
     response: pageOf(articleSummary),
+    shows: ['articles'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -101,6 +102,7 @@ export const articleRoutes = {
     summary: 'A published article',
     params: idParams,
     response: article,
+    shows: ['articles'],
   }),
   genes: defineRoute({
     method: 'GET',
@@ -109,6 +111,7 @@ export const articleRoutes = {
     summary: 'The association scores of an article’s genes, for each of its diseases',
     params: idParams,
     response: pageOf(geneAssociations),
+    shows: ['articles'],
   }),
   desk: defineRoute({
     method: 'GET',
@@ -117,6 +120,7 @@ export const articleRoutes = {
     summary: 'Drafts or published articles, last changed first',
     query: pageQuery.extend({ status: articleStatus }),
     response: pageOf(articleSummary),
+    shows: ['articles'],
   }),
   open: defineRoute({
     method: 'GET',
@@ -125,6 +129,7 @@ export const articleRoutes = {
     summary: 'An article, published or not',
     params: idParams,
     response: article,
+    shows: ['articles'],
   }),
   save: defineRoute({
     method: 'PUT',
@@ -135,6 +140,8 @@ export const articleRoutes = {
     body: articleInput,
     maxBodyBytes: 1024 * 1024,
     response: article,
+    outdates: ['articles'],
+    withdraws: ['articles:id'],
   }),
   remove: defineRoute({
     method: 'DELETE',
@@ -143,5 +150,7 @@ export const articleRoutes = {
     summary: 'Delete an article',
     params: idParams,
     response: done,
+    outdates: [],
+    withdraws: ['articles:id'],
   }),
 };

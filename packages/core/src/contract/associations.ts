@@ -108,6 +108,7 @@ export const associationRoutes = {
     summary: 'List or search associations by name, description or disease',
     query: associationQuery,
     response: pageOf(associationSummary),
+    shows: ['associations'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -116,6 +117,7 @@ export const associationRoutes = {
     summary: 'An association’s page',
     params: idParams,
     response: association,
+    shows: ['associations', 'notices'],
   }),
   edit: defineRoute({
     method: 'PUT',
@@ -125,6 +127,7 @@ export const associationRoutes = {
     params: idParams,
     body: associationInput,
     response: association,
+    outdates: ['associations', 'notices:id', 'surveys:id', 'programmes:id'],
   }),
   withEditors: defineRoute({
     method: 'GET',
@@ -133,6 +136,7 @@ export const associationRoutes = {
     summary: 'Associations that have no manager',
     query: pageQuery,
     response: pageOf(associationSummary),
+    shows: ['associations', 'memberships'],
   }),
 };
 
@@ -146,6 +150,7 @@ export const associationRequestRoutes = {
     response: associationRequest,
     status: 201,
     rateLimit: { requests: 20, seconds: 86_400 },
+    outdates: ['requests'],
   }),
   mine: defineRoute({
     method: 'GET',
@@ -154,6 +159,7 @@ export const associationRequestRoutes = {
     summary: 'My requests that are waiting or were declined',
     query: pageQuery,
     response: pageOf(associationRequest),
+    shows: ['requests'],
   }),
   withdraw: defineRoute({
     method: 'DELETE',
@@ -162,6 +168,8 @@ export const associationRequestRoutes = {
     summary: 'Withdraw my request',
     params: idParams,
     response: done,
+    outdates: [],
+    withdraws: ['requests:id'],
   }),
   waiting: defineRoute({
     method: 'GET',
@@ -170,6 +178,7 @@ export const associationRequestRoutes = {
     summary: 'Requests that wait for a decision, oldest first',
     query: pageQuery,
     response: pageOf(associationRequest),
+    shows: ['requests'],
   }),
   approve: defineRoute({
     method: 'POST',
@@ -179,6 +188,7 @@ export const associationRequestRoutes = {
     params: idParams,
     body: z.object({ version: basedOnVersion }),
     response: done,
+    outdates: ['requests:id', 'associations'],
   }),
   decline: defineRoute({
     method: 'POST',
@@ -188,5 +198,6 @@ export const associationRequestRoutes = {
     params: idParams,
     body: declineInput,
     response: done,
+    outdates: ['requests:id'],
   }),
 };

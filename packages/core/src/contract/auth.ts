@@ -63,6 +63,7 @@ export const authRoutes = {
     response: tokensWithCode,
     status: 201,
     rateLimit: { requests: 500, seconds: 3600 },
+    outdates: [],
   }),
   signIn: defineRoute({
     method: 'POST',
@@ -72,6 +73,7 @@ export const authRoutes = {
     body: signInInput,
     response: tokens,
     rateLimit: { requests: 600, seconds: 600 },
+    outdates: [],
   }),
   refresh: defineRoute({
     method: 'POST',
@@ -80,6 +82,7 @@ export const authRoutes = {
     summary: 'Trade a refresh token for new tokens',
     body: refreshInput,
     response: tokens,
+    outdates: [],
   }),
   signOut: defineRoute({
     method: 'POST',
@@ -87,6 +90,7 @@ export const authRoutes = {
     access: 'account',
     summary: 'End this session',
     response: done,
+    outdates: ['my account'],
   }),
   recover: defineRoute({
     method: 'POST',
@@ -96,6 +100,7 @@ export const authRoutes = {
     body: recoverInput,
     response: tokensWithCode,
     rateLimit: guessing,
+    outdates: [],
   }),
   reset: defineRoute({
     method: 'POST',
@@ -105,5 +110,6 @@ export const authRoutes = {
     body: z.object({ token: linkToken, password: newPassword }),
     response: tokensWithCode,
     rateLimit: guessing,
+    outdates: [],
   }),
 };

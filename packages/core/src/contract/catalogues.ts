@@ -49,6 +49,7 @@ export const catalogueRoutes = {
     summary: 'Search medicines by brand or ingredient, in Korean or English',
     query: searchQuery,
     response: pageOf(medicine),
+    shows: ['catalogues'],
   }),
   hospitals: defineRoute({
     method: 'GET',
@@ -57,6 +58,7 @@ export const catalogueRoutes = {
     summary: 'Search hospitals by name',
     query: searchQuery,
     response: pageOf(hospital),
+    shows: ['catalogues'],
   }),
   sources: defineRoute({
     method: 'GET',
@@ -64,5 +66,6 @@ export const catalogueRoutes = {
     access: 'public',
     summary: 'The publishers whose lists have been imported',
     response: pageOf(catalogueSource),
+    shows: ['catalogues'],
   }),
 };

@@ -44,6 +44,7 @@ export const commentRoutes = {
     params: idParams,
     query: pageQuery,
     response: pageOf(comment),
+    shows: ['posts'],
   }),
   mine: defineRoute({
     method: 'GET',
@@ -52,6 +53,7 @@ export const commentRoutes = {
     summary: "The member's own answers and comments",
     query: pageQuery,
     response: pageOf(ownComment),
+    shows: ['posts'],
   }),
   create: defineRoute({
     method: 'POST',
@@ -63,6 +65,7 @@ export const commentRoutes = {
     response: comment,
     status: 201,
     rateLimit: { requests: 30, seconds: 600 },
+    outdates: ['posts:id', 'my posts'],
   }),
   edit: defineRoute({
     method: 'PUT',
@@ -73,6 +76,8 @@ export const commentRoutes = {
     body: commentEdit,
     response: comment,
     rateLimit: { requests: 30, seconds: 600 },
+    outdates: [],
+    withdraws: ['posts:id'],
   }),
   remove: defineRoute({
     method: 'DELETE',
@@ -81,6 +86,8 @@ export const commentRoutes = {
     summary: "Delete one's own comment",
     params: idParams,
     response: done,
+    outdates: ['posts'],
+    withdraws: ['posts:id'],
   }),
   accept: defineRoute({
     method: 'PUT',
@@ -91,5 +98,6 @@ export const commentRoutes = {
     body: z.object({ commentId: id.nullable() }),
     response: done,
     rateLimit: { requests: 30, seconds: 600 },
+    outdates: ['posts:id'],
   }),
 };

@@ -66,6 +66,7 @@ export const diseaseRoutes = {
     summary: 'Search diseases by name, alias, initial consonants or code',
     query: searchQuery,
     response: pageOf(disease),
+    shows: ['catalogues'],
   }),
   facts: defineRoute({
     method: 'GET',
@@ -74,6 +75,7 @@ export const diseaseRoutes = {
     summary: 'A disease’s names, codes, genes and subtypes',
     params: idParams,
     response: diseaseFacts,
+    shows: ['catalogues'],
   }),
   save: defineRoute({
     method: 'PUT',
@@ -83,5 +85,6 @@ export const diseaseRoutes = {
     params: idParams,
     body: diseaseInput,
     response: diseaseFacts,
+    outdates: ['catalogues', 'articles', 'associations', 'news', 'posts', 'trials'],
   }),
 };

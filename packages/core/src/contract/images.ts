@@ -30,6 +30,7 @@ export const imageRoutes = {
     response: image,
     status: 201,
     rateLimit: { requests: 60, seconds: 3600 },
+    outdates: [],
   }),
   read: defineRoute({
     method: 'GET',
@@ -39,5 +40,6 @@ export const imageRoutes = {
     params: idParams,
     query: z.object({ size: imageSize.default('full') }),
     response: 'file',
+    shows: [],
   }),
 };

@@ -63,6 +63,7 @@ export const importRoutes = {
     response: importReport,
     status: 202,
     rateLimit: { requests: 120, seconds: 3600 },
+    outdates: ['imports'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -71,6 +72,7 @@ export const importRoutes = {
     summary: 'The progress or report of an import',
     params: idParams,
     response: importReport,
+    shows: ['imports'],
   }),
   list: defineRoute({
     method: 'GET',
@@ -79,5 +81,6 @@ export const importRoutes = {
     summary: 'The imports of one kind, newest first',
     query: pageQuery.extend({ kind: importKind }),
     response: pageOf(importReport),
+    shows: ['imports'],
   }),
 };

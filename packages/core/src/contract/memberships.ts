@@ -40,6 +40,14 @@ export const membershipRoutes = {
     params: idParams,
     response: association,
     rateLimit: { requests: 60, seconds: 3600 },
+    outdates: [
+      'associations:id',
+      'memberships',
+      'my associations',
+      'my notices',
+      'my surveys',
+      'my programmes',
+    ],
   }),
   leave: defineRoute({
     method: 'DELETE',
@@ -49,6 +57,8 @@ export const membershipRoutes = {
     params: idParams,
     query: z.object({ toEditors: queryFlag.default(false) }),
     response: association,
+    outdates: ['associations:id', 'memberships', 'my associations'],
+    withdraws: ['my notices', 'my surveys', 'my programmes', 'my memberships', 'my applications'],
   }),
   list: defineRoute({
     method: 'GET',
@@ -58,6 +68,7 @@ export const membershipRoutes = {
     params: idParams,
     query: memberQuery,
     response: pageOf(membership),
+    shows: ['memberships'],
   }),
   change: defineRoute({
     method: 'PUT',
@@ -68,6 +79,7 @@ export const membershipRoutes = {
     body: z.object({ role: standing }),
     response: done,
     rateLimit: { requests: 120, seconds: 600 },
+    outdates: ['associations:id', 'memberships'],
   }),
   allowBack: defineRoute({
     method: 'DELETE',
@@ -76,5 +88,6 @@ export const membershipRoutes = {
     summary: 'Let a removed member join again',
     params: memberParams,
     response: done,
+    outdates: ['associations:id', 'memberships'],
   }),
 };

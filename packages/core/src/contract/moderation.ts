@@ -115,6 +115,7 @@ export const moderationRoutes = {
     response: z.object({ id: z.string() }),
     status: 201,
     rateLimit: { requests: 15, seconds: 600 },
+    outdates: ['moderation', 'my posts:targetId'],
   }),
   blocked: defineRoute({
     method: 'GET',
@@ -123,6 +124,7 @@ export const moderationRoutes = {
     summary: 'The members whom this one has blocked',
     query: pageQuery,
     response: pageOf(namedMember),
+    shows: ['blocks'],
   }),
   block: defineRoute({
     method: 'PUT',
@@ -133,6 +135,8 @@ export const moderationRoutes = {
     body: z.object({ blocked: z.boolean() }),
     response: done,
     rateLimit: { requests: 60, seconds: 600 },
+    outdates: ['my blocks'],
+    withdraws: ['my posts', 'their posts'],
   }),
   standing: defineRoute({
     method: 'GET',
@@ -140,6 +144,7 @@ export const moderationRoutes = {
     access: 'member',
     summary: 'Whether this member is suspended from posting',
     response: z.object({ suspension: suspension.nullable() }),
+    shows: ['suspension'],
   }),
   queue: defineRoute({
     method: 'GET',
@@ -148,6 +153,7 @@ export const moderationRoutes = {
     summary: 'Reported posts and comments, the longest waiting first',
     query: pageQuery,
     response: pageOf(reportCase),
+    shows: ['moderation', 'posts'],
   }),
   decide: defineRoute({
     method: 'POST',
@@ -156,6 +162,8 @@ export const moderationRoutes = {
     summary: 'Restore or remove a post or comment, which resolves its reports',
     body: decisionInput,
     response: done,
+    outdates: ['moderation', 'posts'],
+    withdraws: ['posts:targetId'],
   }),
   undoBurst: defineRoute({
     method: 'POST',
@@ -164,6 +172,7 @@ export const moderationRoutes = {
     summary: 'Dismiss every waiting report by a case’s reporters, and restore what they hid',
     body: target,
     response: z.object({ cases: z.number(), restored: z.number() }),
+    outdates: ['moderation', 'posts'],
   }),
   pin: defineRoute({
     method: 'PUT',
@@ -173,6 +182,7 @@ export const moderationRoutes = {
     params: idParams,
     body: z.object({ pinned: z.boolean() }),
     response: done,
+    outdates: ['moderation', 'posts'],
   }),
   suspended: defineRoute({
     method: 'GET',
@@ -181,6 +191,7 @@ export const moderationRoutes = {
     summary: 'The members who are suspended from posting',
     query: pageQuery,
     response: pageOf(namedMember.extend(suspension.shape)),
+    shows: ['moderation'],
   }),
   suspensionOf: defineRoute({
     method: 'GET',
@@ -189,6 +200,7 @@ export const moderationRoutes = {
     summary: 'Whether a member is suspended from posting',
     params: idParams,
     response: z.object({ suspension: suspension.nullable() }),
+    shows: ['moderation'],
   }),
   suspend: defineRoute({
     method: 'PUT',
@@ -198,6 +210,7 @@ export const moderationRoutes = {
     params: idParams,
     body: suspensionInput,
     response: done,
+    outdates: ['moderation', 'their suspension'],
   }),
   lift: defineRoute({
     method: 'DELETE',
@@ -206,6 +219,7 @@ export const moderationRoutes = {
     summary: 'End a suspension early',
     params: idParams,
     response: done,
+    outdates: ['moderation', 'their suspension'],
   }),
   log: defineRoute({
     method: 'GET',
@@ -214,5 +228,6 @@ export const moderationRoutes = {
     summary: 'Who did what, newest first',
     query: pageQuery,
     response: pageOf(logEntry),
+    shows: ['moderation'],
   }),
 };

@@ -74,6 +74,7 @@ export const newsDeskRoutes = {
     summary: 'The summaries in one state, the latest changed first',
     query: pageQuery.extend({ status: newsStatus, q: searchTerm }),
     response: pageOf(deskSummary),
+    shows: ['newsDesk'],
   }),
   get: defineRoute({
     ...onOne,
@@ -81,6 +82,7 @@ export const newsDeskRoutes = {
     path: '/news-desk/summaries/:id',
     summary: 'One summary in any state, with the lead that it was started from',
     response: deskSummary.extend({ lead: lead.nullable() }),
+    shows: ['newsDesk'],
   }),
   saveDraft: defineRoute({
     ...change,
@@ -88,30 +90,37 @@ export const newsDeskRoutes = {
     path: '/news-desk/summaries/:id',
     summary: 'Create or save a draft',
     body: draftInput,
+    outdates: ['newsDesk'],
   }),
   publish: defineRoute({
     ...change,
     path: '/news-desk/summaries/:id/publish',
     summary: 'Publish a summary now, or at `publishAt`',
     body: publishInput,
+    outdates: ['newsDesk', 'news'],
   }),
   unschedule: defineRoute({
     ...change,
     path: '/news-desk/summaries/:id/unschedule',
     summary: 'Turn a scheduled summary back into a draft',
     body: versioned,
+    outdates: ['newsDesk'],
   }),
   correct: defineRoute({
     ...change,
     path: '/news-desk/summaries/:id/correct',
     summary: 'Change a published summary, with a note for its readers',
     body: correctionInput,
+    outdates: ['newsDesk', 'news'],
+    withdraws: ['news:id'],
   }),
   retract: defineRoute({
     ...change,
     path: '/news-desk/summaries/:id/retract',
     summary: 'Withdraw a published summary for good, with a note for its readers',
     body: retractionInput,
+    outdates: ['newsDesk'],
+    withdraws: ['news:id'],
   }),
   deleteDraft: defineRoute({
     ...onOne,
@@ -120,6 +129,7 @@ export const newsDeskRoutes = {
     summary: 'Delete a draft. Its lead returns to the inbox',
     body: versioned,
     response: done,
+    outdates: ['newsDesk'],
   }),
   revisions: defineRoute({
     ...onOne,
@@ -128,6 +138,7 @@ export const newsDeskRoutes = {
     summary: 'The earlier versions of a summary, newest first',
     query: pageQuery,
     response: pageOf(revision),
+    shows: ['newsDesk'],
   }),
   leads: defineRoute({
     method: 'GET',
@@ -136,6 +147,7 @@ export const newsDeskRoutes = {
     summary: 'The inbox of imported sources, the latest imported first',
     query: pageQuery.extend({ status: leadStatus.default('new') }),
     response: pageOf(lead),
+    shows: ['newsDesk'],
   }),
   dismissLead: defineRoute({
     ...onOne,
@@ -144,11 +156,13 @@ export const newsDeskRoutes = {
     summary: 'Dismiss a lead, or return it to the inbox',
     body: z.object({ dismissed: z.boolean() }),
     response: done,
+    outdates: ['newsDesk'],
   }),
   startFromLead: defineRoute({
     ...change,
     path: '/news-desk/leads/:id/summary',
     summary: 'Start a draft from a lead, or get the one already started',
+    outdates: ['newsDesk'],
   }),
   coverage: defineRoute({
     method: 'GET',
@@ -156,6 +170,7 @@ export const newsDeskRoutes = {
     access: 'editor',
     summary: 'The diseases with news, and those that members have asked for',
     response: deskCoverage,
+    shows: ['newsDesk'],
   }),
   setEnabled: defineRoute({
     ...onOne,
@@ -164,5 +179,6 @@ export const newsDeskRoutes = {
     summary: 'Switch news on or off for a disease',
     body: z.object({ newsEnabled: z.boolean() }),
     response: done,
+    outdates: ['newsDesk', 'news', 'catalogues'],
   }),
 };

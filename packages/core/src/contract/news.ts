@@ -92,6 +92,7 @@ export const newsRoutes = {
       q: searchTerm,
     }),
     response: pageOf(newsSummary),
+    shows: ['news'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -100,6 +101,7 @@ export const newsRoutes = {
     summary: 'One published or retracted summary',
     params: idParams,
     response: newsSummary,
+    shows: ['news'],
   }),
   markRead: defineRoute({
     method: 'PUT',
@@ -109,6 +111,7 @@ export const newsRoutes = {
     params: idParams,
     body: z.object({ version: z.int32().min(1) }),
     response: done,
+    outdates: ['my news:id'],
   }),
   bookmark: defineRoute({
     method: 'PUT',
@@ -118,6 +121,7 @@ export const newsRoutes = {
     params: idParams,
     body: z.object({ bookmarked: z.boolean() }),
     response: done,
+    outdates: ['my news:id', 'my bookmarks'],
   }),
   bookmarks: defineRoute({
     method: 'GET',
@@ -126,6 +130,7 @@ export const newsRoutes = {
     summary: 'My bookmarked summaries, the latest bookmark first',
     query: pageQuery,
     response: pageOf(newsSummary),
+    shows: ['news', 'bookmarks'],
   }),
   coverage: defineRoute({
     method: 'GET',
@@ -134,6 +139,7 @@ export const newsRoutes = {
     summary: 'Whether these diseases have news and I have asked for it; or all that have news',
     query: z.object({ diseaseId: diseaseFilter.optional() }),
     response: z.object({ items: z.array(newsCoverage) }),
+    shows: ['news'],
   }),
   request: defineRoute({
     method: 'PUT',
@@ -144,5 +150,6 @@ export const newsRoutes = {
     body: z.object({ requested: z.boolean() }),
     response: done,
     rateLimit: { requests: 30, seconds: 3600 },
+    outdates: ['my news:id', 'newsDesk'],
   }),
 };

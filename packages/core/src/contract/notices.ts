@@ -49,6 +49,7 @@ export const noticeRoutes = {
     params: idParams,
     query: pageQuery,
     response: pageOf(noticeSummary),
+    shows: ['notices'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -57,6 +58,7 @@ export const noticeRoutes = {
     summary: 'A notice',
     params: idParams,
     response: notice,
+    shows: ['notices'],
   }),
   publish: defineRoute({
     method: 'POST',
@@ -68,6 +70,7 @@ export const noticeRoutes = {
     response: notice,
     status: 201,
     rateLimit: { requests: 30, seconds: 3600 },
+    outdates: ['notices'],
   }),
   edit: defineRoute({
     method: 'PUT',
@@ -77,6 +80,8 @@ export const noticeRoutes = {
     params: idParams,
     body: noticeInput,
     response: notice,
+    outdates: ['notices'],
+    withdraws: ['notices:id'],
   }),
   remove: defineRoute({
     method: 'DELETE',
@@ -85,6 +90,8 @@ export const noticeRoutes = {
     summary: 'Delete a notice and its notifications, as a manager',
     params: idParams,
     response: done,
+    outdates: [],
+    withdraws: ['notices:id'],
   }),
   support: defineRoute({
     method: 'PUT',
@@ -94,6 +101,7 @@ export const noticeRoutes = {
     params: idParams,
     body: z.object({ supported: z.boolean() }),
     response: notice,
+    outdates: ['notices'],
   }),
   withdrawSupport: defineRoute({
     method: 'DELETE',
@@ -102,5 +110,6 @@ export const noticeRoutes = {
     summary: 'Take back my support for all of an association’s campaigns, also after leaving it',
     params: idParams,
     response: done,
+    outdates: ['notices'],
   }),
 };

@@ -92,6 +92,7 @@ export const notificationRoutes = {
     summary: 'The member’s notifications, newest first',
     query: listQuery,
     response: pageOf(notification),
+    shows: ['notifications'],
   }),
   unreadCount: defineRoute({
     method: 'GET',
@@ -99,6 +100,7 @@ export const notificationRoutes = {
     access: 'member',
     summary: `How many are unread, up to ${MAX_UNREAD_COUNT}`,
     response: z.object({ count: z.number() }),
+    shows: ['notifications'],
   }),
   markRead: defineRoute({
     method: 'POST',
@@ -107,6 +109,7 @@ export const notificationRoutes = {
     summary: 'Mark one notification as read',
     params: idParams,
     response: done,
+    outdates: ['my notifications'],
   }),
   markAllRead: defineRoute({
     method: 'POST',
@@ -114,6 +117,7 @@ export const notificationRoutes = {
     access: 'member',
     summary: 'Mark every notification as read',
     response: done,
+    outdates: ['my notifications'],
   }),
   toggles: defineRoute({
     method: 'GET',
@@ -121,6 +125,7 @@ export const notificationRoutes = {
     access: 'member',
     summary: 'Which types the server sends this member',
     response: toggles,
+    shows: ['account'],
   }),
   setToggle: defineRoute({
     method: 'PUT',
@@ -130,6 +135,7 @@ export const notificationRoutes = {
     params: z.object({ type: serverType }),
     body: z.object({ enabled: z.boolean() }),
     response: toggles,
+    outdates: ['my account'],
   }),
   registerDevice: defineRoute({
     method: 'PUT',
@@ -139,6 +145,7 @@ export const notificationRoutes = {
     body: z.object({ token: z.string().regex(/^[!-~]{1,500}$/), platform: devicePlatform }),
     response: done,
     rateLimit: { requests: 60, seconds: 3600 },
+    outdates: [],
   }),
   sendTest: defineRoute({
     method: 'POST',
@@ -148,5 +155,6 @@ export const notificationRoutes = {
     body: z.object({ language }),
     response: done,
     rateLimit: { requests: 10, seconds: 3600 },
+    outdates: [],
   }),
 };

@@ -131,6 +131,7 @@ export const postRoutes = {
     summary: 'The feed of a disease and its subtypes. With `q`, its matching posts, newest first',
     query: feedQuery,
     response: pageOf(post),
+    shows: ['posts'],
   }),
   board: defineRoute({
     method: 'GET',
@@ -144,6 +145,7 @@ export const postRoutes = {
       pinned: z.array(post),
       related: z.array(diseaseName),
     }),
+    shows: ['posts'],
   }),
   gone: defineRoute({
     method: 'POST',
@@ -152,6 +154,7 @@ export const postRoutes = {
     summary: 'Which of the posts that a device has cached its member may no longer read',
     body: postIds,
     response: postIds,
+    outdates: [],
   }),
   similar: defineRoute({
     method: 'GET',
@@ -160,6 +163,7 @@ export const postRoutes = {
     summary: 'Questions like the one that is being written',
     query: ofDisease.extend({ q: text(POST_LIMITS.title) }),
     response: pageOf(post),
+    shows: ['posts'],
   }),
   mine: defineRoute({
     method: 'GET',
@@ -168,6 +172,7 @@ export const postRoutes = {
     summary: "The member's own posts",
     query: pageQuery,
     response: pageOf(post),
+    shows: ['posts'],
   }),
   bookmarks: defineRoute({
     method: 'GET',
@@ -176,6 +181,7 @@ export const postRoutes = {
     summary: 'Bookmarked posts, the last saved first',
     query: pageQuery,
     response: pageOf(post),
+    shows: ['posts', 'bookmarks'],
   }),
   read: defineRoute({
     method: 'GET',
@@ -184,6 +190,7 @@ export const postRoutes = {
     summary: 'One post',
     params: idParams,
     response: postDetail,
+    shows: ['posts'],
   }),
   create: defineRoute({
     method: 'POST',
@@ -194,6 +201,7 @@ export const postRoutes = {
     response: postDetail,
     status: 201,
     rateLimit: { requests: 10, seconds: 600 },
+    outdates: ['posts'],
   }),
   edit: defineRoute({
     method: 'PUT',
@@ -204,6 +212,8 @@ export const postRoutes = {
     body: postEdit,
     response: postDetail,
     rateLimit: { requests: 30, seconds: 600 },
+    outdates: [],
+    withdraws: ['posts:id'],
   }),
   remove: defineRoute({
     method: 'DELETE',
@@ -212,6 +222,8 @@ export const postRoutes = {
     summary: "Delete one's own post",
     params: idParams,
     response: done,
+    outdates: [],
+    withdraws: ['posts:id'],
   }),
   cheer: defineRoute({
     method: 'POST',
@@ -221,6 +233,7 @@ export const postRoutes = {
     params: idParams,
     body: z.object({ cheered: z.boolean().optional() }),
     response: cheerState,
+    outdates: [],
   }),
   bookmark: defineRoute({
     method: 'PUT',
@@ -230,5 +243,6 @@ export const postRoutes = {
     params: idParams,
     body: z.object({ bookmarked: z.boolean() }),
     response: done,
+    outdates: ['my posts:id', 'my bookmarks'],
   }),
 };

@@ -112,6 +112,7 @@ export const programmeRoutes = {
     params: idParams,
     query: pageQuery,
     response: pageOf(programmeSummary),
+    shows: ['programmes'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -120,6 +121,7 @@ export const programmeRoutes = {
     summary: 'A programme, with my application to it',
     params: idParams,
     response: programme,
+    shows: ['programmes', 'applications'],
   }),
   publish: defineRoute({
     ...onOne,
@@ -130,6 +132,7 @@ export const programmeRoutes = {
     response: programme,
     status: 201,
     rateLimit: { requests: 30, seconds: 3600 },
+    outdates: ['programmes'],
   }),
   edit: defineRoute({
     ...onOne,
@@ -138,6 +141,8 @@ export const programmeRoutes = {
     summary: 'Edit a programme, as a manager. A past deadline ends applications',
     body: programmeInput,
     response: programme,
+    outdates: ['programmes'],
+    withdraws: ['programmes:id'],
   }),
   remove: defineRoute({
     ...onOne,
@@ -145,6 +150,8 @@ export const programmeRoutes = {
     path: '/programmes/:id',
     summary: 'Delete a programme that has no application, as a manager',
     response: done,
+    outdates: ['applications'],
+    withdraws: ['programmes:id'],
   }),
 };
 
@@ -158,6 +165,7 @@ export const applicationRoutes = {
     response: application,
     status: 201,
     rateLimit: { requests: 30, seconds: 3600 },
+    outdates: ['programmes', 'applications'],
   }),
   edit: defineRoute({
     ...onOne,
@@ -166,6 +174,8 @@ export const applicationRoutes = {
     summary: 'Edit my undecided application before the deadline',
     body: applicationInput,
     response: application,
+    outdates: [],
+    withdraws: ['applications:id'],
   }),
   withdraw: defineRoute({
     ...onOne,
@@ -173,6 +183,8 @@ export const applicationRoutes = {
     path: '/applications/:id',
     summary: 'Withdraw and erase my application before the deadline',
     response: done,
+    outdates: ['programmes'],
+    withdraws: ['applications:id'],
   }),
   mine: defineRoute({
     method: 'GET',
@@ -181,6 +193,7 @@ export const applicationRoutes = {
     summary: 'My applications, newest first',
     query: pageQuery,
     response: pageOf(sentApplication),
+    shows: ['applications', 'programmes'],
   }),
   received: defineRoute({
     ...onOne,
@@ -189,6 +202,7 @@ export const applicationRoutes = {
     summary: 'A programme’s applications in order of arrival, for managers',
     query: applicationQuery,
     response: pageOf(receivedApplication),
+    shows: ['applications'],
   }),
   csv: defineRoute({
     ...onOne,
@@ -198,6 +212,7 @@ export const applicationRoutes = {
     query: z.object({ language: language.default('en') }),
     response: 'file',
     rateLimit: { requests: 60, seconds: 3600 },
+    shows: [],
   }),
   decide: defineRoute({
     ...onOne,
@@ -207,5 +222,6 @@ export const applicationRoutes = {
     body: decisionInput,
     response: application,
     rateLimit: { requests: 600, seconds: 600 },
+    outdates: ['programmes', 'applications'],
   }),
 };

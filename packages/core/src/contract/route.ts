@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import type { Outdating, Subject } from './subjects';
 
 /**
  * Who may call a route. Rules about one thing (its owner, its manager) are the service's.
@@ -6,8 +7,19 @@ import type * as z from 'zod';
  */
 export type Access = 'public' | 'account' | 'member' | 'editor';
 
-export interface Route {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+interface Read {
+  method: 'GET';
+  /** What the reply is about. It follows every write that outdates one of these. */
+  shows: readonly Subject[];
+}
+
+interface Write extends Outdating {
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+}
+
+export type Route = (Read | Write) & Endpoint;
+
+interface Endpoint {
   /** Under `/api`, with `:name` for each key of `params`. */
   path: `/${string}`;
   access: Access;

@@ -49,6 +49,7 @@ export const settingsRoutes = {
     body: profileChange,
     response: profile,
     rateLimit: { requests: 60, seconds: 600 },
+    outdates: ['my account', 'my associations', 'my news', 'my trials', 'posts', 'memberships'],
   }),
   changeEmail: defineRoute({
     method: 'PUT',
@@ -58,6 +59,7 @@ export const settingsRoutes = {
     body: emailChange,
     response: profile,
     rateLimit: guessing,
+    outdates: ['my account'],
   }),
   changePassword: defineRoute({
     method: 'PUT',
@@ -67,6 +69,7 @@ export const settingsRoutes = {
     body: passwordChange,
     response: done,
     rateLimit: guessing,
+    outdates: ['my account'],
   }),
   renewRecoveryCode: defineRoute({
     method: 'POST',
@@ -76,6 +79,7 @@ export const settingsRoutes = {
     body: passwordProof,
     response: z.object({ recoveryCode: z.string() }),
     rateLimit: guessing,
+    outdates: ['my account'],
   }),
   devices: defineRoute({
     method: 'GET',
@@ -84,6 +88,7 @@ export const settingsRoutes = {
     summary: 'The signed-in devices',
     query: pageQuery,
     response: pageOf(device),
+    shows: ['account'],
   }),
   nameDevice: defineRoute({
     method: 'PUT',
@@ -92,6 +97,7 @@ export const settingsRoutes = {
     summary: 'Name the calling device, or take its name away',
     body: deviceNaming,
     response: done,
+    outdates: ['my account'],
   }),
   signOutDevice: defineRoute({
     method: 'DELETE',
@@ -100,6 +106,7 @@ export const settingsRoutes = {
     summary: 'Sign one device out',
     params: idParams,
     response: done,
+    outdates: ['my account'],
   }),
   consents: defineRoute({
     method: 'GET',
@@ -108,6 +115,7 @@ export const settingsRoutes = {
     summary: 'The versions of the health-data consent that were given, and when',
     query: pageQuery,
     response: pageOf(consent),
+    shows: ['account'],
   }),
   exportAccount: defineRoute({
     method: 'GET',
@@ -116,6 +124,7 @@ export const settingsRoutes = {
     summary: 'Everything that the account holds, as one JSON file',
     response: 'file',
     rateLimit: { requests: 10, seconds: 3600 },
+    shows: [],
   }),
   deleteAccount: defineRoute({
     method: 'POST',
@@ -125,6 +134,8 @@ export const settingsRoutes = {
     body: deletionInput,
     response: done,
     rateLimit: guessing,
+    outdates: ['associations', 'memberships', 'programmes', 'applications', 'requests'],
+    withdraws: ['posts'],
   }),
 };
 
@@ -140,6 +151,7 @@ export const mailRoutes = {
     access: 'public',
     summary: 'Whether this server sends mail, and whether the caller’s address is confirmed',
     response: z.object({ available: z.boolean(), confirmed: z.boolean() }),
+    shows: ['account'],
   }),
   sendConfirmation: defineRoute({
     method: 'POST',
@@ -148,6 +160,7 @@ export const mailRoutes = {
     summary: 'Mail a link that confirms the address',
     response: done,
     rateLimit: mailing,
+    outdates: [],
   }),
   confirm: defineRoute({
     method: 'POST',
@@ -157,6 +170,7 @@ export const mailRoutes = {
     body: z.object({ token: linkToken }),
     response: done,
     rateLimit: oneRoom,
+    outdates: ['my account'],
   }),
   sendReset: defineRoute({
     method: 'POST',
@@ -167,5 +181,6 @@ export const mailRoutes = {
     response: done,
     status: 202,
     rateLimit: oneRoom,
+    outdates: [],
   }),
 };

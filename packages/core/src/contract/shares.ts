@@ -87,6 +87,7 @@ export const shareRoutes = {
     response: ownShare,
     status: 201,
     rateLimit: { requests: 30, seconds: 3600 },
+    outdates: ['my shares'],
   }),
   mine: defineRoute({
     method: 'GET',
@@ -95,6 +96,7 @@ export const shareRoutes = {
     summary: 'The member’s own shares, newest first',
     query: pageQuery,
     response: pageOf(ownShare),
+    shows: ['shares'],
   }),
   one: defineRoute({
     method: 'GET',
@@ -103,6 +105,7 @@ export const shareRoutes = {
     summary: 'One of the member’s own shares. Others see it only inside its post',
     params: idParams,
     response: ownShare,
+    shows: ['shares'],
   }),
   revoke: defineRoute({
     method: 'POST',
@@ -111,6 +114,8 @@ export const shareRoutes = {
     summary: 'Erase a share’s snapshot for good',
     params: idParams,
     response: ownShare,
+    outdates: [],
+    withdraws: ['my shares:id', 'posts:id'],
   }),
   withdrawn: defineRoute({
     method: 'POST',
@@ -119,5 +124,6 @@ export const shareRoutes = {
     summary: 'Which of the shares that a device has cached are gone',
     body: shareIds,
     response: shareIds,
+    outdates: [],
   }),
 };

@@ -126,6 +126,7 @@ export const surveyRoutes = {
     params: idParams,
     query: pageQuery,
     response: pageOf(surveySummary),
+    shows: ['surveys'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -134,6 +135,7 @@ export const surveyRoutes = {
     summary: 'A survey',
     params: idParams,
     response: survey,
+    shows: ['surveys'],
   }),
   create: defineRoute({
     method: 'POST',
@@ -146,6 +148,7 @@ export const surveyRoutes = {
     response: survey,
     status: 201,
     rateLimit: { requests: 60, seconds: 3600 },
+    outdates: ['surveys'],
   }),
   edit: defineRoute({
     ...onSurvey,
@@ -155,6 +158,7 @@ export const surveyRoutes = {
     body: surveyInput,
     maxBodyBytes: MAX_SURVEY_BYTES,
     response: survey,
+    outdates: ['surveys'],
   }),
   remove: defineRoute({
     ...onSurvey,
@@ -162,6 +166,8 @@ export const surveyRoutes = {
     path: '/surveys/:id',
     summary: 'Delete a survey that has no response, as a manager',
     response: done,
+    outdates: [],
+    withdraws: ['surveys:id'],
   }),
   publish: defineRoute({
     ...onSurvey,
@@ -170,6 +176,7 @@ export const surveyRoutes = {
     summary: 'Let a draft open at its time, as a manager. Members are notified when it opens',
     body: z.object({ version: basedOnVersion }),
     response: survey,
+    outdates: ['surveys'],
   }),
   close: defineRoute({
     ...onSurvey,
@@ -177,6 +184,7 @@ export const surveyRoutes = {
     path: '/surveys/:id/close',
     summary: 'Close a survey now and for good, as a manager',
     response: survey,
+    outdates: ['surveys'],
   }),
   remind: defineRoute({
     ...onSurvey,
@@ -185,6 +193,7 @@ export const surveyRoutes = {
     summary: 'Remind those who have not answered, as a manager. Says neither who nor how many',
     response: done,
     status: 202,
+    outdates: ['surveys'],
   }),
   respond: defineRoute({
     ...onSurvey,
@@ -195,6 +204,7 @@ export const surveyRoutes = {
     maxBodyBytes: MAX_SURVEY_BYTES,
     response: ownResponse,
     status: 201,
+    outdates: ['my surveys', 'responses'],
   }),
   myResponse: defineRoute({
     ...onSurvey,
@@ -202,6 +212,7 @@ export const surveyRoutes = {
     path: '/surveys/:id/responses/mine',
     summary: 'My own answers',
     response: ownResponse,
+    shows: ['surveys'],
   }),
   results: defineRoute({
     ...onSurvey,
@@ -209,6 +220,7 @@ export const surveyRoutes = {
     path: '/surveys/:id/results',
     summary: 'Released counts, for managers, and for members once published',
     response: surveyResults,
+    shows: ['surveys', 'responses'],
   }),
   resultsCsv: defineRoute({
     ...onSurvey,
@@ -218,6 +230,7 @@ export const surveyRoutes = {
     query: z.object({ language: language.default('en') }),
     response: 'file',
     rateLimit: { requests: 60, seconds: 3600 },
+    shows: [],
   }),
   publishResults: defineRoute({
     ...onSurvey,
@@ -225,5 +238,6 @@ export const surveyRoutes = {
     path: '/surveys/:id/results/publish',
     summary: 'Show a closed survey’s results to members and notify them, as a manager',
     response: survey,
+    outdates: ['surveys'],
   }),
 };

@@ -14,6 +14,7 @@ export const systemRoutes = {
     access: 'public',
     summary: 'Whether the server and its database answer, and can save',
     response: z.object({ status: z.literal('ok'), time: z.string() }),
+    shows: [],
   }),
   openApi: defineRoute({
     method: 'GET',
@@ -21,5 +22,6 @@ export const systemRoutes = {
     access: 'public',
     summary: 'This API as an OpenAPI 3.1 document',
     response: z.looseObject({ openapi: z.string() }),
+    shows: [],
   }),
 };

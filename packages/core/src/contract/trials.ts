@@ -131,6 +131,7 @@ export const trialRoutes = {
     summary: 'Search and filter trials, last updated first',
     query: pageQuery.extend(trialFilter.shape),
     response: pageOf(trialSummary),
+    shows: ['trials'],
   }),
   countries: defineRoute({
     method: 'GET',
@@ -138,6 +139,7 @@ export const trialRoutes = {
     access: 'public',
     summary: 'Every country’s code and names, and whether it has trials',
     response: pageOf(country),
+    shows: ['trials'],
   }),
   get: defineRoute({
     method: 'GET',
@@ -146,6 +148,7 @@ export const trialRoutes = {
     summary: 'One trial',
     params: idParams,
     response: trial,
+    shows: ['trials'],
   }),
   follow: defineRoute({
     method: 'PUT',
@@ -155,6 +158,7 @@ export const trialRoutes = {
     params: idParams,
     body: z.object({ following: z.boolean() }),
     response: done,
+    outdates: ['my trials'],
   }),
   create: defineRoute({
     method: 'POST',
@@ -165,6 +169,7 @@ export const trialRoutes = {
     maxBodyBytes,
     response: trial,
     status: 201,
+    outdates: ['trials'],
   }),
   update: defineRoute({
     method: 'PUT',
@@ -175,6 +180,7 @@ export const trialRoutes = {
     body: trialInput.extend({ version: basedOnVersion }),
     maxBodyBytes,
     response: trial,
+    outdates: ['trials'],
   }),
   unlinked: defineRoute({
     method: 'GET',
@@ -183,6 +189,7 @@ export const trialRoutes = {
     summary: 'The conditions that name no known disease, commonest first. Search to see the rest',
     query: pageQuery.pick({ limit: true }).extend({ q: searchTerm }),
     response: pageOf(unlinkedCondition),
+    shows: ['trials'],
   }),
   link: defineRoute({
     method: 'POST',
@@ -191,5 +198,6 @@ export const trialRoutes = {
     summary: 'Link a condition to a disease, for today’s trials and later imports',
     body: z.object({ name: text(300), diseaseId: id }),
     response: done,
+    outdates: ['trials'],
   }),
 };

@@ -43,6 +43,7 @@ export const documentRoutes = {
     response: attachment,
     status: 201,
     rateLimit: { requests: 60, seconds: 3600 },
+    outdates: [],
   }),
   read: defineRoute({
     method: 'GET',
@@ -52,5 +53,6 @@ export const documentRoutes = {
     params: idParams,
     response: 'file',
     rateLimit: { requests: 600, seconds: 3600 },
+    shows: [],
   }),
 };

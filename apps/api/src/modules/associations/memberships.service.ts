@@ -1,13 +1,19 @@
 import { errors } from '@rare/core/contract/errors';
-import { MEMBERSHIP_CHANGED, membershipErrors } from '@rare/core/contract/memberships';
+import {
+  MEMBERSHIP_CHANGED,
+  membershipErrors,
+  membershipRoutes,
+} from '@rare/core/contract/memberships';
 import type { memberQuery, Membership, Standing } from '@rare/core/contract/memberships';
 import type { Page } from '@rare/core/contract/page';
+import { changesOf } from '@rare/core/contract/subjects';
 import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
+import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawNotifications } from '../notifications/revising.service';
 import { countManagers, isCurrent, requireKeeper, roomOf } from './access.service';
@@ -47,8 +53,17 @@ async function countMembers(ctx: Context, associationId: string, change: 1 | -1)
     });
 }
 
-function tellDevices(ctx: Context, userId: string, associationId: string): void {
+/** On a member's own devices, a change that a manager made is like their own joining or leaving. */
+async function tellDevices(
+  ctx: Context,
+  { userId, associationId }: Pick<Row, 'userId' | 'associationId'>,
+  like: 'join' | 'leave',
+): Promise<void> {
   ctx.realtime.emit([`user:${userId}`], MEMBERSHIP_CHANGED, { associationId });
+  await outdate(
+    ctx,
+    ...changesOf(membershipRoutes[like], { params: { id: associationId } }, userId),
+  );
 }
 
 export async function addMember(
@@ -59,7 +74,7 @@ export async function addMember(
 ): Promise<void> {
   await ctx.db.insert(memberships).values({ associationId, userId, role, joinedAt: isoNow(ctx) });
   await countMembers(ctx, associationId, 1);
-  tellDevices(ctx, userId, associationId);
+  await tellDevices(ctx, { userId, associationId }, 'join');
 }
 
 async function endAccess(ctx: Context, { associationId, userId }: Row): Promise<void> {
@@ -71,7 +86,7 @@ async function endAccess(ctx: Context, { associationId, userId }: Row): Promise<
     .where(and(eq(notices.associationId, associationId), eq(notices.membersOnly, true)));
   await withdrawNotifications(ctx, [associationId, ...closed.map(({ id }) => id)], [userId]);
   ctx.realtime.evict(userId, roomOf(associationId));
-  tellDevices(ctx, userId, associationId);
+  await tellDevices(ctx, { userId, associationId }, 'leave');
 }
 
 async function requireSuccessor(ctx: Context, { role, associationId }: Row): Promise<void> {
@@ -138,7 +153,7 @@ export function changeRole(
     await requireSuccessor(ctx, member);
     await ctx.db.update(memberships).set({ role }).where(eq(memberships.id, memberId));
     if (role === 'removed') return endAccess(ctx, member);
-    tellDevices(ctx, member.userId, id);
+    await tellDevices(ctx, member, role === 'manager' ? 'join' : 'leave');
     if (role !== 'manager') return;
     const about = { targetId: id, link: `/associations/${id}`, title: name };
     await notify(ctx, [member.userId], { ...about, event: 'managerAppointed' });

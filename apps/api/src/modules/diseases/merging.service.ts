@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { OperatorError } from '../../config/env';
 import type { Context } from '../../context';
 import { changeCatalogue, eachRow } from '../catalogues/editions.service';
+import { EVERYTHING, outdate } from '../changes/changes.service';
 import { takeImportLock } from '../imports/lock.service';
 import { adding } from './diseases.importer';
 import { diseasesByIds, type DiseaseRow } from './diseases.service';
@@ -90,6 +91,7 @@ export async function mergeDiseases(
       .onConflictDoUpdate({ target: mergedDiseases.id, set: { intoId: into.id } });
     await ctx.db.delete(diseases).where(eq(diseases.id, from.id));
     await ctx.db.update(diseases).set(combined(from, into)).where(eq(diseases.id, into.id));
+    await outdate(ctx, ...EVERYTHING);
     return { from, into };
   }).finally(unlock);
 }

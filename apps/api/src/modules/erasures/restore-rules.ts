@@ -258,6 +258,7 @@ export const RESTORE_RULES: Record<string, Rule> = {
   gene_scores: AS_BACKED_UP,
   imports: AS_BACKED_UP,
   tasks: AS_BACKED_UP,
+  withdrawals: AS_BACKED_UP,
   rate_limits: AS_BACKED_UP,
   socket_io_attachments: AS_BACKED_UP,
   erasures: AS_BACKED_UP,

@@ -9,6 +9,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
+import { EVERYTHING, outdate } from '../changes/changes.service';
 import { printable, type ImportFile } from './importer';
 import { imports } from './imports.tables';
 import { isImportLockHeld, takeImportLock } from './lock.service';
@@ -69,13 +70,19 @@ async function begin(
   let savedAt = 0;
   const save = async (): Promise<void> => {
     await ctx.db.update(imports).set(report).where(eq(imports.id, id));
+    await outdate(ctx, { subject: 'imports' });
     savedAt = performance.now();
   };
   const announce = async (): Promise<void> => {
     onProgress?.(report);
     if (performance.now() - savedAt >= SAVE_EVERY_MS) await save();
   };
-  const ended = runJob(ctx, { importer, files, report, announce }).then(save).finally(unlock);
+  const finish = async (): Promise<void> => {
+    await save();
+    // One that failed halfway has changed things too.
+    if (!report.dryRun) await outdate(ctx, ...EVERYTHING);
+  };
+  const ended = runJob(ctx, { importer, files, report, announce }).then(finish).finally(unlock);
   return { report, ended };
 }
 

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import type { Task } from '../../services/tasks';
 import { membersWithDiseases } from '../accounts/accounts.service';
+import { outdate } from '../changes/changes.service';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { defineBroadcast } from '../notifications/broadcast.service';
 import { retitleNotifications, type Titles } from '../notifications/revising.service';
@@ -82,6 +83,7 @@ export const scheduledPublication: Task<{ id: string; version: number }> = {
     const row = await lockSummary(ctx, id);
     if (row?.status === 'scheduled' && row.version === version) {
       await goLive(ctx, row, row.editorId);
+      await outdate(ctx, { subject: 'news' }, { subject: 'newsDesk' });
     }
   },
 };

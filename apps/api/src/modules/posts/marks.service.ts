@@ -2,6 +2,7 @@ import { postErrors, type CheerState } from '@rare/core/contract/posts';
 import { errors } from '@rare/core/contract/errors';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
+import { outdate } from '../changes/changes.service';
 import { lockPost, mayReadPost, readable, requireVisible } from './access.service';
 import { bookmarks, cheers, posts } from './posts.tables';
 
@@ -24,6 +25,13 @@ export function cheerPost(
       const row = { userId: viewer.id, postId, createdAt: isoNow(ctx) };
       await (cheered ? ctx.db.insert(cheers).values(row) : ctx.db.delete(cheers).where(own));
       await ctx.db.update(posts).set({ cheerCount }).where(eq(posts.id, postId));
+      // The figures travel with the event, so that no feed is fetched again for a cheer.
+      const about = { subject: 'posts', id: postId } as const;
+      await outdate(
+        ctx,
+        { ...about, values: { cheerCount } },
+        { ...about, userId: viewer.id, values: { cheered } },
+      );
     }
     return { cheered, cheerCount };
   });

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { enqueue, type Task } from '../../services/tasks';
 import { announceChange } from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
+import { outdate } from '../changes/changes.service';
 import { releaseOf } from './release.service';
 import { hasAnswered, statusOf, type SurveyRow } from './surveys.service';
 import { surveys } from './surveys.tables';
@@ -31,6 +32,7 @@ export const followSchedule: Task<{ surveyId: string }> = {
     const thisOne = eq(surveys.id, surveyId);
     const [survey] = await ctx.db.select().from(surveys).where(thisOne).for('no key update');
     if (!survey) return;
+    await outdate(ctx, { subject: 'surveys' });
     const status = statusOf(ctx, survey);
     if (status === 'closed') {
       await releaseOf(ctx, surveyId);

@@ -6,6 +6,7 @@ import { and, asc, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { replaceId, type Replacement } from '../../db/replace-id';
 import { enqueue, type Chore, type Task } from '../../services/tasks';
+import { outdate } from '../changes/changes.service';
 import { requireDiseases } from '../diseases/diseases.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
 import { diseasesOfCondition } from './conditions';
@@ -109,7 +110,9 @@ export const recheckTask: Task<{ afterKey: string }> = {
     if (conditions.length === 0) return undefined;
     const link = await conditionLinker(ctx);
     for (const { id, name } of conditions) {
-      if (link(name).length > 0) await resolve(ctx, id, link(name));
+      if (link(name).length === 0) continue;
+      await resolve(ctx, id, link(name));
+      await outdate(ctx, { subject: 'trials' });
     }
     return { afterKey: conditions.at(-1)?.id };
   },

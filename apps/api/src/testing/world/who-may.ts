@@ -35,6 +35,7 @@ function accountRows({ people: { owner }, things }: World): Row[] {
   return [
     ['GET /health', EVERYONE],
     ['GET /openapi.json', EVERYONE],
+    ['GET /withdrawals', EVERYONE, asking({ since: '2027-01-01T00:00:00.000Z' })],
     [
       'POST /auth/sign-up',
       EVERYONE,

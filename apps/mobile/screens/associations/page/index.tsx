@@ -2,7 +2,7 @@ import type { Association } from '@rare/core/contract/associations';
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
-import { useAssociation, useLiveAssociation } from '../../../lib/queries/associations';
+import { useAssociation } from '../../../lib/queries/associations';
 import { associationsText } from '../../../locales/associations';
 import { joiningText } from '../../../locales/joining';
 import { go, setParams } from '../../../navigation/go';
@@ -113,7 +113,6 @@ export default function AssociationScreen({ associationId, view }: Props): React
   const t = useText(associationsText);
   const query = useAssociation(associationId);
   const { asMember, sheet } = useJoining();
-  useLiveAssociation(query.data);
   return (
     <>
       <LoadedScreen title={t('association')} query={query}>

@@ -1,11 +1,10 @@
 import { feedSort, postKind, postTopic, type FeedSort } from '@rare/core/contract/posts';
 import type { PostKind, PostTopic } from '@rare/core/contract/posts';
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
-import { reloadFeeds, useBoard, useFeed } from '../../../lib/queries/posts';
+import { useBoard, useFeed } from '../../../lib/queries/posts';
 import { SPACE } from '../../../lib/theme/tokens';
 import { useSettled } from '../../../lib/use-settled';
 import { commonText } from '../../../locales/common';
@@ -58,8 +57,6 @@ export default function FeedScreen(params: { diseaseId?: string; kind?: PostKind
     () => feed.data && [...new Map(feed.data.map((post) => [post.id, post])).values()],
     [feed.data],
   );
-  const navigation = useContext(NavigationContext);
-  useEffect(() => navigation?.addListener('focus', reloadFeeds), [navigation]);
 
   const showDisease = (id: string): void => setParams({ diseaseId: id });
   const empty: EmptyProps = narrowed

@@ -1,9 +1,8 @@
 import { hasCode } from '@rare/core/contract/errors';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useText } from '../../../lib/i18n/text';
-import { cachedPosts, dropPosts } from '../../../lib/queries/cached-posts';
-import { useLiveComments } from '../../../lib/queries/comments';
-import { usePost } from '../../../lib/queries/posts';
+import { useComments } from '../../../lib/queries/comments';
+import { listedPost, usePost } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { goToTab } from '../../../navigation/go';
 import { Banner } from '../../common/basics/Banner';
@@ -21,17 +20,11 @@ export default function PostScreen({ postId }: { postId: string }): ReactElement
   const t = useText(communityText);
   const obstacle = useObstacle();
   const query = usePost(postId);
-  const comments = useLiveComments(postId);
+  const comments = useComments(postId);
   const [intent, setIntent] = useState<Intent>();
-  const listed = hasCode(query.error, 'unreachable')
-    ? cachedPosts().find(({ id }) => id === postId)
-    : undefined;
+  const listed = hasCode(query.error, 'unreachable') ? listedPost(postId) : undefined;
   const post = query.data ?? listed;
   const gone = hasCode(query.error, 'not_found', 'invalid_input');
-  const unlisted = gone || post?.status === 'deleted';
-  useEffect(() => {
-    if (unlisted) void dropPosts([postId]);
-  }, [unlisted, postId]);
 
   if (!post) {
     const action = { label: t('toCommunity'), onPress: () => goToTab('Community') };

@@ -6,7 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import * as z from 'zod';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { reloadSurveys, submitAnswers, useSurvey } from '../../../lib/queries/surveys';
+import { submitAnswers, useSurvey } from '../../../lib/queries/surveys';
 import { surveyCodes } from '../../../locales/codes/surveys';
 import { joiningText } from '../../../locales/joining';
 import { surveysText } from '../../../locales/surveys';
@@ -46,10 +46,8 @@ function Answering({ survey }: { survey: Survey }): ReactElement {
         await submitAnswers(id, { ...input, questionsVersion });
         savedAndGoBack(t('thanks'));
       } catch (error) {
-        // The reload below then shows that refusal, and the draft is of no more use.
+        // The survey has been fetched again and says so, and the draft is of no more use.
         if (!hasCode(error, 'already_answered')) throw error;
-      } finally {
-        void reloadSurveys();
       }
     },
   });

@@ -108,6 +108,7 @@ export const syncRoutes = {
     body: z.object({ format, records: z.array(sentRecord).min(1).max(MAX_PUSH_RECORDS) }),
     maxBodyBytes: 4 * 1024 * 1024,
     response: pushReply,
+    outdates: [],
   }),
   pull: defineRoute({
     method: 'GET',
@@ -123,6 +124,7 @@ export const syncRoutes = {
         .optional(),
     }),
     response: pullReply,
+    shows: [],
   }),
   current: defineRoute({
     method: 'GET',
@@ -131,5 +133,6 @@ export const syncRoutes = {
     summary: 'The records that today depends on, for a device that is far behind',
     query: pageQuery.extend({ format, limit }),
     response: pageOf(stampedRecord),
+    shows: [],
   }),
 };
