@@ -20,7 +20,7 @@ import { storage } from '../services/storage';
 import { enqueue } from '../services/tasks';
 import { everyRow, readPhoto, restoreInto, scratchFolder, uploadPhoto } from '../testing/backups';
 import { refusal, startTestApi } from '../testing/test-api';
-import { deletion, entry, testDevice } from '../testing/test-device';
+import { deletion, entry, severityEdit, testDevice } from '../testing/test-device';
 import { readArchive, writeArchive } from './archive';
 import { createBackup } from './create';
 import { checkBackup } from './manifest';
@@ -224,7 +224,7 @@ test('phones send back what the backup lacked, though other writes reuse its ver
   await phone.save(entry('edited', 1), entry('deleted', 2));
   await phone.sync();
   const file = await backUp();
-  await phone.save(entry('edited', 7), deletion('deleted'), entry('new', 3));
+  await phone.save(severityEdit('edited', 1, 7), deletion('deleted'), entry('new', 3));
   await other.save(entry('first', 5));
   for (const device of [phone, other]) await device.sync();
 

@@ -23,11 +23,14 @@ async function fsyncsSoFar() {
   return value(`select sum(fsyncs)::int from pg_stat_io where object = 'wal'`);
 }
 
-test('a flush of the log reaches the disk', async () => {
+test('a flush of the log, and a checkpoint, reach the disk', async () => {
   await unpackEmptyDatabase(path.join(folder, 'database'));
   const database = await startPglite(path.join(folder, 'database'));
   const fsync = vi.spyOn(fs, 'fsyncSync');
+  const fdatasync = vi.spyOn(fs, 'fdatasyncSync');
   await database.query(`select pg_logical_emit_message(false, '', '', flush => true)`);
+  expect(fdatasync).toHaveBeenCalled();
+  await database.query('checkpoint');
   expect(fsync).toHaveBeenCalled();
   await database.close();
 });

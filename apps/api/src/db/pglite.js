@@ -25,10 +25,12 @@ const SETTINGS = {
 const realFsync = {
   name: 'real-fsync',
   setup: async (_database, options) => {
-    /** @param {{ NODEFS: { stream_ops: { fsync?: (stream: { nfd?: number }) => 0 } } }} engine */
+    /** @param {{ NODEFS: { stream_ops: { fsync?: (stream: { nfd?: number, path: string }) => 0 } } }} engine */
     const install = ({ NODEFS }) => {
-      NODEFS.stream_ops.fsync = ({ nfd }) => {
-        if (nfd !== undefined) fs.fsyncSync(nfd);
+      NODEFS.stream_ops.fsync = ({ nfd, path }) => {
+        // As a server does for its log, which saves a second write for the file's times.
+        const sync = path.includes('pg_wal/') ? fs.fdatasyncSync : fs.fsyncSync;
+        if (nfd !== undefined) sync(nfd);
         return 0;
       };
     };
