@@ -84,6 +84,7 @@ export async function logSymptom(
   else await field(page, 'Symptom name').fill(name);
   await page.getByRole('radio', { name: String(severity), exact: true }).click();
   if (when) {
+    await button(page, /^When: Now/).click();
     await field(page, 'When: date').fill(when.day);
     await field(page, 'When: time').fill(when.time);
   }

@@ -24,6 +24,8 @@ export interface Formats {
   longDate(when: When): string;
   /** January 2027 */
   month(when: When): string;
+  /** Jan 2027: for axes. */
+  shortMonth(when: When): string;
   /** Wed */
   weekday(when: When): string;
   /** Today, Tomorrow, Yesterday, or the date. */
@@ -67,6 +69,7 @@ function createFormats(language: Language): Formats {
     longDate: (when) =>
       format(toDate(when), patterns.long) + (korean ? ` ${formats.weekday(when)}요일` : ''),
     month: (when) => format(toDate(when), patterns.month),
+    shortMonth: (when) => format(toDate(when), korean ? patterns.month : 'MMM yyyy'),
     weekday: (when) =>
       korean ? KOREAN_WEEKDAYS.charAt(toDate(when).getDay()) : format(toDate(when), 'EEE'),
     day(when) {

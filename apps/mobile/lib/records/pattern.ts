@@ -5,6 +5,7 @@ import { dayOf } from '@rare/core/rules/local-time';
 import { momentsOf, patternOf, rangeBefore } from '@rare/core/rules/symptoms/pattern';
 import type { DayRange, Pattern } from '@rare/core/rules/symptoms/pattern';
 import { regimensOf } from '@rare/core/rules/medications/regimen';
+import { episodesOf, type Episodes } from '@rare/core/rules/symptoms/episodes';
 import { patternText } from '../../locales/pattern';
 import { wordChange } from '../i18n/rhythms';
 import { listRecords } from './store';
@@ -54,8 +55,12 @@ export function markersOf(
 export async function loadPatterns(
   symptomIds: string[],
   range: DayRange,
-): Promise<{ current: Pattern; before: Pattern }> {
+): Promise<{ current: Pattern; before: Pattern; episodes: Episodes }> {
   const earlier = rangeBefore(range);
   const entries = await loadEntriesOf(symptomIds, momentsOf({ from: earlier.from, to: range.to }));
-  return { current: patternOf(entries, range), before: patternOf(entries, earlier) };
+  return {
+    current: patternOf(entries, range),
+    before: patternOf(entries, earlier),
+    episodes: episodesOf(entries, range),
+  };
 }

@@ -1,5 +1,6 @@
 import type { RecordEdit, RecordWrite, Saved } from '@rare/core/contract/records/kinds';
 import type { Symptom, SymptomEntryInput } from '@rare/core/contract/records/symptoms';
+import { tally } from '@rare/core/rules/groups';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { countTriggers, momentsOf, type DayRange } from '@rare/core/rules/symptoms/pattern';
 import { groupBySymptom, listSymptoms, symptomNamed } from '@rare/core/rules/symptoms/symptom-list';
@@ -7,7 +8,7 @@ import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { newId } from '../ids';
 import type { Local, RecordFilter } from './rows';
-import { listRecords, saveRecords } from './store';
+import { listRecords, saveRecords, type Undo } from './store';
 import { useRecords } from './use-records';
 
 type Entry = Local<'symptomEntry'>;
@@ -23,6 +24,7 @@ export interface SymptomChoices {
   /** The whole list, hidden ones too, the most logged of late first. */
   symptoms: ListedSymptom[];
   triggers: string[];
+  sites: string[];
 }
 
 async function loadChoices(personId: string | null): Promise<SymptomChoices> {
@@ -36,6 +38,7 @@ async function loadChoices(personId: string | null): Promise<SymptomChoices> {
   return {
     symptoms: symptoms.sort((a, b) => uses(b) - uses(a)),
     triggers: countTriggers(recent).map(({ name }) => name),
+    sites: tally(recent.flatMap(({ sites }) => sites ?? [])).map(({ name }) => name),
   };
 }
 
@@ -75,12 +78,12 @@ export function changeItems(items: Saved<'symptom'>[], to: Partial<Symptom>): Re
   return items.map((item) => ({ kind: 'symptom', id: item.id, from: item, to }));
 }
 
-/** Saves an entry. A new name joins the person's list, and logging a hidden one shows it again. */
-export async function saveEntry(
+/** The writes that save an entry. A new name joins the person's list, and a hidden one shows again. */
+export async function entryWrites(
   id: string,
   input: SymptomEntryInput,
-  stored?: Saved<'symptomEntry'>,
-): Promise<void> {
+  { stored, timed }: { stored?: Saved<'symptomEntry'>; timed?: boolean } = {},
+): Promise<(RecordWrite | RecordEdit)[]> {
   const { personId, symptomName } = input;
   const known = symptomNamed(await loadSymptoms(personId), symptomName);
   const unmoved = stored && known?.ids.includes(stored.symptomId);
@@ -89,13 +92,28 @@ export async function saveEntry(
     : { symptomId: known?.id ?? newId(), symptomName: known?.name ?? symptomName };
   const kind = 'symptomEntry';
   const body = { ...input, ...link };
-  const writes: (RecordWrite | RecordEdit)[] = [
-    stored ? { kind, id, from: stored, to: body } : { kind, id, body },
-  ];
+  const entry: RecordWrite | RecordEdit = stored
+    ? { kind, id, from: stored, to: body }
+    : { kind, id, body };
   if (!known) {
-    writes.push({ kind: 'symptom', id: link.symptomId, body: { personId, name: symptomName } });
-  } else if (known.hidden && !unmoved) {
-    writes.push(...changeItems(known.own, { hidden: false }));
+    const item = { personId, name: symptomName, ...(timed && { timed }) };
+    return [entry, { kind: 'symptom', id: link.symptomId, body: item }];
   }
-  await saveRecords(writes);
+  const change = {
+    ...(known.hidden && !unmoved && { hidden: false }),
+    ...(timed !== undefined && timed !== known.timed && { timed }),
+  };
+  return Object.keys(change).length > 0 ? [entry, ...changeItems(known.own, change)] : [entry];
+}
+
+export async function saveEntry(
+  id: string,
+  input: SymptomEntryInput,
+  stored?: Saved<'symptomEntry'>,
+): Promise<Undo> {
+  return saveRecords(await entryWrites(id, input, { stored }));
+}
+
+export async function hasEntries({ ids }: ListedSymptom): Promise<boolean> {
+  return (await loadEntriesOf(ids, { limit: 1 })).length > 0;
 }

@@ -6,6 +6,7 @@ import { ScheduleClashes } from '../medications/ScheduleClash';
 import { SyncBanner } from '../records/SyncBanner';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { QuickSymptoms } from '../symptoms/QuickSymptoms';
+import { Timers } from '../symptoms/Timers';
 import { NextVisit } from '../visits/NextVisit';
 import { DoubleLogs } from './DoubleLogs';
 import { GuidanceCards } from './GuidanceCards';
@@ -16,6 +17,7 @@ const ReminderProblems = (): ReactElement => <RemindersBanner only="problems" />
 
 /** What is done many times a day comes first, within reach without scrolling. */
 const OWN = [
+  Timers,
   SyncBanner,
   DoubleLogs,
   ScheduleClashes,

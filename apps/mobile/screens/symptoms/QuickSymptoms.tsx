@@ -1,13 +1,18 @@
+import { dayOf } from '@rare/core/rules/local-time';
+import { episodesIn } from '@rare/core/rules/symptoms/episodes';
 import type { ReactElement } from 'react';
 import { useRecordsAccount } from '../../lib/account/session';
+import { useNow } from '../../lib/clock';
 import { useText } from '../../lib/i18n/text';
 import { setActivePerson, useActivePersonId, usePersonOptions } from '../../lib/records/people';
-import { useSymptomChoices } from '../../lib/records/symptoms';
+import { loadEntriesBySymptom, useSymptomChoices } from '../../lib/records/symptoms';
+import { useRecords } from '../../lib/records/use-records';
 import { commonText } from '../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../locales/symptoms';
 import { go } from '../../navigation/go';
 import { Chip } from '../common/forms/Chips';
 import { Inline, Section } from '../common/basics/layout';
+import { Text } from '../common/basics/Text';
 import { Select } from '../common/forms/Select';
 
 const SHOWN = 6;
@@ -20,8 +25,15 @@ export function QuickSymptoms(): ReactElement | null {
   const people = usePersonOptions();
   const personId = useActivePersonId();
   const symptoms = useSymptomChoices(personId).data?.symptoms;
+  const today = dayOf(useNow());
+  const logged = useRecords(['symptom', 'symptomEntry'], ['loggedToday', personId, today], () =>
+    loadEntriesBySymptom(personId, { from: today, to: today }),
+  ).data;
   if (!account) return null;
 
+  const counts = logged
+    ?.map(({ name, entries }) => t('todayCount', { name, count: episodesIn(entries) }))
+    .join(', ');
   const offered =
     symptoms?.length === 0
       ? STARTER_SYMPTOMS.map((key) => ({ id: key, name: t(key) }))
@@ -55,6 +67,7 @@ export function QuickSymptoms(): ReactElement | null {
           onPress={() => go('LogSymptom', { symptom: 'new' })}
         />
       </Inline>
+      {counts ? <Text tone="soft">{t('today', { counts })}</Text> : null}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareFile } from '../../lib/files/share-file';
 import { removePerson, setActivePerson } from '../../lib/records/people';
@@ -11,6 +12,7 @@ import SymptomListScreen from './list';
 import PatternScreen from './pattern';
 import { QuickSymptoms } from './QuickSymptoms';
 import { SymptomsView } from './SymptomsView';
+import { Timers } from './Timers';
 
 jest.mock('../../lib/files/share-file', () => ({ shareFile: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('\x89PNG') }));
@@ -48,6 +50,7 @@ describe('the form', () => {
     show(<SymptomFormScreen symptom="fatigue" />);
     await type('Severity', '11');
     await type('Duration in minutes', 'an hour');
+    await press('When: Now, 13:05');
     await pickWhen('When: time', '13:06');
     await press('Save');
     await screen.findByText('Severity must be 1–10');
@@ -237,6 +240,22 @@ describe('Pattern', () => {
     await screen.findByText('Hand pain on 1 of 90 days');
   });
 
+  test('shows clusters, durations and sites, and 12 months with their years', async () => {
+    await addSymptom('Bleed', [
+      [at(0), 3, { count: 3, durationMin: 1, durationSec: 30, sites: ['Left knee'] }],
+      [at(-300), 8, { durationMin: 10, sites: ['Left knee', 'Right ankle'] }],
+    ]);
+    show(<PatternScreen />);
+    await screen.findByText('Longest duration (s)');
+    await press('12 months', 'tab');
+    await screen.findByLabelText('Episodes per month, July 2026 to June 2027');
+    screen.getByText('5 min 15 s');
+    screen.getByText('Right ankle');
+    await press('Show as a table');
+    screen.getByLabelText('Jun 2027, Episodes 3, Worst 3, Longest 30 s');
+    screen.getByLabelText('Aug 2026, Episodes 1, Worst 8, Longest 10 min');
+  });
+
   test('is shared as an image file', async () => {
     await addSymptom('Hand pain', [[at(0), 3]]);
     show(<PatternScreen />);
@@ -253,5 +272,107 @@ describe('Pattern', () => {
     show(<PatternScreen />);
     await press('Log a symptom');
     expect(navigated()).toMatchObject([{ name: 'LogSymptom' }]);
+  });
+});
+
+test('a symptom can be deleted only while it has no entries', async () => {
+  await addSymptom('Seizure', [[at(-1), 3]]);
+  await addSymptom('Siezure');
+  show(<SymptomListScreen />);
+  await press('Change Seizure');
+  expect(screen.queryByText('Delete')).toBeNull();
+  await press('Timer on Home');
+  await screen.findByText('Timed');
+  await press('Change Siezure');
+  await press('Delete');
+  await screen.findByText('Deleted');
+  expect(await listRecords('symptom')).toMatchObject([{ name: 'Seizure', timed: true }]);
+});
+
+describe('episodes', () => {
+  const pass = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
+  const doses = () => listRecords('dose');
+  async function addRescue(more) {
+    const rhythm = { type: 'asNeeded' };
+    const regimen = regimenOf('2027-06-01', { name: 'Midazolam', route: 'other', rhythm, ...more });
+    await saveRecords(writesOf(regimen));
+  }
+
+  test('a first seizure is timed and treated in four taps, and the next needs no severity', async () => {
+    const personId = await add('person', { name: 'Child' });
+    await add('symptom', { personId, name: 'Seizure', timed: true });
+    await addRescue({ personId, leastGapMinutes: 360 });
+    await addRescue({ name: 'Not the child’s' });
+    show(
+      <>
+        <Timers />
+        <QuickSymptoms />
+      </>,
+    );
+    await press('Start timer: Child · Seizure');
+    pass(20);
+    await press('Treated with Midazolam 5 mg');
+    expect(screen.queryByText(/Not the child’s/)).toBeNull();
+    pass(10);
+    await press('Stop');
+    pass(60);
+    await press('7', 'radio');
+    await screen.findByText('Today: Seizure ×1');
+    const [entry] = await entries();
+    expect(entry).toMatchObject({
+      personId,
+      severity: 7,
+      durationSec: 30,
+      occurredAt: at(0, '13:05'),
+    });
+    expect(await doses()).toMatchObject([
+      { entryId: entry.id, at: at(0, '13:05').replace(':00.', ':20.') },
+    ]);
+
+    await press('Start timer: Child · Seizure');
+    await press('Treated with Midazolam 5 mg');
+    await screen.findByText(/The least gap that you entered is 6 h/);
+    await press('Cancel');
+    pass(130);
+    await press('Stop and save');
+    await screen.findByText('Today: Seizure ×2');
+    expect((await entries())[1]).toMatchObject({ severity: 7, durationMin: 2, durationSec: 130 });
+    expect(await doses()).toHaveLength(1);
+
+    await press('Undo');
+    await screen.findByLabelText('Stop and save');
+    expect(await entries()).toHaveLength(1);
+  });
+
+  test('the form saves an entry and its dose together, or neither if a limit says no', async () => {
+    await addRescue({ mostIn24Hours: 1 });
+    const fill = async () => {
+      const form = show(<SymptomFormScreen symptom="pain" />);
+      await press('4', 'radio');
+      await type('Duration in seconds', '90');
+      await press('How many times');
+      await type('How many times', '3');
+      await press('Treated with…');
+      await press('Midazolam 5 mg', 'radio');
+      await press('Save');
+      return form;
+    };
+    const first = await fill();
+    await screen.findByText('Pain logged · Midazolam: taken');
+    const [entry] = await entries();
+    expect(entry).toMatchObject({ durationMin: 2, durationSec: 90, count: 3 });
+    expect(await doses()).toMatchObject([{ entryId: entry.id, at: entry.occurredAt }]);
+    first.unmount();
+
+    const second = await fill();
+    await screen.findByText(/This would make 2 doses in 24 hours/);
+    await press('Cancel');
+    expect([...(await entries()), ...(await doses())]).toHaveLength(2);
+    second.unmount();
+
+    show(<SymptomFormScreen entryId={entry.id} />);
+    await screen.findByText('Today, 13:05 · 5 mg');
+    expect(screen.getByLabelText('Duration in minutes').props.value).toBe('1');
+    expect(screen.getByLabelText('Duration in seconds').props.value).toBe('30');
   });
 });

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { emergencyCardId } from '@rare/core/contract/records/emergency';
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
-import { medication, type Rhythm } from '@rare/core/contract/records/medications';
+import { medication, type Rhythm, type Route } from '@rare/core/contract/records/medications';
 import { dayOf, MINUTE_MS, momentOf, shiftDay } from '@rare/core/rules/local-time';
 import { firstSchedule, revisedSchedule, slotsFor } from '@rare/core/rules/medications/regimen';
 import type { Plan, Regimen } from '@rare/core/rules/medications/regimen';
-import { dosesBetween, logOf, type DoseOutcome } from '@rare/core/rules/medications/schedule';
+import {
+  dosesBetween,
+  logOf,
+  unplannedDose,
+  type DoseOutcome,
+} from '@rare/core/rules/medications/schedule';
+import { durationOf } from '@rare/core/rules/symptoms/episodes';
 import { isoNow, type Context } from '../../context';
 import type { SampleCast } from '../../module';
 import { pushRecords } from './push.service';
@@ -21,6 +27,8 @@ interface SampleMedicine {
   /** The dose from 12 days ago on. */
   changedTo?: string;
   stock?: number;
+  route?: Route;
+  instructions?: string;
 }
 
 /** Writes one person's history. Its irregularities come from arithmetic, so every demo is alike. */
@@ -28,10 +36,11 @@ function historyOf(now: Date, personId: string | null) {
   const writes: RecordWrite[] = [];
   const day = (offset: number): string => shiftDay(dayOf(now), offset);
 
-  function medicine({ name, doseText, times, rhythm, changedTo, stock }: SampleMedicine): void {
+  function medicine(sample: SampleMedicine): Regimen {
+    const { doseText, times, rhythm, changedTo, stock, ...own } = sample;
     const id = randomUUID();
     const startDate = day(-DAYS);
-    const body = medication.parse({ personId, name, hospitalName, enteredOn: startDate });
+    const body = medication.parse({ ...own, personId, hospitalName, enteredOn: startDate });
     const plan: Plan = {
       state: 'active',
       doseText,
@@ -57,12 +66,15 @@ function historyOf(now: Date, personId: string | null) {
       if (place % 19 === 18) continue;
       const at = new Date(dose.dueAt.getTime() + ((place * 7) % 25) * MINUTE_MS);
       const state: DoseOutcome['state'] = place % 43 === 20 ? 'skipped' : 'taken';
-      writes.push({ kind: 'dose', id: dose.id, body: logOf(dose, { state, at }) });
+      const infused = { lot: `SAMPLE-${101 + (place >> 1)}`, site: place % 2 ? '왼팔' : '오른팔' };
+      const details = own.route === 'infusion' ? { doseText, units: null, ...infused } : undefined;
+      writes.push({ kind: 'dose', id: dose.id, body: logOf(dose, { state, at, details }) });
     }
     if (stock) {
       const count = { medicationId: id, at: momentOf(day(-20)).toISOString(), units: stock };
       writes.push({ kind: 'refill', id: randomUUID(), body: count });
     }
+    return regimen;
   }
 
   function visit(offset: number, department: string, questions: string[], notes?: string): void {
@@ -81,7 +93,7 @@ function historyOf(now: Date, personId: string | null) {
   }
 
   /** Comes and goes in waves of `period` days, and has eased in the last 12. */
-  function symptom(name: string, period: number, peak: number): void {
+  function symptom(name: string, period: number, peak: number, sites?: string[]): void {
     const symptomId = randomUUID();
     writes.push({ kind: 'symptom', id: symptomId, body: { personId, name } });
     for (let ago = 1; ago <= DAYS; ago++) {
@@ -91,13 +103,48 @@ function historyOf(now: Date, personId: string | null) {
         if (severity <= place * 3) break;
         const occurredAt = momentOf(day(-ago), time).toISOString();
         const entry = { personId, symptomId, symptomName: name, severity: severity - place };
-        const body = { ...entry, occurredAt, durationMin: 10 * severity, note: null };
+        const body = {
+          ...entry,
+          occurredAt,
+          durationMin: 10 * severity,
+          sites: sites?.slice(ago % 2),
+          note: null,
+        };
         writes.push({ kind: 'symptomEntry', id: randomUUID(), body });
       }
     }
   }
 
-  return { writes, day, medicine, visit, symptom };
+  /** Timed episodes every few days. Those of five minutes or more were treated. */
+  function episodes(name: string, rescue: Regimen): void {
+    const symptomId = randomUUID();
+    writes.push({ kind: 'symptom', id: symptomId, body: { personId, name, timed: true } });
+    for (let ago = 2; ago <= DAYS; ago += 3 + (ago % 4)) {
+      const entryId = randomUUID();
+      const seconds = 20 + ((ago * 47) % 380);
+      const began = momentOf(day(-ago), ago % 2 ? '05:40' : '21:15');
+      const body = {
+        personId,
+        symptomId,
+        symptomName: name,
+        severity: 3 + Math.floor(seconds / 70),
+        occurredAt: began.toISOString(),
+        ...durationOf(seconds),
+        count: seconds < 90 ? 3 : null,
+      };
+      writes.push({ kind: 'symptomEntry', id: entryId, body });
+      if (seconds < 300) continue;
+      const at = new Date(began.getTime() + 5 * MINUTE_MS);
+      const dose = unplannedDose(rescue, entryId.slice(0, 8), at);
+      writes.push({
+        kind: 'dose',
+        id: dose.id,
+        body: logOf(dose, { state: 'taken', at, entryId }),
+      });
+    }
+  }
+
+  return { writes, day, medicine, visit, episodes, symptom };
 }
 
 function memberRecords(now: Date): RecordWrite[] {
@@ -108,6 +155,7 @@ function memberRecords(now: Date): RecordWrite[] {
     doseText: '100 mg',
     changedTo: '200 mg',
     times,
+    instructions: '식후 30분',
     stock: 58,
   });
   medicine({ name: '라미프릴 (예시)', doseText: '5 mg', times: ['08:00'], stock: 90 });
@@ -115,12 +163,13 @@ function memberRecords(now: Date): RecordWrite[] {
     name: '아갈시다제 베타 (예시)',
     doseText: '70 mg',
     times: ['10:00'],
+    route: 'infusion',
     rhythm: { type: 'interval', every: 2, unit: 'week', anchor: day(-50), lateMovesNext: true },
   });
   visit(-41, '심장내과', [], '예시: 심전도 검사를 받았어요.');
   visit(-13, '신경과', ['예시: 저녁 통증이 심해요'], '예시: 용량을 바꾸고 지켜보기로 했어요.');
   visit(1, '신장내과', ['예시: 지난 검사 결과는 어떤가요?', '예시: 여행 중 주사 일정은요?']);
-  symptom('손발 통증', 9, 8);
+  symptom('손발 통증', 9, 8, ['손', '발']);
   symptom('피로', 13, 5);
   symptom('어지럼', 23, 3);
   const card = {
@@ -143,6 +192,14 @@ function caregiverRecords(now: Date): RecordWrite[] {
   elder.visit(5, '소아신경과', ['예시: 보조기를 바꿀 때가 됐나요?']);
   elder.symptom('기침', 17, 6);
   younger.medicine({ name: '비타민 D (예시)', doseText: '1 mL', times: ['08:30', '19:00'] });
+  const rescue = younger.medicine({
+    name: '미다졸람 (예시)',
+    doseText: '5 mg',
+    times: [],
+    rhythm: { type: 'asNeeded' },
+    route: 'other',
+  });
+  younger.episodes('발작', rescue);
   younger.visit(19, '소아청소년과', []);
   younger.symptom('복통', 11, 4);
   return [

@@ -22,6 +22,8 @@ interface Props extends Pick<DayChartInput, 'kind' | 'values' | 'max'> {
   label: string;
   markers?: LabelledMarker[];
   height?: number;
+  /** Each value is a month's, under its first day. */
+  monthly?: boolean;
   /** Words a tapped day's value, such as "Severity 7". */
   describe?(value: number): string;
 }
@@ -30,7 +32,7 @@ const WIDTH_BEFORE_LAYOUT = 240;
 
 /** A line or bars over consecutive days. A tap says that day's value under the chart. */
 export function DayChart(props: Props): ReactElement {
-  const { label, values, markers = [], height = 150, describe = String } = props;
+  const { label, values, markers = [], monthly, height = 150, describe = String } = props;
   const t = useText(chartText);
   const formats = useFormats();
   const { colors } = useTheme();
@@ -40,13 +42,12 @@ export function DayChart(props: Props): ReactElement {
   const { plot, step } = shape;
   const tappedIndex = values.findIndex(({ day }) => day === tappedDay);
   const tapped = values[tappedIndex];
-  const [from = '', to = from] = [values[0], values.at(-1)].map(
-    (end) => end && formats.date(end.day),
-  );
+  const wordDate = monthly ? formats.month : formats.date;
+  const [from = '', to = from] = [values[0], values.at(-1)].map((end) => end && wordDate(end.day));
 
   const wordDay = ({ day, value }: DayValue): string =>
     dotted(
-      formats.date(day),
+      wordDate(day),
       value === null ? t('nothing') : describe(value),
       ...markers.filter((marker) => marker.day === day).map((marker) => marker.label),
     );
@@ -99,7 +100,7 @@ export function DayChart(props: Props): ReactElement {
               ))}
               {shape.dayTicks.map(({ day, x, y, anchor }) => (
                 <SvgText key={day} x={x} y={y} textAnchor={anchor}>
-                  {formats.monthDay(day)}
+                  {monthly ? formats.shortMonth(day) : formats.monthDay(day)}
                 </SvgText>
               ))}
             </G>

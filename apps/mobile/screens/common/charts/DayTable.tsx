@@ -20,17 +20,18 @@ export interface DayColumn {
 interface Props {
   label: string;
   columns: DayColumn[];
+  monthly?: boolean;
 }
 
 /** A button that opens the charts' values as a table, the latest day first. */
-export function DayTable({ label, columns }: Props): ReactElement {
+export function DayTable({ label, columns, monthly }: Props): ReactElement {
   const t = useText(chartText);
   const formats = useFormats();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const headings = [t('day'), ...columns.map((column) => column.label)];
+  const headings = [t(monthly ? 'month' : 'day'), ...columns.map((column) => column.label)];
   const rows = (open ? (columns[0]?.values ?? []) : []).map(({ day }, index) => [
-    formats.monthDay(day),
+    monthly ? formats.shortMonth(day) : formats.monthDay(day),
     ...columns.map(({ values, describe = String }) => {
       const value = values[index]?.value;
       return value == null ? '–' : describe(value);

@@ -20,11 +20,13 @@ interface Props extends Labelled, FieldProps<string>, InputProps {
   trailing?: ReactElement | false;
   /** A multiline field scrolls and does not grow: for one that sits above the keyboard. */
   scrolls?: boolean;
+  /** A multiline field takes one line's room until something is typed. */
+  short?: boolean;
 }
 
 export function TextField(props: Props): ReactElement {
   const { label, hideLabel, optional, hint, error, grow, ...rest } = props;
-  const { onChange, icon, trailing, scrolls, ...input } = rest;
+  const { onChange, icon, trailing, scrolls, short, ...input } = rest;
   const styles = useStyles();
   const box = useInputStyles();
   const { colors } = useTheme();
@@ -41,6 +43,7 @@ export function TextField(props: Props): ReactElement {
             pick(styles, 'input', {
               tall: input.multiline,
               scrolls,
+              short: short && input.value === '',
               afterIcon: icon,
               beforeButton: trailing,
             }),
@@ -90,6 +93,7 @@ const useStyles = makeStyles((colors) => ({
   },
   tall: { minHeight: 120, lineHeight: textSize(TYPE.body.lineHeight), textAlignVertical: 'top' },
   scrolls: { minHeight: 96, maxHeight: 96 },
+  short: { minHeight: 48, height: textSize(TYPE.body.lineHeight) + 2 * SPACE.md + 2 },
   afterIcon: { paddingLeft: TARGET },
   beforeButton: { paddingRight: TARGET },
   icon: { ...adornment, left: SPACE.lg, pointerEvents: 'none' },

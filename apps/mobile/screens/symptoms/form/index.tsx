@@ -1,12 +1,9 @@
+import { treatmentInput } from '@rare/core/contract/records/medication-forms';
 import { symptomEntryInput } from '@rare/core/contract/records/symptoms';
 import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
 import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
-import { isBlank, tidyText } from '@rare/core/rules/text/text';
-import { readNumber } from '@rare/core/rules/text/numbers';
 import { useState, type ReactElement } from 'react';
-import { useNow } from '../../../lib/clock';
-import { same } from '../../../lib/forms/edits';
-import { useForm } from '../../../lib/forms/use-form';
+import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import {
@@ -16,28 +13,30 @@ import {
   useWhose,
 } from '../../../lib/records/people';
 import type { Local } from '../../../lib/records/rows';
-import { saveEntry, useLastEntry, useSymptomChoices } from '../../../lib/records/symptoms';
+import { saveRecords } from '../../../lib/records/store';
+import { entryWrites, useLastEntry, useSymptomChoices } from '../../../lib/records/symptoms';
 import { deleteWithUndo } from '../../../lib/records/undoable';
 import { commonText } from '../../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
 import { goBack } from '../../../navigation/go';
 import { IconButton } from '../../common/basics/Button';
+import { Column, Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { Field } from '../../common/forms/Field';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { LoadedScreen } from '../../frames/LoadedScreen';
 import { PersonChips } from '../../records/parts/PersonChips';
 import { RecordGate } from '../../records/parts/RecordGate';
 import { TextField } from '../../common/forms/TextField';
-import {
-  MomentField,
-  toDayAndTime,
-  toInstant,
-  type DayAndTime,
-} from '../../common/forms/WhenField';
+import { takeAsNeeded } from '../../doses/actions';
+import { Treatments, useTreatable } from '../Treatments';
 import { draftOf, passOnStrayDraft } from './drafts';
+import { ExtraFields } from './ExtraFields';
+import { FoldedMoment } from './FoldedMoment';
 import { SeverityField } from './SeverityField';
 import { SymptomField } from './SymptomField';
-import { TriggerFields } from './TriggerFields';
+import { toEntryInput, valuesOf, type EntryValues } from './values';
 
 interface StartProps {
   entry?: Local<'symptomEntry'>;
@@ -51,59 +50,102 @@ interface FormProps extends StartProps {
   list: ListedSymptom[];
 }
 
+function DurationFields({ form }: { form: Form<EntryValues> }): ReactElement {
+  const t = useText(symptomText);
+  const halves = [
+    ['durationMin', 'unit.minutes'],
+    ['durationSec', 'unit.seconds'],
+  ] as const;
+  const error = form.errorAt('durationMin') ?? form.errorAt('durationSec');
+  return (
+    <Field optional label={t('duration')} error={error}>
+      <Inline>
+        {halves.map(([name, unit]) => (
+          <Inline key={name} style={{ flex: 1 }}>
+            <Column grow>
+              <TextField
+                hideLabel
+                inputMode="numeric"
+                label={t(name)}
+                {...form.field(name)}
+                error={undefined}
+                aria-invalid={Boolean(form.errorAt(name))}
+              />
+            </Column>
+            <Text aria-hidden tone="soft" style={{ flexShrink: 0 }}>
+              {t(unit)}
+            </Text>
+          </Inline>
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
 function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): ReactElement {
   const t = useText(symptomText);
   const common = useText(commonText);
-  const now = useNow();
   const formats = useFormats();
   const whose = useWhose();
   const listed = useListedPerson();
   // Once, before the form reads its draft.
   useState(() => !entry && passOnStrayDraft(personId, symptom, name, list));
-  const start = {
-    personId,
-    symptomName: name,
-    severity: String(entry?.severity ?? ''),
-    // Null is the moment of saving.
-    occurredAt: entry ? toDayAndTime(entry.occurredAt) : null,
-    durationMin: String(entry?.durationMin ?? ''),
-    note: entry?.note ?? '',
-    triggers: entry?.triggers ?? [],
-    otherTrigger: '',
-  };
-  const momentOf = (chosen: DayAndTime | null): string | null => {
-    if (!chosen) return new Date().toISOString();
-    // The field shows minutes, and the entry keeps its seconds.
-    return entry && same(chosen, start.occurredAt) ? entry.occurredAt : toInstant(chosen);
-  };
-  const form = useForm({
-    schema: symptomEntryInput(() => new Date(), entry?.occurredAt),
+  const start = valuesOf(personId, name, entry);
+  const form: Form<EntryValues> = useForm({
+    schema: symptomEntryInput(() => new Date(), entry?.occurredAt).and(treatmentInput),
     ...(entry ? { stored: start } : { initialValues: start, draft: draftOf(personId, symptom) }),
     describe: {
       personId: [common('whose'), (id) => whose(id) ?? ''],
       symptomName: t('symptom'),
       severity: t('severity'),
       occurredAt: [t('when'), (at) => dotted(at?.day && formats.date(at.day), at?.time)],
-      durationMin: t('duration'),
+      durationMin: t('durationMin'),
+      durationSec: t('durationSec'),
+      count: t('count'),
       note: t('note'),
+      sites: [t('sites'), (all) => all.join(', ')],
       triggers: [t('triggers'), (all) => all.join(', ')],
     },
-    toInput: ({ occurredAt, triggers, otherTrigger, ...values }) => ({
-      ...values,
-      personId: entry ? values.personId : listed(values.personId),
-      severity: readNumber(values.severity, 'whole'),
-      durationMin: readNumber(values.durationMin, 'whole'),
-      occurredAt: momentOf(occurredAt),
-      triggers: [...new Set([...triggers, tidyText(otherTrigger)])].filter((one) => !isBlank(one)),
-    }),
-    async onSubmit(input, _values, { id }) {
-      await saveEntry(entry?.id ?? id, input, entry);
-      savedAndGoBack(entry ? common('saved') : t('logged', { name: input.symptomName }));
+    toInput(values) {
+      // A medicine that is no longer on show, such as another person's, is not recorded unseen.
+      const isShown = medicines.some(
+        ({ medication }) => medication.id === values.treatment?.medicationId,
+      );
+      const owner = entry ? values.personId : listed(values.personId);
+      return toEntryInput(
+        { ...values, personId: owner, treatment: isShown ? values.treatment : null },
+        entry,
+      );
+    },
+    async onSubmit({ treatment, ...input }, { timed }, sending) {
+      const entryId = entry?.id ?? sending.id;
+      const writes = await entryWrites(entryId, input, {
+        stored: entry,
+        timed: timed ?? undefined,
+      });
+      const message = entry ? common('saved') : t('logged', { name: input.symptomName });
+      if (treatment) {
+        const dose = await takeAsNeeded(treatment.medicationId, {
+          at: new Date(treatment.at),
+          details: treatment.details,
+          entryId,
+          whose: whose(input.personId),
+          alongWith: { writes, message },
+        });
+        if (!dose) return false;
+        goBack();
+      } else {
+        await saveRecords(writes);
+        savedAndGoBack(message);
+      }
       setActivePerson(input.personId);
+      return true;
     },
   });
   const { values, field } = form;
-  const { symptoms = [], triggers = [] } = useSymptomChoices(values.personId).data ?? {};
+  const medicines = useTreatable(values.personId);
+  const choices = useSymptomChoices(values.personId).data;
+  const symptoms = choices?.symptoms ?? [];
   const last = useLastEntry(symptomNamed(symptoms, values.symptomName), entry?.occurredAt);
   const remove = entry && (() => deleteWithUndo('symptomEntry', entry).then(goBack));
 
@@ -116,14 +158,11 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
       <PersonChips hideLabel {...field('personId')} />
       <SymptomField symptoms={symptoms} startTyping={symptom === 'new'} {...field('symptomName')} />
       <SeverityField last={last?.severity} {...field('severity')} />
-      <MomentField
-        label={t('when')}
-        {...field('occurredAt')}
-        value={values.occurredAt ?? toDayAndTime(now)}
-      />
-      <TextField optional label={t('duration')} inputMode="numeric" {...field('durationMin')} />
-      <TextField optional multiline label={t('note')} {...field('note')} />
-      <TriggerFields chosen={field('triggers')} other={field('otherTrigger')} recent={triggers} />
+      <FoldedMoment label={t('when')} {...field('occurredAt')} />
+      <DurationFields form={form} />
+      <TextField optional multiline short label={t('note')} {...field('note')} />
+      {entry && <Treatments entryId={entry.id} personId={entry.personId} />}
+      <ExtraFields {...{ form, medicines, choices }} />
     </FormScreen>
   );
 }

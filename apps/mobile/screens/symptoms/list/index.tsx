@@ -2,13 +2,16 @@ import type { Saved } from '@rare/core/contract/records/kinds';
 import type { Symptom } from '@rare/core/contract/records/symptoms';
 import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { useState, type ReactElement } from 'react';
+import { toast } from '../../../lib/feedback';
 import { dotted } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
 import { saveRecords } from '../../../lib/records/store';
-import { changeItems, loadSymptoms } from '../../../lib/records/symptoms';
+import { changeItems, hasEntries, loadSymptoms } from '../../../lib/records/symptoms';
 import { useRecords } from '../../../lib/records/use-records';
+import { useBehind, useFirstSync } from '../../../lib/sync/status';
 import { toastWithUndo } from '../../../lib/undo';
+import { commonText } from '../../../locales/common';
 import { symptomText } from '../../../locales/symptoms';
 import { go } from '../../../navigation/go';
 import { ActivePerson } from '../../records/parts/ActivePerson';
@@ -32,13 +35,16 @@ async function apply(
 interface ItemProps {
   symptom: ListedSymptom;
   list: ListedSymptom[];
+  /** It is known to have no entries. */
+  unused: boolean;
 }
 
-function ListItem({ symptom, list }: ItemProps): ReactElement {
+function ListItem({ symptom, list, unused }: ItemProps): ReactElement {
+  const common = useText(commonText);
   const t = useText(symptomText);
   const [sheet, setSheet] = useState<'rename' | 'merge'>();
   const close = (): void => setSheet(undefined);
-  const { name, hidden, own, merged } = symptom;
+  const { name, hidden, timed, own, merged } = symptom;
   const others = list.filter((other) => other !== symptom);
   const mergedNames = [...new Set(merged.map((item) => item.name))];
 
@@ -55,11 +61,21 @@ function ListItem({ symptom, list }: ItemProps): ReactElement {
     ];
     toastWithUndo(t('merged', { name: target.name }), await saveRecords(writes));
   };
+  const remove = async (): Promise<void> => {
+    if (await hasEntries(symptom)) return toast(t('inUse'));
+    const undo = await saveRecords(symptom.ids.map((id) => ({ kind: 'symptom', id, body: null })));
+    toastWithUndo(common('deleted'), undo);
+  };
   const menu = (
     <Menu
       label={t('change', { name })}
       items={[
         { title: t('rename'), icon: 'pen', onPress: () => setSheet('rename') },
+        !hidden && {
+          title: t(timed ? 'untime' : 'timed'),
+          icon: 'stopwatch',
+          onPress: () => apply(t(timed ? 'timerOff' : 'timerOn'), own, { timed: !timed }),
+        },
         others.length > 0 && {
           title: t('merge'),
           icon: 'code-merge',
@@ -75,6 +91,12 @@ function ListItem({ symptom, list }: ItemProps): ReactElement {
           icon: hidden ? 'eye' : 'eye-slash',
           onPress: () => apply(t(hidden ? 'shown' : 'hidden'), own, { hidden: !hidden }),
         },
+        unused && {
+          title: common('delete'),
+          icon: 'trash-can',
+          destructive: true,
+          onPress: remove,
+        },
       ]}
     />
   );
@@ -85,7 +107,7 @@ function ListItem({ symptom, list }: ItemProps): ReactElement {
         icon={hidden ? 'eye-slash' : 'wave-square'}
         title={name}
         caption={dotted(
-          hidden && t('hidden'),
+          hidden ? t('hidden') : timed && t('hasTimer'),
           merged.length > 0 && t('includes', { names: mergedNames.join(', ') }),
         )}
         trailing={menu}
@@ -113,20 +135,31 @@ function ListItem({ symptom, list }: ItemProps): ReactElement {
 export default function SymptomListScreen(): ReactElement {
   const t = useText(symptomText);
   const personId = useActivePersonId();
-  const query = useRecords(['symptom'], ['symptoms', personId], () => loadSymptoms(personId));
+  const query = useRecords(['symptom', 'symptomEntry'], ['symptomsInUse', personId], async () => {
+    const list = await loadSymptoms(personId);
+    return { list, used: await Promise.all(list.map(hasEntries)) };
+  });
+  // Until a new device has all of the history, a symptom with old entries looks unused.
+  const firstSync = useFirstSync();
+  const isWhole = !useBehind() && !firstSync;
   const action = { label: t('log'), onPress: () => go('LogSymptom') };
   return (
     <Screen title={t('list')}>
       <ActivePerson />
       <Loaded query={query}>
-        {(list) =>
+        {({ list, used }) =>
           list.length === 0 ? (
             <NoRecords icon="wave-square" title={t('none')} action={action} />
           ) : (
             <>
               <Rows>
-                {list.map((symptom) => (
-                  <ListItem key={symptom.id} symptom={symptom} list={list} />
+                {list.map((symptom, at) => (
+                  <ListItem
+                    key={symptom.id}
+                    symptom={symptom}
+                    list={list}
+                    unused={isWhole && !used[at]}
+                  />
                 ))}
               </Rows>
               <Text variant="caption">{t('listNote')}</Text>

@@ -2,6 +2,7 @@ import { DAY_PARTS, type Pattern } from '@rare/core/rules/symptoms/pattern';
 import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { patternText } from '../../../locales/pattern';
+import { symptomText } from '../../../locales/symptoms';
 import { Card, Meter, Stat } from '../../common/basics/Card';
 import { Column, Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
@@ -67,8 +68,15 @@ function Shares({ title, rows, total }: SharesProps): ReactElement {
   );
 }
 
-/** When in the day the entries fall, and what was noted beside them. */
-export function Circumstances({ pattern }: { pattern: Pattern }): ReactElement | null {
+/** Where on the body and when in the day the entries fall, and what was noted beside them. */
+export function Circumstances({
+  pattern,
+  sites,
+}: {
+  pattern: Pattern;
+  sites: SharesProps['rows'];
+}): ReactElement | null {
+  const symptom = useText(symptomText);
   const t = useText(patternText);
   const { entries, byDayPart, triggers } = pattern;
   if (entries === 0) return null;
@@ -78,6 +86,7 @@ export function Circumstances({ pattern }: { pattern: Pattern }): ReactElement |
   }));
   return (
     <>
+      {sites.length > 0 && <Shares title={symptom('sites')} rows={sites} total={entries} />}
       <Shares title={t('timeOfDay')} rows={parts} total={entries} />
       {triggers.length > 0 && (
         <Shares title={t('triggers')} rows={triggers.slice(0, TRIGGERS_SHOWN)} total={entries} />

@@ -1,5 +1,7 @@
-import { seriesOf, type Pattern } from '@rare/core/rules/symptoms/pattern';
+import { monthOf, type Episodes } from '@rare/core/rules/symptoms/episodes';
+import type { Pattern } from '@rare/core/rules/symptoms/pattern';
 import type { ReactElement } from 'react';
+import { wordDuration } from '../../../lib/i18n/durations';
 import { useText, useLanguage } from '../../../lib/i18n/text';
 import { markersOf, type CareEvents } from '../../../lib/records/pattern';
 import { patternText } from '../../../locales/pattern';
@@ -8,21 +10,67 @@ import { Card, Pill, Stat } from '../../common/basics/Card';
 import { DayChart } from '../../common/charts/DayChart';
 import { Column, Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+import type { Series } from './series';
 
 interface Props {
   name: string;
   /** Whose pattern it is, and its dates: a shared picture has nothing else around it. */
   caption: string;
   pattern: Pattern;
+  episodes: Episodes;
+  series: Series;
   events: CareEvents;
 }
 
-/** The finding in words, and the two charts. */
-export function Charts({ name, caption, pattern, events }: Props): ReactElement {
+/** The largest unit in which the longest duration still reads well on an axis. */
+function unitFor(longest: number): ['seconds' | 'minutes' | 'hours', number] {
+  if (longest <= 120) return ['seconds', 1];
+  return longest <= 3 * 3600 ? ['minutes', 60] : ['hours', 3600];
+}
+
+function Durations({ pattern, episodes, series }: Props): ReactElement | null {
   const t = useText(patternText);
   const symptom = useText(symptomText);
-  const { days, daysWithEntries: count, entries, worst, average, commonestPart } = pattern;
-  const markers = markersOf(events, useLanguage());
+  const language = useLanguage();
+  if (!episodes.durations) return null;
+  const { entries, longest, median } = episodes.durations;
+  const [unit, size] = unitFor(longest);
+  const title = t('longestIn', { unit: symptom(`unit.${unit}`) });
+  return (
+    <Card>
+      <Text bold>{title}</Text>
+      <DayChart
+        kind="bar"
+        height={110}
+        label={title}
+        monthly={series.monthly}
+        values={series.longest.map(({ day, value }) => ({ day, value: value && value / size }))}
+        describe={(value) => wordDuration(Math.round(value * size), language)}
+      />
+      <Inline wrap align="stretch">
+        <Stat value={wordDuration(longest, language)} label={t('longest')} />
+        <Stat value={wordDuration(median, language)} label={t('median')} />
+      </Inline>
+      <Text variant="caption">
+        {t('withDuration', { count: entries, entries: pattern.entries })}
+      </Text>
+    </Card>
+  );
+}
+
+/** The finding in words, and the charts. */
+export function Charts(props: Props): ReactElement {
+  const { name, caption, pattern, episodes, series, events } = props;
+  const { monthly, clustered } = series;
+  const t = useText(patternText);
+  const symptom = useText(symptomText);
+  const { days, daysWithEntries: count, worst, average, commonestPart } = pattern;
+  const markers = markersOf(events, useLanguage()).map((marker) =>
+    monthly ? { ...marker, day: monthOf(marker.day) } : marker,
+  );
+  const period = monthly ? 'month.' : '';
+  const worstTitle = t(`${period}maxSeverity`);
+  const countsTitle = t(`${period}${clustered ? 'episodesPerDay' : 'perDay'}`);
   return (
     <>
       <Card kind="hero">
@@ -35,7 +83,7 @@ export function Charts({ name, caption, pattern, events }: Props): ReactElement 
         {count > 0 && (
           <Inline wrap align="stretch">
             <Stat value={String(worst)} label={t('worst')} />
-            <Stat value={String(entries)} label={t('entries')} />
+            <Stat value={String(episodes.total)} label={t(clustered ? 'episodes' : 'entries')} />
             {commonestPart ? (
               <Stat value={t(commonestPart)} label={t('mostOften')} />
             ) : (
@@ -45,12 +93,13 @@ export function Charts({ name, caption, pattern, events }: Props): ReactElement 
         )}
       </Card>
       <Card>
-        <Text bold>{t('maxSeverity')}</Text>
+        <Text bold>{worstTitle}</Text>
         <DayChart
           kind="line"
           max={10}
-          label={t('maxSeverity')}
-          values={seriesOf(days, 'max')}
+          label={worstTitle}
+          monthly={monthly}
+          values={series.worst}
           markers={markers}
           describe={(severity) => symptom('severityOf', { severity })}
         />
@@ -64,15 +113,17 @@ export function Charts({ name, caption, pattern, events }: Props): ReactElement 
         )}
       </Card>
       <Card>
-        <Text bold>{t('perDay')}</Text>
+        <Text bold>{countsTitle}</Text>
         <DayChart
           kind="bar"
           height={110}
-          label={t('perDay')}
-          values={seriesOf(days, 'count')}
-          describe={(total) => t('entryCount', { count: total })}
+          label={countsTitle}
+          monthly={monthly}
+          values={series.counts}
+          describe={(total) => t(clustered ? 'episodeCount' : 'entryCount', { count: total })}
         />
       </Card>
+      <Durations {...props} />
     </>
   );
 }

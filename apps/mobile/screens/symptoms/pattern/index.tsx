@@ -1,13 +1,15 @@
 import type { RecordKind } from '@rare/core/contract/records/kinds';
 import { dayOf } from '@rare/core/rules/local-time';
-import { lastDays, seriesOf } from '@rare/core/rules/symptoms/pattern';
+import { lastMonths } from '@rare/core/rules/symptoms/episodes';
+import { lastDays } from '@rare/core/rules/symptoms/pattern';
 import { symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../../lib/clock';
 import { shareView } from '../../../lib/files/share-view';
+import { wordDuration } from '../../../lib/i18n/durations';
 import { dotted, useFormats } from '../../../lib/i18n/format';
-import { useText } from '../../../lib/i18n/text';
+import { useLanguage, useText } from '../../../lib/i18n/text';
 import { loadCareEvents, loadPatterns } from '../../../lib/records/pattern';
 import { useActivePersonId, usePersonName } from '../../../lib/records/people';
 import { useSymptomChoices } from '../../../lib/records/symptoms';
@@ -29,8 +31,10 @@ import { NoRecords } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
 import { Circumstances, Comparison } from './Breakdowns';
 import { Charts } from './Charts';
+import { seriesFor } from './series';
 
-const PERIODS = [30, 90];
+const PERIODS = [30, 90, 'year'] as const;
+const MONTHS = 12;
 const KINDS: RecordKind[] = ['symptomEntry', 'medication', 'schedule', 'scheduleChange', 'visit'];
 /** With more symptoms than this, their chips would push the charts off the screen. */
 const MOST_CHIPS = 6;
@@ -43,14 +47,16 @@ export default function PatternScreen(): ReactElement {
   const personId = useActivePersonId();
   const today = dayOf(useNow());
   const whose = usePersonName(personId);
-  const [days, setDays] = useState(30);
+  const language = useLanguage();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>(30);
   const [chosenId, setChosenId] = useState<string>();
   const picture = useRef<View>(null);
 
   const choices = useSymptomChoices(personId);
   const symptoms = choices.data?.symptoms ?? [];
   const symptom = symptomWithId(symptoms, chosenId) ?? symptoms[0];
-  const range = lastDays(days, today);
+  const monthly = period === 'year';
+  const range = monthly ? lastMonths(MONTHS, today) : lastDays(period, today);
   const query = useRecords(KINDS, ['pattern', personId, symptom?.ids, range], async () =>
     symptom
       ? {
@@ -100,9 +106,12 @@ export default function PatternScreen(): ReactElement {
       <ActivePerson />
       <Segmented
         label={t('period')}
-        options={PERIODS.map((count) => ({ value: count, label: t('days', { count }) }))}
-        value={days}
-        onChange={setDays}
+        options={PERIODS.map((value) => ({
+          value,
+          label: value === 'year' ? t('months', { count: MONTHS }) : t('days', { count: value }),
+        }))}
+        value={period}
+        onChange={setPeriod}
       />
       {symptoms.length <= MOST_CHIPS ? (
         <Chips hideLabel {...choice} />
@@ -112,32 +121,37 @@ export default function PatternScreen(): ReactElement {
         </Inline>
       )}
       <Loaded query={query}>
-        {(data) =>
-          data && (
+        {(data) => {
+          if (!data) return null;
+          const { current: pattern, episodes, events } = data;
+          const series = seriesFor(pattern, episodes, monthly);
+          const longest = {
+            label: t('longest'),
+            values: series.longest,
+            describe: (seconds: number) => wordDuration(seconds, language),
+          };
+          return (
             <>
               <View style={styles.frame}>
                 <View ref={picture} collapsable={false} style={styles.picture}>
-                  <Charts
-                    name={symptom.name}
-                    caption={caption}
-                    pattern={data.current}
-                    events={data.events}
-                  />
+                  <Charts name={symptom.name} {...{ caption, pattern, episodes, series, events }} />
                 </View>
               </View>
               <DayTable
-                label={t('table', { name: symptom.name })}
+                monthly={monthly}
+                label={t(monthly ? 'month.table' : 'table', { name: symptom.name })}
                 columns={[
-                  { label: t('entries'), values: seriesOf(data.current.days, 'count') },
-                  { label: t('worst'), values: seriesOf(data.current.days, 'max') },
+                  { label: t(series.clustered ? 'episodes' : 'entries'), values: series.counts },
+                  { label: t('worst'), values: series.worst },
+                  ...(episodes.durations ? [longest] : []),
                 ]}
               />
-              <Comparison current={data.current} before={data.before} />
-              <Circumstances pattern={data.current} />
+              <Comparison current={pattern} before={data.before} />
+              <Circumstances pattern={pattern} sites={episodes.sites} />
               <Text variant="caption">{t('caution')}</Text>
             </>
-          )
-        }
+          );
+        }}
       </Loaded>
     </Screen>
   );

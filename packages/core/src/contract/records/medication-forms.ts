@@ -1,6 +1,6 @@
 // What the medication screens ask for, built from the same fields as the records they become.
 import * as z from 'zod';
-import { day, instant, optionalText } from '../fields';
+import { day, id, instant, optionalText } from '../fields';
 import { doseLog, doseText, endsAfterStart, medication, rhythm } from './medications';
 import { amount, MAX_TIMES_PER_DAY, stockUnits, times, unitsPerDose } from './medications';
 
@@ -50,8 +50,15 @@ export const doseDetails = doseLog.pick({ note: true, lot: true, site: true }).e
 });
 export type DoseDetails = z.infer<typeof doseDetails>;
 
+const takenAt = instant.refine((at) => Date.parse(at) <= Date.now(), 'in_future');
+
+/** The dose that a symptom's form records with its entry. */
+export const treatmentInput = z.object({
+  treatment: z.object({ medicationId: id, at: takenAt, details: doseDetails }).nullable(),
+});
+
 export const outcomeInput = doseLog.pick({ state: true, reason: true }).extend({
-  at: instant.refine((at) => Date.parse(at) <= Date.now(), 'in_future'),
+  at: takenAt,
   details: doseDetails.optional(),
 });
 

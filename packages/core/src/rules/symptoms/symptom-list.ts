@@ -9,6 +9,7 @@ export interface ListedSymptom {
   id: string;
   name: string;
   hidden: boolean;
+  timed: boolean;
   /** The items that bear its name: more than one if two phones added it apart. */
   own: Item[];
   /** The items that were merged into it. */
@@ -54,6 +55,7 @@ export function listSymptoms(stored: Item[]): ListedSymptom[] {
         id,
         name,
         hidden: own.every(({ hidden }) => hidden),
+        timed: own.some(({ timed }) => timed),
         own,
         merged,
         ids: [...own, ...merged].map((item) => item.id),
