@@ -97,6 +97,8 @@ async function sampleParams(server: Server): Promise<Record<string, string>> {
     medicationId: await record('medication'),
     visitId: await record('visit', ({ done }) => !done),
     entryId: await record('symptomEntry'),
+    measurementId: await record('measurement', ({ name }) => name === 'lyso-Gb3'),
+    renewalId: await record('renewal'),
   };
 }
 

@@ -9,6 +9,7 @@ export const accountText = defineText('account', {
     en: 'With an account you can keep records, get reminders and meet others with your disease.',
     ko: '계정이 있으면 기록을 남기고 알림을 받고, 같은 질환의 환우들을 만날 수 있어요.',
   },
+  emergencyCard: { en: 'Emergency card', ko: '응급 카드' },
   expired: {
     en: 'Your session has ended. Your records and reminders are still on this device; sign in again to sync them.',
     ko: '로그인이 만료됐어요. 기록과 알림은 이 기기에 그대로 있어요. 다시 로그인하면 동기화돼요.',

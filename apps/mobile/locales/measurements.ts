@@ -17,7 +17,6 @@ export const measurementText = defineText('measurements', {
     ko: '검사 결과지에 적힌 그대로 적어 주세요. 예: 3.5-5.0, <1.8',
   },
   note: { en: 'Note', ko: '메모' },
-  numbered: { en: '{{label}} {{number}}', ko: '{{label}} {{number}}' },
   more: { en: 'Add a reference range or note', ko: '참고 범위·메모 적기' },
   another: { en: 'Add another from the same day', ko: '같은 날 수치 더 추가' },
   remove: { en: 'Remove measurement {{number}}', ko: '{{number}}번째 항목 빼기' },
@@ -44,7 +43,6 @@ export const measurementText = defineText('measurements', {
     ko: '단위가 다르면 그래프를 따로 그려요. 값은 환산하지 않아요.',
   },
   latest: { en: 'Latest, {{date}}', ko: '최근 값 · {{date}}' },
-  before: { en: 'Before, {{date}}', ko: '이전 값 · {{date}}' },
   lowest: { en: 'Lowest', ko: '최저' },
   highest: { en: 'Highest', ko: '최고' },
   nothingToChart: {
@@ -59,5 +57,6 @@ export const measurementText = defineText('measurements', {
   },
   rangeOf: { en: 'Reference range {{range}}', ko: '참고 범위 {{range}}' },
   values: { en: 'Values', ko: '기록한 값' },
+  allChanges: { en: 'Show every change', ko: '약 변경 모두 보기' },
   changes: { en: 'Medicine changes', ko: '약 변경' },
 });

@@ -12,6 +12,7 @@ export const notificationsText = defineText('notifications', {
   gone: { en: 'That record has been deleted.', ko: '삭제된 기록이에요.' },
   pastDose: { en: 'Dose due at {{when}}', ko: '{{when}} 복약' },
   pastVisit: { en: 'Visit: {{when}}', ko: '{{when}} 진료' },
+  pastRenewal: { en: 'Ends on {{when}}', ko: '{{when}}에 끝나요' },
   pastRefill: { en: 'Runs out on {{when}}', ko: '{{when}}에 약이 떨어져요' },
 
   settings: { en: 'Notification settings', ko: '알림 설정' },
@@ -27,6 +28,7 @@ export const notificationsText = defineText('notifications', {
     ko: '{{count}}분이 지나도 기록이 없으면 한 번 더 알려요',
   },
   visits: { en: 'Visit reminders', ko: '진료 알림' },
+  renewals: { en: 'Renewal reminders', ko: '갱신 알림' },
   showNames: { en: 'Show names on the lock screen', ko: '잠금 화면에 이름 표시' },
   showNamesCaption: {
     en: 'Medicines, hospitals and titles. Anyone nearby can read them.',

@@ -19,6 +19,9 @@ export const remindersText = defineText('reminders', {
   runsOut: { en: '{{name}} runs out on {{day}}.', ko: '{{name}}: {{day}}에 떨어져요.' },
   littleLeft: { en: '{{name}}: {{left}} left.', ko: '{{name}}: {{left}} 남았어요.' },
   aMedicine: { en: 'A medicine', ko: '복용 중인 약' },
+  renewal: { en: 'A renewal is coming up', ko: '갱신할 때가 다가와요' },
+  renewalEnds: { en: '{{name}} ends on {{day}}.', ko: '{{name}}: {{day}}에 끝나요.' },
+  aRenewal: { en: 'The current term', ko: '적어 둔 기한' },
   details: { en: 'Open the app for details.', ko: '자세한 내용은 앱에서 확인해 주세요.' },
   lastCall: {
     en: 'Open the app to keep your reminders',
@@ -56,6 +59,6 @@ export const remindersText = defineText('reminders', {
   },
 
   dosesChannel: { en: 'Dose reminders', ko: '복약 알림' },
-  visitsChannel: { en: 'Visit reminders', ko: '진료 알림' },
+  visitsChannel: { en: 'Visit and renewal reminders', ko: '진료·갱신 알림' },
   updatesChannel: { en: 'Replies, trials and notices', ko: '댓글·임상시험·환우회 소식' },
 });

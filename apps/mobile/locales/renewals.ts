@@ -28,7 +28,6 @@ export const renewalText = defineText('renewals', {
   ended: { en: 'Ended {{date}}', ko: '{{date}}에 끝남' },
   daysLeft: { en: '{{count}} days left', enOne: '1 day left', ko: '{{count}}일 남음' },
   lastDay: { en: 'Today is the last day', ko: '오늘이 마지막 날' },
-  reminders: { en: 'Reminders', ko: '미리 알림' },
   '3m': { en: '3 months before: {{date}}', ko: '3개월 전: {{date}}' },
   '30d': { en: '30 days before: {{date}}', ko: '30일 전: {{date}}' },
   '7d': { en: '7 days before: {{date}}', ko: '7일 전: {{date}}' },

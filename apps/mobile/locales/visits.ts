@@ -71,6 +71,11 @@ export const visitText = defineText('visits', {
   editNotes: { en: 'Edit notes', ko: '메모 수정' },
   bookNext: { en: 'Book the next one', ko: '다음 진료 추가' },
   bookNextCaption: { en: 'Same hospital and department', ko: '같은 병원, 같은 진료과' },
+  following: { en: 'Next visit: {{when}}', ko: '다음 진료: {{when}}' },
+  alreadyBooked: {
+    en: 'The next visit is booked already: {{when}}. Saving adds another.',
+    ko: '다음 진료가 이미 있어요({{when}}). 저장하면 하나 더 추가돼요.',
+  },
   afterLast: { en: 'After the last visit', ko: '지난 진료로부터' },
   weeks: { en: '{{count}} weeks', ko: '{{count}}주 뒤' },
   calendar: { en: 'Add to calendar', ko: '캘린더에 추가' },

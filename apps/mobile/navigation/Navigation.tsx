@@ -83,7 +83,11 @@ export function useOutsideRequests(ready: boolean): void {
 
   useEffect(() => {
     if (!ready) return undefined;
-    return useSession.subscribe((now, before) => now.expired && !before.expired && go('SignIn'));
+    return useSession.subscribe((now, before) => {
+      // Nothing may cover the card while a paramedic reads it. A banner asks for sign-in later.
+      const isOnCard = navigator.getCurrentRoute()?.name === 'EmergencyCard';
+      if (now.expired && !before.expired && !isOnCard) go('SignIn');
+    });
   }, [ready]);
 }
 

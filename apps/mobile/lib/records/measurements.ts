@@ -1,13 +1,14 @@
 import type { Saved } from '@rare/core/contract/records/kinds';
 import type { Measurement, TestDay } from '@rare/core/contract/records/measurements';
 import { groupBy } from '@rare/core/rules/groups';
+import type { Reading } from '@rare/core/rules/measurements/chart';
 import { measurementKey, unitKey } from '@rare/core/rules/measurements/offered';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { SQLiteBindValue } from 'expo-sqlite';
 import { currentRecordsAccount } from '../account/session';
 import { recordsDatabase } from './database';
-import type { Local } from './rows';
-import { getRecord, saveRecords, type Undo } from './store';
+import { LOCAL_COLUMNS, toLocal, type Local, type LocalRow } from './rows';
+import { saveRecords, type Undo } from './store';
 import { useRecords } from './use-records';
 
 export type LocalMeasurement = Local<'measurement'>;
@@ -20,8 +21,6 @@ export interface Series {
   spellings: { name: string; unit: string | null }[];
 }
 
-export type Reading = Pick<Measurement, 'at' | 'value'>;
-
 /** The index holds each value, so that years of them are charted without reading a record. */
 const OF_A_PERSON = `from records indexed by records_measured
   where account = ? and kind = 'measurement' and body is not null and body ->> 'personId' is ?`;
@@ -33,20 +32,14 @@ async function select<Row>(query: string, values: SQLiteBindValue[]): Promise<Ro
 
 /** One person's series, the latest measured first. */
 export async function loadSeries(personId: string | null): Promise<Series[]> {
-  const rows = await select<
-    Pick<LocalMeasurement, 'id' | 'updatedAt' | 'refused'> &
-      Record<'pending' | 'count', number> & { body: string }
-  >(
-    `select id, body, updated_at as updatedAt, pending, refused, count from (
+  const rows = await select<LocalRow & { count: number }>(
+    `select ${LOCAL_COLUMNS}, count from (
        select rowid as place, max(at) as last, count(*) as count ${OF_A_PERSON}
        group by body ->> 'name', body ->> 'unit')
-     cross join records on records.rowid = place order by last desc, body ->> 'name'`,
+     cross join records on records.rowid = place order by last desc, place`,
     [personId],
   );
-  const spelt = rows.map(({ body, count, pending, ...row }) => ({
-    latest: { ...JSON.parse(body), ...row, pending: pending === 1 } as LocalMeasurement,
-    count,
-  }));
+  const spelt = rows.map(({ count, ...row }) => ({ latest: toLocal<'measurement'>(row), count }));
   const keyOf = ({ name, unit }: Measurement): string => `${measurementKey(name)} ${unitKey(unit)}`;
   return [...groupBy(spelt, ({ latest }) => keyOf(latest)).values()].map((same) => ({
     latest: same[0].latest,
@@ -90,22 +83,20 @@ export async function loadReadings({ latest, spellings }: Series, from = ''): Pr
 }
 
 /** A series' latest records, newest first. */
-export async function loadLatestOf(series: Series, limit: number): Promise<LocalMeasurement[]> {
+export async function loadLatestOf(
+  { latest, spellings }: Series,
+  limit: number,
+): Promise<LocalMeasurement[]> {
+  const query = `select ${LOCAL_COLUMNS} ${OF_A_SPELLING} order by at desc limit ?`;
   const lists = await Promise.all(
-    series.spellings.map(({ name, unit }) =>
-      select<{ id: string }>(`select id ${OF_A_SPELLING} order by at desc limit ?`, [
-        series.latest.personId,
-        name,
-        unit,
-        limit,
-      ]),
+    spellings.map(({ name, unit }) =>
+      select<LocalRow>(query, [latest.personId, name, unit, limit]),
     ),
   );
-  const records = await Promise.all(lists.flat().map(({ id }) => getRecord('measurement', id)));
-  return records
-    .filter((record) => record !== null)
-    .sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
-    .slice(0, limit);
+  const others = lists.flat().filter(({ id }) => id !== latest.id);
+  const records = others.map(toLocal<'measurement'>).sort((a, b) => (a.at < b.at ? 1 : -1));
+  // Of two in one minute, the same one must be the latest here and everywhere else.
+  return [latest, ...records].slice(0, limit);
 }
 
 /** The ids of one save all follow from the form's, so a repeat of it adds nothing. */

@@ -22,6 +22,8 @@ export interface RecordFilter {
   /** From this on, and before that: days for doses, ISO moments for visits, entries and refills. */
   from?: string;
   before?: string;
+  /** Only doses with something written on them. */
+  noted?: true;
   newestFirst?: boolean;
   limit?: number;
 }
@@ -87,6 +89,19 @@ export function kindsOf(records: { kind: string }[]): RecordKind[] {
   return [...new Set(records.map(({ kind }) => kind))].filter(isKnownKind);
 }
 
+export const LOCAL_COLUMNS = 'id, body, updated_at as updatedAt, pending, refused';
+export interface LocalRow {
+  id: string;
+  body: string;
+  updatedAt: string;
+  pending: number;
+  refused: string | null;
+}
+
+export function toLocal<Kind extends RecordKind>({ body, pending, ...row }: LocalRow): Local<Kind> {
+  return { ...JSON.parse(body), ...row, pending: pending === 1 };
+}
+
 const CONDITIONS = {
   id: 'id = ?',
   subject: 'subject = ?',
@@ -94,6 +109,7 @@ const CONDITIONS = {
   entryId: `body ->> 'entryId' = ?`,
   from: 'at >= ?',
   before: 'at < ?',
+  noted: `? and coalesce(body ->> 'note', body ->> 'reason', body ->> 'lot', body ->> 'site') notnull`,
 } as const;
 
 export async function selectRows<Kind extends RecordKind>(
@@ -105,22 +121,12 @@ export async function selectRows<Kind extends RecordKind>(
   const given = (Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[]).filter(
     (name) => filter[name] !== undefined,
   );
-  const rows = await sql.getAllAsync<{
-    id: string;
-    body: string;
-    updatedAt: string;
-    pending: number;
-    refused: string | null;
-  }>(
-    `select id, body, updated_at as updatedAt, pending, refused from records
+  const rows = await sql.getAllAsync<LocalRow>(
+    `select ${LOCAL_COLUMNS} from records
      where account = ? and kind = ? and body is not null
        ${given.map((name) => `and ${CONDITIONS[name]}`).join(' ')}
      order by at ${filter.newestFirst ? 'desc' : 'asc'} limit ?`,
     [account, kind, ...given.map((name) => filter[name] ?? null), filter.limit ?? -1],
   );
-  return rows.map(({ body, pending, ...row }) => ({
-    ...JSON.parse(body),
-    ...row,
-    pending: pending === 1,
-  }));
+  return rows.map(toLocal<Kind>);
 }

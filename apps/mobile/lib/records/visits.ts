@@ -1,10 +1,12 @@
+import { errors } from '@rare/core/contract/errors';
 import type { Saved } from '@rare/core/contract/records/kinds';
 import type { Visit } from '@rare/core/contract/records/visits';
 import { dayOf, momentOf, shiftDay } from '@rare/core/rules/local-time';
 import { listItems, newItemId } from '@rare/core/rules/records/list-items';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { newId } from '../ids';
 import type { Local } from './rows';
-import { listRecords, saveRecords, type Undo } from './store';
+import { getRecord, listRecords, saveRecords, type Undo } from './store';
 import { useRecords } from './use-records';
 
 export type LocalVisit = Local<'visit'>;
@@ -20,7 +22,11 @@ export const isSameClinic = (a: Visit, b: Visit): boolean =>
 export const openQuestions = (visit: Visit): string[] =>
   visit.questions.filter(({ asked }) => !asked).map(({ text }) => text);
 
+/** Refuses a second booking of the same clinic at the same time. */
 export async function addVisit(id: string, body: Visit): Promise<void> {
+  const later = await listRecords('visit', { personId: body.personId, from: body.at });
+  if (later.some((other) => other.id !== id && other.at === body.at && isSameClinic(other, body)))
+    throw errors.invalid_input({ at: 'visit_exists' });
   await saveRecords([{ kind: 'visit', id, body }]);
 }
 
@@ -41,8 +47,26 @@ export function tickQuestion(seen: Saved<'visit'>, id: string, asked: boolean): 
   });
 }
 
-export function removeQuestion(seen: Saved<'visit'>, id: string): Promise<Undo> {
-  return editVisit(seen, { questions: listItems(seen.questions).filter((one) => one.id !== id) });
+/** Its Undo does nothing once the same question has been written again. */
+export async function removeQuestion(seen: Saved<'visit'>, id: string): Promise<Undo> {
+  const all = listItems(seen.questions);
+  const text = all.find((one) => one.id === id)?.text;
+  const undo = await editVisit(seen, { questions: all.filter((one) => one.id !== id) });
+  return async () => {
+    const now = await getRecord('visit', seen.id);
+    if (!now?.questions.some((one) => one.text === text)) await undo();
+  };
+}
+
+/** The visit that was booked from this one, or else the next at the same clinic. */
+export function useFollowingVisit(visit: Saved<'visit'>): UseQueryResult<LocalVisit | null> {
+  const { id, personId, at, hospitalName, department } = visit;
+  const key = ['following', id, personId, at, hospitalName, department];
+  return useRecords(['visit'], key, async () => {
+    const later = await listRecords('visit', { personId, from: at });
+    const booked = later.find(({ follows }) => follows === id);
+    return booked ?? later.find((other) => other.at > at && isSameClinic(other, visit)) ?? null;
+  });
 }
 
 /** Everyone's next visit, and the latest that has just passed without being marked done. */

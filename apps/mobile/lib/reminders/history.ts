@@ -7,15 +7,15 @@ const MAX_KEPT = 200;
 /** A reminder as the notification center lists it. */
 export interface PastReminder {
   id: string;
-  kind: 'dose' | 'visit' | 'refill';
+  kind: 'dose' | 'visit' | 'refill' | 'renewal';
   at: number;
   link: string;
-  /** The medicines or the hospital. */
+  /** The medicines, the hospital, or what is to be renewed. */
   subject: string;
   personName: string | null;
-  /** When the dose or visit is, or the day on which the stock runs out. */
+  /** When the dose or visit is, or the day on which the stock or renewal runs out. */
   when: string;
-  /** The visit, or the medications. It is gone when all of them are. */
+  /** The visit or renewal, or the medications. It is gone when all of them are. */
   recordIds: string[];
   read: boolean;
 }

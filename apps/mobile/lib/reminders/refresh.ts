@@ -1,4 +1,5 @@
 import { hasCode } from '@rare/core/contract/errors';
+import { dayOf } from '@rare/core/rules/local-time';
 import { planReminders, type ReminderRecords } from '@rare/core/rules/reminders/reminder-plan';
 import type { Reminder } from '@rare/core/rules/reminders/reminders';
 import { currentRecordsAccount } from '../account/session';
@@ -27,6 +28,7 @@ async function loadRecords(now: Date): Promise<ReminderRecords> {
     regimens,
     stocks: await loadStocks(regimens, now),
     visits: settings.visits ? await listRecords('visit', { from: now.toISOString() }) : [],
+    renewals: settings.renewals ? await listRecords('renewal', { from: dayOf(now) }) : [],
     snoozes: snoozed.get().snoozes,
   };
 }

@@ -17,7 +17,7 @@ import { isPlanOwed, refreshReminders } from './refresh';
 import * as system from './system';
 import { minutesMovedSincePlan } from './zone';
 
-const PLANNED_FROM: RecordKind[] = [...MEDICATION_KINDS, 'visit', 'person'];
+const PLANNED_FROM: RecordKind[] = [...MEDICATION_KINDS, 'visit', 'renewal', 'person'];
 
 const replan = (): void => void refreshReminders();
 const rewrite = (): void => void refreshReminders({ rewrite: true });

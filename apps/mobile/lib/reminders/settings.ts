@@ -4,6 +4,7 @@ import { accountValue } from '../storage/account-value';
 export const reminderSettings = accountValue('reminder-settings', {
   doses: true,
   visits: true,
+  renewals: true,
   followUps: true,
   /** Whether medicines, hospitals and diseases are named where a passer-by could read them. */
   showNames: false,

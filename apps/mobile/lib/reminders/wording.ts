@@ -26,6 +26,7 @@ const dayOfDoses = ({ doses, repeat, at }: DoseReminder): string =>
 function linkOf(reminder: Reminder): string {
   if (reminder.kind === 'visit') return `/visits/${reminder.visit.id}`;
   if (reminder.kind === 'refill') return `/medications/${reminder.medication.id}`;
+  if (reminder.kind === 'renewal') return `/renewals/${reminder.renewal.id}`;
   return reminder.kind === 'lastCall' ? '/' : dosesLink(dayOfDoses(reminder));
 }
 
@@ -81,6 +82,11 @@ function wordsOf(reminder: Reminder, reader: Reader): Words {
         : t('littleLeft', { name, left: formats.number(left) });
       return { channel: 'doses', title: t('refill'), body };
     }
+    case 'renewal': {
+      const name = showNames ? reminder.renewal.name : t('aRenewal');
+      const body = t('renewalEnds', { name, day: formats.fullDate(reminder.renewal.endDate) });
+      return { channel: 'visits', title: t('renewal'), body };
+    }
     case 'lastCall':
       return { channel: 'doses', title: t('lastCall'), body: t('lastCallBody') };
     default:
@@ -110,6 +116,10 @@ export function centerEntries(reminder: Reminder, reader: Reader): PastReminder[
     const { visit } = reminder;
     const subject = dotted(visit.hospitalName, visit.department);
     return [{ ...entry, kind: 'visit', subject, when: visit.at, recordIds: [visit.id] }];
+  }
+  if (reminder.kind === 'renewal') {
+    const { id: renewalId, name, endDate } = reminder.renewal;
+    return [{ ...entry, kind: 'renewal', subject: name, when: endDate, recordIds: [renewalId] }];
   }
   if (reminder.kind !== 'refill' || !reminder.stock.runsOutOn) return [];
   const { medication } = reminder;

@@ -67,6 +67,10 @@ defineCodes({
     en: 'This name is in the list already. Merge the two instead',
     ko: '이미 목록에 있는 이름이에요. 합치기를 이용해 주세요',
   },
+  'issue.visit_exists': {
+    en: 'This visit is in the list already',
+    ko: '같은 진료가 이미 등록되어 있어요',
+  },
   'issue.question_exists': { en: 'This is in the list already', ko: '이미 적어 둔 질문이에요' },
   'issue.step_before_start': {
     en: 'Choose a day after the start date. To change the first dose, edit the medication',

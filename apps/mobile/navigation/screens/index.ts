@@ -5,12 +5,14 @@ import { cataloguesScreens } from './catalogues';
 import { communityScreens } from './community';
 import { contentScreens } from './content';
 import { importsScreens } from './imports';
+import { measurementsScreens } from './measurements';
 import { medicationsScreens } from './medications';
 import { newsScreens } from './news';
 import { notificationsScreens } from './notifications';
 import { programmesScreens } from './programmes';
 import { recordsScreens } from './records';
 import { remindersScreens } from './reminders';
+import { renewalsScreens } from './renewals';
 import { settingsScreens } from './settings';
 import { summaryScreens } from './summary';
 import { surveysScreens } from './surveys';
@@ -26,6 +28,8 @@ export const SCREENS = {
   ...medicationsScreens,
   ...visitsScreens,
   ...symptomsScreens,
+  ...measurementsScreens,
+  ...renewalsScreens,
   ...summaryScreens,
   ...remindersScreens,
   ...notificationsScreens,

@@ -1,6 +1,11 @@
 import { screen } from '../screen';
 
 export const recordsScreens = {
+  Timeline: screen({
+    path: 'timeline',
+    access: 'records',
+    load: () => import('../../screens/timeline'),
+  }),
   People: screen({
     path: 'people',
     access: 'records',

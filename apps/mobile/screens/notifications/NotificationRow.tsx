@@ -15,10 +15,11 @@ import type { IconName } from '../common/basics/Icon';
 import { Row } from '../common/basics/Row';
 import { Text } from '../common/basics/Text';
 
-const ICONS: Record<NotificationType | 'refill', IconName> = {
+const ICONS: Record<NotificationType | PastReminder['kind'], IconName> = {
   dose: 'pills',
   refill: 'prescription-bottle-medical',
   visit: 'hospital',
+  renewal: 'calendar-check',
   trial: 'flask',
   reply: 'comment',
   notice: 'bullhorn',
@@ -80,10 +81,11 @@ export function ReminderRow({ item }: { item: PastReminder }): ReactElement {
     dose: () => t('pastDose', { when: formats.time(item.when) }),
     visit: () => t('pastVisit', { when: formats.dayAndTime(item.when) }),
     refill: () => t('pastRefill', { when: formats.date(item.when) }),
+    renewal: () => t('pastRenewal', { when: formats.fullDate(item.when) }),
   };
   const open = async (): Promise<void> => {
     markRemindersRead(item.id);
-    const kind = item.kind === 'visit' ? 'visit' : 'medication';
+    const kind = item.kind === 'dose' || item.kind === 'refill' ? 'medication' : item.kind;
     const records = await Promise.all(item.recordIds.map((id) => getRecord(kind, id)));
     if (records.some(Boolean)) openPath(item.link);
     else toast(t('gone'));

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { useLargeText } from '../../lib/theme/theme';
 import { commonText } from '../../locales/common';
+import { measurementText } from '../../locales/measurements';
 import { medicationText } from '../../locales/medications';
+import { timelineText } from '../../locales/timeline';
 import { go, setParams } from '../../navigation/go';
 import { ActivePerson } from './parts/ActivePerson';
 import { IconButton } from '../common/basics/Button';
@@ -13,6 +15,7 @@ import { Screen } from '../frames/Screen';
 import { Loading } from '../common/loading/states';
 import { MedicationsView } from '../medications/MedicationsView';
 import { RemindersBanner } from '../reminders/RemindersBanner';
+import { RenewalsRow } from '../renewals/RenewalsRow';
 import { SyncBanner } from './SyncBanner';
 
 const WAITING = { waiting: <Loading /> };
@@ -29,6 +32,8 @@ const NAMES = ['medications', 'visits', 'symptoms'] as const;
 export default function RecordsScreen(params: { view?: keyof typeof VIEWS }): ReactElement {
   const t = useText(medicationText);
   const common = useText(commonText);
+  const timeline = useText(timelineText);
+  const measurements = useText(measurementText);
   const view = NAMES.find((name) => name === params.view) ?? 'medications';
   const View = VIEWS[view];
   // In an emergency there is no time to scroll to its row. Large text needs the header's room.
@@ -51,6 +56,11 @@ export default function RecordsScreen(params: { view?: keyof typeof VIEWS }): Re
       <SyncBanner />
       <RemindersBanner />
       <View />
+      <Rows>
+        <Row icon="timeline" title={timeline('title')} onPress={() => go('Timeline')} />
+        <Row icon="ruler" title={measurements('title')} onPress={() => go('Measurements')} />
+        <RenewalsRow />
+      </Rows>
       <Rows>
         <Row
           icon="file-medical"

@@ -124,12 +124,12 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
       referenceRange: measured('range'),
       note: measured('note'),
     },
-    open: () => go('MyData'),
+    open: ({ id }) => go('EditMeasurement', { measurementId: id }),
   },
   renewal: {
     title: 'name',
     labels: { name: renewal('name'), endDate: renewal('endDate'), note: renewal('note') },
-    open: () => go('MyData'),
+    open: ({ id }) => go('EditRenewal', { renewalId: id }),
   },
   emergencyCard: {
     title: null,

@@ -7,6 +7,7 @@ import { useLanguage, useText } from '../../../lib/i18n/text';
 import { accountText } from '../../../locales/account';
 import { commonText } from '../../../locales/common';
 import type { TabName } from '../../../navigation/tabs';
+import { go } from '../../../navigation/go';
 import { Banner } from '../../common/basics/Banner';
 import { Button } from '../../common/basics/Button';
 import { Segmented } from '../../common/forms/Chips';
@@ -51,7 +52,15 @@ export function Credentials({ tab, newcomer, enter, onForgot }: Props): ReactEle
       title={tab ? common(tab) : t(mode)}
       submitLabel={t(joining ? 'createAccount' : 'signIn')}
     >
-      {expired ? <Banner kind="warning" message={t('expired')} /> : <Text>{t('why')}</Text>}
+      {expired ? (
+        <Banner
+          kind="warning"
+          message={t('expired')}
+          action={{ label: t('emergencyCard'), onPress: () => go('EmergencyCard') }}
+        />
+      ) : (
+        <Text>{t('why')}</Text>
+      )}
       <Segmented
         label={t('signInOrUp')}
         options={MODES.map((value) => ({ value, label: t(value) }))}

@@ -77,6 +77,7 @@ export default function NotificationSettingsScreen(): ReactElement {
           {settings.doses &&
             toggle('followUps', t('followUpsCaption', { count: FOLLOW_UP_MINUTES }))}
           {toggle('visits')}
+          {toggle('renewals')}
           {toggle('showNames', t('showNamesCaption'))}
         </Rows>
         <Rows>

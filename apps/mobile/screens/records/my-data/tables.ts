@@ -7,7 +7,14 @@ import type { KeyOf } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
 import { csvText } from '../../../locales/my-data';
 
-export const TABLES = ['medications', 'doses', 'visits', 'symptoms'] as const;
+export const TABLES = [
+  'medications',
+  'doses',
+  'visits',
+  'symptoms',
+  'measurements',
+  'renewals',
+] as const;
 export type Table = (typeof TABLES)[number];
 
 type Cell = string | number | boolean | null | undefined;
@@ -74,6 +81,24 @@ export function csvOf(table: Table, sections: RecordSections, language: Language
         minutes: (entry) => entry.durationMin,
         triggers: (entry) => entry.triggers.join(', '),
         note: (entry) => entry.note,
+      });
+    case 'measurements':
+      return print(sections.measurements, {
+        person,
+        when: (one) => local(one.at),
+        measurement: (one) => one.name,
+        // As a number, a negative value is not taken for a formula.
+        value: ({ value }) => (/^-[\d.]+$/.test(value) ? Number(value) : value),
+        unit: (one) => one.unit,
+        referenceRange: (one) => one.referenceRange,
+        note: (one) => one.note,
+      });
+    case 'renewals':
+      return print(sections.renewals, {
+        person,
+        name: (one) => one.name,
+        end: (one) => one.endDate,
+        note: (one) => one.note,
       });
   }
 }

@@ -22,6 +22,7 @@ import { RecordGate } from '../../records/parts/RecordGate';
 import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
 import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
+import { AlreadyBooked } from '../FollowingVisit';
 import { ReminderTimes } from './ReminderTimes';
 import { UsualGaps } from './UsualGaps';
 
@@ -70,6 +71,7 @@ function VisitForm({ edited, previous }: FormProps): ReactElement {
     toInput: ({ carryOver, at, ...values }) => ({
       ...values,
       done: false,
+      follows: previous?.id,
       questions: carryOver ? unanswered : [],
       personId: edited ? values.personId : listed(values.personId),
       at: toInstant(at),
@@ -93,6 +95,7 @@ function VisitForm({ edited, previous }: FormProps): ReactElement {
       <PersonChips hideLabel {...field('personId')} />
       <HospitalField label={t('hospital')} {...field('hospitalName')} />
       <TextField optional label={t('department')} {...field('department')} />
+      {previous && <AlreadyBooked after={previous} />}
       {previous && (
         <UsualGaps
           after={previous.at}

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { listItems } from '../../rules/records/list-items';
-import { instant, optionalText, text } from '../fields';
+import { id, instant, optionalText, text } from '../fields';
 import { defineKind } from './define-kind';
 import { personId } from './people';
 
@@ -34,6 +34,8 @@ export const visit = z.object({
     .refine((all) => new Set(listItems(all).map(({ id }) => id)).size === all.length, 'invalid')
     .default([]),
   notes: optionalText(5000),
+  /** The visit from which this one was booked. */
+  follows: id.nullish(),
 });
 export type Visit = z.infer<typeof visit>;
 

@@ -1,5 +1,6 @@
 // The measurements that the app offers by name. A member may type any other.
 import type { Language } from '../../contract/fields';
+import { groupBy } from '../groups';
 import { nameKey } from '../text/text';
 
 export interface OfferedMeasurement extends Record<Language, string> {
@@ -35,20 +36,22 @@ export const OFFERED_MEASUREMENTS = {
   },
 } satisfies Record<string, OfferedMeasurement>;
 
-export type OfferedKey = keyof typeof OFFERED_MEASUREMENTS;
-
-const keyOf = (name: string): string => nameKey(name).replace(/[-‐–]/g, '');
+export const spellingKey = (name: string): string => nameKey(name).replace(/[-‐–]/g, '');
 
 const BY_NAME = new Map(
   Object.values<OfferedMeasurement>(OFFERED_MEASUREMENTS).flatMap((offered) =>
-    [offered.en, offered.ko, ...(offered.aliases ?? [])].map((name) => [keyOf(name), offered]),
+    [offered.en, offered.ko, ...(offered.aliases ?? [])].map((name) => [
+      spellingKey(name),
+      offered,
+    ]),
   ),
 );
 
-export const offeredAs = (name: string): OfferedMeasurement | undefined => BY_NAME.get(keyOf(name));
+export const offeredAs = (name: string): OfferedMeasurement | undefined =>
+  BY_NAME.get(spellingKey(name));
 
 /** Equal for names of one measurement: Weight, weight, 체중 and 몸무게. */
-export const measurementKey = (name: string): string => keyOf(offeredAs(name)?.en ?? name);
+export const measurementKey = (name: string): string => spellingKey(offeredAs(name)?.en ?? name);
 
 /** An offered measurement's name in that language. Any other is shown as typed. */
 export const measurementName = (name: string, language: Language): string =>
@@ -56,3 +59,9 @@ export const measurementName = (name: string, language: Language): string =>
 
 /** Equal for two spellings of one unit, such as ℃ and °C. No unit is ever converted. */
 export const unitKey = (unit: string | null): string => nameKey(unit ?? '');
+
+/** A person's own names, then the offered ones, each once. */
+export function namesToOffer(own: string[], language: Language): string[] {
+  const offered = Object.values(OFFERED_MEASUREMENTS).map((one) => one[language]);
+  return [...groupBy([...own, ...offered], measurementKey).values()].map(([name]) => name);
+}

@@ -99,3 +99,9 @@ export function readRange(typed: string): ReferenceRange | Unread {
   const [low = 0, high = 0] = plain.map(Number);
   return low > high ? { issue: 'not_a_range' } : { text: plain.join('–'), low, high };
 }
+
+/** The limits of a range that is already in its stored form. */
+export function storedRange(text: string | null | undefined): ReferenceRange | null {
+  const range = text ? readRange(text) : null;
+  return range && 'text' in range ? range : null;
+}

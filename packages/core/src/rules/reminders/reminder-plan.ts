@@ -4,7 +4,7 @@ import type { Regimen } from '../medications/regimen';
 import { dosesBetween, nextDose, openDoses, type Dose } from '../medications/schedule';
 import type { Stock } from '../medications/stock';
 import { doseReminderId, doseReminders, followUpOf, insistOn, refillReminders } from './reminders';
-import { remindersOfVisit, snoozeReminders } from './reminders';
+import { remindersOfRenewal, remindersOfVisit, snoozeReminders } from './reminders';
 import type { DoseReminder, Reminder, Snooze } from './reminders';
 import { findRepeats, steadyFrom, type Repeats } from './repeats';
 
@@ -18,6 +18,7 @@ export interface ReminderRecords {
   regimens: Regimen[];
   stocks: Stock[];
   visits: Saved<'visit'>[];
+  renewals?: Saved<'renewal'>[];
   snoozes: Snooze[];
 }
 
@@ -99,7 +100,8 @@ function firstUnplanned(
 
 /**
  * What to keep first when not everything fits. A reminder that is not about a dose, such as a
- * visit's, is kept however far away it is, and so is each medicine's next dose.
+ * visit's, is kept however far away it is, and so is each medicine's next dose. A renewal is often
+ * years away, so until its season it takes only the room that doses leave.
  */
 function inKeepingOrder(
   coming: Reminder[],
@@ -113,7 +115,9 @@ function inKeepingOrder(
   const thisWeek = main.filter(within(PLAN_DAYS));
   const soonest = thisWeek.slice(0, Math.floor(capacity / 2));
   const quarter = Math.floor(capacity / 4);
-  const oneOffs = main.slice(soonest.length).filter((one) => !('doses' in one) || isNextDose(one));
+  const isOneOff = (one: Reminder): boolean =>
+    'doses' in one ? isNextDose(one) : one.kind !== 'renewal' || within(SEASON_DAYS)(one);
+  const oneOffs = main.slice(soonest.length).filter(isOneOff);
   return [
     ...new Set([
       ...soonest,
@@ -139,7 +143,7 @@ function lastCall(kept: Reminder[], runsOutAt: number, now: number): Reminder {
 
 /** Everything that a device should remind of, from its records and the time alone. */
 export function planReminders(
-  { regimens, stocks, visits, snoozes }: ReminderRecords,
+  { regimens, stocks, visits, renewals = [], snoozes }: ReminderRecords,
   now: Date,
   { followUps, ...limits }: PlatformLimits & { followUps: boolean },
 ): ReminderPlan {
@@ -173,6 +177,7 @@ export function planReminders(
     ...ofDoses.filter((one) => one.at <= weekEnd || isNextDose(one)).flatMap(followUpsOf),
     ...snoozes.flatMap((snooze) => snoozeReminders(snooze, week)),
     ...visits.filter(({ at }) => Date.parse(at) > nowMs).flatMap(remindersOfVisit),
+    ...renewals.flatMap(remindersOfRenewal).filter(({ expiresAt }) => expiresAt > nowMs),
     ...stocks.flatMap((stock) => refillReminders(stock, regimens)),
   ].sort(byTime);
   const due = all.filter(({ at }) => at <= nowMs);

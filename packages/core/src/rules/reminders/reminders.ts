@@ -3,6 +3,7 @@ import { dayOf, DAY_MS, HOUR_MS, MINUTE_MS, momentOf, timeOf } from '../local-ti
 import type { Regimen } from '../medications/regimen';
 import { MISSED_AFTER_MS, type Dose } from '../medications/schedule';
 import type { Stock } from '../medications/stock';
+import { renewalReminders } from './renewal-reminders';
 import { visitReminderTime } from './visit-reminders';
 
 export const FOLLOW_UP_MINUTES = 30;
@@ -40,6 +41,7 @@ export type Reminder =
   | DoseReminder
   | (Timed & { kind: 'visit'; visit: Saved<'visit'> })
   | (Timed & { kind: 'refill'; medication: Saved<'medication'>; stock: Stock })
+  | (Timed & { kind: 'renewal'; renewal: Saved<'renewal'> })
   | (Timed & { kind: 'lastCall' });
 
 export interface Snooze {
@@ -103,6 +105,19 @@ export function remindersOfVisit(visit: Saved<'visit'>): Reminder[] {
     expiresAt: Date.parse(visit.at),
     personId: visit.personId,
     visit,
+  }));
+}
+
+/** Each stands until the next one, and the last until the end date is over. */
+export function remindersOfRenewal(renewal: Saved<'renewal'>): Reminder[] {
+  const { id, endDate, personId } = renewal;
+  return renewalReminders(endDate).map(({ lead, at }, place, all) => ({
+    id: `renewal:${id}:${endDate}:${lead}`,
+    kind: 'renewal',
+    at: at.getTime(),
+    expiresAt: all[place + 1]?.at.getTime() ?? momentOf(endDate).getTime() + DAY_MS,
+    personId,
+    renewal,
   }));
 }
 

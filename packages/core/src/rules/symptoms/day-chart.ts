@@ -44,9 +44,9 @@ const HEAD = 8;
 const WIDEST_BAR = 18;
 
 const round = (value: number): number => Math.round(value * 100) / 100;
-const point = (x: number, y: number): string => `${round(x)} ${round(y)}`;
+export const point = (x: number, y: number): string => `${round(x)} ${round(y)}`;
 
-function box(x: number, y: number, width: number, height: number): string {
+export function box(x: number, y: number, width: number, height: number): string {
   return `M${point(x, y)}h${round(width)}v${round(height)}h${round(-width)}z`;
 }
 
@@ -56,11 +56,11 @@ function bar(x: number, y: number, width: number, height: number): string {
   return `M${point(x - width / 2, y + height)}V${round(y + r)}${top}V${round(y + height)}z`;
 }
 
-function dot(x: number, y: number, r: number): string {
+export function dot(x: number, y: number, r: number): string {
   return `M${point(x - r, y)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
 }
 
-function head(shape: MarkerShape, x: number, row: number): string {
+export function head(shape: MarkerShape, x: number, row: number): string {
   const y = row * (HEAD + 2);
   return shape === 'square'
     ? box(x - HEAD / 2, y, HEAD, HEAD)
