@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { authRoutes } from '@rare/core/contract/auth';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import jwt from 'jsonwebtoken';
@@ -58,11 +59,19 @@ test('a reply on one reaches a client on the other, and sign-out closes sockets 
   await reply(peer.call, postId);
   for (const { heard } of sockets)
     await expect.poll(() => heard.toSorted()).toEqual(['comment:new', 'notification:new']);
+  await expect.poll(() => bystander.changed).toContain('posts');
 
   await clientOf(other, author.accessToken)(authRoutes.signOut);
   await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, false]);
   await expect(openSocket(one, author.accessToken)).rejects.toThrow('sign_in_required');
   expect(bystander.connected).toBe(true);
+});
+
+test('a command’s change reaches guests on both', async () => {
+  const { servers } = await startPair();
+  const guests = await Promise.all(servers.map((at) => openSocket(at)));
+  await servers[0].cli('import', 'hospitals', path.resolve('data/hospitals.csv'));
+  for (const { changed } of guests) await expect.poll(() => changed).toContain('catalogues');
 });
 
 test('timed work runs once, and a process that is killed in the middle of it loses nothing', async () => {

@@ -129,7 +129,7 @@ test('a recent summary reads offline though it was never opened', async ({ serve
   await expect(shown(page, content.summaryEn)).toBeVisible();
 });
 
-test('a guest opens a link, in the other language, and later learns of the retraction', async ({
+test('a guest opens a link, in the other language, and sees the retraction arrive', async ({
   server,
   page,
 }) => {
@@ -141,7 +141,6 @@ test('a guest opens a link, in the other language, and later learns of the retra
 
   const body = { version, noteKo: '', noteEn: 'The paper was withdrawn.' };
   await editor.call(desk.retract, { params: { id }, body });
-  await page.reload();
   await expect(shown(page, /retracted on .* The paper was withdrawn\./)).toBeVisible();
   await expect(shown(page, '마흔 명이 참여했어요.')).toHaveCount(0);
 });

@@ -40,15 +40,19 @@ export const statusOf = (call: Promise<unknown>) =>
     (error) => error.status ?? error,
   );
 
-/** A member's socket, with the names of the events that it has heard. */
-export async function openSocket({ url }: Pick<Server, 'url'>, token: string) {
+/** A member's socket, or a guest's, with the events and the changed subjects that it has heard. */
+export async function openSocket({ url }: Pick<Server, 'url'>, token?: string) {
   const options = { transports: ['websocket'], forceNew: true, reconnection: false };
   const socket = io(url, { ...options, path: '/api/socket', auth: { token }, timeout: 60_000 });
   const heard: string[] = [];
-  socket.onAny((event) => heard.push(event));
+  const changed: string[] = [];
+  socket.onAny((event, payload) => {
+    if (event === 'changes') changed.push(...payload.map(({ subject }) => subject));
+    else heard.push(event);
+  });
   onTestFinished(() => void socket.close());
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
   });
-  return Object.assign(socket, { heard });
+  return Object.assign(socket, { heard, changed });
 }

@@ -58,6 +58,7 @@ const SECTIONS = {
   'suspensions.user_id': 'suspension',
   'trial_follows.user_id': 'followedTrials',
   'uploads.owner_id': 'images',
+  'withdrawals.user_id': null, // Says only which kinds of copy its devices must erase.
 };
 
 const WRITINGS = ['ownpost', 'owncomment', 'hiddenpost', 'hiddencomment'];

@@ -36,6 +36,8 @@ interface Props<Item> extends ScreenProps {
 export function ListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const { query, renderItem, empty, after, children, ...frame } = props;
   const [pulled, setPulled] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [reading, setReading] = useState(false);
   const column = [columnStyle(frame.wide), { paddingBottom: SPACE.md }];
   const pull = async (): Promise<void> => {
     setPulled(true);
@@ -49,7 +51,9 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={column}>{renderItem(item)}</View>}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        // What changes above a reader must not move the list. At its top, new items are to be seen.
+        maintainVisibleContentPosition={{ disabled: !reading }}
+        onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > headerHeight)}
         drawDistance={800}
         refreshing={pulled}
         onRefresh={pull}
@@ -58,9 +62,15 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
           query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage?.()
         }
         ListHeaderComponent={
-          <Column style={[Boolean(children) && column, { paddingTop: SPACE.xs }]}>
-            {children}
-          </Column>
+          <View
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.height > 0 && setHeaderHeight(layout.height)
+            }
+          >
+            <Column style={[Boolean(children) && column, { paddingTop: SPACE.xs }]}>
+              {children}
+            </Column>
+          </View>
         }
         ListFooterComponent={
           <Column style={column}>

@@ -63,12 +63,14 @@ export async function outdate(ctx: Context, ...changes: Change[]): Promise<void>
     ...(change.withdrawn && { at }),
   }));
   for (const { subject, id, userId } of told.filter(({ withdrawn }) => withdrawn)) {
-    // A request may name a member who has since left, and that must not fail it.
+    // A repeat moves its row forward. A member who has left meanwhile must not fail the request.
     await ctx.db.execute(sql`
-      insert into ${withdrawals} (subject, id_end, user_id, at)
-      select ${subject}::text, ${id ?? null}::text, ${userId ?? null}::uuid, ${at}::timestamptz
+      insert into ${withdrawals} (id, subject, id_end, user_id, at)
+      select md5(${[subject, id, userId].join()})::uuid, ${subject}::text,
+        ${id ?? null}::text, ${userId ?? null}::uuid, ${at}::timestamptz
       where ${!userId}::boolean
-        or exists (select from users where id = ${userId ?? null}::uuid for key share)`);
+        or exists (select from users where id = ${userId ?? null}::uuid for key share)
+      on conflict (id) do update set at = excluded.at`);
   }
   ctx.afterCommit(() => told.forEach((change) => gather(ctx, change)));
 }
