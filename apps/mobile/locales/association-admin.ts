@@ -58,7 +58,7 @@ export const associationAdminText = defineText('association-admin', {
   title: { en: 'Members and managers', ko: '회원·운영자 관리' },
   member: { en: 'Members', ko: '회원' },
   manager: { en: 'Managers', ko: '운영자' },
-  removed: { en: 'Removed', ko: '내보낸 회원' },
+  removed: { en: 'Removed', ko: '강제 탈퇴' },
   search: { en: 'Search nicknames', ko: '닉네임 검색' },
   nobody: { en: 'Nobody here', ko: '해당하는 회원이 없어요' },
   invite: { en: 'Invite', ko: '초대하기' },
@@ -66,18 +66,22 @@ export const associationAdminText = defineText('association-admin', {
   actionsFor: { en: 'Actions for {{nickname}}', ko: '{{nickname}} 관리' },
   'to.manager': { en: 'Make a manager', ko: '운영자로 지정' },
   'to.member': { en: 'End manager role', ko: '운영자에서 해제' },
-  'to.removed': { en: 'Remove from association', ko: '내보내기' },
+  'to.removed': { en: 'Remove from association', ko: '강제 탈퇴' },
   'explain.manager': {
     en: 'A manager can edit everything, read applications and results, and appoint or remove anyone.',
     ko: '운영자는 모든 내용을 수정하고, 신청서와 설문 결과를 보고, 회원과 운영자를 관리할 수 있어요.',
+  },
+  explainHandover: {
+    en: 'They will run the association. Applications sent so far stay closed to them until each applicant agrees.',
+    ko: '환우회 운영을 맡게 돼요. 지금까지 받은 신청서는 신청자가 각자 동의하기 전에는 볼 수 없어요.',
   },
   'explain.member': {
     en: 'They stay a member, and lose access to applications and unpublished results.',
     ko: '회원으로는 남지만 신청서와 공개 전 설문 결과는 볼 수 없게 돼요.',
   },
   'explain.removed': {
-    en: 'They lose members-only access at once, and cannot join again until you allow it.',
-    ko: '회원 전용 내용을 바로 볼 수 없게 되고, 허용하기 전에는 다시 가입할 수 없어요.',
+    en: 'They are told, lose members-only access at once, and cannot join again until you allow it.',
+    ko: '당사자에게 알림이 가요. 회원 전용 내용을 바로 볼 수 없게 되고, 허용하기 전에는 다시 가입할 수 없어요.',
   },
   allowBack: { en: 'Allow to join again', ko: '재가입 허용' },
 });

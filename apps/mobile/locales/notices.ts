@@ -7,6 +7,8 @@ export const noticesText = defineText('notices', {
   actions: { en: 'Notice actions', ko: '공지 메뉴' },
   title: { en: 'Title', ko: '제목' },
   body: { en: 'Text', ko: '내용' },
+  files: { en: 'Photos and PDFs', ko: '사진과 PDF' },
+  signInForFiles: { en: 'Sign in to see its photos and PDFs', ko: '로그인하고 첨부 파일 보기' },
   membersOnly: { en: 'Members only', ko: '회원 전용' },
   membersOnlyHint: {
     en: 'Otherwise anyone can read it, signed in or not.',
@@ -23,8 +25,8 @@ export const noticesText = defineText('notices', {
   edited: { en: 'edited {{date}}', ko: '{{date}} 수정' },
   deleteTitle: { en: 'Delete this notice?', ko: '공지를 삭제할까요?' },
   deleteBody: {
-    en: 'Its notifications and any support go with it.',
-    ko: '알림과 모인 지지도 함께 사라져요.',
+    en: 'Its files, comments, notifications and any support go with it.',
+    ko: '첨부 파일과 댓글, 알림, 모인 지지도 함께 사라져요.',
   },
   supporting: {
     en: '{{figure}} members support this',

@@ -35,6 +35,32 @@ export const eventText = defineText<NotificationEvent>('notification-events', {
     en: 'Your application was declined',
     ko: '지원 사업에 선정되지 않았어요',
   },
+  applicationIncomplete: {
+    en: 'The managers ask for more on your application',
+    ko: '신청서에 보완 요청이 왔어요',
+  },
+  applicationMessageChanged: {
+    en: 'The message about your application was corrected',
+    ko: '신청서에 대한 운영자 메시지가 수정되었어요',
+  },
+  applicationReceived: { en: 'New application', ko: '새 신청서가 들어왔어요' },
+  applicationCompleted: {
+    en: 'An applicant has sent what was asked for',
+    ko: '보완한 신청서가 들어왔어요',
+  },
+  applicationWithdrawn: { en: 'An application was withdrawn', ko: '신청 한 건이 취소되었어요' },
+  applicationsClosed: {
+    en: 'A new manager needs your agreement to read your application',
+    ko: '새 운영자가 내 신청서를 보려면 동의가 필요해요',
+  },
+  joinRequested: { en: 'Someone asks to join', ko: '새 가입 신청이 들어왔어요' },
+  joinApproved: { en: 'Your request to join was approved', ko: '환우회 가입이 승인되었어요' },
+  joinDeclined: { en: 'Your request to join was declined', ko: '환우회 가입이 승인되지 않았어요' },
+  memberRemoved: { en: 'You were removed from an association', ko: '환우회에서 강제 탈퇴되었어요' },
+  associationRequested: {
+    en: 'An association asks to be registered',
+    ko: '환우회 등록 신청이 들어왔어요',
+  },
   associationApproved: { en: 'Your association was approved', ko: '환우회 등록이 승인되었어요' },
   associationDeclined: {
     en: 'Your association was not approved',

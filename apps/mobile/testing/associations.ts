@@ -15,6 +15,10 @@ export const associationOf = (myRole, overrides = {}) => ({
   growth: [{ month: '2027-01', memberCount: 412, change: 18 }],
   withEditors: false,
   campaignsSupported: 0,
+  joining: { approvesJoins: false, joinQuestion: null, version: 1 },
+  removed: false,
+  myRequest: null,
+  waitingCount: 0,
   version: 1,
   ...overrides,
 });

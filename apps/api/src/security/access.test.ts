@@ -29,6 +29,7 @@ function leaksIn(text: string, role: Role) {
     if (!text.includes('rare-community-account')) forbidden.push(things.association);
   }
   if (role !== 'manager') forbidden.push(things.membership, things.removal);
+  if (role !== 'rival') forbidden.push(things.invitationCode);
   return forbidden.filter((secret) => text.includes(secret));
 }
 

@@ -1,12 +1,15 @@
 import { associationRoutes } from '@rare/core/contract/associations';
-import type { AssociationRole } from '@rare/core/contract/associations';
+import type { Association, AssociationRole } from '@rare/core/contract/associations';
+import type { joinInput } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import type { Membership, Standing } from '@rare/core/contract/memberships';
+import type * as z from 'zod';
 import { call } from '../api/call';
 import { useApiList, type ListResult } from './api-query';
 
-export async function joinAssociation(id: string): Promise<void> {
-  await call(membershipRoutes.join, { params: { id } });
+/** The reply's `myRole` is null for someone who must now wait for approval. */
+export function joinAssociation(id: string, body: z.input<typeof joinInput>): Promise<Association> {
+  return call(membershipRoutes.join, { params: { id }, body });
 }
 
 export async function leaveAssociation(id: string, toEditors: boolean): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Host } from '@rare/core/contract/associations';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import type { newNotice, Notice, noticeInput, NoticeSummary } from '@rare/core/contract/notices';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -11,6 +12,10 @@ export function useNotices(associationId: string, enabled: boolean): ListResult<
 
 export function useNotice(id: string): UseQueryResult<Notice> {
   return useApiQuery(noticeRoutes.get, { params: { id } });
+}
+
+export function useNoticeHost(id: string): UseQueryResult<Host> {
+  return useApiQuery(noticeRoutes.host, { params: { id } });
 }
 
 export function refetchNotice({ id }: { id: string }): Promise<Notice> {

@@ -1,5 +1,9 @@
 import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
-import type { applicationInput, ApplicationStatus } from '@rare/core/contract/programmes';
+import type {
+  Application,
+  applicationInput,
+  ApplicationStatus,
+} from '@rare/core/contract/programmes';
 import type { decisionInput, newApplication, newProgramme } from '@rare/core/contract/programmes';
 import type { Programme, programmeInput, ProgrammeSummary } from '@rare/core/contract/programmes';
 import type { ReceivedApplication, SentApplication } from '@rare/core/contract/programmes';
@@ -61,11 +65,15 @@ export function editApplication(
   return call(applicationRoutes.edit, { params: { id }, body });
 }
 
+export function agreeToManagers(id: string): Promise<unknown> {
+  return call(applicationRoutes.agree, { params: { id } });
+}
+
 export function withdrawApplication(id: string): Promise<unknown> {
   return call(applicationRoutes.withdraw, { params: { id } });
 }
 
-export function decide(id: string, body: z.output<typeof decisionInput>): Promise<unknown> {
+export function decide(id: string, body: z.output<typeof decisionInput>): Promise<Application> {
   return call(applicationRoutes.decide, { params: { id }, body });
 }
 

@@ -23,7 +23,15 @@ export const associationCodes = defineCodes({
   },
   'error.removed_from_association': {
     en: 'A manager removed you. Contact the association to join again.',
-    ko: '운영자가 내보낸 계정이에요. 다시 가입하려면 환우회에 문의해 주세요.',
+    ko: '운영자가 강제 탈퇴 처리했어요. 다시 가입하려면 환우회에 문의해 주세요.',
+  },
+  'error.invitation_ended': {
+    en: 'This invitation has expired or was revoked. You can still ask to join.',
+    ko: '기간이 지났거나 사용이 중지된 초대장이에요. 가입 신청은 할 수 있어요.',
+  },
+  'error.too_many_invitations': {
+    en: 'There are 20 invitations already. Revoke one first.',
+    ko: '초대장은 20개까지 만들 수 있어요. 안 쓰는 초대장을 먼저 중지해 주세요.',
   },
   'error.not_a_campaign': {
     en: 'This notice no longer collects support.',
@@ -44,6 +52,8 @@ export const associationCodes = defineCodes({
     ko: '신청서가 있는 지원 사업은 삭제할 수 없어요.',
   },
   'issue.agree_to_apply': { en: 'Agree to this to apply', ko: '동의해야 신청할 수 있어요' },
+  'issue.document_missing': { en: 'Attach this document', ko: '이 서류를 첨부해 주세요' },
+  'issue.document_repeated': { en: 'This is already in the list', ko: '이미 목록에 있는 서류예요' },
   'issue.fewer_than_accepted': {
     en: 'More people than this have been accepted',
     ko: '이미 선정한 인원보다 적을 수 없어요',

@@ -6,7 +6,7 @@ export const associationsScreens = {
     access: 'public',
     load: () => import('../../screens/associations/page'),
   }),
-  JoinAssociation: screen<{ associationId: string }>({
+  JoinAssociation: screen<{ associationId: string; invitation?: string }>({
     path: 'associations/:associationId/join',
     access: 'public',
     load: () => import('../../screens/associations/join'),
@@ -25,6 +25,16 @@ export const associationsScreens = {
     path: 'associations/:associationId/members',
     access: 'member',
     load: () => import('../../screens/associations/members'),
+  }),
+  JoinRules: screen<{ associationId: string }>({
+    path: 'associations/:associationId/joining',
+    access: 'member',
+    load: () => import('../../screens/associations/join-rules'),
+  }),
+  JoinRequests: screen<{ associationId: string }>({
+    path: 'associations/:associationId/join-requests',
+    access: 'member',
+    load: () => import('../../screens/associations/join-requests'),
   }),
   RegisterAssociation: screen<{ requestId?: string }>({
     path: 'register-association',

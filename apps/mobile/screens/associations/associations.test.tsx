@@ -1,6 +1,7 @@
 import { associationRequestRoutes as requests } from '@rare/core/contract/associations';
 import { associationErrors, associationRoutes } from '@rare/core/contract/associations';
 import { errors } from '@rare/core/contract/errors';
+import { invitationRoutes, joiningErrors, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipErrors, membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -24,6 +25,7 @@ import { answerAssociation, associationOf, HOST, hostFor } from '../../testing/a
 import EditScreen from './edit';
 import InviteScreen from './invite';
 import JoinScreen from './join';
+import JoinRequestsScreen from './join-requests';
 import AssociationsScreen from './list';
 import MembersScreen from './members';
 import NoticeScreen from './notice';
@@ -38,6 +40,7 @@ const NOTICE = {
   id: newId(),
   title: 'Treatment at home',
   body: 'Read it (https://example.org/a?b=1).',
+  attachments: [],
   membersOnly: true,
   pinned: false,
   campaign: true,
@@ -229,7 +232,7 @@ test('an edit starts from the server’s copy, and so keeps another manager’s 
   expect(sentTo(edit).body).toMatchObject({ title: 'My title', body: 'Their correction.' });
 });
 
-test('a manager deletes a notice, whose link tells an outsider that it is for members', async () => {
+test('a manager deletes a notice, whose link leads an outsider to join', async () => {
   answer(noticeRoutes.get, { ...NOTICE, association: hostFor('manager') });
   const remove = answer(noticeRoutes.remove, {});
   show(<NoticeScreen noticeId={NOTICE.id} />);
@@ -238,9 +241,17 @@ test('a manager deletes a notice, whose link tells an outsider that it is for me
   expect(sentTo(remove).params.id).toBe(NOTICE.id);
 
   answer(noticeRoutes.get, () => Promise.reject(associationErrors.join_required()));
+  answer(noticeRoutes.host, HOST);
+  answerAssociation(null);
+  answer(membershipRoutes.join, () => {
+    answer(noticeRoutes.get, NOTICE);
+    return associationOf('member');
+  });
   show(<NoticeScreen noticeId={newId()} />);
-  await press('See associations');
-  expect(navigated()).toMatchObject([{ params: { screen: 'Associations' } }]);
+  await screen.findByRole('heading', { name: HOST.name });
+  await press('Join');
+  await press('Join the association');
+  await screen.findByText(NOTICE.title);
 });
 
 test('a new notice is members-only unless its manager says otherwise', async () => {
@@ -277,4 +288,66 @@ test('a notice’s draft of format 1 opens, and is sent under its id', async () 
   await press('Publish and notify members');
   await screen.findByText('Published');
   expect(sentTo(publish).body).toMatchObject({ id: NOTICE.id, title: 'Old', body: 'Kept' });
+});
+
+const APPROVAL = { approvesJoins: true, joinQuestion: 'Who are you?', version: 1 };
+
+test('a removed member is told so, and no link offers them Join', async () => {
+  answer(associationRoutes.get, associationOf(null, { removed: true }));
+  answer(noticeRoutes.list, pageOf());
+  answer(noticeRoutes.get, () => Promise.reject(associationErrors.join_required()));
+  answer(noticeRoutes.host, HOST);
+  for (const Screen of [AssociationScreen, JoinScreen, NoticeScreen]) {
+    show(<Screen associationId={associationId} noticeId={NOTICE.id} />);
+    await screen.findByText(/^A manager removed you/);
+    expect(screen.queryByRole('button', { name: /join/i })).toBeNull();
+  }
+});
+
+test('an invitation that ends under the reader’s eyes leads to asking, and then to waiting', async () => {
+  let myRequest = null;
+  let works = true;
+  const page = () => associationOf(null, { joining: APPROVAL, myRequest });
+  answer(associationRoutes.get, page);
+  answer(invitationRoutes.check, () => ({ works }));
+  answer(membershipRoutes.join, ({ body }) => {
+    works = false;
+    if (body.invitation) return Promise.reject(joiningErrors.invitation_ended());
+    myRequest = { status: 'waiting', answer: body.answer, reason: null };
+    return page();
+  });
+  show(<JoinScreen associationId={associationId} invitation="abc" />);
+  await press('Join the association');
+  await press('Ask to join');
+  await type('Who are you?', 'A mother.');
+  await press('Send request');
+  await screen.findByText('Waiting for approval');
+  expect(navigated()).toEqual([]);
+  await press('Change my answer');
+  await screen.findByDisplayValue('A mother.');
+});
+
+test('a manager declines a request with a reason, and revokes an invitation', async () => {
+  answer(associationRoutes.get, associationOf('manager', { joining: APPROVAL }));
+  const asked = { question: 'Who?', answer: 'Me.', createdAt: NOTICE.publishedAt, version: 4 };
+  answer(joiningRoutes.waiting, pageOf({ id: newId(), nickname: 'maple', ...asked }));
+  const decide = answer(joiningRoutes.decide, {});
+  show(<JoinRequestsScreen associationId={associationId} />);
+  await press('Decline maple');
+  await type('Reason', 'Say more.');
+  await press('Decline request');
+  await screen.findByText('Declined');
+  expect(sentTo(decide).body).toEqual({ approved: false, reason: 'Say more.', version: 4 });
+
+  const invitation = { id: newId(), name: 'Cafe', code: 'abc', expiresAt: null, joinedCount: 2 };
+  answer(invitationRoutes.list, pageOf(invitation));
+  const revoke = answer(invitationRoutes.revoke, {});
+  show(<InviteScreen associationId={associationId} />);
+  await press(/^Cafe, Until revoked · 2 joined/);
+  await screen.findByText(/join\?invitation=abc$/);
+  await press('Revoke');
+  await screen.findByText('Revoke this invitation?');
+  await press('Revoke');
+  await screen.findByText('Revoked');
+  expect(sentTo(revoke).params.id).toBe(invitation.id);
 });

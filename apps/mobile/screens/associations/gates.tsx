@@ -1,40 +1,19 @@
-import type { Host } from '@rare/core/contract/associations';
+import type { Association, Host } from '@rare/core/contract/associations';
 import type { ReactElement } from 'react';
 import { useMember } from '../../lib/account/session';
-import type { Action } from '../../lib/feedback';
 import { useText } from '../../lib/i18n/text';
 import { useAssociation } from '../../lib/queries/associations';
 import { associationCodes } from '../../locales/codes/associations';
-import { commonText } from '../../locales/common';
-import { joiningText } from '../../locales/joining';
-import { ensureMember, goToTab } from '../../navigation/go';
 import { LoadedScreen, type LoadedScreenProps } from '../frames/LoadedScreen';
 import { Screen } from '../frames/Screen';
 import { Empty } from '../common/loading/states';
 
-interface RefusedProps {
-  title: string;
-  reason: string;
-  action?: Action;
-}
-
-export function Refused({ title, reason, action }: RefusedProps): ReactElement {
+export function Refused({ title, reason }: { title: string; reason: string }): ReactElement {
   return (
     <Screen title={title}>
-      <Empty icon="lock" title={reason} action={action} />
+      <Empty icon="lock" title={reason} />
     </Screen>
   );
-}
-
-/** For a link to something members-only. Whoever opens it may be a member who is signed out. */
-export function MembersOnly({ title }: { title: string }): ReactElement {
-  const t = useText(joiningText);
-  const codes = useText(associationCodes);
-  const common = useText(commonText);
-  const action = useMember()
-    ? { label: t('toAssociations'), onPress: () => goToTab('Associations') }
-    : { label: common('signIn'), onPress: () => ensureMember() };
-  return <Refused title={title} reason={codes('error.join_required')} action={action} />;
 }
 
 type Hosted = Host | { association: Host };
@@ -58,6 +37,16 @@ export function ManagerGate<Data extends Hosted>({
       }
     </LoadedScreen>
   );
+}
+
+type KeeperProps = Omit<LoadedScreenProps<Association>, 'query'> & { associationId: string };
+
+/** As `ManagerGate`, but an editor passes too while the association has no manager. */
+export function KeeperGate({ associationId, ...gate }: KeeperProps): ReactElement {
+  const query = useAssociation(associationId);
+  const standsIn = useMember()?.role === 'editor' && query.data?.withEditors;
+  const Gate = standsIn ? LoadedScreen<Association> : ManagerGate<Association>;
+  return <Gate {...gate} query={query} />;
 }
 
 interface NewThingProps {

@@ -39,6 +39,7 @@ export function SurveyMarks({ survey, bare }: Bare & { survey: SurveySummary }):
 
 const APPLICATION_LOOKS = {
   submitted: { icon: 'hourglass-half', tone: 'warning' },
+  incomplete: { icon: 'file-circle-exclamation', tone: 'warning' },
   accepted: { icon: 'circle-check', tone: 'accent' },
   declined: { icon: 'circle-xmark', tone: 'soft' },
 } as const;

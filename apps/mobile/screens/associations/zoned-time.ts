@@ -5,19 +5,26 @@ import { activitiesText } from '../../locales/activities';
 
 const zoneAt = (moment: Date | string): string => format(new Date(moment), 'O');
 
-/** Words a deadline in full and with its zone, since members and managers may be far apart. */
+const KOREAN_OFFSET_MINUTES = -9 * 60;
+const isKoreanTime = (moment: Date | string): boolean =>
+  new Date(moment).getTimezoneOffset() === KOREAN_OFFSET_MINUTES;
+
+/** Words a deadline in full. Abroad it names the zone, since most members are on Korean time. */
 export function useZonedTime(): {
   full(moment: string): string;
   /** For a field, where the moment may not be complete yet. */
-  hint(moment: string | null): string;
+  hint(moment: string | null): string | undefined;
 } {
   const t = useText(activitiesText);
   const formats = useFormats();
   return {
     full(moment) {
       const when = `${formats.fullDate(moment)} ${formats.time(moment)}`;
-      return t('inZone', { when, zone: zoneAt(moment) });
+      return isKoreanTime(moment) ? when : t('inZone', { when, zone: zoneAt(moment) });
     },
-    hint: (moment) => t('zoneHint', { zone: zoneAt(moment ?? new Date()) }),
+    hint(moment) {
+      const at = moment ?? new Date();
+      return isKoreanTime(at) ? undefined : t('zoneHint', { zone: zoneAt(at) });
+    },
   };
 }

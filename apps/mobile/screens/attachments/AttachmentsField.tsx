@@ -6,7 +6,7 @@ import { useFormats } from '../../lib/i18n/format';
 import { wordError } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
 import { pickImages } from '../../lib/images/pick';
-import type { Upload, Uploads } from '../../lib/images/use-uploads';
+import type { DraftFile, Upload, Uploads } from '../../lib/images/use-uploads';
 import { RADIUS } from '../../lib/theme/tokens';
 import { attachmentsText } from '../../locales/attachments';
 import { commonText } from '../../locales/common';
@@ -44,18 +44,36 @@ function Progress({ upload, onRetry }: { upload: Upload; onRetry(): void }): Rea
   );
 }
 
+/** Words a form's files, for comparing two versions of it. */
+export function useFileWords(): (files: DraftFile[]) => string {
+  const t = useText(attachmentsText);
+  return (files) =>
+    files
+      .map(
+        (file, at) =>
+          file.pdfName ?? (file.description || t('photo', { number: at + 1, count: files.length })),
+      )
+      .join('\n');
+}
+
 interface Props {
   uploads: Uploads;
   most: number;
   /** Offers PDFs beside photos. */
   pdfs?: boolean;
   label?: string;
+  required?: boolean;
+  /** Leaves out the line on sizes, for a form that has several of these and says it once. */
+  brief?: boolean;
+  /** About the list as a whole. */
+  error?: string;
   /** The form's error for the file at this place. */
   errorAt(place: number): string | undefined;
 }
 
 /** A form's photos and PDFs. `useUploads` joins it to the form's value. */
-export function AttachmentsField({ uploads, most, pdfs, label, errorAt }: Props): ReactElement {
+export function AttachmentsField(props: Props): ReactElement {
+  const { uploads, most, pdfs, label, required, brief, error, errorAt } = props;
   const t = useText(attachmentsText);
   const [problem, setProblem] = useState<'tooMany' | 'pickFailed'>();
   const { files, setFiles, unfinished } = uploads;
@@ -86,10 +104,10 @@ export function AttachmentsField({ uploads, most, pdfs, label, errorAt }: Props)
 
   return (
     <Field
-      optional
+      optional={!required}
       label={label ?? t(pdfs ? 'files' : 'photos')}
-      hint={t(pdfs ? 'fileRules' : 'photoRules', { most })}
-      error={problem && t(problem, { most })}
+      hint={brief ? undefined : t(pdfs ? 'fileRules' : 'photoRules', { most })}
+      error={problem ? t(problem, { most }) : error}
     >
       {files.map(({ id, description, pdfName }, at) => (
         <Inline key={id}>

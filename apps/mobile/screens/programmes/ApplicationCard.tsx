@@ -1,4 +1,4 @@
-import type { Application } from '@rare/core/contract/programmes';
+import { isDecided, type Application } from '@rare/core/contract/programmes';
 import type { ReactElement, ReactNode } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
@@ -9,6 +9,7 @@ import { Fact } from '../common/basics/Fact';
 import { LinkedText } from '../common/basics/LinkedText';
 import { Column, Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
+import { Documents } from './Documents';
 
 interface Props {
   title: string;
@@ -37,9 +38,10 @@ export function ApplicationCard({ title, application, children }: Props): ReactE
       </Column>
       <LinkedText>{formText}</LinkedText>
       {contact !== null && <Fact label={t('contact')}>{contact}</Fact>}
+      <Documents application={application} />
       {message !== null && (
         <Card kind="tile">
-          <Fact label={t('fromManagers')}>{message}</Fact>
+          <Fact label={t(isDecided(application) ? 'fromManagers' : 'askedFor')}>{message}</Fact>
         </Card>
       )}
       {Boolean(children) && <Inline wrap>{children}</Inline>}

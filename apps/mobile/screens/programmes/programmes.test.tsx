@@ -22,6 +22,10 @@ const APPLICATION = {
   formText: 'Three hours each way.',
   version: 1,
   contact: null,
+  attachments: [],
+  attachmentsKeptUntil: null,
+  attachmentsErasedAt: null,
+  awaitsAgreement: false,
   status: 'submitted',
   message: null,
   createdAt: '2027-01-02T00:00:00.000Z',
@@ -34,6 +38,8 @@ const programmeFor = (role, myApplication = null) => ({
   eligibility: 'Members who travel far.',
   benefit: 'A train ticket.',
   prompt: null,
+  documents: [],
+  closedCount: 0,
   deadline: '2099-01-01T00:00:00.000Z',
   open: true,
   places: 5,
@@ -45,6 +51,7 @@ const programmeFor = (role, myApplication = null) => ({
 });
 
 beforeEach(() => signIn());
+afterEach(() => jest.spyOn(Date.prototype, 'getTimezoneOffset').mockRestore());
 
 test('applying needs consent, and a late application keeps what was typed', async () => {
   answer(programmeRoutes.get, programmeFor('member'));
@@ -62,7 +69,8 @@ test('applying needs consent, and a late application keeps what was typed', asyn
   expect(screen.getByDisplayValue('By train.')).toBeTruthy();
 });
 
-test('the deadline names its zone, and an application can be withdrawn', async () => {
+test('abroad the deadline names its zone, and an application can be withdrawn', async () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
   let mine = APPLICATION;
   answer(programmeRoutes.get, () => programmeFor('member', mine));
   answer(applicationRoutes.withdraw, () => void (mine = null));
@@ -154,4 +162,38 @@ test('a new programme needs its text and deadline, and an edit can lift the limi
   await press('Save');
   await screen.findByText('Saved');
   expect(sentTo(edit).body).toMatchObject({ places: null, deadline: programme.deadline });
+});
+
+test('an applicant agrees to a new manager, past the deadline too', async () => {
+  let mine = { ...APPLICATION, awaitsAgreement: true };
+  answer(programmeRoutes.get, () => ({ ...programmeFor('member', mine), open: false }));
+  answer(applicationRoutes.agree, () => (mine = APPLICATION));
+  show(<ProgrammeScreen programmeId={programmeId} />);
+  await screen.findByRole('button', { name: 'Withdraw' });
+  await press('Let the new managers read it');
+  await screen.findByText('The managers can now read it');
+  expect(screen.queryByText(/^The editors have appointed/)).toBeNull();
+});
+
+test('a missing document is marked by name, and a file keeps the name that it was asked under', async () => {
+  const file = { id: newId(), pdfName: 'a.pdf', bytes: 9, width: 0, height: 0, description: null };
+  const mine = {
+    ...APPLICATION,
+    status: 'incomplete',
+    message: 'A receipt.',
+    attachments: [{ ...file, document: 'Earlier name' }],
+  };
+  const documents = [
+    { name: 'Receipt', required: true },
+    { name: 'Card', required: false },
+  ];
+  answer(programmeRoutes.get, { ...programmeFor('member', mine), documents, open: false });
+  const edit = answer(applicationRoutes.edit, () =>
+    Promise.reject(errors.invalid_input({ documents: 'document_missing' })),
+  );
+  show(<ApplyScreen programmeId={programmeId} />);
+  await press('Send it again');
+  await screen.findByText('Attach this document');
+  expect(screen.queryByText('The deadline has passed.')).toBeNull();
+  expect(sentTo(edit).body.attachments).toMatchObject([{ id: file.id, document: 'Earlier name' }]);
 });

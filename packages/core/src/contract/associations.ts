@@ -12,6 +12,7 @@ import {
   text,
   webLink,
 } from './fields';
+import { joinRules, ownJoinRequest } from './joining';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -66,6 +67,12 @@ export const association = associationSummary.extend({
   withEditors: z.boolean(),
   /** How many of its campaigns have the viewer's support, which outlasts a membership. */
   campaignsSupported: z.number(),
+  joining: joinRules,
+  /** A manager removed the viewer, who cannot join again until one allows it. */
+  removed: z.boolean(),
+  myRequest: ownJoinRequest.nullable(),
+  /** Requests to join that wait for the viewer, if they are a manager. */
+  waitingCount: z.number(),
   version: z.number(),
 });
 export type Association = z.infer<typeof association>;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { association, associationRole } from './associations';
 import { defineErrors } from './errors';
 import { done, id, idParams, queryFlag, searchTerm } from './fields';
+import { joinInput } from './joining';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -36,8 +37,9 @@ export const membershipRoutes = {
     method: 'PUT',
     path: '/associations/:id/membership',
     access: 'member',
-    summary: 'Join an association',
+    summary: 'Join an association, or ask to where joins are approved',
     params: idParams,
+    body: joinInput,
     response: association,
     rateLimit: { requests: 60, seconds: 3600 },
     outdates: [
@@ -53,7 +55,7 @@ export const membershipRoutes = {
     method: 'DELETE',
     path: '/associations/:id/membership',
     access: 'member',
-    summary: 'Leave. A manager who is the only member hands over with `toEditors`',
+    summary: 'Leave, or take back a request to join. A lone manager hands over with `toEditors`',
     params: idParams,
     query: z.object({ toEditors: queryFlag.default(false) }),
     response: association,

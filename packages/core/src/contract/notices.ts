@@ -4,6 +4,9 @@ import { defineErrors } from './errors';
 import { basedOnVersion, done, id, idParams, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
+import { attachment, attachmentInputs } from './uploads';
+
+export const MAX_NOTICE_FILES = 10;
 
 export const noticeErrors = defineErrors({
   not_a_campaign: [409, 'This notice does not collect support.'],
@@ -16,6 +19,8 @@ const noticeContent = z.object({
   pinned: z.boolean().default(false),
   /** Members can add their support to it. */
   campaign: z.boolean().default(false),
+  /** Left out of an edit, they stay as they are. */
+  attachments: attachmentInputs(MAX_NOTICE_FILES).unwrap().optional(),
 });
 export const noticeInput = noticeContent.extend({ version: basedOnVersion });
 export const newNotice = noticeContent.extend({ id: id.optional() });
@@ -34,6 +39,7 @@ export type NoticeSummary = z.infer<typeof noticeSummary>;
 export const notice = noticeSummary.extend({
   association: host,
   body: z.string(),
+  attachments: z.array(attachment),
   editedAt: z.string().nullable(),
   supported: z.boolean(),
   version: z.number(),
@@ -58,6 +64,15 @@ export const noticeRoutes = {
     summary: 'A notice',
     params: idParams,
     response: notice,
+    shows: ['notices'],
+  }),
+  host: defineRoute({
+    method: 'GET',
+    path: '/notices/:id/association',
+    access: 'public',
+    summary: 'Whose notice this is, also for those who may not read it',
+    params: idParams,
+    response: host,
     shows: ['notices'],
   }),
   publish: defineRoute({

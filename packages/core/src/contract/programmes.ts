@@ -13,6 +13,12 @@ import {
 } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
+import { attachment, attachmentInputs } from './uploads';
+
+export const MAX_DOCUMENTS = 10;
+export const MAX_FILES_PER_DOCUMENT = 5;
+/** When an application's files are erased. The deadline counts only while it is undecided. */
+export const DOCUMENT_DAYS = { afterDecision: 90, afterDeadline: 365 };
 
 export const programmeErrors = defineErrors({
   deadline_passed: [409, 'The deadline has passed.'],
@@ -22,40 +28,91 @@ export const programmeErrors = defineErrors({
   programme_has_applications: [409, 'A programme with applications cannot be deleted.'],
 });
 
+const documentName = text(80);
+
+const neededDocument = z.object({ name: documentName, required: z.boolean().default(true) });
+export type NeededDocument = z.output<typeof neededDocument>;
+
+const neededDocuments = z
+  .array(neededDocument)
+  .max(MAX_DOCUMENTS)
+  .check(({ value, issues }) => {
+    const at = value.findIndex(({ name }, place) =>
+      value.slice(0, place).some((earlier) => earlier.name === name),
+    );
+    if (at < 0) return;
+    issues.push({ code: 'custom', message: 'document_repeated', path: [at, 'name'], input: value });
+  });
+
 const programmeContent = z.object({
   title: text(120),
   eligibility: text(3000),
   benefit: text(3000),
   /** What applicants are asked to write. */
   prompt: optionalText(500),
+  /** Left out of an edit, they stay as they are. */
+  documents: neededDocuments.optional(),
   deadline: instant,
   places: z.int().min(1).max(1_000_000).nullable().default(null),
 });
 export const programmeInput = programmeContent.extend({ version: basedOnVersion });
 export const newProgramme = programmeContent.extend({ id: id.optional() });
 
+const sentFile = attachmentInputs(0)
+  .unwrap()
+  .element.extend({
+    /** The name under which the programme asked for it. Null for any other file. */
+    document: documentName.nullable().default(null),
+  });
+export type SentFile = z.output<typeof sentFile>;
+
+export function missingDocuments(
+  needed: NeededDocument[],
+  files: Pick<SentFile, 'document'>[],
+): string[] {
+  return needed
+    .filter(({ name, required }) => required && !files.some(({ document }) => document === name))
+    .map(({ name }) => name);
+}
+
 const applicationContent = z.object({
   formText: text(2000),
   contact: optionalText(200),
-  /** To passing the nickname, the text and the contact to the association's managers. */
+  /** Left out of an edit, they stay as they are. */
+  attachments: z
+    .array(sentFile)
+    .max((MAX_DOCUMENTS + 1) * MAX_FILES_PER_DOCUMENT)
+    .optional(),
+  /** To passing all this and the nickname to the association's managers. */
   consent: z.literal(true, 'agree_to_apply'),
 });
 export const applicationInput = applicationContent.extend({ version: basedOnVersion });
 export const newApplication = applicationContent.extend({ id: id.optional() });
 
-export const applicationStatus = z.enum(['submitted', 'accepted', 'declined']);
+/** `incomplete`: the managers have asked for more. */
+export const applicationStatus = z.enum(['submitted', 'incomplete', 'accepted', 'declined']);
 export type ApplicationStatus = z.infer<typeof applicationStatus>;
 
-export const decisionInput = z.object({
-  status: applicationStatus.exclude(['submitted']),
-  message: optionalText(1000),
-  version: basedOnVersion,
-});
+export const decisionInput = z
+  .object({
+    status: applicationStatus.exclude(['submitted']),
+    message: optionalText(1000),
+    version: basedOnVersion,
+  })
+  .refine(({ status, message }) => status !== 'incomplete' || message !== null, {
+    path: ['message'],
+    error: 'required',
+  });
 
 export const application = z.object({
   id: z.string(),
   formText: z.string(),
   contact: z.string().nullable(),
+  attachments: z.array(attachment.extend({ document: z.string().nullable() })),
+  attachmentsKeptUntil: z.string().nullable(),
+  attachmentsErasedAt: z.string().nullable(),
+  /** The editors have appointed a manager since, and it is closed until the applicant agrees. */
+  awaitsAgreement: z.boolean(),
   status: applicationStatus,
   /** From the managers, with their decision. */
   message: z.string().nullable(),
@@ -64,6 +121,24 @@ export const application = z.object({
   version: z.number(),
 });
 export type Application = z.infer<typeof application>;
+
+export const isDecided = ({ status }: Pick<Application, 'status'>): boolean =>
+  status === 'accepted' || status === 'declined';
+
+/**
+ * What an applicant can do, given whether the deadline is still ahead. One who was declined cannot
+ * start afresh by withdrawing. One who is asked for more, or to agree again, can always withdraw.
+ */
+export function applicantMay(
+  { status, awaitsAgreement }: Pick<Application, 'status' | 'awaitsAgreement'>,
+  open: boolean,
+): { edit: boolean; withdraw: boolean } {
+  const asked = status === 'incomplete';
+  return {
+    edit: asked || (open && status === 'submitted'),
+    withdraw: open ? status !== 'declined' : asked || awaitsAgreement,
+  };
+}
 
 export const receivedApplication = application.extend({ nickname: z.string().nullable() });
 export type ReceivedApplication = z.infer<typeof receivedApplication>;
@@ -92,9 +167,12 @@ export const programme = programmeSummary.extend({
   eligibility: z.string(),
   benefit: z.string(),
   prompt: z.string().nullable(),
+  documents: z.array(z.object({ name: z.string(), required: z.boolean() })),
   myApplication: application.nullable(),
   /** For managers. */
   applicationCount: z.number().nullable(),
+  /** Those among them that await their applicant's agreement, and cannot be read. */
+  closedCount: z.number(),
   version: z.number(),
 });
 export type Programme = z.infer<typeof programme>;
@@ -171,11 +249,19 @@ export const applicationRoutes = {
     ...onOne,
     method: 'PUT',
     path: '/applications/:id',
-    summary: 'Edit my undecided application before the deadline',
+    summary: 'Edit my undecided application before the deadline, or when asked for more',
     body: applicationInput,
     response: application,
     outdates: [],
     withdraws: ['applications:id'],
+  }),
+  agree: defineRoute({
+    ...onOne,
+    method: 'PUT',
+    path: '/applications/:id/agreement',
+    summary: 'Open my application to the managers whom the editors have appointed since',
+    response: application,
+    outdates: ['programmes', 'applications'],
   }),
   withdraw: defineRoute({
     ...onOne,
@@ -218,7 +304,8 @@ export const applicationRoutes = {
     ...onOne,
     method: 'PUT',
     path: '/applications/:id/decision',
-    summary: 'Accept or decline an application and notify the applicant, as a manager',
+    summary:
+      'Accept, decline, ask for more or correct the message, as a manager. The applicant is told',
     body: decisionInput,
     response: application,
     rateLimit: { requests: 600, seconds: 600 },

@@ -13,6 +13,11 @@ async function hasEditor(ctx: Context): Promise<boolean> {
   return (await ctx.db.$count(users, eq(users.role, 'editor'))) > 0;
 }
 
+export async function editorIds(ctx: Context): Promise<string[]> {
+  const editors = await ctx.db.select({ id: users.id }).from(users).where(eq(users.role, 'editor'));
+  return editors.map(({ id }) => id);
+}
+
 export async function setRole(ctx: Context, nickname: string, role: Viewer['role']): Promise<void> {
   const [user] = await ctx.db
     .update(users)

@@ -1,12 +1,16 @@
 // Who may do what in an association. Surveys and programmes ask here too.
 import { ASSOCIATION_CHANGED, associationErrors } from '@rare/core/contract/associations';
 import type { AssociationRole, Host } from '@rare/core/contract/associations';
+import type { Announcement } from '@rare/core/contract/notifications';
 import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
 import type { RoomRule } from '../../services/rooms';
+import { notify } from '../notifications/notify.service';
 import { associations, memberships } from './associations.tables';
+
+export type AssociationRow = typeof associations.$inferSelect;
 
 export const isCurrent = ne(memberships.role, 'removed');
 
@@ -24,6 +28,7 @@ export const hostColumns = {
 
 export interface AssociationWithRole extends Host {
   membershipId: string | null;
+  handovers: number;
 }
 
 /** An association, and the viewer's place in it. */
@@ -34,11 +39,17 @@ export async function findAssociationWithRole(
 ): Promise<AssociationWithRole> {
   return found(
     await ctx.db
-      .select({ ...hostColumns, membershipId: memberships.id })
+      .select({ ...hostColumns, membershipId: memberships.id, handovers: associations.handovers })
       .from(associations)
       .leftJoin(memberships, viewerMembership(viewer))
       .where(eq(associations.id, id)),
   );
+}
+
+/** Changes of membership take turns, so the count is exact and a last manager stays. */
+export async function lockAssociation(ctx: Context, id: string): Promise<AssociationRow> {
+  const query = ctx.db.select().from(associations).where(eq(associations.id, id));
+  return found(await query.for('no key update'));
 }
 
 export async function requireMember(
@@ -65,6 +76,23 @@ export function managersOf(associationId: string | SQLWrapper): SQL | undefined 
   return and(eq(memberships.associationId, associationId), eq(memberships.role, 'manager'));
 }
 
+export function isManagerOf(viewer: Viewer, associationId: SQLWrapper): SQL {
+  const theirs = and(managersOf(associationId), eq(memberships.userId, viewer.id));
+  return sql`exists (select from ${memberships} where ${theirs})`;
+}
+
+/** `actorId` is the member who caused it, and so needs no telling. */
+export async function notifyManagers(
+  ctx: Context,
+  associationId: string,
+  announcement: Announcement,
+  actorId?: string,
+): Promise<void> {
+  const managers = await ctx.db.select().from(memberships).where(managersOf(associationId));
+  const others = managers.map(({ userId }) => userId).filter((userId) => userId !== actorId);
+  await notify(ctx, others, announcement);
+}
+
 export async function countManagers(ctx: Context, id: string): Promise<number> {
   return ctx.db.$count(memberships, managersOf(id));
 }
@@ -85,6 +113,10 @@ export async function requireKeeper(
 /** For another module's select list. */
 export function associationNameOf(id: SQLWrapper): SQL<string> {
   return sql`(select host.name from ${associations} host where host.id = ${sql`${id}`})`;
+}
+
+export function handoversOf(id: SQLWrapper): SQL<number> {
+  return sql`(select host.handovers from ${associations} host where host.id = ${sql`${id}`})`;
 }
 
 export const roomOf = (associationId: string): string => `association:${associationId}`;

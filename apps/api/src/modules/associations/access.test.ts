@@ -53,6 +53,7 @@ const OPEN_TO_ALL: Route[] = [
   membershipRoutes.join,
   membershipRoutes.leave,
   noticeRoutes.list,
+  noticeRoutes.host,
   noticeRoutes.withdrawSupport,
   surveyRoutes.list,
   surveyRoutes.get,

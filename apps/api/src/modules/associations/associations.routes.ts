@@ -1,9 +1,12 @@
 import { associationRequestRoutes, associationRoutes } from '@rare/core/contract/associations';
+import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { handle, type Module } from '../../module';
 import { associationRoom } from './access.service';
 import * as associations from './associations.service';
+import * as invitations from './invitations.service';
+import * as joining from './joining.service';
 import * as memberships from './memberships.service';
 import * as notices from './notices.service';
 import * as requests from './requests.service';
@@ -44,12 +47,15 @@ export const associationsModule: Module = {
       requests.declineRequest(ctx, params.id, body),
     ),
 
-    handle(membershipRoutes.join, async (ctx, { viewer, params }) => {
-      await memberships.join(ctx, viewer, params.id);
+    handle(membershipRoutes.join, async (ctx, { viewer, params, body }) => {
+      await joining.join(ctx, viewer, params.id, body);
       return associations.getAssociation(ctx, viewer, params.id);
     }),
     handle(membershipRoutes.leave, async (ctx, { viewer, params, query }) => {
-      await memberships.leave(ctx, viewer, params.id, query.toEditors);
+      await ctx.transaction(async () => {
+        await memberships.leave(ctx, viewer, params.id, query.toEditors);
+        await joining.forgetRequest(ctx, viewer, params.id);
+      });
       return associations.getAssociation(ctx, viewer, params.id);
     }),
     handle(membershipRoutes.list, (ctx, { viewer, params, query }) =>
@@ -62,6 +68,32 @@ export const associationsModule: Module = {
       memberships.allowBack(ctx, viewer, params),
     ),
 
+    handle(joiningRoutes.setRules, (ctx, { viewer, params, body }) =>
+      joining.setJoinRules(ctx, viewer, params.id, body),
+    ),
+    handle(joiningRoutes.waiting, (ctx, { viewer, params, query }) =>
+      joining.waitingToJoin(ctx, viewer, params.id, query),
+    ),
+    handle(joiningRoutes.decide, (ctx, { viewer, params, body }) =>
+      joining.decideOnJoin(ctx, viewer, params.id, body),
+    ),
+
+    handle(invitationRoutes.list, (ctx, { viewer, params, query }) =>
+      invitations.listInvitations(ctx, viewer, params.id, query),
+    ),
+    handle(invitationRoutes.create, (ctx, { viewer, params, body }) =>
+      invitations.createInvitation(ctx, viewer, params.id, body),
+    ),
+    handle(invitationRoutes.revoke, (ctx, { viewer, params }) =>
+      invitations.revokeInvitation(ctx, viewer, params.id),
+    ),
+    handle(invitationRoutes.check, async (ctx, { params, query }) => ({
+      works: await invitations.invitationWorks(ctx, params.id, query.code),
+    })),
+
+    handle(noticeRoutes.host, (ctx, { viewer, params }) =>
+      notices.associationOfNotice(ctx, viewer, params.id),
+    ),
     handle(noticeRoutes.list, (ctx, { viewer, params, query }) =>
       notices.listNotices(ctx, viewer, params.id, query),
     ),
@@ -87,14 +119,18 @@ export const associationsModule: Module = {
   prepare: associations.associationSearch.prepare,
   tasks: [associations.associationSearch, notices.noticeBroadcast],
   rooms: { association: associationRoom },
+  holders: [notices.noticeFiles],
   addSamples: addSampleAssociations,
   exportAccount: async (ctx, userId) => ({
     memberships: await memberships.exportMemberships(ctx, userId),
+    joinRequests: await joining.exportJoinRequests(ctx, userId),
     associationRequests: await requests.exportRequests(ctx, userId),
     campaignsSupported: await notices.exportSupports(ctx, userId),
   }),
   async eraseAccount(ctx, userId) {
     await memberships.eraseMemberships(ctx, userId);
+    await joining.eraseJoinRequests(ctx, userId);
+    await requests.eraseRequests(ctx, userId);
     await notices.eraseSupports(ctx, userId);
   },
   moveDisease: associations.moveAssociations,

@@ -17,10 +17,11 @@ import { requireDiseases, searchDiseases, withDiseases } from '../diseases/disea
 import { filedUnder } from '../diseases/family.service';
 import { retitleNotifications } from '../notifications/revising.service';
 import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
-import { requireKeeper, viewerMembership } from './access.service';
+import { isCurrent, lockAssociation, requireKeeper, viewerMembership } from './access.service';
 import {
   associationRequests,
   associations,
+  joinRequests,
   membershipMonths,
   memberships,
 } from './associations.tables';
@@ -28,6 +29,14 @@ import { countSupported } from './notices.service';
 
 export const PAGE_FIELDS = ['name', 'diseaseIds', 'description', 'contact', 'website'] as const;
 const versions = versionsOver(...PAGE_FIELDS);
+
+export const joinRuleVersions = versionsOver('approvesJoins', 'joinQuestion');
+
+export const requestBy = (viewer: Viewer, associationId: string): SQL | undefined =>
+  and(eq(joinRequests.userId, viewer.id), eq(joinRequests.associationId, associationId));
+
+export const waitingIn = (associationId: string): SQL | undefined =>
+  and(eq(joinRequests.associationId, associationId), eq(joinRequests.status, 'waiting'));
 
 const GROWTH_MONTHS = 6;
 const DISEASES_SEARCHED = 5;
@@ -140,6 +149,20 @@ async function growthOf(
   return growth;
 }
 
+type Outside = Pick<Association, 'campaignsSupported' | 'removed' | 'myRequest'>;
+
+/** Where someone stands who is signed in and not a member. */
+async function standingOutside(ctx: Context, viewer: Viewer, id: string): Promise<Outside> {
+  const theirs = and(eq(memberships.associationId, id), eq(memberships.userId, viewer.id));
+  const [myRequest = null] = await ctx.db.select().from(joinRequests).where(requestBy(viewer, id));
+  return {
+    // A member sees their support on each campaign. Only a former member needs the count.
+    campaignsSupported: await countSupported(ctx, viewer, id),
+    removed: (await ctx.db.$count(memberships, and(theirs, not(isCurrent)))) > 0,
+    myRequest,
+  };
+}
+
 export async function getAssociation(
   ctx: Context,
   viewer: Viewer | null,
@@ -151,10 +174,18 @@ export async function getAssociation(
     .leftJoin(memberships, viewerMembership(viewer))
     .where(eq(associations.id, id));
   const row = versions.stamp(found(await withDiseases(ctx, rows)));
-  const withEditors = (await countManagers(ctx, id)) === 0;
-  // A member sees their support on each campaign. Only a former member needs the count.
-  const campaignsSupported = viewer && !row.myRole ? await countSupported(ctx, viewer, id) : 0;
-  return { ...row, withEditors, campaignsSupported, growth: await growthOf(ctx, row) };
+  const outside: Outside =
+    viewer && !row.myRole
+      ? await standingOutside(ctx, viewer, id)
+      : { campaignsSupported: 0, removed: false, myRequest: null };
+  return {
+    ...row,
+    ...outside,
+    joining: joinRuleVersions.stamp(row),
+    waitingCount: row.myRole === 'manager' ? await ctx.db.$count(joinRequests, waitingIn(id)) : 0,
+    withEditors: (await countManagers(ctx, id)) === 0,
+    growth: await growthOf(ctx, row),
+  };
 }
 
 export async function editAssociation(
@@ -166,8 +197,7 @@ export async function editAssociation(
   await requireKeeper(ctx, viewer, id);
   const diseaseIds = await requireDiseases(ctx, input.diseaseIds);
   await ctx.transaction(async () => {
-    const page = ctx.db.select().from(associations).where(eq(associations.id, id));
-    const stored = found(await page.for('no key update'));
+    const stored = await lockAssociation(ctx, id);
     if (!versions.isChange(stored, { ...input, diseaseIds }, version)) return;
     await ctx.db
       .update(associations)

@@ -1,5 +1,6 @@
 import type { NotNull } from 'drizzle-orm';
 import type { AssociationRequest } from '@rare/core/contract/associations';
+import type { OwnJoinRequest } from '@rare/core/contract/joining';
 import type { Standing } from '@rare/core/contract/memberships';
 import {
   boolean,
@@ -33,6 +34,13 @@ export const associations = pgTable(
     nameKey: text().notNull().unique('associations_one_name'),
     searchText: searchText(),
     memberCount: integer().notNull().default(0),
+    approvesJoins: boolean().notNull().default(false),
+    joinQuestion: text(),
+    /**
+     * How often the editors have appointed its manager. What members wrote for its managers holds
+     * this number too, and is closed to them while the two differ.
+     */
+    handovers: integer().notNull().default(0),
   },
   (table) => [
     index('associations_by_disease').using('gin', table.diseaseIds),
@@ -74,6 +82,46 @@ export const memberships = pgTable(
     index('memberships_by_role').on(table.associationId, table.role, table.joinedAt, table.id),
     index('memberships_by_user').on(table.userId),
   ],
+);
+
+export const joinRequests = pgTable(
+  'join_requests',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    associationId: ofAssociation(),
+    userId: ofUser(),
+    question: text(),
+    answer: text(),
+    handovers: integer().notNull(),
+    status: text().$type<OwnJoinRequest['status']>().notNull().default('waiting'),
+    reason: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('join_requests_one_each').on(table.userId, table.associationId),
+    index('join_requests_in_order').on(
+      table.associationId,
+      table.status,
+      table.createdAt,
+      table.id,
+    ),
+  ],
+);
+
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: uuid().primaryKey(),
+    associationId: ofAssociation(),
+    name: text(),
+    /** Not hashed, since managers show its QR code again. */
+    code: text().notNull(),
+    days: integer(),
+    expiresAt: instant(),
+    joinedCount: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('invitations_in_order').on(table.associationId, table.createdAt, table.id)],
 );
 
 /** Joins less departures in each month (`YYYY-MM`, UTC). */

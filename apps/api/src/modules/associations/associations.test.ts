@@ -1,7 +1,9 @@
 import { associationRequestRoutes as requests } from '@rare/core/contract/associations';
 import { associationRoutes as routes } from '@rare/core/contract/associations';
+import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { applicationRoutes } from '@rare/core/contract/programmes';
+import { DAY_MS } from '@rare/core/rules/local-time';
 import { describe, expect, test, vi } from 'vitest';
 import { at, pageInput, scenesOn } from '../../testing/association-scenes';
 import { DUCHENNE, POMPE, refusal, SMA, SMA_TYPE_1, startTestApi } from '../../testing/test-api';
@@ -22,7 +24,10 @@ describe('registering', () => {
     expect((await refusal(api.guest.call(routes.get, at(id)))).status).toBe(404);
     expect((await refusal(asker.call(requests.approve, at(id)))).status).toBe(403);
 
+    expect(await scenes.eventsOf(editor)).toEqual(['associationRequested']);
+
     await editor.call(requests.approve, at(id));
+    expect(await scenes.eventsOf(editor)).toEqual([]);
     expect(await asker.call(routes.get, at(id))).toMatchObject({
       myRole: 'manager',
       memberCount: 1,
@@ -133,10 +138,12 @@ describe('membership', () => {
     const params = await association.membershipOf(member);
     await manager.call(membershipRoutes.change, { params, body: { role: 'removed' } });
     const page = await member.call(membershipRoutes.leave, leaving(id));
-    expect(page).toMatchObject({ myRole: null, memberCount: 1 });
+    expect(page).toMatchObject({ myRole: null, memberCount: 1, removed: true });
+    expect(await scenes.eventsOf(member)).toEqual(['memberRemoved']);
     const join = () => member.call(membershipRoutes.join, at(id));
     expect((await refusal(join())).code).toBe('removed_from_association');
     await manager.call(membershipRoutes.allowBack, { params });
+    expect(await scenes.eventsOf(member)).toEqual([]);
     expect(await join()).toMatchObject({ myRole: 'member', memberCount: 2 });
   });
 
@@ -186,5 +193,115 @@ describe('membership', () => {
     await editor.call(membershipRoutes.change, { params, body: { role: 'manager' } });
     expect((await heir.call(routes.get, at(id))).myRole).toBe('manager');
     expect((await refusal(members())).status).toBe(403);
+  });
+});
+
+describe('approving joins', () => {
+  async function guarded() {
+    const association = await scenes.association();
+    const { id, manager } = association;
+    const setRules = (body) => manager.call(joiningRoutes.setRules, { ...at(id), body });
+    await setRules({ approvesJoins: true, joinQuestion: 'Who are you?' });
+    const waiting = async (who = manager) =>
+      (await who.call(joiningRoutes.waiting, { ...at(id), query: {} })).items;
+    return {
+      ...association,
+      setRules,
+      waiting,
+      join: (who, body = { answer: 'A mother.' }) =>
+        who.call(membershipRoutes.join, { ...at(id), body }),
+      decide: async (body) =>
+        manager.call(joiningRoutes.decide, { ...at((await waiting())[0].id), body }),
+      invite: (days) => manager.call(invitationRoutes.create, { ...at(id), body: { days } }),
+    };
+  }
+
+  test('an asker waits outside, is declined, asks again, and is approved', async () => {
+    const { id, manager, join, waiting, decide } = await guarded();
+    const asker = await api.member();
+    expect((await refusal(join(asker, {}))).fields).toEqual({ answer: 'required' });
+    const [page] = await Promise.all([join(asker), join(asker)]);
+    expect(page).toMatchObject({ myRole: null, memberCount: 1, myRequest: { status: 'waiting' } });
+    expect(await waiting()).toMatchObject([{ nickname: asker.nickname, answer: 'A mother.' }]);
+    expect(await scenes.eventsOf(manager)).toEqual(['associationApproved', 'joinRequested']);
+    expect((await manager.call(routes.get, at(id))).waitingCount).toBe(1);
+
+    await decide({ approved: false, reason: 'Of whom?' });
+    expect((await asker.call(routes.get, at(id))).myRequest.reason).toBe('Of whom?');
+    expect(await scenes.eventsOf(asker)).toEqual(['joinDeclined']);
+    await join(asker, { answer: 'Of a patient.' });
+    await decide({ approved: true });
+    expect(await asker.call(routes.get, at(id))).toMatchObject({
+      myRole: 'member',
+      memberCount: 2,
+    });
+    expect(await scenes.eventsOf(asker)).toEqual(['joinApproved']);
+    expect(await scenes.eventsOf(manager)).toEqual(['associationApproved']);
+    expect((await scenes.exportOf('associations', asker)).joinRequests).toEqual([]);
+  });
+
+  test('a request can be taken back, and ending approval admits those who still wait', async () => {
+    const { id, manager, join, decide, setRules } = await guarded();
+    const [declined, gone, deleted, patient] = await Promise.all(
+      [1, 2, 3, 4].map(() => api.member()),
+    );
+    await join(declined);
+    await decide({ approved: false });
+    for (const asker of [gone, deleted, patient]) await join(asker);
+    await gone.call(membershipRoutes.leave, leaving(id));
+    await scenes.deleteAccount(deleted);
+    expect(await scenes.eventsOf(manager)).toEqual(['associationApproved', 'joinRequested']);
+    await setRules({ approvesJoins: false });
+    expect(await patient.call(routes.get, at(id))).toMatchObject({
+      myRole: 'member',
+      memberCount: 2,
+    });
+  });
+
+  test('an invitation skips the wait until it expires or is revoked, but lifts no removal', async () => {
+    const { id, manager, join, invite, waiting, membershipOf } = await guarded();
+    const brief = await invite(1);
+    const lasting = await invite(null);
+    const foreign = await (await guarded()).invite(null);
+    const guest = await api.member();
+    const late = await api.member();
+    await join(guest);
+    await join(guest, { invitation: brief.code });
+    expect((await join(guest, { invitation: brief.code })).myRole).toBe('member');
+    expect(await waiting()).toEqual([]);
+    const listed = async () =>
+      (await manager.call(invitationRoutes.list, { ...at(id), query: {} })).items;
+    expect(await listed()).toContainEqual({ ...brief, joinedCount: 1 });
+
+    const params = await membershipOf(guest);
+    await manager.call(membershipRoutes.change, { params, body: { role: 'removed' } });
+    expect((await refusal(join(guest, { invitation: lasting.code }))).code).toBe(
+      'removed_from_association',
+    );
+    api.clock.advance(DAY_MS);
+    expect(await listed()).toEqual([lasting]);
+    await manager.call(invitationRoutes.revoke, at(lasting.id));
+    for (const { code } of [brief, lasting, foreign]) {
+      expect((await refusal(join(late, { invitation: code }))).code).toBe('invitation_ended');
+      expect(await api.guest.call(invitationRoutes.check, { ...at(id), query: { code } })).toEqual({
+        works: false,
+      });
+    }
+  });
+
+  test('an answer is not shown to a manager whom the editors appoint afterwards', async () => {
+    const { id, manager, editor, join, invite, waiting } = await guarded();
+    const asker = await api.member();
+    await join(asker);
+    await join(editor, { invitation: (await invite(1)).code });
+    await scenes.deleteAccount(manager);
+    const [own] = (await editor.call(membershipRoutes.list, { ...at(id), query: {} })).items;
+    await editor.call(membershipRoutes.change, {
+      params: { id, memberId: own.id },
+      body: { role: 'manager' },
+    });
+    expect(await waiting(editor)).toMatchObject([{ question: 'Who are you?', answer: null }]);
+    await join(asker);
+    expect(await waiting(editor)).toMatchObject([{ answer: 'A mother.' }]);
   });
 });

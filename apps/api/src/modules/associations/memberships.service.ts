@@ -16,30 +16,29 @@ import { nicknameOf } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawNotifications } from '../notifications/revising.service';
-import { countManagers, isCurrent, requireKeeper, roomOf } from './access.service';
+import { handoverBroadcast } from '../programmes/handover.service';
+import { countManagers, isCurrent, lockAssociation, requireKeeper, roomOf } from './access.service';
 import { monthOf } from './associations.service';
 import { associations, membershipMonths, memberships, notices } from './associations.tables';
 
 type Row = typeof memberships.$inferSelect;
 type MemberParams = { id: string; memberId: string };
 
-/** Changes of membership take turns, so the count is exact and a last manager stays. */
-async function lockAssociation(ctx: Context, id: string): Promise<{ memberCount: number }> {
-  return found(
-    await ctx.db
-      .select({ memberCount: associations.memberCount })
-      .from(associations)
-      .where(eq(associations.id, id))
-      .for('no key update'),
-  );
-}
-
 function membershipsWhere(ctx: Context, associationId: string, which: SQL): Promise<Row[]> {
   const within = eq(memberships.associationId, associationId);
   return ctx.db.select().from(memberships).where(and(within, which));
 }
 
-async function countMembers(ctx: Context, associationId: string, change: 1 | -1): Promise<void> {
+/** The viewer's row, which may be a removal. */
+export async function membershipOf(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<Row | undefined> {
+  return (await membershipsWhere(ctx, id, eq(memberships.userId, viewer.id)))[0];
+}
+
+async function countMembers(ctx: Context, associationId: string, change: number): Promise<void> {
   await ctx.db
     .update(associations)
     .set({ memberCount: sql`${associations.memberCount} + ${change}` })
@@ -66,15 +65,18 @@ async function tellDevices(
   );
 }
 
-export async function addMember(
+export async function addMembers(
   ctx: Context,
   associationId: string,
-  userId: string,
+  userIds: string[],
   role: 'member' | 'manager',
 ): Promise<void> {
-  await ctx.db.insert(memberships).values({ associationId, userId, role, joinedAt: isoNow(ctx) });
-  await countMembers(ctx, associationId, 1);
-  await tellDevices(ctx, { userId, associationId }, 'join');
+  const joinedAt = isoNow(ctx);
+  for (const userId of userIds) {
+    await ctx.db.insert(memberships).values({ associationId, userId, role, joinedAt });
+    await tellDevices(ctx, { userId, associationId }, 'join');
+  }
+  await countMembers(ctx, associationId, userIds.length);
 }
 
 async function endAccess(ctx: Context, { associationId, userId }: Row): Promise<void> {
@@ -95,19 +97,10 @@ async function requireSuccessor(ctx: Context, { role, associationId }: Row): Pro
   }
 }
 
-export function join(ctx: Context, viewer: Viewer, id: string): Promise<void> {
-  return ctx.transaction(async () => {
-    await lockAssociation(ctx, id);
-    const [mine] = await membershipsWhere(ctx, id, eq(memberships.userId, viewer.id));
-    if (mine?.role === 'removed') throw membershipErrors.removed_from_association();
-    if (!mine) await addMember(ctx, id, viewer.id, 'member');
-  });
-}
-
 export function leave(ctx: Context, viewer: Viewer, id: string, toEditors: boolean): Promise<void> {
   return ctx.transaction(async () => {
     const { memberCount } = await lockAssociation(ctx, id);
-    const [mine] = await membershipsWhere(ctx, id, eq(memberships.userId, viewer.id));
+    const mine = await membershipOf(ctx, viewer, id);
     if (!mine || mine.role === 'removed') return;
     if (!toEditors || memberCount > 1) await requireSuccessor(ctx, mine);
     await ctx.db.delete(memberships).where(eq(memberships.id, mine.id));
@@ -137,6 +130,17 @@ export async function listMembers(
   return paging.page(items, (row) => [row.joinedAt, row.id]);
 }
 
+/** The editors have appointed a manager, whom no applicant has agreed to. */
+async function handOver(ctx: Context, id: string): Promise<void> {
+  await ctx.db
+    .update(associations)
+    .set({ handovers: sql`${associations.handovers} + 1` })
+    .where(eq(associations.id, id));
+  const occasion = { event: 'applicationsClosed', targetId: id, link: '/my-applications' } as const;
+  await handoverBroadcast.notify(ctx, occasion);
+  await outdate(ctx, { subject: 'applications' });
+}
+
 export function changeRole(
   ctx: Context,
   viewer: Viewer,
@@ -145,17 +149,21 @@ export function changeRole(
 ): Promise<void> {
   return ctx.transaction(async () => {
     await lockAssociation(ctx, id);
-    const { name } = await requireKeeper(ctx, viewer, id);
+    const { name, myRole } = await requireKeeper(ctx, viewer, id);
     const member = found(await membershipsWhere(ctx, id, eq(memberships.id, memberId)));
     if (member.role === role) return;
     // Only they can make themselves a member again.
     if (member.role === 'removed') throw errors.not_found();
     await requireSuccessor(ctx, member);
     await ctx.db.update(memberships).set({ role }).where(eq(memberships.id, memberId));
-    if (role === 'removed') return endAccess(ctx, member);
+    const about = { targetId: id, link: `/associations/${id}`, title: name };
+    if (role === 'removed') {
+      await endAccess(ctx, member);
+      return notify(ctx, [member.userId], { ...about, event: 'memberRemoved' });
+    }
     await tellDevices(ctx, member, role === 'manager' ? 'join' : 'leave');
     if (role !== 'manager') return;
-    const about = { targetId: id, link: `/associations/${id}`, title: name };
+    if (myRole !== 'manager') await handOver(ctx, id);
     await notify(ctx, [member.userId], { ...about, event: 'managerAppointed' });
   });
 }
@@ -167,7 +175,9 @@ export async function allowBack(
 ): Promise<void> {
   await requireKeeper(ctx, viewer, id);
   const theirs = and(eq(memberships.associationId, id), eq(memberships.id, memberId));
-  await ctx.db.delete(memberships).where(and(theirs, eq(memberships.role, 'removed')));
+  const removal = and(theirs, eq(memberships.role, 'removed'));
+  const [lifted] = await ctx.db.delete(memberships).where(removal).returning();
+  if (lifted) await withdrawNotifications(ctx, [id], [lifted.userId]);
 }
 
 export function exportMemberships(ctx: Context, userId: string): Promise<object[]> {

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { associationErrors } from '@rare/core/contract/associations';
+import { associationErrors, type Host } from '@rare/core/contract/associations';
 import { noticeErrors } from '@rare/core/contract/notices';
 import type { newNotice, Notice, noticeInput, NoticeSummary } from '@rare/core/contract/notices';
 import type { Page, PageQuery } from '@rare/core/contract/page';
+import type { Attachment } from '@rare/core/contract/uploads';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { requireRetry, versionsOver } from '../../db/versions';
+import { holds, requireRetry, versionsOver } from '../../db/versions';
 import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
+import { asSent, attach, attachmentsOf, releaseAttachments } from '../uploads/holders.service';
+import { rowOf, type Holder } from '../uploads/holders.service';
 import {
   announceChange,
   isCurrent,
@@ -22,7 +25,19 @@ import { defineMemberBroadcast } from './broadcast.service';
 
 export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices);
 
-const versions = versionsOver('title', 'body', 'membersOnly', 'pinned', 'campaign');
+const versions = versionsOver('title', 'body', 'membersOnly', 'pinned', 'campaign', 'attachments');
+
+export const noticeFiles: Holder = {
+  name: 'notice',
+  takesPdfs: true,
+  outlivesUploader: true,
+  exists: rowOf(notices),
+  async mayOpen(ctx, viewer, id) {
+    const { associationId, membersOnly } = await noticeRow(ctx, id);
+    const { myRole } = await findAssociationWithRole(ctx, viewer, associationId);
+    return !membersOnly || myRole !== null;
+  },
+};
 
 async function noticeRow(
   ctx: Context,
@@ -31,6 +46,17 @@ async function noticeRow(
 ): Promise<typeof notices.$inferSelect> {
   const query = ctx.db.select().from(notices).where(eq(notices.id, id));
   return found(await (lock ? query.for('no key update') : query));
+}
+
+async function filesOf(ctx: Context, id: string): Promise<Attachment[]> {
+  const files = attachmentsOf(noticeFiles, notices.id);
+  return found(await ctx.db.select({ files }).from(notices).where(eq(notices.id, id))).files;
+}
+
+/** A notice in the form in which it is sent, to compare a save with. */
+async function asSaved(ctx: Context, id: string) {
+  const row = await noticeRow(ctx, id, true);
+  return { ...row, attachments: asSent(await filesOf(ctx, id)) };
 }
 
 const supportBy = (viewer: Viewer, noticeId: string): SQL | undefined =>
@@ -59,14 +85,25 @@ export async function getNotice(ctx: Context, viewer: Viewer | null, id: string)
   const association = await findAssociationWithRole(ctx, viewer, row.associationId);
   if (row.membersOnly && !association.myRole) throw associationErrors.join_required();
   const supports = viewer ? await ctx.db.$count(noticeSupports, supportBy(viewer, id)) : 0;
-  return { ...versions.stamp(row), association, supported: supports > 0 };
+  const attachments = await filesOf(ctx, id);
+  const stamped = versions.stamp({ ...row, attachments: asSent(attachments) });
+  return { ...stamped, attachments, association, supported: supports > 0 };
+}
+
+/** Open to all, so that the link to a members-only notice can say where to join. */
+export async function associationOfNotice(
+  ctx: Context,
+  viewer: Viewer | null,
+  id: string,
+): Promise<Host> {
+  return findAssociationWithRole(ctx, viewer, (await noticeRow(ctx, id)).associationId);
 }
 
 export function publishNotice(
   ctx: Context,
   viewer: Viewer,
   associationId: string,
-  { id = randomUUID(), ...input }: z.output<typeof newNotice>,
+  { id = randomUUID(), attachments = [], ...input }: z.output<typeof newNotice>,
 ): Promise<Notice> {
   return ctx.transaction(async () => {
     const sender = await requireManager(ctx, viewer, associationId);
@@ -76,9 +113,10 @@ export function publishNotice(
       .onConflictDoNothing()
       .returning({ id: notices.id });
     if (!created) {
-      requireRetry(await noticeRow(ctx, id), { ...input, associationId });
+      requireRetry(await asSaved(ctx, id), { ...input, attachments, associationId });
       return getNotice(ctx, viewer, id);
     }
+    await attach(ctx, noticeFiles, { to: id, by: viewer.id, files: attachments });
     const about = { targetId: id, link: `/notices/${id}`, title: input.title };
     await noticeBroadcast.notify(ctx, sender, { ...about, event: 'noticePublished' });
     return getNotice(ctx, viewer, id);
@@ -89,13 +127,15 @@ export function editNotice(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  { version, ...input }: z.output<typeof noticeInput>,
+  { version, ...sent }: z.output<typeof noticeInput>,
 ): Promise<Notice> {
   return ctx.transaction(async () => {
-    const before = await noticeRow(ctx, id, true);
+    const before = await asSaved(ctx, id);
     await requireManager(ctx, viewer, before.associationId);
-    if (!versions.isChange(before, input, version)) return getNotice(ctx, viewer, id);
-    const reworded = input.title !== before.title || input.body !== before.body;
+    if (!versions.isChange(before, sent, version)) return getNotice(ctx, viewer, id);
+    const { attachments, ...input } = sent;
+    if (attachments) await attach(ctx, noticeFiles, { to: id, by: viewer.id, files: attachments });
+    const reworded = !holds(before, { title: input.title, body: input.body, attachments });
     await ctx.db
       .update(notices)
       .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
@@ -119,6 +159,7 @@ export function removeNotice(ctx: Context, viewer: Viewer, id: string): Promise<
     const { associationId } = await noticeRow(ctx, id);
     await requireManager(ctx, viewer, associationId);
     await ctx.db.delete(notices).where(eq(notices.id, id));
+    await releaseAttachments(ctx, noticeFiles, [id]);
     await withdrawFromAll(ctx, 'notice', [id]);
     announceChange(ctx, associationId);
   });

@@ -13,9 +13,10 @@ import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { requireRetry, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
+import { editorIds } from '../accounts/editors.service';
 import { requireDiseases, withDiseases } from '../diseases/diseases.service';
 import { notify } from '../notifications/notify.service';
-import { withdrawNotifications } from '../notifications/revising.service';
+import { withdrawFromAll, withdrawNotifications } from '../notifications/revising.service';
 import {
   PAGE_FIELDS,
   associationKey,
@@ -24,7 +25,7 @@ import {
   nameTakenError,
 } from './associations.service';
 import { associationRequests as requests, associations } from './associations.tables';
-import { addMember } from './memberships.service';
+import { addMembers } from './memberships.service';
 
 const versions = versionsOver(...PAGE_FIELDS, 'note', 'status');
 
@@ -61,6 +62,19 @@ export function waitingRequests(ctx: Context, query: PageQuery): Promise<Page<As
   return pageWhere(ctx, query, eq(requests.status, 'pending'));
 }
 
+/** A request that is corrected or asked again replaces what the editors were told of it. */
+async function notifyEditors(
+  ctx: Context,
+  asker: Viewer,
+  id: string,
+  title: string,
+): Promise<void> {
+  await withdrawFromAll(ctx, 'associationRequest', [id]);
+  const editors = (await editorIds(ctx)).filter((editorId) => editorId !== asker.id);
+  const link = '/console/associations';
+  await notify(ctx, editors, { event: 'associationRequested', targetId: id, link, title });
+}
+
 export async function askToRegister(
   ctx: Context,
   viewer: Viewer,
@@ -85,7 +99,7 @@ export async function askToRegister(
       .values({ ...asked, id, userId: viewer.id })
       .onConflictDoNothing()
       .returning({ id: requests.id });
-    if (added) return;
+    if (added) return notifyEditors(ctx, viewer, id, input.name);
     const stored = found(await ctx.db.select().from(requests).where(mine).for('update'));
     if (stored.status === 'approved') throw associationErrors.request_decided();
     const asNew = version === 0 || (version === undefined && stored.status === 'pending');
@@ -96,6 +110,7 @@ export async function askToRegister(
       .update(requests)
       .set({ ...asked, ...waiting })
       .where(mine);
+    await notifyEditors(ctx, viewer, id, input.name);
   });
   return found((await pageWhere(ctx, { limit: 1 }, mine)).items);
 }
@@ -104,6 +119,7 @@ export async function withdrawRequest(ctx: Context, viewer: Viewer, id: string):
   const mine = and(eq(requests.id, id), unsettledOf(viewer));
   found(await ctx.db.delete(requests).where(mine).returning());
   await withdrawNotifications(ctx, [id], [viewer.id]);
+  await withdrawFromAll(ctx, 'associationRequest', [id]);
 }
 
 async function settle(
@@ -117,6 +133,7 @@ async function settle(
   if (request.status !== 'pending') throw associationErrors.request_decided();
   versions.requireCurrent(request, version);
   await ctx.db.update(requests).set(decision).where(eq(requests.id, id));
+  await withdrawFromAll(ctx, 'associationRequest', [id]);
   return request;
 }
 
@@ -130,7 +147,7 @@ export function approveRequest(ctx: Context, id: string, version?: number): Prom
       .insert(associations)
       .values({ ...page, ...keysOf(page), createdAt: isoNow(ctx) })
       .catch(nameTaken);
-    await addMember(ctx, id, userId, 'manager');
+    await addMembers(ctx, id, [userId], 'manager');
     const about = { targetId: id, link: `/associations/${id}`, title: page.name };
     await notify(ctx, [userId], { ...about, event: 'associationApproved' });
   });
@@ -150,4 +167,10 @@ export function declineRequest(
 
 export function exportRequests(ctx: Context, userId: string): Promise<object[]> {
   return ctx.db.select().from(requests).where(eq(requests.userId, userId));
+}
+
+export async function eraseRequests(ctx: Context, userId: string): Promise<void> {
+  const erased = await ctx.db.delete(requests).where(eq(requests.userId, userId)).returning();
+  const ids = erased.map(({ id }) => id);
+  await withdrawFromAll(ctx, 'associationRequest', ids);
 }

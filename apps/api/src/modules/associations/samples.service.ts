@@ -4,25 +4,26 @@ import { v5 as uuidFromName } from 'uuid';
 import type { Context, Viewer } from '../../context';
 import type { SampleCast } from '../../module';
 import { diseaseIdOf } from '../diseases/diseases.service';
-import { join } from './memberships.service';
+import { uploadSamplePdf } from '../uploads/samples.service';
+import { createInvitation } from './invitations.service';
+import { join, setJoinRules } from './joining.service';
 import { publishNotice, setSupport } from './notices.service';
 import { approveRequest, askToRegister } from './requests.service';
 
 /** The demo's main association, to which surveys and programmes add their samples. */
 export const SAMPLE_ASSOCIATION_ID = uuidFromName('sample-association', uuidFromName.URL);
 
-const NOTICES = [
-  {
-    title: '예시: 새로 오신 가족을 위한 안내 (Sample: welcome)',
-    body: '예시 공지예요. 모임 소식과 설문, 지원 사업을 이곳에서 알려 드려요.\n\nA sample notice. Meetings, surveys and programmes are announced here.',
-    membersOnly: false,
-    pinned: true,
-  },
-  {
-    title: '예시: 봄 정기 모임 (Sample: spring meeting)',
-    body: '회원만 볼 수 있는 예시 공지예요.\n\nA sample notice that only members can read.',
-  },
-];
+const WELCOME = {
+  title: '예시: 새로 오신 가족을 위한 안내 (Sample: welcome)',
+  body: '예시 공지예요. 모임 소식과 설문, 지원 사업을 이곳에서 알려 드려요.\n\nA sample notice. Meetings, surveys and programmes are announced here.',
+  membersOnly: false,
+  pinned: true,
+};
+
+const MEETING = {
+  title: '예시: 봄 정기 모임 (Sample: spring meeting)',
+  body: '회원만 볼 수 있는 예시 공지예요.\n\nA sample notice that only members can read.',
+};
 
 const CAMPAIGN = {
   title: '예시: 가까운 병원에서 치료받게 해 주세요 (Sample campaign)',
@@ -53,8 +54,16 @@ export async function addSampleAssociations(ctx: Context, cast: SampleCast): Pro
   await ask(ctx, cast.peer, '365', { name: '예시 폼페 환우회 (Sample)' });
 
   for (const member of [cast.member, cast.peer, cast.caregiver]) await join(ctx, member, id);
-  for (const notice of NOTICES) await publishNotice(ctx, cast.manager, id, newNotice.parse(notice));
-  const campaign = await publishNotice(ctx, cast.manager, id, newNotice.parse(CAMPAIGN));
+  const joinQuestion = '환자 본인인가요, 가족인가요? (Patient or family?)';
+  await setJoinRules(ctx, cast.manager, id, { approvesJoins: true, joinQuestion });
+  await join(ctx, cast.editor, id, { answer: '예시 답변이에요. A sample answer.' });
+  await createInvitation(ctx, cast.manager, id, { name: '예시: 카페 회원 (Sample)', days: 30 });
+
+  const publish = (notice: object) => publishNotice(ctx, cast.manager, id, newNotice.parse(notice));
+  await publish(WELCOME);
+  const agenda = await uploadSamplePdf(ctx, cast.manager, '예시 일정표 (Sample)');
+  await publish({ ...MEETING, attachments: [{ id: agenda }] });
+  const campaign = await publish(CAMPAIGN);
   for (const member of [cast.peer, cast.caregiver])
     await setSupport(ctx, member, campaign.id, true);
 }

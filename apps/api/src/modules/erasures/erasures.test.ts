@@ -3,6 +3,7 @@ import { appendFileSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { authRoutes } from '@rare/core/contract/auth';
 import { commentRoutes } from '@rare/core/contract/comments';
+import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { noticeRoutes } from '@rare/core/contract/notices';
@@ -43,7 +44,7 @@ test('every table has a rule for what a restore repeats in it', async () => {
 
 const COMPARED = [
   ...['users', 'posts', 'post_terms', 'comments', 'uploads', 'cheers', 'blocks', 'suspensions'],
-  ...['memberships', 'associations', 'notices', 'programmes', 'applications'],
+  ...['memberships', 'associations', 'notices', 'programmes', 'applications', 'invitations'],
 ];
 
 /** Less `version`, which counts edits. */
@@ -85,8 +86,15 @@ test.each(['the replaced database', 'erasures.log'])(
     const phone = testDevice(api, owner);
     await phone.save(entry('kept', 1), entry('deleted', 2));
     await phone.sync();
+    const ofAssociation = (body) => ({ ...at(association.id), body });
+    const invitation = await manager.call(invitationRoutes.create, ofAssociation({}));
     const file = await backUp();
 
+    await pest.call(membershipRoutes.join, at(association.id));
+    const params = await association.membershipOf(pest);
+    await manager.call(membershipRoutes.change, { params, body: { role: 'removed' } });
+    await manager.call(joiningRoutes.setRules, ofAssociation({ approvesJoins: true }));
+    await manager.call(invitationRoutes.revoke, at(invitation.id));
     const body = { currentPassword, password: 'a new long phrase' };
     await owner.call(settingsRoutes.renewRecoveryCode, { body });
     await owner.call(settingsRoutes.changePassword, { body });
@@ -118,6 +126,7 @@ test.each(['the replaced database', 'erasures.log'])(
       blocks: 1,
       'cheers taken back': 1,
       'records deleted': 1,
+      'removals of newer members': 1,
     });
     const everything = JSON.stringify(await everyRow(ctx.driver));
     for (const gone of [form.contact, 'Sent in error', 'Too frank', 'My address', '010-1234-5678'])

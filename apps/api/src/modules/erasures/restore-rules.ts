@@ -136,11 +136,25 @@ export const RESTORE_RULES: Record<string, Rule> = {
 
   associations: {
     deleted: 'associations deleted',
-    aspects: { text: editsOf('associations', ['name', 'description', 'contact', 'website']) },
+    aspects: {
+      text: editsOf('associations', ['name', 'description', 'contact', 'website']),
+      joining: { says: 'joining rules changed', columns: ['approves_joins', 'join_question'] },
+      handover: { says: 'associations handed over by editors', columns: ['handovers'] },
+    },
   },
   association_requests: { deleted: 'association requests withdrawn' },
+  join_requests: {
+    deleted: 'requests to join closed',
+    aspects: {
+      answer: { says: 'requests to join edited', columns: ['question', 'answer', 'handovers'] },
+      decision: { says: 'requests to join declined', columns: ['status', 'reason'] },
+    },
+  },
+  invitations: { deleted: 'invitations revoked' },
   memberships: {
     deleted: 'memberships ended',
+    // The backup has no row for someone who joined after it and was then removed.
+    added: { says: 'removals of newer members', owner: 'user_id', when: `new.role = 'removed'` },
     aspects: { role: { says: 'members removed, appointed or demoted', columns: ['role'] } },
     afterwards: [
       `update associations set member_count = (select count(*) from memberships
@@ -176,7 +190,11 @@ export const RESTORE_RULES: Record<string, Rule> = {
     deleted: 'applications withdrawn',
     aspects: {
       // Its id goes with it, so a withdrawn application's entries cannot be opened.
-      form: { says: 'applications edited', columns: ['form_text', 'contact', 'edited_at'] },
+      form: {
+        says: 'applications edited',
+        columns: ['form_text', 'contact', 'attachments', 'edited_at'],
+      },
+      agreement: { says: 'applications opened to new managers', columns: ['handovers'] },
       decision: {
         says: 'decisions on applications',
         columns: ['status', 'message'],

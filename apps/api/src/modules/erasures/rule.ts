@@ -22,8 +22,11 @@ export interface Aspect {
 export interface Rule {
   /** How the report names deleted rows. Null: they are not journalled, since none is withdrawn. */
   deleted: string | null;
-  /** For rows that protect someone: new ones are put back too. `owner` is that member's column. */
-  added?: { says: string; owner: string };
+  /**
+   * For rows that protect someone: new ones are put back too. `owner` is the column of a member
+   * whom the backup knows. `when` is SQL over `new`, where only some rows protect.
+   */
+  added?: { says: string; owner: string; when?: string };
   /** By a name that the journal stores, and so must not change. */
   aspects?: Record<string, Aspect>;
   /** Statements that make counters and copies agree again, once something has been repeated. */

@@ -58,7 +58,7 @@ function functionBody({ table, key, deleted, added, aspects = {} }: Journalled):
     exists (select from sealed_changes where digest = ${digestSql(anchor('new'))}))`;
   const steps = [
     deleted && note(`tg_op = 'DELETE'`, 'old', 'row', 'null'),
-    added && note(`tg_op <> 'DELETE'`, 'new', 'row', 'to_jsonb(new)'),
+    added && note(`tg_op <> 'DELETE' and (${added.when ?? true})`, 'new', 'row', 'to_jsonb(new)'),
     deleted && !added && note(returned, 'new', 'row', 'jsonb_build_object()'),
     ...Object.entries(aspects).map(noteAspect),
   ];

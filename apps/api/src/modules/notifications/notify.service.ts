@@ -6,12 +6,13 @@ import { saveDeviceToken } from './devices.service';
 import { roomsOf } from './notifications.service';
 import { notificationMutes, notifications } from './notifications.tables';
 
-/** No toggle hides what was done to a member's own writing, or a test that they asked for. */
+/** No toggle hides what was done to a member or their writing, or a test that they asked for. */
 const NEVER_MUTED: NotificationEvent[] = [
   'contentHidden',
   'contentRestored',
   'contentRemoved',
   'postingSuspended',
+  'memberRemoved',
   'message',
 ];
 

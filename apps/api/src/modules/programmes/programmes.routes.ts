@@ -2,6 +2,8 @@ import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programm
 import { sendStream } from '../../middleware/send-stream';
 import { handle, type Module } from '../../module';
 import * as applications from './applications.service';
+import { applicationFiles, eraseOldDocuments } from './documents.service';
+import { handoverBroadcast } from './handover.service';
 import * as programmes from './programmes.service';
 import { applicationsCsv, decide, receivedApplications } from './review.service';
 import { addSampleProgrammes } from './samples.service';
@@ -31,6 +33,9 @@ export const programmesModule: Module = {
     handle(applicationRoutes.edit, (ctx, { viewer, params, body }) =>
       applications.editApplication(ctx, viewer, params.id, body),
     ),
+    handle(applicationRoutes.agree, (ctx, { viewer, params }) =>
+      applications.agreeToManagers(ctx, viewer, params.id),
+    ),
     handle(applicationRoutes.withdraw, (ctx, { viewer, params }) =>
       applications.withdrawApplication(ctx, viewer, params.id),
     ),
@@ -48,7 +53,9 @@ export const programmesModule: Module = {
       decide(ctx, viewer, params.id, body),
     ),
   ],
-  tasks: [programmes.programmeBroadcast],
+  tasks: [programmes.programmeBroadcast, handoverBroadcast],
+  chores: [eraseOldDocuments],
+  holders: [applicationFiles],
   addSamples: addSampleProgrammes,
   exportAccount: async (ctx, userId) => ({
     applications: await applications.exportApplications(ctx, userId),

@@ -4,7 +4,7 @@ import type { Page, PageQuery } from '@rare/core/contract/page';
 import { programmeErrors } from '@rare/core/contract/programmes';
 import type { newProgramme, Programme, programmeInput } from '@rare/core/contract/programmes';
 import type { ProgrammeSummary } from '@rare/core/contract/programmes';
-import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -18,12 +18,20 @@ import {
 } from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
 import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
+import { listApplications } from './reading.service';
 import { applications, programmes } from './programmes.tables';
 
 export type ProgrammeRow = typeof programmes.$inferSelect;
 
-const versions = versionsOver('title', 'eligibility', 'benefit', 'prompt', 'deadline', 'places');
-export const applicationVersions = versionsOver('formText', 'contact', 'status', 'message');
+const versions = versionsOver(
+  'title',
+  'eligibility',
+  'benefit',
+  'prompt',
+  'documents',
+  'deadline',
+  'places',
+);
 
 export const programmeBroadcast = defineMemberBroadcast('notify-of-programme', programmes);
 
@@ -70,14 +78,21 @@ export async function getProgramme(
 ): Promise<Programme> {
   const row = await programmeRow(ctx, id);
   const association = await findAssociationWithRole(ctx, viewer, row.associationId);
-  const [mine] = await ctx.db.select().from(applications).where(applicationBy(viewer, id));
+  const [mine] = viewer ? await listApplications(ctx, applicationBy(viewer, id)) : [];
+  const managing = association.myRole === 'manager';
+  const closed = and(
+    eq(applications.programmeId, id),
+    ne(applications.handovers, association.handovers),
+  );
   return {
     ...versions.stamp(row),
     association,
     open: isOpen(ctx, row),
-    myApplication: mine ? applicationVersions.stamp(mine) : null,
+    myApplication: mine ?? null,
     myStatus: mine?.status ?? null,
-    applicationCount: association.myRole === 'manager' ? row.applicationCount : null,
+    applicationCount: managing ? row.applicationCount : null,
+    closedCount:
+      managing && association.handovers > 0 ? await ctx.db.$count(applications, closed) : 0,
   };
 }
 

@@ -1,12 +1,17 @@
+import { membershipRoutes } from '@rare/core/contract/memberships';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { applicationRoutes as routes, programmeRoutes } from '@rare/core/contract/programmes';
 import { surveyRoutes } from '@rare/core/contract/surveys';
+import { documentRoutes } from '@rare/core/contract/uploads';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { storage } from '../../services/storage';
 import { at, scenesOn } from '../../testing/association-scenes';
 import { refusal, startTestApi } from '../../testing/test-api';
+import { PDF } from '../../testing/world/inputs';
+import { eraseOldDocuments } from './documents.service';
 
 const api = await startTestApi();
 const scenes = scenesOn(api);
@@ -15,8 +20,8 @@ const { manager } = association;
 
 const form = (change = {}) => ({ formText: 'By train', consent: true as const, ...change });
 const apply = (member, id, change) => member.call(routes.apply, { ...at(id), body: form(change) });
-const edit = (member, id) =>
-  member.call(routes.edit, { ...at(id), body: form({ formText: 'Bus' }) });
+const edit = (member, id, formText = 'Bus') =>
+  member.call(routes.edit, { ...at(id), body: form({ formText }) });
 const decide = (id, status, message) =>
   manager.call(routes.decide, { ...at(id), body: { status, message } });
 
@@ -49,7 +54,7 @@ test('an application can be edited and withdrawn until the deadline, in any zone
 
   api.clock.set('2027-01-08T09:00:00Z');
   for (const late of [
-    () => edit(member, application.id),
+    () => edit(member, application.id, 'Taxi'),
     () => member.call(routes.withdraw, at(application.id)),
     async () => apply(await association.member(), id),
   ]) {
@@ -133,4 +138,146 @@ test('a renamed survey or programme is renamed in its notifications, sent or sti
   const ids = [programme.id, queued.id, survey.id];
   const about = items.filter(({ link }) => ids.some((id) => link.endsWith(id)));
   expect(about.map((item) => item.title)).toEqual([title, title, title, title]);
+});
+
+const documents = [{ name: '진단서' }, { name: 'Receipts', required: false }];
+const fileOf = async (member, document = '진단서') => {
+  const { id } = await member.call(documentRoutes.upload, { file: PDF, query: {} });
+  return { id, document };
+};
+const opens = (who, { id }) =>
+  who.call(documentRoutes.read, at(id)).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+
+async function isStored({ id }) {
+  await api.runTasks();
+  for await (const key of storage(api.ctx).keys()) if (key.includes(id)) return true;
+  return false;
+}
+
+test('a needed document must be attached, and goes with a withdrawal', async () => {
+  const twice = await refusal(association.programme({ documents: [...documents, documents[0]] }));
+  expect(twice.fields).toEqual({ 'documents.2.name': 'document_repeated' });
+  const { id } = await association.programme({ documents });
+  const member = await association.member();
+  const receipt = await fileOf(member, 'Receipts');
+  const without = await refusal(apply(member, id, { attachments: [receipt] }));
+  expect(without.fields).toEqual({ documents: 'document_missing' });
+  const borrowed = await refusal(apply(member, id, { attachments: [await fileOf(manager)] }));
+  expect(borrowed.fields).toEqual({ 'attachments.0': 'image_gone' });
+
+  const sent = { id: crypto.randomUUID(), attachments: [await fileOf(member), receipt] };
+  await apply(member, id, sent);
+  expect((await apply(member, id, sent)).attachments).toMatchObject(sent.attachments);
+  // Callers that know nothing of documents leave them as they are.
+  expect((await edit(member, sent.id)).attachments).toMatchObject(sent.attachments);
+  const body = scenes.programmeInput({ places: 9 });
+  expect((await manager.call(programmeRoutes.edit, { ...at(id), body })).documents).toMatchObject(
+    documents,
+  );
+  expect(await opens(manager, receipt)).toBe(true);
+  await member.call(routes.withdraw, at(sent.id));
+  expect(await isStored(receipt)).toBe(false);
+});
+
+test('more can be asked for past the deadline, and each side is told of the other’s step', async () => {
+  const { manager, programme, member: addMember } = await scenes.association();
+  const { id } = await programme({ deadline: scenes.inDays(1) });
+  await api.runTasks();
+  const member = await addMember();
+  const quitter = await addMember();
+  const application = await apply(member, id);
+  await quitter.call(routes.withdraw, at((await apply(quitter, id)).id));
+  const told = async () => (await scenes.eventsOf(manager)).slice(0, -1);
+  expect(await told()).toEqual(['applicationReceived', 'applicationWithdrawn']);
+
+  api.clock.advance(2 * DAY_MS);
+  const decide = (status, message) =>
+    manager.call(routes.decide, { ...at(application.id), body: { status, message } });
+  expect((await refusal(decide('incomplete'))).fields).toEqual({ message: 'required' });
+  await decide('incomplete', 'A receipt, please.');
+  expect(await scenes.eventsOf(member)).toEqual(['applicationIncomplete']);
+  const completed = {
+    ...at(application.id),
+    body: form({ attachments: [await fileOf(member, null)] }),
+  };
+  await member.call(routes.edit, completed);
+  expect((await member.call(routes.edit, completed)).status).toBe('submitted');
+  expect((await refusal(edit(member, application.id))).code).toBe('deadline_passed');
+  expect(await told()).toEqual(['applicationCompleted', 'applicationWithdrawn']);
+
+  const { attachmentsKeptUntil } = await decide('accepted', 'Paid on the 3th.');
+  api.clock.advance(DAY_MS);
+  expect(await decide('accepted', 'Paid on the 3rd.')).toMatchObject({ attachmentsKeptUntil });
+  expect(await scenes.eventsOf(member)).toEqual([
+    'applicationAccepted',
+    'applicationMessageChanged',
+  ]);
+  expect((await manager.call(programmeRoutes.get, at(id))).acceptedCount).toBe(1);
+});
+
+test('an editor who appoints themselves reads an application only once its applicant agrees', async () => {
+  const orphan = await scenes.association();
+  const { editor } = orphan;
+  const { id } = await orphan.programme({ deadline: scenes.inDays(1) });
+  await api.runTasks();
+  const member = await orphan.member();
+  const unwilling = await orphan.member();
+  const file = await fileOf(member);
+  const application = await apply(member, id, { attachments: [file] });
+  await scenes.deleteAccount(orphan.manager);
+  const meanwhile = await apply(unwilling, id, { formText: 'Not for editors' });
+  await editor.call(membershipRoutes.join, at(orphan.id));
+  const query = { q: editor.nickname };
+  const [own] = (await editor.call(membershipRoutes.list, { ...at(orphan.id), query })).items;
+  const params = { id: orphan.id, memberId: own.id };
+  await editor.call(membershipRoutes.change, { params, body: { role: 'manager' } });
+
+  const received = async () => (await editor.call(routes.received, { ...at(id), query: {} })).items;
+  expect(await received()).toEqual([]);
+  expect(await opens(editor, file)).toBe(false);
+  const decision = editor.call(routes.decide, {
+    ...at(application.id),
+    body: { status: 'declined' },
+  });
+  expect((await refusal(decision)).status).toBe(404);
+  expect((await editor.call(programmeRoutes.get, at(id))).closedCount).toBe(2);
+  expect(await scenes.eventsOf(member)).toEqual(['applicationsClosed']);
+  expect((await edit(member, application.id)).awaitsAgreement).toBe(true);
+
+  expect((await member.call(routes.agree, at(application.id))).awaitsAgreement).toBe(false);
+  expect(await received()).toMatchObject([{ id: application.id }]);
+  expect(await opens(editor, file)).toBe(true);
+  expect(await (await editor.call(routes.csv, { ...at(id), query: {} })).text()).not.toContain(
+    'Not for',
+  );
+  api.clock.advance(2 * DAY_MS);
+  await unwilling.call(routes.withdraw, at(meanwhile.id));
+  expect((await editor.call(programmeRoutes.get, at(id))).closedCount).toBe(0);
+});
+
+test('documents are erased at the stated time, decided or not', async () => {
+  const { id } = await association.programme({ documents });
+  const applicants = [];
+  for (const status of ['declined', undefined]) {
+    const member = await association.member();
+    const file = await fileOf(member);
+    const sent = await apply(member, id, { attachments: [file] });
+    const until = (status ? await decide(sent.id, status) : sent).attachmentsKeptUntil;
+    applicants.push({ member, file, until });
+  }
+  expect(applicants.map(({ until }) => until)).toEqual([scenes.inDays(90), scenes.inDays(372)]);
+  for (const { member, file, until } of applicants) {
+    api.clock.set(new Date(Date.parse(until) - 1).toISOString());
+    await eraseOldDocuments.run(api.ctx);
+    expect(await isStored(file)).toBe(true);
+    api.clock.set(until);
+    await eraseOldDocuments.run(api.ctx);
+    expect(await isStored(file)).toBe(false);
+    expect((await scenes.exportOf('programmes', member)).applications).toMatchObject([
+      { formText: 'By train', attachments: [], attachmentsErasedAt: until },
+    ]);
+  }
 });

@@ -1,22 +1,28 @@
 // Applications, as a programme's managers read and decide them.
+import { errors } from '@rare/core/contract/errors';
 import type { Language } from '@rare/core/contract/fields';
 import type { Page } from '@rare/core/contract/page';
-import type { Application, applicationQuery } from '@rare/core/contract/programmes';
+import { isDecided, type Application, type applicationQuery } from '@rare/core/contract/programmes';
 import type { decisionInput, ReceivedApplication } from '@rare/core/contract/programmes';
 import { toCsv } from '@rare/core/rules/text/csv';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import type { Context, Viewer } from '../../context';
-import { keyset } from '../../db/keyset';
-import { nicknameOf } from '../accounts/accounts.service';
+import { isoNow, type Context, type Viewer } from '../../context';
 import { requireManager } from '../associations/access.service';
 import { notify } from '../notifications/notify.service';
-import { withdrawNotifications } from '../notifications/revising.service';
-import { lockApplication, recount } from './applications.service';
-import { applicationVersions as versions, programmeRow } from './programmes.service';
+import { withdrawFromAll } from '../notifications/revising.service';
+import { lockApplication, readApplication, recount } from './applications.service';
+import { programmeRow } from './programmes.service';
 import { applications } from './programmes.tables';
+import { applicationVersions as versions, pageOfApplications } from './reading.service';
 
 const CSV_CHUNK = 500;
+
+const EVENTS = {
+  accepted: 'applicationAccepted',
+  declined: 'applicationDeclined',
+  incomplete: 'applicationIncomplete',
+} as const;
 
 export async function receivedApplications(
   ctx: Context,
@@ -24,20 +30,20 @@ export async function receivedApplications(
   programmeId: string,
   query: z.output<typeof applicationQuery>,
 ): Promise<Page<ReceivedApplication>> {
-  await requireManager(ctx, viewer, (await programmeRow(ctx, programmeId)).associationId);
-  const paging = keyset([applications.createdAt, applications.id], query, 'asc');
-  const inStatus = query.status && eq(applications.status, query.status);
-  const rows = await paging.rows(
-    ctx.db
-      .select({ ...getTableColumns(applications), nickname: nicknameOf(applications.userId) })
-      .from(applications),
+  const { associationId } = await programmeRow(ctx, programmeId);
+  const { handovers } = await requireManager(ctx, viewer, associationId);
+  const readable = and(
     eq(applications.programmeId, programmeId),
-    inStatus,
+    eq(applications.handovers, handovers),
+    query.status && eq(applications.status, query.status),
   );
-  return paging.page(rows.map(versions.stamp), (row) => [row.createdAt, row.id]);
+  return pageOfApplications(ctx, query, 'asc', readable);
 }
 
-/** A decision can be changed. The applicant keeps a notification of the latest one only. */
+/**
+ * A decision can be changed, and its applicant keeps a notification of the latest one only. The
+ * same decision with another message corrects that message.
+ */
 export function decide(
   ctx: Context,
   viewer: Viewer,
@@ -46,31 +52,53 @@ export function decide(
 ): Promise<Application> {
   return ctx.transaction(async () => {
     const { application, programme } = await lockApplication(ctx, id);
-    await requireManager(ctx, viewer, programme.associationId);
-    if (!versions.isChange(application, decision, version)) return versions.stamp(application);
-    const accepted = decision.status === 'accepted';
-    const change = Number(accepted) - Number(application.status === 'accepted');
-    await recount(ctx, programme.id, { accepted: change });
-    await ctx.db.update(applications).set(decision).where(eq(applications.id, id));
-    await withdrawNotifications(ctx, [id], [application.userId]);
+    const { handovers } = await requireManager(ctx, viewer, programme.associationId);
+    if (application.handovers !== handovers) throw errors.not_found();
+    if (!versions.isChange(application, decision, version)) return readApplication(ctx, id);
+    const isNew = decision.status !== application.status;
+    const decidedNow = isDecided(decision) ? isoNow(ctx) : null;
+    const decidedAt = isNew ? decidedNow : application.decidedAt;
+    const places =
+      Number(decision.status === 'accepted') - Number(application.status === 'accepted');
+    await recount(ctx, programme.id, { accepted: places });
+    await ctx.db
+      .update(applications)
+      .set({ ...decision, decidedAt })
+      .where(eq(applications.id, id));
+    if (isNew) await withdrawFromAll(ctx, 'application', [id]);
     await notify(ctx, [application.userId], {
-      event: accepted ? 'applicationAccepted' : 'applicationDeclined',
+      event: isNew ? EVENTS[decision.status] : 'applicationMessageChanged',
       targetId: id,
       link: `/programmes/${programme.id}`,
       title: programme.title,
     });
-    return versions.stamp({ ...application, ...decision });
+    return readApplication(ctx, id);
   });
 }
 
 const CSV_TEXT = {
   en: {
-    header: ['Nickname', 'Applied (UTC)', 'Status', 'Application', 'Contact', 'Message'],
-    status: { submitted: 'Submitted', accepted: 'Accepted', declined: 'Declined' },
+    header: [
+      'Nickname',
+      'Applied (UTC)',
+      'Status',
+      'Application',
+      'Contact',
+      'Message',
+      'Documents',
+    ],
+    status: {
+      submitted: 'Submitted',
+      incomplete: 'More asked for',
+      accepted: 'Accepted',
+      declined: 'Declined',
+    },
+    other: 'Other',
   },
   ko: {
-    header: ['닉네임', '신청 시각(UTC)', '상태', '신청 내용', '연락처', '전한 메시지'],
-    status: { submitted: '검토 중', accepted: '선정', declined: '미선정' },
+    header: ['닉네임', '신청 시각(UTC)', '상태', '신청 내용', '연락처', '전한 메시지', '제출 서류'],
+    status: { submitted: '검토 중', incomplete: '보완 요청', accepted: '선정', declined: '미선정' },
+    other: '기타',
   },
 };
 
@@ -81,7 +109,7 @@ export async function applicationsCsv(
   programmeId: string,
   language: Language,
 ): Promise<AsyncIterable<string>> {
-  const { header, status } = CSV_TEXT[language];
+  const { header, status, other } = CSV_TEXT[language];
   const pageAt = (cursor?: string): Promise<Page<ReceivedApplication>> =>
     receivedApplications(ctx, viewer, programmeId, { cursor, limit: CSV_CHUNK });
   const rowsOf = ({ items }: Page<ReceivedApplication>): (string | null)[][] =>
@@ -92,6 +120,7 @@ export async function applicationsCsv(
       item.formText,
       item.contact,
       item.message,
+      [...new Set(item.attachments.map(({ document }) => document ?? other))].join(', '),
     ]);
   let page = await pageAt();
   return (async function* chunks() {

@@ -5,6 +5,7 @@ import { commentRoutes } from '@rare/core/contract/comments';
 import { imageRoutes } from '@rare/core/contract/images';
 import { documentRoutes } from '@rare/core/contract/uploads';
 import { importRoutes } from '@rare/core/contract/imports';
+import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { newsRoutes } from '@rare/core/contract/news';
@@ -115,10 +116,26 @@ export async function associationThings(api: TestApi, people: People) {
   const { surveyInput, programmeInput } = scenesOn(api);
   const ask = (who, more = {}) => idOf(who.call(requests.ask, { body: pageInput(more) }));
   const association = await ask(manager);
-  for (const id of [association, await ask(rival)]) await editor.call(requests.approve, at(id));
+  const guarded = await ask(rival);
+  for (const id of [association, guarded]) await editor.call(requests.approve, at(id));
   for (const member of [owner, peer, former])
     await member.call(membershipRoutes.join, at(association));
 
+  const rules = { approvesJoins: true, joinQuestion: 'Who are you?' };
+  await rival.call(joiningRoutes.setRules, { ...at(guarded), body: rules });
+  await owner.call(membershipRoutes.join, { ...at(guarded), body: { answer: 'joinanswer' } });
+  const { code } = await rival.call(invitationRoutes.create, { ...at(guarded), body: {} });
+
+  const photoOf = (who) => idOf(who.call(imageRoutes.upload, { file: input.PHOTO }));
+  const pdfOf = (who, name) =>
+    idOf(who.call(documentRoutes.upload, { file: input.PDF, query: { name } }));
+  const files = {
+    noticePhoto: await photoOf(manager),
+    noticePdf: await pdfOf(manager, 'noticefile'),
+    openNoticePdf: await pdfOf(manager, 'Leaflet'),
+    applicationPhoto: await photoOf(owner),
+    applicationPdf: await pdfOf(owner, 'applicationfile'),
+  };
   const add = (route, body) => idOf(manager.call(route, { ...at(association), body }));
   const questions = [
     yesOrNo('pain', { title: 'surveyquestion' }),
@@ -131,15 +148,26 @@ export async function associationThings(api: TestApi, people: People) {
   const membershipOf = ({ nickname }) =>
     firstOf(manager.call(membershipRoutes.list, { ...at(association), query: { q: nickname } }));
   const things = {
+    ...files,
     association,
+    guarded,
+    invitationCode: code,
+    invitation: await add(invitationRoutes.create, { name: 'invitationname' }),
+    joinRequest: await firstOf(rival.call(joiningRoutes.waiting, { ...at(guarded), query: {} })),
     request: await ask(owner, { note: 'requestnote' }),
     membership: await membershipOf(owner),
     removal: await membershipOf(former),
-    notice: await add(noticeRoutes.publish, { title: 'closednotice', body: 'Hi', campaign: true }),
+    notice: await add(noticeRoutes.publish, {
+      title: 'closednotice',
+      body: 'Hi',
+      campaign: true,
+      attachments: [{ id: files.noticePhoto }, { id: files.noticePdf }],
+    }),
     openNotice: await add(noticeRoutes.publish, {
       title: 'Welcome',
       body: 'Hi',
       membersOnly: false,
+      attachments: [{ id: files.openNoticePdf }],
     }),
     draftSurvey: await add(surveyRoutes.create, surveyInput({ title: 'draftsurvey' })),
     openSurvey: await survey(),
@@ -157,12 +185,16 @@ export async function associationThings(api: TestApi, people: People) {
   await manager.call(surveyRoutes.publishResults, at(things.reportedSurvey));
   await owner.call(noticeRoutes.support, { ...at(things.notice), body: { supported: true } });
   const body = { ...input.APPLICATION, formText: 'applicationtext', contact: 'applicationcontact' };
-  const apply = (id) => idOf(owner.call(applicationRoutes.apply, { ...at(id), body }));
+  const apply = (id, attachments = []) =>
+    idOf(owner.call(applicationRoutes.apply, { ...at(id), body: { ...body, attachments } }));
   await manager.call(applicationRoutes.decide, {
     ...at(await apply(things.decidedProgramme)),
     body: { status: 'accepted', message: 'decisionmessage' },
   });
-  const application = await apply(things.programme);
+  const application = await apply(things.programme, [
+    { id: files.applicationPhoto },
+    { id: files.applicationPdf },
+  ]);
 
   // They were notified of all this while they still belonged.
   await api.runTasks();

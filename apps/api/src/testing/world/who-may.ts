@@ -151,7 +151,7 @@ function communityRows({ things }: World): Row[] {
 
 function associationRows({ api, things }: World): Row[] {
   const { association: id, request, notice, openSurvey, closedSurvey, draftSurvey } = things;
-  const { programme, newProgramme, application } = things;
+  const { programme, newProgramme, application, invitationCode: code } = things;
   const { surveyInput, programmeInput } = scenesOn(api);
   const words = { title: 'A meeting', body: 'On Friday.' };
   return [
@@ -184,6 +184,29 @@ function associationRows({ api, things }: World): Row[] {
       MANAGER,
       { params: { id, memberId: things.removal } },
     ],
+    ['PUT /associations/:id/membership', MEMBERS, to(things.guarded, { answer: 'A mother.' })],
+    ['PUT /associations/:id/membership', MEMBERS, to(things.guarded, { invitation: code })],
+    [
+      'PUT /associations/:id/joining',
+      MANAGER,
+      to(id, { approvesJoins: true, joinQuestion: 'Who?' }),
+    ],
+    ['GET /associations/:id', EVERYONE, at(things.guarded)],
+    ['GET /associations/:id/join-requests', ['rival'], at(things.guarded)],
+    ['PUT /join-requests/:id/decision', ['rival'], to(things.joinRequest, { approved: true })],
+    [
+      'PUT /join-requests/:id/decision',
+      ['rival'],
+      to(things.joinRequest, { approved: false, reason: 'Who?' }),
+    ],
+    ['GET /associations/:id/invitations', MANAGER, at(id)],
+    ['POST /associations/:id/invitations', MANAGER, to(id, { name: 'The cafe', days: 30 })],
+    ['DELETE /invitations/:id', MANAGER, at(things.invitation)],
+    ['GET /associations/:id/invitation', EVERYONE, { ...at(things.guarded), ...asking({ code }) }],
+    ['GET /notices/:id/association', EVERYONE, at(notice)],
+    ['GET /images/:id', INSIDERS, at(things.noticePhoto)],
+    ['GET /documents/:id', INSIDERS, at(things.noticePdf)],
+    ['GET /documents/:id', MEMBERS, at(things.openNoticePdf)],
     ['GET /associations/:id/notices', EVERYONE, at(id)],
     ['GET /notices/:id', EVERYONE, at(things.openNotice)],
     ['GET /notices/:id', INSIDERS, at(notice)],
@@ -219,6 +242,9 @@ function associationRows({ api, things }: World): Row[] {
     ['DELETE /programmes/:id', MANAGER, at(newProgramme)],
     ['POST /programmes/:id/applications', INSIDERS, to(newProgramme, input.APPLICATION)],
     ['PUT /applications/:id', OWNER, to(application, input.APPLICATION)],
+    ['PUT /applications/:id/agreement', OWNER, at(application)],
+    ['GET /images/:id', [...OWNER, ...MANAGER], at(things.applicationPhoto)],
+    ['GET /documents/:id', [...OWNER, ...MANAGER], at(things.applicationPdf)],
     ['DELETE /applications/:id', OWNER, at(application)],
     ['GET /me/applications', MEMBERS],
     ['GET /programmes/:id/applications', MANAGER, at(programme)],

@@ -1,19 +1,13 @@
 import { associationInput, type Association } from '@rare/core/contract/associations';
 import type { ReactElement } from 'react';
-import { useMember } from '../../../lib/account/session';
 import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import {
-  refetchAssociation,
-  editAssociation,
-  useAssociation,
-} from '../../../lib/queries/associations';
+import { refetchAssociation, editAssociation } from '../../../lib/queries/associations';
 import { associationAdminText } from '../../../locales/association-admin';
-import { LoadedScreen } from '../../frames/LoadedScreen';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
-import { ManagerGate } from '../gates';
+import { KeeperGate } from '../gates';
 import { usePageLabels, PageFields, pageInput, pageValues } from '../PageFields';
 
 function EditForm({ association }: { association: Association }): ReactElement {
@@ -36,14 +30,10 @@ function EditForm({ association }: { association: Association }): ReactElement {
   );
 }
 
-export default function EditScreen({ associationId }: { associationId: string }): ReactElement {
-  const t = useText(associationAdminText);
-  const query = useAssociation(associationId);
-  const standsIn = useMember()?.role === 'editor' && query.data?.withEditors;
-  const Guard = standsIn ? LoadedScreen<Association> : ManagerGate<Association>;
+export default function EditScreen(props: { associationId: string }): ReactElement {
   return (
-    <Guard title={t('editPage')} query={query}>
+    <KeeperGate title={useText(associationAdminText)('editPage')} {...props}>
       {(association) => <EditForm association={association} />}
-    </Guard>
+    </KeeperGate>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
+import { useAssociation } from '../../../lib/queries/associations';
 import { allowBack, changeRole, useMembers } from '../../../lib/queries/memberships';
 import { useSettled } from '../../../lib/use-settled';
 import { associationAdminText } from '../../../locales/association-admin';
@@ -23,6 +24,7 @@ function MemberRow({ associationId, member }: { associationId: string; member: M
   const t = useText(associationAdminText);
   const common = useText(commonText);
   const formats = useFormats();
+  const standsIn = useAssociation(associationId).data?.withEditors;
   const nickname = member.nickname ?? common('withdrawnMember');
 
   const changeTo = (role: Standing): MenuItem | false =>
@@ -31,7 +33,8 @@ function MemberRow({ associationId, member }: { associationId: string; member: M
       title: t(`to.${role}`),
       destructive: role === 'removed',
       async onPress() {
-        const question = { title: nickname, body: t(`explain.${role}`) };
+        const body = t(standsIn && role === 'manager' ? 'explainHandover' : `explain.${role}`);
+        const question = { title: nickname, body };
         const destructive = role === 'removed';
         if (!(await confirm({ ...question, confirmLabel: t(`to.${role}`), destructive }))) return;
         await changeRole(associationId, member, role);

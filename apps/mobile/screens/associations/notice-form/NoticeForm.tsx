@@ -1,23 +1,33 @@
-import { newNotice, type Notice } from '@rare/core/contract/notices';
+import { MAX_NOTICE_FILES, newNotice, type Notice } from '@rare/core/contract/notices';
 import { type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
+import { draftsOf, useUploads } from '../../../lib/images/use-uploads';
 import { refetchNotice, editNotice, publishNotice } from '../../../lib/queries/notices';
 import { noticesText } from '../../../locales/notices';
 import { replace } from '../../../navigation/go';
+import { AttachmentsField, useFileWords } from '../../attachments/AttachmentsField';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { Rows } from '../../common/basics/Row';
 import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
 
-const BLANK = { title: '', body: '', membersOnly: true, pinned: false, campaign: false };
+const BLANK = {
+  title: '',
+  body: '',
+  attachments: [],
+  membersOnly: true,
+  pinned: false,
+  campaign: false,
+};
 
-const valuesOf = ({ title, body, membersOnly, pinned, campaign }: Notice) => ({
+const valuesOf = ({ title, body, attachments, membersOnly, pinned, campaign }: Notice) => ({
   title,
   body,
+  attachments: draftsOf(attachments),
   membersOnly,
   pinned,
   campaign,
@@ -36,6 +46,7 @@ export function NoticeForm({ associationId, notice }: Props): ReactElement {
     describe: {
       title: t('title'),
       body: t('body'),
+      attachments: [t('files'), useFileWords()],
       membersOnly: t('membersOnly'),
       pinned: t('pinned'),
       campaign: t('campaign'),
@@ -48,14 +59,23 @@ export function NoticeForm({ associationId, notice }: Props): ReactElement {
       replace('Notice', { noticeId: published.id });
     },
   });
+  const uploads = useUploads(form.values.attachments, (attachments) => form.set({ attachments }));
   return (
     <FormScreen
       title={t(notice ? 'editNotice' : 'newNotice')}
       form={form}
+      obstacle={uploads.obstacle}
       submitLabel={notice ? undefined : t('publish')}
     >
       <TextField label={t('title')} {...form.field('title')} />
       <TextField multiline label={t('body')} {...form.field('body')} />
+      <AttachmentsField
+        pdfs
+        label={t('files')}
+        uploads={uploads}
+        most={MAX_NOTICE_FILES}
+        errorAt={(at) => form.errorAt(`attachments.${at}`)}
+      />
       <Rows>
         <Toggle
           label={t('membersOnly')}

@@ -1,25 +1,28 @@
 import { hasCode } from '@rare/core/contract/errors';
 import type { Notice } from '@rare/core/contract/notices';
 import type { ReactElement } from 'react';
+import { useMember } from '../../../lib/account/session';
 import { shareLink } from '../../../lib/files/share-link';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { removeNotice, setSupport, useNotice } from '../../../lib/queries/notices';
+import { removeNotice, setSupport, useNotice, useNoticeHost } from '../../../lib/queries/notices';
 import { commonText } from '../../../locales/common';
 import { noticesText } from '../../../locales/notices';
-import { go } from '../../../navigation/go';
+import { ensureMember, go } from '../../../navigation/go';
+import { Attachments } from '../../attachments/Attachments';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
 import { LinkedText } from '../../common/basics/LinkedText';
 import { deleteAndGoBack } from '../../frames/endings';
 import { Inline } from '../../common/basics/layout';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { Screen } from '../../frames/Screen';
 import { Menu } from '../../common/forms/Select';
 import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
-import { MembersOnly } from '../gates';
 import { useJoining } from '../joining';
 import { NoticeMarks } from '../marks';
+import { MembersOnly } from '../MembersOnly';
 import { HostLink } from '../parts';
 
 function Campaign({ notice, onSupport }: { notice: Notice; onSupport(): unknown }): ReactElement {
@@ -79,12 +82,36 @@ function Actions({ notice: { id, association } }: { notice: Notice }): ReactElem
   );
 }
 
+/** Files are served only to those who are signed in, also under a public notice. */
+function Files({ notice: { attachments } }: { notice: Notice }): ReactElement {
+  const t = useText(noticesText);
+  return useMember() || attachments.length === 0 ? (
+    <Attachments files={attachments} />
+  ) : (
+    <Button
+      kind="outline"
+      icon="paperclip"
+      label={t('signInForFiles')}
+      onPress={() => ensureMember()}
+    />
+  );
+}
+
+function ClosedNotice({ noticeId }: { noticeId: string }): ReactElement {
+  const title = useText(noticesText)('notice');
+  return (
+    <LoadedScreen title={title} query={useNoticeHost(noticeId)}>
+      {({ id }) => <MembersOnly title={title} associationId={id} />}
+    </LoadedScreen>
+  );
+}
+
 export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactElement {
   const t = useText(noticesText);
   const formats = useFormats();
   const query = useNotice(noticeId);
   const { asMember, sheet } = useJoining();
-  if (hasCode(query.error, 'join_required')) return <MembersOnly title={t('notice')} />;
+  if (hasCode(query.error, 'join_required')) return <ClosedNotice noticeId={noticeId} />;
   return (
     <Screen title={t('notice')} actions={query.data && <Actions notice={query.data} />}>
       <Loaded query={query}>
@@ -103,6 +130,7 @@ export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactE
               {notice.title}
             </Text>
             <LinkedText>{notice.body}</LinkedText>
+            <Files notice={notice} />
             {notice.campaign && (
               <Campaign
                 notice={notice}

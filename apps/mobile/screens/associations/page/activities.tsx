@@ -10,6 +10,7 @@ import { useSurveys } from '../../../lib/queries/surveys';
 import { activitiesText } from '../../../locales/activities';
 import { go } from '../../../navigation/go';
 import type { PagedQuery } from '../../frames/ListScreen';
+import { Pill } from '../../common/basics/Card';
 import { Row, Rows } from '../../common/basics/Row';
 import { ApplicationMark, NoticeMarks, SurveyMarks } from '../marks';
 
@@ -71,14 +72,21 @@ function ProgrammeRow({ programme }: { programme: ProgrammeSummary }): ReactElem
   const formats = useFormats();
   const { open, places, acceptedCount, myStatus } = programme;
   const left =
-    open && places !== null && t('placesLeft', { count: places - acceptedCount, places });
+    open &&
+    places !== null &&
+    t('placesLeft', { count: places - acceptedCount, accepted: acceptedCount, places });
   const timing = t(open ? 'closes' : 'closedOn', { when: formats.date(programme.deadline) });
   return (
     <Row
       icon={VIEWS.programmes.icon}
       title={programme.title}
       caption={dotted(left, timing)}
-      marks={myStatus && <ApplicationMark bare status={myStatus} />}
+      marks={
+        <>
+          {!open && <Pill bare icon="lock" tone="soft" label={t('closed')} />}
+          {myStatus && <ApplicationMark bare status={myStatus} />}
+        </>
+      }
       onPress={() => go('Programme', { programmeId: programme.id })}
     />
   );

@@ -3,16 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
 import { useAssociation } from '../../../lib/queries/associations';
+import { admissionText } from '../../../locales/admission';
 import { associationsText } from '../../../locales/associations';
-import { joiningText } from '../../../locales/joining';
 import { go, setParams } from '../../../navigation/go';
 import { Banner } from '../../common/basics/Banner';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Segmented } from '../../common/forms/Chips';
 import { Inline } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
 import { ListScreen } from '../../frames/ListScreen';
 import { LoadedScreen } from '../../frames/LoadedScreen';
-import { useJoining } from '../joining';
+import { JoinOffer, useJoining } from '../joining';
 import { Overview } from '../Overview';
 import { About } from './About';
 import { ActivityRow, useActivities, VIEWS, type View } from './activities';
@@ -22,7 +23,12 @@ import { WithdrawSupport } from './WithdrawSupport';
 const NAMES = Object.keys(VIEWS) as View[];
 
 type ScreenOfAssociation =
-  (typeof VIEWS)[View]['form'] | 'InviteToAssociation' | 'EditAssociation' | 'AssociationMembers';
+  | (typeof VIEWS)[View]['form']
+  | 'InviteToAssociation'
+  | 'EditAssociation'
+  | 'AssociationMembers'
+  | 'JoinRules'
+  | 'JoinRequests';
 
 interface PageProps {
   association: Association;
@@ -33,8 +39,8 @@ interface PageProps {
 
 function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactElement {
   const t = useText(associationsText);
-  const joining = useText(joiningText);
-  const { id: associationId, myRole, withEditors } = association;
+  const admission = useText(admissionText);
+  const { id: associationId, myRole, withEditors, waitingCount } = association;
   const [view, setView] = useState<View>(NAMES.find((name) => name === firstView) ?? 'notices');
   const showView = (chosen: View): void => {
     setView(chosen);
@@ -82,9 +88,16 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
               spokenLabel={t('manageMembers')}
               onPress={open('AssociationMembers')}
             />
+            <Button
+              small
+              grow
+              kind="outline"
+              label={admission('rules')}
+              onPress={open('JoinRules')}
+            />
           </Inline>
         )}
-        {!myRole && <Button label={joining('join')} onPress={onJoin} />}
+        {!myRole && <JoinOffer association={association} onJoin={onJoin} />}
         {!myRole && association.campaignsSupported > 0 && (
           <WithdrawSupport associationId={associationId} />
         )}
@@ -93,6 +106,15 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
           {myRole && <LeaveButton association={association} />}
         </Inline>
       </Overview>
+      {waitingCount > 0 && (
+        <Rows>
+          <Row
+            icon="user-clock"
+            title={admission('waitingCount', { count: waitingCount })}
+            onPress={open('JoinRequests')}
+          />
+        </Rows>
+      )}
       {withEditors && <Banner message={t('withEditors')} />}
       <Segmented
         label={t('activities')}

@@ -13,12 +13,15 @@ import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { TextField } from '../../common/forms/TextField';
 import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
+import { useDocumentWords } from '../Documents';
+import { NeededDocumentsField } from './NeededDocumentsField';
 
 const valuesOf = (programme?: Programme) => ({
   title: programme?.title ?? '',
   eligibility: programme?.eligibility ?? '',
   benefit: programme?.benefit ?? '',
   prompt: programme?.prompt ?? '',
+  documents: programme?.documents ?? [],
   places: String(programme?.places ?? ''),
   deadline: programme ? toDayAndTime(programme.deadline) : { day: '', time: '23:59' },
 });
@@ -30,6 +33,7 @@ interface Props {
 
 export function ProgrammeForm({ associationId, programme }: Props): ReactElement {
   const t = useText(programmesText);
+  const wordDocument = useDocumentWords();
   const zoned = useZonedTime();
   const form = useForm({
     schema: newProgramme,
@@ -39,6 +43,7 @@ export function ProgrammeForm({ associationId, programme }: Props): ReactElement
       eligibility: t('eligibility'),
       benefit: t('benefit'),
       prompt: t('prompt'),
+      documents: [t('documents'), (documents) => documents.map(wordDocument).join('\n')],
       places: t('places'),
       deadline: t('deadline'),
     },
@@ -78,6 +83,10 @@ export function ProgrammeForm({ associationId, programme }: Props): ReactElement
         {...form.field('places')}
       />
       <TextField optional multiline label={t('prompt')} {...form.field('prompt')} />
+      <NeededDocumentsField
+        {...form.field('documents')}
+        errorAt={(at) => form.errorAt(`documents.${at}`)}
+      />
     </FormScreen>
   );
 }

@@ -1,11 +1,12 @@
-import type { Programme } from '@rare/core/contract/programmes';
+import { applicantMay, type Programme } from '@rare/core/contract/programmes';
 import type { ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
-import { withdrawApplication } from '../../../lib/queries/programmes';
+import { agreeToManagers, withdrawApplication } from '../../../lib/queries/programmes';
 import { commonText } from '../../../locales/common';
 import { programmesText } from '../../../locales/programmes';
 import { go } from '../../../navigation/go';
+import { Banner } from '../../common/basics/Banner';
 import { Button } from '../../common/basics/Button';
 import { ApplicationCard } from '../ApplicationCard';
 
@@ -20,21 +21,35 @@ export function MyApplication({ programme }: { programme: Programme }): ReactEle
     await withdrawApplication(mine.id);
     toast(t('withdrawn'));
   };
+  const agree = async (): Promise<void> => {
+    await agreeToManagers(mine.id);
+    toast(t('agreed'));
+  };
+  const may = applicantMay(mine, open);
+  const asked = mine.status === 'incomplete';
   return (
-    <ApplicationCard title={t('myApplication')} application={mine}>
-      {open && mine.status !== 'declined' && (
+    <>
+      {mine.awaitsAgreement && (
         <>
-          {mine.status === 'submitted' && (
-            <Button
-              grow
-              kind="outline"
-              label={common('edit')}
-              onPress={() => go('Apply', { programmeId })}
-            />
-          )}
-          <Button grow kind="danger" label={t('withdraw')} onPress={withdraw} />
+          <Banner kind="warning" icon="lock" message={t('newManager')} />
+          <Button label={t('agree')} onPress={agree} />
         </>
       )}
-    </ApplicationCard>
+      <ApplicationCard title={t('myApplication')} application={mine}>
+        {may.withdraw && (
+          <>
+            {may.edit && (
+              <Button
+                grow
+                kind={asked ? 'primary' : 'outline'}
+                label={asked ? t('complete') : common('edit')}
+                onPress={() => go('Apply', { programmeId })}
+              />
+            )}
+            <Button grow kind="danger" label={t('withdraw')} onPress={withdraw} />
+          </>
+        )}
+      </ApplicationCard>
+    </>
   );
 }

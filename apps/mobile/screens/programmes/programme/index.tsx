@@ -21,6 +21,7 @@ import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
 import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
+import { useDocumentWords } from '../Documents';
 import { MyApplication } from './MyApplication';
 
 function Summary({ programme }: { programme: Programme }): ReactElement {
@@ -34,7 +35,13 @@ function Summary({ programme }: { programme: Programme }): ReactElement {
       <Inline wrap>
         <Pill tone={open ? 'accent' : 'soft'} label={labels(open ? 'open' : 'closed')} />
         {places !== null && (
-          <Pill label={labels('placesLeft', { count: places - acceptedCount, places })} />
+          <Pill
+            label={labels('placesLeft', {
+              count: places - acceptedCount,
+              accepted: acceptedCount,
+              places,
+            })}
+          />
         )}
       </Inline>
       <Text variant="title" aria-level={2}>
@@ -83,6 +90,7 @@ function Managing({
 export default function ProgrammeScreen({ programmeId }: { programmeId: string }): ReactElement {
   const t = useText(programmesText);
   const common = useText(commonText);
+  const wordDocument = useDocumentWords();
   const query = useProgramme(programmeId);
   const { asMember, sheet } = useJoining();
   const inviting = query.data?.open && !query.data.myApplication ? query.data : undefined;
@@ -114,6 +122,11 @@ export default function ProgrammeScreen({ programmeId }: { programmeId: string }
             <Card>
               <Fact label={t('eligibility')}>{programme.eligibility}</Fact>
               <Fact label={t('benefit')}>{programme.benefit}</Fact>
+              {programme.documents.length > 0 && (
+                <Fact label={t('documents')}>
+                  {programme.documents.map(wordDocument).join('\n')}
+                </Fact>
+              )}
             </Card>
             {managing && <Managing programme={programme} onApply={apply} />}
             <HostLink host={programme.association} />
