@@ -1,8 +1,11 @@
+import type { TargetType } from '@rare/core/contract/moderation';
 import type { Route, RouteReply, RouteRequest } from '@rare/core/contract/route';
 import type { Request, Response } from 'express';
 import type { Context, Viewer } from './context';
 import type { Replacement } from './db/replace-id';
 import type { Importer } from './modules/imports/importer';
+import type { Reportable } from './modules/moderation/reportable.service';
+import type { CommentHost } from './modules/posts/hosts.service';
 import type { Holder } from './modules/uploads/holder';
 import type { RoomRule } from './services/rooms';
 import type { Chore, Task } from './services/tasks';
@@ -48,6 +51,12 @@ export interface Module {
   importers?: Importer<unknown>[];
   /** Its things that photos or PDFs are attached to. */
   holders?: Holder[];
+  /** Its things that members can comment on. */
+  commentHosts?: CommentHost[];
+  /** Its kinds of writing that members can report. */
+  reportables?: Partial<Record<TargetType, Reportable>>;
+  /** Runs in the transaction in which one of these two blocks or unblocks the other. */
+  followBlock?(ctx: Context, userIds: string[]): Promise<void>;
   /** Who may join the socket room `<kind>:<id>`, by kind. */
   rooms?: Record<string, RoomRule>;
   /** Runs at every start, after migrations. */

@@ -19,6 +19,28 @@ export const composeText = defineText('compose', {
   similar: { en: 'Others have asked', ko: '비슷한 질문이 있어요' },
   badge: { en: 'Badge beside your nickname', ko: '닉네임 옆 배지' },
   noBadge: { en: 'No badge', ko: '배지 없음' },
+  toSharedBoard: {
+    en: 'Also show on the welfare and career board',
+    ko: '복지·직장 게시판에도 올리기',
+  },
+  sharedBoardShows: {
+    en: 'Members of every disease read it there, with the name of your disease.',
+    ko: '다른 질환의 회원들에게도 내 질환 이름과 함께 보여요.',
+  },
+  aboutMe: { en: 'About you', ko: '소개 글' },
+  aboutMeExample: {
+    en: 'A few words, with no real name or contact details',
+    ko: '실명과 연락처는 빼고 짧게 적어 주세요',
+  },
+  showIntroduction: { en: 'Show my introduction and posts', ko: '내 소개와 글 목록 공개' },
+  showingReveals: {
+    en: 'Members who tap your nickname see this and a list of all your posts, which tells them your diseases. Nobody can message you.',
+    ko: '닉네임을 누른 회원에게 소개와 내가 쓴 글 전체가 보여서, 내 질환을 알 수 있어요. 쪽지는 오지 않아요.',
+  },
+  introductionHidden: {
+    en: 'Members reported your introduction. It is hidden until an editor has looked at it.',
+    ko: '신고가 접수된 소개예요. 편집자가 확인할 때까지 다른 회원에게 보이지 않아요.',
+  },
   publish: { en: 'Post', ko: '올리기' },
   published: { en: 'Posted', ko: '글을 올렸어요' },
   audience: {

@@ -11,6 +11,11 @@ export const consoleText = defineText('console', {
   DiseaseDesk: { en: 'Disease catalogue', ko: '질환 목록' },
   'about.DiseaseDesk': { en: 'Names, aliases and codes', ko: '이름, 다른 이름, 코드' },
   community: { en: 'Community', ko: '커뮤니티' },
+  UnansweredQuestions: { en: 'Unanswered questions', ko: '답변 없는 질문' },
+  'about.UnansweredQuestions': {
+    en: 'Still waiting after three days',
+    ko: '사흘 넘게 답을 기다리는 질문',
+  },
   ReportQueue: { en: 'Reports', ko: '신고 처리' },
   'about.ReportQueue': { en: 'Restore, remove or suspend', ko: '복구, 삭제, 글쓰기 제한' },
   AssociationRequests: { en: 'Association requests', ko: '환우회 등록 신청' },

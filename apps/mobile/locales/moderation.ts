@@ -14,6 +14,7 @@ export const moderationText = defineText('moderation', {
   },
   sendReport: { en: 'Send report', ko: '신고하기' },
   reported: { en: 'Reported. An editor will look at it.', ko: '신고했어요. 편집자가 확인할게요.' },
+  alreadyReported: { en: 'You have already reported this.', ko: '이미 신고한 내용이에요.' },
   block: { en: 'Block {{name}}', ko: '{{name}} 님 차단' },
   blockedOne: { en: 'Blocked {{name}}', ko: '{{name}} 님을 차단했어요' },
   unblock: { en: 'Unblock', ko: '차단 해제' },
@@ -66,6 +67,15 @@ export const moderationText = defineText('moderation', {
   nobodySuspended: { en: 'Nobody is suspended', ko: '글쓰기가 제한된 회원이 없어요' },
   post: { en: 'Post', ko: '글' },
   comment: { en: 'Comment', ko: '댓글' },
+  introduction: { en: 'Introduction', ko: '소개' },
+  asReported: { en: 'As reported', ko: '신고 당시 내용' },
+  reportedAgain: { en: 'Edited, and reported again', ko: '수정 후 다시 신고된 내용' },
+  editedSince: { en: 'As it reads now', ko: '지금 내용' },
+  photosGone: {
+    en: '{{count}} photos have been taken out since',
+    enOne: '1 photo has been taken out since',
+    ko: '그 뒤 사진 {{count}}장이 빠졌어요',
+  },
   'state.visible': { en: 'Still visible', ko: '공개 중' },
   'state.hidden': { en: 'Hidden', ko: '숨김' },
   'state.deleted': { en: 'Deleted by its author', ko: '글쓴이가 삭제함' },
@@ -109,6 +119,8 @@ export const moderationText = defineText('moderation', {
   removeForGood: { en: 'Remove for good', ko: '영구 삭제' },
   removed: { en: 'Removed', ko: '삭제했어요' },
   suspend: { en: 'Suspend from posting', ko: '글쓰기 제한' },
+  alsoSuspend: { en: 'Also suspend {{name}} from posting', ko: '{{name}} 님의 글쓰기도 제한' },
+  removedAndSuspended: { en: 'Removed and suspended', ko: '삭제하고 글쓰기를 제한했어요' },
   period: { en: 'For how long', ko: '기간' },
   days: { en: '{{count}} days', enOne: '1 day', ko: '{{count}}일' },
   reasonShown: {
@@ -125,6 +137,12 @@ export const moderationText = defineText('moderation', {
   lifted: { en: 'Suspension lifted', ko: '제한을 해제했어요' },
   pin: { en: 'Pin for the newly diagnosed', ko: '처음 진단받은 분을 위해 고정' },
   unpin: { en: 'Unpin', ko: '고정 해제' },
+
+  allAnswered: { en: 'No question is waiting', ko: '답을 기다리는 질문이 없어요' },
+  unansweredAre: {
+    en: 'Questions of every disease with no answer after {{count}} days, newest first.',
+    ko: '모든 질환에서 {{count}}일이 지나도 답변이 없는 질문을 최신순으로 보여요.',
+  },
 
   log: { en: 'Moderation log', ko: '처리 기록' },
   logEmpty: { en: 'Nothing has been done yet', ko: '아직 처리 기록이 없어요' },

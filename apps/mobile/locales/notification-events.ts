@@ -22,6 +22,23 @@ export const eventText = defineText<NotificationEvent>('notification-events', {
     en: 'Your posting is suspended. Records and reminders go on.',
     ko: '글쓰기가 제한되었어요. 기록과 알림은 그대로 쓸 수 있어요.',
   },
+  suspensionLifted: { en: 'You can post again', ko: '글쓰기 제한이 풀렸어요' },
+  followedAnswered: { en: 'New reply to a post you follow', ko: '구독한 글에 댓글이 달렸어요' },
+  followedAccepted: {
+    en: 'A question you follow has an accepted answer',
+    ko: '구독한 질문의 답변이 채택되었어요',
+  },
+  noticeCommentReplied: { en: 'New reply to your comment', ko: '내 댓글에 답글이 달렸어요' },
+  questionAsked: { en: 'New question about your disease', ko: '내 질환에 새 질문이 올라왔어요' },
+  questionDigest: {
+    en: '{{count}} new questions about your disease',
+    enOne: '1 new question about your disease',
+    ko: '내 질환에 새 질문 {{count}}개가 올라왔어요',
+  },
+  questionOffered: {
+    en: 'A question about a related disease has no answer yet',
+    ko: '관련 질환에 아직 답을 기다리는 질문이 있어요',
+  },
   noticePublished: { en: 'New association notice', ko: '환우회에 새 공지가 올라왔어요' },
   surveyOpened: { en: 'A survey has opened', ko: '새 설문이 시작되었어요' },
   surveyReminder: {

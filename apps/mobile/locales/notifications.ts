@@ -41,6 +41,7 @@ export const notificationsText = defineText('notifications', {
   onAccount: { en: 'Updates on all your devices', ko: '모든 기기의 소식 알림' },
   trial: { en: 'Trial alerts', ko: '임상시험 알림' },
   reply: { en: 'Replies', ko: '댓글과 답변' },
+  question: { en: 'New questions', ko: '새 질문' },
   notice: { en: 'Association notices', ko: '환우회 소식' },
   news: { en: 'News summaries', ko: '뉴스 요약' },
   lateness: {

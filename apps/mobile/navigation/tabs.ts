@@ -11,7 +11,7 @@ export const TABS = {
     access: 'records',
     load: () => import('../screens/records'),
   }),
-  Community: screen<{ diseaseId?: string; kind?: 'question' | 'peer' }>({
+  Community: screen<{ diseaseId?: string; kind?: 'question' | 'peer'; board?: 'shared' }>({
     path: 'community',
     access: 'member',
     load: () => import('../screens/community/feed'),

@@ -1,4 +1,5 @@
 import { useSession } from '../account/session';
+import { keyValue } from '../storage/key-value';
 import { accountKey, readStored, tryToStore } from '../storage/stored';
 import type { Edits } from './edits';
 
@@ -10,6 +11,19 @@ export function draftKeyOf(name: string): string {
 }
 
 export const hasDraft = (name: string): boolean => readStored(draftKeyOf(name)) !== undefined;
+
+/** The drafts whose names start so, with what was typed into each. `whole` marks format 1. */
+export function draftsNamed<Values>(
+  prefix: string,
+): { name: string; values: Partial<Values>; whole: boolean }[] {
+  const keys = keyValue.keys().filter((key) => key.startsWith(draftKeyOf(prefix)));
+  return keys.flatMap((key) => {
+    const kept = readStored<Edits<Values> & Partial<Values>>(key);
+    if (!kept) return [];
+    const whole = !('draftFormat' in kept);
+    return { name: key.slice(draftKeyOf('').length), values: whole ? kept : kept.typed, whole };
+  });
+}
 
 /** Format 1 kept a form's whole values, some under names that several places shared. */
 export interface EarlierDraft<Values> {

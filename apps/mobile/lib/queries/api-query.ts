@@ -105,12 +105,20 @@ export async function keepList<R extends Route>(
   return copy ? allItems(copy) : [];
 }
 
-/** The items of a paged route's cached replies, whatever their input, unless known to be outdated. */
-export function cachedItems<R extends Route>({ path }: R): ItemOf<R>[] {
+/** A route's cached copies, whatever their input, unless known to be outdated. */
+function copiesOf<Copy>({ path }: Route, shape: 'one' | 'list'): Copy[] {
   return queryClient
-    .getQueriesData<InfiniteData<Page<ItemOf<R>>>>({
-      queryKey: [path, 'list'],
+    .getQueriesData<Copy>({
+      queryKey: [path, shape],
       predicate: ({ state }) => !state.isInvalidated || !useConnection.getState().online,
     })
-    .flatMap(([, list]) => (list ? allItems(list) : []));
+    .flatMap(([, copy]) => (copy ? [copy] : []));
+}
+
+export function cachedReplies<R extends Route>(route: R): RouteReply<R>[] {
+  return copiesOf(route, 'one');
+}
+
+export function cachedItems<R extends Route>(route: R): ItemOf<R>[] {
+  return copiesOf<InfiniteData<Page<ItemOf<R>>>>(route, 'list').flatMap(allItems);
 }

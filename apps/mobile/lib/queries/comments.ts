@@ -1,25 +1,40 @@
 import { commentRoutes, type Comment, type CommentInput } from '@rare/core/contract/comments';
 import type { CommentEdit, OwnComment } from '@rare/core/contract/comments';
 import { errors } from '@rare/core/contract/errors';
+import type { Route } from '@rare/core/contract/route';
 import { call } from '../api/call';
-import { useRoom } from '../realtime/rooms';
 import { cachedItems, useApiList, type ListResult } from './api-query';
 import { outdate } from './outdate';
 
 const PAGE_SIZE = 50;
 
-/** A post's comments. Its room tells of a reply at once, and of the end of the right to read it. */
-export function useComments(postId: string): ListResult<Comment> {
-  useRoom(`post:${postId}`, ['comment:new', 'post:changed'], () =>
-    outdate({ subject: 'posts', id: postId }),
+/** The two routes that each host of comments has. */
+export interface ThreadRoutes {
+  list: Route & Pick<typeof commentRoutes.list, 'params' | 'query' | 'response'>;
+  create: Route & Pick<typeof commentRoutes.create, 'params' | 'body' | 'response'>;
+}
+
+/** A thread from its start, or from the comment that is sought if that lies beyond what is loaded. */
+export function useComments(
+  { list }: ThreadRoutes,
+  id: string,
+  soughtId?: string,
+): { comments: ListResult<Comment>; startsMidway: boolean } {
+  const whole = useApiList(list, { params: { id }, query: { limit: PAGE_SIZE } });
+  const startsMidway =
+    soughtId !== undefined && whole.hasNextPage && !whole.data?.some((one) => one.id === soughtId);
+  const rest = useApiList(
+    list,
+    { params: { id }, query: { limit: PAGE_SIZE, from: soughtId ?? id } },
+    { enabled: startsMidway, persist: false },
   );
-  return useApiList(commentRoutes.list, { params: { id: postId }, query: { limit: PAGE_SIZE } });
+  return { comments: startsMidway ? rest : whole, startsMidway };
 }
 
 /** A comment of the open thread, as it is now. */
-export async function refetchComment({ id }: Comment): Promise<Comment> {
+export async function refetchComment({ list }: ThreadRoutes, { id }: Comment): Promise<Comment> {
   await outdate({ subject: 'posts', id });
-  const comment = cachedItems(commentRoutes.list).find((one) => one.id === id);
+  const comment = cachedItems(list).find((one) => one.id === id);
   if (!comment) throw errors.not_found();
   return comment;
 }
@@ -28,8 +43,12 @@ export function useOwnComments(): ListResult<OwnComment> {
   return useApiList(commentRoutes.mine, { query: {} });
 }
 
-export async function createComment(postId: string, body: CommentInput): Promise<void> {
-  await call(commentRoutes.create, { params: { id: postId }, body });
+export async function createComment(
+  { create }: ThreadRoutes,
+  id: string,
+  body: CommentInput,
+): Promise<void> {
+  await call(create, { params: { id }, body });
 }
 
 export async function editComment(id: string, body: CommentEdit): Promise<void> {

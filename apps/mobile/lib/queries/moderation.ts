@@ -14,8 +14,11 @@ export function useOwnSuspension(): Suspension | undefined {
   return useApiQuery(routes.standing, {}, { persist: false }).data?.suspension ?? undefined;
 }
 
-export function useSuspensionOf(id: string): Suspension | undefined {
-  return useApiQuery(routes.suspensionOf, { params: { id } }).data?.suspension ?? undefined;
+export function useSuspensionOf(id: string | null): Suspension | undefined {
+  const input = { params: { id: id ?? '' } };
+  return (
+    useApiQuery(routes.suspensionOf, input, { enabled: id !== null }).data?.suspension ?? undefined
+  );
 }
 
 export function useReportQueue(): ListResult<ReportCase> {
@@ -30,8 +33,9 @@ export function useModerationLog(): ListResult<LogEntry> {
   return useApiList(routes.log, FIRST_PAGE);
 }
 
-export async function sendReport(body: ReportInput): Promise<void> {
-  await call(routes.report, { body });
+/** False if this member had already reported it as it reads now. */
+export async function sendReport(body: ReportInput): Promise<boolean> {
+  return !(await call(routes.report, { body })).repeated;
 }
 
 export async function setBlocked(id: string, blocked: boolean): Promise<void> {

@@ -1,10 +1,11 @@
 import { postRoutes, type CheerState, type Post, type PostDetail } from '@rare/core/contract/posts';
-import type { PostEdit, PostInput } from '@rare/core/contract/posts';
+import type { Highlights, PostEdit, PostInput } from '@rare/core/contract/posts';
 import type { RouteInput, RouteReply } from '@rare/core/contract/route';
 import type { Change } from '@rare/core/contract/subjects';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
-import { cachedItems, refetchReply, useApiList, useApiQuery } from './api-query';
+import { useRoom } from '../realtime/rooms';
+import { cachedItems, cachedReplies, refetchReply, useApiList, useApiQuery } from './api-query';
 import type { ListResult } from './api-query';
 import { converge } from './converge';
 import { outdate } from './outdate';
@@ -14,6 +15,25 @@ export type Board = RouteReply<typeof postRoutes.board>;
 
 export function useFeed(query: FeedFilter): ListResult<Post> {
   return useApiList(postRoutes.feed, { query }, { keepPrevious: Boolean(query.q) });
+}
+
+/** Whether a search would find anything. */
+export function useAnyMatch(query: FeedFilter): boolean {
+  const options = { enabled: Boolean(query.q) };
+  const { data = [] } = useApiList(postRoutes.feed, { query: { ...query, limit: 1 } }, options);
+  return options.enabled && data.length > 0;
+}
+
+export function useHighlights(): Highlights | undefined {
+  return useApiQuery(postRoutes.highlights, {}).data;
+}
+
+export function useUnansweredQuestions(): ListResult<Post> {
+  return useApiList(postRoutes.unanswered, { query: {} });
+}
+
+export function useFollowedPosts(): ListResult<Post> {
+  return useApiList(postRoutes.followed, { query: {} });
 }
 
 export function useBoard(diseaseId: string): UseQueryResult<Board> {
@@ -39,14 +59,24 @@ export function usePost(id: string): UseQueryResult<PostDetail> {
   return useApiQuery(postRoutes.read, { params: { id } });
 }
 
+/** Its room tells of a reply at once, and of the end of the right to read it. */
+export function useLivePost(id: string): UseQueryResult<PostDetail> {
+  useRoom(`post:${id}`, ['comment:new', 'post:changed'], () => outdate({ subject: 'posts', id }));
+  return usePost(id);
+}
+
 export function refetchPost({ id }: { id: string }): Promise<PostDetail> {
   return refetchReply(postRoutes.read, { params: { id } });
 }
 
-/** A list's copy of a post, which is cut short, for when the server is out of reach. */
+/** A list's copy of a post, for when the server is out of reach. */
 export function listedPost(id: string): Post | undefined {
-  const lists = [postRoutes.feed, postRoutes.mine, postRoutes.bookmarks];
-  return lists.flatMap(cachedItems).find((post) => post.id === id);
+  const lists = [postRoutes.feed, postRoutes.mine, postRoutes.bookmarks, postRoutes.followed];
+  return [
+    ...lists.flatMap(cachedItems),
+    ...cachedReplies(postRoutes.board).flatMap(({ pinned }) => pinned),
+    ...cachedReplies(postRoutes.highlights).flatMap(({ unanswered }) => unanswered),
+  ].find((post) => post.id === id);
 }
 
 function showOnPost(id: string, values: Change['values']): void {
@@ -63,6 +93,10 @@ export async function editPost(id: string, body: PostEdit): Promise<void> {
 
 export async function deletePost(id: string): Promise<void> {
   await call(postRoutes.remove, { params: { id } });
+}
+
+export async function setFollowing(id: string, following: boolean): Promise<void> {
+  await call(postRoutes.follow, { params: { id }, body: { following } });
 }
 
 export function toggleCheer({ id, cheered, cheerCount }: Post): Promise<void> {

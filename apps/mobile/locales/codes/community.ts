@@ -42,6 +42,10 @@ export const communityCodes = defineCodes({
     en: 'This disease has five pinned posts. Unpin one first.',
     ko: '고정 글은 질환마다 5개까지예요. 먼저 하나를 해제해 주세요.',
   },
+  'issue.not_a_shared_topic': {
+    en: 'Only welfare and career posts go on the shared board',
+    ko: '복지나 직장·진로 글만 함께 올릴 수 있어요',
+  },
   'issue.comment_gone': {
     en: 'That comment is no longer there',
     ko: '삭제되었거나 볼 수 없는 댓글이에요',

@@ -8,10 +8,12 @@ export interface ComposeParams {
   title?: string;
   newsId?: string;
   shareId?: string;
+  /** Begun from the board that all diseases share. */
+  board?: 'shared';
 }
 
 export const communityScreens = {
-  Post: screen<{ postId: string }>({
+  Post: screen<{ postId: string; commentId?: string }>({
     path: 'posts/:postId',
     access: 'member',
     load: () => import('../../screens/community/post'),
@@ -30,6 +32,21 @@ export const communityScreens = {
     path: 'community/mine',
     access: 'member',
     load: () => import('../../screens/community/mine'),
+  }),
+  MyIntroduction: screen({
+    path: 'community/introduction',
+    access: 'member',
+    load: () => import('../../screens/community/introduction'),
+  }),
+  Member: screen<{ memberId: string }>({
+    path: 'members/:memberId',
+    access: 'member',
+    load: () => import('../../screens/community/member'),
+  }),
+  UnansweredQuestions: screen({
+    path: 'console/unanswered',
+    access: 'editor',
+    load: () => import('../../screens/community/unanswered'),
   }),
   Guidelines: screen({
     path: 'community/guidelines',

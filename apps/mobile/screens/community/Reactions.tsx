@@ -14,6 +14,10 @@ import { Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 import { Touch } from '../common/basics/Touch';
 
+/** An asker's own comments are not answers. */
+export const repliesTo = (post: Post): number =>
+  post.kind === 'question' ? post.answerCount : post.commentCount;
+
 function Tally({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return (
     <Inline gap="xs">
@@ -53,7 +57,7 @@ export function Reactions({ post }: { post: Post }): ReactElement {
             </Text>
           </Touch>
         )}
-        <Tally icon="comment" label={t(`count.${post.kind}`, { count: post.commentCount })} />
+        <Tally icon="comment" label={t(`count.${post.kind}`, { count: repliesTo(post) })} />
       </Inline>
       <IconButton
         bare

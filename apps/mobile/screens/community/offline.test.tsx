@@ -18,7 +18,7 @@ jest.mock('expo-file-system', () => require('../../testing/disk').fileSystem);
 
 const image = { id: newId(), width: 9, height: 6, description: 'A rash' };
 const post = postOf({
-  body: 'x'.repeat(300),
+  body: 'Long. '.repeat(80) + 'The end',
   commentCount: 1,
   images: [image],
   imageIds: [image.id],
@@ -60,7 +60,7 @@ test('offline, a feed and a post that were never opened show their copies', asyn
   await screen.findByText(post.title);
   screen.unmount();
   show(<PostScreen postId={post.id} />);
-  await screen.findByText('The rest appears when you are online.');
+  await screen.findByText(/The end$/);
   await screen.findByText('Not saved on this device yet');
 });
 

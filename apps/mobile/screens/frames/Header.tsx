@@ -22,11 +22,25 @@ export interface HeaderProps {
   title: string;
   /** A tab's first screen: a large title, with the bell and Settings in place of Back. */
   tab?: boolean;
-  eyebrow?: string;
+  /** A line above the title, or a control in its place. */
+  eyebrow?: string | ReactElement;
   /** Icon buttons at the right. */
   actions?: ReactNode;
   /** Replaces going back, for a flow with steps of its own. */
   onBack?(): void;
+}
+
+export function Eyebrow({ children }: { children: string }): ReactElement {
+  return (
+    <Text
+      variant="small"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.4}
+      style={{ letterSpacing: 0.6, textTransform: 'uppercase' }}
+    >
+      {children}
+    </Text>
+  );
 }
 
 export function Header({
@@ -45,15 +59,10 @@ export function Header({
     <Inline gap="md" style={{ paddingTop: SPACE.lg, paddingBottom: SPACE.sm }}>
       {!tab && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
       <Column gap="none" grow>
-        {Boolean(eyebrow) && (
-          <Text
-            variant="small"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-            style={{ letterSpacing: 0.6, textTransform: 'uppercase' }}
-          >
-            {eyebrow}
-          </Text>
+        {typeof eyebrow === 'string' && eyebrow !== '' ? (
+          <Eyebrow>{eyebrow}</Eyebrow>
+        ) : (
+          eyebrow || null
         )}
         <Text
           ref={heading}

@@ -1,5 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useText } from '../../lib/i18n/text';
 import { SPACE } from '../../lib/theme/tokens';
@@ -30,15 +37,26 @@ interface Props<Item> extends ScreenProps {
   empty?: EmptyProps;
   /** Scrolls under the last item. */
   after?: ReactNode;
+  /** The id of an item to scroll to, once it is in the list. */
+  reveal?: string;
 }
 
 /** A long list with its loading, empty and failed states. Its children scroll above the items. */
 export function ListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { query, renderItem, empty, after, children, ...frame } = props;
+  const { query, renderItem, empty, after, reveal, children, ...frame } = props;
   const [pulled, setPulled] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [reading, setReading] = useState(false);
   const column = [columnStyle(frame.wide), { paddingBottom: SPACE.md }];
+  const list = useRef<FlashListRef<Item>>(null);
+  const index = query.data?.findIndex(({ id }) => id === reveal) ?? -1;
+  const scrollToRevealed = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+  );
+  const revealable = index >= 0 && headerHeight > 0;
+  useEffect(() => {
+    if (revealable) void scrollToRevealed();
+  }, [revealable, reveal]);
   const pull = async (): Promise<void> => {
     setPulled(true);
     await query.refetch();
@@ -47,6 +65,7 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
   return (
     <ScreenFrame {...frame}>
       <FlashList
+        ref={list}
         data={query.data}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={column}>{renderItem(item)}</View>}

@@ -32,6 +32,7 @@ const OWN = [
 /** Today's doses do not wait for these. */
 const READING = [
   async () => (await import('../news/LatestNews')).LatestNews,
+  async () => (await import('../community/CommunityHighlights')).CommunityHighlights,
   async () => (await import('../trials/TrialAlerts')).TrialAlerts,
   async () => (await import('../content/MyContent')).MyContent,
 ].map((load) => lazySection(load));

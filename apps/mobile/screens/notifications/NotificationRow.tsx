@@ -22,6 +22,7 @@ const ICONS: Record<NotificationType | PastReminder['kind'], IconName> = {
   renewal: 'calendar-check',
   trial: 'flask',
   reply: 'comment',
+  question: 'circle-question',
   notice: 'bullhorn',
   news: 'newspaper',
 };

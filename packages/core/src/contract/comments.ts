@@ -3,11 +3,20 @@ import { basedOnVersion, done, id, idParams, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { badge, writing } from './posts';
 import { defineRoute } from './route';
+import { attachment, attachmentInputs } from './uploads';
 
 export const MAX_COMMENT_LENGTH = 5000;
+export const MAX_COMMENT_PHOTOS = 4;
+
+/** What comments can be written under. */
+const hostName = z.enum(['post', 'notice']);
+export type HostName = z.infer<typeof hostName>;
 
 export const comment = writing.extend({
+  host: hostName.default('post'),
+  /** The id of the post or notice. */
   postId: z.string(),
+  attachments: z.array(attachment).default([]),
   /** The comment that starts this one's thread. Threads are one level deep. */
   parentId: z.string().nullable(),
   /** Written by the post's author. */
@@ -23,7 +32,12 @@ export const ownComment = comment.extend({
 });
 export type OwnComment = z.infer<typeof ownComment>;
 
-export const commentEdit = z.object({ body: text(MAX_COMMENT_LENGTH), version: basedOnVersion });
+export const commentEdit = z.object({
+  body: text(MAX_COMMENT_LENGTH),
+  /** Left out, the photos stay as they are. */
+  attachments: attachmentInputs(MAX_COMMENT_PHOTOS).unwrap().optional(),
+  version: basedOnVersion,
+});
 export type CommentEdit = z.output<typeof commentEdit>;
 
 export const commentInput = commentEdit.omit({ version: true }).extend({
@@ -32,8 +46,15 @@ export const commentInput = commentEdit.omit({ version: true }).extend({
   /** The comment that this one replies to. */
   parentId: id.nullish(),
   badge: badge.nullish(),
+  attachments: attachmentInputs(MAX_COMMENT_PHOTOS),
 });
 export type CommentInput = z.output<typeof commentInput>;
+
+export const threadQuery = pageQuery.extend({
+  /** Starts at this comment, under the first of its thread. */
+  from: id.optional(),
+});
+export type ThreadQuery = z.output<typeof threadQuery>;
 
 export const commentRoutes = {
   list: defineRoute({
@@ -42,7 +63,7 @@ export const commentRoutes = {
     access: 'member',
     summary: "A post's comments by thread: the accepted answer first, then the oldest",
     params: idParams,
-    query: pageQuery,
+    query: threadQuery,
     response: pageOf(comment),
     shows: ['posts'],
   }),

@@ -4,6 +4,7 @@ import { basedOnVersion, done, id, idParams, optionalText, text } from './fields
 import { pageOf, pageQuery } from './page';
 import { postImage, writing } from './posts';
 import { defineRoute } from './route';
+import { shareView } from './shares';
 
 /** This many members' unresolved reports hide a post or comment. */
 export const REPORTS_TO_HIDE = 3;
@@ -14,7 +15,7 @@ export const moderationErrors = defineErrors({
   posting_suspended: [403, 'An editor has suspended this account from posting.'],
 });
 
-export const targetType = z.enum(['post', 'comment']);
+export const targetType = z.enum(['post', 'comment', 'introduction']);
 export const reportReason = z.enum(['spam', 'abuse', 'medical_misinformation', 'other']);
 export type TargetType = z.infer<typeof targetType>;
 export type ReportReason = z.infer<typeof reportReason>;
@@ -32,10 +33,18 @@ export const reportInput = target.extend({
 });
 export type ReportInput = z.output<typeof reportInput>;
 
-/** A post or comment as an editor sees it. */
+const reportReceipt = z.object({
+  id: z.string(),
+  /** This member had already reported it as it reads now, and nothing was added. */
+  repeated: z.boolean(),
+});
+export type ReportReceipt = z.infer<typeof reportReceipt>;
+
+/** A post, comment or introduction as an editor sees it. */
 export const reviewed = writing.extend({
   targetType,
-  postId: z.string(),
+  postId: z.string().nullable(),
+  shareId: z.string().nullable(),
   /** The post's title or first words, for a comment too. */
   title: z.string().nullable(),
   /** The comment that a reply is under. */
@@ -45,8 +54,18 @@ export const reviewed = writing.extend({
 });
 export type Reviewed = z.infer<typeof reviewed>;
 
-/** It never says who reported. */
+const wording = reviewed.pick({ title: true, body: true, images: true }).extend({
+  share: shareView.nullable(),
+  /** How many of its photos the author has since taken out. */
+  imagesGone: z.number(),
+});
+export type CaseWording = z.infer<typeof wording>;
+
+/** Its text is as it was first reported. It never says who reported. */
 export const reportCase = reviewed.extend({
+  ...wording.shape,
+  /** How it read at later reports, and last how it reads now if it was edited since. */
+  later: z.array(wording.extend({ reported: z.boolean() })),
   openedAt: z.string(),
   reasons: z.array(z.object({ reason: reportReason, count: z.number() })),
   notes: z.array(z.string()),
@@ -58,13 +77,6 @@ export const reportCase = reviewed.extend({
 });
 export type ReportCase = z.infer<typeof reportCase>;
 
-export const decisionInput = target.extend({
-  action: z.enum(['restore', 'remove']),
-  note: optionalText(MAX_NOTE_LENGTH),
-  version: basedOnVersion,
-});
-export type DecisionInput = z.output<typeof decisionInput>;
-
 export const suspensionInput = z.object({
   days: z.int().min(1).max(365),
   /** The member is shown this. */
@@ -73,6 +85,15 @@ export const suspensionInput = z.object({
   version: basedOnVersion,
 });
 export type SuspensionInput = z.output<typeof suspensionInput>;
+
+export const decisionInput = target.extend({
+  action: z.enum(['restore', 'remove']),
+  note: optionalText(MAX_NOTE_LENGTH),
+  version: basedOnVersion,
+  /** Suspends its author in the same step. */
+  suspension: suspensionInput.optional(),
+});
+export type DecisionInput = z.output<typeof decisionInput>;
 
 export const suspension = z.object({ until: z.string(), reason: z.string(), version: z.number() });
 export type Suspension = z.infer<typeof suspension>;
@@ -94,6 +115,7 @@ export const logEntry = z.object({
   /** Null when reports did it, and for a withdrawn editor. */
   editor: z.string().nullable(),
   member: z.string().nullable(),
+  memberId: z.string().nullable(),
   targetType: targetType.nullable(),
   postId: z.string().nullable(),
   days: z.number().nullable(),
@@ -110,9 +132,10 @@ export const moderationRoutes = {
     method: 'POST',
     path: '/reports',
     access: 'member',
-    summary: 'Report a post or comment. Each member counts once',
+    summary:
+      'Report a post, comment or introduction. Each member counts once, and again after an edit',
     body: reportInput,
-    response: z.object({ id: z.string() }),
+    response: reportReceipt,
     status: 201,
     rateLimit: { requests: 15, seconds: 600 },
     outdates: ['moderation', 'my posts:targetId'],

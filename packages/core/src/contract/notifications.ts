@@ -8,7 +8,15 @@ export const NOTIFICATIONS_KEPT_DAYS = 90;
 export const MAX_UNREAD_COUNT = 100;
 
 /** Each type has its own toggle in Settings. */
-export const notificationType = z.enum(['dose', 'visit', 'trial', 'reply', 'notice', 'news']);
+export const notificationType = z.enum([
+  'dose',
+  'visit',
+  'trial',
+  'reply',
+  'question',
+  'notice',
+  'news',
+]);
 export type NotificationType = z.infer<typeof notificationType>;
 
 /** What happened, and the type that it falls under. The app words each event. */
@@ -20,6 +28,13 @@ export const NOTIFICATION_EVENTS = {
   contentRestored: 'reply',
   contentRemoved: 'reply',
   postingSuspended: 'reply',
+  suspensionLifted: 'reply',
+  followedAnswered: 'reply',
+  followedAccepted: 'reply',
+  noticeCommentReplied: 'reply',
+  questionAsked: 'question',
+  questionDigest: 'question',
+  questionOffered: 'question',
   noticePublished: 'notice',
   surveyOpened: 'notice',
   surveyReminder: 'notice',

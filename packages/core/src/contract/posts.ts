@@ -1,7 +1,16 @@
 import * as z from 'zod';
 import { diseaseName } from './diseases';
 import { defineErrors } from './errors';
-import { basedOnVersion, done, id, idParams, optionalText, searchTerm, text } from './fields';
+import {
+  basedOnVersion,
+  done,
+  id,
+  idParams,
+  optionalText,
+  queryFlag,
+  searchTerm,
+  text,
+} from './fields';
 import { image } from './images';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
@@ -10,11 +19,16 @@ import { shareView } from './shares';
 export const POST_LIMITS = {
   title: 150,
   body: 5000,
-  preview: 300,
   images: 4,
   description: 300,
   pinned: 5,
 };
+
+/** A question with no answer after this long is offered to related diseases, and to editors. */
+export const QUESTION_WAIT_DAYS = 3;
+
+/** The topics of the board that all diseases share. */
+export const SHARED_TOPICS = ['welfare', 'career'] as const;
 
 export const postErrors = defineErrors({
   not_your_disease: [403, 'Members post under their own diseases.'],
@@ -39,6 +53,8 @@ export const writing = z.object({
   id: z.string(),
   authorId: z.string().nullable(),
   nickname: z.string().nullable(),
+  /** The author has chosen to show an introduction and their posts. */
+  introduced: z.boolean().default(false),
   badge: badge.nullable(),
   /** Empty when deleted, or hidden from this reader. */
   body: z.string(),
@@ -51,9 +67,13 @@ export type Writing = z.infer<typeof writing>;
 export const postImage = image.extend({ description: z.string().nullable() });
 export type PostImage = z.infer<typeof postImage>;
 
-/** In a list, `body` is cut to its first `POST_LIMITS.preview` characters. */
+const passage = z.array(z.object({ text: z.string(), matches: z.boolean() }));
+
 export const post = writing.extend({
   diseaseId: z.string(),
+  /** In lists that span diseases. */
+  disease: diseaseName.optional(),
+  sharedBoard: z.boolean().default(false),
   kind: postKind,
   topic: postTopic.nullable(),
   title: z.string().nullable(),
@@ -63,15 +83,25 @@ export const post = writing.extend({
   share: shareView.nullable(),
   newsId: z.string().nullable(),
   cheerCount: z.number(),
+  /** These three leave out what is hidden or blocked. Answers are the comments of others. */
   commentCount: z.number(),
+  answerCount: z.number(),
   acceptedCommentId: z.string().nullable(),
   pinned: z.boolean(),
   cheered: z.boolean(),
   bookmarked: z.boolean(),
+  /** In search results: the words that matched, in the post or in one of its answers. */
+  match: z
+    .object({ commentId: z.string().nullable(), title: passage.nullable(), passage })
+    .optional(),
 });
 export type Post = z.infer<typeof post>;
 
-export const postDetail = post.extend({ disease: diseaseName, version: z.number() });
+export const postDetail = post.extend({
+  disease: diseaseName,
+  following: z.boolean(),
+  version: z.number(),
+});
 export type PostDetail = z.infer<typeof postDetail>;
 
 const postContent = z.object({
@@ -86,6 +116,8 @@ const postContent = z.object({
     .max(POST_LIMITS.images)
     .default([]),
   shareId: id.nullish(),
+  /** Also shows a welfare or career post on the board that all diseases share. */
+  sharedBoard: z.boolean().default(false),
 });
 export const postEdit = postContent.extend({ version: basedOnVersion });
 export type PostEdit = z.output<typeof postEdit>;
@@ -108,6 +140,8 @@ export type PostInput = z.output<typeof postInput>;
 const feedQuery = pageQuery.extend({
   /** Without it, the member's own diseases. */
   diseaseId: id.optional(),
+  /** The shared board, in place of a disease. */
+  shared: queryFlag.optional(),
   kind: postKind.optional(),
   topic: postTopic.optional(),
   sort: feedSort.default('newest'),
@@ -121,6 +155,21 @@ export type CheerState = z.infer<typeof cheerState>;
 export const MAX_CHECKED_POSTS = 200;
 const postIds = z.object({ ids: z.array(id).max(MAX_CHECKED_POSTS) });
 
+const highlights = z.object({
+  unanswered: z.array(post),
+  replies: z.array(
+    z.object({
+      postId: z.string(),
+      headline: z.string(),
+      commentId: z.string(),
+      nickname: z.string().nullable(),
+      body: z.string(),
+      createdAt: z.string(),
+    }),
+  ),
+});
+export type Highlights = z.infer<typeof highlights>;
+
 const ofDisease = z.object({ diseaseId: id });
 
 export const postRoutes = {
@@ -128,7 +177,8 @@ export const postRoutes = {
     method: 'GET',
     path: '/posts',
     access: 'member',
-    summary: 'The feed of a disease and its subtypes. With `q`, its matching posts, newest first',
+    summary:
+      'The feed of a disease and its subtypes. With `q`, the posts that match or have an answer that does',
     query: feedQuery,
     response: pageOf(post),
     shows: ['posts'],
@@ -183,6 +233,33 @@ export const postRoutes = {
     response: pageOf(post),
     shows: ['posts', 'bookmarks'],
   }),
+  followed: defineRoute({
+    method: 'GET',
+    path: '/me/followed-posts',
+    access: 'member',
+    summary: 'The posts that the member follows',
+    query: pageQuery,
+    response: pageOf(post),
+    shows: ['posts', 'bookmarks'],
+  }),
+  highlights: defineRoute({
+    method: 'GET',
+    path: '/me/community',
+    access: 'member',
+    summary:
+      "For Home: unanswered questions under the member's diseases, and replies to their posts",
+    response: highlights,
+    shows: ['posts'],
+  }),
+  unanswered: defineRoute({
+    method: 'GET',
+    path: '/moderation/unanswered',
+    access: 'editor',
+    summary: `Questions of every disease with no answer after ${QUESTION_WAIT_DAYS} days`,
+    query: pageQuery,
+    response: pageOf(post),
+    shows: ['posts'],
+  }),
   read: defineRoute({
     method: 'GET',
     path: '/posts/:id',
@@ -234,6 +311,16 @@ export const postRoutes = {
     body: z.object({ cheered: z.boolean().optional() }),
     response: cheerState,
     outdates: [],
+  }),
+  follow: defineRoute({
+    method: 'PUT',
+    path: '/posts/:id/follow',
+    access: 'member',
+    summary: "Be told of a post's answers and of the accepted one, or no longer",
+    params: idParams,
+    body: z.object({ following: z.boolean() }),
+    response: done,
+    outdates: ['my posts:id', 'my bookmarks'],
   }),
   bookmark: defineRoute({
     method: 'PUT',

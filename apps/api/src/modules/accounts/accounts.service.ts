@@ -1,7 +1,17 @@
 import { accountErrors, CONSENT_VERSION } from '@rare/core/contract/account';
 import type { onboardingInput, Profile } from '@rare/core/contract/account';
 import { nameKey } from '@rare/core/rules/text/text';
-import { and, arrayOverlaps, asc, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  asc,
+  eq,
+  gt,
+  inArray,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';
 import { replaceId, type Replacement } from '../../db/replace-id';
@@ -76,7 +86,20 @@ export async function membersWhoChose(
   return rows.map(({ id }) => id);
 }
 
-/** The same for these diseases and their relatives. */
+/** Those of these members who chose one of exactly these diseases. */
+export async function whoChoseAmong(
+  ctx: Context,
+  userIds: string[],
+  diseaseIds: string[],
+): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, userIds), arrayOverlaps(users.diseaseIds, diseaseIds)));
+  return rows.map(({ id }) => id);
+}
+
+/** `membersWhoChose`, for these diseases and their relatives. */
 export async function membersWithDiseases(
   ctx: Context,
   diseaseIds: string[],

@@ -2,7 +2,8 @@
 // `{ deleted: 'name for the report' }`: nothing else has to call the journal.
 import type { TargetType } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
-import { holdTarget, setStatus } from '../posts/review.service';
+import { holdTarget } from '../moderation/reportable.service';
+import { takeOffSharedBoard } from '../posts/posts.service';
 import { pushRecords } from '../records/push.service';
 import { releaseUpload } from '../uploads/removal.service';
 import { AS_BACKED_UP, type Aspect, type Rule } from './rule';
@@ -13,12 +14,10 @@ const statusOf = (targetType: TargetType): Aspect => ({
   says: `${targetType}s deleted, hidden or shown again`,
   columns: ['status'],
   applies: (row, { status }) => row.status !== status,
-  redo: async (ctx, { id }, { status }) =>
-    setStatus(
-      ctx,
-      await holdTarget(ctx, { targetType, targetId: String(id) }),
-      status as ContentStatus,
-    ),
+  async redo(ctx, { id }, { status }) {
+    const held = await holdTarget(ctx, { targetType, targetId: String(id) });
+    await held.setStatus(status as ContentStatus);
+  },
 });
 
 const editsOf = (things: string, columns: string[]): Aspect => ({
@@ -88,6 +87,12 @@ export const RESTORE_RULES: Record<string, Rule> = {
         when: `new.status <> 'deleted' and (old.badge, old.share_id, old.pinned_at) is distinct from (new.badge, new.share_id, new.pinned_at)`,
         applies: (post) => post.status !== 'deleted',
       },
+      board: {
+        says: 'posts taken off the shared board',
+        columns: ['shared_board'],
+        applies: (post, values) => post.shared_board === true && values.shared_board === false,
+        redo: (ctx, { id }) => takeOffSharedBoard(ctx, String(id)),
+      },
       text: editsOf('posts', ['title', 'body']),
     },
   },
@@ -121,13 +126,23 @@ export const RESTORE_RULES: Record<string, Rule> = {
     ],
   },
   bookmarks: { deleted: 'bookmarks removed' },
+  post_follows: { deleted: 'posts unfollowed' },
+  introductions: {
+    deleted: null,
+    aspects: {
+      page: {
+        says: 'introductions changed, hidden or shown',
+        columns: ['body', 'shown', 'status'],
+      },
+    },
+  },
   post_terms: AS_BACKED_UP,
 
   blocks: { deleted: 'blocks lifted', added: { says: 'blocks', owner: 'blocker_id' } },
   suspensions: { deleted: 'suspensions lifted', added: { says: 'suspensions', owner: 'user_id' } },
   reports: {
     deleted: null,
-    aspects: { resolved: { says: 'reports resolved', columns: ['resolved'] } },
+    aspects: { resolved: { says: 'reports resolved', columns: ['resolved', 'judged_edit'] } },
   },
   report_cases: {
     deleted: 'report cases closed',

@@ -9,12 +9,22 @@ import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
 import { blocks } from './moderation.tables';
 
+const otherSides = (userId: string | SQLWrapper): SQL => sql`
+  select blocked_id as id from ${blocks} where blocker_id = ${userId}
+  union all select blocker_id from ${blocks} where blocked_id = ${userId}`;
+
 /** True unless either of the two has blocked the other. The list is read once a statement. */
 export function notBlocked(viewerId: string | SQLWrapper, authorId: SQLWrapper): SQL {
   // Behind `coalesce` the planner makes no estimate from the authors, which can be far too low.
-  return sql`coalesce(${authorId} <> all(array(
-    select blocked_id from ${blocks} where blocker_id = ${viewerId}
-    union all select blocker_id from ${blocks} where blocked_id = ${viewerId})), true)`;
+  return sql`coalesce(${authorId} <> all(array(${otherSides(viewerId)})), true)`;
+}
+
+export const hasBlocks = (userId: string | SQLWrapper): SQL => sql`exists (${otherSides(userId)})`;
+
+/** Those whom this member has blocked, or is blocked by. */
+export async function blockedWith(ctx: Context, userId: string): Promise<string[]> {
+  const { rows } = await ctx.db.execute<{ id: string }>(otherSides(userId));
+  return rows.map(({ id }) => id);
 }
 
 export async function setBlocked(
@@ -24,18 +34,21 @@ export async function setBlocked(
   blocked: boolean,
 ): Promise<void> {
   if (blockedId === viewer.id) throw moderationErrors.own_content();
-  if (blocked) {
-    await ctx.db
-      .insert(blocks)
-      .values({ blockerId: viewer.id, blockedId, createdAt: isoNow(ctx) })
-      .onConflictDoNothing()
-      .catch(onViolation({ blocks_a_member: errors.not_found }));
-    recheckListeners(ctx, [`user:${viewer.id}`, `user:${blockedId}`]);
-  } else {
-    await ctx.db
-      .delete(blocks)
-      .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)));
-  }
+  await ctx.transaction(async () => {
+    if (blocked) {
+      await ctx.db
+        .insert(blocks)
+        .values({ blockerId: viewer.id, blockedId, createdAt: isoNow(ctx) })
+        .onConflictDoNothing()
+        .catch(onViolation({ blocks_a_member: errors.not_found }));
+      recheckListeners(ctx, [`user:${viewer.id}`, `user:${blockedId}`]);
+    } else {
+      await ctx.db
+        .delete(blocks)
+        .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)));
+    }
+    for (const module of ctx.modules) await module.followBlock?.(ctx, [viewer.id, blockedId]);
+  });
 }
 
 export async function blockedMembers(

@@ -2,9 +2,9 @@
 import { REPORTS_TO_HIDE, type Target } from '@rare/core/contract/moderation';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
-import { holdTarget } from '../posts/review.service';
 import { record } from './log.service';
 import { reportCases, reports } from './moderation.tables';
+import { holdTarget } from './reportable.service';
 import { about, carryOut, subjectOf } from './reports.service';
 
 /**
@@ -47,7 +47,7 @@ async function dismiss(
   const waiting = and(about(reports, target), eq(reports.resolved, false));
   const dismissed = await ctx.db
     .update(reports)
-    .set({ resolved: true })
+    .set({ resolved: true, judgedEdit: held.editedAt })
     .where(and(waiting, inArray(reports.id, ids)))
     .returning({ id: reports.id });
   // Another editor has decided meanwhile.

@@ -2,10 +2,9 @@ import { moderationRoutes as routes } from '@rare/core/contract/moderation';
 import { handle, type Module } from '../../module';
 import { blockedMembers, setBlocked } from './blocks.service';
 import { undoBurst } from './bursts.service';
-import { eraseNotesAbout, readLog } from './log.service';
+import { readLog } from './log.service';
 import { readQueue } from './queue.service';
-import { decide, exportSafety, pin, report } from './reports.service';
-import { addSampleReports } from './samples.service';
+import { decide, eraseSafety, exportSafety, report } from './reports.service';
 import { lift, suspend, suspendedMembers, suspensionOf } from './suspensions.service';
 
 export const moderationModule: Module = {
@@ -22,7 +21,6 @@ export const moderationModule: Module = {
     handle(routes.queue, (ctx, { query }) => readQueue(ctx, query)),
     handle(routes.decide, (ctx, { viewer, body }) => decide(ctx, viewer, body)),
     handle(routes.undoBurst, (ctx, { viewer, body }) => undoBurst(ctx, viewer, body)),
-    handle(routes.pin, (ctx, { viewer, params, body }) => pin(ctx, viewer, params.id, body.pinned)),
     handle(routes.suspended, (ctx, { query }) => suspendedMembers(ctx, query)),
     handle(routes.suspensionOf, async (ctx, { params }) => ({
       suspension: await suspensionOf(ctx, params.id),
@@ -33,7 +31,6 @@ export const moderationModule: Module = {
     handle(routes.lift, (ctx, { viewer, params }) => lift(ctx, viewer, params.id)),
     handle(routes.log, (ctx, { query }) => readLog(ctx, query)),
   ],
-  addSamples: addSampleReports,
   exportAccount: exportSafety,
-  eraseAccount: eraseNotesAbout,
+  eraseAccount: eraseSafety,
 };

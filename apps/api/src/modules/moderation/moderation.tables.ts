@@ -1,13 +1,30 @@
 import type { LogEntry, ReportReason, TargetType } from '@rare/core/contract/moderation';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, foreignKey, index, integer, pgTable } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+} from 'drizzle-orm/pg-core';
 import { primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { ofUser, users } from '../accounts/accounts.tables';
 
 const mentioned = () => uuid().references(() => users.id, { onDelete: 'set null' });
 
-/** A resolved report stays, which is why its reporter cannot count a second time. */
+/** What a writing said and showed at one time. */
+export interface Wording {
+  title: string | null;
+  body: string;
+  imageIds: string[];
+  shareId: string | null;
+}
+
+/** A resolved report stays, so that its reporter counts again only once the text has been edited. */
 export const reports = pgTable(
   'reports',
   {
@@ -18,6 +35,8 @@ export const reports = pgTable(
     reason: text().$type<ReportReason>().notNull(),
     note: text(),
     resolved: boolean().notNull().default(false),
+    /** The writing's `editedAt` when this was resolved. */
+    judgedEdit: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -33,9 +52,14 @@ export const reportCases = pgTable(
     targetId: uuid().notNull(),
     targetType: text().$type<TargetType>().notNull(),
     openedAt: instant().notNull(),
+    postId: uuid(),
+    authorId: mentioned(),
+    /** Each wording that was reported, oldest first. */
+    wordings: jsonb().$type<Wording[]>().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.targetId, table.targetType] }),
+    index('report_cases_by_post').on(table.postId),
     index('report_cases_by_age').on(table.openedAt, table.targetId),
   ],
 );

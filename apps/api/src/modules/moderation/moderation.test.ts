@@ -5,7 +5,7 @@ import { DAY_MS } from '@rare/core/rules/local-time';
 import { expect, test } from 'vitest';
 import { FABRY, refusal, startTestApi } from '../../testing/test-api';
 import { ask, cheer, eraseAccount, feed, inbox, read, report, say } from '../posts/testing/scene';
-import { several, targetOf, thread, write } from '../posts/testing/scene';
+import { block, several, targetOf, thread, write } from '../posts/testing/scene';
 
 const api = await startTestApi();
 const editor = await api.editor();
@@ -121,6 +121,7 @@ test('a suspension stops writing until it ends or is lifted', async () => {
   expect((await editor.call(routes.suspended, { query: {} })).items).toMatchObject([params]);
 
   await editor.call(routes.lift, { params });
+  expect(await inbox(api, member)).toMatchObject([{ event: 'suspensionLifted' }]);
   await write(member);
   await suspend(member.id);
   api.clock.advance(7 * DAY_MS);
@@ -133,8 +134,6 @@ test('a block works both ways until the blocker ends it', async () => {
   const posts = [await write(one, 'gannet'), await write(other, 'gannet')];
   const shared = await write(reader);
   await say(other, shared);
-  const block = (by, { id }, blocked) =>
-    by.call(routes.block, { params: { id }, body: { blocked } });
   await block(one, other, true);
   await block(other, one, false);
 
@@ -147,6 +146,57 @@ test('a block works both ways until the blocker ends it', async () => {
   expect(await feed(other)).toContain(posts[0].id);
   expect((await refusal(block(one, one, true))).status).toBe(403);
   expect((await refusal(block(one, { id: randomUUID() }, true))).status).toBe(404);
+});
+
+test('an editor’s block holds everywhere but on what is reported', async () => {
+  const rude = await api.member();
+  const own = await write(rude);
+  const shared = await write(reader);
+  await say(rude, shared);
+  await block(editor, rude);
+  expect(await thread(editor, shared)).toEqual([]);
+  expect((await refusal(read(editor, own))).status).toBe(404);
+  await report(reporters[0], await say(reader, own));
+  expect((await read(editor, own)).id).toBe(own.id);
+});
+
+test('a case keeps each reported text, and an edited post can be reported again', async () => {
+  const author = await api.member();
+  const post = await write(author, 'Rude');
+  const edit = (body) => author.call(postRoutes.edit, { params: post, body: { body } });
+  const repeated = async () => (await report(reader, post)).repeated;
+  expect([await repeated(), await repeated()]).toEqual([false, true]);
+  await edit('Ruder');
+  expect(await repeated()).toBe(false);
+  await edit('Polite');
+  expect(await caseOf(post)).toMatchObject({
+    body: 'Rude',
+    reasons: [{ count: 1 }],
+    later: [
+      { body: 'Ruder', reported: true },
+      { body: 'Polite', reported: false },
+    ],
+  });
+  await decide(post, 'restore');
+  expect([await repeated(), await caseOf(post)]).toEqual([true, undefined]);
+
+  api.clock.advance(1000);
+  await edit('Buy pills');
+  expect(await repeated()).toBe(false);
+  await author.call(postRoutes.remove, { params: post });
+  expect(await caseOf(post)).toMatchObject({ body: 'Buy pills', status: 'deleted', later: [] });
+  await eraseAccount(api, author, true);
+  expect((await caseOf(post)).body).toBe('');
+});
+
+test('removing can suspend the author in the same step, once', async () => {
+  const author = await api.member();
+  const suspension = { days: 7, reason: 'Adverts', version: 0 };
+  const body = { ...targetOf(await write(author)), action: 'remove', suspension };
+  for (let sent = 0; sent < 2; sent++) await editor.call(routes.decide, { body });
+  expect((await refusal(write(author))).code).toBe('posting_suspended');
+  const acts = (await log()).filter(({ memberId }) => memberId === author.id);
+  expect(acts.map(({ action }) => action)).toEqual(['suspend', 'remove']);
 });
 
 test('editors pin up to five posts for a disease', async () => {

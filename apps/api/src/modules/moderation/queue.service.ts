@@ -1,11 +1,19 @@
-import type { ReportCase } from '@rare/core/contract/moderation';
+import { isDeepStrictEqual } from 'node:util';
+import type { ReportCase, Reviewed } from '@rare/core/contract/moderation';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { keyset } from '../../db/keyset';
-import { forReview } from '../posts/review.service';
+import { shareViewsByIds } from '../shares/shares.service';
 import { burstSizes } from './bursts.service';
-import { moderationLog, reportCases, reports, suspensions } from './moderation.tables';
+import {
+  moderationLog,
+  reportCases,
+  reports,
+  suspensions,
+  type Wording,
+} from './moderation.tables';
+import { forReview } from './reportable.service';
 import { inForce } from './suspensions.service';
 
 function reasonsFor(ctx: Context, targetIds: string[]) {
@@ -34,6 +42,12 @@ async function historyOf(ctx: Context, memberIds: string[]) {
   });
 }
 
+function wordingNow({ targetType, title, body, images, shareId }: Reviewed): Wording {
+  const imageIds = images.map(({ id }) => id);
+  // A comment's title is that of what it is under.
+  return { title: targetType === 'post' ? title : null, body, imageIds, shareId };
+}
+
 export async function readQueue(ctx: Context, query: PageQuery): Promise<Page<ReportCase>> {
   const paging = keyset([reportCases.openedAt, reportCases.targetId], query, 'asc');
   const rows = await paging.rows(ctx.db.select().from(reportCases));
@@ -45,13 +59,33 @@ export async function readQueue(ctx: Context, query: PageQuery): Promise<Page<Re
     targets.flatMap(({ authorId }) => authorId ?? []),
   );
   const bursts = await burstSizes(ctx, ids);
-  const items = cases.flatMap(({ targetId, targetType, openedAt }) => {
+  const allWordings = [...cases.flatMap(({ wordings }) => wordings), ...targets];
+  const shares = await shareViewsByIds(
+    ctx,
+    allWordings.map(({ shareId }) => shareId),
+  );
+  const items = cases.flatMap(({ targetId, targetType, openedAt, wordings }) => {
     const target = targets.find((one) => one.id === targetId && one.targetType === targetType);
     if (!target) return [];
     const given = reasons.filter((reason) => reason.targetId === targetId);
     const notes = given.flatMap((reason) => reason.notes);
     const burstSize = bursts.get(targetId) ?? 1;
-    return [{ ...target, ...history(target.authorId), openedAt, reasons: given, notes, burstSize }];
+    const current = wordingNow(target);
+    const shown = ({ imageIds, shareId, ...text }: Wording, reported: boolean) => {
+      const images = target.images.filter(({ id }) => imageIds.includes(id));
+      const share = shares.get(shareId ?? '') ?? null;
+      return { ...text, images, share, reported, imagesGone: imageIds.length - images.length };
+    };
+    const [first = current, ...more] = wordings;
+    const editedSince =
+      target.status !== 'deleted' && !isDeepStrictEqual(more.at(-1) ?? first, current);
+    const later = more.map((wording) => shown(wording, true));
+    return {
+      ...{ ...target, ...shown(first, true), ...history(target.authorId) },
+      ...{ openedAt, reasons: given, notes, burstSize },
+      title: first.title ?? target.title,
+      later: editedSince ? [...later, shown(current, false)] : later,
+    };
   });
   return { items, nextCursor };
 }

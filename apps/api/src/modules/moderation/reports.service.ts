@@ -1,17 +1,18 @@
+import { isDeepStrictEqual } from 'node:util';
 import { errors } from '@rare/core/contract/errors';
 import { moderationErrors, REPORTS_TO_HIDE } from '@rare/core/contract/moderation';
-import type { DecisionInput, ReportInput, Target } from '@rare/core/contract/moderation';
+import type { DecisionInput, ReportInput, ReportReceipt } from '@rare/core/contract/moderation';
+import type { Target } from '@rare/core/contract/moderation';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { requireVersion } from '../../db/versions';
-import { diseasesByIds } from '../diseases/diseases.service';
 import { notify } from '../notifications/notify.service';
-import { setPinned } from '../posts/boards.service';
-import { holdTarget, setStatus, type Held } from '../posts/review.service';
-import { actsAbout, record, type Act } from './log.service';
+import { withdrawFromAll } from '../notifications/revising.service';
+import { actsAbout, eraseNotesAbout, record, type Act } from './log.service';
 import { blocks, reportCases, reports } from './moderation.tables';
-import { suspensionOf } from './suspensions.service';
+import { holdTarget, type HeldTarget } from './reportable.service';
+import { suspend, suspensionOf } from './suspensions.service';
 
 const OUTCOMES = {
   hide: { status: 'hidden', event: 'contentHidden' },
@@ -24,52 +25,67 @@ export const about = (
   { targetType, targetId }: Target,
 ): SQL | undefined => and(eq(table.targetId, targetId), eq(table.targetType, targetType));
 
-export const subjectOf = ({ authorId, targetType, post }: Held): Omit<Act, 'action'> => ({
+export const subjectOf = ({ authorId, targetType, postId }: HeldTarget): Omit<Act, 'action'> => ({
   memberId: authorId,
   targetType,
-  postId: post.id,
+  postId,
 });
 
 /** The author is told where it was, and neither what it said nor who reported it. */
 export async function carryOut(
   ctx: Context,
-  held: Held,
+  held: HeldTarget,
   action: keyof typeof OUTCOMES,
 ): Promise<void> {
   const { status, event } = OUTCOMES[action];
-  await setStatus(ctx, held, status);
+  await withdrawFromAll(ctx, 'decision', [held.targetId]);
+  await held.setStatus(status);
   if (held.authorId === null) return;
-  const { nameKo, nameEn } = found(await diseasesByIds(ctx, [held.post.diseaseId]));
   await notify(ctx, [held.authorId], {
+    ...held.place,
+    ...(action === 'remove' && { link: '/community/guidelines' }),
     event,
     targetId: held.targetId,
-    link: action === 'remove' ? '/community/guidelines' : `/posts/${held.post.id}`,
-    title: nameKo || nameEn,
-    titleEn: nameEn,
     details: { targetType: held.targetType },
   });
 }
 
-export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promise<{ id: string }> {
+/** Puts today's wording before the editors. False if they have it already. */
+async function addToCase(ctx: Context, held: HeldTarget): Promise<boolean> {
+  const { targetType, targetId, postId, authorId, wording } = held;
+  const [open] = await ctx.db.select().from(reportCases).where(about(reportCases, held));
+  if (open?.wordings.some((kept) => isDeepStrictEqual(kept, wording))) return false;
+  const set = { postId, authorId, wordings: [...(open?.wordings ?? []), wording] };
+  await ctx.db
+    .insert(reportCases)
+    .values({ ...set, targetType, targetId, openedAt: isoNow(ctx) })
+    .onConflictDoUpdate({ target: [reportCases.targetId, reportCases.targetType], set });
+  return true;
+}
+
+export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promise<ReportReceipt> {
   return ctx.transaction(async () => {
-    const held = await holdTarget(ctx, input);
+    const held = await holdTarget(ctx, input, viewer);
     if (held.status === 'deleted') throw errors.not_found();
     if (held.authorId === viewer.id) throw moderationErrors.own_content();
-    const now = isoNow(ctx);
-    const [added] = await ctx.db
-      .insert(reports)
-      .values({ ...input, reporterId: viewer.id, createdAt: now })
-      .onConflictDoNothing()
-      .returning({ id: reports.id });
-    if (!added) {
-      const earlier = and(about(reports, input), eq(reports.reporterId, viewer.id));
-      return found(await ctx.db.select({ id: reports.id }).from(reports).where(earlier));
-    }
-    const { targetType, targetId } = input;
-    await ctx.db
-      .insert(reportCases)
-      .values({ targetType, targetId, openedAt: now })
-      .onConflictDoNothing();
+    const own = and(about(reports, input), eq(reports.reporterId, viewer.id));
+    const [earlier] = await ctx.db.select().from(reports).where(own);
+    if (earlier?.resolved && earlier.judgedEdit === held.editedAt)
+      return { id: earlier.id, repeated: true };
+    const isNewWording = await addToCase(ctx, held);
+    if (earlier && !earlier.resolved) return { id: earlier.id, repeated: !isNewWording };
+
+    const set = { ...input, resolved: false, createdAt: isoNow(ctx) };
+    const { id } = found(
+      await ctx.db
+        .insert(reports)
+        .values({ ...set, reporterId: viewer.id })
+        .onConflictDoUpdate({
+          target: [reports.targetId, reports.targetType, reports.reporterId],
+          set,
+        })
+        .returning({ id: reports.id }),
+    );
     const unresolved = and(about(reports, input), eq(reports.resolved, false));
     if (
       held.status === 'visible' &&
@@ -78,7 +94,7 @@ export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promis
       await carryOut(ctx, held, 'hide');
       await record(ctx, { ...subjectOf(held), action: 'hide' });
     }
-    return added;
+    return { id, repeated: false };
   });
 }
 
@@ -86,24 +102,29 @@ export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promis
 export function decide(ctx: Context, editor: Viewer, input: DecisionInput): Promise<void> {
   return ctx.transaction(async () => {
     const held = await holdTarget(ctx, input);
-    await ctx.db.update(reports).set({ resolved: true }).where(about(reports, input));
     const closed = await ctx.db.delete(reportCases).where(about(reportCases, input)).returning();
     const changes = held.status !== 'deleted' && held.status !== OUTCOMES[input.action].status;
-    if (!changes && closed.length === 0) return;
-    requireVersion(held, input.version);
-    if (changes) await carryOut(ctx, held, input.action);
-    const action = changes ? input.action : 'dismiss';
-    await record(ctx, { ...subjectOf(held), action, editorId: editor.id, note: input.note });
+    if (changes || closed.length > 0) {
+      requireVersion(held, input.version);
+      await ctx.db
+        .update(reports)
+        .set({ resolved: true, judgedEdit: held.editedAt })
+        .where(about(reports, input));
+      if (changes) await carryOut(ctx, held, input.action);
+      const action = changes ? input.action : 'dismiss';
+      await record(ctx, { ...subjectOf(held), action, editorId: editor.id, note: input.note });
+    }
+    if (input.suspension && held.authorId !== null)
+      await suspend(ctx, editor, held.authorId, input.suspension);
   });
 }
 
-export function pin(ctx: Context, editor: Viewer, postId: string, pinned: boolean): Promise<void> {
-  return ctx.transaction(async () => {
-    const post = await setPinned(ctx, postId, pinned);
-    if (!post) return;
-    const who = { editorId: editor.id, memberId: post.authorId };
-    await record(ctx, { ...who, action: pinned ? 'pin' : 'unpin', targetType: 'post', postId });
-  });
+/** The cases stay, with no copy of what the member wrote. An introduction goes with its account. */
+export async function eraseSafety(ctx: Context, userId: string): Promise<void> {
+  const theirs = eq(reportCases.authorId, userId);
+  await ctx.db.delete(reportCases).where(and(theirs, eq(reportCases.targetType, 'introduction')));
+  await ctx.db.update(reportCases).set({ wordings: [] }).where(theirs);
+  await eraseNotesAbout(ctx, userId);
 }
 
 export async function exportSafety(ctx: Context, userId: string): Promise<Record<string, unknown>> {

@@ -9,6 +9,7 @@ import { keyset } from '../../db/keyset';
 import { onViolation } from '../../db/results';
 import { holds, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
+import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawNotifications } from '../notifications/revising.service';
 import { lastSuspending, record } from './log.service';
@@ -59,6 +60,7 @@ export async function suspend(
       .onConflictDoUpdate({ target: suspensions.userId, set: term })
       .catch(onViolation({ suspensions_a_member: errors.not_found }));
     await record(ctx, { ...act, action: 'suspend' });
+    await outdate(ctx, { subject: 'suspension', userId });
     await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
     await notify(ctx, [userId], {
       event: 'postingSuspended',
@@ -77,6 +79,12 @@ export async function lift(ctx: Context, editor: Viewer, userId: string): Promis
     if (lifted.length === 0) return;
     await record(ctx, { action: 'lift', editorId: editor.id, memberId: userId });
     await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
+    await notify(ctx, [userId], {
+      event: 'suspensionLifted',
+      targetId: NOTIFICATION_TARGET,
+      link: '/community',
+      title: '',
+    });
   });
 }
 

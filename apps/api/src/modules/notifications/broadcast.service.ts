@@ -22,6 +22,8 @@ interface Progress<Audience> {
 export interface Chunk extends Titles, Partial<Occasion> {
   /** Up to `limit` ids greater than `afterId`, in ascending order. */
   userIds: string[];
+  /** Members to pass over. */
+  except?: string[];
 }
 
 type LookUp<Audience> = (
@@ -54,8 +56,10 @@ export function defineBroadcast<Audience = void>(
         limit: CHUNK,
       });
       if (!chunk) return undefined;
-      const { userIds, ...current } = chunk;
-      await notify(ctx, userIds, { ...announcement, ...current });
+      const { userIds, except, ...current } = chunk;
+      const spared = new Set(except);
+      const recipients = userIds.filter((id) => !spared.has(id));
+      await notify(ctx, recipients, { ...announcement, ...current });
       return userIds.length < CHUNK ? undefined : { ...progress, afterId: userIds.at(-1) };
     },
   };

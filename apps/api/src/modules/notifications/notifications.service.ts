@@ -15,10 +15,11 @@ import { notifications } from './notifications.tables';
 
 const PRUNE_CHUNK = 2000;
 
-const { userId: _owner, ...SHOWN } = getTableColumns(notifications);
+const { userId: _owner, hidden: _hidden, ...SHOWN } = getTableColumns(notifications);
 export const roomsOf = (userIds: string[]): string[] => userIds.map((userId) => `user:${userId}`);
-const unreadOf = (userId: string) =>
-  and(eq(notifications.userId, userId), isNull(notifications.readAt));
+const listOf = (userId: string) =>
+  and(eq(notifications.userId, userId), eq(notifications.hidden, false));
+const unreadOf = (userId: string) => and(listOf(userId), isNull(notifications.readAt));
 
 /** Has these members' open apps fetch their list again. */
 export function emitListsChanged(ctx: Context, userIds: string[]): void {
@@ -31,7 +32,7 @@ export async function listNotifications(
   query: NotificationsQuery,
 ): Promise<Page<ServerNotification>> {
   const paging = keyset([notifications.createdAt, notifications.id], query);
-  const own = query.unread ? unreadOf(userId) : eq(notifications.userId, userId);
+  const own = query.unread ? unreadOf(userId) : listOf(userId);
   const rows = await paging.rows(
     ctx.db.select(SHOWN).from(notifications),
     own,
@@ -74,7 +75,7 @@ export function allNotificationsOf(ctx: Context, userId: string): Promise<object
   return ctx.db
     .select(SHOWN)
     .from(notifications)
-    .where(eq(notifications.userId, userId))
+    .where(listOf(userId))
     .orderBy(asc(notifications.createdAt));
 }
 

@@ -1,7 +1,7 @@
 import type { Announcement, NotificationType } from '@rare/core/contract/notifications';
 import type { DevicePlatform, ServerType } from '@rare/core/contract/notifications';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { ofUser } from '../accounts/accounts.tables';
 
@@ -19,6 +19,8 @@ export const notifications = pgTable(
     details: jsonb().$type<Announcement['details']>(),
     createdAt: instant().notNull(),
     readAt: instant(),
+    /** Out of the list for as long as its member cannot open what it is about. */
+    hidden: boolean().notNull().default(false),
   },
   (table) => [
     index('notifications_by_user').on(table.userId, table.createdAt, table.id),

@@ -114,7 +114,7 @@ describe('notifying', () => {
     expect(await heard).toEqual({ type: 'reply', targetId: reply.targetId });
 
     const changed = next(socket, 'notification:changed');
-    await withdrawFromAll(ctx, 'writing', [reply.targetId]);
+    await withdrawFromAll(ctx, 'post', [reply.targetId]);
     await changed;
     expect(await listOf(member)).toEqual([]);
   });

@@ -13,6 +13,7 @@ const NEVER_MUTED: NotificationEvent[] = [
   'contentRemoved',
   'postingSuspended',
   'memberRemoved',
+  'suspensionLifted',
   'message',
 ];
 

@@ -8,16 +8,18 @@ import { notifications } from './notifications.tables';
 
 const ROOMS_PER_EVENT = 500;
 
+const ACCEPTANCE = ['answerAccepted', 'followedAccepted'] as const;
+const POST_REPLY = ['postReplied', 'commentReplied', 'followedAnswered', ...ACCEPTANCE] as const;
+const QUESTION = ['questionAsked', 'questionOffered'] as const;
+
 const EVENTS_ABOUT = {
-  writing: [
-    'postReplied',
-    'commentReplied',
-    'answerAccepted',
-    'contentHidden',
-    'contentRestored',
-    'contentRemoved',
-  ],
-  notice: ['noticePublished'],
+  post: [...POST_REPLY, ...QUESTION],
+  postReply: [...POST_REPLY],
+  acceptance: [...ACCEPTANCE],
+  question: [...QUESTION],
+  decision: ['contentHidden', 'contentRestored', 'contentRemoved'],
+  noticeReply: ['noticeCommentReplied'],
+  notice: ['noticePublished', 'noticeCommentReplied'],
   survey: ['surveyOpened', 'surveyReminder', 'surveyResults'],
   programme: ['programmeOpened', 'applicationWithdrawn'],
   application: [
@@ -47,7 +49,11 @@ async function withdraw(ctx: Context, targetIds: string[], among: SQL | undefine
     .delete(notifications)
     .where(and(inArray(notifications.targetId, targetIds), among))
     .returning({ userId: notifications.userId });
-  const affected = [...new Set(removed.map(({ userId }) => userId))];
+  await tellOwners(ctx, removed);
+}
+
+async function tellOwners(ctx: Context, changed: { userId: string }[]): Promise<void> {
+  const affected = [...new Set(changed.map(({ userId }) => userId))];
   for (let from = 0; from < affected.length; from += ROOMS_PER_EVENT) {
     emitListsChanged(ctx, affected.slice(from, from + ROOMS_PER_EVENT));
   }
@@ -74,6 +80,35 @@ export function withdrawFromAll(
 ): Promise<void> {
   const notSpared = sparedUserIds && notInArray(notifications.userId, sparedUserIds);
   return withdraw(ctx, targetIds, and(inArray(notifications.event, EVENTS_ABOUT[kind]), notSpared));
+}
+
+/** For the condition that `hideNotifications` takes. */
+export const NOTIFIED = {
+  userId: notifications.userId,
+  targetId: notifications.targetId,
+  details: notifications.details,
+};
+
+/** Hides those of a thing's, or of some members', notifications that meet a condition, and shows the rest. */
+export async function hideNotifications(
+  ctx: Context,
+  kind: keyof typeof EVENTS_ABOUT,
+  among: { targetId: string } | { userIds: string[] },
+  condition: SQL,
+): Promise<void> {
+  const { hidden, event, targetId, userId } = notifications;
+  const changed = await ctx.db
+    .update(notifications)
+    .set({ hidden: sql`not ${hidden}` })
+    .where(
+      and(
+        'targetId' in among ? eq(targetId, among.targetId) : inArray(userId, among.userIds),
+        // The condition may cast a target's id, which is safe only for its own kind.
+        sql`case when ${inArray(event, EVENTS_ABOUT[kind])} then ${hidden} <> (${condition}) end`,
+      ),
+    )
+    .returning({ userId });
+  await tellOwners(ctx, changed);
 }
 
 export type Titles = Pick<Announcement, 'title' | 'titleEn'>;

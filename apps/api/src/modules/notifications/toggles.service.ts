@@ -8,7 +8,7 @@ export async function togglesOf(ctx: Context, userId: string): Promise<Notificat
     .select()
     .from(notificationMutes)
     .where(eq(notificationMutes.userId, userId));
-  const toggles = { trial: true, reply: true, notice: true, news: true };
+  const toggles = { trial: true, reply: true, question: true, notice: true, news: true };
   for (const { type } of mutes) toggles[type] = false;
   return toggles;
 }

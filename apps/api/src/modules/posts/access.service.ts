@@ -1,23 +1,43 @@
 import { errors } from '@rare/core/contract/errors';
 import { postErrors } from '@rare/core/contract/posts';
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
 import type { RoomRule } from '../../services/rooms';
 import { notBlocked } from '../moderation/blocks.service';
+import { isUnderReport } from '../moderation/reportable.service';
 import { rowOf, type Holder } from '../uploads/holders.service';
-import { comments, posts } from './posts.tables';
+import { comments, introductions, posts } from './posts.tables';
 
 export type PostRow = typeof posts.$inferSelect;
 export type CommentRow = typeof comments.$inferSelect;
 
 type Reader = Pick<Viewer, 'role'> & { id: string | SQL };
 
-/** Posts and comments whose text a viewer may read. Hidden ones are their author's and editors'. */
-export function readable(viewer: Reader, table: typeof posts | typeof comments): SQL {
-  if (viewer.role === 'editor') return sql`${table.status} <> 'deleted'`;
-  return sql`((${table.status} = 'visible' and ${notBlocked(viewer.id, table.authorId)})
-    or (${table.status} = 'hidden' and ${table.authorId} is not distinct from ${viewer.id}))`;
+type Writings = typeof posts | typeof comments;
+
+/** What feeds, searches and counts hold for this member. */
+export function shownTo(viewerId: string | SQLWrapper, table: Writings): SQL {
+  return sql`(${table.status} = 'visible' and ${notBlocked(viewerId, table.authorId)})`;
+}
+
+/**
+ * Posts and comments whose text a viewer may read. Hidden ones are their author's and editors'.
+ * A block holds for an editor too, except on what waits for their decision.
+ */
+export function readable(viewer: Reader, table: Writings): SQL {
+  const besides =
+    viewer.role === 'editor'
+      ? sql`${table.status} = 'hidden' or ${table.status} = 'visible' and ${isUnderReport(table.id)}`
+      : sql`${table.status} = 'hidden' and ${table.authorId} is not distinct from ${viewer.id}`;
+  return sql`(${shownTo(viewer.id, table)} or ${besides})`;
+}
+
+/** For a select list: whether this author's nickname leads to a page. */
+export function isIntroduced(authorId: SQLWrapper): SQL<boolean> {
+  // Nested, because Drizzle drops the table name from a select list's own columns.
+  return sql`coalesce((select page.shown and page.status = 'visible' from ${introductions} page
+    where page.author_id = ${sql`${authorId}`}), false)`;
 }
 
 /** Posts that a viewer may open: those too that were deleted, for the sake of their replies. */
@@ -31,10 +51,6 @@ export const postRoom: RoomRule = (listener, id) =>
 
 async function anyPost(ctx: Context, where: SQL | undefined): Promise<boolean> {
   return (await ctx.db.select({ id: posts.id }).from(posts).where(where).limit(1)).length > 0;
-}
-
-export function mayOpenPost(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
-  return anyPost(ctx, and(eq(posts.id, id), openable(viewer)));
 }
 
 export function mayReadPost(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
@@ -56,13 +72,6 @@ export async function goneAmong(ctx: Context, viewer: Viewer, ids: string[]): Pr
 export async function lockPost(ctx: Context, id: string, where?: SQL): Promise<PostRow> {
   const matching = and(eq(posts.id, id), where);
   return found(await ctx.db.select().from(posts).where(matching).for('no key update'));
-}
-
-export async function lockComment(ctx: Context, id: string, where?: SQL): Promise<CommentRow> {
-  const matching = and(eq(comments.id, id), where);
-  const read = async () => found(await ctx.db.select().from(comments).where(matching));
-  await lockPost(ctx, (await read()).postId);
-  return read();
 }
 
 /** Only what is visible can be edited, answered or cheered. */

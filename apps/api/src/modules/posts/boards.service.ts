@@ -6,8 +6,8 @@ import { found } from '../../db/results';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { familyOf } from '../diseases/family.service';
 import { diseasesOfGenes } from '../diseases/related.service';
-import { notBlocked } from '../moderation/blocks.service';
-import { lockPost, requireVisible, type PostRow } from './access.service';
+import { record } from '../moderation/log.service';
+import { lockPost, requireVisible, shownTo } from './access.service';
 import { cardColumns, toPosts } from './cards.service';
 import { posts } from './posts.tables';
 
@@ -15,6 +15,13 @@ const MAX_RELATED = 8;
 
 export async function mayPostUnder(ctx: Context, viewer: Viewer, id: string): Promise<boolean> {
   return viewer.diseaseIds.includes(id) || (await familyOf(ctx, viewer.diseaseIds)).includes(id);
+}
+
+/** Diseases of the same family, or with a gene in common. */
+export async function relatedTo(ctx: Context, diseaseId: string): Promise<string[]> {
+  const { parentId, genes } = found(await diseasesByIds(ctx, [diseaseId]));
+  const kin = await familyOf(ctx, [parentId ?? diseaseId]);
+  return [...kin, ...(await diseasesOfGenes(ctx, genes))].filter((id) => id !== diseaseId);
 }
 
 export async function readBoard(
@@ -30,16 +37,12 @@ export async function readBoard(
       and(
         inArray(posts.diseaseId, await familyOf(ctx, [diseaseId])),
         isNotNull(posts.pinnedAt),
-        eq(posts.status, 'visible'),
-        notBlocked(viewer.id, posts.authorId),
+        shownTo(viewer.id, posts),
       ),
     )
     .orderBy(asc(posts.pinnedAt), asc(posts.seq))
     .limit(2 * POST_LIMITS.pinned);
-  const kin = await familyOf(ctx, [disease.parentId ?? diseaseId]);
-  const related = [...kin, ...(await diseasesOfGenes(ctx, disease.genes))]
-    .filter((id) => id !== diseaseId)
-    .slice(0, MAX_RELATED);
+  const related = (await relatedTo(ctx, diseaseId)).slice(0, MAX_RELATED);
   return {
     disease,
     mayPost: await mayPostUnder(ctx, viewer, diseaseId),
@@ -48,24 +51,29 @@ export async function readBoard(
   };
 }
 
-/** Call it in a transaction. Gives the post, or nothing if it already was so. */
-export async function setPinned(
+export function setPinned(
   ctx: Context,
+  editor: Viewer,
   id: string,
   pinned: boolean,
-): Promise<PostRow | undefined> {
-  const post = await lockPost(ctx, id);
-  if (pinned === (post.pinnedAt !== null)) return undefined;
-  if (pinned) {
-    requireVisible(post);
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`pins:${post.diseaseId}`}))`);
-    const others = and(eq(posts.diseaseId, post.diseaseId), isNotNull(posts.pinnedAt));
-    if ((await ctx.db.$count(posts, others)) >= POST_LIMITS.pinned)
-      throw postErrors.too_many_pinned();
-  }
-  await ctx.db
-    .update(posts)
-    .set({ pinnedAt: pinned ? isoNow(ctx) : null })
-    .where(eq(posts.id, id));
-  return post;
+): Promise<void> {
+  return ctx.transaction(async () => {
+    const post = await lockPost(ctx, id);
+    if (pinned === (post.pinnedAt !== null)) return;
+    if (pinned) {
+      requireVisible(post);
+      await ctx.db.execute(
+        sql`select pg_advisory_xact_lock(hashtext(${`pins:${post.diseaseId}`}))`,
+      );
+      const others = and(eq(posts.diseaseId, post.diseaseId), isNotNull(posts.pinnedAt));
+      if ((await ctx.db.$count(posts, others)) >= POST_LIMITS.pinned)
+        throw postErrors.too_many_pinned();
+    }
+    await ctx.db
+      .update(posts)
+      .set({ pinnedAt: pinned ? isoNow(ctx) : null })
+      .where(eq(posts.id, id));
+    const who = { editorId: editor.id, memberId: post.authorId };
+    await record(ctx, { ...who, action: pinned ? 'pin' : 'unpin', targetType: 'post', postId: id });
+  });
 }

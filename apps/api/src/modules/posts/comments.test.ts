@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { commentRoutes } from '@rare/core/contract/comments';
+import { imageRoutes } from '@rare/core/contract/images';
 import { expect, test } from 'vitest';
 import { refusal, startTestApi } from '../../testing/test-api';
-import { ask, inbox, read, say, several, thread } from './testing/scene';
+import { PHOTO } from '../../testing/world/inputs';
+import { ask, block, inbox, read, say, several, thread } from './testing/scene';
 
 const api = await startTestApi();
 const [asker, helper, third] = await several(api, 3);
@@ -71,4 +73,32 @@ test('a post’s room hears of a new comment by its id alone', async () => {
   const heard = new Promise((resolve) => socket.once('comment:new', resolve));
   const { id } = await say(helper, post);
   expect(await heard).toEqual({ postId: post.id, commentId: id });
+});
+
+test('an answer’s photos are for those who can read it, and go with it', async () => {
+  const [author, blocked] = await several(api, 2);
+  await block(author, blocked);
+  const post = await ask(asker);
+  const { id } = await author.call(imageRoutes.upload, { file: PHOTO });
+  const sent = { id: randomUUID(), attachments: [{ id, description: 'A vest' }] };
+  await say(author, post, 'This one', sent);
+  const { version } = await say(author, post, 'This one', sent);
+  await author.call(commentRoutes.edit, { params: sent, body: { body: 'That one', version } });
+  expect(await thread(third, post)).toMatchObject([{ ...sent, body: 'That one' }]);
+  const open = (member) => member.call(imageRoutes.read, { params: { id }, query: {} });
+  await open(third);
+  expect((await refusal(open(blocked))).status).toBe(404);
+  await author.call(commentRoutes.remove, { params: sent });
+  expect((await refusal(open(third))).status).toBe(404);
+});
+
+test('a thread can be read from one comment on', async () => {
+  const post = await ask(asker);
+  await say(helper, post, '1');
+  const { id: parentId } = await say(helper, post, '2');
+  await say(third, post, '2a', { parentId });
+  const { id: from } = await say(third, post, '2b', { parentId });
+  await say(helper, post, '3');
+  const { items } = await third.call(commentRoutes.list, { params: post, query: { from } });
+  expect(items.map(({ body }) => body)).toEqual(['2', '2b', '3']);
 });

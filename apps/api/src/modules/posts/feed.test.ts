@@ -1,10 +1,11 @@
+import { commentRoutes } from '@rare/core/contract/comments';
 import { postRoutes } from '@rare/core/contract/posts';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { ALS, DUCHENNE, FABRY, POMPE, SMA, SMA_TYPE_1 } from '../../testing/test-api';
 import { refusal, startTestApi } from '../../testing/test-api';
 import { postIndex, termKey } from './terms.service';
-import { ask, cheer, feed, say, several, write } from './testing/scene';
+import { ask, block, cheer, feed, say, several, write } from './testing/scene';
 
 const api = await startTestApi();
 const diseaseIds = [FABRY, POMPE, ALS, DUCHENNE, SMA];
@@ -104,7 +105,7 @@ test('a search that runs out of its budget goes on from its cursor', async () =>
   const match = await write(author, 'north south', { diseaseId: DUCHENNE });
   const [north, south] = ['north', 'south'].map((term) => termKey(match, term));
   await api.ctx.db.execute(sql`insert into post_terms
-    select case when n % 2 = 0 then ${north}::bigint else ${south}::bigint end, n
+    select case when n % 2 = 0 then ${north}::bigint else ${south}::bigint end, n::bigint << 32
     from generate_series(1000000, 1020000) n`);
   const query = { diseaseId: DUCHENNE, q: 'north south' };
   const first = await reader.call(postRoutes.feed, { query });
@@ -131,4 +132,53 @@ test('a device learns which of its cached posts are gone', async () => {
   const unknown = { id: crypto.randomUUID() };
   const body = { ids: idsOf(kept, deleted, unknown) };
   expect(await reader.call(postRoutes.gone, { body })).toEqual({ ids: idsOf(deleted, unknown) });
+});
+
+test('search covers answers that the reader can see, and marks the words', async () => {
+  const older = await ask(author, '냉각조끼를 써 보셨나요');
+  const post = await ask(author, 'Summer');
+  const rude = await api.member();
+  await say(third, post, 'Otter');
+  const answer = await say(third, post, `${'서론 '.repeat(40)}저는 냉각조끼가 좋았어요`);
+  await say(rude, post, '냉각조끼 팝니다 walrus');
+  await block(reader, rude);
+  const find = (q) => feed(reader, { q }, 1);
+  expect(await find('냉각조끼')).toEqual(idsOf(post, older));
+  for (const q of ['walrus', 'summer otter']) expect(await find(q)).toEqual([]);
+
+  const { items } = await reader.call(postRoutes.feed, { query: { q: '냉각조끼' } });
+  const marked = (pieces) => pieces.filter(({ matches }) => matches).map(({ text }) => text);
+  expect(items[0].match.commentId).toBe(answer.id);
+  expect(items[0].match.passage[0].text).toMatch(/^….{1,30}$/);
+  expect(marked(items[0].match.passage)).toEqual(['냉각조끼가']);
+  expect(marked(items[1].match.title)).toEqual(['냉각조끼를']);
+  await third.call(commentRoutes.edit, { params: answer, body: { body: 'Penguin' } });
+  expect([await find('냉각조끼'), await find('penguin')]).toEqual([idsOf(older), idsOf(post)]);
+  await third.call(commentRoutes.remove, { params: answer });
+  expect(await find('penguin')).toEqual([]);
+});
+
+test('the shared board has the welfare and career posts whose authors chose it', async () => {
+  const on = { sharedBoard: true };
+  const a = await ask(author, 'Grant forms', { ...on, diseaseId: ALS, topic: 'welfare' });
+  const b = await write(author, 'Grant at work', { ...on, diseaseId: POMPE, topic: 'career' });
+  await ask(author, 'Grant kept private', { topic: 'welfare' });
+  const refused = await refusal(ask(author, 'x', { ...on, topic: 'treatment' }));
+  expect(refused.fields).toEqual({ sharedBoard: 'not_a_shared_topic' });
+  await cheer(reader, a);
+  await say(reader, b, 'Ombudsman');
+  const list = (query = {}) => feed(third, { shared: true, ...query }, 1);
+  expect([await list(), await list({ q: 'grant' })]).toEqual([idsOf(b, a), idsOf(b, a)]);
+  expect(await list({ sort: 'cheered' })).toEqual(idsOf(a, b));
+  expect(await list({ sort: 'unanswered' })).toEqual(idsOf(a));
+  expect([await list({ topic: 'career' }), await list({ q: 'ombudsman' })]).toEqual([
+    [b.id],
+    [b.id],
+  ]);
+  const { items } = await third.call(postRoutes.feed, { query: { shared: true } });
+  expect(items[0].disease.id).toBe(POMPE);
+
+  await author.call(postRoutes.edit, { params: b, body: { body: b.body, topic: 'career' } });
+  expect([await list(), await list({ q: 'ombudsman' })]).toEqual([idsOf(a), []]);
+  expect(await feed(third, { diseaseId: POMPE, q: 'ombudsman' })).toEqual(idsOf(b));
 });

@@ -1,10 +1,12 @@
-import { postErrors, type CheerState } from '@rare/core/contract/posts';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import { postErrors, type CheerState, type Post } from '@rare/core/contract/posts';
 import { errors } from '@rare/core/contract/errors';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { outdate } from '../changes/changes.service';
 import { lockPost, mayReadPost, readable, requireVisible } from './access.service';
-import { bookmarks, cheers, posts } from './posts.tables';
+import { markedPosts } from './cards.service';
+import { bookmarks, cheers, postFollows, posts } from './posts.tables';
 
 /** Sets a cheer to `wanted`, or toggles it. The post's lock keeps the count exact. */
 export function cheerPost(
@@ -37,19 +39,30 @@ export function cheerPost(
   });
 }
 
-export async function bookmarkPost(
+const KEPT = { bookmark: bookmarks, follow: postFollows };
+
+export async function setMark(
   ctx: Context,
   viewer: Viewer,
+  mark: keyof typeof KEPT,
   postId: string,
-  bookmarked: boolean,
+  wanted: boolean,
 ): Promise<void> {
-  if (!bookmarked) {
-    await ctx.db
-      .delete(bookmarks)
-      .where(and(eq(bookmarks.userId, viewer.id), eq(bookmarks.postId, postId)));
+  const table = KEPT[mark];
+  if (!wanted) {
+    await ctx.db.delete(table).where(and(eq(table.userId, viewer.id), eq(table.postId, postId)));
     return;
   }
   if (!(await mayReadPost(ctx, viewer, postId))) throw errors.not_found();
   const row = { userId: viewer.id, postId, createdAt: isoNow(ctx) };
-  await ctx.db.insert(bookmarks).values(row).onConflictDoNothing();
+  await ctx.db.insert(table).values(row).onConflictDoNothing();
+}
+
+export function listMarked(
+  ctx: Context,
+  viewer: Viewer,
+  mark: keyof typeof KEPT,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  return markedPosts(ctx, viewer, KEPT[mark], query);
 }

@@ -2,7 +2,7 @@ import { and, asc, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { setCommentStatus } from './comments.service';
 import { erasePosts } from './posts.service';
-import { bookmarks, cheers, comments, posts } from './posts.tables';
+import { bookmarks, cheers, comments, introductions, postFollows, posts } from './posts.tables';
 
 const ERASE_CHUNK = 100;
 
@@ -15,7 +15,7 @@ export async function exportWritings(
     const rows = await ctx.db.select().from(table).where(own).orderBy(asc(table.seq));
     return rows.map(({ seq, ...row }) => row);
   };
-  const marked = (table: typeof cheers | typeof bookmarks) =>
+  const marked = (table: typeof cheers | typeof bookmarks | typeof postFollows) =>
     ctx.db
       .select({ postId: table.postId, createdAt: table.createdAt })
       .from(table)
@@ -25,6 +25,11 @@ export async function exportWritings(
     comments: await written(comments),
     cheers: await marked(cheers),
     bookmarks: await marked(bookmarks),
+    followedPosts: await marked(postFollows),
+    introductions: await ctx.db
+      .select()
+      .from(introductions)
+      .where(eq(introductions.authorId, userId)),
   };
 }
 

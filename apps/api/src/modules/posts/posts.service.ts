@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { errors } from '@rare/core/contract/errors';
-import { postErrors, type PostDetail, type PostEdit } from '@rare/core/contract/posts';
+import {
+  postErrors,
+  SHARED_TOPICS,
+  type PostDetail,
+  type PostEdit,
+} from '@rare/core/contract/posts';
 import type { PostInput, PostKind } from '@rare/core/contract/posts';
 import { eq, inArray } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
@@ -8,7 +13,7 @@ import { requireRetry } from '../../db/versions';
 import { recheckListeners } from '../../services/rooms';
 import { requireDiseases } from '../diseases/diseases.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
-import { withdrawFromAll } from '../notifications/revising.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { requireOwnShare } from '../shares/shares.service';
 import { attach, releaseAttachments } from '../uploads/holders.service';
 import {
@@ -18,17 +23,21 @@ import {
   requireVisible,
   type PostRow,
 } from './access.service';
+import { announceQuestion } from './announcing.service';
 import { mayPostUnder } from './boards.service';
 import { postVersions, headlineOf, readPost } from './cards.service';
 import { posts } from './posts.tables';
-import { addTerms, removeTerms } from './terms.service';
+import { addTerms, reindex } from './terms.service';
 
 /** A question has a title and a topic; a peer post has no title. */
 function textOf(kind: PostKind, input: PostEdit) {
   const { title, body, topic = null, badge = null, shareId = null } = input;
-  if (kind === 'peer') return { title: null, topic, body, badge, shareId };
+  const { sharedBoard } = input;
+  if (sharedBoard && !SHARED_TOPICS.some((shared) => shared === topic))
+    throw errors.invalid_input({ sharedBoard: 'not_a_shared_topic' });
+  if (kind === 'peer') return { title: null, topic, body, badge, shareId, sharedBoard };
   if (title === null) throw errors.invalid_input({ title: 'required' });
-  return { title, topic: topic ?? 'other', body, badge, shareId };
+  return { title, topic: topic ?? 'other', body, badge, shareId, sharedBoard };
 }
 
 /** The post keeps its own list of them, so that a feed reads one table. */
@@ -68,10 +77,10 @@ async function rewrite(ctx: Context, viewer: Viewer, id: string, input: PostEdit
     .update(posts)
     .set({ ...content, editedAt: isoNow(ctx) })
     .where(eq(posts.id, id));
-  await removeTerms(ctx, [post]);
-  await addTerms(ctx, edited);
+  await reindex(ctx, post, edited);
   // Notifications quote the headline, and what the author took out of it should not live on there.
-  if (headlineOf(edited) !== headlineOf(post)) await withdrawFromAll(ctx, 'writing', [id]);
+  if (headlineOf(edited) !== headlineOf(post))
+    await retitleNotifications(ctx, 'post', [{ id, title: headlineOf(edited) }]);
   announceChange(ctx, [id]);
 }
 
@@ -104,6 +113,7 @@ export async function createPost(
     }
     if (input.shareId) await requireOwnShare(ctx, viewer.id, input.shareId);
     await addTerms(ctx, post);
+    if (kind === 'question') await announceQuestion(ctx, post);
     if (input.imageIds.length === 0) return;
     const images = await imagesOf(ctx, viewer, id, input);
     await ctx.db.update(posts).set({ images }).where(eq(posts.id, id));
@@ -122,6 +132,12 @@ export async function editPost(
   return readPost(ctx, viewer, id);
 }
 
+export async function takeOffSharedBoard(ctx: Context, id: string): Promise<void> {
+  const post = await lockPost(ctx, id);
+  await ctx.db.update(posts).set({ sharedBoard: false }).where(eq(posts.id, id));
+  await reindex(ctx, post, { ...post, sharedBoard: false });
+}
+
 /** Erases all that these locked posts said and showed, wherever it was copied. */
 export async function erasePosts(ctx: Context, locked: PostRow[]): Promise<void> {
   const ids = locked.map(({ id }) => id);
@@ -130,9 +146,10 @@ export async function erasePosts(ctx: Context, locked: PostRow[]): Promise<void>
     .update(posts)
     .set({ ...nothing, status: 'deleted', pinnedAt: null })
     .where(inArray(posts.id, ids));
-  await removeTerms(ctx, locked);
+  for (const post of locked) await reindex(ctx, post, { ...post, status: 'deleted' });
   await releaseAttachments(ctx, postPhotos, ids);
-  await withdrawFromAll(ctx, 'writing', ids);
+  await withdrawFromAll(ctx, 'post', ids);
+  await withdrawFromAll(ctx, 'decision', ids);
   announceChange(ctx, ids);
   recheckListeners(
     ctx,

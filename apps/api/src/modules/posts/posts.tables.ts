@@ -1,8 +1,9 @@
+import type { HostName } from '@rare/core/contract/comments';
 import type { Badge, ContentStatus, PostImage, PostKind } from '@rare/core/contract/posts';
 import type { PostTopic } from '@rare/core/contract/posts';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
-import { primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { ofUser, users } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
@@ -21,7 +22,8 @@ const writing = () => ({
 });
 
 const visible = sql`status = 'visible'`;
-const unanswered = sql`status = 'visible' and kind = 'question' and answer_count = 0`;
+export const unanswered = sql`status = 'visible' and kind = 'question' and answer_count = 0`;
+const shared = sql`${visible} and shared_board`;
 
 export const posts = pgTable(
   'posts',
@@ -42,6 +44,10 @@ export const posts = pgTable(
     answerCount: integer().notNull().default(0),
     acceptedCommentId: uuid(),
     pinnedAt: instant(),
+    /** Its author chose to show it to every disease. */
+    sharedBoard: boolean().notNull().default(false),
+    /** For a question that members hear of in a digest, when that is sent. */
+    digestAt: instant(),
   },
   ({ diseaseId, kind, topic, cheerCount, seq, ...table }) => [
     index('posts_newest').on(diseaseId, kind, seq).where(visible),
@@ -50,6 +56,15 @@ export const posts = pgTable(
     index('posts_cheered_by_topic').on(diseaseId, kind, topic, cheerCount, seq).where(visible),
     index('posts_unanswered').on(diseaseId, seq).where(unanswered),
     index('posts_unanswered_by_topic').on(diseaseId, topic, seq).where(unanswered),
+    index('posts_unanswered_by_age').on(table.createdAt, table.id).where(unanswered),
+    index('posts_shared_newest').on(kind, topic, seq).where(shared),
+    index('posts_shared_cheered').on(kind, topic, cheerCount, seq).where(shared),
+    index('posts_shared_unanswered')
+      .on(topic, seq)
+      .where(sql`${unanswered} and shared_board`),
+    index('posts_by_digest')
+      .on(table.digestAt, diseaseId)
+      .where(sql`digest_at is not null`),
     index('posts_pinned')
       .on(diseaseId)
       .where(sql`pinned_at is not null`),
@@ -69,7 +84,9 @@ export const comments = pgTable(
   'comments',
   {
     ...writing(),
-    postId: ofPost(),
+    /** The kind of thing that it is under, and that thing's id. */
+    host: text().$type<HostName>().notNull().default('post'),
+    postId: uuid().notNull(),
     parentId: uuid(),
     /** The `seq` of the thread's first comment; negative for the accepted answer's, to sort first. */
     thread: bigint({ mode: 'number' }).notNull(),
@@ -77,6 +94,7 @@ export const comments = pgTable(
   },
   (table) => [
     index('comments_by_thread').on(table.postId, table.thread, table.seq),
+    index('comments_by_seq').using('hash', table.seq),
     index('comments_by_author').on(table.authorId, table.seq),
   ],
 );
@@ -96,7 +114,26 @@ export const bookmarks = pgTable('bookmarks', mark(), (table) => [
   index('bookmarks_by_time').on(table.userId, table.createdAt, table.postId),
 ]);
 
-/** The search index: for a hash of disease, kind and term, the posts that have it, in order. */
+export const postFollows = pgTable('post_follows', mark(), (table) => [
+  primaryKey({ columns: [table.postId, table.userId] }),
+  index('post_follows_by_time').on(table.userId, table.createdAt, table.postId),
+]);
+
+export const introductions = pgTable(
+  'introductions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    authorId: ofUser(),
+    body: text().notNull().default(''),
+    shown: boolean().notNull().default(false),
+    status: text().$type<ContentStatus>().notNull().default('visible'),
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+  },
+  (table) => [unique('introductions_one_each').on(table.authorId)],
+);
+
+/** The search index: for a hash of board, kind and term, the positions of the texts that have it. */
 export const postTerms = pgTable(
   'post_terms',
   {

@@ -1,76 +1,99 @@
-import type { Reviewed, Target } from '@rare/core/contract/moderation';
+// Posts and comments as moderation handles them.
+import type { Reviewed } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
-import { eq, getTableColumns, inArray } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
-import { withdrawFromAll } from '../notifications/revising.service';
-import { announceChange, lockComment, lockPost, type PostRow } from './access.service';
-import { postVersions, headlineOf } from './cards.service';
+import { outdate } from '../changes/changes.service';
+import type { Reportable } from '../moderation/reportable.service';
+import { announceChange, lockPost } from './access.service';
+import { placeOf, postHost } from './answers.service';
+import { postVersions } from './cards.service';
 import { setCommentStatus } from './comments.service';
+import { headlinesOver, hostOf, lockComment } from './hosts.service';
 import { erasePosts } from './posts.service';
 import { comments, posts } from './posts.tables';
-import { commentVersions } from './threads.service';
+import { hideUnreachable } from './reachable.service';
+import { commentById, commentColumns, withinReach, withVersion } from './threads.service';
 
-/** A locked post or comment, as moderation handles either. */
-export interface Held extends Target {
-  authorId: string | null;
-  status: ContentStatus;
-  version: number;
-  /** Itself, or the post that it is under. */
-  post: PostRow;
+/** Hiding by reports has no route that could declare it. No list holds the id of what comes back. */
+function outdateFor(
+  ctx: Context,
+  id: string,
+  postId: string,
+  status: ContentStatus,
+): Promise<void> {
+  const lists = { subject: 'posts', id: status === 'visible' ? undefined : postId } as const;
+  return outdate(ctx, { subject: 'posts', id, withdrawn: true }, lists);
 }
 
-export async function holdTarget(ctx: Context, { targetType, targetId }: Target): Promise<Held> {
-  const comment = targetType === 'comment' ? await lockComment(ctx, targetId) : undefined;
-  const post = await lockPost(ctx, comment?.postId ?? targetId);
-  const { authorId, status, version } = comment
-    ? commentVersions.stamp(comment)
-    : postVersions.stamp(post);
-  return { targetType, targetId, authorId, status, version, post };
-}
-
-export async function setStatus(ctx: Context, held: Held, status: ContentStatus): Promise<void> {
-  const { targetType, targetId, post } = held;
-  await withdrawFromAll(ctx, 'writing', [targetId]);
-  if (targetType === 'comment') return setCommentStatus(ctx, eq(comments.id, targetId), status);
-  if (status === 'deleted') return erasePosts(ctx, [post]);
-  await ctx.db.update(posts).set({ status }).where(eq(posts.id, targetId));
-  announceChange(ctx, [targetId]);
-  recheckListeners(ctx, [`post:${targetId}`]);
-}
-
-/** The posts and comments with these ids, hidden ones too, with what they were said about. */
-export async function forReview(ctx: Context, ids: string[]): Promise<Reviewed[]> {
-  const parents = alias(comments, 'parents');
-  const postRows = await ctx.db
-    .select({ ...getTableColumns(posts), nickname: nicknameOf(posts.authorId) })
-    .from(posts)
-    .where(inArray(posts.id, ids));
-  const commentRows = await ctx.db
-    .select({
-      ...getTableColumns(comments),
-      nickname: nicknameOf(comments.authorId),
-      post: { body: posts.body, title: posts.title },
-      parentBody: parents.body,
-    })
-    .from(comments)
-    .innerJoin(posts, eq(posts.id, comments.postId))
-    .leftJoin(parents, eq(parents.id, comments.parentId))
-    .where(inArray(comments.id, ids));
-  return [
-    ...postRows.map((post): Reviewed => ({
+export const reportablePost: Reportable = {
+  async hold(ctx, id) {
+    const post = await lockPost(ctx, id);
+    const { title, body, shareId } = post;
+    return {
+      ...postVersions.stamp(post),
+      wording: { title, body, shareId, imageIds: post.images.map((image) => image.id) },
+      postId: id,
+      place: { ...(await placeOf(ctx, post)), link: postHost.pathOf(id) },
+      async setStatus(status) {
+        await outdateFor(ctx, id, id, status);
+        if (status === 'deleted') return erasePosts(ctx, [post]);
+        await ctx.db.update(posts).set({ status }).where(eq(posts.id, id));
+        await hideUnreachable(ctx, { targetId: id });
+        announceChange(ctx, [id]);
+        recheckListeners(ctx, [`post:${id}`]);
+      },
+    };
+  },
+  async forReview(ctx, ids) {
+    const rows = await ctx.db
+      .select({ ...getTableColumns(posts), nickname: nicknameOf(posts.authorId) })
+      .from(posts)
+      .where(inArray(posts.id, ids));
+    return rows.map((post): Reviewed => ({
       ...postVersions.stamp(post),
       targetType: 'post',
+      introduced: false,
       postId: post.id,
       parentBody: null,
-    })),
-    ...commentRows.map((row): Reviewed => ({
-      ...commentVersions.stamp(row),
+    }));
+  },
+};
+
+export const reportableComment: Reportable = {
+  async hold(ctx, id, reporter) {
+    const host = hostOf(ctx, await lockComment(ctx, id, reporter && withinReach(ctx, reporter)));
+    const comment = await commentById(ctx, id);
+    const { place } = await host.lock(ctx, comment.postId);
+    const imageIds = comment.attachments.map((photo) => photo.id);
+    return {
+      ...comment,
+      wording: { title: null, body: comment.body, shareId: null, imageIds },
+      postId: host === postHost ? comment.postId : null,
+      place: { ...place, link: host.pathOf(comment.postId) },
+      async setStatus(status) {
+        await outdateFor(ctx, id, comment.postId, status);
+        await setCommentStatus(ctx, eq(comments.id, id), status);
+      },
+    };
+  },
+  async forReview(ctx, ids) {
+    const parentBody = sql<string | null>`(
+      select parent.body from comments parent where parent.id = comments.parent_id)`;
+    const rows = await ctx.db
+      .select({ ...commentColumns, parentBody })
+      .from(comments)
+      .where(inArray(comments.id, ids));
+    const headlineOver = await headlinesOver(ctx, rows);
+    return rows.map((row): Reviewed => ({
+      ...withVersion(row),
       targetType: 'comment',
-      title: headlineOf(row.post) || null,
-      images: [],
-    })),
-  ];
-}
+      postId: row.host === 'post' ? row.postId : null,
+      title: headlineOver(row),
+      images: row.attachments,
+      shareId: null,
+    }));
+  },
+};

@@ -6,10 +6,13 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import type { SampleCast } from '../../module';
 import { diseaseIdOf } from '../diseases/diseases.service';
+import { report } from '../moderation/reports.service';
 import { createShare } from '../shares/shares.service';
+import { acceptAnswer, postHost } from './answers.service';
 import { setPinned } from './boards.service';
-import { acceptAnswer, createComment } from './comments.service';
-import { cheerPost } from './marks.service';
+import { createComment } from './comments.service';
+import { saveIntroduction } from './introductions.service';
+import { cheerPost, setMark } from './marks.service';
 import { createPost } from './posts.service';
 
 type Sample = Omit<z.input<typeof postInput>, 'diseaseId'>;
@@ -41,7 +44,7 @@ function sampleShare(ctx: Context): NewShare {
 
 export async function addSamplePosts(real: Context, cast: SampleCast): Promise<void> {
   // Each post is written a few hours after the last, as in a community that has been going a while.
-  let hoursAgo = 29;
+  let hoursAgo = 100;
   const ctx: Context = Object.assign(Object.create(real), {
     now: () => new Date(isoNow(real, -hoursAgo * HOUR_MS)),
   });
@@ -54,12 +57,26 @@ export async function addSamplePosts(real: Context, cast: SampleCast): Promise<v
     return id;
   };
   const say = async (author: Viewer, postId: string, sample: z.input<typeof commentInput>) =>
-    (await createComment(ctx, author, postId, commentInput.parse(sample))).id;
+    (await createComment(ctx, author, postHost, postId, commentInput.parse(sample))).id;
+
+  // It has waited four days, so editors see it as unanswered.
+  await write(peer, {
+    kind: 'question',
+    topic: 'treatment',
+    badge: 'patient',
+    title: '예시: 여행 중에 주사 일정은 어떻게 조정하셨어요?',
+    body: '다음 달에 열흘쯤 집을 비워요. 병원과 언제부터 상의하셨는지 궁금해요.',
+  });
+  hoursAgo = 29;
+  await saveIntroduction(ctx, peer, {
+    body: '예시: 진단받은 지 8년째인 직장인이에요. 일과 치료를 함께 하는 이야기를 나눠요.',
+    shown: true,
+  });
 
   const body =
     '예시: 진단받은 첫 달에 해 두길 잘한 일\n\n검사 결과지를 한 폴더에 모으고, 진료 전에 물어볼 것을 세 가지씩 적어 갔어요. 천천히 하나씩 해도 괜찮아요.';
   const welcome = await write(peer, { kind: 'peer', badge: 'patient', body }, member, caregiver);
-  await setPinned(ctx, welcome, true);
+  await setPinned(ctx, editor, welcome, true);
   await write(
     caregiver,
     {
@@ -71,19 +88,23 @@ export async function addSamplePosts(real: Context, cast: SampleCast): Promise<v
     peer,
     manager,
   );
-  await write(caregiver, {
+  const papers = await write(caregiver, {
     kind: 'question',
     topic: 'welfare',
+    sharedBoard: true,
     badge: 'caregiver',
     title: '예시: 의료비 지원 서류는 어떻게 정리해 두세요?',
     body: '신청할 때마다 같은 서류를 다시 찾게 되네요. 정리하는 요령이 궁금해요.',
   });
+
+  await setMark(ctx, member, 'follow', papers, true);
 
   const asked = await write(
     member,
     {
       kind: 'question',
       topic: 'career',
+      sharedBoard: true,
       badge: 'patient',
       title: '예시: 정기 치료 일정, 회사에는 어떻게 말씀하셨나요?',
       body: '2주마다 반차를 써야 하는데, 병명을 어디까지 알려야 할지 고민이에요.',
@@ -112,4 +133,13 @@ export async function addSamplePosts(real: Context, cast: SampleCast): Promise<v
     manager,
   );
   await say(caregiver, calmer, { badge: 'caregiver', body: '예시: 좋은 소식이네요. 응원해요!' });
+
+  // One hidden post waits in the editors' queue.
+  hoursAgo = 6;
+  const targetId = await write(manager, {
+    kind: 'peer',
+    body: '예시: 신고 처리를 연습하기 위한 광고 글이에요. 지금 주문하면 하나 더!',
+  });
+  for (const reporter of [member, peer, caregiver])
+    await report(ctx, reporter, { targetType: 'post', targetId, reason: 'spam', note: null });
 }

@@ -15,12 +15,12 @@ test('the demo’s posts are marked as samples, and a member’s own are exporte
   const cast = Object.fromEntries(parts.map(([part, { viewer }]) => [part, viewer]));
   const held = {};
   for (const module of [postsModule, moderationModule]) {
-    await api.ctx.transaction(() => module.addSamples(api.ctx, cast));
+    await api.ctx.transaction(() => module.addSamples?.(api.ctx, cast));
     Object.assign(held, await module.exportAccount(api.ctx, member.id));
   }
 
   const { items } = await member.call(postRoutes.feed, { query: {} });
-  expect(items.filter(({ title, body }) => /^(예시|Sample):/.test(title ?? body))).toHaveLength(5);
+  expect(items.filter(({ title, body }) => /^(예시|Sample):/.test(title ?? body))).toHaveLength(6);
   expect((await editor.call(moderationRoutes.queue, { query: {} })).items).toHaveLength(1);
   const counts = Object.entries(held).map(([name, rows]) => [name, rows?.length]);
   expect(Object.fromEntries(counts)).toMatchObject({
@@ -28,5 +28,6 @@ test('the demo’s posts are marked as samples, and a member’s own are exporte
     comments: 1,
     cheers: 2,
     reports: 1,
+    followedPosts: 1,
   });
 });

@@ -1,40 +1,108 @@
-import type { Comment, OwnComment } from '@rare/core/contract/comments';
+// Reading comments, under any host.
+import type { Comment, OwnComment, ThreadQuery } from '@rare/core/contract/comments';
 import { errors } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { notBlocked } from '../moderation/blocks.service';
-import { mayOpenPost, readable } from './access.service';
-import { headlineOf } from './cards.service';
-import { comments, posts } from './posts.tables';
+import { isUnderReport } from '../moderation/reportable.service';
+import { asSent, attachmentsOf, rowOf, type Holder } from '../uploads/holders.service';
+import { isIntroduced, readable, shownTo, type CommentRow } from './access.service';
+import { allHosts, headlinesOver, under, type CommentHost } from './hosts.service';
+import { comments } from './posts.tables';
 
-const commentColumns = { ...getTableColumns(comments), nickname: nicknameOf(comments.authorId) };
+/** An editor also reads a reported comment in a place that is closed to them. */
+export function withinReach(ctx: Context, viewer: Viewer): SQL | undefined {
+  const opened = allHosts(ctx).map((host) =>
+    and(eq(comments.host, host.name), host.opensTo(viewer, comments.postId)),
+  );
+  return or(...opened, viewer.role === 'editor' ? isUnderReport(comments.id) : undefined);
+}
 
-export const commentVersions = versionsOver('body');
+export const commentPhotos: Holder = {
+  name: 'comment',
+  exists: rowOf(comments),
+  async mayOpen(ctx, viewer, id) {
+    const seen = and(eq(comments.id, id), readable(viewer, comments), withinReach(ctx, viewer));
+    return (await ctx.db.$count(comments, seen)) > 0;
+  },
+};
 
-export async function commentById(ctx: Context, id: string): Promise<Comment> {
-  const rows = await ctx.db.select(commentColumns).from(comments).where(eq(comments.id, id));
-  return commentVersions.stamp(found(rows));
+export const commentColumns = {
+  ...getTableColumns(comments),
+  nickname: nicknameOf(comments.authorId),
+  introduced: isIntroduced(comments.authorId),
+  attachments: attachmentsOf(commentPhotos, comments.id),
+};
+
+type Unversioned = Omit<Comment, 'version'>;
+
+export const commentVersions = versionsOver('body', 'attachments');
+
+export function withVersion<Row extends Unversioned>(row: Row): Row & { version: number } {
+  const { version } = commentVersions.stamp({ ...row, attachments: asSent(row.attachments) });
+  return { ...row, version };
+}
+
+export async function commentById(ctx: Context, id: string, where?: SQL): Promise<Comment> {
+  const matching = and(eq(comments.id, id), where);
+  return withVersion(found(await ctx.db.select(commentColumns).from(comments).where(matching)));
+}
+
+/** The comment that a body's `field` names, to reply to or to accept. */
+export async function visibleComment(
+  ctx: Context,
+  viewer: Viewer,
+  where: SQL | undefined,
+  field: string,
+): Promise<CommentRow> {
+  const shown = and(where, shownTo(viewer.id, comments));
+  const [comment] = await ctx.db.select().from(comments).where(shown);
+  if (!comment) throw errors.invalid_input({ [field]: 'comment_gone' });
+  return comment;
 }
 
 /** What stands in for a comment that the reader may not see, above its replies. */
-function placeholderOf(comment: Omit<Comment, 'version'>): Omit<Comment, 'version'> {
+function placeholderOf(comment: Unversioned): Unversioned {
   const status = comment.status === 'deleted' ? 'deleted' : 'hidden';
-  const nobody = { authorId: null, nickname: null, badge: null, byAuthor: false };
-  return { ...comment, ...nobody, body: '', editedAt: null, status };
+  const nobody = {
+    authorId: null,
+    nickname: null,
+    badge: null,
+    byAuthor: false,
+    introduced: false,
+  };
+  return { ...comment, ...nobody, body: '', attachments: [], editedAt: null, status };
+}
+
+/** One comment and all that follow it, under the first of its thread. */
+async function onwardsFrom(ctx: Context, here: SQL | undefined, id: string) {
+  const [first] = await ctx.db
+    .select()
+    .from(comments)
+    .where(and(here, eq(comments.id, id)));
+  if (!first) return undefined;
+  const { thread, seq, parentId } = comments;
+  return and(
+    gte(thread, first.thread),
+    or(gt(thread, first.thread), isNull(parentId), gte(seq, first.seq)),
+  );
 }
 
 export async function commentsOf(
   ctx: Context,
   viewer: Viewer,
+  host: CommentHost,
   postId: string,
-  query: PageQuery,
+  query: ThreadQuery,
 ): Promise<Page<Comment>> {
-  if (!(await mayOpenPost(ctx, viewer, postId))) throw errors.not_found();
+  const opens = host.opensTo(viewer, sql`${postId}::uuid`);
+  found((await ctx.db.execute(sql`select 1 where ${opens}`)).rows);
+  const here = under(host.name, postId);
   const paging = keyset([comments.thread, comments.seq], query, 'asc');
   const hasReplies = sql`${comments.parentId} is null and exists (
     select from ${comments} reply
@@ -44,12 +112,13 @@ export async function commentsOf(
     ctx.db
       .select({ ...commentColumns, shown: sql<boolean>`${readable(viewer, comments)}` })
       .from(comments),
-    eq(comments.postId, postId),
+    here,
+    query.from ? await onwardsFrom(ctx, here, query.from) : undefined,
     or(readable(viewer, comments), hasReplies),
   );
   const { items, nextCursor } = paging.page(rows, ({ thread, seq }) => [thread, seq]);
   const shown = items.map((row) => (row.shown ? row : placeholderOf(row)));
-  return { items: shown.map(commentVersions.stamp), nextCursor };
+  return { items: shown.map(withVersion), nextCursor };
 }
 
 export async function ownComments(
@@ -58,25 +127,18 @@ export async function ownComments(
   query: PageQuery,
 ): Promise<Page<OwnComment>> {
   const paging = keyset([comments.seq], query);
-  const { title, body, acceptedCommentId } = posts;
   const rows = await paging.rows(
-    ctx.db
-      .select({
-        ...commentColumns,
-        post: { body, title, acceptedCommentId },
-        postShown: sql<boolean>`${readable(viewer, posts)}`,
-      })
-      .from(comments)
-      .innerJoin(posts, eq(posts.id, comments.postId)),
+    ctx.db.select(commentColumns).from(comments),
     eq(comments.authorId, viewer.id),
     ne(comments.status, 'deleted'),
   );
   const { items, nextCursor } = paging.page(rows, ({ seq }) => [seq]);
+  const headlineOver = await headlinesOver(ctx, items, viewer);
   return {
-    items: items.map(({ post, postShown, ...comment }) => ({
-      ...commentVersions.stamp(comment),
-      postTitle: postShown ? headlineOf(post) : null,
-      accepted: post.acceptedCommentId === comment.id,
+    items: items.map((comment) => ({
+      ...withVersion(comment),
+      postTitle: headlineOver(comment),
+      accepted: comment.thread < 0 && comment.parentId === null,
     })),
     nextCursor,
   };

@@ -9,6 +9,7 @@ const INSIDERS: Role[] = ['owner', 'peer', 'manager'];
 export const AUDIENCES = {
   recordnote: ['owner'],
   unpostedshare: ['owner'],
+  unshownintro: ['owner'],
   surveyanswer: ['owner'],
   pushtoken: [],
   applicationtext: ['owner', 'manager'],

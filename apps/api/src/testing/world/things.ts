@@ -6,6 +6,7 @@ import { imageRoutes } from '@rare/core/contract/images';
 import { documentRoutes } from '@rare/core/contract/uploads';
 import { importRoutes } from '@rare/core/contract/imports';
 import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
+import { introductionRoutes } from '@rare/core/contract/introductions';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { newsRoutes } from '@rare/core/contract/news';
@@ -97,6 +98,10 @@ export async function communityThings(api: TestApi, people: People) {
   await owner.call(postRoutes.cheer, { ...at(peerPost), body: {} });
   await owner.call(postRoutes.bookmark, { ...at(peerPost), body: { bookmarked: true } });
 
+  await owner.call(postRoutes.follow, { ...at(peerPost), body: { following: true } });
+  await owner.call(introductionRoutes.save, { body: { body: 'unshownintro', shown: false } });
+  await peer.call(introductionRoutes.save, { body: { body: 'Hello', shown: true } });
+
   const troll = await signUp(api, 'troll');
   await owner.call(moderationRoutes.block, { ...at(troll.id), body: { blocked: true } });
   await troll.call(moderationRoutes.block, { ...at(owner.id), body: { blocked: true } });
@@ -108,6 +113,7 @@ export async function communityThings(api: TestApi, people: People) {
     ...{ image, hiddenImage, looseImage, loosePdf, post, hiddenPost, peerPost, answer, comment },
     share: await share('unpostedshare'),
     troll: troll.id,
+    introduced: peer.id,
   };
 }
 

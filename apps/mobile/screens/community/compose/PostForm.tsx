@@ -13,10 +13,11 @@ import { Banner } from '../../common/basics/Banner';
 import { Chips } from '../../common/forms/Chips';
 import { FormScreen } from '../../frames/FormScreen';
 import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
 import { ShareField } from '../../shares/ShareField';
 import { meantToPublish, useBadgeOptions, useObstacle } from '../writing';
 import { AttachmentsField } from '../../attachments/AttachmentsField';
-import type { PostValues } from './values';
+import { suitsSharedBoard, type PostValues } from './values';
 
 interface Props {
   form: Form<PostValues>;
@@ -69,6 +70,14 @@ export function PostForm({ form, title, submitLabel, placing, underTitle }: Prop
         value={topic}
         onChange={(chosen) => form.set({ topic: chosen === topic ? null : chosen })}
       />
+      {suitsSharedBoard(topic) && (
+        <Toggle
+          kind="checkbox"
+          label={t('toSharedBoard')}
+          caption={t('sharedBoardShows')}
+          {...form.field('sharedBoard')}
+        />
+      )}
       <AttachmentsField
         uploads={uploads}
         most={POST_LIMITS.images}

@@ -17,6 +17,7 @@ import { Chips, Segmented } from '../../common/forms/Chips';
 import { Field } from '../../common/forms/Field';
 import { Rows } from '../../common/basics/Row';
 import { PostRow } from '../PostCard';
+import { NEW_POST, newPostDraft } from './drafts';
 import { PostForm } from './PostForm';
 import { toPostInput, type PostValues } from './values';
 
@@ -45,18 +46,20 @@ export default function ComposeScreen(params: ComposeParams): ReactElement {
   const { title = '', newsId = null, shareId = null } = params;
   const feedId = params.diseaseId ?? own[0]?.id ?? '';
   const subject = newsId ?? shareId ?? title;
+  const sharedBoard = params.board === 'shared';
   const form = useForm<PostValues, typeof postInput>({
     schema: postInput,
-    draft: `new-post:${feedId}:${subject}`,
+    draft: newPostDraft(feedId, params),
     earlierDraft: {
-      name: `new-post:${subject}`,
+      name: NEW_POST + subject,
       read: (kept) => (!params.diseaseId || kept.diseaseId === feedId ? kept : undefined),
     },
     initialValues: {
       diseaseId: feedId,
       kind: params.kind === 'peer' && !title ? 'peer' : 'question',
       title: asTitle(title),
-      ...{ topic: null, body: '', badge: lastBadge(), photos: [], shareId, newsId },
+      topic: sharedBoard ? 'welfare' : null,
+      ...{ sharedBoard, body: '', badge: lastBadge(), photos: [], shareId, newsId },
     },
     toInput: toPostInput,
     async onSubmit(input, { badge }, { id }) {

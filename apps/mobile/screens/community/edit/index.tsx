@@ -32,6 +32,7 @@ function Editing({ post }: { post: PostDetail }): ReactElement {
       title: t('title'),
       body: t(`body.${post.kind}`),
       topic: [community('topic'), (topic) => (topic ? community(topic) : '')],
+      sharedBoard: t('toSharedBoard'),
       badge: [t('badge'), (badge) => badges.find(({ value }) => value === badge)?.label ?? ''],
       shareId: [shares('healthShare'), (id) => (id ? shares('healthShare') : '')],
       photos: [

@@ -7,7 +7,11 @@ import { communityText } from '../../../locales/community';
 import { Chip } from '../../common/forms/Chips';
 import { DiseaseSearch } from '../../catalogues/DiseasePicker';
 import { Inline, Section } from '../../common/basics/layout';
+import { Icon } from '../../common/basics/Icon';
+import { Row, Rows } from '../../common/basics/Row';
+import { Touch } from '../../common/basics/Touch';
 import { Sheet } from '../../common/overlays/Sheet';
+import { Eyebrow } from '../../frames/Header';
 
 interface Props {
   current?: DiseaseName;
@@ -32,28 +36,66 @@ export function DiseaseChips(props: Props & { diseases: DiseaseName[] }): ReactE
   );
 }
 
-/** Names the disease whose feed this is, and opens the member's own and then any other. */
-export function DiseaseSwitch({ current, onChoose }: Props): ReactElement {
+export function SharedBoardRow({ onPress }: { onPress(): void }): ReactElement {
+  const t = useText(communityText);
+  return (
+    <Rows>
+      <Row
+        icon="earth-asia"
+        title={t('sharedBoard')}
+        caption={t('sharedBoardIs')}
+        onPress={onPress}
+      />
+    </Rows>
+  );
+}
+
+/** It takes an eyebrow's room, and its target reaches over the title and the space above. */
+const EYEBROW = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 6,
+  paddingVertical: 14,
+  marginVertical: -14,
+  zIndex: 1,
+} as const;
+
+interface SwitchProps extends Props {
+  shared: boolean;
+  onShared(): void;
+}
+
+/** Names the feed, and opens the member's diseases, the shared board and then any other disease. */
+export function DiseaseSwitch({
+  shared,
+  current: disease,
+  onChoose,
+  onShared,
+}: SwitchProps): ReactElement {
   const t = useText(communityText);
   const formats = useFormats();
   const member = useMember();
   const [open, setOpen] = useState(false);
-  const name = current ? formats.disease(current) : t('disease');
+  const current = shared ? undefined : disease;
+  const name = current ? formats.disease(current) : t(shared ? 'sharedBoard' : 'disease');
+  const chooseShared = (): void => {
+    setOpen(false);
+    onShared();
+  };
   const choose = (id: string): void => {
     setOpen(false);
     onChoose(id);
   };
   return (
     <>
-      <Chip
-        opens
-        label={name}
-        spokenLabel={`${t('disease')}: ${name}`}
-        onPress={() => setOpen(true)}
-      />
+      <Touch label={`${t('disease')}: ${name}`} onPress={() => setOpen(true)} style={EYEBROW}>
+        <Eyebrow>{name}</Eyebrow>
+        <Icon name="chevron-down" size={11} tone="accent" />
+      </Touch>
       {open && (
         <Sheet title={t('disease')} onClose={() => setOpen(false)}>
           <DiseaseChips diseases={member?.diseases ?? []} current={current} onChoose={choose} />
+          <SharedBoardRow onPress={chooseShared} />
           <Section title={t('otherDiseases')}>
             <DiseaseSearch onPick={({ id }) => choose(id)} />
           </Section>

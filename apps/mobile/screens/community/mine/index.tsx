@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useOwnComments } from '../../../lib/queries/comments';
-import { useBookmarks, useOwnPosts } from '../../../lib/queries/posts';
+import { useBookmarks, useFollowedPosts, useOwnPosts } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
 import { go, goToTab, setParams } from '../../../navigation/go';
@@ -17,8 +17,13 @@ import { Menu } from '../../common/forms/Select';
 import { PostCard } from '../PostCard';
 import { useSuspensionNotice } from '../writing';
 
-const VIEWS = ['posts', 'answers', 'bookmarks'] as const;
-const ICONS = { posts: 'pen', answers: 'comment', bookmarks: 'bookmark' } as const;
+const VIEWS = ['posts', 'answers', 'bookmarks', 'followed'] as const;
+const ICONS = {
+  posts: 'pen',
+  answers: 'comment',
+  bookmarks: 'bookmark',
+  followed: 'bell',
+} as const;
 
 function Answer({ comment }: { comment: OwnComment }): ReactElement {
   const t = useText(communityText);
@@ -49,12 +54,14 @@ export default function MyActivityScreen(params: { view?: string }): ReactElemen
   const posts = useOwnPosts();
   const answers = useOwnComments();
   const bookmarks = useBookmarks();
+  const followed = useFollowedPosts();
   const frame = {
     title: t('mine'),
     actions: (
       <Menu
         label={t('more')}
         items={[
+          { title: t('myIntroduction'), icon: 'id-card', onPress: () => go('MyIntroduction') },
           { title: t('myShares'), icon: 'chart-line', onPress: () => go('MyShares') },
           { title: safety('blocked'), icon: 'ban', onPress: () => go('BlockedMembers') },
           { title: safety('guidelines'), icon: 'book-open', onPress: () => go('Guidelines') },
@@ -83,7 +90,7 @@ export default function MyActivityScreen(params: { view?: string }): ReactElemen
   ) : (
     <ListScreen
       {...frame}
-      query={view === 'posts' ? posts : bookmarks}
+      query={{ posts, bookmarks, followed }[view]}
       renderItem={(post) => <PostCard post={post} />}
     />
   );

@@ -19,15 +19,15 @@ interface Props {
   targetType: TargetType;
   writing: Writing & { version: number };
   onEdit(): void;
-  onDelete(): Promise<void>;
+  onDelete?(): Promise<void>;
   onBlocked?(): void;
   /** What only this kind of writing offers. */
-  extra: MenuItem | false;
+  extra?: (MenuItem | false)[];
 }
 
-/** What its author, another member or an editor can do with a post or comment. */
+/** What its author, another member or an editor can do with a post, comment or introduction. */
 export function Options(props: Props): ReactElement {
-  const { targetType, writing, onEdit, onDelete, onBlocked, extra } = props;
+  const { targetType, writing, onEdit, onDelete, onBlocked, extra = [] } = props;
   const t = useText(communityText);
   const safety = useText(moderationText);
   const common = useText(commonText);
@@ -42,17 +42,25 @@ export function Options(props: Props): ReactElement {
     onClose: () => setSheet(undefined),
   };
 
-  const remove = (): Promise<unknown> =>
-    askAndDelete({ title: t(`delete.${targetType}`), body: t('deleteBody') }, onDelete);
+  const warning = {
+    title: t(targetType === 'post' ? 'delete.post' : 'delete.comment'),
+    body: t('deleteBody'),
+  };
   const block = async (id: string): Promise<void> => {
     await setBlocked(id, true);
     onBlocked?.();
     toastWithUndo(safety('blockedOne', { name }), () => setBlocked(id, false));
   };
   const items: (MenuItem | false)[] = [
-    extra,
+    ...extra,
     own && writing.status === 'visible' && { title: common('edit'), icon: 'pen', onPress: onEdit },
-    own && { title: common('delete'), icon: 'trash', destructive: true, onPress: remove },
+    own &&
+      onDelete !== undefined && {
+        title: common('delete'),
+        icon: 'trash',
+        destructive: true,
+        onPress: () => askAndDelete(warning, onDelete),
+      },
     !own && { title: safety('report'), icon: 'flag', onPress: () => setSheet('report') },
     !own &&
       authorId !== null && {
@@ -79,7 +87,12 @@ export function Options(props: Props): ReactElement {
       <Menu label={t(`${targetType}Actions`)} items={items} />
       {sheet === 'report' && <ReportSheet {...sheetProps} />}
       {sheet === 'remove' && (
-        <RemoveSheet {...sheetProps} target={{ ...sheetProps.target, version: writing.version }} />
+        <RemoveSheet
+          {...sheetProps}
+          authorId={authorId}
+          name={name}
+          target={{ ...sheetProps.target, version: writing.version }}
+        />
       )}
       {sheet === 'suspend' && authorId && (
         <SuspendSheet memberId={authorId} name={name} onClose={sheetProps.onClose} />

@@ -1,36 +1,33 @@
+import { commentRoutes } from '@rare/core/contract/comments';
 import { hasCode } from '@rare/core/contract/errors';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
-import { useComments } from '../../../lib/queries/comments';
-import { listedPost, usePost } from '../../../lib/queries/posts';
+import { listedPost, useLivePost } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { goToTab } from '../../../navigation/go';
-import { Banner } from '../../common/basics/Banner';
-import { Button } from '../../common/basics/Button';
-import { ListScreen } from '../../frames/ListScreen';
-import { Screen } from '../../frames/Screen';
-import { Empty, Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
-import { useObstacle } from '../writing';
+import { Empty, Loaded } from '../../common/loading/states';
+import { Screen } from '../../frames/Screen';
+import { repliesTo } from '../Reactions';
+import { Thread } from '../thread/Thread';
 import { Article } from './Article';
-import { CommentCard } from './CommentCard';
-import { CommentForm, draftNameOf, type Intent } from './CommentForm';
 
-export default function PostScreen({ postId }: { postId: string }): ReactElement {
+interface Params {
+  postId: string;
+  commentId?: string;
+}
+
+export default function PostScreen({ postId, commentId }: Params): ReactElement {
   const t = useText(communityText);
-  const obstacle = useObstacle();
-  const query = usePost(postId);
-  const comments = useComments(postId);
-  const [intent, setIntent] = useState<Intent>();
+  const query = useLivePost(postId);
   const listed = hasCode(query.error, 'unreachable') ? listedPost(postId) : undefined;
   const post = query.data ?? listed;
-  const gone = hasCode(query.error, 'not_found', 'invalid_input');
 
   if (!post) {
     const action = { label: t('toCommunity'), onPress: () => goToTab('Community') };
     return (
       <Screen title={t('post')}>
-        {gone ? (
+        {hasCode(query.error, 'not_found', 'invalid_input') ? (
           <Empty icon="eye-slash" title={t('postGone')} action={action} />
         ) : (
           <Loaded query={query}>{() => null}</Loaded>
@@ -38,28 +35,19 @@ export default function PostScreen({ postId }: { postId: string }): ReactElement
       </Screen>
     );
   }
-
-  const footer = (): ReactNode => {
-    if (intent) {
-      const form = { ...intent, post, obstacle, onClose: () => setIntent(undefined) };
-      return <CommentForm key={draftNameOf(post, intent)} {...form} />;
-    }
-    if (post.status !== 'visible') return null;
-    if (obstacle) return <Banner kind="warning" message={obstacle} />;
-    return <Button icon="pen" label={t(`respond.${post.kind}`)} onPress={() => setIntent({})} />;
-  };
+  const count = repliesTo(post);
   return (
-    <ListScreen
+    <Thread
+      key={`${postId} ${commentId}`}
       title={t(`title.${post.kind}`)}
-      query={listed?.commentCount === 0 ? { ...comments, data: comments.data ?? [] } : comments}
-      renderItem={(comment) => <CommentCard post={post} comment={comment} onWrite={setIntent} />}
-      empty={{ icon: 'comment', title: t(`noReplies.${post.kind}`) }}
-      footer={footer()}
+      routes={commentRoutes}
+      id={postId}
+      open={post.status === 'visible'}
+      post={post}
+      commentId={commentId}
     >
       <Article post={post} />
-      {post.commentCount > 0 && (
-        <Text variant="section">{t(`count.${post.kind}`, { count: post.commentCount })}</Text>
-      )}
-    </ListScreen>
+      {count > 0 && <Text variant="section">{t(`count.${post.kind}`, { count })}</Text>}
+    </Thread>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReportCase } from '@rare/core/contract/moderation';
+import type { CaseWording, ReportCase } from '@rare/core/contract/moderation';
 import { excerpt } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
@@ -12,10 +12,26 @@ import { Card, Pill } from '../../common/basics/Card';
 import { LinkedText } from '../../common/basics/LinkedText';
 import { Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+import { ShareCard } from '../../shares/ShareCard';
 import { Byline, useNameOf } from '../Byline';
 import { PhotoGrid } from '../../attachments/Attachments';
 import { RemoveSheet } from '../safety/RemoveSheet';
 import { SuspendSheet } from '../safety/SuspendSheet';
+
+function Wording({ wording, label }: { wording: CaseWording; label?: string }): ReactElement {
+  const t = useText(moderationText);
+  const { title, body, images, imagesGone, share } = wording;
+  return (
+    <>
+      {label !== undefined && <Pill bare icon="clock-rotate-left" tone="warning" label={label} />}
+      {title !== null && <Text bold>{title}</Text>}
+      {body !== '' && <LinkedText>{body}</LinkedText>}
+      <PhotoGrid images={images} />
+      {imagesGone > 0 && <Text variant="caption">{t('photosGone', { count: imagesGone })}</Text>}
+      {share && <ShareCard share={share} />}
+    </>
+  );
+}
 
 export function CaseCard({ item }: { item: ReportCase }): ReactElement {
   const t = useText(moderationText);
@@ -23,6 +39,7 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
   const nameOf = useNameOf();
   const [sheet, setSheet] = useState<'remove' | 'suspend'>();
   const { targetType, status, title, parentBody, authorId, earlierRemovals, suspendedUntil } = item;
+  const { postId, later } = item;
   const target = { targetType, targetId: item.id, version: item.version };
   const close = (): void => setSheet(undefined);
   const keep = async (): Promise<void> => {
@@ -51,18 +68,25 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
       </Inline>
       <Card kind="tile">
         <Byline writing={item} note={history} />
-        {title !== null &&
-          (targetType === 'post' ? (
-            <Text bold>{title}</Text>
-          ) : (
-            <Text variant="caption">{t('under', { text: title })}</Text>
-          ))}
+        {title !== null && targetType === 'comment' && (
+          <Text variant="caption">{t('under', { text: title })}</Text>
+        )}
         {Boolean(parentBody) && (
           <Text variant="caption">{t('replyingTo', { text: excerpt(parentBody ?? '', 200) })}</Text>
         )}
-        {status !== 'deleted' && <LinkedText>{item.body}</LinkedText>}
-        <PhotoGrid images={item.images} />
+        <Wording
+          wording={{ ...item, title: targetType === 'post' ? title : null }}
+          label={later.length > 0 ? t('asReported') : undefined}
+        />
       </Card>
+      {later.map((wording, at) => (
+        <Card key={at} kind="tile">
+          <Wording
+            wording={wording}
+            label={t(wording.reported ? 'reportedAgain' : 'editedSince')}
+          />
+        </Card>
+      ))}
       <Inline wrap gap="md">
         {item.reasons.map(({ reason, count }) => (
           <Pill bare key={reason} icon="flag" tone="danger" label={`${t(reason)} ×${count}`} />
@@ -84,17 +108,26 @@ export function CaseCard({ item }: { item: ReportCase }): ReactElement {
       </Inline>
       {burst.count > 1 && <Button kind="outline" label={t('undoBurst', burst)} onPress={undoAll} />}
       <Inline wrap spread>
-        <Button
-          small
-          kind="plain"
-          label={t('openThread')}
-          onPress={() => go('Post', { postId: item.postId })}
-        />
+        {postId !== null && (
+          <Button
+            small
+            kind="plain"
+            label={t('openThread')}
+            onPress={() => go('Post', { postId })}
+          />
+        )}
         {authorId !== null && (
           <Button small kind="plain" label={t('suspend')} onPress={() => setSheet('suspend')} />
         )}
       </Inline>
-      {sheet === 'remove' && <RemoveSheet target={target} onClose={close} />}
+      {sheet === 'remove' && (
+        <RemoveSheet
+          target={target}
+          authorId={authorId}
+          name={nameOf(item.nickname)}
+          onClose={close}
+        />
+      )}
       {sheet === 'suspend' && authorId !== null && (
         <SuspendSheet memberId={authorId} name={nameOf(item.nickname)} onClose={close} />
       )}

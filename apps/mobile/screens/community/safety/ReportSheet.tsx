@@ -22,9 +22,9 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
     schema: reportInput,
     initialValues: { ...target, reason: null as ReportReason | null, note: '' },
     async onSubmit(input) {
-      await sendReport(input);
+      const isNew = await sendReport(input);
       onClose();
-      toast(t('reported'));
+      toast(t(isNew ? 'reported' : 'alreadyReported'));
     },
   });
   return (

@@ -1,7 +1,7 @@
-import { suspensionInput } from '@rare/core/contract/moderation';
+import { suspensionInput, type Suspension } from '@rare/core/contract/moderation';
 import type { ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
-import { useForm } from '../../../lib/forms/use-form';
+import { useForm, type FieldProps } from '../../../lib/forms/use-form';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useSuspensionOf, suspendMember } from '../../../lib/queries/moderation';
@@ -14,27 +14,19 @@ import { TextField } from '../../common/forms/TextField';
 
 const PERIODS = [1, 7, 30, 365];
 
-interface Props {
-  memberId: string;
-  name: string;
-  onClose(): void;
+export const USUAL_TERM = { days: 7, reason: '' };
+
+interface Fields {
+  current: Suspension | undefined;
+  days: FieldProps<number>;
+  reason: FieldProps<string>;
 }
 
-export function SuspendSheet({ memberId, name, onClose }: Props): ReactElement {
+export function SuspensionFields({ current, days, reason }: Fields): ReactElement {
   const t = useText(moderationText);
   const formats = useFormats();
-  const current = useSuspensionOf(memberId);
-  const form = useForm({
-    schema: suspensionInput,
-    initialValues: { days: 7, reason: '' },
-    async onSubmit(input) {
-      await suspendMember(memberId, { ...input, version: current?.version ?? 0 });
-      onClose();
-      toast(t('suspendedOne'));
-    },
-  });
   return (
-    <Sheet title={t('suspend')} onClose={onClose}>
+    <>
       {current && (
         <Banner
           kind="warning"
@@ -47,9 +39,34 @@ export function SuspendSheet({ memberId, name, onClose }: Props): ReactElement {
       <Chips
         label={t('period')}
         options={PERIODS.map((count) => ({ value: count, label: t('days', { count }) }))}
-        {...form.field('days')}
+        {...days}
       />
-      <TextField label={t('reason')} hint={t('reasonShown')} {...form.field('reason')} />
+      <TextField label={t('reason')} hint={t('reasonShown')} {...reason} />
+    </>
+  );
+}
+
+interface Props {
+  memberId: string;
+  name: string;
+  onClose(): void;
+}
+
+export function SuspendSheet({ memberId, name, onClose }: Props): ReactElement {
+  const t = useText(moderationText);
+  const current = useSuspensionOf(memberId);
+  const form = useForm({
+    schema: suspensionInput,
+    initialValues: USUAL_TERM,
+    async onSubmit(input) {
+      await suspendMember(memberId, { ...input, version: current?.version ?? 0 });
+      onClose();
+      toast(t('suspendedOne'));
+    },
+  });
+  return (
+    <Sheet title={t('suspend')} onClose={onClose}>
+      <SuspensionFields current={current} days={form.field('days')} reason={form.field('reason')} />
       <Submit form={form} submitLabel={t('suspendMember', { name })} />
     </Sheet>
   );

@@ -16,7 +16,15 @@ export const postOf = (overrides = {}) => ({
   ...{ diseaseId: FABRY.id, disease: FABRY, kind: 'question', topic: 'other' },
   ...{ title: 'Heat', body: 'How do you cope?', imageIds: [], images: [] },
   ...{ shareId: null, share: null, newsId: null, acceptedCommentId: null, version: 1 },
-  ...{ cheerCount: 0, commentCount: 0, pinned: false, cheered: false, bookmarked: false },
+  ...{
+    cheerCount: 0,
+    commentCount: 0,
+    answerCount: 0,
+    following: false,
+    pinned: false,
+    cheered: false,
+    bookmarked: false,
+  },
   ...overrides,
 });
 

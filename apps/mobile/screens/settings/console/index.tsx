@@ -5,6 +5,7 @@ import type { ListResult } from '../../../lib/queries/api-query';
 import { useWaitingRequests } from '../../../lib/queries/associations';
 import { useReportQueue } from '../../../lib/queries/moderation';
 import { useLeads } from '../../../lib/queries/news-desk';
+import { useUnansweredQuestions } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
 import { consoleText } from '../../../locales/console';
 import { go } from '../../../navigation/go';
@@ -20,6 +21,7 @@ const ICONS = {
   TrialDesk: 'flask',
   DiseaseDesk: 'dna',
   ReportQueue: 'flag',
+  UnansweredQuestions: 'circle-question',
   AssociationRequests: 'people-group',
   ModerationLog: 'list-check',
 } as const;
@@ -55,6 +57,7 @@ export default function ConsoleScreen(): ReactElement {
   const common = useText(commonText);
   const leads = useLeads('new');
   const reports = useReportQueue();
+  const unanswered = useUnansweredQuestions();
   const requests = useWaitingRequests();
   return (
     <Screen wide title={common('console')}>
@@ -63,6 +66,7 @@ export default function ConsoleScreen(): ReactElement {
           <Section title={t('community')}>
             <Rows>
               <Desk name="ReportQueue" queue={reports} />
+              <Desk name="UnansweredQuestions" queue={unanswered} />
               <Desk name="AssociationRequests" queue={requests} />
               <Desk name="ModerationLog" />
             </Rows>

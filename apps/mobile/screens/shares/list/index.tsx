@@ -1,9 +1,8 @@
 import type { OwnShare } from '@rare/core/contract/shares';
 import type { ReactElement } from 'react';
-import { confirm, toast } from '../../../lib/feedback';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { revokeShare, useMyShares } from '../../../lib/queries/shares';
+import { useMyShares } from '../../../lib/queries/shares';
 import { shareText } from '../../../locales/shares';
 import { go } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
@@ -11,17 +10,13 @@ import { Card } from '../../common/basics/Card';
 import { Inline } from '../../common/basics/layout';
 import { ListScreen } from '../../frames/ListScreen';
 import { Text } from '../../common/basics/Text';
+import { askAndRevoke } from '../revoking';
 import { ShareCard } from '../ShareCard';
 
 function MyShare({ share }: { share: OwnShare }): ReactElement {
   const t = useText(shareText);
   const formats = useFormats();
-  const revoke = async (): Promise<void> => {
-    const question = { title: t('revokeTitle'), body: t('revokeBody'), confirmLabel: t('revoke') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    await revokeShare(share.id);
-    toast(t('revoked'));
-  };
+  const revoke = (): Promise<void> => askAndRevoke(share.id);
   const writePost = (): void => go('Compose', { kind: 'peer', shareId: share.id });
   return (
     <Card>

@@ -1,7 +1,7 @@
 import { commentRoutes } from '@rare/core/contract/comments';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { FABRY, type TestApi, type TestMember } from '../../../testing/test-api';
 import { users } from '../../accounts/accounts.tables';
 import { notifications } from '../../notifications/notifications.tables';
@@ -48,7 +48,13 @@ export const several = (api: TestApi, count: number, overrides = {}) =>
   Promise.all(Array.from({ length: count }, () => api.member(overrides)));
 
 export const inbox = (api: TestApi, { id }: TestMember) =>
-  api.ctx.db.select().from(notifications).where(eq(notifications.userId, id));
+  api.ctx.db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, id), eq(notifications.hidden, false)));
+
+export const block = (by: TestMember, { id }, blocked = true) =>
+  by.call(moderationRoutes.block, { params: { id }, body: { blocked } });
 
 export const eraseAccount = ({ ctx }: TestApi, { id }: TestMember, erasePosts: boolean) =>
   ctx.transaction(async () => {

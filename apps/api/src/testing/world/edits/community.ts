@@ -16,6 +16,7 @@ export default ({ things: { post, peerPost, comment, troll, looseImage } }: Worl
       body: { body: 'Yes' },
       change,
     }),
+    edits('PUT /me/introduction', 'owner', { body: { body: 'Hello', shown: true }, change }),
     edits('POST /moderation/decisions', 'editor', {
       read: ['/moderation/queue', itemWith(peerPost)],
       body: { targetType: 'post', targetId: peerPost, action: 'restore' },
@@ -31,6 +32,7 @@ export default ({ things: { post, peerPost, comment, troll, looseImage } }: Worl
       SETS_A_STATE,
       'POST /posts/:id/cheer',
       'PUT /posts/:id/bookmark',
+      'PUT /posts/:id/follow',
       'PUT /posts/:id/accepted-answer',
       'PUT /posts/:id/pin',
       'POST /moderation/bursts/undo',

@@ -1,15 +1,19 @@
-import { commentInput, type Comment } from '@rare/core/contract/comments';
-import type { Post } from '@rare/core/contract/posts';
+import { commentInput, MAX_COMMENT_PHOTOS, type Comment } from '@rare/core/contract/comments';
+import type { PostKind } from '@rare/core/contract/posts';
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { lastBadge, rememberBadge } from '../../../lib/account/badge';
 import { toast } from '../../../lib/feedback';
 import { editing as editingOf } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { refetchComment, createComment, editComment } from '../../../lib/queries/comments';
+import { draftsOf, useUploads } from '../../../lib/images/use-uploads';
+import { createComment, editComment, refetchComment } from '../../../lib/queries/comments';
+import type { ThreadRoutes } from '../../../lib/queries/comments';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { composeText } from '../../../locales/compose';
+import { AttachmentsField } from '../../attachments/AttachmentsField';
 import { Button, IconButton } from '../../common/basics/Button';
 import { EditConflict } from '../../common/forms/EditConflict';
 import { FieldError } from '../../common/forms/Field';
@@ -20,6 +24,9 @@ import { TextField } from '../../common/forms/TextField';
 import { useNameOf } from '../Byline';
 import { meantToPublish, useBadgeOptions } from '../writing';
 
+/** Leaves Send in view above the keyboard. */
+const PHOTOS_HEIGHT = 150;
+
 /** With neither, an answer to the post itself. */
 export interface Intent {
   parent?: Comment;
@@ -27,23 +34,27 @@ export interface Intent {
 }
 
 /** Each answer, reply and edit has a draft of its own. */
-export function draftNameOf(post: Post, { parent, editing }: Intent): string {
-  return editing ? `comment:${editing.id}` : `reply:${(parent ?? post).id}`;
+export function draftNameOf(hostId: string, { parent, editing }: Intent): string {
+  return editing ? `comment:${editing.id}` : `reply:${parent?.id ?? hostId}`;
 }
 
 const valuesOf = (comment?: Comment) => ({
   body: comment?.body ?? '',
   badge: comment ? comment.badge : lastBadge(),
+  attachments: draftsOf(comment?.attachments ?? []),
 });
 
 interface Props extends Intent {
-  post: Post;
+  routes: ThreadRoutes;
+  hostId: string;
+  kind: PostKind;
   /** Why it cannot be sent just now. */
   obstacle?: string;
-  onClose(): void;
+  onClose(sentId?: string): void;
 }
 
-export function CommentForm({ post, parent, editing, obstacle, onClose }: Props): ReactElement {
+export function CommentForm(props: Props): ReactElement {
+  const { routes, hostId, kind, parent, editing, onClose } = props;
   const t = useText(communityText);
   const compose = useText(composeText);
   const common = useText(commonText);
@@ -51,32 +62,36 @@ export function CommentForm({ post, parent, editing, obstacle, onClose }: Props)
   const badges = useBadgeOptions();
   const [copy, setCopy] = useState(editing);
   const refetch = async (comment: Comment): Promise<Comment> => {
-    const current = await refetchComment(comment);
+    const current = await refetchComment(routes, comment);
     setCopy(current);
     return current;
   };
   const form = useForm({
     schema: commentInput,
-    draft: draftNameOf(post, { parent, editing }),
+    draft: draftNameOf(hostId, { parent, editing }),
     ...editingOf(copy, valuesOf, refetch, valuesOf()),
     // The badge of a comment cannot be edited.
     earlierDraft: editing && {
-      name: draftNameOf(post, { editing }),
+      name: draftNameOf(hostId, { editing }),
       read: ({ body }) => ({ body }),
     },
-    async onSubmit({ body, badge = null }, _values, { id, version }) {
-      if (editing) await editComment(editing.id, { body, version });
+    async onSubmit({ body, badge = null, attachments }, _values, { id, version }) {
+      if (editing) await editComment(editing.id, { body, attachments, version });
       else {
-        await createComment(post.id, { id, body, badge, parentId: parent?.id });
+        await createComment(routes, hostId, { id, body, badge, attachments, parentId: parent?.id });
         rememberBadge(badge);
       }
       toast(editing ? common('saved') : t('sent'));
-      onClose();
+      onClose(editing ? undefined : id);
     },
   });
-  const newLabel = parent
-    ? t('replyTo', { name: nameOf(parent.nickname) })
-    : t(`respond.${post.kind}`);
+  const { body, attachments } = form.values;
+  const uploads = useUploads(attachments, (files) => form.set({ attachments: files }));
+  const [attaching, setAttaching] = useState(false);
+  const showsPhotos = attaching || attachments.length > 0;
+  const obstacle = props.obstacle ?? uploads.obstacle;
+  const descriptions = attachments.map(({ description }) => description);
+  const newLabel = parent ? t('replyTo', { name: nameOf(parent.nickname) }) : t(`respond.${kind}`);
   const label = editing ? t('editComment') : newLabel;
   const problem = form.errorAt('parentId') ?? form.errorAt('body') ?? form.problem;
   return (
@@ -85,7 +100,15 @@ export function CommentForm({ post, parent, editing, obstacle, onClose }: Props)
         <Text bold grow numberOfLines={1}>
           {label}
         </Text>
-        <IconButton bare icon="xmark" label={common('close')} onPress={onClose} />
+        {!showsPhotos && (
+          <IconButton
+            bare
+            icon="image"
+            label={t('attachPhotos')}
+            onPress={() => setAttaching(true)}
+          />
+        )}
+        <IconButton bare icon="xmark" label={common('close')} onPress={() => onClose()} />
       </Inline>
       <TextField
         hideLabel
@@ -96,6 +119,15 @@ export function CommentForm({ post, parent, editing, obstacle, onClose }: Props)
         {...form.field('body')}
         error={problem}
       />
+      {showsPhotos && (
+        <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: PHOTOS_HEIGHT }}>
+          <AttachmentsField
+            uploads={uploads}
+            most={MAX_COMMENT_PHOTOS}
+            errorAt={(at) => form.errorAt(`attachments.${at}`)}
+          />
+        </ScrollView>
+      )}
       <FieldError error={obstacle} />
       {form.clashes.length > 0 ? (
         <EditConflict clashes={form.clashes} />
@@ -108,7 +140,7 @@ export function CommentForm({ post, parent, editing, obstacle, onClose }: Props)
             grow
             label={editing ? common('save') : t('send')}
             disabled={Boolean(obstacle)}
-            onPress={async () => (await meantToPublish(form.values.body)) && form.submit()}
+            onPress={async () => (await meantToPublish(body, ...descriptions)) && form.submit()}
           />
         </Inline>
       )}

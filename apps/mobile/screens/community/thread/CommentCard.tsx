@@ -6,6 +6,7 @@ import { useText } from '../../../lib/i18n/text';
 import { acceptAnswer, deleteComment } from '../../../lib/queries/comments';
 import { SPACE } from '../../../lib/theme/tokens';
 import { communityText } from '../../../locales/community';
+import { PhotoGrid } from '../../attachments/Attachments';
 import { Button } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
 import { LinkedText } from '../../common/basics/LinkedText';
@@ -14,19 +15,21 @@ import type { MenuItem } from '../../common/forms/Select';
 import { Text } from '../../common/basics/Text';
 import { Byline, useNameOf } from '../Byline';
 import type { Intent } from './CommentForm';
-import { Options } from './Options';
+import { Options } from '../post/Options';
 
 interface Props {
-  post: Post;
   comment: Comment;
+  post?: Post;
+  /** Whether this member may write in the thread. */
+  open: boolean;
   onWrite(intent: Intent): void;
 }
 
-export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
+export function CommentCard({ comment, post, open: threadOpen, onWrite }: Props): ReactElement {
   const t = useText(communityText);
   const member = useMember();
   const nameOf = useNameOf();
-  const { id, status, parentId } = comment;
+  const { id, postId, status, parentId } = comment;
   if (status !== 'visible' && comment.body === '') {
     return (
       <Card kind="tile">
@@ -35,15 +38,15 @@ export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
     );
   }
 
-  const open = post.status === 'visible' && status === 'visible';
-  const accepted = post.acceptedCommentId === id;
-  const asker = post.kind === 'question' && post.authorId === member?.id;
+  const open = threadOpen && status === 'visible';
+  const accepted = post?.acceptedCommentId === id;
+  const asker = post?.kind === 'question' && post.authorId === member?.id;
   const mayAccept = asker && !accepted && parentId === null && !comment.byAuthor;
   const unaccept: MenuItem | false = asker &&
     accepted && {
       title: t('unaccept'),
       icon: 'rotate-left',
-      onPress: () => acceptAnswer(post.id, null),
+      onPress: () => acceptAnswer(postId, null),
     };
   const layout = { gap: SPACE.xs, marginLeft: parentId ? SPACE.xl : 0 };
   return (
@@ -59,12 +62,13 @@ export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
           key={id}
           targetType="comment"
           writing={comment}
-          extra={unaccept}
+          extra={[unaccept]}
           onEdit={() => onWrite({ editing: comment })}
           onDelete={() => deleteComment(id)}
         />
       </Byline>
       <LinkedText>{comment.body}</LinkedText>
+      <PhotoGrid images={comment.attachments} />
       {open && (
         <Inline wrap gap="md">
           <Button
@@ -81,7 +85,7 @@ export function CommentCard({ post, comment, onWrite }: Props): ReactElement {
               kind="plain"
               icon="check"
               label={t('accept')}
-              onPress={() => acceptAnswer(post.id, id)}
+              onPress={() => acceptAnswer(postId, id)}
             />
           )}
         </Inline>
