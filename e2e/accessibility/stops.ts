@@ -31,7 +31,7 @@ const MORE: Record<Visitor, string[]> = {
 };
 
 /** A sheet or a refused form of each kind, and the button that leads to it. */
-const PRESSES: [path: string, button: RegExp][] = [
+const PRESSES: [path: string, button: RegExp, visitor?: Visitor][] = [
   ['/', /라미프릴/],
   ['/trials', /^(Disease|질환):/],
   ['/settings', /^(Sign out|로그아웃)$/],
@@ -40,6 +40,9 @@ const PRESSES: [path: string, button: RegExp][] = [
   ['/posts/:postId', /^(Write an answer|답변 쓰기)$/],
   ['/medications/:medicationId', /^(Refill|약 채우기)/],
   ['/medications/new', /^(Save|저장)$/],
+  ['/medications/new', /^(Add another medicine|같은 처방의 약 추가)$/],
+  ['/symptoms/log', /^(Treated with…|사용한 약)$/],
+  ['/', /^Start timer|시간 재기$/, 'caregiver'],
 ];
 
 /** A value from the demo for each path parameter, or for one screen's as `Screen.parameter`. */
@@ -126,6 +129,6 @@ export async function tourStops(server: Server) {
     ...Object.entries(SCREENS).map(([name, { path, access }]) =>
       stop(name, `/${path}`, visitorOf(name, access)),
     ),
-    ...PRESSES.map(([path, press]) => stop(`${path} ${press}`, path, 'member', press)),
+    ...PRESSES.map(([path, press, who = 'member']) => stop(`${path} ${press}`, path, who, press)),
   ];
 }

@@ -2,11 +2,20 @@ import { defineText } from '../lib/i18n/text';
 
 /** What notifications say. */
 export const remindersText = defineText('reminders', {
-  dose: { en: 'Time for the {{time}} dose', ko: '{{time}} 복약 시간이에요' },
-  snooze: { en: 'Snoozed: the {{time}} dose', ko: '다시 알림: {{time}} 복약' },
+  dose: {
+    en: 'Time for the {{time}} dose',
+    ko: '{{time}} 복약 시간이에요',
+    koGiven: '{{time}} 투여 시간이에요',
+  },
+  snooze: {
+    en: 'Snoozed: the {{time}} dose',
+    ko: '다시 알림: {{time}} 복약',
+    koGiven: '다시 알림: {{time}} 투여',
+  },
   followUp: {
     en: 'The {{time}} dose is not recorded on this device',
     ko: '{{time}} 복약이 이 기기에 기록되지 않았어요',
+    koGiven: '{{time}} 투여가 이 기기에 기록되지 않았어요',
   },
   medicines: {
     en: '{{count}} medicines. Open the app to see them.',
@@ -18,7 +27,7 @@ export const remindersText = defineText('reminders', {
   refill: { en: 'Time to get a refill', ko: '약을 더 받을 때예요' },
   runsOut: { en: '{{name}} runs out on {{day}}.', ko: '{{name}}: {{day}}에 떨어져요.' },
   littleLeft: { en: '{{name}}: {{left}} left.', ko: '{{name}}: {{left}} 남았어요.' },
-  aMedicine: { en: 'A medicine', ko: '복용 중인 약' },
+  aMedicine: { en: 'A medicine', ko: '등록한 약' },
   renewal: { en: 'A renewal is coming up', ko: '갱신할 때가 다가와요' },
   renewalEnds: { en: '{{name}} ends on {{day}}.', ko: '{{name}}: {{day}}에 끝나요.' },
   aRenewal: { en: 'The current term', ko: '적어 둔 기한' },
@@ -49,6 +58,8 @@ export const remindersText = defineText('reminders', {
 
   takenButton: { en: 'Taken', ko: '복용함' },
   allTakenButton: { en: 'All taken', ko: '모두 복용함' },
+  givenButton: { en: 'Taken', ko: '투여함' },
+  allGivenButton: { en: 'All taken', ko: '모두 투여함' },
   skipButton: { en: 'Skip', ko: '건너뜀' },
   skipAllButton: { en: 'Skip all', ko: '모두 건너뜀' },
   snoozeButton: { en: 'Snooze {{count}} min', ko: '{{count}}분 뒤 알림' },

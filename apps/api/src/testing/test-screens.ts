@@ -10,6 +10,7 @@ vi.mock('../../../mobile/lib/records/use-records', () => ({}));
 vi.mock('../../../mobile/lib/i18n/text', () => ({ defineText: () => ({}) }));
 vi.mock('../../../mobile/lib/storage/account-value', () => ({ accountValue: () => ({}) }));
 
+vi.mock('../../../mobile/lib/files/blob', () => import('../../../mobile/lib/files/blob.web'));
 vi.mock('../../../mobile/lib/account/this-device', () => ({
   thisDevice: () => ({ id: inHand.device.name, name: inHand.device.name }),
 }));

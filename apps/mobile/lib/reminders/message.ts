@@ -19,8 +19,8 @@ const message = z.object({
   title: z.string(),
   body: z.string(),
   link: z.string(),
-  /** Taken, Skip and Snooze for one dose or for all named, or Snooze alone. */
-  buttons: z.enum(['oneDose', 'allDoses', 'snoozeOnly']).optional(),
+  /** Taken, Skip and Snooze for one dose or for all named, or Snooze alone. `Given` is for injections. */
+  buttons: z.enum(['oneDose', 'allDoses', 'oneGiven', 'allGiven', 'snoozeOnly']).optional(),
   doses: z
     .array(z.object({ medicationId: z.string(), date: z.string(), slot: z.string() }))
     .optional(),

@@ -85,6 +85,17 @@ describe('scheduling', () => {
     expect(buttonsOf(first())[0]).toBe('복용함');
   });
 
+  test('an infusion’s reminder says 투여, and its instructions only where names are shown', async () => {
+    await startApp();
+    await addMedicine({ route: 'infusion', instructions: '실온에 30분 두기' });
+    setPreferences({ language: 'ko' });
+    await waitFor(() => expect(first().content.title).toBe('08:00 투여 시간이에요'));
+    expect(buttonsOf(first())[0]).toBe('투여함');
+    expect(JSON.stringify(first().content)).not.toContain('실온');
+    await change({ showNames: true });
+    expect(first().content.body).toBe('Ramipril 5 mg (실온에 30분 두기)');
+  });
+
   test('case 12: the phone drops nothing of 72 doses a day and a far visit', async () => {
     await startApp();
     await addVisit('2027-05-01 10:00');

@@ -33,6 +33,8 @@ export async function prepare(): Promise<void> {
   > = {
     oneDose: [button('taken', t('takenButton')), button('skipped', t('skipButton')), snooze],
     allDoses: [button('taken', t('allTakenButton')), button('skipped', t('skipAllButton')), snooze],
+    oneGiven: [button('taken', t('givenButton')), button('skipped', t('skipButton')), snooze],
+    allGiven: [button('taken', t('allGivenButton')), button('skipped', t('skipAllButton')), snooze],
     snoozeOnly: [snooze],
   };
   for (const [id, buttons] of Object.entries(categories)) {

@@ -1,5 +1,6 @@
 import type { Language } from '@rare/core/contract/fields';
 import { dayOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { DoseReminder, Reminder } from '@rare/core/rules/reminders/reminders';
 import { remindersText } from '../../locales/reminders';
 import { dotted, FORMATS } from '../i18n/format';
@@ -33,19 +34,27 @@ function linkOf(reminder: Reminder): string {
 /** An amount that will change is left out of a reminder that outlasts the change. */
 const namesOf = ({ doses, repeat }: DoseReminder): string =>
   doses
-    .map(({ name, doseText }) => (repeat?.same === 'medicines' ? name : `${name} ${doseText}`))
+    .map(({ name, doseText, instructions }) =>
+      [name, repeat?.same !== 'medicines' && doseText, instructions && `(${instructions})`]
+        .filter(Boolean)
+        .join(' '),
+    )
     .join(', ');
 
 const personOf = ({ personId }: Reminder, { people }: Reader): string | null =>
   (personId && people.get(personId)) || null;
 
 function wordDoses(reminder: DoseReminder, { language, showNames }: Reader): Words {
-  const t = remindersText.in(language);
   const { kind, doses, repeat, personId } = reminder;
+  const given = isGiven(...doses);
+  const t = remindersText.in(language, given);
   const date = dayOfDoses(reminder);
   const body = showNames ? namesOf(reminder) : t('medicines', { count: doses.length });
   const allNamed = showNames && body.length <= LONGEST_CLEAR_BODY;
-  const buttons = doses.length === 1 ? 'oneDose' : allNamed ? 'allDoses' : 'snoozeOnly';
+  const [one, all] = given
+    ? (['oneGiven', 'allGiven'] as const)
+    : (['oneDose', 'allDoses'] as const);
+  const buttons = doses.length === 1 ? one : allNamed ? all : 'snoozeOnly';
   return {
     channel: 'doses',
     title: t(kind, { time: FORMATS[language].time(doses[0].dueAt) }),

@@ -7,6 +7,7 @@ import { setActivePerson } from '../../lib/records/people';
 import type { Subject } from '../../lib/records/review';
 import { emergencyText } from '../../locales/emergency';
 import { measurementText } from '../../locales/measurements';
+import { csvText } from '../../locales/my-data';
 import { renewalText } from '../../locales/renewals';
 import { reviewText } from '../../locales/review';
 import { symptomText } from '../../locales/symptoms';
@@ -36,6 +37,10 @@ const symptom =
   (key: KeyOf<typeof symptomText>): Label =>
   (language) =>
     symptomText.in(language)(key);
+const column =
+  (key: KeyOf<typeof csvText>): Label =>
+  (language) =>
+    csvText.in(language)(key);
 const card =
   (key: KeyOf<typeof emergencyText>): Label =>
   (language) =>
@@ -61,6 +66,8 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
       leastGapMinutes: review('leastGapMinutes'),
       mostIn24Hours: review('mostIn24Hours'),
       mustNotMiss: review('mustNotMiss'),
+      route: column('route'),
+      instructions: column('instructions'),
     },
     open: ({ id }) => go('EditMedication', { medicationId: id }),
   },
@@ -76,7 +83,15 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
   },
   dose: {
     title: 'doseText',
-    labels: { state: review('state'), at: review('time'), reason: review('reason') },
+    labels: {
+      state: review('state'),
+      at: review('time'),
+      reason: review('reason'),
+      doseText: review('dose'),
+      lot: column('lot'),
+      site: column('site'),
+      note: column('note'),
+    },
     open: ({ time }) => go('Doses', { date: time }),
   },
   refill: {
@@ -99,7 +114,12 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
   },
   symptom: {
     title: 'name',
-    labels: { name: review('name'), hidden: symptom('hidden'), mergedInto: review('mergedInto') },
+    labels: {
+      name: review('name'),
+      hidden: symptom('hidden'),
+      timed: symptom('timed'),
+      mergedInto: review('mergedInto'),
+    },
     open: () => go('SymptomList'),
   },
   symptomEntry: {
@@ -108,7 +128,10 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
       symptomName: symptom('symptom'),
       severity: symptom('severity'),
       occurredAt: symptom('when'),
-      durationMin: symptom('duration'),
+      durationMin: column('minutes'),
+      durationSec: column('seconds'),
+      count: column('count'),
+      sites: column('sites'),
       note: symptom('note'),
       triggers: symptom('triggers'),
     },

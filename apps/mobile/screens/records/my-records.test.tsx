@@ -160,6 +160,43 @@ test('the CSV files say whose record it is, and keep text as text', async () => 
   expect(await exported('Visits (CSV)')).toMatch(/Elder,.*,Clinic,,yes/);
 });
 
+test('an episode and the dose that treated it are whole in the JSON and the CSV files', async () => {
+  await signIn();
+  const entryId = newId();
+  const start = regimenOf('2020-01-01', {
+    route: 'infusion',
+    instructions: 'Slowly',
+    endDate: '2020-01-01',
+  });
+  const regimen = logged(start, '2020-01-01 08:00');
+  const given = { lot: 'K44', site: 'Left arm', note: 'Stung', entryId };
+  Object.assign(regimen.logs[0], given, { doseText: '2 mg', planned: { doseText: '5 mg' } });
+  const episode = { durationMin: 1, durationSec: 30, count: 3, sites: ['Knee', 'Ankle'] };
+  const body = {
+    symptomId: newId(),
+    symptomName: 'Bleed',
+    severity: 4,
+    occurredAt: regimen.logs[0].at,
+  };
+  await saveRecords([
+    ...writesOf(regimen),
+    { kind: 'symptomEntry', id: entryId, body: { ...body, ...episode } },
+  ]);
+  show(<MyDataScreen />);
+  expect(await exported('Symptoms (CSV)')).toContain(
+    'Bleed,4,1,,,30,3,"Knee, Ankle",Ramipril 2 mg',
+  );
+  expect(await exported('Doses (CSV)')).toMatch(
+    /Ramipril,2 mg,.*,5 mg,K44,Left arm,Stung,Bleed 2020-01-01 08:00/,
+  );
+  expect(await exported('Medications (CSV)')).toContain('Infusion,Slowly');
+  expect(JSON.parse(await exported('Export my records (JSON)'))).toMatchObject({
+    medications: [{ route: 'infusion', instructions: 'Slowly' }],
+    doseLogs: [{ ...given, doseText: '2 mg', plannedDoseText: '5 mg' }],
+    symptomEntries: [episode],
+  });
+});
+
 test('Sync now sends what is waiting', async () => {
   await signIn();
   await saveRecords(history());

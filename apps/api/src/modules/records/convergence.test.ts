@@ -185,7 +185,7 @@ async function begin(device) {
     const [{ id: personId }] = await app.listRecords('person');
     await app.addVisit('visit', visitInput({ questions: [{ text: 'First', asked: false }] }));
     await app.saveEntry('entry', entryInput(personId, null));
-    const regimen = await app.addMedication(medicationInput({ personId }));
+    const [regimen] = await app.addMedications([medicationInput({ personId })]);
     const key = {
       medicationId: regimen.medication.id,
       date: '2027-01-06',

@@ -45,7 +45,7 @@ async function logSymptom(personId, symptomName, id = crypto.randomUUID()) {
 }
 
 test('a new dose survives another device’s count of stock and its move of the time', async () => {
-  await on(a, () => app.addMedication(medicationInput()));
+  await on(a, () => app.addMedications([medicationInput()]));
   await syncAll();
   await on(a, async () =>
     app.editMedication(await regimen(), medicationInput({ doseText: '2 mg' })),
@@ -191,7 +191,7 @@ test('an entry for a removed person is shown, and keeping it brings back only wh
 test.each([{ name: 'Tritace' }, { times: ['09:00'] }])(
   'a deleted medicine that was given %o elsewhere stays deleted, and is kept with its true history',
   async (change) => {
-    await on(a, () => app.addMedication(medicationInput()));
+    await on(a, () => app.addMedications([medicationInput()]));
     await on(a, async () =>
       app.editMedication(await regimen(), medicationInput({ doseText: '2 mg' })),
     );
@@ -213,7 +213,7 @@ test.each([{ name: 'Tritace' }, { times: ['09:00'] }])(
 test.each([false, true])(
   'a deletion leaves no text behind (finished after a review: %s)',
   async (edited) => {
-    await on(a, () => app.addMedication(medicationInput()));
+    await on(a, () => app.addMedications([medicationInput()]));
     await syncAll();
     await on(a, async () => app.deleteMedication((await only('medication')).id));
     const input = medicationInput({ hospitalName: 'Clinic' });

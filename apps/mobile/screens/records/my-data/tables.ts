@@ -1,10 +1,14 @@
 import type { Language } from '@rare/core/contract/fields';
+import { groupBy } from '@rare/core/rules/groups';
 import { toCsv } from '@rare/core/rules/text/csv';
 import { dayOf, timeOf } from '@rare/core/rules/local-time';
+import { isGiven } from '@rare/core/rules/medications/given';
 import type { RecordSections } from '@rare/core/rules/records/record-export';
+import { secondsOf } from '@rare/core/rules/symptoms/episodes';
 import { wordRhythm } from '../../../lib/i18n/rhythms';
 import type { KeyOf } from '../../../lib/i18n/text';
 import { commonText } from '../../../locales/common';
+import { medicationFormText } from '../../../locales/medication-form';
 import { csvText } from '../../../locales/my-data';
 
 export const TABLES = [
@@ -28,6 +32,8 @@ export function csvOf(table: Table, sections: RecordSections, language: Language
   const t = csvText.in(language);
   const names = new Map(sections.people.map(({ id, name }) => [id, name]));
   const medications = new Map(sections.medications.map((one) => [one.id, one]));
+  const entries = new Map(sections.symptomEntries.map((entry) => [entry.id, entry]));
+  const treatments = groupBy(sections.doseLogs, ({ entryId }) => entryId ?? '');
   const me = commonText.in(language)('me');
   const person = (owned?: { personId: string | null }): Cell =>
     owned && (owned.personId === null ? me : names.get(owned.personId));
@@ -44,12 +50,14 @@ export function csvOf(table: Table, sections: RecordSections, language: Language
         person,
         medicine: (one) => one.name,
         dose: (one) => one.doseText,
-        repeats: (one) => wordRhythm(one.rhythm, language),
+        repeats: (one) => wordRhythm(one.rhythm, language, isGiven(one)),
         times: (one) => one.times.join(', '),
         start: (one) => one.startDate,
         end: (one) => one.endDate,
         active: (one) => one.active,
         hospital: (one) => one.hospitalName,
+        route: ({ route }) => route && medicationFormText.in(language)(`route.${route}`),
+        instructions: (one) => one.instructions,
       });
     case 'doses':
       return print(sections.doseLogs, {
@@ -57,10 +65,19 @@ export function csvOf(table: Table, sections: RecordSections, language: Language
         medicine: (log) => medications.get(log.medicationId)?.name,
         dose: (log) => log.doseText,
         due: (log) => log.scheduledAt.slice(0, 16).replace('T', ' '),
-        state: (log) => t(log.state),
+        state: (log) =>
+          csvText.in(language, isGiven(medications.get(log.medicationId) ?? {}))(log.state),
         actedAt: (log) => local(log.actedAt),
         reason: (log) => log.reason,
         asNeeded: (log) => log.asNeeded,
+        doseDue: (log) => log.plannedDoseText,
+        lot: (log) => log.lot,
+        site: (log) => log.site,
+        note: (log) => log.note,
+        givenFor: ({ entryId }) => {
+          const entry = entries.get(entryId ?? '');
+          return entry && `${entry.symptomName} ${local(entry.occurredAt)}`;
+        },
       });
     case 'visits':
       return print(sections.visits, {
@@ -81,6 +98,14 @@ export function csvOf(table: Table, sections: RecordSections, language: Language
         minutes: (entry) => entry.durationMin,
         triggers: (entry) => entry.triggers.join(', '),
         note: (entry) => entry.note,
+        seconds: secondsOf,
+        count: (entry) => entry.count ?? 1,
+        sites: (entry) => entry.sites?.join(', '),
+        treatedWith: (entry) =>
+          treatments
+            .get(entry.id)
+            ?.map((log) => `${medications.get(log.medicationId)?.name ?? ''} ${log.doseText}`)
+            .join(', '),
       });
     case 'measurements':
       return print(sections.measurements, {
