@@ -1,5 +1,7 @@
-import { useEffect } from 'react';
+import { notifyManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useRecordsAccount } from '../lib/account/session';
+import { queryClient } from '../lib/queries/client';
 
 /** Work that runs for as long as an account is on this device. It returns the way to stop. */
 type Service = (accountId: string) => () => void;
@@ -44,19 +46,26 @@ function startWhenLoaded(load: () => Promise<() => () => void>): () => void {
   };
 }
 
+const cache = queryClient.getQueryCache();
+const onCacheChange = (listener: () => void): (() => void) =>
+  cache.subscribe(notifyManager.batchCalls(listener));
+const holdsCopies = (): boolean => cache.getAll().some(({ meta }) => meta?.persist);
+
 /** Nothing starts until the first screen is up, and has asked for its own code. */
 export function useAccountServices(onScreen: boolean): void {
   const accountId = useRecordsAccount();
+  // A first visit shows nothing of the server's, and is spared the socket's code.
+  const follows = useSyncExternalStore(onCacheChange, holdsCopies) || accountId !== undefined;
   useEffect(() => {
     if (!onScreen) return undefined;
     const stops = DEVICE_SERVICES.map(startWhenLoaded);
     return () => stops.forEach((stop) => stop());
   }, [onScreen]);
   useEffect(() => {
-    if (!onScreen) return undefined;
+    if (!onScreen || !follows) return undefined;
     const stops = VIEWER_SERVICES.map(startWhenLoaded);
     return () => stops.forEach((stop) => stop());
-  }, [onScreen, accountId]);
+  }, [onScreen, follows, accountId]);
   useEffect(() => {
     if (!onScreen || !accountId) return undefined;
     const stops = SERVICES.map((load) =>

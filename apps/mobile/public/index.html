@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. A list with none measures its rows as empty, and comes
+         back blank or at its top. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input {
         text-overflow: ellipsis;
       }

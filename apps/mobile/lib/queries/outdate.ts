@@ -72,5 +72,5 @@ export function dropCopiesOlderThan(notifiedAt: number, link: string): void {
   // Online, the two clocks need not be trusted to agree.
   const isOlder = (copy: Query): boolean => online || copy.state.dataUpdatedAt < notifiedAt;
   for (const copy of copies()) if (copy.queryHash.includes(id) && isOlder(copy)) copy.reset();
-  if (online) void outdate({ id });
+  void outdate({ id });
 }
