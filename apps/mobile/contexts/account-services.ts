@@ -11,6 +11,7 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('../lib/account/profile')).keepProfileFresh,
   async () => (await import('../lib/account/device-name')).keepDeviceNamed,
   async () => (await import('../lib/sync/service')).startSync,
+  async () => (await import('../lib/photos/queue')).startSendingPictures,
   async () => (await import('../lib/reminders/service')).startReminders,
 ];
 

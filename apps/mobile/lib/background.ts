@@ -48,10 +48,12 @@ defineTask(TOP_UP_TASK, async () => {
   await (await import('./reminders/refresh')).refreshReminders();
   await syncAndPlan();
   const { fetchArrivals } = await import('./notifications/arrivals');
-  return fetchArrivals().then(
+  const outcome = await fetchArrivals().then(
     () => Success,
     () => Failed,
   );
+  await (await import('./photos/queue')).sendPictures();
+  return outcome;
 });
 
 /** Where the system refuses, reminders are still planned whenever the app is opened. */

@@ -50,6 +50,7 @@ export const syncText = defineText('sync', {
   visit: { en: 'Visit', ko: '진료' },
   symptom: { en: 'Symptom', ko: '증상' },
   symptomEntry: { en: 'Symptom entry', ko: '증상 기록' },
+  photo: { en: 'Photo', ko: '사진' },
   measurement: { en: 'Measurement', ko: '측정값' },
   renewal: { en: 'Renewal', ko: '갱신 일정' },
   emergencyCard: { en: 'Emergency card', ko: '응급 카드' },

@@ -21,6 +21,7 @@ export function setUnerased(accountId: string, unerased: boolean): void {
  */
 export async function forgetAccount(accountId: string): Promise<void> {
   const { eraseRecords } = await import('../records/store');
+  const { erasePictures } = await import('../photos/files');
   const isLeaving = useSession.getState().profile?.id === accountId;
   if (isLeaving) setUnerased(accountId, true);
   const erased = eraseRecords(accountId);
@@ -28,7 +29,7 @@ export async function forgetAccount(accountId: string): Promise<void> {
   if (isLeaving) setSession(SIGNED_OUT);
   removeAccountValues(accountId);
   clearCachedFiles();
-  await erased.then(
+  await Promise.all([erased, erasePictures(accountId)]).then(
     () => setUnerased(accountId, false),
     () => undefined,
   );

@@ -10,13 +10,13 @@ export async function blobAt(uri: string): Promise<Blob> {
 /** Reads a file of any size a piece at a time. A `File`'s own `slice` loads all of it. */
 export async function readInChunks(
   content: Blob,
-  take: (chunk: Uint8Array) => void,
+  take: (chunk: Uint8Array) => void | Promise<void>,
 ): Promise<void> {
   if (!(content instanceof File)) return take(new Uint8Array(await content.arrayBuffer()));
   const handle = content.open(FileMode.ReadOnly);
   try {
     for (let chunk; (chunk = handle.readBytes(CHUNK_BYTES)).length > 0;) {
-      take(chunk);
+      await take(chunk);
       // Reading is synchronous, and the screen must go on drawing.
       await new Promise((resolve) => setTimeout(resolve));
     }

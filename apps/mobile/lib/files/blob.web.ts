@@ -6,8 +6,8 @@ export async function blobAt(uri: string): Promise<Blob> {
 
 export async function readInChunks(
   content: Blob,
-  take: (chunk: Uint8Array) => void,
+  take: (chunk: Uint8Array) => void | Promise<void>,
 ): Promise<void> {
   for (let from = 0; from < content.size; from += CHUNK_BYTES)
-    take(new Uint8Array(await content.slice(from, from + CHUNK_BYTES).arrayBuffer()));
+    await take(new Uint8Array(await content.slice(from, from + CHUNK_BYTES).arrayBuffer()));
 }

@@ -7,7 +7,7 @@ export const EXPORTS = 'Exports';
 export const PHOTOS = 'Photos';
 
 /** The pickers and the printer keep their copies under these names. */
-const FOLDERS = [EXPORTS, PHOTOS, 'DocumentPicker', 'ImagePicker', 'Print'];
+const FOLDERS = [EXPORTS, PHOTOS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 /** Removes every copy of a member's files from the cache folder. */
 export function clearCachedFiles(): void {

@@ -46,4 +46,7 @@ export const MIGRATIONS: string[] = [
      where kind = 'dose' and body is not null;
    create index records_by_entry on records (account, kind, body ->> 'entryId', at)
      where body ->> 'entryId' is not null;`,
+  `alter table records add column picture_settled integer not null default 0;
+   create index records_open_photos on records (account)
+     where kind = 'photo' and picture_settled = 0;`,
 ];

@@ -84,7 +84,7 @@ export async function deleteWithAllUnder(writer: Writer, id: string): Promise<vo
   const held = writer.get(id);
   if (!held) return;
   const isParent = PARENT_KINDS.includes(held.kind);
-  const under = isParent ? await idsUnder(writer.sql, writer.account, id) : [];
+  const under = isParent ? await idsUnder(writer.sql, writer.account, held) : [];
   if (under.length > 0) await writer.load(under);
   for (const record of [...under.map(writer.get), held])
     if (record?.body || record?.trace?.kept)
@@ -128,7 +128,7 @@ export async function undoRevisions(writer: Writer, revisions: Revision[]): Prom
     const next = undone(held, revision, writer.author);
     // Something written under a new parent since then still needs it.
     const removesParent = held.body && !next.body && PARENT_KINDS.includes(held.kind);
-    const under = removesParent ? await idsUnder(writer.sql, writer.account, held.id) : [];
+    const under = removesParent ? await idsUnder(writer.sql, writer.account, held) : [];
     if (under.every((id) => revisions.some((own) => own.id === id))) writer.put(next);
   }
 }

@@ -25,6 +25,12 @@ export function storedAccounts(): string[] {
   return [...new Set(owners)].filter((owner) => owner !== 'guest');
 }
 
+/** The text of all that is stored for an account, such as its drafts. */
+export function accountValuesText(accountId: string): string {
+  const keys = keyValue.keys().filter((key) => key.startsWith(accountKey(accountId, '')));
+  return keys.map((key) => keyValue.get(key)).join();
+}
+
 export function removeAccountValues(accountId: string): void {
   const prefix = accountKey(accountId, '');
   for (const key of keyValue.keys()) if (key.startsWith(prefix)) keyValue.remove(key);

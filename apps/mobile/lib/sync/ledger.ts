@@ -76,7 +76,9 @@ export async function markAnswered(
 }
 
 export async function markAllUnsent(sql: Sql, account: string): Promise<void> {
-  await sql.runAsync('update records set pending = 1 where account = ?', [account]);
+  await sql.runAsync('update records set pending = 1, picture_settled = 0 where account = ?', [
+    account,
+  ]);
 }
 
 /** Refused records count as unsent too. */

@@ -6,6 +6,7 @@ import { currentMember, currentRecordsAccount, useSession } from '../account/ses
 import { callAs } from '../api/call';
 import { onReconnect } from '../api/connection';
 import { onForeground } from '../clock';
+import { unsentPictures } from '../photos/ledger';
 import { onServerEvent } from '../realtime/rooms';
 import { recordsDatabase } from '../records/database';
 import { announceChange, onRecordsChanged } from '../records/store';
@@ -63,10 +64,12 @@ async function runOnce(): Promise<void> {
 /** Resolves after a whole sync that began after the call. A failure goes to `useSyncStatus`. */
 export const syncNow = sharedRuns(runOnce);
 
-/** How many writes of the account on this device the server lacks, refused ones included. */
+/** How many writes of the account on this device the server lacks, refused ones and pictures included. */
 export async function unsentCount(): Promise<number> {
   const account = currentRecordsAccount();
-  return account ? recordsDatabase.read((sql) => countUnsent(sql, account)) : 0;
+  if (!account) return 0;
+  const records = await recordsDatabase.read((sql) => countUnsent(sql, account));
+  return records + (await unsentPictures(account)).length;
 }
 
 function nextWaitMs(): number {

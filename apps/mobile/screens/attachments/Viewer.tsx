@@ -1,5 +1,5 @@
 import type { Image } from '@rare/core/contract/images';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../lib/i18n/text';
@@ -11,7 +11,7 @@ import { IconButton } from '../common/basics/Button';
 import { Inline } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 import { EVERY_ORIENTATION } from '../common/overlays/Sheet';
-import { Photo } from './Photo';
+import { Photo, type PhotoProps } from './Photo';
 
 const ZOOM = 2.5;
 
@@ -22,16 +22,28 @@ export interface DescribedPhoto extends Image {
 interface Props {
   photos: (DescribedPhoto & { label: string })[];
   first: number;
+  /** Draws one photo, where it is not an upload. */
+  Shown?: ComponentType<PhotoProps>;
+  /** A button for the photo on screen. */
+  action?(id: string): ReactElement;
   onClose(): void;
 }
 
 /** Buttons do everything, since a pinch or a swipe is hard with weak hands. */
-export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
+export function Viewer({
+  photos,
+  first,
+  Shown = Photo,
+  action,
+  onClose,
+}: Props): ReactElement | null {
   const t = useText(attachmentsText);
   const common = useText(commonText);
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const [at, setAt] = useState(first);
+  const [chosen, setAt] = useState(first);
+  // Another device may delete photos meanwhile.
+  const at = Math.min(chosen, photos.length - 1);
   const [zoomed, setZoomed] = useState(false);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const photo = photos[at];
@@ -73,6 +85,7 @@ export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
           <Text variant="section" grow aria-live="polite">
             {position}
           </Text>
+          {action?.(photo.id)}
           <IconButton
             icon="magnifying-glass-plus"
             label={t('zoom')}
@@ -84,7 +97,7 @@ export function Viewer({ photos, first, onClose }: Props): ReactElement | null {
         <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
           <ScrollView focusable={zoomed} maximumZoomScale={ZOOM}>
             <ScrollView horizontal focusable={zoomed}>
-              <Photo key={photo.id} id={photo.id} label={photo.label} size="full" style={frame} />
+              <Shown key={photo.id} id={photo.id} label={photo.label} size="full" style={frame} />
             </ScrollView>
           </ScrollView>
         </View>

@@ -2,6 +2,7 @@
 import type { Language } from '@rare/core/contract/fields';
 import { declarationOf, filingOf } from '@rare/core/contract/records/kinds';
 import type { RecordBody, RecordKind } from '@rare/core/contract/records/kinds';
+import type { PhotoParent } from '@rare/core/contract/records/photos';
 import type { KeyOf } from '../../lib/i18n/text';
 import { setActivePerson } from '../../lib/records/people';
 import type { Subject } from '../../lib/records/review';
@@ -22,7 +23,7 @@ interface KindView<Kind extends RecordKind> {
   /** The fields that are shown when two versions are compared. */
   labels: Partial<Record<keyof RecordBody<Kind>, Label>>;
   /** Goes to the screen on which it is corrected or deleted. */
-  open(record: { id: string; parentId: string; time: string }): void;
+  open(record: { id: string; parentId: string; time: string; body: Subject['body'] }): void;
 }
 
 const review =
@@ -154,6 +155,16 @@ const VIEWS: { [Kind in RecordKind]: KindView<Kind> } = {
     labels: { name: renewal('name'), endDate: renewal('endDate'), note: renewal('note') },
     open: ({ id }) => go('EditRenewal', { renewalId: id }),
   },
+  photo: {
+    title: null,
+    labels: { addedAt: review('time') },
+    open({ parentId: id, body }) {
+      const kind = body?.parentKind as PhotoParent | undefined;
+      if (kind === 'visit') go('Visit', { visitId: id });
+      else if (kind === 'medication') go('Medication', { medicationId: id });
+      else if (kind) openRecord({ kind, id, body: null });
+    },
+  },
   emergencyCard: {
     title: null,
     labels: {
@@ -184,5 +195,5 @@ export function labelsOf(kind: RecordKind, language: Language): Map<string, stri
 export function openRecord(record: Subject): void {
   const { parentId, time, personId } = filingOf(record);
   if (record.body && declarationOf(record.kind).person === 'own') setActivePerson(personId);
-  VIEWS[record.kind].open({ id: record.id, parentId: parentId ?? record.id, time: time ?? '' });
+  VIEWS[record.kind].open({ ...record, parentId: parentId ?? record.id, time: time ?? '' });
 }

@@ -4,9 +4,10 @@ import { exportAccount } from '../../lib/queries/settings';
 import { settingsText } from '../../locales/settings';
 import { Button } from '../common/basics/Button';
 
-/** The server makes the file, so this device's newest records are sent there first. */
+/** The server makes the file, so this device's newest records and photos are sent there first. */
 async function syncAndExport(): Promise<void> {
   await (await import('../../lib/sync/service')).syncNow();
+  await (await import('../../lib/photos/queue')).retryPictures();
   await exportAccount();
 }
 

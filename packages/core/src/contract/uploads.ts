@@ -4,7 +4,7 @@ import { id, idParams, optionalText, text } from './fields';
 import { defineRoute } from './route';
 
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
-const MAX_DESCRIPTION = 200;
+const MAX_DESCRIPTION = 300;
 const MAX_FILE_NAME = 255;
 
 export const documentErrors = defineErrors({

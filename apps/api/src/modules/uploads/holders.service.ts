@@ -34,15 +34,17 @@ export async function attach(
   { to, by, files, field = 'attachments' }: Attaching,
 ): Promise<Attachment[]> {
   const ids = files.map(({ id }) => id);
-  await release(ctx, and(heldBy(holder, [to]), notInArray(uploads.id, ids)));
-  const free = and(eq(uploads.ownerId, by), isNull(uploads.holder));
+  const own = eq(uploads.ownerId, by);
+  const held = and(heldBy(holder, [to]), holder.idsPerUploader ? own : undefined);
+  await release(ctx, and(held, notInArray(uploads.id, ids)));
+  const free = and(own, isNull(uploads.holder));
   const attached: Attachment[] = [];
   for (const [position, { id, description }] of files.entries()) {
     if (ids.indexOf(id) < position) continue;
     const [row] = await ctx.db
       .update(uploads)
       .set({ holder: holder.name, holderId: to, position, description })
-      .where(and(eq(uploads.id, id), or(free, heldBy(holder, [to]))))
+      .where(and(eq(uploads.id, id), or(free, held)))
       .returning();
     const refuse = (issue: string) => errors.invalid_input({ [`${field}.${position}`]: issue });
     if (!row) throw refuse('image_gone');
@@ -67,6 +69,19 @@ export function attachmentsOf(holder: Holder, id: PgColumn): SQL<Attachment[]> {
       'id', file.id, 'pdfName', file.pdf_name, 'bytes', file.bytes, 'width', file.width,
       'height', file.height, 'description', file.description) order by file.position), '[]')
     from uploads file where ${held})`;
+}
+
+/** The uploads that a member has attached to these things. */
+export function ownUploadsOf(
+  ctx: Context,
+  holder: Holder,
+  ownerId: string,
+  ids: string[],
+): Promise<{ id: string; holderId: string | null }[]> {
+  return ctx.db
+    .select({ id: uploads.id, holderId: uploads.holderId })
+    .from(uploads)
+    .where(and(heldBy(holder, ids), eq(uploads.ownerId, ownerId)));
 }
 
 /** Stored files in the form in which they are sent, for `requireRetry` and `isChange`. */

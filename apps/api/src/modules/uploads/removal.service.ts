@@ -35,9 +35,11 @@ export const removeFiles: Task<object> = {
 };
 
 export async function release(ctx: Context, which: SQL | undefined): Promise<void> {
+  // A file's name may be a patient's. An empty one still says that it is a PDF.
+  const nameless = { description: null, pdfName: sql`left(${uploads.pdfName}, 0)` };
   const released = await ctx.db
     .update(uploads)
-    .set({ ownerId: null, holder: null, holderId: null, description: null })
+    .set({ ownerId: null, holder: null, holderId: null, ...nameless })
     .where(which)
     .returning({ id: uploads.id });
   if (released.length > 0) await enqueue(ctx, removeFiles, {});
@@ -56,7 +58,7 @@ export function releaseUploadsOfMember(ctx: Context, userId: string): Promise<vo
 /** Releases the files of things that are gone. */
 export async function releaseOrphans(ctx: Context): Promise<void> {
   for (const { name, exists } of holdersOf(ctx)) {
-    const isThere = exists(sql`${uploads.holderId}`, sql`${uploads.ownerId}`);
+    const isThere = exists(sql`${uploads.holderId}`, sql`${uploads.ownerId}`, ctx);
     await release(ctx, and(eq(uploads.holder, name), not(isThere)));
   }
 }

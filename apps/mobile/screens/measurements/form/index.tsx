@@ -7,6 +7,7 @@ import { same } from '../../../lib/forms/edits';
 import { useForm } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
+import { savePhotos, type NewPhoto } from '../../../lib/photos/photos';
 import { addMeasurements, editMeasurement, useSeries } from '../../../lib/records/measurements';
 import type { LocalMeasurement } from '../../../lib/records/measurements';
 import { setActivePerson, useActivePersonId } from '../../../lib/records/people';
@@ -25,6 +26,7 @@ import { PersonChips } from '../../records/parts/PersonChips';
 import { RecordGate } from '../../records/parts/RecordGate';
 import { ReviewBanner } from '../../records/parts/ReviewBanner';
 import { WithHousehold } from '../../records/parts/WithHousehold';
+import { NewPhotosField, RecordPhotos } from '../../records/photos/RecordPhotos';
 import { blankResult, ResultFields, type TypedResult } from './ResultFields';
 
 interface FormProps {
@@ -62,6 +64,7 @@ function MeasurementForm({ edited, like }: FormProps): ReactElement {
     // Null is the moment of saving.
     at: edited ? toDayAndTime(edited.at) : null,
     note: edited?.note ?? '',
+    photos: [] as NewPhoto[],
   };
   const momentOf = (chosen: DayAndTime | null): string | null => {
     if (!chosen) return new Date().toISOString();
@@ -87,10 +90,11 @@ function MeasurementForm({ edited, like }: FormProps): ReactElement {
       results: withoutUnused(values.results),
       at: momentOf(values.at),
     }),
-    async onSubmit(input, _values, { id }) {
+    async onSubmit(input, { photos }, { id }) {
       const { results, ...shared } = input;
       if (edited) await editMeasurement(edited, { ...shared, ...results[0] });
       else await addMeasurements(id, input);
+      await savePhotos({ kind: 'measurement', id }, photos);
       savedAndGoBack(edited ? common('saved') : t('savedCount', { count: results.length }));
       setActivePerson(input.personId);
     },
@@ -138,6 +142,11 @@ function MeasurementForm({ edited, like }: FormProps): ReactElement {
         <TextField optional multiline label={t('note')} {...field('note')} />
       ) : (
         <Button kind="plain" label={t('more')} onPress={() => setShowsMore(true)} />
+      )}
+      {edited ? (
+        <RecordPhotos kind="measurement" id={edited.id} />
+      ) : (
+        <NewPhotosField kind="measurement" {...field('photos')} />
       )}
     </FormScreen>
   );

@@ -15,6 +15,7 @@ import { Screen } from '../../frames/Screen';
 import { AdherenceByRange } from '../../doses/AdherenceByRange';
 import { DoseSheet } from '../../doses/DoseSheet';
 import { useDoseWords } from '../../doses/use-dose-words';
+import { RecordPhotos } from '../../records/photos/RecordPhotos';
 import { ScheduleClash } from '../ScheduleClash';
 import { WithMedication, type MedicationProps } from '../WithMedication';
 import { History } from './History';
@@ -47,6 +48,7 @@ function Detail(props: MedicationProps): ReactElement {
         </Section>
       )}
       {inUse && <PlannedChanges {...props} />}
+      <RecordPhotos kind="medication" id={id} />
       <History regimen={regimen} today={today} />
       <Rows>
         {inUse && (

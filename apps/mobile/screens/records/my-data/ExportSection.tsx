@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { shareFile } from '../../../lib/files/share-file';
 import { useLanguage, useText } from '../../../lib/i18n/text';
+import { exportWithPictures } from '../../../lib/photos/transfer';
 import { loadRecordSections } from '../../../lib/records/transfer';
 import { useBehind, useFirstSync } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
+import { recordPhotoText } from '../../../locales/record-photos';
 import { Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
 import { Text } from '../../common/basics/Text';
@@ -14,6 +16,7 @@ import { csvOf, TABLES, type Table } from './tables';
 
 export function ExportSection(): ReactElement {
   const t = useText(myDataText);
+  const photos = useText(recordPhotoText);
   const language = useLanguage();
   const behind = useBehind();
   const isPartial = useFirstSync() !== undefined || behind;
@@ -28,9 +31,14 @@ export function ExportSection(): ReactElement {
     const now = new Date();
     const sections = await loadRecordSections(now);
     const name = `${table ?? 'records'}-${dayOf(now)}`;
+    let leftOut = 0;
     if (table) await shareFile(`${name}.csv`, 'text/csv', csvOf(table, sections, language));
-    else await shareFile(`${name}.json`, 'application/json', exportFile(sections, now));
-    toast(t(isPartial ? 'exportedPart' : 'exported'));
+    else {
+      const file = exportWithPictures(exportFile(sections, now), sections.records, () => leftOut++);
+      await shareFile(`${name}.json`, 'application/json', file);
+    }
+    if (leftOut > 0) toast(photos('exportedWithout', { count: leftOut }));
+    else toast(t(isPartial ? 'exportedPart' : 'exported'));
   };
 
   return (

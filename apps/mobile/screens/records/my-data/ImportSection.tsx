@@ -3,12 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { pickFile } from '../../../lib/files/pick-file';
 import { useWordIssue, wordError } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
+import { importPictures } from '../../../lib/photos/transfer';
 import { bringBack, importRecords, type ImportOutcome } from '../../../lib/records/transfer';
 import { myDataText } from '../../../locales/my-data';
+import { recordPhotoText } from '../../../locales/record-photos';
 import { Banner } from '../../common/basics/Banner';
 import { Button } from '../../common/basics/Button';
 import { Column, Section } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+
+type Imported = ImportOutcome & { file: Blob; picturesWhole: boolean };
 
 function Refusal({ error }: { error: unknown }): ReactElement {
   const wordIssue = useWordIssue();
@@ -24,20 +28,23 @@ function Refusal({ error }: { error: unknown }): ReactElement {
 
 export function ImportSection(): ReactElement {
   const t = useText(myDataText);
-  const [{ outcome, error }, show] = useState<{ outcome?: ImportOutcome; error?: unknown }>({});
+  const photos = useText(recordPhotoText);
+  const [{ outcome, error }, show] = useState<{ outcome?: Imported; error?: unknown }>({});
 
+  const addPictures = async (result: ImportOutcome, file: Blob): Promise<void> =>
+    show({ outcome: { ...result, file, picturesWhole: await importPictures(file) } });
   const choose = async (): Promise<void> => {
     const file = await pickFile();
     if (!file) return;
     show({});
     await importRecords(file.content).then(
-      (result) => show({ outcome: result }),
+      (result) => addPictures(result, file.content),
       (reason: unknown) => show({ error: reason }),
     );
   };
-  const restoreDeleted = async ({ restored, kept, deleted }: ImportOutcome): Promise<void> => {
+  const restoreDeleted = async ({ restored, kept, deleted, file }: Imported): Promise<void> => {
     await bringBack(deleted);
-    show({ outcome: { restored: restored + deleted.length, kept, deleted: [] } });
+    await addPictures({ restored: restored + deleted.length, kept, deleted: [] }, file);
   };
 
   return (
@@ -50,6 +57,9 @@ export function ImportSection(): ReactElement {
             icon="circle-check"
             message={t('imported', { restored: outcome.restored, kept: outcome.kept })}
           />
+        )}
+        {outcome?.picturesWhole === false && (
+          <Banner kind="warning" message={photos('notImported')} />
         )}
         {outcome && outcome.deleted.length > 0 && (
           <Banner

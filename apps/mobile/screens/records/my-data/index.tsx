@@ -3,6 +3,7 @@ import { useMember } from '../../../lib/account/session';
 import { useNow } from '../../../lib/clock';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
+import { retryPictures } from '../../../lib/photos/queue';
 import { syncNow, useSyncStatus } from '../../../lib/sync/service';
 import { useBehind, useUnsentCount } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
@@ -20,6 +21,7 @@ async function syncOrSayWhy(): Promise<void> {
   await syncNow();
   const { problem } = useSyncStatus.getState();
   if (problem) throw problem;
+  void retryPictures();
 }
 
 function SyncStatus(): ReactElement | null {

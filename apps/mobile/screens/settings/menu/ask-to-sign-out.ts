@@ -4,6 +4,9 @@ import type { KeyOf, Translate } from '../../../lib/i18n/text';
 import type { settingsText } from '../../../locales/settings';
 import { goToTab } from '../../../navigation/go';
 
+/** Pictures can take minutes, and the member is waiting. What is left goes on being sent. */
+const PICTURES_WAIT_MS = 5000;
+
 /** Syncs, warns of anything that is still unsent, and signs out if the member agrees. */
 export async function askToSignOut(
   accountId: string,
@@ -11,6 +14,11 @@ export async function askToSignOut(
 ): Promise<void> {
   const { syncNow, unsentCount } = await import('../../../lib/sync/service');
   await syncNow().catch(() => undefined);
+  const { sendPictures } = await import('../../../lib/photos/queue');
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const waited = new Promise((resolve) => (timer = setTimeout(resolve, PICTURES_WAIT_MS)));
+  await Promise.race([sendPictures(), waited]);
+  clearTimeout(timer);
   const count = await unsentCount();
   const agreed = await confirm({
     title: t('signOutQuestion'),

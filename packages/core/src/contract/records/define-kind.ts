@@ -24,7 +24,7 @@ export interface KindDeclaration<Body = z.ZodType, Field extends string = string
   /** `byAge` for a kind that piles up: a new device fetches its recent records first. */
   arrives: 'first' | 'byAge';
   /** The record that it is written under, and is deleted with. */
-  parent: { kind: string; field: Field } | null;
+  parent: { kinds: readonly string[]; field: Field } | null;
   /** Whose it is: by its own `personId`, its parent's, or because it is the person. */
   person: 'own' | 'parent' | 'self';
   merge: MergeRules<Field>;

@@ -4,6 +4,7 @@ import { emergencyCardKind } from './emergency';
 import { measurementKind } from './measurements';
 import { medicationKinds } from './medication-kinds';
 import { personKind } from './people';
+import { photoKind } from './photos';
 import { renewalKind } from './renewals';
 import { symptomEntryKind, symptomKind } from './symptoms';
 import { visitKind } from './visits';
@@ -20,6 +21,7 @@ const KINDS = {
   symptom: symptomKind,
   symptomEntry: symptomEntryKind,
   emergencyCard: emergencyCardKind,
+  photo: photoKind,
   measurement: measurementKind,
   renewal: renewalKind,
 };

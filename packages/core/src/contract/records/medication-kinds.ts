@@ -3,7 +3,7 @@ import { doseLog, medication, refill, schedule } from './medications';
 import { scheduleChange } from './schedule-changes';
 
 const OF_A_MEDICATION = {
-  parent: { kind: 'medication', field: 'medicationId' },
+  parent: { kinds: ['medication'], field: 'medicationId' },
   person: 'parent',
   merge: { together: 'all' },
   exportAs: null,

@@ -68,7 +68,7 @@ export const symptomEntryKind = defineKind({
   body: symptomEntry,
   time: 'occurredAt',
   arrives: 'byAge',
-  parent: { kind: 'symptom', field: 'symptomId' },
+  parent: { kinds: ['symptom'], field: 'symptomId' },
   person: 'own',
   merge: {
     together: [

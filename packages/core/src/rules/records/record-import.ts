@@ -6,7 +6,7 @@ import { cutJson } from './json-pieces';
 import { EXPORT_NAME, EXPORT_VERSION } from './record-export';
 
 /** Of one record in a file. A push takes 4 MB, and an editor may have indented or decomposed it. */
-const MAX_PIECE_BYTES = 16 * 1024 * 1024;
+export const MAX_PIECE_BYTES = 16 * 1024 * 1024;
 
 /** The rest of a file, such as its photos, is passed over, so the file may have any size. */
 const MEMBERS_READ = ['format', 'version', 'recordFormat', 'records'];
