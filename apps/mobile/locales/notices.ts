@@ -22,6 +22,14 @@ export const noticesText = defineText('notices', {
   },
   publish: { en: 'Publish and notify members', ko: '올리고 회원에게 알리기' },
   published: { en: 'Published', ko: '공지를 올렸어요' },
+  commentsSeenBy: {
+    en: 'Members of the association see the comments, with each writer’s nickname. Editors see any that is reported.',
+    ko: '댓글은 닉네임과 함께 환우회 회원에게 보여요. 신고된 댓글은 편집자도 확인해요.',
+  },
+  commentsClosed: {
+    en: 'Comments are for the association’s members.',
+    ko: '댓글은 환우회 회원만 보고 쓸 수 있어요.',
+  },
   edited: { en: 'edited {{date}}', ko: '{{date}} 수정' },
   deleteTitle: { en: 'Delete this notice?', ko: '공지를 삭제할까요?' },
   deleteBody: {

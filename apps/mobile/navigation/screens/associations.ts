@@ -46,7 +46,7 @@ export const associationsScreens = {
     access: 'editor',
     load: () => import('../../screens/associations/requests'),
   }),
-  Notice: screen<{ noticeId: string }>({
+  Notice: screen<{ noticeId: string; commentId?: string }>({
     path: 'notices/:noticeId',
     access: 'public',
     load: () => import('../../screens/associations/notice'),

@@ -3,7 +3,7 @@ import { associationErrors, associationRoutes } from '@rare/core/contract/associ
 import { errors } from '@rare/core/contract/errors';
 import { invitationRoutes, joiningErrors, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipErrors, membershipRoutes } from '@rare/core/contract/memberships';
-import { noticeRoutes } from '@rare/core/contract/notices';
+import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { draftKeyOf } from '../../lib/forms/drafts';
@@ -63,6 +63,7 @@ const REQUEST = {
 const cached = () => JSON.stringify(queryClient.getQueriesData({}));
 
 beforeEach(async () => void (await signIn()));
+beforeEach(() => void answer(noticeCommentRoutes.list, pageOf()));
 
 test('the tab puts my diseases first, searches all, and offers a declined request again', async () => {
   const lists = {

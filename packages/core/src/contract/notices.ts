@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { host } from './associations';
+import { comment, commentInput, threadQuery } from './comments';
 import { defineErrors } from './errors';
 import { basedOnVersion, done, id, idParams, text } from './fields';
 import { pageOf, pageQuery } from './page';
@@ -126,5 +127,31 @@ export const noticeRoutes = {
     params: idParams,
     response: done,
     outdates: ['notices'],
+  }),
+};
+
+/** Editing, deleting and reporting one go by the community's routes. */
+export const noticeCommentRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/notices/:id/comments',
+    access: 'member',
+    summary: 'A notice’s comments by thread, for the association’s members',
+    params: idParams,
+    query: threadQuery,
+    response: pageOf(comment),
+    shows: ['posts', 'notices'],
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/notices/:id/comments',
+    access: 'member',
+    summary: 'Comment on a notice, or reply to a comment, as a member of its association',
+    params: idParams,
+    body: commentInput,
+    response: comment,
+    status: 201,
+    rateLimit: { requests: 30, seconds: 600 },
+    outdates: ['posts:id', 'my posts'],
   }),
 };

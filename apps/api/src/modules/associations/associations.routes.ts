@@ -1,13 +1,16 @@
 import { associationRequestRoutes, associationRoutes } from '@rare/core/contract/associations';
 import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
-import { noticeRoutes } from '@rare/core/contract/notices';
+import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
 import { handle, type Module } from '../../module';
+import { createComment } from '../posts/comments.service';
+import { commentsOf } from '../posts/threads.service';
 import { associationRoom } from './access.service';
 import * as associations from './associations.service';
 import * as invitations from './invitations.service';
 import * as joining from './joining.service';
 import * as memberships from './memberships.service';
+import { noticeHost } from './notice-comments.service';
 import * as notices from './notices.service';
 import * as requests from './requests.service';
 import { addSampleAssociations } from './samples.service';
@@ -115,10 +118,18 @@ export const associationsModule: Module = {
     handle(noticeRoutes.withdrawSupport, (ctx, { viewer, params }) =>
       notices.withdrawSupport(ctx, viewer, params.id),
     ),
+
+    handle(noticeCommentRoutes.list, (ctx, { viewer, params, query }) =>
+      commentsOf(ctx, viewer, noticeHost, params.id, query),
+    ),
+    handle(noticeCommentRoutes.create, (ctx, { viewer, params, body }) =>
+      createComment(ctx, viewer, noticeHost, params.id, body),
+    ),
   ],
   prepare: associations.associationSearch.prepare,
   tasks: [associations.associationSearch, notices.noticeBroadcast],
   rooms: { association: associationRoom },
+  commentHosts: [noticeHost],
   holders: [notices.noticeFiles],
   addSamples: addSampleAssociations,
   exportAccount: async (ctx, userId) => ({

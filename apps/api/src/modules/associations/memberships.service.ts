@@ -71,11 +71,11 @@ export async function addMembers(
   userIds: string[],
   role: 'member' | 'manager',
 ): Promise<void> {
-  const joinedAt = isoNow(ctx);
-  for (const userId of userIds) {
-    await ctx.db.insert(memberships).values({ associationId, userId, role, joinedAt });
-    await tellDevices(ctx, { userId, associationId }, 'join');
-  }
+  await ctx.db.execute(sql`
+    insert into ${memberships} (association_id, user_id, role, joined_at)
+    select ${associationId}::uuid, unnest(${sql.param(userIds)}::uuid[]), ${role}::text,
+      ${isoNow(ctx)}::timestamptz`);
+  for (const userId of userIds) await tellDevices(ctx, { userId, associationId }, 'join');
   await countMembers(ctx, associationId, userIds.length);
 }
 

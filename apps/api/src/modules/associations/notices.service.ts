@@ -11,6 +11,7 @@ import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { holds, requireRetry, versionsOver } from '../../db/versions';
 import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
+import { deleteCommentsUnder } from '../posts/comments.service';
 import { asSent, attach, attachmentsOf, releaseAttachments } from '../uploads/holders.service';
 import { rowOf, type Holder } from '../uploads/holders.service';
 import {
@@ -22,6 +23,7 @@ import {
 } from './access.service';
 import { memberships, notices, noticeSupports } from './associations.tables';
 import { defineMemberBroadcast } from './broadcast.service';
+import { noticeHost } from './notice-comments.service';
 
 export const noticeBroadcast = defineMemberBroadcast('notify-of-notice', notices);
 
@@ -159,6 +161,7 @@ export function removeNotice(ctx: Context, viewer: Viewer, id: string): Promise<
     const { associationId } = await noticeRow(ctx, id);
     await requireManager(ctx, viewer, associationId);
     await ctx.db.delete(notices).where(eq(notices.id, id));
+    await deleteCommentsUnder(ctx, noticeHost, [id]);
     await releaseAttachments(ctx, noticeFiles, [id]);
     await withdrawFromAll(ctx, 'notice', [id]);
     announceChange(ctx, associationId);

@@ -1,10 +1,14 @@
 import { associationRoutes } from '@rare/core/contract/associations';
 import { membershipRoutes } from '@rare/core/contract/memberships';
-import { noticeRoutes as routes } from '@rare/core/contract/notices';
+import { moderationRoutes } from '@rare/core/contract/moderation';
+import { noticeCommentRoutes, noticeRoutes as routes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
+import { documentRoutes } from '@rare/core/contract/uploads';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { at, scenesOn } from '../../testing/association-scenes';
 import { refusal, startTestApi } from '../../testing/test-api';
+import { PDF } from '../../testing/world/inputs';
 
 const api = await startTestApi();
 const scenes = scenesOn(api);
@@ -116,4 +120,57 @@ test('a former member takes back their support, in that association only', async
   await Promise.all([1, 2].map(() => member.call(routes.withdrawSupport, at(id))));
   expect([await count(), await supported()]).toEqual([1, 0]);
   expect((await member.call(routes.get, at(theirs.id))).supported).toBe(true);
+});
+
+test('a notice’s files outlast an edit that leaves them out and their uploader, but not the notice', async () => {
+  const { manager, member, membershipOf, publish } = await setUp();
+  const file = await manager.call(documentRoutes.upload, { file: PDF, query: { name: '일정표' } });
+  const { id } = await publish('Meeting', { attachments: [{ id: file.id }] });
+  await manager.call(membershipRoutes.change, {
+    params: await membershipOf(member),
+    body: { role: 'manager' },
+  });
+  await scenes.deleteAccount(manager);
+  const edited = await member.call(routes.edit, {
+    ...at(id),
+    body: { title: 'Moved', body: 'Text' },
+  });
+  expect(edited.attachments).toMatchObject([{ pdfName: '일정표.pdf' }]);
+  expect((await member.call(documentRoutes.read, at(file.id))).ok).toBe(true);
+  await member.call(routes.remove, at(id));
+  expect((await refusal(member.call(documentRoutes.read, at(file.id)))).status).toBe(404);
+});
+
+test('comments are answered, blocked and reported as in the community, and go with their notice', async () => {
+  const { id: associationId, manager, editor, member, publish } = await setUp();
+  const { id } = await publish('Closed title');
+  const say = (who, body) => who.call(noticeCommentRoutes.create, { ...at(id), body });
+  const readBy = async (who) =>
+    (await who.call(noticeCommentRoutes.list, { ...at(id), query: {} })).items.map(
+      ({ body }) => body,
+    );
+  const asked = await say(member, { body: 'Where?' });
+  const reply = await say(manager, { body: 'Here.', parentId: asked.id });
+  expect(await readBy(member)).toEqual(['Where?', 'Here.']);
+  expect(await scenes.eventsOf(member)).toContain('noticeCommentReplied');
+
+  const report = { body: { targetType: 'comment', targetId: reply.id, reason: 'abuse' } };
+  expect((await refusal((await api.member()).call(moderationRoutes.report, report))).status).toBe(
+    404,
+  );
+  await member.call(moderationRoutes.report, report);
+  const queue = JSON.stringify(await editor.call(moderationRoutes.queue, { query: {} }));
+  expect(queue).toContain('Here.');
+  expect(queue).not.toContain('Closed title');
+  await member.call(moderationRoutes.block, { ...at(manager.id), body: { blocked: true } });
+  expect(await readBy(member)).toEqual(['Where?']);
+
+  await member.call(membershipRoutes.leave, { ...at(associationId), query: {} });
+  expect((await refusal(readBy(member))).status).toBe(404);
+  expect(await scenes.eventsOf(member)).toEqual([]);
+  await manager.call(routes.remove, at(id));
+  expect((await api.ctx.db.execute(sql`select from comments where post_id = ${id}`)).rows).toEqual(
+    [],
+  );
+  expect((await editor.call(moderationRoutes.queue, { query: {} })).items).toEqual([]);
 });

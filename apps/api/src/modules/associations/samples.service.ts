@@ -1,12 +1,15 @@
+import { commentInput } from '@rare/core/contract/comments';
 import { requestInput } from '@rare/core/contract/associations';
 import { newNotice } from '@rare/core/contract/notices';
 import { v5 as uuidFromName } from 'uuid';
 import type { Context, Viewer } from '../../context';
 import type { SampleCast } from '../../module';
 import { diseaseIdOf } from '../diseases/diseases.service';
+import { createComment } from '../posts/comments.service';
 import { uploadSamplePdf } from '../uploads/samples.service';
 import { createInvitation } from './invitations.service';
 import { join, setJoinRules } from './joining.service';
+import { noticeHost } from './notice-comments.service';
 import { publishNotice, setSupport } from './notices.service';
 import { approveRequest, askToRegister } from './requests.service';
 
@@ -62,7 +65,16 @@ export async function addSampleAssociations(ctx: Context, cast: SampleCast): Pro
   const publish = (notice: object) => publishNotice(ctx, cast.manager, id, newNotice.parse(notice));
   await publish(WELCOME);
   const agenda = await uploadSamplePdf(ctx, cast.manager, '예시 일정표 (Sample)');
-  await publish({ ...MEETING, attachments: [{ id: agenda }] });
+  const meeting = await publish({ ...MEETING, attachments: [{ id: agenda }] });
+  const say = (member: Viewer, comment: object) =>
+    createComment(ctx, member, noticeHost, meeting.id, commentInput.parse(comment));
+  const asked = await say(cast.caregiver, {
+    body: '예시: 아이와 함께 가도 되나요? Sample: may children come?',
+  });
+  await say(cast.manager, {
+    parentId: asked.id,
+    body: '예시: 네, 환영해요. Sample: they are welcome.',
+  });
   const campaign = await publish(CAMPAIGN);
   for (const member of [cast.peer, cast.caregiver])
     await setSupport(ctx, member, campaign.id, true);

@@ -29,7 +29,8 @@ const editsOf = (things: string, columns: string[]): Aspect => ({
 
 const WITHDRAW_CLOSED_NOTICES = `
   delete from notifications using notices
-  where event = 'noticePublished' and target_id = notices.id::text and members_only and not exists (
+  where event in ('noticePublished', 'noticeCommentReplied')
+    and target_id = notices.id::text and members_only and not exists (
     select from memberships where association_id = notices.association_id
       and memberships.user_id = notifications.user_id and role <> 'removed')`;
 
@@ -184,7 +185,10 @@ export const RESTORE_RULES: Record<string, Rule> = {
       audience: { says: 'notices closed or opened to non-members', columns: ['members_only'] },
       text: editsOf('notices', ['title', 'body']),
     },
-    afterwards: [WITHDRAW_CLOSED_NOTICES],
+    afterwards: [
+      WITHDRAW_CLOSED_NOTICES,
+      `delete from comments where host = 'notice' and post_id not in (select id from notices)`,
+    ],
   },
   notice_supports: {
     deleted: 'campaign supports withdrawn',

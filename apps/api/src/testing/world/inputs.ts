@@ -19,6 +19,7 @@ export const AUDIENCES = {
   joinanswer: ['owner', 'rival'],
   invitationname: ['manager'],
   noticefile: INSIDERS,
+  noticecomment: INSIDERS,
   requestnote: ['owner', 'editor'],
   reportnote: ['owner', 'editor'],
   hiddenpost: ['owner', 'editor'],

@@ -11,7 +11,7 @@ import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { newsRoutes } from '@rare/core/contract/news';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
-import { noticeRoutes } from '@rare/core/contract/notices';
+import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { postRoutes } from '@rare/core/contract/posts';
 import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
@@ -189,6 +189,11 @@ export async function associationThings(api: TestApi, people: People) {
     await manager.call(surveyRoutes.close, at(id));
   }
   await manager.call(surveyRoutes.publishResults, at(things.reportedSurvey));
+  const commentPhoto = await photoOf(owner);
+  await owner.call(noticeCommentRoutes.create, {
+    ...at(things.openNotice),
+    body: { body: 'noticecomment', attachments: [{ id: commentPhoto }] },
+  });
   await owner.call(noticeRoutes.support, { ...at(things.notice), body: { supported: true } });
   const body = { ...input.APPLICATION, formText: 'applicationtext', contact: 'applicationcontact' };
   const apply = (id, attachments = []) =>
@@ -206,7 +211,7 @@ export async function associationThings(api: TestApi, people: People) {
   await api.runTasks();
   const params = { id: association, memberId: things.removal };
   await manager.call(membershipRoutes.change, { params, body: { role: 'removed' } });
-  return { ...things, application };
+  return { ...things, application, noticeCommentPhoto: commentPhoto };
 }
 
 export async function personalThings({ owner }: People) {

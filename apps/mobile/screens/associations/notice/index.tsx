@@ -1,5 +1,5 @@
 import { hasCode } from '@rare/core/contract/errors';
-import type { Notice } from '@rare/core/contract/notices';
+import { noticeCommentRoutes, type Notice } from '@rare/core/contract/notices';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { shareLink } from '../../../lib/files/share-link';
@@ -13,12 +13,12 @@ import { Attachments } from '../../attachments/Attachments';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
 import { LinkedText } from '../../common/basics/LinkedText';
+import { Thread } from '../../community/thread/Thread';
 import { deleteAndGoBack } from '../../frames/endings';
-import { Inline } from '../../common/basics/layout';
+import { Column, Inline } from '../../common/basics/layout';
 import { LoadedScreen } from '../../frames/LoadedScreen';
 import { Screen } from '../../frames/Screen';
 import { Menu } from '../../common/forms/Select';
-import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 import { useJoining } from '../joining';
 import { NoticeMarks } from '../marks';
@@ -106,42 +106,63 @@ function ClosedNotice({ noticeId }: { noticeId: string }): ReactElement {
   );
 }
 
-export default function NoticeScreen({ noticeId }: { noticeId: string }): ReactElement {
+function Article({ notice, onSupport }: { notice: Notice; onSupport(): unknown }): ReactElement {
   const t = useText(noticesText);
   const formats = useFormats();
+  return (
+    <Column>
+      <Inline wrap>
+        <NoticeMarks notice={notice} />
+        <Text variant="caption">
+          {dotted(
+            formats.dayAndTime(notice.publishedAt),
+            notice.editedAt && t('edited', { date: formats.date(notice.editedAt) }),
+          )}
+        </Text>
+      </Inline>
+      <Text variant="title" aria-level={2}>
+        {notice.title}
+      </Text>
+      <LinkedText>{notice.body}</LinkedText>
+      <Files notice={notice} />
+      {notice.campaign && <Campaign notice={notice} onSupport={onSupport} />}
+      <HostLink host={notice.association} />
+      <Text variant="caption">
+        {t(notice.association.myRole ? 'commentsSeenBy' : 'commentsClosed')}
+      </Text>
+    </Column>
+  );
+}
+
+interface Props {
+  noticeId: string;
+  /** The comment that a notification was about. */
+  commentId?: string;
+}
+
+export default function NoticeScreen({ noticeId, commentId }: Props): ReactElement {
+  const title = useText(noticesText)('notice');
   const query = useNotice(noticeId);
   const { asMember, sheet } = useJoining();
   if (hasCode(query.error, 'join_required')) return <ClosedNotice noticeId={noticeId} />;
+  const screen = (notice: Notice): ReactElement => {
+    const frame = { title, actions: <Actions notice={notice} /> };
+    const support = () => asMember(notice.association, () => setSupport(noticeId, true));
+    const article = <Article notice={notice} onSupport={support} />;
+    return notice.association.myRole ? (
+      <Thread open routes={noticeCommentRoutes} id={noticeId} commentId={commentId} {...frame}>
+        {article}
+      </Thread>
+    ) : (
+      <Screen {...frame}>{article}</Screen>
+    );
+  };
   return (
-    <Screen title={t('notice')} actions={query.data && <Actions notice={query.data} />}>
-      <Loaded query={query}>
-        {(notice) => (
-          <>
-            <Inline wrap>
-              <NoticeMarks notice={notice} />
-              <Text variant="caption">
-                {dotted(
-                  formats.dayAndTime(notice.publishedAt),
-                  notice.editedAt && t('edited', { date: formats.date(notice.editedAt) }),
-                )}
-              </Text>
-            </Inline>
-            <Text variant="title" aria-level={2}>
-              {notice.title}
-            </Text>
-            <LinkedText>{notice.body}</LinkedText>
-            <Files notice={notice} />
-            {notice.campaign && (
-              <Campaign
-                notice={notice}
-                onSupport={() => asMember(notice.association, () => setSupport(noticeId, true))}
-              />
-            )}
-            <HostLink host={notice.association} />
-          </>
-        )}
-      </Loaded>
+    <>
+      <LoadedScreen title={title} query={query}>
+        {screen}
+      </LoadedScreen>
       {sheet}
-    </Screen>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import type { World } from '../world';
 import { creates, edits, exempt, itemWith, SETS_A_STATE } from './rows';
 
-export default ({ things: { association: id, guarded, joinRequest } }: World) => [
+export default ({ things: { association: id, guarded, joinRequest, notice } }: World) => [
   edits('PUT /associations/:id/joining', 'manager', {
     id,
     read: [`/associations/${id}`, (page) => page.joining],
@@ -18,6 +18,11 @@ export default ({ things: { association: id, guarded, joinRequest } }: World) =>
     id,
     body: { days: 7 },
     change: { days: null },
+  }),
+  creates('POST /notices/:id/comments', 'peer', {
+    id: notice,
+    body: { body: 'We will come.' },
+    change: { body: 'We cannot.' },
   }),
   ...exempt(SETS_A_STATE, 'PUT /applications/:id/agreement'),
 ];
