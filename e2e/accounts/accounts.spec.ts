@@ -41,6 +41,18 @@ test('a session ended elsewhere returns to sign-in, and then to the same place',
   await expect(shown(page, 'This device')).toBeVisible();
 });
 
+test('a session that has ended never covers the emergency card', async ({ page, member }) => {
+  const body = { currentPassword: PASSWORD, password: 'quite another phrase' };
+  await member.call(settingsRoutes.changePassword, { body });
+  await page.goto('/emergency');
+  await page.waitForFunction(() => JSON.parse(localStorage.session).expired);
+  await expect(shown(page, 'Current medicines')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Sign in').click();
+  await button(page, 'Emergency card').click();
+  await expect(shown(page, 'Current medicines')).toBeVisible();
+});
+
 test('a sign-out made offline ends the cookie once the server is back', async ({
   page,
   member,

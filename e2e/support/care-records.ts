@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { shiftDay } from '@rare/core/rules/local-time';
+import { regimenOf, writesOf } from '@rare/core/testing/regimens';
 import type { Account } from './accounts';
 import { pushWrites } from './records';
 import { button, expect, field, shown } from './test';
@@ -19,7 +20,7 @@ export const startToday = (page: Page, time = '12:00') =>
   page.clock.install({ time: new Date(seoulTime(0, time)) });
 
 /** Builds a member's history, as another of their phones would have sent it. */
-export function history(account: Account) {
+export function history(account: Account, personId: string | null = null) {
   const records: object[] = [];
   const add = (kind: string, body: object, id: string = randomUUID()) => {
     records.push({ id, kind, body });
@@ -28,15 +29,49 @@ export function history(account: Account) {
   return {
     add,
     /** An entry is `[days from today, time, severity, more?]`. */
-    symptom(name: string, entries: [number, string, number, object?][]) {
-      const symptomId = add('symptom', { name });
-      for (const [days, time, severity, more] of entries) {
-        const occurredAt = seoulTime(days, time);
-        add('symptomEntry', { symptomId, symptomName: name, severity, occurredAt, ...more });
-      }
+    symptom(name: string, entries: [number, string, number, object?][], item: object = {}) {
+      const symptomId = add('symptom', { personId, name, ...item });
+      return entries.map(([days, time, severity, more]) => {
+        const entry = { personId, symptomId, symptomName: name, severity, ...more };
+        return add('symptomEntry', { ...entry, occurredAt: seoulTime(days, time) });
+      });
+    },
+    measured(name: string, unit: string, values: [days: number, value: string][]) {
+      for (const [days, value] of values)
+        add('measurement', { personId, name, unit, value, at: seoulTime(days) });
+    },
+    /** Gives the way to log a dose of it. */
+    asNeeded(name: string, doseText: string, more: object = {}) {
+      const startDate = seoulDay(-60);
+      const regimen = regimenOf(startDate, {
+        personId,
+        name,
+        doseText,
+        rhythm: { type: 'asNeeded' },
+        times: [],
+        ...more,
+      });
+      records.push(...writesOf(regimen));
+      return (days: number, time: string, given: object) => {
+        const dose = {
+          medicationId: regimen.medication.id,
+          date: seoulDay(days),
+          slot: time,
+          time,
+        };
+        const log = {
+          ...dose,
+          state: 'taken',
+          at: seoulTime(days, time),
+          asNeeded: true,
+          ...given,
+        };
+        add('dose', log, `${dose.medicationId}:${dose.date}:${time}`);
+      };
     },
     visit: (days: number, more: object = {}) =>
       add('visit', {
+        personId,
         hospitalName: 'Sample Hospital',
         at: seoulTime(days, '10:00'),
         leadTimes: ['1d'],
@@ -46,7 +81,7 @@ export function history(account: Account) {
     /** Daily at 08:00, with a version for each `[days from today, dose]`. */
     medicine(name: string, versions: [number, string][], takenOn: number[] = []) {
       const startDate = seoulDay(versions[0]![0]);
-      const medicationId = add('medication', { name, enteredOn: startDate });
+      const medicationId = add('medication', { personId, name, enteredOn: startDate });
       const slot = '08:00';
       for (const [days, doseText] of versions) {
         add('schedule', {

@@ -53,6 +53,22 @@ describe('scheduling', () => {
     expect(await phone.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
   });
 
+  test('a renewal rings three times, unnamed, and moves with its date', async () => {
+    await startApp();
+    const renewal = { kind: 'renewal', id: newId() };
+    const body = { name: '산정특례', endDate: '2032-05-31' };
+    await saveRecords([{ ...renewal, body }]);
+    await waitFor(() => expect(ofKind('renewal')).toHaveLength(3));
+    const days = ['2032-02-29', '2032-05-01', '2032-05-24'];
+    expect(ofKind('renewal')).toMatchObject(days.map((day) => ({ at: ms(`${day} 10:00`) })));
+    expect(first().content.body).toBe('The current term ends on 31 May 2032.');
+
+    await saveRecords([{ ...renewal, from: body, to: { endDate: '2027-04-30' } }]);
+    await waitFor(() => expect(ofKind('renewal')).toMatchObject([{ at: ms('2027-04-23 10:00') }]));
+    await change({ renewals: false });
+    expect(ofKind('renewal')).toEqual([]);
+  });
+
   test('an edit plans again by itself, and sets only what changed', async () => {
     await startApp();
     const medicine = await addMedicine(WEEK);

@@ -1,5 +1,6 @@
 import type { Language } from '@rare/core/contract/fields';
 import type { DoseChange } from '@rare/core/rules/medications/dose-changes';
+import { isGiven } from '@rare/core/rules/medications/given';
 import {
   comingSteps,
   currentSchedule,
@@ -26,7 +27,7 @@ export function wordRegimen(
   const steps = status === 'active' ? comingSteps(schedule).slice(0, maxSteps) : [];
   return dotted(
     status !== 'active' && wordStatus(regimen, today, language),
-    wordDosing(schedule, language),
+    wordDosing(schedule, language, isGiven(regimen.medication)),
     ...steps.map((step) =>
       summaryText.in(language)('planned', { date: date(step.fromDate), dose: doseTextOf(step) }),
     ),

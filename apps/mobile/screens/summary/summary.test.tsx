@@ -85,8 +85,10 @@ describe('the summary', () => {
       [at(-2), 4],
       [at(-2, '10:00'), 7],
     ]);
-    await addVisit(at(-3), { department: 'Nephrology' });
-    await addVisit(at(-1), { department: 'Dentistry' });
+    await addVisit(at(-3), { department: 'Nephrology', done: true });
+    // Booked, and never attended.
+    await addVisit(at(-2), { department: 'Nephrology' });
+    await addVisit(at(-1), { department: 'Dentistry', done: true });
     const questions = [
       { text: 'Lower the dose?', asked: false },
       { text: 'Answered', asked: true },
@@ -103,6 +105,7 @@ describe('the summary', () => {
     );
     expect(page).toContain('12 Jun 2027 – 15 Jun 2027 (4 days)');
     expect(page).toContain('Lower the dose?');
+    expect(page).toContain('Allergies Not filled in');
     expect(page).toMatch(/Ramipril 10 mg · .* Skipped: Side effects \(1\) 3 1 0 75%/);
     expect(page).toMatch(/13 Jun 2027 Ramipril .*5 mg.*10 mg/);
     expect(page).toContain('Hand pain on 1 of 4 days 2 entries · Worst 7, average 5.5');
@@ -112,9 +115,38 @@ describe('the summary', () => {
     expect(wordsOf(await createPdf())).toContain('2027년 6월 12일 – 2027년 6월 15일 (4일)');
   });
 
+  test('gives units apart, values as they stood then, and notes only when asked', async () => {
+    const measure = (days, value, unit, note) =>
+      add('measurement', { name: 'lyso-Gb3', at: at(days), value, unit, note });
+    await measure(-200, '40', 'nmol/L');
+    await measure(-20, '12.0', 'ng/mL');
+    await measure(-10, '<0.5', 'ng/mL', 'New laboratory');
+    await measure(-1, '7', 'ng/mL');
+    show(<DoctorSummaryScreen />);
+    await press('Choose dates', 'radio');
+    await pickWhen('To', dayFromToday(-5));
+    const page = wordsOf(await createPdf());
+    expect(page).toContain('lyso-Gb3 &#60;0.5 ng/mL 5 Jun 12.0 26 May &#60;0.5 – 12.0');
+    expect(page).toContain('lyso-Gb3 40 nmol/L 27 Nov 2026');
+    expect(page).not.toMatch(/7 ng|New laboratory/);
+    await press('Include my notes', 'checkbox');
+    expect(await createPdf()).toContain('New laboratory');
+  });
+
+  test('moves to the later pages what the first has no room for', async () => {
+    const questions = Array.from({ length: 30 }, (_, n) => ({ text: `Q${n}?`, asked: false }));
+    await addVisit(at(1), { questions });
+    await addSymptom('Seizure', [[at(-1), 9, { durationMin: 5 }]]);
+    show(<DoctorSummaryScreen />);
+    const [first, later] = (await createPdf()).split('</section>').map(wordsOf);
+    expect(first).toMatch(/Q21\? 8 more further on.*Longest episodes/);
+    expect(later).toMatch(/Q22\? .* Q29\?/);
+  });
+
   test('keeps everything that a member typed as text', async () => {
     const typed = '<img src=x> & "it"';
     await add('emergencyCard', { fullName: typed, diagnosis: typed, allergies: typed });
+    await add('measurement', { name: typed, unit: typed, value: '<1', at: at(-1), note: typed });
     await addMedicine(typed, [[-2, typed]]);
     await addSymptom(typed, [[at(-1), 4, { triggers: [typed] }]]);
     await addVisit(at(1), {
@@ -166,8 +198,12 @@ test('the emergency card is written, shown offline with current medicines, and d
   await screen.findByText('Saved');
   expect(await listRecords('emergencyCard')).toMatchObject([{ id: 'emergency:me' }]);
 
+  await add('measurement', { name: 'Weight', value: '70', unit: 'kg', at: at(-40) });
+  await add('measurement', { name: '몸무게', value: '68.5', unit: 'kg', at: at(-5) });
   show(<EmergencyCardScreen />);
   await screen.findByText('Fabry disease');
+  screen.getByText('Weight, measured 10 Jun 2027');
+  screen.getByText('68.5 kg');
   screen.getByText('Penicillin');
   screen.getByText('Not filled in');
   screen.getByText(/^10 mg/);
@@ -177,7 +213,7 @@ test('the emergency card is written, shown offline with current medicines, and d
 
   await press('Child', 'radio');
   await screen.findByText('Fill in the card');
-  expect(screen.queryByText(/Penicillin|Ramipril/)).toBeNull();
+  expect(screen.queryByText(/Penicillin|Ramipril|68.5/)).toBeNull();
 });
 
 test('a card’s draft from the first release asks before it blanks what was saved since', async () => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { removePerson, setActivePerson } from '../../lib/records/people';
 import { getRecord, listRecords, saveRecords } from '../../lib/records/store';
-import { editVisit } from '../../lib/records/visits';
+import { addQuestion, editVisit, removeQuestion } from '../../lib/records/visits';
 import { askForReminders } from '../../lib/reminders/permission';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addVisit, at, dayFromToday } from '../../testing/care-records';
@@ -177,6 +177,36 @@ test('questions are added, ticked and removed, and notes are kept', async () => 
   await screen.findByText('This is no longer available.');
   await press('Undo');
   expect((await stored()).notes).toBe('Blood test in May');
+});
+
+test('Undo does not double a question that was written again', async () => {
+  const visitId = await addVisit(at(1), { questions: [{ text: 'Why?', asked: false }] });
+  const stored = () => getRecord('visit', visitId);
+  const undo = await removeQuestion(await stored(), '00');
+  await addQuestion(await stored(), 'Why?');
+  await undo();
+  expect((await stored()).questions).toHaveLength(1);
+});
+
+test('a visit that has passed keeps its summary, and shows the next one once it is booked', async () => {
+  const visitId = await addVisit(at(0, '08:30'));
+  const book = async () => {
+    show(<VisitFormScreen after={visitId} />);
+    await type('Hospital', 'Another Hospital');
+    await press('4 weeks', 'radio');
+    await press('Save');
+  };
+  await book();
+  await screen.findByText('Saved');
+  show(<VisitScreen visitId={visitId} />);
+  await screen.findByText('Next visit: 13 Jul, 08:30');
+  screen.getByText('Summary for my doctor');
+  expect(screen.queryByText('Book the next one')).toBeNull();
+
+  await book();
+  await screen.findByText('This visit is in the list already');
+  screen.getByText(/^The next visit is booked already/);
+  expect(await listRecords('visit')).toHaveLength(2);
 });
 
 test('two changes made at once both count', async () => {

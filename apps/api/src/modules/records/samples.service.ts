@@ -144,11 +144,45 @@ function historyOf(now: Date, personId: string | null) {
     }
   }
 
-  return { writes, day, medicine, visit, episodes, symptom };
+  /** A value every `gap` days, the last of them a few days ago. */
+  function measured(
+    name: string,
+    unit: string,
+    gap: number,
+    values: string[],
+    referenceRange?: string,
+  ): void {
+    for (const [place, value] of values.entries()) {
+      const at = momentOf(day(-3 - gap * (values.length - 1 - place)), '09:20').toISOString();
+      const body = { personId, name, value, unit, at, referenceRange };
+      writes.push({ kind: 'measurement', id: randomUUID(), body });
+    }
+  }
+
+  function renewal(name: string, offset: number): void {
+    writes.push({
+      kind: 'renewal',
+      id: randomUUID(),
+      body: { personId, name, endDate: day(offset) },
+    });
+  }
+
+  return { writes, day, medicine, visit, measured, renewal, episodes, symptom };
 }
 
 function memberRecords(now: Date): RecordWrite[] {
-  const { writes, day, medicine, visit, symptom } = historyOf(now, null);
+  const { writes, day, medicine, visit, symptom, measured, renewal } = historyOf(now, null);
+  measured(
+    'lyso-Gb3',
+    'ng/mL',
+    91,
+    ['48.2', '51.0', '47.5', '53.1', '50.4', '52.8', '31.6'],
+    '<1.8',
+  );
+  measured('eGFR', 'mL/min/1.73m²', 91, ['88', '86', '87', '83', '81', '82', '81'], '≥60');
+  measured('혈압', 'mmHg', 7, ['138/88', '134/86', '135/84', '128/82', '126/80', '124/79']);
+  measured('체중', 'kg', 30, ['69.4', '69.8', '70.3', '70.1']);
+  renewal('산정특례 (예시)', 75);
   const times = ['13:00', '20:00'];
   medicine({
     name: '카르바마제핀 (예시)',
@@ -190,6 +224,8 @@ function caregiverRecords(now: Date): RecordWrite[] {
   const younger = historyOf(now, youngerId);
   elder.medicine({ name: '리스디플람 (예시)', doseText: '5 mg', times: ['08:30'], stock: 36 });
   elder.visit(5, '소아신경과', ['예시: 보조기를 바꿀 때가 됐나요?']);
+  elder.measured('체중', 'kg', 45, ['17.2', '17.6', '18.1', '18.4', '19.0']);
+  elder.renewal('산정특례 (예시)', 400);
   elder.symptom('기침', 17, 6);
   younger.medicine({ name: '비타민 D (예시)', doseText: '1 mL', times: ['08:30', '19:00'] });
   const rescue = younger.medicine({
@@ -200,6 +236,8 @@ function caregiverRecords(now: Date): RecordWrite[] {
     route: 'other',
   });
   younger.episodes('발작', rescue);
+  younger.measured('체중', 'kg', 40, ['12.1', '12.4', '12.9']);
+  younger.measured('케톤', 'mmol/L', 6, ['<0.5', '1.8', '2.6', '3.1', '2.9']);
   younger.visit(19, '소아청소년과', []);
   younger.symptom('복통', 11, 4);
   return [

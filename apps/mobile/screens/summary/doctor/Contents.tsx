@@ -14,8 +14,7 @@ import { Text } from '../../common/basics/Text';
 export function Contents({ summary }: { summary: Summary }): ReactElement {
   const t = useText(summaryText);
   const formats = useFormats();
-  const { range, medicines, adherence, events, symptoms, visit, name, card } = summary;
-  const entries = symptoms.reduce((total, { pattern }) => total + pattern.entries, 0);
+  const { range, medicines, adherence, events, entries, series, visit, name, card } = summary;
   const questions = visit ? openQuestions(visit).length : 0;
   return (
     <>
@@ -25,7 +24,8 @@ export function Contents({ summary }: { summary: Summary }): ReactElement {
           <Stat value={String(medicines.length)} label={t('medicines')} />
           <Stat value={formats.percent(adherence.share)} label={t('adherence')} />
           <Stat value={String(events.changes.length)} label={t('changeCount')} />
-          <Stat value={formats.number(entries)} label={t('symptomEntries')} />
+          <Stat value={formats.number(entries.length)} label={t('symptomEntries')} />
+          <Stat value={String(series.length)} label={t('measurements')} />
           <Stat value={String(questions)} label={t('questionCount')} />
         </Inline>
       </Card>

@@ -27,6 +27,7 @@ import { Screen } from '../../frames/Screen';
 import { useOnTheirWay } from '../../records/parts/NoRecords';
 import { Empty, Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
+import { Toggle } from '../../common/forms/Toggle';
 import { WhenField } from '../../common/forms/WhenField';
 import { Contents } from './Contents';
 
@@ -48,8 +49,9 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
     if (typeof period === 'number') return lastDays(period, today);
     return period === 'visit' && since ? { from: since, to: today } : { from, to };
   };
-  const load = (range: DayRange): Promise<Summary> =>
-    loadSummary({ personId, range, visit: next }, new Date());
+  const behind = useBehind();
+  const load = (range: DayRange, withNotes = false): Promise<Summary> =>
+    loadSummary({ personId, range, visit: next, withNotes, behind }, new Date());
 
   const form = useForm({
     schema,
@@ -57,10 +59,11 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
       period: (since ? 'visit' : 30) as Period,
       ...lastDays(30, today),
       language: useLanguage(),
+      withNotes: false,
     },
     toInput: (typed) => rangeOf(typed),
-    onSubmit: async (range, { language }) =>
-      sharePdf(`health-summary-${today}`, summaryPage(await load(range), language)),
+    onSubmit: async (range, { language, withNotes }) =>
+      sharePdf(`health-summary-${today}`, summaryPage(await load(range, withNotes), language)),
   });
   const { values, field } = form;
   const range = check(schema, rangeOf(values)).value;
@@ -68,7 +71,7 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
     range ? load(range) : null,
   );
   // Doses that have not arrived yet would be printed as missed.
-  const incomplete = useBehind() && range && range.from < lastDays(FIRST_PULLED_DAYS, today).from;
+  const incomplete = behind && range && range.from < lastDays(FIRST_PULLED_DAYS, today).from;
   const periods: Option<Period>[] = [
     ...(since ? [{ value: 'visit' as const, label: t('sinceVisit') }] : []),
     ...[30, 90].map((count) => ({ value: count, label: words('days', { count }) })),
@@ -97,6 +100,12 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
         </Inline>
       )}
       <Chips label={t('language')} options={LANGUAGES} {...field('language')} />
+      <Toggle
+        kind="checkbox"
+        label={t('withNotes')}
+        caption={t('withNotesCaption')}
+        {...field('withNotes')}
+      />
       <Loaded query={preview}>{(summary) => summary && <Contents summary={summary} />}</Loaded>
       <Text variant="caption">
         {PDF_BY_PRINT_DIALOG ? `${t('printHint')} ${t('madeHere')}` : t('madeHere')}

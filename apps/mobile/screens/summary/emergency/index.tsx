@@ -1,10 +1,13 @@
 import { dayOf } from '@rare/core/rules/local-time';
+import { OFFERED_MEASUREMENTS } from '@rare/core/rules/measurements/offered';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
 import { dotted, useFormats } from '../../../lib/i18n/format';
+import { wordValue } from '../../../lib/i18n/measurements';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { dial } from '../../../lib/links';
 import { loadEmergencyCard, loadMedicinesInUse } from '../../../lib/records/emergency';
+import { latestMeasurement, type LocalMeasurement } from '../../../lib/records/measurements';
 import { useActivePersonId, usePersonName } from '../../../lib/records/people';
 import { MEDICATION_KINDS } from '../../../lib/records/regimens';
 import type { Local } from '../../../lib/records/rows';
@@ -61,7 +64,18 @@ function Contact(props: {
   );
 }
 
-function Facts({ card, whose }: { card: Local<'emergencyCard'>; whose?: string }): ReactElement {
+/** Emergency doses go by weight, and a child's is soon out of date. */
+function Weight({ weight }: { weight: LocalMeasurement }): ReactElement {
+  const label = useText(emergencyText)('weight', { date: useFormats().fullDate(weight.at) });
+  return <Fact label={label} value={wordValue(weight)} />;
+}
+
+function Facts(props: {
+  card: Local<'emergencyCard'>;
+  weight: LocalMeasurement | null;
+  whose?: string;
+}): ReactElement {
+  const { card, weight, whose } = props;
   const t = useText(emergencyText);
   const styles = useStyles();
   const name = card.fullName ?? whose;
@@ -74,6 +88,7 @@ function Facts({ card, whose }: { card: Local<'emergencyCard'>; whose?: string }
           </Text>
         )}
         <Fact label={t('diagnosis')} value={card.diagnosis} />
+        {weight && <Weight weight={weight} />}
       </Card>
       <Card style={styles.warnings}>
         <Fact label={t('allergies')} value={card.allergies} />
@@ -92,10 +107,11 @@ export default function EmergencyCardScreen(): ReactElement {
   const today = dayOf(useNow());
   const whose = usePersonName(personId);
   const query = useRecords(
-    ['emergencyCard', ...MEDICATION_KINDS],
+    ['emergencyCard', 'measurement', ...MEDICATION_KINDS],
     ['emergency', personId, today],
     async () => ({
       card: await loadEmergencyCard(personId),
+      weight: await latestMeasurement(personId, OFFERED_MEASUREMENTS.weight.en),
       medicines: await loadMedicinesInUse(personId, today),
     }),
   );
@@ -106,11 +122,11 @@ export default function EmergencyCardScreen(): ReactElement {
     <Screen title={t('title')} actions={<IconButton icon="pen" label={t('edit')} onPress={edit} />}>
       <ActivePerson />
       <Loaded query={query}>
-        {({ card, medicines }) => (
+        {({ card, weight, medicines }) => (
           <>
             {card && <ReviewBanner id={card.id} />}
             {card ? (
-              <Facts card={card} whose={whose} />
+              <Facts {...{ card, weight, whose }} />
             ) : (
               <NoRecords
                 icon="kit-medical"
@@ -118,6 +134,11 @@ export default function EmergencyCardScreen(): ReactElement {
                 body={t('noneBody')}
                 action={{ label: t('fill'), onPress: edit }}
               />
+            )}
+            {!card && weight && (
+              <Card>
+                <Weight weight={weight} />
+              </Card>
             )}
             <Section title={t('medicines')}>
               <Rows>

@@ -15,10 +15,12 @@ import { Card, Pill } from '../../common/basics/Card';
 import { Column, Inline } from '../../common/basics/layout';
 import { RecordGate } from '../../records/parts/RecordGate';
 import { ReviewBanner } from '../../records/parts/ReviewBanner';
+import { RecordPhotos } from '../../records/photos/RecordPhotos';
 import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
 import { SyncMark } from '../../records/parts/SyncMark';
 import { Text } from '../../common/basics/Text';
+import { FollowingVisit } from '../FollowingVisit';
 import { MarkDone } from '../VisitRow';
 import { LastTime } from './LastTime';
 import { Notes } from './Notes';
@@ -73,8 +75,10 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
       <Questions visit={visit} />
       {!visit.done && <LastTime visit={visit} />}
       <Notes visit={visit} />
+      <RecordPhotos kind="visit" id={visitId} />
       <Rows>
-        {!passed && (
+        {/* Someone in the waiting room is past the booked time. */}
+        {(!done || days >= 0) && (
           <Row
             icon="file-medical"
             title={t('summary')}
@@ -90,12 +94,7 @@ function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
             onPress={() => addToCalendar(visit, dotted(whose, hospitalName, department))}
           />
         )}
-        <Row
-          icon="forward"
-          title={t('bookNext')}
-          caption={t('bookNextCaption')}
-          onPress={() => go('NewVisit', { after: visitId })}
-        />
+        <FollowingVisit after={visit} />
         {done && (
           <Row
             icon="rotate-left"

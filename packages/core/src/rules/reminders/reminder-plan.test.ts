@@ -33,6 +33,18 @@ const every = (count, unit, anchor) => ({
   rhythm: { type: 'interval', every: count, unit, anchor, lateMovesNext: false },
 });
 
+test('a renewal in its season is kept when room is short, and those years away crowd out no dose', () => {
+  const times = ['06:00', '09:00', '12:00', '15:00', '18:00', '21:00'];
+  const regimens = [regimenOf('2027-04-01', { times })];
+  const renewal = (endDate) => ({ id: endDate, personId: null, name: 'Copayment', endDate });
+  const far = ['2030-01-01', '2031-01-01', '2032-01-01'].map(renewal);
+  const planned = (renewals) => plan({ regimens, renewals }, '2027-04-10 05:00', { capacity: 63 });
+  expect(timesOf(planned(far))).toEqual(timesOf(planned([])));
+  const near = planned([...far, renewal('2027-06-30')]);
+  expect(timesOf(near, 'renewal')).toEqual(['2027-05-31 10:00', '2027-06-23 10:00']);
+  expect(timesOf({ upcoming: near.due }, 'renewal')).toEqual(['2027-03-30 10:00']);
+});
+
 describe('clocks and zones', () => {
   test.each([
     ['2027-03-26 12:00', '2027-03-28', '03:30'],
