@@ -125,7 +125,7 @@ test('the export holds everything that the account has', async () => {
   const formats = exported.images.map(({ jpegBase64 }) =>
     Buffer.from(jpegBase64, 'base64').toString('hex', 0, 2),
   );
-  expect(formats).toEqual(['ffd8', 'ffd8', 'ffd8', 'ffd8', 'ffd8']);
+  expect(formats).toEqual(Array(6).fill('ffd8'));
 });
 
 test.for(['editor', 'manager', 'former'] as const)('a deleted %s leaves no trace', async (role) => {

@@ -2,6 +2,7 @@
 import { authErrors } from '@rare/core/contract/auth';
 import { hasCode } from '@rare/core/contract/errors';
 import { imageErrors, type ImageSize } from '@rare/core/contract/images';
+import type { RecordWrite } from '@rare/core/contract/records/kinds';
 import { photoRoutes } from '@rare/core/contract/records/photo-routes';
 import type { PhotoParent } from '@rare/core/contract/records/photos';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -55,12 +56,14 @@ export async function newPhoto(file: LocalFile): Promise<NewPhoto> {
   return { id, addedAt: new Date().toISOString(), ...size };
 }
 
-export async function savePhotos(parent: PhotoPlace, photos: NewPhoto[]): Promise<void> {
-  if (photos.length === 0) return;
+/** For a save that writes their parent too, so that one Undo takes back both. */
+export function photoWrites(parent: PhotoPlace, photos: NewPhoto[]): RecordWrite[] {
   const place = { parentKind: parent.kind, parentId: parent.id };
-  await saveRecords(
-    photos.map(({ id, ...body }) => ({ kind: 'photo', id, body: { ...place, ...body } })),
-  );
+  return photos.map(({ id, ...body }) => ({ kind: 'photo', id, body: { ...place, ...body } }));
+}
+
+export async function savePhotos(parent: PhotoPlace, photos: NewPhoto[]): Promise<void> {
+  if (photos.length > 0) await saveRecords(photoWrites(parent, photos));
 }
 
 /** Erases the pictures that an earlier run left with neither a record nor a draft. */

@@ -15,6 +15,7 @@ import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { postRoutes } from '@rare/core/contract/posts';
 import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
+import { photoRoutes } from '@rare/core/contract/records/photo-routes';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { shareRoutes } from '@rare/core/contract/shares';
@@ -215,12 +216,18 @@ export async function associationThings(api: TestApi, people: People) {
 }
 
 export async function personalThings({ owner }: People) {
-  await owner.call(syncRoutes.push, { body: { records: [input.record('recordnote')] } });
+  const entry = input.record('recordnote');
+  const place = { parentKind: entry.kind, parentId: entry.id };
+  const body = { ...place, addedAt: entry.updatedAt, width: 8, height: 8 };
+  const photo = { ...entry, id: crypto.randomUUID(), kind: 'photo', body };
+  await owner.call(syncRoutes.push, { body: { records: [entry, photo] } });
+  await owner.call(photoRoutes.upload, { ...at(photo.id), file: input.PHOTO });
   const device = { token: 'pushtoken', platform: 'android' as const };
   await owner.call(notificationRoutes.registerDevice, { body: device });
   const off = { params: { type: 'trial' as const }, body: { enabled: false } };
   await owner.call(notificationRoutes.setToggle, off);
   return {
+    photo: photo.id,
     session: await firstOf(owner.call(settingsRoutes.devices, { query: {} })),
     notification: await firstOf(owner.call(notificationRoutes.list, { query: {} })),
   };
