@@ -77,7 +77,7 @@ export const doseText = defineText('doses', {
   amountGiven: { en: 'Amount really given', ko: '실제 복용량', koGiven: '실제 투여량' },
   unitsUsed: { en: 'Used from the stock', ko: '남은 약에서 쓴 수량' },
   insteadOf: { en: '{{given}} instead of {{due}}', ko: '{{given}} (원래 {{due}})' },
-  lot: { en: 'Lot number', ko: '로트 번호(제조번호)' },
+  lot: { en: 'Lot number', ko: '로트 번호' },
   lotIs: { en: 'Lot {{lot}}', ko: '로트 {{lot}}' },
   site: { en: 'Injection site', ko: '주사 부위' },
   'site.leftArm': { en: 'Left arm', ko: '왼팔' },

@@ -66,6 +66,8 @@ export const symptomText = defineText('symptoms', {
     ko: '{{name}} 복용 기록',
     koGiven: '{{name}} 투여 기록',
   },
+  link: { en: 'Link the dose already recorded: {{dose}}', ko: '이미 기록한 약 연결: {{dose}}' },
+  linked: { en: 'Dose linked', ko: '증상 기록에 연결했어요' },
   savesDose: {
     en: 'Saving records this as a dose too.',
     ko: '저장하면 복용 기록도 함께 남아요.',

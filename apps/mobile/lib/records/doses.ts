@@ -1,7 +1,7 @@
 import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds';
 import type { DoseDetails } from '@rare/core/contract/records/medication-forms';
 import { doseId, type DoseKey, type DoseLog } from '@rare/core/contract/records/medications';
-import { dayOf, shiftDay, timeOf } from '@rare/core/rules/local-time';
+import { dayOf, HOUR_MS, shiftDay, timeOf } from '@rare/core/rules/local-time';
 import type { Regimen } from '@rare/core/rules/medications/regimen';
 import {
   dosesBetween,
@@ -190,4 +190,19 @@ export async function loadTreatments(entryId: string, personId: string | null): 
     [...days].map((day) => loadDoses({ personId, from: day, to: day }, new Date())),
   );
   return doses.flat().filter(({ log }) => log?.entryId === entryId);
+}
+
+/** One person's unscheduled doses from an hour before a moment to six after, which no entry has. */
+export async function loadUnlinked(personId: string | null, moment: string): Promise<Dose[]> {
+  const from = new Date(Date.parse(moment) - HOUR_MS);
+  const to = new Date(Date.parse(moment) + 6 * HOUR_MS);
+  const doses = await loadDoses({ personId, from: dayOf(from), to: dayOf(to) }, new Date());
+  return doses.filter(
+    ({ log }) =>
+      log?.asNeeded && !log.entryId && new Date(log.at) >= from && new Date(log.at) <= to,
+  );
+}
+
+export function linkDose(log: DoseLog, entryId: string): Promise<Undo> {
+  return saveRecords([writeOf({ ...log, entryId }, log)]);
 }

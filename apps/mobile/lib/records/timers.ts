@@ -71,17 +71,17 @@ export function stopTimer(timer: Timer): Timer {
 /** Saves a stopped timer as an entry. Undoing that lets it run on. */
 export async function saveTimer(timer: Timer, severity: number): Promise<Undo> {
   const { id, personId, symptomId, name, startedAt } = timer;
+  // The app may have closed just after saving it, or an Undo have left it because it was edited.
+  const entry = (await getRecord('symptomEntry', id)) ?? undefined;
   const input = {
     personId,
     symptomName: symptomWithId(await loadSymptoms(personId), symptomId)?.name ?? name,
     severity,
     occurredAt: new Date(Math.min(startedAt, Date.now())).toISOString(),
     ...durationOf(Math.max(1, secondsOn(timer, Date.now()))),
-    note: null,
-    triggers: [],
+    note: entry?.note ?? null,
+    triggers: entry?.triggers ?? [],
   };
-  // The app may have been closed between saving the entry and noting that here.
-  const entry = (await getRecord('symptomEntry', id)) ?? undefined;
   const undo = await saveEntry(id, input, entry);
   keepTimer(id, { ...timer, saved: true });
   return async () => {

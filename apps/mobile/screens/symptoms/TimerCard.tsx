@@ -53,7 +53,7 @@ function Time({ text }: { text: string }): ReactElement {
 }
 
 /** One tap for each as-needed medicine, which records it at that moment. */
-function Rescue({ timer: { id: entryId, personId } }: { timer: Timer }): ReactElement {
+function Rescue({ timer: { id: entryId, personId, startedAt } }: { timer: Timer }): ReactElement {
   const language = useLanguage();
   const whose = useWhose()(personId);
   const today = dayOf(new Date());
@@ -79,7 +79,7 @@ function Rescue({ timer: { id: entryId, personId } }: { timer: Timer }): ReactEl
           </Column>
         );
       })}
-      <Treatments {...{ entryId, personId }} />
+      <Treatments {...{ entryId, personId }} occurredAt={new Date(startedAt).toISOString()} />
     </>
   );
 }

@@ -3,10 +3,14 @@ import { statusOf, type Regimen } from '@rare/core/rules/medications/regimen';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
-import { loadTreatments } from '../../lib/records/doses';
+import { useText } from '../../lib/i18n/text';
+import { linkDose, loadTreatments, loadUnlinked } from '../../lib/records/doses';
 import { MEDICATION_KINDS } from '../../lib/records/regimens';
 import { useRegimens } from '../../lib/records/use-medications';
 import { useRecords } from '../../lib/records/use-records';
+import { toastWithUndo } from '../../lib/undo';
+import { symptomText } from '../../locales/symptoms';
+import { Button } from '../common/basics/Button';
 import { Row, Rows } from '../common/basics/Row';
 import { isAsNeeded } from '../doses/AsNeededTile';
 import { DoseSheet } from '../doses/DoseSheet';
@@ -24,29 +28,50 @@ export function useTreatable(personId: string | null): Regimen[] {
 interface Props {
   entryId: string;
   personId: string | null;
+  occurredAt: string;
 }
 
-/** The doses that were given for an entry. A tap corrects or removes one. */
-export function Treatments({ entryId, personId }: Props): ReactElement | null {
+/**
+ * The doses that were given for an entry, each a tap from its sheet. One that was recorded by
+ * itself around then is offered for linking, so that it is not recorded twice.
+ */
+export function Treatments({ entryId, personId, occurredAt }: Props): ReactElement {
+  const t = useText(symptomText);
   const formats = useFormats();
   const [opened, setOpened] = useState<Dose>();
-  const doses = useRecords(MEDICATION_KINDS, ['treatments', entryId, personId], () =>
-    loadTreatments(entryId, personId),
-  ).data;
-  if (!doses?.length) return null;
+  const key = ['treatments', entryId, personId, occurredAt];
+  const [linked = [], unlinked = []] =
+    useRecords(MEDICATION_KINDS, key, () =>
+      Promise.all([loadTreatments(entryId, personId), loadUnlinked(personId, occurredAt)]),
+    ).data ?? [];
+  const link = async ({ log }: Dose): Promise<void> => {
+    if (log) toastWithUndo(t('linked'), await linkDose(log, entryId));
+  };
   return (
     <>
-      <Rows>
-        {doses.map((dose) => (
-          <Row
-            key={dose.id}
-            icon="circle-check"
-            title={dose.name}
-            caption={dotted(formats.dayAndTime(dose.log?.at ?? dose.dueAt), wordGiven(dose))}
-            onPress={() => setOpened(dose)}
-          />
-        ))}
-      </Rows>
+      {linked.length > 0 && (
+        <Rows>
+          {linked.map((dose) => (
+            <Row
+              key={dose.id}
+              icon="circle-check"
+              title={dose.name}
+              caption={dotted(formats.dayAndTime(dose.log?.at ?? dose.dueAt), wordGiven(dose))}
+              onPress={() => setOpened(dose)}
+            />
+          ))}
+        </Rows>
+      )}
+      {unlinked.map((dose) => (
+        <Button
+          key={dose.id}
+          small
+          kind="plain"
+          icon="link"
+          label={t('link', { dose: dotted(dose.name, dose.time) })}
+          onPress={() => link(dose)}
+        />
+      ))}
       {opened && <DoseSheet dose={opened} onClose={() => setOpened(undefined)} />}
     </>
   );

@@ -1,11 +1,14 @@
 import { regimenOf, writesOf } from '@rare/core/testing/regimens';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { currentRecordsAccount } from '../../lib/account/session';
 import { shareFile } from '../../lib/files/share-file';
 import { removePerson, setActivePerson } from '../../lib/records/people';
 import { listRecords, saveRecords } from '../../lib/records/store';
+import { accountKey, readStored } from '../../lib/storage/stored';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
 import { setClock } from '../../testing/care-records';
+import { TodayHero } from '../home/TodayHero';
 import SymptomFormScreen from './form';
 import SymptomHistoryScreen from './history';
 import SymptomListScreen from './list';
@@ -342,6 +345,26 @@ describe('episodes', () => {
     await press('Undo');
     await screen.findByLabelText('Stop and save');
     expect(await entries()).toHaveLength(1);
+  });
+
+  test('a timer is on the phone’s disk, and a dose that was taken from its own tile can be linked', async () => {
+    await add('symptom', { name: 'Seizure', timed: true });
+    await addRescue();
+    show(
+      <>
+        <Timers />
+        <TodayHero />
+      </>,
+    );
+    await press('Start timer: Seizure');
+    const { timers } = readStored(accountKey(currentRecordsAccount(), 'symptom-timers'));
+    expect(timers).toMatchObject([{ startedAt: Date.now() }]);
+    await press('Take now: Midazolam');
+    await press('Link the dose already recorded: Midazolam · 13:05');
+    await screen.findByText('Dose linked');
+    await press('Discard the timer');
+    expect(await doses()).toMatchObject([{ entryId: timers[0].id }]);
+    expect(await entries()).toEqual([]);
   });
 
   test('the form saves an entry and its dose together, or neither if a limit says no', async () => {

@@ -161,7 +161,9 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
       <FoldedMoment label={t('when')} {...field('occurredAt')} />
       <DurationFields form={form} />
       <TextField optional multiline short label={t('note')} {...field('note')} />
-      {entry && <Treatments entryId={entry.id} personId={entry.personId} />}
+      {entry && (
+        <Treatments entryId={entry.id} personId={entry.personId} occurredAt={entry.occurredAt} />
+      )}
       <ExtraFields {...{ form, medicines, choices }} />
     </FormScreen>
   );
