@@ -20,12 +20,14 @@ test('check 9: a non-member is prompted to join, answers, and a second submit is
   await button(page, 'Join the association').click();
   await page.getByRole('radio', { name: '4' }).click();
   await button(page, 'Next').click();
+  await page.getByRole('checkbox', { name: /^I agree/ }).click();
 
   // The same member has got as far on a second device.
   const other = await device(member);
   await other.goto(`/surveys/${params.id}/answer`);
   await other.getByRole('radio', { name: '1' }).click();
   await button(other, 'Next').click();
+  await other.getByRole('checkbox', { name: /^I agree/ }).click();
 
   await button(page, 'Submit').click();
   await expect(button(page, 'My answers')).toBeVisible();

@@ -14,6 +14,7 @@ export const TAB_PATHS = ['/', '/records', '/community', '/content', '/associati
 const FOR_GUESTS = ['SignIn', 'Reset', 'ConfirmEmail', 'JoinAssociation', 'NotFound'];
 const FOR_MANAGERS = [
   ...['EditAssociation', 'AssociationMembers', 'InviteToAssociation', 'NewNotice', 'EditNotice'],
+  ...['JoinRules', 'JoinRequests'],
   ...['NewSurvey', 'EditSurvey', 'CopySurvey', 'SurveyResults'],
   ...['NewProgramme', 'EditProgramme', 'ReviewApplications'],
 ];
@@ -21,7 +22,13 @@ const FOR_MANAGERS = [
 /** The tabs, and the views of a screen that its plain path does not show. */
 const MORE: Record<Visitor, string[]> = {
   guest: ['/', '/community', '/associations'],
-  member: [...TAB_PATHS, '/records?view=visits', '/records?view=symptoms', '/community?kind=peer'],
+  member: [
+    ...TAB_PATHS,
+    '/records?view=visits',
+    '/records?view=symptoms',
+    '/community?kind=peer',
+    '/community?board=shared',
+  ],
   manager: [
     ...['/', '/records', '/records?view=visits', '/records?view=symptoms'],
     ...['/associations/:associationId?view=surveys', '/surveys/:surveyId'],
@@ -93,6 +100,7 @@ async function sampleParams(server: Server): Promise<Record<string, string>> {
     'SurveyResults.surveyId': await first(`${association}/surveys`, ({ round }) => round === 2),
     noticeId: await first(`${association}/notices`),
     programmeId: await first(`${association}/programmes`),
+    memberId: (await member('/posts')).items.find(({ introduced }) => introduced).authorId,
     postId: await first('/me/posts'),
     newsId: await first('/news'),
     articleId: await first('/articles'),

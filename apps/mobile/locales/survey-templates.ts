@@ -83,4 +83,21 @@ export const surveyTemplatesText = defineText('survey-templates', {
     en: 'What one change would help most?',
     ko: '가장 바뀌었으면 하는 한 가지는 무엇인가요?',
   },
+  course: { en: 'The course of the disease', ko: '질환 경과' },
+  'course.purpose': {
+    en: 'To follow the disease over the years, with figures from members’ own records.',
+    ko: '회원들의 기록에서 나온 숫자로 질환이 해마다 어떻게 달라지는지 살펴봐요.',
+  },
+  diagnosed: { en: 'When was the diagnosis made?', ko: '언제 진단받았나요?' },
+  hurts: {
+    en: 'On how many of the last 30 days was there pain?',
+    ko: '최근 30일 중 통증이 있던 날은 며칠인가요?',
+  },
+  pain: { en: 'Pain', ko: '통증' },
+  taken: {
+    en: 'What share of doses was taken in the last 30 days?',
+    ko: '최근 30일 복약률은 얼마인가요?',
+  },
+  weighs: { en: 'What is the latest weight?', ko: '최근 체중은 얼마인가요?' },
+  weight: { en: 'Weight', ko: '체중' },
 });

@@ -10,8 +10,8 @@ export const surveysText = defineText('surveys', {
     ko: '운영자는 5명 이상을 묶은 집계만 봐요. 내 응답 내용이나 응답 여부는 알 수 없어요. 직접 쓴 답은 5명 이상이 함께 쓴 단어만 보여요.',
   },
   whoSeesAfter: {
-    en: 'You answer once. If you leave or delete your account, your choices stay in the totals.',
-    ko: '한 번만 응답할 수 있어요. 탈퇴해도 고른 답은 집계에 남아요.',
+    en: 'You answer once. If you leave or delete your account, all but your written answers stay in the totals.',
+    ko: '한 번만 응답할 수 있어요. 탈퇴해도 직접 쓴 글을 뺀 답은 집계에 남아요.',
   },
   answer: { en: 'Answer', ko: '응답하기' },
   thanks: { en: 'Thank you. Your answers are in.', ko: '응답을 제출했어요. 고마워요.' },
@@ -49,8 +49,8 @@ export const surveysText = defineText('surveys', {
   draftHint: { en: 'Only managers can see this draft.', ko: '초안은 운영자만 볼 수 있어요.' },
   publish: { en: 'Publish', ko: '설문 게시' },
   'publish.body': {
-    en: 'It opens at its opening time, and members are notified then. Questions cannot change after the first response.',
-    ko: '시작 시각이 되면 설문이 열리고 회원에게 알림이 가요. 첫 응답 뒤에는 질문을 고칠 수 없어요.',
+    en: 'It opens at its opening time, and members are notified then. Questions and recipients cannot change after the first response.',
+    ko: '시작 시각이 되면 설문이 열리고 회원에게 알림이 가요. 첫 응답 뒤에는 질문과 결과를 받는 곳을 고칠 수 없어요.',
   },
   'publish.done': { en: 'Published', ko: '게시했어요' },
   remind: { en: 'Send a reminder', ko: '응답 요청 보내기' },
@@ -73,4 +73,51 @@ export const surveysText = defineText('surveys', {
   },
   'publishResults.done': { en: 'Results published', ko: '결과를 공개했어요' },
   deleteTitle: { en: 'Delete this survey?', ko: '설문을 삭제할까요?' },
+  movesOn: { en: 'Choose one to go on to the next step', ko: '하나를 고르면 다음으로 넘어가요' },
+  number: { en: 'Number', ko: '숫자' },
+  numberIn: { en: 'Number ({{unit}})', ko: '숫자 ({{unit}})' },
+  date: { en: 'Date', ko: '날짜' },
+  dateHint: {
+    en: 'Only the month and year are counted, so any day will do if you are not sure.',
+    ko: '연도와 월만 집계해요. 날짜가 기억나지 않으면 그달의 아무 날이나 골라 주세요.',
+  },
+  fromRecords: { en: 'From your records', ko: '내 기록에서 가져오기' },
+  whose: { en: 'Whose records', ko: '누구의 기록' },
+  symptom: { en: 'Symptom', ko: '증상' },
+  loggedIn: { en: 'From what was logged {{span}}', ko: '{{span}}에 기록한 내용 기준' },
+  useFigure: { en: 'Use this figure', ko: '이 숫자로 답하기' },
+  figureStays: {
+    en: 'Worked out on this device. Only the number that you submit is sent, never your records.',
+    ko: '이 기기에서 계산했어요. 제출하는 숫자만 보내고, 기록은 보내지 않아요.',
+  },
+  noFigure: {
+    en: 'Your records have nothing for this question. You can type a number above.',
+    ko: '이 질문에 쓸 기록이 없어요. 위에 직접 입력할 수 있어요.',
+  },
+  chooseSymptom: {
+    en: 'Choose the symptom that this question is about, or type a number above.',
+    ko: '질문에 맞는 증상을 고르거나, 위에 직접 입력해 주세요.',
+  },
+  figureUnusable: {
+    en: 'The latest is {{reading}}, which is not one number in this question’s unit. You can type a number above.',
+    ko: '최근 기록({{reading}})은 단위나 형식이 이 질문과 달라요. 위에 직접 입력할 수 있어요.',
+  },
+  recordsArriving: {
+    en: 'Your records are still on their way to this device.',
+    ko: '이 기기로 기록을 받아 오는 중이에요.',
+  },
+  recipients: { en: 'Who receives the results, and why', ko: '결과를 받는 곳과 목적' },
+  alsoReceived: { en: 'The totals also go to', ko: '집계 결과를 함께 받는 곳' },
+  termsNote: {
+    en: 'They receive totals, never your answers, and members may be shown the same totals. Answers that you submit cannot be taken out again.',
+    ko: '개별 응답이 아닌 집계만 전달되고, 같은 집계가 회원에게도 공개될 수 있어요. 제출한 응답은 집계에서 뺄 수 없어요.',
+  },
+  agree: { en: 'I agree to this use of my answers', ko: '내 응답을 이렇게 쓰는 데 동의해요' },
+  agreedRecipients: { en: 'You agreed that the totals go to', ko: '집계 결과 제공에 동의한 곳' },
+  consents: { en: 'Surveys', ko: '설문 동의' },
+  resultsGoTo: { en: 'Results go to {{names}}', ko: '결과 제공: {{names}}' },
+  noConsents: {
+    en: 'When you answer a survey, what you agreed to appears here.',
+    ko: '설문에 응답하면 동의한 내용이 여기에 남아요.',
+  },
 });

@@ -1,6 +1,7 @@
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import type { newSurvey, OwnResponse, Survey, surveyInput } from '@rare/core/contract/surveys';
 import type { responseInput, SurveyResults, SurveySummary } from '@rare/core/contract/surveys';
+import type { SurveyConsent } from '@rare/core/contract/surveys';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
@@ -22,6 +23,10 @@ export function refetchSurvey({ id }: { id: string }): Promise<Survey> {
 
 export function useMyResponse(id: string): UseQueryResult<OwnResponse> {
   return useApiQuery(surveyRoutes.myResponse, { params: { id } });
+}
+
+export function useSurveyConsents(): ListResult<SurveyConsent> {
+  return useApiList(surveyRoutes.myConsents, { query: {} });
 }
 
 export function useSurveyResults(id: string): UseQueryResult<SurveyResults> {

@@ -40,10 +40,6 @@ export const surveyCodes = defineCodes({
     en: 'The survey has opened, so this cannot change',
     ko: '이미 시작한 설문이라 바꿀 수 없어요',
   },
-  'issue.same_question': {
-    en: 'An earlier question has the same wording',
-    ko: '앞에 같은 질문이 있어요',
-  },
   'issue.same_option': { en: 'This option is there twice', ko: '같은 보기가 이미 있어요' },
   'issue.choose_answers': {
     en: 'Choose the answers that show this question',
@@ -67,4 +63,17 @@ export const surveyCodes = defineCodes({
     en: 'The closing time has passed. Set a later one',
     ko: '마감 시각이 이미 지났어요. 마감을 더 뒤로 바꿔 주세요',
   },
+  'error.terms_frozen': {
+    en: 'Someone has answered, so who receives the results and why can no longer change.',
+    ko: '이미 응답이 있어서 결과를 받는 곳과 목적은 바꿀 수 없어요.',
+  },
+  'error.terms_changed': {
+    en: 'The managers have changed who receives the results, or why. Read it and agree again.',
+    ko: '운영자가 결과를 받는 곳이나 목적을 바꿨어요. 읽어 보고 다시 동의해 주세요.',
+  },
+  'issue.terms_frozen': {
+    en: 'Members have agreed to this, so it cannot change',
+    ko: '회원이 동의한 내용이라 바꿀 수 없어요',
+  },
+  'issue.agree_to_terms': { en: 'Agree to this to submit', ko: '동의해야 제출할 수 있어요' },
 });

@@ -1,5 +1,6 @@
 import { authErrors } from '@rare/core/contract/auth';
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
+import { surveyRoutes } from '@rare/core/contract/surveys';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../lib/account/session';
 import { keepDeviceNamed } from '../../lib/account/device-name';
@@ -163,6 +164,7 @@ test.each([
 ])('%p: %s leads to %s', async (Screen, row, name) => {
   await signIn();
   answer(settingsRoutes.consents, pageOf({ version: '2027-01', givenAt: at }));
+  answer(surveyRoutes.myConsents, pageOf());
   show(<Screen />);
   await press(row);
   expect(navigated()).toMatchObject([{ name }]);

@@ -1,9 +1,11 @@
 import { SCALE_POINTS, type Answer, type Question } from '@rare/core/contract/survey-questions';
 import { chosenIn } from '@rare/core/rules/surveys/survey-answers';
+import { unitOf } from '@rare/core/rules/surveys/survey-report';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { dotted } from '../../lib/i18n/format';
-import { useText } from '../../lib/i18n/text';
+import { useLanguage, useText } from '../../lib/i18n/text';
 import { makeStyles, pick } from '../../lib/theme/theme';
 import { RADIUS } from '../../lib/theme/tokens';
 import { surveysText } from '../../locales/surveys';
@@ -15,6 +17,10 @@ import { Text } from '../common/basics/Text';
 import { TextField } from '../common/forms/TextField';
 import { Toggle } from '../common/forms/Toggle';
 import { Touch } from '../common/basics/Touch';
+import { WhenField } from '../common/forms/WhenField';
+import { RecordOffer } from './RecordOffer';
+
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface Props extends FieldProps<Answer> {
   question: Question;
@@ -72,9 +78,34 @@ function Options({ question: { type, title, options }, value, onChange }: Props)
   );
 }
 
+/** The answer stays as it is typed, so that a slip is shown and never quietly read as something else. */
+function NumberInput({ question, value, onChange, error }: Props): ReactElement {
+  const t = useText(surveysText);
+  const unit = unitOf(question, useLanguage());
+  // A decimal keypad has no minus sign, which only the figures from records never need.
+  const unsigned = question.fromRecords && question.fromRecords.figure !== 'measurement';
+  return (
+    <>
+      <TextField
+        label={unit ? t('numberIn', { unit }) : t('number')}
+        keyboardType={unsigned ? 'decimal-pad' : SIGNED_KEYBOARD}
+        value={String(value ?? '')}
+        {...{ onChange, error }}
+      />
+      {question.fromRecords && <RecordOffer question={question} onUse={onChange} />}
+    </>
+  );
+}
+
 export function AnswerInput(props: Props): ReactElement {
   const t = useText(surveysText);
   const { question, value, onChange, error } = props;
+  const typed = typeof value === 'string' ? value : '';
+  if (question.type === 'number') return <NumberInput {...props} />;
+  if (question.type === 'date') {
+    const hint = t('dateHint');
+    return <WhenField mode="date" label={t('date')} value={typed} {...{ hint, onChange, error }} />;
+  }
   if (question.type === 'text') {
     return (
       <TextField
@@ -82,7 +113,7 @@ export function AnswerInput(props: Props): ReactElement {
         hideLabel
         label={question.title}
         hint={t('textHint')}
-        value={typeof value === 'string' ? value : ''}
+        value={typed}
         {...{ onChange, error }}
       />
     );

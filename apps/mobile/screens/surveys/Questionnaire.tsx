@@ -1,3 +1,4 @@
+import { hasChoices } from '@rare/core/contract/survey-questions';
 import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
 import { askedQuestions, checkAnswer, isAnswered } from '@rare/core/rules/surveys/survey-answers';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -30,6 +31,8 @@ interface Props {
   progress: Progress;
   onProgress(change: Partial<Progress>): void;
   errorOf?(question: Question): string | undefined;
+  /** What is agreed to by sending, after the answers in the review. */
+  terms?: ReactNode;
   /** What ends it, under the review. */
   finish: ReactNode;
   onBack?(): void;
@@ -40,7 +43,8 @@ interface Props {
 /** One question at a time, then a review: for members, and for the builder's preview. */
 export function Questionnaire(props: Props): ReactElement {
   const wordIssue = useWordIssue();
-  const { title, questions, progress, onProgress, errorOf, finish, onBack, children } = props;
+  const { title, questions, progress, onProgress, errorOf, terms, finish, onBack, children } =
+    props;
   const t = useText(surveysText);
   const common = useText(commonText);
   const [issue, setIssue] = useState<string>();
@@ -63,7 +67,8 @@ export function Questionnaire(props: Props): ReactElement {
   };
   const setAnswer = (current: Question, value: Answer): void => {
     setIssue(undefined);
-    onProgress({ answers: { ...answers, [current.id]: value } });
+    const movesOn = current.type === 'single' && value !== null;
+    onProgress({ answers: { ...answers, [current.id]: value }, step: movesOn ? step + 1 : step });
   };
 
   const skips = !question?.required && !isAnswered(answer);
@@ -80,40 +85,45 @@ export function Questionnaire(props: Props): ReactElement {
 
   return (
     <ScreenFrame title={t('survey')} footer={footer} onBack={onBack}>
+      {/* It outlasts each step, so that a screen reader announces the next one. */}
+      <Column gap="xs" style={[columnStyle(), { paddingBottom: SPACE.md }]}>
+        <Text variant="caption" aria-live="polite">
+          {dotted(where, question?.required === false && t('optional'))}
+        </Text>
+        <Meter share={step / asked.length} label={where} />
+      </Column>
       {/* The key starts each step at the top, while Next keeps the keyboard's focus. */}
       <Scroll key={step} contentStyle={[columnStyle(), { gap: SPACE.md, paddingBottom: SPACE.xl }]}>
         {children}
-        <Column gap="xs">
-          <Text bold numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" aria-live="polite">
-            {dotted(where, question?.required === false && t('optional'))}
-          </Text>
-          <Meter share={step / asked.length} label={where} />
-        </Column>
+        <Text variant="caption" bold numberOfLines={2}>
+          {title}
+        </Text>
         {question ? (
           <>
             <LinkedText variant="section">{question.title}</LinkedText>
             {question.type === 'multiple' && <Text variant="caption">{t('chooseAll')}</Text>}
+            {question.type === 'single' && <Text variant="caption">{t('movesOn')}</Text>}
             <AnswerInput
               question={question}
               value={answer}
               onChange={(value) => setAnswer(question, value)}
               error={issue && wordIssue(issue)}
             />
-            {!question.required && question.type !== 'text' && isAnswered(answer) && (
-              <Button
-                kind="plain"
-                label={t('clearAnswer')}
-                onPress={() => setAnswer(question, null)}
-              />
-            )}
+            {!question.required &&
+              (hasChoices(question.type) || question.type === 'date') &&
+              isAnswered(answer) && (
+                <Button
+                  kind="plain"
+                  label={t('clearAnswer')}
+                  onPress={() => setAnswer(question, null)}
+                />
+              )}
           </>
         ) : (
           <>
             <Text>{t('reviewHint')}</Text>
             <AnswerList {...{ questions, answers, errorOf }} onChange={goTo} />
+            {terms}
           </>
         )}
       </Scroll>

@@ -1,12 +1,17 @@
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { questions as questionsSchema } from '@rare/core/contract/survey-questions';
+import { settingsRoutes } from '@rare/core/contract/settings';
 import { surveyErrors, surveyRoutes } from '@rare/core/contract/surveys';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareFile } from '../../lib/files/share-file';
+import { sharePdf } from '../../lib/files/share-pdf';
 import { newId } from '../../lib/ids';
+import { wordNotification } from '../../lib/notifications/wording';
+import { saveRecords } from '../../lib/records/store';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
 import { answerAssociation, associationOf, HOST, hostFor } from '../../testing/associations';
 import AssociationScreen from '../associations/page';
+import ConsentsScreen from '../settings/consents';
 import AnswerScreen from './answer';
 import CopySurveyScreen from './builder/Copy';
 import EditSurveyScreen from './builder/Edit';
@@ -18,6 +23,7 @@ import ResultsScreen from './results';
 import SurveyScreen from './survey';
 
 jest.mock('../../lib/files/share-file');
+jest.mock('../../lib/files/share-pdf', () => ({ sharePdf: jest.fn() }));
 
 const surveyId = newId();
 const options = [
@@ -29,11 +35,14 @@ const QUESTIONS = questionsSchema.parse([
   { id: 'level', type: 'scale', title: 'How bad?', showIf: { questionId: 'pain', anyOf: ['yes'] } },
   { id: 'more', type: 'text', title: 'Anything else?', required: false },
 ]);
+const RECIPIENTS = [{ name: 'Ministry', purpose: 'To set policy.' }];
 const surveyFor = (role, overrides = {}) => ({
   id: surveyId,
   association: hostFor(role),
   title: 'Daily life',
   purpose: 'To know how members are.',
+  recipients: RECIPIENTS,
+  termsVersion: 'terms',
   status: 'open',
   round: 1,
   questions: QUESTIONS,
@@ -48,16 +57,25 @@ const surveyFor = (role, overrides = {}) => ({
   ...overrides,
 });
 const RESPONSE = {
+  surveyId,
+  round: 2,
+  associationName: 'Families',
+  purpose: 'To know how members are.',
+  recipients: RECIPIENTS,
+  agreed: true,
   title: 'Daily life',
   questions: QUESTIONS,
   answers: { pain: 'no' },
   submittedAt: '2027-01-02T00:00:00.000Z',
 };
 
+const agree = () => press('I agree to this use of my answers', 'checkbox');
+
 beforeEach(() => signIn());
 
 test('a non-member who taps Answer is offered to join, and returns to the survey', async () => {
   answer(surveyRoutes.get, surveyFor(null, { questions: [] }));
+  answerAssociation(null);
   answer(membershipRoutes.join, associationOf('member'));
   show(<SurveyScreen surveyId={surveyId} />);
   await screen.findByText('Who sees what');
@@ -72,7 +90,6 @@ test('answers outlast a restart and a refusal, and a branch that was left is not
   await press('Next');
   await screen.findByText('Answer this question to go on');
   await press('Yes', 'radio');
-  await press('Next');
   await press('4', 'radio');
   await screen.findByRole('radio', { name: '4', checked: true });
   first.unmount();
@@ -81,8 +98,11 @@ test('answers outlast a restart and a refusal, and a branch that was left is not
   await screen.findByRole('radio', { name: '4', checked: true });
   await press('Previous');
   await press('No', 'radio');
-  await press('Next');
   await press('Skip');
+  await screen.findByText('To set policy.');
+  await press('Submit');
+  await screen.findByText('Agree to this to submit');
+  await agree();
   answer(surveyRoutes.respond, () => Promise.reject(surveyErrors.survey_not_open()));
   await press('Submit');
   await screen.findByText('This survey has not opened yet.');
@@ -91,6 +111,7 @@ test('answers outlast a restart and a refusal, and a branch that was left is not
   await screen.findByText('Thank you. Your answers are in.');
   expect(sentTo(respond).body).toEqual({
     answers: { pain: 'no', more: null },
+    agreedTo: 'terms',
     questionsVersion: 'first',
   });
 });
@@ -103,7 +124,7 @@ test('questions that were reworded meanwhile are shown before the answers count'
   );
   show(<AnswerScreen surveyId={surveyId} />);
   await press('Yes', 'radio');
-  await press('Next');
+  await agree();
   const questions = [{ ...first, title: 'Free of pain?' }];
   answer(surveyRoutes.get, surveyFor('member', { questions, questionsVersion: 'second' }));
   await press('Submit');
@@ -118,6 +139,78 @@ test('a member reads their own answers', async () => {
   show(<MyAnswersScreen surveyId={surveyId} />);
   await screen.findByText('No');
   expect(screen.queryByText('How bad?')).toBeNull();
+});
+
+test('what was agreed to is among the consents, and a notification names its round', async () => {
+  answer(settingsRoutes.consents, pageOf());
+  answer(surveyRoutes.myConsents, pageOf(RESPONSE));
+  show(<ConsentsScreen />);
+  await press(/^Daily life · Round 2, .*Results go to Families, Ministry$/);
+  expect(navigated()).toMatchObject([{ name: 'MyAnswers', params: { surveyId } }]);
+  const opened = { event: 'surveyOpened', title: '일상', details: { round: 2 } };
+  expect(wordNotification(opened, 'ko').subject).toBe('일상 · 2차');
+});
+
+test('figures from records are shown, and sent only where the member takes them', async () => {
+  const symptomId = newId();
+  const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+  const entry = (days, count) => ({
+    kind: 'symptomEntry',
+    body: { symptomId, symptomName: 'Fits', severity: 3, occurredAt: daysAgo(days), count },
+  });
+  const measured = (name, value, unit) => ({
+    kind: 'measurement',
+    body: { name, value, unit, at: daysAgo(3) },
+  });
+  await saveRecords(
+    [
+      { kind: 'symptom', id: symptomId, body: { name: 'Fits' } },
+      ...[entry(2, 4), entry(2), entry(9), entry(40)],
+      measured('체중', '62.5', 'kg'),
+      measured('Ketones', '3', 'mg/dL'),
+    ].map(({ body, ...record }) => ({ id: newId(), ...record, body: { personId: null, ...body } })),
+  );
+  const questions = questionsSchema.parse(
+    [
+      ['count', 'symptomCount', 'Seizure'],
+      ['days', 'symptomDays', 'fits'],
+      ['weight', 'measurement', 'Weight', 'kg'],
+      ['ketones', 'measurement', 'Ketones', 'mmol/L'],
+      ['taken', 'adherence'],
+    ].map(([id, figure, name, unit]) => ({
+      ...{ id, unit, type: 'number', title: id, required: false },
+      fromRecords: { figure, name },
+    })),
+  );
+  answer(surveyRoutes.get, surveyFor('member', { questions }));
+  const respond = answer(surveyRoutes.respond, RESPONSE);
+  show(<AnswerScreen surveyId={surveyId} />);
+  await press('Symptom: Symptom');
+  await press('Fits', 'radio');
+  await screen.findByText('6 times');
+  await press('Use this figure');
+  await press('Next');
+  await screen.findByText('2 days');
+  await press('Skip');
+  await screen.findByText('62.5 kg');
+  await press('Use this figure');
+  await press('Next');
+  await screen.findByText(/^The latest is 3 mg\/dL, which is not/);
+  await press('Skip');
+  await screen.findByText(/^Your records have nothing/);
+  await type('Number (%)', '120');
+  await press('Next');
+  await screen.findByText(/100/);
+  await type('Number (%)', '92,5');
+  await press('Next');
+  await screen.findByText('92.5%');
+  await agree();
+  await press('Submit');
+  await screen.findByText('Thank you. Your answers are in.');
+  expect(sentTo(respond).body.answers).toEqual({
+    ...{ count: 6, weight: 62.5, taken: '92,5' },
+    ...{ days: null, ketones: null },
+  });
 });
 
 test('the builder refuses no questions, then previews and saves a reordered template', async () => {
@@ -212,7 +305,14 @@ test('an answered survey keeps its questions when edited, and passes them to a n
 });
 
 test('results explain their rule, show a trend, and export with the byte order mark', async () => {
-  const tally = (yes) => ({ answerCount: 10, counts: [{ key: 'yes', count: yes }] });
+  const tally = (yes) => ({
+    answerCount: 10,
+    counts: [
+      { key: 'yes', count: yes, atMost: yes + 1 },
+      { key: 'no', count: 9 - yes, atMost: 10 - yes },
+    ],
+    spread: null,
+  });
   const trend = [3, 7].map((yes, at) => ({
     ...tally(yes),
     round: at + 1,
@@ -220,18 +320,32 @@ test('results explain their rule, show a trend, and export with the byte order m
   }));
   answer(surveyRoutes.get, surveyFor('manager'));
   answer(surveyRoutes.results, {
-    title: 'Daily life',
+    ...surveyFor('manager'),
+    title: '<b>Daily life</b>',
+    associationName: 'Families',
+    memberCount: 60,
     closed: false,
     responseCount: 15,
     questions: [
       { question: QUESTIONS[0], ...tally(6), trend },
-      { question: QUESTIONS[1], answerCount: 0, counts: [], trend: [] },
+      { question: QUESTIONS[1], answerCount: 0, counts: [], spread: null, trend: [] },
     ],
   });
   show(<ResultsScreen surveyId={surveyId} />);
-  for (const text of ['6 · 60%', '70%', /blocks of 5/, 'Not enough answers to show yet']) {
+  for (const text of [
+    'At least 25% of 60 members',
+    'Most chosen: Yes',
+    '6–7 people',
+    '70–80%',
+    /blocks of 5/,
+    'Shown once the survey closes',
+  ]) {
     await screen.findByText(text);
   }
+  await press('Report as PDF');
+  const [, report] = sharePdf.mock.lastCall;
+  expect(report).toMatch(/Ministry: To set policy.*provisional.*60–70%.*30–40%/s);
+  expect(report).not.toContain('<b>Daily');
   const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x31]);
   await screen.findByText('Export CSV');
   global.fetch.mockResolvedValueOnce({

@@ -1,16 +1,25 @@
 import * as z from 'zod';
-import { nameKey } from '../rules/text/text';
 import { optionalText, text } from './fields';
 
 export const MAX_QUESTIONS = 50;
 export const MAX_OPTIONS = 30;
 export const MAX_ANSWER_LENGTH = 2000;
+export const MAX_NUMBER = 1_000_000_000_000;
 export const SCALE_POINTS = [1, 2, 3, 4, 5];
 
-export const questionType = z.enum(['single', 'multiple', 'scale', 'text']);
+export const questionType = z.enum(['single', 'multiple', 'scale', 'text', 'number', 'date']);
 export type QuestionType = z.infer<typeof questionType>;
 
 export const hasOptions = (type: QuestionType): boolean => type === 'single' || type === 'multiple';
+
+/** Its answers are ticked, so they can be counted one by one and other questions can depend on them. */
+export const hasChoices = (type: QuestionType): boolean => hasOptions(type) || type === 'scale';
+
+/** The days, up to today, over which a figure is worked out from a member's records. */
+export const FIGURE_DAYS = 30;
+
+export const recordFigure = z.enum(['symptomCount', 'symptomDays', 'adherence', 'measurement']);
+export type RecordFigure = z.infer<typeof recordFigure>;
 
 /** Names a question or an option within its survey. It is also a key of `answers`. */
 const key = z
@@ -30,6 +39,10 @@ export const question = z.object({
   /** What 1 and 5 mean on a scale. */
   lowLabel: optionalText(40),
   highLabel: optionalText(40),
+  /** What a number is in. */
+  unit: optionalText(30).optional(),
+  /** Offers a number from the member's records. `name` is the symptom's or the measurement's. */
+  fromRecords: z.object({ figure: recordFigure, name: optionalText(60) }).nullish(),
   /** Asked only when an earlier answer holds one of these option ids or scale points. */
   showIf: z
     .object({ questionId: key, anyOf: z.array(key).min(1, 'choose_answers').max(MAX_OPTIONS) })
@@ -62,13 +75,25 @@ function* optionIssues({ type, options }: Question): Generator<Issue> {
   }
 }
 
+/** The other figures from records have a unit of their own, which each reader gets in their language. */
+export const takesUnit = ({ type, fromRecords }: Question): boolean =>
+  type === 'number' && (!fromRecords || fromRecords.figure === 'measurement');
+
+function* numberIssues(current: Question): Generator<Issue> {
+  const { type, unit, fromRecords } = current;
+  if (unit && !takesUnit(current)) yield [['unit'], 'invalid'];
+  if (!fromRecords) return;
+  if (type !== 'number') yield [['fromRecords'], 'invalid'];
+  if (fromRecords.figure !== 'adherence' && !fromRecords.name) {
+    yield [['fromRecords', 'name'], 'required'];
+  }
+}
+
 function* questionIssues(current: Question, earlier: Question[]): Generator<Issue> {
-  const { id, title, showIf } = current;
+  const { id, showIf } = current;
   if (earlier.some((other) => other.id === id)) yield [['id'], 'invalid'];
-  // One question put to two nearly equal groups would give the difference between them away.
-  const name = nameKey(title);
-  if (earlier.some((other) => nameKey(other.title) === name)) yield [['title'], 'same_question'];
   yield* optionIssues(current);
+  yield* numberIssues(current);
   if (!showIf) return;
   const source = earlier.find((other) => other.id === showIf.questionId);
   const known = source ? choicesOf(source).map((choice) => choice.id) : [];
@@ -92,7 +117,7 @@ export const questions = z
     }
   });
 
-/** By question id: an option id, a list of them, a scale point, or text. */
+/** By question id: an option id, a list of them, a scale point, text, a number or a day. */
 export const answers = z.record(
   z.string().max(36),
   z.union([z.string(), z.number(), z.array(z.string().max(36)).max(MAX_OPTIONS)]).nullable(),

@@ -1,4 +1,6 @@
+import { rootOf, wordsOf } from '@rare/core/rules/search/words';
 import type { Context } from '../../context';
+import { eachRow, perEdition } from '../catalogues/editions.service';
 import { listIn, putRows } from '../catalogues/rows.service';
 import { catalogueSearch } from '../catalogues/search.service';
 import { loadStarter } from '../catalogues/starters.service';
@@ -11,6 +13,20 @@ export const searchMedicines = catalogueSearch('medicines', medicines, (row) => 
   aliases: [row.ingredientKo, row.ingredientEn, ...row.aliases],
   codes: row.id.startsWith('EDI:') ? [row.id] : [],
 }));
+
+const DOSAGE_FORM = /(?:서방|연질|필름코팅)?(?:정|캡슐|주사|주|시럽|현탁액|액|과립|산)$/;
+
+/** The names of medicines whose last syllable would be taken for a particle, such as 세레델가. */
+export const namesEndingLikeParticles = perEdition('medicines', async (ctx) => {
+  const names = new Set<string>();
+  await eachRow(ctx, medicines, ({ nameKo, ingredientKo, aliases }) => {
+    for (const text of [nameKo, ingredientKo, ...aliases]) {
+      const name = wordsOf(text)[0]?.replace(DOSAGE_FORM, '') ?? '';
+      if (name.length > 2 && rootOf(name) !== name) names.add(name);
+    }
+  });
+  return names;
+});
 
 type Column = 'id' | 'name_ko' | 'name_en' | 'ingredient_ko' | 'ingredient_en' | 'aliases';
 

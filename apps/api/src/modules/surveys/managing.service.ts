@@ -8,7 +8,7 @@ import { DAY_MS } from '@rare/core/rules/local-time';
 import { and, eq, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
-import { requireRetry } from '../../db/versions';
+import { holds, requireRetry } from '../../db/versions';
 import {
   announceChange,
   requireManager,
@@ -24,7 +24,7 @@ import {
   surveyRow,
   type SurveyRow,
 } from './surveys.service';
-import { surveys } from './surveys.tables';
+import { surveyReleases, surveyResponses, surveys } from './surveys.tables';
 
 type Change = Partial<SurveyRow> | undefined;
 
@@ -88,9 +88,26 @@ export function createSurvey(
       .onConflictDoNothing({ target: surveys.id })
       .returning({ id: surveys.id });
     const place = { associationId, seriesId: repeats && series.seriesId };
-    if (!created) requireRetry(await surveyRow(ctx, id), { ...input, ...place });
+    if (created) await ctx.db.insert(surveyReleases).values({ surveyId: id, views: [] });
+    else requireRetry(await surveyRow(ctx, id), { ...input, ...place });
     return getSurvey(ctx, viewer, id);
   });
+}
+
+/** Whoever has answered did so for the recipients, and perhaps the purpose, as they stood. */
+async function requireSameTerms(
+  ctx: Context,
+  survey: SurveyRow,
+  { purpose, recipients }: Pick<z.output<typeof surveyInput>, 'purpose' | 'recipients'>,
+): Promise<void> {
+  if (survey.responseCount === 0) return;
+  if (!holds(survey, { recipients })) {
+    throw surveyErrors.terms_frozen({ recipients: 'terms_frozen' });
+  }
+  const agreed = and(eq(surveyResponses.surveyId, survey.id), eq(surveyResponses.agreed, true));
+  if (purpose !== survey.purpose && (await ctx.db.$count(surveyResponses, agreed)) > 0) {
+    throw surveyErrors.terms_frozen({ purpose: 'terms_frozen' });
+  }
 }
 
 export function editSurvey(
@@ -106,6 +123,7 @@ export function editSurvey(
     if (survey.responseCount > 0 && !isDeepStrictEqual(input.questions, survey.questions)) {
       throw surveyErrors.questions_frozen({ questions: 'questions_frozen' });
     }
+    await requireSameTerms(ctx, survey, input);
     if (status === 'open' && input.opensAt !== survey.opensAt) {
       throw errors.invalid_input({ opensAt: 'already_open' });
     }

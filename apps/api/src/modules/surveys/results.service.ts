@@ -1,55 +1,68 @@
-import type { Language } from '@rare/core/contract/fields';
 import { choicesOf, type Question } from '@rare/core/contract/survey-questions';
 import { surveyErrors } from '@rare/core/contract/surveys';
 import type { QuestionResult, SurveyResults } from '@rare/core/contract/surveys';
-import { toCsv } from '@rare/core/rules/text/csv';
-import { and, desc, eq, lte } from 'drizzle-orm';
-import type { Context, Viewer } from '../../context';
-import { requireManager, requireMember } from '../associations/access.service';
-import { NO_TALLY, releaseOf, type Release } from './release.service';
+import { pathTo } from '@rare/core/rules/surveys/survey-release';
+import { NO_TALLY } from '@rare/core/rules/surveys/tallies';
+import { and, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { isoNow, type Context, type Viewer } from '../../context';
+import { requireMember } from '../associations/access.service';
+import { membersAsked, releaseOf, type Figures } from './release.service';
 import { surveyRow, type SurveyRow } from './surveys.service';
 import { surveyReleases, surveys } from './surveys.tables';
 
 const TREND_ROUNDS = 12;
 
-type Round = Pick<SurveyRow, 'round' | 'closesAt' | 'questions'> & Pick<Release, 'tallies'>;
+type Round = Pick<SurveyRow, 'round' | 'closesAt' | 'questions'> & Pick<Figures, 'tallies'>;
 
 /** The closed rounds up to this one, oldest first. Members get the published ones only. */
 async function closedRounds(ctx: Context, survey: SurveyRow, manager: boolean): Promise<Round[]> {
-  const { round, closesAt, questions } = surveys;
+  const { id, round, closesAt, questions } = surveys;
+  const { final, views, tallies } = surveyReleases;
+  const current = sql<boolean | null>`${final} and ${isNotNull(views)}`;
   const rows = await ctx.db
-    .select({ round, closesAt, questions, tallies: surveyReleases.tallies })
+    .select({ id, round, closesAt, questions, tallies, current })
     .from(surveys)
-    .innerJoin(surveyReleases, eq(surveyReleases.surveyId, surveys.id))
+    .leftJoin(surveyReleases, eq(surveyReleases.surveyId, id))
     .where(
       and(
         eq(surveys.seriesId, survey.seriesId),
         lte(round, survey.round),
-        eq(surveyReleases.final, true),
-        eq(surveyReleases.responseCount, surveys.responseCount),
+        isNotNull(surveys.publishedAt),
+        lte(closesAt, isoNow(ctx)),
         manager ? undefined : eq(surveys.resultsPublished, true),
       ),
     )
     .orderBy(desc(round))
     .limit(TREND_ROUNDS);
-  return rows.reverse();
+  const rounds: Round[] = [];
+  for (const row of rows.reverse()) {
+    const stored = row.current && row.tallies;
+    rounds.push({ ...row, tallies: stored || (await releaseOf(ctx, row.id)).tallies });
+  }
+  return rounds;
 }
 
-/** Rounds compare only where the same thing was asked of the same people. */
-function wordingOf(question: Question): string {
-  const { id, type, title, showIf } = question;
-  const choices = choicesOf(question).map((choice) => [choice.id, choice.label]);
-  return JSON.stringify([id, type, title, choices, showIf]);
+/** Rounds compare only where the same thing was asked, and every question that leads to it too. */
+function wordingOf(id: string, questions: Question[]): string {
+  const question = questions.find((one) => one.id === id);
+  const path = question ? pathTo(question, questions) : [];
+  return JSON.stringify(
+    path.map((step) => [
+      step.type,
+      step.title,
+      choicesOf(step).map((choice) => [choice.id, choice.label]),
+      step.showIf && [...step.showIf.anyOf].sort(),
+      step.unit,
+      step.fromRecords?.figure,
+    ]),
+  );
 }
 
-function trendOf(question: Question, rounds: Round[]): QuestionResult['trend'] {
+function trendOf(question: Question, survey: SurveyRow, rounds: Round[]): QuestionResult['trend'] {
   if (question.type === 'text') return [];
-  const wording = wordingOf(question);
+  const wording = wordingOf(question.id, survey.questions);
   const trend = rounds
-    .filter(
-      ({ questions }) =>
-        wordingOf(questions.find(({ id }) => id === question.id) ?? question) === wording,
-    )
+    .filter(({ questions }) => wordingOf(question.id, questions) === wording)
     .map(({ round, closesAt, tallies }) => ({
       round,
       closesAt,
@@ -61,47 +74,21 @@ function trendOf(question: Question, rounds: Round[]): QuestionResult['trend'] {
 
 export async function resultsOf(ctx: Context, viewer: Viewer, id: string): Promise<SurveyResults> {
   const survey = await surveyRow(ctx, id);
-  const manager = (await requireMember(ctx, viewer, survey.associationId)).myRole === 'manager';
+  const association = await requireMember(ctx, viewer, survey.associationId);
+  const manager = association.myRole === 'manager';
   if (!manager && !survey.resultsPublished) throw surveyErrors.results_not_published();
-  const { responseCount, final, tallies } = await releaseOf(ctx, id);
+  const { responseCount, memberCount, final, tallies } = await releaseOf(ctx, id);
   const rounds = await closedRounds(ctx, survey, manager);
-  const questions = survey.questions.map((question) => ({
-    question,
-    ...(tallies[question.id] ?? NO_TALLY),
-    trend: trendOf(question, rounds),
-  }));
-  return { title: survey.title, closed: final, responseCount, questions };
-}
-
-const CSV_TEXT = {
-  en: {
-    header: ['No.', 'Question', 'Answer or word', 'People', 'Answers counted', 'Percent'],
-    withheld: 'Too few answers to show',
-  },
-  ko: {
-    header: ['번호', '질문', '보기 또는 단어', '인원', '집계된 응답', '비율(%)'],
-    withheld: '응답이 적어 공개하지 않아요',
-  },
-};
-
-export async function resultsCsv(
-  ctx: Context,
-  viewer: Viewer,
-  id: string,
-  language: Language,
-): Promise<string> {
-  await requireManager(ctx, viewer, (await surveyRow(ctx, id)).associationId);
-  const { header, withheld } = CSV_TEXT[language];
-  const { questions } = await resultsOf(ctx, viewer, id);
-  const rows = questions.flatMap(({ question, answerCount, counts }, at) => {
-    const lead = [at + 1, question.title];
-    if (answerCount === 0) return [[...lead, withheld, '', '', '']];
-    if (counts.length === 0) return [[...lead, '', '', answerCount, '']];
-    const labels = new Map(choicesOf(question).map((choice) => [choice.id, choice.label]));
-    return counts.map(({ key, count }) => {
-      const percent = Math.round((count / answerCount) * 1000) / 10;
-      return [...lead, labels.get(key) ?? key, count, answerCount, percent];
-    });
-  });
-  return toCsv([header, ...rows]);
+  const { title, round, purpose, recipients, opensAt, closesAt } = survey;
+  return {
+    ...{ title, round, purpose, recipients, opensAt, closesAt, responseCount },
+    associationName: association.name,
+    closed: final,
+    memberCount: final ? memberCount : await membersAsked(ctx, id, responseCount),
+    questions: survey.questions.map((question) => ({
+      question,
+      ...(tallies[question.id] ?? NO_TALLY),
+      trend: trendOf(question, survey, rounds),
+    })),
+  };
 }

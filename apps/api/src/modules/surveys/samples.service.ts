@@ -9,7 +9,7 @@ import { createSurvey, publishSurvey } from './managing.service';
 import { releaseOf } from './release.service';
 import { storeResponse } from './responses.service';
 import { surveyRow } from './surveys.service';
-import { surveys } from './surveys.tables';
+import { surveyReleases, surveys } from './surveys.tables';
 
 const options = (labels: Record<string, string>): object[] =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
@@ -18,6 +18,9 @@ const SURVEY = {
   title: '예시: 일상생활 설문 (Sample: daily life)',
   purpose:
     '예시 설문이고, 응답은 모두 지어낸 것이에요. A sample survey. Every response in it is invented.',
+  recipients: [
+    { name: '예시 연구팀 (Sample research team)', purpose: '예시 자연 경과 연구 (A sample study)' },
+  ],
   questions: [
     {
       id: 'travel',
@@ -39,10 +42,19 @@ const SURVEY = {
       lowLabel: '아주 낮음 (Low)',
       highLabel: '아주 좋음 (High)',
     },
+    {
+      id: 'pain-days',
+      type: 'number',
+      title: '지난 30일 중 손발이 아팠던 날은? (Days with pain)',
+      required: false,
+      fromRecords: { figure: 'symptomDays', name: '손발 통증' },
+    },
+    { id: 'diagnosed', type: 'date', title: '언제 진단받았나요? (Diagnosed on)', required: false },
     { id: 'wish', type: 'text', title: '바라는 점이 있나요? (Your wish)', required: false },
   ],
 };
 
+const INVENTED_MEMBERS = 40;
 const WISHES = ['예시 교통비 지원', '예시 온라인 모임', '예시 심리 상담 지원'];
 
 function inventedAnswers(person: number, round: number): Answers {
@@ -51,6 +63,8 @@ function inventedAnswers(person: number, round: number): Answers {
     travel: far ? 'far' : 'near',
     ...(far && { burden: person % 4 === 1 ? ['cost', 'time'] : ['tired'] }),
     energy: Math.min(5, 1 + (person % 3) + (person % 2) * round),
+    'pain-days': ((person * 7) % 15) + 6 - 2 * round,
+    diagnosed: `${2010 + ((person * 5) % 14)}-0${1 + (person % 9)}-15`,
     wish: WISHES[person % WISHES.length] ?? null,
   };
 }
@@ -63,7 +77,8 @@ export async function addSampleSurveys(ctx: Context, { manager }: SampleCast): P
     const input = newSurvey.parse({ ...SURVEY, ...window, repeats });
     const { id, round } = await createSurvey(ctx, manager, SAMPLE_ASSOCIATION_ID, input);
     for (let person = 0; person < people; person++) {
-      await storeResponse(ctx, await surveyRow(ctx, id), null, inventedAnswers(person, round));
+      const response = { userId: null, answers: inventedAnswers(person, round), agreed: true };
+      await storeResponse(ctx, await surveyRow(ctx, id), response);
     }
     const daysAgo = (2 - at) * 180;
     if (daysAgo === 0) {
@@ -76,6 +91,10 @@ export async function addSampleSurveys(ctx: Context, { manager }: SampleCast): P
         .set({ ...past, announced: true, resultsPublished: true })
         .where(eq(surveys.id, id));
       await releaseOf(ctx, id);
+      await ctx.db
+        .update(surveyReleases)
+        .set({ memberCount: INVENTED_MEMBERS })
+        .where(eq(surveyReleases.surveyId, id));
     }
     repeats = id;
   }

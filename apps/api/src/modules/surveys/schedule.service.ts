@@ -17,9 +17,12 @@ export const toThoseYetToAnswer = defineMemberBroadcast(
   (ctx, surveyId, userId) => not(hasAnswered(ctx, surveyId, userId)),
 );
 
-export function aboutSurvey({ id, title }: SurveyRow, event: Announcement['event']): Announcement {
+export function aboutSurvey(
+  { id, title, round }: SurveyRow,
+  event: Announcement['event'],
+): Announcement {
   const link = event === 'surveyResults' ? `/surveys/${id}/results` : `/surveys/${id}`;
-  return { event, targetId: id, link, title };
+  return { event, targetId: id, link, title, details: { round } };
 }
 
 /**

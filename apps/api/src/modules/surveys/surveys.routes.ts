@@ -1,8 +1,15 @@
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { handle, type Module } from '../../module';
 import * as managing from './managing.service';
-import { eraseResponses, exportResponses, myResponse, respond } from './responses.service';
-import { resultsCsv, resultsOf } from './results.service';
+import {
+  eraseResponses,
+  exportResponses,
+  myConsents,
+  myResponse,
+  respond,
+} from './responses.service';
+import { resultsCsv } from './csv.service';
+import { resultsOf } from './results.service';
 import { addSampleSurveys } from './samples.service';
 import { followSchedule, toAllMembers, toThoseYetToAnswer } from './schedule.service';
 import { getSurvey, listSurveys } from './surveys.service';
@@ -41,6 +48,7 @@ export const surveysModule: Module = {
     handle(surveyRoutes.myResponse, (ctx, { viewer, params }) =>
       myResponse(ctx, viewer, params.id),
     ),
+    handle(surveyRoutes.myConsents, (ctx, { viewer, query }) => myConsents(ctx, viewer, query)),
     handle(surveyRoutes.results, (ctx, { viewer, params }) => resultsOf(ctx, viewer, params.id)),
     handle(surveyRoutes.resultsCsv, async (ctx, { viewer, params, query, res }) => {
       const csv = await resultsCsv(ctx, viewer, params.id, query.language);

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { errors } from '@rare/core/contract/errors';
 import type { Page, PageQuery } from '@rare/core/contract/page';
 import { surveyErrors } from '@rare/core/contract/surveys';
-import type { Survey, SurveyStatus, SurveySummary } from '@rare/core/contract/surveys';
+import type { Survey, SurveyStatus, SurveySummary, Terms } from '@rare/core/contract/surveys';
 import { eq, exists, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { NIL } from 'uuid';
@@ -16,7 +16,14 @@ import { surveyResponses, surveys } from './surveys.tables';
 export type SurveyRow = typeof surveys.$inferSelect;
 type Timing = Pick<SurveyRow, 'publishedAt' | 'opensAt' | 'closesAt'>;
 
-export const surveyVersions = versionsOver('title', 'purpose', 'questions', 'opensAt', 'closesAt');
+export const surveyVersions = versionsOver(
+  'title',
+  'purpose',
+  'recipients',
+  'questions',
+  'opensAt',
+  'closesAt',
+);
 
 /** Read from the clock, so that a late task never holds a survey open or shut. */
 export function statusOf(ctx: Context, { publishedAt, opensAt, closesAt }: Timing): SurveyStatus {
@@ -34,6 +41,11 @@ export function requireOpen(ctx: Context, survey: Timing): void {
 
 export function versionOf(questions: SurveyRow['questions']): string {
   return hash('sha256', JSON.stringify(questions), 'base64url');
+}
+
+export function termsVersionOf({ purpose, recipients }: Terms): string {
+  const named = recipients.map((recipient) => [recipient.name, recipient.purpose]);
+  return hash('sha256', JSON.stringify([purpose, named]), 'base64url');
 }
 
 /** Whatever changes a survey or adds a response locks it first, and so they take turns. */
@@ -66,7 +78,7 @@ export async function listSurveys(
   query: PageQuery,
 ): Promise<Page<SurveySummary>> {
   const { myRole } = await findAssociationWithRole(ctx, viewer, associationId);
-  const { questions, purpose, ...summary } = getTableColumns(surveys);
+  const { questions, purpose, recipients, ...summary } = getTableColumns(surveys);
   const paging = keyset([surveys.closesAt, surveys.id], query);
   const visible = myRole === 'manager' ? undefined : isNotNull(surveys.publishedAt);
   const rows = await paging.rows(
@@ -97,6 +109,7 @@ export async function getSurvey(ctx: Context, viewer: Viewer | null, id: string)
     association,
     status,
     questionsVersion: versionOf(questions),
+    termsVersion: termsVersionOf(row),
     questionCount: row.questions.length,
     answered: (await ctx.db.$count(surveyResponses, responseBy(viewer?.id ?? NIL, id))) > 0,
     managing: manager ? { frozen: row.responseCount > 0, remindedAt: row.remindedAt } : null,

@@ -1,5 +1,6 @@
 import type { Answers, Question } from '@rare/core/contract/survey-questions';
-import type { Tally } from '@rare/core/contract/surveys';
+import type { Tally, Terms } from '@rare/core/contract/surveys';
+import type { View } from '@rare/core/rules/surveys/groups';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
@@ -13,6 +14,7 @@ export const surveys = pgTable(
     associationId: ofAssociation(),
     title: text().notNull(),
     purpose: text().notNull(),
+    recipients: jsonb().$type<Terms['recipients']>().notNull().default([]),
     questions: jsonb().$type<Question[]>().notNull(),
     opensAt: instant().notNull(),
     closesAt: instant().notNull(),
@@ -47,6 +49,8 @@ export const surveyResponses = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The member's own copy. Results are counted from `survey_answers`. */
     answers: jsonb().$type<Answers>().notNull(),
+    /** To the survey's purpose and recipients, which cannot change from then on. */
+    agreed: boolean().notNull().default(false),
     submittedAt: instant().notNull(),
   },
   (table) => [
@@ -62,7 +66,7 @@ export const surveyAnswers = pgTable(
     surveyId: surveyId(),
     questionId: text().notNull(),
     position: integer().notNull(),
-    /** What it counts towards, each once: option ids, a scale point, or words. */
+    /** What it counts towards, each once: option ids, a scale point, words, a number or a month. */
     keys: text().array().notNull(),
   },
   (table) => [primaryKey({ columns: [table.surveyId, table.questionId, table.position] })],
@@ -74,4 +78,8 @@ export const surveyReleases = pgTable('survey_releases', {
   responseCount: integer().notNull().default(0),
   final: boolean().notNull().default(false),
   tallies: jsonb().$type<Record<string, Tally>>().notNull().default({}),
+  /** Null in a row of version 0.1.0, whose figures must be counted again before they are shown. */
+  views: jsonb().$type<View[]>(),
+  /** The association's, when the survey closed. */
+  memberCount: integer(),
 });

@@ -1,4 +1,5 @@
 import { membershipRoutes } from '@rare/core/contract/memberships';
+import { notificationRoutes } from '@rare/core/contract/notifications';
 import { surveyRoutes as routes } from '@rare/core/contract/surveys';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { describe, expect, test } from 'vitest';
@@ -23,10 +24,16 @@ describe('building', async () => {
     [{ questions: [yesOrNo('a', { options: [] })] }, { 'questions.0.options': 'too_few:2' }],
     [{ questions: [yesOrNo('constructor')] }, { 'questions.0.id': 'invalid' }],
     [{ questions: [yesOrNo('a'), null] }, { 'questions.1': 'required' }],
+    [{ questions: [yesOrNo('a', { unit: 'kg' })] }, { 'questions.0.unit': 'invalid' }],
     [
-      { questions: [yesOrNo('a'), yesOrNo('b', { title: 'question A' })] },
-      { 'questions.1.title': 'same_question' },
+      {
+        questions: [
+          { id: 'a', type: 'number', title: 'A', fromRecords: { figure: 'symptomDays' } },
+        ],
+      },
+      { 'questions.0.fromRecords.name': 'required' },
     ],
+    [{ recipients: [{ name: 'Ministry', purpose: ' ' }] }, { 'recipients.0.purpose': 'required' }],
     [
       { questions: [yesOrNo('a', after('b', 'yes')), yesOrNo('b')] },
       { 'questions.0.showIf': 'show_if_not_earlier' },
@@ -110,6 +117,14 @@ test('every answer is checked against its question', async () => {
       yesOrNo('where', { type: 'multiple', showIf: { questionId: 'pain', anyOf: ['yes'] } }),
       { id: 'sleep', type: 'scale', title: 'Sleep', required: false },
       { id: 'more', type: 'text', title: 'More', required: false },
+      { id: 'since', type: 'date', title: 'Since', required: false },
+      {
+        id: 'taken',
+        type: 'number',
+        title: 'Taken',
+        required: false,
+        fromRecords: { figure: 'adherence' },
+      },
     ],
   });
   for (const [answers, question, issue] of [
@@ -121,14 +136,17 @@ test('every answer is checked against its question', async () => {
     [{ pain: 'no', other: 'x' }, 'other', 'not_asked'],
     [{ pain: 'no', sleep: 6 }, 'sleep', 'unknown_option'],
     [{ pain: 'no', sleep: 2.5 }, 'sleep', 'unknown_option'],
+    [{ pain: 'no', since: '2027-02-30' }, 'since', 'invalid'],
+    [{ pain: 'no', taken: 101 }, 'taken', 'too_large:100'],
+    [{ pain: 'no', taken: 'most' }, 'taken', 'not_a_number'],
     [{ pain: 'no', more: '가'.repeat(2001) }, 'more', 'too_long:2000'],
     [{ pain: 'no', more: 'a\u0000' }, 'more', 'unstorable_text'],
   ]) {
     const { fields } = await refusal(respond(member, id, answers));
     expect(fields).toMatchObject({ [`answers.${question}`]: issue });
   }
-  const kept = await respond(member, id, { pain: 'yes', where: ['no', 'no'], more: ' ' });
-  expect(kept.answers).toEqual({ pain: 'yes', where: ['no'] });
+  const kept = await respond(member, id, { pain: 'yes', where: ['no', 'no'], more: ' ', taken: 0 });
+  expect(kept.answers).toEqual({ pain: 'yes', where: ['no'], taken: 0 });
 });
 
 test('a reminder reaches those who have not answered, once a day, and names nobody', async () => {
@@ -168,4 +186,38 @@ test('answers to questions that have been reworded since are refused', async () 
   const current = await versionNow();
   await edit({ questions, title: 'Another title' });
   expect((await answerTo(current)).answers).toEqual({ pain: 'yes' });
+});
+
+test('a member agrees to the recipients as they stand, and finds that among their consents', async () => {
+  const association = await scenes.association();
+  const member = await association.member();
+  const earlier = await association.survey();
+  await respond(member, earlier.id);
+  const recipients = [{ name: 'Ministry', purpose: 'To set policy.' }];
+  const { id, opensAt, termsVersion: stale } = await association.survey({ repeats: earlier.id });
+  const edit = (change) =>
+    association.manager.call(routes.edit, {
+      ...at(id),
+      body: scenes.surveyInput({ opensAt, ...change }),
+    });
+  const agree = (agreedTo) =>
+    member.call(routes.respond, { ...at(id), body: { answers: { pain: 'yes' }, agreedTo } });
+
+  const { termsVersion } = await edit({ recipients });
+  expect((await refusal(agree(undefined))).fields).toEqual({ agreedTo: 'agree_to_terms' });
+  expect((await refusal(agree(stale))).code).toBe('terms_changed');
+  await api.runTasks();
+  await agree(termsVersion);
+  for (const change of [{ recipients: [] }, { purpose: 'To sell.' }]) {
+    expect((await refusal(edit(change))).code).toBe('terms_frozen');
+  }
+  expect(await edit({ title: 'Renamed' })).toMatchObject({ recipients });
+
+  const consentsOf = async (who) => (await who.call(routes.myConsents, { query: {} })).items;
+  expect(await consentsOf(member)).toMatchObject([{ surveyId: id, round: 2, recipients }]);
+  expect(await consentsOf(association.manager)).toEqual([]);
+  const { surveyResponses } = await scenes.exportOf('surveys', member);
+  expect(surveyResponses).toContainEqual(expect.objectContaining({ agreed: true, recipients }));
+  const { items } = await member.call(notificationRoutes.list, { query: {} });
+  expect(items).toMatchObject([{ event: 'surveyOpened', details: { round: 2 } }]);
 });

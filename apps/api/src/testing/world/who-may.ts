@@ -249,6 +249,7 @@ function associationRows({ api, things }: World): Row[] {
       to(openSurvey, { answers: { pain: 'no', more: 'No' } }),
     ],
     ['GET /surveys/:id/responses/mine', OWNER, at(closedSurvey)],
+    ['GET /me/survey-consents', MEMBERS],
     ['GET /surveys/:id/results', MANAGER, at(closedSurvey)],
     ['GET /surveys/:id/results', INSIDERS, at(things.reportedSurvey)],
     ['GET /surveys/:id/results.csv', MANAGER, at(things.reportedSurvey)],

@@ -5,8 +5,10 @@ import { answersToSend, checkAnswers } from '@rare/core/rules/surveys/survey-ans
 import { useMemo, type ReactElement } from 'react';
 import * as z from 'zod';
 import { useForm } from '../../../lib/forms/use-form';
+import { dotted } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { submitAnswers, useSurvey } from '../../../lib/queries/surveys';
+import { activitiesText } from '../../../locales/activities';
 import { surveyCodes } from '../../../locales/codes/surveys';
 import { joiningText } from '../../../locales/joining';
 import { surveysText } from '../../../locales/surveys';
@@ -15,17 +17,23 @@ import { Refused } from '../../associations/gates';
 import { savedAndGoBack } from '../../frames/endings';
 import { LoadedScreen } from '../../frames/LoadedScreen';
 import { useJoining } from '../../associations/joining';
+import { Card } from '../../common/basics/Card';
+import { Text } from '../../common/basics/Text';
+import { Toggle } from '../../common/forms/Toggle';
 import { FieldError } from '../../common/forms/Field';
 import { DraftNotice, Submit } from '../../common/forms/Submit';
 import { Screen } from '../../frames/Screen';
 import { Empty } from '../../common/loading/states';
 import { Questionnaire, type Progress } from '../Questionnaire';
+import { TermsList } from '../TermsList';
 
-const START: Progress = { answers: {}, step: 0 };
+/** `agreedTo` holds the terms' version, so that a change in them unticks the box. */
+const START: Progress & { agreedTo: string } = { answers: {}, step: 0, agreedTo: '' };
 
 /** The server's own check of a response, as a form's schema. */
-function responseTo(questions: Question[]) {
-  return z.object({ answers }).check(({ value, issues }) => {
+function responseTo(questions: Question[], termsVersion: string) {
+  const agreedTo = z.literal(termsVersion, 'agree_to_terms');
+  return z.object({ answers, agreedTo }).check(({ value, issues }) => {
     const { fields = {} } = checkAnswers(questions, value.answers);
     for (const [path, message] of Object.entries(fields)) {
       issues.push({ code: 'custom', message, path: path.split('.'), input: value });
@@ -34,12 +42,14 @@ function responseTo(questions: Question[]) {
 }
 
 function Answering({ survey }: { survey: Survey }): ReactElement {
-  const { id, title, questions, questionsVersion } = survey;
+  const { id, round, questions, questionsVersion, termsVersion, association } = survey;
   const t = useText(surveysText);
+  const labels = useText(activitiesText);
+  const title = dotted(survey.title, round > 1 && labels('round', { count: round }));
   const form = useForm({
-    schema: useMemo(() => responseTo(questions), [questions]),
+    schema: useMemo(() => responseTo(questions, termsVersion), [questions, termsVersion]),
     initialValues: START,
-    toInput: (values) => ({ answers: answersToSend(questions, values.answers) }),
+    toInput: (values) => ({ ...values, answers: answersToSend(questions, values.answers) }),
     draft: `survey-answers:${id}`,
     async onSubmit(input) {
       try {
@@ -58,6 +68,20 @@ function Answering({ survey }: { survey: Survey }): ReactElement {
       {...{ title, questions, errorOf }}
       progress={form.values}
       onProgress={form.set}
+      terms={
+        <Card>
+          <Text bold>{t('recipients')}</Text>
+          <TermsList {...survey} associationName={association.name} />
+          <Text variant="caption">{t('termsNote')}</Text>
+          <Toggle
+            kind="checkbox"
+            label={t('agree')}
+            value={form.values.agreedTo === termsVersion}
+            onChange={(agrees) => form.set({ agreedTo: agrees ? termsVersion : '' })}
+            error={form.errorAt('agreedTo')}
+          />
+        </Card>
+      }
       finish={
         <>
           {!questions.some(errorOf) && <FieldError error={form.errorAt('answers')} />}

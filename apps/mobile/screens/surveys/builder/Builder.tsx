@@ -1,4 +1,4 @@
-import { newSurvey, type Survey } from '@rare/core/contract/surveys';
+import { newSurvey, type Survey, type Terms } from '@rare/core/contract/surveys';
 import { dayOf, shiftDay } from '@rare/core/rules/local-time';
 import { useState, type ReactElement } from 'react';
 import { editing } from '../../../lib/forms/options';
@@ -21,6 +21,7 @@ import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenFie
 import { Questionnaire, type Progress } from '../Questionnaire';
 import { asSent } from './editing';
 import { QuestionList } from './QuestionList';
+import { RecipientFields } from './RecipientFields';
 import { templatesIn, type Template } from './templates';
 
 const USUAL_DAYS_OPEN = 14;
@@ -36,17 +37,18 @@ interface Props {
   asRound?: boolean;
 }
 
-const valuesOf = ({ title, purpose, questions, opensAt, closesAt }: Survey) => ({
+const valuesOf = ({ title, purpose, recipients, questions, opensAt, closesAt }: Survey) => ({
   title,
   purpose,
+  recipients,
   questions,
   opensAt: toDayAndTime(opensAt),
   closesAt: toDayAndTime(closesAt),
 });
 
-function startingFrom({ title, purpose, questions }: Template) {
+function startingFrom({ title, purpose, recipients = [], questions }: Template & Partial<Terms>) {
   const closesAt = { day: shiftDay(dayOf(new Date()), USUAL_DAYS_OPEN), time: '23:59' };
-  return { title, purpose, questions, opensAt: toDayAndTime(new Date()), closesAt };
+  return { title, purpose, recipients, questions, opensAt: toDayAndTime(new Date()), closesAt };
 }
 
 function draftNameOf({ associationId, existing, source, asRound }: Props): string {
@@ -76,12 +78,17 @@ export function Builder(props: Props): ReactElement {
     describe: {
       title: t('title'),
       purpose: t('purpose'),
+      recipients: [
+        t('recipients'),
+        (all) => all.map((one) => `${one.name}: ${one.purpose}`).join('\n'),
+      ],
       opensAt: t('opensAt'),
       closesAt: t('closesAt'),
       questions: [t('questions'), inWords],
     },
     toInput: (values) => ({
       ...values,
+      recipients: frozen?.recipients ?? values.recipients,
       questions: frozen?.questions ?? values.questions.map(asSent),
       opensAt: opened?.opensAt ?? toInstant(values.opensAt),
       closesAt: toInstant(values.closesAt),
@@ -163,6 +170,17 @@ export function Builder(props: Props): ReactElement {
           <QuestionList
             questions={questions}
             onChange={(changed) => form.set({ questions: changed })}
+            errorAt={form.errorAt}
+          />
+        )}
+      </Section>
+      <Section title={t('recipients')}>
+        {frozen ? (
+          <Banner icon="lock" message={codes('error.terms_frozen')} />
+        ) : (
+          <RecipientFields
+            recipients={form.values.recipients}
+            onChange={(recipients) => form.set({ recipients })}
             errorAt={form.errorAt}
           />
         )}

@@ -1,6 +1,17 @@
-import { choicesOf, hasOptions, MAX_OPTIONS } from '@rare/core/contract/survey-questions';
-import { questionType, type Question } from '@rare/core/contract/survey-questions';
+import {
+  choicesOf,
+  hasChoices,
+  hasOptions,
+  MAX_OPTIONS,
+} from '@rare/core/contract/survey-questions';
+import {
+  questionType,
+  recordFigure,
+  takesUnit,
+  type Question,
+} from '@rare/core/contract/survey-questions';
 import type { QuestionType } from '@rare/core/contract/survey-questions';
+import { offeredAs } from '@rare/core/rules/measurements/offered';
 import { excerpt } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
@@ -65,16 +76,60 @@ function OptionFields({ question: { options }, set, errorAt }: Props): ReactElem
   );
 }
 
+function NumberFields({ question, set, errorAt }: Props): ReactElement {
+  const t = useText(surveyBuilderText);
+  const { unit, fromRecords } = question;
+  const figures = recordFigure.options.map((value) => ({ value, label: t(value) }));
+  const measures = fromRecords?.figure === 'measurement';
+  const usualUnits = measures ? offeredAs(fromRecords.name ?? '')?.units : undefined;
+  return (
+    <>
+      <Field label={t('fromRecords')} hint={t('fromRecordsHint')}>
+        <Inline>
+          <Select
+            label={t('fromRecords')}
+            options={[{ value: null, label: t('noFigure') }, ...figures]}
+            value={fromRecords?.figure ?? null}
+            onChange={(figure) =>
+              set({ fromRecords: figure && { figure, name: fromRecords?.name ?? null } })
+            }
+          />
+        </Inline>
+      </Field>
+      {fromRecords && fromRecords.figure !== 'adherence' && (
+        <TextField
+          label={t(measures ? 'measurementName' : 'symptomName')}
+          value={fromRecords.name ?? ''}
+          onChange={(name) => set({ fromRecords: { ...fromRecords, name } })}
+          error={errorAt('fromRecords')}
+        />
+      )}
+      {takesUnit(question) && (
+        <TextField
+          optional={!measures}
+          autoCapitalize="none"
+          label={t('unit')}
+          hint={measures ? t('unitHint') : undefined}
+          placeholder={usualUnits?.join(', ')}
+          value={unit ?? ''}
+          onChange={(typed) => set({ unit: typed })}
+          error={errorAt('unit')}
+        />
+      )}
+    </>
+  );
+}
+
 function ShowIfFields({ question: { showIf }, earlier, set, errorAt }: Props): ReactElement | null {
   const t = useText(surveyBuilderText);
   const codes = useText(surveyCodes);
   const sources = earlier.flatMap(({ id, type, title }, at) =>
-    type === 'text'
+    !hasChoices(type)
       ? []
       : { value: id, label: `${at + 1}. ${excerpt(title || t('untitled'), 40)}` },
   );
   if (sources.length === 0 && !showIf) return null;
-  const source = earlier.find(({ id, type }) => id === showIf?.questionId && type !== 'text');
+  const source = earlier.find(({ id, type }) => id === showIf?.questionId && hasChoices(type));
   const dependOn = (questionId: string): void =>
     set({ showIf: questionId ? { questionId, anyOf: [] } : null });
   return (
@@ -138,7 +193,10 @@ export function QuestionEditor(props: Props): ReactElement {
           <TextField grow optional label={t('highLabel')} {...textField('highLabel')} />
         </Inline>
       )}
-      {question.type === 'text' && <Text variant="caption">{t('textHint')}</Text>}
+      {question.type === 'number' && <NumberFields {...props} />}
+      {!hasChoices(question.type) && (
+        <Text variant="caption">{t(question.type === 'text' ? 'textHint' : 'spreadHint')}</Text>
+      )}
       <Toggle
         label={t('required')}
         value={question.required}

@@ -1,5 +1,5 @@
 // Changes to the builder's list of questions, which keep each show-if in step.
-import { choicesOf, hasOptions } from '@rare/core/contract/survey-questions';
+import { choicesOf, hasOptions, takesUnit } from '@rare/core/contract/survey-questions';
 import type { Choice, Question } from '@rare/core/contract/survey-questions';
 import { newId } from '../../../lib/ids';
 
@@ -11,11 +11,13 @@ export function blankQuestion(): Question {
   return { id: newId(), type: 'single', title: '', required: true, options, ...unset };
 }
 
-/** The form keeps options and scale ends across a change of type, so that nothing typed is lost. */
-export function asSent(question: Question): Question {
+/** The form keeps options, scale ends and units across a change of type, so that nothing typed is lost. */
+export function asSent({ unit, fromRecords, ...question }: Question): Question {
   const scale = question.type === 'scale';
+  const ownUnit = takesUnit({ ...question, fromRecords }) ? unit : null;
   return {
     ...question,
+    ...(question.type === 'number' && { unit: ownUnit, fromRecords }),
     options: hasOptions(question.type) ? question.options : [],
     lowLabel: scale ? question.lowLabel : null,
     highLabel: scale ? question.highLabel : null,

@@ -1,4 +1,5 @@
-import { hasOptions, type Question, type QuestionType } from '@rare/core/contract/survey-questions';
+import { hasChoices, hasOptions } from '@rare/core/contract/survey-questions';
+import type { Question, QuestionType, RecordFigure } from '@rare/core/contract/survey-questions';
 import type { Language } from '@rare/core/contract/fields';
 import type { KeyOf } from '../../../lib/i18n/text';
 import { surveyTemplatesText } from '../../../locales/survey-templates';
@@ -12,6 +13,9 @@ interface Outline {
   labels?: Key;
   /** The earlier question, and the number of the option that leads here. */
   after?: [Key, number];
+  /** For a number. A template that names a symptom or measurement gives that as `labels`. */
+  figure?: RecordFigure;
+  unit?: string;
 }
 
 const OUTLINES = {
@@ -36,6 +40,13 @@ const OUTLINES = {
     { title: 'why', type: 'multiple', labels: 'why.options', after: ['missed', 1] },
     { title: 'change', type: 'text' },
   ],
+  course: [
+    { title: 'diagnosed', type: 'date' },
+    { title: 'hurts', type: 'number', figure: 'symptomDays', labels: 'pain' },
+    { title: 'taken', type: 'number', figure: 'adherence' },
+    { title: 'weighs', type: 'number', figure: 'measurement', labels: 'weight', unit: 'kg' },
+    { title: 'health', type: 'scale', labels: 'health.options' },
+  ],
 } satisfies Record<string, Outline[]>;
 
 export interface Template {
@@ -46,19 +57,20 @@ export interface Template {
 
 export function templatesIn(language: Language): Template[] {
   const t = surveyTemplatesText.in(language);
-  const questionOf = ({ title, type, labels, after }: Outline): Question => {
+  const questionOf = ({ title, type, labels, after, figure, unit }: Outline): Question => {
     const words = labels ? t(labels).split(';') : [];
     const [lowLabel = null, highLabel = null] = type === 'scale' ? words : [];
     return {
       id: title,
       type,
       title: t(title),
-      required: type !== 'text',
+      required: hasChoices(type),
       options: hasOptions(type)
         ? words.map((label, at) => ({ id: `option-${at + 1}`, label }))
         : [],
       lowLabel,
       highLabel,
+      ...(figure && { unit: unit ?? null, fromRecords: { figure, name: words[0] ?? null } }),
       showIf: after ? { questionId: after[0], anyOf: [`option-${after[1]}`] } : null,
     };
   };

@@ -106,6 +106,12 @@ export default function SurveyScreen({ surveyId }: { surveyId: string }): ReactE
             <Card>
               <Text bold>{t('whoSees')}</Text>
               <Text>{t('whoSeesBody')}</Text>
+              {survey.recipients.length > 0 && <Text bold>{t('alsoReceived')}</Text>}
+              {survey.recipients.map(({ name, purpose }, at) => (
+                <Fact key={at} label={name}>
+                  {purpose}
+                </Fact>
+              ))}
               <Text variant="caption">{t('whoSeesAfter')}</Text>
             </Card>
             <HostLink host={survey.association} />

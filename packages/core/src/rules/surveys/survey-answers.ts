@@ -1,11 +1,23 @@
+import * as z from 'zod';
 import type { FieldIssues } from '../../contract/errors';
-import { text } from '../../contract/fields';
-import { choicesOf, MAX_ANSWER_LENGTH } from '../../contract/survey-questions';
+import { day, text } from '../../contract/fields';
+import { choicesOf, hasChoices } from '../../contract/survey-questions';
+import { FIGURE_DAYS, MAX_ANSWER_LENGTH, MAX_NUMBER } from '../../contract/survey-questions';
 import type { Answer, Answers, Question } from '../../contract/survey-questions';
 import { check, type Checked } from '../../contract/validate';
+import { readNumber } from '../text/numbers';
 import { isBlank } from '../text/text';
 
+const LONGEST_NUMBER = 40;
+
 const writtenAnswer = text(MAX_ANSWER_LENGTH);
+const anyNumber = z.number().min(-MAX_NUMBER).max(MAX_NUMBER);
+const FIGURE_RANGES = {
+  symptomCount: z.number().min(0).max(MAX_NUMBER),
+  symptomDays: z.number().min(0).max(FIGURE_DAYS),
+  adherence: z.number().min(0).max(100),
+  measurement: anyNumber,
+};
 
 export function isAnswered(answer: Answer | undefined): answer is NonNullable<Answer> {
   if (typeof answer === 'string') return !isBlank(answer);
@@ -33,7 +45,16 @@ export function askedQuestions(questions: Question[], answers: Answers): Questio
 
 function hasShape({ type }: Question, answer: Answer): boolean {
   if (type === 'multiple') return Array.isArray(answer);
+  if (type === 'number') return !Array.isArray(answer);
   return typeof answer === (type === 'scale' ? 'number' : 'string');
+}
+
+/** A number may still be the text that was typed. */
+function checkEntered({ type, fromRecords }: Question, answer: Answer): Checked<Answer> {
+  if (type !== 'number') return check(type === 'date' ? day : writtenAnswer, answer);
+  const isTyped = typeof answer === 'string' && answer.length <= LONGEST_NUMBER;
+  const range = fromRecords ? FIGURE_RANGES[fromRecords.figure] : anyNumber;
+  return check(range, isTyped ? readNumber(answer) : answer);
 }
 
 /** One answer in the form in which it is kept (null when skipped), or what is wrong with it. */
@@ -44,8 +65,8 @@ export function checkAnswer(
   if (!isAnswered(answer))
     return question.required ? { issue: 'answer_required' } : { value: null };
   if (!hasShape(question, answer)) return { issue: 'invalid' };
-  if (question.type === 'text') {
-    const { value, fields } = check(writtenAnswer, answer);
+  if (!hasChoices(question.type)) {
+    const { value, fields } = checkEntered(question, answer);
     return { value, issue: fields?.body };
   }
   const known = choicesOf(question).map(({ id }) => id);

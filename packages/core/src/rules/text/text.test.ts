@@ -5,7 +5,7 @@ import { check } from '../../contract/validate';
 import { searchKey } from '../search/keys';
 import { indexTerms } from '../search/terms';
 import { findPersonalNumber } from './personal-numbers';
-import { nameKey, normalized, splitWords } from './text';
+import { nameKey, normalized } from './text';
 
 const issueOf = (value: string) => check(text(5000), value).fields?.body;
 
@@ -30,7 +30,7 @@ test.each([
   ['a typed password', (value) => check(typedPassword, value)],
   ['a new password', (value) => check(newPassword, value)],
   ['a text', (value) => check(text(20_000), value)],
-  ...[nameKey, splitWords, searchKey, indexTerms, findPersonalNumber].map((use) => [use.name, use]),
+  ...[nameKey, searchKey, indexTerms, findPersonalNumber].map((use) => [use.name, use]),
 ])('%s never has a pile of marks sorted whole', (_, use) => {
   const sort = vi.spyOn(String.prototype, 'normalize');
   onTestFinished(() => sort.mockRestore());

@@ -50,12 +50,3 @@ export function excerpt(text: string, max: number): string {
   const line = text.replace(/\s+/g, ' ');
   return line.length <= max ? line : `${line.slice(0, max).replace(/[\ud800-\udbff]$/, '')}…`;
 }
-
-/** A text's words in lower case, without the punctuation between them. */
-export function splitWords(text: string): string[] {
-  return (
-    normalized(text, 'NFKC')
-      .toLowerCase()
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
-  );
-}
