@@ -39,7 +39,7 @@ test('an approved membership, a notice with a file and a comment, and a programm
 
   await test.step('a members-only link leads to a request, which a manager approves', async () => {
     await manager.goto(associationPage);
-    await button(manager, 'How people join').click();
+    await button(manager, 'Joining').click();
     await manager.getByRole('radio', { name: /^A manager approves/ }).click();
     await field(manager, 'Joining question').fill('Who is the patient?');
     await button(manager, 'Save').click();

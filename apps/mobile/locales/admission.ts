@@ -2,7 +2,7 @@ import { defineText } from '../lib/i18n/text';
 
 /** How managers let people in: the rules, requests and invitations. */
 export const admissionText = defineText('admission', {
-  rules: { en: 'How people join', ko: '가입 방식' },
+  rules: { en: 'Joining', ko: '가입 방식' },
   atOnce: { en: 'Join at once', ko: '바로 가입' },
   atOnceHint: {
     en: 'Anyone who is signed in can join and read members-only notices.',

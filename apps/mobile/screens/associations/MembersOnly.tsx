@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useMember } from '../../lib/account/session';
 import { useText } from '../../lib/i18n/text';
 import { useAssociation } from '../../lib/queries/associations';
+import { associationsText } from '../../locales/associations';
 import { associationCodes } from '../../locales/codes/associations';
 import { commonText } from '../../locales/common';
 import { joiningText } from '../../locales/joining';
-import { ensureMember } from '../../navigation/go';
+import { ensureMember, go } from '../../navigation/go';
 import { Button } from '../common/basics/Button';
 import { Card, Pill } from '../common/basics/Card';
 import { Text } from '../common/basics/Text';
 import { Loaded } from '../common/loading/states';
 import { Screen } from '../frames/Screen';
 import { JoinOffer, useJoining } from './joining';
-import { HostLink } from './parts';
 
 interface Props {
   title: string;
@@ -22,6 +22,7 @@ interface Props {
 /** For a link to something members-only. Whoever opens it may be a member who is signed out. */
 export function MembersOnly({ title, associationId }: Props): ReactElement {
   const t = useText(joiningText);
+  const page = useText(associationsText);
   const codes = useText(associationCodes);
   const common = useText(commonText);
   const signedIn = useMember() !== null;
@@ -36,17 +37,17 @@ export function MembersOnly({ title, associationId }: Props): ReactElement {
               <Text variant="title" aria-level={2}>
                 {association.name}
               </Text>
-              {signedIn ? (
-                <JoinOffer association={association} onJoin={() => asMember(association)} />
-              ) : (
-                <>
-                  <Text>{t('signInOrJoin')}</Text>
-                  <JoinOffer association={association} onJoin={() => asMember(association)} />
-                  <Button kind="outline" label={common('signIn')} onPress={() => ensureMember()} />
-                </>
+              {!signedIn && <Text>{t('signInOrJoin')}</Text>}
+              <JoinOffer association={association} onJoin={() => asMember(association)} />
+              {!signedIn && (
+                <Button kind="outline" label={common('signIn')} onPress={() => ensureMember()} />
               )}
             </Card>
-            <HostLink host={association} />
+            <Button
+              kind="plain"
+              label={page('openPage')}
+              onPress={() => go('Association', { associationId })}
+            />
           </>
         )}
       </Loaded>

@@ -127,16 +127,18 @@ export const isDecided = ({ status }: Pick<Application, 'status'>): boolean =>
 
 /**
  * What an applicant can do, given whether the deadline is still ahead. One who was declined cannot
- * start afresh by withdrawing. One who is asked for more, or to agree again, can always withdraw.
+ * start afresh by withdrawing. After the deadline, nobody has to leave documents with managers who
+ * have not decided, or an application with managers whom they have not agreed to.
  */
 export function applicantMay(
-  { status, awaitsAgreement }: Pick<Application, 'status' | 'awaitsAgreement'>,
+  { status, attachments, awaitsAgreement }: Application,
   open: boolean,
 ): { edit: boolean; withdraw: boolean } {
   const asked = status === 'incomplete';
+  const documentsWait = status === 'submitted' && attachments.length > 0;
   return {
     edit: asked || (open && status === 'submitted'),
-    withdraw: open ? status !== 'declined' : asked || awaitsAgreement,
+    withdraw: open ? status !== 'declined' : asked || documentsWait || awaitsAgreement,
   };
 }
 
@@ -267,7 +269,7 @@ export const applicationRoutes = {
     ...onOne,
     method: 'DELETE',
     path: '/applications/:id',
-    summary: 'Withdraw and erase my application before the deadline',
+    summary: 'Withdraw and erase my application, with its documents',
     response: done,
     outdates: ['programmes'],
     withdraws: ['applications:id'],

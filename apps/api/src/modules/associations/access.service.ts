@@ -76,8 +76,13 @@ export function managersOf(associationId: string | SQLWrapper): SQL | undefined 
   return and(eq(memberships.associationId, associationId), eq(memberships.role, 'manager'));
 }
 
-export function isManagerOf(viewer: Viewer, associationId: SQLWrapper): SQL {
-  const theirs = and(managersOf(associationId), eq(memberships.userId, viewer.id));
+/** As a condition: the viewer is a member of the association, or one with this role. */
+export function belongsTo(viewer: Viewer, associationId: SQLWrapper, role?: AssociationRole): SQL {
+  const theirs = and(
+    eq(memberships.associationId, associationId),
+    eq(memberships.userId, viewer.id),
+    role ? eq(memberships.role, role) : isCurrent,
+  );
   return sql`exists (select from ${memberships} where ${theirs})`;
 }
 

@@ -1,18 +1,9 @@
 // Comments are among members, also under a public notice: writing one shows that you belong.
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Viewer } from '../../context';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { found } from '../../db/results';
 import type { CommentHost } from '../posts/hosts.service';
-import { associationNameOf, isCurrent, requireMember } from './access.service';
-import { memberships, notices } from './associations.tables';
-
-function belongsTo(viewer: Viewer, associationId: SQLWrapper): SQL {
-  const theirs = and(
-    eq(memberships.associationId, associationId),
-    eq(memberships.userId, viewer.id),
-  );
-  return sql`exists (select from ${memberships} where ${theirs} and ${isCurrent})`;
-}
+import { associationNameOf, belongsTo, requireMember } from './access.service';
+import { notices } from './associations.tables';
 
 const named = {
   id: notices.id,

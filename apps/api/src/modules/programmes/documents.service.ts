@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
 import { and, eq, exists, inArray, isNull, lte, or } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import type { Chore } from '../../services/tasks';
-import { isManagerOf } from '../associations/access.service';
+import { belongsTo } from '../associations/access.service';
 import { outdate } from '../changes/changes.service';
 import { attach, releaseAttachments, rowOf, type Holder } from '../uploads/holders.service';
 import { isAgreed, itsProgramme } from './handover.service';
@@ -23,7 +23,13 @@ export const applicationFiles: Holder = {
       .select({ id: applications.id })
       .from(applications)
       .innerJoin(programmes, itsProgramme)
-      .where(and(eq(applications.id, id), isAgreed, isManagerOf(viewer, programmes.associationId)));
+      .where(
+        and(
+          eq(applications.id, id),
+          isAgreed,
+          belongsTo(viewer, programmes.associationId, 'manager'),
+        ),
+      );
     return managed.length > 0;
   },
 };

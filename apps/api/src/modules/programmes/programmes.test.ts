@@ -157,7 +157,7 @@ async function isStored({ id }) {
   return false;
 }
 
-test('a needed document must be attached, and goes with a withdrawal', async () => {
+test('a needed document must be attached, and goes with a withdrawal, even a late one', async () => {
   const twice = await refusal(association.programme({ documents: [...documents, documents[0]] }));
   expect(twice.fields).toEqual({ 'documents.2.name': 'document_repeated' });
   const { id } = await association.programme({ documents });
@@ -178,6 +178,7 @@ test('a needed document must be attached, and goes with a withdrawal', async () 
     documents,
   );
   expect(await opens(manager, receipt)).toBe(true);
+  api.clock.advance(8 * DAY_MS);
   await member.call(routes.withdraw, at(sent.id));
   expect(await isStored(receipt)).toBe(false);
 });

@@ -10,9 +10,9 @@ import { programmesText } from '../../../locales/programmes';
 import { ManagerGate } from '../../associations/gates';
 import { Banner } from '../../common/basics/Banner';
 import { IconButton } from '../../common/basics/Button';
-import { Column } from '../../common/basics/layout';
+import { Column, Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
-import { Segmented } from '../../common/forms/Chips';
+import { Select } from '../../common/forms/Select';
 import { ListScreen } from '../../frames/ListScreen';
 import { DecisionSheet, ReceivedCard, type Decision } from './ReceivedCard';
 
@@ -55,12 +55,15 @@ function Review({ programme }: { programme: Programme }): ReactElement {
         {closedCount > 0 && (
           <Banner icon="lock" message={t('closedCount', { count: closedCount })} />
         )}
-        <Segmented
-          label={t('status')}
-          options={[{ value: undefined, label: common('all') }, ...filters]}
-          value={shown}
-          onChange={setShown}
-        />
+        <Inline>
+          <Select
+            filter
+            label={t('status')}
+            options={[{ value: undefined, label: common('all') }, ...filters]}
+            value={shown}
+            onChange={setShown}
+          />
+        </Inline>
       </ListScreen>
       {decision && <DecisionSheet decision={decision} onClose={() => setDecision(undefined)} />}
     </>
