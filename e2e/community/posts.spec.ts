@@ -1,3 +1,4 @@
+import { commentRoutes } from '@rare/core/contract/comments';
 import { MAX_IMAGE_BYTES } from '@rare/core/contract/images';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { createAccount, findDisease, signIn } from '../support/accounts';
@@ -22,6 +23,8 @@ test('a question is asked, answered live in the asker’s browser, and accepted'
   await expect(shown(page, 'No answers yet')).toBeVisible();
 
   const helper = await device(await createAccount(server));
+  await helper.goto('/');
+  await expect(button(helper, /손발 통증.*Waiting for an answer/)).toBeVisible();
   await helper.goto('/community');
   await field(helper, 'Search posts').fill('통증은');
   await expect(helper.getByRole('link', { name: /손발 통증/ })).toHaveCount(1);
@@ -29,9 +32,13 @@ test('a question is asked, answered live in the asker’s browser, and accepted'
   await expect(shown(helper, member.nickname).last()).toBeVisible();
   await button(helper, 'Write an answer').click();
   await helper.getByRole('textbox', { name: 'Write an answer' }).fill('A cooling vest helps me.');
+  await button(helper, 'Attach photos').click();
+  await addPhotos(helper, [await photo()]);
+  await field(helper, 'Description of photo 1').fill('My vest');
   await button(helper, 'Send').click();
 
   await expect(shown(page, 'A cooling vest helps me.')).toBeVisible();
+  await expect(button(page, 'My vest')).toBeVisible();
   await button(page, 'Mark answer accepted').click();
   await expect(shown(helper, 'Accepted answer')).toBeVisible();
   expect(faults).toEqual([]);
@@ -113,6 +120,7 @@ test('a long feed has no blank rows, and is still there offline', async ({
   for (let n = 1; n <= 45; n++) await ask(member, `Question ${n}.`, { diseaseId });
   await signIn(page, member);
   await page.goto('/community');
+  await expect(page.getByRole('article').nth(1)).toBeInViewport({ ratio: 1 });
   for (let n = 45; n >= 1; n -= 2) {
     await shown(page, `Question ${n}.`).evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await expect(shown(page, `Question ${Math.max(n - 1, 1)}.`)).toBeInViewport();
@@ -123,4 +131,21 @@ test('a long feed has no blank rows, and is still there offline', async ({
   await expect(shown(page, 'Question 1.')).toBeVisible();
   await button(page, 'Write').click();
   await expect(shown(page, 'You are offline. You can post again')).toBeVisible();
+});
+
+test('in a long thread, Send brings the new answer into view', async ({ page, member }) => {
+  const post = await ask(member, 'A long one');
+  for (let n = 1; n <= 55; n++)
+    await member.call(commentRoutes.create, { params: post, body: { body: `Answer ${n}.` } });
+  await page.goto(`/posts/${post.id}`);
+  const send = async (text: string) => {
+    await button(page, 'Write an answer').click();
+    await page.getByRole('textbox', { name: 'Write an answer' }).fill(text);
+    await button(page, 'Send').click();
+    await expect(page.getByRole('article').filter({ hasText: text })).toBeInViewport();
+  };
+  await send('Past the first page');
+  await button(page, 'Show earlier answers').click();
+  await shown(page, 'Answer 1.').scrollIntoViewIfNeeded();
+  await send('And another');
 });

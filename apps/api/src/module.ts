@@ -57,6 +57,8 @@ export interface Module {
   reportables?: Partial<Record<TargetType, Reportable>>;
   /** Runs in the transaction in which one of these two blocks or unblocks the other. */
   followBlock?(ctx: Context, userIds: string[]): Promise<void>;
+  /** Runs in the transaction in which editors appoint an association's manager. */
+  followHandover?(ctx: Context, associationId: string): Promise<void>;
   /** Who may join the socket room `<kind>:<id>`, by kind. */
   rooms?: Record<string, RoomRule>;
   /** Runs at every start, after migrations. */

@@ -8,7 +8,7 @@ import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
 import { outdate } from '../modules/changes/changes.service';
-import { journalChanges } from '../modules/erasures/journal.service';
+import { journalChanges } from '../services/journal';
 import { requireSpace } from '../modules/system/space.service';
 import { consume, consumeOverall, networkOf, refund } from '../services/rate-limit';
 import { bodyReader } from './read-body';

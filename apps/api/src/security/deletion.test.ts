@@ -36,6 +36,7 @@ const SECTIONS = {
   'comments.author_id': 'comments',
   'consents.user_id': 'consents',
   'device_tokens.user_id': 'devices',
+  'introductions.author_id': 'introductions',
   'join_requests.user_id': 'joinRequests',
   'memberships.user_id': 'memberships',
   'moderation_log.editor_id': null, // An editor's work is the service's.
@@ -49,9 +50,11 @@ const SECTIONS = {
   'notification_mutes.user_id': 'notificationSettings',
   'notifications.user_id': 'notifications',
   'one_time_links.user_id': null, // A secret's hash.
+  'post_follows.user_id': 'followedPosts',
   'posts.author_id': 'posts',
   'record_counters.user_id': null, // Counts the records.
   'records.user_id': 'records',
+  'report_cases.author_id': null, // It would tell them of a report that is not decided.
   'reports.reporter_id': 'reports',
   'sessions.user_id': 'sessions',
   'shares.owner_id': 'healthShares',
@@ -66,7 +69,7 @@ const WRITINGS = ['ownpost', 'owncomment', 'hiddenpost', 'hiddencomment', 'notic
 const PRIVATE = [
   ...['recordnote', 'unpostedshare', 'surveyanswer', 'pushtoken', 'applicationtext'],
   ...['applicationcontact', 'decisionmessage', 'requestnote', 'reportnote', 'suspensionreason'],
-  ...['applicationfile', 'joinanswer'],
+  ...['applicationfile', 'joinanswer', 'unshownintro'],
 ] satisfies (keyof typeof AUDIENCES | 'suspensionreason')[];
 const identityOf = ({ id, email, phone, nickname }) => [id, email, phone, nickname];
 

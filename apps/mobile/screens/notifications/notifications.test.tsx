@@ -153,7 +153,7 @@ test('the background task raises each new notification once, naming nothing', as
 });
 
 test('each toggle takes effect: the device’s on the plan, the others on the server', async () => {
-  const toggles = { trial: true, reply: true, notice: true, news: true };
+  const toggles = { trial: true, reply: true, question: true, notice: true, news: true };
   answer(routes.toggles, () => toggles);
   const set = answer(routes.setToggle, ({ params, body }) =>
     Object.assign(toggles, { [params.type]: body.enabled }),

@@ -4,7 +4,7 @@ import { nameKey } from '@rare/core/rules/text/text';
 import { eq } from 'drizzle-orm';
 import { OperatorError } from '../../config/env';
 import type { Context, Viewer } from '../../context';
-import { journalChanges } from '../erasures/journal.service';
+import { journalChanges } from '../../services/journal';
 import { profileOf } from './accounts.service';
 import { users } from './accounts.tables';
 import { issueLink, redeemLink } from './links.service';

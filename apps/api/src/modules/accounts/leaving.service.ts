@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { raceLost } from '../../db/results';
-import { recordErasure } from '../erasures/erasures.service';
+import { recordErasure } from '../../services/erasures';
 import { profileOf } from './accounts.service';
 import { users } from './accounts.tables';
 import { jsonStream } from './json-stream';

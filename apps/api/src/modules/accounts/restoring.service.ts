@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { isErased } from '../erasures/erasures.service';
+import { isErased } from '../../services/erasures';
 import { oneTimeLinks, sessions, users } from './accounts.tables';
 import { eraseAccount } from './leaving.service';
 

@@ -8,7 +8,7 @@ import jwt from 'jsonwebtoken';
 import { isoNow, perContext, type Context, type Viewer } from '../../context';
 import { batched } from '../../db/batched';
 import { unplanned } from '../../db/prepared';
-import { wasErased } from '../erasures/erasures.service';
+import { wasErased } from '../../services/erasures';
 import { sessions, users } from './accounts.tables';
 import { digest, randomSecret } from './secrets';
 

@@ -16,7 +16,6 @@ import { nicknameOf } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawNotifications } from '../notifications/revising.service';
-import { handoverBroadcast } from '../programmes/handover.service';
 import { countManagers, isCurrent, lockAssociation, requireKeeper, roomOf } from './access.service';
 import { monthOf } from './associations.service';
 import { associations, membershipMonths, memberships, notices } from './associations.tables';
@@ -136,9 +135,7 @@ async function handOver(ctx: Context, id: string): Promise<void> {
     .update(associations)
     .set({ handovers: sql`${associations.handovers} + 1` })
     .where(eq(associations.id, id));
-  const occasion = { event: 'applicationsClosed', targetId: id, link: '/my-applications' } as const;
-  await handoverBroadcast.notify(ctx, occasion);
-  await outdate(ctx, { subject: 'applications' });
+  for (const module of ctx.modules) await module.followHandover?.(ctx, id);
 }
 
 export function changeRole(

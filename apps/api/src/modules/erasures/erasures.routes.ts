@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@rare/core/rules/local-time';
 import type { Module } from '../../module';
-import { journalChanges } from './journal.service';
+import { journalChanges } from '../../services/journal';
 import { installTriggers } from './triggers';
 
 export const erasuresModule: Module = {

@@ -6,9 +6,9 @@ import type { Connection } from '../../db/driver';
 import { raceLost } from '../../db/results';
 import { eraseAccountsAgain } from '../accounts/restoring.service';
 import { revokeSharesAgain } from '../shares/shares.service';
-import { mergeErasures, readLog, type Erasure } from './erasures.service';
-import { changeQueue, sealedChanges, type Change } from './erasures.tables';
-import { entriesIn, seal, unseal, type Entry, type Queued } from './journal.service';
+import { mergeErasures, readLog, type Erasure } from '../../services/erasures';
+import { changeQueue, sealedChanges, type Change } from '../../services/erasures.tables';
+import { entriesIn, seal, unseal, type Entry, type Queued } from '../../services/journal';
 import type { Row } from './rule';
 import { anchorOf, digestSql, journalledTables, REPLAYING, type Journalled } from './triggers';
 

@@ -84,7 +84,13 @@ describe('notifying', () => {
     const turn = (enabled) =>
       member.call(routes.setToggle, { params: { type: 'reply' }, body: { enabled } });
     await turn(false);
-    expect(await turn(false)).toEqual({ reply: false, trial: true, notice: true, news: true });
+    expect(await turn(false)).toEqual({
+      reply: false,
+      question: true,
+      trial: true,
+      notice: true,
+      news: true,
+    });
     for (const event of ['postReplied', 'trialAdded', 'contentHidden']) {
       await notify(ctx, [member.id], about(event));
     }

@@ -1,7 +1,9 @@
 // An applicant agrees to pass an application to the managers of the day and to those whom they
 // appoint. When the editors appoint one, that line is broken, and the applicant is asked again.
 import { and, asc, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
 import { associationNameOf, handoversOf } from '../associations/access.service';
+import { outdate } from '../changes/changes.service';
 import { defineBroadcast } from '../notifications/broadcast.service';
 import { applications, programmes } from './programmes.tables';
 
@@ -34,3 +36,9 @@ export const handoverBroadcast = defineBroadcast(
     return rows[0] && { title: rows[0].title, userIds: rows.map(({ userId }) => userId) };
   },
 );
+
+export async function tellOfHandover(ctx: Context, targetId: string): Promise<void> {
+  const link = '/my-applications';
+  await handoverBroadcast.notify(ctx, { event: 'applicationsClosed', targetId, link });
+  await outdate(ctx, { subject: 'applications' });
+}

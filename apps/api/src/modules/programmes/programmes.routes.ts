@@ -3,7 +3,7 @@ import { sendStream } from '../../middleware/send-stream';
 import { handle, type Module } from '../../module';
 import * as applications from './applications.service';
 import { applicationFiles, eraseOldDocuments } from './documents.service';
-import { handoverBroadcast } from './handover.service';
+import { handoverBroadcast, tellOfHandover } from './handover.service';
 import * as programmes from './programmes.service';
 import { applicationsCsv, decide, receivedApplications } from './review.service';
 import { addSampleProgrammes } from './samples.service';
@@ -54,6 +54,7 @@ export const programmesModule: Module = {
     ),
   ],
   tasks: [programmes.programmeBroadcast, handoverBroadcast],
+  followHandover: tellOfHandover,
   chores: [eraseOldDocuments],
   holders: [applicationFiles],
   addSamples: addSampleProgrammes,

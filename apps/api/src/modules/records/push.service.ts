@@ -8,7 +8,7 @@ import { covers, mergeRecords } from '@rare/core/rules/records/merge';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isoNow, perContext, type Context } from '../../context';
 import { found, onViolation } from '../../db/results';
-import { journalChanges } from '../erasures/journal.service';
+import { journalChanges } from '../../services/journal';
 import { isDiskFull } from '../system/space.service';
 import { bytesOf, recountBytes } from './quota';
 import { STAMPED } from './records.service';

@@ -8,7 +8,7 @@ import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { requireRetry } from '../../db/versions';
-import { isErased, recordErasure } from '../erasures/erasures.service';
+import { isErased, recordErasure } from '../../services/erasures';
 import { shares } from './shares.tables';
 
 const { id, fromDate, toDate, includes, snapshot, revokedAt, createdAt } = shares;

@@ -3,7 +3,7 @@ import { shareRoutes } from '@rare/core/contract/shares';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { refusal, startTestApi } from '../../testing/test-api';
-import { wasErased } from '../erasures/erasures.service';
+import { wasErased } from '../../services/erasures';
 import { requireOwnShare, shareViewsByIds } from './shares.service';
 import { shares } from './shares.tables';
 

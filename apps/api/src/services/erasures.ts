@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { appendFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../context';
 import { erasures } from './erasures.tables';
 
 /** `account-and-posts`: the member chose to take their posts too. */

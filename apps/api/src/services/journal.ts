@@ -2,9 +2,9 @@
 // it is about, so once that row is gone, only a backup that still holds it can open the entry.
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 import { asc, inArray } from 'drizzle-orm';
-import { outageOf } from '../../config/outage';
-import type { Context } from '../../context';
-import { appendToLog, digestOf } from './erasures.service';
+import { outageOf } from '../config/outage';
+import type { Context } from '../context';
+import { appendToLog, digestOf } from './erasures';
 import { changeQueue, sealedChanges, type Change } from './erasures.tables';
 
 export type Entry = typeof sealedChanges.$inferSelect;
