@@ -181,7 +181,7 @@ function associationRows({ api, things }: World): Row[] {
     ['GET /association-requests', EDITOR],
     ['POST /association-requests/:id/approve', EDITOR, to(request, {})],
     ['POST /association-requests/:id/decline', EDITOR, to(request, { reason: 'Unknown to us' })],
-    ['PUT /associations/:id/membership', allBut(MEMBERS, 'former'), at(id)],
+    ['PUT /associations/:id/membership', allBut(MEMBERS, 'former'), to(id, {})],
     [
       'DELETE /associations/:id/membership',
       ['owner', 'peer'],
