@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { authRoutes } from '@rare/core/contract/auth';
 import { noticeRoutes } from '@rare/core/contract/notices';
@@ -70,8 +71,13 @@ test('a reply on one reaches a client on the other, and sign-out closes sockets 
 test('a command’s change reaches guests on both', async () => {
   const { servers } = await startPair();
   const guests = await Promise.all(servers.map((at) => openSocket(at)));
-  await servers[0].cli('import', 'hospitals', path.resolve('data/hospitals.csv'));
-  for (const { changed } of guests) await expect.poll(() => changed).toContain('catalogues');
+  const file = path.join(scratchFolder(), 'sources.ris');
+  writeFileSync(
+    file,
+    'TY  - JOUR\nTI  - Fabry disease\nDO  - 10.1000/sample\nPY  - 2026\nER  - \n',
+  );
+  await servers[0].cli('import', 'news', file);
+  for (const { changed } of guests) await expect.poll(() => changed).toContain('news');
 });
 
 test('timed work runs once, and a process that is killed in the middle of it loses nothing', async () => {

@@ -13,6 +13,7 @@ import { newId } from '../ids';
 import { useSubscriptions } from '../realtime/rooms';
 import { accountKey, readStored } from '../storage/stored';
 import { saveCopiesNow } from './client';
+import { useOwnSuspension } from './moderation';
 import { dropCopiesOlderThan, outdate } from './outdate';
 import { useFeed, usePost } from './posts';
 import { followChanges } from './service';
@@ -28,7 +29,6 @@ const tell = (changes?) => act(() => useSubscriptions.getState().all.at(-1).list
 let me;
 let post;
 let feed;
-let read;
 const stored = () => {
   saveCopiesNow();
   return JSON.stringify(readStored(accountKey(me.id, 'replies')) ?? {});
@@ -45,7 +45,7 @@ beforeEach(async () => {
   me = await signIn();
   post = postOf({ title: 'Old', cheerCount: 0 });
   feed = answer(postRoutes.feed, () => pageOf(post));
-  read = answer(postRoutes.read, () => post);
+  answer(postRoutes.read, () => post);
 });
 
 test('a screen is fetched again for what it holds, and not for another thing or a cheer', async () => {
@@ -124,9 +124,24 @@ test.each([
   ['offline, when it is the newer', false, -60_000, 'Old'],
 ])('a notification’s screen and its copy: %s', async (_, online, notifiedIn, firstShown) => {
   await visit(<Post id={post.id} />);
-  read.mockImplementation(() => new Promise(() => undefined));
+  post.title = 'New';
   setOnline(online);
   dropCopiesOlderThan(Date.now() + notifiedIn, `/posts/${post.id}`);
   show(<Post id={post.id} />);
   screen.getByText(firstShown);
+  await screen.findByText('New');
+});
+
+test('a notification whose link names no one thing drops the member’s own affairs', async () => {
+  const Standing = () => <Text>{useOwnSuspension()?.reason ?? 'None'}</Text>;
+  answer(moderationRoutes.standing, {
+    suspension: { until: '2099-01-01T00:00:00.000Z', reason: 'Old', version: 1 },
+  });
+  await visit(<Standing />);
+  await visit(<Feed />);
+  dropCopiesOlderThan(Date.now(), '/community/mine');
+  expect(stored()).toContain('Old');
+  show(<Standing />);
+  screen.getByText('None');
+  await screen.findByText('Old');
 });

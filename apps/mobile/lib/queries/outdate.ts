@@ -64,13 +64,17 @@ export async function outdate(...changes: Change[]): Promise<void> {
   await Promise.all(copies().map((copy) => follow(copy, changesReaching(copy, changes))));
 }
 
+/** What a notification is about when its link names no one thing. */
+const OWN_AFFAIRS = ['applications', 'requests', 'suspension'];
+
 /** Call it before opening a notification's link, whose screen then waits for the server's word. */
 export function dropCopiesOlderThan(notifiedAt: number, link: string): void {
   const { online } = useConnection.getState();
   const id = /[\da-f-]{36}/.exec(link)?.[0];
-  if (!id) return;
+  const isOfLink = (copy: Query): boolean =>
+    id ? copy.queryHash.includes(id) : subjectsOf(copy).some((one) => OWN_AFFAIRS.includes(one));
   // Online, the two clocks need not be trusted to agree.
   const isOlder = (copy: Query): boolean => online || copy.state.dataUpdatedAt < notifiedAt;
-  for (const copy of copies()) if (copy.queryHash.includes(id) && isOlder(copy)) copy.reset();
-  void outdate({ id });
+  for (const copy of copies()) if (isOfLink(copy) && isOlder(copy)) copy.reset();
+  void (id ? outdate({ id }) : outdate(...OWN_AFFAIRS.map((subject) => ({ subject }))));
 }
