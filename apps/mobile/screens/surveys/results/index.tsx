@@ -1,3 +1,4 @@
+import { hasCode } from '@rare/core/contract/errors';
 import type { QuestionResult, SurveyResults } from '@rare/core/contract/surveys';
 import { labelledCounts, responseRate } from '@rare/core/rules/surveys/survey-report';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { findingOf, wordPeople, wordShare } from '../../../lib/surveys/findings'
 import { reportPage } from '../../../lib/surveys/report';
 import { activitiesText } from '../../../locales/activities';
 import { surveyResultsText } from '../../../locales/survey-results';
+import { MembersOnly } from '../../associations/MembersOnly';
 import { Bar } from '../../associations/parts';
 import { Button } from '../../common/basics/Button';
 import { Card, Meter, Pill } from '../../common/basics/Card';
@@ -108,7 +110,11 @@ function Turnout({ results }: { results: SurveyResults }): ReactElement {
 export default function ResultsScreen({ surveyId }: { surveyId: string }): ReactElement {
   const t = useText(surveyResultsText);
   const language = useLanguage();
-  const manager = Boolean(useSurvey(surveyId).data?.managing);
+  const survey = useSurvey(surveyId).data;
+  const query = useSurveyResults(surveyId);
+  if (survey && hasCode(query.error, 'join_required')) {
+    return <MembersOnly title={t('results')} associationId={survey.association.id} />;
+  }
   const exports = (results: SurveyResults): ReactElement => (
     <Inline wrap>
       <Button
@@ -120,9 +126,9 @@ export default function ResultsScreen({ surveyId }: { surveyId: string }): React
     </Inline>
   );
   return (
-    <LoadedScreen title={t('results')} query={useSurveyResults(surveyId)}>
+    <LoadedScreen title={t('results')} query={query}>
       {(results) => (
-        <Screen title={t('results')} footer={manager && exports(results)}>
+        <Screen title={t('results')} footer={survey?.managing && exports(results)}>
           <Turnout results={results} />
           {results.questions.map((result) => (
             <QuestionCard key={result.question.id} {...{ results, result }} />

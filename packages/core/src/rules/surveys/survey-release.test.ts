@@ -6,7 +6,7 @@ import { nextRelease, responsesCounted } from './survey-release';
 import { labelledCounts } from './survey-report';
 import { countedWords } from './survey-words';
 
-const RUNS = Number(process.env.SURVEY_RUNS ?? 40);
+const RUNS = 40;
 
 const options = ['a', 'b', 'c'].map((id) => ({ id, label: id }));
 const choice = (id, more = {}) => ({ id, type: 'single', title: id, options, ...more });
