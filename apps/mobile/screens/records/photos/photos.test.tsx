@@ -22,6 +22,7 @@ import { navigator } from '../../../navigation/go';
 import { answer, press, sentTo, show, signIn, type } from '../../../testing/app';
 import { answerSync } from '../../../testing/sync-server';
 import MeasurementFormScreen from '../../measurements/form';
+import SymptomFormScreen from '../../symptoms/form';
 import { RecordPhotos } from './RecordPhotos';
 
 const mockPixels = new Uint8Array([0xff, 0xd8, 0xff, 1, 2, 3]);
@@ -235,6 +236,20 @@ test('a new record’s photo waits in its draft, and is saved under it', async (
   await waitFor(() => expect(navigator.goBack).toHaveBeenCalled());
   const [{ id }] = await listRecords('measurement');
   expect(await onlyPhoto()).toMatchObject({ parentKind: 'measurement', parentId: id });
+});
+
+test('a rash is photographed in the form of its entry', async () => {
+  launchCameraAsync.mockResolvedValue({ assets: [picked()] });
+  show(<SymptomFormScreen symptom="new" />);
+  await type('Symptom name', 'Rash');
+  await press('4', 'radio');
+  await press('Add a photo');
+  await press('Take a photo');
+  await screen.findByRole('button', { name: /^Photo 1 of 1/ });
+  await press('Save');
+  await screen.findByText('Rash logged');
+  const [{ id }] = await listRecords('symptomEntry');
+  expect(await onlyPhoto()).toMatchObject({ parentKind: 'symptomEntry', parentId: id });
 });
 
 test('a start erases only the pictures that have neither a record nor a draft', async () => {

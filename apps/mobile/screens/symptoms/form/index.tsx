@@ -15,6 +15,7 @@ import {
 import type { Local } from '../../../lib/records/rows';
 import { saveRecords } from '../../../lib/records/store';
 import { entryWrites, useLastEntry, useSymptomChoices } from '../../../lib/records/symptoms';
+import { photoWrites } from '../../../lib/photos/photos';
 import { deleteWithUndo } from '../../../lib/records/undoable';
 import { commonText } from '../../../locales/common';
 import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
@@ -27,6 +28,7 @@ import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { LoadedScreen } from '../../frames/LoadedScreen';
 import { PersonChips } from '../../records/parts/PersonChips';
+import { NewPhotosField, RecordPhotos } from '../../records/photos/RecordPhotos';
 import { RecordGate } from '../../records/parts/RecordGate';
 import { TextField } from '../../common/forms/TextField';
 import { takeAsNeeded } from '../../doses/actions';
@@ -117,12 +119,13 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
         entry,
       );
     },
-    async onSubmit({ treatment, ...input }, { timed }, sending) {
+    async onSubmit({ treatment, ...input }, { timed, photos }, sending) {
       const entryId = entry?.id ?? sending.id;
       const writes = await entryWrites(entryId, input, {
         stored: entry,
         timed: timed ?? undefined,
       });
+      writes.push(...photoWrites({ kind: 'symptomEntry', id: entryId }, photos));
       const message = entry ? common('saved') : t('logged', { name: input.symptomName });
       if (treatment) {
         const dose = await takeAsNeeded(treatment.medicationId, {
@@ -165,6 +168,11 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
         <Treatments entryId={entry.id} personId={entry.personId} occurredAt={entry.occurredAt} />
       )}
       <ExtraFields {...{ form, medicines, choices }} />
+      {entry ? (
+        <RecordPhotos kind="symptomEntry" id={entry.id} />
+      ) : (
+        <NewPhotosField kind="symptomEntry" {...field('photos')} />
+      )}
     </FormScreen>
   );
 }

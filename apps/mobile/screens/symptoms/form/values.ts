@@ -3,6 +3,7 @@ import { durationOf, secondsOf } from '@rare/core/rules/symptoms/episodes';
 import { readNumber, UnreadNumber } from '@rare/core/rules/text/numbers';
 import { isBlank, tidyText } from '@rare/core/rules/text/text';
 import { same } from '../../../lib/forms/edits';
+import type { NewPhoto } from '../../../lib/photos/photos';
 import { toDayAndTime, toInstant, type DayAndTime } from '../../common/forms/WhenField';
 import { detailsInput, type DetailValues } from '../../doses/DetailFields';
 
@@ -24,6 +25,8 @@ export interface EntryValues {
   timed: boolean | null;
   /** A dose to record with the entry. A null time is the entry's. */
   treatment: { medicationId: string; at: DayAndTime | null; details: DetailValues } | null;
+  /** Those of a new entry. A saved one's are records. */
+  photos: NewPhoto[];
 }
 
 type Entry = Saved<'symptomEntry'>;
@@ -45,6 +48,7 @@ export function valuesOf(personId: string | null, symptomName: string, entry?: E
     otherSite: '',
     timed: null,
     treatment: null,
+    photos: [],
   };
 }
 
