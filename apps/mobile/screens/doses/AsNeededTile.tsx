@@ -58,7 +58,7 @@ export function AsNeededTile({ regimen, kind = 'tile', earlier }: Props): ReactE
   return (
     <Card kind={kind}>
       <Inline wrap>
-        <Column gap="none" grow style={{ minWidth: textRoom(150) }}>
+        <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: textRoom(150) }}>
           <Text bold numberOfLines={2}>
             {dotted(
               words.who(personId),
