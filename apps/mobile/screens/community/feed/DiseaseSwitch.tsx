@@ -54,6 +54,7 @@ export function SharedBoardRow({ onPress }: { onPress(): void }): ReactElement {
 const EYEBROW = {
   flexDirection: 'row',
   alignItems: 'center',
+  justifyContent: 'flex-start',
   gap: 6,
   paddingVertical: 14,
   marginVertical: -14,

@@ -100,7 +100,7 @@ export default function FeedScreen(params: Params): ReactElement {
       after={after}
     >
       <Inline wrap>
-        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 210 }}>
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>
           <Segmented
             label={t('kind')}
             options={postKind.options.map((value) => ({ value, label: t(value) }))}
