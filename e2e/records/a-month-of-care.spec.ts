@@ -144,7 +144,7 @@ test('an adult with Fabry disease', async ({ page, member, context }) => {
   await field(page, 'Measurement').fill('eGFR');
   await context.setOffline(true);
   await field(page, 'Value').fill('78');
-  await button(page, 'Add another from the same day').click();
+  await button(page, 'Add another result').click();
   await button(page, 'Add a reference range or note').click();
   await field(page, 'Measurement 2').fill('Lyso Gb3');
   await field(page, 'Value 2').fill('< 0.5');

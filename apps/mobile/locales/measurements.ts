@@ -8,7 +8,7 @@ export const measurementText = defineText('measurements', {
   name: { en: 'Measurement', ko: '측정 항목' },
   nameHint: { en: 'Choose below, or type any name', ko: '아래에서 고르거나 직접 입력' },
   value: { en: 'Value', ko: '값' },
-  valueHint: { en: '62.5, <0.5, 120/80', ko: '62.5, <0.5, 120/80' },
+  valueHint: { en: '62.5 or <0.5', ko: '62.5, <0.5 등' },
   unit: { en: 'Unit', ko: '단위' },
   when: { en: 'When', ko: '측정 일시' },
   range: { en: 'Reference range', ko: '참고 범위' },
@@ -18,7 +18,7 @@ export const measurementText = defineText('measurements', {
   },
   note: { en: 'Note', ko: '메모' },
   more: { en: 'Add a reference range or note', ko: '참고 범위·메모 적기' },
-  another: { en: 'Add another from the same day', ko: '같은 날 수치 더 추가' },
+  another: { en: 'Add another result', ko: '같은 날 수치 더 추가' },
   remove: { en: 'Remove measurement {{number}}', ko: '{{number}}번째 항목 빼기' },
   lastTime: { en: 'Last time: {{value}}, {{date}}', ko: '지난번: {{value}}, {{date}}' },
   savedCount: {
@@ -31,7 +31,6 @@ export const measurementText = defineText('measurements', {
     en: 'Keep weight, temperature or test results, and see them over the years.',
     ko: '체중, 체온, 검사 결과를 적어 두면 몇 년의 흐름을 한눈에 볼 수 있어요.',
   },
-  count: { en: '{{count}} values', enOne: '1 value', ko: '기록 {{count}}개' },
 
   period: { en: 'Period', ko: '기간' },
   threeMonths: { en: '3 months', ko: '3개월' },

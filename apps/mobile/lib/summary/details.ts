@@ -20,6 +20,8 @@ import { wordMoment, wordTallies } from './tables';
 
 /** About four pages. Past that a table goes unread. */
 const MOST_ROWS = 200;
+/** Under a chart: the period's values, and earlier ones of a test that is seldom taken. */
+const FEWEST_VALUES = 6;
 const MOST_VALUES = 40;
 
 /** What the first page had no room for. */
@@ -92,9 +94,10 @@ const valueCharts: Part = ({ series, allChanges, range: period }, language) => {
     const title = dotted(measurementName(name, language), unit);
     const days = daysSpanning(readings, period.to);
     const shape = layOutValueChart({ readings, days, changes, range, ...CHART_SIZE });
-    const values = inRange
-      .slice(-MOST_VALUES)
-      .map(({ at, value }) => `${formats.date(at)}: ${value}`);
+    const count = Math.min(MOST_VALUES, Math.max(FEWEST_VALUES, inRange.length));
+    const values = readings
+      .slice(-count)
+      .map(({ at, value }) => `${value} (${formats.date(at)})`.replace(/ /g, '\u00a0'));
     const cut = inRange.length > MOST_VALUES && t('latestValues', { count: MOST_VALUES });
     const listed = html`<p class="soft">${cut} ${dotted(...values)}</p>`;
     if (!shape)

@@ -73,7 +73,7 @@ export function entryColumns(language: Language): Column<SummaryEntry>[] {
 export function seriesColumns(language: Language): Column<SummarySeries>[] {
   const t = summaryText.in(language);
   const words = measurementText.in(language);
-  const dated = (at: string) => html`<span class="soft">${FORMATS[language].date(at)}</span>`;
+  const dated = (at: string) => html`<span class="soft">(${FORMATS[language].date(at)})</span>`;
   return [
     [words('name'), ({ name }) => measurementName(name, language), 'name'],
     [

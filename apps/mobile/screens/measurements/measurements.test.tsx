@@ -34,12 +34,12 @@ test('a test day is saved whole or not at all, with each error beside its field'
   show(<MeasurementFormScreen />);
   await press('eGFR');
   await type('Value', '78');
-  await press('Add another from the same day');
+  await press('Add another result');
   await type('Measurement 2', 'lyso-gb3');
   expect(screen.getByLabelText('Unit 2').props.value).toBe('');
   await press('nmol/L');
   await type('Value 2', 'low');
-  await press('Add another from the same day');
+  await press('Add another result');
   await pickWhen('When: date', dayFromToday(1));
   await press('Save');
   await screen.findByText(/^Enter a value such as/);

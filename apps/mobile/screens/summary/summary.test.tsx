@@ -126,8 +126,8 @@ describe('the summary', () => {
     await press('Choose dates', 'radio');
     await pickWhen('To', dayFromToday(-5));
     const page = wordsOf(await createPdf());
-    expect(page).toContain('lyso-Gb3 &#60;0.5 ng/mL 5 Jun 12.0 26 May &#60;0.5 – 12.0');
-    expect(page).toContain('lyso-Gb3 40 nmol/L 27 Nov 2026');
+    expect(page).toContain('lyso-Gb3 &#60;0.5 ng/mL (5 Jun) 12.0 (26 May) &#60;0.5 – 12.0');
+    expect(page).toContain('lyso-Gb3 40 nmol/L (27 Nov 2026)');
     expect(page).not.toMatch(/7 ng|New laboratory/);
     await press('Include my notes', 'checkbox');
     expect(await createPdf()).toContain('New laboratory');

@@ -1,10 +1,12 @@
 import { measurementName, spellingKey } from '@rare/core/rules/measurements/offered';
 import { namesToOffer, offeredAs, unitKey } from '@rare/core/rules/measurements/offered';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFormats } from '../../../lib/i18n/format';
 import { wordValue } from '../../../lib/i18n/measurements';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { seriesNamed, type Series } from '../../../lib/records/measurements';
+import { textRoom } from '../../../lib/theme/text-scale';
 import { measurementText } from '../../../locales/measurements';
 import { IconButton } from '../../common/basics/Button';
 import { Card } from '../../common/basics/Card';
@@ -55,6 +57,7 @@ export function ResultFields(props: Props): ReactElement {
   const language = useLanguage();
   const formats = useFormats();
   const number = place + 1;
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(136) };
   const field = (name: FieldName, label: string) => ({
     label: place === 0 ? label : `${label} ${number}`,
     value: result[name],
@@ -102,14 +105,17 @@ export function ResultFields(props: Props): ReactElement {
       />
       {offer(names, rename)}
       <Inline wrap align="flex-start">
-        {/* A number pad has no < or /. */}
-        <TextField
-          grow
-          keyboardType="numbers-and-punctuation"
-          placeholder={t('valueHint')}
-          {...field('value', t('value'))}
-        />
-        <TextField grow autoCapitalize="none" {...field('unit', t('unit'))} />
+        <View style={half}>
+          {/* A number pad has no < or /. */}
+          <TextField
+            keyboardType="numbers-and-punctuation"
+            placeholder={t('valueHint')}
+            {...field('value', t('value'))}
+          />
+        </View>
+        <View style={half}>
+          <TextField autoCapitalize="none" {...field('unit', t('unit'))} />
+        </View>
       </Inline>
       {offer(units, (unit) => onChange({ ...result, unit }))}
       {last && (

@@ -30,12 +30,12 @@ export default function MeasurementsScreen(): ReactElement {
             <NoRecords icon="ruler" title={t('none')} body={t('noneBody')} />
           ) : (
             <Rows>
-              {all.map(({ latest, count }) => (
+              {all.map(({ latest }) => (
                 <Row
                   key={latest.id}
                   icon="chart-line"
                   title={measurementName(latest.name, language)}
-                  caption={dotted(wordValue(latest), formats.day(latest.at), t('count', { count }))}
+                  caption={dotted(wordValue(latest), formats.day(latest.at))}
                   marks={(latest.pending || latest.refused) && <SyncMark record={latest} />}
                   onPress={() => go('MeasurementChart', { measurementId: latest.id })}
                 />

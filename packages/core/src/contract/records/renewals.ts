@@ -11,7 +11,6 @@ export const renewal = z.object({
   endDate: day,
   note: optionalText(2000),
 });
-export type Renewal = z.infer<typeof renewal>;
 
 export const renewalKind = defineKind({
   body: renewal,
