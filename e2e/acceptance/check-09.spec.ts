@@ -29,12 +29,18 @@ test('check 9: a non-member is prompted to join, answers, and a second submit is
   await button(other, 'Next').click();
   await other.getByRole('checkbox', { name: /^I agree/ }).click();
 
+  // Its submit is held on the way, since that device hears of the first one at once.
+  const held = [];
+  await other.route(/\/responses$/, (route) => void held.push(route));
+  await button(other, 'Submit').click();
+  await expect.poll(() => held.length).toBe(1);
+
   await button(page, 'Submit').click();
   await expect(button(page, 'My answers')).toBeVisible();
   await expect(button(page, 'Answer')).toBeHidden();
 
   const refused = other.waitForResponse(/\/responses$/);
-  await button(other, 'Submit').click();
+  await held[0].continue();
   expect((await refused).status()).toBe(409);
   await expect(shown(other, 'You have already answered this survey.')).toBeVisible();
   expect((await member.call(surveyRoutes.myResponse, { params })).answers).toEqual({ sleep: 4 });

@@ -27,7 +27,8 @@ const REPORT_STYLES = new Html(`<style>
   .amount { width: 13%; white-space: nowrap; text-align: right; font-variant-numeric: tabular-nums }
   .trend { margin-top: 6pt; padding: 6pt 8pt; border: 0.7pt solid ${LIGHT.outline}; border-radius: 6pt; break-inside: avoid }
   .trend tr:last-child { border: none }
-  .trend .charts { align-items: center }
+  .trend .charts { flex-wrap: nowrap; align-items: center }
+  .trend table { table-layout: fixed }
   .trend figure { flex: none; width: 42% }
   .range { stroke: ${LIGHT.accent}; stroke-width: 7; stroke-opacity: 0.3 }
 </style>`);

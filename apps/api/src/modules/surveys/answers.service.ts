@@ -72,13 +72,19 @@ export function answersTo(ctx: Context, surveyId: string): Answered {
         .select({ key, people: count() })
         .from(sql`(select unnest(keys) as key from ${rows} answered) chosen`)
         .groupBy(key);
+      const asMap = (counted: Awaited<typeof byKey>) =>
+        new Map(counted.map((row) => [row.key, row.people]));
+      if (!isText(question) && question.type !== 'multiple') {
+        const counted = await byKey;
+        const answerCount = counted.reduce((sum, row) => sum + row.people, 0);
+        return { answerCount, people: asMap(counted) };
+      }
       const answerCount = await ctx.db.$count(surveyAnswers, upTo(question, last));
+      if (!isText(question)) return { answerCount, people: asMap(await byKey) };
       // "All" and "all but one" must tie here too, or the cut would tell them apart.
       const rank = desc(sql`least(count(*), ${answerCount - 1})`);
-      const counted = await (isText(question)
-        ? byKey.having(gte(count(), BLOCK)).orderBy(rank, key).limit(MAX_WORDS)
-        : byKey);
-      return { answerCount, people: new Map(counted.map((row) => [row.key, row.people])) };
+      const words = await byKey.having(gte(count(), BLOCK)).orderBy(rank, key).limit(MAX_WORDS);
+      return { answerCount, people: asMap(words) };
     },
     async chosen(question, last) {
       const rows = await ctx.db
