@@ -34,7 +34,11 @@ const MORE: Record<Visitor, string[]> = {
     ...['/associations/:associationId?view=surveys', '/surveys/:surveyId'],
   ],
   caregiver: ['/', '/records', '/people', '/doses', '/my-applications'],
-  editor: ['/console/news?view=inbox', '/console/news?view=diseases'],
+  editor: [
+    '/console/news?view=inbox',
+    '/console/news?view=diseases',
+    '/console/news/:newsId?view=review',
+  ],
 };
 
 /** A sheet or a refused form of each kind, and the button that leads to it. */

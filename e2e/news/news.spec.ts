@@ -145,7 +145,10 @@ test('a guest opens a link, in the other language, and sees the retraction arriv
   await expect(shown(page, '마흔 명이 참여했어요.')).toHaveCount(0);
 });
 
-test('an editor who saves second is told, and chooses', async ({ server, device }) => {
+test('two editors settle an overlap, and one approves the other’s summary', async ({
+  server,
+  device,
+}) => {
   const accounts = [
     await createAccount(server, { editor: true, nickname: 'first_editor' }),
     await createAccount(server, { editor: true }),
@@ -159,12 +162,24 @@ test('an editor who saves second is told, and chooses', async ({ server, device 
   await second.goto(first.url());
   await expect(field(second, 'Title (English)')).toHaveValue('Shared');
 
+  // Online, the first editor's text would arrive before the second began to type.
+  await second.context().setOffline(true);
+  await field(second, 'Title (English)').fill('Mine');
   await field(first, 'Title (English)').fill('Theirs');
   await expect(shown(first, 'Draft saved')).toBeVisible();
-  await field(second, 'Title (English)').fill('Mine');
+  await second.context().setOffline(false);
   await expect(shown(second, 'first_editor changed this summary')).toBeVisible();
   await button(second, 'Keep mine').click();
   await expect(shown(second, 'Draft saved')).toBeVisible();
   await first.reload();
   await expect(field(first, 'Title (English)')).toHaveValue('Mine');
+
+  await tab(first, 'Review').click();
+  await choice(first, accounts[1].nickname).click();
+  await button(first, 'Send for review').click();
+  await expect(shown(first, `Waiting for ${accounts[1].nickname}`)).toBeVisible();
+  await second.goto('/notifications');
+  await button(second, /waiting for your review/).click();
+  await button(second, 'Approve').click();
+  await expect(shown(first, `Approved by ${accounts[1].nickname}`)).toBeVisible();
 });

@@ -7,6 +7,7 @@ export const newsDeskText = defineText('news-desk', {
   diseases: { en: 'Diseases', ko: '질환' },
   status: { en: 'Status', ko: '상태' },
   draft: { en: 'Draft', ko: '초안' },
+  in_review: { en: 'In review', ko: '검토 중' },
   scheduled: { en: 'Scheduled', ko: '예약됨' },
   published: { en: 'Published', ko: '발행됨' },
   retracted: { en: 'Retracted', ko: '철회됨' },
@@ -15,6 +16,11 @@ export const newsDeskText = defineText('news-desk', {
   corrected: { en: 'Corrected', ko: '정정됨' },
   search: { en: 'Search summaries', ko: '요약 검색' },
   write: { en: 'Write a summary', ko: '요약 쓰기' },
+  counts: {
+    en: 'Read by {{reads}} · saved by {{bookmarks}}',
+    ko: '읽은 회원 {{reads}}명 · 북마크 {{bookmarks}}명',
+  },
+  hidden: { en: 'Hidden: news is off', ko: '뉴스가 꺼져 있어 숨겨짐' },
   untitled: { en: 'Untitled', ko: '제목 없음' },
   noSummaries: { en: 'No summaries here', ko: '해당하는 요약이 없어요' },
   noSummariesBody: {
@@ -73,10 +79,18 @@ export const newsDeskText = defineText('news-desk', {
   },
   titleField: { en: 'Title', ko: '제목' },
   about: { en: 'What it is about', ko: '분류' },
+  allDiseases: { en: 'Every disease that has news', ko: '뉴스를 제공하는 모든 질환' },
+  allDiseasesHint: {
+    en: 'For policy news. Diseases that are switched on later get it too.',
+    ko: '제도나 정책 소식에 써요. 나중에 뉴스를 켜는 질환에도 보여요.',
+  },
   source: { en: 'Source and review', ko: '출처와 감수' },
   sourceName: { en: 'Source name', ko: '출처 이름' },
   sourceDate: { en: 'Source date', ko: '출처 날짜' },
-  sourceDateHint: { en: '2027-01-06, 2027-01 or 2027', ko: '2027-01-06, 2027-01, 2027 중 한 형식' },
+  sourceDateHint: {
+    en: 'A day, a month or a year: 2027.01.06, Jan 2027, 2027',
+    ko: '2027.01.06, 2027년 1월, 2027처럼 아는 만큼 적어 주세요.',
+  },
   sourceLink: { en: 'Source link', ko: '원문 링크' },
   credential: { en: 'Reviewer’s credential', ko: '감수자 자격' },
   credentialHint: {
@@ -99,6 +113,21 @@ export const newsDeskText = defineText('news-desk', {
     en: 'Members with its diseases are notified. Later changes show as corrections.',
     ko: '해당 질환의 회원에게 알림이 가요. 이후에 고치면 정정 안내가 붙어요.',
   },
+  publishToAll: {
+    en: 'Members of every disease that has news are notified. Later changes show as corrections.',
+    ko: '뉴스를 제공하는 모든 질환의 회원에게 알림이 가요. 이후에 고치면 정정 안내가 붙어요.',
+  },
+  publishToSome: {
+    en: 'It goes out only under {{names}}, since news is off for the rest. Later changes show as corrections.',
+    ko: '나머지 질환은 뉴스가 꺼져 있어서 {{names}} 뉴스로만 나가요. 이후에 고치면 정정 안내가 붙어요.',
+  },
+  publishToNobody: {
+    en: 'News is off, so nobody can read it and nobody is notified. Switching news on later shows it, without a notification.',
+    ko: '뉴스가 꺼져 있어서 아무도 읽을 수 없고 알림도 가지 않아요. 나중에 뉴스를 켜면 알림 없이 목록에만 나타나요.',
+  },
+  notApproved: { en: 'This text has not been approved.', ko: '아직 승인받지 않은 내용이에요.' },
+  scheduleTitle: { en: 'Schedule this summary?', ko: '이 요약을 예약할까요?' },
+  scheduleAnyway: { en: 'Schedule anyway', ko: '그래도 예약' },
   publishNow: { en: 'Publish now', ko: '지금 발행' },
   correct: { en: 'Publish correction', ko: '정정 발행' },
   correctionNote: { en: 'Correction note', ko: '정정 안내' },
@@ -125,6 +154,22 @@ export const newsDeskText = defineText('news-desk', {
   notSaved: {
     en: 'Not saved yet. Your changes are kept on this device.',
     ko: '아직 저장되지 않았어요. 고친 내용은 이 기기에 보관 중이에요.',
+  },
+  fixSaved: {
+    en: 'Saved. This text goes out at the set time.',
+    ko: '저장됐어요. 예약 시각에 이 내용으로 발행돼요.',
+  },
+  fixNotSaved: {
+    en: 'Not saved yet. Until it is, the earlier text is the one that goes out.',
+    ko: '아직 저장되지 않았어요. 이대로 두면 고치기 전 내용이 발행돼요.',
+  },
+  timeNotSet: {
+    en: 'The earlier time holds until you press the button.',
+    ko: '아래 버튼을 누르기 전까지는 원래 예약 시각 그대로예요.',
+  },
+  wentOut: {
+    en: 'It was published before your latest changes were saved. Add a note to publish them as a correction.',
+    ko: '마지막으로 고친 내용이 저장되기 전에 발행되었어요. 정정 안내를 적으면 정정으로 발행할 수 있어요.',
   },
   broughtBack: {
     en: 'Another editor had deleted this draft. Your changes have brought it back.',

@@ -16,6 +16,7 @@ export const newsText = defineText('news', {
   disease: { en: 'Disease', ko: '질환' },
   myDiseases: { en: 'My diseases', ko: '내 질환' },
   allDiseases: { en: 'All diseases', ko: '모든 질환' },
+  forAll: { en: 'For all diseases', ko: '질환 공통' },
   region: { en: 'Region', ko: '지역' },
   allRegions: { en: 'All regions', ko: '국내·해외' },
   domestic: { en: 'Domestic', ko: '국내' },

@@ -85,6 +85,13 @@ export const eventText = defineText<NotificationEvent>('notification-events', {
   },
   managerAppointed: { en: 'You are now an association manager', ko: '환우회 운영자가 되었어요' },
   newsPublished: { en: 'News about your disease', ko: '새 뉴스 요약이 올라왔어요' },
+  newsReviewRequested: {
+    en: 'A summary is waiting for your review',
+    ko: '뉴스 요약 검토 요청이 왔어요',
+  },
+  newsReviewCommented: { en: 'New comment on a summary', ko: '뉴스 요약에 의견이 달렸어요' },
+  newsApproved: { en: 'A summary was approved', ko: '뉴스 요약이 승인되었어요' },
+  newsReturned: { en: 'A reviewer asked for changes', ko: '뉴스 요약에 수정 요청이 왔어요' },
   trialAdded: { en: 'New trial for your disease', ko: '내 질환의 새 임상시험이 등록되었어요' },
   trialsAdded: {
     en: '{{count}} new trials for your disease',

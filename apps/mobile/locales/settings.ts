@@ -66,6 +66,11 @@ export const settingsText = defineText('settings', {
     ko: '{{since}} 로그인 · 마지막 사용 {{used}}',
   },
   signOutDevice: { en: 'Sign out {{device}}', ko: '{{device}} 로그아웃' },
+  signOutDeviceQuestion: { en: 'Sign out {{device}}?', ko: '{{device}} 기기에서 로그아웃할까요?' },
+  signOutDeviceBody: {
+    en: 'It stops syncing until someone signs in there again. The records and reminders already on it stay.',
+    ko: '다시 로그인할 때까지 그 기기와 동기화되지 않아요. 그 기기에 있던 기록과 알림은 그대로 남아요.',
+  },
   deviceSignedOut: { en: 'That device is signed out', ko: '그 기기에서 로그아웃했어요' },
   consentGiven: {
     en: 'Health-data consent, version {{version}}',
@@ -88,6 +93,10 @@ export const settingsText = defineText('settings', {
     ko: '선택하지 않으면 ‘탈퇴한 회원’의 글로 남아요.',
   },
   deleteQuestion: { en: 'Delete your account for good?', ko: '정말 탈퇴할까요?' },
+  onlyEditor: {
+    en: 'You are the only editor. Nobody will handle reports or publish content until whoever runs the server appoints another.',
+    ko: '편집자가 나 한 명뿐이에요. 탈퇴하면 서비스 관리자가 새 편집자를 지정할 때까지 신고를 처리하거나 글을 발행할 사람이 없어요.',
+  },
   deleteForGood: { en: 'Delete for good', ko: '탈퇴하기' },
   accountDeleted: { en: 'Your account was deleted', ko: '탈퇴했어요' },
   version: { en: 'Version {{version}}', ko: '버전 {{version}}' },

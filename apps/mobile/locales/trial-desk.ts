@@ -18,6 +18,27 @@ export const trialDeskText = defineText('trialDesk', {
   },
   link: { en: 'Link', ko: '연결' },
   linked: { en: 'Linked', ko: '연결했어요' },
+  links: { en: 'Linked conditions', ko: '연결한 질환명' },
+  linksBody: {
+    en: 'Editors linked these by hand. Choose one to remove its link.',
+    ko: '편집자가 직접 연결한 이름이에요. 누르면 연결을 해제할 수 있어요.',
+  },
+  noLinks: { en: 'No linked conditions', ko: '연결한 질환명이 없어요' },
+  unlinkQuestion: {
+    en: 'Unlink “{{name}}” from {{disease}}?',
+    ko: '‘{{name}}’ → {{disease}}, 연결을 해제할까요?',
+  },
+  unlinkBody: {
+    en: 'Its trials leave that disease, unless another condition or an editor put them there.',
+    ko: '이 이름 때문에 연결된 임상시험이 해당 질환에서 빠져요. 편집자가 질환을 직접 고른 임상시험은 그대로예요.',
+  },
+  unlink: { en: 'Unlink', ko: '연결 해제' },
+  wasUnlinked: { en: 'Link removed', ko: '연결을 해제했어요' },
+  deleteTitle: { en: 'Delete this trial?', ko: '이 임상시험을 삭제할까요?' },
+  deleteBody: {
+    en: 'Members’ follows and alerts go with it. Importing a file that holds it adds it again.',
+    ko: '회원의 관심 등록과 알림도 함께 삭제돼요. 이 임상시험이 든 파일을 가져오면 다시 등록돼요.',
+  },
   registryId: { en: 'Registry id', ko: '등록 번호' },
   title: { en: 'Title', ko: '제목' },
   countries: { en: 'Countries', ko: '국가' },

@@ -29,6 +29,11 @@ export const trialsText = defineText('trials', {
     en: 'Followers get an alert when its status changes.',
     ko: '관심 등록하면 상태가 바뀔 때 알려 드려요.',
   },
+  followingHint: {
+    en: 'You are following it, and get an alert when its status changes.',
+    ko: '관심 임상시험이에요. 상태가 바뀌면 알려 드려요.',
+  },
+  new: { en: 'New', ko: '새로 등록' },
   summary: { en: 'Summary', ko: '요약' },
   intervention: { en: 'Intervention', ko: '시험 치료' },
   sponsor: { en: 'Sponsor', ko: '의뢰 기관' },
@@ -44,7 +49,10 @@ export const trialsText = defineText('trials', {
     en: 'Source: ClinicalTrials.gov, loaded on {{date}}. Shortened, with its status and phase reworded.',
     ko: '출처: ClinicalTrials.gov ({{date}} 반영). 일부 항목만 실었고 상태와 단계는 우리말로 옮겼어요.',
   },
-  changedByEditor: { en: 'An editor has changed it.', ko: '편집자가 수정했어요.' },
+  changedByEditor: {
+    en: 'An editor changed it on {{date}}.',
+    ko: '{{date}}에 편집자가 수정했어요.',
+  },
   fromEditor: { en: 'Entered by an editor.', ko: '편집자가 등록했어요.' },
   askCareTeam: {
     en: 'Ask your care team whether a trial could suit you.',

@@ -26,7 +26,7 @@ export const TABS = {
     access: 'public',
     load: () => import('../screens/associations/list'),
   }),
-  Trials: screen<{ diseaseId?: string }>({
+  Trials: screen<{ diseaseId?: string; newSince?: string }>({
     path: 'trials',
     access: 'public',
     load: () => import('../screens/trials/list'),

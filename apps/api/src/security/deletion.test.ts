@@ -43,8 +43,11 @@ const SECTIONS = {
   'moderation_log.member_id': 'moderation',
   'news.editor_id': null,
   'news_bookmarks.user_id': 'newsBookmarks',
+  'news_credentials.editor_id': null, // In an editor's export only.
   'news_reads.user_id': 'newsRead',
   'news_requests.user_id': 'newsRequests',
+  'news_review_steps.asked_editor_id': null,
+  'news_review_steps.editor_id': null,
   'news_revisions.editor_id': null,
   'notice_supports.user_id': 'campaignsSupported',
   'notification_mutes.user_id': 'notificationSettings',

@@ -71,7 +71,8 @@ export function openTargets(url: string, timeoutMs = TIMEOUT_MS): GeneProvider {
       const rows = data === false ? [] : scoresData.parse(data).disease.associatedTargets.rows;
       return symbols.map((symbol, at) => {
         const row = rows.find(({ target: { id } }) => id === idBySymbol[at]);
-        return { symbol, name: row?.target.approvedName ?? null, score: row?.score ?? null };
+        const known = idBySymbol[at] !== undefined;
+        return { symbol, known, name: row?.target.approvedName ?? null, score: row?.score ?? null };
       });
     },
   };

@@ -1,6 +1,8 @@
 import type { DeskCoverage, DeskSummary, Lead } from '@rare/core/contract/news-desk';
-import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
+import type { DeskFilter, LeadStatus, NewsRevision } from '@rare/core/contract/news-desk';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import { newsReviewRoutes as review } from '@rare/core/contract/news-review';
+import type { ReviewInput, ReviewStep, Team } from '@rare/core/contract/news-review';
 import type { RouteInput, RouteReply } from '@rare/core/contract/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { call } from '../api/call';
@@ -8,7 +10,7 @@ import { refetchReply, useApiList, useApiQuery, type ListResult } from './api-qu
 
 type Change = 'saveDraft' | 'publish' | 'unschedule' | 'correct' | 'retract';
 
-export function useDeskSummaries(status: NewsStatus, q: string): ListResult<DeskSummary> {
+export function useDeskSummaries(status: DeskFilter, q: string): ListResult<DeskSummary> {
   return useApiList(desk.list, { query: { status, q } }, { keepPrevious: q !== '' });
 }
 
@@ -36,6 +38,22 @@ export async function deleteDraft(id: string, version: number): Promise<void> {
   await call(desk.deleteDraft, { params: { id }, body: { version } });
 }
 
+export function useTeam(): UseQueryResult<Team> {
+  return useApiQuery(review.team, {}, { staleTime: 0 });
+}
+
+export function refetchTeam(): Promise<Team> {
+  return refetchReply(review.team, {});
+}
+
+export function useReviewSteps(id: string): ListResult<ReviewStep> {
+  return useApiList(review.steps, { params: { id }, query: {} });
+}
+
+export function addReviewStep(id: string, body: ReviewInput): Promise<ReviewStep> {
+  return call(review.addStep, { params: { id }, body });
+}
+
 export function useLeads(status: LeadStatus): ListResult<Lead> {
   return useApiList(desk.leads, { query: { status } });
 }
@@ -50,6 +68,10 @@ export function startFromLead(id: string): Promise<DeskSummary> {
 
 export function useDeskCoverage(): UseQueryResult<DeskCoverage> {
   return useApiQuery(desk.coverage, {});
+}
+
+export function refetchDeskCoverage(): Promise<DeskCoverage> {
+  return refetchReply(desk.coverage, {});
 }
 
 export async function switchNews(id: string, newsEnabled: boolean): Promise<void> {

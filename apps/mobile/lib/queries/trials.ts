@@ -6,7 +6,7 @@ import {
   type TrialInput,
   type TrialSummary,
 } from '@rare/core/contract/trials';
-import type { trialFilter, UnlinkedCondition } from '@rare/core/contract/trials';
+import type { ConditionLink, trialFilter, UnlinkedCondition } from '@rare/core/contract/trials';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';
@@ -41,10 +41,22 @@ export function saveTrial(id: string, version: number, input: TrialInput): Promi
     : call(trialRoutes.create, { body: { ...input, id } });
 }
 
+export async function deleteTrial({ id, version }: Trial): Promise<void> {
+  await call(trialRoutes.remove, { params: { id }, body: { version } });
+}
+
 export function useUnlinkedConditions(q: string): ListResult<UnlinkedCondition> {
   return useApiList(trialRoutes.unlinked, { query: { q, limit: 100 } }, { keepPrevious: true });
 }
 
 export async function linkCondition(name: string, diseaseId: string): Promise<void> {
   await call(trialRoutes.link, { body: { name, diseaseId } });
+}
+
+export function useConditionLinks(q: string): ListResult<ConditionLink> {
+  return useApiList(trialRoutes.links, { query: { q } }, { keepPrevious: true });
+}
+
+export async function unlinkCondition({ id, disease }: ConditionLink): Promise<void> {
+  await call(trialRoutes.unlink, { body: { id, diseaseId: disease.id } });
 }

@@ -17,6 +17,11 @@ defineCodes({
     en: 'This has moved on since you opened it. Open it again.',
     ko: '그사이 상태가 바뀌었어요. 다시 열어 주세요.',
   },
+  'error.own_review': {
+    en: 'You sent this for review, so a colleague decides on it.',
+    ko: '내가 검토를 요청한 요약은 다른 편집자가 결정해요.',
+  },
+  'issue.not_a_colleague': { en: 'Choose another editor', ko: '다른 편집자를 골라 주세요' },
   'error.registry_id_taken': { en: 'Another trial has this id', ko: '이미 등록된 번호예요' },
   'issue.credential_required': {
     en: 'Name the reviewer before publishing',
@@ -52,7 +57,7 @@ defineCodes({
     ko: '한 언어 이상으로 써 주세요',
   },
   'issue.source_date': {
-    en: 'Write it as 2027-01-06, 2027-01 or 2027',
-    ko: '2027-01-06, 2027-01, 2027 중 한 형식으로 써 주세요',
+    en: 'Write a real date with the year first, such as 2027.01.06',
+    ko: '2027.01.06처럼 연도부터, 실제 있는 날짜로 써 주세요',
   },
 });

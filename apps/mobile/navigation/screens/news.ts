@@ -16,7 +16,7 @@ export const newsScreens = {
     access: 'editor',
     load: () => import('../../screens/news/desk'),
   }),
-  NewsEditor: screen<{ newsId: string; blank?: string }>({
+  NewsEditor: screen<{ newsId: string; blank?: string; view?: string }>({
     path: 'console/news/:newsId',
     access: 'editor',
     load: () => import('../../screens/news/editor'),

@@ -16,6 +16,11 @@ export const trialsScreens = {
     access: 'editor',
     load: () => import('../../screens/trials/form'),
   }),
+  LinkedConditions: screen({
+    path: 'console/trials/links',
+    access: 'editor',
+    load: () => import('../../screens/trials/links'),
+  }),
   UnlinkedConditions: screen({
     path: 'console/trials/conditions',
     access: 'editor',

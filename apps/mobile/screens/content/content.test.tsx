@@ -83,14 +83,20 @@ it('shows an article before its scores, and says when they are missing or old', 
   show(<ArticleScreen articleId={ARTICLE.id} />);
   await screen.findByText('Reviewed by a clinical geneticist');
   expect(screen.getByText(/^Published [45] Mar 2026$/)).toBeTruthy();
-  finish(pageOf({ disease: FABRY, data: null }));
+  finish(pageOf({ disease: FABRY, data: null, retryInSeconds: 1 }));
   await screen.findByText('Association data unavailable');
+  screen.getByText('You can try again within a minute.');
+  expect(screen.queryByText('Retry')).toBeNull();
 
-  const scores = [{ symbol: 'GLA', name: 'galactosidase alpha', score: 0.876 }];
+  const scores = [
+    { symbol: 'GLA', name: 'galactosidase alpha', score: 0.876 },
+    { symbol: 'GLAA', name: null, score: null, known: false },
+  ];
   const data = { scores, fetchedAt: ARTICLE.updatedAt, stale: true };
   answer(articleRoutes.genes, pageOf({ disease: FABRY, data }));
   await press('Retry');
   await screen.findByText('0.88');
+  screen.getByText('Symbol not recognised');
   expect(screen.getByText(/this is the copy from [45] Mar 2026/)).toBeTruthy();
   expect(screen.getByText(/not your personal risk/)).toBeTruthy();
 

@@ -37,9 +37,10 @@ export function NewsRow({ summary, namesDiseases }: Props): ReactElement {
       title={text.title}
       caption={dotted(
         namesDiseases && summary.diseases.map(formats.disease).join(', '),
+        summary.allDiseases && t('forAll'),
         t(summary.sourceRegion),
         t(summary.evidence),
-        formats.date(summary.publishedAt),
+        formats.date(retraction?.at ?? summary.publishedAt),
       )}
       marks={marks.length > 0 && marks.map((mark) => <Pill key={mark.label} bare {...mark} />)}
       spokenMarks={marks.map(({ label }) => label).join(', ')}

@@ -1,6 +1,6 @@
 import type { Language } from '@rare/core/contract/fields';
 import { textFor, type NewsNote, type NewsSummary } from '@rare/core/contract/news';
-import { isSourceDate } from '@rare/core/contract/news-content';
+import { readWholeDate } from '@rare/core/rules/text/dates';
 import type { ReactElement } from 'react';
 import { dotted, FORMATS, type Formats } from '../../lib/i18n/format';
 import { newsText } from '../../locales/news';
@@ -11,8 +11,9 @@ import { Column, Inline, Section } from '../common/basics/layout';
 import { Text } from '../common/basics/Text';
 
 /** A source's date, as exactly as the source gives it. */
-export function formatSourceDate(formats: Formats, date: string | null): string | null {
-  if (!date || !isSourceDate(date) || date.length === 4) return date;
+export function formatSourceDate(formats: Formats, written: string | null): string | null {
+  const date = readWholeDate(written ?? '');
+  if (!date || date.length === 4) return date ?? written;
   return date.length === 7 ? formats.month(`${date}-01`) : formats.fullDate(date);
 }
 
@@ -20,6 +21,7 @@ type Shown = Pick<
   NewsSummary,
   | 'texts'
   | 'diseases'
+  | 'allDiseases'
   | 'sourceName'
   | 'sourceDate'
   | 'reviewerCredential'
@@ -48,9 +50,13 @@ export function SummaryText({ summary, language }: Props): ReactElement {
       <Inline wrap spread>
         <Inline wrap style={{ flexShrink: 1 }}>
           {sourceRegion && <Pill label={t(sourceRegion)} />}
-          {summary.diseases.map((disease) => (
-            <Pill key={disease.id} label={formats.disease(disease)} />
-          ))}
+          {summary.allDiseases ? (
+            <Pill label={t('forAll')} />
+          ) : (
+            summary.diseases.map((disease) => (
+              <Pill key={disease.id} label={formats.disease(disease)} />
+            ))
+          )}
         </Inline>
         {publishedAt && <Text variant="caption">{formats.date(publishedAt)}</Text>}
       </Inline>

@@ -3,16 +3,19 @@ import { errors } from '@rare/core/contract/errors';
 import { newsErrors, newsRoutes } from '@rare/core/contract/news';
 import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
-import { screen, waitFor } from '@testing-library/react-native';
+import { newsReviewRoutes as reviews } from '@rare/core/contract/news-review';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { draftKeyOf } from '../../lib/forms/drafts';
 import { setPreferences } from '../../lib/preferences';
+import { outdate } from '../../lib/queries/outdate';
 import { writeStored, readStored } from '../../lib/storage/stored';
 import {
   answer,
   FABRY,
   navigated,
   pageOf,
+  pickWhen,
   press,
   sentTo,
   show,
@@ -65,6 +68,9 @@ const stored = (overrides = {}) => ({
   publishedAt: null,
   retraction: null,
   lead: null,
+  review: null,
+  reads: 0,
+  bookmarks: 0,
   ...overrides,
 });
 const echo = ({ body: { version, ...content } }) =>
@@ -157,6 +163,10 @@ describe('editors', () => {
   beforeEach(async () => {
     await signIn({ role: 'editor' });
     answer(desk.coverage, { enabled: [], requested: [{ disease: FABRY, requests: 2 }] });
+    answer(reviews.team, {
+      colleagues: [{ id: ID, nickname: 'Dr Kim' }],
+      credential: 'Neurologist',
+    });
   });
 
   test('the desk lists drafts, starts from a lead and switches a disease on', async () => {
@@ -204,7 +214,11 @@ describe('editors', () => {
     await screen.findByText('Use at most 120 characters');
     await type('Title (Korean)', '제목 ');
     await screen.findByText('Draft saved');
-    expect(sentTo(save).body).toMatchObject({ version: 0, titleKo: '제목' });
+    expect(sentTo(save).body).toMatchObject({
+      version: 0,
+      titleKo: '제목',
+      reviewerCredential: 'Neurologist',
+    });
     await press('Publish');
     await screen.findByText('Check the marked fields.');
   });
@@ -290,9 +304,101 @@ describe('editors', () => {
     await press('Preview', 'tab');
     screen.getByText('Reviewed by Test reviewer');
     await press('Publish');
+    await screen.findByText(/nobody is notified/);
     expect(publish).not.toHaveBeenCalled();
     await press('Publish now');
     await waitFor(() => expect(sentTo(publish).body).toEqual({ ...CONTENT, version: 1 }));
+  });
+
+  test('policy news needs no disease, and a date is read as it was typed', async () => {
+    answer(desk.coverage, { enabled: [{ disease: FABRY, lastPublishedAt: null }], requested: [] });
+    answer(desk.get, stored({ content: { ...CONTENT, diseaseIds: [] }, diseases: [] }));
+    answer(desk.saveDraft, echo);
+    const publish = answer(desk.publish, stored({ status: 'published', version: 3 }));
+    show(<NewsEditorScreen newsId={ID} />);
+    await press('Every disease that has news', 'checkbox');
+    await type('Source date', '2027.01.05');
+    await screen.findByText('5 Jan 2027');
+    await press('Publish');
+    await screen.findByText(/^Members of every disease that has news/);
+    await press('Publish now');
+    await waitFor(() =>
+      expect(sentTo(publish).body).toMatchObject({ allDiseases: true, sourceDate: '2027-01-05' }),
+    );
+  });
+
+  test('a fix to a scheduled summary saves itself, and one that is too late is no conflict', async () => {
+    const scheduled = { status: 'scheduled', publishedAt: '2199-01-01T00:00:00.000Z' };
+    answer(desk.get, stored(scheduled));
+    const save = answer(desk.saveDraft, (request) => ({ ...echo(request), ...scheduled }));
+    show(<NewsEditorScreen newsId={ID} />);
+    await type('Title (English)', '');
+    await screen.findByText(/the earlier text is the one that goes out/);
+    await type('Title (English)', 'Fixed');
+    await screen.findByText(/^Saved\. This text goes out/);
+    expect(save.mock.calls).toMatchObject([[{ body: { titleEn: 'Fixed', version: 1 } }]]);
+
+    await pickWhen('Publish at: date', '2198-06-01');
+    await screen.findByText(/^The earlier time holds/);
+    const content = { ...CONTENT, titleEn: 'Fixed' };
+    answer(desk.get, stored({ status: 'published', publishedAt: AT, version: 3, content }));
+    answer(desk.saveDraft, () => Promise.reject(newsErrors.news_wrong_status()));
+    await type('In brief (English)', 'Too late.');
+    await act(() => outdate({ subject: 'newsDesk' }));
+    await screen.findByText(/^It was published before your latest changes/);
+    screen.getByDisplayValue('Too late.');
+    await screen.findByRole('button', { name: 'Publish correction' });
+  });
+
+  test('a review is asked for, and a colleague’s request is approved as it was read', async () => {
+    const asked = {
+      id: ID,
+      action: 'requested',
+      editorId: ID,
+      editor: 'Dr Kim',
+      reviewer: 'Dr Lee',
+      note: 'See table 2.',
+      createdAt: AT,
+    };
+    answer(desk.get, stored());
+    answer(reviews.steps, pageOf());
+    const step = answer(reviews.addStep, ({ body }) => {
+      answer(desk.get, stored({ version: 2, review: { ...asked, state: 'waiting' } }));
+      answer(reviews.steps, pageOf(asked));
+      return { ...asked, action: body.action };
+    });
+    show(<NewsEditorScreen newsId={ID} view="review" />);
+    await type('Comment', 'See table 2.');
+    await press('Send for review');
+    await screen.findByText('Waiting for Dr Lee');
+    const { id, ...request } = sentTo(step).body;
+    expect(request).toEqual({
+      action: 'requested',
+      reviewerId: ID,
+      note: 'See table 2.',
+      version: 1,
+    });
+
+    await press('Ask for changes');
+    await screen.findByText('Check the marked fields.');
+    await press('Approve');
+    await waitFor(() =>
+      expect(sentTo(step).body).toMatchObject({ action: 'approved', note: '', version: 2 }),
+    );
+    expect(sentTo(step).body.id).not.toBe(id);
+  });
+
+  test('the desk counts readers, and dates a retraction by itself', async () => {
+    const retraction = { at: '2026-12-20T12:00:00.000Z', ko: '', en: 'x' };
+    answer(
+      desk.list,
+      pageOf(
+        stored({ status: 'retracted', publishedAt: AT, retraction, reads: 1200, bookmarks: 7 }),
+      ),
+    );
+    show(<NewsDeskScreen />);
+    await screen.findByText('Read by 1,200 · saved by 7');
+    screen.getByText(/2[01] Dec/);
   });
 
   test('a revision can be brought back, and a retraction needs its reason', async () => {

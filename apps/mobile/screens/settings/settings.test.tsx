@@ -1,4 +1,5 @@
 import { authErrors } from '@rare/core/contract/auth';
+import { newsReviewRoutes } from '@rare/core/contract/news-review';
 import { mailRoutes, settingsRoutes } from '@rare/core/contract/settings';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -66,6 +67,20 @@ test('deletion needs the password and a second yes, and empties the phone', asyn
   await screen.findByText('Your account was deleted');
   expect(sentTo(remove).body.erasePosts).toBe(true);
   expect(useSession.getState().profile).toBeNull();
+});
+
+test.each([
+  [[], 1],
+  [[{ id: 'b', nickname: 'Dr Kim' }], 0],
+])('an editor who leaves with colleagues %j gets %i warning', async (colleagues, warnings) => {
+  await signIn({ role: 'editor' });
+  answer(newsReviewRoutes.team, { colleagues, credential: '' });
+  show(<DeleteAccountScreen />);
+  await type('Your password', 'right');
+  await press('Delete account');
+  await screen.findByText('Delete your account for good?');
+  expect(screen.queryAllByText(/^You are the only editor/)).toHaveLength(warnings);
+  await press('Cancel');
 });
 
 test('the account is exported as a file, once this phone’s records have been sent', async () => {
@@ -152,6 +167,9 @@ test('another device can be signed out', async () => {
   const signOut = answer(settingsRoutes.signOutDevice, {});
   show(<DevicesScreen />);
   await press('Sign out Grandma · Android');
+  await screen.findByText('Sign out Grandma · Android?');
+  expect(signOut).not.toHaveBeenCalled();
+  await press('Sign out');
   await screen.findByText('That device is signed out');
   expect(sentTo(signOut).params).toEqual({ id: 'b' });
 });

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@rare/core/rules/local-time';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';
 import { useNotifications } from '../../lib/queries/notifications';
@@ -6,14 +5,13 @@ import { trialsText } from '../../locales/trials';
 import { Section } from '../common/basics/layout';
 import { Rows } from '../common/basics/Row';
 import { NotificationRow } from '../notifications/NotificationRow';
-
-const RECENT_MS = 30 * DAY_MS;
+import { recentSince } from './recent';
 
 /** Home's section of recent trial alerts. With none, it is not there. */
 export function TrialAlerts(): ReactElement | null {
   const t = useText(trialsText);
   const alerts = useNotifications({ type: 'trial', limit: 2 }).data ?? [];
-  const recent = alerts.filter(({ createdAt }) => Date.parse(createdAt) > Date.now() - RECENT_MS);
+  const recent = alerts.filter(({ createdAt }) => createdAt > recentSince());
   if (recent.length === 0) return null;
   return (
     <Section title={t('alerts')}>

@@ -1,6 +1,6 @@
 import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { trialRoutes } from '@rare/core/contract/trials';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   answer,
   FABRY,
@@ -16,6 +16,7 @@ import UnlinkedConditionsScreen from './conditions';
 import TrialDeskScreen from './desk';
 import TrialScreen from './detail';
 import TrialFormScreen from './form';
+import LinkedConditionsScreen from './links';
 import TrialsScreen from './list';
 import { TrialPicker } from './TrialPicker';
 
@@ -127,4 +128,43 @@ test('an unlinked condition is linked after a question', async () => {
   await press('Link');
   await screen.findByText('Linked');
   expect(sentTo(link).body).toEqual({ name: 'Angiokeratoma', diseaseId: FABRY.id });
+});
+
+test('an alert’s list holds its new trials, marked', async () => {
+  const newSince = new Date().toISOString();
+  const list = answer(trialRoutes.list, pageOf({ ...trial, newSince }));
+  show(<TrialsScreen diseaseId={FABRY.id} newSince={newSince} />);
+  await screen.findByRole('button', { name: /^A daily tablet.*, New, Recruiting$/ });
+  screen.getByRole('checkbox', { name: 'New', checked: true });
+  expect(sentTo(list).query).toEqual({ diseaseId: FABRY.id, newSince });
+});
+
+test('a followed trial says so, and an editor’s change has its own date', async () => {
+  answer(trialRoutes.get, { ...trial, following: true, editedAt: '2026-07-15T12:00:00.000Z' });
+  show(<TrialScreen trialId={trial.id} />);
+  for (const text of [
+    /^You are following it/,
+    '1 May 2026',
+    /An editor changed it on 1[56] Jul 2026/,
+  ])
+    await screen.findByText(text);
+});
+
+test('a trial is deleted, and a link removed, each after a question', async () => {
+  await signIn({ role: 'editor' });
+  const remove = answer(trialRoutes.remove, {});
+  const form = show(<TrialFormScreen trialId={trial.id} />);
+  await press('Delete');
+  await screen.findByText('Delete this trial?');
+  expect(remove).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByText('Delete'));
+  await waitFor(() => expect(sentTo(remove).body).toEqual({ version: 1 }));
+  form.unmount();
+
+  answer(trialRoutes.links, pageOf({ id: 'k', name: 'Headache', disease: FABRY }));
+  const unlink = answer(trialRoutes.unlink, {});
+  show(<LinkedConditionsScreen />);
+  await press('Headache, Fabry disease');
+  await press('Unlink');
+  await waitFor(() => expect(sentTo(unlink).body).toEqual({ id: 'k', diseaseId: FABRY.id }));
 });

@@ -63,6 +63,8 @@ export const geneScore = z.object({
   name: z.string().nullable(),
   /** From 0 to 1. Null where the provider has no evidence for this gene and disease. */
   score: z.number().nullable(),
+  /** False where the provider knows no gene by this symbol, or several. */
+  known: z.boolean().default(true),
 });
 export type GeneScore = z.infer<typeof geneScore>;
 
@@ -72,6 +74,8 @@ export const geneAssociations = z.object({
   data: z
     .object({ scores: z.array(geneScore), fetchedAt: z.string(), stale: z.boolean() })
     .nullable(),
+  /** How long until the provider would be asked again. Null where it is never asked. */
+  retryInSeconds: z.number().nullable().default(0),
 });
 export type GeneAssociations = z.infer<typeof geneAssociations>;
 

@@ -4,11 +4,16 @@ import { done, idParams, searchTerm } from './fields';
 import { newsNote, newsSummary } from './news';
 import { correctionInput, draftInput, newsDraft, publishInput } from './news-content';
 import { retractionInput, versioned } from './news-content';
+import { review } from './news-review';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
-export const newsStatus = z.enum(['draft', 'scheduled', 'published', 'retracted']);
+const newsStatus = z.enum(['draft', 'scheduled', 'published', 'retracted']);
 export type NewsStatus = z.infer<typeof newsStatus>;
+
+/** A state, or the drafts and scheduled summaries that wait for a review. */
+export const deskFilter = z.enum(['draft', 'in_review', 'scheduled', 'published', 'retracted']);
+export type DeskFilter = z.infer<typeof deskFilter>;
 
 export const leadStatus = z.enum(['new', 'started', 'dismissed']);
 export type LeadStatus = z.infer<typeof leadStatus>;
@@ -46,6 +51,10 @@ const deskSummary = edition.extend({
   publishedAt: z.string().nullable(),
   corrections: z.array(newsNote),
   retraction: newsNote.nullable(),
+  review: review.nullable(),
+  /** How many members have opened it, and how many keep it bookmarked. */
+  reads: z.number(),
+  bookmarks: z.number(),
 });
 export type DeskSummary = z.infer<typeof deskSummary>;
 
@@ -72,7 +81,7 @@ export const newsDeskRoutes = {
     path: '/news-desk/summaries',
     access: 'editor',
     summary: 'The summaries in one state, the latest changed first',
-    query: pageQuery.extend({ status: newsStatus, q: searchTerm }),
+    query: pageQuery.extend({ status: deskFilter, q: searchTerm }),
     response: pageOf(deskSummary),
     shows: ['newsDesk'],
   }),
@@ -88,7 +97,7 @@ export const newsDeskRoutes = {
     ...change,
     method: 'PUT',
     path: '/news-desk/summaries/:id',
-    summary: 'Create or save a draft',
+    summary: 'Create or save a draft, or save a fix to a scheduled summary',
     body: draftInput,
     outdates: ['newsDesk'],
   }),

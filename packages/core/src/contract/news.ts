@@ -38,7 +38,9 @@ export const newsSummary = z.object({
   version: z.number(),
   /** At least one language is there. A retracted summary keeps only its titles. */
   texts: z.object({ ko: newsText.nullable(), en: newsText.nullable() }),
+  /** Empty where it is for all diseases. */
   diseases: z.array(diseaseName),
+  allDiseases: z.boolean().default(false),
   sourceRegion,
   evidence: evidenceKind,
   sourceName: z.string(),
@@ -76,6 +78,7 @@ export type NewsCoverage = z.infer<typeof newsCoverage>;
 export const newsErrors = defineErrors({
   news_conflict: [409, 'Someone else has changed this summary since it was loaded.'],
   news_wrong_status: [409, 'This cannot be done to a summary in its present state.'],
+  own_review: [409, 'Whoever sent a summary for review cannot decide on it.'],
 });
 
 const diseaseFilter = queryList(id, 50);

@@ -6,6 +6,7 @@ import {
   done,
   id,
   idParams,
+  instant,
   optionalText,
   queryFlag,
   queryList,
@@ -55,8 +56,10 @@ export const trialSummary = z.object({
   status: trialStatus,
   countries: z.array(z.string()),
   diseaseIds: z.array(z.string()),
-  /** The registry's day of last update, or the moment of an editor's change. */
+  /** The registry's day of last update. For an editor's own record, the moment of its last change. */
   updatedAt: z.string().nullable(),
+  /** When it was added here. Null for an imported study that has ended, which is news to nobody. */
+  newSince: z.string().nullable().default(null),
 });
 export type TrialSummary = z.infer<typeof trialSummary>;
 
@@ -71,6 +74,8 @@ export const trial = trialSummary.extend({
   /** When a ClinicalTrials.gov file last changed it. Null for an editor's own record. */
   importedAt: z.string().nullable(),
   edited: z.boolean(),
+  /** The latest of an editor's changes that still stand. */
+  editedAt: z.string().nullable().default(null),
   following: z.boolean(),
   version: z.number(),
 });
@@ -103,6 +108,7 @@ export const trialFilter = z.object({
   phase: trialPhase.optional(),
   country: countryCode.optional(),
   following: queryFlag.optional(),
+  newSince: instant.optional(),
   q: searchTerm,
 });
 
@@ -116,6 +122,9 @@ export type Country = z.infer<typeof country>;
 
 export const unlinkedCondition = z.object({ id: z.string(), name: z.string(), trials: z.number() });
 export type UnlinkedCondition = z.infer<typeof unlinkedCondition>;
+
+const conditionLink = z.object({ id: z.string(), name: z.string(), disease: diseaseName });
+export type ConditionLink = z.infer<typeof conditionLink>;
 
 export const trialErrors = defineErrors({
   registry_id_taken: [409, 'Another trial has this registry id.'],
@@ -182,6 +191,17 @@ export const trialRoutes = {
     response: trial,
     outdates: ['trials'],
   }),
+  remove: defineRoute({
+    method: 'DELETE',
+    path: '/trials/:id',
+    access: 'editor',
+    summary: 'Delete a trial, with its follows and alerts',
+    params: idParams,
+    body: z.object({ version: basedOnVersion }),
+    response: done,
+    outdates: ['trials'],
+    withdraws: ['trials:id', 'news:id'],
+  }),
   unlinked: defineRoute({
     method: 'GET',
     path: '/trial-conditions',
@@ -197,6 +217,24 @@ export const trialRoutes = {
     access: 'editor',
     summary: 'Link a condition to a disease, for today’s trials and later imports',
     body: z.object({ name: text(300), diseaseId: id }),
+    response: done,
+    outdates: ['trials'],
+  }),
+  links: defineRoute({
+    method: 'GET',
+    path: '/trial-conditions/links',
+    access: 'editor',
+    summary: 'The conditions that editors have linked',
+    query: pageQuery.extend({ q: searchTerm }),
+    response: pageOf(conditionLink),
+    shows: ['trials'],
+  }),
+  unlink: defineRoute({
+    method: 'DELETE',
+    path: '/trial-conditions/links',
+    access: 'editor',
+    summary: 'Remove a link, and its disease from the trials that had it only through that',
+    body: z.object({ id: text(600), diseaseId: id }),
     response: done,
     outdates: ['trials'],
   }),

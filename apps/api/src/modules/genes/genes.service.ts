@@ -24,20 +24,30 @@ async function fetchAndKeep(ctx: Context, efoId: string, symbols: string[]): Pro
       .values(scores.map((score) => ({ ...score, efoId, fetchedAt })))
       .onConflictDoUpdate({
         target: [geneScores.efoId, geneScores.symbol],
-        set: { name: sql`excluded.name`, score: sql`excluded.score`, fetchedAt },
+        set: {
+          name: sql`excluded.name`,
+          score: sql`excluded.score`,
+          known: sql`excluded.known`,
+          fetchedAt,
+        },
       });
   } catch (err) {
     ctx.log.warn({ err }, 'gene scores unavailable');
   }
 }
 
-function refresh(ctx: Context, efoId: string, symbols: string[]): Promise<void> {
+/** Gives the seconds until the same thing may be asked again. */
+async function refresh(ctx: Context, efoId: string, symbols: string[]): Promise<number> {
   const recent = attempts(ctx);
   for (const [key, { at }] of recent) if (at <= isoNow(ctx, -ASK_EVERY_MS)) recent.delete(key);
   const key = [efoId, ...symbols].join();
   const attempt = recent.get(key) ?? { at: isoNow(ctx), done: fetchAndKeep(ctx, efoId, symbols) };
   recent.set(key, attempt);
-  return attempt.done;
+  await attempt.done;
+  return Math.max(
+    0,
+    Math.ceil((Date.parse(attempt.at) + ASK_EVERY_MS - ctx.now().getTime()) / 1000),
+  );
 }
 
 /** The kept scores, if every symbol has one, dated by the oldest. */
@@ -58,13 +68,14 @@ async function kept(
 
 async function scoresOf(
   ctx: Context,
-  efoId: string,
+  efoId: string | null,
   symbols: string[],
-): Promise<GeneAssociations['data']> {
+): Promise<Omit<GeneAssociations, 'disease'>> {
+  if (!efoId) return { data: null, retryInSeconds: null };
   const data = await kept(ctx, efoId, symbols);
-  if (data && !data.stale) return data;
-  await refresh(ctx, efoId, symbols);
-  return kept(ctx, efoId, symbols);
+  if (data && !data.stale) return { data, retryInSeconds: 0 };
+  const retryInSeconds = await refresh(ctx, efoId, symbols);
+  return { data: await kept(ctx, efoId, symbols), retryInSeconds };
 }
 
 export async function articleGenes(ctx: Context, id: string): Promise<Page<GeneAssociations>> {
@@ -72,7 +83,7 @@ export async function articleGenes(ctx: Context, id: string): Promise<Page<GeneA
   const diseases = geneSymbols.length > 0 ? await diseasesByIds(ctx, diseaseIds) : [];
   const items = diseases.map(async (disease) => ({
     disease,
-    data: disease.efoId ? await scoresOf(ctx, disease.efoId, geneSymbols) : null,
+    ...(await scoresOf(ctx, disease.efoId, geneSymbols)),
   }));
   return { items: await Promise.all(items), nextCursor: null };
 }

@@ -1,4 +1,4 @@
-import { doublePrecision, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 
 /** The provider's last answer for each disease and gene. */
@@ -9,6 +9,7 @@ export const geneScores = pgTable(
     symbol: text().notNull(),
     name: text(),
     score: doublePrecision(),
+    known: boolean().notNull().default(true),
     fetchedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.efoId, table.symbol] })],

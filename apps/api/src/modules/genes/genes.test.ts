@@ -29,7 +29,8 @@ async function articleOn(diseaseId: string, ...geneSymbols: string[]) {
   };
   await editor.call(articleRoutes.save, { params, body });
   await editor.call(articleRoutes.get, { params });
-  return async () => (await editor.call(articleRoutes.genes, { params })).items[0].data;
+  return async (field = 'data') =>
+    (await editor.call(articleRoutes.genes, { params })).items[0][field];
 }
 
 it('scores genes beyond the first page, asks once, and sends nothing of the reader', async () => {
@@ -42,6 +43,7 @@ it('scores genes beyond the first page, asks once, and sends nothing of the read
     ['GLA', null],
     ['NOSUCH', null],
   ]);
+  expect(data.scores.filter(({ known }) => !known)).toMatchObject([{ symbol: 'NOSUCH' }]);
   api.clock.advance(DAY_MS);
   expect(await read()).toEqual(data);
   expect(provider.requests).toEqual([
@@ -63,7 +65,9 @@ it.each([
   expect(await read()).toBeNull();
   provider.mode = 'working';
   expect(await read()).toBeNull();
-  api.clock.advance(60_000);
+  api.clock.advance(20_000);
+  expect(await read('retryInSeconds')).toBe(40);
+  api.clock.advance(40_000);
   expect(await read()).toMatchObject({ stale: false, scores: [{ symbol: gene }] });
 });
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { requestsOf } from './coverage.service';
 import { newsBookmarks, newsReads } from './news.tables';
+import { credentialOf } from './team.service';
 
 export async function exportNews(ctx: Context, userId: string): Promise<Record<string, unknown>> {
   return {
@@ -14,5 +15,6 @@ export async function exportNews(ctx: Context, userId: string): Promise<Record<s
       .from(newsReads)
       .where(eq(newsReads.userId, userId)),
     newsRequests: await requestsOf(ctx, userId),
+    newsCredential: (await credentialOf(ctx, userId)) || undefined,
   };
 }

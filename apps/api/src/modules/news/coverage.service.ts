@@ -7,8 +7,9 @@ import { found } from '../../db/results';
 import { diseasesByIds, newsEnabledDiseases } from '../diseases/diseases.service';
 import { setNewsEnabled, withRelatives } from '../diseases/diseases.service';
 import { withdrawFromAll } from '../notifications/revising.service';
-import { news, newsFeed, newsRequests } from './news.tables';
-import { enabledDiseaseIds, uuidArray } from './reading.service';
+import { uuidArray } from './names';
+import { LIVE_FOR_ALL, news, newsFeed, newsRequests } from './news.tables';
+import { enabledDiseaseIds } from './reading.service';
 
 const MAX_RANKED_REQUESTS = 100;
 const WITHDRAWAL_CHUNK = 1000;
@@ -98,6 +99,18 @@ export async function deskCoverage(ctx: Context): Promise<DeskCoverage> {
 /** A notification holds a summary's title, so it goes when its summary loses its last disease. */
 async function withdrawHidden(ctx: Context, diseaseId: string): Promise<void> {
   const enabled = new Set(await enabledDiseaseIds(ctx));
+  if (enabled.size === 0) {
+    const forAll = await ctx.db
+      .select({ id: news.id })
+      .from(news)
+      .where(LIVE_FOR_ALL)
+      .for('no key update');
+    await withdrawFromAll(
+      ctx,
+      'news',
+      forAll.map(({ id }) => id),
+    );
+  }
   for (let afterId: string | undefined = NIL; afterId;) {
     const rows: { id: string; diseaseIds: string[] }[] = await ctx.db
       .select({ id: news.id, diseaseIds: sql<string[]>`${news.content} -> 'diseaseIds'` })

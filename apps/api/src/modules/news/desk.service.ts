@@ -1,12 +1,13 @@
-import type { DeskSummary, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
+import type { DeskFilter, DeskSummary, NewsRevision } from '@rare/core/contract/news-desk';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { keyset, type Keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { nicknameOf } from '../accounts/accounts.service';
 import { namesFor } from './names';
-import { news, newsRevisions } from './news.tables';
+import { news, newsBookmarks, newsReads, newsRevisions } from './news.tables';
+import { awaitsReview, reviewsFor } from './review.service';
 import { newsSearch, type NewsRow } from './versions';
 
 async function withNames<Row extends Pick<NewsRow, 'content'>>(ctx: Context, rows: Row[]) {
@@ -15,18 +16,30 @@ async function withNames<Row extends Pick<NewsRow, 'content'>>(ctx: Context, row
   return rows.map((row) => ({ ...row, ...namesOf(row.content) }));
 }
 
+const countIn = (marks: typeof newsReads | typeof newsBookmarks): SQL<number> =>
+  sql`(select count(*)::int from ${marks} where news_id = news.id)`;
+
 async function summariesWhere(
   ctx: Context,
   where: SQL | undefined,
   { orderBy, limit }: Pick<Keyset, 'orderBy' | 'limit'> = { orderBy: [], limit: 1 },
 ): Promise<DeskSummary[]> {
   const rows = await ctx.db
-    .select({ ...getTableColumns(news), editor: nicknameOf(news.editorId) })
+    .select({
+      ...getTableColumns(news),
+      editor: nicknameOf(news.editorId),
+      reads: countIn(newsReads),
+      bookmarks: countIn(newsBookmarks),
+    })
     .from(news)
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return withNames(ctx, rows);
+  const reviewOf = await reviewsFor(ctx, rows);
+  return withNames(
+    ctx,
+    rows.map((row) => ({ ...row, review: reviewOf(row) })),
+  );
 }
 
 export async function getDeskSummary(ctx: Context, id: string): Promise<DeskSummary> {
@@ -43,11 +56,12 @@ export function afterChange(
 
 export async function listDeskSummaries(
   ctx: Context,
-  query: PageQuery & { status: NewsStatus; q?: string },
+  query: PageQuery & { status: DeskFilter; q?: string },
 ): Promise<Page<DeskSummary>> {
   const paging = keyset([news.savedAt, news.id], query);
   const search = query.q ? await newsSearch.matches(ctx, query.q) : undefined;
-  const where = and(eq(news.status, query.status), search, paging.where);
+  const state = query.status === 'in_review' ? awaitsReview : eq(news.status, query.status);
+  const where = and(state, search, paging.where);
   return paging.page(await summariesWhere(ctx, where, paging), (row) => [row.savedAt, row.id]);
 }
 

@@ -1,8 +1,9 @@
 import { errors } from '@rare/core/contract/errors';
-import { newsDraft, type NewsDraft } from '@rare/core/contract/news-content';
+import { newsDraft, publishInput, type NewsDraft } from '@rare/core/contract/news-content';
 import type { correctionInput, draftInput } from '@rare/core/contract/news-content';
-import type { publishInput, retractionInput } from '@rare/core/contract/news-content';
+import type { retractionInput } from '@rare/core/contract/news-content';
 import type { NewsNote } from '@rare/core/contract/news';
+import { validated } from '@rare/core/contract/validate';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context } from '../../context';
@@ -18,7 +19,7 @@ import {
   retitle,
   scheduledPublication,
 } from './publishing.service';
-import { editing, writeVersion, type Edit, type NewsRow } from './versions';
+import { editing, UNPUBLISHED, writeVersion, type Edit, type NewsRow } from './versions';
 
 /** Which summary, who changes it, and what they sent. */
 type Request<Body> = { id: string; editorId: string } & Body;
@@ -41,13 +42,17 @@ function says(note: NewsNote | null | undefined, sent: z.output<typeof retractio
   return note?.ko === sent.noteKo && note.en === sent.noteEn;
 }
 
+/** A scheduled summary keeps its time, and so must stay fit to be published. */
 export async function saveDraft(
   ctx: Context,
   request: Request<z.output<typeof draftInput>>,
 ): Promise<NewsRow> {
   const content = await contentOf(ctx, request);
-  const edit: Edit = { ...request, action: 'saved', from: ['draft'], content };
-  return editing(ctx, edit, (row) => writeVersion(ctx, row, 'saved', edit.editorId, { content }));
+  const edit: Edit = { ...request, action: 'saved', from: UNPUBLISHED, content };
+  return editing(ctx, edit, (row) => {
+    if (row.status === 'scheduled') validated(publishInput, content);
+    return writeVersion(ctx, row, 'saved', edit.editorId, { content });
+  });
 }
 
 export async function publish(
@@ -59,7 +64,7 @@ export async function publish(
   const edit: Edit = {
     ...request,
     action,
-    from: ['draft', 'scheduled'],
+    from: UNPUBLISHED,
     content,
     isIn: (row) => !publishAt || row.publishedAt === publishAt,
   };
@@ -68,8 +73,7 @@ export async function publish(
     if (publishAt <= isoNow(ctx)) throw errors.invalid_input({ publishAt: 'in_past' });
     const changes = { status: 'scheduled', content, publishedAt: publishAt } as const;
     const row = await writeVersion(ctx, locked, action, edit.editorId, changes);
-    const payload = { id: row.id, version: row.version };
-    await enqueue(ctx, scheduledPublication, payload, { runAt: publishAt });
+    await enqueue(ctx, scheduledPublication, { id: row.id }, { runAt: publishAt });
     return row;
   });
 }
@@ -129,6 +133,7 @@ export function retract(
 export async function deleteDraft(ctx: Context, request: Versioned): Promise<void> {
   await editing(ctx, { ...request, from: ['draft'] }, async (row) => {
     await ctx.db.update(leads).set({ status: 'new' }).where(eq(leads.newsId, row.id));
+    await withdrawFromAll(ctx, 'newsReview', [row.id]);
     await ctx.db.delete(news).where(eq(news.id, row.id));
     return row;
   });

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { newsRoutes } from '@rare/core/contract/news';
 import { EMPTY_DRAFT } from '@rare/core/contract/news-content';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import { newsReviewRoutes } from '@rare/core/contract/news-review';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { HOUR_MS } from '@rare/core/rules/local-time';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { isoNow } from '../../context';
 import { finishedNews } from '../../testing/news';
 import { FABRY, POMPE, refusal, startTestApi } from '../../testing/test-api';
@@ -27,8 +28,8 @@ const history = async () =>
   (await editor.call(desk.revisions, { params, query: {} })).items.map(
     ({ action, content }) => `${action} ${content.titleEn}`,
   );
-const notifications = async () =>
-  (await member.call(notificationRoutes.list, { query: {} })).items.filter(
+const notifications = async (who = member) =>
+  (await who.call(notificationRoutes.list, { query: {} })).items.filter(
     ({ targetId }) => targetId === params.id,
   );
 
@@ -175,4 +176,154 @@ test('after a lost reply, another time or note is not taken for a retry', async 
     expect((await send('Fifty.')).version).toBe(version + 1);
     expect((await refusal(send('Forty.'))).code).toBe('news_conflict');
   }
+});
+
+test('a date is published in one spelling, however it was typed', async () => {
+  const refused = await refusal(publish({ sourceDate: '05/01/2027' }));
+  expect(refused.fields).toEqual({ sourceDate: 'source_date' });
+  await publish({ sourceDate: '2027.01.05' });
+  expect((await read()).sourceDate).toBe('2027-01-05');
+});
+
+test('a fix to a scheduled summary goes out at its time, and a half-made one is refused', async () => {
+  const fix = (overrides) =>
+    editor.call(desk.saveDraft, { params, body: finishedNews([FABRY], overrides) });
+  await publish({ publishAt: isoNow(api.ctx, HOUR_MS) });
+  const fixed = await fix({ version: 1, summaryEn: 'Fifty.', sourceDate: '2027년 1월' });
+  expect(fixed.status).toBe('scheduled');
+  expect((await refusal(fix({ version: 2, summaryEn: '' }))).fields).toEqual({
+    summaryEn: 'required',
+  });
+  api.clock.advance(HOUR_MS);
+  await api.runTasks();
+  expect(await read()).toMatchObject({
+    texts: { en: { summary: 'Fifty.' } },
+    sourceDate: '2027-01',
+  });
+});
+
+test('the desk counts each reader and bookmark once', async () => {
+  await publish();
+  for (const who of [member, member, colleague])
+    await who.call(newsRoutes.markRead, { params, body: { version: 1 } });
+  await member.call(newsRoutes.bookmark, { params, body: { bookmarked: true } });
+  const { items } = await editor.call(desk.list, { query: { status: 'published', limit: 100 } });
+  expect(items.find(({ id }) => id === params.id)).toMatchObject({ reads: 2, bookmarks: 1 });
+});
+
+describe('review', () => {
+  const write = (who, overrides = {}) =>
+    who.call(desk.saveDraft, { params, body: finishedNews([FABRY], overrides) });
+  const step = (who, action, more = {}) =>
+    who.call(newsReviewRoutes.addStep, { params, body: { action, ...more } });
+  const ask = () => step(editor, 'requested', { reviewerId: colleague.id });
+  const standing = async () => (await editor.call(desk.get, { params })).review;
+  const events = async (who) => (await notifications(who)).map(({ event }) => event).sort();
+  const isWaiting = async () =>
+    (await colleague.call(desk.list, { query: { status: 'in_review' } })).items.some(
+      ({ id }) => id === params.id,
+    );
+
+  test('a colleague asks for changes, then approves, and the approval outlasts publishing', async () => {
+    await write(editor);
+    await ask();
+    await step(editor, 'commented', { note: 'See table 2.' });
+    expect(await isWaiting()).toBe(true);
+    expect(await events(colleague)).toEqual(['newsReviewCommented', 'newsReviewRequested']);
+    await step(colleague, 'returned', { note: 'Fifty, not forty.' });
+    expect(await isWaiting()).toBe(false);
+    expect(await events(colleague)).toEqual(['newsReviewCommented']);
+
+    const fixed = { summaryEn: 'Fifty.', sourceDate: '2027.1.5' };
+    await write(editor, { ...fixed, version: 1 });
+    await ask();
+    const approval = { id: randomUUID(), version: 2 };
+    await Promise.all([1, 2].map(() => step(colleague, 'approved', approval)));
+    expect(await events(editor)).toEqual(['newsApproved', 'newsReturned']);
+    const { review } = await publish({ ...fixed, version: 2 });
+    expect(review).toMatchObject({ state: 'approved', editorId: colleague.id });
+    const { items } = await editor.call(newsReviewRoutes.steps, { params, query: {} });
+    expect(items.map(({ action }) => action).join()).toBe(
+      'approved,requested,returned,commented,requested',
+    );
+    expect(JSON.stringify(await read())).not.toMatch(/table 2|not forty/);
+  });
+
+  test('an approval holds only for the text that was read', async () => {
+    await write(editor);
+    await ask();
+    await write(editor, { version: 1, summaryEn: 'Fifty.' });
+    expect((await refusal(step(colleague, 'approved', { version: 1 }))).code).toBe('news_conflict');
+    await step(colleague, 'approved', { version: 2 });
+    await write(editor, { version: 2, summaryEn: 'Sixty.' });
+    expect((await standing()).state).toBe('changed');
+    await write(editor, { version: 3, summaryEn: 'Fifty.' });
+    expect((await standing()).state).toBe('approved');
+  });
+
+  test('only an editor is asked, and nobody decides on their own request or a cancelled one', async () => {
+    await write(editor);
+    for (const reviewerId of [member.id, editor.id]) {
+      const { fields } = await refusal(step(editor, 'requested', { reviewerId }));
+      expect(fields).toEqual({ reviewerId: 'not_a_colleague' });
+    }
+    await ask();
+    expect((await refusal(step(editor, 'approved'))).code).toBe('own_review');
+    expect((await refusal(step(colleague, 'returned'))).fields).toEqual({ note: 'required' });
+    await step(editor, 'cancelled');
+    expect((await refusal(step(colleague, 'approved'))).code).toBe('news_wrong_status');
+    expect(await standing()).toBeNull();
+  });
+
+  test.each([
+    ['publishing', () => publish({ version: 1 })],
+    ['deleting', () => editor.call(desk.deleteDraft, { params, body: { version: 1 } })],
+  ])('%s does not wait for a review, and takes its request back', async (_name, end) => {
+    await write(editor);
+    await ask();
+    await end();
+    expect(await isWaiting()).toBe(false);
+    expect(await events(colleague)).toEqual([]);
+  });
+
+  test('each editor’s own credential is remembered', async () => {
+    const newcomer = await api.editor();
+    await write(editor, { reviewerCredential: 'Neurologist' });
+    await write(newcomer, { version: 1, reviewerCredential: 'Neurologist', titleEn: 'Tidied' });
+    const team = await editor.call(newsReviewRoutes.team);
+    expect(team.credential).toBe('Neurologist');
+    expect(team.colleagues.map(({ id }) => id).sort()).toEqual([colleague.id, newcomer.id].sort());
+    expect((await newcomer.call(newsReviewRoutes.team)).credential).toBe('');
+  });
+});
+
+test('news for all diseases reaches those that have news, now or later, and no other', async () => {
+  const setEnabled = (id, newsEnabled) =>
+    editor.call(desk.setEnabled, { params: { id }, body: { newsEnabled } });
+  const pompeMember = await api.member({ diseaseIds: [POMPE] });
+  const isListed = async (query) =>
+    (await api.guest.call(newsRoutes.list, { query })).items.filter(({ id }) => id === params.id)
+      .length;
+  api.clock.advance(HOUR_MS);
+  await publish({ diseaseIds: [], allDiseases: true, titleEn: 'Copayment falls' });
+  await api.runTasks();
+  await member.call(newsRoutes.bookmark, { params, body: { bookmarked: true } });
+  expect(await notifications()).toHaveLength(1);
+  expect(await notifications(pompeMember)).toEqual([]);
+  for (const q of [undefined, 'copayment']) {
+    expect(await isListed({ q, diseaseId: FABRY })).toBe(1);
+    expect(await isListed({ q, diseaseId: POMPE })).toBe(0);
+    expect(await isListed({ q, sourceRegion: 'domestic' })).toBe(0);
+  }
+
+  await setEnabled(POMPE, true);
+  expect(await isListed({ diseaseId: POMPE })).toBe(1);
+  expect(await isListed({ sourceRegion: 'international' })).toBe(1);
+  const [latest] = (await member.call(newsRoutes.bookmarks, { query: {} })).items;
+  expect(latest).toMatchObject({ id: params.id, allDiseases: true });
+
+  for (const id of [FABRY, POMPE]) await setEnabled(id, false);
+  expect((await refusal(read())).status).toBe(404);
+  expect(await notifications()).toEqual([]);
+  await setEnabled(FABRY, true);
 });

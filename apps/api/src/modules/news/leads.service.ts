@@ -10,6 +10,7 @@ import { found } from '../../db/results';
 import { withDiseases } from '../diseases/diseases.service';
 import { saveDraft } from './editing.service';
 import { leads } from './news.tables';
+import { credentialOf } from './team.service';
 
 export type LeadRow = typeof leads.$inferSelect;
 
@@ -53,6 +54,7 @@ export function startFromLead(ctx: Context, editorId: string, id: string): Promi
       sourceName: lead.sourceName ?? '',
       sourceDate: lead.sourceDate ?? '',
       sourceLink: lead.link ?? '',
+      reviewerCredential: await credentialOf(ctx, editorId),
     });
     await ctx.db.update(leads).set({ status: 'started', newsId: draft.id }).where(eq(leads.id, id));
     return draft;

@@ -4,9 +4,9 @@ import iconv from 'iconv-lite';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { saveFile } from '../../testing/imports';
 import { FABRY, POMPE, refusal, startTestApi } from '../../testing/test-api';
+import { readDate } from '@rare/core/rules/text/dates';
 import { importFiles } from '../imports/imports.service';
 import { leads } from './news.tables';
-import { readSourceDate } from './sources/dates';
 
 const api = await startTestApi();
 const editor = await api.editor();
@@ -121,7 +121,7 @@ test.each([
   ['2027-02-30', '2027-02'],
   ['01/02/2024', '2024'],
   ['Aug 15', undefined],
-])('the date %s is %s', (written, date) => expect(readSourceDate(written)).toBe(date));
+])('the date %s is %s', (written, date) => expect(readDate(written)?.date).toBe(date));
 
 test('a lead starts one draft without its abstract, or is dismissed for good', async () => {
   await load(NBIB);

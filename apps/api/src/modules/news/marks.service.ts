@@ -3,8 +3,9 @@ import type { Page, PageQuery } from '@rare/core/contract/page';
 import { and, eq, sql } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
+import { uuidArray } from './names';
 import { news, newsBookmarks, newsReads } from './news.tables';
-import { enabledDiseaseIds, getNews, readable, uuidArray } from './reading.service';
+import { enabledDiseaseIds, getNews, readable } from './reading.service';
 
 export async function markRead(
   ctx: Context,
@@ -47,7 +48,8 @@ export async function listBookmarks(
   const { createdAt, newsId } = newsBookmarks;
   const paging = keyset([createdAt, newsId], query);
   const enabled = uuidArray(await enabledDiseaseIds(ctx));
-  const isEnabled = sql`jsonb_exists_any(${news.content} -> 'diseaseIds', ${enabled}::text[])`;
+  const isEnabled = sql`case when ${news.content} ->> 'allDiseases' = 'true' then cardinality(${enabled}) > 0
+    else jsonb_exists_any(${news.content} -> 'diseaseIds', ${enabled}::text[]) end`;
   const rows = await paging.rows(
     ctx.db.select({ createdAt, newsId }).from(newsBookmarks).innerJoin(news, eq(news.id, newsId)),
     eq(newsBookmarks.userId, viewer.id),

@@ -1,13 +1,13 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { replaceId, withReplaced, type Replacement } from '../../db/replace-id';
-import { leads, news, newsFeed, newsRequests, newsRevisions } from './news.tables';
+import { leads, news, newsFeed, newsRequests, newsRevisions, reviewSteps } from './news.tables';
 
-/** Files summaries, their revisions, leads and requests under another disease. */
+/** Files summaries, their revisions, approvals, leads and requests under another disease. */
 export async function moveNews(ctx: Context, ids: Replacement): Promise<void> {
   const listed = sql`array(select jsonb_array_elements_text(content -> 'diseaseIds')::uuid)`;
   const content = sql`jsonb_set(content, '{diseaseIds}', to_jsonb(${withReplaced(listed, ids)}))`;
-  for (const table of [news, newsRevisions]) {
+  for (const table of [news, newsRevisions, reviewSteps]) {
     await ctx.db
       .update(table)
       .set({ content })

@@ -1,5 +1,6 @@
 import { newsRoutes } from '@rare/core/contract/news';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import { newsReviewRoutes as review } from '@rare/core/contract/news-review';
 import type { Context, Viewer } from '../../context';
 import { handle, type Module } from '../../module';
 import { exportNews } from './account.service';
@@ -11,6 +12,8 @@ import { dismissLead, leadOfSummary, listLeads, startFromLead } from './leads.se
 import { newsBroadcast, scheduledPublication } from './publishing.service';
 import { listBookmarks, markRead, setBookmark } from './marks.service';
 import { getNews, listNews } from './reading.service';
+import { addStep, listSteps } from './review.service';
+import { teamOf } from './team.service';
 import { addSampleNews } from './samples.service';
 import { moveNews } from './moving.service';
 import { newsSearch } from './versions';
@@ -61,6 +64,11 @@ export const newsModule: Module = {
       deleteDraft(ctx, { ...body, id: params.id, editorId: viewer.id }),
     ),
     handle(desk.revisions, (ctx, { params, query }) => listRevisions(ctx, params.id, query)),
+    handle(review.team, (ctx, { viewer }) => teamOf(ctx, viewer.id)),
+    handle(review.steps, (ctx, { params, query }) => listSteps(ctx, params.id, query)),
+    handle(review.addStep, (ctx, { viewer, params, body }) =>
+      addStep(ctx, viewer.id, params.id, body),
+    ),
     handle(desk.leads, (ctx, { query }) => listLeads(ctx, query)),
     handle(desk.dismissLead, (ctx, { params, body }) =>
       dismissLead(ctx, params.id, body.dismissed),

@@ -1,7 +1,18 @@
 import type { NewsNote, SourceRegion } from '@rare/core/contract/news';
 import type { NewsDraft } from '@rare/core/contract/news-content';
 import type { LeadStatus, NewsRevision, NewsStatus } from '@rare/core/contract/news-desk';
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { ReviewAction } from '@rare/core/contract/news-review';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { searchIndex, searchText } from '../../db/search-column';
 import { ofUser, users } from '../accounts/accounts.tables';
@@ -18,6 +29,9 @@ const newsId = () =>
   uuid()
     .notNull()
     .references(() => news.id, CASCADE);
+
+/** A published summary for all diseases. It has no rows in the feed, and its own index instead. */
+export const LIVE_FOR_ALL = sql`status = 'published' and content ->> 'allDiseases' = 'true'`;
 
 export const news = pgTable(
   'news',
@@ -36,6 +50,7 @@ export const news = pgTable(
   (table) => [
     index('news_by_status').on(table.status, table.savedAt, table.id),
     index('news_by_publication').on(table.status, table.publishedAt, table.id),
+    index('news_for_all').on(table.publishedAt, table.id).where(LIVE_FOR_ALL),
     searchIndex('news_by_term'),
     index('news_by_editor').on(table.editorId),
   ],
@@ -73,10 +88,43 @@ export const newsRevisions = pgTable(
   ],
 );
 
+export const reviewSteps = pgTable(
+  'news_review_steps',
+  {
+    id: uuid().primaryKey(),
+    newsId: newsId(),
+    /** Its place among the summary's steps. */
+    position: integer().notNull(),
+    action: text().$type<ReviewAction>().notNull(),
+    editorId: editorId(),
+    askedEditorId: editorId(),
+    note: text().notNull(),
+    /** What was approved. Revisions of one sitting are folded together, so none can stand for it. */
+    content: jsonb().$type<NewsDraft>(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('news_review_steps_in_order').on(table.newsId, table.position),
+    index('news_review_steps_by_editor').on(table.editorId),
+    index('news_review_steps_by_asked').on(table.askedEditorId),
+  ],
+);
+
+/** The reviewer's credential that each editor last typed, which their next summary starts with. */
+export const credentials = pgTable('news_credentials', {
+  editorId: uuid()
+    .primaryKey()
+    .references(() => users.id, CASCADE),
+  credential: text().notNull(),
+});
+
 export const newsReads = pgTable(
   'news_reads',
   { userId: ofUser(), newsId: newsId(), version: integer().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.newsId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.newsId] }),
+    index('news_reads_by_summary').on(table.newsId),
+  ],
 );
 
 export const newsBookmarks = pgTable(
@@ -85,6 +133,7 @@ export const newsBookmarks = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.newsId] }),
     index('news_bookmarks_by_user').on(table.userId, table.createdAt, table.newsId),
+    index('news_bookmarks_by_summary').on(table.newsId),
   ],
 );
 

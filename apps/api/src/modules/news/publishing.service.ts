@@ -1,5 +1,5 @@
 import { textFor } from '@rare/core/contract/news';
-import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
+import { sourceDateOf, textsOf, type FinishedNews } from '@rare/core/contract/news-content';
 import { and, eq } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import type { Task } from '../../services/tasks';
@@ -7,15 +7,20 @@ import { membersWithDiseases } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { defineBroadcast } from '../notifications/broadcast.service';
-import { retitleNotifications, type Titles } from '../notifications/revising.service';
+import {
+  retitleNotifications,
+  withdrawFromAll,
+  type Titles,
+} from '../notifications/revising.service';
 import { news, newsFeed } from './news.tables';
+import { enabledDiseaseIds } from './reading.service';
 import { lockSummary, writeVersion, type NewsRow } from './versions';
 
 /** Makes readers' lists agree with a summary as it now stands. */
 export async function refile(ctx: Context, row: NewsRow): Promise<void> {
   const { id: newsId, publishedAt } = row;
   await ctx.db.delete(newsFeed).where(eq(newsFeed.newsId, newsId));
-  if (row.status !== 'published' || !publishedAt) return;
+  if (row.status !== 'published' || !publishedAt || row.content.allDiseases) return;
   const { diseaseIds, sourceRegion } = row.content as FinishedNews;
   await ctx.db
     .insert(newsFeed)
@@ -27,11 +32,12 @@ export async function enabledDiseasesOf(
   ctx: Context,
   { content }: Pick<NewsRow, 'content'>,
 ): Promise<string[]> {
+  if (content.allDiseases) return enabledDiseaseIds(ctx);
   const diseases = await diseasesByIds(ctx, content.diseaseIds);
   return diseases.filter(({ newsEnabled }) => newsEnabled).map(({ id }) => id);
 }
 
-function titlesOf({ content }: Pick<NewsRow, 'content'>): Titles {
+export function titlesOf({ content }: Pick<NewsRow, 'content'>): Titles {
   const texts = textsOf(content);
   return { title: textFor(texts, 'ko').title, titleEn: textFor(texts, 'en').title };
 }
@@ -63,11 +69,13 @@ export async function goLive(
   ctx: Context,
   locked: NewsRow,
   editorId: string | null,
-  content = locked.content,
+  written = locked.content,
 ): Promise<NewsRow> {
+  const content = { ...written, sourceDate: sourceDateOf(written.sourceDate) };
   const changes = { status: 'published', content, publishedAt: isoNow(ctx) } as const;
   const row = await writeVersion(ctx, locked, 'published', editorId, changes);
   await refile(ctx, row);
+  await withdrawFromAll(ctx, 'newsReviewRequest', [row.id]);
   await newsBroadcast.notify(ctx, {
     event: 'newsPublished',
     targetId: row.id,
@@ -76,12 +84,12 @@ export async function goLive(
   return row;
 }
 
-/** It names the version that was scheduled, so it lapses if the summary has changed since. */
-export const scheduledPublication: Task<{ id: string; version: number }> = {
+/** It publishes the text as last saved, and lapses if the time was put off or cancelled. */
+export const scheduledPublication: Task<{ id: string }> = {
   name: 'news.publish',
-  async run(ctx, { id, version }) {
+  async run(ctx, { id }) {
     const row = await lockSummary(ctx, id);
-    if (row?.status === 'scheduled' && row.version === version) {
+    if (row?.status === 'scheduled' && row.publishedAt && row.publishedAt <= isoNow(ctx)) {
       await goLive(ctx, row, row.editorId);
       await outdate(ctx, { subject: 'news' }, { subject: 'newsDesk' });
     }

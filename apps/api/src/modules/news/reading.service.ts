@@ -1,7 +1,7 @@
 import type { NewsSummary, SourceRegion } from '@rare/core/contract/news';
 import { textsOf, type FinishedNews } from '@rare/core/contract/news-content';
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -10,16 +10,13 @@ import { found } from '../../db/results';
 import { newsEnabledDiseases, newsEnabledNames } from '../diseases/diseases.service';
 import { familyOf } from '../diseases/family.service';
 import { trialsByIds } from '../trials/trials.service';
-import { pickFrom } from './names';
-import { news, newsBookmarks, newsFeed, newsReads } from './news.tables';
+import { pickFrom, uuidArray } from './names';
+import { LIVE_FOR_ALL, news, newsBookmarks, newsFeed, newsReads } from './news.tables';
 import { newsSearch } from './versions';
 
 export async function enabledDiseaseIds(ctx: Context): Promise<string[]> {
   return (await newsEnabledDiseases(ctx)).map(({ id }) => id);
 }
-
-/** A list of ids as one parameter, however long it is. */
-export const uuidArray = (ids: string[]): SQL => sql`${`{${ids.join(',')}}`}::uuid[]`;
 
 function titlesOnly({ ko, en }: NewsSummary['texts']): NewsSummary['texts'] {
   const withheld = { summary: '', meaning: '' };
@@ -31,6 +28,8 @@ type ReadRow = Pick<NewsSummary, 'id' | 'version' | 'corrections' | 'retraction'
   publishedAt: string;
   readVersion: number | null;
   bookmarked: boolean | null;
+  /** It is for all diseases, and some disease has news. */
+  allDiseases: boolean | null;
 };
 
 /**
@@ -45,6 +44,8 @@ function readableRows(ids: SQL): SQL<ReadRow[]> {
     {
       ...{ id, version, content, publishedAt, corrections, retraction },
       diseases: newsEnabledNames(diseaseIds),
+      allDiseases: sql`(select true from diseases
+        where news_enabled and news.content ->> 'allDiseases' = 'true' limit 1)`,
       readVersion: sql`(select version from ${newsReads} ${mine})`,
       bookmarked: sql`(select true from ${newsBookmarks} ${mine})`,
     },
@@ -59,7 +60,9 @@ async function toSummaries(
   viewer: Viewer | null,
   rows: ReadRow[],
 ): Promise<NewsSummary[]> {
-  const shown = rows.filter(({ diseases }) => diseases.length > 0);
+  const shown = rows.filter(({ content, diseases, allDiseases }) =>
+    content.allDiseases ? allDiseases : diseases.length > 0,
+  );
   const trials = await trialsByIds(
     ctx,
     shown.flatMap(({ content }) => content.trialIds),
@@ -68,7 +71,8 @@ async function toSummaries(
     id: row.id,
     version: row.version,
     texts: row.retraction ? titlesOnly(textsOf(content)) : textsOf(content),
-    diseases: row.diseases,
+    diseases: row.allDiseases ? [] : row.diseases,
+    allDiseases: row.allDiseases !== null,
     sourceRegion: content.sourceRegion,
     evidence: content.evidence,
     sourceName: content.sourceName,
@@ -97,17 +101,25 @@ export async function readable(
 
 /** Each disease gives its own newest few from the index, so history's length does not matter. */
 const listRows = preparedVariants('news_list', (byDisease: boolean, byRegion: boolean) => {
-  const conditions = and(
-    sql`disease_id = diseases.id`,
+  const matching = and(
     sql`(published_at, news_id) < (${unplanned('at', 'timestamptz')}, ${unplanned('id', 'uuid')})`,
     byRegion ? sql`source_region = ${unplanned('region', 'text')}` : undefined,
   );
   const wanted = byDisease ? sql`diseases.id = any(${unplanned('family', 'uuid[]')})` : sql`true`;
   const newest = sql`order by published_at desc, news_id desc limit ${unplanned('limit', 'int')}`;
+  const forAll = sql`select id news_id, published_at, content ->> 'sourceRegion' source_region
+    from news where ${LIVE_FOR_ALL}`;
   return readableRows(sql`array(
-      select news_id from diseases,
-        lateral (select news_id, published_at from news_feed where ${conditions} ${newest}) head
-      where news_enabled and ${wanted} group by published_at, news_id ${newest})`);
+      select news_id from (
+        select head.* from diseases, lateral (
+          select news_id, published_at from news_feed
+          where disease_id = diseases.id and ${matching} ${newest}) head
+        where news_enabled and ${wanted}
+        union (
+          select news_id, published_at from (${forAll}) for_all
+          where ${matching} and exists (select from diseases where news_enabled and ${wanted})
+          ${newest})
+      ) heads ${newest})`);
 });
 
 type NewsQuery = PageQuery & { diseaseId?: string[]; sourceRegion?: SourceRegion; q?: string };
@@ -120,11 +132,16 @@ async function searchNews(
   family: string[] | undefined,
 ): Promise<Page<NewsSummary>> {
   const wanted = (await enabledDiseaseIds(ctx)).filter((id) => family?.includes(id) ?? true);
+  if (wanted.length === 0) return { items: [], nextCursor: null };
   const { where, orderBy, limit, page } = keyset([news.publishedAt, news.id], query);
   const filed = and(
     eq(newsFeed.newsId, news.id),
     sql`${newsFeed.diseaseId} = any(${uuidArray(wanted)})`,
     query.sourceRegion && eq(newsFeed.sourceRegion, query.sourceRegion),
+  );
+  const forAll = and(
+    LIVE_FOR_ALL,
+    query.sourceRegion && sql`content ->> 'sourceRegion' = ${query.sourceRegion}`,
   );
   const keys = await ctx.db
     .select({ id: news.id, publishedAt: news.publishedAt })
@@ -133,7 +150,7 @@ async function searchNews(
       and(
         eq(news.status, 'published'),
         query.q ? await newsSearch.matches(ctx, query.q) : undefined,
-        sql`exists (select from ${newsFeed} where ${filed})`,
+        or(sql`exists (select from ${newsFeed} where ${filed})`, forAll),
         where,
       ),
     )

@@ -7,6 +7,7 @@ import { setRequested, switchNews } from './coverage.service';
 import { correct, publish, saveDraft } from './editing.service';
 import { leads } from './news.tables';
 import { setBookmark } from './marks.service';
+import { addStep } from './review.service';
 
 type Sample = Omit<
   FinishedNews,
@@ -14,6 +15,7 @@ type Sample = Omit<
 >;
 
 const COVERAGE: Sample = {
+  allDiseases: true,
   sourceRegion: 'domestic',
   evidence: 'coverage',
   titleKo: '예시: 건강보험 기준이 바뀌면 이렇게 알려 드려요',
@@ -27,6 +29,7 @@ const COVERAGE: Sample = {
 };
 
 const STUDY: Sample = {
+  allDiseases: false,
   sourceRegion: 'international',
   evidence: 'phase_3',
   titleKo: '예시: 새 연구 결과를 쉬운 말로 전해 드려요',
@@ -67,7 +70,12 @@ export async function addSampleNews(ctx: Context, cast: SampleCast): Promise<voi
   await publish(ctx, requestFor(STUDY));
 
   const draft = { titleKo: '예시: 작성 중인 요약', titleEn: 'Sample: a summary being written' };
-  await saveDraft(ctx, { ...EMPTY_DRAFT, ...draft, id: randomUUID(), editorId, version: 0 });
+  const id = randomUUID();
+  await saveDraft(ctx, { ...EMPTY_DRAFT, ...draft, id, editorId, version: 0 });
+  await addStep(ctx, editorId, id, {
+    action: 'commented',
+    note: '예시: 참여 인원을 원문과 대조해 주세요. (Sample: check the number who took part.)',
+  });
   await ctx.db.insert(leads).values({
     ...source,
     id: randomUUID(),

@@ -8,9 +8,12 @@ import { isoNow, type Context } from '../../context';
 import { found } from '../../db/results';
 import { defineSearch } from '../../services/search';
 import { news, newsRevisions } from './news.tables';
+import { rememberCredential } from './team.service';
 
 /** One editor's automatic saves within such a span of the clock are kept as one revision. */
 const SITTING_MS = 10 * MINUTE_MS;
+
+export const UNPUBLISHED: NewsStatus[] = ['draft', 'scheduled'];
 
 export type NewsRow = typeof news.$inferSelect;
 type Action = NewsRevision['action'];
@@ -50,6 +53,10 @@ export async function writeVersion(
       .delete(newsRevisions)
       .where(and(revisionOf(row), eq(newsRevisions.action, action)));
   }
+  const credential = content.reviewerCredential;
+  // Only one that they typed, and not a colleague's that they left standing.
+  if (editorId && credential !== '' && credential !== row.content.reviewerCredential)
+    await rememberCredential(ctx, editorId, credential);
   await ctx.db.insert(newsRevisions).values({ ...edition, newsId: row.id, action });
   const next = { ...changes, ...edition, searchText: newsSearch.textOf({ content }) };
   return found(await ctx.db.update(news).set(next).where(eq(news.id, row.id)).returning());

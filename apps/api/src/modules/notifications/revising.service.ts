@@ -41,6 +41,8 @@ const EVENTS_ABOUT = {
   associationRequest: ['associationRequested'],
   joinRequest: ['joinRequested'],
   news: ['newsPublished'],
+  newsReview: ['newsReviewRequested', 'newsReviewCommented', 'newsApproved', 'newsReturned'],
+  newsReviewRequest: ['newsReviewRequested'],
   trial: ['trialAdded', 'trialStatusChanged'],
 } satisfies Record<string, NotificationEvent[]>;
 

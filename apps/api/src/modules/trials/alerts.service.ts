@@ -8,6 +8,7 @@ import {
 import { withRelatives } from '../diseases/diseases.service';
 import { lockCurrentDisease } from '../diseases/merging.service';
 import { defineBroadcast } from '../notifications/broadcast.service';
+import { IS_NEWS } from './store';
 import { newTrials, trialFollows, trials } from './trials.tables';
 
 const lockTrial = (ctx: Context, id: string) =>
@@ -17,7 +18,10 @@ const lockTrial = (ctx: Context, id: string) =>
     .where(eq(trials.id, id))
     .for('key share');
 const aboutTrial = (id: string) => ({ targetId: id, link: `/trials/${id}` });
-const aboutDisease = (id: string) => ({ targetId: id, link: `/trials?diseaseId=${id}` });
+const aboutDisease = (id: string, newSince?: string | null) => ({
+  targetId: id,
+  link: `/trials?diseaseId=${id}${newSince ? `&newSince=${newSince}` : ''}`,
+});
 
 const toPatients = defineBroadcast('trial-added', async (ctx, { targetId, afterId, limit }) => {
   const [trial] = await lockTrial(ctx, targetId);
@@ -26,13 +30,17 @@ const toPatients = defineBroadcast('trial-added', async (ctx, { targetId, afterI
   return { title: trial.title, userIds };
 });
 
-const toChoosers = defineBroadcast('trials-added', async (ctx, { targetId, afterId, limit }) => {
-  const disease = await lockCurrentDisease(ctx, targetId);
-  if (!disease) return undefined;
-  const { id, nameKo, nameEn } = disease;
-  const userIds = await membersWhoChose(ctx, [id], afterId, limit);
-  return { ...aboutDisease(id), title: nameKo || nameEn, titleEn: nameEn, userIds };
-});
+/** Its audience is when the first of the trials was added, so that the alert opens just those. */
+const toChoosers = defineBroadcast<string | null>(
+  'trials-added',
+  async (ctx, { targetId, audience, afterId, limit }) => {
+    const disease = await lockCurrentDisease(ctx, targetId);
+    if (!disease) return undefined;
+    const { id, nameKo, nameEn } = disease;
+    const userIds = await membersWhoChose(ctx, [id], afterId, limit);
+    return { ...aboutDisease(id, audience), title: nameKo || nameEn, titleEn: nameEn, userIds };
+  },
+);
 
 const toFollowers = defineBroadcast('trial-status', async (ctx, { targetId, afterId, limit }) => {
   const [trial] = await lockTrial(ctx, targetId);
@@ -49,7 +57,12 @@ const toFollowers = defineBroadcast('trial-status', async (ctx, { targetId, afte
 export const trialBroadcasts = [toPatients, toChoosers, toFollowers];
 
 async function notifyOfNew(ctx: Context, isNew: SQL | undefined): Promise<void> {
-  const [only, another] = await ctx.db.select({ id: trials.id }).from(trials).where(isNew).limit(2);
+  const [only, another] = await ctx.db
+    .select({ id: trials.id, addedAt: trials.addedAt })
+    .from(trials)
+    .where(isNew)
+    .orderBy(trials.addedAt)
+    .limit(2);
   if (!only) return;
   if (!another) return toPatients.notify(ctx, { event: 'trialAdded', ...aboutTrial(only.id) });
 
@@ -59,7 +72,11 @@ async function notifyOfNew(ctx: Context, isNew: SQL | undefined): Promise<void> 
       and(isNew, arrayOverlaps(trials.diseaseIds, await withRelatives(ctx, [id]))),
     );
     if (count === 0) continue;
-    await toChoosers.notify(ctx, { event: 'trialsAdded', ...aboutDisease(id), details: { count } });
+    await toChoosers.notify(
+      ctx,
+      { event: 'trialsAdded', ...aboutDisease(id), details: { count } },
+      only.addedAt,
+    );
   }
 }
 
@@ -73,7 +90,8 @@ export async function notifyOfTrials(ctx: Context, trialId?: string): Promise<vo
     trialId ? eq(trials.id, trialId) : undefined,
   );
   const wanted = trialId ? eq(newTrials.trialId, trialId) : undefined;
-  await notifyOfNew(ctx, inArray(trials.id, ctx.db.select().from(newTrials).where(wanted)));
+  const added = inArray(trials.id, ctx.db.select().from(newTrials).where(wanted));
+  await notifyOfNew(ctx, and(added, IS_NEWS));
   await ctx.db.delete(newTrials).where(wanted);
 
   const followed = exists(

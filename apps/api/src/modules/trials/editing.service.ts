@@ -6,7 +6,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found, onViolation } from '../../db/results';
 import { requireRetry } from '../../db/versions';
 import { requireDiseases } from '../diseases/diseases.service';
-import { retitleNotifications } from '../notifications/revising.service';
+import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { notifyOfTrials } from './alerts.service';
 import { COUNTRIES } from './countries';
 import { isSame } from './merge';
@@ -57,7 +57,7 @@ export async function saveTrial(
   return ctx.transaction(async () => {
     const id = trialId ?? newId ?? randomUUID();
     const rows = await ctx.db.select().from(trials).where(eq(trials.id, id)).for('update');
-    const stored = trialId ? found(rows) : (rows[0] ?? { ...emptyTrial(''), id });
+    const stored = trialId ? found(rows) : (rows[0] ?? { ...emptyTrial('', isoNow(ctx)), id });
     const edited = edit(stored, input, isoNow(ctx));
     const content = Object.fromEntries(EDITED_FIELDS.map((field) => [field, edited[field]]));
     if (!trialId && rows.length > 0) requireRetry(stored, content);
@@ -66,5 +66,15 @@ export async function saveTrial(
     await retitleNotifications(ctx, 'trial', [{ id, title: input.title }]);
     await notifyOfTrials(ctx, stored.id);
     return getTrial(ctx, viewer, stored.id);
+  });
+}
+
+export function deleteTrial(ctx: Context, id: string, version?: number): Promise<void> {
+  return ctx.transaction(async () => {
+    const [stored] = await ctx.db.select().from(trials).where(eq(trials.id, id)).for('update');
+    if (!stored) return;
+    trialVersions.requireCurrent(stored, version);
+    await withdrawFromAll(ctx, 'trial', [id]);
+    await ctx.db.delete(trials).where(eq(trials.id, id));
   });
 }

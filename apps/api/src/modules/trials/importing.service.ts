@@ -3,7 +3,7 @@ import { isoNow, type Context } from '../../context';
 import type { Importer, Outcome } from '../imports/importer';
 import { retitleNotifications } from '../notifications/revising.service';
 import { notifyOfTrials } from './alerts.service';
-import { conditionLinker, noteUnlinked, type Linker } from './linking.service';
+import { conditionLinker, diseasesOf, noteUnlinked, type Linker } from './linking.service';
 import { isSame, mergeFacts } from './merge';
 import { readStudies } from './read-file';
 import { emptyTrial, putTrials, withDerived, type TrialRow } from './store';
@@ -13,7 +13,7 @@ import { trials } from './trials.tables';
 function updated(stored: TrialRow, { registryId, facts, date }: Study, link: Linker): TrialRow {
   const row = mergeFacts(stored, facts, date);
   row.link ??= `https://clinicaltrials.gov/study/${registryId}`;
-  if (!row.diseasesFixed) row.diseaseIds = [...new Set(row.conditions.flatMap(link))].sort();
+  if (!row.diseasesFixed) row.diseaseIds = diseasesOf(row.conditions, link);
   return row;
 }
 
@@ -35,7 +35,7 @@ async function storeStudies(ctx: Context, studies: Study[], link: Linker): Promi
   const known = new Map(rows.map((row) => [row.registryId, row]));
   const writes = studies.flatMap((study) => {
     const stored = known.get(study.registryId);
-    const row = updated(stored ?? emptyTrial(study.registryId), study, link);
+    const row = updated(stored ?? emptyTrial(study.registryId, isoNow(ctx)), study, link);
     return stored && !differs(row, stored) ? [] : withDerived({ ...row, importedAt: isoNow(ctx) });
   });
   await putTrials(ctx, writes);

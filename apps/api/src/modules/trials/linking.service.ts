@@ -1,13 +1,14 @@
-import type { Page } from '@rare/core/contract/page';
-import type { UnlinkedCondition } from '@rare/core/contract/trials';
+import type { Page, PageQuery } from '@rare/core/contract/page';
+import type { ConditionLink, UnlinkedCondition } from '@rare/core/contract/trials';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { conditionKey } from '@rare/core/rules/search/disease-names';
-import { and, asc, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, arrayContains, asc, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { keyset } from '../../db/keyset';
 import { replaceId, type Replacement } from '../../db/replace-id';
 import { enqueue, type Chore, type Task } from '../../services/tasks';
 import { outdate } from '../changes/changes.service';
-import { requireDiseases } from '../diseases/diseases.service';
+import { diseasesByIds, requireDiseases } from '../diseases/diseases.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
 import { diseasesOfCondition } from './conditions';
 import { conditionLinks, trials, unlinkedConditions } from './trials.tables';
@@ -21,9 +22,19 @@ export async function conditionLinker(ctx: Context): Promise<Linker> {
   const matcher = await diseaseMatcher(ctx);
   const links = await ctx.db.select().from(conditionLinks);
   const linked = new Map(links.map(({ key, diseaseId }) => [key, [diseaseId]]));
-  return (condition) =>
-    linked.get(conditionKey(condition)) ?? diseasesOfCondition(matcher.match, condition);
+  const known = new Map<string, string[]>();
+  return (condition) => {
+    const ids =
+      known.get(condition) ??
+      linked.get(conditionKey(condition)) ??
+      diseasesOfCondition(matcher.match, condition);
+    known.set(condition, ids);
+    return ids;
+  };
 }
+
+export const diseasesOf = (conditions: string[], link: Linker): string[] =>
+  [...new Set(conditions.flatMap(link))].sort();
 
 /** Notes which conditions of these trials name no disease, for editors to look through. */
 export async function noteUnlinked(
@@ -65,16 +76,71 @@ async function resolve(ctx: Context, key: string, diseaseIds: string[]): Promise
   await ctx.db.delete(unlinkedConditions).where(thisOne);
 }
 
+/** Removes a condition's link, and works out anew the diseases of the trials that it reached. */
+async function dropLink(ctx: Context, key: string, diseaseId?: string): Promise<void> {
+  const [dropped] = await ctx.db
+    .delete(conditionLinks)
+    .where(
+      and(
+        eq(conditionLinks.key, key),
+        diseaseId ? eq(conditionLinks.diseaseId, diseaseId) : undefined,
+      ),
+    )
+    .returning();
+  if (!dropped) return;
+  const filed = await ctx.db
+    .select({ id: trials.id, conditions: trials.conditions })
+    .from(trials)
+    .where(arrayContains(trials.diseaseIds, [dropped.diseaseId]))
+    .for('no key update');
+  const reached = filed.filter(({ conditions }) =>
+    conditions.some((name) => conditionKey(name) === key),
+  );
+  const link = await conditionLinker(ctx);
+  const rows = reached.map(({ id, conditions }) => ({ id, ids: diseasesOf(conditions, link) }));
+  await ctx.db.execute(sql`
+    update ${trials} set disease_ids = relinked.ids
+    from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) as relinked(id uuid, ids uuid[])
+    where trials.id = relinked.id and not diseases_fixed`);
+  await noteUnlinked(ctx, reached, link);
+}
+
 export async function linkCondition(ctx: Context, name: string, diseaseId: string): Promise<void> {
   await requireDiseases(ctx, [diseaseId], 'diseaseId');
   const key = conditionKey(name);
   await ctx.transaction(async () => {
+    await dropLink(ctx, key);
     await ctx.db
       .insert(conditionLinks)
-      .values({ key, diseaseId })
+      .values({ key, name, diseaseId })
       .onConflictDoUpdate({ target: conditionLinks.key, set: { diseaseId } });
     await resolve(ctx, key, [diseaseId]);
   });
+}
+
+/** It names the disease too, so a link that a colleague has put right meanwhile stays. */
+export function unlinkCondition(ctx: Context, key: string, diseaseId: string): Promise<void> {
+  return ctx.transaction(() => dropLink(ctx, key, diseaseId));
+}
+
+export async function listLinks(
+  ctx: Context,
+  query: PageQuery & { q?: string },
+): Promise<Page<ConditionLink>> {
+  const name = sql<string>`coalesce(${conditionLinks.name}, ${conditionLinks.key})`;
+  const paging = keyset([conditionLinks.key], query);
+  const rows = await paging.rows(
+    ctx.db
+      .select({ id: conditionLinks.key, name, diseaseId: conditionLinks.diseaseId })
+      .from(conditionLinks),
+    query.q ? sql`strpos(lower(${name}), lower(${query.q})) > 0` : undefined,
+  );
+  const { items, nextCursor } = paging.page(rows, ({ id }) => [id]);
+  const diseases = await diseasesByIds(ctx, [...new Set(items.map((row) => row.diseaseId))]);
+  const named = items.flatMap((row) =>
+    diseases.filter(({ id }) => id === row.diseaseId).map((disease) => ({ ...row, disease })),
+  );
+  return { items: named, nextCursor };
 }
 
 const byCondition = {

@@ -67,6 +67,9 @@ export function mergeFacts<Stored extends DatedFacts>(
   return merged;
 }
 
-export function latestDate({ fieldDates }: DatedFacts): string {
-  return Object.values(fieldDates).reduce((latest, date) => (date > latest ? date : latest), '');
+/** The latest date that a file or an editor gave. A file's is a day, and an editor's a moment. */
+export function latestDate({ fieldDates }: DatedFacts, by: 'file' | 'editor'): string {
+  return Object.values(fieldDates)
+    .filter((date) => date.includes('T') === (by === 'editor'))
+    .reduce((latest, date) => (date > latest ? date : latest), '');
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { defineSearch } from '../../services/search';
 import { putRows } from '../catalogues/rows.service';
@@ -15,13 +16,22 @@ export const trialSearch = defineSearch('trials', trials, (row: TrialRow) => [
   ...row.conditions,
 ]);
 
-export function emptyTrial(registryId: string): TrialRow {
+/**
+ * Whether a trial is worth telling of when it is added: an editor entered it, or it has not ended.
+ * The registry says "unknown" of a study whose end date has passed with no word for two years.
+ */
+export const IS_NEWS = sql`(imported_at is null or not (
+  status in ('completed', 'terminated', 'withdrawn', 'expanded_access_ended', 'approved')
+  or status = 'unknown' and field_dates ->> 'status' is not null))`;
+
+export function emptyTrial(registryId: string, addedAt: string): TrialRow {
   const state = { diseasesFixed: false, edited: false, importedAt: null, announcedStatus: null };
   return {
     ...noFacts(registryId),
     ...state,
     id: randomUUID(),
     registryId,
+    addedAt,
     updatedAt: '',
     diseaseIds: [],
     searchText: '',
@@ -30,7 +40,8 @@ export function emptyTrial(registryId: string): TrialRow {
 
 /** Fills in the columns that follow from a trial's facts. */
 export function withDerived(row: TrialRow): TrialRow {
-  return { ...row, updatedAt: latestDate(row), searchText: trialSearch.textOf(row) };
+  const updatedAt = latestDate(row, row.importedAt ? 'file' : 'editor');
+  return { ...row, updatedAt, searchText: trialSearch.textOf(row) };
 }
 
 /** Adds or replaces trials. One with no `announcedStatus` is new, and members are owed word of it. */

@@ -1,7 +1,7 @@
 import type { ImportProblemCode } from '@rare/core/contract/import-problems';
 import type { TrialLocation, TrialPhase, TrialStatus } from '@rare/core/contract/trials';
+import { readWholeDate } from '@rare/core/rules/text/dates';
 import { isStorable, tidyText, normalized } from '@rare/core/rules/text/text';
-import { format, isValid, parse } from 'date-fns';
 import { refuseRow, type ImportRow } from '../imports/importer';
 import type { TrialFacts } from './merge';
 
@@ -58,8 +58,6 @@ const PHASES: Record<string, TrialPhase> = {
   NOTAPPLICABLE: 'n/a',
 };
 
-/** Only spellings that cannot be read two ways: 03/10/2025 is refused. */
-const DATE_FORMATS = ['yyyy M d', 'yyyyMMdd', 'MMMM d yyyy', 'd MMMM yyyy'];
 const LIMITS = {
   title: 600,
   summary: 10_000,
@@ -105,17 +103,9 @@ function readList<Item>(field: string, items?: (Item | undefined)[]): Item[] | u
 }
 
 function readDay(raw = ''): string {
-  const withoutTime = raw.replace(/[T\s]+\d{1,2}:\d\d.*$/, '');
-  const words = withoutTime
-    .replace(/(?<=\d)(st|nd|rd|th)|[^a-z\d]+/gi, ' ')
-    .replace(/ +/g, ' ')
-    .trim();
   if (raw.trim() === '') return '';
-  for (const pattern of DATE_FORMATS) {
-    const day = parse(words, pattern, 0);
-    if (isValid(day) && day.getFullYear() >= 1990 && day.getFullYear() < 2200)
-      return format(day, 'yyyy-MM-dd');
-  }
+  const day = readWholeDate(raw);
+  if (day?.length === 'YYYY-MM-DD'.length && day >= '1990') return day;
   throw new Unreadable('Last Update Posted', raw, 'unclear_date');
 }
 

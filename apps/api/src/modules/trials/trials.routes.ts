@@ -1,11 +1,13 @@
 import { trialRoutes } from '@rare/core/contract/trials';
 import { handle, type Module } from '../../module';
 import { trialBroadcasts } from './alerts.service';
-import { saveTrial } from './editing.service';
+import { deleteTrial, saveTrial } from './editing.service';
 import { trialImporter } from './importing.service';
 import {
   linkCondition,
+  listLinks,
   listUnlinked,
+  unlinkCondition,
   recheckChore,
   recheckTask,
   moveTrials,
@@ -27,6 +29,11 @@ export const trialsModule: Module = {
     handle(trialRoutes.update, (ctx, { viewer, params, body }) =>
       saveTrial(ctx, viewer, body, params.id),
     ),
+    handle(trialRoutes.remove, (ctx, { params, body }) =>
+      deleteTrial(ctx, params.id, body.version),
+    ),
+    handle(trialRoutes.links, (ctx, { query }) => listLinks(ctx, query)),
+    handle(trialRoutes.unlink, (ctx, { body }) => unlinkCondition(ctx, body.id, body.diseaseId)),
     handle(trialRoutes.unlinked, (ctx, { query }) => listUnlinked(ctx, query)),
     handle(trialRoutes.link, (ctx, { body }) => linkCondition(ctx, body.name, body.diseaseId)),
   ],

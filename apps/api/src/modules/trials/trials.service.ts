@@ -6,7 +6,7 @@ import type {
   TrialPhase,
   TrialSummary,
 } from '@rare/core/contract/trials';
-import { and, arrayContains, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Context, Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -16,7 +16,8 @@ import { diseasesByIds } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
 import { COUNTRIES } from './countries';
-import { trialSearch } from './store';
+import { latestDate } from './merge';
+import { IS_NEWS, trialSearch } from './store';
 import { trialCountries, trialFollows, trials } from './trials.tables';
 
 const PHASES_WITHIN: Partial<Record<TrialPhase, TrialPhase[]>> = {
@@ -26,6 +27,9 @@ const PHASES_WITHIN: Partial<Record<TrialPhase, TrialPhase[]>> = {
 };
 
 const { id, registryId, title, sponsor, phase, status, countries, diseaseIds, updatedAt } = trials;
+const newSince: SQL<string | null> = sql`case when ${IS_NEWS} then added_at end`.mapWith(
+  trials.addedAt,
+);
 const summary = {
   id,
   registryId,
@@ -36,6 +40,7 @@ const summary = {
   countries,
   diseaseIds,
   updatedAt: sql<string | null>`nullif(${updatedAt}, '')`,
+  newSince,
 };
 
 /** The trial has every word, or the search is a name of one of its diseases. */
@@ -67,6 +72,7 @@ export async function listTrials(
     query.phase && inArray(phase, PHASES_WITHIN[query.phase] ?? [query.phase]),
     query.country ? arrayContains(countries, [query.country]) : undefined,
     query.following ? followedBy(ctx, viewer) : undefined,
+    query.newSince ? and(gte(trials.addedAt, query.newSince), IS_NEWS) : undefined,
     query.q ? await matching(ctx, query.q) : undefined,
   );
   const rows = await paging.rows(ctx.db.select(summary).from(trials), filter);
@@ -101,11 +107,17 @@ export async function getTrial(
   viewer: Viewer | null,
   trialId: string,
 ): Promise<Trial> {
-  const row = found(await ctx.db.select().from(trials).where(eq(id, trialId)));
+  const row = found(
+    await ctx.db
+      .select({ ...getTableColumns(trials), newSince })
+      .from(trials)
+      .where(eq(id, trialId)),
+  );
   const follows = await ctx.db.$count(trials, and(eq(id, trialId), followedBy(ctx, viewer)));
   return {
     ...trialVersions.stamp(row),
     updatedAt: row.updatedAt || null,
+    editedAt: latestDate(row, 'editor') || null,
     diseases: await diseasesByIds(ctx, row.diseaseIds),
     following: follows > 0,
   };

@@ -33,13 +33,15 @@ export const trials = pgTable(
     link: text(),
     /** For each field that has a value, the date of the file or edit that gave it ('' if undated). */
     fieldDates: jsonb().$type<Record<string, string>>().notNull(),
-    /** The latest of those, so an undated trial sorts last. */
+    /** The latest of those that its source gave, so an undated trial sorts last. */
     updatedAt: text().notNull(),
     diseaseIds: uuid().array().notNull(),
     /** An editor chose the diseases, so imports leave them alone. */
     diseasesFixed: boolean().notNull(),
     searchText: searchText(),
     importedAt: instant(),
+    /** Null for a trial from before this was kept. */
+    addedAt: instant(),
     edited: boolean().notNull(),
     /** The status that members were last told of, or that it was first stored with. */
     announcedStatus: text().$type<TrialStatus>(),
@@ -47,6 +49,7 @@ export const trials = pgTable(
   (table) => [
     index('trials_by_update').on(table.updatedAt, table.id),
     index('trials_by_status').on(table.status, table.updatedAt, table.id),
+    index('trials_by_addition').on(table.addedAt),
     index('trials_by_disease').using('gin', table.diseaseIds),
     index('trials_by_country').using('gin', table.countries),
     searchIndex('trials_by_term'),
@@ -89,6 +92,8 @@ export const unlinkedConditions = pgTable(
 /** What editors have said that a condition means. */
 export const conditionLinks = pgTable('condition_links', {
   key: text().primaryKey(),
+  /** As the registry wrote it. Null for a link from before this was kept. */
+  name: text(),
   diseaseId: uuid()
     .notNull()
     .references(() => diseases.id, { onDelete: 'cascade' }),

@@ -156,6 +156,13 @@ describe('importing', () => {
     ['Pain in Pompe Disease', [POMPE]],
     ['Pompe or Gaucher Disease', [POMPE, diseaseIdOf('355')].sort()],
     ['Cardiac Arrest (ALS)', []],
+    ['Condition being studied: Pompe Disease', [POMPE]],
+    ['Condition Being Studied: Muscular Dystrophy, Duchenne', [DUCHENNE]],
+    ['Pompe Disease: Breathing at Night', [POMPE]],
+    ['Ambulant Duchenne Muscular Dystrophy-Associated Cardiomyopathy', [DUCHENNE]],
+    ['Exclusion: Pompe Disease', []],
+    ['Family History of Pompe Disease', []],
+    ['Cardiac Arrest: ALS', []],
   ])('case 40: %s', async (condition, diseaseIds) => {
     const id = newId();
     await load(study(id, { conditions: [condition] }));
@@ -169,6 +176,44 @@ describe('importing', () => {
     await load(names.map((name) => study(newId(), { conditions: [name] })));
     expect(await alerts(broad)).toMatchObject([{ event: 'trialsAdded', details: { count: 3 } }]);
     expect(await alerts(narrow)).toMatchObject([{ details: { count: 2 } }]);
+  });
+
+  test('studies that have ended are not new, and an alert opens just those that it counts', async () => {
+    const conditions = ['Pompe Disease'];
+    await load(study(newId(), { conditions }));
+    api.clock.advance(1000);
+    const member = await api.member({ diseaseIds: [POMPE] });
+    const ended = ['COMPLETED', 'TERMINATED', 'WITHDRAWN', 'UNKNOWN'];
+    await load(study(newId(), { conditions, status: 'COMPLETED' }));
+    expect(await alerts(member)).toEqual([]);
+    const statuses = [...ended, 'RECRUITING', 'NOT_YET_RECRUITING'];
+    await load(statuses.map((status) => study(newId(), { conditions, status })));
+
+    const [{ link, details }] = await alerts(member);
+    const opened = await list(Object.fromEntries(new URLSearchParams(link.split('?')[1])));
+    expect([details.count, opened.length]).toEqual([2, 2]);
+    expect(await list({ diseaseId: POMPE, status: 'terminated' })).toMatchObject([
+      { newSince: null },
+    ]);
+  });
+
+  test('a wrong link is listed, changed and removed, and its trials follow', async () => {
+    const id = newId();
+    const name = 'Odd Tiredness';
+    const links = async () => (await editor.call(trialRoutes.links, { query: { q: 'odd' } })).items;
+    await load(study(id, { conditions: [name, 'Pompe Disease'] }));
+    for (const diseaseId of [DUCHENNE, ALS])
+      await editor.call(trialRoutes.link, { body: { name, diseaseId } });
+    expect((await get(id)).diseaseIds).toEqual([ALS, POMPE].sort());
+
+    const [link] = await links();
+    await editor.call(trialRoutes.unlink, { body: { id: link.id, diseaseId: DUCHENNE } });
+    expect(await links()).toMatchObject([{ name, disease: { id: ALS } }]);
+    await editor.call(trialRoutes.unlink, { body: { id: link.id, diseaseId: ALS } });
+    expect(await links()).toEqual([]);
+    expect((await get(id)).diseaseIds).toEqual([POMPE]);
+    const unlinked = await editor.call(trialRoutes.unlinked, { query: { q: 'odd' } });
+    expect(unlinked.items).toMatchObject([{ name }]);
   });
 
   test('an editor’s link holds for stored trials and later ones', async () => {
@@ -231,7 +276,24 @@ describe('editing and finding', () => {
       status: 'completed',
       title: 'A better title',
       diseaseIds: [ALS],
+      updatedAt: '2026-09-01',
+      editedAt: api.ctx.now().toISOString(),
     });
+  });
+
+  test('a mistaken trial is deleted with its alerts, unless it has changed', async () => {
+    const member = await api.member();
+    const body = { ...input, registryId: 'MISTAKE' };
+    const { id, version } = await editor.call(trialRoutes.create, { body });
+    await api.runTasks();
+    const remove = (version) =>
+      editor.call(trialRoutes.remove, { params: { id }, body: { version } });
+    expect((await refusal(remove(version + 1))).status).toBe(409);
+    expect(await alerts(member)).toHaveLength(1);
+    await remove(version);
+    await remove(version);
+    expect(await alerts(member)).toEqual([]);
+    expect(await list({ q: 'mistake' })).toEqual([]);
   });
 
   test('paging reaches every trial once', async () => {

@@ -11,6 +11,7 @@ import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { newsRoutes } from '@rare/core/contract/news';
 import { newsDeskRoutes as desk } from '@rare/core/contract/news-desk';
+import { newsReviewRoutes as review } from '@rare/core/contract/news-review';
 import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { postRoutes } from '@rare/core/contract/posts';
@@ -60,6 +61,11 @@ export async function editorialThings(api: TestApi, { editor, owner }: People) {
     draftArticle: await article(input.article('draftarticle', 'draft')),
     trial: await idOf(editor.call(trialRoutes.create, { body: input.trial('KCT0000001') })),
   };
+  const colleague = await api.editor();
+  const onDraft = (body) => ({ ...at(things.draftNews), body });
+  await colleague.call(review.addStep, onDraft({ action: 'requested', reviewerId: editor.id }));
+  await editor.call(review.addStep, onDraft({ action: 'commented', note: 'draftnews' }));
+  await editor.call(trialRoutes.link, { body: { name: 'Tiredness', diseaseId: FABRY } });
   await owner.call(newsRoutes.markRead, { ...at(things.news), body: { version: 1 } });
   await owner.call(newsRoutes.bookmark, { ...at(things.news), body: { bookmarked: true } });
   await owner.call(newsRoutes.request, { ...at(POMPE), body: { requested: true } });

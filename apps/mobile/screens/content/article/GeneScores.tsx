@@ -1,5 +1,5 @@
 import type { GeneAssociations, GeneScore } from '@rare/core/contract/articles';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useArticleGenes } from '../../../lib/queries/articles';
@@ -11,14 +11,14 @@ import { Column, Inline, Section } from '../../common/basics/layout';
 import { Loading } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
 
-function Score({ symbol, name, score }: GeneScore): ReactElement {
+function Score({ symbol, name, score, known }: GeneScore): ReactElement {
   const t = useText(contentText);
   return (
     <Column gap="xs">
       <Inline spread wrap>
         <Text bold>{symbol}</Text>
         {score === null ? (
-          <Text variant="caption">{t('noEvidence')}</Text>
+          <Text variant="caption">{t(known ? 'noEvidence' : 'unknownGene')}</Text>
         ) : (
           <Text bold>{score < 0.01 ? '< 0.01' : score.toFixed(2)}</Text>
         )}
@@ -47,6 +47,31 @@ function Associations({ disease, data }: GeneAssociations): ReactElement {
   );
 }
 
+interface UnavailableProps {
+  /** How long the server would only repeat its answer. Null where it never has another. */
+  waitSeconds: number | null;
+  onRetry(): unknown;
+}
+
+function Unavailable({ waitSeconds, onRetry }: UnavailableProps): ReactElement {
+  const t = useText(contentText);
+  const common = useText(commonText);
+  const [waiting, setWaiting] = useState(Boolean(waitSeconds));
+  useEffect(() => {
+    if (!waitSeconds) return undefined;
+    const timer = setTimeout(() => setWaiting(false), waitSeconds * 1000);
+    return () => clearTimeout(timer);
+  }, [waitSeconds]);
+  const canRetry = waitSeconds !== null && !waiting;
+  const retry = canRetry ? { label: common('retry'), onPress: onRetry } : undefined;
+  return (
+    <>
+      <Banner message={t('unavailable')} action={retry} />
+      {waiting && <Text variant="caption">{t('retryLater')}</Text>}
+    </>
+  );
+}
+
 /** Loads apart from the article, which so never waits for the provider. */
 export function GeneScores({
   articleId,
@@ -56,14 +81,18 @@ export function GeneScores({
   symbols: string[];
 }): ReactElement {
   const t = useText(contentText);
-  const common = useText(commonText);
-  const { data, error, refetch } = useArticleGenes(articleId);
+  const { data, dataUpdatedAt, error, refetch } = useArticleGenes(articleId);
   if (!data?.items.some((item) => item.data)) {
-    const retry = { label: common('retry'), onPress: () => refetch() };
+    const waits = data?.items.flatMap(({ retryInSeconds }) => retryInSeconds ?? []) ?? [0];
+    const waitSeconds = waits.length > 0 ? Math.min(...waits) : null;
     return (
       <Section title={t('associationScores')}>
         <Text bold>{symbols.join(', ')}</Text>
-        {data || error ? <Banner message={t('unavailable')} action={retry} /> : <Loading />}
+        {data || error ? (
+          <Unavailable key={dataUpdatedAt} waitSeconds={waitSeconds} onRetry={() => refetch()} />
+        ) : (
+          <Loading />
+        )}
       </Section>
     );
   }

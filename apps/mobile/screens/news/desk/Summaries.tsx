@@ -1,6 +1,6 @@
 import { textFor } from '@rare/core/contract/news';
 import { textsOf } from '@rare/core/contract/news-content';
-import { newsStatus, type DeskSummary, type NewsStatus } from '@rare/core/contract/news-desk';
+import { deskFilter, type DeskFilter, type DeskSummary } from '@rare/core/contract/news-desk';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
@@ -10,10 +10,12 @@ import { useSettled } from '../../../lib/use-settled';
 import { newsDeskText } from '../../../locales/news-desk';
 import { go } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
+import { Pill } from '../../common/basics/Card';
 import { Chips } from '../../common/forms/Chips';
 import { ListScreen } from '../../frames/ListScreen';
 import { Row, Rows } from '../../common/basics/Row';
 import { SearchField } from '../../common/forms/TextField';
+import { momentOfState, useDeskMarks } from '../desk-marks';
 
 const ICONS = {
   draft: 'pen',
@@ -26,17 +28,23 @@ function SummaryRow({ summary }: { summary: DeskSummary }): ReactElement {
   const t = useText(newsDeskText);
   const formats = useFormats();
   const language = useLanguage();
+  const marks = useDeskMarks(summary);
+  const view = summary.review?.state === 'waiting' ? 'review' : undefined;
   return (
     <Rows>
       <Row
         icon={ICONS[summary.status]}
         title={textFor(textsOf(summary.content), language).title || t('untitled')}
         caption={dotted(
-          summary.diseases.map(formats.disease).join(', '),
-          formats.dayAndTime(summary.publishedAt ?? summary.savedAt),
+          summary.content.allDiseases
+            ? t('allDiseases')
+            : summary.diseases.map(formats.disease).join(', '),
+          formats.dayAndTime(momentOfState(summary) ?? summary.savedAt),
           summary.editor,
         )}
-        onPress={() => go('NewsEditor', { newsId: summary.id })}
+        marks={marks.length > 0 && marks.map((mark) => <Pill key={mark.label} bare {...mark} />)}
+        spokenMarks={marks.map(({ label }) => label).join(', ')}
+        onPress={() => go('NewsEditor', { newsId: summary.id, view })}
       />
     </Rows>
   );
@@ -44,9 +52,9 @@ function SummaryRow({ summary }: { summary: DeskSummary }): ReactElement {
 
 export function Summaries({ children }: { children: ReactNode }): ReactElement {
   const t = useText(newsDeskText);
-  const [status, setStatus] = useState<NewsStatus>('draft');
+  const [status, setStatus] = useState<DeskFilter>('draft');
   const [q, setQ] = useState('');
-  const statuses = newsStatus.options.map((value) => ({ value, label: t(value) }));
+  const statuses = deskFilter.options.map((value) => ({ value, label: t(value) }));
   const write = (): void => go('NewsEditor', { newsId: newId(), blank: '1' });
   return (
     <ListScreen

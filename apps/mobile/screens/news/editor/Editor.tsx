@@ -1,26 +1,31 @@
 import { correctionInput, publishInput } from '@rare/core/contract/news-content';
 import type { DeskSummary, Lead } from '@rare/core/contract/news-desk';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type * as z from 'zod';
-import { confirm } from '../../../lib/feedback';
+import { same } from '../../../lib/forms/edits';
 import { editing } from '../../../lib/forms/options';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useWordIssue } from '../../../lib/i18n/problems';
-import { useText } from '../../../lib/i18n/text';
+import { useText, type KeyOf } from '../../../lib/i18n/text';
 import { changeSummary } from '../../../lib/queries/news-desk';
 import { commonText } from '../../../locales/common';
 import { newsDeskText } from '../../../locales/news-desk';
+import { newsReviewText } from '../../../locales/news-review';
+import { Banner } from '../../common/basics/Banner';
+import { Pill } from '../../common/basics/Card';
 import { Segmented } from '../../common/forms/Chips';
 import { savedAndGoBack } from '../../frames/endings';
 import { Submit } from '../../common/forms/Submit';
-import { Section } from '../../common/basics/layout';
+import { Column, Inline, Section } from '../../common/basics/layout';
 import { Screen } from '../../frames/Screen';
 import { Text } from '../../common/basics/Text';
 import { EditConflict } from '../../common/forms/EditConflict';
 import { toInstant } from '../../common/forms/WhenField';
+import { momentOfState, useDeskMarks } from '../desk-marks';
 import { LeadCard } from '../LeadCard';
 import {
+  HALF,
   useFieldLabels,
   NoteFields,
   SourceFields,
@@ -30,6 +35,8 @@ import {
 } from './Fields';
 import { MoreActions } from './MoreActions';
 import { Preview } from './Preview';
+import { Review } from './Review';
+import { useAskToPublish } from './use-ask-to-publish';
 import { useAutosave, type Autosave } from './use-autosave';
 import { useSummary, type OpenSummary } from './use-summary';
 import { draftNameOf, contentOf, valuesOf, type Values } from './values';
@@ -39,10 +46,11 @@ type Input = z.output<typeof publishInput> | z.output<typeof correctionInput>;
 /** The form whose button publishes, schedules or corrects, as the summary's state allows. */
 function useSummaryForm({ stored, refetch, write }: OpenSummary): Form<Values> {
   const t = useText(newsDeskText);
+  const askToPublish = useAskToPublish(stored);
   const params = { id: stored.id };
   const draft = draftNameOf(stored.id);
   const earlier = (kept: unknown) => kept as { values: Values; version: number };
-  return useForm({
+  const form = useForm({
     schema: stored.status === 'published' ? correctionInput : publishInput,
     ...editing(stored, valuesOf, refetch),
     describe: useFieldLabels(),
@@ -60,9 +68,7 @@ function useSummaryForm({ stored, refetch, write }: OpenSummary): Form<Values> {
     }),
     async onSubmit(input: Input, _values, sending) {
       const correcting = 'noteKo' in input;
-      const question = { title: t('publishTitle'), body: t('publishBody') };
-      const atOnce = !correcting && !input.publishAt;
-      if (atOnce && !(await confirm({ ...question, confirmLabel: t('publishNow') }))) return false;
+      if (!correcting && !(await askToPublish(input))) return false;
       const { status } = await write(sending.version, (version) =>
         correcting
           ? changeSummary('correct', { params, body: { ...input, version } })
@@ -71,6 +77,35 @@ function useSummaryForm({ stored, refetch, write }: OpenSummary): Form<Values> {
       return savedAndGoBack(t(correcting ? 'corrected' : status));
     },
   });
+  // Once it has gone out, a time that was being typed is moot, and no conflict with anyone.
+  const isMoot = ({ name }: { name: string }): boolean =>
+    stored.status === 'published' && (name === 'when' || name === 'publishAt');
+  useEffect(() => form.clashes.filter(isMoot).forEach((clash) => clash.takeTheirs()));
+  return form;
+}
+
+/** Whether what is on screen is what the server holds, and so what readers will get. */
+function SaveState({
+  stored,
+  values,
+  state,
+}: { stored: DeskSummary; values: Values } & Pick<Autosave, 'state'>): ReactElement | null {
+  const t = useText(newsDeskText);
+  const timingOf = ({ when, publishAt }: Values) => [when, publishAt];
+  let key: KeyOf<typeof newsDeskText> = state;
+  if (stored.status === 'scheduled' && state === 'notSaved') key = 'fixNotSaved';
+  if (state === 'saved') {
+    if (stored.status === 'published') return null;
+    if (stored.version === 0) key = 'savesItself';
+    if (stored.status === 'scheduled')
+      key = same(timingOf(values), timingOf(valuesOf(stored))) ? 'fixSaved' : 'timeNotSet';
+  }
+  const warns = state === 'notSaved' || key === 'timeNotSet';
+  return (
+    <Text variant="caption" tone={warns ? 'warning' : 'soft'}>
+      {t(key)}
+    </Text>
+  );
 }
 
 /** Shows what stops an automatic save beside its field, without waiting for a submit. */
@@ -84,28 +119,43 @@ function useWithIssues(form: Form<Values>, { issues }: Autosave): Form<Values> {
 interface Props {
   loaded: DeskSummary;
   lead?: Lead | null;
+  /** `review` opens on the review. */
+  view?: string;
 }
 
-export function Editor({ loaded, lead }: Props): ReactElement {
+export function Editor({ loaded, lead, view: asked }: Props): ReactElement {
   const t = useText(newsDeskText);
   const common = useText(commonText);
+  const reviewing = useText(newsReviewText);
   const formats = useFormats();
   const summary = useSummary(loaded);
   const plainForm = useSummaryForm(summary);
   const autosave = useAutosave(plainForm, summary);
   const form = useWithIssues(plainForm, autosave);
-  const [view, setView] = useState<'writeView' | 'preview'>('writeView');
+  const [view, setView] = useState(asked === 'review' ? 'review' : 'write');
+  const [openedAs] = useState(loaded.status);
   const { stored } = summary;
-  const { status, publishedAt } = stored;
+  const { status } = stored;
+  const marks = useDeskMarks(stored);
+  const unsaved = autosave.state !== 'saved';
 
   const actions = stored.version > 0 && (
     <MoreActions summary={summary} onRestore={form.set} onDeleted={form.reset} />
   );
-  const eyebrow = dotted(t(status), publishedAt && formats.dayAndTime(publishedAt));
+  const since = momentOfState(stored);
+  const eyebrow = dotted(t(status), since && formats.dayAndTime(since));
   const frame = { title: t('editorTitle'), eyebrow, actions, wide: true };
+  const markRow = marks.length > 0 && (
+    <Inline wrap>
+      {marks.map((mark) => (
+        <Pill key={mark.label} {...mark} />
+      ))}
+    </Inline>
+  );
   if (status === 'retracted') {
     return (
       <Screen {...frame}>
+        {markRow}
         <Preview {...stored} />
       </Screen>
     );
@@ -113,12 +163,11 @@ export function Editor({ loaded, lead }: Props): ReactElement {
 
   const submit = (): Promise<void> => {
     // Whatever is missing is marked in the form, not in the preview.
-    setView('writeView');
+    setView('write');
     return form.submit();
   };
   const action =
     status === 'published' ? 'correct' : form.values.when === 'now' ? 'publish' : 'schedule';
-  const untouched = autosave.state === 'saved' && stored.version === 0;
   const conflict =
     stored.version > 0
       ? t('conflict', {
@@ -131,23 +180,40 @@ export function Editor({ loaded, lead }: Props): ReactElement {
       <EditConflict clashes={form.clashes} message={conflict} />
     ) : (
       <>
-        {(status === 'draft' || autosave.state !== 'saved') && (
-          <Text variant="caption" tone={autosave.state === 'notSaved' ? 'warning' : 'soft'}>
-            {t(untouched ? 'savesItself' : autosave.state)}
-          </Text>
-        )}
+        <SaveState stored={stored} values={form.values} state={autosave.state} />
         <Submit form={{ ...form, submit }} submitLabel={t(action)} />
       </>
     );
-  const views = (['writeView', 'preview'] as const).map((value) => ({ value, label: t(value) }));
+  const views = [
+    { value: 'write', label: t('writeView') },
+    { value: 'preview', label: t('preview') },
+    ...(stored.version > 0 ? [{ value: 'review', label: reviewing('review') }] : []),
+  ];
+  const preview = (
+    <Preview {...stored} content={contentOf(form.values)} diseases={form.values.diseases} />
+  );
+  // Beside a review, Publish would compete with its next step.
+  const offersPublish =
+    view !== 'review' || stored.review?.state === 'approved' || form.clashes.length > 0;
 
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen {...frame} footer={offersPublish && footer}>
       <Segmented label={t('view')} options={views} value={view} onChange={setView} />
-      {view === 'preview' ? (
-        <Preview {...stored} content={contentOf(form.values)} diseases={form.values.diseases} />
-      ) : (
+      {status === 'published' && openedAs !== status && unsaved && !form.submitting && (
+        <Banner kind="warning" message={t('wentOut')} />
+      )}
+      {view === 'preview' && preview}
+      {view === 'review' && (
+        <Inline wrap gap="xl" align="flex-start">
+          <Column style={HALF}>
+            <Review summary={summary} unsaved={unsaved} />
+          </Column>
+          <Column style={HALF}>{preview}</Column>
+        </Inline>
+      )}
+      {view === 'write' && (
         <>
+          {markRow}
           {lead && <LeadCard lead={lead} />}
           <TextFields form={form} />
           <SubjectFields form={form} />

@@ -1,4 +1,5 @@
 import { evidenceKind, sourceRegion } from '@rare/core/contract/news';
+import { readWholeDate } from '@rare/core/rules/text/dates';
 import type { ReactElement } from 'react';
 import { type Descriptions } from '../../../lib/forms/options';
 import type { Form } from '../../../lib/forms/use-form';
@@ -14,6 +15,8 @@ import { Column, Inline, Section } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
 import { TextField } from '../../common/forms/TextField';
 import { MomentField } from '../../common/forms/WhenField';
+import { Toggle } from '../../common/forms/Toggle';
+import { formatSourceDate } from '../SummaryText';
 import { TrialPicker } from '../../trials/TrialPicker';
 import type { Notes, Values } from './values';
 
@@ -22,8 +25,8 @@ const LANGUAGES = [
   ['en', 'En'],
 ] as const;
 
-/** The languages stand side by side where there is room. */
-const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
+/** Two columns stand side by side where there is room. */
+export const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
 
 interface Props {
   form: Form<Values>;
@@ -42,6 +45,7 @@ export function useFieldLabels(): Descriptions<Values> {
   return {
     ...(Object.fromEntries(texts) as Descriptions<Values>),
     diseases: t('diseases'),
+    allDiseases: [t('diseases'), (all) => (all ? t('allDiseases') : '')],
     sourceRegion: [reader('region'), (region) => (region ? reader(region) : '')],
     evidence: [reader('evidence'), (kind) => (kind ? reader(kind) : '')],
     trials: [reader('relatedTrials'), (trials) => trials.map(({ title }) => title).join('\n')],
@@ -83,15 +87,25 @@ export function SubjectFields({ form }: Props): ReactElement {
   const reader = useText(newsText);
   const formats = useFormats();
   const enabled = useDeskCoverage().data?.enabled;
-  const { diseases, evidence } = form.values;
-  const off = diseases.filter(({ id }) => enabled?.every(({ disease }) => disease.id !== id));
+  const { diseases, allDiseases, evidence } = form.values;
+  const off = diseases.filter(
+    ({ id }) => !allDiseases && enabled?.every(({ disease }) => disease.id !== id),
+  );
   return (
     <Section title={t('about')}>
-      <DiseasePicker
-        label={t('diseases')}
-        {...form.field('diseases')}
-        error={form.errorAt('diseaseIds')}
+      <Toggle
+        kind="checkbox"
+        label={t('allDiseases')}
+        caption={t('allDiseasesHint')}
+        {...form.field('allDiseases')}
       />
+      {!allDiseases && (
+        <DiseasePicker
+          label={t('diseases')}
+          {...form.field('diseases')}
+          error={form.errorAt('diseaseIds')}
+        />
+      )}
       {off.map((disease) => (
         <Banner
           key={disease.id}
@@ -123,12 +137,14 @@ export function SubjectFields({ form }: Props): ReactElement {
 
 export function SourceFields({ form }: Props): ReactElement {
   const t = useText(newsDeskText);
+  const formats = useFormats();
+  const readAs = formatSourceDate(formats, readWholeDate(form.values.sourceDate) ?? null);
   return (
     <Section title={t('source')}>
       <TextField label={t('sourceName')} {...form.field('sourceName')} />
       <TextField
         label={t('sourceDate')}
-        hint={t('sourceDateHint')}
+        hint={readAs ?? t('sourceDateHint')}
         keyboardType="numbers-and-punctuation"
         {...form.field('sourceDate')}
       />

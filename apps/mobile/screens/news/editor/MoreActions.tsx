@@ -11,6 +11,7 @@ import { Submit } from '../../common/forms/Submit';
 import { Menu } from '../../common/forms/Select';
 import { Sheet } from '../../common/overlays/Sheet';
 import { Text } from '../../common/basics/Text';
+import { isHidden } from '../desk-marks';
 import { NoteFields } from './Fields';
 import { Revisions } from './Revisions';
 import type { OpenSummary } from './use-summary';
@@ -79,11 +80,12 @@ export function MoreActions({ summary, onRestore, onDeleted }: Props): ReactElem
             icon: 'calendar-xmark',
             onPress: unschedule,
           },
-          status === 'published' && {
-            title: t('asReader'),
-            icon: 'eye',
-            onPress: () => go('News', { newsId: id }),
-          },
+          status === 'published' &&
+            !isHidden(summary.stored) && {
+              title: t('asReader'),
+              icon: 'eye',
+              onPress: () => go('News', { newsId: id }),
+            },
           status === 'published' && {
             title: t('retract'),
             icon: 'ban',

@@ -1,5 +1,5 @@
 import type { FieldIssues } from '@rare/core/contract/errors';
-import { newsDraft, type NewsDraft } from '@rare/core/contract/news-content';
+import { newsDraft, publishInput, type NewsDraft } from '@rare/core/contract/news-content';
 import type { DeskSummary } from '@rare/core/contract/news-desk';
 import { validated, check } from '@rare/core/contract/validate';
 import { useEffectEvent, useEffect, useState } from 'react';
@@ -11,24 +11,32 @@ import { valuesOf, contentOf, type Values } from './values';
 
 const PAUSE_MS = 1000;
 
-function sameContent(content: NewsDraft | undefined, { content: stored }: DeskSummary): boolean {
-  return JSON.stringify(content) === JSON.stringify(check(newsDraft, stored).value);
+function sameContent(content: NewsDraft | undefined, stored: DeskSummary): boolean {
+  // Through the form's values, which leave out a related trial that has been deleted.
+  const shown = check(newsDraft, contentOf(valuesOf(stored))).value;
+  return JSON.stringify(content) === JSON.stringify(shown);
 }
 
 export interface Autosave {
   state: 'saved' | 'saving' | 'notSaved';
-  /** What keeps even a draft from being saved, such as a text that is too long. */
+  /** What keeps it from being saved: a text that is too long, or a gap in a scheduled summary. */
   issues: FieldIssues;
 }
 
-/** Saves a draft once typing pauses or its screen closes. Until then the device keeps the work. */
+/**
+ * Saves a draft or a scheduled summary once typing pauses or its screen closes. Until then the
+ * device keeps the work.
+ */
 export function useAutosave(form: Form<Values>, { stored, write }: OpenSummary): Autosave {
   const online = useOnline();
   const [failed, setFailed] = useState(false);
-  const { value: content, fields: issues = {} } = check(newsDraft, contentOf(form.values));
+  const written = contentOf(form.values);
+  const { value: content, fields } = check(newsDraft, written);
+  const scheduled = stored.status === 'scheduled';
+  const issues = scheduled ? check(publishInput, written).fields : fields;
   const unsaved = !sameContent(content, stored);
-  const free = stored.status === 'draft' && form.clashes.length === 0;
-  const due = unsaved && content && free && JSON.stringify(content);
+  const free = (scheduled || stored.status === 'draft') && form.clashes.length === 0;
+  const due = unsaved && !issues && free && JSON.stringify(content);
 
   const saveIfDue = useEffectEvent(() => {
     if (!due) return;
@@ -51,5 +59,8 @@ export function useAutosave(form: Form<Values>, { stored, write }: OpenSummary):
     // Coming back online tries again.
   }, [due, online]);
 
-  return { issues, state: !unsaved ? 'saved' : due && !failed ? 'saving' : 'notSaved' };
+  return {
+    issues: issues ?? {},
+    state: !unsaved ? 'saved' : due && !failed ? 'saving' : 'notSaved',
+  };
 }

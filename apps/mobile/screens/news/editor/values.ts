@@ -38,12 +38,12 @@ export function contentOf(values: Values): NewsDraft {
 }
 
 /** A summary that the server does not have until its first save. */
-export function blankSummary(id: string): DeskSummary {
+export function blankSummary(id: string, reviewerCredential = ''): DeskSummary {
   return {
     id,
     status: 'draft',
     version: 0,
-    content: EMPTY_DRAFT,
+    content: { ...EMPTY_DRAFT, reviewerCredential },
     diseases: [],
     trials: [],
     editor: null,
@@ -51,5 +51,8 @@ export function blankSummary(id: string): DeskSummary {
     publishedAt: null,
     corrections: [],
     retraction: null,
+    review: null,
+    reads: 0,
+    bookmarks: 0,
   };
 }

@@ -1,9 +1,10 @@
 import { deletionInput } from '@rare/core/contract/settings';
 import type { ReactElement } from 'react';
-import { useSession } from '../../../lib/account/session';
+import { useMember, useSession } from '../../../lib/account/session';
 import { confirm, toast } from '../../../lib/feedback';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
+import { refetchTeam } from '../../../lib/queries/news-desk';
 import { deleteAccount } from '../../../lib/queries/settings';
 import { settingsText } from '../../../locales/settings';
 import { goToTab } from '../../../navigation/go';
@@ -17,15 +18,18 @@ import { ExportAccountButton } from '../ExportAccountButton';
 
 function DeletionForm({ accountId }: { accountId: string }): ReactElement {
   const t = useText(settingsText);
+  const isEditor = useMember()?.role === 'editor';
   const form = useForm({
     schema: deletionInput,
     initialValues: { currentPassword: '', erasePosts: false },
     async onSubmit(input) {
       const question = { title: t('deleteQuestion'), confirmLabel: t('deleteForGood') };
-      if (!(await confirm({ ...question, destructive: true }))) return;
+      const onlyEditor = isEditor && (await refetchTeam()).colleagues.length === 0;
+      const body = onlyEditor ? t('onlyEditor') : undefined;
+      if (!(await confirm({ ...question, body, destructive: true }))) return false;
       await deleteAccount(accountId, input);
       toast(t('accountDeleted'));
-      goToTab('Home');
+      return goToTab('Home');
     },
   });
   return (

@@ -2,7 +2,7 @@ import { deviceNaming, type Device } from '@rare/core/contract/settings';
 import { useState, type ReactElement } from 'react';
 import { nameThisDevice } from '../../../lib/account/device-name';
 import { useThisDevice } from '../../../lib/account/this-device';
-import { toast } from '../../../lib/feedback';
+import { confirm, toast } from '../../../lib/feedback';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { signOutDevice, useDevices } from '../../../lib/queries/settings';
@@ -57,7 +57,15 @@ function DeviceRow(session: Device): ReactElement {
   const t = useText(settingsText);
   const formats = useFormats();
   const name = dotted(session.name, device) || t('otherDevice');
-  const signOut = (): Promise<void> => signOutDevice(id).then(() => toast(t('deviceSignedOut')));
+  const signOut = async (): Promise<void> => {
+    const question = {
+      title: t('signOutDeviceQuestion', { device: name }),
+      body: t('signOutDeviceBody'),
+    };
+    if (!(await confirm({ ...question, confirmLabel: t('signOut'), destructive: true }))) return;
+    await signOutDevice(id);
+    toast(t('deviceSignedOut'));
+  };
   return (
     <Row
       icon={/Windows|Mac|Linux/.test(device) ? 'desktop' : 'mobile-screen'}

@@ -39,6 +39,7 @@ export default function TrialDeskScreen(): ReactElement {
     >
       <Rows>
         <Row icon="link" title={desk('unlinked')} onPress={() => go('UnlinkedConditions')} />
+        <Row icon="list-check" title={desk('links')} onPress={() => go('LinkedConditions')} />
       </Rows>
       <SearchField label={t('search')} value={q} onChange={setQ} />
     </ListScreen>

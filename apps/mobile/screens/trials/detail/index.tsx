@@ -42,7 +42,7 @@ function Hero({ trial }: { trial: Trial }): ReactElement {
         label={t(trial.following ? 'unfollow' : 'follow')}
         onPress={toggle}
       />
-      <Text variant="caption">{t('followHint')}</Text>
+      <Text variant="caption">{t(trial.following ? 'followingHint' : 'followHint')}</Text>
     </Card>
   );
 }
@@ -50,7 +50,7 @@ function Hero({ trial }: { trial: Trial }): ReactElement {
 function Facts({ trial }: { trial: Trial }): ReactElement {
   const t = useText(trialsText);
   const formats = useFormats();
-  const { link, importedAt, enrolment, updatedAt } = trial;
+  const { link, importedAt, editedAt, enrolment, updatedAt } = trial;
   const facts = [
     ['intervention', trial.intervention],
     ['sponsor', trial.sponsor],
@@ -66,7 +66,7 @@ function Facts({ trial }: { trial: Trial }): ReactElement {
   const source = importedAt
     ? [
         t('fromRegistry', { date: formats.fullDate(importedAt) }),
-        trial.edited ? t('changedByEditor') : '',
+        editedAt ? t('changedByEditor', { date: formats.fullDate(editedAt) }) : '',
       ]
     : [t('fromEditor')];
   return (

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
-import { refetchTrial, saveTrial, useTrial } from '../../../lib/queries/trials';
+import { deleteTrial, refetchTrial, saveTrial, useTrial } from '../../../lib/queries/trials';
+import { commonText } from '../../../locales/common';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
+import { IconButton } from '../../common/basics/Button';
 import { Chips } from '../../common/forms/Chips';
 import { DiseasePicker } from '../../catalogues/DiseasePicker';
 import { LoadedScreen } from '../../frames/LoadedScreen';
-import { savedAndGoBack } from '../../frames/endings';
+import { deleteAndGoBack, savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { TextField } from '../../common/forms/TextField';
 import { useTrialWords } from '../use-trial-words';
@@ -19,7 +21,9 @@ import { inputOf, valuesOf } from './values';
 function TrialForm({ trial }: { trial?: Trial }): ReactElement {
   const t = useText(trialsText);
   const desk = useText(trialDeskText);
+  const common = useText(commonText);
   const words = useTrialWords();
+  const lastChange = [trial?.updatedAt ?? '', trial?.editedAt ?? ''].sort().at(-1) || null;
   const form = useForm({
     schema: trialInput,
     ...editing(trial, valuesOf, refetchTrial, valuesOf()),
@@ -37,15 +41,22 @@ function TrialForm({ trial }: { trial?: Trial }): ReactElement {
     },
     toInput: (values) => inputOf(values, valuesOf(trial)),
     draft: `trial:${trial?.id ?? 'new'}`,
-    earlierDraft: { name: `trial:${trial?.id}:${trial?.updatedAt}`, isCurrent: () => true },
+    earlierDraft: { name: `trial:${trial?.id}:${lastChange}`, isCurrent: () => true },
     async onSubmit(input, _values, { id, version, typed }) {
       const locations = typed.sites && input.locations;
       await saveTrial(trial?.id ?? id, version, { ...input, locations });
       savedAndGoBack();
     },
   });
+  const remove = (stored: Trial): Promise<void> =>
+    deleteAndGoBack({ title: desk('deleteTitle'), body: desk('deleteBody') }, () =>
+      deleteTrial(stored).then(form.reset),
+    );
+  const actions = trial && (
+    <IconButton icon="trash" label={common('delete')} onPress={() => remove(trial)} />
+  );
   return (
-    <FormScreen wide form={form} title={desk(trial ? 'edit' : 'add')}>
+    <FormScreen wide form={form} title={desk(trial ? 'edit' : 'add')} actions={actions}>
       <TextField
         label={desk('registryId')}
         autoCapitalize="characters"

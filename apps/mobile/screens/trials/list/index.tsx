@@ -14,12 +14,19 @@ import { ListScreen } from '../../frames/ListScreen';
 import { Rows } from '../../common/basics/Row';
 import { Select } from '../../common/forms/Select';
 import { SearchField } from '../../common/forms/TextField';
+import { recentSince } from '../recent';
 import { TrialRow } from '../TrialRow';
 import { useTrialWords } from '../use-trial-words';
 
 const PHASES = trialPhase.options.filter((phase) => !/\d\//.test(phase));
 
-export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): ReactElement {
+interface Props {
+  diseaseId?: string;
+  /** An alert opens only the trials that were added from this moment on. */
+  newSince?: string;
+}
+
+export default function TrialsScreen({ diseaseId, newSince }: Props): ReactElement {
   const t = useText(trialsText);
   const common = useText(commonText);
   const words = useTrialWords();
@@ -30,6 +37,7 @@ export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): Rea
   const diseaseIds = diseaseFilterIds(diseaseId, member);
   const trials = useTrials({
     ...filter,
+    newSince,
     following: following || undefined,
     diseaseId: following ? undefined : diseaseIds,
     q: useSettled(q.trim()) || undefined,
@@ -51,9 +59,10 @@ export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): Rea
   const showAll = (): void => {
     setQ('');
     setFilter({});
-    setParams({ diseaseId: ALL_DISEASES });
+    setParams({ diseaseId: ALL_DISEASES, newSince: undefined });
   };
-  const narrowed = q !== '' || diseaseIds !== undefined || Object.values(filter).some(Boolean);
+  const narrowed =
+    q !== '' || diseaseIds !== undefined || [newSince, ...Object.values(filter)].some(Boolean);
 
   return (
     <ListScreen
@@ -96,6 +105,12 @@ export default function TrialsScreen({ diseaseId }: { diseaseId?: string }): Rea
           t('anyCountry'),
           words.countries.filter(({ hasTrials }) => hasTrials),
         )}
+        <Chip
+          role="checkbox"
+          label={t('new')}
+          checked={Boolean(newSince)}
+          onPress={() => setParams({ newSince: newSince ? undefined : recentSince() })}
+        />
         {member && (
           <Chip
             role="checkbox"

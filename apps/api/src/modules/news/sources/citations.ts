@@ -1,8 +1,8 @@
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
+import { readDate } from '@rare/core/rules/text/dates';
 import { FileRefused, type ImportRow } from '../../imports/importer';
 import { limitRecords, readText } from '../../imports/text.service';
-import { readSourceDate } from './dates';
 import { toRow, type SourceRecord } from './record';
 
 // PubMed's format and RIS are both lines of `TAG - value`. Citation.js reads only RIS, only whole,
@@ -72,7 +72,7 @@ export async function* readPubMed(path: string): AsyncGenerator<ImportRow<Source
     yield toRow(line, {
       title: first('TI', 'BTI', 'TT'),
       sourceName: first('JT', 'TA', 'BTI'),
-      sourceDate: readSourceDate(first('DP', 'DEP')),
+      sourceDate: readDate(first('DP', 'DEP') ?? '')?.date,
       abstract: first('AB', 'OAB'),
       doi,
       pmid: first('PMID'),
@@ -84,9 +84,9 @@ export async function* readPubMed(path: string): AsyncGenerator<ImportRow<Source
 
 /** `DA` may hold the whole date, or only the month and day that go with the year's tag. */
 function risDate({ first }: Tagged): string | undefined {
-  const year = readSourceDate(first('PY', 'Y1'));
+  const year = readDate(first('PY', 'Y1') ?? '')?.date;
   const written = first('DA') ?? '';
-  const full = readSourceDate(written) ?? readSourceDate(`${year?.slice(0, 4)} ${written}`);
+  const full = (readDate(written) ?? readDate(`${year?.slice(0, 4)} ${written}`))?.date;
   return !year || full?.startsWith(year) ? full : year;
 }
 

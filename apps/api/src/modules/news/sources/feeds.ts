@@ -1,9 +1,9 @@
+import { readDate } from '@rare/core/rules/text/dates';
 import { stat } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { parseFeed } from 'feedsmith';
 import { FileRefused, type ImportRow } from '../../imports/importer';
 import { readText } from '../../imports/text.service';
-import { readSourceDate } from './dates';
 import { toRow, type SourceRecord } from './record';
 
 /** A feed is parsed whole, in one turn of the event loop. Real ones are well under 1 MB. */
@@ -26,7 +26,7 @@ function completed({ dc, prism }: Extensions, written: Written): Written {
   return {
     ...written,
     sourceName: prism?.publicationName ?? dc?.sources?.[0] ?? written.sourceName,
-    sourceDate: readSourceDate(written.sourceDate ?? dc?.dates?.[0]),
+    sourceDate: readDate(written.sourceDate ?? dc?.dates?.[0] ?? '')?.date,
     doi: prism?.doi ?? identifier('doi:'),
     pmid: identifier('pmid:'),
   };

@@ -51,6 +51,11 @@ export default ({ things: { draftArticle, trial, news, draftNews, scheduledNews 
       `POST ${DESK}/${scheduledNews}/publish`,
       { ...summary.body, publishAt: '2199-01-01T00:00:00Z' },
     ]),
+    creates(`POST ${DESK}/:id/review`, 'editor', {
+      id: draftNews,
+      body: { action: 'commented', note: 'See table 2.' },
+      change: { note: 'See table 3.' },
+    }),
     onSummary('correct', news, { ...summary.body, ...note }, corrected),
     onSummary('retract', news, note, corrected),
     ...exempt(
