@@ -103,9 +103,13 @@ export function TimerCard({ timer }: { timer: Timer }): ReactElement | null {
     last: await lastSeverityOf(timer),
   }));
   const entry = data?.entry;
-  if (saved && !entry) return null;
+  // Between saving and reading the entry back the card stays, or an open sheet would close with it.
+  const [awaitsEntry, setAwaitsEntry] = useState(false);
+  if (entry && awaitsEntry) setAwaitsEntry(false);
+  if (saved && !entry && !awaitsEntry) return null;
 
   const save = async (stopped: Timer, severity: number): Promise<void> => {
+    setAwaitsEntry(true);
     toastWithUndo(t('logged', { name }), await saveTimer(stopped, severity));
     setActivePerson(personId);
   };
