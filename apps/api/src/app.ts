@@ -1,12 +1,12 @@
 import { IncomingMessage, ServerResponse, type ServerOptions } from 'node:http';
 import { errors } from '@rare/core/contract/errors';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet, { type HelmetOptions } from 'helmet';
+import type { Logger } from 'pino';
 import type { Context } from './context';
 import { appLinks } from './middleware/app-links';
 import { errorReply } from './middleware/error-reply';
 import { mountRoutes } from './middleware/mount';
-import { requestLog } from './middleware/request-log';
 import { webApp } from './middleware/web-app';
 
 const CONTENT_POLICY = {
@@ -37,6 +37,21 @@ const API_HEADERS: HelmetOptions = {
   xPermittedCrossDomainPolicies: false,
   xXssProtection: false,
 };
+
+/** Logs the route's pattern and never its address, which holds ids and search terms. */
+function requestLog(log: Logger): RequestHandler {
+  return (req, res, next) => {
+    const started = performance.now();
+    res.once('finish', () => {
+      const ms = Math.round(performance.now() - started);
+      log.info(
+        { method: req.method, route: req.route?.path, status: res.statusCode, ms },
+        'request',
+      );
+    });
+    next();
+  };
+}
 
 function notFound(): never {
   throw errors.not_found();

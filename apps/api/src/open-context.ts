@@ -1,16 +1,23 @@
+import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
+import path from 'node:path';
 import type { Logger } from 'pino';
 import { knownMigrations, listTables, MIGRATION_LOG, select } from './backup/schema';
 import { dropKilledSnapshots } from './backup/snapshot';
 import { removeKilledBackups } from './backup/unfinished';
-import { OperatorError, type Config } from './config/env';
+import { readOrCreate } from './config/disk';
+import { MIN_SECRET_LENGTH, OperatorError, type Config } from './config/env';
 import { createLogger } from './config/logger';
 import { outageOf } from './config/outage';
 import { packageFile } from './config/paths';
-import { loadTokenKey } from './config/secret';
 import type { Context } from './context';
-import { hasEmbedded, noteLocation, prepareEmbedded } from './db/data-folder';
-import { refusalToCreate, requireNotMoved } from './db/data-folder';
+import {
+  hasEmbedded,
+  noteLocation,
+  prepareEmbedded,
+  refusalToCreate,
+  requireNotMoved,
+} from './db/data-folder';
 import { createDatabase } from './db/database';
 import type { Driver } from './db/driver';
 import { openEmbedded } from './db/embedded';
@@ -20,6 +27,16 @@ import { requireRoom } from './db/upkeep';
 import { modules } from './modules';
 import { createRealtime } from './services/realtime';
 import { scheduleChores } from './services/tasks';
+
+/** The key that signs tokens: from TOKEN_SECRET, or made at first start and kept in DATA_DIR. */
+function loadTokenKey(config: Config): KeyObject {
+  const file = path.join(config.DATA_DIR, 'token-secret');
+  const secret = config.TOKEN_SECRET ?? readOrCreate(file, randomBytes(48).toString('base64url'));
+  if (secret.length < MIN_SECRET_LENGTH) {
+    throw new OperatorError(`${file} is cut short. Remove it, and a new secret is made.`);
+  }
+  return createSecretKey(secret, 'utf8');
+}
 
 /** Runs a step that writes to the data folder, and words a refusal of the system. */
 async function inDataFolder<T>({ DATA_DIR }: Config, step: () => T | Promise<T>): Promise<T> {

@@ -1,23 +1,41 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import {
+  DarkTheme,
+  DefaultTheme,
   getActionFromState,
   getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
   type NavigationState,
+  type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../lib/account/session';
+import { API_ORIGIN } from '../lib/api/address';
 import { useWantedPath } from '../lib/links';
 import { useTheme, useWide } from '../lib/theme/theme';
 import { go, navigator } from './go';
 import { guard } from './guard';
-import { linking } from './linking';
 import type { ScreenDefinition } from './screen';
 import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 import { TABS, type TabName } from './tabs';
+
+function pathsOf(screens: Record<string, { path: string }>): Record<string, string> {
+  return Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+}
+
+const linking: LinkingOptions<ParamListBase> = {
+  prefixes: [createURL('/'), API_ORIGIN],
+  config: {
+    // A screen opened by its link has the tabs behind it.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(TABS) } as object, ...pathsOf(SCREENS) },
+  },
+};
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -16,7 +16,7 @@ import { addMedicine, addVisit, closeApp, openApp } from '../../testing/reminder
 import { ringAt, startApp, TODAY } from '../../testing/reminders';
 import { TrialAlerts } from '../trials/TrialAlerts';
 import NotificationsScreen from './center';
-import { mergeByTime } from './center/merge';
+import { mergeByTime } from './center';
 import { NotificationBell } from './NotificationBell';
 import NotificationSettingsScreen from './settings';
 

@@ -1,7 +1,17 @@
 import { MINUTE_MS } from '@rare/core/rules/local-time';
-import { arrayOverlaps, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  asc,
+  isNotNull,
+  isNull,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import { perContext, type Context } from '../../context';
 import { withRelatives } from './diseases.service';
+import { diseases } from './diseases.tables';
 
 const MAX_REMEMBERED = 2000;
 
@@ -24,4 +34,16 @@ export async function familyOf(ctx: Context, diseaseIds: string[]): Promise<stri
 export async function filedUnder(ctx: Context, column: Column, diseaseIds: string[]): Promise<SQL> {
   const family = diseaseIds.length > 0 ? await withRelatives(ctx, diseaseIds) : [];
   return family.length > 0 ? arrayOverlaps(column, family) : sql`false`;
+}
+
+/** The ids of familiar diseases, not subtypes, that are caused by one of these genes. */
+export async function diseasesOfGenes(ctx: Context, genes: string[]): Promise<string[]> {
+  if (genes.length === 0) return [];
+  const familiar = and(isNotNull(diseases.rank), isNull(diseases.parentId));
+  const rows = await ctx.db
+    .select({ id: diseases.id })
+    .from(diseases)
+    .where(and(familiar, arrayOverlaps(diseases.genes, genes)))
+    .orderBy(asc(diseases.rank));
+  return rows.map(({ id }) => id);
 }

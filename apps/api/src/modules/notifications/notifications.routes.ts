@@ -14,7 +14,7 @@ import {
 } from './notifications.service';
 import { pushGateway } from './notify.service';
 import { retarget } from './revising.service';
-import { setToggle, togglesOf } from './toggles.service';
+import { setToggle, togglesOf } from './notifications.service';
 
 const TEST = {
   en: { title: 'Test notification', body: 'The server can reach you.' },

@@ -2,7 +2,9 @@ import {
   MAX_UNREAD_COUNT,
   NOTIFICATIONS_KEPT_DAYS,
   type NotificationsQuery,
+  type NotificationToggles,
   type ServerNotification,
+  type ServerType,
 } from '@rare/core/contract/notifications';
 import type { Page } from '@rare/core/contract/page';
 import { DAY_MS } from '@rare/core/rules/local-time';
@@ -11,7 +13,7 @@ import { isoNow, type Context } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import type { Task } from '../../services/tasks';
-import { notifications } from './notifications.tables';
+import { notificationMutes, notifications } from './notifications.tables';
 
 const PRUNE_CHUNK = 2000;
 
@@ -94,3 +96,25 @@ export const pruneNotifications: Task<object> = {
     return removed.length < PRUNE_CHUNK ? undefined : {};
   },
 };
+
+export async function togglesOf(ctx: Context, userId: string): Promise<NotificationToggles> {
+  const mutes = await ctx.db
+    .select()
+    .from(notificationMutes)
+    .where(eq(notificationMutes.userId, userId));
+  const toggles = { trial: true, reply: true, question: true, notice: true, news: true };
+  for (const { type } of mutes) toggles[type] = false;
+  return toggles;
+}
+
+export async function setToggle(
+  ctx: Context,
+  userId: string,
+  type: ServerType,
+  enabled: boolean,
+): Promise<NotificationToggles> {
+  const mute = and(eq(notificationMutes.userId, userId), eq(notificationMutes.type, type));
+  if (enabled) await ctx.db.delete(notificationMutes).where(mute);
+  else await ctx.db.insert(notificationMutes).values({ userId, type }).onConflictDoNothing();
+  return togglesOf(ctx, userId);
+}

@@ -5,7 +5,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { familyOf } from '../diseases/family.service';
-import { diseasesOfGenes } from '../diseases/related.service';
+import { diseasesOfGenes } from '../diseases/family.service';
 import { record } from '../moderation/log.service';
 import { lockPost, requireVisible, shownTo } from './access.service';
 import { cardColumns, toPosts } from './cards.service';

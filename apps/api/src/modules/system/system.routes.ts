@@ -3,7 +3,7 @@ import { HOUR_MS } from '@rare/core/rules/local-time';
 import { removeKilledUploads } from '../../middleware/upload-folders';
 import { handle, type Module } from '../../module';
 import { openApiDocument } from './openapi.service';
-import { checkHealth } from './system.service';
+import { checkHealth } from './status.service';
 
 export const systemModule: Module = {
   name: 'system',

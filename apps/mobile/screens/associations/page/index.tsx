@@ -1,16 +1,19 @@
 import type { Association } from '@rare/core/contract/associations';
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
+import { confirm, toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { useAssociation } from '../../../lib/queries/associations';
+import { withdrawSupport } from '../../../lib/queries/notices';
 import { admissionText } from '../../../locales/admission';
 import { associationsText } from '../../../locales/associations';
+import { noticesText } from '../../../locales/notices';
 import { go, setParams } from '../../../navigation/go';
 import { Banner } from '../../common/basics/Banner';
 import { Button, IconButton } from '../../common/basics/Button';
-import { Segmented } from '../../common/forms/Chips';
 import { Inline } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
+import { Segmented } from '../../common/forms/Chips';
 import { ListScreen } from '../../frames/ListScreen';
 import { LoadedScreen } from '../../frames/LoadedScreen';
 import { JoinOffer, useJoining } from '../joining';
@@ -18,9 +21,20 @@ import { Overview } from '../Overview';
 import { About } from './About';
 import { ActivityRow, useActivities, VIEWS, type View } from './activities';
 import { LeaveButton } from './LeaveButton';
-import { WithdrawSupport } from './WithdrawSupport';
 
 const NAMES = Object.keys(VIEWS) as View[];
+
+/** For a former member, who can no longer open the members-only campaigns that they support. */
+function WithdrawSupport({ associationId }: { associationId: string }): ReactElement {
+  const t = useText(noticesText);
+  const withdraw = async (): Promise<void> => {
+    const question = { title: t('withdrawAll'), body: t('withdrawAllBody') };
+    if (!(await confirm({ ...question, confirmLabel: t('takeBack'), destructive: true }))) return;
+    await withdrawSupport(associationId);
+    toast(t('takenBack'));
+  };
+  return <Button small kind="outline" label={t('withdrawAll')} onPress={withdraw} />;
+}
 
 type ScreenOfAssociation =
   | (typeof VIEWS)[View]['form']

@@ -1,27 +1,59 @@
-import { feedSort, postKind, SHARED_TOPICS, type PostKind } from '@rare/core/contract/posts';
+import {
+  feedSort,
+  postKind,
+  SHARED_TOPICS,
+  type Post,
+  type PostKind,
+} from '@rare/core/contract/posts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
 import { useAnyMatch, useBoard, useFeed } from '../../../lib/queries/posts';
+import { RADIUS, SPACE } from '../../../lib/theme/tokens';
 import { useSettled } from '../../../lib/use-settled';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { setParams } from '../../../navigation/go';
 import { Banner } from '../../common/basics/Banner';
+import { Card } from '../../common/basics/Card';
+import { Icon } from '../../common/basics/Icon';
 import { Column, Inline, Section } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+import { Touch } from '../../common/basics/Touch';
 import { Segmented } from '../../common/forms/Chips';
 import type { EmptyProps } from '../../common/loading/states';
 import { ListScreen } from '../../frames/ListScreen';
-import { PostCard } from '../PostCard';
+import { PostCard, PostRow } from '../PostCard';
 import { DiseaseChips, DiseaseSwitch, SharedBoardRow } from './DiseaseSwitch';
 import { Filters, type Chosen } from './Filters';
-import { Pinned } from './Pinned';
 import { WriteButton } from './WriteButton';
 
 /** A feed with fewer posts than this offers related diseases and the shared board. */
 const QUIET = 5;
 const NO_FILTERS: Chosen = { typed: '', sort: 'newest' };
+
+/** One line until it is opened, since most who come here have read these already. */
+function Pinned({ posts }: { posts: Post[] }): ReactElement {
+  const t = useText(communityText);
+  const [open, setOpen] = useState(false);
+  return (
+    <Card kind="hero" style={{ gap: 0, paddingVertical: 0, borderRadius: RADIUS.control }}>
+      <Touch
+        label={t('startHere')}
+        expanded={open}
+        onPress={() => setOpen(!open)}
+        style={{ flexDirection: 'row', alignItems: 'center', gap: SPACE.sm }}
+      >
+        <Icon name="thumbtack" size={13} tone="accent" />
+        <Text grow bold variant="caption" tone="accent">
+          {t('startHere')}
+        </Text>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={12} tone="soft" />
+      </Touch>
+      {open && posts.map((post) => <PostRow key={post.id} post={post} />)}
+    </Card>
+  );
+}
 
 interface Params {
   diseaseId?: string;

@@ -1,3 +1,4 @@
+import type { ServerNotification } from '@rare/core/contract/notifications';
 import type { ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useOnline } from '../../../lib/api/connection';
@@ -7,16 +8,37 @@ import {
   useNotifications,
   useUnreadCount,
 } from '../../../lib/queries/notifications';
-import { markRemindersRead, reminderHistory } from '../../../lib/reminders/history';
+import {
+  markRemindersRead,
+  reminderHistory,
+  type PastReminder,
+} from '../../../lib/reminders/history';
 import { notificationsText } from '../../../locales/notifications';
 import { go } from '../../../navigation/go';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Inline } from '../../common/basics/layout';
-import { ListScreen } from '../../frames/ListScreen';
 import { Rows } from '../../common/basics/Row';
 import { Failure } from '../../common/loading/states';
+import { ListScreen } from '../../frames/ListScreen';
 import { NotificationRow, ReminderRow } from '../NotificationRow';
-import { mergeByTime } from './merge';
+
+type CenterItem = PastReminder | ServerNotification;
+
+const momentOf = (item: CenterItem): number =>
+  'at' in item ? item.at : Date.parse(item.createdAt);
+
+/** Newest first. While the server has more pages, older reminders wait, so that no row moves. */
+export function mergeByTime(
+  reminders: PastReminder[],
+  fromServer: ServerNotification[],
+  serverHasMore: boolean,
+): CenterItem[] {
+  const last = fromServer[fromServer.length - 1];
+  const oldest = serverHasMore && last ? momentOf(last) : -Infinity;
+  return [...reminders.filter(({ at }) => at >= oldest), ...fromServer].sort(
+    (a, b) => momentOf(b) - momentOf(a),
+  );
+}
 
 export default function NotificationsScreen(): ReactElement {
   const t = useText(notificationsText);

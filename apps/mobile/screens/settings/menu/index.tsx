@@ -1,17 +1,64 @@
 import type { ReactElement } from 'react';
 import { memberOf, recordsAccountOf, useSession } from '../../../lib/account/session';
 import { useFormats } from '../../../lib/i18n/format';
-import { useText } from '../../../lib/i18n/text';
+import { LANGUAGES } from '../../../lib/i18n/languages';
+import { useText, type KeyOf } from '../../../lib/i18n/text';
+import { setPreferences, usePreferences } from '../../../lib/preferences';
+import { changeLanguage } from '../../../lib/queries/settings';
 import { commonText } from '../../../locales/common';
 import { settingsText } from '../../../locales/settings';
-import { ensureMember, go } from '../../../navigation/go';
+import { ensureMember, go, type PlainScreenName } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
+import { Card } from '../../common/basics/Card';
+import type { IconName } from '../../common/basics/Icon';
+import { Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
+import { Chips } from '../../common/forms/Chips';
 import { Screen } from '../../frames/Screen';
 import { ExportAccountButton } from '../ExportAccountButton';
-import { LinkRows, type Link } from '../LinkRows';
 import { askToSignOut } from './ask-to-sign-out';
-import { DisplayChoices } from './DisplayChoices';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+function DisplayChoices(): ReactElement {
+  const t = useText(settingsText);
+  const { language, theme } = usePreferences();
+  return (
+    <Section title={t('display')}>
+      <Card>
+        <Chips
+          label={t('language')}
+          options={LANGUAGES}
+          value={language}
+          onChange={changeLanguage}
+        />
+        <Chips
+          label={t('theme')}
+          options={THEMES.map((value) => ({ value, label: t(value) }))}
+          value={theme}
+          onChange={(chosen) => setPreferences({ theme: chosen })}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+type Phrase = KeyOf<typeof settingsText>;
+type Link = [title: Phrase, icon: IconName, screen: PlainScreenName];
+
+/** A titled group of rows that each open a screen. */
+function LinkRows({ title, links }: { title: Phrase; links: Link[] }): ReactElement {
+  const t = useText(settingsText);
+  return (
+    <Section title={t(title)}>
+      <Rows>
+        {links.map(([phrase, icon, screen]) => (
+          <Row key={screen} icon={icon} title={t(phrase)} onPress={() => go(screen)} />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
 
 const RECORDS: Link[] = [
   ['notifications', 'bell', 'NotificationSettings'],

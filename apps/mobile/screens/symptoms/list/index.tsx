@@ -1,6 +1,7 @@
 import type { Saved } from '@rare/core/contract/records/kinds';
-import type { Symptom } from '@rare/core/contract/records/symptoms';
-import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
+import { symptom as symptomBody, type Symptom } from '@rare/core/contract/records/symptoms';
+import { symptomNamed, type ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
+import { nameKey } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { toast } from '../../../lib/feedback';
 import { dotted } from '../../../lib/i18n/format';
@@ -14,15 +15,41 @@ import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { symptomText } from '../../../locales/symptoms';
 import { go } from '../../../navigation/go';
-import { ActivePerson } from '../../records/parts/ActivePerson';
 import { Row, Rows } from '../../common/basics/Row';
-import { Screen } from '../../frames/Screen';
-import { Menu } from '../../common/forms/Select';
-import { Sheet } from '../../common/overlays/Sheet';
-import { Loaded } from '../../common/loading/states';
-import { NoRecords } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
-import { RenameSheet } from './RenameSheet';
+import { NameSheet } from '../../common/forms/NameSheet';
+import { Menu } from '../../common/forms/Select';
+import { Loaded } from '../../common/loading/states';
+import { Sheet } from '../../common/overlays/Sheet';
+import { Screen } from '../../frames/Screen';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { NoRecords } from '../../records/parts/NoRecords';
+
+interface Props {
+  symptom: ListedSymptom;
+  list: ListedSymptom[];
+  onRename(name: string): Promise<void>;
+  onClose(): void;
+}
+
+function RenameSheet({ symptom, list, onRename, onClose }: Props): ReactElement {
+  const t = useText(symptomText);
+  const isFree = (name: string): boolean =>
+    nameKey(name) === nameKey(symptom.name) || !symptomNamed(list, name);
+  const schema = symptomBody
+    .pick({ name: true })
+    .refine(({ name }) => isFree(name), { path: ['name'], error: 'symptom_exists' });
+  return (
+    <NameSheet
+      title={t('rename')}
+      label={t('name')}
+      name={symptom.name}
+      schema={schema}
+      onSave={onRename}
+      onClose={onClose}
+    />
+  );
+}
 
 async function apply(
   message: string,

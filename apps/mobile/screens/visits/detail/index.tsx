@@ -6,25 +6,45 @@ import { addToCalendar } from '../../../lib/files/visit-calendar';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { setActivePerson, usePersonName } from '../../../lib/records/people';
+import { listRecords } from '../../../lib/records/store';
 import { deleteWithUndo } from '../../../lib/records/undoable';
-import { editVisit, hasPassed, type LocalVisit } from '../../../lib/records/visits';
+import { useRecords } from '../../../lib/records/use-records';
+import { editVisit, hasPassed, isSameClinic, type LocalVisit } from '../../../lib/records/visits';
 import { visitText } from '../../../locales/visits';
 import { go, goBack } from '../../../navigation/go';
 import { IconButton } from '../../common/basics/Button';
 import { Card, Pill } from '../../common/basics/Card';
-import { Column, Inline } from '../../common/basics/layout';
+import { Column, Inline, Section } from '../../common/basics/layout';
+import { Row, Rows } from '../../common/basics/Row';
+import { Text } from '../../common/basics/Text';
+import { Screen } from '../../frames/Screen';
 import { RecordGate } from '../../records/parts/RecordGate';
 import { ReviewBanner } from '../../records/parts/ReviewBanner';
-import { RecordPhotos } from '../../records/photos/RecordPhotos';
-import { Row, Rows } from '../../common/basics/Row';
-import { Screen } from '../../frames/Screen';
 import { SyncMark } from '../../records/parts/SyncMark';
-import { Text } from '../../common/basics/Text';
+import { RecordPhotos } from '../../records/photos/RecordPhotos';
 import { FollowingVisit } from '../FollowingVisit';
 import { MarkDone } from '../VisitRow';
-import { LastTime } from './LastTime';
 import { Notes } from './Notes';
 import { Questions } from './Questions';
+
+/** The notes of the previous visit to the same clinic, to prepare this one from. */
+function LastTime({ visit }: { visit: LocalVisit }): ReactElement | null {
+  const t = useText(visitText);
+  const formats = useFormats();
+  const { personId, at } = visit;
+  const earlier = useRecords(['visit'], ['visitsBefore', personId, at], () =>
+    listRecords('visit', { personId, before: at, newestFirst: true, limit: 30 }),
+  );
+  const last = earlier.data?.find((other) => isSameClinic(other, visit));
+  if (!last?.notes) return null;
+  return (
+    <Section title={t('lastNotes', { date: formats.date(last.at) })}>
+      <Card>
+        <Text selectable>{last.notes}</Text>
+      </Card>
+    </Section>
+  );
+}
 
 function VisitDetail({ visit }: { visit: LocalVisit }): ReactElement {
   const t = useText(visitText);

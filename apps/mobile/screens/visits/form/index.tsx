@@ -1,5 +1,9 @@
 import { visit as visitBody, type LeadTime } from '@rare/core/contract/records/visits';
+import { dayOf } from '@rare/core/rules/local-time';
+import { visitReminders } from '@rare/core/rules/reminders/visit-reminders';
+import { addWeeks } from 'date-fns/addWeeks';
 import type { ReactElement } from 'react';
+import { useNow } from '../../../lib/clock';
 import { useForm } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
@@ -14,19 +18,69 @@ import { askForReminders } from '../../../lib/reminders/permission';
 import { commonText } from '../../../locales/common';
 import { visitText } from '../../../locales/visits';
 import { HospitalField } from '../../catalogues/HospitalField';
-import { MultiChips } from '../../common/forms/Chips';
+import { Banner } from '../../common/basics/Banner';
+import { Column } from '../../common/basics/layout';
+import { Chips, MultiChips } from '../../common/forms/Chips';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
+import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { PersonChips } from '../../records/parts/PersonChips';
 import { RecordGate } from '../../records/parts/RecordGate';
-import { TextField } from '../../common/forms/TextField';
-import { Toggle } from '../../common/forms/Toggle';
-import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
 import { AlreadyBooked } from '../FollowingVisit';
-import { ReminderTimes } from './ReminderTimes';
-import { UsualGaps } from './UsualGaps';
 
 const LEAD_TIMES: LeadTime[] = ['1d', '1h'];
+
+/** In whole weeks, since a clinic is held on the same weekday. */
+const GAPS = [2, 4, 12, 26];
+
+interface ReminderTimesProps {
+  at: string;
+  leadTimes: LeadTime[];
+}
+
+/** Says when each chosen reminder will come, or that its time has passed. */
+function ReminderTimes({ at, leadTimes }: ReminderTimesProps): ReactElement {
+  const t = useText(visitText);
+  const formats = useFormats();
+  const now = useNow();
+  const coming = visitReminders({ at, leadTimes, done: false }, now);
+  const passed = leadTimes.filter((chosen) => !coming.some(({ lead }) => lead === chosen));
+  const warnings =
+    new Date(at) <= now ? [t('inPast')] : passed.map((lead) => t(`${lead}Passed` as const));
+  return (
+    <Column gap="sm" aria-live="polite">
+      {warnings.map((message) => (
+        <Banner key={message} kind="warning" message={message} />
+      ))}
+      {coming.map((reminder) => (
+        <Banner
+          key={reminder.lead}
+          icon="bell"
+          message={t('reminderAt', { when: formats.dayAndTime(reminder.at) })}
+        />
+      ))}
+    </Column>
+  );
+}
+
+interface Props {
+  /** The moment of the visit that this one follows. */
+  after: string;
+  day: string;
+  onChange(day: string): void;
+}
+
+function UsualGaps({ after, day, onChange }: Props): ReactElement | null {
+  const t = useText(visitText);
+  const options = GAPS.map((count) => ({
+    value: dayOf(addWeeks(new Date(after), count)),
+    label: t('weeks', { count }),
+  })).filter(({ value }) => value >= dayOf(new Date()));
+  if (options.length === 0) return null;
+  return <Chips label={t('afterLast')} options={options} value={day} onChange={onChange} />;
+}
 
 interface FormProps {
   edited?: LocalVisit;
