@@ -1,11 +1,11 @@
 import type { IconName } from '../screens/common/basics/Icon';
-import { atHand } from '../screens/common/loading/OnDemand';
+import { alreadyLoaded } from '../screens/common/loading/OnDemand';
 import HomeScreen from '../screens/home';
 import { screen } from './screen';
 
 export const TABS = {
   // The first screen comes with the app, which saves a round trip.
-  Home: screen({ path: '', access: 'public', load: atHand(HomeScreen) }),
+  Home: screen({ path: '', access: 'public', load: alreadyLoaded(HomeScreen) }),
   Records: screen<{ view?: 'medications' | 'visits' | 'symptoms' }>({
     path: 'records',
     access: 'records',

@@ -9,7 +9,7 @@ import { isDiskFull } from '../modules/system/space.service';
 import { storage } from '../services/storage';
 import { MANIFEST, writeArchive, type Entry } from './archive';
 import { fileEntry, FORMAT, keyOfEntry, rowsEntry, type Contents, type Manifest } from './manifest';
-import { readTable, requireWhole } from './read-table';
+import { readTableForBackup, requireWhole } from './read-table';
 import { withSnapshot, type Snapshot } from './snapshot';
 import { withPartialFile } from './unfinished';
 
@@ -33,7 +33,7 @@ async function* rowEntries(snapshot: Snapshot, options: BackupOptions): AsyncGen
   for (const table of snapshot.tables.keys()) {
     let part = 0;
     let read = 0;
-    for await (const rows of readTable(snapshot, table)) {
+    for await (const rows of readTableForBackup(snapshot, table)) {
       read += rows.length;
       const content = Buffer.from(`[${rows.map((row) => JSON.stringify(row)).join(',\n')}]`);
       yield { name: rowsEntry(table, ++part), content };

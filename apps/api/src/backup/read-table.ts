@@ -21,7 +21,10 @@ const sizeOf = (column: string): string =>
    case when pg_column_compression(${column}) is null then 1 else ${BEST_COMPRESSION} end`;
 
 /** A table's rows, each value as PostgreSQL prints it, in chunks of a bounded size. */
-export async function* readTable(snapshot: Snapshot, table: string): AsyncGenerator<Row[]> {
+export async function* readTableForBackup(
+  snapshot: Snapshot,
+  table: string,
+): AsyncGenerator<Row[]> {
   const columns = [...(snapshot.tables.get(table)?.keys() ?? [])].map(pg.escapeIdentifier);
   const between = 'ctid > $1::tid and ctid <= $2::tid';
   const rows = `

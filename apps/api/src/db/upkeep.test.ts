@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { openScratchDriver } from '../testing/test-database';
-import { tidy } from './upkeep';
+import { vacuumTables } from './upkeep';
 
 const { root, close } = await openScratchDriver();
 afterAll(close);
@@ -14,15 +14,15 @@ const lastCheckpoint = () => row('select redo_lsn from pg_control_checkpoint()')
 test('tables that changed are analysed and vacuumed, and the log is checkpointed', async () => {
   await root.query('create table probe as select generate_series(1, 20000) as n');
   const before = await lastCheckpoint();
-  await tidy(root);
+  await vacuumTables(root);
   expect(await probe()).toMatchObject({ rows: 20_000, vacuums: 1 });
   expect(await lastCheckpoint()).not.toEqual(before);
 
-  await tidy(root);
+  await vacuumTables(root);
   expect(await probe()).toMatchObject({ vacuums: 1 });
 
   await root.query('delete from probe');
-  await tidy(root);
+  await vacuumTables(root);
   expect(await probe()).toEqual({ rows: 0, pages: 0, vacuums: 2 });
 });
 
@@ -30,6 +30,6 @@ test('a table that grew is found after a crash has lost the counters', async () 
   await root.query('insert into probe select generate_series(1, 50000)');
   await root.query('select pg_stat_force_next_flush()');
   await root.query('select pg_stat_reset()');
-  await tidy(root);
+  await vacuumTables(root);
   expect(await probe()).toMatchObject({ rows: 50_000 });
 });

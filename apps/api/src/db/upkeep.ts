@@ -28,7 +28,7 @@ const DUE_TABLES = `
   ) tables where vacuum or stale`;
 
 /** Vacuums and analyses the tables that need it, one at a time, and lets the log be reused. */
-export async function tidy(connection: Connection, signal?: AbortSignal): Promise<void> {
+export async function vacuumTables(connection: Connection, signal?: AbortSignal): Promise<void> {
   await connection.query('select pg_stat_force_next_flush()');
   const due = (await connection.query(DUE_TABLES)) as { rows: { name: string; vacuum: boolean }[] };
   for (const { name, vacuum } of due.rows) {
@@ -69,7 +69,7 @@ export function startUpkeep({ config, driver, log }: Context): () => Promise<voi
     }
     if (readOnly || performance.now() - tidiedAt < TIDY_MS) return;
     tidiedAt = performance.now();
-    await tidy(driver.root, stopping.signal);
+    await vacuumTables(driver.root, stopping.signal);
   };
   const timer = setInterval(() => {
     running ??= look()

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { errors } from '@rare/core/contract/errors';
 
 /** Whether what was sent is already stored. What was left out counts as unchanged. */
-export function holds(stored: object, sent: object): boolean {
+export function isAlreadyStored(stored: object, sent: object): boolean {
   return Object.entries(sent).every(
     ([name, value]) => value === undefined || isDeepStrictEqual(Reflect.get(stored, name), value),
   );
@@ -12,7 +12,7 @@ export function holds(stored: object, sent: object): boolean {
 
 /** For a new thing whose id exists: the same content is a retry, and anything else is refused. */
 export function requireRetry(stored: object, sent: object): void {
-  if (!holds(stored, sent)) throw errors.id_taken();
+  if (!isAlreadyStored(stored, sent)) throw errors.id_taken();
 }
 
 /** Refuses a decision on something locked that has changed since the caller read it. */
@@ -46,7 +46,7 @@ export function versionsOver<Field extends string>(...fields: Field[]): Versions
     stamp: (row) => ({ ...row, version: versionOf(row) }),
     requireCurrent,
     isChange(locked, sent, version) {
-      if (holds(locked, sent)) return false;
+      if (isAlreadyStored(locked, sent)) return false;
       requireCurrent(locked, version);
       return true;
     },

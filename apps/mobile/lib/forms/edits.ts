@@ -18,7 +18,7 @@ function asSaved(_key: string, value: unknown): unknown {
 }
 
 /** Equal once saved, which tidies text and keeps no order of keys. */
-export function same(a: unknown, b: unknown): boolean {
+export function isSameOnceSaved(a: unknown, b: unknown): boolean {
   return a === b || JSON.stringify(a, asSaved) === JSON.stringify(b, asSaved);
 }
 
@@ -41,10 +41,12 @@ export function merge<Values extends object>(
   stored: Values,
   { typed, over }: Edits<Values>,
 ): Merged<Values> {
-  const moved = (name: keyof Values): boolean => !same(stored[name], over[name]);
+  const moved = (name: keyof Values): boolean => !isSameOnceSaved(stored[name], over[name]);
   // A field that was typed back to what it held follows the stored value again.
-  const standing = namesOf(typed).filter((name) => !moved(name) || !same(typed[name], over[name]));
-  const changed = standing.filter((name) => !same(typed[name], stored[name]));
+  const standing = namesOf(typed).filter(
+    (name) => !moved(name) || !isSameOnceSaved(typed[name], over[name]),
+  );
+  const changed = standing.filter((name) => !isSameOnceSaved(typed[name], stored[name]));
   const values = { ...stored, ...pick(typed, standing) };
   return { values, changed, clashing: changed.filter(moved) };
 }

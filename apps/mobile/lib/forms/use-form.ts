@@ -9,7 +9,16 @@ import { useText } from '../i18n/text';
 import { newId } from '../ids';
 import { oneAtATime } from '../turns';
 import { draftKeyOf, keepDraft, openDraft } from './drafts';
-import { merge, namesOf, NO_EDITS, pick, rebased, same, withTyped, type Edits } from './edits';
+import {
+  merge,
+  namesOf,
+  NO_EDITS,
+  pick,
+  rebased,
+  isSameOnceSaved,
+  withTyped,
+  type Edits,
+} from './edits';
 import type { Clash, Copy, FormOptions, Sending } from './options';
 import { useRefusals } from './refusals';
 
@@ -187,7 +196,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
 
   const issues = Object.entries(formik.submitCount > 0 ? (formik.errors as FieldIssues) : {});
   const wordIssue = useWordIssue(
-    !same(values, valuesOf(opened ?? NO_EDITS)) || formik.submitCount > 0,
+    !isSameOnceSaved(values, valuesOf(opened ?? NO_EDITS)) || formik.submitCount > 0,
   );
   const errorAt = (path: string): string | undefined => {
     const issue = issues.find(([at]) => at === path || at.startsWith(`${path}.`));
@@ -218,7 +227,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     },
     save,
     submitting: formik.isSubmitting,
-    dirty: !same(values, valuesOf(opened ?? NO_EDITS)),
+    dirty: !isSameOnceSaved(values, valuesOf(opened ?? NO_EDITS)),
     restored: Boolean(restored),
     reset() {
       update(NO_EDITS, false);
@@ -236,6 +245,6 @@ function changesIn<Fields>(fields: Fields, now: unknown, before: unknown): Parti
   const names = namesOf(Object(fields) as Fields & object);
   return pick<Fields>(
     fields,
-    names.filter((name) => !same(at(now, name), at(before, name))) as (keyof Fields)[],
+    names.filter((name) => !isSameOnceSaved(at(now, name), at(before, name))) as (keyof Fields)[],
   );
 }

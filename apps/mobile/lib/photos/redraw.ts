@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { LocalFile } from '../files/pick-file';
-import { fitted, JPEG_QUALITY, type Redrawn } from './redrawn';
+import { scaledToFit, JPEG_QUALITY, type Redrawn } from './redrawn';
 
 /** Also removes the picker's copy of the photo, which still has its location. */
 export async function redraw({ uri }: LocalFile): Promise<Redrawn> {
@@ -12,7 +12,7 @@ export async function redraw({ uri }: LocalFile): Promise<Redrawn> {
     // The picker's own figures do not always allow for a photo that is stored on its side.
     const upright = await context.renderAsync();
     inMemory.push(upright);
-    const image = await context.resize(fitted(upright)).renderAsync();
+    const image = await context.resize(scaledToFit(upright)).renderAsync();
     inMemory.push(image);
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     copies.push(saved.uri);

@@ -1,10 +1,10 @@
 import type { redraw as phone } from './redraw';
-import { fitted, JPEG_QUALITY } from './redrawn';
+import { scaledToFit, JPEG_QUALITY } from './redrawn';
 
 export const redraw: typeof phone = async ({ uri, content }) => {
   URL.revokeObjectURL(uri);
   const upright = await createImageBitmap(content);
-  const { width, height } = fitted(upright);
+  const { width, height } = scaledToFit(upright);
   const canvas = new OffscreenCanvas(width, height);
   const paper = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG would turn a transparent ground black.

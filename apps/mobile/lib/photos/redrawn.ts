@@ -13,7 +13,7 @@ export const JPEG_QUALITY = 0.85;
 /** The server's own box: an A4 sheet at 250 dots an inch, or a long screenshot at its full width. */
 const BOX: Size = { width: 2048, height: 6144 };
 
-export function fitted({ width, height }: Size): Size {
+export function scaledToFit({ width, height }: Size): Size {
   const scale = Math.min(1, BOX.width / width, BOX.height / height);
   return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
 }

@@ -23,7 +23,7 @@ export function useNewsList({ q, ...filter }: Filter): ListResult<NewsSummary> {
   return useApiList(newsRoutes.list, { query }, { keepPrevious: Boolean(q) });
 }
 
-export function useBookmarks(): ListResult<NewsSummary> {
+export function useBookmarkedNews(): ListResult<NewsSummary> {
   const enabled = useMember() !== null;
   return useApiList(newsRoutes.bookmarks, { query: { limit: BOOKMARKS_KEPT } }, { enabled });
 }

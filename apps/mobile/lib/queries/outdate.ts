@@ -10,7 +10,7 @@ type Change = Partial<ToldChange>;
 const subjectsOf = (copy: Query): string[] => (copy.meta?.shows as string[] | undefined) ?? [];
 
 /** The server's replies that this device holds, or is waiting for. */
-export function copies(): Query[] {
+export function cachedReplies(): Query[] {
   return queryClient.getQueryCache().findAll({ predicate: (one) => subjectsOf(one).length > 0 });
 }
 
@@ -61,7 +61,7 @@ async function follow(copy: Query, changes: Change[]): Promise<void> {
  * which something was withdrawn, and the rest are fetched when they are next shown. It never fails.
  */
 export async function outdate(...changes: Change[]): Promise<void> {
-  await Promise.all(copies().map((copy) => follow(copy, changesReaching(copy, changes))));
+  await Promise.all(cachedReplies().map((copy) => follow(copy, changesReaching(copy, changes))));
 }
 
 /** What a notification is about when its link names no one thing. */
@@ -75,6 +75,6 @@ export function dropCopiesOlderThan(notifiedAt: number, link: string): void {
     id ? copy.queryHash.includes(id) : subjectsOf(copy).some((one) => OWN_AFFAIRS.includes(one));
   // Online, the two clocks need not be trusted to agree.
   const isOlder = (copy: Query): boolean => online || copy.state.dataUpdatedAt < notifiedAt;
-  for (const copy of copies()) if (isOfLink(copy) && isOlder(copy)) copy.reset();
+  for (const copy of cachedReplies()) if (isOfLink(copy) && isOlder(copy)) copy.reset();
   void (id ? outdate({ id }) : outdate(...OWN_AFFAIRS.map((subject) => ({ subject }))));
 }

@@ -100,7 +100,7 @@ export function useOwnPosts(): ListResult<Post> {
   return useApiList(postRoutes.mine, { query: {} });
 }
 
-export function useBookmarks(): ListResult<Post> {
+export function useBookmarkedPosts(): ListResult<Post> {
   return useApiList(postRoutes.bookmarks, { query: {} });
 }
 
@@ -144,7 +144,7 @@ export async function deletePost(id: string): Promise<void> {
   await call(postRoutes.remove, { params: { id } });
 }
 
-export async function setFollowing(id: string, following: boolean): Promise<void> {
+export async function setFollowingPost(id: string, following: boolean): Promise<void> {
   await call(postRoutes.follow, { params: { id }, body: { following } });
 }
 

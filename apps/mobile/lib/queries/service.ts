@@ -10,7 +10,7 @@ import { onServerEvent } from '../realtime/rooms';
 import { accountKey, readStored, tryToStore } from '../storage/stored';
 import { sharedRuns } from '../turns';
 import { queryClient, saveCopiesNow } from './client';
-import { copies, outdate, textOf } from './outdate';
+import { cachedReplies, outdate, textOf } from './outdate';
 
 /** Long enough for the screens to have had the network to themselves. */
 const IDLE_MS = 8000;
@@ -27,7 +27,7 @@ interface Position {
 const keyOf = ({ subject, id, at }: ToldChange): string => [subject, id, at].join();
 
 function firstPosition(): Position {
-  const fetchedAt = copies().map(({ state }) => state.dataUpdatedAt || Date.now());
+  const fetchedAt = cachedReplies().map(({ state }) => state.dataUpdatedAt || Date.now());
   return { since: new Date(Math.min(Date.now(), ...fetchedAt)).toISOString(), done: [] };
 }
 
@@ -61,7 +61,7 @@ export function followChanges(): () => void {
   };
   const tidy = async (): Promise<void> => {
     refillWhenIdle();
-    if (active && accountId) await sweepPhotos(copies().map(textOf).join());
+    if (active && accountId) await sweepPhotos(cachedReplies().map(textOf).join());
   };
 
   const catchUp = sharedRuns(async () => {
@@ -70,7 +70,7 @@ export function followChanges(): () => void {
     const query = { since: position.since };
     const reply = await call(changeRoutes.withdrawals, { query }).catch(() => undefined);
     if (!reply || !active) return;
-    for (const copy of copies()) {
+    for (const copy of cachedReplies()) {
       const isOld = copy.state.data && copy.state.dataUpdatedAt < Date.now() - OLDEST_COPY_MS;
       if (isOld && !copy.isActive()) copy.reset();
     }

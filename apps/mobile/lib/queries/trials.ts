@@ -30,7 +30,7 @@ export function useCountryList(): UseQueryResult<Page<Country>> {
   return useApiQuery(trialRoutes.countries, {}, { staleTime: 600_000 });
 }
 
-export async function setFollowing(id: string, following: boolean): Promise<void> {
+export async function setFollowingTrial(id: string, following: boolean): Promise<void> {
   await call(trialRoutes.follow, { params: { id }, body: { following } });
 }
 

@@ -44,7 +44,7 @@ export function idsAbove({ kind, body, trace }: StampedRecord): string[] {
 }
 
 /** The person or medicine that a record was deleted with. */
-export function rootOf({ trace }: StampedRecord): string | undefined {
+export function deletedWith({ trace }: StampedRecord): string | undefined {
   return trace?.deletions?.find((deletion) => deletion.with)?.with;
 }
 
@@ -73,7 +73,7 @@ export async function selectUnsettled(sql: Sql, account: string): Promise<Stampe
 }
 
 /** Remembers what a pull has erased as part of a larger deletion, until the whole of that is here. */
-export async function setAside(
+export async function rememberErased(
   sql: Sql,
   account: string,
   erased: { root: string; record: StampedRecord }[],

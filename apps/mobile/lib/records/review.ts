@@ -7,7 +7,7 @@ import { created, deleted } from '@rare/core/rules/records/edit';
 import { rivalsOf, undeleted, withRivalDropped } from '@rare/core/rules/records/rivals';
 import { withValuesTaken, type Rival } from '@rare/core/rules/records/rivals';
 import { recordsDatabase, type Sql } from './database';
-import { idsAbove, PARENT_KINDS, rootOf, selectUnsettled } from './family';
+import { idsAbove, PARENT_KINDS, deletedWith, selectUnsettled } from './family';
 import { heldRecords } from './rows';
 import { requireRecordsAccount, saveWith, type Undo } from './store';
 import { deleteWithAllUnder } from './writes';
@@ -57,7 +57,7 @@ async function withAncestors(
   const all = new Map<string, StampedRecord>();
   for (let level = records; level.length > 0;) {
     for (const record of level) all.set(record.id, record);
-    const ids = level.flatMap((record) => [...idsAbove(record), rootOf(record) ?? record.id]);
+    const ids = level.flatMap((record) => [...idsAbove(record), deletedWith(record) ?? record.id]);
     const missing = [...new Set(ids)].filter((id) => !all.has(id));
     level = missing.length > 0 ? await heldRecords(sql, account, missing) : [];
   }
@@ -86,7 +86,7 @@ async function selectReviews(sql: Sql, account: string): Promise<Review[]> {
       }
       continue;
     }
-    const root = all.get(rootOf(highest) ?? '');
+    const root = all.get(deletedWith(highest) ?? '');
     const top = root && !root.body ? root : highest;
     const leftover = leftovers.get(top.id) ?? {
       id: top.id,
@@ -157,6 +157,6 @@ export async function dropLeftover({ id, goneIds, written }: Leftover): Promise<
     if (writer.get(id)?.body) return;
     for (const one of written) await deleteWithAllUnder(writer, one.id);
     for (const record of goneIds.map(writer.get))
-      if (record?.trace?.kept) writer.put(deleted(record, writer.author, rootOf(record)));
+      if (record?.trace?.kept) writer.put(deleted(record, writer.author, deletedWith(record)));
   });
 }

@@ -39,7 +39,7 @@ export function advanceHistory(coming: PastReminder[], stillDue: Set<string>, no
 }
 
 /** The medicines or hospital of a coming reminder, which its notification may not name. */
-export function subjectOf(id: string): string | undefined {
+export function comingReminderSubject(id: string): string | undefined {
   return lastPlan.get().coming.find((one) => one.id === id)?.subject;
 }
 

@@ -12,7 +12,7 @@ import { oneAtATime } from '../turns';
 import { noteTestRing } from './exact-alarms';
 import { markRemindersRead } from './history';
 import type { Press } from './message';
-import { raise } from './raise';
+import { showAppNotification } from './raise';
 import { refreshReminders } from './refresh';
 import { snooze } from './snoozes';
 import * as system from './system';
@@ -47,7 +47,7 @@ async function handle(press: Press): Promise<void> {
     await pressButton(press);
   } catch (error) {
     if (opensApp) toastError(error);
-    else await raise('notSaved', 'notSavedBody', message.link);
+    else await showAppNotification('notSaved', 'notSavedBody', message.link);
   }
   await refreshReminders();
   markRemindersRead(message.reminderId);

@@ -12,7 +12,12 @@ const TEST_DELAY_SECONDS = 5;
 type Phrase = KeyOf<typeof remindersText>;
 
 /** Shows a message of the app's own, which is no part of the plan. */
-export async function raise(title: Phrase, body: Phrase, link: string, delayMs = 0): Promise<void> {
+export async function showAppNotification(
+  title: Phrase,
+  body: Phrase,
+  link: string,
+  delayMs = 0,
+): Promise<void> {
   const accountId = currentRecordsAccount();
   if (!accountId) return;
   const t = remindersText.in(currentLanguage());
@@ -38,6 +43,6 @@ export async function sendTestReminder(): Promise<number> {
     if (id.startsWith('test:')) await system.cancel(id);
   }
   const seconds = mayRingLate() ? TELLING_TEST_SECONDS : TEST_DELAY_SECONDS;
-  await raise('test', 'testBody', '/reminders', seconds * 1000);
+  await showAppNotification('test', 'testBody', '/reminders', seconds * 1000);
   return seconds;
 }

@@ -8,7 +8,7 @@ import {
 import { AppState } from 'react-native';
 import { dotted } from '../i18n/format';
 import { accountValue } from '../storage/account-value';
-import { raise } from './raise';
+import { showAppNotification } from './raise';
 import { thingsToTell } from './status';
 import type { Reader } from './wording';
 
@@ -33,5 +33,5 @@ export async function noteZone(regimens: Regimen[], { people }: Reader, now: Dat
   }));
   thingsToTell.set({ zone: { at: now.getTime(), gaps } });
   if (AppState.currentState === 'active') return;
-  await raise('zone', gaps.length > 0 ? 'zoneGapBody' : 'zoneBody', '/');
+  await showAppNotification('zone', gaps.length > 0 ? 'zoneGapBody' : 'zoneBody', '/');
 }

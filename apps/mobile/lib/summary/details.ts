@@ -14,7 +14,7 @@ import { openQuestions } from '../records/visits';
 import { CHART_SIZE, chartFigure, dayFigure } from './chart';
 import type { SummaryEntry } from './load';
 import { titledTable, type Column, type Part } from './markup';
-import { roomIn } from './overview';
+import { firstPageListLength } from './overview';
 import { changeColumns, entryColumns, seriesColumns, symptomColumns } from './tables';
 import { wordMoment, wordTallies } from './tables';
 
@@ -27,7 +27,7 @@ const MOST_VALUES = 40;
 /** What the first page had no room for. */
 const remainder: Part = (summary, language) => {
   const t = summaryText.in(language);
-  const room = roomIn(summary);
+  const room = firstPageListLength(summary);
   const { visit, symptoms, series, events } = summary;
   const title = (key: 'questions' | 'symptoms' | 'measurements' | 'changes'): string =>
     t('continued', { title: t(key) });

@@ -20,7 +20,13 @@ const ROWS_ON_A_PAGE = 26;
 const FEWEST_ROWS = 2;
 
 /** How long each list on the first page may be. Medicines are never cut, so the rest give way. */
-export function roomIn({ visit, symptoms, series, events, medicines }: Summary): number {
+export function firstPageListLength({
+  visit,
+  symptoms,
+  series,
+  events,
+  medicines,
+}: Summary): number {
   const questions = visit ? openQuestions(visit) : [];
   const lengths = [questions, symptoms, series, events.changes].map(({ length }) => length);
   const rowsAt = (room: number): number =>
@@ -34,7 +40,7 @@ export function roomIn({ visit, symptoms, series, events, medicines }: Summary):
 }
 
 function wordRest(list: unknown[], summary: Summary, language: Language): string | false {
-  const count = list.length - roomIn(summary);
+  const count = list.length - firstPageListLength(summary);
   return count > 0 && summaryText.in(language)('moreInDetails', { count });
 }
 
@@ -68,7 +74,9 @@ const questions: Part = (summary, language) => {
   if (!visit || open.length === 0) return false;
   const { at, hospitalName, department } = visit;
   const about = dotted(FORMATS[language].fullDate(at), hospitalName, department);
-  const items = open.slice(0, roomIn(summary)).map((text) => html`<li class="typed">${text}</li>`);
+  const items = open
+    .slice(0, firstPageListLength(summary))
+    .map((text) => html`<li class="typed">${text}</li>`);
   return html`<h2>${summaryText.in(language)('questions')} <span class="soft">${about}</span></h2>
     <ol>
       ${items}
@@ -81,8 +89,12 @@ const symptoms: Part = (summary, language) => {
   const all = summary.symptoms;
   const rest = wordRest(all, summary, language);
   return (
-    titledTable(t('symptoms'), all.slice(0, roomIn(summary)), symptomColumns(language), rest) ||
-    titledLine(t('symptoms'), t('noSymptoms'))
+    titledTable(
+      t('symptoms'),
+      all.slice(0, firstPageListLength(summary)),
+      symptomColumns(language),
+      rest,
+    ) || titledLine(t('symptoms'), t('noSymptoms'))
   );
 };
 
@@ -101,7 +113,12 @@ const measurements: Part = (summary, language) => {
   const { series } = summary;
   const title = summaryText.in(language)('measurements');
   const rest = wordRest(series, summary, language);
-  return titledTable(title, series.slice(0, roomIn(summary)), seriesColumns(language), rest);
+  return titledTable(
+    title,
+    series.slice(0, firstPageListLength(summary)),
+    seriesColumns(language),
+    rest,
+  );
 };
 
 const medicines: Part = (summary, language) => {
@@ -153,8 +170,12 @@ const changes: Part = (summary, language) => {
   const all = summary.events.changes;
   const rest = wordRest(all, summary, language);
   return (
-    titledTable(t('changes'), all.slice(-roomIn(summary)), changeColumns(language), rest) ||
-    titledLine(t('changes'), t('noChanges'))
+    titledTable(
+      t('changes'),
+      all.slice(-firstPageListLength(summary)),
+      changeColumns(language),
+      rest,
+    ) || titledLine(t('changes'), t('noChanges'))
   );
 };
 

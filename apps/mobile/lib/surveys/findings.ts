@@ -4,7 +4,7 @@ import { hasChoices, SCALE_POINTS, type Question } from '@rare/core/contract/sur
 import type { QuestionResult, SurveyResults, Tally } from '@rare/core/contract/surveys';
 import { monthAt, positionOf } from '@rare/core/rules/surveys/spread';
 import { shownWhileOpen } from '@rare/core/rules/surveys/survey-release';
-import { labelledCounts, wordRange, wordValue } from '@rare/core/rules/surveys/survey-report';
+import { labelledCounts, wordRange, wordAnswerValue } from '@rare/core/rules/surveys/survey-report';
 import { averageOf, type Count } from '@rare/core/rules/surveys/tallies';
 import { surveyResultsText } from '../../locales/survey-results';
 import { dotted, FORMATS } from '../i18n/format';
@@ -28,7 +28,7 @@ function wordAverage(tally: Tally, language: Language): string {
 
 function wordMiddleHalf(question: Question, { spread }: Tally, language: Language): string | null {
   if (!spread) return null;
-  const word = (value: number | string): string => wordValue(question, value, language);
+  const word = (value: number | string): string => wordAnswerValue(question, value, language);
   const range = [...new Set([word(spread.lowerQuartile), word(spread.upperQuartile)])].join(' – ');
   return surveyResultsText.in(language)('middleHalf', { range });
 }
@@ -41,7 +41,7 @@ export function mostChosen({ counts }: Tally): Count | undefined {
 function headlineOf(result: QuestionResult, language: Language): string {
   const t = surveyResultsText.in(language);
   const { question, spread } = result;
-  if (spread) return t('median', { figure: wordValue(question, spread.median, language) });
+  if (spread) return t('median', { figure: wordAnswerValue(question, spread.median, language) });
   if (question.type === 'scale') return t('average', { figure: wordAverage(result, language) });
   if (question.type === 'text') return t(result.counts.length > 0 ? 'words' : 'noWords');
   const most = mostChosen(result)?.count;
@@ -114,7 +114,7 @@ export function trendPoints(
     if (spread) {
       const { lowerQuartile, median, upperQuartile } = spread;
       return {
-        figure: wordValue(question, median, language),
+        figure: wordAnswerValue(question, median, language),
         values: [positionOf(lowerQuartile), positionOf(median), positionOf(upperQuartile)],
       };
     }
@@ -163,13 +163,15 @@ function scaleOf(question: Question, points: TrendPoint[], language: Language) {
   });
   if (question.type === 'scale') return ends(1, SCALE_POINTS.length, String);
   if (question.type === 'date') {
-    const word = (value: number): string => wordValue(question, monthAt(value), language);
+    const word = (value: number): string => wordAnswerValue(question, monthAt(value), language);
     return ends(Math.min(...values), Math.max(...values) + 1, word);
   }
   if (question.type !== 'number') return ends(0, 1, FORMATS[language].percent);
   const low = Math.min(0, ...values);
   const high = Math.max(...values);
-  return ends(low, high > low ? high : low + 1, (value) => wordValue(question, value, language));
+  return ends(low, high > low ? high : low + 1, (value) =>
+    wordAnswerValue(question, value, language),
+  );
 }
 
 export function trendChart(

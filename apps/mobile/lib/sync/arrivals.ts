@@ -5,12 +5,18 @@ import { isSame } from '@rare/core/rules/records/cells';
 import { covers, mergeRecords } from '@rare/core/rules/records/merge';
 import { withBodyKept } from '@rare/core/rules/records/rivals';
 import type { Sql } from '../records/database';
-import { idsAbove, rootOf, selectUnsettled, setAside, takeSetAside } from '../records/family';
+import {
+  idsAbove,
+  deletedWith,
+  selectUnsettled,
+  rememberErased,
+  takeSetAside,
+} from '../records/family';
 import { heldRecords, putRows } from '../records/rows';
 import { writeWith, type Revision } from '../records/writes';
 
 /** Merges each record with the one here, and returns those that changed. */
-export async function takeIn(
+export async function mergeArrivals(
   sql: Sql,
   account: string,
   pulled: StampedRecord[],
@@ -18,14 +24,14 @@ export async function takeIn(
   const ids = pulled.map(({ id }) => id);
   const held = new Map((await heldRecords(sql, account, ids)).map((one) => [one.id, one]));
   const changed = new Map<string, StampedRecord>();
-  const erased: Parameters<typeof setAside>[2] = [];
+  const erased: Parameters<typeof rememberErased>[2] = [];
   for (const incoming of pulled) {
     const record = changed.get(incoming.id) ?? held.get(incoming.id);
     if (record && covers(record, incoming) && isSame(record, incoming)) continue;
     const merged = record ? mergeRecords(record, incoming) : incoming;
     if (merged === record) continue;
     changed.set(merged.id, merged);
-    const root = rootOf(merged);
+    const root = deletedWith(merged);
     if (root && record?.body && !merged.trace?.kept) erased.push({ root, record });
   }
   const all = [...changed.values()];
@@ -43,7 +49,7 @@ export async function takeIn(
     all.filter((one) => !asPulled.has(one)),
     true,
   );
-  await setAside(sql, account, erased);
+  await rememberErased(sql, account, erased);
   return all;
 }
 

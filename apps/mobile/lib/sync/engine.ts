@@ -10,7 +10,7 @@ import type { StampedRecord } from '@rare/core/contract/records/sync';
 import type { Call } from '@rare/core/contract/route';
 import type { RecordsDatabase, Sql } from '../records/database';
 import { kindsOf } from '../records/rows';
-import { keepWhatSurvivorsNeed, takeIn } from './arrivals';
+import { keepWhatSurvivorsNeed, mergeArrivals } from './arrivals';
 import { markAllUnsent, markAnswered, nextBatch, readPosition, savePosition } from './ledger';
 import type { Position } from './ledger';
 
@@ -165,7 +165,7 @@ async function pull(device: Device): Promise<boolean> {
       const current = pages === 0 && behind ? await fetchCurrent(device) : [];
       const [stored, kept] = await commit(device, known, async (sql) => {
         await savePosition(sql, account, position);
-        const arrived = await takeIn(sql, account, [...page.items, ...current]);
+        const arrived = await mergeArrivals(sql, account, [...page.items, ...current]);
         return [arrived, behind ? [] : await keepWhatSurvivorsNeed(sql, account, device.now())];
       });
       for (const kind of behind === known.behind ? kindsOf(stored) : RECORD_KINDS)

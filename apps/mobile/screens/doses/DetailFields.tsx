@@ -4,7 +4,7 @@ import type { Dose } from '@rare/core/rules/medications/schedule';
 import { readNumber } from '@rare/core/rules/text/numbers';
 import { excerpt, isBlank } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
-import { same } from '../../lib/forms/edits';
+import { isSameOnceSaved } from '../../lib/forms/edits';
 import type { FieldProps } from '../../lib/forms/use-form';
 import { useText } from '../../lib/i18n/text';
 import { loadLastDetails } from '../../lib/records/doses';
@@ -62,7 +62,7 @@ export function DetailFields(props: Props): ReactElement | null {
   const { medicine, due, skipped, value, onChange, errorAt } = props;
   const t = useText(doseText, isGiven(medicine));
   const { medicationId } = medicine;
-  const [open, setOpen] = useState(isInjected(medicine) || !same(value, NO_DETAILS));
+  const [open, setOpen] = useState(isInjected(medicine) || !isSameOnceSaved(value, NO_DETAILS));
   const last = useRecords(['dose', 'refill'], ['lastDetails', medicationId], () =>
     loadLastDetails(medicationId),
   ).data;
@@ -80,7 +80,7 @@ export function DetailFields(props: Props): ReactElement | null {
   }
 
   const setAmount = (typed: string): void => {
-    const isOther = !isBlank(typed) && !same(typed, due.doseText);
+    const isOther = !isBlank(typed) && !isSameOnceSaved(typed, due.doseText);
     const units = String((isOther && unitsFor(typed, due)) || '');
     onChange({ ...value, doseText: typed, units, needsUnits: isOther && Boolean(last?.counted) });
   };

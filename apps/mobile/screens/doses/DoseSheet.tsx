@@ -4,7 +4,7 @@ import { check } from '@rare/core/contract/validate';
 import { amountDue, isGiven } from '@rare/core/rules/medications/given';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
-import { same } from '../../lib/forms/edits';
+import { isSameOnceSaved } from '../../lib/forms/edits';
 import { useForm } from '../../lib/forms/use-form';
 import { dotted } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
@@ -94,7 +94,7 @@ function DoseForm({ dose, onClose }: Props): ReactElement {
   const states = STATES.map((value) => ({ value, label: t(value) }));
   const due = amountDue(dose);
   const { details } = form.values;
-  const isTyped = !same(details, detailValues(dose));
+  const isTyped = !isSameOnceSaved(details, detailValues(dose));
   const saveOn = async (other: Dose, at: Date): Promise<void> => {
     const { value } = check(doseDetails, detailsInput(details));
     // A detail that is wrong is named beside its field.

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '../../lib/account/session';
 import { useOnline } from '../../lib/api/connection';
 import { useText } from '../../lib/i18n/text';
-import { useBookmarks, useNewsList } from '../../lib/queries/news';
+import { useBookmarkedNews, useNewsList } from '../../lib/queries/news';
 import { newsText } from '../../locales/news';
 import { go } from '../../navigation/go';
 import { Button } from '../common/basics/Button';
@@ -22,7 +22,7 @@ export function LatestNews(): ReactElement | null {
     profile?.consentAt ? profile.diseaseIds : undefined,
   );
   const news = useNewsList({ diseaseId: diseaseIds });
-  useBookmarks();
+  useBookmarkedNews();
   const hasNothingToSay = diseaseIds ? !news.data && !online : !news.data?.length;
   if (hasNothingToSay) return null;
   return (

@@ -2,7 +2,7 @@ import type { Language } from '@rare/core/contract/fields';
 import { choicesOf, hasChoices, SCALE_POINTS } from '@rare/core/contract/survey-questions';
 import type { Answer, Answers, Question } from '@rare/core/contract/survey-questions';
 import { askedQuestions, checkAnswer, chosenIn } from '@rare/core/rules/surveys/survey-answers';
-import { wordValue } from '@rare/core/rules/surveys/survey-report';
+import { wordAnswerValue } from '@rare/core/rules/surveys/survey-report';
 import type { ReactElement } from 'react';
 import { FORMATS } from '../../lib/i18n/format';
 import { useLanguage, useText } from '../../lib/i18n/text';
@@ -13,7 +13,8 @@ import { Row, Rows } from '../common/basics/Row';
 function inWords(question: Question, answer: Answer | undefined, language: Language): string {
   const chosen = chosenIn(answer);
   const { value } = checkAnswer(question, answer);
-  if (question.type === 'number' && value != null) return wordValue(question, +value, language);
+  if (question.type === 'number' && value != null)
+    return wordAnswerValue(question, +value, language);
   if (question.type === 'date' && value) return FORMATS[language].fullDate(String(value));
   if (!hasChoices(question.type)) return chosen.join('');
   const labels = choicesOf(question).flatMap(({ id, label }) => (chosen.includes(id) ? label : []));

@@ -1,6 +1,6 @@
 import type { Question } from '@rare/core/contract/survey-questions';
 import { measurementName } from '@rare/core/rules/measurements/offered';
-import { wordValue } from '@rare/core/rules/surveys/survey-report';
+import { wordAnswerValue } from '@rare/core/rules/surveys/survey-report';
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useLanguage, useText } from '../../lib/i18n/text';
@@ -37,7 +37,7 @@ function Figure({ question, figure, onUse }: Props & { figure: OwnFigure }): Rea
     <>
       <Column gap="none">
         <Text variant="figure" bold>
-          {wordValue(question, value, language)}
+          {wordAnswerValue(question, value, language)}
         </Text>
         <Text variant="caption">{source}</Text>
       </Column>

@@ -15,7 +15,7 @@ import ConsentsScreen from '../settings/consents';
 import AnswerScreen from './answer';
 import CopySurveyScreen from './builder/Copy';
 import EditSurveyScreen from './builder/Edit';
-import { withChanged, withMoved, without, withRestored } from './builder/editing';
+import { withChanged, withMoved, withoutQuestion, withRestored } from './builder/editing';
 import NewSurveyScreen from './builder/New';
 import { templatesIn } from './builder/templates';
 import MyAnswersScreen from './my-answers';
@@ -281,7 +281,7 @@ test('a show-if follows the question that it depends on', () => {
   expect(withMoved(QUESTIONS, 1, -1)).toBeUndefined();
   const fewer = withChanged(QUESTIONS, { ...QUESTIONS[0], options: options.slice(1) });
   expect(fewer[1].showIf.anyOf).toEqual([]);
-  const removed = without(QUESTIONS, 'pain');
+  const removed = withoutQuestion(QUESTIONS, 'pain');
   expect(removed[0].showIf).toBeNull();
   expect(withRestored(removed, QUESTIONS, 'pain')).toEqual(QUESTIONS);
 });

@@ -131,6 +131,6 @@ export const associationRoom: RoomRule = (listener, id) =>
     and ${memberships.userId} = ${listener.id} and ${isCurrent})`;
 
 /** Tells members who have the page open to load it again. */
-export function announceChange(ctx: Context, associationId: string): void {
+export function emitAssociationChanged(ctx: Context, associationId: string): void {
   ctx.realtime.emit([roomOf(associationId)], ASSOCIATION_CHANGED, { associationId });
 }

@@ -16,7 +16,7 @@ import { defineSearch } from '../../services/search';
 import { requireDiseases, searchDiseases, withDiseases } from '../diseases/diseases.service';
 import { filedUnder } from '../diseases/family.service';
 import { retitleNotifications } from '../notifications/revising.service';
-import { announceChange, countManagers, hostColumns, managersOf } from './access.service';
+import { emitAssociationChanged, countManagers, hostColumns, managersOf } from './access.service';
 import { isCurrent, lockAssociation, requireKeeper, viewerMembership } from './access.service';
 import {
   associationRequests,
@@ -54,7 +54,7 @@ export const associationSearch = defineSearch(
 );
 
 /** The columns that follow from an association's page. */
-export function keysOf(page: Named): { nameKey: string; searchText: string } {
+export function derivedColumnsOf(page: Named): { nameKey: string; searchText: string } {
   return { nameKey: associationKey(page.name), searchText: associationSearch.textOf(page) };
 }
 
@@ -123,7 +123,7 @@ export function listWithEditors(
   return pageWhere(ctx, viewer, query, notExists(managers));
 }
 
-export function monthOf(moment: Date, monthsBack = 0): string {
+export function utcMonthOf(moment: Date, monthsBack = 0): string {
   const first = Date.UTC(moment.getUTCFullYear(), moment.getUTCMonth() - monthsBack);
   return new Date(first).toISOString().slice(0, 7);
 }
@@ -133,14 +133,14 @@ async function growthOf(
   ctx: Context,
   { id, memberCount, createdAt }: typeof associations.$inferSelect,
 ): Promise<Association['growth']> {
-  const oldest = monthOf(ctx.now(), GROWTH_MONTHS - 1);
+  const oldest = utcMonthOf(ctx.now(), GROWTH_MONTHS - 1);
   const changes = await ctx.db
     .select()
     .from(membershipMonths)
     .where(and(eq(membershipMonths.associationId, id), gte(membershipMonths.month, oldest)));
   const growth: Association['growth'] = [];
   for (let back = 0, count = memberCount; back < GROWTH_MONTHS; back++) {
-    const month = monthOf(ctx.now(), back);
+    const month = utcMonthOf(ctx.now(), back);
     if (month < createdAt.slice(0, 7)) break;
     const change = changes.find((row) => row.month === month)?.change ?? 0;
     growth.unshift({ month, memberCount: count, change });
@@ -201,11 +201,11 @@ export async function editAssociation(
     if (!versions.isChange(stored, { ...input, diseaseIds }, version)) return;
     await ctx.db
       .update(associations)
-      .set({ ...input, diseaseIds, ...keysOf(input) })
+      .set({ ...input, diseaseIds, ...derivedColumnsOf(input) })
       .where(eq(associations.id, id))
       .catch(nameTaken);
     await retitleNotifications(ctx, 'association', [{ id, title: input.name }]);
-    announceChange(ctx, id);
+    emitAssociationChanged(ctx, id);
   });
   return getAssociation(ctx, viewer, id);
 }

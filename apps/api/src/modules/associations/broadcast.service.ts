@@ -3,7 +3,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { NIL } from 'uuid';
 import type { Context } from '../../context';
 import { defineBroadcast, type Broadcast, type Occasion } from '../notifications/broadcast.service';
-import { announceChange, isCurrent, type AssociationWithRole } from './access.service';
+import { emitAssociationChanged, isCurrent, type AssociationWithRole } from './access.service';
 import { memberships } from './associations.tables';
 
 interface Audience {
@@ -60,7 +60,7 @@ export function defineMemberBroadcast(
     ...broadcast,
     async notify(ctx, { id, membershipId }, occasion) {
       await broadcast.notify(ctx, occasion, { associationId: id, senderId: membershipId });
-      announceChange(ctx, id);
+      emitAssociationChanged(ctx, id);
     },
   };
 }

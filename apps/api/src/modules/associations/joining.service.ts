@@ -11,7 +11,7 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { holds, versionsOver } from '../../db/versions';
+import { isAlreadyStored, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
@@ -44,7 +44,8 @@ async function ask(
   const stillWaiting = and(requestBy(viewer, associationId), eq(joinRequests.status, 'waiting'));
   const [earlier] = await ctx.db.select().from(joinRequests).where(stillWaiting);
   if (earlier) {
-    if (!holds(earlier, words)) await ctx.db.update(joinRequests).set(words).where(stillWaiting);
+    if (!isAlreadyStored(earlier, words))
+      await ctx.db.update(joinRequests).set(words).where(stillWaiting);
     return;
   }
   await forgetRequest(ctx, viewer, associationId);

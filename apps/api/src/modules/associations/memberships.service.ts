@@ -17,7 +17,7 @@ import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawNotifications } from '../notifications/revising.service';
 import { countManagers, isCurrent, lockAssociation, requireKeeper, roomOf } from './access.service';
-import { monthOf } from './associations.service';
+import { utcMonthOf } from './associations.service';
 import { associations, membershipMonths, memberships, notices } from './associations.tables';
 
 type Row = typeof memberships.$inferSelect;
@@ -44,7 +44,7 @@ async function countMembers(ctx: Context, associationId: string, change: number)
     .where(eq(associations.id, associationId));
   await ctx.db
     .insert(membershipMonths)
-    .values({ associationId, month: monthOf(ctx.now()), change })
+    .values({ associationId, month: utcMonthOf(ctx.now()), change })
     .onConflictDoUpdate({
       target: [membershipMonths.associationId, membershipMonths.month],
       set: { change: sql`${membershipMonths.change} + ${change}` },

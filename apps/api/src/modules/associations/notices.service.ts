@@ -9,13 +9,13 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
-import { holds, requireRetry, versionsOver } from '../../db/versions';
+import { isAlreadyStored, requireRetry, versionsOver } from '../../db/versions';
 import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { deleteCommentsUnder } from '../posts/comments.service';
 import { asSent, attach, attachmentsOf, releaseAttachments } from '../uploads/holders.service';
 import { rowOf, type Holder } from '../uploads/holders.service';
 import {
-  announceChange,
+  emitAssociationChanged,
   isCurrent,
   findAssociationWithRole,
   requireManager,
@@ -137,7 +137,11 @@ export function editNotice(
     if (!versions.isChange(before, sent, version)) return getNotice(ctx, viewer, id);
     const { attachments, ...input } = sent;
     if (attachments) await attach(ctx, noticeFiles, { to: id, by: viewer.id, files: attachments });
-    const reworded = !holds(before, { title: input.title, body: input.body, attachments });
+    const reworded = !isAlreadyStored(before, {
+      title: input.title,
+      body: input.body,
+      attachments,
+    });
     await ctx.db
       .update(notices)
       .set({ ...input, editedAt: reworded ? isoNow(ctx) : before.editedAt })
@@ -151,7 +155,7 @@ export function editNotice(
       await withdrawFromAll(ctx, 'notice', [id], members);
     }
     await retitleNotifications(ctx, 'notice', [{ id, title: input.title }]);
-    announceChange(ctx, before.associationId);
+    emitAssociationChanged(ctx, before.associationId);
     return getNotice(ctx, viewer, id);
   });
 }
@@ -164,7 +168,7 @@ export function removeNotice(ctx: Context, viewer: Viewer, id: string): Promise<
     await deleteCommentsUnder(ctx, noticeHost, [id]);
     await releaseAttachments(ctx, noticeFiles, [id]);
     await withdrawFromAll(ctx, 'notice', [id]);
-    announceChange(ctx, associationId);
+    emitAssociationChanged(ctx, associationId);
   });
 }
 

@@ -20,7 +20,7 @@ import { withdrawFromAll, withdrawNotifications } from '../notifications/revisin
 import {
   PAGE_FIELDS,
   associationKey,
-  keysOf,
+  derivedColumnsOf,
   nameTaken,
   nameTakenError,
 } from './associations.service';
@@ -145,7 +145,7 @@ export function approveRequest(ctx: Context, id: string, version?: number): Prom
     });
     await ctx.db
       .insert(associations)
-      .values({ ...page, ...keysOf(page), createdAt: isoNow(ctx) })
+      .values({ ...page, ...derivedColumnsOf(page), createdAt: isoNow(ctx) })
       .catch(nameTaken);
     await addMembers(ctx, id, [userId], 'manager');
     const about = { targetId: id, link: `/associations/${id}`, title: page.name };

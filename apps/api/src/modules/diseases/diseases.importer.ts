@@ -17,7 +17,7 @@ function blankDisease(id: string): DiseaseRow {
 }
 
 /** `stored` and then those of `more` that are neither there nor `taken`, however spelt. */
-export function adding(stored: string[], more: string[], taken: string[] = []): string[] {
+export function withNewNames(stored: string[], more: string[], taken: string[] = []): string[] {
   const seen = new Set(['', ...stored, ...taken].map(searchKey));
   return [...stored, ...more.filter((text) => seen.size < seen.add(searchKey(text)).size)];
 }
@@ -32,11 +32,11 @@ function merged(row: DiseaseRow, listed: ListedDisease, parentId: string | null)
   const named = {
     ...row,
     ...names,
-    synonyms: adding(row.synonyms, more, [names.nameKo, names.nameEn, ...row.aliases]),
+    synonyms: withNewNames(row.synonyms, more, [names.nameKo, names.nameEn, ...row.aliases]),
     listIds: [...new Set([...row.listIds, listed.listId])],
   };
   if (otherCode) return named;
-  const coded = { ...named, codes: adding(row.codes, listed.codes) };
+  const coded = { ...named, codes: withNewNames(row.codes, listed.codes) };
   if (row.edited) return coded;
   const isFamiliar = row.rank !== null;
   return {

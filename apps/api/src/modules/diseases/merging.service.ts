@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { changeCatalogue, eachRow } from '../catalogues/editions.service';
 import { EVERYTHING, outdate } from '../changes/changes.service';
 import { takeImportLock } from '../imports/lock.service';
-import { adding } from './diseases.importer';
+import { withNewNames } from './diseases.importer';
 import { diseasesByIds, type DiseaseRow } from './diseases.service';
 import { diseases, mergedDiseases } from './diseases.tables';
 import { isStarter } from './starters.service';
@@ -44,17 +44,17 @@ async function refuseUnfit(ctx: Context, from: DiseaseRow, into: DiseaseRow): Pr
 function combined(from: DiseaseRow, into: DiseaseRow): DiseaseRow {
   const names = { nameKo: into.nameKo || from.nameKo, nameEn: into.nameEn || from.nameEn };
   const taken = Object.values(names);
-  const aliases = adding(into.aliases, from.aliases, taken);
+  const aliases = withNewNames(into.aliases, from.aliases, taken);
   const more = [from.nameKo, from.nameEn, ...from.synonyms];
   const orpha = from.orphaCode ? [`ORPHA:${from.orphaCode}`] : [];
   return {
     ...into,
     ...names,
     aliases,
-    synonyms: adding(into.synonyms, more, [...taken, ...aliases]),
-    searchTerms: adding(into.searchTerms, from.searchTerms),
+    synonyms: withNewNames(into.synonyms, more, [...taken, ...aliases]),
+    searchTerms: withNewNames(into.searchTerms, from.searchTerms),
     listIds: [...new Set([...into.listIds, ...from.listIds, ...orpha])],
-    codes: adding(into.codes, from.codes),
+    codes: withNewNames(into.codes, from.codes),
     orphaCode: into.orphaCode ?? from.orphaCode,
     efoId: into.efoId ?? from.efoId,
     genes: into.genes.length > 0 ? into.genes : from.genes,

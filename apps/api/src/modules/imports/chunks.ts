@@ -18,7 +18,7 @@ function inRounds<Value>(values: Value[], keysOf: KeysOf<Value>): Value[][] {
 }
 
 /** Applies each chunk in a transaction of its own. */
-export function storing<Value>(
+export function chunkWriter<Value>(
   ctx: Context,
   run: ImportRun<Value>,
   keysOf: KeysOf<Value>,

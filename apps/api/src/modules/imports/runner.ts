@@ -3,7 +3,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { ImportProblem } from '@rare/core/contract/import-problems';
 import type { ImportReport } from '@rare/core/contract/imports';
 import type { Context } from '../../context';
-import { rehearsing, storing, type ApplyChunk } from './chunks';
+import { rehearsing, chunkWriter, type ApplyChunk } from './chunks';
 import { FileRefused, printable, problem } from './importer';
 import type { Importer, ImportFile, Refusal } from './importer';
 
@@ -114,7 +114,7 @@ export async function runJob<Value>(ctx: Context, job: Job<Value>): Promise<void
     await job.announce();
     const run = await importer.start(ctx);
     const keysOf = (value: Value): string[] => importer.keysOf(value);
-    const store = storing(ctx, run, keysOf);
+    const store = chunkWriter(ctx, run, keysOf);
     await applyFiles(job, report.dryRun ? rehearsing(ctx, store, keysOf, repeated) : store);
     if (!report.dryRun) await ctx.transaction(async () => run.finish?.());
     report.status = 'done';

@@ -25,7 +25,7 @@ export async function lastSuspending(
   return act;
 }
 
-export async function readLog(ctx: Context, query: PageQuery): Promise<Page<LogEntry>> {
+export async function readModerationLog(ctx: Context, query: PageQuery): Promise<Page<LogEntry>> {
   const paging = keyset([moderationLog.seq], query);
   const rows = await paging.rows(
     ctx.db

@@ -2,10 +2,10 @@ import { moderationRoutes as routes } from '@rare/core/contract/moderation';
 import { handle, type Module } from '../../module';
 import { blockedMembers, setBlocked } from './blocks.service';
 import { undoBurst } from './bursts.service';
-import { readLog } from './log.service';
+import { readModerationLog } from './log.service';
 import { readQueue } from './queue.service';
 import { decide, eraseSafety, exportSafety, report } from './reports.service';
-import { lift, suspend, suspendedMembers, suspensionOf } from './suspensions.service';
+import { liftSuspension, suspend, suspendedMembers, suspensionOf } from './suspensions.service';
 
 export const moderationModule: Module = {
   name: 'moderation',
@@ -28,8 +28,8 @@ export const moderationModule: Module = {
     handle(routes.suspend, (ctx, { viewer, params, body }) =>
       suspend(ctx, viewer, params.id, body),
     ),
-    handle(routes.lift, (ctx, { viewer, params }) => lift(ctx, viewer, params.id)),
-    handle(routes.log, (ctx, { query }) => readLog(ctx, query)),
+    handle(routes.lift, (ctx, { viewer, params }) => liftSuspension(ctx, viewer, params.id)),
+    handle(routes.log, (ctx, { query }) => readModerationLog(ctx, query)),
   ],
   exportAccount: exportSafety,
   eraseAccount: eraseSafety,

@@ -7,7 +7,7 @@ import { sql, and, eq, gt, type SQL } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { onViolation } from '../../db/results';
-import { holds, versionsOver } from '../../db/versions';
+import { isAlreadyStored, versionsOver } from '../../db/versions';
 import { nicknameOf } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
@@ -51,7 +51,7 @@ export async function suspend(
     const current = await suspensionOf(ctx, userId);
     if (current) {
       const last = await lastSuspending(ctx, userId);
-      if (last && holds(last, act) && last.createdAt > isoNow(ctx, -RETRY_MS)) return;
+      if (last && isAlreadyStored(last, act) && last.createdAt > isoNow(ctx, -RETRY_MS)) return;
       versions.requireCurrent(current, version);
     } else if (version) throw errors.edit_conflict();
     await ctx.db
@@ -72,7 +72,7 @@ export async function suspend(
   });
 }
 
-export async function lift(ctx: Context, editor: Viewer, userId: string): Promise<void> {
+export async function liftSuspension(ctx: Context, editor: Viewer, userId: string): Promise<void> {
   await ctx.transaction(async () => {
     const current = and(eq(suspensions.userId, userId), inForce(ctx));
     const lifted = await ctx.db.delete(suspensions).where(current).returning();

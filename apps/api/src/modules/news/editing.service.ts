@@ -15,11 +15,11 @@ import { leads, news } from './news.tables';
 import {
   enabledDiseasesOf,
   goLive,
-  refile,
+  updateNewsFeeds,
   retitle,
   scheduledPublication,
 } from './publishing.service';
-import { editing, UNPUBLISHED, writeVersion, type Edit, type NewsRow } from './versions';
+import { withLockedSummary, UNPUBLISHED, writeVersion, type Edit, type NewsRow } from './versions';
 
 /** Which summary, who changes it, and what they sent. */
 type Request<Body> = { id: string; editorId: string } & Body;
@@ -49,7 +49,7 @@ export async function saveDraft(
 ): Promise<NewsRow> {
   const content = await contentOf(ctx, request);
   const edit: Edit = { ...request, action: 'saved', from: UNPUBLISHED, content };
-  return editing(ctx, edit, (row) => {
+  return withLockedSummary(ctx, edit, (row) => {
     if (row.status === 'scheduled') validated(publishInput, content);
     return writeVersion(ctx, row, 'saved', edit.editorId, { content });
   });
@@ -68,7 +68,7 @@ export async function publish(
     content,
     isIn: (row) => !publishAt || row.publishedAt === publishAt,
   };
-  return editing(ctx, edit, async (locked) => {
+  return withLockedSummary(ctx, edit, async (locked) => {
     if (!publishAt) return goLive(ctx, locked, edit.editorId, content);
     if (publishAt <= isoNow(ctx)) throw errors.invalid_input({ publishAt: 'in_past' });
     const changes = { status: 'scheduled', content, publishedAt: publishAt } as const;
@@ -80,7 +80,7 @@ export async function publish(
 
 export function unschedule(ctx: Context, request: Versioned): Promise<NewsRow> {
   const edit: Edit = { ...request, action: 'unscheduled', from: ['scheduled'] };
-  return editing(ctx, edit, (row) =>
+  return withLockedSummary(ctx, edit, (row) =>
     writeVersion(ctx, row, 'unscheduled', edit.editorId, { status: 'draft', publishedAt: null }),
   );
 }
@@ -97,14 +97,14 @@ export async function correct(
     content,
     isIn: (row) => says(row.corrections.at(-1), request),
   };
-  return editing(ctx, edit, async (locked) => {
+  return withLockedSummary(ctx, edit, async (locked) => {
     const corrections = [...locked.corrections, noteOf(ctx, request)];
     const row = await writeVersion(ctx, locked, 'corrected', edit.editorId, {
       content,
       corrections,
     });
     await retitle(ctx, row);
-    await refile(ctx, row);
+    await updateNewsFeeds(ctx, row);
     const hidden = (await enabledDiseasesOf(ctx, row)).length === 0;
     if (hidden) await withdrawFromAll(ctx, 'news', [row.id]);
     return row;
@@ -121,17 +121,17 @@ export function retract(
     from: ['published'],
     isIn: (row) => says(row.retraction, request),
   };
-  return editing(ctx, edit, async (locked) => {
+  return withLockedSummary(ctx, edit, async (locked) => {
     const changes = { status: 'retracted', retraction: noteOf(ctx, request) } as const;
     const row = await writeVersion(ctx, locked, 'retracted', edit.editorId, changes);
-    await refile(ctx, row);
+    await updateNewsFeeds(ctx, row);
     await withdrawFromAll(ctx, 'news', [row.id]);
     return row;
   });
 }
 
 export async function deleteDraft(ctx: Context, request: Versioned): Promise<void> {
-  await editing(ctx, { ...request, from: ['draft'] }, async (row) => {
+  await withLockedSummary(ctx, { ...request, from: ['draft'] }, async (row) => {
     await ctx.db.update(leads).set({ status: 'new' }).where(eq(leads.newsId, row.id));
     await withdrawFromAll(ctx, 'newsReview', [row.id]);
     await ctx.db.delete(news).where(eq(news.id, row.id));

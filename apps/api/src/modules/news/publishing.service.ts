@@ -17,7 +17,7 @@ import { enabledDiseaseIds } from './reading.service';
 import { lockSummary, writeVersion, type NewsRow } from './versions';
 
 /** Makes readers' lists agree with a summary as it now stands. */
-export async function refile(ctx: Context, row: NewsRow): Promise<void> {
+export async function updateNewsFeeds(ctx: Context, row: NewsRow): Promise<void> {
   const { id: newsId, publishedAt } = row;
   await ctx.db.delete(newsFeed).where(eq(newsFeed.newsId, newsId));
   if (row.status !== 'published' || !publishedAt || row.content.allDiseases) return;
@@ -74,7 +74,7 @@ export async function goLive(
   const content = { ...written, sourceDate: sourceDateOf(written.sourceDate) };
   const changes = { status: 'published', content, publishedAt: isoNow(ctx) } as const;
   const row = await writeVersion(ctx, locked, 'published', editorId, changes);
-  await refile(ctx, row);
+  await updateNewsFeeds(ctx, row);
   await withdrawFromAll(ctx, 'newsReviewRequest', [row.id]);
   await newsBroadcast.notify(ctx, {
     event: 'newsPublished',

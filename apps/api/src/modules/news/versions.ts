@@ -90,7 +90,7 @@ async function isRetry(ctx: Context, row: NewsRow, edit: Edit): Promise<boolean>
  * Runs `work` on the locked summary, unless it has changed since the editor loaded it. That is
  * what keeps two editors from overwriting each other unawares.
  */
-export function editing(
+export function withLockedSummary(
   ctx: Context,
   edit: Edit,
   work: (row: NewsRow) => Promise<NewsRow>,

@@ -11,10 +11,11 @@ import {
   markAllRead,
   markRead,
   pruneNotifications,
+  setToggle,
+  togglesOf,
 } from './notifications.service';
 import { pushGateway } from './notify.service';
-import { retarget } from './revising.service';
-import { setToggle, togglesOf } from './notifications.service';
+import { moveDiseaseNotifications } from './revising.service';
 
 const TEST = {
   en: { title: 'Test notification', body: 'The server can reach you.' },
@@ -60,5 +61,5 @@ export const notificationsModule: Module = {
     notificationSettings: await togglesOf(ctx, userId),
     devices: await devicesOf(ctx, userId),
   }),
-  moveDisease: retarget,
+  moveDisease: moveDiseaseNotifications,
 };

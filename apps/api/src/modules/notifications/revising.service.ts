@@ -133,7 +133,10 @@ export async function retitleNotifications(
 }
 
 /** Points the notifications about a merged disease at the one that it became. */
-export async function retarget(ctx: Context, { from, into }: Replacement): Promise<void> {
+export async function moveDiseaseNotifications(
+  ctx: Context,
+  { from, into }: Replacement,
+): Promise<void> {
   await ctx.db
     .update(notifications)
     .set({ targetId: into, link: sql`replace(${notifications.link}, ${from}, ${into})` })

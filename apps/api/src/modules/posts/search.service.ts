@@ -10,7 +10,7 @@ import { familyOf } from '../diseases/family.service';
 import { shownTo } from './access.service';
 import { cardColumns, toPage, toPosts } from './cards.service';
 import { comments, posts } from './posts.tables';
-import { OWN_TEXT, positionOf, startTerm, termKey, type Feed } from './terms.service';
+import { OWN_TEXT, textPositionOf, startTerm, termKey, type Feed } from './terms.service';
 
 /** Index probes that one request may spend. Past them it answers with what it has, and a cursor. */
 const PROBE_BUDGET = 8000;
@@ -85,7 +85,7 @@ export async function searchPosts(
   if (terms.length === 0 || feeds.length === 0) return { items: [], nextCursor: null };
   const maxSteps = Math.ceil(PROBE_BUDGET / (terms.flat().length * feeds.length));
   const [postSeq = LAST_POST, textSeq = OWN_TEXT] = (paging.after ?? []).map(Number);
-  const start = BigInt.asIntN(64, positionOf(postSeq, textSeq)).toString();
+  const start = BigInt.asIntN(64, textPositionOf(postSeq, textSeq)).toString();
   const ownText = sql.raw(String(OWN_TEXT));
   const filter = and(
     sql`${posts.seq} = oldest >> 32`,

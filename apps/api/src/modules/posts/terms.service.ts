@@ -18,7 +18,7 @@ const LONGEST_START = 12;
  * answer's `seq`, or this for the post itself. So a post and its answers lie together.
  */
 export const OWN_TEXT = 2 ** 32 - 1;
-export const positionOf = (postSeq: number, textSeq: number): bigint =>
+export const textPositionOf = (postSeq: number, textSeq: number): bigint =>
   (BigInt(postSeq) << 32n) + BigInt(textSeq);
 
 /** One disease's questions or peer posts, or with no disease the shared board's. */
@@ -52,7 +52,7 @@ function entriesOf(post: PostRow, answers?: CommentRow[]): SQL | undefined {
   const keys: string[] = [];
   const positions: string[] = [];
   for (const { seq, body } of texts) {
-    const position = positionOf(post.seq, seq).toString();
+    const position = textPositionOf(post.seq, seq).toString();
     for (const term of listedTerms(body)) {
       keys.push(...feeds.map((feed) => termKey(feed, term)));
       positions.push(...feeds.map(() => position));

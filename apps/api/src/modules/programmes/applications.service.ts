@@ -10,7 +10,7 @@ import { asc, eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found, onViolation } from '../../db/results';
-import { holds, requireRetry } from '../../db/versions';
+import { isAlreadyStored, requireRetry } from '../../db/versions';
 import { findAssociationWithRole, notifyManagers } from '../associations/access.service';
 import { requireMember } from '../associations/access.service';
 import { withdrawFromAll } from '../notifications/revising.service';
@@ -125,7 +125,7 @@ export function editApplication(
     const locked = await lockOwn(ctx, viewer, id);
     const { application, programme } = locked;
     const change = { ...form, status: 'submitted' } as const;
-    if (holds(application, change)) return readApplication(ctx, id);
+    if (isAlreadyStored(application, change)) return readApplication(ctx, id);
     await requireAllowed(ctx, locked, 'edit');
     versions.requireCurrent(application, version);
     const { attachments } = form;

@@ -12,7 +12,7 @@ import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { requireRetry, versionsOver } from '../../db/versions';
 import {
-  announceChange,
+  emitAssociationChanged,
   findAssociationWithRole,
   requireManager,
 } from '../associations/access.service';
@@ -145,7 +145,7 @@ export function editProgramme(
       'application',
       itsApplications.map(({ id }) => ({ id, title: input.title })),
     );
-    announceChange(ctx, associationId);
+    emitAssociationChanged(ctx, associationId);
     return getProgramme(ctx, viewer, id);
   });
 }
@@ -157,6 +157,6 @@ export function removeProgramme(ctx: Context, viewer: Viewer, id: string): Promi
     if (applicationCount > 0) throw programmeErrors.programme_has_applications();
     await ctx.db.delete(programmes).where(eq(programmes.id, id));
     await withdrawFromAll(ctx, 'programme', [id]);
-    announceChange(ctx, associationId);
+    emitAssociationChanged(ctx, associationId);
   });
 }

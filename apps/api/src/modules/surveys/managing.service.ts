@@ -8,9 +8,9 @@ import { DAY_MS } from '@rare/core/rules/local-time';
 import { and, eq, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
-import { holds, requireRetry } from '../../db/versions';
+import { isAlreadyStored, requireRetry } from '../../db/versions';
 import {
-  announceChange,
+  emitAssociationChanged,
   requireManager,
   type AssociationWithRole,
 } from '../associations/access.service';
@@ -40,7 +40,7 @@ function manage(
     const change = await step(survey, await requireManager(ctx, viewer, survey.associationId));
     if (change) {
       await ctx.db.update(surveys).set(change).where(eq(surveys.id, id));
-      announceChange(ctx, survey.associationId);
+      emitAssociationChanged(ctx, survey.associationId);
     }
     return getSurvey(ctx, viewer, id);
   });
@@ -101,7 +101,7 @@ async function requireSameTerms(
   { purpose, recipients }: Pick<z.output<typeof surveyInput>, 'purpose' | 'recipients'>,
 ): Promise<void> {
   if (survey.responseCount === 0) return;
-  if (!holds(survey, { recipients })) {
+  if (!isAlreadyStored(survey, { recipients })) {
     throw surveyErrors.terms_frozen({ recipients: 'terms_frozen' });
   }
   const agreed = and(eq(surveyResponses.surveyId, survey.id), eq(surveyResponses.agreed, true));
@@ -147,7 +147,7 @@ export function removeSurvey(ctx: Context, viewer: Viewer, id: string): Promise<
     if (survey.responseCount > 0) throw surveyErrors.survey_has_responses();
     await ctx.db.delete(surveys).where(eq(surveys.id, id));
     await withdrawFromAll(ctx, 'survey', [id]);
-    announceChange(ctx, survey.associationId);
+    emitAssociationChanged(ctx, survey.associationId);
   });
 }
 

@@ -2,7 +2,7 @@ import type { Announcement } from '@rare/core/contract/notifications';
 import { eq, not } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { enqueue, type Task } from '../../services/tasks';
-import { announceChange } from '../associations/access.service';
+import { emitAssociationChanged } from '../associations/access.service';
 import { defineMemberBroadcast } from '../associations/broadcast.service';
 import { outdate } from '../changes/changes.service';
 import { releaseOf } from './release.service';
@@ -39,7 +39,7 @@ export const followSchedule: Task<{ surveyId: string }> = {
     const status = statusOf(ctx, survey);
     if (status === 'closed') {
       await releaseOf(ctx, surveyId);
-      announceChange(ctx, survey.associationId);
+      emitAssociationChanged(ctx, survey.associationId);
     } else if (status === 'open' && !survey.announced) {
       await ctx.db.update(surveys).set({ announced: true }).where(thisOne);
       const from = { id: survey.associationId, membershipId: null };

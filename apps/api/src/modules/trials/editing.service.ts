@@ -9,7 +9,7 @@ import { requireDiseases } from '../diseases/diseases.service';
 import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { notifyOfTrials } from './alerts.service';
 import { COUNTRIES } from './countries';
-import { isSame } from './merge';
+import { isSameFact } from './merge';
 import { emptyTrial, putTrials, withDerived, type TrialRow } from './store';
 import { EDITED_FIELDS, trialVersions, getTrial } from './trials.service';
 import { trials } from './trials.tables';
@@ -34,13 +34,15 @@ function edit(
     ...facts,
     countries: [...new Set(facts.countries)].sort(),
   })) {
-    if (value === undefined || isSame(value, Reflect.get(stored, field))) continue;
+    if (value === undefined || isSameFact(value, Reflect.get(stored, field))) continue;
     Object.assign(row, { [field]: value });
     row.fieldDates[field] = now;
   }
   const chosen = [...new Set(diseaseIds)].sort();
   return withDerived(
-    isSame(chosen, stored.diseaseIds) ? row : { ...row, diseaseIds: chosen, diseasesFixed: true },
+    isSameFact(chosen, stored.diseaseIds)
+      ? row
+      : { ...row, diseaseIds: chosen, diseasesFixed: true },
   );
 }
 

@@ -4,7 +4,7 @@ import type { Importer, Outcome } from '../imports/importer';
 import { retitleNotifications } from '../notifications/revising.service';
 import { notifyOfTrials } from './alerts.service';
 import { conditionLinker, diseasesOf, noteUnlinked, type Linker } from './linking.service';
-import { isSame, mergeFacts } from './merge';
+import { isSameFact, mergeFacts } from './merge';
 import { readStudies } from './read-file';
 import { emptyTrial, putTrials, withDerived, type TrialRow } from './store';
 import type { Study } from './study';
@@ -21,7 +21,7 @@ function differs(row: TrialRow, stored: TrialRow): boolean {
   const { fieldDates, ...values } = row;
   return (
     Object.entries(fieldDates).some(([field, date]) => date !== stored.fieldDates[field]) ||
-    Object.entries(values).some(([field, value]) => !isSame(value, Reflect.get(stored, field)))
+    Object.entries(values).some(([field, value]) => !isSameFact(value, Reflect.get(stored, field)))
   );
 }
 

@@ -34,7 +34,7 @@ export function noFacts(registryId: string): DatedFacts {
 
 const canonical = (value: unknown): string => JSON.stringify(value, ['place', 'country']);
 
-export const isSame = (a: unknown, b: unknown): boolean => canonical(a) === canonical(b);
+export const isSameFact = (a: unknown, b: unknown): boolean => canonical(a) === canonical(b);
 
 /**
  * Settles two files of one date that disagree, the same way in either order: the fuller value

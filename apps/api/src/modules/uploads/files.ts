@@ -12,7 +12,7 @@ export function keyOf({ id, pdfName }: Stored, size: ImageSize = 'full'): string
   return pdfName === null ? `image-${id}-${size}.jpg` : `document-${id}.pdf`;
 }
 
-export function keysOf(upload: Stored): string[] {
+export function storageKeysOf(upload: Stored): string[] {
   return [...new Set(imageSize.options.map((size) => keyOf(upload, size)))];
 }
 

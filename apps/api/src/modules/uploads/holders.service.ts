@@ -5,7 +5,7 @@ import { and, eq, inArray, isNull, notInArray, or, sql, type SQL } from 'drizzle
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Holder } from './holder';
-import { release } from './removal.service';
+import { releaseUploads } from './removal.service';
 import { uploads } from './uploads.tables';
 
 export type { Holder };
@@ -36,7 +36,7 @@ export async function attach(
   const ids = files.map(({ id }) => id);
   const own = eq(uploads.ownerId, by);
   const held = and(heldBy(holder, [to]), holder.idsPerUploader ? own : undefined);
-  await release(ctx, and(held, notInArray(uploads.id, ids)));
+  await releaseUploads(ctx, and(held, notInArray(uploads.id, ids)));
   const free = and(own, isNull(uploads.holder));
   const attached: Attachment[] = [];
   for (const [position, { id, description }] of files.entries()) {
@@ -57,7 +57,7 @@ export async function attach(
 
 /** Nobody can open these things' files from now on. They leave the store after the commit. */
 export function releaseAttachments(ctx: Context, holder: Holder, ids: string[]): Promise<void> {
-  return release(ctx, heldBy(holder, ids));
+  return releaseUploads(ctx, heldBy(holder, ids));
 }
 
 /** A thing's files, as a column of a select: `attachments: attachmentsOf(noticeFiles, notices.id)`. */

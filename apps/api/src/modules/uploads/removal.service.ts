@@ -5,7 +5,7 @@ import type { SQL } from 'drizzle-orm';
 import { isoNow, type Context } from '../../context';
 import { storage } from '../../services/storage';
 import { enqueue, type Task } from '../../services/tasks';
-import { idInKey, keysOf } from './files';
+import { idInKey, storageKeysOf } from './files';
 import type { Holder } from './holder';
 import { uploads } from './uploads.tables';
 
@@ -27,14 +27,14 @@ export const removeFiles: Task<object> = {
       .where(and(isNull(uploads.ownerId), isNull(uploads.holder)))
       .limit(REMOVAL_CHUNK)
       .for('update', { skipLocked: true });
-    await Promise.all(rows.flatMap(keysOf).map((key) => storage(ctx).remove(key)));
+    await Promise.all(rows.flatMap(storageKeysOf).map((key) => storage(ctx).remove(key)));
     const ids = rows.map(({ id }) => id);
     await ctx.db.delete(uploads).where(inArray(uploads.id, ids));
     return ids.length === REMOVAL_CHUNK ? {} : undefined;
   },
 };
 
-export async function release(ctx: Context, which: SQL | undefined): Promise<void> {
+export async function releaseUploads(ctx: Context, which: SQL | undefined): Promise<void> {
   // A file's name may be a patient's. An empty one still says that it is a PDF.
   const nameless = { description: null, pdfName: sql`left(${uploads.pdfName}, 0)` };
   const released = await ctx.db
@@ -46,26 +46,26 @@ export async function release(ctx: Context, which: SQL | undefined): Promise<voi
 }
 
 export function releaseUpload(ctx: Context, id: string): Promise<void> {
-  return release(ctx, eq(uploads.id, id));
+  return releaseUploads(ctx, eq(uploads.id, id));
 }
 
 export function releaseUploadsOfMember(ctx: Context, userId: string): Promise<void> {
   const lasting = holdersOf(ctx).flatMap((holder) => (holder.outlivesUploader ? holder.name : []));
   const goesWithThem = or(isNull(uploads.holder), notInArray(uploads.holder, lasting));
-  return release(ctx, and(eq(uploads.ownerId, userId), goesWithThem));
+  return releaseUploads(ctx, and(eq(uploads.ownerId, userId), goesWithThem));
 }
 
 /** Releases the files of things that are gone. */
 export async function releaseOrphans(ctx: Context): Promise<void> {
   for (const { name, exists } of holdersOf(ctx)) {
     const isThere = exists(sql`${uploads.holderId}`, sql`${uploads.ownerId}`, ctx);
-    await release(ctx, and(eq(uploads.holder, name), not(isThere)));
+    await releaseUploads(ctx, and(eq(uploads.holder, name), not(isThere)));
   }
 }
 
 export async function sweepUploads(ctx: Context): Promise<void> {
   const stale = lt(uploads.createdAt, isoNow(ctx, -UNATTACHED_MS));
-  await release(ctx, and(isNull(uploads.holderId), stale));
+  await releaseUploads(ctx, and(isNull(uploads.holderId), stale));
   await releaseOrphans(ctx);
 }
 

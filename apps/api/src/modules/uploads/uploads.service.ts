@@ -10,7 +10,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { storage } from '../../services/storage';
 import { convertImage } from './convert';
-import { keyOf, keysOf } from './files';
+import { keyOf, storageKeysOf } from './files';
 import { holdersOf } from './removal.service';
 import { uploads } from './uploads.tables';
 
@@ -29,7 +29,9 @@ async function store(
   // The row comes first, so that no file is ever without one to remove it by.
   const values = { ...described, bytes, createdAt: isoNow(ctx) };
   const row = found(await ctx.db.insert(uploads).values(values).returning());
-  await Promise.all(keysOf(row).map((key, at) => storage(ctx).put(key, contents[at] as Buffer)));
+  await Promise.all(
+    storageKeysOf(row).map((key, at) => storage(ctx).put(key, contents[at] as Buffer)),
+  );
   return row;
 }
 

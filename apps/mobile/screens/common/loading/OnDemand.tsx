@@ -5,7 +5,7 @@ export type Load<Props> = () => Promise<{ default: ComponentType<Props> }>;
 const loaded = new WeakMap<object, unknown>();
 
 /** A `load` for a component that is in the first download, and so is shown with no wait. */
-export function atHand<Props>(component: ComponentType<Props>): Load<Props> {
+export function alreadyLoaded<Props>(component: ComponentType<Props>): Load<Props> {
   const load: Load<Props> = async () => ({ default: component });
   loaded.set(load, component);
   return load;

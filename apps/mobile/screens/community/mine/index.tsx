@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { useOwnComments } from '../../../lib/queries/comments';
-import { useBookmarks, useFollowedPosts, useOwnPosts } from '../../../lib/queries/posts';
+import { useBookmarkedPosts, useFollowedPosts, useOwnPosts } from '../../../lib/queries/posts';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
 import { go, goToTab, setParams } from '../../../navigation/go';
@@ -53,7 +53,7 @@ export default function MyActivityScreen(params: { view?: string }): ReactElemen
   const suspended = useSuspensionNotice();
   const posts = useOwnPosts();
   const answers = useOwnComments();
-  const bookmarks = useBookmarks();
+  const bookmarks = useBookmarkedPosts();
   const followed = useFollowedPosts();
   const frame = {
     title: t('mine'),

@@ -6,7 +6,7 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { openPath } from '../../../lib/links';
 import { setPinned } from '../../../lib/queries/moderation';
-import { deletePost, setFollowing } from '../../../lib/queries/posts';
+import { deletePost, setFollowingPost } from '../../../lib/queries/posts';
 import { commonText } from '../../../locales/common';
 import { communityText } from '../../../locales/community';
 import { moderationText } from '../../../locales/moderation';
@@ -28,7 +28,7 @@ import { Options } from './Options';
 function Follow({ post: { id, following } }: { post: PostDetail }): ReactElement {
   const t = useText(communityText);
   const toggle = async (): Promise<void> => {
-    await setFollowing(id, !following);
+    await setFollowingPost(id, !following);
     if (!following) toast(t('followed'));
   };
   return (

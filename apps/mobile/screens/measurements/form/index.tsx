@@ -3,7 +3,7 @@ import { measurementName } from '@rare/core/rules/measurements/offered';
 import { isBlank } from '@rare/core/rules/text/text';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../lib/clock';
-import { same } from '../../../lib/forms/edits';
+import { isSameOnceSaved } from '../../../lib/forms/edits';
 import { useForm } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
@@ -68,7 +68,7 @@ function MeasurementForm({ edited, like }: FormProps): ReactElement {
   };
   const momentOf = (chosen: DayAndTime | null): string | null => {
     if (!chosen) return new Date().toISOString();
-    return edited && same(chosen, start.at) ? edited.at : toInstant(chosen);
+    return edited && isSameOnceSaved(chosen, start.at) ? edited.at : toInstant(chosen);
   };
   const form = useForm({
     schema: testDay(() => new Date(), edited?.at),

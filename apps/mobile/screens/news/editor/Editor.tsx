@@ -2,7 +2,7 @@ import { correctionInput, publishInput } from '@rare/core/contract/news-content'
 import type { DeskSummary, Lead } from '@rare/core/contract/news-desk';
 import { useEffect, useState, type ReactElement } from 'react';
 import type * as z from 'zod';
-import { same } from '../../../lib/forms/edits';
+import { isSameOnceSaved } from '../../../lib/forms/edits';
 import { editing } from '../../../lib/forms/options';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
@@ -98,7 +98,9 @@ function SaveState({
     if (stored.status === 'published') return null;
     if (stored.version === 0) key = 'savesItself';
     if (stored.status === 'scheduled')
-      key = same(timingOf(values), timingOf(valuesOf(stored))) ? 'fixSaved' : 'timeNotSet';
+      key = isSameOnceSaved(timingOf(values), timingOf(valuesOf(stored)))
+        ? 'fixSaved'
+        : 'timeNotSet';
   }
   const warns = state === 'notSaved' || key === 'timeNotSet';
   return (

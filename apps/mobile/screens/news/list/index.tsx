@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { useBookmarks, useCoverage, useNewsList } from '../../../lib/queries/news';
+import { useBookmarkedNews, useCoverage, useNewsList } from '../../../lib/queries/news';
 import { useSettled } from '../../../lib/use-settled';
 import { newsText } from '../../../locales/news';
 import { Button } from '../../common/basics/Button';
@@ -101,7 +101,7 @@ function Bookmarks({ views }: { views: ReactNode }): ReactElement {
   return (
     <ListScreen
       title={t('news')}
-      query={useBookmarks()}
+      query={useBookmarkedNews()}
       empty={{ icon: 'bookmark', title: t('noBookmarks'), body: t('noBookmarksBody') }}
       renderItem={(summary) => (
         <Rows>

@@ -6,7 +6,7 @@ import { toast } from '../../../lib/feedback';
 import { shareLink } from '../../../lib/files/share-link';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { openWebLink } from '../../../lib/links';
-import { markRead, setBookmark, useBookmarks, useNews } from '../../../lib/queries/news';
+import { markRead, setBookmark, useBookmarkedNews, useNews } from '../../../lib/queries/news';
 import { commonText } from '../../../locales/common';
 import { newsText } from '../../../locales/news';
 import { ensureMember, go } from '../../../navigation/go';
@@ -88,7 +88,7 @@ export default function NewsScreen({ newsId }: { newsId: string }): ReactElement
   const online = useOnline();
   const news = useNews(newsId);
   // Kept loaded, so that a new bookmark is on the device at once.
-  useBookmarks();
+  useBookmarkedNews();
   const unreadVersion = news.data?.unread ? news.data.version : undefined;
   useEffect(() => {
     // If this fails, the summary just stays unread.

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { toast } from '../../../lib/feedback';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { subjectOf } from '../../../lib/reminders/history';
+import { comingReminderSubject } from '../../../lib/reminders/history';
 import type { Ring } from '../../../lib/reminders/message';
 import { askForReminders, refreshPermission } from '../../../lib/reminders/permission';
 import { sendTestReminder } from '../../../lib/reminders/raise';
@@ -81,7 +81,7 @@ function ByDay({ messages }: { messages: Ring[] }): ReactElement | null {
       </Text>
       <Column gap="none" grow>
         <Text>{title}</Text>
-        <Text variant="caption">{subjectOf(id) ?? body}</Text>
+        <Text variant="caption">{comingReminderSubject(id) ?? body}</Text>
       </Column>
     </Inline>
   );

@@ -19,7 +19,7 @@ import { Inline, Section } from '../../common/basics/layout';
 import { TextField } from '../../common/forms/TextField';
 import { MomentField, toDayAndTime, toInstant } from '../../common/forms/WhenField';
 import { Questionnaire, type Progress } from '../Questionnaire';
-import { asSent } from './editing';
+import { questionToSend } from './editing';
 import { QuestionList } from './QuestionList';
 import { RecipientFields } from './RecipientFields';
 import { templatesIn, type Template } from './templates';
@@ -89,7 +89,7 @@ export function Builder(props: Props): ReactElement {
     toInput: (values) => ({
       ...values,
       recipients: frozen?.recipients ?? values.recipients,
-      questions: frozen?.questions ?? values.questions.map(asSent),
+      questions: frozen?.questions ?? values.questions.map(questionToSend),
       opensAt: opened?.opensAt ?? toInstant(values.opensAt),
       closesAt: toInstant(values.closesAt),
       repeats: asRound ? source?.id : undefined,

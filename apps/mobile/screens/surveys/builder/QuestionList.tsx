@@ -12,7 +12,7 @@ import { FieldError } from '../../common/forms/Field';
 import { Inline } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
 import { blankQuestion, withChanged, withInserted, withMoved } from './editing';
-import { without, withRestored } from './editing';
+import { withoutQuestion, withRestored } from './editing';
 import { QuestionEditor } from './QuestionEditor';
 
 interface Props {
@@ -35,7 +35,7 @@ export function QuestionList({ questions, onChange, errorAt }: Props): ReactElem
     setOpenId(question.id);
   };
   const remove = (id: string): void => {
-    onChange(without(questions, id));
+    onChange(withoutQuestion(questions, id));
     const undo = (): void => onChange(withRestored(latest.current, questions, id));
     toastWithUndo(t('removed'), undo);
   };

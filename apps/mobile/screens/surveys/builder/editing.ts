@@ -12,7 +12,7 @@ export function blankQuestion(): Question {
 }
 
 /** The form keeps options, scale ends and units across a change of type, so that nothing typed is lost. */
-export function asSent({ unit, fromRecords, ...question }: Question): Question {
+export function questionToSend({ unit, fromRecords, ...question }: Question): Question {
   const scale = question.type === 'scale';
   const ownUnit = takesUnit({ ...question, fromRecords }) ? unit : null;
   return {
@@ -35,7 +35,7 @@ export function withChanged(questions: Question[], changed: Question): Question[
   });
 }
 
-export function without(questions: Question[], id: string): Question[] {
+export function withoutQuestion(questions: Question[], id: string): Question[] {
   return questions
     .filter((question) => question.id !== id)
     .map((question) =>

@@ -2,7 +2,7 @@ import type { Saved } from '@rare/core/contract/records/kinds';
 import { durationOf, secondsOf } from '@rare/core/rules/symptoms/episodes';
 import { readNumber, UnreadNumber } from '@rare/core/rules/text/numbers';
 import { isBlank, tidyText } from '@rare/core/rules/text/text';
-import { same } from '../../../lib/forms/edits';
+import { isSameOnceSaved } from '../../../lib/forms/edits';
 import type { NewPhoto } from '../../../lib/photos/photos';
 import { toDayAndTime, toInstant, type DayAndTime } from '../../common/forms/WhenField';
 import { detailsInput, type DetailValues } from '../../doses/DetailFields';
@@ -69,7 +69,7 @@ function tagsOf(chosen: string[], other: string): string[] {
 function momentOf(chosen: DayAndTime | null, entry?: Entry): string | null {
   if (!chosen) return new Date().toISOString();
   // The field shows minutes, and the entry keeps its seconds.
-  return entry && same(chosen, toDayAndTime(entry.occurredAt))
+  return entry && isSameOnceSaved(chosen, toDayAndTime(entry.occurredAt))
     ? entry.occurredAt
     : toInstant(chosen);
 }

@@ -1,4 +1,4 @@
-import { monthOf, type Episodes } from '@rare/core/rules/symptoms/episodes';
+import { firstOfMonth, type Episodes } from '@rare/core/rules/symptoms/episodes';
 import type { Pattern } from '@rare/core/rules/symptoms/pattern';
 import type { ReactElement } from 'react';
 import { wordDuration } from '../../../lib/i18n/durations';
@@ -66,7 +66,7 @@ export function Charts(props: Props): ReactElement {
   const symptom = useText(symptomText);
   const { days, daysWithEntries: count, worst, average, commonestPart } = pattern;
   const markers = markersOf(events, useLanguage()).map((marker) =>
-    monthly ? { ...marker, day: monthOf(marker.day) } : marker,
+    monthly ? { ...marker, day: firstOfMonth(marker.day) } : marker,
   );
   const period = monthly ? 'month.' : '';
   const worstTitle = t(`${period}maxSeverity`);

@@ -5,7 +5,7 @@ import { shareLink } from '../../../lib/files/share-link';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { openWebLink } from '../../../lib/links';
-import { setFollowing, useTrial } from '../../../lib/queries/trials';
+import { setFollowingTrial, useTrial } from '../../../lib/queries/trials';
 import { commonText } from '../../../locales/common';
 import { trialsText } from '../../../locales/trials';
 import { ensureMember, go } from '../../../navigation/go';
@@ -25,7 +25,7 @@ function Hero({ trial }: { trial: Trial }): ReactElement {
   const t = useText(trialsText);
   const words = useTrialWords();
   const toggle = async (): Promise<void> => {
-    if (await ensureMember()) await setFollowing(trial.id, !trial.following);
+    if (await ensureMember()) await setFollowingTrial(trial.id, !trial.following);
   };
   return (
     <Card kind="hero">

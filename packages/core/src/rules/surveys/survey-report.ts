@@ -72,7 +72,11 @@ export function unitOf({ unit, fromRecords }: Question, language: Language): str
 }
 
 /** A number with its unit, or a month. */
-export function wordValue(question: Question, value: number | string, language: Language): string {
+export function wordAnswerValue(
+  question: Question,
+  value: number | string,
+  language: Language,
+): string {
   if (typeof value === 'string') {
     return WORDS[language].month(Number(value.slice(0, 4)), Number(value.slice(5, 7)));
   }
@@ -88,7 +92,7 @@ export const wordRange = (least: string, most: string): string =>
 
 function wordBand(question: Question, edges: (number | string)[], at: number, language: Language) {
   const words = WORDS[language];
-  const word = (value: number | string): string => wordValue(question, value, language);
+  const word = (value: number | string): string => wordAnswerValue(question, value, language);
   const from = edges[at - 1];
   const edge = edges[at];
   if (edge === undefined) {

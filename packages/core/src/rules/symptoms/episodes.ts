@@ -63,17 +63,17 @@ export function episodesOf(all: Episode[], range: DayRange): Episodes {
 }
 
 /** A month goes by its first day. */
-export const monthOf = (day: string): string => `${day.slice(0, 8)}01`;
+export const firstOfMonth = (day: string): string => `${day.slice(0, 8)}01`;
 
 /** This calendar month so far, and the whole ones before it. */
 export function lastMonths(count: number, today: string): DayRange {
-  let from = monthOf(today);
-  for (let months = 1; months < count; months++) from = monthOf(shiftDay(from, -1));
+  let from = firstOfMonth(today);
+  for (let months = 1; months < count; months++) from = firstOfMonth(shiftDay(from, -1));
   return { from, to: today };
 }
 
 export function byMonth(values: DayValue[], figure: 'sum' | 'max'): DayValue[] {
-  return [...groupBy(values, ({ day }) => monthOf(day))].map(([day, ofMonth]) => {
+  return [...groupBy(values, ({ day }) => firstOfMonth(day))].map(([day, ofMonth]) => {
     const known = ofMonth.flatMap(({ value }) => value ?? []);
     if (known.length === 0) return { day, value: null };
     return { day, value: figure === 'max' ? Math.max(...known) : known.reduce((a, b) => a + b) };

@@ -78,7 +78,7 @@ function itemLines(xml: string): number[] {
     .flatMap((line, index) => (line.match(ITEM_START) ?? []).map(() => index + 1));
 }
 
-export async function* readFeed(path: string): AsyncGenerator<ImportRow<SourceRecord>> {
+export async function* readNewsFeed(path: string): AsyncGenerator<ImportRow<SourceRecord>> {
   const { size } = await stat(path);
   if (size > MAX_FEED_BYTES) throw new FileRefused('too_large', { limit: '10 MB' });
   const xml = await text(readText(path));

@@ -2,11 +2,11 @@ import { stripVTControlCharacters } from 'node:util';
 import { FileRefused, type ImportFile, type ImportRow } from '../../imports/importer';
 import { readText } from '../../imports/text.service';
 import { readPubMed, readRis } from './citations';
-import { readFeed } from './feeds';
+import { readNewsFeed } from './feeds';
 import type { SourceRecord } from './record';
 
 const FORMATS = [
-  { mark: /^\s*(?=<)[^]*?<(?:\w+:)?(?:rss|feed|RDF)[\s>]/, read: readFeed },
+  { mark: /^\s*(?=<)[^]*?<(?:\w+:)?(?:rss|feed|RDF)[\s>]/, read: readNewsFeed },
   { mark: /^PMID- /m, read: readPubMed },
   { mark: /^[ \t]*TY\s{1,2}-/m, read: readRis },
 ];
