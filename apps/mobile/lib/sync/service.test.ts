@@ -9,7 +9,7 @@ import { newId } from '../ids';
 import { useSubscriptions } from '../realtime/rooms';
 import { listRecords, saveRecords } from '../records/store';
 import { accountKey, readStored, writeStored } from '../storage/stored';
-import { startSync, syncNow, unsentCount } from './service';
+import { startSync, syncNow, unsentCount, useSyncStatus } from './service';
 
 const save = (name) => saveRecords([{ kind: 'person', id: newId(), body: { name } }]);
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
@@ -60,6 +60,22 @@ test('it pulls at once when the socket tells of another device’s change, and n
   expect(pull).not.toHaveBeenCalled();
   await listener({ version: 2 });
   expect(pull).toHaveBeenCalledTimes(1);
+});
+
+test('an edit is sent without waiting for a pull that has stalled', async () => {
+  const { push } = answerSync();
+  const stalled = answer(syncRoutes.pull, () => new Promise(() => undefined));
+  stop = startSync((await signIn()).id);
+  await pass(1);
+  expect(stalled).toHaveBeenCalledTimes(1);
+  await save('A');
+  await pass(1);
+  expect([push.mock.calls.length, await unsentCount()]).toEqual([1, 0]);
+  expect(useSyncStatus.getState().failures).toBe(0);
+  // The pull that followed has stalled too, and the next test would wait behind it.
+  answerSync();
+  await save('B');
+  await syncNow();
 });
 
 test('a failing server is tried less and less often, and the queue is kept', async () => {

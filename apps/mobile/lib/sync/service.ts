@@ -1,4 +1,5 @@
 import { RECORDS_CHANGED } from '@rare/core/contract/records/sync';
+import type { Call, Route } from '@rare/core/contract/route';
 import { MINUTE_MS } from '@rare/core/rules/local-time';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -36,6 +37,22 @@ export const useSyncStatus = create<SyncStatus>(() => ({ failures: 0 }));
 
 const syncedAtKey = (account: string): string => accountKey(account, 'synced-at');
 
+const EDITED = new Error('A record was written during this sync');
+
+/** Tells the sync that is under way of a new edit. */
+let noteEdit = (): void => undefined;
+
+/** A client that stops waiting for pulls at the next edit, so that a stalled one holds back no dose. */
+function givingWayToEdits(account: string): Call {
+  const call = callAs(account) as (route: Route, input: unknown) => Promise<unknown>;
+  const edited = new Promise((_, reject) => (noteEdit = () => reject(EDITED)));
+  edited.catch(() => undefined);
+  return ((route: Route, input: unknown) =>
+    route.method === 'GET'
+      ? Promise.race([call(route, input), edited])
+      : call(route, input)) as Call;
+}
+
 async function runOnce(): Promise<void> {
   const account = currentMember()?.id;
   if (!account) return;
@@ -44,7 +61,7 @@ async function runOnce(): Promise<void> {
     await syncDevice({
       account,
       database: recordsDatabase,
-      call: callAs(account),
+      call: givingWayToEdits(account),
       now: () => Date.now(),
       isPresent,
       onChange: (kinds) => announceChange({ source: 'sync', kinds }),
@@ -56,6 +73,7 @@ async function runOnce(): Promise<void> {
     useSyncStatus.setState({ syncedAt, failures: 0 }, true);
     writeStored(syncedAtKey(account), syncedAt);
   } catch (problem) {
+    if (problem === EDITED) return runOnce();
     if (isPresent())
       useSyncStatus.setState(({ failures }) => ({ problem, failures: failures + 1 }));
   }
@@ -110,7 +128,11 @@ export function startSync(accountId: string): () => void {
     onForeground(sync),
     onReconnect(sync),
     onServerEvent(RECORDS_CHANGED, catchUp),
-    onRecordsChanged(({ source }) => source === 'local' && syncIn(AFTER_EDIT_MS)),
+    onRecordsChanged(({ source }) => {
+      if (source !== 'local') return;
+      noteEdit();
+      syncIn(AFTER_EDIT_MS);
+    }),
     useSession.subscribe((now, before) => before.expired && !now.expired && sync()),
   ];
   void sync();
