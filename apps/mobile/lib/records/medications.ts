@@ -14,10 +14,11 @@ import {
   withChange,
   withState,
 } from '@rare/core/rules/medications/medication-edits';
-import { idOfStep, isSame } from '@rare/core/rules/medications/plan-diff';
+import { idOfStep } from '@rare/core/rules/medications/plan-diff';
 import { currentSchedule, type Plan, type Regimen } from '@rare/core/rules/medications/regimen';
 import { startPassesStep, stepIssues, stepsWith } from '@rare/core/rules/medications/steps';
-import { countOf, warningLevel, withUnits } from '@rare/core/rules/medications/stock';
+import { countOf, refillChoice, withUnits } from '@rare/core/rules/medications/stock';
+import { isSame } from '@rare/core/rules/records/cells';
 import { newId } from '../ids';
 import { oneAtATime } from '../turns';
 import { loadCurrentRegimens } from './regimens';
@@ -106,11 +107,10 @@ export function confirmSchedule(seen: Regimen): Promise<Undo> {
 
 /** Saves the stock form. `known` is what the app had worked out, which needs no new count. */
 export async function saveStock(seen: Regimen, input: StockInput, known?: number): Promise<void> {
-  const { left, added, refillLeadDays, warnAtUnits } = input;
+  const { left, added } = input;
   const now = new Date();
   const dosed = withUnits(seen, input, now);
-  const isNewLevel = warnAtUnits !== undefined && warnAtUnits !== warningLevel(dosed, dayOf(now));
-  const medication = { ...seen.medication, refillLeadDays, ...(isNewLevel && { warnAtUnits }) };
+  const medication = { ...seen.medication, ...refillChoice(dosed, input, dayOf(now)) };
   const after = { ...dosed, medication };
   const count = added > 0 || left !== known ? [countWrite(seen, left + added, added)] : [];
   await saveRecords([...writesBetween(seen, after), ...count]);

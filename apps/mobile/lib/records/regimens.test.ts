@@ -53,6 +53,17 @@ it('takes a dose that is recorded in the minute of a recount, but not one from b
   expect((await loadStocks(await loadCurrentRegimens(NOW), NOW))[0].left).toBe(9.5);
 });
 
+it('turns the warning of an as-needed medicine off, and on again', async () => {
+  await saveRecords(writesOf(regimenOf('2027-04-01', { rhythm: { type: 'asNeeded' } })));
+  const isLowAt = async (warnAtUnits) => {
+    const [seen] = await loadCurrentRegimens(NOW);
+    const { refillLeadDays } = seen.medication;
+    await saveStock(seen, { left: 1, added: 0, unitsPerDose: 1, refillLeadDays, warnAtUnits });
+    return (await loadStocks(await loadCurrentRegimens(NOW), NOW))[0].low;
+  };
+  expect([await isLowAt(2), await isLowAt(null), await isLowAt(3)]).toEqual([true, false, true]);
+});
+
 it('logs a dose by its key once, and leaves a logged or withdrawn one alone', async () => {
   const start = regimenOf('2027-04-01', { times: ['11:00', '20:00'] });
   await saveRecords(writesOf(changed(start, '2027-04-10 09:00', { times: ['11:00'] })));

@@ -25,7 +25,7 @@ export const medication = z.object({
   hospitalName: optionalText(100),
   /** Days before this count only where a dose was logged. */
   enteredOn: day,
-  /** How long before the stock runs out to remind. Null turns the reminder off. */
+  /** How long before the stock runs out to remind. Null turns it off, as needed or not. */
   refillLeadDays: z.int().min(1).max(90).nullable().default(DEFAULT_REFILL_LEAD_DAYS),
   /** An as-needed medicine warns when this much is left. Unset, it warns at two doses. */
   warnAtUnits: stockUnits.nullish(),

@@ -1,10 +1,16 @@
 // Changes to one schedule that were made without seeing each other. Each is applied, but together
 // they may be something that nobody prescribed, so the member is asked.
 import { MAX_SEEN, MAX_SETTLED, type PlanDiff } from '../../contract/records/schedule-changes';
-import { isSame } from './plan-diff';
+import { isSame } from '../records/cells';
+import { isEmptyDiff } from './plan-diff';
 import type { Regimen, Version } from './regimen';
 
-const altersNothing = ({ changed }: Version): boolean => isSame(changed, {});
+const altersNothing = ({ changed }: Version): boolean => isEmptyDiff(changed);
+
+const partsOf = ({ changed = {} }: Version): string => Object.keys(changed).sort().join();
+
+const doTheSame = (a: Version, b: Version): boolean =>
+  partsOf(a) === partsOf(b) && isSame(a.changed, b.changed);
 
 /** For each version, the earlier ones that its author did not have. Everyone had the first. */
 function missedByEach(versions: Version[]): Version[][] {
@@ -32,7 +38,7 @@ export function clashOf({ schedules }: Regimen): Version[] {
     for (const earlier of missed[index] ?? []) {
       const pair = [earlier, later];
       const isSettled = settlements.some((ids) => pair.every(({ id = '' }) => ids.includes(id)));
-      if (isSettled || pair.some(altersNothing) || isSame(earlier.changed, later.changed)) continue;
+      if (isSettled || pair.some(altersNothing) || doTheSame(earlier, later)) continue;
       clashing.add(earlier).add(later);
     }
   }

@@ -1,5 +1,5 @@
 import type { Rhythm, Route, Schedule } from '../../contract/records/medications';
-import { isSame } from './plan-diff';
+import { isSame } from '../records/cells';
 import {
   amountsOf,
   doseTextOf,

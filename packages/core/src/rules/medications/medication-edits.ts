@@ -4,7 +4,7 @@ import { DEFAULT_REFILL_LEAD_DAYS } from '../../contract/records/medications';
 import type { Interval, Slot } from '../../contract/records/medications';
 import { dayOf, shiftDay } from '../local-time';
 import { settledBy } from './clashes';
-import { isSame } from './plan-diff';
+import { isEmptyDiff } from './plan-diff';
 import { currentSchedule, firstSchedule, minutesOf, revisedSchedule, slotsFor } from './regimen';
 import type { Plan, Regimen, Version } from './regimen';
 import { isInSeries } from './rhythm';
@@ -27,7 +27,7 @@ export function withChange(
   { corrects = true } = {},
 ): Regimen {
   const version = revisedSchedule(regimen, change, now);
-  if (isSame(version.changed, {})) return regimen;
+  if (isEmptyDiff(version.changed)) return regimen;
   const settles = corrects ? settledBy(regimen, version.changed) : [];
   return withVersion(regimen, { ...version, settles });
 }

@@ -1,23 +1,16 @@
 // The difference between two plans, and how one is applied to a plan that may have moved on since.
 import type { Schedule, Slot, Step } from '../../contract/records/medications';
 import type { PlanDiff } from '../../contract/records/schedule-changes';
+import { isSame } from '../records/cells';
 
 /** What a member decides about a schedule: a version without the moment of the decision. */
 export type Plan = Omit<Schedule, 'medicationId' | 'changedAt' | 'fromDate' | 'fromTime'>;
 
 const FIELDS = ['state', 'doseText', 'unitsPerDose', 'rhythm', 'startDate', 'endDate'] as const;
 
-function sortedKeys(_key: string, part: unknown): unknown {
-  if (!part || typeof part !== 'object' || Array.isArray(part)) return part;
-  return Object.entries(part)
-    .filter(([, value]) => value !== undefined)
-    .sort();
-}
-
-/** Equal, in whatever order their keys were written. */
-export function isSame(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a ?? null, sortedKeys) === JSON.stringify(b ?? null, sortedKeys);
-}
+/** Null is a value in a difference, where it takes a field away, so only its keys can tell. */
+export const isEmptyDiff = (diff?: PlanDiff): boolean =>
+  diff !== undefined && Object.keys(diff).length === 0;
 
 /** The fields that differ, as `after` has them. One that it has dropped is null. */
 function differing<Item extends object>(

@@ -1,5 +1,6 @@
 import type { StockInput } from '../../contract/records/medication-forms';
-import { doseId, type DoseLog, type Refill, type Slot } from '../../contract/records/medications';
+import { DEFAULT_REFILL_LEAD_DAYS, doseId } from '../../contract/records/medications';
+import type { DoseLog, Refill, Slot } from '../../contract/records/medications';
 import { dayOf, daysApart, shiftDay } from '../local-time';
 import { withChange } from './medication-edits';
 import { idOfStep } from './plan-diff';
@@ -53,9 +54,21 @@ export function usedSince(count: Refill, taken: TakenDose[]): number {
 /** How much of an as-needed medicine is left when it warns. Null if it does not. */
 export function warningLevel(regimen: Regimen, today: string): number | null {
   const { warnAtUnits, refillLeadDays } = regimen.medication;
-  if (warnAtUnits !== undefined) return warnAtUnits;
   const { unitsPerDose } = currentSchedule(regimen, today);
-  return refillLeadDays === null ? null : tidy(AS_NEEDED_WARNING_DOSES * unitsPerDose);
+  if (refillLeadDays === null) return null;
+  return warnAtUnits ?? tidy(AS_NEEDED_WARNING_DOSES * unitsPerDose);
+}
+
+/** A medication's refill reminder after the stock form, which asks for days or else for a level. */
+export function refillChoice(
+  regimen: Regimen,
+  { refillLeadDays, warnAtUnits }: StockInput,
+  today: string,
+): Partial<Regimen['medication']> {
+  if (warnAtUnits === undefined || warnAtUnits === warningLevel(regimen, today))
+    return { refillLeadDays };
+  if (warnAtUnits === null) return { refillLeadDays: null };
+  return { warnAtUnits, refillLeadDays: refillLeadDays ?? DEFAULT_REFILL_LEAD_DAYS };
 }
 
 /** Nothing says when it will run out, so it warns by what is left, the morning after a dose. */
