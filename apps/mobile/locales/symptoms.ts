@@ -91,6 +91,10 @@ export const symptomText = defineText('symptoms', {
   },
   chooseSeverity: { en: 'Tap a severity to save it.', ko: '심한 정도를 누르면 저장돼요.' },
   discardTimer: { en: 'Discard the timer', ko: '타이머 취소' },
+  timerUnsaved: {
+    en: 'The timed episode of {{name}} is not saved yet, and would be lost.',
+    ko: '시간을 재던 {{name}} 기록은 아직 저장되지 않아서 사라져요.',
+  },
   timerDiscarded: { en: 'Timer discarded', ko: '타이머를 취소했어요' },
   stress: { en: 'Stress', ko: '스트레스' },
   sleep: { en: 'Poor sleep', ko: '수면 부족' },

@@ -15,7 +15,7 @@ import { thisDevice } from '../account/this-device';
 import { newId } from '../ids';
 import { loadRegimens, type RegimenFilter } from './regimens';
 import type { Local } from './rows';
-import { listRecords, saveRecords, saveWith, type Undo } from './store';
+import { getRecord, listRecords, saveRecords, saveWith, type Undo } from './store';
 import { applyWrites } from './writes';
 
 /** How many of a medicine's latest logs its last amounts, lots, sites and notes are sought in. */
@@ -74,18 +74,11 @@ function recordIdOf(log: DoseLog & { id?: string }): string {
 
 const NO_DETAILS = { planned: null, note: null, lot: null, site: null };
 
-/** A new log under this device's name, or a correction, which stays under its first device's. */
+/** A new log, or a correction, which stays under the name of the device that first recorded it. */
 function writeOf(log: DoseLog, seen: DoseLog | null): RecordWrite | RecordEdit {
-  if (seen)
-    return {
-      kind: 'dose',
-      id: recordIdOf(seen),
-      from: seen,
-      to: { ...NO_DETAILS, ...signedAs(log, seen) },
-    };
-  const { id: deviceId, name: deviceName } = thisDevice();
-  const body = { ...log, deviceId, deviceName };
-  return { kind: 'dose', id: recordIdOf(body), body };
+  if (!seen) return { kind: 'dose', id: recordIdOf(log), body: log };
+  const to = { ...NO_DETAILS, ...signedAs(log, seen) };
+  return { kind: 'dose', id: recordIdOf(seen), from: seen, to };
 }
 
 function signedAs(log: DoseLog, { deviceId, deviceName }: DoseLog): DoseLog {
@@ -121,24 +114,36 @@ export async function logDoses(
 }
 
 /**
- * Logs or corrects doses that a screen is showing. A second answer here corrects the first.
- * `alongWith` is saved, and undone, together with them.
+ * Writes each log over the one that a screen showed, or else over the one stored under its own id.
+ * A screen may be behind: the log that it showed can be gone, and one that it lacks can be there.
  */
+function saveLogs(
+  logs: { log: DoseLog; seen: DoseLog | null }[],
+  alongWith: (RecordWrite | RecordEdit)[],
+): Promise<Undo> {
+  return saveWith(async (writer) => {
+    const storedAs = (log: DoseLog): DoseLog | null =>
+      (writer.get(recordIdOf(log))?.body ?? null) as DoseLog | null;
+    await writer.load(logs.flatMap(({ log, seen }) => [log, seen ?? log].map(recordIdOf)));
+    const writes = logs.map(({ log, seen }) =>
+      writeOf(log, seen && storedAs(seen) ? seen : storedAs(log)),
+    );
+    await applyWrites(writer, [...alongWith, ...writes]);
+  });
+}
+
+/** Logs or corrects doses that a screen is showing. `alongWith` is saved, and undone, with them. */
 export function markDoses(
   doses: Dose[],
   outcome: DoseOutcome,
   alongWith: (RecordWrite | RecordEdit)[] = [],
 ): Promise<Undo> {
-  const ownId = (dose: Dose): string =>
-    recordIdOf({ ...logOf(dose, outcome), deviceId: thisDevice().id });
-  return saveWith(async (writer) => {
-    await writer.load(doses.map(ownId));
-    const writes = doses.map((dose) => {
-      const own = (writer.get(ownId(dose))?.body ?? null) as DoseLog | null;
-      return writeOf(logOf(dose, outcome), dose.log ?? own);
-    });
-    await applyWrites(writer, [...alongWith, ...writes]);
-  });
+  const { id: deviceId, name: deviceName } = thisDevice();
+  const logs = doses.map((dose) => ({
+    log: { ...logOf(dose, outcome), deviceId, deviceName },
+    seen: dose.log,
+  }));
+  return saveLogs(logs, alongWith);
 }
 
 export function removeLog(log: DoseLog): Promise<Undo> {
@@ -153,10 +158,10 @@ export function newUnplannedDose(regimen: Regimen, at: Date): Dose {
 /** An unplanned dose belongs to the day it was taken, so another day gives it another key. */
 export function retimeUnplannedDose(dose: Dose, at: Date, details?: DoseDetails): Promise<Undo> {
   const moved = { ...dose, date: dayOf(at), time: timeOf(at), dueAt: at };
-  const log = logOf(moved, { state: 'taken', at, details });
-  if (moved.date === dose.date || !dose.log) return saveRecords([writeOf(log, dose.log)]);
-  const body = signedAs(log, dose.log);
-  return saveRecords([removalOf(dose.log), { kind: 'dose', id: recordIdOf(body), body }]);
+  const outcome: DoseOutcome = { state: 'taken', at, details };
+  if (moved.date === dose.date || !dose.log) return markDoses([moved], outcome);
+  const log = signedAs(logOf(moved, outcome), dose.log);
+  return saveLogs([{ log, seen: null }], [removalOf(dose.log)]);
 }
 
 interface LastDetails extends Record<'amounts' | 'lots' | 'sites' | 'notes', string[]> {
@@ -192,15 +197,27 @@ export async function loadTreatments(entryId: string, personId: string | null): 
   return doses.flat().filter(({ log }) => log?.entryId === entryId);
 }
 
-/** One person's unscheduled doses from an hour before a moment to six after, which no entry has. */
-export async function loadUnlinked(personId: string | null, moment: string): Promise<Dose[]> {
+/**
+ * One person's unscheduled doses from an hour before an entry to six after, which no entry of theirs
+ * has. A dose outlasts the entry or the timer that it was given for.
+ */
+export async function loadUnlinked(
+  entryId: string,
+  personId: string | null,
+  moment: string,
+): Promise<Dose[]> {
   const from = new Date(Date.parse(moment) - HOUR_MS);
   const to = new Date(Date.parse(moment) + 6 * HOUR_MS);
   const doses = await loadDoses({ personId, from: dayOf(from), to: dayOf(to) }, new Date());
-  return doses.filter(
-    ({ log }) =>
-      log?.asNeeded && !log.entryId && new Date(log.at) >= from && new Date(log.at) <= to,
-  );
+  const unlinked: Dose[] = [];
+  for (const dose of doses) {
+    const { log } = dose;
+    if (!log?.asNeeded || log.entryId === entryId) continue;
+    if (new Date(log.at) < from || new Date(log.at) > to) continue;
+    const entry = log.entryId ? await getRecord('symptomEntry', log.entryId) : null;
+    if (entry?.personId !== personId) unlinked.push(dose);
+  }
+  return unlinked;
 }
 
 export function linkDose(log: DoseLog, entryId: string): Promise<Undo> {

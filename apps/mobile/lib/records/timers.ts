@@ -26,6 +26,8 @@ const stored = accountValue('symptom-timers', { timers: [] as Timer[] });
 
 export const useTimers = (): Timer[] => stored.useValue().timers;
 
+export const unsavedTimers = (): Timer[] => stored.get().timers.filter(({ saved }) => !saved);
+
 /** The timed symptoms of everyone in the household. */
 export async function loadTimedSymptoms(): Promise<TimedSymptom[]> {
   const byPerson = groupBy(await listRecords('symptom'), ({ personId }) => String(personId));

@@ -41,8 +41,8 @@ export function Treatments({ entryId, personId, occurredAt }: Props): ReactEleme
   const [opened, setOpened] = useState<Dose>();
   const key = ['treatments', entryId, personId, occurredAt];
   const [linked = [], unlinked = []] =
-    useRecords(MEDICATION_KINDS, key, () =>
-      Promise.all([loadTreatments(entryId, personId), loadUnlinked(personId, occurredAt)]),
+    useRecords([...MEDICATION_KINDS, 'symptomEntry'], key, () =>
+      Promise.all([loadTreatments(entryId, personId), loadUnlinked(entryId, personId, occurredAt)]),
     ).data ?? [];
   const link = async ({ log }: Dose): Promise<void> => {
     if (log) toastWithUndo(t('linked'), await linkDose(log, entryId));

@@ -5,10 +5,13 @@ import { shareFile } from '../../lib/files/share-file';
 import { removePerson, setActivePerson } from '../../lib/records/people';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { accountKey, readStored } from '../../lib/storage/stored';
+import { settingsText } from '../../locales/settings';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
 import { setClock } from '../../testing/care-records';
+import { answerSync } from '../../testing/sync-server';
 import { TodayHero } from '../home/TodayHero';
+import { askToSignOut } from '../settings/menu/ask-to-sign-out';
 import SymptomFormScreen from './form';
 import SymptomHistoryScreen from './history';
 import SymptomListScreen from './list';
@@ -365,6 +368,20 @@ describe('episodes', () => {
     await press('Discard the timer');
     expect(await doses()).toMatchObject([{ entryId: timers[0].id }]);
     expect(await entries()).toEqual([]);
+
+    await press('Start timer: Seizure');
+    await press('Link the dose already recorded: Midazolam · 13:05');
+    await waitFor(async () => expect((await doses())[0].entryId).not.toBe(timers[0].id));
+  });
+
+  test('signing out warns of an episode that is being timed', async () => {
+    answerSync();
+    await add('symptom', { name: 'Seizure', timed: true });
+    show(<Timers />);
+    await press('Start timer: Seizure');
+    await act(async () => void askToSignOut(currentRecordsAccount(), settingsText.in('en')));
+    await screen.findByText('The timed episode of Seizure is not saved yet, and would be lost.');
+    await press('Cancel');
   });
 
   test('the form saves an entry and its dose together, or neither if a limit says no', async () => {

@@ -1,6 +1,6 @@
 import { signOut } from '../../../lib/account/sign-out';
 import { confirm } from '../../../lib/feedback';
-import type { KeyOf, Translate } from '../../../lib/i18n/text';
+import { currentLanguage, type KeyOf, type Translate } from '../../../lib/i18n/text';
 import type { settingsText } from '../../../locales/settings';
 import { goToTab } from '../../../navigation/go';
 
@@ -20,11 +20,20 @@ export async function askToSignOut(
   await Promise.race([sendPictures(), waited]);
   clearTimeout(timer);
   const count = await unsentCount();
+  const { unsavedTimers } = await import('../../../lib/records/timers');
+  const { symptomText } = await import('../../../locales/symptoms');
+  const losses = [
+    ...(count > 0 ? [t('signOutUnsent', { count })] : []),
+    ...unsavedTimers().map(({ name }) =>
+      symptomText.in(currentLanguage())('timerUnsaved', { name }),
+    ),
+  ];
+  const isLosing = losses.length > 0;
   const agreed = await confirm({
     title: t('signOutQuestion'),
-    body: count > 0 ? t('signOutUnsent', { count }) : t('signOutBody'),
-    confirmLabel: t(count > 0 ? 'signOutAnyway' : 'signOut'),
-    destructive: count > 0,
+    body: isLosing ? losses.join('\n') : t('signOutBody'),
+    confirmLabel: t(isLosing ? 'signOutAnyway' : 'signOut'),
+    destructive: isLosing,
   });
   if (!agreed) return;
   await signOut(accountId);
