@@ -60,8 +60,8 @@ export const remindersText = defineText('reminders', {
   allTakenButton: { en: 'All taken', ko: '모두 복용함' },
   givenButton: { en: 'Taken', ko: '투여함' },
   allGivenButton: { en: 'All taken', ko: '모두 투여함' },
-  skipButton: { en: 'Skip', ko: '건너뜀' },
-  skipAllButton: { en: 'Skip all', ko: '모두 건너뜀' },
+  skipButton: { en: 'Skip', ko: '건너뛰기' },
+  skipAllButton: { en: 'Skip all', ko: '모두 건너뛰기' },
   snoozeButton: { en: 'Snooze {{count}} min', ko: '{{count}}분 뒤 알림' },
   open: { en: 'Open', ko: '열기' },
   snoozed: {

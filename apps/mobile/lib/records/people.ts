@@ -5,7 +5,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { commonText } from '../../locales/common';
 import { peopleText } from '../../locales/people';
 import { currentRecordsAccount } from '../account/session';
-import { useText } from '../i18n/text';
+import { currentLanguage, useText } from '../i18n/text';
 import { newId } from '../ids';
 import { accountValue } from '../storage/account-value';
 import { recordsDatabase } from './database';
@@ -19,7 +19,7 @@ const OWN_KINDS = ['medication', 'visit', 'symptom'] as const;
 const choice = accountValue<{ personId?: string | null }>('active-person', {});
 
 /**
- * People removed on one device while another, offline, added a medicine or visit for them. They are
+ * People removed on one device while another, offline, added a medicine, visit or renewal. They are
  * listed until the member decides, so that its reminders and doses still say whose they are.
  */
 async function removedWithRecordsLeft(unnamed: string): Promise<Local<'person'>[]> {
@@ -30,7 +30,7 @@ async function removedWithRecordsLeft(unnamed: string): Promise<Local<'person'>[
        from records
        where account = ?1 and body is null and id in (
          select body ->> 'personId' from records
-         where account = ?1 and body is not null and kind = 'medication'
+         where account = ?1 and body is not null and kind in ('medication', 'renewal')
          union select body ->> 'personId' from records
          where account = ?1 and body is not null and kind = 'visit' and at > ?2)`,
       [account, new Date().toISOString(), unnamed],
@@ -49,6 +49,13 @@ interface Household {
 async function keepsOwnRecords(): Promise<boolean> {
   const found = OWN_KINDS.map((kind) => listRecords(kind, { personId: null, limit: 1 }));
   return (await Promise.all(found)).some((records) => records.length > 0);
+}
+
+/** Everyone whose reminders may ring, by id. */
+export async function loadPersonNames(): Promise<Map<string, string>> {
+  const unnamed = peopleText.in(currentLanguage())('unnamed');
+  const lists = await Promise.all([listRecords('person'), removedWithRecordsLeft(unnamed)]);
+  return new Map(lists.flat().map(({ id, name }) => [id, name]));
 }
 
 export function useHousehold(): UseQueryResult<Household> {

@@ -4,6 +4,7 @@ import { planReminders, type ReminderRecords } from '@rare/core/rules/reminders/
 import type { Reminder } from '@rare/core/rules/reminders/reminders';
 import { currentRecordsAccount } from '../account/session';
 import { currentLanguage } from '../i18n/text';
+import { loadPersonNames } from '../records/people';
 import { loadCurrentRegimens, loadStocks } from '../records/regimens';
 import { listRecords } from '../records/store';
 import { sharedRuns } from '../turns';
@@ -35,7 +36,7 @@ async function loadRecords(now: Date): Promise<ReminderRecords> {
 
 async function planFor(accountId: string, rewrite: boolean): Promise<void> {
   const records = await loadRecords(new Date());
-  const people = new Map((await listRecords('person')).map(({ id, name }) => [id, name]));
+  const people = await loadPersonNames();
   if (currentRecordsAccount() !== accountId) return;
 
   const now = new Date();

@@ -98,7 +98,16 @@ describe('scheduling', () => {
     await addMedicine({ personId });
     setPreferences({ language: 'ko' });
     await waitFor(() => expect(first().content.title).toBe('하준 · 08:00 복약 시간이에요'));
-    expect(buttonsOf(first())[0]).toBe('복용함');
+    expect(buttonsOf(first()).slice(0, 2)).toEqual(['복용함', '건너뛰기']);
+  });
+
+  test('a medicine of someone whom another phone removed does not ring as the member’s own', async () => {
+    await startApp();
+    const person = { kind: 'person', id: newId() };
+    await saveRecords([{ ...person, body: { name: '하준' } }]);
+    await saveRecords([{ ...person, body: null }]);
+    await addMedicine({ personId: person.id });
+    expect(first().content.title).toBe('Removed person · Time for the 08:00 dose');
   });
 
   test('an infusion’s reminder says 투여, and its instructions only where names are shown', async () => {
