@@ -13,6 +13,19 @@ export const clashText = defineText('schedule-clash', {
   mark: { en: 'Check the schedule', ko: '일정 확인 필요' },
   until: { en: 'until {{date}}', ko: '{{date}}까지' },
 
+  listedTwice: { en: 'Listed twice: {{name}}', ko: '두 번 등록된 약: {{name}}' },
+  listedTwiceBody: {
+    en: 'Each entry has its own doses and reminders. If they are one prescription, stop one of them.',
+    ko: '항목마다 복약 일정과 알림이 따로 생겨요. 같은 처방을 두 번 등록한 것이라면 하나를 중단할 수 있어요.',
+  },
+  addedOn: { en: 'Added {{date}}', ko: '{{date}} 등록' },
+  stopTwin: { en: 'Stop this entry', ko: '이 항목 중단' },
+  twinStopped: {
+    en: 'That entry is stopped. Its history is kept.',
+    ko: '이 항목을 중단했어요. 기록은 남아요',
+  },
+  keepTwins: { en: 'Keep both entries', ko: '두 항목 모두 두기' },
+
   'state.active': { en: 'Resumed', ko: '다시 시작' },
   'state.paused': { en: 'Paused', ko: '일시 중지' },
   'state.stopped': { en: 'Stopped', ko: '복용 중단', koGiven: '투여 중단' },

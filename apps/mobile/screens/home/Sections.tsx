@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { RecoveryCodeBanner } from '../account/RecoveryCodeBanner';
 import { Boundary } from '../common/loading/Boundary';
 import { lazySection } from '../common/loading/lazy-section';
+import { ListedTwice } from '../medications/ListedTwice';
 import { ScheduleClashes } from '../medications/ScheduleClash';
 import { SyncBanner } from '../records/SyncBanner';
 import { RemindersBanner } from '../reminders/RemindersBanner';
@@ -20,6 +21,7 @@ const OWN = [
   Timers,
   SyncBanner,
   DoubleLogs,
+  ListedTwice,
   ScheduleClashes,
   TodayHero,
   QuickSymptoms,

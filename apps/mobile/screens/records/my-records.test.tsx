@@ -9,6 +9,7 @@ import { pickFile } from '../../lib/files/pick-file';
 import { shareFile } from '../../lib/files/share-file';
 import { newId } from '../../lib/ids';
 import { queryClient } from '../../lib/queries/client';
+import { loadDoses } from '../../lib/records/doses';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { startSync, syncNow, useSyncStatus } from '../../lib/sync/service';
 import { answer, navigated, press, show, signIn, type } from '../../testing/app';
@@ -143,6 +144,43 @@ test('an import keeps later edits, and brings deleted records back only when ask
   await screen.findByText('Restored: 1. Already here: 5.');
   expect(await listRecords('visit')).toHaveLength(1);
   expect(await listRecords('symptomEntry')).toMatchObject([{ severity: 9 }]);
+});
+
+test('an import asks about a medicine that was entered again meanwhile', async () => {
+  await signIn();
+  await saveRecords(history());
+  const first = show(<MyDataScreen />);
+  const file = await exported(/^Export my records/);
+  first.unmount();
+
+  await signIn();
+  const today = dayOf(new Date());
+  await saveRecords(writesOf(regimenOf(today, { doseText: '2 mg' })));
+  show(<MyDataScreen />);
+  await importFile(file);
+  await screen.findByText('Listed twice: Ramipril');
+  await press(/^Stop this entry: 5 mg/);
+  await waitFor(() => expect(screen.queryByText(/Listed twice/)).toBeNull());
+  const tomorrow = shiftDay(today, 1);
+  const doses = await loadDoses({ from: tomorrow, to: tomorrow }, new Date());
+  expect(doses).toMatchObject([{ doseText: '2 mg' }]);
+  expect(await listRecords('dose')).toHaveLength(1);
+});
+
+test('a rename follows another device’s, and asks if both changed the name', async () => {
+  await signIn();
+  const person = { kind: 'person', id: newId() };
+  const rename = (from, to) =>
+    act(() => saveRecords([{ ...person, from: { name: from }, to: { name: to } }]));
+  await saveRecords([{ ...person, body: { name: 'Baby' } }]);
+  show(<PeopleScreen />);
+  await press(/^Baby/);
+  await rename('Baby', 'Younger');
+  await screen.findByDisplayValue('Younger');
+  await type('Name or nickname', 'Hajun');
+  await rename('Younger', 'Jun');
+  await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  screen.getByDisplayValue('Hajun');
 });
 
 test('the CSV files say whose record it is, and keep text as text', async () => {

@@ -8,7 +8,7 @@ import { TextField } from './TextField';
 interface Props {
   title: string;
   label: string;
-  /** The name so far. */
+  /** The name as it is stored now, which the field follows until it is typed in. */
   name: string;
   schema: z.ZodType<{ name: string }>;
   onSave(name: string): Promise<unknown>;
@@ -19,7 +19,8 @@ interface Props {
 export function NameSheet({ title, label, name, schema, onSave, onClose }: Props): ReactElement {
   const form = useForm({
     schema,
-    initialValues: { name },
+    stored: { name },
+    describe: { name: label },
     onSubmit: (input) => onSave(input.name).then(onClose),
   });
   return (

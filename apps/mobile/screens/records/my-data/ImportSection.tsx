@@ -11,6 +11,7 @@ import { Banner } from '../../common/basics/Banner';
 import { Button } from '../../common/basics/Button';
 import { Column, Section } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+import { ListedTwice } from '../../medications/ListedTwice';
 
 type Imported = ImportOutcome & { file: Blob; picturesWhole: boolean };
 
@@ -58,6 +59,7 @@ export function ImportSection(): ReactElement {
             message={t('imported', { restored: outcome.restored, kept: outcome.kept })}
           />
         )}
+        {outcome && <ListedTwice />}
         {outcome?.picturesWhole === false && (
           <Banner kind="warning" message={photos('notImported')} />
         )}

@@ -24,7 +24,8 @@ export default function PeopleScreen(): ReactElement {
   const t = useText(peopleText);
   const common = useText(commonText);
   const people = useHousehold();
-  const [editing, setEditing] = useState<Named>();
+  const [opened, setOpened] = useState<Named>();
+  const editing = people.data?.people.find(({ id }) => id === opened?.id) ?? opened;
 
   const remove = async ({ id, name }: Required<Named>): Promise<void> => {
     const question = { title: t('removeTitle', { name }), body: t('removeBody') };
@@ -37,7 +38,7 @@ export default function PeopleScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      footer={<Button icon="plus" label={t('add')} onPress={() => setEditing({ name: '' })} />}
+      footer={<Button icon="plus" label={t('add')} onPress={() => setOpened({ name: '' })} />}
     >
       <Loaded query={people}>
         {({ people: all }) =>
@@ -54,7 +55,7 @@ export default function PeopleScreen(): ReactElement {
                     title={person.name}
                     caption={t('rename')}
                     marks={<SyncMark record={person} />}
-                    onPress={() => setEditing(person)}
+                    onPress={() => setOpened(person)}
                     trailing={
                       <IconButton
                         bare
@@ -81,7 +82,7 @@ export default function PeopleScreen(): ReactElement {
               toast(common('saved')),
             )
           }
-          onClose={() => setEditing(undefined)}
+          onClose={() => setOpened(undefined)}
         />
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { countIn24Hours, passedLimits } from './limits';
 import { longGaps } from './long-gaps';
 import { dosesBetween, logOf, unplannedDose } from './schedule';
 import { comingRounds, dosesInView } from './today';
+import { twinsAmong } from './twins';
 import { dosesMeant, timeDoubt } from './which-dose';
 
 const DAY = '2027-04-10';
@@ -178,5 +179,27 @@ describe('a long gap', () => {
     const skipped = logged(early, `${DAY} 09:00`, { state: 'skipped' });
     expect(longGaps([early], at(`${DAY} 07:00`))).toEqual([]);
     expect(longGaps([skipped], at(`${DAY} 10:00`))).toEqual([]);
+  });
+});
+
+describe('a medicine that is listed twice', () => {
+  const asNeeded = { rhythm: { type: 'asNeeded' } };
+  const on = (...days) => ({ rhythm: { type: 'weekdays', days } });
+  test.each([
+    ['entered again', {}, { name: ' ramipril', doseText: '2 mg', times: ['09:00'] }, 1],
+    ['as needed', asNeeded, asNeeded, 1],
+    ['for morning and evening', {}, { times: ['20:00'] }, 0],
+    ['on different weekdays', on(1, 3), on(2, 4), 0],
+    ['one after the other', { endDate: '2027-04-12' }, { startDate: '2027-04-13' }, 0],
+    ['for two people', {}, { personId: crypto.randomUUID() }, 0],
+    ['once stopped', { state: 'stopped' }, {}, 0],
+  ])('%s', (_, first, second, pairs) => {
+    const regimens = [regimenOf('2027-03-01', first), regimenOf('2027-04-01', second)];
+    expect(twinsAmong(regimens, at(`${DAY} 07:00`))).toHaveLength(pairs);
+  });
+
+  test('two strengths of one prescription are not', () => {
+    const regimens = ['300 mg', '150 mg'].map((doseText) => regimenOf(DAY, { doseText }));
+    expect(twinsAmong(regimens, at(`${DAY} 07:00`))).toEqual([]);
   });
 });
