@@ -1,4 +1,6 @@
 import { isKnownKind, RECORD_KINDS } from '@rare/core/contract/records/kinds';
+import { FIRST_PULLED_DAYS } from '@rare/core/contract/records/sync';
+import { lastDays } from '@rare/core/rules/symptoms/pattern';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { recordsDatabase, type Sql } from '../records/database';
 import { selectUnsettled } from '../records/family';
@@ -19,6 +21,11 @@ function read<T>(work: (sql: Sql, account: string) => Promise<T>): Promise<T> {
 /** True while older records are still on their way to this device. */
 export function useBehind(): boolean {
   return useRecords(RECORD_KINDS, ['behind'], () => read(readPosition)).data?.behind ?? false;
+}
+
+/** Before this day the logs have yet to arrive, so no dose can be called missed. Empty if none is. */
+export function useLogsFrom(today: string): string {
+  return useBehind() ? lastDays(FIRST_PULLED_DAYS, today).from : '';
 }
 
 /** How a new device's first sync stands. Undefined once the account's records have arrived. */

@@ -8,12 +8,14 @@ import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import type { RegimenFilter } from '../../lib/records/regimens';
 import { useRegimens } from '../../lib/records/use-medications';
+import { useLogsFrom } from '../../lib/sync/status';
 import { doseText } from '../../locales/doses';
 import { Card, Meter } from '../common/basics/Card';
 import { Segmented } from '../common/forms/Chips';
 import { Column, Inline } from '../common/basics/layout';
 import { Loaded } from '../common/loading/states';
 import { Text } from '../common/basics/Text';
+import { OlderOnTheirWay } from '../records/parts/NoRecords';
 
 const RANGES = [7, 30, 90];
 
@@ -63,12 +65,14 @@ export function AdherenceByRange({ until, children, ...filter }: Props): ReactEl
   const to = until ?? dayOf(now);
   const from = shiftDay(to, 1 - days);
   const query = useRegimens({ ...filter, from, to });
+  const logsFrom = useLogsFrom(dayOf(now));
   const options = RANGES.map((count) => ({ value: count, label: t('days', { count }) }));
   return (
     <>
       <Segmented label={t('range')} options={options} value={days} onChange={setDays} />
       <Loaded query={query}>
         {(regimens) => {
+          if (from < logsFrom) return <OlderOnTheirWay />;
           const doses = dosesBetween(regimens, from, to, now);
           const title = formats.span(from, to);
           return (

@@ -8,10 +8,12 @@ import { recordsDatabase } from '../../lib/records/database';
 import { logDoses } from '../../lib/records/doses';
 import { loadReviews } from '../../lib/records/review';
 import { announceChange, listRecords, saveRecords } from '../../lib/records/store';
+import { savePosition } from '../../lib/sync/ledger';
 import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, setClock } from '../../testing/care-records';
 import HomeScreen from '../home';
 import { MedicationsView } from '../medications/MedicationsView';
+import TimelineScreen from '../timeline';
 import AdherenceScreen from './adherence';
 import DosesScreen from './day';
 
@@ -44,6 +46,21 @@ it('marks a logged dose as pending until the server has it', async () => {
   await recordsDatabase.write((sql) => sql.runAsync('update records set pending = 0', []));
   await act(async () => announceChange({ source: 'sync', kinds: ['dose'] }));
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+});
+
+it('calls no dose missed whose log has yet to reach a new device', async () => {
+  const { id } = await signIn();
+  await seed(regimenOf('2027-01-01'));
+  const position = { epoch: null, version: 1, behind: true, clockOffset: 0 };
+  await recordsDatabase.write((sql) => savePosition(sql, id, position));
+  const day = show(<DosesScreen date="2027-02-01" />);
+  await screen.findByText('Your records are on their way');
+  day.unmount();
+  show(<AdherenceScreen />);
+  await screen.findAllByText(/29 missed/);
+  await press('90 days', 'tab');
+  await screen.findByText('Your records are on their way');
+  expect(screen.queryByText(/\d missed/)).toBeNull();
 });
 
 describe('Home', () => {
@@ -260,6 +277,13 @@ describe('a household', () => {
     await press('Undo');
     await logs([{ deviceName: 'Grandma' }]);
     await waitFor(() => expect(screen.queryByText('Recorded on two devices')).toBeNull());
+  });
+
+  it('says so on the timeline too', async () => {
+    await markOnTwoDevices();
+    screen.unmount();
+    show(<TimelineScreen />);
+    await screen.findByText(/Taken · Recorded on two devices/);
   });
 
   it('keeps both logs, or removes the chosen one', async () => {

@@ -71,6 +71,7 @@ function wordEvent({ event, personId, inFull }: Props, language: Language): Word
           log?.lateOn ? formats.dayAndTime(log.at) : time,
           state !== 'open' && words(state),
           dose.asNeeded && words('asNeeded'),
+          dose.otherLogs.length > 0 && words('twoDevices'),
           log?.reason,
           log?.site,
           log?.lot && t('lot', { lot: log.lot }),

@@ -1,14 +1,12 @@
-import { FIRST_PULLED_DAYS } from '@rare/core/contract/records/sync';
 import { dayOf } from '@rare/core/rules/local-time';
 import { TIMELINE_PARTS } from '@rare/core/rules/records/timeline';
-import { lastDays } from '@rare/core/rules/symptoms/pattern';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../lib/clock';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { useActivePersonId } from '../../lib/records/people';
 import { useTimeline, type TimelineRequest } from '../../lib/records/timeline';
-import { useBehind } from '../../lib/sync/status';
+import { useBehind, useLogsFrom } from '../../lib/sync/status';
 import { useSettled } from '../../lib/use-settled';
 import { commonText } from '../../locales/common';
 import { symptomText } from '../../locales/symptoms';
@@ -38,7 +36,7 @@ export default function TimelineScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
   const behind = useBehind();
-  const missedFrom = behind ? lastDays(FIRST_PULLED_DAYS, today).from : '';
+  const missedFrom = useLogsFrom(today);
   const query = useTimeline({ personId, part, search, today, missedFrom });
   const onTheirWay = useOnTheirWay();
 

@@ -4,11 +4,12 @@ import { dosesBetween, untrackedDoses, type Dose } from '@rare/core/rules/medica
 import { dosesInView, roundsOf } from '@rare/core/rules/medications/today';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
+import { useLogsFrom } from '../../../lib/sync/status';
 import { doseText } from '../../../locales/doses';
 import { medicationText } from '../../../locales/medications';
 import { go } from '../../../navigation/go';
 import { Section } from '../../common/basics/layout';
-import { NoRecords } from '../../records/parts/NoRecords';
+import { NoRecords, OlderOnTheirWay } from '../../records/parts/NoRecords';
 import { Text } from '../../common/basics/Text';
 import { AsNeededTile, isAsNeeded } from '../AsNeededTile';
 import { DoseSheet } from '../DoseSheet';
@@ -27,6 +28,7 @@ export function DayList({ regimens, date, now }: Props): ReactElement {
   const [opened, onOpen] = useState<Dose>();
   const { mark: onMark, question } = useMarking();
   const today = dayOf(now);
+  const logsFrom = useLogsFrom(today);
   const doses =
     date === today ? dosesInView(regimens, now) : dosesBetween(regimens, date, date, now);
   const untracked = untrackedDoses(regimens, date, now);
@@ -40,6 +42,7 @@ export function DayList({ regimens, date, now }: Props): ReactElement {
       />
     ));
 
+  if (date < logsFrom) return <OlderOnTheirWay />;
   if (regimens.length === 0) {
     const action = { label: words('add'), onPress: () => go('NewMedication') };
     return (

@@ -21,7 +21,8 @@ import { Card, Stat } from '../../common/basics/Card';
 import { Column, Inline } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
 import { Chips, Segmented } from '../../common/forms/Chips';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Loaded } from '../../common/loading/states';
+import { NoRecords } from '../../records/parts/NoRecords';
 import { Screen } from '../../frames/Screen';
 import { RecordGate } from '../../records/parts/RecordGate';
 import { ChangeRows, ValueRows } from './Lists';
@@ -85,7 +86,7 @@ function Chart({ opened }: { opened: LocalMeasurement }): ReactElement {
     <Screen title={name} footer={add}>
       <Loaded query={query}>
         {(loaded) => {
-          if (!loaded) return <Empty icon="ruler" title={t('none')} />;
+          if (!loaded) return <NoRecords icon="ruler" title={t('none')} />;
           const { all, series, records, changes, chart, extremes } = loaded;
           const { latest } = series;
           const [, before] = records;

@@ -1,5 +1,5 @@
 import { DOCUMENT_DAYS, MAX_DOCUMENTS, type NeededDocument } from '@rare/core/contract/programmes';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { programmesText } from '../../../locales/programmes';
@@ -17,6 +17,12 @@ export function NeededDocumentsField({ value, onChange, errorAt }: Props): React
   const t = useText(programmesText);
   const change = (at: number, part: Partial<NeededDocument>): void =>
     onChange(value.map((document, place) => (place === at ? { ...document, ...part } : document)));
+  // Cards are made anew after a removal, so that a double tap does not remove the one that moved up.
+  const [removals, setRemovals] = useState(0);
+  const remove = (at: number): void => {
+    setRemovals(removals + 1);
+    onChange(value.filter((_, place) => place !== at));
+  };
   return (
     <Field
       optional
@@ -24,7 +30,7 @@ export function NeededDocumentsField({ value, onChange, errorAt }: Props): React
       hint={t('documentsHint', { days: DOCUMENT_DAYS.afterDecision })}
     >
       {value.map(({ name, required }, at) => (
-        <Card key={at}>
+        <Card key={`${removals} ${at}`}>
           <TextField
             label={t('documentNumber', { number: at + 1 })}
             placeholder={t('documentExample')}
@@ -36,7 +42,7 @@ export function NeededDocumentsField({ value, onChange, errorAt }: Props): React
                 bare
                 icon="xmark"
                 label={t('removeDocument', { number: at + 1 })}
-                onPress={() => onChange(value.filter((_, place) => place !== at))}
+                onPress={() => remove(at)}
               />
             }
           />

@@ -21,3 +21,8 @@ export function useOnTheirWay(): EmptyProps | undefined {
 export function NoRecords(props: EmptyProps): ReactElement {
   return <Empty {...(useOnTheirWay() ?? props)} />;
 }
+
+/** In place of doses whose logs have yet to arrive, which would all read as missed. */
+export function OlderOnTheirWay(): ReactElement {
+  return <Empty icon="cloud-arrow-down" title={useText(syncText)('onTheirWay')} />;
+}

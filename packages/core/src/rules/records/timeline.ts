@@ -48,7 +48,11 @@ const notesOn = ({ log }: Dose): string[] =>
 
 /** A dose with nothing to tell but its state. A day's are one line, or they would bury the rest. */
 const isRoutine = (dose: Dose): boolean =>
-  !dose.asNeeded && !dose.log?.planned && !dose.log?.entryId && notesOn(dose).length === 0;
+  !dose.asNeeded &&
+  dose.otherLogs.length === 0 &&
+  !dose.log?.planned &&
+  !dose.log?.entryId &&
+  notesOn(dose).length === 0;
 
 function doseEvents<Marks>(doses: Dose[]): TimelineEvent<Marks>[] {
   const settled = doses.filter(({ state }) => state !== 'open');
