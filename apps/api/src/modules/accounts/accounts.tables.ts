@@ -43,6 +43,10 @@ export const ofUser = (): NotNull<PgUUIDBuilderInitial<''>> =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
+/** A column that names a user. The row outlives their account, and then names nobody. */
+export const namesUser = (): PgUUIDBuilderInitial<''> =>
+  uuid().references(() => users.id, { onDelete: 'set null' });
+
 export const consents = pgTable(
   'consents',
   {

@@ -12,9 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { ofUser, users } from '../accounts/accounts.tables';
-
-const mentioned = () => uuid().references(() => users.id, { onDelete: 'set null' });
+import { namesUser, ofUser, users } from '../accounts/accounts.tables';
 
 /** What a writing said and showed at one time. */
 export interface Wording {
@@ -53,7 +51,7 @@ export const reportCases = pgTable(
     targetType: text().$type<TargetType>().notNull(),
     openedAt: instant().notNull(),
     postId: uuid(),
-    authorId: mentioned(),
+    authorId: namesUser(),
     /** Each wording that was reported, oldest first. */
     wordings: jsonb().$type<Wording[]>().notNull().default([]),
   },
@@ -97,8 +95,8 @@ export const moderationLog = pgTable(
   {
     seq: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     action: text().$type<LogEntry['action']>().notNull(),
-    editorId: mentioned(),
-    memberId: mentioned(),
+    editorId: namesUser(),
+    memberId: namesUser(),
     targetType: text().$type<TargetType>(),
     postId: uuid(),
     days: integer(),

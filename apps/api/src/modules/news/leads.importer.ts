@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { stripVTControlCharacters } from 'node:util';
 import { MAX_NEWS_DISEASES } from '@rare/core/contract/news-content';
 import { nameKey } from '@rare/core/rules/text/text';
 import { eq, inArray, sql } from 'drizzle-orm';
@@ -6,14 +7,43 @@ import { v7 as timeOrderedId } from 'uuid';
 import { isoNow, type Context } from '../../context';
 import { putRows } from '../catalogues/rows.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
-import type { Importer, Outcome } from '../imports/importer';
+import {
+  FileRefused,
+  type Importer,
+  type ImportFile,
+  type ImportRow,
+  type Outcome,
+} from '../imports/importer';
+import { readText } from '../imports/text.service';
 import type { LeadRow } from './leads.service';
 import { leadKeys, leads } from './news.tables';
-import { readSource } from './sources/read-source';
+import { readPubMed, readRis } from './sources/citations';
+import { readNewsFeed } from './sources/feeds';
 import type { SourceRecord } from './sources/record';
 
 const TRACKING = /^(utm_|fbclid$|gclid$)/;
 const FILLED_LATER = ['sourceName', 'sourceDate', 'link', 'doi', 'pmid', 'abstract'] as const;
+
+const FORMATS = [
+  { mark: /^\s*(?=<)[^]*?<(?:\w+:)?(?:rss|feed|RDF)[\s>]/, read: readNewsFeed },
+  { mark: /^PMID- /m, read: readPubMed },
+  { mark: /^[ \t]*TY\s{1,2}-/m, read: readRis },
+];
+
+async function openingOf(path: string): Promise<string> {
+  for await (const text of readText(path)) return stripVTControlCharacters(text);
+  return '';
+}
+
+/** Reads a PubMed, RIS, RSS or Atom file. Its content says which, whatever it is named. */
+async function* readSource({ path }: ImportFile): AsyncGenerator<ImportRow<SourceRecord>> {
+  const opening = await openingOf(path);
+  const format = FORMATS.find(({ mark }) => mark.test(opening));
+  if (!format) {
+    throw new FileRefused('wrong_format', { expected: 'PubMed (.nbib), RIS, RSS, Atom' });
+  }
+  yield* format.read(path);
+}
 
 type Suggest = (record: SourceRecord) => string[];
 

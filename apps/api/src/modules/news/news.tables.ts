@@ -15,12 +15,11 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { searchIndex, searchText } from '../../db/search-column';
-import { ofUser, users } from '../accounts/accounts.tables';
+import { namesUser, ofUser, users } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
 const CASCADE = { onDelete: 'cascade' } as const;
 
-const editorId = () => uuid().references(() => users.id, { onDelete: 'set null' });
 const diseaseId = () =>
   uuid()
     .notNull()
@@ -44,7 +43,7 @@ export const news = pgTable(
     publishedAt: instant(),
     corrections: jsonb().$type<NewsNote[]>().notNull().default([]),
     retraction: jsonb().$type<NewsNote>(),
-    editorId: editorId(),
+    editorId: namesUser(),
     savedAt: instant().notNull(),
   },
   (table) => [
@@ -79,7 +78,7 @@ export const newsRevisions = pgTable(
     version: integer().notNull(),
     action: text().$type<NewsRevision['action']>().notNull(),
     content: jsonb().$type<NewsDraft>().notNull(),
-    editorId: editorId(),
+    editorId: namesUser(),
     savedAt: instant().notNull(),
   },
   (table) => [
@@ -96,8 +95,8 @@ export const reviewSteps = pgTable(
     /** Its place among the summary's steps. */
     position: integer().notNull(),
     action: text().$type<ReviewAction>().notNull(),
-    editorId: editorId(),
-    askedEditorId: editorId(),
+    editorId: namesUser(),
+    askedEditorId: namesUser(),
     note: text().notNull(),
     /** What was approved. Revisions of one sitting are folded together, so none can stand for it. */
     content: jsonb().$type<NewsDraft>(),

@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { ofUser, users } from '../accounts/accounts.tables';
+import { namesUser, ofUser } from '../accounts/accounts.tables';
 import { diseases } from '../diseases/diseases.tables';
 
 /** A deleted post or comment keeps its row with no text, so replies and retries still find it. */
@@ -13,7 +13,7 @@ const writing = () => ({
   id: uuid().primaryKey(),
   /** The order of writing. */
   seq: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
-  authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+  authorId: namesUser(),
   badge: text().$type<Badge>(),
   body: text().notNull(),
   status: text().$type<ContentStatus>().notNull().default('visible'),

@@ -4,7 +4,7 @@ import type { View } from '@rare/core/rules/surveys/groups';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { namesUser } from '../accounts/accounts.tables';
 import { ofAssociation } from '../associations/associations.tables';
 
 export const surveys = pgTable(
@@ -46,7 +46,7 @@ export const surveyResponses = pgTable(
     surveyId: surveyId(),
     /** The order of arrival, from 1 and without gaps. */
     position: integer().notNull(),
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    userId: namesUser(),
     /** The member's own copy. Results are counted from `survey_answers`. */
     answers: jsonb().$type<Answers>().notNull(),
     /** To the survey's purpose and recipients, which cannot change from then on. */

@@ -1,14 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { users } from '../accounts/accounts.tables';
+import { namesUser } from '../accounts/accounts.tables';
 
 /** A row with neither an owner nor a holder is released, and stays until its files are gone. */
 export const uploads = pgTable(
   'uploads',
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    ownerId: namesUser(),
     /** The name of the `Holder` that it is attached to, and which of that kind of thing. */
     holder: text(),
     holderId: uuid(),

@@ -1,21 +1,63 @@
-import type { AssociationSummary } from '@rare/core/contract/associations';
+import type { AssociationRequest, AssociationSummary } from '@rare/core/contract/associations';
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
+import { confirm } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import type { ListResult } from '../../../lib/queries/api-query';
-import { useAssociations, useMyRequests } from '../../../lib/queries/associations';
+import { useAssociations, useMyRequests, withdrawRequest } from '../../../lib/queries/associations';
 import { useSettled } from '../../../lib/use-settled';
 import { associationsText } from '../../../locales/associations';
 import { commonText } from '../../../locales/common';
 import { go, setParams } from '../../../navigation/go';
-import { Chip } from '../../common/forms/Chips';
 import { Inline, Section } from '../../common/basics/layout';
-import { ListScreen, ShowMore } from '../../frames/ListScreen';
 import { Row, Rows } from '../../common/basics/Row';
 import { Text } from '../../common/basics/Text';
+import { Chip } from '../../common/forms/Chips';
+import { Menu } from '../../common/forms/Select';
 import { SearchField } from '../../common/forms/TextField';
+import { ListScreen, ShowMore } from '../../frames/ListScreen';
 import { AssociationRow } from '../parts';
-import { MyRequests } from './MyRequests';
+
+function MyRequests({ requests }: { requests: AssociationRequest[] }): ReactElement | null {
+  const t = useText(associationsText);
+  if (requests.length === 0) return null;
+  const withdraw = async (id: string): Promise<void> => {
+    const question = { title: t('withdrawRequestTitle'), confirmLabel: t('withdrawRequest') };
+    if (await confirm({ ...question, destructive: true })) await withdrawRequest(id);
+  };
+  return (
+    <Section title={t('myRequests')}>
+      <Rows>
+        {requests.map(({ id, name, reason }) => (
+          <Row
+            key={id}
+            icon={reason ? 'circle-xmark' : 'hourglass-half'}
+            title={name}
+            caption={reason ? t('declinedBecause', { reason }) : t('waitingForEditor')}
+            trailing={
+              <Menu
+                label={t('requestActions', { name })}
+                items={[
+                  reason !== null && {
+                    icon: 'pen',
+                    title: t('askAgain'),
+                    onPress: () => go('RegisterAssociation', { requestId: id }),
+                  },
+                  {
+                    icon: 'trash',
+                    title: t('withdrawRequest'),
+                    destructive: true,
+                    onPress: () => withdraw(id),
+                  },
+                ]}
+              />
+            }
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
 
 function Group({ title, list }: { title: string; list: ListResult<AssociationSummary> }) {
   if (!list.data?.length) return null;

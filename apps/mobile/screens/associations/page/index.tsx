@@ -1,9 +1,11 @@
 import type { Association } from '@rare/core/contract/associations';
+import { hasCode } from '@rare/core/contract/errors';
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { confirm, toast } from '../../../lib/feedback';
 import { useText } from '../../../lib/i18n/text';
 import { useAssociation } from '../../../lib/queries/associations';
+import { leaveAssociation } from '../../../lib/queries/memberships';
 import { withdrawSupport } from '../../../lib/queries/notices';
 import { admissionText } from '../../../locales/admission';
 import { associationsText } from '../../../locales/associations';
@@ -20,9 +22,34 @@ import { JoinOffer, useJoining } from '../joining';
 import { Overview } from '../Overview';
 import { About } from './About';
 import { ActivityRow, useActivities, VIEWS, type View } from './activities';
-import { LeaveButton } from './LeaveButton';
 
 const NAMES = Object.keys(VIEWS) as View[];
+
+function LeaveButton({ association }: { association: Association }): ReactElement {
+  const t = useText(associationsText);
+  const { id, name, myRole, memberCount } = association;
+
+  const offerHandOver = async (): Promise<void> => {
+    const question = { title: t('handOver'), body: t('handOverBody') };
+    if (await confirm({ ...question, confirmLabel: t('chooseManager') })) {
+      go('AssociationMembers', { associationId: id });
+    }
+  };
+  const leave = async (): Promise<void> => {
+    const toEditors = myRole === 'manager' && memberCount === 1;
+    const body = t(toEditors ? 'leaveToEditors' : 'leaveBody');
+    const question = { title: t('leaveTitle', { name }), body, confirmLabel: t('leave') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    try {
+      await leaveAssociation(id, toEditors);
+      toast(t('left'));
+    } catch (error) {
+      if (!hasCode(error, 'last_manager')) throw error;
+      await offerHandOver();
+    }
+  };
+  return <Button small kind="plain" icon="right-from-bracket" label={t('leave')} onPress={leave} />;
+}
 
 /** For a former member, who can no longer open the members-only campaigns that they support. */
 function WithdrawSupport({ associationId }: { associationId: string }): ReactElement {

@@ -1,27 +1,66 @@
 import { dayOf } from '@rare/core/rules/local-time';
+import { doseChanges } from '@rare/core/rules/medications/dose-changes';
 import { isGiven } from '@rare/core/rules/medications/given';
-import { currentSchedule, isArchived, stateSince } from '@rare/core/rules/medications/regimen';
+import {
+  currentSchedule,
+  isArchived,
+  stateSince,
+  type Regimen,
+} from '@rare/core/rules/medications/regimen';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { useState, type ReactElement } from 'react';
-import { useText } from '../../../lib/i18n/text';
+import { dotted, useFormats } from '../../../lib/i18n/format';
+import { wordChange, wordTimingAfter } from '../../../lib/i18n/rhythms';
+import { useLanguage, useText } from '../../../lib/i18n/text';
 import { newUnplannedDose } from '../../../lib/records/doses';
 import { deleteMedication } from '../../../lib/records/medications';
+import { commonText } from '../../../locales/common';
 import { doseText } from '../../../locales/doses';
 import { medicationText } from '../../../locales/medications';
-import { deleteAndGoBack } from '../../frames/endings';
+import { Button } from '../../common/basics/Button';
 import { Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
-import { Screen } from '../../frames/Screen';
 import { AdherenceByRange } from '../../doses/AdherenceByRange';
 import { DoseSheet } from '../../doses/DoseSheet';
 import { useDoseWords } from '../../doses/use-dose-words';
+import { deleteAndGoBack } from '../../frames/endings';
+import { Screen } from '../../frames/Screen';
 import { RecordPhotos } from '../../records/photos/RecordPhotos';
 import { ScheduleClash } from '../ScheduleClash';
 import { WithMedication, type MedicationProps } from '../WithMedication';
-import { History } from './History';
 import { Overview, setState } from './Overview';
 import { PlannedChanges } from './PlannedChanges';
 import { StockSection } from './StockSection';
+
+const PAGE = 5;
+
+function History({ regimen, today }: { regimen: Regimen; today: string }): ReactElement | null {
+  const t = useText(medicationText);
+  const common = useText(commonText);
+  const formats = useFormats();
+  const language = useLanguage();
+  const [shown, setShown] = useState(PAGE);
+  const changes = doseChanges([regimen])
+    .filter(({ date }) => date <= today)
+    .reverse();
+  if (changes.length === 0) return null;
+  return (
+    <Section title={t('history')}>
+      <Rows>
+        {changes.slice(0, shown).map((change, index) => (
+          <Row
+            key={index}
+            title={wordChange(change, language)}
+            caption={dotted(formats.date(change.date), wordTimingAfter(change, language))}
+          />
+        ))}
+      </Rows>
+      {changes.length > shown && (
+        <Button kind="plain" label={common('showMore')} onPress={() => setShown(shown * 4)} />
+      )}
+    </Section>
+  );
+}
 
 function Detail(props: MedicationProps): ReactElement {
   const { regimen, now } = props;

@@ -1,13 +1,17 @@
 import { errors } from '@rare/core/contract/errors';
 import { prescriptionInput } from '@rare/core/contract/records/medication-forms';
+import type { DoseLog } from '@rare/core/contract/records/medications';
+import { groupBy } from '@rare/core/rules/groups';
 import { dayOf } from '@rare/core/rules/local-time';
 import { isGiven } from '@rare/core/rules/medications/given';
 import { isDoseUnused } from '@rare/core/rules/medications/medication-edits';
-import type { Dose } from '@rare/core/rules/medications/schedule';
-import { dosesBetween } from '@rare/core/rules/medications/schedule';
+import { dosesBetween, type Dose } from '@rare/core/rules/medications/schedule';
+import type { Round } from '@rare/core/rules/medications/today';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../../lib/forms/use-form';
-import { useText } from '../../../lib/i18n/text';
+import { dotted } from '../../../lib/i18n/format';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { markDoses } from '../../../lib/records/doses';
 import { addMedications } from '../../../lib/records/medications';
 import {
   setActivePerson,
@@ -16,19 +20,59 @@ import {
   useListedPerson,
 } from '../../../lib/records/people';
 import { askForReminders } from '../../../lib/reminders/permission';
+import { commonText } from '../../../locales/common';
+import { doseText } from '../../../locales/doses';
+import { medicationFormText } from '../../../locales/medication-form';
 import { medicationText } from '../../../locales/medications';
+import { Button } from '../../common/basics/Button';
+import { Inline } from '../../common/basics/layout';
+import { Text } from '../../common/basics/Text';
+import { Chips } from '../../common/forms/Chips';
+import { TextField } from '../../common/forms/TextField';
+import { Toggle } from '../../common/forms/Toggle';
+import { Loaded } from '../../common/loading/states';
+import { Sheet } from '../../common/overlays/Sheet';
+import { namesOf } from '../../doses/wording';
 import { savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
 import { Screen } from '../../frames/Screen';
-import { Loaded } from '../../common/loading/states';
-import { Inline } from '../../common/basics/layout';
 import { PersonChips } from '../../records/parts/PersonChips';
-import { TextField } from '../../common/forms/TextField';
-import { Toggle } from '../../common/forms/Toggle';
 import { MedicationFields } from '../form/MedicationFields';
-import { EarlierDoses } from './EarlierDoses';
 import { MoreMedicines, TimesByMedicine } from './MoreMedicines';
 import { blankPrescription, toPrescriptionInput, withSkipsKept } from './prescription';
+
+const STATES = ['taken', 'skipped'] as const;
+
+/** Asks about the doses of new medications that were due earlier today, a time at once. */
+function EarlierDoses({ doses, onDone }: { doses: Dose[]; onDone(): void }): ReactElement {
+  const t = useText(medicationFormText, isGiven(...doses));
+  const common = useText(commonText);
+  const language = useLanguage();
+  const [answers, setAnswers] = useState<Record<string, DoseLog['state']>>({});
+  const count = new Set(doses.map(({ medicationId }) => medicationId)).size;
+  const answer = async (round: Round, state: DoseLog['state']): Promise<void> => {
+    await markDoses(round, { state, at: round[0].dueAt });
+    setAnswers((given) => ({ ...given, [round[0].time]: state }));
+  };
+  return (
+    <Sheet title={t('earlierTitle')} onClose={onDone}>
+      <Text>{t('earlierBody', { name: namesOf(doses), count })}</Text>
+      {[...groupBy(doses, ({ time }) => time)].map(([time, round]) => {
+        const words = doseText.in(language, isGiven(...round));
+        return (
+          <Chips
+            key={time}
+            label={dotted(time, count > 1 ? namesOf(round) : round[0].doseText)}
+            options={STATES.map((value) => ({ value, label: words(value) }))}
+            value={answers[time]}
+            onChange={(state) => state && answer(round, state)}
+          />
+        );
+      })}
+      <Button label={common('done')} onPress={onDone} />
+    </Sheet>
+  );
+}
 
 function NewMedicationForm(): ReactElement {
   const t = useText(medicationText);

@@ -1,9 +1,15 @@
-import type { Programme } from '@rare/core/contract/programmes';
+import { applicantMay, type Programme } from '@rare/core/contract/programmes';
 import type { ReactElement } from 'react';
+import { confirm, toast } from '../../../lib/feedback';
 import { shareLink } from '../../../lib/files/share-link';
 import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
-import { removeProgramme, useProgramme } from '../../../lib/queries/programmes';
+import {
+  agreeToManagers,
+  removeProgramme,
+  useProgramme,
+  withdrawApplication,
+} from '../../../lib/queries/programmes';
 import { activitiesText } from '../../../locales/activities';
 import { commonText } from '../../../locales/common';
 import { programmesText } from '../../../locales/programmes';
@@ -14,15 +20,59 @@ import { useZonedTime } from '../../associations/zoned-time';
 import { Banner } from '../../common/basics/Banner';
 import { Button, IconButton } from '../../common/basics/Button';
 import { Card, Pill, Stat } from '../../common/basics/Card';
-import { deleteAndGoBack } from '../../frames/endings';
 import { Fact } from '../../common/basics/Fact';
 import { Inline } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
-import { Screen } from '../../frames/Screen';
-import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
+import { Loaded } from '../../common/loading/states';
+import { deleteAndGoBack } from '../../frames/endings';
+import { Screen } from '../../frames/Screen';
+import { ApplicationCard } from '../ApplicationCard';
 import { useDocumentWords } from '../Documents';
-import { MyApplication } from './MyApplication';
+
+function MyApplication({ programme }: { programme: Programme }): ReactElement | null {
+  const t = useText(programmesText);
+  const common = useText(commonText);
+  const { id: programmeId, open, myApplication: mine } = programme;
+  if (!mine) return null;
+  const withdraw = async (): Promise<void> => {
+    const question = { title: t('withdrawTitle'), body: t('withdrawBody') };
+    if (!(await confirm({ ...question, confirmLabel: t('withdraw'), destructive: true }))) return;
+    await withdrawApplication(mine.id);
+    toast(t('withdrawn'));
+  };
+  const agree = async (): Promise<void> => {
+    await agreeToManagers(mine.id);
+    toast(t('agreed'));
+  };
+  const may = applicantMay(mine, open);
+  const asked = mine.status === 'incomplete';
+  return (
+    <>
+      {mine.awaitsAgreement && (
+        <>
+          <Banner kind="warning" icon="lock" message={t('newManager')} />
+          <Button label={t('agree')} onPress={agree} />
+        </>
+      )}
+      <ApplicationCard title={t('myApplication')} application={mine}>
+        {may.withdraw && (
+          <>
+            {may.edit && (
+              <Button
+                grow
+                kind={asked ? 'primary' : 'outline'}
+                label={asked ? t('complete') : common('edit')}
+                onPress={() => go('Apply', { programmeId })}
+              />
+            )}
+            <Button grow kind="danger" label={t('withdraw')} onPress={withdraw} />
+          </>
+        )}
+      </ApplicationCard>
+    </>
+  );
+}
 
 function Summary({ programme }: { programme: Programme }): ReactElement {
   const t = useText(programmesText);

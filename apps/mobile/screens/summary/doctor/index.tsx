@@ -12,24 +12,69 @@ import { LANGUAGES } from '../../../lib/i18n/languages';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
 import { useRecords } from '../../../lib/records/use-records';
-import { loadSummary, loadVisitsAround, SUMMARY_KINDS } from '../../../lib/summary/load';
-import type { Summary, VisitsAround } from '../../../lib/summary/load';
+import { openQuestions } from '../../../lib/records/visits';
+import {
+  loadSummary,
+  loadVisitsAround,
+  SUMMARY_KINDS,
+  type Summary,
+  type VisitsAround,
+} from '../../../lib/summary/load';
 import { summaryPage } from '../../../lib/summary/page';
 import { useBehind } from '../../../lib/sync/status';
 import { patternText } from '../../../locales/pattern';
 import { summaryText } from '../../../locales/summary';
-import { ActivePerson } from '../../records/parts/ActivePerson';
-import { Chips, type Option } from '../../common/forms/Chips';
-import { FormScreen } from '../../frames/FormScreen';
+import { go } from '../../../navigation/go';
+import { Card, Stat } from '../../common/basics/Card';
 import { Inline } from '../../common/basics/layout';
-import { LoadedScreen } from '../../frames/LoadedScreen';
-import { Screen } from '../../frames/Screen';
-import { useOnTheirWay } from '../../records/parts/NoRecords';
-import { Empty, Loaded } from '../../common/loading/states';
+import { Row, Rows } from '../../common/basics/Row';
 import { Text } from '../../common/basics/Text';
+import { Chips, type Option } from '../../common/forms/Chips';
 import { Toggle } from '../../common/forms/Toggle';
 import { WhenField } from '../../common/forms/WhenField';
-import { Contents } from './Contents';
+import { Empty, Loaded } from '../../common/loading/states';
+import { FormScreen } from '../../frames/FormScreen';
+import { LoadedScreen } from '../../frames/LoadedScreen';
+import { Screen } from '../../frames/Screen';
+import { ActivePerson } from '../../records/parts/ActivePerson';
+import { useOnTheirWay } from '../../records/parts/NoRecords';
+
+/** What the PDF will hold, and the way to add what it lacks. */
+function Contents({ summary }: { summary: Summary }): ReactElement {
+  const t = useText(summaryText);
+  const formats = useFormats();
+  const { range, medicines, adherence, events, entries, series, visit, name, card } = summary;
+  const questions = visit ? openQuestions(visit).length : 0;
+  return (
+    <>
+      <Card kind="hero">
+        <Text bold>{formats.fullSpan(range.from, range.to)}</Text>
+        <Inline wrap align="stretch">
+          <Stat value={String(medicines.length)} label={t('medicines')} />
+          <Stat value={formats.percent(adherence.share)} label={t('adherence')} />
+          <Stat value={String(events.changes.length)} label={t('changeCount')} />
+          <Stat value={formats.number(entries.length)} label={t('symptomEntries')} />
+          <Stat value={String(series.length)} label={t('measurements')} />
+          <Stat value={String(questions)} label={t('questionCount')} />
+        </Inline>
+      </Card>
+      <Rows>
+        <Row
+          icon="circle-question"
+          title={t('addQuestions')}
+          caption={visit ? dotted(formats.dayAndTime(visit.at), visit.hospitalName) : t('noVisit')}
+          onPress={() => (visit ? go('Visit', { visitId: visit.id }) : go('NewVisit'))}
+        />
+        <Row
+          icon="id-card"
+          title={t('identity')}
+          caption={dotted(name, card?.diagnosis) || t('fromCard')}
+          onPress={() => go('EditEmergencyCard')}
+        />
+      </Rows>
+    </>
+  );
+}
 
 type Period = 'visit' | 'chosen' | number;
 

@@ -1,22 +1,64 @@
 import { trialInput, trialPhase, trialStatus, type Trial } from '@rare/core/contract/trials';
 import type { ReactElement } from 'react';
 import { editing } from '../../../lib/forms/options';
-import { useForm } from '../../../lib/forms/use-form';
+import { useForm, type FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
 import { deleteTrial, refetchTrial, saveTrial, useTrial } from '../../../lib/queries/trials';
 import { commonText } from '../../../locales/common';
 import { trialDeskText } from '../../../locales/trial-desk';
 import { trialsText } from '../../../locales/trials';
-import { IconButton } from '../../common/basics/Button';
-import { Chips } from '../../common/forms/Chips';
 import { DiseasePicker } from '../../catalogues/DiseasePicker';
-import { LoadedScreen } from '../../frames/LoadedScreen';
+import { IconButton } from '../../common/basics/Button';
+import { Inline } from '../../common/basics/layout';
+import { Chip, Chips } from '../../common/forms/Chips';
+import { Field } from '../../common/forms/Field';
+import { Select } from '../../common/forms/Select';
+import { TextField } from '../../common/forms/TextField';
 import { deleteAndGoBack, savedAndGoBack } from '../../frames/endings';
 import { FormScreen } from '../../frames/FormScreen';
-import { TextField } from '../../common/forms/TextField';
+import { LoadedScreen } from '../../frames/LoadedScreen';
 import { useTrialWords } from '../use-trial-words';
-import { SitesField } from './SitesField';
 import { inputOf, valuesOf } from './values';
+
+function SitesField({ value, onChange, error }: FieldProps<Record<string, string>>): ReactElement {
+  const t = useText(trialsText);
+  const desk = useText(trialDeskText);
+  const words = useTrialWords();
+  const codes = Object.keys(value);
+  const remove = (code: string): void =>
+    onChange(Object.fromEntries(Object.entries(value).filter(([other]) => other !== code)));
+  return (
+    <Field optional label={desk('countries')} error={error}>
+      <Inline wrap>
+        {codes.map((code) => (
+          <Chip
+            key={code}
+            icon="xmark"
+            label={words.country(code)}
+            spokenLabel={t('remove', { name: words.country(code) })}
+            onPress={() => remove(code)}
+          />
+        ))}
+        <Select
+          label={desk('addCountry')}
+          options={words.countries.filter((country) => !codes.includes(country.value))}
+          value=""
+          onChange={(code) => onChange({ ...value, [code]: '' })}
+        />
+      </Inline>
+      {codes.map((code) => (
+        <TextField
+          key={code}
+          multiline
+          label={desk('sitesIn', { country: words.country(code) })}
+          placeholder={desk('oneALine')}
+          value={value[code] ?? ''}
+          onChange={(lines) => onChange({ ...value, [code]: lines })}
+        />
+      ))}
+    </Field>
+  );
+}
 
 function TrialForm({ trial }: { trial?: Trial }): ReactElement {
   const t = useText(trialsText);

@@ -2,9 +2,14 @@
 // Streaming parsers look at every byte in JavaScript, which on a phone takes minutes for a file of
 // photos. This leaps over strings with `indexOf`, and leaves the parsing to `JSON.parse`.
 
-const [QUOTE = 0, ESCAPE, COLON, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [
-  ...'"\\:,[]{}',
-].map((mark) => mark.charCodeAt(0));
+const QUOTE = '"'.charCodeAt(0);
+const ESCAPE = '\\'.charCodeAt(0);
+const COLON = ':'.charCodeAt(0);
+const COMMA = ','.charCodeAt(0);
+const OPEN_LIST = '['.charCodeAt(0);
+const CLOSE_LIST = ']'.charCodeAt(0);
+const OPEN_OBJECT = '{'.charCodeAt(0);
+const CLOSE_OBJECT = '}'.charCodeAt(0);
 
 /** What a piece is: a member's name, its whole value, or one item where the value is a list. */
 export type Part = 'name' | 'value' | 'item';
