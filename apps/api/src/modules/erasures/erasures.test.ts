@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { appendFileSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { accountRoutes } from '@rare/core/contract/account';
 import { authRoutes } from '@rare/core/contract/auth';
 import { commentRoutes } from '@rare/core/contract/comments';
+import { diseaseRoutes } from '@rare/core/contract/diseases';
 import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
@@ -17,11 +19,11 @@ import { dropEverything, listTables } from '../../backup/schema';
 import { replayLines } from '../../cli/restore';
 import { at, scenesOn } from '../../testing/association-scenes';
 import { everyRow, restoreInto, scratchFolder, uploadPhoto } from '../../testing/backups';
-import { refusal, startTestApi } from '../../testing/test-api';
+import { ALS, FABRY, refusal, startTestApi } from '../../testing/test-api';
 import { deletion, entry, testDevice } from '../../testing/test-device';
 import { setRole } from '../accounts/editors.service';
 import { hashPassword } from '../accounts/secrets';
-import { cheer, say, several, write } from '../posts/testing/scene';
+import { cheer, report, say, several, write } from '../posts/testing/scene';
 import { RESTORE_RULES } from './restore-rules';
 
 const api = await startTestApi();
@@ -145,6 +147,49 @@ test.each(['the replaced database', 'erasures.log'])(
     expect(await compared()).toEqual(before);
   },
 );
+
+async function signedInAgain(email: string) {
+  const body = { email, password: currentPassword };
+  return api.withToken((await api.guest.call(authRoutes.signIn, { body })).accessToken);
+}
+
+test('what reports have hidden since the backup stays hidden, and waits for an editor', async () => {
+  const email = `${randomUUID()}@test.example`;
+  await api.member({ email, passwordHash, role: 'editor' });
+  const [author, ...reporters] = await several(api, 4);
+  const post = await write(author);
+  const comment = await say(author, await write(author));
+  const file = await backUp();
+  for (const reporter of reporters)
+    for (const target of [post, comment]) await report(reporter, target);
+  await restoreInto(ctx, file, { overwrite: true });
+  const { items } = await (await signedInAgain(email)).call(moderationRoutes.queue, { query: {} });
+  expect(Object.fromEntries(items.map(({ id, status }) => [id, status]))).toEqual({
+    [post.id]: 'hidden',
+    [comment.id]: 'hidden',
+  });
+});
+
+test('a restored member has no disease that the restored catalogue lacks', async () => {
+  const emails = ['one', 'other'].map((name) => `${name}-${randomUUID()}@test.example`);
+  const [one, other] = await Promise.all(
+    emails.map((email) => api.member({ email, passwordHash, diseaseIds: [ALS] })),
+  );
+  const editor = await api.editor();
+  const file = await backUp();
+  const { id } = await editor.call(diseaseRoutes.save, {
+    ...at(randomUUID()),
+    body: { nameKo: '새 질환', nameEn: 'New disease', aliases: [], genes: [], parentId: null },
+  });
+  await one.call(settingsRoutes.changeProfile, { body: { diseaseIds: [id, FABRY] } });
+  await other.call(settingsRoutes.changeProfile, { body: { diseaseIds: [id] } });
+  const { notRepeated } = await restoreInto(ctx, file, { overwrite: true });
+  expect(notRepeated).toEqual({ 'disease lists changed': 1 });
+  const lists = [];
+  for (const email of emails)
+    lists.push((await (await signedInAgain(email)).call(accountRoutes.me)).diseaseIds);
+  expect(lists).toEqual([[FABRY], [ALS]]);
+});
 
 test('the command says what it repeated, what it could not, and when it knew nothing', async () => {
   const author = await api.member();

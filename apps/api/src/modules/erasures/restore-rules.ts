@@ -2,6 +2,9 @@
 // `{ deleted: 'name for the report' }`: nothing else has to call the journal.
 import type { TargetType } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
+import { eq } from 'drizzle-orm';
+import { users } from '../accounts/accounts.tables';
+import { diseasesByIds } from '../diseases/diseases.service';
 import { holdTarget } from '../moderation/reportable.service';
 import { takeOffSharedBoard } from '../posts/posts.service';
 import { pushRecords } from '../records/push.service';
@@ -27,6 +30,24 @@ const editsOf = (things: string, columns: string[]): Aspect => ({
   applies: (row) => row.status !== 'deleted',
 });
 
+/** The reports that hid it are newer than the backup, and with no case no editor would see it. */
+const reopenCases = (targetType: TargetType, postId: string): string => `
+  insert into report_cases (target_id, target_type, opened_at, post_id, author_id)
+  select id, '${targetType}', now(), ${postId}, author_id from ${targetType}s where status = 'hidden'
+  on conflict do nothing`;
+
+/** A disease that was added after the backup is lost. A list with no other is not repeated. */
+const chooseDiseases: Aspect['redo'] = async (ctx, { id }, values) => {
+  const chosen = values.disease_ids as string[];
+  const known = await diseasesByIds(ctx, chosen);
+  const diseaseIds = chosen.filter((one) => known.some((disease) => disease.id === one));
+  if (diseaseIds.length === 0) throw new Error('The backup has none of these diseases.');
+  await ctx.db
+    .update(users)
+    .set({ diseaseIds })
+    .where(eq(users.id, String(id)));
+};
+
 const WITHDRAW_CLOSED_NOTICES = `
   delete from notifications using notices
   where event in ('noticePublished', 'noticeCommentReplied')
@@ -51,7 +72,12 @@ export const RESTORE_RULES: Record<string, Rule> = {
         columns: ['nickname', 'nickname_key'],
         applies: consented,
       },
-      diseases: { says: 'disease lists changed', columns: ['disease_ids'], applies: consented },
+      diseases: {
+        says: 'disease lists changed',
+        columns: ['disease_ids'],
+        applies: consented,
+        redo: chooseDiseases,
+      },
     },
   },
   shares: AS_BACKED_UP,
@@ -96,10 +122,12 @@ export const RESTORE_RULES: Record<string, Rule> = {
       },
       text: editsOf('posts', ['title', 'body']),
     },
+    afterwards: [reopenCases('post', 'id')],
   },
   comments: {
     deleted: null,
     aspects: { status: statusOf('comment'), text: editsOf('comments', ['body']) },
+    afterwards: [reopenCases('comment', `case when host = 'post' then post_id end`)],
   },
   uploads: {
     deleted: null,
@@ -136,6 +164,7 @@ export const RESTORE_RULES: Record<string, Rule> = {
         columns: ['body', 'shown', 'status'],
       },
     },
+    afterwards: [reopenCases('introduction', 'null')],
   },
   post_terms: AS_BACKED_UP,
 
