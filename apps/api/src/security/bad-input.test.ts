@@ -1,6 +1,8 @@
 import { gzipSync } from 'node:zlib';
+import { newPassword, typedPassword } from '@rare/core/contract/auth';
 import { urlOf } from '@rare/core/contract/client';
-import { expect, test } from 'vitest';
+import { check } from '@rare/core/contract/validate';
+import { expect, test, vi } from 'vitest';
 import { BYTES_PER_VALUE, MAX_JSON_DEPTH } from '../middleware/json-bounds';
 import { DEFAULT_MAX_BODY_BYTES } from '../middleware/read-body';
 import { placesIn, spoil } from '../testing/world/spoiled';
@@ -94,3 +96,16 @@ test('brackets and commas inside text are not counted as nesting', async () => {
 test('nothing was logged as an error', () => {
   expect(world.api.logs.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
 });
+
+test.for([newPassword, typedPassword])(
+  'a password is bounded first, and counted once composed',
+  (schema) => {
+    const korean = '가나다라'.repeat(50);
+    expect(schema.parse(korean.normalize('NFD'))).toBe(korean);
+    const normalize = vi.spyOn(String.prototype, 'normalize');
+    const { fields } = check(schema, `a${'\u0301'.repeat(60_000)}${'\u0316'.repeat(60_000)}`);
+    const calls = normalize.mock.calls.length;
+    normalize.mockRestore();
+    expect([fields, calls]).toEqual([{ body: 'too_long:200' }, 0]);
+  },
+);

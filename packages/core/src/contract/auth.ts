@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { normalized } from '../rules/text/text';
 import { defineErrors } from './errors';
-import { done, id, language, optionalText } from './fields';
+import { done, id, isOversize, language, optionalText } from './fields';
 import { defineRoute } from './route';
 
 /** With this header set to `cookie`, the refresh token travels in an HttpOnly cookie only. */
@@ -17,11 +17,15 @@ export const authErrors = defineErrors({
   account_deleted: [401, 'This account was deleted.'],
 });
 
-const composed = (password: string): string => normalized(password, 'NFC');
+const MAX_PASSWORD = 200;
+
+const password = z
+  .string()
+  .overwrite((value) => (isOversize(value, MAX_PASSWORD) ? value : normalized(value, 'NFC')));
 
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email('email'));
-export const typedPassword = z.string().min(1).max(200, { abort: true }).overwrite(composed);
-export const newPassword = z.string().overwrite(composed).min(10).max(200);
+export const typedPassword = password.min(1).max(MAX_PASSWORD);
+export const newPassword = password.min(10).max(MAX_PASSWORD);
 export const phoneNumber = optionalText(30).refine(
   (value) => value === null || /^\+?[\d\s().-]{7,}$/.test(value),
   'phone',

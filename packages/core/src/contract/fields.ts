@@ -5,7 +5,7 @@ import { isBlank, isStorable, textLength, tidyText } from '../rules/text/text';
 const UNITS_PER_CHARACTER = 16;
 
 /** The bound that comes before any other work. It holds a text to 48 bytes for each character. */
-const isOversize = (value: string, max: number): boolean =>
+export const isOversize = (value: string, max: number): boolean =>
   value.length > max * UNITS_PER_CHARACTER;
 
 function textIssue(value: string, min: number, max: number): string | undefined {
