@@ -6,6 +6,10 @@ export const communityCodes = defineCodes({
     ko: '내 질환에만 글을 쓸 수 있어요.',
   },
   'error.own_post': { en: 'You cannot cheer your own post.', ko: '내 글은 응원할 수 없어요.' },
+  'error.thread_closed': {
+    en: 'You can no longer open this conversation, so your comment cannot be edited. You can still delete it.',
+    ko: '이제 열 수 없는 글에 단 댓글이라 고칠 수 없어요. 삭제는 할 수 있어요.',
+  },
   'error.under_review': {
     en: 'This is hidden until an editor has looked at it.',
     ko: '편집자가 확인할 때까지 숨겨진 글이에요.',

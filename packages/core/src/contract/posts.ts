@@ -34,6 +34,7 @@ export const postErrors = defineErrors({
   not_your_disease: [403, 'Members post under their own diseases.'],
   own_post: [403, 'Authors cannot cheer their own post.'],
   under_review: [409, 'This is hidden until an editor has looked at it.'],
+  thread_closed: [403, 'A comment cannot be edited in a thread that its author cannot open.'],
   too_many_pinned: [409, 'This disease has as many pinned posts as it may.'],
 });
 

@@ -1,11 +1,12 @@
 // What moderation needs of the things that members write. It knows none of them by name.
 import type { Announcement } from '@rare/core/contract/notifications';
-import type { Reviewed, Target } from '@rare/core/contract/moderation';
+import type { Reviewed, Target, TargetType } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
-import { reportCases, type Wording } from './moderation.tables';
+import { withdrawFromAll } from '../notifications/revising.service';
+import { reportCases, reports, type Wording } from './moderation.tables';
 
 /** A writing that is locked until the transaction ends. */
 export interface Held {
@@ -45,7 +46,25 @@ export async function forReview(ctx: Context, ids: string[]): Promise<Reviewed[]
   return (await Promise.all(kinds.map((kind) => kind.forReview(ctx, ids)))).flat();
 }
 
-/** Whether a case about this writing, or about a comment under this post, waits for an editor. */
-export function isUnderReport(id: SQLWrapper): SQL {
-  return sql`exists (select from ${reportCases} waiting where ${id} in (waiting.target_id, waiting.post_id))`;
+/**
+ * Whether a case about this writing, or about a comment under this post, waits for an editor.
+ * Senders choose their ids, so a post can have a comment's, and only the type tells them apart.
+ */
+export function isUnderReport(targetType: TargetType, id: SQLWrapper): SQL {
+  const itself = sql`waiting.target_id = ${id} and waiting.target_type = ${targetType}`;
+  const underIt = targetType === 'post' ? sql`waiting.post_id = ${id}` : undefined;
+  return sql`exists (select from ${reportCases} waiting where ${or(itself, underIt)})`;
+}
+
+/** For writings that are deleted outright. No editor could decide their cases, which quote them. */
+export async function forgetReports(
+  ctx: Context,
+  targetType: TargetType,
+  ids: string[],
+): Promise<void> {
+  for (const table of [reportCases, reports]) {
+    const theirs = and(eq(table.targetType, targetType), inArray(table.targetId, ids));
+    await ctx.db.delete(table).where(theirs);
+  }
+  await withdrawFromAll(ctx, 'decision', ids);
 }

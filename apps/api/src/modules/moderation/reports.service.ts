@@ -20,6 +20,9 @@ const OUTCOMES = {
   remove: { status: 'deleted', event: 'contentRemoved' },
 } as const;
 
+/** Besides the first. With no limit, an author and one reporter could fill the disk with a case. */
+const LATER_WORDINGS = 9;
+
 export const about = (
   table: typeof reports | typeof reportCases,
   { targetType, targetId }: Target,
@@ -55,7 +58,9 @@ async function addToCase(ctx: Context, held: HeldTarget): Promise<boolean> {
   const { targetType, targetId, postId, authorId, wording } = held;
   const [open] = await ctx.db.select().from(reportCases).where(about(reportCases, held));
   if (open?.wordings.some((kept) => isDeepStrictEqual(kept, wording))) return false;
-  const set = { postId, authorId, wordings: [...(open?.wordings ?? []), wording] };
+  const all = [...(open?.wordings ?? []), wording];
+  const wordings = [...all.slice(0, 1), ...all.slice(1).slice(-LATER_WORDINGS)];
+  const set = { postId, authorId, wordings };
   await ctx.db
     .insert(reportCases)
     .values({ ...set, targetType, targetId, openedAt: isoNow(ctx) })

@@ -26,9 +26,10 @@ export function shownTo(viewerId: string | SQLWrapper, table: Writings): SQL {
  * A block holds for an editor too, except on what waits for their decision.
  */
 export function readable(viewer: Reader, table: Writings): SQL {
+  const targetType = table === posts ? 'post' : 'comment';
   const besides =
     viewer.role === 'editor'
-      ? sql`${table.status} = 'hidden' or ${table.status} = 'visible' and ${isUnderReport(table.id)}`
+      ? sql`${table.status} = 'hidden' or ${table.status} = 'visible' and ${isUnderReport(targetType, table.id)}`
       : sql`${table.status} = 'hidden' and ${table.authorId} is not distinct from ${viewer.id}`;
   return sql`(${shownTo(viewer.id, table)} or ${besides})`;
 }

@@ -2,17 +2,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Comment, CommentEdit, CommentInput } from '@rare/core/contract/comments';
 import type { NotificationEvent } from '@rare/core/contract/notifications';
-import type { ContentStatus } from '@rare/core/contract/posts';
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { postErrors, type ContentStatus } from '@rare/core/contract/posts';
+import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { requireRetry } from '../../db/versions';
 import { blockedWith } from '../moderation/blocks.service';
+import { forgetReports } from '../moderation/reportable.service';
 import { requireNotSuspended } from '../moderation/suspensions.service';
 import { notify } from '../notifications/notify.service';
 import { asSent, attach, releaseAttachments } from '../uploads/holders.service';
 import { requireVisible, type CommentRow } from './access.service';
-import { hostOf, lockComment, under, type CommentHost } from './hosts.service';
+import { hostOf, isOpenTo, lockComment, under, type CommentHost } from './hosts.service';
 import { comments } from './posts.tables';
 import { hideUnreachable } from './reachable.service';
 import { commentById, commentPhotos, commentVersions, visibleComment } from './threads.service';
@@ -63,6 +64,7 @@ export async function deleteCommentsUnder(
     .returning({ id: comments.id });
   const commentIds = deleted.map(({ id }) => id);
   await releaseAttachments(ctx, commentPhotos, commentIds);
+  await forgetReports(ctx, 'comment', commentIds);
 }
 
 export async function createComment(
@@ -107,10 +109,7 @@ export async function createComment(
       if (userId === null || spared.includes(userId)) return;
       spared.push(userId);
       const reader = { ...viewer, id: userId, role: 'member' as const };
-      const { rows } = await ctx.db.execute(
-        sql`select 1 where ${host.opensTo(reader, sql`${postId}::uuid`)}`,
-      );
-      if (rows.length > 0)
+      if (await isOpenTo(ctx, reader, host, postId))
         await notify(ctx, [userId], { ...about, event, details: { commentId: id } });
     };
     await tell(parent?.authorId ?? null, host.replyEvent);
@@ -130,6 +129,8 @@ export async function editComment(
   await ctx.transaction(async () => {
     const comment = await lockComment(ctx, id, eq(comments.authorId, viewer.id));
     requireVisible(comment);
+    if (!(await isOpenTo(ctx, viewer, hostOf(ctx, comment), comment.postId)))
+      throw postErrors.thread_closed();
     const stored = await commentById(ctx, id);
     const comparable = { body: stored.body, attachments: asSent(stored.attachments) };
     if (!commentVersions.isChange(comparable, sent, version)) return;

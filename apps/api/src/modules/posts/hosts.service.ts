@@ -1,7 +1,7 @@
 // Comments can be written under posts, and under whatever else a module offers as a host.
 import type { HostName } from '@rare/core/contract/comments';
 import type { NotificationEvent } from '@rare/core/contract/notifications';
-import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
 import { found } from '../../db/results';
 import type { Titles } from '../notifications/revising.service';
@@ -40,6 +40,16 @@ export const allHosts = (ctx: Context): CommentHost[] =>
 
 export const hostOf = (ctx: Context, { host }: Pick<CommentRow, 'host'>): CommentHost =>
   found(allHosts(ctx).filter(({ name }) => name === host));
+
+export async function isOpenTo(
+  ctx: Context,
+  viewer: Viewer,
+  host: CommentHost,
+  id: string,
+): Promise<boolean> {
+  const opens = host.opensTo(viewer, sql`${id}::uuid`);
+  return (await ctx.db.execute(sql`select 1 where ${opens}`)).rows.length > 0;
+}
 
 /** Senders choose their ids, so a post can have a notice's, and only the host tells them apart. */
 export const under = (host: HostName, id: string | SQLWrapper): SQL | undefined =>

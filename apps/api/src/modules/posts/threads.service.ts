@@ -12,7 +12,7 @@ import { notBlocked } from '../moderation/blocks.service';
 import { isUnderReport } from '../moderation/reportable.service';
 import { asSent, attachmentsOf, rowOf, type Holder } from '../uploads/holders.service';
 import { isIntroduced, readable, shownTo, type CommentRow } from './access.service';
-import { allHosts, headlinesOver, under, type CommentHost } from './hosts.service';
+import { allHosts, headlinesOver, isOpenTo, under, type CommentHost } from './hosts.service';
 import { comments } from './posts.tables';
 
 /** An editor also reads a reported comment in a place that is closed to them. */
@@ -20,7 +20,10 @@ export function withinReach(ctx: Context, viewer: Viewer): SQL | undefined {
   const opened = allHosts(ctx).map((host) =>
     and(eq(comments.host, host.name), host.opensTo(viewer, comments.postId)),
   );
-  return or(...opened, viewer.role === 'editor' ? isUnderReport(comments.id) : undefined);
+  return or(
+    ...opened,
+    viewer.role === 'editor' ? isUnderReport('comment', comments.id) : undefined,
+  );
 }
 
 export const commentPhotos: Holder = {
@@ -100,8 +103,7 @@ export async function commentsOf(
   postId: string,
   query: ThreadQuery,
 ): Promise<Page<Comment>> {
-  const opens = host.opensTo(viewer, sql`${postId}::uuid`);
-  found((await ctx.db.execute(sql`select 1 where ${opens}`)).rows);
+  if (!(await isOpenTo(ctx, viewer, host, postId))) throw errors.not_found();
   const here = under(host.name, postId);
   const paging = keyset([comments.thread, comments.seq], query, 'asc');
   const hasReplies = sql`${comments.parentId} is null and exists (
