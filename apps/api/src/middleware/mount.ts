@@ -7,7 +7,7 @@ import { Router, type Request } from 'express';
 import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
-import { outdate } from '../modules/changes/changes.service';
+import { outdateAfter } from '../modules/changes/changes.service';
 import { journalChanges } from '../services/journal';
 import { requireSpace } from '../modules/system/space.service';
 import { consume, consumeOverall, networkOf, refund } from '../services/rate-limit';
@@ -70,11 +70,12 @@ export function mountRoutes(ctx: Context): Router {
         const reply = await withinRate(ctx, route, who, async () => {
           const params = route.params && validated(route.params, req.params);
           const query = route.query && validated(route.query, withoutBlanks(req.query));
-          await requireSpace(ctx, route, viewer);
+          await requireSpace(ctx, route, viewer, params);
           return readBody(req, res, async (received) => {
             const input = { ...received, params, query, viewer, req, res };
             const result = await run(ctx, input as never);
-            if (route.method !== 'GET') await outdate(ctx, ...changesOf(route, input, viewer?.id));
+            if (route.method !== 'GET')
+              await outdateAfter(ctx, route, changesOf(route, input, viewer?.id), result);
             return result;
           });
         });

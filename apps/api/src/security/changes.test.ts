@@ -192,6 +192,18 @@ test('a device that was closed learns what to erase, and only its own share of t
   expect(await subjectsFor(peer, isoNow(ctx, -31 * DAY_MS))).toEqual(Object.keys(SUBJECTS).sort());
 });
 
+test('a repeated save withdraws nothing again, and a return to earlier words does', async () => {
+  const withdrawsAgain = async (body) => {
+    api.clock.advance(60_000);
+    const query = { since: isoNow(ctx, -1) };
+    await manager.call(noticeRoutes.edit, { ...at(things.notice), body: { title: 'A', body } });
+    return (await peer.call(changeRoutes.withdrawals, { query })).changes.length;
+  };
+  const counts = [];
+  for (const body of ['One', 'One', 'Two', 'One']) counts.push(await withdrawsAgain(body));
+  expect(counts).toEqual([1, 0, 1, 1]);
+});
+
 test('a new post reaches feeds with no id, and never a guest', async () => {
   const body = { diseaseId: FABRY, kind: 'peer', body: 'Hello' };
   const post = () => peer.call(postRoutes.create, { body });

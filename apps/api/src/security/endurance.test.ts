@@ -1,12 +1,15 @@
 // What a small server meets sooner or later: a full account, a full disk, a kill, a wrong clock.
+import { randomBytes } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { authRoutes } from '@rare/core/contract/auth';
+import { noticeRoutes } from '@rare/core/contract/notices';
 import { postRoutes } from '@rare/core/contract/posts';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import { settingsRoutes } from '@rare/core/contract/settings';
+import { surveyRoutes } from '@rare/core/contract/surveys';
 import { systemRoutes } from '@rare/core/contract/system';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
 import { afterEach, expect, test, vi } from 'vitest';
@@ -16,6 +19,7 @@ import { hashPassword } from '../modules/accounts/secrets';
 import { read, write } from '../modules/posts/testing/scene';
 import { SETTLE_MS, watchClock } from '../services/clock-watch';
 import { enqueue, runDueTasks, scheduleChores } from '../services/tasks';
+import { at, scenesOn } from '../testing/association-scenes';
 import { uploadPhoto } from '../testing/backups';
 import { refusal, startTestApi } from '../testing/test-api';
 import { deletion, entry, stamped } from '../testing/test-device';
@@ -41,6 +45,39 @@ test('a full account adds no photo or post until it deletes some, and stops nobo
   await write(await api.member());
   await member.call(postRoutes.remove, { params: post });
   await uploadPhoto(member);
+});
+
+test('a full association adds and lengthens nothing until it deletes some, and stops no other', async () => {
+  const scenes = scenesOn(api);
+  const full = await scenes.association();
+  const publish = ({ id, manager }, body = 'Hi') =>
+    manager.call(noticeRoutes.publish, { ...at(id), body: { title: 'A meeting', body } });
+  const short = await publish(full);
+  const long = await publish(full, 'a'.repeat(4000));
+  const lengthen = () =>
+    full.manager.call(noticeRoutes.edit, { ...at(short.id), body: { title: 'A', body: 'More' } });
+  for (const add of [() => publish(full), lengthen, full.survey, full.programme])
+    expect(await refusal(add())).toMatchObject({ status: 413, code: 'association_full' });
+  await publish(await scenes.association());
+  await write(full.manager);
+  await full.manager.call(noticeRoutes.remove, at(long.id));
+  await full.survey();
+});
+
+test('survey answers count towards their account', async () => {
+  const association = await scenesOn(api).association();
+  const member = await association.member();
+  const questions = ['a', 'b', 'c', 'd', 'e'].map((id) => ({ id, type: 'text', title: id }));
+  const answers = Object.fromEntries(
+    questions.map(({ id }) => [id, randomBytes(450).toString('hex')]),
+  );
+  const respond = async () =>
+    member.call(surveyRoutes.respond, {
+      ...at((await association.survey({ questions })).id),
+      body: { answers },
+    });
+  await respond();
+  expect((await refusal(respond())).code).toBe('account_full');
 });
 
 test('on a disk that is down to its reserve, members read, sign in and delete, and health says so', async () => {

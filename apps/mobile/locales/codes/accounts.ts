@@ -13,6 +13,10 @@ defineCodes({
     en: 'Your account has no room for more photos or posts. Delete some that you no longer need.',
     ko: '계정에 사진과 글을 더 저장할 공간이 없어요. 필요 없는 글이나 사진을 지워 주세요.',
   },
+  'error.association_full': {
+    en: 'Your association has no room for more notices, surveys or programmes. Delete some that it no longer needs.',
+    ko: '환우회에 공지, 설문, 지원 사업을 더 저장할 공간이 없어요. 필요 없는 것을 지워 주세요.',
+  },
   'error.wrong_credentials': {
     en: 'The e-mail address or password is wrong.',
     ko: '이메일 또는 비밀번호가 맞지 않아요.',

@@ -88,6 +88,7 @@ export const joiningRoutes = {
     summary: 'Choose whether joins are approved, as a manager. Ending that admits all who wait',
     body: joinRulesInput,
     response: joinRules,
+    rateLimit: { requests: 60, seconds: 3600 },
     outdates: ['associations:id', 'memberships'],
   }),
   waiting: defineRoute({

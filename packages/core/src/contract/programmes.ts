@@ -254,6 +254,8 @@ export const applicationRoutes = {
     summary: 'Edit my undecided application before the deadline, or when asked for more',
     body: applicationInput,
     response: application,
+    // The journal keeps each wording for restores.
+    rateLimit: { requests: 30, seconds: 3600 },
     outdates: [],
     withdraws: ['applications:id'],
   }),

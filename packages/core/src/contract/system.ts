@@ -5,6 +5,7 @@ import { defineRoute } from './route';
 export const spaceErrors = defineErrors({
   server_full: [503, 'The server’s disk is nearly full. Reading, signing in and deleting work.'],
   account_full: [413, 'The account holds all the photos and posts that it may. Delete some.'],
+  association_full: [413, 'The association holds all the notices and surveys that it may.'],
 });
 
 export const systemRoutes = {

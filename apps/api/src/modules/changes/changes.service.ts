@@ -1,4 +1,5 @@
 import type { ToldChange } from '@rare/core/contract/changes';
+import type { Route } from '@rare/core/contract/route';
 import { CHANGES_EVENT, SUBJECTS, type Change, type Subject } from '@rare/core/contract/subjects';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
@@ -51,11 +52,7 @@ function gather(ctx: Context, { userId, ...change }: Change & ToldChange): void 
   box.timer ??= setTimeout(() => sendChanges(ctx), wait).unref();
 }
 
-/**
- * Has every device follow these changes, once the current transaction commits. A route declares
- * its own. This is for tasks, imports, commands, and what only a service can know.
- */
-export async function outdate(ctx: Context, ...changes: Change[]): Promise<void> {
+async function publish(ctx: Context, changes: Change[], save: string | null): Promise<void> {
   const at = isoNow(ctx);
   const told = changes.map((change) => ({
     ...change,
@@ -63,16 +60,36 @@ export async function outdate(ctx: Context, ...changes: Change[]): Promise<void>
     ...(change.withdrawn && { at }),
   }));
   for (const { subject, id, userId } of told.filter(({ withdrawn }) => withdrawn)) {
-    // A repeat moves its row forward. A member who has left meanwhile must not fail the request.
+    // A later one moves its row forward. A member who has left meanwhile must not fail the request.
     await ctx.db.execute(sql`
-      insert into ${withdrawals} (id, subject, id_end, user_id, at)
+      insert into ${withdrawals} (id, subject, id_end, user_id, save, at)
       select md5(${[subject, id, userId].join()})::uuid, ${subject}::text,
-        ${id ?? null}::text, ${userId ?? null}::uuid, ${at}::timestamptz
+        ${id ?? null}::text, ${userId ?? null}::uuid, ${save}::text, ${at}::timestamptz
       where ${!userId}::boolean
         or exists (select from users where id = ${userId ?? null}::uuid for key share)
-      on conflict (id) do update set at = excluded.at`);
+      on conflict (id) do update set at = excluded.at, save = excluded.save
+      where excluded.save is null or excluded.save is distinct from withdrawals.save`);
   }
   ctx.afterCommit(() => told.forEach((change) => gather(ctx, change)));
+}
+
+/**
+ * Has every device follow these changes, once the current transaction commits. A route declares
+ * its own. This is for tasks, imports, commands, and what only a service can know.
+ */
+export function outdate(ctx: Context, ...changes: Change[]): Promise<void> {
+  return publish(ctx, changes, null);
+}
+
+/** What a route declares. A save that leaves its thing at the version last withdrawn is a repeat. */
+export function outdateAfter(
+  ctx: Context,
+  { path }: Route,
+  changes: Change[],
+  reply: unknown,
+): Promise<void> {
+  const { version } = (reply ?? {}) as { version?: number };
+  return publish(ctx, changes, version === undefined ? null : `${path} ${version}`);
 }
 
 export async function withdrawalsSince(

@@ -13,6 +13,8 @@ export const withdrawals = pgTable(
     idEnd: text(),
     /** Null: whoever may hear of that subject. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** The route and the resulting version of the last save, by which a repeat of it is known. */
+    save: text(),
     at: instant().notNull(),
   },
   (table) => [

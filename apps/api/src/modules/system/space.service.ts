@@ -1,13 +1,16 @@
-// No account can fill the disk, and a disk that fills anyway stops only what would add to it.
+// No account or association can fill the disk. One that fills anyway stops only what would add to it.
 import { statfsSync } from 'node:fs';
 import { commentRoutes } from '@rare/core/contract/comments';
 import { moderationRoutes } from '@rare/core/contract/moderation';
+import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
 import { postRoutes } from '@rare/core/contract/posts';
+import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import type { Route } from '@rare/core/contract/route';
 import { shareRoutes } from '@rare/core/contract/shares';
+import { surveyRoutes } from '@rare/core/contract/surveys';
 import { spaceErrors } from '@rare/core/contract/system';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { perContext, type Context, type Viewer } from '../../context';
 
 const MB = 2 ** 20;
@@ -15,17 +18,69 @@ const MB = 2 ** 20;
 const RESERVE = { least: 128 * MB, most: 512 * MB };
 const DISK_CHECK_MS = 100;
 
+interface Holding {
+  table: string;
+  owner: string;
+  bytes: string;
+  /** The routes that add to it. */
+  routes: Route[];
+}
+
 /** What counts towards `ACCOUNT_QUOTA_MB`. Records have their own, so photos never block a dose. */
-const HOLDINGS = [
-  { table: 'uploads', owner: 'owner_id', bytes: 'bytes' },
-  { table: 'posts', owner: 'author_id', bytes: 'octet_length(body)' },
-  { table: 'comments', owner: 'author_id', bytes: 'octet_length(body)' },
-  { table: 'shares', owner: 'owner_id', bytes: 'pg_column_size(snapshot)' },
+const OF_ACCOUNT: Holding[] = [
+  { table: 'uploads', owner: 'owner_id', bytes: 'bytes', routes: [] },
+  {
+    table: 'posts',
+    owner: 'author_id',
+    bytes: 'octet_length(body)',
+    routes: [postRoutes.create, postRoutes.edit],
+  },
+  {
+    table: 'comments',
+    owner: 'author_id',
+    bytes: 'octet_length(body)',
+    routes: [commentRoutes.create, noticeCommentRoutes.create, commentRoutes.edit],
+  },
+  {
+    table: 'shares',
+    owner: 'owner_id',
+    bytes: 'pg_column_size(snapshot)',
+    routes: [shareRoutes.create],
+  },
+  {
+    table: 'survey_responses',
+    owner: 'user_id',
+    bytes: 'pg_column_size(answers)',
+    routes: [surveyRoutes.respond],
+  },
+  {
+    table: 'applications',
+    owner: 'user_id',
+    bytes: 'octet_length(form_text)',
+    routes: [applicationRoutes.apply],
+  },
 ];
 
-const WRITINGS: Route[] = [
-  ...[postRoutes.create, postRoutes.edit, commentRoutes.create, commentRoutes.edit],
-  shareRoutes.create,
+/** What managers write is their association's, which may hold as much as an account. */
+const OF_ASSOCIATION: Holding[] = [
+  {
+    table: 'notices',
+    owner: 'association_id',
+    bytes: 'octet_length(body)',
+    routes: [noticeRoutes.publish, noticeRoutes.edit],
+  },
+  {
+    table: 'surveys',
+    owner: 'association_id',
+    bytes: 'octet_length(purpose) + pg_column_size(questions)',
+    routes: [surveyRoutes.create, surveyRoutes.edit],
+  },
+  {
+    table: 'programmes',
+    owner: 'association_id',
+    bytes: 'octet_length(eligibility) + octet_length(benefit) + pg_column_size(documents)',
+    routes: [programmeRoutes.publish, programmeRoutes.edit],
+  },
 ];
 
 /** A push may hold only deletions, so it asks for itself. A report must always get through. */
@@ -45,25 +100,41 @@ export function isDiskFull(ctx: Context): boolean {
   return full;
 }
 
-async function bytesHeldBy(ctx: Context, userId: string): Promise<number> {
-  const sums = HOLDINGS.map(
+async function isFull(ctx: Context, holdings: Holding[], ownerId: SQL): Promise<boolean> {
+  const sums = holdings.map(
     ({ table, owner, bytes }) =>
-      sql`(select coalesce(sum(${sql.raw(bytes)}), 0) from ${sql.raw(table)} where ${sql.raw(owner)} = ${userId})`,
+      sql`(select coalesce(sum(${sql.raw(bytes)}), 0) from ${sql.raw(table)} where ${sql.raw(owner)} = ${ownerId})`,
   );
   const { rows } = await ctx.db.execute(sql`select (${sql.join(sums, sql` + `)})::float8 as held`);
-  return Number(rows[0]?.held);
+  return Number(rows[0]?.held) >= ctx.config.ACCOUNT_QUOTA_MB * MB;
 }
 
-/** Refuses a request that would add to a full disk or a full account, before its body is read. */
+/** A new thing's path names its association, and an edit's names the thing. Null for a non-manager. */
+function managedAssociation(route: Route, { table }: Holding, viewer: Viewer, id: string): SQL {
+  const named =
+    route.method === 'POST'
+      ? sql`${id}`
+      : sql`(select association_id from ${sql.raw(table)} where id = ${id})`;
+  return sql`(select association_id from memberships
+    where association_id = ${named} and user_id = ${viewer.id} and role = 'manager')`;
+}
+
+/** Refuses a request that would add to a full disk, account or association, before its body is read. */
 export async function requireSpace(
   ctx: Context,
   route: Route,
   viewer: Viewer | null,
+  params: unknown,
 ): Promise<void> {
-  const held = WRITINGS.includes(route) || (route.upload && route.access !== 'editor');
-  const adds = held || route.upload || route.maxBodyBytes || route.status === 201;
-  if (!adds || EXEMPT.includes(route)) return;
-  if (isDiskFull(ctx)) throw spaceErrors.server_full();
-  if (held && viewer && (await bytesHeldBy(ctx, viewer.id)) >= ctx.config.ACCOUNT_QUOTA_MB * MB)
+  const isAddedTo = ({ routes }: Holding): boolean => routes.includes(route);
+  const personal = OF_ACCOUNT.some(isAddedTo) || (route.upload && route.access !== 'editor');
+  const shared = OF_ASSOCIATION.find(isAddedTo);
+  const adds = personal || route.upload || route.maxBodyBytes || route.status === 201;
+  if (adds && !EXEMPT.includes(route) && isDiskFull(ctx)) throw spaceErrors.server_full();
+  if (!viewer) return;
+  if (personal && (await isFull(ctx, OF_ACCOUNT, sql`${viewer.id}`)))
     throw spaceErrors.account_full();
+  if (!shared) return;
+  const association = managedAssociation(route, shared, viewer, (params as { id: string }).id);
+  if (await isFull(ctx, OF_ASSOCIATION, association)) throw spaceErrors.association_full();
 }
