@@ -24,6 +24,8 @@ const message = z.object({
   doses: z
     .array(z.object({ medicationId: z.string(), date: z.string(), slot: z.string() }))
     .optional(),
+  /** The medicines and amounts that its text names, which may stop being true while it is shown. */
+  says: z.array(z.string()).optional(),
   /** It rings every day or week. The time, link and doses above are those of its first ring. */
   repeat: z
     .object({ personId: z.string().nullable(), time: z.string(), weekday: z.number().nullable() })

@@ -20,6 +20,10 @@ function essenceOf(message: DeviceMessage): string {
   return messageToText({ ...message, at: message.at % DAY_MS, expiresAt: 0, link: '', doses });
 }
 
+/** It names a medicine that has since been recorded or stopped, or an amount that has changed. */
+const isOutdated = ({ says = [] }: DeviceMessage, current: DeviceMessage): boolean =>
+  says.some((fact) => !current.says?.includes(fact));
+
 /**
  * Makes the system's pending list equal the plan, and clears what has been dealt with from the
  * screen. `rewrite` also sets again what looks right already. One failure stops nothing else, but
@@ -58,6 +62,12 @@ export async function reconcile(wanted: Wanted, rewrite: boolean): Promise<boole
     const wentOffJustNow = (upcoming.get(id)?.at ?? Infinity) === message?.at;
     const stillWanted = isOwn(message) && (due.has(message.reminderId) || wentOffJustNow);
     if (!isLeftAlone(message) && !stillWanted) await attempt(system.dismiss(id));
+    const current = isOwn(message) ? due.get(message.reminderId) : undefined;
+    if (!message || !current || !isOutdated(message, current)) continue;
+    await attempt(system.dismiss(id));
+    // Someone who has the app open sees what is left, and needs no second ring.
+    if (AppState.currentState !== 'active' && Date.now() < current.expiresAt)
+      await attempt(system.schedule(current));
   }
   if (rewrite && failures.length === 0) await attempt(system.removeOldChannels());
   return failures.length === 0;

@@ -1,4 +1,4 @@
-import { at } from '@rare/core/testing/regimens';
+import { at, changed, writesOf } from '@rare/core/testing/regimens';
 import { waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { signIn } from '../../testing/app';
@@ -13,10 +13,12 @@ import { useWantedPath } from '../links';
 import { setPreferences } from '../preferences';
 import { recordsDatabase } from '../records/database';
 import { logDoses } from '../records/doses';
+import { loadCurrentRegimens } from '../records/regimens';
 import { listRecords, saveRecords } from '../records/store';
 import { refreshReminders } from './refresh';
 import { reminderSettings } from './settings';
 import { useReminderStatus } from './status';
+import * as system from './system';
 
 const IS_IOS = Platform.OS === 'ios';
 /** A course with an end has dated reminders. */
@@ -171,6 +173,26 @@ describe('scheduling', () => {
     await phone.press(shown.at(-1).identifier, 'taken');
     await waitFor(() => expect(phone.shown.size).toBe(0));
     expect(ringAt('23:00')).toEqual([]);
+  });
+
+  test('a reminder on the screen stops naming a dose that was given, or an amount that changed', async () => {
+    await startApp();
+    await change({ showNames: true });
+    const given = await addMedicine({ name: 'Aspirin' });
+    const { medication } = await addMedicine();
+    await closeApp();
+    ringAt('08:00');
+    const bodies = async () => {
+      await refreshReminders();
+      return [...(await system.shown()).values()].map(({ body }) => body);
+    };
+    expect(await bodies()).toEqual(['Aspirin 5 mg, Ramipril 5 mg']);
+    setClock('08:02');
+    await logDoses([keyOf(given)], 'taken');
+    expect(await bodies()).toEqual(['Ramipril 5 mg']);
+    const [regimen] = await loadCurrentRegimens(new Date(), { medicationId: medication.id });
+    await saveRecords(writesOf(changed(regimen, `${TODAY} 08:02`, { doseText: '2 mg' })).slice(-1));
+    expect(await bodies()).toEqual(['Ramipril 2 mg']);
   });
 
   test('logging in the app takes the reminder off the screen, and its follow-up away', async () => {

@@ -18,7 +18,7 @@ export interface Reader {
   people: Map<string, string>;
 }
 
-type Words = Pick<DeviceMessage, 'title' | 'body' | 'channel' | 'buttons' | 'doses' | 'repeat'>;
+type Words = Omit<DeviceMessage, 'id' | 'accountId' | 'source' | 'at' | 'expiresAt' | 'link'>;
 
 /** A repeating reminder can hold doses of several days. */
 const dayOfDoses = ({ doses, repeat, at }: DoseReminder): string =>
@@ -41,6 +41,11 @@ const namesOf = ({ doses, repeat }: DoseReminder): string =>
     )
     .join(', ');
 
+const factsOf = ({ doses, repeat }: DoseReminder): string[] =>
+  doses.flatMap(({ name, doseText }) =>
+    repeat?.same === 'medicines' ? [name] : [name, `${name} ${doseText}`],
+  );
+
 const personOf = ({ personId }: Reminder, { people }: Reader): string | null =>
   (personId && people.get(personId)) || null;
 
@@ -61,7 +66,7 @@ function wordDoses(reminder: DoseReminder, { language, showNames }: Reader): Wor
     // Where the medicines differ from ring to ring, it cannot say what Taken would mark.
     ...(repeat?.same === 'time'
       ? { body: t('details'), buttons: 'snoozeOnly' }
-      : { body, buttons }),
+      : { body, buttons, ...(showNames && { says: factsOf(reminder) }) }),
     doses: doses.map(({ medicationId, slot }) => ({ medicationId, date, slot })),
     repeat: repeat && { personId, time: repeat.time, weekday: repeat.weekday },
   };
