@@ -3,7 +3,7 @@ import { errors } from '@rare/core/contract/errors';
 import { isKnownKind, type RecordKind } from '@rare/core/contract/records/kinds';
 import type { StampedRecord } from '@rare/core/contract/records/sync';
 import type { Body } from '@rare/core/rules/records/cells';
-import { created, deleted } from '@rare/core/rules/records/edit';
+import { createdRecord, deleted } from '@rare/core/rules/records/edit';
 import { rivalsOf, undeleted, withRivalDropped } from '@rare/core/rules/records/rivals';
 import { withValuesTaken, type Rival } from '@rare/core/rules/records/rivals';
 import { recordsDatabase, type Sql } from './database';
@@ -144,7 +144,7 @@ export async function keepLeftover({ goneIds, written }: Leftover, unnamed: stri
     for (const record of gone.sort((a, b) => depth(a) - depth(b))) {
       const body = standIn(record, written, unnamed);
       if (record.trace?.kept) writer.put(undeleted(record, writer.author));
-      else if (body) writer.put(created(record, body, writer.author));
+      else if (body) writer.put(createdRecord(record, body, writer.author));
     }
   });
 }

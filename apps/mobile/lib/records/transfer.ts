@@ -1,5 +1,5 @@
 import type { StampedRecord } from '@rare/core/contract/records/sync';
-import { created } from '@rare/core/rules/records/edit';
+import { createdRecord } from '@rare/core/rules/records/edit';
 import { importedOver, withPeopleMatched } from '@rare/core/rules/records/import-merge';
 import { recordSections, type RecordSections } from '@rare/core/rules/records/record-export';
 import { exportReader } from '@rare/core/rules/records/record-import';
@@ -55,12 +55,12 @@ export async function importRecords(file: Blob): Promise<ImportOutcome> {
 }
 
 /** Writes records that are still deleted anew, which outranks their deletion on every device. */
-export async function bringBack(records: StampedRecord[]): Promise<void> {
+export async function restoreRecords(records: StampedRecord[]): Promise<void> {
   await saveWith(async (writer) => {
     await writer.load(records.map(({ id }) => id));
     for (const { id, body } of records) {
       const held = writer.get(id);
-      if (held && !held.body && body) writer.put(created(held, body, writer.author));
+      if (held && !held.body && body) writer.put(createdRecord(held, body, writer.author));
     }
   });
 }

@@ -5,7 +5,7 @@ import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds'
 import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { validated } from '@rare/core/contract/validate';
 import { isSame, type Body } from '@rare/core/rules/records/cells';
-import { created, deleted, edited, undone, type Author } from '@rare/core/rules/records/edit';
+import { createdRecord, deleted, editedRecord, undoneRecord, type Author } from '@rare/core/rules/records/edit';
 import { newId } from '../ids';
 import type { Sql } from './database';
 import { idsUnder, PARENT_KINDS } from './family';
@@ -94,7 +94,7 @@ export async function deleteWithAllUnder(writer: Writer, id: string): Promise<vo
 function create(writer: Writer, { id, kind, body }: RecordWrite): StampedRecord {
   const held = writer.get(id);
   const valid = validated(declarationOf(kind).body, body) as Body;
-  if (!held?.body) return created(held ?? { id, kind }, valid, writer.author);
+  if (!held?.body) return createdRecord(held ?? { id, kind }, valid, writer.author);
   // A repeat changes nothing. Anything else would be a save of the whole record, and may be stale.
   if (isSame({ ...held.body, ...valid }, held.body)) return held;
   throw errors.id_taken();
@@ -102,7 +102,7 @@ function create(writer: Writer, { id, kind, body }: RecordWrite): StampedRecord 
 
 function edit(writer: Writer, { id, kind, from, to }: RecordEdit): StampedRecord {
   const held = writer.get(id);
-  if (held?.body) return edited(held, from, to, writer.author);
+  if (held?.body) return editedRecord(held, from, to, writer.author);
   if (!declarationOf(kind).merge.startsBlank) throw errors.not_found();
   return create(writer, { id, kind, body: { ...from, ...to } } as RecordWrite);
 }
@@ -125,7 +125,7 @@ export async function undoRevisions(writer: Writer, revisions: Revision[]): Prom
   for (const revision of [...revisions].reverse()) {
     const held = writer.get(revision.id);
     if (!held) continue;
-    const next = undone(held, revision, writer.author);
+    const next = undoneRecord(held, revision, writer.author);
     // Something written under a new parent since then still needs it.
     const removesParent = held.body && !next.body && PARENT_KINDS.includes(held.kind);
     const under = removesParent ? await idsUnder(writer.sql, writer.account, held) : [];

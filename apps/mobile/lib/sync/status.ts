@@ -19,13 +19,13 @@ function read<T>(work: (sql: Sql, account: string) => Promise<T>): Promise<T> {
 }
 
 /** True while older records are still on their way to this device. */
-export function useBehind(): boolean {
+export function useIsCatchingUp(): boolean {
   return useRecords(RECORD_KINDS, ['behind'], () => read(readPosition)).data?.behind ?? false;
 }
 
 /** Before this day the logs have yet to arrive, so no dose can be called missed. Empty if none is. */
 export function useLogsFrom(today: string): string {
-  return useBehind() ? lastDays(FIRST_PULLED_DAYS, today).from : '';
+  return useIsCatchingUp() ? lastDays(FIRST_PULLED_DAYS, today).from : '';
 }
 
 /** How a new device's first sync stands. Undefined once the account's records have arrived. */

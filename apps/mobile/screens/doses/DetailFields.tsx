@@ -1,4 +1,4 @@
-import type { Amount, Route } from '@rare/core/contract/records/medications';
+import type { Amount, DoseRoute } from '@rare/core/contract/records/medications';
 import { isGiven, isInjected, unitsFor } from '@rare/core/rules/medications/given';
 import type { Dose } from '@rare/core/rules/medications/schedule';
 import { readNumber } from '@rare/core/rules/text/numbers';
@@ -50,7 +50,7 @@ export function detailsInput({ units, needsUnits, ...texts }: DetailValues): obj
 }
 
 interface Props extends FieldProps<DetailValues> {
-  medicine: { medicationId: string; route?: Route | null };
+  medicine: { medicationId: string; route?: DoseRoute | null };
   due: Amount;
   /** A skipped dose has only a note. */
   skipped?: boolean;

@@ -5,7 +5,7 @@ import { wordError } from '../../lib/i18n/problems';
 import { useText } from '../../lib/i18n/text';
 import { useStorageProblem } from '../../lib/records/database';
 import { syncNow, useSyncStatus } from '../../lib/sync/service';
-import { reopenRecords, useBehind, useFirstSync, useRefused } from '../../lib/sync/status';
+import { reopenRecords, useIsCatchingUp, useFirstSync, useRefused } from '../../lib/sync/status';
 import { commonText } from '../../locales/common';
 import { syncText } from '../../locales/sync';
 import { go } from '../../navigation/go';
@@ -28,7 +28,7 @@ function MostPressing(): ReactElement | null {
   const expired = useSession((session) => session.expired);
   const failure = useSyncStatus(({ problem }) => problem);
   const count = useRefused().data?.length ?? 0;
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   const firstSync = useFirstSync();
 
   if (hasCode(storage, 'records_elsewhere')) {

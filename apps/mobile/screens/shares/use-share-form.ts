@@ -12,7 +12,7 @@ import { useForm, type Form } from '../../lib/forms/use-form';
 import { createShare } from '../../lib/queries/shares';
 import { useActivePersonId } from '../../lib/records/people';
 import { useShareFigures, type ShareFigures } from '../../lib/records/share-figures';
-import { useBehind } from '../../lib/sync/status';
+import { useIsCatchingUp } from '../../lib/sync/status';
 
 interface Choices {
   /** Left out until chosen, when it is whoever Records is showing. */
@@ -60,7 +60,7 @@ function shareOf(choices: Choices, range: DayRange, figures: ShareFigures): NewS
 export function useShareForm(onCreated: (share: OwnShare) => void): ShareForm {
   const today = dayOf(useNow());
   const activePersonId = useActivePersonId();
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   const form = useForm<Choices, z.ZodUnknown>({
     schema: z.unknown(),
     initialValues: {

@@ -6,7 +6,7 @@ import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
 import { useActivePersonId } from '../../lib/records/people';
 import { useTimeline, type TimelineRequest } from '../../lib/records/timeline';
-import { useBehind, useLogsFrom } from '../../lib/sync/status';
+import { useIsCatchingUp, useLogsFrom } from '../../lib/sync/status';
 import { useSettled } from '../../lib/use-settled';
 import { commonText } from '../../locales/common';
 import { symptomText } from '../../locales/symptoms';
@@ -35,7 +35,7 @@ export default function TimelineScreen(): ReactElement {
   const [part, setPart] = useState<TimelineRequest['part']>(null);
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   const missedFrom = useLogsFrom(today);
   const query = useTimeline({ personId, part, search, today, missedFrom });
   const onTheirWay = useOnTheirWay();

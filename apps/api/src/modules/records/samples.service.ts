@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { emergencyCardId } from '@rare/core/contract/records/emergency';
 import type { RecordWrite } from '@rare/core/contract/records/kinds';
-import { medication, type Rhythm, type Route } from '@rare/core/contract/records/medications';
+import { medication, type Rhythm, type DoseRoute } from '@rare/core/contract/records/medications';
 import { dayOf, MINUTE_MS, momentOf, shiftDay } from '@rare/core/rules/local-time';
 import { firstSchedule, revisedSchedule, slotsFor } from '@rare/core/rules/medications/regimen';
 import type { Plan, Regimen } from '@rare/core/rules/medications/regimen';
@@ -27,7 +27,7 @@ interface SampleMedicine {
   /** The dose from 12 days ago on. */
   changedTo?: string;
   stock?: number;
-  route?: Route;
+  route?: DoseRoute;
   instructions?: string;
 }
 

@@ -1,6 +1,6 @@
 import type { Answers, Question } from '@rare/core/contract/survey-questions';
 import type { Tally, Terms } from '@rare/core/contract/surveys';
-import type { View } from '@rare/core/rules/surveys/groups';
+import type { GivenView } from '@rare/core/rules/surveys/groups';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
@@ -79,7 +79,7 @@ export const surveyReleases = pgTable('survey_releases', {
   final: boolean().notNull().default(false),
   tallies: jsonb().$type<Record<string, Tally>>().notNull().default({}),
   /** Null in a row of version 0.1.0, whose figures must be counted again before they are shown. */
-  views: jsonb().$type<View[]>(),
+  views: jsonb().$type<GivenView[]>(),
   /** The association's, when the survey closed. */
   memberCount: integer(),
 });

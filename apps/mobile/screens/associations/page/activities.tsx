@@ -19,11 +19,11 @@ export const VIEWS = {
   surveys: { icon: 'square-poll-horizontal', form: 'NewSurvey' },
   programmes: { icon: 'hand-holding-heart', form: 'NewProgramme' },
 } as const;
-export type View = keyof typeof VIEWS;
+export type ActivityView = keyof typeof VIEWS;
 
 type Activity = NoticeSummary | SurveySummary | ProgrammeSummary;
 
-export function useActivities(associationId: string, view: View): PagedQuery<Activity> {
+export function useActivities(associationId: string, view: ActivityView): PagedQuery<Activity> {
   const notices = useNotices(associationId, view === 'notices');
   const surveys = useSurveys(associationId, view === 'surveys');
   const programmes = useProgrammes(associationId, view === 'programmes');

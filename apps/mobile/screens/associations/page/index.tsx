@@ -21,9 +21,9 @@ import { LoadedScreen } from '../../frames/LoadedScreen';
 import { JoinOffer, useJoining } from '../joining';
 import { Overview } from '../Overview';
 import { About } from './About';
-import { ActivityRow, useActivities, VIEWS, type View } from './activities';
+import { ActivityRow, useActivities, VIEWS, type ActivityView } from './activities';
 
-const NAMES = Object.keys(VIEWS) as View[];
+const NAMES = Object.keys(VIEWS) as ActivityView[];
 
 function LeaveButton({ association }: { association: Association }): ReactElement {
   const t = useText(associationsText);
@@ -64,7 +64,7 @@ function WithdrawSupport({ associationId }: { associationId: string }): ReactEle
 }
 
 type ScreenOfAssociation =
-  | (typeof VIEWS)[View]['form']
+  | (typeof VIEWS)[ActivityView]['form']
   | 'InviteToAssociation'
   | 'EditAssociation'
   | 'AssociationMembers'
@@ -73,7 +73,7 @@ type ScreenOfAssociation =
 
 interface PageProps {
   association: Association;
-  firstView?: View;
+  firstView?: ActivityView;
   onJoin(): unknown;
   onRefresh(): unknown;
 }
@@ -82,8 +82,8 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
   const t = useText(associationsText);
   const admission = useText(admissionText);
   const { id: associationId, myRole, withEditors, waitingCount } = association;
-  const [view, setView] = useState<View>(NAMES.find((name) => name === firstView) ?? 'notices');
-  const showView = (chosen: View): void => {
+  const [view, setView] = useState<ActivityView>(NAMES.find((name) => name === firstView) ?? 'notices');
+  const showView = (chosen: ActivityView): void => {
     setView(chosen);
     setParams({ view: chosen });
   };
@@ -169,7 +169,7 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
 
 interface Props {
   associationId: string;
-  view?: View;
+  view?: ActivityView;
 }
 
 export default function AssociationScreen({ associationId, view }: Props): ReactElement {

@@ -8,17 +8,17 @@ import { Column, Inline } from '../../common/basics/layout';
 import { Select } from '../../common/forms/Select';
 import { SearchField } from '../../common/forms/TextField';
 
-export interface Chosen {
+export interface FeedFilters {
   typed: string;
   topic?: PostTopic;
   sort: FeedSort;
 }
 
 interface Props {
-  chosen: Chosen;
+  chosen: FeedFilters;
   sorts: FeedSort[];
   shared: boolean;
-  onChange(change: Partial<Chosen>): void;
+  onChange(change: Partial<FeedFilters>): void;
 }
 
 /** Search is always there. Topic and order take room only when asked for, or while in force. */

@@ -25,12 +25,12 @@ import type { EmptyProps } from '../../common/loading/states';
 import { ListScreen } from '../../frames/ListScreen';
 import { PostCard, PostRow } from '../PostCard';
 import { DiseaseChips, DiseaseSwitch, SharedBoardRow } from './DiseaseSwitch';
-import { Filters, type Chosen } from './Filters';
+import { Filters, type FeedFilters } from './Filters';
 import { WriteButton } from './WriteButton';
 
 /** A feed with fewer posts than this offers related diseases and the shared board. */
 const QUIET = 5;
-const NO_FILTERS: Chosen = { typed: '', sort: 'newest' };
+const NO_FILTERS: FeedFilters = { typed: '', sort: 'newest' };
 
 /** One line until it is opened, since most who come here have read these already. */
 function Pinned({ posts }: { posts: Post[] }): ReactElement {

@@ -1,4 +1,4 @@
-import type { Interval, Rhythm, Route } from '@rare/core/contract/records/medications';
+import type { Interval, Rhythm, DoseRoute } from '@rare/core/contract/records/medications';
 import { dayOf } from '@rare/core/rules/local-time';
 import { keptAnchor } from '@rare/core/rules/medications/medication-edits';
 import { currentSchedule, type Regimen } from '@rare/core/rules/medications/regimen';
@@ -8,7 +8,7 @@ import type { MedicineChoice } from '../../catalogues/MedicineField';
 import { timesInput, timesValues, usualAmount, type TimesValues } from './times-values';
 
 export interface Directions {
-  route: Route;
+  route: DoseRoute;
   instructions: string;
 }
 

@@ -6,7 +6,7 @@ import { shareFile } from '../../../lib/files/share-file';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { exportWithPictures } from '../../../lib/photos/transfer';
 import { loadRecordSections } from '../../../lib/records/transfer';
-import { useBehind, useFirstSync } from '../../../lib/sync/status';
+import { useIsCatchingUp, useFirstSync } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
 import { recordPhotoText } from '../../../locales/record-photos';
 import { Section } from '../../common/basics/layout';
@@ -18,7 +18,7 @@ export function ExportSection(): ReactElement {
   const t = useText(myDataText);
   const photos = useText(recordPhotoText);
   const language = useLanguage();
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   const isPartial = useFirstSync() !== undefined || behind;
 
   const exportAs = async (table?: Table): Promise<void> => {

@@ -4,7 +4,7 @@ import { pickFile } from '../../../lib/files/pick-file';
 import { useWordIssue, wordError } from '../../../lib/i18n/problems';
 import { useText } from '../../../lib/i18n/text';
 import { importPictures } from '../../../lib/photos/transfer';
-import { bringBack, importRecords, type ImportOutcome } from '../../../lib/records/transfer';
+import { restoreRecords, importRecords, type ImportOutcome } from '../../../lib/records/transfer';
 import { myDataText } from '../../../locales/my-data';
 import { recordPhotoText } from '../../../locales/record-photos';
 import { Banner } from '../../common/basics/Banner';
@@ -44,7 +44,7 @@ export function ImportSection(): ReactElement {
     );
   };
   const restoreDeleted = async ({ restored, kept, deleted, file }: Imported): Promise<void> => {
-    await bringBack(deleted);
+    await restoreRecords(deleted);
     await addPictures({ restored: restored + deleted.length, kept, deleted: [] }, file);
   };
 

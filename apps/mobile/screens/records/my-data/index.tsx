@@ -5,7 +5,7 @@ import { useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
 import { retryPictures } from '../../../lib/photos/queue';
 import { syncNow, useSyncStatus } from '../../../lib/sync/service';
-import { useBehind, useUnsentCount } from '../../../lib/sync/status';
+import { useIsCatchingUp, useUnsentCount } from '../../../lib/sync/status';
 import { myDataText } from '../../../locales/my-data';
 import { Button } from '../../common/basics/Button';
 import { Card } from '../../common/basics/Card';
@@ -30,7 +30,7 @@ function SyncStatus(): ReactElement | null {
   const member = useMember();
   const { syncedAt, problem } = useSyncStatus();
   const count = useUnsentCount();
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   // Keeps "2 min ago" true.
   useNow();
   if (count === undefined) return null;

@@ -21,7 +21,7 @@ import {
   type VisitsAround,
 } from '../../../lib/summary/load';
 import { summaryPage } from '../../../lib/summary/page';
-import { useBehind } from '../../../lib/sync/status';
+import { useIsCatchingUp } from '../../../lib/sync/status';
 import { patternText } from '../../../locales/pattern';
 import { summaryText } from '../../../locales/summary';
 import { go } from '../../../navigation/go';
@@ -94,7 +94,7 @@ function SummaryForm({ personId, today, next, last }: FormProps): ReactElement {
     if (typeof period === 'number') return lastDays(period, today);
     return period === 'visit' && since ? { from: since, to: today } : { from, to };
   };
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   const load = (range: DayRange, withNotes = false): Promise<Summary> =>
     loadSummary({ personId, range, visit: next, withNotes, behind }, new Date());
 
@@ -168,7 +168,7 @@ export default function DoctorSummaryScreen({ visitId }: { visitId?: string }): 
   );
   const onTheirWay = useOnTheirWay();
   // Once a device is only behind, it has every medicine and the last weeks.
-  const behind = useBehind();
+  const behind = useIsCatchingUp();
   if (onTheirWay && !behind)
     return (
       <Screen title={t('title')}>

@@ -10,7 +10,7 @@ import { useActivePersonId } from '../../../lib/records/people';
 import { saveRecords } from '../../../lib/records/store';
 import { changeItems, hasEntries, loadSymptoms } from '../../../lib/records/symptoms';
 import { useRecords } from '../../../lib/records/use-records';
-import { useBehind, useFirstSync } from '../../../lib/sync/status';
+import { useIsCatchingUp, useFirstSync } from '../../../lib/sync/status';
 import { toastWithUndo } from '../../../lib/undo';
 import { commonText } from '../../../locales/common';
 import { symptomText } from '../../../locales/symptoms';
@@ -168,7 +168,7 @@ export default function SymptomListScreen(): ReactElement {
   });
   // Until a new device has all of the history, a symptom with old entries looks unused.
   const firstSync = useFirstSync();
-  const isWhole = !useBehind() && !firstSync;
+  const isWhole = !useIsCatchingUp() && !firstSync;
   const action = { label: t('log'), onPress: () => go('LogSymptom') };
   return (
     <Screen title={t('list')}>

@@ -1,4 +1,4 @@
-import { MAX_QUESTIONS, question } from '@rare/core/contract/records/visits';
+import { MAX_VISIT_QUESTIONS, visitQuestion } from '@rare/core/contract/records/visits';
 import { listItems } from '@rare/core/rules/records/list-items';
 import type { ReactElement } from 'react';
 import { useForm, type Form } from '../../../lib/forms/use-form';
@@ -20,15 +20,15 @@ export function Questions({ visit }: { visit: LocalVisit }): ReactElement {
   const common = useText(commonText);
 
   const form: Form<{ text: string }> = useForm({
-    schema: question
+    schema: visitQuestion
       .pick({ text: true })
       .refine(({ text }) => !visit.questions.some((one) => one.text === text), {
         path: ['text'],
         error: 'question_exists',
       })
-      .refine(() => visit.questions.length < MAX_QUESTIONS, {
+      .refine(() => visit.questions.length < MAX_VISIT_QUESTIONS, {
         path: ['text'],
-        error: `too_many:${MAX_QUESTIONS}`,
+        error: `too_many:${MAX_VISIT_QUESTIONS}`,
       }),
     draft: `question:${visit.id}`,
     initialValues: { text: '' },

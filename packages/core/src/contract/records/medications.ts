@@ -16,7 +16,7 @@ export const stockUnits = z.number().min(0).max(100_000);
 
 /** `other` is anything else that is not swallowed, such as a nasal spray. */
 export const ROUTES = ['oral', 'injection', 'infusion', 'other'] as const;
-export type Route = (typeof ROUTES)[number];
+export type DoseRoute = (typeof ROUTES)[number];
 
 export const medication = z.object({
   personId,

@@ -7,12 +7,12 @@ import { personId } from './people';
 export const leadTime = z.enum(['1h', '1d']);
 export type LeadTime = z.infer<typeof leadTime>;
 
-export const MAX_QUESTIONS = 30;
+export const MAX_VISIT_QUESTIONS = 30;
 
 /** Devices that are apart can each fill the list, and none of their questions may be dropped. */
-const MAX_MERGED_QUESTIONS = 4 * MAX_QUESTIONS;
+const MAX_MERGED_QUESTIONS = 4 * MAX_VISIT_QUESTIONS;
 
-export const question = z.object({
+export const visitQuestion = z.object({
   id: z
     .string()
     .regex(/^[\w-]{1,40}$/)
@@ -29,7 +29,7 @@ export const visit = z.object({
   leadTimes: z.array(leadTime).max(2),
   done: z.boolean(),
   questions: z
-    .array(question)
+    .array(visitQuestion)
     .max(MAX_MERGED_QUESTIONS)
     .refine((all) => new Set(listItems(all).map(({ id }) => id)).size === all.length, 'invalid')
     .default([]),

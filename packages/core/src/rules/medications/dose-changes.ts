@@ -1,4 +1,4 @@
-import type { Rhythm, Route, Schedule } from '../../contract/records/medications';
+import type { Rhythm, DoseRoute, Schedule } from '../../contract/records/medications';
 import { isSame } from '../records/cells';
 import {
   amountsOf,
@@ -12,7 +12,7 @@ import {
 export interface DoseChange {
   medicationId: string;
   name: string;
-  route?: Route | null;
+  route?: DoseRoute | null;
   date: string;
   /** `dose` is a new amount; `timing` is new times or a new rhythm at the same amount. */
   kind: 'started' | 'dose' | 'timing' | 'paused' | 'resumed' | 'stopped' | 'ended';

@@ -1,13 +1,13 @@
 import type { DoseDetails } from '../../contract/records/medication-forms';
-import type { Amount, DoseLog, Route } from '../../contract/records/medications';
+import type { Amount, DoseLog, DoseRoute } from '../../contract/records/medications';
 import { readNumber } from '../text/numbers';
 
 /** Whether any of these is given and not swallowed, for which Korean has another verb. */
-export function isGiven(...medicines: { route?: Route | null }[]): boolean {
+export function isGiven(...medicines: { route?: DoseRoute | null }[]): boolean {
   return medicines.some(({ route }) => (route ?? 'oral') !== 'oral');
 }
 
-export function isInjected({ route }: { route?: Route | null }): boolean {
+export function isInjected({ route }: { route?: DoseRoute | null }): boolean {
   return route === 'injection' || route === 'infusion';
 }
 

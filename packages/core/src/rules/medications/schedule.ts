@@ -4,7 +4,7 @@ import {
   type Amount,
   type DoseKey,
   type DoseLog,
-  type Route,
+  type DoseRoute,
   type Schedule,
 } from '../../contract/records/medications';
 import { groupBy } from '../groups';
@@ -34,7 +34,7 @@ export interface Dose extends DoseKey {
   id: string;
   personId: string | null;
   name: string;
-  route?: Route | null;
+  route?: DoseRoute | null;
   instructions?: string | null;
   /** Once it is logged, the amount that was really given. */
   doseText: string;

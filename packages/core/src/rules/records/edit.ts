@@ -24,7 +24,7 @@ const listsOf = (kind: string): readonly string[] => declarationOf(kind)?.merge.
 
 export const valuesOf = (kind: string, body: Body): Values => cellsOf(body, listsOf(kind));
 
-export const open = (record: StampedRecord): Opened => openRecord(record, listsOf(record.kind));
+export const openWithLists = (record: StampedRecord): Opened => openRecord(record, listsOf(record.kind));
 
 /** The given cells in the groups that win or lose as one, filled up from `all`. */
 export function groupsOf(kind: string, cells: string[], all: Iterable<string>): string[][] {
@@ -43,7 +43,7 @@ export function revise(
   const held = 'updatedAt' in record ? record : undefined;
   const updatedAt = nextUpdatedAt(author.nowMs, held?.updatedAt);
   const mark = markOf(updatedAt, author.device);
-  const before = held ? open(held) : { seen: [], deletions: [], content: null };
+  const before = held ? openWithLists(held) : { seen: [], deletions: [], content: null };
   return closeRecord(
     { ...record, updatedAt, writeId: author.writeId },
     { ...before, ...change(before, mark), ...knowledgeOf(before, { seen: [mark] }) },
@@ -51,7 +51,7 @@ export function revise(
 }
 
 /** Begins a record, or a deleted one anew. The body is taken as it is. */
-export function created(
+export function createdRecord(
   record: RecordName | StampedRecord,
   body: Body,
   author: Author,
@@ -120,7 +120,7 @@ export function withValues(
   to: Values,
   author: Author,
 ): StampedRecord {
-  const { content } = open(held);
+  const { content } = openWithLists(held);
   if (!held.body || !content) throw errors.not_found();
   const stored = valuesBy(content, [...content.cells.keys()]);
   const differing = (values: Values): string[] =>
@@ -151,7 +151,7 @@ export function withValues(
 }
 
 /** Writes what differs between `from` and the fields that `to` names, and nothing else. */
-export function edited(held: StampedRecord, from: Body, to: Body, author: Author): StampedRecord {
+export function editedRecord(held: StampedRecord, from: Body, to: Body, author: Author): StampedRecord {
   const before = valuesOf(held.kind, from);
   const after = valuesOf(held.kind, to);
   for (const cell of before.keys()) {
@@ -162,13 +162,13 @@ export function edited(held: StampedRecord, from: Body, to: Body, author: Author
 }
 
 /** Reverts one save, except where someone has written since. */
-export function undone(
+export function undoneRecord(
   held: StampedRecord,
   save: { before: Body | null; after: Body | null },
   author: Author,
 ): StampedRecord {
   const { before, after } = save;
-  if (!after) return before && !held.body ? created(held, before, author) : held;
+  if (!after) return before && !held.body ? createdRecord(held, before, author) : held;
   if (!held.body) return held;
   if (!before) return isSame(held.body, after) ? deleted(held, author) : held;
   const now = valuesOf(held.kind, held.body);

@@ -4,7 +4,7 @@ import type { StampedRecord } from '../../contract/records/sync';
 import { deviceOfMark } from '../../contract/records/trace';
 import { nameKey } from '../text/text';
 import { traceOf, type Body } from './cells';
-import { edited, type Author } from './edit';
+import { editedRecord, type Author } from './edit';
 import { mergeRecords } from './merge';
 
 /** A person who was entered again under the same name is the same person, and gets their records. */
@@ -55,6 +55,6 @@ export function importedOver(
   const device = fromFile.writeId.slice(0, 13);
   if (origins.includes(device)) return held;
   const blank = Object.fromEntries(Object.keys(held.body).map((field) => [field, null]));
-  const filled = edited(held, blank, filledIn(fromFile.body), { ...author, device });
-  return edited(filled, blank, filledIn(held.body), author);
+  const filled = editedRecord(held, blank, filledIn(fromFile.body), { ...author, device });
+  return editedRecord(filled, blank, filledIn(held.body), author);
 }

@@ -1,7 +1,7 @@
 // Values that lost to a write made without seeing them, and what the member can do about each.
 import type { StampedRecord } from '../../contract/records/sync';
 import { timeOfMark } from '../../contract/records/trace';
-import { agree, groupsOf, open, revise, valuesBy, withValues } from './edit';
+import { agree, groupsOf, openWithLists, revise, valuesBy, withValues } from './edit';
 import type { Author } from './edit';
 
 export interface Rival {
@@ -14,7 +14,7 @@ export interface Rival {
 export function rivalsOf(record: StampedRecord): Rival[] {
   const { body, trace, kind } = record;
   if (!body || !(trace?.deletions || trace?.writes.some(({ lost }) => lost))) return [];
-  const { content, deletions, floor = '' } = open(record);
+  const { content, deletions, floor = '' } = openWithLists(record);
   if (!content) return [];
   const contested = [...content.cells].filter(([, written]) => written.length > 1);
   const names = contested.map(([cell]) => cell).sort();
@@ -62,7 +62,7 @@ export function withBodyKept(
   erased: StampedRecord,
   author: Author,
 ): StampedRecord {
-  return revise(held, author, () => ({ content: open(erased).content }));
+  return revise(held, author, () => ({ content: openWithLists(erased).content }));
 }
 
 /** Brings a deleted record back with its kept body. */

@@ -3,7 +3,7 @@ import { dayOf, DAY_MS, MINUTE_MS, momentOf, shiftDay } from '../local-time';
 import type { Regimen } from '../medications/regimen';
 import { dosesBetween, nextDose, openDoses, type Dose } from '../medications/schedule';
 import type { Stock } from '../medications/stock';
-import { doseReminderId, doseReminders, followUpOf, insistOn, refillReminders } from './reminders';
+import { doseReminderId, doseReminders, followUpOf, insistentFollowUps, refillReminders } from './reminders';
 import { remindersOfRenewal, remindersOfVisit, snoozeReminders } from './reminders';
 import type { DoseReminder, Reminder, Snooze } from './reminders';
 import { findRepeats, steadyFrom, type Repeats } from './repeats';
@@ -166,7 +166,7 @@ export function planReminders(
   );
   const followUpsOf = (reminder: DoseReminder): DoseReminder[] => {
     const insists = reminder.doses.some(({ medicationId }) => mustNotMiss.has(medicationId));
-    if (insists) return insistOn(reminder, snoozes);
+    if (insists) return insistentFollowUps(reminder, snoozes);
     return followUps ? [followUpOf(reminder)] : [];
   };
   const ofDoses = doseReminders(doses);

@@ -74,7 +74,7 @@ export function followUpOf(reminder: DoseReminder, minutes = FOLLOW_UP_MINUTES):
 }
 
 /** The follow-ups of a dose that must not be missed. A snooze takes the place of those it spans. */
-export function insistOn(reminder: DoseReminder, snoozes: Snooze[]): DoseReminder[] {
+export function insistentFollowUps(reminder: DoseReminder, snoozes: Snooze[]): DoseReminder[] {
   const count = MISSED_AFTER_MS / MINUTE_MS / INSIST_MINUTES - 1;
   const ownSnoozes = snoozes.filter(({ doseIds }) =>
     reminder.doses.some(({ id }) => doseIds.includes(id)),

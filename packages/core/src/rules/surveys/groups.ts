@@ -6,14 +6,14 @@ import { BLOCK } from './tallies';
 export type Group = number[];
 
 /** A view that was given while the survey was open, of its earliest `size` responses. */
-export interface View {
+export interface GivenView {
   size: number;
   /** By follow-up question: the most of these that it can have been put to, by the shown counts. */
   mostAsked: Record<string, number>;
 }
 
 /** Its chosen keys, for each person who answered a question. */
-export type Chosen = Map<number, string[]>;
+export type ChosenKeys = Map<number, string[]>;
 
 /**
  * The cells of these groups' Venn diagram, with how many of `group` each holds. Any sum or
@@ -70,7 +70,7 @@ export function groupToCount(asked: Group, { everyone, views, related, unrelated
 }
 
 /** Whether nobody who answered both tells the two questions apart: their answers pair off. */
-export function answeredAlike(one: Chosen, other: Chosen): boolean {
+export function answeredAlike(one: ChosenKeys, other: ChosenKeys): boolean {
   const forward = new Map<string, string>();
   const backward = new Map<string, string>();
   for (const [person, keys] of one) {

@@ -1,19 +1,19 @@
 // What a survey's results may show. The screen, the CSV, the report and the trend all read this.
 import { choicesOf, hasChoices, type Question } from '../../contract/survey-questions';
 import type { Tally } from '../../contract/surveys';
-import { answeredAlike, groupToCount, type Chosen, type Group, type View } from './groups';
+import { answeredAlike, groupToCount, type ChosenKeys, type Group, type GivenView } from './groups';
 import { tallyOfValues } from './spread';
 import { BLOCK, countsOfEach, countsOfOne, countsOfWords, NO_TALLY, type Counted } from './tallies';
 
 export interface Release {
   tallies: Record<string, Tally>;
-  views: View[];
+  views: GivenView[];
 }
 
 /** The stored answers, of the responses up to and including the `last` to arrive. */
 export interface Answered {
   count(question: Question, last: number): Promise<Counted>;
-  chosen(question: Question, last: number): Promise<Chosen>;
+  chosen(question: Question, last: number): Promise<ChosenKeys>;
 }
 
 /** A question, with the last response that its figures cover. */
@@ -75,8 +75,8 @@ function surely({ counts }: Tally, anyOf: string[], chose: boolean): number {
   return matching.reduce((sum, { count }) => sum + count, 0);
 }
 
-function viewOf(questions: Question[], size: number, tallies: Release['tallies']): View {
-  const mostAsked: View['mostAsked'] = {};
+function viewOf(questions: Question[], size: number, tallies: Release['tallies']): GivenView {
+  const mostAsked: GivenView['mostAsked'] = {};
   for (const question of questions) {
     const showIf = pathTo(question, questions).at(-2)?.showIf;
     if (!showIf) continue;
@@ -94,8 +94,8 @@ const FIRST_LOOK = 300;
  * would give the answers of those in between. It goes by the answers, so no wording gets around it.
  */
 function repeatCheck(answered: Answered, hadOpenFigures: (question: Question) => boolean) {
-  const firstLooks = new Map<Question, Chosen>();
-  const firstLook = async ({ question, last }: Counting): Promise<Chosen> => {
+  const firstLooks = new Map<Question, ChosenKeys>();
+  const firstLook = async ({ question, last }: Counting): Promise<ChosenKeys> => {
     const chosen =
       firstLooks.get(question) ?? (await answered.chosen(question, Math.min(last, FIRST_LOOK)));
     firstLooks.set(question, chosen);
