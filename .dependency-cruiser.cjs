@@ -33,11 +33,38 @@ module.exports = {
       to: { path: '^apps/mobile/(navigation/|screens/(?!common/))|@react-navigation/' },
     },
     {
+      name: 'screens-call-through-queries',
+      severity: 'error',
+      from: { path: '^apps/mobile/screens/', pathNot: TESTS },
+      to: { path: '^apps/mobile/lib/api/call\\.ts$' },
+    },
+    {
+      name: 'web-twins-are-in-lib-or-the-kit',
+      severity: 'error',
+      from: { path: '\\.web\\.tsx?$', pathNot: '^apps/mobile/(lib|screens/common)/' },
+      to: {},
+    },
+    {
       name: 'modules-meet-through-services',
-      comment: 'Only a foreign key may name another module’s table.',
       severity: 'error',
       from: { path: '^apps/api/src/modules/([^/]+)/', pathNot: `\\.tables\\.ts$|${TESTS}` },
-      to: { path: '^apps/api/src/modules/.+\\.(tables|routes)\\.ts$', pathNot: '/modules/$1/' },
+      to: {
+        path: '^apps/api/src/modules/',
+        pathNot: '/modules/$1/|\\.service\\.ts$|/imports/importer\\.ts$',
+      },
+    },
+    {
+      name: 'tables-know-only-tables',
+      comment: 'A foreign key may name another module’s table.',
+      severity: 'error',
+      from: { path: '\\.tables\\.ts$' },
+      to: { path: '\\.(service|routes)\\.ts$' },
+    },
+    {
+      name: 'services-know-no-route',
+      severity: 'error',
+      from: { path: '^apps/api/src/modules/[^/]+/', pathNot: `\\.routes\\.ts$|${TESTS}` },
+      to: { path: '\\.routes\\.ts$' },
     },
     {
       name: 'services-know-no-feature',

@@ -1,10 +1,9 @@
-import { documentRoutes, type Attachment } from '@rare/core/contract/uploads';
+import type { Attachment } from '@rare/core/contract/uploads';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { call } from '../../lib/api/call';
-import { shareFile } from '../../lib/files/share-file';
 import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';
+import { openPdf } from '../../lib/queries/uploads';
 import { attachmentsText } from '../../locales/attachments';
 import { Inline } from '../common/basics/layout';
 import { Row, Rows } from '../common/basics/Row';
@@ -55,11 +54,6 @@ export function PhotoGrid({ images }: Props): ReactElement | null {
       )}
     </Inline>
   );
-}
-
-async function openPdf(id: string, name: string): Promise<void> {
-  const reply = await call(documentRoutes.read, { params: { id } });
-  await shareFile(name, 'application/pdf', new Uint8Array(await reply.arrayBuffer()));
 }
 
 /** What a thing holds: its photos, then its PDFs, each handed over as a file when tapped. */
