@@ -54,7 +54,6 @@ export const doseText = defineText('doses', {
     ko: '약을 등록하기 전의 복약이에요. 직접 기록한 것만 복약률에 들어가요.',
   },
   asNeeded: { en: 'As needed', ko: '필요할 때' },
-  extra: { en: 'Extra', ko: '추가 복용', koGiven: '추가 투여' },
   takeNow: { en: 'Take now', ko: '지금 복용', koGiven: '지금 투여' },
   record: { en: 'Record', ko: '기록' },
   lastTaken: {

@@ -5,7 +5,13 @@ import type { RecordEdit, RecordWrite } from '@rare/core/contract/records/kinds'
 import type { StampedRecord } from '@rare/core/contract/records/sync';
 import { validated } from '@rare/core/contract/validate';
 import { isSame, type Body } from '@rare/core/rules/records/cells';
-import { createdRecord, deleted, editedRecord, undoneRecord, type Author } from '@rare/core/rules/records/edit';
+import {
+  createdRecord,
+  deleted,
+  editedRecord,
+  undoneRecord,
+  type Author,
+} from '@rare/core/rules/records/edit';
 import { newId } from '../ids';
 import type { Sql } from './database';
 import { idsUnder, PARENT_KINDS } from './family';

@@ -120,6 +120,10 @@ export function associationNameOf(id: SQLWrapper): SQL<string> {
   return sql`(select host.name from ${associations} host where host.id = ${sql`${id}`})`;
 }
 
+export function memberCountOf(id: SQLWrapper): SQL<number> {
+  return sql`(select host.member_count from ${associations} host where host.id = ${id})`;
+}
+
 export function handoversOf(id: SQLWrapper): SQL<number> {
   return sql`(select host.handovers from ${associations} host where host.id = ${sql`${id}`})`;
 }

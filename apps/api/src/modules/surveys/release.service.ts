@@ -4,7 +4,7 @@ import { countsOfWords } from '@rare/core/rules/surveys/tallies';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../db/results';
-import { memberCountOf } from '../associations/facts.service';
+import { memberCountOf } from '../associations/access.service';
 import { answersTo, splitTextAgain } from './answers.service';
 import { statusOf, surveyRow, type SurveyRow } from './surveys.service';
 import { surveyReleases, surveyResponses, surveys } from './surveys.tables';

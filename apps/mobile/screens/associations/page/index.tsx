@@ -82,7 +82,9 @@ function Page({ association, firstView, onJoin, onRefresh }: PageProps): ReactEl
   const t = useText(associationsText);
   const admission = useText(admissionText);
   const { id: associationId, myRole, withEditors, waitingCount } = association;
-  const [view, setView] = useState<ActivityView>(NAMES.find((name) => name === firstView) ?? 'notices');
+  const [view, setView] = useState<ActivityView>(
+    NAMES.find((name) => name === firstView) ?? 'notices',
+  );
   const showView = (chosen: ActivityView): void => {
     setView(chosen);
     setParams({ view: chosen });

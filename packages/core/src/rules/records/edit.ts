@@ -24,7 +24,8 @@ const listsOf = (kind: string): readonly string[] => declarationOf(kind)?.merge.
 
 export const valuesOf = (kind: string, body: Body): Values => cellsOf(body, listsOf(kind));
 
-export const openWithLists = (record: StampedRecord): Opened => openRecord(record, listsOf(record.kind));
+export const openWithLists = (record: StampedRecord): Opened =>
+  openRecord(record, listsOf(record.kind));
 
 /** The given cells in the groups that win or lose as one, filled up from `all`. */
 export function groupsOf(kind: string, cells: string[], all: Iterable<string>): string[][] {
@@ -151,7 +152,12 @@ export function withValues(
 }
 
 /** Writes what differs between `from` and the fields that `to` names, and nothing else. */
-export function editedRecord(held: StampedRecord, from: Body, to: Body, author: Author): StampedRecord {
+export function editedRecord(
+  held: StampedRecord,
+  from: Body,
+  to: Body,
+  author: Author,
+): StampedRecord {
   const before = valuesOf(held.kind, from);
   const after = valuesOf(held.kind, to);
   for (const cell of before.keys()) {

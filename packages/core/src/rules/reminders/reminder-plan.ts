@@ -3,7 +3,13 @@ import { dayOf, DAY_MS, MINUTE_MS, momentOf, shiftDay } from '../local-time';
 import type { Regimen } from '../medications/regimen';
 import { dosesBetween, nextDose, openDoses, type Dose } from '../medications/schedule';
 import type { Stock } from '../medications/stock';
-import { doseReminderId, doseReminders, followUpOf, insistentFollowUps, refillReminders } from './reminders';
+import {
+  doseReminderId,
+  doseReminders,
+  followUpOf,
+  insistentFollowUps,
+  refillReminders,
+} from './reminders';
 import { remindersOfRenewal, remindersOfVisit, snoozeReminders } from './reminders';
 import type { DoseReminder, Reminder, Snooze } from './reminders';
 import { findRepeats, steadyFrom, type Repeats } from './repeats';
