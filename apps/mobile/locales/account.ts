@@ -67,6 +67,14 @@ export const accountText = defineText('account', {
   notNow: { en: 'Not now, sign out', ko: '동의하지 않고 로그아웃' },
   diseasesTitle: { en: 'Your diseases', ko: '질환 선택' },
   diseases: { en: 'Diseases', ko: '질환' },
+  forWhom: { en: 'Who are the records for?', ko: '누구의 기록을 남길까요?' },
+  forMe: { en: 'Myself', ko: '나' },
+  forOther: { en: 'Someone I care for', ko: '돌보는 가족' },
+  personName: { en: 'What do you call them?', ko: '가족의 이름 또는 애칭' },
+  personNameHint: {
+    en: 'It shows on their records and reminders.',
+    ko: '가족의 기록과 알림에 표시돼요.',
+  },
   diseasesBody: {
     en: 'Choose yours, or those of the person you care for. Other members never see this list.',
     ko: '나 또는 돌보는 분의 질환을 골라 주세요. 이 목록은 다른 회원에게 보이지 않아요.',

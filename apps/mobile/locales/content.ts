@@ -11,7 +11,7 @@ export const contentText = defineText('content', {
   news: { en: 'News summaries', ko: '뉴스 요약' },
   newsCaption: { en: 'From Korea and abroad', ko: '국내외 의학 소식' },
   findDisease: { en: 'Look up a disease', ko: '질환 찾아보기' },
-  factsCaption: { en: 'Names, genes and codes', ko: '이름, 유전자, 질병 코드' },
+  factsCaption: { en: 'What it is, and what help there is', ko: '질환 소개와 공공 지원' },
   articles: { en: 'Articles', ko: '전문가 감수 글' },
   noArticles: { en: 'No articles here yet', ko: '아직 올라온 글이 없어요' },
   noArticlesBody: {

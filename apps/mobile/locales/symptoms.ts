@@ -12,9 +12,6 @@ export const symptomText = defineText('symptoms', {
   name: { en: 'Symptom name', ko: '증상 이름' },
   new: { en: 'New', ko: '추가' },
   more: { en: 'More', ko: '더 보기' },
-  pain: { en: 'Pain', ko: '통증' },
-  fatigue: { en: 'Fatigue', ko: '피로' },
-  dizziness: { en: 'Dizziness', ko: '어지럼' },
 
   severity: { en: 'Severity', ko: '심한 정도' },
   severityScale: { en: 'Severity scale', ko: '심한 정도 선택' },
@@ -140,4 +137,3 @@ export const symptomText = defineText('symptoms', {
 });
 
 /** Offered until the member has a list of their own. */
-export const STARTER_SYMPTOMS = ['pain', 'fatigue', 'dizziness'] as const;

@@ -7,6 +7,7 @@ import { changesModule } from './changes/changes.routes';
 import { diseasesModule } from './diseases/diseases.routes';
 import { erasuresModule } from './erasures/erasures.routes';
 import { genesModule } from './genes/genes.routes';
+import { guidesModule } from './guides/guides.routes';
 import { hospitalsModule } from './hospitals/hospitals.routes';
 import { importsModule } from './imports/imports.routes';
 import { medicinesModule } from './medicines/medicines.routes';
@@ -16,6 +17,7 @@ import { notificationsModule } from './notifications/notifications.routes';
 import { postsModule } from './posts/posts.routes';
 import { programmesModule } from './programmes/programmes.routes';
 import { recordsModule } from './records/records.routes';
+import { setUpModule } from './set-up/set-up.routes';
 import { sharesModule } from './shares/shares.routes';
 import { surveysModule } from './surveys/surveys.routes';
 import { systemModule } from './system/system.routes';
@@ -45,5 +47,7 @@ export const modules: readonly Module[] = [
   newsModule,
   genesModule,
   articlesModule,
+  guidesModule,
+  setUpModule,
   erasuresModule,
 ];

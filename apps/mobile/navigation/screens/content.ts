@@ -16,6 +16,16 @@ export const contentScreens = {
     access: 'editor',
     load: () => import('../../screens/content/desk'),
   }),
+  IntroductionDesk: screen({
+    path: 'console/introductions',
+    access: 'editor',
+    load: () => import('../../screens/content/introductions'),
+  }),
+  CheckIntroduction: screen<{ diseaseId: string }>({
+    path: 'console/introductions/:diseaseId',
+    access: 'editor',
+    load: () => import('../../screens/content/introduction-form'),
+  }),
   NewArticle: screen({
     path: 'console/new-article',
     access: 'editor',

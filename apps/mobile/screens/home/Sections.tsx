@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { firstSteps } from '../../lib/account/first-steps';
 import { RecoveryCodeBanner } from '../account/RecoveryCodeBanner';
 import { Boundary } from '../common/loading/Boundary';
 import { lazySection } from '../common/loading/lazy-section';
@@ -16,6 +17,11 @@ import { TodayHero } from './TodayHero';
 /** How reminders work in a browser is told on Records. Home says only what stops them. */
 const ReminderProblems = (): ReactElement => <RemindersBanner only="problems" />;
 
+const FirstSteps = lazySection(async () => (await import('./FirstSteps')).FirstSteps, {
+  optional: true,
+});
+const Newcomer = (): ReactElement | null => (firstSteps.useValue().open ? <FirstSteps /> : null);
+
 /** What is done many times a day comes first, within reach without scrolling. */
 const OWN = [
   Timers,
@@ -27,6 +33,7 @@ const OWN = [
   QuickSymptoms,
   ReminderProblems,
   RecoveryCodeBanner,
+  Newcomer,
   NextVisit,
   GuidanceCards,
 ];

@@ -1,4 +1,5 @@
 // Measurements, renewals and the timeline.
+import { guideRoutes } from '@rare/core/contract/guides';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   addMeasurements,
@@ -8,7 +9,7 @@ import {
 import { removePerson, setActivePerson } from '../../lib/records/people';
 import { getRecord, listRecords, saveRecords } from '../../lib/records/store';
 import { loadRecordSections } from '../../lib/records/transfer';
-import { navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
+import { answer, navigated, pickWhen, press, show, signIn, type } from '../../testing/app';
 import { add, addMedicine, addSymptom, addVisit, at } from '../../testing/care-records';
 import { dayFromToday, setClock } from '../../testing/care-records';
 import { csvOf } from '../records/my-data/tables';
@@ -23,6 +24,7 @@ jest.mock('../../lib/reminders/permission', () => ({ askForReminders: jest.fn() 
 beforeEach(async () => {
   setClock('2027-06-15', '13:00');
   await signIn();
+  answer(guideRoutes.starters, { symptoms: [], measurements: ['eGFR'] });
   setActivePerson(null);
 });
 afterEach(() => jest.useRealTimers());

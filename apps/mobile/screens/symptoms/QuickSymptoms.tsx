@@ -1,14 +1,16 @@
 import { dayOf } from '@rare/core/rules/local-time';
 import { episodesIn } from '@rare/core/rules/symptoms/episodes';
+import { startersToOffer } from '@rare/core/rules/symptoms/starters';
 import type { ReactElement } from 'react';
 import { useRecordsAccount } from '../../lib/account/session';
 import { useNow } from '../../lib/clock';
-import { useText } from '../../lib/i18n/text';
+import { useLanguage, useText } from '../../lib/i18n/text';
+import { useStarters } from '../../lib/queries/guides';
 import { setActivePerson, useActivePersonId, usePersonOptions } from '../../lib/records/people';
 import { loadEntriesBySymptom, useSymptomChoices } from '../../lib/records/symptoms';
 import { useRecords } from '../../lib/records/use-records';
 import { commonText } from '../../locales/common';
-import { STARTER_SYMPTOMS, symptomText } from '../../locales/symptoms';
+import { symptomText } from '../../locales/symptoms';
 import { go } from '../../navigation/go';
 import { Chip } from '../common/forms/Chips';
 import { Inline, Section } from '../common/basics/layout';
@@ -21,6 +23,8 @@ const SHOWN = 6;
 export function QuickSymptoms(): ReactElement | null {
   const t = useText(symptomText);
   const common = useText(commonText);
+  const language = useLanguage();
+  const starters = useStarters();
   const account = useRecordsAccount();
   const people = usePersonOptions();
   const personId = useActivePersonId();
@@ -34,10 +38,13 @@ export function QuickSymptoms(): ReactElement | null {
   const counts = logged
     ?.map(({ name, entries }) => t('todayCount', { name, count: episodesIn(entries) }))
     .join(', ');
-  const offered =
-    symptoms?.length === 0
-      ? STARTER_SYMPTOMS.map((key) => ({ id: key, name: t(key) }))
-      : (symptoms ?? []).filter(({ hidden }) => !hidden);
+  // They wait for the disease's own, so that no chip changes under a finger.
+  const suggested =
+    symptoms && !starters.onTheirWay ? startersToOffer(symptoms, starters.symptoms) : [];
+  const offered = [
+    ...(symptoms ?? []).filter(({ hidden }) => !hidden),
+    ...suggested.map((starter) => ({ id: starter.key, name: starter[language] })),
+  ];
   const whose = people.length > 0 && (
     <Select label={common('whose')} options={people} value={personId} onChange={setActivePerson} />
   );

@@ -6,6 +6,7 @@ export const SUBJECTS = {
   articles: 'everyone',
   associations: 'everyone',
   catalogues: 'everyone',
+  guides: 'everyone',
   news: 'everyone',
   notices: 'everyone',
   programmes: 'everyone',

@@ -267,6 +267,17 @@ export const RESTORE_RULES: Record<string, Rule> = {
       text: editsOf('articles', ['title', 'body']),
     },
   },
+  disease_introductions: {
+    deleted: null,
+    aspects: {
+      status: {
+        says: 'disease introductions taken back to draft',
+        columns: ['status'],
+        applies: (_, { status }) => status === 'draft',
+      },
+      text: editsOf('disease introductions', ['text_ko', 'text_en']),
+    },
+  },
   news: {
     deleted: 'news drafts deleted',
     aspects: {

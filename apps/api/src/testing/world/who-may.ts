@@ -284,6 +284,16 @@ function editorialRows({ things }: World): Row[] {
   return [
     ['GET /diseases', EVERYONE, asking({ q: 'fabry' })],
     ['GET /diseases/:id', EVERYONE, at(FABRY)],
+    ['GET /diseases/:id/introduction', EVERYONE, at(FABRY)],
+    ['GET /disease-starters', EVERYONE, asking({ diseaseId: FABRY })],
+    ['GET /editor/introductions', EDITOR],
+    ['GET /editor/introductions/:id', EDITOR, at(FABRY)],
+    [
+      'PUT /editor/introductions/:id',
+      EDITOR,
+      to(FABRY, { textKo: '소개', textEn: '', status: 'draft' }),
+    ],
+    ['GET /editor/set-up', EDITOR],
     [
       'PUT /diseases/:id',
       EDITOR,

@@ -1,6 +1,8 @@
 import { onboardingInput } from '@rare/core/contract/account';
 import type { DiseaseName } from '@rare/core/contract/diseases';
+import { person } from '@rare/core/contract/records/people';
 import { useState, type ReactElement } from 'react';
+import { beginFirstSteps } from '../../../lib/account/first-steps';
 import { signOut } from '../../../lib/account/sign-out';
 import { useForm } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
@@ -12,13 +14,15 @@ import { DiseasePicker } from '../../catalogues/DiseasePicker';
 import { FormScreen } from '../../frames/FormScreen';
 import { Column } from '../../common/basics/layout';
 import { Text } from '../../common/basics/Text';
+import { Chips } from '../../common/forms/Chips';
+import { TextField } from '../../common/forms/TextField';
 import { Toggle } from '../../common/forms/Toggle';
 import { ConsentTerms } from '../ConsentTerms';
 import { NicknameField } from '../fields';
 
 const { consent } = onboardingInput.shape;
 
-/** Consent, diseases and nickname. Nothing about health is sent before the last step. */
+/** Consent, whose diseases and which, and a nickname. Nothing about health is sent before the last step. */
 export function Onboarding({ accountId }: { accountId: string }): ReactElement {
   const t = useText(accountText);
   const common = useText(commonText);
@@ -29,9 +33,14 @@ export function Onboarding({ accountId }: { accountId: string }): ReactElement {
     onSubmit: async () => setStep(2),
   });
   const choice = useForm({
-    schema: onboardingInput.pick({ diseaseIds: true }),
-    initialValues: { diseases: [] as DiseaseName[] },
-    toInput: ({ diseases }) => ({ diseaseIds: diseases.map(({ id }) => id) }),
+    schema: onboardingInput
+      .pick({ diseaseIds: true })
+      .extend({ personName: person.shape.name.optional() }),
+    initialValues: { forOther: false, personName: '', diseases: [] as DiseaseName[] },
+    toInput: ({ forOther, personName, diseases }) => ({
+      personName: forOther ? personName : undefined,
+      diseaseIds: diseases.map(({ id }) => id),
+    }),
     onSubmit: async () => setStep(3),
   });
   const naming = useForm({
@@ -42,7 +51,10 @@ export function Onboarding({ accountId }: { accountId: string }): ReactElement {
       consent: agreement.values.consent,
       diseaseIds: choice.values.diseases.map(({ id }) => id),
     }),
-    onSubmit: onboard,
+    async onSubmit(input) {
+      await onboard(input);
+      await beginFirstSteps(choice.values.forOther ? choice.values.personName : undefined);
+    },
   });
   const frame = {
     eyebrow: t('step', { step }),
@@ -70,6 +82,21 @@ export function Onboarding({ accountId }: { accountId: string }): ReactElement {
   if (step === 2) {
     return (
       <FormScreen key={step} {...frame} form={choice} title={t('diseasesTitle')}>
+        <Chips
+          label={t('forWhom')}
+          options={[
+            { value: false, label: t('forMe') },
+            { value: true, label: t('forOther') },
+          ]}
+          {...choice.field('forOther')}
+        />
+        {choice.values.forOther && (
+          <TextField
+            label={t('personName')}
+            hint={t('personNameHint')}
+            {...choice.field('personName')}
+          />
+        )}
         <Text>{t('diseasesBody')}</Text>
         <DiseasePicker
           inline

@@ -1,11 +1,12 @@
 import type { DiseaseFacts, DiseaseName } from '@rare/core/contract/diseases';
 import type { ReactElement } from 'react';
-import { FORMATS, useFormats } from '../../../lib/i18n/format';
+import { useFormats } from '../../../lib/i18n/format';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { openWebLink } from '../../../lib/links';
 import { useDiseaseFacts } from '../../../lib/queries/diseases';
 import { commonText } from '../../../locales/common';
 import { contentText } from '../../../locales/content';
+import { diseaseGuideText } from '../../../locales/disease-guide';
 import { go, goToTab, push } from '../../../navigation/go';
 import { TAB_ICONS } from '../../../navigation/tabs';
 import { Banner } from '../../common/basics/Banner';
@@ -15,6 +16,8 @@ import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
 import { Loaded } from '../../common/loading/states';
 import { Text } from '../../common/basics/Text';
+import { Introduction } from './Introduction';
+import { PublicHelp } from './PublicHelp';
 
 const NAMES_SHOWN = 6;
 const LINKED_TABS = ['Community', 'Associations', 'Trials'] as const;
@@ -22,21 +25,17 @@ const LINKED_TABS = ['Community', 'Associations', 'Trials'] as const;
 function Fact({ label, values }: { label: string; values: string[] }): ReactElement | null {
   if (values.length === 0) return null;
   return (
-    <Card kind="tile">
-      <Column gap="none">
-        <Text variant="caption">{label}</Text>
-        <Text selectable>{values.join('\n')}</Text>
-      </Column>
-    </Card>
+    <Column gap="none">
+      <Text variant="caption">{label}</Text>
+      <Text selectable>{values.join('\n')}</Text>
+    </Column>
   );
 }
 
-function Summary({ facts }: { facts: DiseaseFacts }): ReactElement {
+function NamesAndCodes({ facts }: { facts: DiseaseFacts }): ReactElement | null {
   const t = useText(contentText);
-  const formats = useFormats();
+  const guide = useText(diseaseGuideText);
   const korean = useLanguage() === 'ko';
-  const name = formats.disease(facts);
-  const otherName = FORMATS[korean ? 'en' : 'ko'].disease(facts);
   const names = [...facts.aliases, ...facts.synonyms];
   const isOwn = (alias: string): boolean => /[가-힣]/.test(alias) === korean;
   const ownFirst = [...names.filter(isOwn), ...names.filter((alias) => !isOwn(alias))];
@@ -45,21 +44,18 @@ function Summary({ facts }: { facts: DiseaseFacts }): ReactElement {
     ...(facts.efoId ? [facts.efoId.replace('_', ':')] : []),
     ...facts.codes,
   ];
+  if (names.length + facts.genes.length + codes.length === 0) return null;
   return (
-    <Card kind="hero">
-      <Column gap="none">
-        <Text variant="title" aria-level={2}>
-          {name}
-        </Text>
-        {otherName !== name && <Text tone="soft">{otherName}</Text>}
-      </Column>
-      <Fact label={t('alsoKnownAs')} values={ownFirst.slice(0, NAMES_SHOWN)} />
-      <Fact
-        label={t('mainGenes')}
-        values={facts.genes.length > 0 ? [facts.genes.join(', ')] : []}
-      />
-      <Fact label={t('codes')} values={codes} />
-    </Card>
+    <Section title={guide('namesAndCodes')}>
+      <Card>
+        <Fact label={t('alsoKnownAs')} values={ownFirst.slice(0, NAMES_SHOWN)} />
+        <Fact
+          label={t('mainGenes')}
+          values={facts.genes.length > 0 ? [facts.genes.join(', ')] : []}
+        />
+        <Fact label={t('codes')} values={codes} />
+      </Card>
+    </Section>
   );
 }
 
@@ -127,10 +123,12 @@ export default function DiseaseFactsScreen({ diseaseId }: { diseaseId: string })
       <Loaded query={useDiseaseFacts(diseaseId)}>
         {(facts) => (
           <>
-            <Summary facts={facts} />
+            <Introduction disease={facts} />
+            <PublicHelp />
             <Links facts={facts} />
             <Relatives title={t('parent')} diseases={facts.parent ? [facts.parent] : []} />
             <Relatives title={t('subtypes')} diseases={facts.subtypes} />
+            <NamesAndCodes facts={facts} />
             <Banner
               message={t('factsNote')}
               action={{ label: t('sources'), onPress: () => go('Sources') }}

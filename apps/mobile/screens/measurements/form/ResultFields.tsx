@@ -1,4 +1,3 @@
-import { measurementName, spellingKey } from '@rare/core/rules/measurements/offered';
 import { namesToOffer, offeredAs, unitKey } from '@rare/core/rules/measurements/offered';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { wordValue } from '../../../lib/i18n/measurements';
 import { useLanguage, useText } from '../../../lib/i18n/text';
 import { seriesNamed, type Series } from '../../../lib/records/measurements';
 import { textRoom } from '../../../lib/theme/text-scale';
+import { useStarters } from '../../../lib/queries/guides';
 import { measurementText } from '../../../locales/measurements';
 import { IconButton } from '../../common/basics/Button';
 import { Card } from '../../common/basics/Card';
@@ -55,6 +55,7 @@ export function ResultFields(props: Props): ReactElement {
   const { result, place, known, withRange, errorOf, onChange, onRemove } = props;
   const t = useText(measurementText);
   const language = useLanguage();
+  const starters = useStarters().measurements;
   const formats = useFormats();
   const number = place + 1;
   const half = { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(136) };
@@ -72,11 +73,10 @@ export function ResultFields(props: Props): ReactElement {
 
   const earlier = seriesNamed(known ?? [], result.name).map(({ latest }) => latest);
   const [last] = earlier;
-  const own = (known ?? []).map(({ latest }) => measurementName(latest.name, language));
+  const own = (known ?? []).map(({ latest }) => latest.name);
   const isChosen = last !== undefined || offeredAs(result.name) !== undefined;
-  const names = namesToOffer(own, language).filter(
-    (name) => known && !isChosen && spellingKey(name).includes(spellingKey(result.name)),
-  );
+  const names =
+    known && !isChosen ? namesToOffer({ own, starters, typed: result.name }, language) : [];
   const allUnits = [...(offeredAs(result.name)?.units ?? []), ...earlier.map(({ unit }) => unit)];
   const units = allUnits
     .filter((unit) => unit !== null)

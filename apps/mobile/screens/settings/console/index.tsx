@@ -14,10 +14,12 @@ import { Chip } from '../../common/forms/Chips';
 import { Column, Inline, Section } from '../../common/basics/layout';
 import { Row, Rows } from '../../common/basics/Row';
 import { Screen } from '../../frames/Screen';
+import { SetUpList } from './SetUpList';
 
 const ICONS = {
   NewsDesk: 'newspaper',
   ArticleDesk: 'book-open',
+  IntroductionDesk: 'book-medical',
   TrialDesk: 'flask',
   DiseaseDesk: 'dna',
   ReportQueue: 'flag',
@@ -61,6 +63,7 @@ export default function ConsoleScreen(): ReactElement {
   const requests = useWaitingRequests();
   return (
     <Screen wide title={common('console')}>
+      <SetUpList />
       <Inline wrap gap="md" align="flex-start">
         <Column style={HALF}>
           <Section title={t('community')}>
@@ -77,6 +80,7 @@ export default function ConsoleScreen(): ReactElement {
             <Rows>
               <Desk name="NewsDesk" queue={leads} />
               <Desk name="ArticleDesk" />
+              <Desk name="IntroductionDesk" />
               <Desk name="TrialDesk" />
               <Desk name="DiseaseDesk" />
             </Rows>

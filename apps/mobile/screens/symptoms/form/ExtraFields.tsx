@@ -1,10 +1,11 @@
 import { isGiven } from '@rare/core/rules/medications/given';
 import { scheduleAt, type Regimen } from '@rare/core/rules/medications/regimen';
-import { symptomNamed } from '@rare/core/rules/symptoms/symptom-list';
+import { isTimed } from '@rare/core/rules/symptoms/starters';
 import { dayOf } from '@rare/core/rules/local-time';
 import { useState, type ReactElement } from 'react';
 import type { FieldProps, Form } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';
+import { useStarters } from '../../../lib/queries/guides';
 import type { SymptomChoices } from '../../../lib/records/symptoms';
 import { doseText } from '../../../locales/doses';
 import { symptomText } from '../../../locales/symptoms';
@@ -131,7 +132,8 @@ export function ExtraFields({
   const [open, setOpen] = useState<Part[]>([]);
   const unopened = parts.filter((part) => filled[part] && !open.includes(part));
   if (unopened.length > 0) setOpen([...open, ...unopened]);
-  const timed = values.timed ?? symptomNamed(choices?.symptoms ?? [], values.symptomName)?.timed;
+  const starters = useStarters().symptoms;
+  const timed = values.timed ?? isTimed(choices?.symptoms ?? [], starters, values.symptomName);
 
   const fields: Record<Part, ReactElement> = {
     sites: (
@@ -181,7 +183,7 @@ export function ExtraFields({
           role="checkbox"
           icon={timed ? 'check' : 'stopwatch'}
           label={t('timed')}
-          checked={Boolean(timed)}
+          checked={timed}
           onPress={() => form.set({ timed: !timed })}
         />
       </Inline>

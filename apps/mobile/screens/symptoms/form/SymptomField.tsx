@@ -1,8 +1,10 @@
+import { startersToOffer } from '@rare/core/rules/symptoms/starters';
 import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { useState, type ReactElement } from 'react';
 import type { FieldProps } from '../../../lib/forms/use-form';
-import { useText } from '../../../lib/i18n/text';
-import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { useStarters } from '../../../lib/queries/guides';
+import { symptomText } from '../../../locales/symptoms';
 import { Chip, Chips } from '../../common/forms/Chips';
 import { Column } from '../../common/basics/layout';
 import { TextField } from '../../common/forms/TextField';
@@ -18,13 +20,15 @@ interface Props extends FieldProps<string> {
 /** A symptom's name, chosen from the person's list or typed. */
 export function SymptomField({ symptoms, startTyping, ...field }: Props): ReactElement {
   const t = useText(symptomText);
+  const language = useLanguage();
+  const starters = startersToOffer(symptoms, useStarters().symptoms);
   const [asked, setAsked] = useState(startTyping);
   const [all, setAll] = useState(false);
   const { value, onChange } = field;
-  const names =
-    symptoms.length === 0
-      ? STARTER_SYMPTOMS.map((key) => t(key))
-      : symptoms.filter(({ hidden, name }) => !hidden || name === value).map(({ name }) => name);
+  const names = [
+    ...symptoms.filter(({ hidden, name }) => !hidden || name === value).map(({ name }) => name),
+    ...starters.map((starter) => starter[language]),
+  ];
   const offered = names.filter((name, index) => all || index < FIRST_FEW || name === value);
   const typing = asked || (value === '' ? symptoms.length === 0 : !names.includes(value));
   const change = (typed: boolean) => (name: string) => {

@@ -1,11 +1,13 @@
 import { treatmentInput } from '@rare/core/contract/records/medication-forms';
 import { symptomEntryInput } from '@rare/core/contract/records/symptoms';
+import { GENERAL_STARTERS, isTimed } from '@rare/core/rules/symptoms/starters';
 import { currentName, symptomNamed, symptomWithId } from '@rare/core/rules/symptoms/symptom-list';
 import type { ListedSymptom } from '@rare/core/rules/symptoms/symptom-list';
 import { useState, type ReactElement } from 'react';
 import { useForm, type Form } from '../../../lib/forms/use-form';
 import { dotted, useFormats } from '../../../lib/i18n/format';
-import { useText } from '../../../lib/i18n/text';
+import { useLanguage, useText } from '../../../lib/i18n/text';
+import { useStarters } from '../../../lib/queries/guides';
 import {
   setActivePerson,
   useActivePersonId,
@@ -18,7 +20,7 @@ import { entryWrites, useLastEntry, useSymptomChoices } from '../../../lib/recor
 import { photoWrites } from '../../../lib/photos/photos';
 import { deleteWithUndo } from '../../../lib/records/undoable';
 import { commonText } from '../../../locales/common';
-import { STARTER_SYMPTOMS, symptomText } from '../../../locales/symptoms';
+import { symptomText } from '../../../locales/symptoms';
 import { goBack } from '../../../navigation/go';
 import { IconButton } from '../../common/basics/Button';
 import { Column, Inline } from '../../common/basics/layout';
@@ -90,6 +92,7 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
   const formats = useFormats();
   const whose = useWhose();
   const listed = useListedPerson();
+  const starters = useStarters().symptoms;
   // Once, before the form reads its draft.
   useState(() => !entry && passOnStrayDraft(personId, symptom, name, list));
   const start = valuesOf(personId, name, entry);
@@ -123,7 +126,7 @@ function EntryForm({ entry, symptom, title, personId, name, list }: FormProps): 
       const entryId = entry?.id ?? sending.id;
       const writes = await entryWrites(entryId, input, {
         stored: entry,
-        timed: timed ?? undefined,
+        timed: timed ?? isTimed(symptoms, starters, input.symptomName),
       });
       writes.push(...photoWrites({ kind: 'symptomEntry', id: entryId }, photos));
       const message = entry ? common('saved') : t('logged', { name: input.symptomName });
@@ -184,11 +187,14 @@ function Start({ entry, symptom }: StartProps): ReactElement {
   const owner = entry ? entry.personId : personId;
   const choices = useSymptomChoices(owner);
   const title = t(entry ? 'editEntry' : 'log');
-  const starter = STARTER_SYMPTOMS.find((key) => key === symptom);
+  const language = useLanguage();
+  const starter = [...useStarters().symptoms, ...GENERAL_STARTERS].find(
+    ({ key }) => key === symptom,
+  );
   return (
     <LoadedScreen query={choices} title={title}>
       {({ symptoms }) => {
-        const asked = starter ? t(starter) : symptomWithId(symptoms, symptom)?.name;
+        const asked = starter?.[language] ?? symptomWithId(symptoms, symptom)?.name;
         const name = entry ? currentName(symptoms, entry) : (asked ?? '');
         return <EntryForm {...{ entry, symptom, title, name }} personId={owner} list={symptoms} />;
       }}

@@ -34,6 +34,65 @@ export const OFFERED_MEASUREMENTS = {
     units: ['%', 'IU/dL'],
     unitVaries: true,
   },
+  factorIx: {
+    en: 'Factor IX activity',
+    ko: '제9인자 활성도',
+    units: ['%', 'IU/dL'],
+    unitVaries: true,
+  },
+  pulse: { en: 'Pulse', ko: '맥박', units: ['bpm'] },
+  head: { en: 'Head circumference', ko: '머리둘레', units: ['cm'] },
+  grip: { en: 'Grip strength', ko: '악력', units: ['kg'] },
+  walk: { en: '6-minute walk', ko: '6분 보행 거리', units: ['m'] },
+  acuityLeft: { en: 'Visual acuity, left', ko: '왼쪽 시력', units: [] },
+  acuityRight: { en: 'Visual acuity, right', ko: '오른쪽 시력', units: [] },
+  fvc: { en: 'FVC', ko: '노력성 폐활량', units: ['%', 'L'], unitVaries: true },
+  fev1: { en: 'FEV1', ko: 'FEV1', units: ['%', 'L'], unitVaries: true },
+  ejection: { en: 'Ejection fraction', ko: '심장 박출률', units: ['%'] },
+  aorticRoot: {
+    en: 'Aortic root diameter',
+    ko: '대동맥 근부 지름',
+    units: ['mm', 'cm'],
+    unitVaries: true,
+  },
+  qtc: { en: 'QTc', ko: 'QTc', units: ['ms'] },
+  ntProBnp: { en: 'NT-proBNP', ko: 'NT-proBNP', units: ['pg/mL', 'pmol/L'], unitVaries: true },
+  haemoglobin: { en: 'Haemoglobin', ko: '혈색소', units: ['g/dL', 'g/L'], unitVaries: true },
+  platelets: { en: 'Platelets', ko: '혈소판', units: ['×10³/µL', '/µL'], unitVaries: true },
+  neutrophils: { en: 'Neutrophils', ko: '호중구', units: ['/µL', '×10³/µL'], unitVaries: true },
+  ferritin: { en: 'Ferritin', ko: '페리틴', units: ['ng/mL', 'pmol/L'], unitVaries: true },
+  inr: { en: 'INR', ko: 'INR', units: [] },
+  ldh: { en: 'LDH', ko: 'LDH', units: ['U/L'] },
+  ck: { en: 'CK', ko: 'CK', units: ['U/L'] },
+  alt: { en: 'ALT', ko: 'ALT', units: ['U/L'] },
+  alp: { en: 'ALP', ko: 'ALP', units: ['U/L'] },
+  bilirubin: {
+    en: 'Total bilirubin',
+    ko: '총 빌리루빈',
+    units: ['mg/dL', 'µmol/L'],
+    unitVaries: true,
+  },
+  crp: { en: 'CRP', ko: 'CRP', units: ['mg/dL', 'mg/L'], unitVaries: true },
+  esr: { en: 'ESR', ko: 'ESR', units: ['mm/h'] },
+  glucose: { en: 'Blood glucose', ko: '혈당', units: ['mg/dL', 'mmol/L'], unitVaries: true },
+  calcium: { en: 'Blood calcium', ko: '혈중 칼슘', units: ['mg/dL', 'mmol/L'], unitVaries: true },
+  phosphate: { en: 'Blood phosphate', ko: '혈중 인', units: ['mg/dL', 'mmol/L'], unitVaries: true },
+  lactate: { en: 'Lactate', ko: '젖산', units: ['mmol/L', 'mg/dL'], unitVaries: true },
+  ammonia: { en: 'Ammonia', ko: '암모니아', units: ['µmol/L', 'µg/dL'], unitVaries: true },
+  phenylalanine: {
+    en: 'Phenylalanine',
+    ko: '페닐알라닌',
+    units: ['mg/dL', 'µmol/L'],
+    unitVaries: true,
+  },
+  urineCopper: {
+    en: '24-hour urine copper',
+    ko: '24시간 소변 구리',
+    units: ['µg/day', 'µmol/day'],
+    unitVaries: true,
+  },
+  tsh: { en: 'TSH', ko: 'TSH', units: ['µIU/mL'] },
+  igf1: { en: 'IGF-1', ko: 'IGF-1', units: ['ng/mL', 'nmol/L'], unitVaries: true },
 } satisfies Record<string, OfferedMeasurement>;
 
 export const spellingKey = (name: string): string => nameKey(name).replace(/[-‐–]/g, '');
@@ -60,8 +119,22 @@ export const measurementName = (name: string, language: Language): string =>
 /** Equal for two spellings of one unit, such as ℃ and °C. No unit is ever converted. */
 export const unitKey = (unit: string | null): string => nameKey(unit ?? '');
 
-/** A person's own names, then the offered ones, each once. */
-export function namesToOffer(own: string[], language: Language): string[] {
-  const offered = Object.values(OFFERED_MEASUREMENTS).map((one) => one[language]);
-  return [...groupBy([...own, ...offered], measurementKey).values()].map(([name]) => name);
+const EVERYDAY = ['weight', 'temperature', 'bloodPressure', 'height', 'oxygen'] as const;
+
+/**
+ * A person's own names, their diseases' starters and the everyday ones, each once. Typing narrows
+ * them, and finds every other offered name too.
+ */
+export function namesToOffer(
+  { own, starters, typed }: { own: string[]; starters: string[]; typed: string },
+  language: Language,
+): string[] {
+  const wanted = spellingKey(typed);
+  const others = wanted
+    ? Object.values(OFFERED_MEASUREMENTS)
+    : EVERYDAY.map((key) => OFFERED_MEASUREMENTS[key]);
+  const names = [...own, ...starters, ...others.map(({ en }) => en)];
+  return [...groupBy(names, measurementKey).values()]
+    .map(([name]) => measurementName(name, language))
+    .filter((name) => spellingKey(name).includes(wanted));
 }

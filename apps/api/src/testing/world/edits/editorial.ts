@@ -28,6 +28,11 @@ export default ({ things: { draftArticle, trial, news, draftNews, scheduledNews 
   return [
     creates('PUT /diseases/:id', 'editor', { idInPath: true, ...disease }),
     edits('PUT /diseases/:id', 'editor', { id: POMPE, ...disease }),
+    edits('PUT /editor/introductions/:id', 'editor', {
+      id: POMPE,
+      body: { textKo: '소개', textEn: 'One', status: 'draft' },
+      change: { textEn: 'Two' },
+    }),
     creates('PUT /editor/articles/:id', 'editor', { idInPath: true, ...article }),
     edits('PUT /editor/articles/:id', 'editor', { id: draftArticle, ...article }),
     creates('POST /trials', 'editor', {
