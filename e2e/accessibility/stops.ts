@@ -11,7 +11,7 @@ export type Visitor = Part | 'guest';
 
 export const TAB_PATHS = ['/', '/records', '/community', '/content', '/associations', '/trials'];
 
-const FOR_GUESTS = ['SignIn', 'Reset', 'ConfirmEmail', 'JoinAssociation', 'NotFound'];
+const FOR_GUESTS = ['SignIn', 'Reset', 'ConfirmEmail', 'JoinAssociation', 'NotFound', 'Help'];
 const FOR_MANAGERS = [
   ...['EditAssociation', 'AssociationMembers', 'InviteToAssociation', 'NewNotice', 'EditNotice'],
   ...['JoinRules', 'JoinRequests'],
@@ -46,7 +46,7 @@ const PRESSES: [path: string, button: RegExp, visitor?: Visitor][] = [
   ['/', /라미프릴/],
   ['/trials', /^(Disease|질환):/],
   ['/settings', /^(Sign out|로그아웃)$/],
-  ['/people', /^(Add a person|사람 추가)$/],
+  ['/people', /^(Add a person|가족 추가)$/],
   ['/posts/:postId', /^(Post options|글 메뉴)$/],
   ['/posts/:postId', /^(Write an answer|답변 쓰기)$/],
   ['/medications/:medicationId', /^(Refill|약 채우기)/],
@@ -95,6 +95,7 @@ async function sampleParams(server: Server): Promise<Record<string, string>> {
 
   return {
     token: 'expired',
+    guideId: 'reminders',
     kind: importKind.options[0],
     diseaseId,
     associationId,

@@ -37,7 +37,7 @@ export const attachmentsText = defineText('attachments', {
   },
 
   photo: { en: 'Photo {{number}} of {{count}}', ko: '사진 {{number}}/{{count}}' },
-  photoFailed: { en: 'Photo not loaded', ko: '사진을 못 불러왔어요' },
+  photoFailed: { en: 'Photo not loaded', ko: '사진을 불러오지 못했어요' },
   previousPhoto: { en: 'Previous photo', ko: '이전 사진' },
   nextPhoto: { en: 'Next photo', ko: '다음 사진' },
   zoom: { en: 'Zoom in', ko: '확대' },

@@ -48,7 +48,7 @@ export const communityText = defineText('community', {
     ko: '누군가 첫 글을 기다리고 있을지도 몰라요.',
   },
   noMatch: { en: 'No posts match', ko: '조건에 맞는 글이 없어요' },
-  noRecentMatch: { en: 'No recent posts match', ko: '최근 글에는 맞는 글이 없어요' },
+  noRecentMatch: { en: 'No recent posts match', ko: '최근 글에서는 찾지 못했어요' },
   clearFilters: { en: 'Show all posts', ko: '전체 글 보기' },
   offlineWriting: {
     en: 'You are offline. You can post again once you are connected.',

@@ -24,7 +24,7 @@ export const emergencyText = defineText('emergency', {
   noMedicines: { en: 'None recorded', ko: '기록된 약 없음' },
   medicinesHint: {
     en: 'Medicines come from the medication list, so they stay up to date.',
-    ko: '사용 중인 약은 복약 목록에서 자동으로 가져와요.',
+    ko: '사용 중인 약은 약 목록에서 자동으로 가져와요.',
   },
   hospital: { en: 'Hospital', ko: '다니는 병원' },
   hospitalPhone: { en: 'Hospital phone', ko: '병원 전화번호' },

@@ -34,7 +34,7 @@ export const homeText = defineText('home', {
     en: 'Questions, stories and patient associations',
     ko: '질문과 경험담, 환우회 활동',
   },
-  forSomeoneElse: { en: 'I care for someone else', ko: '아이나 가족의 기록을 관리해요' },
+  forSomeoneElse: { en: 'I care for someone else', ko: '가족 기록 추가하기' },
   'overdue.title': { en: '{{name}} is not recorded', ko: '{{name}} 투약 기록이 없어요' },
   'overdue.caption': {
     en: 'Due: {{day}} · Record what happened',

@@ -31,7 +31,7 @@ export const medicationFormText = defineText('medication-form', {
   'route.oral': { en: 'By mouth', ko: '먹는 약' },
   'route.injection': { en: 'Injection', ko: '주사' },
   'route.infusion': { en: 'Infusion', ko: '정맥 주입' },
-  'route.other': { en: 'Nasal, rectal or other', ko: '코·좌약 등 그 밖의 방법' },
+  'route.other': { en: 'Nasal, rectal or other', ko: '코 분무·좌약 등 기타' },
   instructions: { en: 'Instructions', ko: '용법' },
   instructionsHint: { en: 'Shown when a dose is due.', ko: '약 시간이 되면 함께 보여 드려요.' },
   afterMeal: { en: '30 min after a meal', ko: '식후 30분' },
@@ -68,7 +68,7 @@ export const medicationFormText = defineText('medication-form', {
   lateMovesNext: { en: 'A late dose moves the next', ko: '늦게 투약하면 다음 일정도 미루기' },
   lateMovesNextCaption: {
     en: 'The gap is counted from the day it was really taken.',
-    ko: '실제로 투약한 날부터 간격을 다시 세요.',
+    ko: '실제로 투약한 날부터 간격을 다시 계산해요.',
   },
   daysOn: { en: 'Days on', ko: '복용 일수', koGiven: '투여 일수' },
   daysOff: { en: 'Days off', ko: '휴약 일수' },
@@ -101,12 +101,15 @@ export const medicationFormText = defineText('medication-form', {
   mostIn24Hours: { en: 'Most doses in 24 hours', ko: '24시간 최대 횟수' },
   limitsHint: {
     en: 'Copy these from the prescription. You are asked before recording a dose past them.',
-    ko: '처방전에 적힌 대로 옮겨 주세요. 이를 넘겨 기록하려 하면 먼저 여쭤봐요.',
+    ko: '처방전에 적힌 대로 옮겨 주세요. 이 한도를 넘겨 기록할 때는 먼저 확인해요.',
   },
   gapRange: {
     en: 'Use more than 0 and at most {{most}} hours',
     ko: '0보다 크고 {{most}}시간 이하로 입력해 주세요',
   },
   mustNotMiss: { en: 'Must not be missed', ko: '놓치면 안 되는 약' },
-  mustNotMissCaption: { en: 'Its reminders are more insistent', ko: '알림을 더 적극적으로 보내요' },
+  mustNotMissCaption: {
+    en: 'Its reminders are more insistent',
+    ko: '기록이 없으면 여러 번 다시 알려요',
+  },
 });

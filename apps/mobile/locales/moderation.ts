@@ -13,7 +13,10 @@ export const moderationText = defineText('moderation', {
     ko: '누가 신고했는지는 글쓴이와 편집자 모두 알 수 없어요.',
   },
   sendReport: { en: 'Send report', ko: '신고하기' },
-  reported: { en: 'Reported. An editor will look at it.', ko: '신고했어요. 편집자가 확인할게요.' },
+  reported: {
+    en: 'Reported. An editor will look at it.',
+    ko: '신고했어요. 편집자가 확인할 거예요.',
+  },
   alreadyReported: { en: 'You have already reported this.', ko: '이미 신고한 내용이에요.' },
   block: { en: 'Block {{name}}', ko: '{{name}} 님 차단' },
   blockedOne: { en: 'Blocked {{name}}', ko: '{{name}} 님을 차단했어요' },
@@ -100,7 +103,7 @@ export const moderationText = defineText('moderation', {
   },
   undoBurstBody: {
     en: 'This dismisses every waiting report by these reporters, and by new accounts made with them. What they hid is shown again. Other members’ reports stay.',
-    ko: '이 신고자들과, 함께 만들어진 새 계정들이 낸 대기 중인 신고를 모두 기각해요. 이들이 가린 글은 다시 보이고, 다른 회원의 신고는 그대로 남아요.',
+    ko: '이 신고자들과, 함께 만들어진 새 계정들이 낸 대기 중인 신고를 모두 기각해요. 이 신고로 숨겨진 글은 다시 보이고, 다른 회원의 신고는 그대로 남아요.',
   },
   undoBurstConfirm: { en: 'Undo reports', ko: '신고 되돌리기' },
   burstUndone: {
@@ -130,7 +133,7 @@ export const moderationText = defineText('moderation', {
   suspendMember: { en: 'Suspend {{name}}', ko: '{{name}} 님 제한하기' },
   replacesSuspension: {
     en: 'Already suspended until {{until}} ({{reason}}). This replaces that suspension.',
-    ko: '이미 {{until}}까지 글쓰기가 정지되어 있어요({{reason}}). 새로 정하면 기존 정지를 대신해요.',
+    ko: '이미 {{until}}까지 글쓰기가 제한되어 있어요({{reason}}). 새로 정하면 기존 제한을 대신해요.',
   },
   suspendedOne: { en: 'Suspended from posting', ko: '글쓰기를 제한했어요' },
   lift: { en: 'Lift', ko: '해제' },
@@ -141,7 +144,7 @@ export const moderationText = defineText('moderation', {
   allAnswered: { en: 'No question is waiting', ko: '답을 기다리는 질문이 없어요' },
   unansweredAre: {
     en: 'Questions of every disease with no answer after {{count}} days, newest first.',
-    ko: '모든 질환에서 {{count}}일이 지나도 답변이 없는 질문을 최신순으로 보여요.',
+    ko: '모든 질환에서 {{count}}일이 지나도 답변이 없는 질문을 최신순으로 보여 드려요.',
   },
 
   log: { en: 'Moderation log', ko: '처리 기록' },

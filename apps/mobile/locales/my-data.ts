@@ -105,7 +105,7 @@ export const csvText = defineText('recordsCsv', {
   route: { en: 'How it is given', ko: '투여 방법' },
   instructions: { en: 'Instructions', ko: '용법' },
   doseDue: { en: 'Dose due, if another', ko: '원래 용량' },
-  lot: { en: 'Lot number', ko: '로트 번호' },
+  lot: { en: 'Lot number', ko: '제조번호' },
   site: { en: 'Injection site', ko: '주사 부위' },
   givenFor: { en: 'Given for', ko: '대상 증상' },
   seconds: { en: 'Seconds', ko: '지속 시간(초)' },

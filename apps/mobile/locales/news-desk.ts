@@ -92,7 +92,7 @@ export const newsDeskText = defineText('news-desk', {
     ko: '2027.01.06, 2027년 1월, 2027처럼 아는 만큼 적어 주세요.',
   },
   sourceLink: { en: 'Source link', ko: '원문 링크' },
-  credential: { en: 'Reviewer’s credential', ko: '감수자 자격' },
+  credential: { en: 'Reviewer’s credential', ko: '감수자 정보' },
   credentialHint: {
     en: 'Readers see this line, such as a speciality and hospital.',
     ko: '독자에게 보이는 문구예요. 전문 과목과 소속 등을 적어 주세요.',

@@ -20,7 +20,7 @@ export const notificationsText = defineText('notifications', {
   doses: { en: 'Dose reminders', ko: '복약 알림' },
   dosesCaption: {
     en: 'At each dose, and before stock runs out',
-    ko: '복약 시간과 약이 떨어지기 전에 알려요',
+    ko: '복약 시간에, 그리고 약이 떨어지기 전에 알려요',
   },
   followUps: { en: 'Follow-ups', ko: '한 번 더 알림' },
   followUpsCaption: {
@@ -46,7 +46,7 @@ export const notificationsText = defineText('notifications', {
   news: { en: 'News summaries', ko: '뉴스 요약' },
   lateness: {
     en: 'While the app is closed, these arrive only when the phone lets it check, which can take hours.',
-    ko: '앱이 닫혀 있을 때는 휴대폰이 확인을 허용할 때 도착해서 몇 시간 늦을 수 있어요.',
+    ko: '앱이 닫혀 있으면 휴대폰 상태에 따라 몇 시간 늦게 올 수 있어요.',
   },
   latenessWeb: {
     en: 'In a browser, these arrive while a tab is open, and otherwise wait in your list.',

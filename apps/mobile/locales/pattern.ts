@@ -35,7 +35,7 @@ export const patternText = defineText('pattern', {
     ko: '기록 {{entries}}개 중 지속 시간을 적은 {{count}}개 기준',
   },
   table: { en: '{{name}} by day', ko: '{{name}} 날짜별 기록' },
-  doseChanged: { en: 'Dose changed', ko: '복약 변경' },
+  doseChanged: { en: 'Dose changed', ko: '약 변경' },
   visit: { en: 'Visit', ko: '진료' },
 
   compared: { en: 'Against the {{days}} days before', ko: '이전 {{days}}일과 비교' },

@@ -20,7 +20,7 @@ export const recordPhotoText = defineText('recordPhotos', {
     ko: '검사 결과지를 이 수치와 함께 보관해요.',
   },
   noLocation: { en: 'Location data is removed.', ko: '위치 정보는 지워져요.' },
-  add: { en: 'Add a photo', ko: '사진 넣기' },
+  add: { en: 'Add a photo', ko: '사진 추가' },
   take: { en: 'Take a photo', ko: '사진 찍기' },
   choose: { en: 'Choose photos', ko: '사진 고르기' },
   addedOn: { en: 'Added {{date}}', ko: '{{date}}에 추가' },

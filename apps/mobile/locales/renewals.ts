@@ -25,7 +25,7 @@ export const renewalText = defineText('renewals', {
     ko: '산정특례처럼 기한이 있는 것을 적어 두면 3개월, 30일, 7일 전에 알려 드려요.',
   },
   ends: { en: 'Ends {{date}}', ko: '{{date}} 종료' },
-  ended: { en: 'Ended {{date}}', ko: '{{date}}에 끝남' },
+  ended: { en: 'Ended {{date}}', ko: '{{date}} 만료' },
   daysLeft: { en: '{{count}} days left', enOne: '1 day left', ko: '{{count}}일 남음' },
   lastDay: { en: 'Today is the last day', ko: '오늘이 마지막 날' },
   '3m': { en: '3 months before: {{date}}', ko: '3개월 전: {{date}}' },

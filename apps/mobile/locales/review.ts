@@ -4,7 +4,7 @@ export const reviewText = defineText('review', {
   title: { en: 'Changes to check', ko: '확인할 변경' },
   intro: {
     en: 'These were changed in two places, and neither had seen the other. Choose what to keep.',
-    ko: '서로 모르는 사이에 두 곳에서 바뀐 기록이에요. 어느 쪽을 남길지 골라 주세요.',
+    ko: '동기화되기 전에 두 곳에서 각각 바뀐 기록이에요. 어느 쪽을 남길지 골라 주세요.',
   },
   none: { en: 'Nothing to check', ko: '확인할 변경이 없어요' },
   noneBody: {

@@ -4,7 +4,7 @@ export const clashText = defineText('schedule-clash', {
   title: { en: 'Check the schedule: {{name}}', ko: '복약 일정 확인: {{name}}' },
   body: {
     en: 'These changes were made on different devices, without seeing each other.',
-    ko: '서로 다른 기기에서, 서로의 변경을 모르는 채로 바꿨어요.',
+    ko: '동기화되기 전에 서로 다른 기기에서 각각 바꾼 내용이에요.',
   },
   result: { en: 'The result, which reminders now follow', ko: '합친 결과 (알림도 이대로 와요)' },
   confirm: { en: 'This is right', ko: '맞아요' },

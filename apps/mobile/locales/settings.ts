@@ -17,11 +17,13 @@ export const settingsText = defineText('settings', {
   consents: { en: 'Consent history', ko: '동의 내역' },
   notifications: { en: 'Notifications', ko: '알림 설정' },
   checkReminders: { en: 'Check my reminders', ko: '알림 점검' },
-  people: { en: 'People in my care', ko: '돌보는 사람' },
+  people: { en: 'People in my care', ko: '돌보는 가족' },
   myData: { en: 'My data', ko: '내 데이터' },
   myShares: { en: 'My shares', ko: '내 건강 기록 공유' },
   myApplications: { en: 'My applications', ko: '내 신청 내역' },
   blocked: { en: 'Blocked members', ko: '차단한 회원' },
+  help: { en: 'Help', ko: '도움말' },
+  goodToKnow: { en: 'Good to know', ko: '알아 두세요' },
   about: { en: 'About and privacy', ko: '앱 정보와 개인정보' },
   sources: { en: 'Data sources', ko: '데이터 출처' },
   signOut: { en: 'Sign out', ko: '로그아웃' },
@@ -74,7 +76,7 @@ export const settingsText = defineText('settings', {
   deviceSignedOut: { en: 'That device is signed out', ko: '그 기기에서 로그아웃했어요' },
   consentGiven: {
     en: 'Health-data consent, version {{version}}',
-    ko: '건강정보 수집·이용 동의 ({{version}}판)',
+    ko: '건강정보 수집·이용 동의 (버전 {{version}})',
   },
   withdraw: { en: 'Withdraw consent', ko: '동의 철회' },
   withdrawBody: {

@@ -12,7 +12,7 @@ export const shareText = defineText('shares', {
     ko: '{{name}}: {{count}}일 중 {{days}}일',
   },
   severity: { en: 'Daily maximum severity', ko: '하루 중 가장 심한 정도' },
-  entries: { en: 'Entries per day', ko: '하루 횟수' },
+  entries: { en: 'Entries per day', ko: '하루 기록 횟수' },
   dosesTaken: { en: 'Doses taken (%)', ko: '하루 복약률 (%)' },
   doseTotals: {
     en: '{{taken}} taken, {{skipped}} skipped, {{missed}} missed',
@@ -21,7 +21,7 @@ export const shareText = defineText('shares', {
   newTitle: { en: 'New health share', ko: '새 건강 기록 공유' },
   range: { en: 'Days to share', ko: '공유할 기간' },
   lastDays: { en: '{{count}} days', ko: '{{count}}일' },
-  otherRange: { en: 'Other', ko: '직접' },
+  otherRange: { en: 'Other', ko: '직접 선택' },
   from: { en: 'From', ko: '시작일' },
   to: { en: 'To', ko: '종료일' },
   logs: { en: 'What to include', ko: '포함할 기록' },

@@ -1,9 +1,9 @@
 import { defineText } from '../lib/i18n/text';
 
 export const suggestionText = defineText('suggestions', {
-  list: { en: 'Suggestions', ko: '추천 검색 결과' },
+  list: { en: 'Suggestions', ko: '추천 목록' },
   medicineHint: { en: 'Brand, ingredient or any name', ko: '제품명·성분명 또는 직접 입력' },
-  hospitalHint: { en: 'Search, or type any name', ko: '검색하거나 직접 입력해요' },
+  hospitalHint: { en: 'Search, or type any name', ko: '검색 또는 직접 입력' },
   keepTyped: { en: 'Use “{{name}}” as typed', ko: '입력한 대로 ‘{{name}}’ 쓰기' },
   noMatch: {
     en: 'Not in the list. It is saved as you typed it.',

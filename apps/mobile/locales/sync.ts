@@ -41,7 +41,7 @@ export const syncText = defineText('sync', {
   },
   noneRefused: { en: 'Nothing needs correcting', ko: '고칠 기록이 없어요' },
   sendAgain: { en: 'Send again', ko: '다시 보내기' },
-  person: { en: 'Person', ko: '돌보는 사람' },
+  person: { en: 'Person', ko: '돌보는 가족' },
   medication: { en: 'Medication', ko: '약' },
   schedule: { en: 'Schedule', ko: '복약 일정' },
   scheduleChange: { en: 'Schedule change', ko: '복약 일정 변경' },

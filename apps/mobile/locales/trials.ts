@@ -39,7 +39,7 @@ export const trialsText = defineText('trials', {
   sponsor: { en: 'Sponsor', ko: '의뢰 기관' },
   enrolment: { en: 'Enrolment target', ko: '목표 인원' },
   conditions: { en: 'Conditions studied', ko: '대상 질환' },
-  updated: { en: 'Last updated', ko: '최근 갱신' },
+  updated: { en: 'Last updated', ko: '최종 업데이트' },
   notGiven: { en: 'Not given', ko: '정보 없음' },
   locations: { en: 'Locations', ko: '실시 기관' },
   otherPlaces: { en: 'Elsewhere', ko: '기타 지역' },

@@ -41,6 +41,16 @@ export const settingsScreens = {
     access: 'public',
     load: () => import('../../screens/settings/about'),
   }),
+  Help: screen({
+    path: 'help',
+    access: 'public',
+    load: () => import('../../screens/help/list'),
+  }),
+  Guide: screen<{ guideId: string }>({
+    path: 'help/:guideId',
+    access: 'public',
+    load: () => import('../../screens/help/guide'),
+  }),
   Console: screen({
     path: 'console',
     access: 'editor',

@@ -8,9 +8,12 @@ import { keepDeviceNamed } from '../../lib/account/device-name';
 import { thisDevice } from '../../lib/account/this-device';
 import { setOnline } from '../../lib/api/connection';
 import { shareFile } from '../../lib/files/share-file';
+import { setPreferences } from '../../lib/preferences';
 import { listRecords, saveRecords } from '../../lib/records/store';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';
 import { answerSync } from '../../testing/sync-server';
+import GuideScreen from '../help/guide';
+import HelpScreen from '../help/list';
 import AboutScreen from './about';
 import ConsentsScreen from './consents';
 import ConsoleScreen from './console';
@@ -32,6 +35,29 @@ test('a guest can change the language, and sees no account rows', async () => {
   expect(screen.queryByText('Sign out')).toBeNull();
   await press('한국어', 'radio');
   expect(await screen.findByText('설정')).toBeOnTheScreen();
+});
+
+test('a guest who is offline reads a guide, in the language of the app', async () => {
+  act(() => setOnline(false));
+  show(<SettingsScreen />);
+  await press('Help');
+  screen.unmount();
+  show(<HelpScreen />);
+  await press('Add a medicine');
+  expect(navigated()).toMatchObject([
+    { name: 'Help' },
+    { name: 'Guide', params: { guideId: 'medicines' } },
+  ]);
+  screen.unmount();
+  show(<GuideScreen guideId="medicines" />);
+  expect(screen.getByText('Open Records › Medications and tap Add medication.')).toBeOnTheScreen();
+  act(() => setPreferences({ language: 'ko' }));
+  expect(screen.getByText('기록 › 복약에서 약 추가를 눌러요.')).toBeOnTheScreen();
+});
+
+test('a link to a guide that does not exist shows the list of guides', () => {
+  show(<GuideScreen guideId="gone" />);
+  expect(screen.getByText('Run a survey')).toBeOnTheScreen();
 });
 
 test('signing out warns of unsent records, then clears them', async () => {

@@ -110,6 +110,7 @@ export default function SettingsScreen(): ReactElement {
       {member && <LinkRows title="account" links={ACCOUNT} />}
       {member && <ExportAccountButton />}
       <Rows>
+        <Row icon="circle-question" title={t('help')} onPress={() => go('Help')} />
         <Row icon="circle-info" title={t('about')} onPress={() => go('About')} />
         {profile && (
           <Row

@@ -1,23 +1,22 @@
-import { readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
-import { packageFile } from '../config/paths';
-import { BYTES_PER_VALUE, MAX_JSON_DEPTH } from '../middleware/json-bounds';
-import { DEFAULT_MAX_BODY_BYTES } from '../middleware/read-body';
-import { modules } from '../modules';
-import { GUESSES } from '../modules/accounts/passwords.service';
-import { GUESTS_LIMIT, OVERALL_LIMIT } from '../services/rate-limit';
+import { BYTES_PER_VALUE, MAX_JSON_DEPTH } from '../../apps/api/src/middleware/json-bounds';
+import { DEFAULT_MAX_BODY_BYTES } from '../../apps/api/src/middleware/read-body';
+import { modules } from '../../apps/api/src/modules';
+import { GUESSES } from '../../apps/api/src/modules/accounts/passwords.service';
+import { GUESTS_LIMIT, OVERALL_LIMIT } from '../../apps/api/src/services/rate-limit';
 
 const PERIODS = { 60: 'a minute', 600: 'in 10 minutes', 3600: 'an hour', 86_400: 'a day' };
-const count = (number: number) => number.toLocaleString('en');
+const count = (number) => number.toLocaleString('en');
 const rate = ({ requests, seconds }) => `${count(requests)} ${PERIODS[seconds]}`;
-const size = (bytes: number) =>
-  bytes % 2 ** 20 ? `${count(bytes)} bytes` : `${bytes / 2 ** 20} MB`;
+const size = (bytes) => (bytes % 2 ** 20 ? `${count(bytes)} bytes` : `${bytes / 2 ** 20} MB`);
+
+const figureOf = (value) => parseInt(value.replaceAll(',', ''), 10);
+const byFigure = (a, b) => figureOf(a) - figureOf(b) || a.localeCompare(b, 'en');
 
 const routes = modules.flatMap(({ handlers }) => handlers.map(({ route }) => route));
 
 /** A row for each value that some routes have. */
-function rowsBy(limit: string, valueOf: (route) => string | undefined) {
-  const values = [...new Set(routes.map(valueOf))].filter(Boolean);
+function rowsBy(limit, valueOf) {
+  const values = [...new Set(routes.map(valueOf))].filter(Boolean).sort(byFigure);
   const namesWith = (value) =>
     routes
       .filter((route) => valueOf(route) === value)
@@ -25,7 +24,8 @@ function rowsBy(limit: string, valueOf: (route) => string | undefined) {
   return values.map((value) => `${limit} | ${value} | ${namesWith(value).sort().join(', ')}`);
 }
 
-test('the privacy page gives the sizes and rates that the code has', () => {
+/** The page of request sizes and rates, from the routes' own declarations. */
+export function limitsPage() {
   const rows = [
     `JSON body | ${count(DEFAULT_MAX_BODY_BYTES)} bytes | Routes with no other limit`,
     ...rowsBy('JSON body', ({ maxBodyBytes }) => maxBodyBytes && size(maxBodyBytes)),
@@ -37,7 +37,9 @@ test('the privacy page gives the sizes and rates that the code has', () => {
     `Rate | ${rate(GUESSES)} | Passwords tried for one e-mail from one address`,
     ...rowsBy('Rate', ({ rateLimit }) => rateLimit && rate(rateLimit)),
   ];
-  const page = readFileSync(packageFile('docs/privacy-and-security.md'), 'utf8');
-  const written = [...page.replace(/ +/g, ' ').matchAll(/^\| ((?:JSON|Upload|Rate).*) \|$/gm)];
-  expect(written.map(([, row]) => row).sort()).toEqual(rows.sort());
-});
+  return [
+    '# Request limits',
+    'A request past one of these is refused at once. [Privacy and security](privacy-and-security.md) says how they are counted.',
+    ['Limit | Value | Applies to', '- | - | -', ...rows].map((row) => `| ${row} |`).join('\n'),
+  ];
+}
