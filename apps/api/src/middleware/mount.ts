@@ -1,18 +1,36 @@
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 import { errors, hasCode } from '@rare/core/contract/errors';
 import { syncRoutes } from '@rare/core/contract/records/sync';
 import type { Access, Route } from '@rare/core/contract/route';
 import { changesOf } from '@rare/core/contract/subjects';
 import { validated } from '@rare/core/contract/validate';
-import { Router, type Request } from 'express';
+import { Router, type Request, type Response } from 'express';
 import type { Context, Viewer } from '../context';
 import type { Handler } from '../module';
 import { viewerOfToken } from '../modules/accounts/sessions.service';
 import { outdateAfter } from '../modules/changes/changes.service';
-import { journalChanges } from '../services/journal';
 import { requireSpace } from '../modules/system/space.service';
+import { journalChanges } from '../services/journal';
 import { consume, consumeOverall, networkOf, refund } from '../services/rate-limit';
 import { bodyReader } from './read-body';
-import { sendJson } from './send-json';
+
+/** Less than this fits TCP's first flight, so compressing it would save no round trip. */
+const COMPRESS_FROM_BYTES = 14_000;
+
+const compress = promisify(gzip);
+
+/** Ends a reply with JSON, compressed off the main thread if it is large. */
+async function sendJson(req: Request, res: Response, value: unknown): Promise<void> {
+  let body: Buffer = Buffer.from(JSON.stringify(value));
+  if (body.length >= COMPRESS_FROM_BYTES && req.acceptsEncodings('gzip')) {
+    body = await compress(body, { level: constants.Z_BEST_SPEED });
+    res.vary('Accept-Encoding').setHeader('Content-Encoding', 'gzip');
+  }
+  res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  res.setHeader('Content-Length', body.length);
+  res.end(body);
+}
 
 /** `?status=&q=` is how a form sends filters that were left empty. */
 function withoutBlanks(query: object): object {

@@ -52,7 +52,7 @@ export interface Press {
 }
 
 /** What the system holds, by id. Undefined is one that this version cannot read. */
-export type Held<Message = DeviceMessage> = Map<string, Message | undefined>;
+export type MessagesById<Message = DeviceMessage> = Map<string, Message | undefined>;
 
 export const dosesLink = (day: string): string => `/doses?date=${day}`;
 

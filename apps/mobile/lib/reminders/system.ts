@@ -6,7 +6,7 @@ import { remindersText } from '../../locales/reminders';
 import { currentLanguage } from '../i18n/text';
 import { CHANNEL_IDS, deleteOldChannels, setUpChannels } from './channels';
 import { messageFromText, messageToText, ringOf } from './message';
-import type { Held, DeviceMessage, PressAction, Press, Ring } from './message';
+import type { MessagesById, DeviceMessage, PressAction, Press, Ring } from './message';
 
 const IS_IOS = Platform.OS === 'ios';
 /** iOS refuses a time that has passed by the time it looks. */
@@ -98,12 +98,12 @@ function ringFrom({ request, date }: Notifications.Notification): Ring | undefin
   return message && ringOf(message, IS_IOS ? date * 1000 : date);
 }
 
-export async function pending(): Promise<Held> {
+export async function pending(): Promise<MessagesById> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return new Map(requests.map((request) => [request.identifier, messageOf(request)]));
 }
 
-export async function shown(): Promise<Held<Ring>> {
+export async function shown(): Promise<MessagesById<Ring>> {
   const presented = await Notifications.getPresentedNotificationsAsync();
   return new Map(presented.map((one) => [one.request.identifier, ringFrom(one)]));
 }

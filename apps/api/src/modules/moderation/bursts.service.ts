@@ -2,10 +2,10 @@
 import { REPORTS_TO_HIDE, type Target } from '@rare/core/contract/moderation';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context, Viewer } from '../../context';
-import { record } from './log.service';
+import { logModeration } from './log.service';
 import { reportCases, reports } from './moderation.tables';
 import { holdTarget } from './reportable.service';
-import { about, carryOut, subjectOf } from './reports.service';
+import { aboutTarget, applyDecision, logFieldsOf } from './reports.service';
 
 /**
  * The waiting reports in each of these cases' bursts. A burst is all that a case's reporters have
@@ -44,7 +44,7 @@ async function dismiss(
   ids: string[],
 ): Promise<boolean> {
   const held = await holdTarget(ctx, target);
-  const waiting = and(about(reports, target), eq(reports.resolved, false));
+  const waiting = and(aboutTarget(reports, target), eq(reports.resolved, false));
   const dismissed = await ctx.db
     .update(reports)
     .set({ resolved: true, judgedEdit: held.editedAt })
@@ -53,11 +53,11 @@ async function dismiss(
   // Another editor has decided meanwhile.
   if (dismissed.length === 0) return false;
   const left = await ctx.db.$count(reports, waiting);
-  if (left === 0) await ctx.db.delete(reportCases).where(about(reportCases, target));
+  if (left === 0) await ctx.db.delete(reportCases).where(aboutTarget(reportCases, target));
   const restores = held.status === 'hidden' && left < REPORTS_TO_HIDE;
-  if (restores) await carryOut(ctx, held, 'restore');
+  if (restores) await applyDecision(ctx, held, 'restore');
   const action = restores ? 'restore' : 'dismiss';
-  await record(ctx, { ...subjectOf(held), action, editorId: editor.id });
+  await logModeration(ctx, { ...logFieldsOf(held), action, editorId: editor.id });
   return restores;
 }
 

@@ -8,7 +8,7 @@ import { moderationLog } from './moderation.tables';
 
 export type Act = Omit<typeof moderationLog.$inferInsert, 'createdAt'>;
 
-export async function record(ctx: Context, act: Act): Promise<void> {
+export async function logModeration(ctx: Context, act: Act): Promise<void> {
   await ctx.db.insert(moderationLog).values({ ...act, createdAt: isoNow(ctx) });
 }
 
@@ -46,7 +46,7 @@ export async function eraseNotesAbout(ctx: Context, userId: string): Promise<voi
 }
 
 /** What was done about a member's writing or account. Editors' names and notes are not theirs. */
-export function actsAbout(ctx: Context, userId: string): Promise<object[]> {
+export function moderationLogAbout(ctx: Context, userId: string): Promise<object[]> {
   const { action, targetType, postId, days, createdAt, memberId, seq } = moderationLog;
   return ctx.db
     .select({ action, targetType, postId, days, createdAt })

@@ -9,7 +9,7 @@ import { withdrawFromAll } from '../notifications/revising.service';
 import { reportCases, reports, type Wording } from './moderation.tables';
 
 /** A writing that is locked until the transaction ends. */
-export interface Held {
+export interface LockedWriting {
   authorId: string | null;
   status: ContentStatus;
   version: number;
@@ -25,12 +25,12 @@ export interface Held {
 /** A kind of writing that can be reported. Its module lists it under `reportables`. */
 export interface Reportable {
   /** With a `reporter`, what is closed to that member is not found. */
-  hold(ctx: Context, id: string, reporter?: Viewer): Promise<Held>;
+  hold(ctx: Context, id: string, reporter?: Viewer): Promise<LockedWriting>;
   /** Hidden and deleted ones too, with what they were said about. */
   forReview(ctx: Context, ids: string[]): Promise<Reviewed[]>;
 }
 
-export type HeldTarget = Held & Target;
+export type HeldTarget = LockedWriting & Target;
 
 export async function holdTarget(
   ctx: Context,

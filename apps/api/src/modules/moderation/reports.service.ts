@@ -9,7 +9,7 @@ import { found } from '../../db/results';
 import { requireVersion } from '../../db/versions';
 import { notify } from '../notifications/notify.service';
 import { withdrawFromAll } from '../notifications/revising.service';
-import { actsAbout, eraseNotesAbout, record, type Act } from './log.service';
+import { moderationLogAbout, eraseNotesAbout, logModeration, type Act } from './log.service';
 import { blocks, reportCases, reports } from './moderation.tables';
 import { holdTarget, type HeldTarget } from './reportable.service';
 import { suspend, suspensionOf } from './suspensions.service';
@@ -23,19 +23,19 @@ const OUTCOMES = {
 /** Besides the first. With no limit, an author and one reporter could fill the disk with a case. */
 const LATER_WORDINGS = 9;
 
-export const about = (
+export const aboutTarget = (
   table: typeof reports | typeof reportCases,
   { targetType, targetId }: Target,
 ): SQL | undefined => and(eq(table.targetId, targetId), eq(table.targetType, targetType));
 
-export const subjectOf = ({ authorId, targetType, postId }: HeldTarget): Omit<Act, 'action'> => ({
+export const logFieldsOf = ({ authorId, targetType, postId }: HeldTarget): Omit<Act, 'action'> => ({
   memberId: authorId,
   targetType,
   postId,
 });
 
 /** The author is told where it was, and neither what it said nor who reported it. */
-export async function carryOut(
+export async function applyDecision(
   ctx: Context,
   held: HeldTarget,
   action: keyof typeof OUTCOMES,
@@ -56,7 +56,7 @@ export async function carryOut(
 /** Puts today's wording before the editors. False if they have it already. */
 async function addToCase(ctx: Context, held: HeldTarget): Promise<boolean> {
   const { targetType, targetId, postId, authorId, wording } = held;
-  const [open] = await ctx.db.select().from(reportCases).where(about(reportCases, held));
+  const [open] = await ctx.db.select().from(reportCases).where(aboutTarget(reportCases, held));
   if (open?.wordings.some((kept) => isDeepStrictEqual(kept, wording))) return false;
   const all = [...(open?.wordings ?? []), wording];
   const wordings = [...all.slice(0, 1), ...all.slice(1).slice(-LATER_WORDINGS)];
@@ -73,7 +73,7 @@ export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promis
     const held = await holdTarget(ctx, input, viewer);
     if (held.status === 'deleted') throw errors.not_found();
     if (held.authorId === viewer.id) throw moderationErrors.own_content();
-    const own = and(about(reports, input), eq(reports.reporterId, viewer.id));
+    const own = and(aboutTarget(reports, input), eq(reports.reporterId, viewer.id));
     const [earlier] = await ctx.db.select().from(reports).where(own);
     if (earlier?.resolved && earlier.judgedEdit === held.editedAt)
       return { id: earlier.id, repeated: true };
@@ -91,13 +91,13 @@ export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promis
         })
         .returning({ id: reports.id }),
     );
-    const unresolved = and(about(reports, input), eq(reports.resolved, false));
+    const unresolved = and(aboutTarget(reports, input), eq(reports.resolved, false));
     if (
       held.status === 'visible' &&
       (await ctx.db.$count(reports, unresolved)) >= REPORTS_TO_HIDE
     ) {
-      await carryOut(ctx, held, 'hide');
-      await record(ctx, { ...subjectOf(held), action: 'hide' });
+      await applyDecision(ctx, held, 'hide');
+      await logModeration(ctx, { ...logFieldsOf(held), action: 'hide' });
     }
     return { id, repeated: false };
   });
@@ -107,17 +107,25 @@ export function report(ctx: Context, viewer: Viewer, input: ReportInput): Promis
 export function decide(ctx: Context, editor: Viewer, input: DecisionInput): Promise<void> {
   return ctx.transaction(async () => {
     const held = await holdTarget(ctx, input);
-    const closed = await ctx.db.delete(reportCases).where(about(reportCases, input)).returning();
+    const closed = await ctx.db
+      .delete(reportCases)
+      .where(aboutTarget(reportCases, input))
+      .returning();
     const changes = held.status !== 'deleted' && held.status !== OUTCOMES[input.action].status;
     if (changes || closed.length > 0) {
       requireVersion(held, input.version);
       await ctx.db
         .update(reports)
         .set({ resolved: true, judgedEdit: held.editedAt })
-        .where(about(reports, input));
-      if (changes) await carryOut(ctx, held, input.action);
+        .where(aboutTarget(reports, input));
+      if (changes) await applyDecision(ctx, held, input.action);
       const action = changes ? input.action : 'dismiss';
-      await record(ctx, { ...subjectOf(held), action, editorId: editor.id, note: input.note });
+      await logModeration(ctx, {
+        ...logFieldsOf(held),
+        action,
+        editorId: editor.id,
+        note: input.note,
+      });
     }
     if (input.suspension && held.authorId !== null)
       await suspend(ctx, editor, held.authorId, input.suspension);
@@ -137,6 +145,6 @@ export async function exportSafety(ctx: Context, userId: string): Promise<Record
     reports: await ctx.db.select().from(reports).where(eq(reports.reporterId, userId)),
     blocks: await ctx.db.select().from(blocks).where(eq(blocks.blockerId, userId)),
     suspension: await suspensionOf(ctx, userId),
-    moderation: await actsAbout(ctx, userId),
+    moderation: await moderationLogAbout(ctx, userId),
   };
 }

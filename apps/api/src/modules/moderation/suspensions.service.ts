@@ -12,7 +12,7 @@ import { nicknameOf } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawNotifications } from '../notifications/revising.service';
-import { lastSuspending, record } from './log.service';
+import { lastSuspending, logModeration } from './log.service';
 import { suspensions } from './moderation.tables';
 
 const NOTIFICATION_TARGET = 'suspension';
@@ -59,7 +59,7 @@ export async function suspend(
       .values({ userId, ...term })
       .onConflictDoUpdate({ target: suspensions.userId, set: term })
       .catch(onViolation({ suspensions_a_member: errors.not_found }));
-    await record(ctx, { ...act, action: 'suspend' });
+    await logModeration(ctx, { ...act, action: 'suspend' });
     await outdate(ctx, { subject: 'suspension', userId });
     await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
     await notify(ctx, [userId], {
@@ -77,7 +77,7 @@ export async function liftSuspension(ctx: Context, editor: Viewer, userId: strin
     const current = and(eq(suspensions.userId, userId), inForce(ctx));
     const lifted = await ctx.db.delete(suspensions).where(current).returning();
     if (lifted.length === 0) return;
-    await record(ctx, { action: 'lift', editorId: editor.id, memberId: userId });
+    await logModeration(ctx, { action: 'lift', editorId: editor.id, memberId: userId });
     await withdrawNotifications(ctx, [NOTIFICATION_TARGET], [userId]);
     await notify(ctx, [userId], {
       event: 'suspensionLifted',

@@ -60,7 +60,11 @@ export function mayReadPost(ctx: Context, viewer: Viewer, id: string): Promise<b
 
 export const postPhotos: Holder = { name: 'post', mayOpen: mayReadPost, exists: rowOf(posts) };
 
-export async function goneAmong(ctx: Context, viewer: Viewer, ids: string[]): Promise<string[]> {
+export async function unreadablePostsAmong(
+  ctx: Context,
+  viewer: Viewer,
+  ids: string[],
+): Promise<string[]> {
   const rows = await ctx.db
     .select({ id: posts.id })
     .from(posts)
@@ -82,6 +86,6 @@ export function requireVisible({ status }: PostRow | CommentRow): void {
 }
 
 /** Tells a post's readers to load it again. Sockets carry ids, never text. */
-export function announceChange(ctx: Context, postIds: string[]): void {
+export function emitPostChanged(ctx: Context, postIds: string[]): void {
   for (const postId of postIds) ctx.realtime.emit([`post:${postId}`], 'post:changed', { postId });
 }

@@ -7,11 +7,11 @@ import { diseasesByIds } from '../diseases/diseases.service';
 import { notBlocked } from '../moderation/blocks.service';
 import { notify } from '../notifications/notify.service';
 import { withdrawFromAll, type Titles } from '../notifications/revising.service';
-import { announceChange, lockPost, openable, readable, requireVisible } from './access.service';
+import { emitPostChanged, lockPost, openable, readable, requireVisible } from './access.service';
 import type { CommentRow, PostRow } from './access.service';
 import { headlineOf } from './cards.service';
 import { notifyFollowers } from './following.service';
-import { under, type CommentHost } from './hosts.service';
+import { commentsUnder, type CommentHost } from './hosts.service';
 import { comments, posts } from './posts.tables';
 import { addTerms, removeTerms } from './terms.service';
 import { visibleComment } from './threads.service';
@@ -26,7 +26,7 @@ async function withdrawAcceptance(ctx: Context, postId: string): Promise<void> {
   await ctx.db
     .update(comments)
     .set({ thread: sql`-${comments.thread}` })
-    .where(and(under('post', postId), lt(comments.thread, 0)));
+    .where(and(commentsUnder('post', postId), lt(comments.thread, 0)));
   await withdrawFromAll(ctx, 'acceptance', [postId]);
 }
 
@@ -64,7 +64,7 @@ async function followChange(
     await withdrawAcceptance(ctx, post.id);
   const comment = found(after);
   const isAnswer = comment.parentId === null && !(comment.byAuthor && post.kind === 'question');
-  if (before.length > 0) announceChange(ctx, [post.id]);
+  if (before.length > 0) emitPostChanged(ctx, [post.id]);
   else if (isAnswer) await notifyFollowers(ctx, 'followedAnswered', comment);
 }
 
@@ -102,9 +102,9 @@ export async function acceptAnswer(
     requireVisible(post);
     if (post.acceptedCommentId === commentId) return;
     await withdrawAcceptance(ctx, postId);
-    announceChange(ctx, [postId]);
+    emitPostChanged(ctx, [postId]);
     if (commentId === null) return;
-    const inPost = under('post', postId);
+    const inPost = commentsUnder('post', postId);
     const isAnswer = and(inPost, eq(comments.id, commentId), isNull(comments.parentId));
     const answer = await visibleComment(ctx, viewer, isAnswer, 'commentId');
     await ctx.db.update(posts).set({ acceptedCommentId: commentId }).where(eq(posts.id, postId));

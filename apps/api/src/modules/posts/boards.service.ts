@@ -5,7 +5,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { found } from '../../db/results';
 import { diseasesByIds } from '../diseases/diseases.service';
 import { diseasesOfGenes, familyOf } from '../diseases/family.service';
-import { record } from '../moderation/log.service';
+import { logModeration } from '../moderation/log.service';
 import { lockPost, requireVisible, shownTo } from './access.service';
 import { cardColumns, toPosts } from './cards.service';
 import { posts } from './posts.tables';
@@ -73,6 +73,11 @@ export function setPinned(
       .set({ pinnedAt: pinned ? isoNow(ctx) : null })
       .where(eq(posts.id, id));
     const who = { editorId: editor.id, memberId: post.authorId };
-    await record(ctx, { ...who, action: pinned ? 'pin' : 'unpin', targetType: 'post', postId: id });
+    await logModeration(ctx, {
+      ...who,
+      action: pinned ? 'pin' : 'unpin',
+      targetType: 'post',
+      postId: id,
+    });
   });
 }

@@ -13,7 +13,7 @@ import { requireNotSuspended } from '../moderation/suspensions.service';
 import { notify } from '../notifications/notify.service';
 import { asSent, attach, releaseAttachments } from '../uploads/holders.service';
 import { requireVisible, type CommentRow } from './access.service';
-import { hostOf, isOpenTo, lockComment, under, type CommentHost } from './hosts.service';
+import { hostOf, isOpenTo, lockComment, commentsUnder, type CommentHost } from './hosts.service';
 import { comments } from './posts.tables';
 import { hideUnreachable } from './reachable.service';
 import { commentById, commentPhotos, commentVersions, visibleComment } from './threads.service';
@@ -77,7 +77,7 @@ export async function createComment(
   await requireNotSuspended(ctx, viewer.id);
   await ctx.transaction(async () => {
     const thing = await host.lock(ctx, postId, viewer);
-    const here = under(host.name, postId);
+    const here = commentsUnder(host.name, postId);
     const parent = parentId
       ? await visibleComment(ctx, viewer, and(here, eq(comments.id, parentId)), 'parentId')
       : undefined;

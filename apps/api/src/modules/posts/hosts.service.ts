@@ -52,7 +52,7 @@ export async function isOpenTo(
 }
 
 /** Senders choose their ids, so a post can have a notice's, and only the host tells them apart. */
-export const under = (host: HostName, id: string | SQLWrapper): SQL | undefined =>
+export const commentsUnder = (host: HostName, id: string | SQLWrapper): SQL | undefined =>
   and(eq(comments.postId, id), eq(comments.host, host));
 
 /** Gives a function that names what each of these comments is under. */

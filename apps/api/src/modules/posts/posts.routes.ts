@@ -3,7 +3,7 @@ import { introductionRoutes } from '@rare/core/contract/introductions';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { postRoutes } from '@rare/core/contract/posts';
 import { handle, type Module } from '../../module';
-import { goneAmong, postPhotos, postRoom } from './access.service';
+import { unreadablePostsAmong, postPhotos, postRoom } from './access.service';
 import { announcingTasks } from './announcing.service';
 import { acceptAnswer, postHost } from './answers.service';
 import { readBoard, setPinned } from './boards.service';
@@ -32,7 +32,7 @@ export const postsModule: Module = {
     handle(postRoutes.feed, (ctx, { viewer, query }) => readFeed(ctx, viewer, query)),
     handle(postRoutes.board, (ctx, { viewer, query }) => readBoard(ctx, viewer, query.diseaseId)),
     handle(postRoutes.gone, async (ctx, { viewer, body }) => ({
-      ids: await goneAmong(ctx, viewer, body.ids),
+      ids: await unreadablePostsAmong(ctx, viewer, body.ids),
     })),
     handle(postRoutes.similar, (ctx, { viewer, query }) => similarQuestions(ctx, viewer, query)),
     handle(postRoutes.mine, (ctx, { viewer, query }) => ownPosts(ctx, viewer, query)),

@@ -17,7 +17,7 @@ import { retitleNotifications, withdrawFromAll } from '../notifications/revising
 import { requireOwnShare } from '../shares/shares.service';
 import { attach, releaseAttachments } from '../uploads/holders.service';
 import {
-  announceChange,
+  emitPostChanged,
   lockPost,
   postPhotos,
   requireVisible,
@@ -81,7 +81,7 @@ async function rewrite(ctx: Context, viewer: Viewer, id: string, input: PostEdit
   // Notifications quote the headline, and what the author took out of it should not live on there.
   if (headlineOf(edited) !== headlineOf(post))
     await retitleNotifications(ctx, 'post', [{ id, title: headlineOf(edited) }]);
-  announceChange(ctx, [id]);
+  emitPostChanged(ctx, [id]);
 }
 
 export async function createPost(
@@ -150,7 +150,7 @@ export async function erasePosts(ctx: Context, locked: PostRow[]): Promise<void>
   await releaseAttachments(ctx, postPhotos, ids);
   await withdrawFromAll(ctx, 'post', ids);
   await withdrawFromAll(ctx, 'decision', ids);
-  announceChange(ctx, ids);
+  emitPostChanged(ctx, ids);
   recheckListeners(
     ctx,
     ids.map((id) => `post:${id}`),

@@ -7,7 +7,7 @@ import { recheckListeners } from '../../services/rooms';
 import { nicknameOf } from '../accounts/accounts.service';
 import { outdate } from '../changes/changes.service';
 import type { Reportable } from '../moderation/reportable.service';
-import { announceChange, lockPost } from './access.service';
+import { emitPostChanged, lockPost } from './access.service';
 import { placeOf, postHost } from './answers.service';
 import { postVersions } from './cards.service';
 import { setCommentStatus } from './comments.service';
@@ -42,7 +42,7 @@ export const reportablePost: Reportable = {
         if (status === 'deleted') return erasePosts(ctx, [post]);
         await ctx.db.update(posts).set({ status }).where(eq(posts.id, id));
         await hideUnreachable(ctx, { targetId: id });
-        announceChange(ctx, [id]);
+        emitPostChanged(ctx, [id]);
         recheckListeners(ctx, [`post:${id}`]);
       },
     };

@@ -7,7 +7,7 @@ import type { Replacement } from '../../db/replace-id';
 import { found } from '../../db/results';
 import { defineRebuild } from '../../services/search-rebuild';
 import type { CommentRow, PostRow } from './access.service';
-import { under } from './hosts.service';
+import { commentsUnder } from './hosts.service';
 import { comments, posts, postTerms } from './posts.tables';
 
 const CHUNK = 50;
@@ -79,7 +79,7 @@ export async function removeTerms(
 }
 
 const answersTo = (ctx: Context, { id }: PostRow): Promise<CommentRow[]> =>
-  ctx.db.select().from(comments).where(under('post', id));
+  ctx.db.select().from(comments).where(commentsUnder('post', id));
 
 /** Follows a change to a locked post. Its answers go along when it changes boards or is deleted. */
 export async function reindex(ctx: Context, before: PostRow, after: PostRow): Promise<void> {

@@ -12,7 +12,13 @@ import { notBlocked } from '../moderation/blocks.service';
 import { isUnderReport } from '../moderation/reportable.service';
 import { asSent, attachmentsOf, rowOf, type Holder } from '../uploads/holders.service';
 import { isIntroduced, readable, shownTo, type CommentRow } from './access.service';
-import { allHosts, headlinesOver, isOpenTo, under, type CommentHost } from './hosts.service';
+import {
+  allHosts,
+  headlinesOver,
+  isOpenTo,
+  commentsUnder,
+  type CommentHost,
+} from './hosts.service';
 import { comments } from './posts.tables';
 
 /** An editor also reads a reported comment in a place that is closed to them. */
@@ -104,7 +110,7 @@ export async function commentsOf(
   query: ThreadQuery,
 ): Promise<Page<Comment>> {
   if (!(await isOpenTo(ctx, viewer, host, postId))) throw errors.not_found();
-  const here = under(host.name, postId);
+  const here = commentsUnder(host.name, postId);
   const paging = keyset([comments.thread, comments.seq], query, 'asc');
   const hasReplies = sql`${comments.parentId} is null and exists (
     select from ${comments} reply

@@ -11,7 +11,7 @@ import { familyOf } from '../diseases/family.service';
 import { shownTo } from './access.service';
 import { cardColumns, headlineOf, toPage, withDiseases } from './cards.service';
 import { pageOfFeeds } from './feed.service';
-import { under } from './hosts.service';
+import { commentsUnder } from './hosts.service';
 import { comments, posts, unanswered } from './posts.tables';
 
 const ON_HOME = { questions: 2, replies: 2, amongPosts: 20, replyDays: 14, replyLength: 80 };
@@ -35,7 +35,7 @@ async function latestReplies(ctx: Context, viewer: Viewer): Promise<Highlights['
       seq: comments.seq,
     })
     .from(own)
-    .innerJoin(comments, under('post', own.id))
+    .innerJoin(comments, commentsUnder('post', own.id))
     .where(
       and(
         shownTo(viewer.id, comments),
