@@ -31,7 +31,7 @@ function layoutFaults() {
       .join('')
       .trim();
     if (
-      /\{\{|^[a-z]+[A-Z]\w*$|^(error|issue)\.\w+$|\b(undefined|NaN)\b/.test(
+      /\{\{|^(?!eGFR$)[a-z]+[A-Z]\w*$|^(error|issue)\.\w+$|\b(undefined|NaN)\b/.test(
         element.ariaLabel ?? text,
       )
     )

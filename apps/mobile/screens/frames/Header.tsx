@@ -58,7 +58,8 @@ export function Header({
   return (
     <Inline gap="md" style={{ paddingTop: SPACE.lg, paddingBottom: SPACE.sm }}>
       {!tab && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
-      <Column gap="none" grow>
+      {/* Android gives no touches outside a parent, and an eyebrow's target reaches upwards. */}
+      <Column gap="none" grow style={{ paddingTop: SPACE.lg, marginTop: -SPACE.lg }}>
         {typeof eyebrow === 'string' && eyebrow !== '' ? (
           <Eyebrow>{eyebrow}</Eyebrow>
         ) : (
