@@ -26,5 +26,33 @@ export const diseaseDeskText = defineText('diseaseDesk', {
   },
   orphaCode: { en: 'ORPHA code', ko: 'ORPHA 코드' },
   mondoId: { en: 'MONDO id', ko: 'MONDO ID' },
+  doubts: { en: 'Possible duplicates', ko: '중복 의심 질환' },
+  doubtsCaption: {
+    en: 'Imported diseases that resemble another',
+    ko: '가져온 질환 중 다른 질환과 비슷한 것',
+  },
+  doubtsIntro: {
+    en: 'Until you link them, members with these diseases do not see the other one’s community or news. Many only look alike, so check each first.',
+    ko: '연결하기 전에는 이 질환의 회원이 비슷한 질환의 커뮤니티와 뉴스를 볼 수 없어요. 비슷해 보여도 다른 질환이 많으니 먼저 확인해 주세요.',
+  },
+  noDoubts: { en: 'Nothing to check', ko: '확인할 질환이 없어요' },
+  noDoubtsBody: {
+    en: 'After you import KDCA’s list, diseases that resemble another appear here.',
+    ko: '질병관리청 목록을 가져오면 다른 질환과 비슷한 질환이 여기에 모여요.',
+  },
+  'reason.name': { en: 'Shares a name with', ko: '이름이 같은 질환' },
+  'reason.part': { en: 'Its name contains', ko: '이름에 들어 있는 질환' },
+  'reason.code': { en: 'Shares a KCD code with', ko: 'KCD 코드가 같은 질환' },
+  subtype: { en: 'Make it a subtype', ko: '세부 유형으로 연결' },
+  merge: { en: 'Merge', ko: '합치기' },
+  apart: { en: 'Keep apart', ko: '따로 두기' },
+  'done.subtype': { en: 'Linked as a subtype', ko: '세부 유형으로 연결했어요' },
+  'done.merge': { en: 'Merged', ko: '합쳤어요' },
+  'done.apart': { en: 'Kept apart', ko: '따로 두었어요' },
+  mergeQuestion: { en: 'Merge into “{{kept}}”?', ko: '‘{{kept}}’에 합칠까요?' },
+  mergeBody: {
+    en: '“{{name}}” leaves the catalogue. Its members, posts, news, trials and associations move, and its name finds the other disease. This cannot be undone.',
+    ko: '‘{{name}}’ 항목은 없어지고 회원, 글, 뉴스, 임상시험, 환우회가 옮겨져요. 이 이름으로도 계속 검색할 수 있어요. 되돌릴 수 없어요.',
+  },
   genes: { en: 'Main genes', ko: '주요 유전자' },
 });

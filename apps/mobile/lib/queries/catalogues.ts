@@ -1,6 +1,11 @@
 import { catalogueRoutes } from '@rare/core/contract/catalogues';
 import type { CatalogueSource, Hospital, Medicine } from '@rare/core/contract/catalogues';
-import { diseaseRoutes, type DiseaseInput } from '@rare/core/contract/diseases';
+import {
+  diseaseRoutes,
+  type DiseaseDoubt,
+  type DiseaseInput,
+  type DoubtDecision,
+} from '@rare/core/contract/diseases';
 import { call } from '../api/call';
 import { useApiList, type ListResult } from './api-query';
 
@@ -23,4 +28,15 @@ export function useCatalogueSources(): ListResult<CatalogueSource> {
 
 export async function saveDisease(id: string, body: DiseaseInput): Promise<void> {
   await call(diseaseRoutes.save, { params: { id }, body });
+}
+
+export function useDiseaseDoubts(): ListResult<DiseaseDoubt> {
+  return useApiList(diseaseRoutes.doubts, { query: {} });
+}
+
+export async function decideDoubt(
+  { id, other }: DiseaseDoubt,
+  decision: DoubtDecision['decision'],
+): Promise<void> {
+  await call(diseaseRoutes.decide, { params: { id }, body: { decision, otherId: other.id } });
 }

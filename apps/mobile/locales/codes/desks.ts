@@ -31,6 +31,14 @@ defineCodes({
     en: 'Gene scores need a disease',
     ko: '유전자 점수를 보여 주려면 질환을 골라 주세요',
   },
+  'error.disease_decided': {
+    en: 'Another editor has already decided about this disease.',
+    ko: '다른 편집자가 이미 정리한 질환이에요.',
+  },
+  'error.starter_disease': {
+    en: 'This disease comes with the app, so it has to stay. Merge the other one into it.',
+    ko: '기본 목록에 있는 질환이라 없앨 수 없어요. 다른 쪽을 이 질환에 합쳐 주세요.',
+  },
   'issue.disease_exists': {
     en: 'Another disease in the catalogue has this',
     ko: '목록의 다른 질환이 이미 쓰고 있어요',

@@ -11,6 +11,11 @@ export const cataloguesScreens = {
     access: 'editor',
     load: () => import('../../screens/catalogues/desk'),
   }),
+  DiseaseDoubts: screen({
+    path: 'console/possible-duplicates',
+    access: 'editor',
+    load: () => import('../../screens/catalogues/doubts'),
+  }),
   NewDisease: screen({
     path: 'console/new-disease',
     access: 'editor',

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { setOnline } from '../../lib/api/connection';
 import { answer, FABRY, navigated, pageOf, press, show, signIn, type } from '../../testing/app';
 import DiseaseDeskScreen from './desk';
+import DiseaseDoubtsScreen from './doubts';
 import DiseaseEditorScreen from './editor';
 import { HospitalField } from './HospitalField';
 import { MedicineField } from './MedicineField';
@@ -78,6 +79,7 @@ it('credits the lists that are loaded, and no others', async () => {
 it('lets an editor find a disease and change its aliases', async () => {
   await signIn({ role: 'editor' });
   answer(diseaseRoutes.search, pageOf(FABRY));
+  answer(diseaseRoutes.doubts, pageOf());
   const desk = show(<DiseaseDeskScreen />);
   await press(/^Fabry disease/);
   desk.unmount();
@@ -105,5 +107,30 @@ it('lets an editor find a disease and change its aliases', async () => {
   expect(save.mock.lastCall[0]).toMatchObject({
     params: { id: FABRY.id },
     body: { aliases: ['Fabry', 'Disease, Fabry'], efoId: 'MONDO_0010526', genes: ['GLA'] },
+  });
+});
+
+it('links a possible duplicate with Undo, and asks before merging it', async () => {
+  await signIn({ role: 'editor' });
+  const twin = {
+    id: '0b0e7c0c-5a55-4d0e-9d3b-0c6f1f6f7a11',
+    nameKo: '',
+    nameEn: 'Late Fabry',
+    codes: [],
+  };
+  answer(diseaseRoutes.doubts, pageOf({ ...twin, other: { ...FABRY, codes: [] }, reason: 'part' }));
+  const decide = answer(diseaseRoutes.decide, undefined);
+  const decisions = () => decide.mock.calls.map(([{ body }]) => body.decision);
+  show(<DiseaseDoubtsScreen />);
+  await press('Make it a subtype: Late Fabry');
+  await press('Undo');
+  await press('Merge: Late Fabry');
+  await screen.findByText('Merge into “Fabry disease”?');
+  expect(decisions()).toEqual(['subtype', 'undo']);
+  await press('Merge');
+  await screen.findByText('Merged');
+  expect(decide.mock.lastCall[0]).toMatchObject({
+    params: { id: twin.id },
+    body: { decision: 'merge', otherId: FABRY.id },
   });
 });

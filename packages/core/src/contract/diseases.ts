@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { isBlank } from '../rules/text/text';
 import { searchQuery } from './catalogues';
-import { basedOnVersion, id, idParams, optionalText, text } from './fields';
-import { pageOf } from './page';
+import { defineErrors } from './errors';
+import { basedOnVersion, done, id, idParams, optionalText, text } from './fields';
+import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
 /** What any list or label needs to show a disease. */
@@ -58,6 +59,27 @@ export const diseaseInput = z
   });
 export type DiseaseInput = z.output<typeof diseaseInput>;
 
+const comparedDisease = diseaseName.extend({ codes: z.array(z.string()) });
+
+/** An imported disease that may be another one, or a form of it. */
+const diseaseDoubt = comparedDisease.extend({
+  other: comparedDisease,
+  /** What they share: a name, the other's name within its own, or a KCD code. */
+  reason: z.enum(['name', 'part', 'code']),
+});
+export type DiseaseDoubt = z.infer<typeof diseaseDoubt>;
+
+const doubtDecision = z.object({
+  decision: z.enum(['merge', 'subtype', 'apart', 'undo']),
+  otherId: id,
+});
+export type DoubtDecision = z.infer<typeof doubtDecision>;
+
+export const diseaseErrors = defineErrors({
+  disease_decided: [409, 'Someone has already decided otherwise about this disease.'],
+  starter_disease: [409, 'It is in the starter list, which would bring it back. Merge into it.'],
+});
+
 export const diseaseRoutes = {
   search: defineRoute({
     method: 'GET',
@@ -85,6 +107,26 @@ export const diseaseRoutes = {
     params: idParams,
     body: diseaseInput,
     response: diseaseFacts,
+    outdates: ['catalogues', 'articles', 'associations', 'news', 'posts', 'trials'],
+  }),
+  doubts: defineRoute({
+    method: 'GET',
+    path: '/disease-doubts',
+    access: 'editor',
+    summary: 'Diseases from KDCA’s list that may repeat another, or be a subtype of it',
+    query: pageQuery,
+    response: pageOf(diseaseDoubt),
+    shows: ['catalogues'],
+  }),
+  decide: defineRoute({
+    method: 'PUT',
+    path: '/disease-doubts/:id',
+    access: 'editor',
+    summary:
+      'Merge a disease into another, make it a subtype of that, or keep it apart. `undo` takes back the last two',
+    params: idParams,
+    body: doubtDecision,
+    response: done,
     outdates: ['catalogues', 'articles', 'associations', 'news', 'posts', 'trials'],
   }),
 };

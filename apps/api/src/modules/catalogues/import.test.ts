@@ -2,12 +2,16 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { catalogueRoutes } from '@rare/core/contract/catalogues';
 import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { eq } from 'drizzle-orm';
 import iconv from 'iconv-lite';
 import { expect, it } from 'vitest';
-import { FABRY, startTestApi } from '../../testing/test-api';
+import { FABRY, POMPE, refusal, startTestApi } from '../../testing/test-api';
 import { diseaseIdOf, withRelatives } from '../diseases/diseases.service';
+import { diseases } from '../diseases/diseases.tables';
 import { diseaseMatcher } from '../diseases/matcher.service';
+import { addStarterDiseases } from '../diseases/starters.service';
 import { importFiles } from '../imports/imports.service';
+import { catalogues } from './catalogues.tables';
 
 const api = await startTestApi();
 
@@ -46,7 +50,7 @@ it('adds to a disease without renaming it, and rolls up subtypes but no group', 
     nameKo: '파브리병',
     nameEn: 'Fabry disease',
     synonyms: ['공식 파브리명', 'Official Fabry name'],
-    codes: ['ICD-10 E75.2'],
+    codes: ['KCD E75.2', 'ICD-10 E75.2'],
     parent: null,
   });
   const [group, disorder, subtype] = ['900001', '900002', '900003'].map(diseaseIdOf);
@@ -85,6 +89,98 @@ ORPHA:900011,Only a synonym,Synonym
     { nameKo: '솔이끼병' },
   ]);
   expect((await run('diseases', kdca)).counts).toMatchObject({ unchanged: 3 });
+});
+
+const KDCA = 'KCD코드,질환명(한글),질환명(영문)\n';
+const idOf = async (q: string) => (await search(diseaseRoutes.search, q))[0].id;
+
+it('joins a name with its other name, and puts a form under its disease, in any order', async () => {
+  const list = `${KDCA}Q99.1,쇠뜨기 가,Horsetail disease typeⅡ
+Q99.1,쇠뜨기 나,Horsetail disease(22q9 deletion syndrome)
+Q99.1,쇠뜨기 다,Horsetail disease with rash
+Q99.1,쇠뜨기 라,Myopathy in horsetail disease
+Q99.1,쇠뜨기병,Horsetail disease
+M30.1,폐 다발동맥염,Polyarteritis of old [Churg- Strauss]
+D68.0,혈관 결손,Factor Ⅷ deficiency with vascular defect
+E76.2,여러 점액,"Mucopolysaccharidosis, types Ⅲ, Ⅳ"
+,가나 증후군,Fern-Moss syndrome
+,나가 증후군,Moss-Fern syndrome
+`;
+  expect((await run('diseases', list)).counts).toMatchObject({ added: 8, changed: 2 });
+  const horsetail = await facts(await idOf('쇠뜨기병'));
+  expect(await idOf('쇠뜨기 나')).toBe(horsetail.id);
+  expect(horsetail.subtypes.map(({ nameKo }) => nameKo).sort()).toEqual([
+    '쇠뜨기 가',
+    '쇠뜨기 다',
+    '쇠뜨기 라',
+  ]);
+  expect(await idOf('폐 다발동맥염')).toBe(await idOf('EGPA'));
+  expect((await facts(await idOf('혈관 결손'))).parent).toBeNull();
+  expect((await facts(await idOf('여러 점액'))).parent.nameKo).toBe('뮤코다당증');
+  expect((await run('diseases', list)).counts).toMatchObject({ unchanged: 10 });
+});
+
+it('lists doubtful diseases, and keeps an editor’s decisions through another import', async () => {
+  const list = `${KDCA}E75.2,심장 파브리,Cardiac Fabry disease
+Q85.1,에필로이아,Epiloia
+E74.0,가짜 폼페,False Pompe disease
+`;
+  await run('diseases', list);
+  const editor = await api.editor();
+  const [form, twin, stranger] = await Promise.all(
+    ['심장 파브리', '에필로이아', '가짜 폼페'].map(idOf),
+  );
+  const tuberous = await idOf('결절성 경화증');
+  const doubts = async () =>
+    (await editor.call(diseaseRoutes.doubts, { query: {} })).items
+      .filter(({ id }) => [form, twin, stranger].includes(id))
+      .map(({ reason, other }) => [reason, other.id]);
+  const decide = (id, decision, otherId) =>
+    editor.call(diseaseRoutes.decide, { params: { id }, body: { decision, otherId } });
+  expect(await doubts()).toEqual([
+    ['part', POMPE],
+    ['part', FABRY],
+    ['code', tuberous],
+  ]);
+  await decide(stranger, 'subtype', POMPE);
+  await decide(stranger, 'undo', POMPE);
+  for (let times = 0; times < 2; times++) {
+    await decide(form, 'subtype', FABRY);
+    await decide(twin, 'merge', tuberous);
+    await decide(stranger, 'apart', POMPE);
+  }
+  expect(await refusal(decide(stranger, 'merge', POMPE))).toMatchObject({
+    code: 'disease_decided',
+  });
+  expect(await refusal(decide(twin, 'merge', POMPE))).toMatchObject({ code: 'disease_decided' });
+  expect(await refusal(decide(POMPE, 'merge', FABRY))).toMatchObject({ code: 'starter_disease' });
+  expect((await run('diseases', list)).counts).toMatchObject({ unchanged: 3 });
+  expect(await doubts()).toEqual([]);
+  expect(await idOf('에필로이아')).toBe(tuberous);
+  expect([(await facts(form)).parentId, (await facts(stranger)).parentId]).toEqual([FABRY, null]);
+});
+
+it('gives an earlier install new starter facts, with no renaming and no duplicate', async () => {
+  const { db } = api.ctx;
+  for (const name of ['크론병', '파킨슨병'])
+    await db.delete(diseases).where(eq(diseases.nameKo, name));
+  await run('diseases', 'name_en,name_ko,orpha_code\nCrohn disease,크론 장염,\n');
+  const crohn = await idOf('크론 장염');
+  await db
+    .update(diseases)
+    .set({ nameKo: '우리 폼페병', edited: true, codes: [] })
+    .where(eq(diseases.id, POMPE));
+  const count = await db.$count(diseases);
+  for (let upgrades = 0; upgrades < 2; upgrades++) {
+    await db.update(catalogues).set({ starterHash: 'earlier' });
+    await addStarterDiseases(api.ctx);
+    expect(await db.$count(diseases)).toBe(count + 1);
+    expect(await search(diseaseRoutes.search, '크론병')).toMatchObject([
+      { id: crohn, nameKo: '크론 장염' },
+    ]);
+    expect((await facts(crohn)).codes).toContain('KCD K50.0');
+    expect(await facts(POMPE)).toMatchObject({ nameKo: '우리 폼페병', codes: ['KCD E74.0'] });
+  }
 });
 
 it('reads the benefit list’s headings, and lets a thinner file blank nothing', async () => {

@@ -11,6 +11,7 @@ import {
   withRelatives,
 } from '../diseases/diseases.service';
 import { diseaseMatcher } from '../diseases/matcher.service';
+import { readDiseaseList } from '../diseases/disease-lists';
 import { importFiles } from '../imports/imports.service';
 import { searchMedicines } from '../medicines/medicines.service';
 import { listIn } from './rows.service';
@@ -19,10 +20,15 @@ const { REAL_DATA_DIR } = process.env;
 const real = (name: string) => path.join(REAL_DATA_DIR ?? '', 'catalogues', name);
 const rowsOf = (file: string) => parse(readFileSync(file), { columns: true });
 const starters = (kind: string) => rowsOf(packageFile(`data/${kind}.csv`));
+const KDCA_LIST = 'publisher-files/kdca-helpline-rare-disease-list-2024-03-20.xlsx';
+/** Too common for Orphanet and for Mondo's rare subset. */
+const UNLISTED = ['0005011', '0005101', '0005306', '0005180', '0006823', '0006559', '0008449'].map(
+  (digits) => `MONDO:${digits}`,
+);
 const api = REAL_DATA_DIR ? await startTestApi() : undefined;
 
 describe.skipIf(!REAL_DATA_DIR)('against the publishers’ lists', { timeout: 300_000 }, () => {
-  it('has the right codes and genes for each starter disease', () => {
+  it('has the right codes and genes for each starter disease', async () => {
     const published = rowsOf(real('diseases.csv'));
     const byId = new Map(published.map((row) => [row.id, row]));
     const children = new Map();
@@ -36,9 +42,16 @@ describe.skipIf(!REAL_DATA_DIR)('against the publishers’ lists', { timeout: 30
         listIn(`${one.genes}|${one.subtype_genes}`.toUpperCase()),
       );
     };
+    const kcdCodes = published.flatMap(({ kcd }) => listIn(kcd));
+    for await (const { value } of readDiseaseList({ path: real(KDCA_LIST) })) {
+      kcdCodes.push(...(value?.codes ?? []).map((code) => code.replace('KCD ', '')));
+    }
     for (const starter of starters('diseases').slice(1)) {
+      for (const code of listIn(starter.kcd)) expect(kcdCodes).toContain(code);
+      if (UNLISTED.includes(starter.id)) continue;
       const row = byId.get(starter.id);
       expect(row, starter.name_en).toBeDefined();
+      expect(listIn(row.icd10)).toEqual(expect.arrayContaining(listIn(starter.icd10)));
       // Orphanet lacks a few MONDO ids, which Mondo has under the very same name.
       const namesakes = row.mondo_id
         ? [row]
@@ -58,7 +71,7 @@ describe.skipIf(!REAL_DATA_DIR)('against the publishers’ lists', { timeout: 30
   });
 
   it.each([
-    ['diseases', 'publisher-files/kdca-helpline-rare-disease-list-2024-03-20.xlsx', 1240],
+    ['diseases', KDCA_LIST, 1240],
     ['diseases', 'publisher-files/orphanet-list-of-rare-diseases-2025.xlsx', 250],
     ['diseases', 'publisher-files/orphanet-masterfile-en-2025.xlsx', 58],
     ['diseases', 'diseases.csv', 18_483],

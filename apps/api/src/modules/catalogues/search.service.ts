@@ -1,13 +1,18 @@
 import type { CatalogueKind, SearchQuery } from '@rare/core/contract/catalogues';
 import { errors } from '@rare/core/contract/errors';
 import type { Page } from '@rare/core/contract/page';
-import { searchBuilder, type Search, type Searchable } from '@rare/core/rules/search/search';
+import {
+  searchBuilder,
+  type Search,
+  type Searchable,
+  type Widen,
+} from '@rare/core/rules/search/search';
 import { perContext, type Context } from '../../context';
 import { eachRow, perEdition, type CatalogueTable } from './editions.service';
 import { rowsById } from './rows.service';
 
 /** Matches are ranked and not sorted by a column, so a cursor is a place in the ranking. */
-function placeOf(cursor = '0'): number {
+export function placeOf(cursor = '0'): number {
   if (!/^\d{1,6}$/.test(cursor)) throw errors.invalid_input({ cursor: 'invalid' });
   return Number(cursor);
 }
@@ -20,9 +25,10 @@ export function catalogueSearch<Table extends CatalogueTable>(
   kind: CatalogueKind,
   table: Table,
   describe: (row: Table['$inferSelect']) => Searchable | undefined,
+  widen?: Widen,
 ): (ctx: Context, query: SearchQuery) => Promise<Page<Table['$inferSelect']>> {
   const build = async (ctx: Context): Promise<Search> => {
-    const builder = searchBuilder();
+    const builder = searchBuilder(widen);
     await eachRow(ctx, table, (row) => {
       const entry = describe(row);
       if (entry) builder.add(entry);

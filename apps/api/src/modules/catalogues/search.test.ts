@@ -35,6 +35,18 @@ describe('disease search', () => {
     ['hemophilia a', 'Haemophilia A'],
     ['SMA', 'Spinal muscular atrophy'],
     ['sma 1형', 'Spinal muscular atrophy type 1'],
+    ['E75.2', 'Fabry disease'],
+    ['e752', 'Fabry disease'],
+    ['G40.4', 'Dravet syndrome'],
+    ['G40.41', 'Dravet syndrome'],
+    ['(G12.21) 산발형', 'Amyotrophic lateral sclerosis'],
+    ['K50.9', "Crohn's disease"],
+    ['크론병', "Crohn's disease"],
+    ['crohn disease', "Crohn's disease"],
+    ['뒤셴', 'Duchenne muscular dystrophy'],
+    ['듀쉔', 'Duchenne muscular dystrophy'],
+    ['뽐뻬', 'Pompe disease'],
+    ['래트', 'Rett syndrome'],
     ['', 'Undiagnosed or not listed'],
   ])('puts first for "%s": %s', async (q, name) => {
     expect((await names(diseaseRoutes.search, q))[0]).toBe(name);
@@ -48,9 +60,12 @@ describe('disease search', () => {
     expect(response.body.items[0].nameKo).toBe('파브리병');
   });
 
-  it.each(['%', '___', 'qqqqzzzz', 'ORPHA:3249999'])('finds nothing for "%s"', async (q) => {
-    expect(await names(diseaseRoutes.search, q)).toEqual([]);
-  });
+  it.each(['%', '___', 'qqqqzzzz', 'ORPHA:3249999', 'Z99.9'])(
+    'finds nothing for "%s"',
+    async (q) => {
+      expect(await names(diseaseRoutes.search, q)).toEqual([]);
+    },
+  );
 
   it('pages through the whole catalogue once', async () => {
     const ids = [];
@@ -74,6 +89,23 @@ it('finds medicines by brand and ingredient, and hospitals by their everyday nam
   }
   expect((await names(catalogueRoutes.hospitals, '서울대', 'nameKo'))[0]).toBe('서울대학교병원');
   expect(await names(catalogueRoutes.hospitals, '신촌 세브란스')).toEqual(['Severance Hospital']);
+});
+
+it.each([
+  ['미다졸람', 'Midazolam'],
+  ['디아제팜', 'Diazepam'],
+  ['부콜람', 'Buccolam'],
+  ['오르필 시럽', 'Orfiril'],
+  ['오르필서방정300밀리그램', 'Orfiril'],
+  ['코자정 50mg', 'Cozaar'],
+  ['에브리스디 건조시럽(리스디플람)', 'Evrysdi'],
+  ['캐프라액', 'Keppra'],
+  ['Keppra oral solution 100 mg/ml', 'Keppra'],
+  ['lamictl tablets', 'Lamictal'],
+  ['폴산', 'Folic acid'],
+  ['시럽', undefined],
+])('puts first for the medicine "%s": %s', async (q, name) => {
+  expect((await names(catalogueRoutes.medicines, q))[0]).toBe(name);
 });
 
 it('relates a disease to its subtypes at any depth, and no subtype to its siblings', async () => {

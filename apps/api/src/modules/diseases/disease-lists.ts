@@ -32,6 +32,8 @@ export interface ListedDisease {
   publishers: Publisher[];
 }
 
+export const isFromKdca = (listId: string): boolean => listId.startsWith('KDCA:');
+
 type Given = Partial<ListedDisease> & Pick<ListedDisease, 'listId' | 'publishers'>;
 
 function listed(line: number, given: Given): ImportRow<ListedDisease> {
@@ -54,7 +56,7 @@ function mondoIdIn(cell: string): string | null {
 
 const hashOf = (name: string): string => createHash('sha1').update(name).digest('hex').slice(0, 8);
 
-const codesIn = (system: string, cell = ''): string[] =>
+export const codesIn = (system: string, cell = ''): string[] =>
   listIn(cell.replaceAll(',', '|')).map((code) => `${system} ${code}`);
 
 /** OMIM numbers have six digits, which a spreadsheet may have written as 301,500 or 301500.0. */
@@ -176,7 +178,10 @@ function parentsFirst(list: Map<string, ListedDisease>): ListedDisease[] {
   const seen = new Set<ListedDisease>();
   const isOneDisease = (id: string): boolean =>
     ['disorder', 'subtype', ''].includes(list.get(id)?.level ?? 'absent');
-  const stack = [...list.values()].reverse();
+  // KDCA's "X" comes before its "X (other name)" and "X type I", which can then find it.
+  const place = ({ listId, nameEn }: ListedDisease): number =>
+    isFromKdca(listId) ? nameEn.length : 0;
+  const stack = [...list.values()].sort((a, b) => place(a) - place(b)).reverse();
   for (let disease = stack.pop(); disease; disease = stack.pop()) {
     if (seen.has(disease)) {
       ordered.push(disease);

@@ -10,10 +10,11 @@ import { readDiseaseList, type ListedDisease } from './disease-lists';
 import { listedDiseaseId, type DiseaseRow } from './diseases.service';
 import { diseases } from './diseases.tables';
 
-function blankDisease(id: string): DiseaseRow {
+export function blankDisease(id: string): DiseaseRow {
   const lists = { aliases: [], synonyms: [], searchTerms: [], listIds: [], codes: [], genes: [] };
   const unknown = { orphaCode: null, efoId: null, parentId: null, rank: null };
-  return { id, nameKo: '', nameEn: '', ...lists, ...unknown, newsEnabled: false, edited: false };
+  const flags = { newsEnabled: false, edited: false, keptApart: false };
+  return { id, nameKo: '', nameEn: '', ...lists, ...unknown, ...flags };
 }
 
 /** `stored` and then those of `more` that are neither there nor `taken`, however spelt. */
@@ -44,7 +45,7 @@ function merged(row: DiseaseRow, listed: ListedDisease, parentId: string | null)
     orphaCode: row.orphaCode ?? listed.orphaCode,
     efoId: row.efoId ?? listed.mondoId,
     genes: row.genes.length > 0 ? row.genes : listed.genes,
-    parentId: row.parentId ?? (isFamiliar ? null : parentId),
+    parentId: row.parentId ?? (isFamiliar || row.keptApart ? null : parentId),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { DiseaseName } from '@rare/core/contract/diseases';
 import { errors } from '@rare/core/contract/errors';
+import { widerCodes } from '@rare/core/rules/search/wider';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 import type { Context } from '../../context';
@@ -76,16 +77,27 @@ export function newsEnabledNames(ids: SQL): SQL<DiseaseName[]> {
   );
 }
 
-export const searchDiseases = catalogueSearch('diseases', diseases, (row) => ({
-  id: row.id,
-  rank: row.rank,
-  names: [row.nameKo, row.nameEn],
-  aliases: [...row.aliases, ...row.searchTerms, ...row.synonyms],
-  codes: [
-    ...(row.orphaCode ? [row.orphaCode, `ORPHA${row.orphaCode}`] : []),
-    ...[row.efoId ?? '', ...row.codes, ...row.genes],
-  ],
-}));
+/** Its KCD and ICD-10 codes as a certificate has them: `E75.2`. */
+export function diagnosisCodes({ codes }: { codes: string[] }): string[] {
+  return codes.flatMap((code) => /^(?:KCD|ICD-10) (.+)/.exec(code)?.[1] ?? []);
+}
+
+export const searchDiseases = catalogueSearch(
+  'diseases',
+  diseases,
+  (row) => ({
+    id: row.id,
+    rank: row.rank,
+    names: [row.nameKo, row.nameEn],
+    aliases: [...row.aliases, ...row.searchTerms, ...row.synonyms],
+    codes: [
+      ...(row.orphaCode ? [row.orphaCode, `ORPHA${row.orphaCode}`] : []),
+      ...[row.efoId ?? '', ...row.codes, ...row.genes],
+      ...diagnosisCodes(row),
+    ],
+  }),
+  widerCodes,
+);
 
 /** Adds each row's diseases to it, with one query for them all. */
 export async function withDiseases<Row extends { diseaseIds: string[] }>(

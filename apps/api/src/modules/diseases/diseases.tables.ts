@@ -29,6 +29,8 @@ export const diseases = pgTable(
     rank: integer(),
     /** An editor has saved it, so the starter list leaves it alone. */
     edited: boolean().notNull().default(false),
+    /** An editor has said that it is neither a duplicate nor a subtype of the one it resembles. */
+    keptApart: boolean().notNull().default(false),
   },
   (table) => [
     index('diseases_subtypes').on(table.parentId),

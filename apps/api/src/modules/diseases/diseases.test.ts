@@ -68,5 +68,8 @@ it('loads an unchanged starter list as nothing, and a new one without undoing an
   await api.ctx.db.update(catalogues).set({ starterHash: 'an earlier release' });
   await addStarterDiseases(api.ctx);
   expect(await facts(FABRY)).toMatchObject({ nameKo: '파브리 질환', aliases: [] });
-  expect((await facts(POMPE)).nameKo).toBe('폼페병');
+  expect(await facts(POMPE)).toMatchObject({
+    nameKo: 'old',
+    aliases: expect.arrayContaining(['폼페병']),
+  });
 });

@@ -1,3 +1,4 @@
+import { diseaseErrors } from '@rare/core/contract/diseases';
 import { id as idField } from '@rare/core/contract/fields';
 import { searchKey } from '@rare/core/rules/search/keys';
 import { eq } from 'drizzle-orm';
@@ -30,14 +31,15 @@ async function diseaseCalled(ctx: Context, typed: string): Promise<DiseaseRow> {
   );
 }
 
-async function refuseUnfit(ctx: Context, from: DiseaseRow, into: DiseaseRow): Promise<void> {
-  const refuse = (why: string): never => {
-    throw new OperatorError(`${labelOf(from)} ${why}`);
-  };
-  if (from.id === into.id) refuse('cannot be merged into itself.');
-  if (isStarter(from)) refuse('is in the starter list, which would bring it back. Merge into it.');
-  if ((await ctx.db.$count(diseases, eq(diseases.parentId, from.id))) > 0)
-    refuse('has subtypes. Give them another parent first.');
+/** Whether a disease is `ancestorId`, or a subtype of it at any depth. */
+export async function descendsFrom(
+  ctx: Context,
+  row: DiseaseRow,
+  ancestorId: string,
+): Promise<boolean> {
+  if (row.id === ancestorId) return true;
+  const [parent] = row.parentId ? await diseasesByIds(ctx, [row.parentId]) : [];
+  return parent !== undefined && descendsFrom(ctx, parent, ancestorId);
 }
 
 /** `into` with all that finds `from`, so that a search, a trial or an import now comes to it. */
@@ -63,37 +65,54 @@ function combined(from: DiseaseRow, into: DiseaseRow): DiseaseRow {
   };
 }
 
+/** Runs a change that no import may overlap: one remembers the catalogue, and would undo it. */
+export async function betweenImports<T>(ctx: Context, change: () => Promise<T>): Promise<T> {
+  const unlock = await takeImportLock(ctx);
+  return changeCatalogue(ctx, 'diseases', change).finally(unlock);
+}
+
 /** Moves all that is filed under a duplicate to the disease that it repeats, and removes it. */
-export async function mergeDiseases(
+export async function mergeInto(ctx: Context, from: DiseaseRow, into: DiseaseRow): Promise<void> {
+  // Holds back new posts under it.
+  await ctx.db.select().from(diseases).where(eq(diseases.id, from.id)).for('update');
+  for (const module of ctx.modules)
+    await module.moveDisease?.(ctx, { from: from.id, into: into.id });
+  await ctx.db
+    .update(mergedDiseases)
+    .set({ intoId: into.id })
+    .where(eq(mergedDiseases.intoId, from.id));
+  await ctx.db
+    .insert(mergedDiseases)
+    .values({ id: from.id, intoId: into.id })
+    .onConflictDoUpdate({ target: mergedDiseases.id, set: { intoId: into.id } });
+  // A subtype that takes its disease's place must not end up under itself.
+  const { parentId } = (await descendsFrom(ctx, into, from.id)) ? from : into;
+  await ctx.db.update(diseases).set({ parentId: into.id }).where(eq(diseases.parentId, from.id));
+  await ctx.db.delete(diseases).where(eq(diseases.id, from.id));
+  await ctx.db
+    .update(diseases)
+    .set({ ...combined(from, into), parentId })
+    .where(eq(diseases.id, into.id));
+  await outdate(ctx, ...EVERYTHING);
+}
+
+/** The operator's merge, of two diseases that are each given by name or id. */
+export function mergeDiseases(
   ctx: Context,
   duplicate: string,
   kept: string,
   { dryRun = false } = {},
 ): Promise<{ from: DiseaseRow; into: DiseaseRow }> {
-  // A running import remembers the catalogue, and would write the duplicate back.
-  const unlock = await takeImportLock(ctx);
-  return changeCatalogue(ctx, 'diseases', async () => {
+  return betweenImports(ctx, async () => {
     const from = await diseaseCalled(ctx, duplicate);
     const into = await diseaseCalled(ctx, kept);
-    await refuseUnfit(ctx, from, into);
-    if (dryRun) return { from, into };
-    // Holds back new posts under it.
-    await ctx.db.select().from(diseases).where(eq(diseases.id, from.id)).for('update');
-    for (const module of ctx.modules)
-      await module.moveDisease?.(ctx, { from: from.id, into: into.id });
-    await ctx.db
-      .update(mergedDiseases)
-      .set({ intoId: into.id })
-      .where(eq(mergedDiseases.intoId, from.id));
-    await ctx.db
-      .insert(mergedDiseases)
-      .values({ id: from.id, intoId: into.id })
-      .onConflictDoUpdate({ target: mergedDiseases.id, set: { intoId: into.id } });
-    await ctx.db.delete(diseases).where(eq(diseases.id, from.id));
-    await ctx.db.update(diseases).set(combined(from, into)).where(eq(diseases.id, into.id));
-    await outdate(ctx, ...EVERYTHING);
+    if (from.id === into.id)
+      throw new OperatorError(`${labelOf(from)} cannot be merged into itself.`);
+    if (isStarter(from))
+      throw new OperatorError(`${labelOf(from)}: ${diseaseErrors.starter_disease().message}`);
+    if (!dryRun) await mergeInto(ctx, from, into);
     return { from, into };
-  }).finally(unlock);
+  });
 }
 
 /** The disease with this id, or the one that it was merged into. A merge waits for the lock. */

@@ -1,3 +1,4 @@
+import { DOSAGE_FORM, widerMedicineNames } from '@rare/core/rules/search/wider';
 import { rootOf, wordsOf } from '@rare/core/rules/search/words';
 import type { Context } from '../../context';
 import { eachRow, perEdition } from '../catalogues/editions.service';
@@ -6,15 +7,18 @@ import { catalogueSearch } from '../catalogues/search.service';
 import { loadStarter } from '../catalogues/starters.service';
 import { medicines } from './medicines.tables';
 
-export const searchMedicines = catalogueSearch('medicines', medicines, (row) => ({
-  id: row.id,
-  rank: row.rank,
-  names: [row.nameKo, row.nameEn],
-  aliases: [row.ingredientKo, row.ingredientEn, ...row.aliases],
-  codes: row.id.startsWith('EDI:') ? [row.id] : [],
-}));
-
-const DOSAGE_FORM = /(?:서방|연질|필름코팅)?(?:정|캡슐|주사|주|시럽|현탁액|액|과립|산)$/;
+export const searchMedicines = catalogueSearch(
+  'medicines',
+  medicines,
+  (row) => ({
+    id: row.id,
+    rank: row.rank,
+    names: [row.nameKo, row.nameEn],
+    aliases: [row.ingredientKo, row.ingredientEn, ...row.aliases],
+    codes: row.id.startsWith('EDI:') ? [row.id] : [],
+  }),
+  widerMedicineNames,
+);
 
 /** The names of medicines whose last syllable would be taken for a particle, such as 세레델가. */
 export const namesEndingLikeParticles = perEdition('medicines', async (ctx) => {

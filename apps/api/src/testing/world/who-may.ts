@@ -299,6 +299,8 @@ function editorialRows({ things }: World): Row[] {
       EDITOR,
       to(randomUUID(), { ...names, orphaCode: '999999', parentId: FABRY }),
     ],
+    ['GET /disease-doubts', EDITOR],
+    ['PUT /disease-doubts/:id', EDITOR, to(POMPE, { decision: 'apart', otherId: FABRY })],
     ['GET /medicines', EVERYONE],
     ['GET /hospitals', EVERYONE],
     ['GET /catalogue-sources', EVERYONE],

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { dotted, useFormats } from '../../../lib/i18n/format';
 import { useText } from '../../../lib/i18n/text';
+import { useDiseaseDoubts } from '../../../lib/queries/catalogues';
 import { useDiseaseSearch } from '../../../lib/queries/diseases';
 import { useSettled } from '../../../lib/use-settled';
 import { diseaseDeskText } from '../../../locales/disease-desk';
@@ -19,6 +20,7 @@ export default function DiseaseDeskScreen(): ReactElement {
   const formats = useFormats();
   const [q, setQ] = useState('');
   const results = useDiseaseSearch(useSettled(q.trim()), PAGE_SIZE);
+  const hasDoubts = Boolean(useDiseaseDoubts().data?.length);
   const importList = (): void => go('Import', { kind: 'diseases' });
   return (
     <ListScreen
@@ -43,6 +45,16 @@ export default function DiseaseDeskScreen(): ReactElement {
       footer={<Button icon="plus" label={t('newDisease')} onPress={() => go('NewDisease')} />}
     >
       <SearchField label={picker('search')} value={q} onChange={setQ} />
+      {hasDoubts && q === '' && (
+        <Rows>
+          <Row
+            icon="code-merge"
+            title={t('doubts')}
+            caption={t('doubtsCaption')}
+            onPress={() => go('DiseaseDoubts')}
+          />
+        </Rows>
+      )}
     </ListScreen>
   );
 }

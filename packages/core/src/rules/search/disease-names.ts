@@ -10,7 +10,9 @@ const SHORTEST_KOREAN_MENTION = 3;
 const DENIALS = { before: /^non$/i, after: /^(traits?|like)$/i };
 
 function wordsOf(text: string): string[] {
-  return text.replace(/['’`]s\b/gi, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  // Korean lists set a numeral as one character, with no space before it: typeⅢ.
+  const spaced = text.replace(/[Ⅰ-Ⅻ]+/g, ' $&');
+  return spaced.replace(/['’`´]s\b/gi, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 /** One spelling for a word's British and American, singular and plural, and Roman forms. */

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { hasSyllable, initialsOf, searchKey } from './keys';
+import { hasSyllable, initialsOf, searchKey, soundOf } from './keys';
 import { indexNames } from './name-index';
 
 /** Marks both ends of each name, so that "equals" and "begins with" are searches for a part too. */
@@ -88,6 +88,12 @@ function* asTyped(shelves: Shelf[], key: string, words: string[]): Generator<str
   }
 }
 
+function bySound(names: Name[]): Name[] {
+  return names
+    .filter(({ key }) => hasSyllable(key))
+    .map((name) => ({ ...name, key: soundOf(name.key) }));
+}
+
 const holds = (shelf: Shelf, part: string): boolean => !shelf.find(part).next().done;
 
 /** Keys have no spaces, so a typo can match by chance: "duchene" lies within "Hajdu-Cheney". */
@@ -99,22 +105,47 @@ function mayMatchByChance([familiar, imported]: Shelves, key: string): boolean {
 /** The ids of the best `count` matches, best first. An empty query lists the catalogue. */
 export type Search = (query: string, count: number) => string[];
 
-function searchOver(shelves: Shelves, listed: string[]): Search {
+/** What else a query may mean when it finds nothing, nearest first. */
+export type Widen = (query: string) => string[];
+
+function termsOf(query: string): { key: string; words: string[] } {
+  const key = searchKey(query).replace(UNFINISHED_SYLLABLE, '$1');
+  return {
+    key,
+    words: query
+      .split(/[\s,]+/)
+      .map(searchKey)
+      .filter(Boolean),
+  };
+}
+
+function mayBeTypo(key: string): boolean {
+  const typoFrom = hasSyllable(key) ? TYPO_FROM.syllables : TYPO_FROM.letters;
+  // A code with one digit wrong is another code.
+  return key.length >= typoFrom && !/\d\d/.test(key);
+}
+
+function searchOver(shelves: Shelves, sounds: Shelves, listed: string[], widen: Widen): Search {
   return (query, count) => {
     if (query.trim() === '') return listed.slice(0, count);
-    const key = searchKey(query).replace(UNFINISHED_SYLLABLE, '$1');
-    if (key === '') return [];
+    const readings = [query, ...widen(query)].map(termsOf).filter(({ key }) => key !== '');
     const found = new Set<string>();
     const take = (ids: Iterable<string>): void => {
       for (const id of ids) if (found.size >= count || found.add(id).size >= count) return;
     };
-    const words = query.split(/[\s,]+/).map(searchKey);
-    const typoFrom = hasSyllable(key) ? TYPO_FROM.syllables : TYPO_FROM.letters;
-    // A code with one digit wrong is another code.
-    const mayBeTypo = key.length >= typoFrom && !/\d\d/.test(key);
-    if (mayBeTypo && mayMatchByChance(shelves, key)) take(withOneTypo(shelves[0], EDGE + key));
-    take(asTyped(shelves, key, words.filter(Boolean)));
-    for (const shelf of shelves) if (mayBeTypo && found.size === 0) take(withOneTypo(shelf, key));
+    for (const { key, words } of readings) {
+      if (mayBeTypo(key) && mayMatchByChance(shelves, key))
+        take(withOneTypo(shelves[0], EDGE + key));
+      take(asTyped(shelves, key, words));
+      // An imported name in the typed spelling must not hide the familiar one in another.
+      if (key.length > 1 && hasSyllable(key) && !holds(shelves[0], key)) {
+        take(asTyped(found.size > 0 ? [sounds[0]] : sounds, soundOf(key), words.map(soundOf)));
+      }
+      if (found.size > 0) break;
+    }
+    for (const { key } of readings.filter((reading) => mayBeTypo(reading.key))) {
+      for (const shelf of shelves) if (found.size === 0) take(withOneTypo(shelf, key));
+    }
     return [...found];
   };
 }
@@ -123,7 +154,10 @@ function searchOver(shelves: Shelves, listed: string[]): Search {
 const WEIGHT_STEP = 1e6;
 
 /** Takes entries a few at a time, so that a server can answer requests in between. */
-export function searchBuilder(): { add(entry: Searchable): void; finish(): Search } {
+export function searchBuilder(widen: Widen = () => []): {
+  add(entry: Searchable): void;
+  finish(): Search;
+} {
   const familiar: Name[] = [];
   const imported: Name[] = [];
   const listed: { id: string; order: number }[] = [];
@@ -144,7 +178,8 @@ export function searchBuilder(): { add(entry: Searchable): void; finish(): Searc
     },
     finish() {
       const ids = listed.sort((a, b) => a.order - b.order).map(({ id }) => id);
-      return searchOver([shelve(familiar), shelve(imported)], ids);
+      const sounds: Shelves = [shelve(bySound(familiar)), shelve(bySound(imported))];
+      return searchOver([shelve(familiar), shelve(imported)], sounds, ids, widen);
     },
   };
 }

@@ -77,6 +77,10 @@ export default ({ things: { draftArticle, trial, news, draftNews, scheduledNews 
       'A lead has one summary, which a repeat returns.',
       'POST /news-desk/leads/:id/summary',
     ),
+    ...exempt(
+      'The first decision stands, and a repeat changes nothing.',
+      'PUT /disease-doubts/:id',
+    ),
     ...exempt('Importing a file again adds nothing.', 'POST /imports'),
   ];
 };

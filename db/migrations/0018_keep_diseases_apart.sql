@@ -1,0 +1,1 @@
+ALTER TABLE "diseases" ADD COLUMN "kept_apart" boolean DEFAULT false NOT NULL;
