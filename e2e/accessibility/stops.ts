@@ -51,8 +51,8 @@ const PRESSES: [path: string, button: RegExp, visitor?: Visitor][] = [
   ['/posts/:postId', /^(Write an answer|답변 쓰기)$/],
   ['/medications/:medicationId', /^(Refill|약 채우기)/],
   ['/medications/new', /^(Save|저장)$/],
-  ['/medications/new', /^(Add another medicine|같은 처방의 약 추가)$/],
   ['/symptoms/log', /^(Treated with…|사용한 약)$/],
+  ['/medications/new', /^(Add another medicine|같은 처방의 약 추가)$/],
   ['/', /^Start timer|시간 재기$/, 'caregiver'],
 ];
 

@@ -77,7 +77,7 @@ export const accountText = defineText('account', {
   },
   diseasesBody: {
     en: 'Choose yours, or those of the person you care for. Other members never see this list.',
-    ko: '나 또는 돌보는 분의 질환을 골라 주세요. 이 목록은 다른 회원에게 보이지 않아요.',
+    ko: '나 또는 돌보는 가족의 질환을 골라 주세요. 이 목록은 다른 회원에게 보이지 않아요.',
   },
   nicknameTitle: { en: 'Your nickname', ko: '닉네임 정하기' },
   nickname: { en: 'Nickname', ko: '닉네임' },

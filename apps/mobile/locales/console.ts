@@ -38,7 +38,7 @@ export const consoleText = defineText('console', {
   unchecked: {
     en: '{{count}} drafts are for members’ diseases',
     enOne: '1 draft is for a member’s disease',
-    ko: '회원 질환의 초안 {{count}}개가 기다려요',
+    ko: '회원이 고른 질환의 초안 {{count}}개가 남았어요',
   },
   'setUp.news': { en: 'Switch news on', ko: '뉴스 켜기' },
   noNews: { en: 'Choose the diseases that you will cover', ko: '뉴스를 전할 질환을 골라 주세요' },

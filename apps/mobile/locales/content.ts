@@ -33,7 +33,7 @@ export const contentText = defineText('content', {
   unavailable: { en: 'Association data unavailable', ko: '연관성 데이터를 불러올 수 없어요' },
   noEvidence: { en: 'No evidence recorded', ko: '등록된 근거 없음' },
   unknownGene: { en: 'Symbol not recognised', ko: '확인되지 않는 유전자 기호' },
-  retryLater: { en: 'You can try again within a minute.', ko: '1분 안에 다시 시도할 수 있어요.' },
+  retryLater: { en: 'You can try again within a minute.', ko: '1분쯤 뒤에 다시 시도해 주세요.' },
   scoreOf: { en: '{{gene}} association score', ko: '{{gene}} 연관성 점수' },
   scoreMeaning: {
     en: 'A score from 0 to 1 ranks how much research evidence links a gene to a disease. It is not your personal risk.',

@@ -7,7 +7,7 @@ export const diseaseGuideText = defineText('diseaseGuide', {
     ko: '질환 소개는 의료 전문가의 확인을 마치면 여기에 올라와요.',
   },
   fromModel: { en: 'First drafted by an AI model', ko: 'AI 모델이 초안 작성' },
-  edit: { en: 'Edit the introduction', ko: '질환 소개 편집' },
+  edit: { en: 'Edit the introduction', ko: '질환 소개 수정' },
   namesAndCodes: { en: 'Names and codes', ko: '이름과 코드' },
 
   help: { en: 'Public help in Korea', ko: '받을 수 있는 공공 지원' },
@@ -29,16 +29,16 @@ export const diseaseGuideText = defineText('diseaseGuide', {
 
   desk: { en: 'Disease introductions', ko: '질환 소개' },
   draft: { en: 'To check', ko: '확인 전' },
-  published: { en: 'Published', ko: '게시됨' },
+  published: { en: 'Published', ko: '발행됨' },
   wanted: { en: 'Chosen by members', ko: '회원이 선택한 질환' },
   'none.draft': { en: 'Every draft is checked', ko: '모든 초안을 확인했어요' },
-  'none.published': { en: 'None is published yet', ko: '아직 게시한 소개가 없어요' },
+  'none.published': { en: 'None is published yet', ko: '아직 발행한 소개가 없어요' },
   'see.draft': { en: 'See the drafts', ko: '초안 보기' },
-  'see.published': { en: 'See the published ones', ko: '게시된 소개 보기' },
+  'see.published': { en: 'See the published ones', ko: '발행된 소개 보기' },
   check: { en: 'Check an introduction', ko: '질환 소개 확인' },
   modelWritten: {
     en: 'Model-written draft. Have a medical professional check both languages before you publish it. Members do not see it until then.',
-    ko: 'AI 모델이 쓴 초안이에요. 의료 전문가가 두 언어를 모두 확인한 뒤 게시해 주세요. 그 전에는 회원에게 보이지 않아요.',
+    ko: 'AI 모델이 쓴 초안이에요. 의료 전문가가 두 언어를 모두 확인한 뒤 발행해 주세요. 그 전에는 회원에게 보이지 않아요.',
   },
   textKo: { en: 'In Korean', ko: '한국어' },
   textEn: { en: 'In English', ko: '영어' },
@@ -46,5 +46,5 @@ export const diseaseGuideText = defineText('diseaseGuide', {
     en: 'Two or three plain sentences, with no treatment advice.',
     ko: '치료 조언 없이 쉬운 문장 두세 개로 써 주세요.',
   },
-  sameCredential: { en: 'Use “{{credential}}”', ko: '“{{credential}}” 사용' },
+  sameCredential: { en: 'Use “{{credential}}”', ko: '‘{{credential}}’ 사용' },
 });

@@ -8,7 +8,7 @@ export const firstStepText = defineText('firstSteps', {
   timer: { en: 'Put a timer on Home', ko: '홈에 타이머 두기' },
   timerCaption: {
     en: '{{name}}: one tap starts timing it',
-    ko: '{{name}} 시간을 한 번만 눌러 잴 수 있어요',
+    ko: '한 번만 누르면 {{name}} 시간을 잴 수 있어요',
   },
   timerAdded: { en: 'The timer is at the top of Home', ko: '홈 맨 위에 타이머를 두었어요' },
   help: { en: 'See what help there is', ko: '받을 수 있는 도움 알아보기' },

@@ -18,8 +18,8 @@ export const accountGuides: Guide[] = [
         ko: '**복구 코드**를 적어 두세요. 한 번만 보여 드려요.',
       },
       {
-        en: 'Agree to the use of your health data, then choose your diseases and a nickname.',
-        ko: '건강정보 이용에 동의하고, 질환과 닉네임을 정해요.',
+        en: 'Agree to the use of your health data, then say who the records are for, and choose the diseases and a nickname.',
+        ko: '건강정보 이용에 동의하고, 누구의 기록을 남길지와 질환, 닉네임을 정해요.',
       },
     ],
     notes: [

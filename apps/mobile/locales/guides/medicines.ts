@@ -47,7 +47,7 @@ export const medicineGuides: Guide[] = [
       },
       {
         en: 'Set what happened and when. **Add amount, lot or note** keeps what was really given.',
-        ko: '복용 여부와 시각을 고쳐요. **실제 용량·로트 번호·메모 추가**에 자세히 남길 수도 있어요.',
+        ko: '복용 여부와 시각을 고쳐요. **실제 용량·제조번호·메모 추가**에 자세히 남길 수도 있어요.',
       },
     ],
     notes: [
