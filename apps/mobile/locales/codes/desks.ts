@@ -11,7 +11,7 @@ defineCodes({
   },
   'error.news_conflict': {
     en: 'This summary has changed since you opened it. Choose which version to keep.',
-    ko: '연 뒤에 이 요약이 바뀌었어요. 어느 쪽을 쓸지 골라 주세요.',
+    ko: '그사이 이 요약이 바뀌었어요. 어느 쪽을 쓸지 골라 주세요.',
   },
   'error.news_wrong_status': {
     en: 'This has moved on since you opened it. Open it again.',
