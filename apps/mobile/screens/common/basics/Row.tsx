@@ -58,7 +58,7 @@ export function Row({
         {Boolean(caption) && <Text variant="caption">{caption}</Text>}
         {Boolean(marks) && <Inline wrap>{marks}</Inline>}
       </Column>
-      {onPress && !trailing && <Icon name="chevron-right" size={13} tone="soft" />}
+      {onPress && !trailing && !largeText && <Icon name="chevron-right" size={13} tone="soft" />}
     </>
   );
   return (
