@@ -12,6 +12,7 @@ import { noticeRoutes } from '@rare/core/contract/notices';
 import { postRoutes } from '@rare/core/contract/posts';
 import { applicationRoutes } from '@rare/core/contract/programmes';
 import { settingsRoutes } from '@rare/core/contract/settings';
+import { surveyRoutes } from '@rare/core/contract/surveys';
 import { expect, test } from 'vitest';
 import { createBackup } from '../../backup/create';
 import { checkBackup } from '../../backup/manifest';
@@ -24,6 +25,7 @@ import { deletion, entry, testDevice } from '../../testing/test-device';
 import { setRole } from '../accounts/editors.service';
 import { hashPassword } from '../accounts/secrets';
 import { cheer, report, say, several, write } from '../posts/testing/scene';
+import { resultsOf } from '../surveys/results.service';
 import { RESTORE_RULES } from './restore-rules';
 
 const api = await startTestApi();
@@ -189,6 +191,25 @@ test('a restored member has no disease that the restored catalogue lacks', async
   for (const email of emails)
     lists.push((await (await signedInAgain(email)).call(accountRoutes.me)).diseaseIds);
   expect(lists).toEqual([[FABRY], [ALS]]);
+});
+
+test('a closed survey is not counted again without the one response that the backup lacks', async () => {
+  const association = await scenesOn(api).association();
+  const { manager } = association;
+  const { id } = await association.survey();
+  const respond = async (pain) =>
+    (await association.member()).call(surveyRoutes.respond, {
+      ...at(id),
+      body: { answers: { pain } },
+    });
+  for (const pain of ['yes', 'no', 'yes', 'no', 'yes', 'no']) await respond(pain);
+  const file = await backUp();
+  await respond('yes');
+  await manager.call(surveyRoutes.close, at(id));
+  const shown = await resultsOf(ctx, manager, id);
+  expect(shown.responseCount).toBe(7);
+  await restoreInto(ctx, file, { overwrite: true });
+  expect(await resultsOf(ctx, manager, id)).toEqual(shown);
 });
 
 test('the command says what it repeated, what it could not, and when it knew nothing', async () => {

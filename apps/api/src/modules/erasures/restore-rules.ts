@@ -232,7 +232,17 @@ export const RESTORE_RULES: Record<string, Rule> = {
   },
   survey_responses: AS_BACKED_UP,
   survey_answers: AS_BACKED_UP,
-  survey_releases: AS_BACKED_UP,
+  // Counted again without the newer responses, the figures would differ by just those people.
+  survey_releases: {
+    deleted: null,
+    aspects: {
+      figures: {
+        says: 'final results of surveys',
+        columns: ['response_count', 'final', 'tallies', 'views', 'member_count'],
+        when: 'new.final',
+      },
+    },
+  },
   programmes: { deleted: 'programmes deleted' },
   applications: {
     deleted: 'applications withdrawn',
