@@ -1,12 +1,10 @@
-import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
-import type {
-  Application,
-  applicationInput,
-  ApplicationStatus,
-} from '@rare/core/contract/programmes';
-import type { decisionInput, newApplication, newProgramme } from '@rare/core/contract/programmes';
+import { applicationRoutes } from '@rare/core/contract/applications';
+import { programmeRoutes } from '@rare/core/contract/programmes';
+import type { Application, applicationInput, ApplicationStatus } from '@rare/core/contract/applications';
+import type { decisionInput, newApplication } from '@rare/core/contract/applications';
+import type { newProgramme } from '@rare/core/contract/programmes';
 import type { Programme, programmeInput, ProgrammeSummary } from '@rare/core/contract/programmes';
-import type { ReceivedApplication, SentApplication } from '@rare/core/contract/programmes';
+import type { ReceivedApplication, SentApplication } from '@rare/core/contract/applications';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { call } from '../api/call';

@@ -1,6 +1,6 @@
 // The states of notices, surveys and applications, worded once for lists and their own screens.
 import type { NoticeSummary } from '@rare/core/contract/notices';
-import type { ApplicationStatus } from '@rare/core/contract/programmes';
+import type { ApplicationStatus } from '@rare/core/contract/applications';
 import type { SurveySummary } from '@rare/core/contract/surveys';
 import type { ReactElement } from 'react';
 import { useText } from '../../lib/i18n/text';

@@ -1,4 +1,4 @@
-import { isDecided, type Application } from '@rare/core/contract/programmes';
+import { isDecided, type Application } from '@rare/core/contract/applications';
 import type { ReactElement, ReactNode } from 'react';
 import { dotted, useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';

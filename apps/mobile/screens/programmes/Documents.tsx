@@ -1,4 +1,4 @@
-import type { Application, NeededDocument } from '@rare/core/contract/programmes';
+import type { Application, NeededDocument } from '@rare/core/contract/applications';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormats } from '../../lib/i18n/format';
 import { useText } from '../../lib/i18n/text';

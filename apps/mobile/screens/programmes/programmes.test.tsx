@@ -1,9 +1,6 @@
 import { errors } from '@rare/core/contract/errors';
-import {
-  applicationRoutes,
-  programmeErrors,
-  programmeRoutes,
-} from '@rare/core/contract/programmes';
+import { applicationRoutes } from '@rare/core/contract/applications';
+import { programmeErrors, programmeRoutes } from '@rare/core/contract/programmes';
 import { screen, waitFor } from '@testing-library/react-native';
 import { newId } from '../../lib/ids';
 import { answer, navigated, pageOf, press, sentTo, show, signIn, type } from '../../testing/app';

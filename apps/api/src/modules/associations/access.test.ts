@@ -1,7 +1,8 @@
 import { associationRequestRoutes, associationRoutes } from '@rare/core/contract/associations';
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { noticeRoutes } from '@rare/core/contract/notices';
-import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
+import { applicationRoutes } from '@rare/core/contract/applications';
+import { programmeRoutes } from '@rare/core/contract/programmes';
 import type { Route } from '@rare/core/contract/route';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { expect, test } from 'vitest';

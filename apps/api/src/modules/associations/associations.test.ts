@@ -2,7 +2,7 @@ import { associationRequestRoutes as requests } from '@rare/core/contract/associ
 import { associationRoutes as routes } from '@rare/core/contract/associations';
 import { invitationRoutes, joiningRoutes } from '@rare/core/contract/joining';
 import { membershipRoutes } from '@rare/core/contract/memberships';
-import { applicationRoutes } from '@rare/core/contract/programmes';
+import { applicationRoutes } from '@rare/core/contract/applications';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { describe, expect, test, vi } from 'vitest';
 import { at, pageInput, scenesOn } from '../../testing/association-scenes';

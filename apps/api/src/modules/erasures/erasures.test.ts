@@ -10,7 +10,7 @@ import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { postRoutes } from '@rare/core/contract/posts';
-import { applicationRoutes } from '@rare/core/contract/programmes';
+import { applicationRoutes } from '@rare/core/contract/applications';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { expect, test } from 'vitest';

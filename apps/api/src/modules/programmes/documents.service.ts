@@ -1,7 +1,7 @@
 // The files of an application: who may open them, and when they are erased.
 import { errors } from '@rare/core/contract/errors';
-import { DOCUMENT_DAYS, missingDocuments } from '@rare/core/contract/programmes';
-import type { NeededDocument, SentFile } from '@rare/core/contract/programmes';
+import { DOCUMENT_DAYS, missingDocuments } from '@rare/core/contract/applications';
+import type { NeededDocument, SentFile } from '@rare/core/contract/applications';
 import { DAY_MS, HOUR_MS } from '@rare/core/rules/local-time';
 import { and, eq, exists, inArray, isNull, lte, or } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';

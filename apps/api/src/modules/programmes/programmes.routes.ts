@@ -1,4 +1,5 @@
-import { applicationRoutes, programmeRoutes } from '@rare/core/contract/programmes';
+import { applicationRoutes } from '@rare/core/contract/applications';
+import { programmeRoutes } from '@rare/core/contract/programmes';
 import { sendStream } from '../../middleware/send-stream';
 import { handle, type Module } from '../../module';
 import * as applications from './applications.service';

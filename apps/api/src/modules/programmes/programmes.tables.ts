@@ -1,4 +1,4 @@
-import type { ApplicationStatus, NeededDocument, SentFile } from '@rare/core/contract/programmes';
+import type { ApplicationStatus, NeededDocument, SentFile } from '@rare/core/contract/applications';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';

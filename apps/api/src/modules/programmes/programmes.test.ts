@@ -1,6 +1,7 @@
 import { membershipRoutes } from '@rare/core/contract/memberships';
 import { notificationRoutes } from '@rare/core/contract/notifications';
-import { applicationRoutes as routes, programmeRoutes } from '@rare/core/contract/programmes';
+import { applicationRoutes as routes } from '@rare/core/contract/applications';
+import { programmeRoutes } from '@rare/core/contract/programmes';
 import { surveyRoutes } from '@rare/core/contract/surveys';
 import { documentRoutes } from '@rare/core/contract/uploads';
 import { DAY_MS } from '@rare/core/rules/local-time';

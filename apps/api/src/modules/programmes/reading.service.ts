@@ -1,6 +1,6 @@
 // Applications as replies give them, to their applicants and to managers alike.
 import type { Page, PageQuery } from '@rare/core/contract/page';
-import type { ReceivedApplication, SentApplication } from '@rare/core/contract/programmes';
+import type { ReceivedApplication, SentApplication } from '@rare/core/contract/applications';
 import type { Attachment } from '@rare/core/contract/uploads';
 import { getTableColumns, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';

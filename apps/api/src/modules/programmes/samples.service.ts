@@ -1,4 +1,5 @@
-import { newApplication, newProgramme } from '@rare/core/contract/programmes';
+import { newApplication } from '@rare/core/contract/applications';
+import { newProgramme } from '@rare/core/contract/programmes';
 import { DAY_MS } from '@rare/core/rules/local-time';
 import { isoNow, type Context, type Viewer } from '../../context';
 import type { SampleCast } from '../../module';

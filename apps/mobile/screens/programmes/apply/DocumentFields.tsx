@@ -1,5 +1,5 @@
-import { DOCUMENT_DAYS, MAX_FILES_PER_DOCUMENT } from '@rare/core/contract/programmes';
-import { missingDocuments, type NeededDocument } from '@rare/core/contract/programmes';
+import { DOCUMENT_DAYS, MAX_FILES_PER_DOCUMENT } from '@rare/core/contract/applications';
+import { missingDocuments, type NeededDocument } from '@rare/core/contract/applications';
 import { useEffect, type ReactElement } from 'react';
 import type { Form } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';

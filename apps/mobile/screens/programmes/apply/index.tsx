@@ -1,5 +1,6 @@
 import { hasCode } from '@rare/core/contract/errors';
-import { type Application, newApplication, type Programme } from '@rare/core/contract/programmes';
+import { type Application, newApplication } from '@rare/core/contract/applications';
+import type { Programme } from '@rare/core/contract/programmes';
 import { useCallback, useState, type ReactElement } from 'react';
 import { editing } from '../../../lib/forms/options';
 import { useForm } from '../../../lib/forms/use-form';

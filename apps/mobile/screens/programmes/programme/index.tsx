@@ -1,4 +1,5 @@
-import { applicantMay, type Programme } from '@rare/core/contract/programmes';
+import { applicantMay } from '@rare/core/contract/applications';
+import type { Programme } from '@rare/core/contract/programmes';
 import type { ReactElement } from 'react';
 import { confirm, toast } from '../../../lib/feedback';
 import { shareLink } from '../../../lib/files/share-link';

@@ -1,5 +1,6 @@
-import { applicationStatus } from '@rare/core/contract/programmes';
-import type { ApplicationStatus, Programme } from '@rare/core/contract/programmes';
+import { applicationStatus } from '@rare/core/contract/applications';
+import type { ApplicationStatus } from '@rare/core/contract/applications';
+import type { Programme } from '@rare/core/contract/programmes';
 import { useState, type ReactElement } from 'react';
 import { useText } from '../../../lib/i18n/text';
 import { exportApplications } from '../../../lib/queries/programmes';
