@@ -39,10 +39,10 @@ export const reviewInput = z
     version: basedOnVersion,
   })
   .superRefine(({ action, reviewerId, note }, context) => {
-    const require = (name: string): void =>
+    const reportMissing = (name: string): void =>
       context.addIssue({ code: 'custom', message: 'required', path: [name] });
-    if (action === 'requested' && !reviewerId) require('reviewerId');
-    if ((action === 'commented' || action === 'returned') && isBlank(note)) require('note');
+    if (action === 'requested' && !reviewerId) reportMissing('reviewerId');
+    if ((action === 'commented' || action === 'returned') && isBlank(note)) reportMissing('note');
   });
 export type ReviewInput = z.output<typeof reviewInput>;
 
