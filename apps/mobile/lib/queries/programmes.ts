@@ -1,6 +1,10 @@
 import { applicationRoutes } from '@rare/core/contract/applications';
 import { programmeRoutes } from '@rare/core/contract/programmes';
-import type { Application, applicationInput, ApplicationStatus } from '@rare/core/contract/applications';
+import type {
+  Application,
+  applicationInput,
+  ApplicationStatus,
+} from '@rare/core/contract/applications';
 import type { decisionInput, newApplication } from '@rare/core/contract/applications';
 import type { newProgramme } from '@rare/core/contract/programmes';
 import type { Programme, programmeInput, ProgrammeSummary } from '@rare/core/contract/programmes';

@@ -2,14 +2,7 @@ import * as z from 'zod';
 import { application, applicationStatus, neededDocuments } from './applications';
 import { host } from './associations';
 import { defineErrors } from './errors';
-import { basedOnVersion,
-  done,
-  id,
-  idParams,
-  instant,
-  optionalText,
-  text,
-} from './fields';
+import { basedOnVersion, done, id, idParams, instant, optionalText, text } from './fields';
 import { pageOf, pageQuery } from './page';
 import { defineRoute } from './route';
 
@@ -115,4 +108,3 @@ export const programmeRoutes = {
     withdraws: ['programmes:id'],
   }),
 };
-

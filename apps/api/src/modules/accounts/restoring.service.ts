@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { isErased } from '../../services/erasures';
+import { diseasesByIds } from '../diseases/diseases.service';
 import { oneTimeLinks, sessions, users } from './accounts.tables';
 import { eraseAccount } from './leaving.service';
 
@@ -17,4 +19,16 @@ export async function eraseAccountsAgain(ctx: Context): Promise<number> {
 export async function signEveryoneOut(ctx: Context): Promise<void> {
   await ctx.db.delete(sessions);
   await ctx.db.delete(oneTimeLinks);
+}
+
+/** A disease that was added after the backup is lost. A list with no other is not repeated. */
+export async function chooseDiseasesAgain(
+  ctx: Context,
+  userId: string,
+  chosen: string[],
+): Promise<void> {
+  const known = await diseasesByIds(ctx, chosen);
+  const diseaseIds = chosen.filter((one) => known.some((disease) => disease.id === one));
+  if (diseaseIds.length === 0) throw new Error('The backup has none of these diseases.');
+  await ctx.db.update(users).set({ diseaseIds }).where(eq(users.id, userId));
 }

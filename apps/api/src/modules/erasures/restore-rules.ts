@@ -2,9 +2,7 @@
 // `{ deleted: 'name for the report' }`: nothing else has to call the journal.
 import type { TargetType } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
-import { eq } from 'drizzle-orm';
-import { users } from '../accounts/accounts.tables';
-import { diseasesByIds } from '../diseases/diseases.service';
+import { chooseDiseasesAgain } from '../accounts/restoring.service';
 import { holdTarget } from '../moderation/reportable.service';
 import { takeOffSharedBoard } from '../posts/posts.service';
 import { pushRecords } from '../records/push.service';
@@ -36,17 +34,8 @@ const reopenCases = (targetType: TargetType, postId: string): string => `
   select id, '${targetType}', now(), ${postId}, author_id from ${targetType}s where status = 'hidden'
   on conflict do nothing`;
 
-/** A disease that was added after the backup is lost. A list with no other is not repeated. */
-const chooseDiseases: Aspect['redo'] = async (ctx, { id }, values) => {
-  const chosen = values.disease_ids as string[];
-  const known = await diseasesByIds(ctx, chosen);
-  const diseaseIds = chosen.filter((one) => known.some((disease) => disease.id === one));
-  if (diseaseIds.length === 0) throw new Error('The backup has none of these diseases.');
-  await ctx.db
-    .update(users)
-    .set({ diseaseIds })
-    .where(eq(users.id, String(id)));
-};
+const chooseDiseases: Aspect['redo'] = (ctx, { id }, values) =>
+  chooseDiseasesAgain(ctx, String(id), values.disease_ids as string[]);
 
 const WITHDRAW_CLOSED_NOTICES = `
   delete from notifications using notices

@@ -2,7 +2,11 @@
 import { errors } from '@rare/core/contract/errors';
 import type { Language } from '@rare/core/contract/fields';
 import type { Page } from '@rare/core/contract/page';
-import { isDecided, type Application, type applicationQuery } from '@rare/core/contract/applications';
+import {
+  isDecided,
+  type Application,
+  type applicationQuery,
+} from '@rare/core/contract/applications';
 import type { decisionInput, ReceivedApplication } from '@rare/core/contract/applications';
 import { toCsv } from '@rare/core/rules/text/csv';
 import { and, eq } from 'drizzle-orm';

@@ -1,4 +1,8 @@
-import { DOCUMENT_DAYS, MAX_DOCUMENTS, type NeededDocument } from '@rare/core/contract/applications';
+import {
+  DOCUMENT_DAYS,
+  MAX_DOCUMENTS,
+  type NeededDocument,
+} from '@rare/core/contract/applications';
 import { useState, type ReactElement } from 'react';
 import type { FieldProps } from '../../../lib/forms/use-form';
 import { useText } from '../../../lib/i18n/text';

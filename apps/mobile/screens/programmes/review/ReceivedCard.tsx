@@ -1,4 +1,8 @@
-import { decisionInput, isDecided, type ReceivedApplication } from '@rare/core/contract/applications';
+import {
+  decisionInput,
+  isDecided,
+  type ReceivedApplication,
+} from '@rare/core/contract/applications';
 import type { ReactElement } from 'react';
 import type * as z from 'zod';
 import { toast } from '../../../lib/feedback';
