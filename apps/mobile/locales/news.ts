@@ -34,6 +34,8 @@ export const newsText = defineText('news', {
   noMatch: { en: 'No summaries match', ko: '조건에 맞는 뉴스가 없어요' },
   clearFilters: { en: 'Clear filters', ko: '조건 지우기' },
   seeOthers: { en: 'See news on all diseases', ko: '모든 질환의 뉴스 보기' },
+  toContent: { en: 'Read about a disease', ko: '질환 정보 보기' },
+  toLatest: { en: 'See the latest news', ko: '최신 뉴스 보기' },
   noBookmarks: { en: 'No bookmarks yet', ko: '아직 북마크한 뉴스가 없어요' },
   noBookmarksBody: {
     en: 'Bookmark a summary to find it here, even offline.',

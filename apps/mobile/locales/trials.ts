@@ -20,6 +20,7 @@ export const trialsText = defineText('trials', {
     en: 'Members get an alert when a trial for their disease is added.',
     ko: '내 질환의 임상시험이 새로 등록되면 회원에게 알려 드려요.',
   },
+  searchRegistry: { en: 'Search ClinicalTrials.gov', ko: 'ClinicalTrials.gov에서 찾아보기' },
   showAll: { en: 'Show all trials', ko: '전체 임상시험 보기' },
   trial: { en: 'Trial', ko: '임상시험' },
   follow: { en: 'Follow', ko: '관심 등록' },

@@ -1,6 +1,8 @@
 import type { Profile } from '@rare/core/contract/account';
 import { articleRoutes } from '@rare/core/contract/articles';
 import { associationRoutes } from '@rare/core/contract/associations';
+import { diseaseRoutes } from '@rare/core/contract/diseases';
+import { guideRoutes } from '@rare/core/contract/guides';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { notificationRoutes } from '@rare/core/contract/notifications';
 import { postKind, postRoutes } from '@rare/core/contract/posts';
@@ -27,6 +29,10 @@ const TABS: ((member: Profile) => Promise<unknown>)[] = [
     const articles = await keepList(articleRoutes.list, { query: { diseaseId: diseaseIds } });
     for (const { id } of articles.slice(0, OPENED))
       await keepReply(articleRoutes.get, { params: { id } });
+    for (const id of diseaseIds.slice(0, OPENED)) {
+      await keepReply(diseaseRoutes.facts, { params: { id } });
+      await keepReply(guideRoutes.introduction, { params: { id } });
+    }
   },
   async () => {
     const listOf = (scope: 'joined' | 'related' | 'other') =>

@@ -86,7 +86,14 @@ function Chart({ opened }: { opened: LocalMeasurement }): ReactElement {
     <Screen title={name} footer={add}>
       <Loaded query={query}>
         {(loaded) => {
-          if (!loaded) return <NoRecords icon="ruler" title={t('none')} />;
+          if (!loaded)
+            return (
+              <NoRecords
+                icon="ruler"
+                title={t('none')}
+                action={{ label: t('add'), onPress: () => go('NewMeasurement') }}
+              />
+            );
           const { all, series, records, changes, chart, extremes } = loaded;
           const { latest } = series;
           const [, before] = records;

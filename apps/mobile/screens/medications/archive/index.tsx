@@ -6,6 +6,7 @@ import { useText } from '../../../lib/i18n/text';
 import { useActivePersonId } from '../../../lib/records/people';
 import { useRegimens } from '../../../lib/records/use-medications';
 import { medicationText } from '../../../locales/medications';
+import { go } from '../../../navigation/go';
 import { ActivePerson } from '../../records/parts/ActivePerson';
 import { ListScreen } from '../../frames/ListScreen';
 import { Rows } from '../../common/basics/Row';
@@ -24,7 +25,12 @@ export default function PastMedicationsScreen(): ReactElement {
     <ListScreen
       title={t('archive')}
       query={{ data: past, error, refetch }}
-      empty={{ icon: 'box-archive', title: t('archiveEmpty'), body: t('archiveEmptyBody') }}
+      empty={{
+        icon: 'box-archive',
+        title: t('archiveEmpty'),
+        body: t('archiveEmptyBody'),
+        action: { label: t('add'), onPress: () => go('NewMedication') },
+      }}
       renderItem={({ regimen }) => (
         <Rows>
           <MedicationRow regimen={regimen} now={now} />

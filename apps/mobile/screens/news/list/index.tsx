@@ -6,6 +6,7 @@ import { useText } from '../../../lib/i18n/text';
 import { useBookmarkedNews, useCoverage, useNewsList } from '../../../lib/queries/news';
 import { useSettled } from '../../../lib/use-settled';
 import { newsText } from '../../../locales/news';
+import { goToTab } from '../../../navigation/go';
 import { Button } from '../../common/basics/Button';
 import { Segmented, type Option } from '../../common/forms/Chips';
 import { Inline } from '../../common/basics/layout';
@@ -59,7 +60,11 @@ function Latest({ diseaseId, views }: { diseaseId?: string; views: ReactNode }):
         title: t('noMatch'),
         action: { label: t('clearFilters'), onPress: clear },
       }
-    : { icon: 'newspaper', title: t('noNews') };
+    : {
+        icon: 'newspaper',
+        title: t('noNews'),
+        action: { label: t('toContent'), onPress: () => goToTab('Content') },
+      };
   const byDisease = !narrowed && diseaseIds;
   const none = news.data?.length === 0;
   return (
@@ -96,13 +101,18 @@ function Latest({ diseaseId, views }: { diseaseId?: string; views: ReactNode }):
   );
 }
 
-function Bookmarks({ views }: { views: ReactNode }): ReactElement {
+function Bookmarks({ views, browse }: { views: ReactNode; browse(): void }): ReactElement {
   const t = useText(newsText);
   return (
     <ListScreen
       title={t('news')}
       query={useBookmarkedNews()}
-      empty={{ icon: 'bookmark', title: t('noBookmarks'), body: t('noBookmarksBody') }}
+      empty={{
+        icon: 'bookmark',
+        title: t('noBookmarks'),
+        body: t('noBookmarksBody'),
+        action: { label: t('toLatest'), onPress: browse },
+      }}
       renderItem={(summary) => (
         <Rows>
           <NewsRow summary={summary} namesDiseases />
@@ -123,7 +133,7 @@ export default function NewsListScreen({ diseaseId }: { diseaseId?: string }): R
     <Segmented label={t('news')} options={options} value={view} onChange={setView} />
   );
   return member && view === 'bookmarks' ? (
-    <Bookmarks views={views} />
+    <Bookmarks browse={() => setView('latest')} views={views} />
   ) : (
     <Latest key={diseaseId} diseaseId={diseaseId} views={views} />
   );

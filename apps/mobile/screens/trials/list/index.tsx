@@ -2,6 +2,7 @@ import { trialPhase, trialStatus } from '@rare/core/contract/trials';
 import { useState, type ReactElement } from 'react';
 import { useMember } from '../../../lib/account/session';
 import { useText } from '../../../lib/i18n/text';
+import { openWebLink } from '../../../lib/links';
 import { useTrials, type TrialFilter } from '../../../lib/queries/trials';
 import { useSettled } from '../../../lib/use-settled';
 import { commonText } from '../../../locales/common';
@@ -79,7 +80,12 @@ export default function TrialsScreen({ diseaseId, newSince }: Props): ReactEleme
         icon: 'flask',
         title: t(narrowed ? 'emptyTitle' : 'noneYet'),
         body: t('emptyBody'),
-        action: narrowed ? { label: t('showAll'), onPress: showAll } : undefined,
+        action: narrowed
+          ? { label: t('showAll'), onPress: showAll }
+          : {
+              label: t('searchRegistry'),
+              onPress: () => openWebLink('https://clinicaltrials.gov/'),
+            },
       }}
     >
       <SearchField label={t('search')} value={q} onChange={setQ} />
