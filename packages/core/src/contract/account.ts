@@ -6,7 +6,7 @@ import { id, language, text } from './fields';
 import { defineRoute } from './route';
 
 /** Raise it when the consent text changes in substance. */
-export const CONSENT_VERSION = '2027-01';
+export const CONSENT_VERSION = '2027-01.2';
 export const MAX_DISEASES = 20;
 
 export const accountErrors = defineErrors({
