@@ -114,7 +114,11 @@ describe.skipIf(skipped)('with S3_URL', () => {
     const { call, accessToken } = await createAccount(one);
     const id = await uploadPicture(call);
     expect(await pictureWidth(clientOf(other, accessToken), id)).toBe(64);
-    expect(readdirSync(DATA_DIR).sort()).toEqual(['database.location', 'erasures.log']);
+    expect(readdirSync(DATA_DIR).sort()).toEqual([
+      'database.location',
+      'erasures-append.lock',
+      'erasures.log',
+    ]);
 
     s3.freeze();
     onTestFinished(() => void s3.thaw());

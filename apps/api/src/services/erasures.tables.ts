@@ -36,7 +36,10 @@ export const changeQueue = pgTable('change_queue', {
   change: jsonb().$type<Change>().notNull(),
 });
 
-/** The journal. Each entry is encrypted under its anchor, and found by that anchor's hash. */
+/**
+ * The journal. Each entry is encrypted under its anchor, and found by that anchor's hash. Its id
+ * stands for one aspect of one row, so a later change replaces it.
+ */
 export const sealedChanges = pgTable(
   'sealed_changes',
   {

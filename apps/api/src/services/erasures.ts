@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import { appendFile, readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
+import { appendToLog } from './erasures-log';
 import { erasures } from './erasures.tables';
 
 /** `account-and-posts`: the member chose to take their posts too. */
@@ -10,21 +9,7 @@ export type ErasureKind = 'account' | 'account-and-posts' | 'share';
 
 export type Erasure = typeof erasures.$inferSelect;
 
-/** A second copy of the list, since a restore often follows the loss of the database. */
-const copyOf = (ctx: Context): string => path.join(ctx.config.DATA_DIR, 'erasures.log');
-
 export const digestOf = (id: string): string => createHash('sha256').update(id).digest('hex');
-
-export function appendToLog(ctx: Context, lines: string): Promise<void> {
-  return appendFile(copyOf(ctx), lines, { mode: 0o600, flush: true });
-}
-
-export function readLog(ctx: Context): Promise<string | undefined> {
-  return readFile(copyOf(ctx), 'utf8').catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return undefined;
-    throw error;
-  });
-}
 
 /** Notes that a thing is gone for good, so that phones can be told and a restore can repeat it. */
 export async function recordErasure(ctx: Context, kind: ErasureKind, id: string): Promise<void> {

@@ -1,10 +1,13 @@
 // The journal of what a restore must repeat. An entry can be read only with the id of the row that
 // it is about, so once that row is gone, only a backup that still holds it can open the entry.
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
-import { asc, inArray } from 'drizzle-orm';
+import { errors } from '@rare/core/contract/errors';
+import { asc, getTableName, inArray, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { outageOf } from '../config/outage';
 import type { Context } from '../context';
-import { appendToLog, digestOf } from './erasures';
+import { digestOf } from './erasures';
+import { appendToLog, compactLog } from './erasures-log';
 import { changeQueue, sealedChanges, type Change } from './erasures.tables';
 
 export type Entry = typeof sealedChanges.$inferSelect;
@@ -16,12 +19,18 @@ const TAG_BYTES = 16;
 
 const keyOf = (anchor: string): Buffer => hash('sha256', `seal ${anchor}`, 'buffer');
 
-export function seal({ id, seq, tableName, anchor, change }: Queued): Entry {
+function entryIdOf({ tableName, anchor, change }: Queued): string {
+  const subject = hash('sha256', JSON.stringify([tableName, anchor, change.key, change.aspect]));
+  return subject.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+}
+
+export function seal(queued: Queued): Entry {
+  const { seq, tableName, anchor, change } = queued;
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv('aes-256-gcm', keyOf(anchor), nonce);
   const text = [cipher.update(JSON.stringify(change)), cipher.final()];
   const sealed = Buffer.concat([nonce, ...text, cipher.getAuthTag()]).toString('base64url');
-  return { id, seq, tableName, digest: digestOf(anchor), sealed };
+  return { id: entryIdOf(queued), seq, tableName, digest: digestOf(anchor), sealed };
 }
 
 /** Undefined for an entry that has been damaged. */
@@ -52,12 +61,32 @@ export function entriesIn(log: string): Entry[] {
   }));
 }
 
+/** Keeps the latest entry of each id. Gives those that the journal lacked, oldest first. */
+export async function storeEntries(ctx: Context, entries: Entry[]): Promise<Entry[]> {
+  const bySeq = (a: Entry, b: Entry): number => a.seq - b.seq;
+  const latest = [...new Map([...entries].sort(bySeq).map((one) => [one.id, one])).values()];
+  const stored: Entry[] = [];
+  for (let from = 0; from < latest.length; from += CHUNK) {
+    const upsert = ctx.db
+      .insert(sealedChanges)
+      .values(latest.slice(from, from + CHUNK))
+      .onConflictDoUpdate({
+        target: sealedChanges.id,
+        set: { seq: sql`excluded.seq`, sealed: sql`excluded.sealed` },
+        setWhere: sql`excluded.seq > ${sealedChanges.seq}`,
+      });
+    stored.push(...(await upsert.returning()));
+  }
+  return stored.sort(bySeq);
+}
+
 async function sealChunk(ctx: Context): Promise<void> {
   const waiting = ctx.db.select().from(changeQueue).orderBy(asc(changeQueue.seq)).limit(CHUNK);
-  const entries = (await waiting.for('update')).map(seal);
-  if (entries.length === 0) return;
-  const ids = entries.map(({ id }) => id);
-  await ctx.db.insert(sealedChanges).values(entries).onConflictDoNothing();
+  const queued = await waiting.for('update');
+  if (queued.length === 0) return;
+  const entries = queued.map(seal);
+  const ids = queued.map(({ id }) => id);
+  await storeEntries(ctx, entries);
   await ctx.db.delete(changeQueue).where(inArray(changeQueue.id, ids));
   await appendToLog(ctx, entries.map(lineOf).join(''));
 }
@@ -69,8 +98,24 @@ async function sealChunk(ctx: Context): Promise<void> {
 export async function journalChanges(ctx: Context): Promise<void> {
   const next = ctx.db.select({ id: changeQueue.id }).from(changeQueue).limit(1);
   try {
-    while ((await next.execute()).length > 0) await ctx.transaction(() => sealChunk(ctx));
+    while ((await next.execute()).length > 0) {
+      await ctx.transaction(() => sealChunk(ctx));
+      await compactLog(ctx);
+    }
   } catch (err) {
     ctx.log.error({ err }, outageOf(err) ?? 'erasures.log was not written');
   }
+}
+
+/**
+ * For a row that has just been inserted under its sender's id. If the journal knows that id, the row
+ * had been deleted, and this is a late retry of its creation.
+ */
+export async function requireNeverDeleted(ctx: Context, table: PgTable, id: string): Promise<void> {
+  const name = getTableName(table);
+  const anchor = `["${id.toLowerCase()}"]`;
+  const { rows } = await ctx.db.execute(sql`
+    select 1 from ${changeQueue} where table_name = ${name} and anchor = ${anchor} union all
+    select 1 from ${sealedChanges} where table_name = ${name} and digest = ${digestOf(anchor)}`);
+  if (rows.length > 0) throw errors.id_taken();
 }

@@ -10,6 +10,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { requireRetry } from '../../db/versions';
+import { requireNeverDeleted } from '../../services/journal';
 import { lockAssociation, requireManager } from './access.service';
 import { invitations } from './associations.tables';
 
@@ -61,6 +62,7 @@ export function createInvitation(
       .onConflictDoNothing()
       .returning();
     if (!created) throw errors.id_taken();
+    await requireNeverDeleted(ctx, invitations, id);
     return created;
   });
 }

@@ -10,6 +10,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found } from '../../db/results';
 import { isAlreadyStored, requireRetry, versionsOver } from '../../db/versions';
+import { requireNeverDeleted } from '../../services/journal';
 import { retitleNotifications, withdrawFromAll } from '../notifications/revising.service';
 import { deleteCommentsUnder } from '../posts/comments.service';
 import { asSent, attach, attachmentsOf, releaseAttachments } from '../uploads/holders.service';
@@ -118,6 +119,7 @@ export function publishNotice(
       requireRetry(await asSaved(ctx, id), { ...input, attachments, associationId });
       return getNotice(ctx, viewer, id);
     }
+    await requireNeverDeleted(ctx, notices, id);
     await attach(ctx, noticeFiles, { to: id, by: viewer.id, files: attachments });
     const about = { targetId: id, link: `/notices/${id}`, title: input.title };
     await noticeBroadcast.notify(ctx, sender, { ...about, event: 'noticePublished' });

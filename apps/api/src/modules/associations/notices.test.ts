@@ -162,6 +162,7 @@ test('comments are answered, blocked and reported as in the community, and go wi
   const queue = JSON.stringify(await editor.call(moderationRoutes.queue, { query: {} }));
   expect(queue).toContain('Here.');
   expect(queue).not.toContain('Closed title');
+  expect(queue).not.toContain('Where?');
   await member.call(moderationRoutes.block, { ...at(manager.id), body: { blocked: true } });
   expect(await readBy(member)).toEqual(['Where?']);
 

@@ -10,9 +10,11 @@ import { membershipRoutes } from '@rare/core/contract/memberships';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { noticeRoutes } from '@rare/core/contract/notices';
 import { postRoutes } from '@rare/core/contract/posts';
+import { programmeRoutes } from '@rare/core/contract/programmes';
 import { applicationRoutes } from '@rare/core/contract/applications';
 import { settingsRoutes } from '@rare/core/contract/settings';
 import { surveyRoutes } from '@rare/core/contract/surveys';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createBackup } from '../../backup/create';
 import { checkBackup } from '../../backup/manifest';
@@ -24,7 +26,9 @@ import { ALS, FABRY, refusal, startTestApi } from '../../testing/test-api';
 import { deletion, entry, testDevice } from '../../testing/test-device';
 import { setRole } from '../accounts/editors.service';
 import { hashPassword } from '../accounts/secrets';
+import { mergeDiseases } from '../diseases/merging.service';
 import { cheer, report, say, several, write } from '../posts/testing/scene';
+import { closeSurvey } from '../surveys/managing.service';
 import { resultsOf } from '../surveys/results.service';
 import { RESTORE_RULES } from './restore-rules';
 
@@ -210,6 +214,95 @@ test('a closed survey is not counted again without the one response that the bac
   expect(shown.responseCount).toBe(7);
   await restoreInto(ctx, file, { overwrite: true });
   expect(await resultsOf(ctx, manager, id)).toEqual(shown);
+});
+
+test('a survey that was open shows no figures within five people of those before the restore', async () => {
+  const association = await scenesOn(api).association();
+  const { manager } = association;
+  const { id } = await association.survey();
+  const members = [];
+  for (let count = 0; count < 15; count++) members.push(await association.member());
+  const respond = (member, place) =>
+    member.call(surveyRoutes.respond, {
+      ...at(id),
+      body: { answers: { pain: place % 2 ? 'yes' : 'no' } },
+    });
+  for (const [place, member] of members.slice(0, 9).entries()) await respond(member, place);
+  const file = await backUp();
+  for (const [place, member] of members.slice(9).entries()) await respond(member, place);
+  const shown = await resultsOf(ctx, manager, id);
+  expect(shown.questions[0].answerCount).toBe(10);
+  await dropEverything(ctx.driver.root);
+  await restoreInto(ctx, file, { overwrite: true });
+  await closeSurvey(ctx, manager, id);
+  expect(await resultsOf(ctx, manager, id)).toMatchObject({
+    closed: true,
+    responseCount: 10,
+    questions: shown.questions,
+  });
+});
+
+test('an undone merge is reported, and a repeated block hides its notifications', async () => {
+  const [author, pest] = await several(api, 2);
+  await say(pest, await write(author));
+  await api.runTasks();
+  const editor = await api.editor();
+  const { id } = await editor.call(diseaseRoutes.save, {
+    ...at(randomUUID()),
+    body: { nameKo: '겹친 질환', nameEn: 'Duplicate', aliases: [], genes: [], parentId: null },
+  });
+  const file = await backUp();
+  await mergeDiseases(ctx, id, FABRY);
+  await author.call(moderationRoutes.block, { ...at(pest.id), body: { blocked: true } });
+  const { notRepeated } = await restoreInto(ctx, file, { overwrite: true });
+  expect.soft(notRepeated).toEqual({ 'merges of diseases (merge them again)': 1 });
+  const theirs = sql`select hidden from notifications where user_id = ${author.id}`;
+  expect((await ctx.db.execute(theirs)).rows).toEqual([{ hidden: true }]);
+});
+
+test('changing one thing over and over keeps one entry, and a small log that still restores', async () => {
+  const [author, friend] = await several(api, 2);
+  const post = await write(author);
+  await cheer(friend, post);
+  const file = await backUp();
+  const count = async (table) =>
+    (await ctx.db.execute(sql`select from ${sql.identifier(table)}`)).rows.length;
+  const before = { entries: await count('sealed_changes'), cheers: await count('cheers') };
+  const erasure = `share ${'0'.repeat(64)}\n`;
+  appendFileSync(log, erasure);
+  await cheer(friend, post);
+  // As thousands of requests would leave it.
+  const line = readFileSync(log, 'utf8').match(/change .*\n$/)[0];
+  appendFileSync(log, line.repeat(3000));
+  for (let turn = 0; turn < 6; turn++) await cheer(friend, post);
+  expect.soft(await count('sealed_changes')).toBe(before.entries + 1);
+  expect(readFileSync(log, 'utf8').length).toBeLessThan(100_000);
+  expect(readFileSync(log, 'utf8')).toContain(erasure);
+  await dropEverything(ctx.driver.root);
+  const { repeated } = await restoreInto(ctx, file, { overwrite: true });
+  expect(repeated).toEqual({ 'cheers taken back': 1 });
+  expect(await count('cheers')).toBe(before.cheers - 1);
+});
+
+test('a late retry of a create does not bring back what was deleted', async () => {
+  const scenes = scenesOn(api);
+  const association = await scenes.association();
+  const { id, manager } = association;
+  const applicant = await association.member();
+  const programme = await association.programme();
+  const form = { formText: 'Please', contact: '010-1111-2222', consent: true };
+  for (const [who, create, remove, place, content] of [
+    [manager, noticeRoutes.publish, noticeRoutes.remove, id, { title: 'Oops', body: 'Names' }],
+    [manager, invitationRoutes.create, invitationRoutes.revoke, id, {}],
+    [manager, surveyRoutes.create, surveyRoutes.remove, id, scenes.surveyInput()],
+    [manager, programmeRoutes.publish, programmeRoutes.remove, id, scenes.programmeInput()],
+    [applicant, applicationRoutes.apply, applicationRoutes.withdraw, programme.id, form],
+  ]) {
+    const request = { ...at(place), body: { ...content, id: randomUUID() } };
+    await who.call(create, request);
+    await who.call(remove, at(request.body.id));
+    expect((await refusal(who.call(create, request))).code, create.path).toBe('id_taken');
+  }
 });
 
 test('the command says what it repeated, what it could not, and when it knew nothing', async () => {

@@ -6,13 +6,13 @@ import type { Connection } from '../../db/driver';
 import { raceLost } from '../../db/results';
 import { eraseAccountsAgain } from '../accounts/restoring.service';
 import { revokeSharesAgain } from '../shares/shares.service';
-import { mergeErasures, readLog, type Erasure } from '../../services/erasures';
-import { changeQueue, sealedChanges, type Change } from '../../services/erasures.tables';
-import { entriesIn, seal, unseal, type Entry, type Queued } from '../../services/journal';
+import { mergeErasures, type Erasure } from '../../services/erasures';
+import { readLog } from '../../services/erasures-log';
+import { changeQueue, type Change } from '../../services/erasures.tables';
+import { entriesIn, seal, storeEntries, unseal } from '../../services/journal';
+import type { Entry, Queued } from '../../services/journal';
 import type { Row } from './rule';
 import { anchorOf, digestSql, journalledTables, REPLAYING, type Journalled } from './triggers';
-
-const CHUNK = 1000;
 
 /** What a database knows to have been deleted, withdrawn or revoked. */
 export interface Memory {
@@ -42,19 +42,14 @@ export async function readMemory(connection: Connection): Promise<Memory> {
 
 /** Adds entries to the restored journal, and gives those that it lacked, oldest first. */
 async function adopt(ctx: Context, entries: Entry[]): Promise<Entry[]> {
-  const queued = await ctx.db.select({ id: changeQueue.id }).from(changeQueue);
-  const inBackup = new Set(queued.map(({ id }) => id));
-  const others = entries.filter(({ id }) => !inBackup.has(id));
-  const added: Entry[] = [];
-  for (let from = 0; from < others.length; from += CHUNK) {
-    const insert = ctx.db.insert(sealedChanges).values(others.slice(from, from + CHUNK));
-    added.push(...(await insert.onConflictDoNothing().returning()));
-  }
+  // What was still queued in the backup has been done there already.
+  await storeEntries(ctx, (await ctx.db.select().from(changeQueue)).map(seal));
+  const added = await storeEntries(ctx, entries);
   // The counter went back with the backup, and later changes must still sort after these.
   await ctx.db.execute(sql`
     select setval(pg_get_serial_sequence('change_queue', 'seq'), max(seq))
     from (select seq from sealed_changes union all select seq from change_queue) known`);
-  return added.sort((a, b) => a.seq - b.seq);
+  return added;
 }
 
 /** The last change of each aspect of each restored row. Other rows' entries stay shut. */
@@ -113,6 +108,7 @@ async function repeat(ctx: Context, rule: Journalled, change: Change): Promise<O
     (await ctx.db.execute(statement)).rows.length > 0 ? 'repeated' : undefined;
   const { key, values } = change;
   if (!values) {
+    if (rule.comesBack) return 'notRepeated';
     if (key.id) await ctx.db.execute(sql`delete from notifications where target_id = ${key.id}`);
     return changed(remove);
   }
@@ -169,7 +165,11 @@ export async function replayErasures(ctx: Context, replaced: Memory): Promise<Re
     if (entries.length === 0) continue;
     const { changes, damaged } = await openLatest(ctx, rule, entries);
     count('notRepeated', 'damaged lines of erasures.log', damaged);
-    for (const change of changes) count(await tryToRepeat(ctx, rule, change), nameOf(rule, change));
+    for (const change of changes) {
+      const outcome = await tryToRepeat(ctx, rule, change);
+      if (outcome === 'repeated') await rule.follow?.(ctx, change.key);
+      count(outcome, nameOf(rule, change));
+    }
     if (changes.length === 0) continue;
     for (const statement of rule.afterwards ?? []) await ctx.db.execute(sql.raw(statement));
   }

@@ -3,6 +3,7 @@
 import type { TargetType } from '@rare/core/contract/moderation';
 import type { ContentStatus } from '@rare/core/contract/posts';
 import { chooseDiseasesAgain } from '../accounts/restoring.service';
+import { followBlock } from '../moderation/blocks.service';
 import { holdTarget } from '../moderation/reportable.service';
 import { takeOffSharedBoard } from '../posts/posts.service';
 import { pushRecords } from '../records/push.service';
@@ -157,7 +158,11 @@ export const RESTORE_RULES: Record<string, Rule> = {
   },
   post_terms: AS_BACKED_UP,
 
-  blocks: { deleted: 'blocks lifted', added: { says: 'blocks', owner: 'blocker_id' } },
+  blocks: {
+    deleted: 'blocks lifted',
+    added: { says: 'blocks', owner: 'blocker_id' },
+    follow: (ctx, key) => followBlock(ctx, [String(key.blocker_id), String(key.blocked_id)]),
+  },
   suspensions: { deleted: 'suspensions lifted', added: { says: 'suspensions', owner: 'user_id' } },
   reports: {
     deleted: null,
@@ -222,13 +227,13 @@ export const RESTORE_RULES: Record<string, Rule> = {
   survey_responses: AS_BACKED_UP,
   survey_answers: AS_BACKED_UP,
   // Counted again without the newer responses, the figures would differ by just those people.
+  // An open survey goes on from the figures last shown, and moves only five answers past them.
   survey_releases: {
     deleted: null,
     aspects: {
       figures: {
-        says: 'final results of surveys',
+        says: 'results of surveys',
         columns: ['response_count', 'final', 'tallies', 'views', 'member_count'],
-        when: 'new.final',
       },
     },
   },
@@ -326,7 +331,8 @@ export const RESTORE_RULES: Record<string, Rule> = {
   // Those about a deleted row are removed with it.
   notifications: AS_BACKED_UP,
 
-  diseases: AS_BACKED_UP,
+  // Only a merge deletes one.
+  diseases: { deleted: 'merges of diseases (merge them again)', comesBack: true },
   merged_diseases: AS_BACKED_UP,
   search_indexes: AS_BACKED_UP,
   medicines: AS_BACKED_UP,

@@ -22,6 +22,8 @@ export interface Aspect {
 export interface Rule {
   /** How the report names deleted rows. Null: they are not journalled, since none is withdrawn. */
   deleted: string | null;
+  /** Deletions are only counted, as not repeated, because the operator must do them again. */
+  comesBack?: true;
   /**
    * For rows that protect someone: new ones are put back too. `owner` is the column of a member
    * whom the backup knows. `when` is SQL over `new`, where only some rows protect.
@@ -29,6 +31,8 @@ export interface Rule {
   added?: { says: string; owner: string; when?: string };
   /** By a name that the journal stores, and so must not change. */
   aspects?: Record<string, Aspect>;
+  /** Brings other modules in line with a repeated change of the row with this key. */
+  follow?(ctx: Context, key: Row): Promise<void>;
   /** Statements that make counters and copies agree again, once something has been repeated. */
   afterwards?: string[];
 }

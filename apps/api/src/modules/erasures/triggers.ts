@@ -70,9 +70,12 @@ function functionBody({ table, key, deleted, added, aspects = {} }: Journalled):
 }
 
 function triggerFor(journalled: Journalled): { name: string; statements: string[] } {
-  const { table, deleted, added, aspects } = journalled;
+  const { table, deleted, comesBack, added, aspects } = journalled;
   const body = functionBody(journalled);
-  const events = [deleted && 'insert or delete', (added ?? aspects) && 'update'].filter(Boolean);
+  const events = [
+    deleted && (comesBack ? 'delete' : 'insert or delete'),
+    (added ?? aspects) && 'update',
+  ].filter(Boolean);
   const name = `journal_${hash('sha256', body).slice(0, 16)}`;
   const statements = [
     `create or replace function ${name}() returns trigger language plpgsql as $$${body}$$`,

@@ -27,6 +27,11 @@ export async function blockedWith(ctx: Context, userId: string): Promise<string[
   return rows.map(({ id }) => id);
 }
 
+/** Has each module follow a block that began or ended between these two. */
+export async function followBlock(ctx: Context, userIds: string[]): Promise<void> {
+  for (const module of ctx.modules) await module.followBlock?.(ctx, userIds);
+}
+
 export async function setBlocked(
   ctx: Context,
   viewer: Viewer,
@@ -47,7 +52,7 @@ export async function setBlocked(
         .delete(blocks)
         .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)));
     }
-    for (const module of ctx.modules) await module.followBlock?.(ctx, [viewer.id, blockedId]);
+    await followBlock(ctx, [viewer.id, blockedId]);
   });
 }
 

@@ -80,8 +80,10 @@ export const reportableComment: Reportable = {
     };
   },
   async forReview(ctx, ids) {
+    // Only under a post can an editor read the parent anyway. Elsewhere they get what was reported.
     const parentBody = sql<string | null>`(
-      select parent.body from comments parent where parent.id = comments.parent_id)`;
+      select parent.body from comments parent
+      where parent.id = comments.parent_id and parent.host = 'post')`;
     const rows = await ctx.db
       .select({ ...commentColumns, parentBody })
       .from(comments)

@@ -12,6 +12,7 @@ import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { found, onViolation } from '../../db/results';
 import { isAlreadyStored, requireRetry } from '../../db/versions';
+import { requireNeverDeleted } from '../../services/journal';
 import { findAssociationWithRole, notifyManagers } from '../associations/access.service';
 import { requireMember } from '../associations/access.service';
 import { withdrawFromAll } from '../notifications/revising.service';
@@ -93,6 +94,7 @@ export function apply(
       .onConflictDoNothing()
       .returning();
     if (!application) throw errors.id_taken();
+    await requireNeverDeleted(ctx, applications, id);
     await attachDocuments(ctx, viewer, application, programme.documents);
     await tellManagers(ctx, { application, programme }, 'applicationReceived');
     return readApplication(ctx, id);

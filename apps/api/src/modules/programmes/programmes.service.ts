@@ -11,6 +11,7 @@ import { isoNow, type Context, type Viewer } from '../../context';
 import { keyset } from '../../db/keyset';
 import { found, onViolation } from '../../db/results';
 import { requireRetry, versionsOver } from '../../db/versions';
+import { requireNeverDeleted } from '../../services/journal';
 import {
   emitAssociationChanged,
   findAssociationWithRole,
@@ -114,6 +115,7 @@ export function publishProgramme(
       requireRetry(await programmeRow(ctx, id), { ...input, associationId });
       return getProgramme(ctx, viewer, id);
     }
+    await requireNeverDeleted(ctx, programmes, id);
     const about = { targetId: id, link: `/programmes/${id}`, title: input.title };
     await programmeBroadcast.notify(ctx, sender, { ...about, event: 'programmeOpened' });
     return getProgramme(ctx, viewer, id);

@@ -9,6 +9,7 @@ import { and, eq, max } from 'drizzle-orm';
 import type * as z from 'zod';
 import { isoNow, type Context, type Viewer } from '../../context';
 import { isAlreadyStored, requireRetry } from '../../db/versions';
+import { requireNeverDeleted } from '../../services/journal';
 import {
   emitAssociationChanged,
   requireManager,
@@ -88,8 +89,10 @@ export function createSurvey(
       .onConflictDoNothing({ target: surveys.id })
       .returning({ id: surveys.id });
     const place = { associationId, seriesId: repeats && series.seriesId };
-    if (created) await ctx.db.insert(surveyReleases).values({ surveyId: id, views: [] });
-    else requireRetry(await surveyRow(ctx, id), { ...input, ...place });
+    if (created) {
+      await requireNeverDeleted(ctx, surveys, id);
+      await ctx.db.insert(surveyReleases).values({ surveyId: id, views: [] });
+    } else requireRetry(await surveyRow(ctx, id), { ...input, ...place });
     return getSurvey(ctx, viewer, id);
   });
 }

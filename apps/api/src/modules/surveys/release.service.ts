@@ -72,11 +72,12 @@ export async function releaseOf(ctx: Context, surveyId: string): Promise<Figures
     };
     const state = { responseCount, closed };
     const next = await nextRelease(survey.questions, state, answersTo(ctx, surveyId), earlier);
+    // After a restore, figures may cover responses that have been lost.
+    const covered = Object.values(next.tallies).map(({ answerCount }) => answerCount);
+    const shown = closed ? Math.max(responseCount, ...covered) : responseCount;
     const closesNow = closed && !stored.final;
-    const memberCount = closesNow
-      ? await membersAsked(ctx, surveyId, responseCount)
-      : stored.memberCount;
-    const release = { ...next, surveyId, responseCount, final: closed, memberCount };
+    const memberCount = closesNow ? await membersAsked(ctx, surveyId, shown) : stored.memberCount;
+    const release = { ...next, surveyId, responseCount: shown, final: closed, memberCount };
     await ctx.db.update(surveyReleases).set(release).where(thisOne);
     return release;
   });

@@ -5,6 +5,7 @@ import { pathTo } from '@rare/core/rules/surveys/survey-release';
 import { NO_TALLY } from '@rare/core/rules/surveys/tallies';
 import { and, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { isoNow, type Context, type Viewer } from '../../context';
+import { journalChanges } from '../../services/journal';
 import { requireMember } from '../associations/access.service';
 import { membersAsked, releaseOf, type Figures } from './release.service';
 import { surveyRow, type SurveyRow } from './surveys.service';
@@ -79,6 +80,8 @@ export async function resultsOf(ctx: Context, viewer: Viewer, id: string): Promi
   if (!manager && !survey.resultsPublished) throw surveyErrors.results_not_published();
   const { responseCount, memberCount, final, tallies } = await releaseOf(ctx, id);
   const rounds = await closedRounds(ctx, survey, manager);
+  // Reading may have released new figures, which a restore must know to have been shown.
+  await journalChanges(ctx);
   const { title, round, purpose, recipients, opensAt, closesAt } = survey;
   return {
     ...{ title, round, purpose, recipients, opensAt, closesAt, responseCount },

@@ -3,6 +3,7 @@ import { statfsSync } from 'node:fs';
 import { commentRoutes } from '@rare/core/contract/comments';
 import { moderationRoutes } from '@rare/core/contract/moderation';
 import { noticeCommentRoutes, noticeRoutes } from '@rare/core/contract/notices';
+import { notificationRoutes } from '@rare/core/contract/notifications';
 import { postRoutes } from '@rare/core/contract/posts';
 import { applicationRoutes } from '@rare/core/contract/applications';
 import { programmeRoutes } from '@rare/core/contract/programmes';
@@ -87,6 +88,9 @@ const OF_ASSOCIATION: Holding[] = [
 /** A push may hold only deletions, so it asks for itself. A report must always get through. */
 const EXEMPT: Route[] = [syncRoutes.push, moderationRoutes.report];
 
+/** Each new device pushes out an old one, whose removal the restore journal keeps. */
+const ALSO_ADDING: Route[] = [notificationRoutes.registerDevice];
+
 const lastLook = perContext(() => ({ at: -Infinity, full: false }));
 
 export function isDiskFull(ctx: Context): boolean {
@@ -131,7 +135,8 @@ export async function requireSpace(
   const personal = OF_ACCOUNT.some(isAddedTo) || (route.upload && route.access !== 'editor');
   const shared = OF_ASSOCIATION.find(isAddedTo);
   const adds = personal || route.upload || route.maxBodyBytes || route.status === 201;
-  if (adds && !EXEMPT.includes(route) && isDiskFull(ctx)) throw spaceErrors.server_full();
+  const needsRoom = (adds && !EXEMPT.includes(route)) || ALSO_ADDING.includes(route);
+  if (needsRoom && isDiskFull(ctx)) throw spaceErrors.server_full();
   if (!viewer) return;
   if (personal && (await isFull(ctx, OF_ACCOUNT, sql`${viewer.id}`)))
     throw spaceErrors.account_full();

@@ -5,6 +5,7 @@ import { tallyOfValues } from './spread';
 import { nextRelease, responsesCounted } from './survey-release';
 import { labelledCounts } from './survey-report';
 import { countedWords } from './survey-words';
+import { countsOfOne } from './tallies';
 
 const RUNS = 40;
 
@@ -317,4 +318,13 @@ test('written answers lose particles, fillers and numbers, and names stay whole'
     '탁자이로',
   ]);
   expect(words('The Fabrazyme을, and therapies')).toEqual(['fabrazyme', 'therapies']);
+});
+
+test('counts stay true when a restore has lost answers that were shown', () => {
+  const earlier = ['a', 'b'].map((key) => ({ key, count: 5, atMost: 5 }));
+  const people = new Map(Object.entries({ a: 12, b: 3 }));
+  expect(countsOfOne(['a', 'b'], { answerCount: 15, people }, earlier)).toEqual([
+    { key: 'a', count: 11, atMost: 12 },
+    { key: 'b', count: 3, atMost: 4 },
+  ]);
 });

@@ -20,7 +20,10 @@ export interface Counted {
  * new since `earlier`, with the answer that it left open. No count is ever more than one out.
  */
 export function countsOfOne(keys: string[], { people }: Counted, earlier: Count[] = []): Count[] {
-  const known = keys.map((key) => earlier.find((one) => one.key === key)?.count ?? 0);
+  // A restore can lose answers that `earlier` counted.
+  const known = keys.map((key) =>
+    Math.min(earlier.find((one) => one.key === key)?.count ?? 0, people.get(key) ?? 0),
+  );
   const added = keys.map((key, at) => (people.get(key) ?? 0) - (known[at] ?? 0));
   const allButOne = added.reduce((sum, count) => sum + count, 0) - 1;
   const alike = added.findIndex((count) => count >= allButOne);
