@@ -169,7 +169,7 @@ test('a snapshot holds its moment, whenever its rows are changed, deleted or vac
     insert into busy select n, repeat('가"\\', 60), now() from generate_series(1, 3000) n`);
   const all = async (snapshot, meanwhile) => {
     const rows = [];
-    for await (const chunk of reading.readTable(snapshot, 'busy')) {
+    for await (const chunk of reading.readTableForBackup(snapshot, 'busy')) {
       rows.push(...chunk);
       await meanwhile?.(rows.length);
     }
@@ -195,15 +195,15 @@ test('a snapshot holds its moment, whenever its rows are changed, deleted or vac
 test('writes go on during a backup, which holds the moment at which it began', async () => {
   const author = await api.member();
   const before = await write(author);
-  const { readTable } = reading;
+  const { readTableForBackup } = reading;
   let during;
   let photo;
-  vi.spyOn(reading, 'readTable').mockImplementation(async function* (snapshot, table) {
+  vi.spyOn(reading, 'readTableForBackup').mockImplementation(async function* (snapshot, table) {
     if (!during) {
       photo = await uploadPhoto(author);
       during = await write(author, 'Meanwhile.', { imageIds: [photo.id] });
     }
-    yield* readTable(snapshot, table);
+    yield* readTableForBackup(snapshot, table);
   });
   const file = await backUp();
   vi.restoreAllMocks();
