@@ -29,7 +29,10 @@ async function merge(...args) {
 }
 
 async function tablesNaming(id) {
-  const tables = Object.entries(await everyRow(ctx.driver));
+  // The restore journal's queue names a merged disease until it is sealed, so that a restore can tell of it.
+  const tables = Object.entries(await everyRow(ctx.driver)).filter(
+    ([name]) => name !== 'change_queue',
+  );
   return tables.filter(([, rows]) => rows.some((row) => row.includes(id))).map(([name]) => name);
 }
 
